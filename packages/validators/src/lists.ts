@@ -1,0 +1,41 @@
+import { z } from "zod";
+
+import type { Filters } from "./filters";
+import { filtersSchema } from "./filters";
+import { MAP_LIMITS } from "./map-options";
+import type { Voter } from "./voters";
+
+export const listNameSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter a name for the list.")
+  .max(MAP_LIMITS.nameLength);
+
+export const listIdSchema = z.object({ id: z.uuid() });
+
+export const createListSchema = z.object({
+  name: listNameSchema,
+  filters: filtersSchema.default({}),
+});
+
+export const renameListSchema = listIdSchema.extend({ name: listNameSchema });
+
+export interface SavedList {
+  id: string;
+  name: string;
+  count: number;
+  createdAt: string;
+  refreshedAt: string | null;
+}
+
+export interface SavedListDetail extends SavedList {
+  /** Null for a list made from chosen voters, which cannot be refreshed. */
+  filters: Filters | null;
+}
+
+export interface ListRefresh {
+  count: number;
+  /** `voters` holds the first 100. */
+  came: { count: number; voters: Voter[] };
+  went: { count: number; voters: Voter[] };
+}
