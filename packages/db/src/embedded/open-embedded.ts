@@ -1,0 +1,59 @@
+import { mkdir } from "node:fs/promises";
+import type { Worker } from "node:worker_threads";
+import pg from "pg";
+import lockfile from "proper-lockfile";
+
+import { EngineSocket } from "./engine-socket";
+import { startEngine, stopEngine } from "./start-engine";
+import type { EngineOptions } from "./start-engine";
+
+export interface EmbeddedEngine {
+  pool: pg.Pool;
+  engine: Worker;
+  close: () => Promise<void>;
+}
+
+export async function openEmbedded(
+  options: EngineOptions,
+): Promise<EmbeddedEngine> {
+  const unlock = options.folder ? await lockFolder(options.folder) : undefined;
+  const engine = await startEngine(options);
+  const pool = new pg.Pool({
+    stream: () => new EngineSocket(engine),
+    user: "postgres",
+    database: "postgres",
+    ssl: false,
+    max: 1,
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: 60_000,
+  });
+  // The engine has one session for life, so a new client inherits what the last one left.
+  pool.on("connect", (client) => void client.query("rollback; deallocate all"));
+  return {
+    pool,
+    engine,
+    close: async () => {
+      await pool.end();
+      await stopEngine(engine);
+      await unlock?.();
+    },
+  };
+}
+
+/** Two engines on one folder lose each other's rows without an error. */
+async function lockFolder(folder: string): Promise<() => Promise<void>> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  try {
+    // The retries outlast the lock of a process that crashed.
+    return await lockfile.lock(folder, {
+      stale: 10_000,
+      update: 2_000,
+      retries: { retries: 24, factor: 1, minTimeout: 500 },
+    });
+  } catch (cause) {
+    throw new Error(
+      `Another Campaign Field process is using ${folder}. Stop it, or set DATA_DIR to another folder.`,
+      { cause },
+    );
+  }
+}

@@ -1,0 +1,80 @@
+import { CAMPAIGN_ROLE } from "./migrate";
+import type { Database } from "./open-database";
+import { queriesOn } from "./queries";
+import type { Queries } from "./queries";
+
+/** One transaction that sees one campaign. Still name `campaign_id` in each query: it picks the index and the shard. */
+export interface CampaignScope extends Queries {
+  campaignId: string;
+  now: Date;
+  /** Notes voters whose filterable facts changed. They enter the change log with the commit. */
+  touchVoters: (ordinals: Iterable<number>) => void;
+  afterCommit: (callback: () => void) => void;
+}
+
+export interface TransactionOptions {
+  now: Date;
+  readOnly?: boolean;
+}
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+export async function inCampaign<Result>(
+  database: Database,
+  campaignId: string,
+  { now, readOnly }: TransactionOptions,
+  work: (scope: CampaignScope) => Promise<Result>,
+): Promise<Result> {
+  // SET takes no parameters, so the id is checked before it becomes SQL.
+  if (!UUID.test(campaignId)) throw new Error("A campaign id must be a UUID.");
+  const client = await database.pool.connect();
+  const citus = database.engine === "citus";
+  const run = async (...statements: string[]): Promise<void> => {
+    // One round trip, except on Citus, which would replay the whole string on its workers.
+    for (const text of citus ? statements : [statements.join(";")])
+      await client.query(text);
+  };
+  const touched = new Set<number>();
+  const callbacks: (() => void)[] = [];
+  let result: Result;
+  try {
+    await run(
+      readOnly ? "begin read only" : "begin",
+      ...(citus ? ["set local citus.propagate_set_commands = 'local'"] : []),
+      `set local role ${CAMPAIGN_ROLE}`,
+      `set local app.campaign_id = '${campaignId}'`,
+    );
+    result = await work({
+      ...queriesOn(client),
+      campaignId,
+      now,
+      touchVoters: (ordinals) => {
+        for (const ordinal of ordinals) touched.add(Number(ordinal));
+      },
+      afterCommit: (callback) => callbacks.push(callback),
+    });
+    await run(
+      ...(touched.size ? [appendChange(campaignId, touched)] : []),
+      "commit",
+    );
+  } catch (error) {
+    await client.query("rollback").then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+  client.release();
+  for (const callback of callbacks) callback();
+  return result;
+}
+
+/** The counter's row lock orders commits, so a slow one is never skipped. Taken last, it is held only for the commit itself. */
+function appendChange(campaignId: string, ordinals: Set<number>): string {
+  return `
+    with next as (
+      insert into counter (campaign_id, name, value) values ('${campaignId}', 'voter_change', 1)
+      on conflict (campaign_id, name) do update set value = counter.value + 1 returning campaign_id, value)
+    insert into voter_change (campaign_id, version, ordinals)
+    select campaign_id, value, '{${[...ordinals].join(",")}}' from next on conflict do nothing`;
+}

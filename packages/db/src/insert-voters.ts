@@ -1,0 +1,45 @@
+import { randomUUID } from "node:crypto";
+
+import type { CampaignScope } from "./in-campaign";
+import { insertRows } from "./insert-rows";
+import { voter } from "./schema/voters";
+
+export type NewVoter = Omit<
+  typeof voter.$inferInsert,
+  "campaignId" | "id" | "ordinal"
+>;
+export type InsertedVoter = NewVoter & { id: string; ordinal: number };
+
+/** Returns the first of `count` unused ordinals. They start at 0. */
+export async function reserveOrdinals(
+  scope: CampaignScope,
+  count: number,
+): Promise<number> {
+  const [counter] = await scope.sql<{ value: number }>(
+    `insert into counter (campaign_id, name, value) values ($1, 'voter_ordinal', $2)
+     on conflict (campaign_id, name) do update set value = counter.value + excluded.value returning value`,
+    [scope.campaignId, count],
+  );
+  return counter!.value - count;
+}
+
+/** Adds voters that are known to be new. */
+export async function insertVoters(
+  scope: CampaignScope,
+  voters: NewVoter[],
+): Promise<InsertedVoter[]> {
+  const first = await reserveOrdinals(scope, voters.length);
+  const rows = voters.map((given, index) => ({
+    alreadyVoted: false,
+    active: true,
+    sparePhones: [],
+    correctedFields: [],
+    ...given,
+    campaignId: scope.campaignId,
+    id: randomUUID(),
+    ordinal: first + index,
+  }));
+  await insertRows(scope, voter, rows);
+  scope.touchVoters(rows.map(({ ordinal }) => ordinal));
+  return rows;
+}

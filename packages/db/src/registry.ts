@@ -1,0 +1,84 @@
+import { z } from "zod";
+
+const webAddress = z
+  .url({
+    protocol: /^https?$/,
+    error: "must be an http:// or https:// address",
+  })
+  .transform((address) => address.replace(/\/+$/, ""));
+
+const commaList = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((text) => text.split(",").map((part) => part.trim()))
+    .pipe(z.array(item))
+    .default([]);
+
+const portMessage = "must be a port number from 0 to 65535";
+
+/** Every setting of the server. `.env.example` and the doctor command are made from this. */
+export const settingsRegistry = z.object({
+  HOST: z.string().default("127.0.0.1").describe("The address to listen on."),
+  PORT: z.coerce
+    .number(portMessage)
+    .int(portMessage)
+    .min(0, portMessage)
+    .max(65535, portMessage)
+    .default(3000)
+    .describe("The port to listen on."),
+  PUBLIC_URL: webAddress
+    .optional()
+    .describe(
+      "The address in invite links. Left out, it is made from HOST and PORT.",
+    ),
+  DATA_DIR: z
+    .string()
+    .default("data")
+    .describe(
+      "The folder for the embedded database, backups and generated secrets.",
+    ),
+  POSTGRES_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: "must look like postgres://user:password@host/database",
+    })
+    .optional()
+    .describe("Use this PostgreSQL server instead of the embedded database."),
+  SECRET_KEY: z
+    .string()
+    .min(32, "must have at least 32 characters")
+    .optional()
+    .describe(
+      "Signs and encrypts. Left out, it is generated and kept in DATA_DIR. Every process on one database needs the same key.",
+    ),
+  ORGANIZER_EMAILS: commaList(
+    z.email("must be email addresses, separated by commas").toLowerCase(),
+  ).describe(
+    "Who besides the first account may create campaigns. Anyone may while HOST and PUBLIC_URL are both loopback.",
+  ),
+  TRUSTED_PROXIES: commaList(
+    z.union(
+      [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+      "must be IP addresses or ranges, separated by commas",
+    ),
+  ).describe("Reverse proxies whose X-Forwarded-For header is believed."),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: "must look like smtp://user:password@host:587",
+    })
+    .optional()
+    .describe(
+      "The mail server for sign-in codes. Without it, codes are printed in the server's terminal.",
+    ),
+  MAIL_FROM: z.string().optional().describe("The sender of sign-in mail."),
+  LOG_LEVEL: z
+    .enum(
+      ["debug", "info", "warn", "error", "silent"],
+      "must be debug, info, warn, error or silent",
+    )
+    .default("info")
+    .describe(
+      "How much the server logs. `debug` adds a line for each request.",
+    ),
+});

@@ -1,0 +1,62 @@
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { CHANNELS, OUTCOMES, QUALITY_REASONS } from "@field/validators/enums";
+
+import { belongsTo, campaignRow, instant, keyedByCampaign } from "../columns";
+import { voter } from "./voters";
+
+/** A capture from a call or a door. Its id comes from the device, and only `stands` ever changes. */
+export const attempt = pgTable(
+  "attempt",
+  {
+    ...campaignRow(),
+    voterId: uuid().notNull(),
+    voterOrdinal: integer().notNull(),
+    memberId: uuid().notNull(),
+    /** The phone assignment or turf. */
+    assignmentId: uuid().notNull(),
+    channel: text({ enum: CHANNELS }).notNull(),
+    /** Null for an undo, which only supersedes. */
+    outcome: text({ enum: OUTCOMES }),
+    supersedes: uuid(),
+    /** False for an undo and for a superseded capture. Every count reads only those that stand. */
+    stands: boolean().notNull().default(true),
+    phoneDialled: text(),
+    scriptVersionId: uuid(),
+    answers: jsonb()
+      .$type<Record<string, string | string[]>>()
+      .notNull()
+      .default({}),
+    support: smallint(),
+    quality: boolean().notNull().default(false),
+    qualityReasons: text({ enum: QUALITY_REASONS })
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    notes: text().notNull().default(""),
+    callBackAt: instant(),
+    /** The device's time, kept within what the server knows to be possible. */
+    capturedAt: instant().notNull(),
+    syncedAt: instant().notNull(),
+  },
+  (table) => [
+    ...keyedByCampaign(table, table.id),
+    belongsTo(table, table.voterId, voter),
+    index("attempt_voter").on(table.campaignId, table.voterId),
+    index("attempt_assignment").on(
+      table.campaignId,
+      table.assignmentId,
+      table.capturedAt,
+    ),
+  ],
+);

@@ -1,0 +1,45 @@
+import {
+  boolean,
+  char,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { MAP_APPEARANCES, OFFICE_LEVELS, ROLES } from "@field/validators/enums";
+
+import { campaignRow, instant, keyedByCampaign } from "../columns";
+
+export const campaign = pgTable(
+  "campaign",
+  {
+    campaignId: uuid().notNull(),
+    name: text().notNull(),
+    level: text({ enum: OFFICE_LEVELS }).notNull(),
+    state: char({ length: 2 }).notNull(),
+    isSample: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => keyedByCampaign(table),
+);
+
+/** A removed member keeps their row, so that history still names them, and loses `userId`. */
+export const member = pgTable(
+  "member",
+  {
+    ...campaignRow(),
+    userId: text(),
+    role: text({ enum: ROLES }).notNull(),
+    displayName: text().notNull(),
+    mapAppearance: text({ enum: MAP_APPEARANCES }).notNull().default("auto"),
+    /** Set by an invite that carries every open phone assignment, later ones too. */
+    joinsEveryPhoneBank: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+    removedAt: instant(),
+  },
+  (table) => [
+    ...keyedByCampaign(table, table.id),
+    unique("member_user").on(table.campaignId, table.userId),
+  ],
+);

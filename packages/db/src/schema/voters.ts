@@ -1,0 +1,92 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  date,
+  doublePrecision,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { PLACEMENTS } from "@field/validators/enums";
+
+import { campaignRow, instant, keyedByCampaign } from "../columns";
+
+const textList = () =>
+  text()
+    .array()
+    .notNull()
+    .default(sql`'{}'`);
+
+export const voter = pgTable(
+  "voter",
+  {
+    ...campaignRow(),
+    /** Dense within the campaign and never reused: the voter's place in lists and in the index. */
+    ordinal: integer().notNull(),
+    externalId: text(),
+    firstName: text().notNull(),
+    lastName: text().notNull(),
+    dob: date(),
+    /** Set whenever the year is known, with or without a full date. */
+    birthYear: smallint(),
+    gender: text(),
+    party: text(),
+    address: text().notNull(),
+    unit: text(),
+    city: text(),
+    state: text(),
+    zip: text(),
+    /** The normalized address without its unit; equal for everyone in one building. */
+    buildingKey: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    placement: text({ enum: PLACEMENTS }).notNull(),
+    timeZone: text().notNull(),
+    precinct: text(),
+    district: text(),
+    /** E.164. */
+    phone: text(),
+    sparePhones: textList(),
+    voteHistoryCount: smallint(),
+    supportScore: smallint(),
+    alreadyVoted: boolean().notNull().default(false),
+    active: boolean().notNull().default(true),
+    /** Follows the attempts that stand. A departed voter leaves every queue and turf. */
+    departed: text({ enum: ["moved", "deceased"] }),
+    /** Fields that an admin corrected, which a re-import leaves alone. */
+    correctedFields: textList(),
+  },
+  (table) => [
+    ...keyedByCampaign(table, table.id),
+    unique("voter_ordinal").on(table.campaignId, table.ordinal),
+    unique("voter_external_id").on(table.campaignId, table.externalId),
+  ],
+);
+
+/** Per-campaign sequences. The row stays locked until commit, so values appear in order and without gaps. */
+export const counter = pgTable(
+  "counter",
+  {
+    campaignId: uuid().notNull(),
+    name: text({ enum: ["voter_ordinal", "voter_change"] }).notNull(),
+    value: bigint({ mode: "number" }).notNull(),
+  },
+  (table) => keyedByCampaign(table, table.name),
+);
+
+/** Which voters each commit changed. Versions count from 1; a missing one was pruned, so reload. */
+export const voterChange = pgTable(
+  "voter_change",
+  {
+    campaignId: uuid().notNull(),
+    version: bigint({ mode: "number" }).notNull(),
+    ordinals: integer().array().notNull(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => keyedByCampaign(table, table.version),
+);
