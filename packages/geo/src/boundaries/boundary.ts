@@ -1,0 +1,14 @@
+import type { Shape } from "@field/rules/bounds";
+
+/** One shape of a boundary file, with its attributes as text. Blank attributes are left out. */
+export interface Boundary {
+  shape: Shape;
+  fields: Map<string, string>;
+}
+
+export const BOUNDARY_LIMITS = {
+  fileBytes: 60e6,
+  unzippedBytes: 200e6,
+  areas: 30_000,
+  vertices: 3_000_000,
+} as const;

@@ -1,0 +1,65 @@
+import type { Geometry, GeometryCollection, Position } from "geojson";
+import { quantize } from "topojson-client";
+import { topology } from "topojson-server";
+import { filter, presimplify, simplify } from "topojson-simplify";
+import type { GeometryObject } from "topojson-specification";
+
+import type { AreaTopology } from "@field/validators/layers";
+
+/** With this many corners, and this grid, a city's or a state's precincts compress to under 500 kB. */
+const VERTEX_BUDGET = 80_000;
+const GRID = 30_000;
+/** Corners that neighbours meant to share, but that differ by a hair, are joined on this grid. */
+const SNAP_GRID = 300_000;
+
+/**
+ * Simplifies shapes for drawing. An edge that neighbours share is stored and simplified once, so no gap
+ * opens between them, and each area keeps at least a triangle to tap.
+ */
+export function packShapes(shapes: (Geometry | null)[]): AreaTopology {
+  const areas: GeometryCollection = {
+    type: "GeometryCollection",
+    // The library takes a geometry without a type as an empty one.
+    geometries: shapes.map((shape) => shape ?? ({} as Geometry)),
+  };
+  const built = topology({ areas }, SNAP_GRID) as AreaTopology;
+  if (built.arcs.length === 0) return topology({ areas }) as AreaTopology;
+
+  const weighted = presimplify(built);
+  for (const area of weighted.objects.areas.geometries) {
+    keepTriangle(weighted.arcs, area);
+  }
+  const simplified = simplify(weighted, weightToKeep(weighted.arcs));
+  const corners = (ring: number[]): number =>
+    ring.reduce((sum, arc) => sum + arcAt(simplified.arcs, arc).length - 1, 0);
+  const kept = filter(simplified, (ring) => corners(ring.flat()) >= 3);
+  return quantize(kept as AreaTopology, GRID);
+}
+
+function arcAt(arcs: Position[][], arc: number): Position[] {
+  return arcs[arc < 0 ? ~arc : arc]!;
+}
+
+/** A weighted point is [longitude, latitude, the area lost without it]; the ends of arcs are always kept. */
+function weightToKeep(arcs: Position[][]): number {
+  const weights = Float64Array.from(
+    arcs
+      .flatMap((arc) => arc.map((point) => point[2]!))
+      .filter(Number.isFinite),
+  ).sort();
+  const spare = Math.max(VERTEX_BUDGET - arcs.length * 2, VERTEX_BUDGET / 4);
+  return weights[weights.length - spare] ?? 0;
+}
+
+function keepTriangle(arcs: Position[][], area: GeometryObject): void {
+  if (area.type !== "Polygon" && area.type !== "MultiPolygon") return;
+  const outerRings = (area.type === "Polygon" ? [area.arcs] : area.arcs).map(
+    ([outer = []]) =>
+      outer
+        .flatMap((arc) => arcAt(arcs, arc).slice(1))
+        .sort((a, b) => b[2]! - a[2]! || 0),
+  );
+  const size = (ring: Position[]): number => ring[2]?.[2] ?? 0;
+  const largest = outerRings.sort((a, b) => size(b) - size(a) || 0)[0] ?? [];
+  for (const point of largest.slice(0, 4)) point[2] = Infinity;
+}

@@ -1,0 +1,35 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- packages that import this file need the declaration too
+/// <reference path="./shpjs.d.ts" />
+import type { Feature, Geometry } from "geojson";
+import { parseDbf, parseShp } from "shpjs";
+
+import { GeoFileError } from "./geo-file-error";
+
+export const SHAPEFILE_PARTS = /\.(shp|dbf|prj|cpg)$/;
+
+/** The features of each shapefile among a zip's files, by path, in longitude and latitude if it has a .prj. */
+export function readShapefiles(
+  files: Map<string, Uint8Array>,
+): Map<string, Feature<Geometry | null>[]> {
+  const read = new Map<string, Feature<Geometry | null>[]>();
+  for (const [path, shp] of files) {
+    if (!path.endsWith(".shp")) continue;
+    const part = (ending: string) => files.get(path.slice(0, -3) + ending);
+    const dbf = part("dbf");
+    try {
+      const rows = dbf ? parseDbf(dbf, part("cpg")) : [];
+      const features = parseShp(shp, part("prj")).map((geometry, at) => ({
+        type: "Feature" as const,
+        geometry,
+        properties: rows[at] ?? {},
+      }));
+      if (features.length < rows.length) throw new Error("Cut short");
+      read.set(path, features);
+    } catch {
+      throw new GeoFileError(
+        `The shapefile ${path} is damaged. Download it again and retry.`,
+      );
+    }
+  }
+  return read;
+}
