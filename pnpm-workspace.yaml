@@ -39,3 +39,9 @@ ignoredBuiltDependencies:
 overrides:
   react: 19.2.3
   react-dom: 19.2.3
+
+packageExtensions:
+  # Its types import xmldom without naming it, and would pick up the older copy that Expo uses.
+  "@tmcw/togeojson":
+    dependencies:
+      "@xmldom/xmldom": ^0.9.12
