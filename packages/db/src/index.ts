@@ -1,8 +1,17 @@
+export { errorCode, isOutage } from "./database-error";
+export { vacuumEmbedded } from "./embedded/vacuum";
+export { inCampaign, type CampaignScope } from "./in-campaign";
+export { insertRows } from "./insert-rows";
 export {
-  isLoopback,
-  isPrivateToThisMachine,
-  localUrl,
-  readSettings,
-  type Settings,
-} from "./read-settings";
-export { loadSecretKey, SECRET_KEY_FILE } from "./secret-key";
+  insertVoters,
+  reserveOrdinals,
+  type InsertedVoter,
+  type NewVoter,
+} from "./insert-voters";
+export { CAMPAIGN_ROLE, withSchemaLock } from "./migrate";
+export {
+  openDatabase,
+  type Database,
+  type DatabaseLocation,
+} from "./open-database";
+export type { Queries } from "./queries";

@@ -1,0 +1,7 @@
+export {
+  assignmentsOf,
+  giveWork,
+  openWork,
+  withdrawWork,
+  type OpenWork,
+} from "./member-work";

@@ -1,0 +1,3 @@
+import type { WorkProvider } from "../work";
+
+export const workProviders: WorkProvider[] = [];

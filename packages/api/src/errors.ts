@@ -1,0 +1,71 @@
+import { TRPCError } from "@trpc/server";
+import type { Logger } from "pino";
+import { ZodError } from "zod";
+
+import { errorCode, isOutage } from "@field/db";
+
+/** An error whose message is written for the user. */
+export function refuse(code: TRPCError["code"], message: string): TRPCError {
+  return new TRPCError({ code, message });
+}
+
+/** The row, or a 404. Another campaign's id gets the same answer as one that never existed. */
+export function found<Row>(row: Row | null | undefined, what: string): Row {
+  if (row === undefined || row === null)
+    throw refuse("NOT_FOUND", `That ${what} was not found.`);
+  return row;
+}
+
+export function describeZodError({ issues: [issue] }: ZodError): string {
+  const field = issue?.path.join(".");
+  return `${field ? `${field}: ` : ""}${issue?.message}`;
+}
+
+/** Turns any failure into one that is safe and useful to show, and logs those that are the server's fault. */
+export function explainError(
+  error: TRPCError,
+  log: Logger,
+  procedure: string,
+): TRPCError {
+  if (error.code === "BAD_REQUEST" && error.cause instanceof ZodError)
+    return refuse("BAD_REQUEST", describeZodError(error.cause));
+  if (error.code !== "INTERNAL_SERVER_ERROR") return error;
+  logFailure(log, error.cause ?? error, { procedure });
+  if (isOutage(error.cause))
+    return refuse(
+      "SERVICE_UNAVAILABLE",
+      "The server's database is unavailable or its disk is full. Try again shortly.",
+    );
+  // SQLSTATE class 22: a value that the database cannot hold, such as a NUL character.
+  if (errorCode(error.cause)?.startsWith("22"))
+    return refuse(
+      "BAD_REQUEST",
+      "The request holds a value that cannot be stored.",
+    );
+  return refuse(
+    "INTERNAL_SERVER_ERROR",
+    "Something went wrong on the server. Try again.",
+  );
+}
+
+/** Logs a failure without its query's values, which may be a voter's. */
+export function logFailure(
+  log: Logger,
+  error: unknown,
+  where: Record<string, string>,
+): void {
+  const frames =
+    error instanceof Error
+      ? error.stack?.match(/(?<=\n {4}at ).+/g)
+      : undefined;
+  let root = error;
+  while (root instanceof Error && root.cause instanceof Error)
+    root = root.cause;
+  const message = root instanceof Error ? root.message : "unknown failure";
+  // Data errors quote the offending value.
+  const quotesData = errorCode(root)?.startsWith("22");
+  log.error(
+    { ...where, code: errorCode(root), frames },
+    quotesData ? message.replace(/".*"/s, '"…"') : message,
+  );
+}

@@ -1,0 +1,3 @@
+export { csvDownload, fileDownload, type CsvCell } from "./downloads";
+export { receiveUpload, receiveWholeUpload } from "./receive-upload";
+export { deleteFile, readFile, storeFile } from "./stored-files";

@@ -1,0 +1,88 @@
+import type { IncomingMessage } from "node:http";
+import { buffer } from "node:stream/consumers";
+import { Busboy } from "@fastify/busboy";
+import type { BusboyFileStream, BusboyHeaders } from "@fastify/busboy";
+
+import { refuse } from "../errors";
+
+export interface Upload<File> {
+  name: string;
+  file: File;
+  /** The form's other fields. */
+  fields: Record<string, string>;
+}
+
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+/** Streams the `file` field of a multipart request into `consume`, which must read it to its end. */
+export async function receiveUpload<File>(
+  request: IncomingMessage,
+  maxBytes: number,
+  consume: (chunks: AsyncIterable<Buffer>) => Promise<File>,
+): Promise<Upload<File>> {
+  const tooLarge = refuse(
+    "PAYLOAD_TOO_LARGE",
+    `The file is over the limit of ${(maxBytes / 2 ** 20).toLocaleString("en-US")} MB.`,
+  );
+  const noFile = refuse(
+    "BAD_REQUEST",
+    'Send the file as multipart/form-data, in a field named "file".',
+  );
+  const cutShort = refuse(
+    "BAD_REQUEST",
+    "The upload was cut short. Try again.",
+  );
+  if (
+    Number(request.headers["content-length"]) >
+    maxBytes + FORM_OVERHEAD_BYTES
+  )
+    throw tooLarge;
+  if (
+    !/^multipart\/form-data.*boundary=/i.test(
+      request.headers["content-type"] ?? "",
+    )
+  )
+    throw noFile;
+
+  const form = Busboy({
+    headers: request.headers as BusboyHeaders,
+    limits: {
+      files: 1,
+      fileSize: maxBytes,
+      fields: 50,
+      fieldSize: FORM_OVERHEAD_BYTES,
+    },
+  });
+  const fields: Record<string, string> = {};
+  return new Promise((resolve, reject) => {
+    let open: BusboyFileStream | undefined;
+    let received: Promise<Omit<Upload<File>, "fields">> | undefined;
+    const fail = (error: Error): void => {
+      open?.destroy(error);
+      reject(error);
+    };
+    form.on("field", (name, value) => (fields[name] = value));
+    form.on("file", (field, stream, name) => {
+      stream.on("error", () => reject(cutShort));
+      if (field !== "file") return void stream.resume();
+      open = stream.on("limit", () => fail(tooLarge));
+      received = consume(stream).then((file) => ({ name, file }));
+      received.catch(reject);
+    });
+    form.on("error", () => fail(cutShort));
+    form.on("finish", () =>
+      received
+        ? resolve(received.then((upload) => ({ ...upload, fields })))
+        : reject(noFile),
+    );
+    request.on("error", () => fail(cutShort)).pipe(form);
+  });
+}
+
+/** For files small enough to hold in memory. */
+export function receiveWholeUpload(
+  request: IncomingMessage,
+  maxBytes: number,
+): Promise<Upload<Buffer>> {
+  return receiveUpload(request, maxBytes, buffer);
+}

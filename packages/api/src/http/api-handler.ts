@@ -1,0 +1,95 @@
+import type { IncomingMessage, ServerResponse } from "node:http";
+import { promisify } from "node:util";
+import { nodeHTTPRequestHandler } from "@trpc/server/adapters/node-http";
+import compression from "compression";
+import proxyAddress from "proxy-addr";
+
+import type { RequestContext } from "../context";
+import { logFailure, refuse } from "../errors";
+import { fieldRouter } from "../root";
+import type { Services } from "../services";
+import { openApiDocument } from "./openapi-document";
+import { MAX_BODY_BYTES } from "./read-body";
+import { sendJson, serveRest } from "./serve-rest";
+
+/** Serves the request if it is the API's, and says whether it was. */
+export type ApiHandler = (
+  request: IncomingMessage,
+  response: ServerResponse,
+) => Promise<boolean>;
+
+type Middleware = (
+  request: IncomingMessage,
+  response: ServerResponse,
+  next: (error?: Error) => void,
+) => void;
+
+const TRPC_PREFIX = "/api/trpc/";
+const MAX_CALLS_PER_BATCH = 50;
+
+// Smaller replies fit the first round trip anyway, so compressing them only costs time.
+const compress = promisify(compression({ threshold: 8_000 }) as Middleware);
+
+const restOnly = (): never => {
+  throw refuse(
+    "METHOD_NOT_SUPPORTED",
+    "This procedure is served at its REST path only.",
+  );
+};
+
+export function createApiHandler(services: Services): ApiHandler {
+  const isTrustedProxy = proxyAddress.compile(
+    services.settings.TRUSTED_PROXIES,
+  );
+
+  async function route(
+    request: IncomingMessage,
+    response: ServerResponse,
+    url: URL,
+  ): Promise<boolean> {
+    const context: RequestContext = {
+      services,
+      request,
+      clientAddress: () => proxyAddress(request, isTrustedProxy),
+      rawBody: restOnly,
+      replyRaw: restOnly,
+    };
+    if (url.pathname === "/openapi.json") {
+      sendJson(response, 200, await openApiDocument(services));
+    } else if (url.pathname.startsWith(TRPC_PREFIX)) {
+      response.setHeader("cache-control", "no-store");
+      await nodeHTTPRequestHandler({
+        router: fieldRouter,
+        req: request,
+        res: response,
+        path: url.pathname.slice(TRPC_PREFIX.length),
+        createContext: () => context,
+        // Filters outgrow a URL, so queries may travel by POST.
+        allowMethodOverride: true,
+        maxBodySize: MAX_BODY_BYTES,
+        maxBatchSize: MAX_CALLS_PER_BATCH,
+      });
+    } else {
+      return serveRest(context, url, response);
+    }
+    return true;
+  }
+
+  return async (request, response) => {
+    try {
+      await compress(request, response);
+      return await route(
+        request,
+        response,
+        new URL(`http://server${request.url}`),
+      );
+    } catch (error) {
+      logFailure(services.log, error, { method: request.method ?? "" });
+      // Cutting the connection tells the client that a download is incomplete.
+      if (response.headersSent) response.destroy();
+      else
+        sendJson(response, 400, { message: "The request could not be read." });
+      return true;
+    }
+  };
+}

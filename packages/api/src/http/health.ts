@@ -1,0 +1,8 @@
+import { publicProcedure, rest } from "../trpc";
+
+export const healthProcedure = publicProcedure
+  .meta(rest("GET", "/health"))
+  .query(async ({ ctx }) => {
+    await ctx.services.database.sql("select 1");
+    return { ready: true };
+  });

@@ -1,0 +1,59 @@
+import type { Role } from "@field/validators/enums";
+
+import type { RequestContext } from "./context";
+import { refuse } from "./errors";
+
+export interface Membership {
+  id: string;
+  campaignId: string;
+  role: Role;
+}
+
+export interface SignedInUser {
+  id: string;
+  token: string;
+  memberships: Membership[];
+}
+
+/** Turns the bearer token into a user and their memberships: one indexed query and no cache, so that removal is immediate. */
+export async function identify({
+  request,
+  services,
+}: RequestContext): Promise<SignedInUser | undefined> {
+  const token = /^Bearer (\S+)$/i.exec(
+    request.headers.authorization ?? "",
+  )?.[1];
+  if (!token) return undefined;
+  const rows = await services.database.prepared<
+    { userId: string } & (Membership | { id: null })
+  >(
+    `select s.user_id as "userId", m.member_id as id, m.campaign_id as "campaignId", m.role
+     from auth_session s left join user_campaign m on m.user_id = s.user_id
+     where s.token = $1 and s.expires_at > $2`,
+    [token, services.now()],
+  );
+  if (!rows[0]) return undefined;
+  const memberships = rows.flatMap((row) =>
+    row.id === null
+      ? []
+      : [{ id: row.id, campaignId: row.campaignId, role: row.role }],
+  );
+  return { id: rows[0].userId, token, memberships };
+}
+
+export function chooseMembership(
+  { memberships }: SignedInUser,
+  campaignId: string | string[] | undefined,
+): Membership {
+  if (!campaignId && memberships.length > 1)
+    throw refuse(
+      "BAD_REQUEST",
+      "You are in several campaigns. Name one in the X-Campaign-Id header.",
+    );
+  const membership = memberships.find(
+    (each) => !campaignId || each.campaignId === campaignId,
+  );
+  if (!membership)
+    throw refuse("FORBIDDEN", "You are not a member of this campaign.");
+  return membership;
+}

@@ -1,0 +1,10 @@
+import type { inferRouterInputs, inferRouterOutputs } from "@trpc/server";
+
+import type { FieldRouter } from "./root";
+
+export type { FieldRouter };
+export type RouterInputs = inferRouterInputs<FieldRouter>;
+export type RouterOutputs = inferRouterOutputs<FieldRouter>;
+
+export type { Services } from "./services";
+export { startApi, type RunningApi } from "./start-api";

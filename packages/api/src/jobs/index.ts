@@ -1,0 +1,2 @@
+export { enqueue, type JobQueue } from "./job-queue";
+export type { Chore, Job, JobRun } from "./job";

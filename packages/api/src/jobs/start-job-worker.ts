@@ -1,0 +1,80 @@
+import { isOutage } from "@field/db";
+
+import { logFailure } from "../errors";
+import { transactIn } from "../services";
+import type { Services } from "../services";
+import type { Job } from "./job";
+import { QUEUE } from "./job-queue";
+import type { QueuedJob } from "./job-queue";
+
+const JOBS_AT_ONCE = 3;
+const POLL_MS = 2_000;
+
+/** Runs queued jobs until the returned function is called. */
+export function startJobWorker(
+  services: Services,
+  jobs: Job<unknown>[],
+): () => Promise<void> {
+  const { boss, events } = services.jobs;
+  const stopping = new AbortController();
+  const running = new Map<string, Promise<void>>();
+  const report = (error: unknown): void =>
+    logFailure(services.log, error, { job: "worker" });
+
+  async function perform(
+    id: string,
+    { name, campaignId, data }: QueuedJob,
+  ): Promise<void> {
+    const job = jobs.find((each) => each.name === name);
+    const run = {
+      services,
+      campaignId,
+      data,
+      transact: transactIn(services, campaignId),
+      signal: stopping.signal,
+    };
+    try {
+      if (!job) throw new Error(`No job is named ${name}.`);
+      await job.run(run);
+    } catch (error) {
+      if (stopping.signal.aborted || isOutage(error))
+        return void (await boss.fail(QUEUE, id));
+      logFailure(services.log, error, { job: name });
+      await job?.giveUp?.(run, error);
+    }
+    await boss.deleteJob(QUEUE, id);
+  }
+
+  async function poll(): Promise<void> {
+    if (running.size)
+      await services.database.sql(
+        "update pgboss.job set started_on = now() where name = $1 and id = any($2) and state = 'active'",
+        [QUEUE, [...running.keys()]],
+      );
+    if (running.size >= JOBS_AT_ONCE || stopping.signal.aborted) return;
+    for (const { id, data } of await boss.fetch<QueuedJob>(QUEUE, {
+      batchSize: JOBS_AT_ONCE - running.size,
+    })) {
+      if (running.has(id)) continue;
+      const done = perform(id, data).catch(report);
+      running.set(
+        id,
+        done.finally(() => running.delete(id)),
+      );
+    }
+  }
+
+  let polling = Promise.resolve();
+  const wake = (): void => void (polling = polling.then(poll).catch(report));
+  const timer = setInterval(wake, POLL_MS);
+  events.on("added", wake);
+  wake();
+
+  return async () => {
+    clearInterval(timer);
+    events.off("added", wake);
+    stopping.abort();
+    await polling;
+    await Promise.all(running.values());
+  };
+}

@@ -1,0 +1,1 @@
+export { countUse, usesSoFar, type Limit } from "./count-use";

@@ -1,0 +1,14 @@
+import { assignmentsRouter } from "./assignments/router";
+import { auditRouter } from "./audit/router";
+import { healthProcedure } from "./http/health";
+import { noticesRouter } from "./notices/router";
+import { router } from "./trpc";
+
+export const fieldRouter = router({
+  assignments: assignmentsRouter,
+  audit: auditRouter,
+  health: healthProcedure,
+  notices: noticesRouter,
+});
+
+export type FieldRouter = typeof fieldRouter;

@@ -1,0 +1,20 @@
+import type { InsertedVoter } from "@field/db";
+import type { SeededRandom } from "@field/rules/seeded-random";
+
+import type { Membership } from "../identify";
+import type { Services, Transact } from "../services";
+
+/** The sample campaign so far. Later steps build on the ids that earlier ones leave in `made`. */
+export interface SampleBuild {
+  services: Services;
+  transact: Transact;
+  random: SeededRandom;
+  admin: Membership;
+  /** Invented volunteers, who have no account. */
+  volunteers: Membership[];
+  voters: InsertedVoter[];
+  made: { listId?: string; scriptId?: string; phoneAssignmentId?: string };
+}
+
+/** One feature's share of the sample campaign. It lives beside that feature, in `sample.ts`. */
+export type SampleStep = (build: SampleBuild) => Promise<void>;

@@ -1,0 +1,4 @@
+import type { SampleStep } from "./sample-step";
+
+/** In order: streets and boundaries, list, script, phone assignment and its history, invite, then the rest. */
+export const sampleSteps: SampleStep[] = [];

@@ -1,0 +1,60 @@
+import { pino } from "pino";
+
+import { openDatabase } from "@field/db";
+import type { DatabaseLocation } from "@field/db";
+import type { Settings } from "@field/env";
+
+import { createApiHandler } from "./http/api-handler";
+import type { ApiHandler } from "./http/api-handler";
+import { openJobQueue } from "./jobs/job-queue";
+import { chores, jobs } from "./jobs/registry";
+import { startChores } from "./jobs/start-chores";
+import { startJobWorker } from "./jobs/start-job-worker";
+import type { Services } from "./services";
+
+export interface ApiOptions {
+  settings: Settings;
+  secretKey: string;
+  location: DatabaseLocation;
+  print?: (line: string) => void;
+  now?: () => Date;
+}
+
+export interface RunningApi {
+  services: Services;
+  handle: ApiHandler;
+  stop: () => Promise<void>;
+}
+
+/** Opens and migrates the database, starts background work, and gives the request handler. */
+export async function startApi({
+  settings,
+  secretKey,
+  location,
+  print = console.log,
+  now = () => new Date(),
+}: ApiOptions): Promise<RunningApi> {
+  const database = await openDatabase(location);
+  const log = pino({ level: settings.LOG_LEVEL }, process.stderr);
+  const queue = await openJobQueue(database, log);
+  const services: Services = {
+    settings,
+    secretKey,
+    database,
+    jobs: queue,
+    log,
+    print,
+    now,
+  };
+  const stopJobs = startJobWorker(services, jobs);
+  const stopChores = startChores(services, chores);
+  return {
+    services,
+    handle: createApiHandler(services),
+    stop: async () => {
+      await Promise.all([stopJobs(), stopChores()]);
+      await queue.boss.stop({ graceful: false, close: false });
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { afterEach } from "vitest";
+
+import { resetSharedClock } from "./test-server";
+
+afterEach(resetSharedClock);

@@ -1,0 +1,12 @@
+export { callerFor, type Caller, type Reply } from "./caller";
+export { eventually } from "./eventually";
+export { inventVoter } from "./invent-voter";
+export { hasSharedFiles, sharedFile } from "./shared-files";
+export { startStandIn, type StandIn } from "./stand-in";
+export {
+  newCampaign,
+  newUser,
+  type TestCampaign,
+  type TestMember,
+} from "./test-campaign";
+export { startTestServer, testServer, type TestServer } from "./test-server";

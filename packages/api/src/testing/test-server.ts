@@ -1,0 +1,90 @@
+import type { IncomingMessage, ServerResponse } from "node:http";
+
+import type { DatabaseLocation } from "@field/db";
+import { emptySnapshot, scratchPostgres } from "@field/db/testing";
+import { readSettings } from "@field/env";
+
+import type { ApiHandler } from "../http/api-handler";
+import type { Services } from "../services";
+import { startApi } from "../start-api";
+import { startStandIn } from "./stand-in";
+
+export const TEST_SECRET_KEY = "a key for tests that protects nothing";
+
+export interface TestServer {
+  url: string;
+  services: Services;
+  /** Lines printed to the operator's terminal, such as sign-in codes. */
+  printed: string[];
+  /** Stops the server's clock at a time; null lets it run again, as after each test. */
+  setClock: (time: Date | string | null) => void;
+  stop: () => Promise<void>;
+}
+
+interface TestServerOptions {
+  environment?: Record<string, string>;
+  /** Left out: a new database, in memory or on TEST_POSTGRES_URL. */
+  location?: DatabaseLocation;
+  /** Puts something in front of the API, such as the web app. */
+  host?: (
+    api: ApiHandler,
+    services: Services,
+  ) => (request: IncomingMessage, response: ServerResponse) => unknown;
+}
+
+/** The real API on a loopback port. Stop it when done; most tests want the shared `testServer` instead. */
+export async function startTestServer({
+  environment,
+  location,
+  host = apiAlone,
+}: TestServerOptions = {}): Promise<TestServer> {
+  const postgresUrl = process.env.TEST_POSTGRES_URL;
+  const scratch =
+    !location && postgresUrl ? await scratchPostgres(postgresUrl) : undefined;
+  const listener = await startStandIn((request, response) =>
+    serve(request, response),
+  );
+  const printed: string[] = [];
+  let stoppedAt: Date | null = null;
+  const api = await startApi({
+    settings: readSettings({
+      PUBLIC_URL: listener.url,
+      LOG_LEVEL: "error",
+      ...environment,
+    }),
+    secretKey: TEST_SECRET_KEY,
+    location:
+      location ??
+      (scratch ? { url: scratch.url } : { snapshot: await emptySnapshot() }),
+    print: (line) => printed.push(line),
+    now: () => new Date(stoppedAt ?? Date.now()),
+  });
+  const serve = host(api.handle, api.services);
+  return {
+    url: listener.url,
+    services: api.services,
+    printed,
+    setClock: (time) => (stoppedAt = time === null ? null : new Date(time)),
+    stop: async () => {
+      await listener.stop();
+      await api.stop();
+      await scratch?.drop();
+    },
+  };
+}
+
+function apiAlone(api: ApiHandler) {
+  return async (request: IncomingMessage, response: ServerResponse) =>
+    (await api(request, response)) || response.writeHead(404).end("{}");
+}
+
+let shared: Promise<TestServer> | undefined;
+
+/** The server that this test worker's files share. */
+export function testServer(): Promise<TestServer> {
+  return (shared ??= startTestServer());
+}
+
+export async function resetSharedClock(): Promise<void> {
+  (await shared)?.setClock(null);
+}

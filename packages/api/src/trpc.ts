@@ -1,0 +1,65 @@
+import { initTRPC } from "@trpc/server";
+
+import { ROLES } from "@field/validators/enums";
+import type { Role } from "@field/validators/enums";
+
+import type { RequestContext } from "./context";
+import { explainError, refuse } from "./errors";
+import { chooseMembership, identify } from "./identify";
+import { transactIn } from "./services";
+
+type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+
+export interface ProcedureMeta {
+  route?: { method: Method; path: `/${string}` };
+  /** Who may call it. Set by the builders below; the access test and the OpenAPI document read it. */
+  access?: "public" | "user" | readonly Role[];
+}
+
+const t = initTRPC
+  .context<RequestContext>()
+  .meta<ProcedureMeta>()
+  .create({ isDev: false });
+
+export const router = t.router;
+
+/** Where a procedure is served as REST. `{id}` in the path becomes the input's `id`. */
+export function rest(method: Method, path: `/${string}`): ProcedureMeta {
+  return { route: { method, path } };
+}
+
+export const publicProcedure = t.procedure
+  .meta({ access: "public" })
+  .use(async ({ ctx, next, path }) => {
+    const result = await next();
+    if (!result.ok) throw explainError(result.error, ctx.services.log, path);
+    return result;
+  });
+
+/** For anyone signed in, with or without a campaign. */
+export const userProcedure = publicProcedure
+  .meta({ access: "user" })
+  .use(async ({ ctx, next }) => {
+    const user = await identify(ctx);
+    if (!user) throw refuse("UNAUTHORIZED", "Sign in to continue.");
+    return next({ ctx: { user } });
+  });
+
+/** For members of the request's campaign with one of these roles; with none given, for every member. */
+export function memberProcedure(...roles: Role[]) {
+  const allowed = roles.length ? roles : ROLES;
+  return userProcedure.meta({ access: allowed }).use(({ ctx, next }) => {
+    const member = chooseMembership(
+      ctx.user,
+      ctx.request.headers["x-campaign-id"],
+    );
+    if (!allowed.includes(member.role))
+      throw refuse(
+        "FORBIDDEN",
+        "Your role in this campaign does not allow that.",
+      );
+    return next({
+      ctx: { member, transact: transactIn(ctx.services, member.campaignId) },
+    });
+  });
+}

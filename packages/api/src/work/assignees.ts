@@ -1,0 +1,97 @@
+import { and, eq, inArray, isNull, notInArray } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { member } from "@field/db/schema/campaigns";
+import { assignee } from "@field/db/schema/work";
+import type { WorkKind } from "@field/validators/enums";
+
+import { refuse } from "../errors";
+
+interface Work {
+  id: string;
+  kind: WorkKind;
+}
+
+const ofAssignment = ({ campaignId }: CampaignScope, assignmentId: string) =>
+  and(
+    eq(assignee.campaignId, campaignId),
+    eq(assignee.assignmentId, assignmentId),
+  );
+
+export async function assigneesOf(
+  scope: CampaignScope,
+  assignmentId: string,
+): Promise<string[]> {
+  const rows = await scope.db
+    .select({ id: assignee.memberId })
+    .from(assignee)
+    .where(ofAssignment(scope, assignmentId));
+  return rows.map(({ id }) => id);
+}
+
+export async function isAssigned(
+  scope: CampaignScope,
+  assignmentId: string,
+  memberId: string,
+): Promise<boolean> {
+  const rows = await scope.prepared(
+    "select from assignee where campaign_id = $1 and member_id = $2 and assignment_id = $3",
+    [scope.campaignId, memberId, assignmentId],
+  );
+  return rows.length > 0;
+}
+
+/** Returns those who were not assigned before. Refuses anyone who is not a current member. */
+export async function addAssignees(
+  scope: CampaignScope,
+  work: Work,
+  memberIds: string[],
+): Promise<string[]> {
+  if (!memberIds.length) return [];
+  const { db, campaignId } = scope;
+  const members = await db
+    .select({ id: member.id })
+    .from(member)
+    .where(
+      and(
+        eq(member.campaignId, campaignId),
+        inArray(member.id, memberIds),
+        isNull(member.removedAt),
+      ),
+    );
+  if (members.length < new Set(memberIds).size)
+    throw refuse(
+      "NOT_FOUND",
+      "One of those people is not a member of this campaign.",
+    );
+  const added = await db
+    .insert(assignee)
+    .values(
+      members.map(({ id }) => ({
+        campaignId,
+        memberId: id,
+        assignmentId: work.id,
+        kind: work.kind,
+      })),
+    )
+    .onConflictDoNothing()
+    .returning({ id: assignee.memberId });
+  return added.map(({ id }) => id);
+}
+
+/** Makes exactly these members the assignees, and returns the new ones. */
+export async function setAssignees(
+  scope: CampaignScope,
+  work: Work,
+  memberIds: string[],
+): Promise<string[]> {
+  await scope.db
+    .delete(assignee)
+    .where(
+      and(
+        ofAssignment(scope, work.id),
+        notInArray(assignee.memberId, memberIds),
+      ),
+    );
+  return addAssignees(scope, work, memberIds);
+}

@@ -1,0 +1,7 @@
+export {
+  addAssignees,
+  assigneesOf,
+  isAssigned,
+  setAssignees,
+} from "./assignees";
+export type { Assignment, WorkProvider } from "./work-provider";

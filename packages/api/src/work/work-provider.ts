@@ -1,0 +1,28 @@
+import type { CampaignScope } from "@field/db";
+import type { WorkKind } from "@field/validators/enums";
+
+import type { Membership } from "../identify";
+
+export interface Assignment {
+  id: string;
+  kind: WorkKind;
+  name: string;
+  /** Distinct voters contacted; for a petition, valid signatures. */
+  done: number;
+  /** Distinct voters with any result, shown as a lighter segment. */
+  attempted?: number;
+  total: number;
+}
+
+/** What phone banks, turfs and petitions each provide, so that Home, invites and the roster treat them alike. */
+export interface WorkProvider {
+  kind: WorkKind;
+  /** What this member's Home shows. */
+  assignedTo(scope: CampaignScope, member: Membership): Promise<Assignment[]>;
+  /** What an invite can carry. */
+  open(scope: CampaignScope): Promise<{ id: string; name: string }[]>;
+  /** Which of an invite's open assignments of this kind a newcomer gets. Left out: all of them. */
+  pickForNewcomer?(scope: CampaignScope, ids: string[]): Promise<string[]>;
+  /** Frees whatever a member who is being removed holds. */
+  release?(scope: CampaignScope, memberId: string): Promise<void>;
+}

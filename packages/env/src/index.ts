@@ -1,0 +1,8 @@
+export {
+  isLoopback,
+  isPrivateToThisMachine,
+  localUrl,
+  readSettings,
+  type Settings,
+} from "./read-settings";
+export { loadSecretKey, SECRET_KEY_FILE } from "./secret-key";
