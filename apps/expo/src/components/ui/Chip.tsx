@@ -1,0 +1,72 @@
+// A pill that can be chosen: white when it is, an outline when it is not.
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { corner, palette, space, TONE_COLORS, TOUCH_SIZE } from "~/styles";
+import type { IconName } from "./Icon";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps {
+  label: string;
+  onPress: () => unknown;
+  /** Left out, the chip is a plain button. */
+  selected?: boolean;
+  /** `radio` where only one of a group can be chosen. */
+  role?: "checkbox" | "radio";
+  /** A count or key shown after the label. */
+  detail?: string;
+  icon?: IconName;
+  disabled?: boolean;
+  "aria-label"?: string;
+  testID?: string;
+}
+
+export function Chip({
+  label,
+  selected,
+  role = "checkbox",
+  detail,
+  icon,
+  ...props
+}: ChipProps): ReactElement {
+  const tone = selected ? "onLight" : "default";
+  return (
+    <Touchable
+      {...props}
+      role={selected === undefined ? "button" : role}
+      aria-checked={selected}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={16} color={TONE_COLORS[tone]} />}
+      <Text variant="smallStrong" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+      {detail ? (
+        <Text variant="small" tone={selected ? "onLight" : "muted"}>
+          {detail}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: palette.lineStrong,
+  },
+  selected: { backgroundColor: palette.text, borderColor: palette.text },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+// Progress as a bar, with an optional lighter second segment.
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { corner, palette } from "~/styles";
+import type { ProgressProps } from "./progress";
+import { percentOf, progressRole } from "./progress";
+
+export function ProgressBar(props: ProgressProps): ReactElement {
+  const { value, total, secondary = 0, color = palette.phone } = props;
+  return (
+    <View {...progressRole(props)} style={styles.track}>
+      <View
+        style={[
+          styles.fill,
+          styles.lighter,
+          { width: `${percentOf(secondary, total)}%`, backgroundColor: color },
+        ]}
+      />
+      <View
+        style={[
+          styles.fill,
+          { width: `${percentOf(value, total)}%`, backgroundColor: color },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: 8,
+    overflow: "hidden",
+    borderRadius: corner.pill,
+    backgroundColor: palette.line,
+  },
+  fill: { position: "absolute", height: "100%", borderRadius: corner.pill },
+  lighter: { opacity: 0.4 },
+});

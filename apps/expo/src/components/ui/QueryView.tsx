@@ -1,0 +1,32 @@
+// Loading, error and retry for a query. What the member may not see (403) is hidden.
+import type { ReactElement, ReactNode } from "react";
+
+import { errorMessage, errorStatus } from "~/lib/errors";
+import { Banner } from "./Banner";
+import { Loading } from "./Loading";
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+  /** Shown in place of nothing on a 403, where the query is the whole screen. */
+  forbidden?: ReactNode;
+}
+
+export function QueryView<Data>({
+  query,
+  children,
+  forbidden,
+}: QueryViewProps<Data>): ReactElement {
+  const status = errorStatus(query.error);
+  if (status === 403) return <>{forbidden}</>;
+  if (query.data !== undefined && status !== 404)
+    return <>{children(query.data)}</>;
+  if (!query.error) return <Loading />;
+  return (
+    <Banner
+      tone="error"
+      message={errorMessage(query.error)}
+      action={{ label: "Try again", onPress: () => query.refetch() }}
+    />
+  );
+}

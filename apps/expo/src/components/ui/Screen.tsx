@@ -1,0 +1,128 @@
+// The frame of every screen: safe areas, header, scrolling, the keyboard and a pinned footer.
+import type { ReactElement, ReactNode, Ref } from "react";
+import { useState } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { LinearGradient } from "expo-linear-gradient";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+
+import { palette, space } from "~/styles";
+import type { ScreenHeaderProps } from "./ScreenHeader";
+import { ScreenHeader } from "./ScreenHeader";
+import { useIsWide } from "./use-is-wide";
+
+const MAX_WIDTHS = { narrow: 480, regular: 760, wide: 1240, full: undefined };
+
+interface ScreenProps extends ScreenHeaderProps {
+  children?: ReactNode;
+  /** The main action, pinned within thumb reach. */
+  footer?: ReactNode;
+  /** `false` gives the children the remaining height, for maps, long lists and panes. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** `full` also drops the padding around the children. */
+  width?: keyof typeof MAX_WIDTHS;
+  gradient?: boolean;
+}
+
+export function Screen({
+  children,
+  footer,
+  scroll = true,
+  scrollRef,
+  width = "regular",
+  gradient,
+  ...header
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const [height, setHeight] = useState(frame.height);
+  const padding = useIsWide() ? space.xl : space.md;
+  const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
+  const hasHeader = Boolean(header.title ?? header.back ?? header.actions);
+  const body =
+    width === "full" ? (
+      <>
+        {hasHeader && (
+          <View style={styles.fullHeader}>
+            <ScreenHeader {...header} />
+          </View>
+        )}
+        {children}
+      </>
+    ) : (
+      <View
+        style={[column, styles.content, !scroll && styles.fill, { padding }]}
+      >
+        <ScreenHeader {...header} />
+        {children}
+      </View>
+    );
+  return (
+    <View
+      role="main"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[
+        styles.page,
+        {
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {gradient && (
+        <LinearGradient
+          colors={[palette.page, palette.card]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {/* The offset is whatever a layout has put above this screen. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={frame.height - height}
+        style={styles.fill}
+      >
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+          >
+            {body}
+          </ScrollView>
+        ) : (
+          body
+        )}
+        {footer ? (
+          <View style={!gradient && styles.footerLine}>
+            <View
+              style={[column, styles.footer, { paddingHorizontal: padding }]}
+            >
+              {footer}
+            </View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: "100%", alignSelf: "center" },
+  content: { flexGrow: 1, gap: space.md },
+  fullHeader: { paddingHorizontal: space.md, paddingVertical: 12 },
+  footer: { gap: space.sm, paddingVertical: 12 },
+  footerLine: { borderTopWidth: 1, borderColor: palette.lineFaint },
+});

@@ -1,0 +1,132 @@
+// The modal under every sheet and dialog: from the bottom on a phone, centred when wide.
+import type { ReactElement, ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { initialWindowMetrics } from "react-native-safe-area-context";
+
+import { palette, space } from "~/styles";
+import { Column } from "./Column";
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+import { Text } from "./Text";
+import { useIsWide } from "./use-is-wide";
+import { useReducedMotion } from "./use-reduced-motion";
+
+export interface SheetFrameProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => unknown;
+  children?: ReactNode;
+  /** Actions pinned below the content. */
+  footer?: ReactNode;
+  /** `false` gives the children a fixed tall area, for a list that scrolls itself. */
+  scroll?: boolean;
+  /** The dialog's width on a wide screen. */
+  width?: number;
+}
+
+export function SheetFrame({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+  width = 520,
+  above,
+}: SheetFrameProps & { above?: ReactNode }): ReactElement {
+  const isWide = useIsWide();
+  const shape = isWide
+    ? [styles.dialog, { width }]
+    : { paddingBottom: initialWindowMetrics?.insets.bottom };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      animationType={useReducedMotion() ? "none" : "fade"}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, isWide && styles.centred]}
+      >
+        <View role="none" style={[styles.panel, shape, !scroll && styles.tall]}>
+          <Row style={styles.header}>
+            <Column fill gap="none">
+              <Text variant="heading" level={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" tone="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            <IconButton
+              icon="x"
+              label="Close"
+              variant="plain"
+              onPress={onClose}
+            />
+          </Row>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <Column fill style={styles.content}>
+              {children}
+            </Column>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+        {/* After the panel, so that focus starts inside the sheet. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    justifyContent: "flex-end",
+    backgroundColor: "rgba(4,7,20,0.72)",
+  },
+  centred: { alignItems: "center", justifyContent: "center" },
+  panel: {
+    zIndex: 1,
+    maxHeight: "90%",
+    borderTopLeftRadius: space.lg,
+    borderTopRightRadius: space.lg,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  dialog: { borderRadius: space.lg },
+  tall: { height: "90%" },
+  header: { paddingTop: 12, paddingLeft: 20, paddingRight: space.sm },
+  content: { gap: space.md, padding: 20, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: 20,
+    paddingBottom: 20,
+    paddingTop: space.xs,
+  },
+});

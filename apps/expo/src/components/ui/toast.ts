@@ -1,0 +1,18 @@
+import { create } from "zustand";
+
+import type { Action } from "./Banner";
+
+interface Toast {
+  message: string;
+  tone?: "good" | "error";
+  action?: Action;
+}
+
+export const useToast = create<{ current: Toast | null }>(() => ({
+  current: null,
+}));
+
+/** Shows a short message at the top of the screen for a few seconds. */
+export function toast(message: string, options?: Omit<Toast, "message">): void {
+  useToast.setState({ current: { message, ...options } });
+}

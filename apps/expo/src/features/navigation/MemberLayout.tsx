@@ -1,0 +1,55 @@
+// Lets only a member through, and frames their screens with the side rail and the sync banner.
+import type { ReactElement } from "react";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { Redirect, Stack } from "expo-router";
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+
+import { Column, useIsWide } from "~/components/ui";
+import { syncNow, UnsyncedBanner } from "~/features/outbox";
+import { useSession } from "~/lib/session";
+import { onWake } from "~/platform/wake";
+import { palette } from "~/styles";
+import { AccountGate } from "./AccountGate";
+import { SideRail } from "./SideRail";
+import { STACK_OPTIONS } from "./stack-options";
+
+function MemberFrame(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  useEffect(() => {
+    void syncNow();
+    return onWake(() => void syncNow());
+  }, []);
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top }]}>
+      {isWide && <SideRail />}
+      <Column fill gap="none">
+        <UnsyncedBanner />
+        <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+          <Stack screenOptions={STACK_OPTIONS} />
+        </SafeAreaInsetsContext>
+      </Column>
+    </View>
+  );
+}
+
+export function MemberLayout(): ReactElement {
+  const memberId = useSession((session) => session.member?.memberId);
+  return (
+    <AccountGate>
+      {memberId ? (
+        <MemberFrame key={memberId} />
+      ) : (
+        <Redirect href="/campaigns" />
+      )}
+    </AccountGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: "row", backgroundColor: palette.page },
+});

@@ -1,0 +1,55 @@
+// The tab screens, with the bottom tabs under them on a phone.
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Slot, usePathname } from "expo-router";
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+
+import { useIsWide } from "~/components/ui";
+import { useMember } from "~/lib/session";
+import { palette } from "~/styles";
+import { isAt, tabsFor } from "./destinations";
+import { NavLink } from "./NavLink";
+
+export function TabsLayout(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const pathname = usePathname();
+  const { tabs } = tabsFor(useMember().role);
+  const current = tabs.find((tab) => isAt(tab, pathname)) ?? tabs.at(-1);
+  return (
+    <View style={styles.fill}>
+      <SafeAreaInsetsContext value={isWide ? insets : { ...insets, bottom: 0 }}>
+        <Slot />
+      </SafeAreaInsetsContext>
+      {!isWide && (
+        <View
+          role="navigation"
+          aria-label="Main"
+          style={[styles.bar, { paddingBottom: insets.bottom }]}
+        >
+          {tabs.map((tab) => (
+            <NavLink
+              key={tab.path}
+              shape="tab"
+              destination={tab}
+              isCurrent={tab === current}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.page,
+  },
+});

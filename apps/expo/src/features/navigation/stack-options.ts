@@ -1,0 +1,6 @@
+import { palette } from "~/styles";
+
+export const STACK_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: palette.page },
+};

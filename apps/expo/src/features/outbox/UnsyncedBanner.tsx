@@ -1,0 +1,54 @@
+// A strip above every signed-in screen while captures wait or were refused.
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { router } from "expo-router";
+
+import { Icon, Text, Touchable } from "~/components/ui";
+import { useDebounced } from "~/lib/use-debounced";
+import { palette, space, tint, TOUCH_SIZE } from "~/styles";
+import { useSyncStatus } from "./hooks";
+import { syncNow } from "./sync";
+
+// A healthy upload ends sooner, so the screen does not jump after every call.
+const PATIENCE_MS = 3000;
+
+export function UnsyncedBanner(): ReactElement | null {
+  const { pending, refused, isStalled } = useSyncStatus();
+  const isSlow = useDebounced(pending > 0, PATIENCE_MS);
+  const isWaiting = pending > 0 && (isStalled || isSlow);
+  if (!isWaiting && refused === 0) return null;
+  return (
+    <View role="status">
+      <Touchable
+        onPress={isWaiting ? syncNow : () => router.navigate("/profile")}
+        style={styles.strip}
+      >
+        <Icon
+          name={isWaiting ? "cloud-off" : "alert-triangle"}
+          size={16}
+          color={palette.caution}
+        />
+        <Text variant="smallStrong">
+          {isWaiting ? `${pending} unsynced` : `${refused} not accepted`}
+        </Text>
+        <Text variant="small" tone="muted">
+          {isWaiting ? "Safe on this device. Tap to retry." : "Tap to see why."}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: space.sm,
+    paddingHorizontal: space.sm,
+    backgroundColor: tint(palette.caution),
+  },
+});

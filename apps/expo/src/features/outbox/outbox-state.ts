@@ -1,0 +1,77 @@
+import { create } from "zustand";
+
+import { ownerOf, useSession } from "~/lib/session";
+import type { OutboxEntry, OutboxStore } from "~/platform/outbox-entry";
+import { openOutboxStore } from "~/platform/outbox-store";
+import type { Capture } from "./captures";
+
+export const ENTRY_FORMAT = 1;
+const SYNCED_KEPT = 300;
+
+interface OutboxState {
+  /** The current member's captures, oldest first: those on disk, and those synced since the app opened. */
+  captures: Capture[];
+  /** Uploads that have failed in a row. */
+  failures: number;
+  isSyncing: boolean;
+  /** When the server last acknowledged a capture. */
+  syncedAt: number | null;
+}
+
+export const useOutboxState = create<OutboxState>(() => ({
+  captures: [],
+  failures: 0,
+  isSyncing: false,
+  syncedAt: null,
+}));
+
+let opening: Promise<OutboxStore> | undefined;
+
+export function outboxStore(): Promise<OutboxStore> {
+  return (opening ??= openOutboxStore().catch((error: unknown) => {
+    opening = undefined;
+    throw error;
+  }));
+}
+
+export function currentOwner(): string | null {
+  const { member } = useSession.getState();
+  return member && ownerOf(member);
+}
+
+/** An owner's entries, leaving alone any that a newer version of the app wrote. */
+export async function storedEntries(owner: string): Promise<OutboxEntry[]> {
+  const entries = await (await outboxStore()).list(owner);
+  return entries.filter((entry) => entry.format <= ENTRY_FORMAT);
+}
+
+function toCapture({ id, kind, payload, refusal }: OutboxEntry): Capture {
+  const state = refusal === null ? "pending" : "refused";
+  return { id, kind, payload, state, reason: refusal ?? undefined } as Capture;
+}
+
+/** Brings the screens' view in line with the disk. What has left the disk was acknowledged. */
+export async function reloadCaptures(
+  replies = new Map<string, Capture["reply"]>(),
+): Promise<void> {
+  const owner = currentOwner();
+  const entries = owner ? await storedEntries(owner) : [];
+  if (owner !== currentOwner()) return;
+  useOutboxState.setState(({ captures }) => {
+    const merged = new Map<string, Capture>();
+    for (const capture of captures.slice(-SYNCED_KEPT - entries.length)) {
+      merged.set(capture.id, {
+        ...capture,
+        state: "synced",
+        reply: replies.get(capture.id) ?? capture.reply,
+      });
+    }
+    for (const entry of entries) merged.set(entry.id, toCapture(entry));
+    return { captures: [...merged.values()] };
+  });
+}
+
+useSession.subscribe((session, before) => {
+  if (session.member?.memberId !== before.member?.memberId)
+    useOutboxState.setState({ captures: [], failures: 0 });
+});

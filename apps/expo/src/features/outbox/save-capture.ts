@@ -1,0 +1,45 @@
+import type { CaptureKind, Payloads } from "./captures";
+import {
+  currentOwner,
+  ENTRY_FORMAT,
+  outboxStore,
+  reloadCaptures,
+} from "./outbox-state";
+import { syncNow } from "./sync";
+
+/**
+ * Resolves once the capture is on disk, and uploads it in the background. It rejects if the
+ * device could not keep it, and the screen must then keep the form.
+ */
+export async function saveCapture<Kind extends CaptureKind>(
+  kind: Kind,
+  payload: Payloads[Kind],
+): Promise<void> {
+  const owner = currentOwner();
+  if (!owner) throw new Error("Sign in again to save this.");
+  try {
+    await (
+      await outboxStore()
+    ).add({
+      id: payload.id,
+      owner,
+      kind,
+      format: ENTRY_FORMAT,
+      payload,
+      refusal: null,
+    });
+  } catch (cause) {
+    throw new Error(
+      "This device could not save that. Free some space and try again.",
+      { cause },
+    );
+  }
+  await reloadCaptures();
+  void syncNow();
+}
+
+/** Sends a refused capture again, after an organizer has fixed the cause. */
+export async function retryCapture(id: string): Promise<void> {
+  await (await outboxStore()).setRefusal(id, null);
+  await syncNow();
+}

@@ -1,0 +1,84 @@
+import pLimit from "p-limit";
+
+import { ownerOf, useSession } from "~/lib/session";
+import type { OutboxEntry } from "~/platform/outbox-entry";
+import type { CaptureKind } from "./captures";
+import {
+  outboxStore,
+  reloadCaptures,
+  storedEntries,
+  useOutboxState,
+} from "./outbox-state";
+import { retryDelay } from "./retry-delay";
+import type { Sender } from "./send-captures";
+import { BATCH_SIZES, sendCaptures } from "./send-captures";
+
+const uploads = pLimit(3);
+const passes = pLimit(1);
+let nextPass: Promise<void> | undefined;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Says whether the server settled every capture of the batch. */
+async function upload(
+  kind: CaptureKind,
+  batch: OutboxEntry[],
+  sender: Sender,
+): Promise<boolean> {
+  // The session may have ended, or moved to another server, while this waited its turn.
+  if (useSession.getState().token !== sender.token) return true;
+  const verdicts = await sendCaptures(kind, batch, sender);
+  const store = await outboxStore();
+  const accepted = verdicts.filter((verdict) => verdict.refusal === undefined);
+  await store.remove(accepted.map(({ id }) => id));
+  for (const { id, refusal } of verdicts) {
+    if (refusal !== undefined) await store.setRefusal(id, refusal);
+  }
+  await reloadCaptures(new Map(accepted.map(({ id, reply }) => [id, reply])));
+  if (accepted.length > 0) useOutboxState.setState({ syncedAt: Date.now() });
+  return verdicts.length >= batch.length;
+}
+
+/** Uploads what this account captured in any of its campaigns, each as the member who captured it. */
+async function uploadPending(): Promise<boolean> {
+  const { token, account } = useSession.getState();
+  if (!token || !account) return true;
+  const sending: Promise<boolean>[] = [];
+  for (const member of account.memberships) {
+    const pending = (await storedEntries(ownerOf(member))).filter(
+      (entry) => entry.refusal === null,
+    );
+    for (const [kind, size] of Object.entries(BATCH_SIZES) as [
+      CaptureKind,
+      number,
+    ][]) {
+      const entries = pending.filter((entry) => entry.kind === kind);
+      while (entries.length > 0) {
+        const sender = { token, campaignId: member.campaignId };
+        sending.push(
+          uploads(upload, kind, entries.splice(0, size), sender).catch(
+            () => false,
+          ),
+        );
+      }
+    }
+  }
+  return (await Promise.all(sending)).every(Boolean);
+}
+
+async function runPass(): Promise<void> {
+  nextPass = undefined;
+  clearTimeout(retryTimer);
+  useOutboxState.setState({ isSyncing: true });
+  const isSettled = await reloadCaptures()
+    .then(uploadPending)
+    .catch(() => false);
+  const failures = isSettled ? 0 : useOutboxState.getState().failures + 1;
+  useOutboxState.setState({ isSyncing: false, failures });
+  if (!isSettled)
+    retryTimer = setTimeout(() => void syncNow(), retryDelay(failures));
+}
+
+/** Tries now to upload everything saved so far. It never rejects: a failure schedules a retry. */
+export function syncNow(): Promise<void> {
+  return (nextPass ??= passes(runPass));
+}

@@ -1,0 +1,90 @@
+import { createTRPCClient, httpLink } from "@trpc/client";
+import { createTRPCOptionsProxy } from "@trpc/tanstack-react-query";
+import axios, { isAxiosError } from "axios";
+
+import type { FieldRouter } from "@field/api";
+
+import { queryClient } from "./query-client";
+import { endSession, useSession } from "./session";
+
+export type { RouterInputs, RouterOutputs } from "@field/api";
+export { errorMessage, errorStatus } from "./errors";
+export { queryClient };
+
+// Here a 401 means a wrong code, not a dead session.
+const SIGN_IN_CALL = /^\/(api\/trpc\/)?auth\b/;
+
+/** For the spec's named calls, uploads and downloads. Paths start at the server's root. */
+export const rest = axios.create({ timeout: 30_000 });
+
+rest.interceptors.request.use(
+  (request) => {
+    const { server, token, campaignId } = useSession.getState();
+    request.baseURL = server;
+    request.allowAbsoluteUrls = false;
+    // A request that brings its own token also says which campaign it is for.
+    if (token && !request.headers.has("Authorization")) {
+      request.headers.set("Authorization", `Bearer ${token}`);
+      if (campaignId) request.headers.set("X-Campaign-Id", campaignId);
+    }
+    return request;
+  },
+  null,
+  { synchronous: true },
+);
+
+rest.interceptors.response.use(undefined, (error: unknown) => {
+  if (
+    isAxiosError(error) &&
+    error.response?.status === 401 &&
+    !SIGN_IN_CALL.test(error.config?.url ?? "")
+  ) {
+    const sent = error.config?.headers.get("Authorization");
+    if (sent === `Bearer ${useSession.getState().token}`) endSession();
+  }
+  throw error;
+});
+
+/** tRPC's transport. Its own error bodies go back to it; anything else is thrown as it is. */
+async function postOverAxios(
+  url: unknown,
+  init?: { body?: unknown; signal?: AbortSignal | null },
+) {
+  const response = await rest
+    .post<unknown>(url as string, init?.body ?? "", {
+      headers: { "Content-Type": "application/json" },
+      transformRequest: [],
+      signal: init?.signal ?? undefined,
+      timeout: 60_000,
+    })
+    .catch((error: unknown) => {
+      if (
+        isAxiosError<{ error?: unknown } | null>(error) &&
+        error.response?.data?.error
+      )
+        return error.response;
+      throw error;
+    });
+  return {
+    ok: response.status === 200,
+    json: () => Promise.resolve(response.data),
+  };
+}
+
+/** For calls outside React: `api.lists.list.query()`. */
+export const api = createTRPCClient<FieldRouter>({
+  // Queries go by POST: filters can outgrow a URL, and searched names stay out of access logs.
+  links: [
+    httpLink({
+      url: "/api/trpc",
+      methodOverride: "POST",
+      fetch: postOverAxios,
+    }),
+  ],
+});
+
+/** For screens: `useQuery(trpc.lists.list.queryOptions())`. */
+export const trpc = createTRPCOptionsProxy<FieldRouter>({
+  client: api,
+  queryClient,
+});

@@ -1,0 +1,42 @@
+import { TRPCClientError } from "@trpc/client";
+import { isAxiosError } from "axios";
+
+const UNREACHABLE =
+  "Can't reach the server. Check your connection and try again.";
+const TOO_SLOW = "The server took too long to answer. Try again.";
+const UNKNOWN = "Something went wrong. Try again.";
+
+/** The HTTP failure behind an error, whether it came through tRPC or REST. */
+function httpFailure(error: unknown) {
+  const cause = error instanceof TRPCClientError ? error.cause : error;
+  return isAxiosError<unknown>(cause) ? cause : undefined;
+}
+
+function messageIn(body: unknown): string | undefined {
+  if (body instanceof ArrayBuffer) {
+    try {
+      return messageIn(JSON.parse(new TextDecoder().decode(body)));
+    } catch {
+      return undefined;
+    }
+  }
+  const message = (body as { message?: unknown } | null)?.message;
+  return typeof message === "string" ? message : undefined;
+}
+
+/** The status that the server answered with; `undefined` if it never answered. */
+export function errorStatus(error: unknown): number | undefined {
+  const data =
+    error instanceof TRPCClientError
+      ? (error.data as { httpStatus?: number } | undefined)
+      : undefined;
+  return data?.httpStatus ?? httpFailure(error)?.response?.status;
+}
+
+/** A plain sentence to show for any failure. */
+export function errorMessage(error: unknown): string {
+  const failure = httpFailure(error);
+  if (!failure) return messageIn(error) ?? UNKNOWN;
+  if (failure.response) return messageIn(failure.response.data) ?? UNKNOWN;
+  return failure.code === "ECONNABORTED" ? TOO_SLOW : UNREACHABLE;
+}

@@ -1,0 +1,54 @@
+// Counts, dates and times in the device's own time zone.
+type Instant = string | number | Date;
+
+const MINUTE_MS = 60_000;
+const DATE_ONLY = /^\d{4}-\d\d-\d\d$/;
+
+/** A date with no time is that day wherever the device is, not midnight in UTC. */
+function toDate(instant: Instant): Date {
+  return new Date(
+    typeof instant === "string" && DATE_ONLY.test(instant)
+      ? `${instant}T12:00`
+      : instant,
+  );
+}
+
+/** "1,204". */
+export function formatCount(count: number): string {
+  return count.toLocaleString("en-US");
+}
+
+/** "Mar 4", with the year when it is not this one. */
+export function formatDate(instant: Instant, now = new Date()): string {
+  const date = toDate(instant);
+  const year = date.getFullYear() === now.getFullYear() ? undefined : "numeric";
+  return date.toLocaleDateString("en-US", {
+    month: "short",
+    day: "numeric",
+    year,
+  });
+}
+
+/** "6:30 PM". */
+export function formatTime(instant: Instant): string {
+  return toDate(instant).toLocaleTimeString("en-US", {
+    hour: "numeric",
+    minute: "2-digit",
+  });
+}
+
+/** "Mar 4, 6:30 PM". */
+export function formatDateTime(instant: Instant): string {
+  return `${formatDate(instant)}, ${formatTime(instant)}`;
+}
+
+/** "just now", "5 min ago", "3 h ago", then the date. */
+export function formatAgo(instant: Instant, now = new Date()): string {
+  const minutes = Math.floor(
+    (now.getTime() - toDate(instant).getTime()) / MINUTE_MS,
+  );
+  if (minutes < 1) return "just now";
+  if (minutes < 60) return `${minutes} min ago`;
+  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+  return formatDate(instant, now);
+}

@@ -1,0 +1,46 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { rest } from "~/lib/api";
+import { downloadsFolder } from "./downloads-folder";
+
+export interface PickedFile {
+  name: string;
+  size?: number;
+  /** What goes into a multipart form: a reference to the file, never its contents. */
+  part: Blob;
+}
+
+/** React Native's FormData streams a `{uri, name, type}` part from disk. */
+export function fileAt(
+  uri: string,
+  name: string,
+  type = "application/octet-stream",
+): PickedFile {
+  return { name, part: { uri, name, type } as unknown as Blob };
+}
+
+/** Gives `null` if the user cancels. `extensions` (".csv") narrows a browser's picker only. */
+export async function pickFile(
+  _extensions?: readonly string[],
+): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync()).assets?.[0];
+  return asset
+    ? { ...fileAt(asset.uri, asset.name, asset.mimeType), size: asset.size }
+    : null;
+}
+
+/** Fetches a path with the session's token and hands the file to the user. */
+export async function saveDownload(
+  path: string,
+  fileName: string,
+): Promise<void> {
+  const { data } = await rest.get<ArrayBuffer>(path, {
+    responseType: "arraybuffer",
+    timeout: 0,
+  });
+  const file = new File(downloadsFolder(), fileName.replace(/[^\w .-]/g, "_"));
+  file.write(new Uint8Array(data));
+  await shareAsync(file.uri);
+}

@@ -1,0 +1,38 @@
+import { rest } from "~/lib/api";
+import type { PickedFile } from "./files";
+
+// A plain input hands over the File without reading it.
+export function pickFile(
+  extensions: readonly string[] = [],
+): Promise<PickedFile | null> {
+  const input = Object.assign(document.createElement("input"), {
+    type: "file",
+    accept: extensions.join(","),
+    hidden: true,
+  });
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      const file = input.files?.[0];
+      input.remove();
+      resolve(file ? { name: file.name, size: file.size, part: file } : null);
+    };
+    input.click();
+  });
+}
+
+export async function saveDownload(
+  path: string,
+  fileName: string,
+): Promise<void> {
+  const { data } = await rest.get<ArrayBuffer>(path, {
+    responseType: "arraybuffer",
+    timeout: 0,
+  });
+  const href = URL.createObjectURL(new Blob([data]));
+  Object.assign(document.createElement("a"), {
+    href,
+    download: fileName,
+  }).click();
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}
