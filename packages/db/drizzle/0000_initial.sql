@@ -184,6 +184,35 @@ CREATE TABLE "script_version" (
 );
 --> statement-breakpoint
 ALTER TABLE "script_version" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "street_county" (
+	"campaign_id" uuid NOT NULL,
+	"fips" char(5) NOT NULL,
+	"load_id" uuid NOT NULL,
+	"edge_count" integer NOT NULL,
+	"loaded_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "street_county_campaign_id_fips_pk" PRIMARY KEY("campaign_id","fips")
+);
+--> statement-breakpoint
+ALTER TABLE "street_county" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "street_edge" (
+	"campaign_id" uuid NOT NULL,
+	"load_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"name" text NOT NULL,
+	"root" text NOT NULL,
+	"line" jsonb NOT NULL,
+	"left_range" jsonb,
+	"right_range" jsonb,
+	"drawn" boolean NOT NULL,
+	"major" boolean NOT NULL,
+	"west" real NOT NULL,
+	"south" real NOT NULL,
+	"east" real NOT NULL,
+	"north" real NOT NULL,
+	CONSTRAINT "street_edge_campaign_id_load_id_position_pk" PRIMARY KEY("campaign_id","load_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "street_edge" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "counter" (
 	"campaign_id" uuid NOT NULL,
 	"name" text NOT NULL,
@@ -260,6 +289,8 @@ CREATE INDEX "attempt_voter" ON "attempt" USING btree ("campaign_id","voter_id")
 CREATE INDEX "attempt_assignment" ON "attempt" USING btree ("campaign_id","assignment_id","captured_at");--> statement-breakpoint
 CREATE INDEX "audit_entry_time" ON "audit_entry" USING btree ("campaign_id","created_at");--> statement-breakpoint
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
+CREATE INDEX "street_edge_root" ON "street_edge" USING btree ("campaign_id","root");--> statement-breakpoint
+CREATE INDEX "street_edge_bounds" ON "street_edge" USING btree ("campaign_id","south","north","west","east");--> statement-breakpoint
 CREATE INDEX "assignee_assignment" ON "assignee" USING btree ("campaign_id","assignment_id");--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "attempt" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "audit_entry" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
@@ -270,6 +301,8 @@ CREATE POLICY "own_campaign" ON "saved_list" AS PERMISSIVE FOR ALL TO public USI
 CREATE POLICY "own_campaign" ON "notice" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "script" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "script_version" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "street_county" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "street_edge" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "counter" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "voter" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "voter_change" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

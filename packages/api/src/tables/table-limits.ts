@@ -1,0 +1,28 @@
+import { TRPCError } from "@trpc/server";
+
+import { TABLE_LIMITS } from "@field/validators/table-limits";
+
+/** A fault in the file itself, in words for the person who chose it. */
+export function unreadable(message: string, cause?: unknown): TRPCError {
+  return new TRPCError({ code: "BAD_REQUEST", message, cause });
+}
+
+const WORDS: Record<keyof typeof TABLE_LIMITS, (limit: number) => string> = {
+  fileBytes: (limit) => `is over ${limit / 1e9} GB. Zip it, or split it`,
+  unzippedBytes: (limit) => `unzips to over ${limit / 1e9} GB. Split it`,
+  workbookBytes: (limit) =>
+    `is a workbook that unzips to over ${limit / 1e6} MB. Save it as CSV`,
+  rows: (limit) => `has over ${limit / 1e6} million rows. Split it`,
+  columns: (limit) =>
+    `has over ${limit.toLocaleString("en-US")} columns. Remove some`,
+};
+
+export function checkLimit(
+  name: keyof typeof TABLE_LIMITS,
+  amount: number,
+): void {
+  if (amount > TABLE_LIMITS[name])
+    throw unreadable(
+      `This file ${WORDS[name](TABLE_LIMITS[name])} and try again.`,
+    );
+}

@@ -1,0 +1,73 @@
+import { CsvError, parse } from "csv-parse";
+import type { Options } from "csv-parse";
+import { parse as parseAtOnce } from "csv-parse/sync";
+
+import { lengthAtLeast, peek } from "./peek";
+import { unreadable } from "./table-limits";
+import { toUtf8 } from "./to-utf8";
+
+const SEPARATORS = [",", "\t", "|", ";"];
+const SAMPLE = { bytes: 64 * 1024, records: 30 };
+const SEPARATOR_LINE = /^\uFEFF?"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
+
+const LENIENT: Options = {
+  bom: true,
+  record_delimiter: ["\r\n", "\n", "\r"],
+  relax_column_count: true,
+  relax_quotes: true,
+  max_record_size: 1e6,
+};
+
+/** Every record of delimited text, empty ones too. A `SEP=` line is left out, as a spreadsheet does. */
+export async function* textRecords(
+  source: AsyncIterable<Uint8Array>,
+): AsyncGenerator<string[][]> {
+  const { head, all } = await peek(toUtf8(source), lengthAtLeast(SAMPLE.bytes));
+  const sample = Buffer.concat(head).toString();
+  const declared = SEPARATOR_LINE.exec(sample)?.[1];
+
+  let records: string[][] = [];
+  const parser = parse({
+    ...LENIENT,
+    delimiter: declared ?? likeliestSeparator(sample),
+    from: declared ? 2 : 1,
+  });
+  parser.on("data", (record: string[]) => records.push(record));
+  const ended = new Promise<Error | undefined>((resolve) =>
+    parser.on("end", resolve).on("error", resolve),
+  );
+
+  for await (const piece of all) {
+    if (await new Promise((written) => parser.write(piece, written))) break;
+    yield records;
+    records = [];
+  }
+  parser.end();
+  const fault = await ended;
+  if (fault)
+    throw fault instanceof CsvError
+      ? brokenAt(parser.info.records + 1, fault)
+      : fault;
+  yield records;
+}
+
+function brokenAt(row: number, cause: CsvError): Error {
+  return unreadable(
+    `Row ${row} never ends: it opens a quotation mark that is not closed, or this is not a table. Fix that row and try again.`,
+    cause,
+  );
+}
+
+/** The one that splits the most rows, and among equals into the most cells. */
+function likeliestSeparator(sample: string): string {
+  const scores = SEPARATORS.map((delimiter) => {
+    const split = parseAtOnce(sample, {
+      ...LENIENT,
+      delimiter,
+      to: SAMPLE.records,
+      skip_records_with_error: true,
+    }).filter((cells: string[]) => cells.length > 1);
+    return split.length * SAMPLE.bytes + split.flat().length;
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))]!;
+}

@@ -1,0 +1,47 @@
+import { isUtf8 } from "node:buffer";
+import iconv from "iconv-lite";
+
+import { lengthAtLeast, peek } from "./peek";
+
+const PIECE_BYTES = 32 * 1024;
+const SNIFF_BYTES = 512;
+
+/** UTF-8, UTF-16 or Windows-1252 as UTF-8, in pieces small enough to parse between requests. */
+export async function* toUtf8(
+  source: AsyncIterable<Uint8Array>,
+): AsyncGenerator<Buffer> {
+  const { head, all } = await peek(source, lengthAtLeast(SNIFF_BYTES));
+  const start = Buffer.concat(head).subarray(0, SNIFF_BYTES);
+  const isWide = start.filter((byte) => byte === 0).length > start.length / 4;
+  const isBigEndian = start[0] === 0xfe || start[0] === 0;
+  const wide = isWide
+    ? iconv.getDecoder(isBigEndian ? "utf-16be" : "utf-16le")
+    : null;
+  let carried: Buffer = Buffer.alloc(0);
+
+  for await (const chunk of all) {
+    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
+      const piece = Buffer.concat([
+        carried,
+        chunk.subarray(at, at + PIECE_BYTES),
+      ]);
+      if (wide) {
+        yield Buffer.from(wide.write(piece));
+        continue;
+      }
+      // Cut after an ASCII byte, so that no character is split.
+      const end =
+        piece.findLastIndex((byte) => byte < 0x80) + 1 || piece.length;
+      carried = piece.subarray(end);
+      yield narrowToUtf8(piece.subarray(0, end));
+    }
+  }
+  yield wide ? Buffer.from(wide.end() ?? "") : narrowToUtf8(carried);
+}
+
+/** Decided piece by piece, because a state's first accented name may be a million rows down. */
+function narrowToUtf8(piece: Buffer): Buffer {
+  return isUtf8(piece)
+    ? piece
+    : Buffer.from(iconv.decode(piece, "windows-1252"));
+}

@@ -1,0 +1,43 @@
+import { standardWord, STREET_TYPES } from "./street-words";
+
+const DESIGNATOR =
+  "apartment|apt|unit|suite|ste|lot|building|bldg|floor|fl|room|rm|space|spc|trailer|trlr";
+/** A designator must be followed by something like "4B" or "C", so "Old Lot Rd" keeps its name. */
+const UNIT_AT_END = new RegExp(
+  `(?:[\\s,]+(?:${DESIGNATOR})(?:[\\s.#]+(?=\\S*\\d|[a-z]{1,2}\\b)|(?=\\d))|[\\s,]*#|[\\s,]+(?=(?:rear|bsmt|basement|uppr|lowr|frnt)$))`,
+  "gi",
+);
+const DESIGNATORS = new RegExp(`\\b(?:${DESIGNATOR}|no)(?![a-z])`, "gi");
+
+/** "12 Oak St, Apt 4" is the line "12 Oak St" and the unit "Apt 4", both as written. */
+export function splitUnit(address: string): {
+  line: string;
+  unit: string | null;
+} {
+  for (const { index } of address.matchAll(UNIT_AT_END)) {
+    const line = address.slice(0, index).trim();
+    // "100 FL 87" is a highway, not a floor: a unit comes after a number and a street.
+    if (!line.includes(" ")) continue;
+    const unit = address.slice(index).replace(/^[\s,]+/, "");
+    // North Carolina's file has strays such as "#RD" that are street types, not units.
+    const stray = /^#\s*([a-z]{2,})$/i.exec(unit)?.[1]?.toUpperCase();
+    if (stray && STREET_TYPES.has(standardWord(stray)))
+      return { line, unit: null };
+    return { line, unit: normalizeUnit(unit) ? unit : null };
+  }
+  return { line: address.trim(), unit: null };
+}
+
+/** One spelling for a unit: "Apt. 4-b", "#4B" and "Unit 04 B" are all "4B". No unit is "". */
+export function normalizeUnit(unit: string | null | undefined): string {
+  if (!unit) return "";
+  const parts =
+    unit
+      .replace(DESIGNATORS, " ")
+      .toUpperCase()
+      .match(/\d+|\p{L}+/gu) ?? [];
+  return parts
+    .map((part) => part.replace(/^0+(?=\d)/, ""))
+    .join("-")
+    .replace(/(?<!\d)-|-(?!\d)/g, "");
+}

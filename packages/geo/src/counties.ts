@@ -1,0 +1,84 @@
+import { createRequire } from "node:module";
+import type { FeatureCollection } from "geojson";
+import { feature } from "topojson-client";
+import type { GeometryCollection, Topology } from "topojson-specification";
+
+import type { Shape } from "@field/rules/bounds";
+import { areaFinder } from "@field/rules/point-in-polygon";
+import type { AreaFinder } from "@field/rules/point-in-polygon";
+
+import type { Point } from "./point";
+import { zipPoint } from "./zip-point";
+
+export interface County {
+  /** Two digits for the state, three for the county. */
+  fips: string;
+  name: string;
+  state: string;
+}
+
+type Atlas = Topology<
+  Record<"counties" | "states", GeometryCollection<{ name: string }>>
+>;
+
+/** The outlines are simplified, so a point on a shore may need a nudge, in degrees, to be inside one. */
+const NUDGES = [0, 0.01, 0.03, 0.1].flatMap(
+  (step) =>
+    [
+      [step, 0],
+      [-step, 0],
+      [0, step],
+      [0, -step],
+    ] as const,
+);
+
+let outlines: { counties: County[]; find: AreaFinder } | undefined;
+const countyByZip = new Map<string, County | null>();
+
+function loadOutlines(): NonNullable<typeof outlines> {
+  const atlas = createRequire(import.meta.url)(
+    "us-atlas/counties-10m.json",
+  ) as Atlas;
+  const read = (layer: "counties" | "states") =>
+    (
+      feature(atlas, atlas.objects[layer]) as FeatureCollection<
+        Shape,
+        { name: string }
+      >
+    ).features;
+  const states = new Map(
+    read("states").map(({ id, properties }) => [id, properties.name]),
+  );
+  const areas = read("counties");
+  return {
+    counties: areas.map(({ id, properties }) => ({
+      fips: String(id),
+      name: properties.name,
+      state: states.get(String(id).slice(0, 2)) ?? "",
+    })),
+    find: areaFinder(areas.map(({ geometry }) => geometry)),
+  };
+}
+
+export function countyAt({ lat, lng }: Point): County | null {
+  outlines ??= loadOutlines();
+  for (const [east, north] of NUDGES) {
+    const county = outlines.counties[outlines.find(lng + east, lat + north)];
+    if (county) return county;
+  }
+  return null;
+}
+
+export function countyByFips(fips: string): County | null {
+  outlines ??= loadOutlines();
+  return outlines.counties.find((county) => county.fips === fips) ?? null;
+}
+
+/** The county that holds a ZIP area's point. A ZIP may reach into others. */
+export function countyOfZip(zip: string): County | null {
+  if (!countyByZip.has(zip)) {
+    const point = zipPoint(zip);
+    countyByZip.set(zip, point && countyAt(point));
+  }
+  return countyByZip.get(zip) ?? null;
+}

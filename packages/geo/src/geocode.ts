@@ -1,0 +1,53 @@
+import type { ParsedAddress } from "./address/parse-address";
+import { countyOfZip } from "./counties";
+import type { Point } from "./point";
+import { metresBetween } from "./point";
+import { placeOnStreet } from "./streets/place-on-street";
+import { splitStreetName } from "./streets/street-name";
+import type { StreetSide } from "./streets/street-sides";
+import { zipPoint } from "./zip-point";
+
+export interface KnownStreets {
+  /** FIPS codes of the counties whose streets are loaded. */
+  counties: ReadonlySet<string>;
+  sidesOf(root: string): readonly StreetSide[];
+}
+
+export interface Geocoded extends Point {
+  placement: "street" | "near" | "zip";
+  zip: string;
+}
+
+export type GeocodeFailure = "no_zip" | "unknown_zip" | "unknown_street";
+
+/** ZIP lines move, so a range in another ZIP is accepted this close to the address's own. */
+const NEIGHBOURING_ZIP_METRES = 12_000;
+
+/** Places an address on its street where the county's streets are loaded, else by its ZIP area. */
+export function geocode(
+  address: ParsedAddress,
+  zip: string | null,
+  streets: KnownStreets,
+): Geocoded | GeocodeFailure {
+  const sides = streets.sidesOf(splitStreetName(address.street).root);
+  if (!zip) {
+    const place = placeOnStreet(address, null, sides);
+    return place && place !== "ambiguous" ? place : "no_zip";
+  }
+
+  const centre = zipPoint(zip);
+  const countyIsLoaded = streets.counties.has(countyOfZip(zip)?.fips ?? "");
+  const plausible = sides.filter(
+    ({ zip: sideZip, line: [start] }) =>
+      sideZip === zip ||
+      (countyIsLoaded &&
+        metresBetween(centre!, { lng: start![0], lat: start![1] }) <
+          NEIGHBOURING_ZIP_METRES),
+  );
+  const place = placeOnStreet(address, zip, plausible);
+  if (place && place !== "ambiguous") return { ...place, zip };
+  if (!centre) return "unknown_zip";
+  return countyIsLoaded
+    ? "unknown_street"
+    : { ...centre, zip, placement: "zip" };
+}

@@ -1,0 +1,26 @@
+const hasOneCase = (text: string): boolean =>
+  text === text.toUpperCase() || text === text.toLowerCase();
+
+/** "JO ELLEN O'MCKAY" becomes "Jo Ellen O'McKay". A name in mixed case is someone's own spelling, and stays. */
+export function nameCase(name: string): string {
+  if (!hasOneCase(name)) return name;
+  return name
+    .toLowerCase()
+    .replace(/(?<![\p{L}\p{M}\d]|\p{L}{2}['’])\p{L}/gu, (letter) =>
+      letter.toUpperCase(),
+    )
+    .replace(
+      /\bMc(\p{L})/gu,
+      (_, letter: string) => `Mc${letter.toUpperCase()}`,
+    )
+    .replace(/ (Ii|Iii|Iv)$/, (numeral) => numeral.toUpperCase());
+}
+
+/** Like `nameCase`, for a street line or a unit: "12B NW 5TH ST" becomes "12B NW 5th St". */
+export function addressCase(address: string): string {
+  if (!hasOneCase(address)) return address;
+  return nameCase(address).replace(
+    /\b(?:[NS][ew]|Us|Po|Cr|Sr|Fm)\b|(?<=\d)(?!(?:st|nd|rd|th)\b)[a-z]+/g,
+    (letters) => letters.toUpperCase(),
+  );
+}

@@ -1,0 +1,10 @@
+/** California has some 23 million voters, and a vendor's file some 800 columns. Free of zod, for the app. */
+export const TABLE_LIMITS = {
+  fileBytes: 8e9,
+  unzippedBytes: 60e9,
+  /** A workbook is read whole, unlike text. */
+  workbookBytes: 800e6,
+  /** A vote history file has a row for each vote. */
+  rows: 300e6,
+  columns: 2_000,
+};
