@@ -8,3 +8,5 @@ export type RouterOutputs = inferRouterOutputs<FieldRouter>;
 
 export type { Services } from "./services";
 export { startApi, type RunningApi } from "./start-api";
+export { logFailure } from "./errors";
+export { sendJson } from "./http/serve-rest";

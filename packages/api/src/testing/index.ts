@@ -9,4 +9,9 @@ export {
   type TestCampaign,
   type TestMember,
 } from "./test-campaign";
-export { startTestServer, testServer, type TestServer } from "./test-server";
+export {
+  startTestServer,
+  TEST_SECRET_KEY,
+  testServer,
+  type TestServer,
+} from "./test-server";

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import type { Metadata } from "next";
+
+import "./styles.css";
+
+export const metadata: Metadata = {
+  title: "Campaign Field",
+  robots: { index: false },
+};
+
+// Each page carries its request's script nonce, so none can be prerendered.
+export const dynamic = "force-dynamic";
+
+export default function RootLayout({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <html lang="en">
+      <body className="bg-page text-white antialiased">{children}</body>
+    </html>
+  );
+}

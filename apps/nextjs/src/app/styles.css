@@ -1,0 +1,2 @@
+@import "tailwindcss";
+@import "@field/tailwind-config/theme";

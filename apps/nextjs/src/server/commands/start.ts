@@ -1,0 +1,24 @@
+import { readSettings } from "@field/env";
+
+import { lanSettings } from "../lan-settings";
+import { startServer } from "../start-server";
+
+/** Serves until the process is told to stop. */
+export async function start({
+  lan,
+  demo,
+}: {
+  lan?: boolean;
+  demo?: boolean;
+}): Promise<void> {
+  const given = readSettings(process.env);
+  const settings = lan ? { ...given, ...lanSettings(given.PORT) } : given;
+  const server = await startServer(settings, { inMemory: demo ?? false });
+  console.log(`Campaign Field is ready at ${settings.PUBLIC_URL}/app/`);
+  if (demo) console.log("This is a demo: everything is lost when it stops.");
+  // A terminal's Ctrl-C reaches us twice when a script passes it on, so the handlers stay.
+  await new Promise((resolve) =>
+    process.on("SIGINT", resolve).on("SIGTERM", resolve),
+  );
+  await server.stop();
+}

@@ -1,0 +1,13 @@
+import path from "node:path";
+
+import type { DatabaseLocation } from "@field/db";
+import type { Settings } from "@field/env";
+
+export function databaseLocation({
+  POSTGRES_URL,
+  DATA_DIR,
+}: Settings): DatabaseLocation {
+  return POSTGRES_URL
+    ? { url: POSTGRES_URL }
+    : { folder: path.join(DATA_DIR, "database") };
+}

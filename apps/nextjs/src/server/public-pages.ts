@@ -1,0 +1,31 @@
+import { randomBytes } from "node:crypto";
+import type { IncomingMessage, ServerResponse } from "node:http";
+
+import { NEXT_FOLDER } from "./locations";
+import { pagePolicy } from "./security-headers";
+
+type PageHandler = (
+  request: IncomingMessage,
+  response: ServerResponse,
+) => Promise<void>;
+
+async function startNext(): Promise<PageHandler> {
+  const { default: next } = await import("next");
+  const pages = next({ dir: NEXT_FOLDER, dev: false, quiet: true });
+  await pages.prepare();
+  return pages.getRequestHandler();
+}
+
+/** Serves the Next.js pages. They are few and rarely asked for, so Next.js loads on first use, not at start-up. */
+export function servePublicPages(): PageHandler {
+  let handler: Promise<PageHandler> | undefined;
+  return async (request, response) => {
+    const policy = pagePolicy([`nonce-${randomBytes(16).toString("base64")}`]);
+    // Next.js reads the nonce for its own scripts from the request.
+    request.headers["content-security-policy"] = policy;
+    response.setHeader("content-security-policy", policy);
+    await (
+      await (handler ??= startNext())
+    )(request, response);
+  };
+}

@@ -1,0 +1,67 @@
+import type {
+  IncomingMessage,
+  RequestListener,
+  ServerResponse,
+} from "node:http";
+
+import { logFailure, sendJson } from "@field/api";
+import type { RunningApi, Services } from "@field/api";
+
+import { servePublicPages } from "./public-pages";
+import { setSecurityHeaders } from "./security-headers";
+import { serveWebApp, WEB_APP_PREFIX } from "./web-app";
+
+/** Everything on the one port: the web app, then the API, then the public pages. */
+export function createSite(
+  api: RunningApi["handle"],
+  { settings, log }: Services,
+): RequestListener {
+  const webApp = serveWebApp(settings);
+  const publicPages = servePublicPages();
+
+  async function route(
+    request: IncomingMessage,
+    response: ServerResponse,
+    path: string,
+  ): Promise<unknown> {
+    if (path === "/" || path === WEB_APP_PREFIX)
+      return response.writeHead(302, { location: `${WEB_APP_PREFIX}/` }).end();
+    if (path.startsWith(`${WEB_APP_PREFIX}/`)) return webApp(request, response);
+    if (path === "/favicon.ico") return response.writeHead(204).end();
+    if (await api(request, response)) return;
+    const wantsPage =
+      request.headers.accept?.includes("text/html") === true ||
+      /^\/(_next|\.well-known)\//.test(path);
+    if (request.method === "GET" && wantsPage)
+      return publicPages(request, response);
+    sendJson(response, 404, { message: "There is no such route." });
+  }
+
+  return (request, response) => {
+    // The query is left out of the log, since it may hold a code or a name.
+    const [path = "/"] = (request.url ?? "/").split("?");
+    if (log.isLevelEnabled("debug")) {
+      const started = performance.now();
+      response.on("finish", () =>
+        log.debug(
+          {
+            method: request.method,
+            path,
+            status: response.statusCode,
+            ms: Math.round(performance.now() - started),
+          },
+          "request",
+        ),
+      );
+    }
+    setSecurityHeaders(response, settings);
+    route(request, response, path).catch((error) => {
+      logFailure(log, error, { path });
+      if (response.headersSent) response.destroy();
+      else
+        sendJson(response, 500, {
+          message: "Something went wrong on the server.",
+        });
+    });
+  };
+}

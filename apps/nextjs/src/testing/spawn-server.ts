@@ -1,0 +1,93 @@
+import { execFileSync, spawn, spawnSync } from "node:child_process";
+import type { SpawnSyncReturns } from "node:child_process";
+import { once } from "node:events";
+import { tmpdir } from "node:os";
+import { fileURLToPath } from "node:url";
+
+import { eventually, startStandIn } from "@field/api/testing";
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** Everything printed so far, logs included. */
+  output: () => string;
+  /** SIGKILL stands for a crash. */
+  stop: (signal?: NodeJS.Signals) => Promise<void>;
+}
+
+type Environment = Record<string, string>;
+
+const inCheckout = (path: string): string =>
+  fileURLToPath(new URL(`../../../../${path}`, import.meta.url));
+
+let built = false;
+
+function builtCommand(): string {
+  if (!built)
+    execFileSync(process.execPath, [inCheckout("scripts/build.mjs"), "server"]);
+  built = true;
+  return inCheckout("apps/nextjs/dist/server/main.mjs");
+}
+
+/** Only the given settings count: none is inherited from the shell or from a `.env` file. */
+function isolated(environment: Environment): {
+  cwd: string;
+  env: NodeJS.ProcessEnv;
+} {
+  return {
+    cwd: tmpdir(),
+    env: { PATH: process.env.PATH, NODE_ENV: "production", ...environment },
+  };
+}
+
+export async function freePort(): Promise<string> {
+  const probe = await startStandIn(() => undefined);
+  await probe.stop();
+  return new URL(probe.url).port;
+}
+
+/** Runs the `campaign-field` command to its end. */
+export function runCommand(
+  args: string[],
+  environment: Environment,
+): SpawnSyncReturns<string> {
+  return spawnSync(process.execPath, [builtCommand(), ...args], {
+    ...isolated(environment),
+    encoding: "utf8",
+    timeout: 200_000,
+  });
+}
+
+/** Starts the built server as its own process, on a free loopback port unless PORT is given, and waits until it is ready. */
+export async function spawnServer(
+  environment: Environment,
+  command: string[] = [process.execPath, builtCommand(), "start"],
+): Promise<ServerProcess> {
+  const PORT = environment.PORT ?? (await freePort());
+  const child = spawn(
+    command[0]!,
+    command.slice(1),
+    isolated({ ...environment, PORT }),
+  );
+  const exited = once(child, "exit");
+  const killWithUs = (): boolean => child.kill("SIGKILL");
+  process.on("exit", killWithUs);
+  let output = "";
+  for (const stream of [child.stdout, child.stderr])
+    stream.on("data", (chunk: Buffer) => (output += String(chunk)));
+  await eventually(() => {
+    if (child.exitCode !== null)
+      throw new Error(`The server stopped at start-up: ${output}`);
+    return Promise.resolve(output.includes("is ready at"));
+  });
+  return {
+    url: `http://127.0.0.1:${PORT}`,
+    pid: child.pid!,
+    output: () => output,
+    stop: async (signal = "SIGTERM") => {
+      child.kill(signal);
+      await exited;
+      process.off("exit", killWithUs);
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumOptions, PHONE } from "./support/browser";
+
+export default defineConfig({
+  workers: Number(process.env.E2E_WORKERS ?? 1),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: "list",
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: PHONE,
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+  },
+});

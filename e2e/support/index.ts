@@ -1,0 +1,4 @@
+export { expect } from "@playwright/test";
+export { accessibilityFaults, scrollsSideways } from "./accessibility";
+export { DESKTOP, PHONE } from "./browser";
+export { test } from "./fixtures";

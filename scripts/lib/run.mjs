@@ -1,0 +1,26 @@
+import { spawnSync } from "node:child_process";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const root = path.resolve(fileURLToPath(import.meta.url), "../../..");
+
+/**
+ * Runs a command with the terminal attached, and exits with its status if it fails.
+ * @param {string} command
+ * @param {string[]} args
+ * @param {string} [folder] relative to the checkout
+ */
+export function run(command, args, folder = ".") {
+  const { status } = spawnSync(command, args, {
+    cwd: path.join(root, folder),
+    stdio: "inherit",
+    // npx is a batch file on Windows.
+    shell: process.platform === "win32" && command === "npx",
+    env: {
+      ...process.env,
+      NEXT_TELEMETRY_DISABLED: "1",
+      TURBO_TELEMETRY_DISABLED: "1",
+    },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
