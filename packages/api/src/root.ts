@@ -2,6 +2,7 @@ import { assignmentsRouter } from "./assignments/router";
 import { auditRouter } from "./audit/router";
 import { healthProcedure } from "./http/health";
 import { noticesRouter } from "./notices/router";
+import { scriptsRouter } from "./scripts/router";
 import { router } from "./trpc";
 
 export const fieldRouter = router({
@@ -9,6 +10,7 @@ export const fieldRouter = router({
   audit: auditRouter,
   health: healthProcedure,
   notices: noticesRouter,
+  scripts: scriptsRouter,
 });
 
 export type FieldRouter = typeof fieldRouter;

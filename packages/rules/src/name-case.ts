@@ -24,3 +24,11 @@ export function addressCase(address: string): string {
     (letters) => letters.toUpperCase(),
   );
 }
+
+/** "Ana Ruiz", whatever case the voter file uses. */
+export function fullName(person: {
+  firstName: string;
+  lastName: string;
+}): string {
+  return `${nameCase(person.firstName)} ${nameCase(person.lastName)}`.trim();
+}

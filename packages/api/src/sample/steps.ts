@@ -1,4 +1,5 @@
+import { sampleScripts } from "../scripts/sample";
 import type { SampleStep } from "./sample-step";
 
 /** In order: streets and boundaries, list, script, phone assignment and its history, invite, then the rest. */
-export const sampleSteps: SampleStep[] = [];
+export const sampleSteps: SampleStep[] = [sampleScripts];

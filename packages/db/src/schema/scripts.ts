@@ -1,4 +1,6 @@
-import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import type { Question } from "@field/validators/script-content";
 
 import { belongsTo, campaignRow, instant, keyedByCampaign } from "../columns";
 
@@ -7,6 +9,8 @@ export const script = pgTable(
   {
     ...campaignRow(),
     currentVersionId: uuid().notNull(),
+    /** A deleted script leaves the list. Work that uses it, and its old answers, still read it. */
+    deletedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => keyedByCampaign(table, table.id),
@@ -18,9 +22,13 @@ export const scriptVersion = pgTable(
   {
     ...campaignRow(),
     scriptId: uuid().notNull(),
+    version: integer().notNull().default(1),
     title: text().notNull(),
     body: text().notNull(),
-    questions: jsonb().notNull(),
+    questions: jsonb().$type<Question[]>().notNull(),
+    closing: text().notNull().default(""),
+    voicemail: text().notNull().default(""),
+    paidForBy: text().notNull().default(""),
     createdAt: instant().notNull(),
   },
   (table) => [

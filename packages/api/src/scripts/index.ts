@@ -1,0 +1,2 @@
+export { loadScript, loadScriptVersions } from "./load-script";
+export { createScript } from "./save-script";

@@ -1,0 +1,54 @@
+import {
+  createScriptSchema,
+  scriptIdSchema,
+  updateScriptSchema,
+} from "@field/validators/scripts";
+
+import { found } from "../errors";
+import { memberProcedure, rest, router } from "../trpc";
+import { listScripts, loadScript, loadScriptVersions } from "./load-script";
+import { createScript, deleteScript, reviseScript } from "./save-script";
+
+export const scriptsRouter = router({
+  list: memberProcedure("admin")
+    .meta(rest("GET", "/scripts"))
+    .query(async ({ ctx }) => ({ scripts: await ctx.transact(listScripts) })),
+
+  get: memberProcedure("admin")
+    .meta(rest("GET", "/scripts/{id}"))
+    .input(scriptIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => loadScript(scope, input.id)),
+    ),
+
+  version: memberProcedure()
+    .meta(rest("GET", "/script-versions/{id}"))
+    .input(scriptIdSchema)
+    .query(async ({ ctx, input }) => {
+      const [version] = await ctx.transact((scope) =>
+        loadScriptVersions(scope, [input.id]),
+      );
+      return found(version, "script");
+    }),
+
+  create: memberProcedure("admin")
+    .meta(rest("POST", "/scripts"))
+    .input(createScriptSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => createScript(scope, input)),
+    ),
+
+  update: memberProcedure("admin")
+    .meta(rest("PUT", "/scripts/{id}"))
+    .input(updateScriptSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => reviseScript(scope, input)),
+    ),
+
+  remove: memberProcedure("admin")
+    .meta(rest("DELETE", "/scripts/{id}"))
+    .input(scriptIdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => deleteScript(scope, ctx.member.id, input.id)),
+    ),
+});
