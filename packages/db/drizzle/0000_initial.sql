@@ -167,6 +167,7 @@ CREATE TABLE "script" (
 	"campaign_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"current_version_id" uuid NOT NULL,
+	"deleted_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "script_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
 );
@@ -176,9 +177,13 @@ CREATE TABLE "script_version" (
 	"campaign_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"script_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"questions" jsonb NOT NULL,
+	"closing" text DEFAULT '' NOT NULL,
+	"voicemail" text DEFAULT '' NOT NULL,
+	"paid_for_by" text DEFAULT '' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "script_version_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
 );

@@ -13,13 +13,19 @@ export interface FieldProps extends FieldFrameProps, TextInputProps {
 
 export function Field({
   label,
+  labelVariant,
   hint,
   error,
   style,
   ...input
 }: FieldProps): ReactElement {
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame
+      label={label}
+      labelVariant={labelVariant}
+      hint={hint}
+      error={error}
+    >
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

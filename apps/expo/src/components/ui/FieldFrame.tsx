@@ -7,19 +7,22 @@ import { Text } from "./Text";
 
 export interface FieldFrameProps {
   label: string;
+  /** `strong` for a question that is read aloud. */
+  labelVariant?: "smallStrong" | "strong";
   hint?: string;
   error?: string | null;
 }
 
 export function FieldFrame({
   label,
+  labelVariant = "smallStrong",
   hint,
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.frame}>
-      <Text variant="smallStrong">{label}</Text>
+      <Text variant={labelVariant}>{label}</Text>
       {children}
       {error ? (
         <Text variant="small" tone="error" role="alert">

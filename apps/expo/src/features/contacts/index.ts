@@ -1,0 +1,3 @@
+export { ContactRow, type Contact } from "./ContactRow";
+export { QualityBadge } from "./QualityBadge";
+export { SupportPicker } from "./SupportPicker";
