@@ -3,6 +3,7 @@ import { auditRouter } from "./audit/router";
 import { healthProcedure } from "./http/health";
 import { noticesRouter } from "./notices/router";
 import { scriptsRouter } from "./scripts/router";
+import { streetsRouter } from "./streets/router";
 import { router } from "./trpc";
 
 export const fieldRouter = router({
@@ -10,6 +11,7 @@ export const fieldRouter = router({
   audit: auditRouter,
   health: healthProcedure,
   notices: noticesRouter,
+  streets: streetsRouter,
   scripts: scriptsRouter,
 });
 

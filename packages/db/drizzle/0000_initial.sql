@@ -128,6 +128,40 @@ CREATE TABLE "file_chunk" (
 );
 --> statement-breakpoint
 ALTER TABLE "file_chunk" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "import_rejection" (
+	"campaign_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"row" integer NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text NOT NULL,
+	"cells" jsonb NOT NULL,
+	CONSTRAINT "import_rejection_campaign_id_import_id_position_pk" PRIMARY KEY("campaign_id","import_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "import_rejection" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "voter_import" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"file_id" uuid,
+	"file_bytes" bigint NOT NULL,
+	"outline" jsonb NOT NULL,
+	"fingerprint" text NOT NULL,
+	"sample" jsonb NOT NULL,
+	"mapping" jsonb NOT NULL,
+	"choices" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"message" text,
+	"position" integer DEFAULT 0 NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"tally" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"started_at" timestamp with time zone,
+	CONSTRAINT "voter_import_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "voter_import" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "installation_fact" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -231,6 +265,8 @@ CREATE TABLE "voter" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"ordinal" integer NOT NULL,
 	"external_id" text,
+	"id_kind" text,
+	"match_key" uuid,
 	"first_name" text NOT NULL,
 	"last_name" text NOT NULL,
 	"dob" date,
@@ -252,6 +288,7 @@ CREATE TABLE "voter" (
 	"phone" text,
 	"spare_phones" text[] DEFAULT '{}' NOT NULL,
 	"vote_history_count" smallint,
+	"voted_in" text[],
 	"support_score" smallint,
 	"already_voted" boolean DEFAULT false NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
@@ -285,6 +322,7 @@ ALTER TABLE "auth_account" ADD CONSTRAINT "auth_account_user_id_auth_user_id_fk"
 ALTER TABLE "auth_session" ADD CONSTRAINT "auth_session_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_campaign" ADD CONSTRAINT "user_campaign_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt" ADD CONSTRAINT "attempt_campaign_id_voter_id_voter_campaign_id_id_fk" FOREIGN KEY ("campaign_id","voter_id") REFERENCES "public"."voter"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rejection" ADD CONSTRAINT "import_rejection_campaign_id_import_id_voter_import_campaign_id_id_fk" FOREIGN KEY ("campaign_id","import_id") REFERENCES "public"."voter_import"("campaign_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "script_version" ADD CONSTRAINT "script_version_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignee" ADD CONSTRAINT "assignee_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_account_user_id_index" ON "auth_account" USING btree ("user_id");--> statement-breakpoint
@@ -296,12 +334,16 @@ CREATE INDEX "audit_entry_time" ON "audit_entry" USING btree ("campaign_id","cre
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "street_edge_root" ON "street_edge" USING btree ("campaign_id","root");--> statement-breakpoint
 CREATE INDEX "street_edge_bounds" ON "street_edge" USING btree ("campaign_id","south","north","west","east");--> statement-breakpoint
+CREATE INDEX "voter_match_key" ON "voter" USING btree ("campaign_id","match_key");--> statement-breakpoint
+CREATE INDEX "voter_zip_only" ON "voter" USING btree ("campaign_id","zip") WHERE placement = 'zip' and active;--> statement-breakpoint
 CREATE INDEX "assignee_assignment" ON "assignee" USING btree ("campaign_id","assignment_id");--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "attempt" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "audit_entry" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "campaign" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "member" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "file_chunk" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "import_rejection" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "voter_import" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "saved_list" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "notice" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "script" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

@@ -72,6 +72,16 @@ export const settingsRegistry = z.object({
       "The mail server for sign-in codes. Without it, codes are printed in the server's terminal.",
     ),
   MAIL_FROM: z.string().optional().describe("The sender of sign-in mail."),
+  CENSUS_URL: webAddress
+    .default("https://www2.census.gov/geo/tiger")
+    .describe(
+      "Where a county's streets are fetched from, when an admin asks for them.",
+    ),
+  CENSUS_YEAR: z
+    .string()
+    .regex(/^20\d\d$/, "must be a year, such as 2025")
+    .default("2025")
+    .describe("Which year's Census streets to fetch."),
   LOG_LEVEL: z
     .enum(
       ["debug", "info", "warn", "error", "silent"],

@@ -1,6 +1,6 @@
 /** California has some 23 million voters, and a vendor's file some 800 columns. Free of zod, for the app. */
 export const TABLE_LIMITS = {
-  fileBytes: 8e9,
+  fileBytes: 8 * 2 ** 30,
   unzippedBytes: 60e9,
   /** A workbook is read whole, unlike text. */
   workbookBytes: 800e6,

@@ -7,8 +7,9 @@ export function unreadable(message: string, cause?: unknown): TRPCError {
   return new TRPCError({ code: "BAD_REQUEST", message, cause });
 }
 
-const WORDS: Record<keyof typeof TABLE_LIMITS, (limit: number) => string> = {
-  fileBytes: (limit) => `is over ${limit / 1e9} GB. Zip it, or split it`,
+type Limit = Exclude<keyof typeof TABLE_LIMITS, "fileBytes">;
+
+const WORDS: Record<Limit, (limit: number) => string> = {
   unzippedBytes: (limit) => `unzips to over ${limit / 1e9} GB. Split it`,
   workbookBytes: (limit) =>
     `is a workbook that unzips to over ${limit / 1e6} MB. Save it as CSV`,
@@ -17,10 +18,7 @@ const WORDS: Record<keyof typeof TABLE_LIMITS, (limit: number) => string> = {
     `has over ${limit.toLocaleString("en-US")} columns. Remove some`,
 };
 
-export function checkLimit(
-  name: keyof typeof TABLE_LIMITS,
-  amount: number,
-): void {
+export function checkLimit(name: Limit, amount: number): void {
   if (amount > TABLE_LIMITS[name])
     throw unreadable(
       `This file ${WORDS[name](TABLE_LIMITS[name])} and try again.`,

@@ -49,6 +49,8 @@ export async function startTestServer({
   const api = await startApi({
     settings: readSettings({
       PUBLIC_URL: listener.url,
+      // No test may reach the real Census server.
+      CENSUS_URL: listener.url,
       LOG_LEVEL: "error",
       ...environment,
     }),

@@ -4,6 +4,7 @@ import {
   boolean,
   date,
   doublePrecision,
+  index,
   integer,
   pgTable,
   smallint,
@@ -29,6 +30,10 @@ export const voter = pgTable(
     /** Dense within the campaign and never reused: the voter's place in lists and in the index. */
     ordinal: integer().notNull(),
     externalId: text(),
+    /** Set where `externalId` is a VANID. A column named only VANID may be of either VAN database. */
+    idKind: text({ enum: ["van_my_voters", "van"] }),
+    /** A hash of name and address as the file had them, by which a row without an id finds its voter. */
+    matchKey: uuid(),
     firstName: text().notNull(),
     lastName: text().notNull(),
     dob: date(),
@@ -53,6 +58,8 @@ export const voter = pgTable(
     phone: text(),
     sparePhones: textList(),
     voteHistoryCount: smallint(),
+    /** The elections read from vote history files, which may come in parts. */
+    votedIn: text().array(),
     supportScore: smallint(),
     alreadyVoted: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
@@ -65,6 +72,10 @@ export const voter = pgTable(
     ...keyedByCampaign(table, table.id),
     unique("voter_ordinal").on(table.campaignId, table.ordinal),
     unique("voter_external_id").on(table.campaignId, table.externalId),
+    index("voter_match_key").on(table.campaignId, table.matchKey),
+    index("voter_zip_only")
+      .on(table.campaignId, table.zip)
+      .where(sql`placement = 'zip' and active`),
   ],
 );
 

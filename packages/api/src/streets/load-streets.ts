@@ -1,0 +1,115 @@
+import { randomUUID } from "node:crypto";
+import { and, eq } from "drizzle-orm";
+
+import { insertRows } from "@field/db";
+import type { CampaignScope } from "@field/db";
+import { streetCounty, streetEdge } from "@field/db/schema/streets";
+import type { County } from "@field/geo/counties";
+import { GeoFileError } from "@field/geo/files/geo-file-error";
+import { readStreetFile } from "@field/geo/streets/read-street-file";
+import type { FileEdge } from "@field/geo/streets/read-street-file";
+import { streetRoot } from "@field/geo/streets/street-sides";
+import { boundsOfPoints } from "@field/rules/bounds";
+
+import { refuse } from "../errors";
+import type { Transact } from "../services";
+import { placeZipVoters } from "./place-zip-voters";
+
+export interface LoadedStreets {
+  county: County;
+  edges: number;
+  /** Voters who had only their ZIP area, and are now on a street. */
+  placed: number;
+}
+
+const EDGES_AT_ONCE = 1_000;
+
+/** Adds or replaces one county's streets from a Census ADDRFEAT zip. */
+export async function loadStreets(
+  transact: Transact,
+  zip: Uint8Array,
+): Promise<LoadedStreets> {
+  const { county, edges } = readOrRefuse(zip);
+  const loadId = randomUUID();
+  const drawn = new Set<string>();
+  const toRow = (
+    { blockId, left, right, ...edge }: FileEdge,
+    position: number,
+  ) => {
+    const [west, south, east, north] = boundsOfPoints(edge.line);
+    const isFirstOfBlock = !drawn.has(blockId);
+    drawn.add(blockId);
+    return {
+      ...edge,
+      loadId,
+      position,
+      root: streetRoot(edge.name),
+      leftRange: left,
+      rightRange: right,
+      drawn: isFirstOfBlock,
+      west,
+      south,
+      east,
+      north,
+    };
+  };
+
+  for (let start = 0; start < edges.length; start += EDGES_AT_ONCE) {
+    const rows = edges
+      .slice(start, start + EDGES_AT_ONCE)
+      .map((edge, at) => toRow(edge, start + at));
+    await transact((scope) =>
+      insertRows(
+        scope,
+        streetEdge,
+        rows.map((row) => ({ ...row, campaignId: scope.campaignId })),
+      ),
+    );
+  }
+  await transact((scope) =>
+    switchTo(scope, { fips: county.fips, loadId, edgeCount: edges.length }),
+  );
+  return {
+    county,
+    edges: edges.length,
+    placed: await placeZipVoters(transact),
+  };
+}
+
+function readOrRefuse(zip: Uint8Array): ReturnType<typeof readStreetFile> {
+  try {
+    return readStreetFile(zip);
+  } catch (error) {
+    throw error instanceof GeoFileError
+      ? refuse("BAD_REQUEST", error.message)
+      : error;
+  }
+}
+
+async function switchTo(
+  { db, campaignId, now }: CampaignScope,
+  load: { fips: string; loadId: string; edgeCount: number },
+): Promise<void> {
+  const [replaced] = await db
+    .delete(streetCounty)
+    .where(
+      and(
+        eq(streetCounty.campaignId, campaignId),
+        eq(streetCounty.fips, load.fips),
+      ),
+    )
+    .returning();
+  if (replaced)
+    await db
+      .delete(streetEdge)
+      .where(
+        and(
+          eq(streetEdge.campaignId, campaignId),
+          eq(streetEdge.loadId, replaced.loadId),
+        ),
+      );
+  await db
+    .insert(streetCounty)
+    .values({ ...load, campaignId, loadedAt: now })
+    .onConflictDoNothing();
+}

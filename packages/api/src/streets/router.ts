@@ -1,0 +1,55 @@
+import { countyByFips } from "@field/geo/counties";
+import { countySchema } from "@field/validators/imports";
+
+import { recordAction } from "../audit";
+import { found } from "../errors";
+import { receiveWholeUpload } from "../files";
+import { fetchStreetFile, MAX_STREET_FILE_BYTES } from "../providers/census";
+import type { Transact } from "../services";
+import { memberProcedure, rest, router } from "../trpc";
+import { listCounties } from "./list-counties";
+import { loadStreets } from "./load-streets";
+
+const admin = memberProcedure("admin");
+
+async function addStreets(
+  { transact, member }: { transact: Transact; member: { id: string } },
+  zip: Uint8Array,
+) {
+  const loaded = await loadStreets(transact, zip);
+  const { name, state } = loaded.county;
+  await transact((scope) =>
+    recordAction(
+      scope,
+      member.id,
+      "import",
+      `Added the streets of ${name}, ${state}`,
+    ),
+  );
+  return loaded;
+}
+
+export const streetsRouter = router({
+  list: admin
+    .meta(rest("GET", "/streets"))
+    .query(async ({ ctx }) => ({ counties: await ctx.transact(listCounties) })),
+
+  upload: admin.meta(rest("POST", "/streets")).mutation(async ({ ctx }) => {
+    const { file } = await receiveWholeUpload(
+      ctx.request,
+      MAX_STREET_FILE_BYTES,
+    );
+    return addStreets(ctx, file);
+  }),
+
+  fetch: admin
+    .meta(rest("POST", "/streets/census"))
+    .input(countySchema)
+    .mutation(async ({ ctx, input }) => {
+      const { fips } = found(countyByFips(input.fips), "county");
+      return addStreets(
+        ctx,
+        await fetchStreetFile(ctx.services.settings, fips),
+      );
+    }),
+});

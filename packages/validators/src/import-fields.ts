@@ -1,0 +1,100 @@
+// Free of zod, so that the app can use these without loading it.
+
+/** What a column of a voter file can be, with its name on the mapping screen. */
+export const IMPORT_FIELD_LABELS = {
+  externalId: "Voter id",
+  firstName: "First name",
+  lastName: "Last name",
+  fullName: "Full name",
+  address: "Home address",
+  unit: "Unit",
+  city: "City",
+  state: "State",
+  zip: "ZIP",
+  lat: "Latitude",
+  lng: "Longitude",
+  dob: "Date or year of birth",
+  age: "Age",
+  gender: "Gender",
+  party: "Party",
+  phone: "Phones",
+  precinct: "Precinct",
+  county: "County or town of the precinct",
+  district: "District",
+  supportScore: "Support score",
+  voteHistoryCount: "Number of votes cast",
+  alreadyVoted: "Already voted",
+  status: "Registration status",
+  deceased: "Deceased",
+  protected: "Protected record",
+  electionList: "List of elections voted in",
+  electionDate: "Election date",
+  electionType: "Election type",
+  voteMethod: "How they voted",
+} as const;
+
+export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
+export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as [
+  ImportField,
+  ...ImportField[],
+];
+
+/** Fields that take several columns: joined in order, or for phones the first and its spares. */
+export const MANY_COLUMN_FIELDS: readonly ImportField[] = [
+  "address",
+  "unit",
+  "phone",
+  "county",
+];
+
+/** The columns, by name, that feed each field. */
+export type Mapping = Partial<Record<ImportField, string[]>>;
+
+export const DATE_ORDERS = ["month_first", "day_first"] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const SUPPORT_SCALES = [
+  "percent",
+  "fraction",
+  "five_is_strong",
+  "one_is_strong",
+] as const;
+export type SupportScale = (typeof SUPPORT_SCALES)[number];
+
+export interface ImportChoices {
+  dateOrder?: DateOrder;
+  supportScale?: SupportScale;
+  /** The elections that count towards vote history. Left out, the last four generals. */
+  elections?: string[];
+  keepOnly?: { column: string; values: string[] };
+}
+
+export const IMPORT_STATUSES = [
+  "mapping",
+  "running",
+  "done",
+  "failed",
+] as const;
+export type ImportStatus = (typeof IMPORT_STATUSES)[number];
+
+export const EMPTY_TALLY = {
+  created: 0,
+  updated: 0,
+  rejected: 0,
+  /** Of the rejected: on a street that the loaded county lacks. */
+  unknownStreet: 0,
+  placedByZip: 0,
+  removed: 0,
+  deceased: 0,
+  protected: 0,
+  /** Of those three: voters that the campaign already had. */
+  madeInactive: 0,
+  filteredOut: 0,
+  /** Vote history rows for people that the campaign does not have. */
+  otherVoters: 0,
+  unusablePhone: 0,
+  unusableBirth: 0,
+  unusableScore: 0,
+  unusableCoordinates: 0,
+};
+export type ImportTally = typeof EMPTY_TALLY;
