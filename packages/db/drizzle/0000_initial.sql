@@ -197,6 +197,94 @@ CREATE TABLE "notice" (
 );
 --> statement-breakpoint
 ALTER TABLE "notice" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "do_not_call" (
+	"campaign_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"source" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"member_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "do_not_call_campaign_id_phone_pk" PRIMARY KEY("campaign_id","phone")
+);
+--> statement-breakpoint
+ALTER TABLE "do_not_call" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "handout" (
+	"campaign_id" uuid NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"voter_ordinal" integer NOT NULL,
+	"phone" text NOT NULL,
+	"call_id" uuid NOT NULL,
+	"script_version_id" uuid NOT NULL,
+	"handed_at" timestamp with time zone NOT NULL,
+	"skipped_until" timestamp with time zone,
+	CONSTRAINT "handout_campaign_id_assignment_id_member_id_voter_ordinal_phone_pk" PRIMARY KEY("campaign_id","assignment_id","member_id","voter_ordinal","phone")
+);
+--> statement-breakpoint
+ALTER TABLE "handout" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "phone_assignment" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"list_id" uuid NOT NULL,
+	"script_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"queue_order" text NOT NULL,
+	"rest_hours" double precision NOT NULL,
+	"max_tries" smallint NOT NULL,
+	"hourly_cap" integer NOT NULL,
+	"calling_hours" jsonb,
+	"pass_started_at" timestamp with time zone,
+	"voter_count" integer DEFAULT 0 NOT NULL,
+	"time_zones" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "phone_assignment_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "phone_assignment" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "phone_caller" (
+	"campaign_id" uuid NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"last_seen_at" timestamp with time zone NOT NULL,
+	"active_until" timestamp with time zone NOT NULL,
+	"hour_ends_at" timestamp with time zone NOT NULL,
+	"drawn_this_hour" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "phone_caller_campaign_id_assignment_id_member_id_pk" PRIMARY KEY("campaign_id","assignment_id","member_id")
+);
+--> statement-breakpoint
+ALTER TABLE "phone_caller" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "phone_hold" (
+	"campaign_id" uuid NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"call_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"held_until" timestamp with time zone NOT NULL,
+	"dialled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "phone_hold_campaign_id_phone_pk" PRIMARY KEY("campaign_id","phone")
+);
+--> statement-breakpoint
+ALTER TABLE "phone_hold" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "queue_entry" (
+	"campaign_id" uuid NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"voter_ordinal" integer NOT NULL,
+	"priority" integer NOT NULL,
+	"phone" text,
+	"time_zone" text NOT NULL,
+	"finished" text,
+	"due_at" timestamp with time zone,
+	"wakes_at" timestamp with time zone,
+	"call_back_by" uuid,
+	"tries" smallint DEFAULT 0 NOT NULL,
+	"scored" boolean NOT NULL,
+	"attempted" boolean DEFAULT false NOT NULL,
+	"contacted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "queue_entry_campaign_id_assignment_id_voter_ordinal_pk" PRIMARY KEY("campaign_id","assignment_id","voter_ordinal")
+);
+--> statement-breakpoint
+ALTER TABLE "queue_entry" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "script" (
 	"campaign_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -323,15 +411,24 @@ ALTER TABLE "auth_session" ADD CONSTRAINT "auth_session_user_id_auth_user_id_fk"
 ALTER TABLE "user_campaign" ADD CONSTRAINT "user_campaign_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt" ADD CONSTRAINT "attempt_campaign_id_voter_id_voter_campaign_id_id_fk" FOREIGN KEY ("campaign_id","voter_id") REFERENCES "public"."voter"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_rejection" ADD CONSTRAINT "import_rejection_campaign_id_import_id_voter_import_campaign_id_id_fk" FOREIGN KEY ("campaign_id","import_id") REFERENCES "public"."voter_import"("campaign_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "phone_assignment" ADD CONSTRAINT "phone_assignment_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "script_version" ADD CONSTRAINT "script_version_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignee" ADD CONSTRAINT "assignee_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_account_user_id_index" ON "auth_account" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_session_user_id_index" ON "auth_session" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_verification_identifier_index" ON "auth_verification" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "attempt_voter" ON "attempt" USING btree ("campaign_id","voter_id");--> statement-breakpoint
+CREATE INDEX "attempt_number" ON "attempt" USING btree ("campaign_id","phone_dialled") WHERE phone_dialled is not null;--> statement-breakpoint
+CREATE INDEX "attempt_member" ON "attempt" USING btree ("campaign_id","member_id","assignment_id");--> statement-breakpoint
+CREATE INDEX "attempt_supersedes" ON "attempt" USING btree ("campaign_id","supersedes") WHERE supersedes is not null;--> statement-breakpoint
 CREATE INDEX "attempt_assignment" ON "attempt" USING btree ("campaign_id","assignment_id","captured_at");--> statement-breakpoint
 CREATE INDEX "audit_entry_time" ON "audit_entry" USING btree ("campaign_id","created_at");--> statement-breakpoint
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
+CREATE INDEX "phone_hold_caller" ON "phone_hold" USING btree ("campaign_id","assignment_id","member_id");--> statement-breakpoint
+CREATE INDEX "queue_entry_phone" ON "queue_entry" USING btree ("campaign_id","phone","assignment_id") WHERE phone is not null;--> statement-breakpoint
+CREATE INDEX "queue_entry_ready" ON "queue_entry" USING btree ("campaign_id","assignment_id","time_zone","priority","voter_ordinal") WHERE finished is null and wakes_at is null;--> statement-breakpoint
+CREATE INDEX "queue_entry_waiting" ON "queue_entry" USING btree ("campaign_id","assignment_id","time_zone","wakes_at") WHERE finished is null and wakes_at is not null;--> statement-breakpoint
+CREATE INDEX "queue_entry_progress" ON "queue_entry" USING btree ("campaign_id","assignment_id","contacted") WHERE attempted;--> statement-breakpoint
 CREATE INDEX "street_edge_root" ON "street_edge" USING btree ("campaign_id","root");--> statement-breakpoint
 CREATE INDEX "street_edge_bounds" ON "street_edge" USING btree ("campaign_id","south","north","west","east");--> statement-breakpoint
 CREATE INDEX "voter_match_key" ON "voter" USING btree ("campaign_id","match_key");--> statement-breakpoint
@@ -346,6 +443,12 @@ CREATE POLICY "own_campaign" ON "import_rejection" AS PERMISSIVE FOR ALL TO publ
 CREATE POLICY "own_campaign" ON "voter_import" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "saved_list" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "notice" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "do_not_call" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "handout" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "phone_assignment" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "phone_caller" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "phone_hold" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "queue_entry" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "script" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "script_version" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "street_county" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

@@ -53,6 +53,17 @@ export const attempt = pgTable(
     ...keyedByCampaign(table, table.id),
     belongsTo(table, table.voterId, voter),
     index("attempt_voter").on(table.campaignId, table.voterId),
+    index("attempt_number")
+      .on(table.campaignId, table.phoneDialled)
+      .where(sql`phone_dialled is not null`),
+    index("attempt_member").on(
+      table.campaignId,
+      table.memberId,
+      table.assignmentId,
+    ),
+    index("attempt_supersedes")
+      .on(table.campaignId, table.supersedes)
+      .where(sql`supersedes is not null`),
     index("attempt_assignment").on(
       table.campaignId,
       table.assignmentId,
