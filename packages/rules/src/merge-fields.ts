@@ -6,7 +6,11 @@ export const MERGE_FIELDS = {
   lastName: { label: "Voter's last name", isName: true, otherwise: "" },
   city: { label: "Voter's city", isName: true, otherwise: "your area" },
   precinct: { label: "Precinct", isName: false, otherwise: "your precinct" },
-  callerName: { label: "Your name", isName: true, otherwise: "a volunteer" },
+  callerName: {
+    label: "Volunteer's name",
+    isName: true,
+    otherwise: "a volunteer",
+  },
   campaignName: { label: "Campaign", isName: false, otherwise: "the campaign" },
 } as const;
 

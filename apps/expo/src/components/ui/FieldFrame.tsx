@@ -7,8 +7,8 @@ import { Text } from "./Text";
 
 export interface FieldFrameProps {
   label: string;
-  /** `strong` for a question that is read aloud. */
-  labelVariant?: "smallStrong" | "strong";
+  /** `strong` for a question that is read aloud; `hidden` where a heading already names the input. */
+  labelVariant?: "smallStrong" | "strong" | "hidden";
   hint?: string;
   error?: string | null;
 }
@@ -22,7 +22,7 @@ export function FieldFrame({
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.frame}>
-      <Text variant={labelVariant}>{label}</Text>
+      {labelVariant !== "hidden" && <Text variant={labelVariant}>{label}</Text>}
       {children}
       {error ? (
         <Text variant="small" tone="error" role="alert">

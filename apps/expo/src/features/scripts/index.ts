@@ -2,3 +2,4 @@ export { QuestionsForm } from "./QuestionsForm";
 export { ScriptForm } from "./ScriptForm";
 export { ScriptText } from "./ScriptText";
 export { useMergeValues } from "./use-merge-values";
+export { VoicemailText } from "./VoicemailText";

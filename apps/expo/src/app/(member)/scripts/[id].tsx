@@ -1,0 +1,1 @@
+export { ScriptEditorScreen as default } from "~/features/scripts/editor/ScriptEditorScreen";
