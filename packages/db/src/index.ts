@@ -1,3 +1,4 @@
+export { advanceCounter } from "./advance-counter";
 export { errorCode, isOutage } from "./database-error";
 export { vacuumEmbedded } from "./embedded/vacuum";
 export { inCampaign, type CampaignScope } from "./in-campaign";

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { advanceCounter } from "./advance-counter";
 import type { CampaignScope } from "./in-campaign";
 import { insertRows } from "./insert-rows";
 import { voter } from "./schema/voters";
@@ -15,12 +16,7 @@ export async function reserveOrdinals(
   scope: CampaignScope,
   count: number,
 ): Promise<number> {
-  const [counter] = await scope.sql<{ value: number }>(
-    `insert into counter (campaign_id, name, value) values ($1, 'voter_ordinal', $2)
-     on conflict (campaign_id, name) do update set value = counter.value + excluded.value returning value`,
-    [scope.campaignId, count],
-  );
-  return counter!.value - count;
+  return (await advanceCounter(scope, "voter_ordinal", count)) - count;
 }
 
 /** Adds voters that are known to be new. */

@@ -18,22 +18,26 @@ const nameSchema = z
   .max(MAP_LIMITS.nameLength);
 const labelFieldSchema = z.string().min(1).max(200);
 
-export const previewLayerSchema = z.object({ file: z.file() });
-
-export const createLayerSchema = previewLayerSchema.extend({
+/** The form fields that come with a boundary file. */
+export const createLayerSchema = z.object({
   name: nameSchema,
   kind: z.enum(LAYER_KINDS),
   labelField: labelFieldSchema.optional(),
   linkedTo: z.enum(LAYER_KINDS).optional(),
 });
 
-export const updateLayerSchema = z.object({
-  id: z.uuid(),
+export type NewLayer = z.infer<typeof createLayerSchema>;
+
+export const uploadedLayerSchema = z.object({ id: z.uuid() });
+
+export const updateLayerSchema = uploadedLayerSchema.extend({
   name: nameSchema.optional(),
   labelField: labelFieldSchema.optional(),
   /** Null places voters by position alone. */
   linkedTo: z.enum(LAYER_KINDS).nullish(),
 });
+
+export type LayerChanges = z.infer<typeof updateLayerSchema>;
 
 export const layerShapesSchema = z.object({
   id: layerIdSchema,
@@ -92,7 +96,7 @@ export interface LayerReport {
   unplaced: number;
   /** Placed by the file's value, while their pin lies elsewhere. */
   disagreeing: number;
-  /** Values of the linked column that name no single shape; their voters are placed by position. */
+  /** Values of the linked column that name no shape; their voters are placed by position. */
   unmatchedValues: { value: string; voters: number }[];
 }
 

@@ -113,6 +113,7 @@ export interface Voter {
   address: string;
   unit: string | null;
   city: string | null;
+  state: string | null;
   zip: string | null;
   lat: number;
   lng: number;

@@ -13,6 +13,9 @@ export const savedList = pgTable(
     count: integer().notNull(),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
+    refreshedAt: instant(),
+    /** Rises whenever the voters change, so that an index knows to read them again. */
+    revision: integer().notNull().default(0),
   },
   (table) => keyedByCampaign(table, table.id),
 );

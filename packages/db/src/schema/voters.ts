@@ -84,7 +84,7 @@ export const counter = pgTable(
   "counter",
   {
     campaignId: uuid().notNull(),
-    name: text({ enum: ["voter_ordinal", "voter_change"] }).notNull(),
+    name: text({ enum: ["voter_ordinal", "voter_change", "layer"] }).notNull(),
     value: bigint({ mode: "number" }).notNull(),
   },
   (table) => keyedByCampaign(table, table.name),

@@ -7,7 +7,7 @@ export interface Boundary {
 }
 
 export const BOUNDARY_LIMITS = {
-  fileBytes: 60e6,
+  fileBytes: 60 * 2 ** 20,
   unzippedBytes: 200e6,
   areas: 30_000,
   vertices: 3_000_000,

@@ -16,11 +16,6 @@ const SHP_FILE_CODE = "0,0,39,10";
 
 /** Reads a boundary file, judging its format by its content. Throws a `GeoFileError` that names the cause. */
 export function readBoundaries(bytes: Uint8Array): Boundary[] {
-  if (bytes.length > BOUNDARY_LIMITS.fileBytes) {
-    throw new GeoFileError(
-      `This file is over ${BOUNDARY_LIMITS.fileBytes / 1e6} MB. Zip it, or export only your own county or district.`,
-    );
-  }
   return toBoundaries(isZip(bytes) ? readZip(bytes) : readText(bytes));
 }
 

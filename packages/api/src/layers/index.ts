@@ -1,0 +1,1 @@
+export { addLayer } from "./add-layer";

@@ -1,0 +1,92 @@
+import { z } from "zod";
+
+import { BOUNDARY_LIMITS } from "@field/geo/boundaries/boundary";
+import type { LayerPreview } from "@field/validators/layers";
+import {
+  createLayerSchema,
+  layerIdSchema,
+  layerShapesSchema,
+  updateLayerSchema,
+  uploadedLayerSchema,
+} from "@field/validators/layers";
+
+import { describeZodError, refuse } from "../errors";
+import { receiveWholeUpload } from "../files";
+import { memberProcedure, rest, router } from "../trpc";
+import type { IndexReader } from "../voter-index";
+import { openIndex } from "../voter-index";
+import { addLayer } from "./add-layer";
+import { describeFields } from "./describe-fields";
+import { layerShapes } from "./layer-shapes";
+import { listLayers } from "./list-layers";
+import { readUpload } from "./read-upload";
+import { reportLayer } from "./report-layer";
+import { removeLayer, updateLayer } from "./stored-layer";
+
+const admin = memberProcedure("admin");
+
+const indexOf = ({ services, member }: IndexReader) =>
+  openIndex(services, member.campaignId);
+
+export const layersRouter = router({
+  list: admin
+    .meta(rest("GET", "/layers"))
+    .query(async ({ ctx }) => listLayers(await indexOf(ctx))),
+
+  shapes: admin
+    .meta(rest("POST", "/layers/{id}/shapes"))
+    .input(layerShapesSchema)
+    .query(async ({ ctx, input }) => layerShapes(await indexOf(ctx), input)),
+
+  report: admin
+    .meta(rest("GET", "/layers/{id}"))
+    .input(z.object({ id: layerIdSchema }))
+    .query(async ({ ctx, input }) => reportLayer(await indexOf(ctx), input.id)),
+
+  preview: admin
+    .meta(rest("POST", "/layers/preview"))
+    .mutation(async ({ ctx }): Promise<LayerPreview> => {
+      const { file } = await receiveWholeUpload(
+        ctx.request,
+        BOUNDARY_LIMITS.fileBytes,
+      );
+      const geometry = readUpload(file);
+      const fields = describeFields(await indexOf(ctx), geometry.fields);
+      return {
+        areaCount: geometry.boundaries.length,
+        fields,
+        labelField: fields[0]?.name ?? null,
+      };
+    }),
+
+  create: admin.meta(rest("POST", "/layers")).mutation(async ({ ctx }) => {
+    const { file, fields } = await receiveWholeUpload(
+      ctx.request,
+      BOUNDARY_LIMITS.fileBytes,
+    );
+    const given = createLayerSchema.safeParse({
+      ...fields,
+      // A form sends a field that was left out as empty text.
+      labelField: fields.labelField === "" ? undefined : fields.labelField,
+      linkedTo: fields.linkedTo === "" ? undefined : fields.linkedTo,
+    });
+    if (!given.success)
+      throw refuse("BAD_REQUEST", describeZodError(given.error));
+    return addLayer(ctx, file, given.data);
+  }),
+
+  update: admin
+    .meta(rest("PATCH", "/layers/{id}"))
+    .input(updateLayerSchema)
+    .mutation(async ({ ctx, input }) => {
+      await updateLayer(ctx.transact, input);
+      return reportLayer(await indexOf(ctx), input.id);
+    }),
+
+  remove: admin
+    .meta(rest("DELETE", "/layers/{id}"))
+    .input(uploadedLayerSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => removeLayer(scope, ctx.member.id, input.id)),
+    ),
+});

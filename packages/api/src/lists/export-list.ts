@@ -1,0 +1,72 @@
+import { formatPhone } from "@field/rules/format-phone";
+import type { Voter } from "@field/validators/voters";
+
+import { recordAction } from "../audit";
+import type { RawReply } from "../context";
+import type { CsvCell } from "../files";
+import { csvDownload } from "../files";
+import type { Transact } from "../services";
+import { readListOrdinals } from "../voter-index";
+import { readVoters } from "../voters";
+import { readList } from "./read-lists";
+
+const VOTERS_PER_PAGE = 2_000;
+
+/** The API's field names, so that the file maps itself when it is imported again. */
+const COLUMNS = [
+  "externalId",
+  "firstName",
+  "lastName",
+  "dob",
+  "age",
+  "gender",
+  "party",
+  "address",
+  "unit",
+  "city",
+  "state",
+  "zip",
+  "lat",
+  "lng",
+  "precinct",
+  "district",
+  "phone",
+  "voteHistoryCount",
+  "supportScore",
+] as const satisfies (keyof Voter)[];
+
+function cellsOf(voter: Voter): CsvCell[] {
+  const shown = {
+    ...voter,
+    // A spreadsheet would read a leading plus sign as a formula.
+    phone: voter.phone && formatPhone(voter.phone),
+    // A ZIP area's point is not where the voter lives.
+    ...(voter.placement === "zip" && { lat: null, lng: null }),
+  };
+  return COLUMNS.map((column) => shown[column]);
+}
+
+export async function exportList(
+  transact: Transact,
+  memberId: string,
+  id: string,
+): Promise<RawReply> {
+  const { name, ordinals } = await transact(async (scope) => {
+    const { name } = await readList(scope, id);
+    await recordAction(
+      scope,
+      memberId,
+      "export",
+      `Exported the list "${name}"`,
+    );
+    return { name, ordinals: (await readListOrdinals(scope, id)) ?? [] };
+  });
+  async function* pages(): AsyncGenerator<CsvCell[][]> {
+    for (let from = 0; from < ordinals.length; from += VOTERS_PER_PAGE) {
+      const page = ordinals.slice(from, from + VOTERS_PER_PAGE);
+      const voters = await transact((scope) => readVoters(scope, page));
+      yield voters.filter(({ active }) => active).map(cellsOf);
+    }
+  }
+  return csvDownload(name, [...COLUMNS], pages());
+}

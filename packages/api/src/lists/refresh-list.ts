@@ -1,0 +1,84 @@
+import { sql } from "drizzle-orm";
+
+import { savedList } from "@field/db/schema/lists";
+import type { Filters } from "@field/validators/filters";
+import type { ListRefresh } from "@field/validators/lists";
+
+import { found, refuse } from "../errors";
+import type { Transact } from "../services";
+import type { IndexReader, VoterIndex } from "../voter-index";
+import { areaLayers, ordinalsOf, withFilters, without } from "../voter-index";
+import { readVoters } from "../voters";
+import { isList, readList } from "./read-lists";
+import { listMembers } from "./save-list";
+
+const VOTERS_SHOWN = 100;
+
+/** Runs a list's filters again, keeps the result, and says who came and went. */
+export async function refreshList(
+  reader: IndexReader & { transact: Transact },
+  id: string,
+): Promise<ListRefresh> {
+  const { filters } = await reader.transact((scope) => readList(scope, id));
+  if (!filters) {
+    throw refuse(
+      "BAD_REQUEST",
+      "This list was made from chosen voters, so it has no filters to run again.",
+    );
+  }
+  const { members, came, went } = await withFilters(
+    reader,
+    filters,
+    ({ index, matching }) => {
+      checkSourcesRemain(index, filters);
+      const before = found(
+        index.lists.find((list) => list.id === id),
+        "list",
+      ).members.bits;
+      return {
+        members: listMembers(ordinalsOf(matching)),
+        came: ordinalsOf(without(matching, before)),
+        went: ordinalsOf(without(before, matching)),
+      };
+    },
+  );
+
+  return reader.transact(async (scope) => {
+    await scope.db
+      .update(savedList)
+      .set({
+        ...members,
+        refreshedAt: scope.now,
+        revision: sql`${savedList.revision} + 1`,
+      })
+      .where(isList(scope, id));
+    const shown = async (ordinals: Int32Array) => ({
+      count: ordinals.length,
+      voters: await readVoters(scope, [...ordinals.subarray(0, VOTERS_SHOWN)]),
+    });
+    return {
+      count: members.count,
+      came: await shown(came),
+      went: await shown(went),
+    };
+  });
+}
+
+/** Without this, deleting a layer or another list would quietly empty or swell this one. */
+function checkSourcesRemain(
+  index: VoterIndex,
+  { areaIds = [], inLists = [], notInLists = [] }: Filters,
+): void {
+  const prefixes = areaLayers(index).map(({ info }) => info.areaPrefix);
+  const layerIsGone = areaIds.some(
+    (area) => !prefixes.some((prefix) => area.startsWith(prefix)),
+  );
+  const listIsGone = [...inLists, ...notInLists].some(
+    (id) => !index.lists.some((list) => list.id === id),
+  );
+  if (!layerIsGone && !listIsGone) return;
+  throw refuse(
+    "CONFLICT",
+    `This list's filters use a ${layerIsGone ? "map layer" : "list"} that has been deleted. Open it on the map and save it again.`,
+  );
+}

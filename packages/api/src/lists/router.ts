@@ -1,0 +1,77 @@
+import { savedList } from "@field/db/schema/lists";
+import {
+  createListSchema,
+  listIdSchema,
+  renameListSchema,
+} from "@field/validators/lists";
+
+import { recordAction } from "../audit";
+import { memberProcedure, rest, router } from "../trpc";
+import { matchingOrdinals } from "../voter-index";
+import { exportList } from "./export-list";
+import { isList, readList, readLists } from "./read-lists";
+import { refreshList } from "./refresh-list";
+import { saveList } from "./save-list";
+
+const admin = memberProcedure("admin");
+
+export const listsRouter = router({
+  list: memberProcedure("admin", "finance")
+    .meta(rest("GET", "/lists"))
+    .query(async ({ ctx }) => ({ lists: await ctx.transact(readLists) })),
+
+  get: admin
+    .meta(rest("GET", "/lists/{id}"))
+    .input(listIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => readList(scope, input.id)),
+    ),
+
+  create: admin
+    .meta(rest("POST", "/lists"))
+    .input(createListSchema)
+    .mutation(async ({ ctx, input }) => {
+      const ordinals = await matchingOrdinals(ctx, input.filters);
+      return ctx.transact((scope) =>
+        saveList(scope, { ...input, ordinals, createdBy: ctx.member.id }),
+      );
+    }),
+
+  rename: admin
+    .meta(rest("PATCH", "/lists/{id}"))
+    .input(renameListSchema)
+    .mutation(({ ctx, input: { id, name } }) =>
+      ctx.transact(async (scope) => {
+        await scope.db.update(savedList).set({ name }).where(isList(scope, id));
+        return readList(scope, id);
+      }),
+    ),
+
+  refresh: admin
+    .meta(rest("POST", "/lists/{id}/refresh"))
+    .input(listIdSchema)
+    .mutation(({ ctx, input }) => refreshList(ctx, input.id)),
+
+  export: admin
+    .meta(rest("GET", "/lists/{id}/export"))
+    .input(listIdSchema)
+    .query(async ({ ctx, input }) =>
+      ctx.replyRaw(await exportList(ctx.transact, ctx.member.id, input.id)),
+    ),
+
+  remove: admin
+    .meta(rest("DELETE", "/lists/{id}"))
+    .input(listIdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        const { name } = await readList(scope, input.id);
+        await scope.db.delete(savedList).where(isList(scope, input.id));
+        await recordAction(
+          scope,
+          ctx.member.id,
+          "deletion",
+          `Deleted the list "${name}"`,
+        );
+      }),
+    ),
+});

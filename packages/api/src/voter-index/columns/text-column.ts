@@ -1,0 +1,32 @@
+import { ValueColumn } from "./value-column";
+
+export const naturalOrder = new Intl.Collator("en-US", {
+  numeric: true,
+  sensitivity: "base",
+});
+
+/** A column that voters can be sorted by. */
+export class TextColumn extends ValueColumn<string> {
+  #sortedCodes = new Int32Array(0);
+  #ranks = new Int32Array(1);
+
+  /** Each code's place in alphabetical order, from 1. Spellings that differ only in case or accents tie. */
+  ranks(): Int32Array {
+    if (this.#ranks.length === this.values.length) return this.#ranks;
+    const compare = (a: number, b: number): number =>
+      naturalOrder.compare(this.values[a]!, this.values[b]!);
+    // Starting from the last order makes the sort nearly linear when few values are new.
+    const codes = [...this.#sortedCodes];
+    while (codes.length < this.values.length - 1) codes.push(codes.length + 1);
+    codes.sort(compare);
+
+    this.#sortedCodes = Int32Array.from(codes);
+    this.#ranks = new Int32Array(this.values.length);
+    let rank = 0;
+    codes.forEach((code, at) => {
+      if (at === 0 || compare(codes[at - 1]!, code) !== 0) rank++;
+      this.#ranks[code] = rank;
+    });
+    return this.#ranks;
+  }
+}

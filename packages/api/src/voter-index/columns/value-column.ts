@@ -1,0 +1,134 @@
+import { LRUCache } from "lru-cache";
+
+import type { Bitset } from "./bitset";
+import { countBoth, emptyBitset, lowestOrdinal, setBit } from "./bitset";
+import { resized } from "./resized";
+
+type Codes = Uint8Array | Uint16Array | Int32Array;
+
+interface View<Value> {
+  accepts: (value: Value) => boolean;
+  bits: Bitset;
+}
+
+const MAX_VIEWS = 14;
+/** Up to this many values, a bitset for each counts faster than visiting the voters. */
+const FEW_VALUES = 8;
+
+/** One value or none for each voter, held as a code into a dictionary. Code 0 is "unknown". */
+export class ValueColumn<Value extends string | number> {
+  codes: Codes;
+  /** By code. */
+  readonly values: (Value | null)[] = [null];
+  readonly #uses: number[] = [0];
+  readonly #codeOf = new Map<Value, number>();
+  readonly #views = new LRUCache<string, View<Value>>({ max: MAX_VIEWS });
+
+  constructor(capacity = 0) {
+    this.codes = new Uint8Array(capacity);
+  }
+
+  grow(capacity: number): void {
+    this.codes = resized(this.codes, capacity);
+    for (const view of this.#views.values()) {
+      view.bits = resized(view.bits, capacity / 32);
+    }
+  }
+
+  get(ordinal: number): Value | null {
+    return this.values[this.codes[ordinal]!] ?? null;
+  }
+
+  set(ordinal: number, value: Value | null): void {
+    const code =
+      value === null ? 0 : (this.#codeOf.get(value) ?? this.#add(value));
+    const old = this.codes[ordinal]!;
+    if (code === old) return;
+    this.codes[ordinal] = code;
+    this.#uses[old]!--;
+    this.#uses[code]!++;
+    if (this.#views.size === 0) return;
+    for (const { bits, accepts } of this.#views.values()) {
+      setBit(bits, ordinal, value !== null && accepts(value));
+    }
+  }
+
+  /** The values that some voter has, with how many do. */
+  inUse(): Map<Value, number> {
+    return this.#byValue(this.#uses);
+  }
+
+  /** The voters whose value is known and accepted. */
+  select(accepts: (value: Value) => boolean): Bitset {
+    const wanted = new Uint8Array(this.values.length);
+    for (let code = 1; code < wanted.length; code++) {
+      wanted[code] = accepts(this.values[code]!) ? 1 : 0;
+    }
+    const { codes } = this;
+    const bits = emptyBitset(codes.length);
+    for (let at = 0; at < bits.length; at++) {
+      let word = 0;
+      for (let bit = 0; bit < 32; bit++) {
+        word |= wanted[codes[at * 32 + bit]!]! << bit;
+      }
+      bits[at] = word;
+    }
+    return bits;
+  }
+
+  /** Like `select`, but kept under a name and updated by each write. Do not change the result. */
+  view(name: string, accepts: (value: Value) => boolean): Bitset {
+    const view = this.#views.get(name) ?? {
+      accepts,
+      bits: this.select(accepts),
+    };
+    this.#views.set(name, view);
+    return view.bits;
+  }
+
+  known(): Bitset {
+    return this.view("known", () => true);
+  }
+
+  oneOf(values: readonly Value[]): Bitset {
+    const wanted = new Set(values);
+    return this.view(JSON.stringify(values), (value) => wanted.has(value));
+  }
+
+  /** How many of the voters have each value that is in use. */
+  tally(voters: Bitset): Map<Value, number> {
+    if (this.values.length <= FEW_VALUES + 1) {
+      return this.#byValue(
+        this.values.map((value) =>
+          value === null ? 0 : countBoth(voters, this.oneOf([value])),
+        ),
+      );
+    }
+    const { codes } = this;
+    const known = this.known();
+    const counts = new Int32Array(this.values.length);
+    for (let at = 0; at < voters.length; at++) {
+      for (let word = voters[at]! & known[at]!; word !== 0; word &= word - 1) {
+        counts[codes[lowestOrdinal(at, word)]!]!++;
+      }
+    }
+    return this.#byValue(counts);
+  }
+
+  #byValue(counts: ArrayLike<number>): Map<Value, number> {
+    const byValue = new Map<Value, number>();
+    for (let code = 1; code < this.values.length; code++) {
+      if (this.#uses[code]! > 0) byValue.set(this.values[code]!, counts[code]!);
+    }
+    return byValue;
+  }
+
+  #add(value: Value): number {
+    const code = this.values.push(value) - 1;
+    this.#codeOf.set(value, code);
+    this.#uses.push(0);
+    if (code === 2 ** 8) this.codes = new Uint16Array(this.codes);
+    if (code === 2 ** 16) this.codes = new Int32Array(this.codes);
+    return code;
+  }
+}

@@ -1,0 +1,36 @@
+export {
+  bitsetOf,
+  both,
+  countBits,
+  hasBit,
+  ordinalsOf,
+  without,
+  type Bitset,
+} from "./columns/bitset";
+export {
+  matchingOrdinals,
+  profileVoters,
+  withFilters,
+  type IndexReader,
+} from "./evaluate-filters";
+export {
+  geometryCache,
+  layerGeometry,
+  parseGeometry,
+  type LayerGeometry,
+} from "./layer-geometry";
+export { openIndex } from "./open-index";
+export {
+  areaLayers,
+  countByArea,
+  findLayer,
+  voterProblems,
+  type AreaLayer,
+} from "./reading/area-layers";
+export type { Evaluation } from "./reading/evaluate";
+export { householdDots } from "./reading/household-dots";
+export { matchText } from "./reading/match-text";
+export { pageOf } from "./reading/page-of";
+export { shadeAreas } from "./reading/shade-areas";
+export { readListOrdinals } from "./read-list-ordinals";
+export type { VoterIndex } from "./voter-index";

@@ -1,0 +1,45 @@
+import { buffer } from "node:stream/consumers";
+import { LRUCache } from "lru-cache";
+
+import type { Boundary } from "@field/geo/boundaries/boundary";
+import type { LabelField } from "@field/geo/boundaries/label-fields";
+import { labelFields } from "@field/geo/boundaries/label-fields";
+import { readBoundaries } from "@field/geo/boundaries/read-boundaries";
+import type { AreaFinder } from "@field/rules/point-in-polygon";
+import { areaFinder } from "@field/rules/point-in-polygon";
+
+import { readFile } from "../files";
+import type { Transact } from "../services";
+
+export interface LayerGeometry {
+  boundaries: Boundary[];
+  fields: LabelField[];
+  findArea: AreaFinder;
+}
+
+/** Full shapes are large and needed only to place voters or zoom in, so they are held briefly. By file id. */
+export const geometryCache = new LRUCache<string, LayerGeometry, Transact>({
+  max: 8,
+  ttl: 5 * 60_000,
+  ttlAutopurge: true,
+  updateAgeOnGet: true,
+  ignoreFetchAbort: true,
+  fetchMethod: async (fileId, _, { context }) =>
+    parseGeometry(await buffer(readFile(context, fileId))),
+});
+
+export function parseGeometry(bytes: Uint8Array): LayerGeometry {
+  const boundaries = readBoundaries(bytes);
+  return {
+    boundaries,
+    fields: labelFields(boundaries),
+    findArea: areaFinder(boundaries.map(({ shape }) => shape)),
+  };
+}
+
+export function layerGeometry(
+  transact: Transact,
+  fileId: string,
+): Promise<LayerGeometry> {
+  return geometryCache.forceFetch(fileId, { context: transact });
+}

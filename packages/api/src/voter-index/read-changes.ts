@@ -1,0 +1,17 @@
+import type { CampaignScope } from "@field/db";
+
+/** The voters changed after one version, up to another, in ascending order. Null if part of that log has been pruned. */
+export async function readChanges(
+  scope: CampaignScope,
+  after: number,
+  upTo: number,
+): Promise<number[] | null> {
+  const changes = await scope.prepared<{ ordinals: number[] }>(
+    `select to_json(ordinals) as ordinals from voter_change
+     where campaign_id = $1 and version > $2 and version <= $3`,
+    [scope.campaignId, after, upTo],
+  );
+  if (changes.length !== upTo - after) return null;
+  const changed = new Set(changes.flatMap(({ ordinals }) => ordinals));
+  return [...changed].sort((a, b) => a - b);
+}

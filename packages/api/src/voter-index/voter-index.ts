@@ -1,0 +1,161 @@
+import { setImmediate as yieldToOthers } from "node:timers/promises";
+
+import type { CampaignScope } from "@field/db";
+
+import type { Transact } from "../services";
+import { bitsetOf } from "./columns/bitset";
+import { FlagColumn } from "./columns/flag-column";
+import { ContactColumns } from "./contact-columns";
+import { layerGeometry } from "./layer-geometry";
+import { PlacedLayer } from "./placed-layer";
+import { readChanges } from "./read-changes";
+import type { LayerHead, ListHead } from "./read-head";
+import { readHead } from "./read-head";
+import { readListOrdinals } from "./read-list-ordinals";
+import { readQuestions } from "./read-questions";
+import { readVoterFacts } from "./read-voter-facts";
+import { VoterColumns } from "./voter-columns";
+
+/** Small enough that neither the one embedded connection nor the event loop is held for long. */
+const VOTERS_PER_READ = 4_000;
+const VOTERS_PER_TURN = 25_000;
+
+export interface IndexedList extends ListHead {
+  members: FlagColumn;
+}
+
+/**
+ * One campaign's voters as columns in memory. It changes only inside `catchUp`, and only by whole
+ * voters between awaits, so a reader that does not await sees a consistent state.
+ */
+export class VoterIndex {
+  readonly voters = new VoterColumns();
+  readonly contacts = new ContactColumns();
+  layers: PlacedLayer[] = [];
+  lists: IndexedList[] = [];
+  capacity = 0;
+  /** The change-log version at which a voter last came, went or moved. */
+  movedAt = 0;
+  #version: number | null = null;
+  #scriptVersions = 0;
+
+  constructor(readonly transact: Transact) {}
+
+  /** Applies everything committed so far. Calls must not overlap; after a failure the next one resumes. */
+  async catchUp(): Promise<void> {
+    const head = await this.#read(readHead);
+    this.#reserve(head.ordinals);
+    if (head.scriptVersions !== this.#scriptVersions) {
+      this.contacts.questions = await this.#read(readQuestions);
+      this.#scriptVersions = head.scriptVersions;
+    }
+    this.#keepLayers(head.layers);
+
+    const after = this.#version;
+    if (head.version !== after) {
+      const changed =
+        (after !== null &&
+          (await this.#read((scope) =>
+            readChanges(scope, after, head.version),
+          ))) ||
+        Array.from({ length: head.ordinals }, (_, ordinal) => ordinal);
+      for (let from = 0; from < changed.length; from += VOTERS_PER_READ) {
+        await this.#reload(
+          changed.slice(from, from + VOTERS_PER_READ),
+          head.version,
+        );
+      }
+      this.#version = head.version;
+    }
+
+    for (const layer of head.layers) await this.#addLayer(layer);
+    await this.#followLists(head.lists);
+  }
+
+  #read<Result>(
+    work: (scope: CampaignScope) => Promise<Result>,
+  ): Promise<Result> {
+    return this.transact(work, { readOnly: true });
+  }
+
+  #reserve(ordinals: number): void {
+    if (ordinals <= this.capacity) return;
+    this.capacity =
+      Math.ceil(Math.max(ordinals, this.capacity * 1.1) / 32) * 32;
+    const members = this.lists.map((list) => list.members);
+    for (const part of [
+      this.voters,
+      this.contacts,
+      ...this.layers,
+      ...members,
+    ]) {
+      part.grow(this.capacity);
+    }
+  }
+
+  async #reload(ordinals: number[], version: number): Promise<void> {
+    const facts = await this.#read((scope) => readVoterFacts(scope, ordinals));
+    const moved = ordinals.filter((ordinal) =>
+      this.voters.wouldMove(ordinal, facts.get(ordinal)),
+    );
+    const geometries = await Promise.all(
+      (moved.length > 0 ? this.layers : []).map(({ head }) =>
+        layerGeometry(this.transact, head.fileId),
+      ),
+    );
+
+    for (const ordinal of ordinals) {
+      const voter = facts.get(ordinal);
+      this.voters.set(ordinal, voter);
+      this.contacts.set(ordinal, voter?.attempts ?? []);
+    }
+    geometries.forEach((geometry, at) => {
+      for (const ordinal of moved) this.layers[at]!.place(ordinal, geometry);
+    });
+    if (moved.length > 0) this.movedAt = version;
+  }
+
+  /** Drops the layers that were deleted, relabelled or relinked. */
+  #keepLayers(heads: LayerHead[]): void {
+    this.layers = this.layers.filter((layer) => {
+      const { id, labelField, linkedTo } = layer.head;
+      const head = heads.find((other) => other.id === id);
+      if (head?.labelField !== labelField || head.linkedTo !== linkedTo)
+        return false;
+      layer.head = head;
+      return true;
+    });
+  }
+
+  async #addLayer(head: LayerHead): Promise<void> {
+    if (this.layers.some((layer) => layer.head.id === head.id)) return;
+    const geometry = await layerGeometry(this.transact, head.fileId);
+    const layer = new PlacedLayer(head, geometry, this.voters);
+    layer.grow(this.capacity);
+    for (let ordinal = 0; ordinal < this.capacity; ordinal++) {
+      if (ordinal % VOTERS_PER_TURN === 0) await yieldToOthers();
+      layer.place(ordinal, geometry);
+    }
+    this.layers = [...this.layers, layer].sort(
+      (a, b) => a.head.number - b.head.number,
+    );
+  }
+
+  async #followLists(heads: ListHead[]): Promise<void> {
+    const held = new Map(this.lists.map((list) => [list.id, list]));
+    const lists: IndexedList[] = [];
+    for (const head of heads) {
+      const old = held.get(head.id);
+      if (old?.revision === head.revision) {
+        lists.push({ ...head, members: old.members });
+        continue;
+      }
+      const ordinals = await this.#read((scope) =>
+        readListOrdinals(scope, head.id),
+      );
+      const members = new FlagColumn(bitsetOf(ordinals ?? [], this.capacity));
+      lists.push({ ...head, members });
+    }
+    this.lists = lists;
+  }
+}

@@ -1,0 +1,104 @@
+import type { CampaignScope } from "@field/db";
+import { voter } from "@field/db/schema/voters";
+import { buildingKey } from "@field/geo/address/parse-address";
+import { timeZoneAt } from "@field/geo/time-zone";
+import { normalizeGender, normalizeParty } from "@field/rules/party-and-gender";
+import type { VoterChanges } from "@field/validators/voter-correction";
+import type { Voter } from "@field/validators/voters";
+
+import { recordAction } from "../audit";
+import { refuse } from "../errors";
+import { toE164 } from "../phones";
+import { isVoter, lockVoter } from "./read-voters";
+import type { VoterRow } from "./to-voter";
+import { toVoter } from "./to-voter";
+
+const EARLIEST_BIRTH = "1900-01-01";
+
+/** Applies an admin's corrections, and notes each field so that a later import leaves it alone. */
+export async function correctVoter(
+  scope: CampaignScope,
+  memberId: string,
+  id: string,
+  given: VoterChanges,
+): Promise<Voter> {
+  const row = await lockVoter(scope, id);
+  const changes: VoterChanges = Object.fromEntries(
+    Object.entries(tidied(given, scope.now)).filter(
+      ([field, value]) =>
+        value !== undefined && value !== row[field as keyof VoterChanges],
+    ),
+  );
+  const fields = Object.keys(changes);
+  if (fields.length === 0) return toVoter(row, scope.now);
+
+  const { address, zip, dob } = { ...row, ...changes };
+  const moved = "address" in changes || "zip" in changes;
+  await recordAction(
+    scope,
+    memberId,
+    "change",
+    `Corrected a voter's ${fields.join(", ")}`,
+  );
+  return save(scope, row, {
+    ...changes,
+    ...("dob" in changes && {
+      birthYear: dob ? Number(dob.slice(0, 4)) : null,
+    }),
+    ...(moved && { buildingKey: buildingKey(address, zip) }),
+    correctedFields: [...new Set([...row.correctedFields, ...fields])],
+  });
+}
+
+/** The `admin` placement keeps the pin where it was put, through later imports. */
+export async function movePin(
+  scope: CampaignScope,
+  { id, lat, lng }: { id: string; lat: number; lng: number },
+): Promise<Voter> {
+  const row = await lockVoter(scope, id);
+  return save(scope, row, {
+    lat,
+    lng,
+    placement: "admin",
+    timeZone: timeZoneAt(lat, lng),
+  });
+}
+
+async function save(
+  scope: CampaignScope,
+  row: VoterRow,
+  changes: Partial<VoterRow>,
+): Promise<Voter> {
+  await scope.db.update(voter).set(changes).where(isVoter(scope, row.id));
+  scope.touchVoters([row.ordinal]);
+  return toVoter({ ...row, ...changes }, scope.now);
+}
+
+/** Spells values as an import would, so that they fall under the same chips. */
+function tidied(changes: VoterChanges, now: Date): VoterChanges {
+  const { dob, party, gender, phone } = changes;
+  if (dob && (dob < EARLIEST_BIRTH || dob > now.toISOString())) {
+    throw refuse(
+      "BAD_REQUEST",
+      "The birth date must be between 1900 and today.",
+    );
+  }
+  const tidy = {
+    party: party && normalizeParty(party),
+    gender: gender && normalizeGender(gender),
+    phone: phone && toE164(phone),
+  };
+  if (phone && !tidy.phone) {
+    throw refuse(
+      "BAD_REQUEST",
+      "That phone number cannot be dialled. Include the area code.",
+    );
+  }
+  if (gender && !tidy.gender) {
+    throw refuse(
+      "BAD_REQUEST",
+      "Enter Female, Male or Nonbinary, or leave the gender empty.",
+    );
+  }
+  return { ...changes, ...tidy };
+}

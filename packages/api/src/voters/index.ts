@@ -1,0 +1,2 @@
+export { readVoters } from "./read-voters";
+export { toVoter, type VoterRow } from "./to-voter";

@@ -1,0 +1,50 @@
+import type { SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { voter } from "@field/db/schema/voters";
+import type { Voter } from "@field/validators/voters";
+
+import { found } from "../errors";
+import type { VoterRow } from "./to-voter";
+import { toVoter } from "./to-voter";
+
+/** In the order given. Deleted voters are left out; inactive ones are not. */
+export async function readVoters(
+  { db, campaignId, now }: CampaignScope,
+  ordinals: readonly number[],
+): Promise<Voter[]> {
+  const rows = await db
+    .select()
+    .from(voter)
+    .where(
+      and(
+        eq(voter.campaignId, campaignId),
+        sql`${voter.ordinal} = any(${sql.param(ordinals)})`,
+      ),
+    );
+  const byOrdinal = new Map(
+    rows.map((row) => [row.ordinal, toVoter(row, now)]),
+  );
+  return ordinals.flatMap((ordinal) => byOrdinal.get(ordinal) ?? []);
+}
+
+export function isVoter(
+  { campaignId }: CampaignScope,
+  id: string,
+): SQL | undefined {
+  return and(eq(voter.campaignId, campaignId), eq(voter.id, id));
+}
+
+/** The voter's row, held against other writers until the transaction ends. */
+export async function lockVoter(
+  scope: CampaignScope,
+  id: string,
+): Promise<VoterRow> {
+  const [row] = await scope.db
+    .select()
+    .from(voter)
+    .where(isVoter(scope, id))
+    .for("update");
+  return found(row, "voter");
+}

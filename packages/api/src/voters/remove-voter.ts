@@ -1,0 +1,38 @@
+import { and, eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { attempt } from "@field/db/schema/attempts";
+import { voter } from "@field/db/schema/voters";
+
+import { recordAction } from "../audit";
+import { isVoter, lockVoter } from "./read-voters";
+
+/** Deletes a voter, unless attempts name them: history is kept, so they become inactive instead. */
+export async function removeVoter(
+  scope: CampaignScope,
+  memberId: string,
+  id: string,
+): Promise<"deleted" | "inactive"> {
+  const { db, campaignId } = scope;
+  const { ordinal, correctedFields } = await lockVoter(scope, id);
+  const attempts = await db.$count(
+    attempt,
+    and(eq(attempt.campaignId, campaignId), eq(attempt.voterId, id)),
+  );
+  scope.touchVoters([ordinal]);
+
+  if (attempts === 0) {
+    await db.delete(voter).where(isVoter(scope, id));
+    await recordAction(scope, memberId, "deletion", "Deleted a voter");
+    return "deleted";
+  }
+  await db
+    .update(voter)
+    .set({
+      active: false,
+      correctedFields: [...new Set([...correctedFields, "active"])],
+    })
+    .where(isVoter(scope, id));
+  await recordAction(scope, memberId, "deletion", "Marked a voter inactive");
+  return "inactive";
+}
