@@ -1,6 +1,5 @@
 import type { CampaignScope } from "@field/db";
 import { voter } from "@field/db/schema/voters";
-import { buildingKey } from "@field/geo/address/parse-address";
 import { timeZoneAt } from "@field/geo/time-zone";
 import { normalizeGender, normalizeParty } from "@field/rules/party-and-gender";
 import type { VoterChanges } from "@field/validators/voter-correction";
@@ -9,7 +8,10 @@ import type { Voter } from "@field/validators/voters";
 import { recordAction } from "../audit";
 import { refuse } from "../errors";
 import { toE164 } from "../phones";
+import type { Transact } from "../services";
+import type { Location } from "../streets";
 import { isVoter, lockVoter } from "./read-voters";
+import { relocate } from "./relocate";
 import type { VoterRow } from "./to-voter";
 import { toVoter } from "./to-voter";
 
@@ -17,10 +19,23 @@ const EARLIEST_BIRTH = "1900-01-01";
 
 /** Applies an admin's corrections, and notes each field so that a later import leaves it alone. */
 export async function correctVoter(
+  transact: Transact,
+  memberId: string,
+  id: string,
+  changes: VoterChanges,
+): Promise<Voter> {
+  const location = await relocate(transact, id, changes);
+  return transact((scope) =>
+    applyChanges(scope, memberId, id, changes, location),
+  );
+}
+
+async function applyChanges(
   scope: CampaignScope,
   memberId: string,
   id: string,
   given: VoterChanges,
+  location: Location | undefined,
 ): Promise<Voter> {
   const row = await lockVoter(scope, id);
   const changes: VoterChanges = Object.fromEntries(
@@ -32,8 +47,7 @@ export async function correctVoter(
   const fields = Object.keys(changes);
   if (fields.length === 0) return toVoter(row, scope.now);
 
-  const { address, zip, dob } = { ...row, ...changes };
-  const moved = "address" in changes || "zip" in changes;
+  const { dob } = changes;
   await recordAction(
     scope,
     memberId,
@@ -45,7 +59,7 @@ export async function correctVoter(
     ...("dob" in changes && {
       birthYear: dob ? Number(dob.slice(0, 4)) : null,
     }),
-    ...(moved && { buildingKey: buildingKey(address, zip) }),
+    ...location,
     correctedFields: [...new Set([...row.correctedFields, ...fields])],
   });
 }

@@ -81,8 +81,11 @@ export const votersRouter = router({
     .meta(rest("PATCH", "/voters/{id}"))
     .input(correctVoterSchema)
     .mutation(async ({ ctx, input }) => ({
-      voter: await ctx.transact((scope) =>
-        correctVoter(scope, ctx.member.id, input.id, input.changes),
+      voter: await correctVoter(
+        ctx.transact,
+        ctx.member.id,
+        input.id,
+        input.changes,
       ),
     })),
 
