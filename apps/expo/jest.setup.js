@@ -10,3 +10,10 @@ jest.mock(
 jest.mock("expo-crypto", () => ({
   getRandomValues: (array) => require("node:crypto").getRandomValues(array),
 }));
+jest.mock("~/platform/downloads-folder", () => ({ clearDownloads: jest.fn() }));
+jest.mock("~/platform/notifications", () => ({
+  enableNotifications: jest.fn(async () => undefined),
+  raiseNotification: jest.fn(async () => undefined),
+  onNotificationTap: () => () => undefined,
+}));
+jest.mock("~/platform/wake", () => ({ onWake: () => () => undefined }));

@@ -9,6 +9,7 @@ import {
 } from "react-native-safe-area-context";
 
 import { Column, useIsWide } from "~/components/ui";
+import { useNoticeAlerts } from "~/features/notices";
 import { syncNow, UnsyncedBanner } from "~/features/outbox";
 import { useSession } from "~/lib/session";
 import { onWake } from "~/platform/wake";
@@ -20,6 +21,7 @@ import { STACK_OPTIONS } from "./stack-options";
 function MemberFrame(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  useNoticeAlerts();
   useEffect(() => {
     void syncNow();
     return onWake(() => void syncNow());

@@ -8,11 +8,13 @@ import { StatusBar } from "expo-status-bar";
 import { Overlays } from "~/components/ui";
 import { queryClient } from "~/lib/api";
 import { useTypefaces } from "~/platform/fonts";
+import { keepOfflineCopy } from "~/platform/offline-copy";
 import { onWake } from "~/platform/wake";
 import { STACK_OPTIONS } from "./stack-options";
 
 export function RootLayout(): ReactElement | null {
   useEffect(() => onWake(() => focusManager.onFocus()), []);
+  useEffect(keepOfflineCopy, []);
   if (!useTypefaces()) return null;
   return (
     <QueryClientProvider client={queryClient}>

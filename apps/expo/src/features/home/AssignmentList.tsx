@@ -1,0 +1,43 @@
+// The member's assignments, or what to do while there are none.
+import type { ReactElement } from "react";
+
+import { EmptyState, QueryView, Section, Text } from "~/components/ui";
+import { useMember } from "~/lib/session";
+import { AssignmentCard } from "./AssignmentCard";
+import { useAssignments } from "./use-assignments";
+
+const NO_WORK = {
+  admin:
+    "Phone banks, turfs and petitions that you assign to yourself appear here.",
+  finance: "Calls or doors that an organizer assigns to you appear here.",
+};
+
+export function AssignmentList(): ReactElement {
+  const { role } = useMember();
+  const query = useAssignments();
+  return (
+    <Section label="Your assignments">
+      <QueryView query={query}>
+        {({ assignments }) =>
+          assignments.length > 0 ? (
+            assignments.map((assignment, place) => (
+              <AssignmentCard
+                key={assignment.id}
+                assignment={assignment}
+                isFirst={place === 0}
+              />
+            ))
+          ) : role === "volunteer" ? (
+            <EmptyState
+              icon="coffee"
+              title="Nothing assigned yet"
+              message="Your organizer can see that you're waiting. Work appears here as soon as it is ready."
+            />
+          ) : (
+            <Text tone="muted">{NO_WORK[role]}</Text>
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { router } from "expo-router";
+
+import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
+import { NoticeList } from "~/features/notices";
+import { useMember } from "~/lib/session";
+import { corner, TOUCH_SIZE } from "~/styles";
+import { AssignmentList } from "./AssignmentList";
+import { SetupChecklist } from "./SetupChecklist";
+import { Shortcuts } from "./Shortcuts";
+
+export function HomeScreen(): ReactElement {
+  const { displayName, campaignName, photoUrl, role } = useMember();
+  const [firstName] = displayName.split(" ");
+  return (
+    <Screen
+      title={`Hello, ${firstName}`}
+      emphasis={firstName}
+      subtitle={campaignName}
+      width="wide"
+      actions={
+        <Touchable
+          aria-label="Your account"
+          onPress={() => router.dismissTo("/profile")}
+          style={styles.avatar}
+        >
+          <Avatar name={displayName} photoUrl={photoUrl} size={TOUCH_SIZE} />
+        </Touchable>
+      }
+    >
+      <TwoPane
+        rightWidth={360}
+        left={
+          <>
+            {role === "admin" && <SetupChecklist />}
+            <AssignmentList />
+          </>
+        }
+        right={
+          <>
+            <NoticeList />
+            <Shortcuts />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ avatar: { borderRadius: corner.pill } });

@@ -1,0 +1,38 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import { useOnSynced } from "~/features/outbox";
+import type { RouterOutputs } from "~/lib/api";
+import { queryClient, rest, trpc } from "~/lib/api";
+import { deviceStore } from "~/lib/device-store";
+
+type Assignments = RouterOutputs["assignments"]["list"];
+export type Assignment = Assignments["assignments"][number];
+
+const KEPT = "assignments";
+const WHILE_WAITING_MS = 10_000;
+const WHILE_WORKING_MS = 60_000;
+
+/** The member's work, shown from the device at once and refreshed whenever Home is in view. */
+export function useAssignments(): UseQueryResult<Assignments> {
+  const queryKey = trpc.assignments.list.queryKey() as readonly unknown[];
+  useOnSynced(() => queryClient.invalidateQueries({ queryKey }));
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => {
+      const { data } = await rest.get<Assignments>("/assignments", { signal });
+      if (!Array.isArray(data.assignments))
+        throw new Error(
+          "Your assignments could not be read. Check your connection.",
+        );
+      deviceStore.set(KEPT, data);
+      return data;
+    },
+    initialData: () => deviceStore.get<Assignments>(KEPT) ?? undefined,
+    initialDataUpdatedAt: 0,
+    enabled: useIsFocused(),
+    refetchInterval: ({ state }) =>
+      state.data?.assignments.length ? WHILE_WORKING_MS : WHILE_WAITING_MS,
+  });
+}

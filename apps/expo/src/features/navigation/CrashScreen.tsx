@@ -1,0 +1,25 @@
+// Shown in place of a screen that crashed, or whose code could not be fetched.
+import type { ReactElement } from "react";
+import { useEffect } from "react";
+import type { ErrorBoundaryProps } from "expo-router";
+
+import { EmptyState, Screen } from "~/components/ui";
+import { reportCrash } from "~/lib/crash-reports";
+import { recover } from "~/platform/recover";
+
+export function CrashScreen({
+  error,
+  retry,
+}: ErrorBoundaryProps): ReactElement {
+  useEffect(() => reportCrash(error), [error]);
+  return (
+    <Screen title="Something went wrong" emphasis="wrong" width="narrow">
+      <EmptyState
+        icon="refresh-cw"
+        title="This screen didn't open"
+        message="Everything you saved is safe on this device. Check your connection, then try again."
+        action={{ label: "Try again", onPress: () => recover(retry) }}
+      />
+    </Screen>
+  );
+}

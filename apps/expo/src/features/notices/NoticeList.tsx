@@ -1,0 +1,53 @@
+// The member's notices, each opening what it is about.
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { Card, IconButton, ListRow, Section, toast } from "~/components/ui";
+import { errorMessage, queryClient, trpc } from "~/lib/api";
+import { formatAgo } from "~/lib/format";
+import { space } from "~/styles";
+
+const SHOWN = 3;
+
+export function NoticeList(): ReactElement | null {
+  const notices =
+    useQuery(trpc.notices.list.queryOptions()).data?.notices.slice(0, SHOWN) ??
+    [];
+  const dismiss = useMutation(
+    trpc.notices.dismiss.mutationOptions({
+      onSuccess: () => queryClient.invalidateQueries(trpc.notices.pathFilter()),
+      onError: (error) => toast(errorMessage(error), { tone: "error" }),
+    }),
+  );
+  if (notices.length === 0) return null;
+  return (
+    <Section label="Notices">
+      <Card style={styles.card}>
+        {notices.map(({ id, text, path, createdAt }, place) => (
+          <ListRow
+            key={id}
+            icon="bell"
+            title={text}
+            subtitle={formatAgo(createdAt)}
+            divider={place < notices.length - 1}
+            onPress={() => router.navigate(path)}
+            trailing={
+              <IconButton
+                icon="x"
+                label="Dismiss notice"
+                variant="plain"
+                onPress={() => dismiss.mutate({ id })}
+              />
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.xs, paddingRight: space.xs },
+});

@@ -1,0 +1,2 @@
+export { NoticeList } from "./NoticeList";
+export { useNoticeAlerts } from "./use-notice-alerts";

@@ -1,0 +1,60 @@
+// "Made for …", turning through the app's four activities.
+import type { ReactElement } from "react";
+import { useEffect, useState } from "react";
+import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
+
+import { Text, useReducedMotion } from "~/components/ui";
+import { textSize, typeface } from "~/styles";
+
+const ACTIVITIES = [
+  "canvassing",
+  "phone banking",
+  "fundraising",
+  "campaigning",
+];
+const TURN_MS = 2400;
+
+export function RotatingTagline(): ReactElement {
+  const isStill = useReducedMotion();
+  const [turn, setTurn] = useState(0);
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (isStill) return;
+    const fade = (toValue: number, duration: number) =>
+      Animated.timing(opacity, {
+        toValue,
+        duration,
+        easing: Easing.out(Easing.quad),
+        useNativeDriver: Platform.OS !== "web",
+      });
+    const timer = setInterval(() => {
+      fade(0, 150).start(() => {
+        setTurn((count) => count + 1);
+        fade(1, 400).start();
+      });
+    }, TURN_MS);
+    return () => clearInterval(timer);
+  }, [isStill, opacity]);
+
+  const all = `${ACTIVITIES.join(", ")}.`;
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={1}
+      aria-label={`Made for ${all}`}
+    >
+      <Text variant="title" style={styles.line}>
+        Made for
+      </Text>
+      <Animated.View style={{ opacity }}>
+        <Text variant="title" style={[styles.line, typeface.displayItalic]}>
+          {isStill ? all : `${ACTIVITIES[turn % ACTIVITIES.length]}.`}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: textSize(40, 48) });

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Redirect, router, useIsFocused } from "expo-router";
+
+import { Button, Column, Icon, Row, Screen, Text } from "~/components/ui";
+import { useSession } from "~/lib/session";
+import { palette, space } from "~/styles";
+import { RotatingTagline } from "./RotatingTagline";
+import { TurfPicture } from "./TurfPicture";
+
+export function WelcomeScreen(): ReactElement | null {
+  const isSignedIn = useSession((session) => session.token !== null);
+  // Stops the tagline turning behind Join and Sign in.
+  if (!useIsFocused()) return null;
+  if (isSignedIn) return <Redirect href="/" />;
+  return (
+    <Screen gradient width="narrow">
+      <Row style={styles.brand}>
+        <Icon name="map-pin" color={palette.link} />
+        <Text variant="heading">Campaign Field</Text>
+      </Row>
+      <Column fill gap="lg" style={styles.pitch}>
+        <TurfPicture />
+        <Column gap="sm">
+          <RotatingTagline />
+          <Text variant="large" tone="muted">
+            Got a code from your organizer? Add your name and start talking to
+            voters.
+          </Text>
+        </Column>
+      </Column>
+      <Column gap="sm">
+        <Button label="Join with code" onPress={() => router.push("/join")} />
+        <Button
+          label="Sign in"
+          variant="secondary"
+          onPress={() => router.push("/sign-in")}
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: space.sm },
+  pitch: {
+    flexBasis: "auto",
+    flexShrink: 0,
+    justifyContent: "center",
+    paddingBottom: space.md,
+  },
+});

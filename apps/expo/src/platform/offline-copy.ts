@@ -1,0 +1,3 @@
+export function keepOfflineCopy(): void {
+  // An installed app already holds all of its code.
+}

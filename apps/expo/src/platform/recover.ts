@@ -1,0 +1,4 @@
+/** Tries a crashed screen again. */
+export function recover(retry: () => Promise<void>): void {
+  void retry();
+}
