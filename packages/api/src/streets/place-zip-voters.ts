@@ -49,7 +49,7 @@ export async function placeZipVoters(transact: Transact): Promise<number> {
 /** A voter whom an admin moved or corrected meanwhile is left alone. */
 async function move(
   scope: CampaignScope,
-  moves: (ZipVoter & Location)[],
+  moves: (Omit<ZipVoter, "zip"> & Location)[],
   from: number,
 ): Promise<number> {
   const moved = await scope.sql<{ ordinal: number }>(
