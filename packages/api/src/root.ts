@@ -1,6 +1,7 @@
 import { assignmentsRouter } from "./assignments/router";
 import { auditRouter } from "./audit/router";
 import { healthProcedure } from "./http/health";
+import { importsRouter } from "./imports/router";
 import { layersRouter } from "./layers/router";
 import { listsRouter } from "./lists/router";
 import { noticesRouter } from "./notices/router";
@@ -15,6 +16,7 @@ export const fieldRouter = router({
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,
+  imports: importsRouter,
   notices: noticesRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,

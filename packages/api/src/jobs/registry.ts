@@ -1,6 +1,7 @@
+import { abandonedUploadsChore, importJob } from "../imports";
 import type { Chore, Job } from "./job";
 import { pruneChore, vacuumChore } from "./upkeep";
 
-export const jobs: Job<unknown>[] = [];
+export const jobs: Job<unknown>[] = [importJob];
 
-export const chores: Chore[] = [pruneChore, vacuumChore];
+export const chores: Chore[] = [abandonedUploadsChore, pruneChore, vacuumChore];

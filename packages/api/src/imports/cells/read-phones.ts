@@ -1,0 +1,21 @@
+import { toE164 } from "../../phones";
+
+const AREA_CODE = /^\(?\d{3}\)?$/;
+const BETWEEN_NUMBERS = /(?<=\d{4}) ?(?:[,;/|]| or ) ?(?=[(+]?\d{3}|\+?1)/i;
+
+/** The usable numbers among some cells, in order and once each. An area code in a column of its own joins the next. */
+export function readPhones(cells: string[]): string[] {
+  const phones: string[] = [];
+  cells.forEach((cell, at) => {
+    const before = cells[at - 1] ?? "";
+    const written = (AREA_CODE.test(before) ? before + cell : cell).replace(
+      /\.0$/,
+      "",
+    );
+    for (const text of written.split(BETWEEN_NUMBERS)) {
+      const phone = toE164(text);
+      if (phone && !phones.includes(phone)) phones.push(phone);
+    }
+  });
+  return phones;
+}

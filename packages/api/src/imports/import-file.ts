@@ -1,0 +1,95 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+
+import type { ImportTally } from "@field/validators/import-fields";
+
+import { readFile } from "../files";
+import type { JobRun } from "../jobs";
+import { openStreetBook } from "../streets";
+import { readTable } from "../tables";
+import type { Table } from "../tables";
+import type { ImportRecord } from "./import-record";
+import { batchPreparer } from "./rows/prepare-batch";
+import type { FileRow, PreparedBatch } from "./rows/prepare-batch";
+import { planRows } from "./rows/row-plan";
+import { saveBatch } from "./saving/save-batch";
+
+export const BATCH_ROWS = 500;
+
+/**
+ * Imports the rows after the record's position. Each batch is read and placed while the one before
+ * is saved. Returns false if the import was cancelled, or another process has taken it over.
+ */
+export async function importFile(
+  { transact, signal }: JobRun<unknown>,
+  record: ImportRecord,
+): Promise<boolean> {
+  const plan = planRows(record, record.startedAt!);
+  const prepare = batchPreparer(plan, await openStreetBook(transact));
+
+  const save = (
+    batch: PreparedBatch,
+    rows: FileRow[],
+    progress: number,
+  ): Promise<boolean> =>
+    transact(async (scope) => {
+      const key = [scope.campaignId, record.id];
+      const [ours] = await scope.prepared<{ tally: ImportTally }>(
+        "select tally from voter_import where campaign_id = $1 and id = $2 and status = 'running' and position = $3 for no key update",
+        [...key, rows[0]!.position - 1],
+      );
+      if (!ours) return false;
+      const tally = await saveBatch(
+        scope,
+        { id: record.id, tally: ours.tally },
+        plan,
+        batch,
+      );
+      await scope.prepared(
+        "update voter_import set position = $3, progress = $4, tally = $5 where campaign_id = $1 and id = $2",
+        [...key, rows.at(-1)!.position, progress, tally],
+      );
+      return true;
+    });
+
+  return readTable(readFile(transact, record.fileId!), async (table) => {
+    let saving = Promise.resolve(true);
+    try {
+      for await (const rows of batchesAfter(table, record.position)) {
+        signal.throwIfAborted();
+        const batch = await prepare(rows);
+        if (!(await saving)) return false;
+        saving = save(
+          batch,
+          rows,
+          Math.min(
+            0.99,
+            table.progress.read / (table.progress.total || record.fileBytes),
+          ),
+        );
+        // Its failure is met at the next await of it; until then it must not count as unhandled.
+        saving.catch(() => undefined);
+      }
+    } finally {
+      await saving;
+    }
+    return saving;
+  });
+}
+
+async function* batchesAfter(
+  table: Table,
+  done: number,
+): AsyncGenerator<FileRow[]> {
+  let position = 0;
+  let batch: FileRow[] = [];
+  for await (const rows of table.batches) {
+    await letOthersRun();
+    for (const { number, cells, part } of rows) {
+      if (++position <= done) continue;
+      if (batch.push({ number, cells, part, position }) < BATCH_ROWS) continue;
+      yield batch;
+      batch = [];
+    }
+  }
+  if (batch.length > 0) yield batch;
+}

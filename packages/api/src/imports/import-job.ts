@@ -1,0 +1,53 @@
+import { TRPCError } from "@trpc/server";
+
+import type { Chore, Job } from "../jobs";
+import { importFile } from "./import-file";
+import { endImport, getImport } from "./import-record";
+import { keepByZip } from "./keep-by-zip";
+
+const DAY_MS = 86_400_000;
+
+export const importJob: Job<{ id: string }> = {
+  name: "voter-import",
+
+  async run(run) {
+    const record = await run.transact((scope) => getImport(scope, run.data.id));
+    if (record.status !== "running") return;
+    // Once the file has been read, only its rejected rows are left to run on.
+    const finished = await (record.fileId ? importFile : keepByZip)(
+      run,
+      record,
+    );
+    if (finished) await run.transact((scope) => endImport(scope, record.id));
+  },
+
+  async giveUp({ transact, data }, error) {
+    const reason =
+      error instanceof TRPCError
+        ? error.message
+        : "Something went wrong on the server.";
+    await transact((scope) => endImport(scope, data.id, reason));
+  },
+};
+
+/** A voter file that was uploaded and never imported is not kept past a day. */
+export const abandonedUploadsChore: Chore = {
+  name: "abandoned-uploads",
+  everyMs: 3_600_000,
+  run: async ({ database, now }) => {
+    const abandoned = await database.sql<{
+      campaignId: string;
+      fileId: string;
+    }>(
+      `delete from voter_import where status = 'mapping' and created_at < $1
+       returning campaign_id as "campaignId", file_id as "fileId"`,
+      [new Date(now().getTime() - DAY_MS)],
+    );
+    for (const { campaignId, fileId } of abandoned) {
+      await database.sql(
+        "delete from file_chunk where campaign_id = $1 and file_id = $2",
+        [campaignId, fileId],
+      );
+    }
+  },
+};

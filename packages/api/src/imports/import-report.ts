@@ -1,0 +1,78 @@
+import { desc, eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { importRejection, voterImport } from "@field/db/schema/imports";
+import type {
+  ImportStatus,
+  ImportTally,
+} from "@field/validators/import-fields";
+
+import { found } from "../errors";
+import { isImport, isRejectionOf } from "./import-record";
+
+export interface ImportSummary {
+  id: string;
+  name: string;
+  status: ImportStatus;
+  /** Why a failed import stopped. */
+  message: string | null;
+  /** From 0 to 1. */
+  progress: number;
+  rowsRead: number;
+  tally: ImportTally;
+}
+
+export interface ImportReport extends ImportSummary {
+  created: number;
+  updated: number;
+  /** The first rejected rows. `tally.rejected` counts them all, and the download holds them. */
+  rejected: { row: number; reason: string }[];
+}
+
+const RECENT_IMPORTS = 20;
+const { id, name, status, message, progress, position, tally } = voterImport;
+const SUMMARY = {
+  id,
+  name,
+  status,
+  message,
+  progress,
+  rowsRead: position,
+  tally,
+};
+
+export function recentImports({
+  db,
+  campaignId,
+}: CampaignScope): Promise<ImportSummary[]> {
+  return db
+    .select(SUMMARY)
+    .from(voterImport)
+    .where(eq(voterImport.campaignId, campaignId))
+    .orderBy(desc(voterImport.createdAt))
+    .limit(RECENT_IMPORTS);
+}
+
+export async function importReport(
+  scope: CampaignScope,
+  importId: string,
+  rejectedLimit: number,
+): Promise<ImportReport> {
+  const [row] = await scope.db
+    .select(SUMMARY)
+    .from(voterImport)
+    .where(isImport(scope, importId));
+  const summary = found(row, "import");
+  const rejected = await scope.db
+    .select({ row: importRejection.row, reason: importRejection.reason })
+    .from(importRejection)
+    .where(isRejectionOf(scope, importId))
+    .orderBy(importRejection.position)
+    .limit(rejectedLimit);
+  return {
+    ...summary,
+    created: summary.tally.created,
+    updated: summary.tally.updated,
+    rejected,
+  };
+}

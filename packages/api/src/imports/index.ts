@@ -1,0 +1,1 @@
+export { abandonedUploadsChore, importJob } from "./import-job";

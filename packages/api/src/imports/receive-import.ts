@@ -1,0 +1,101 @@
+import { hash, randomUUID } from "node:crypto";
+import type { IncomingMessage } from "node:http";
+import { and, desc, eq, inArray } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { campaign } from "@field/db/schema/campaigns";
+import { voterImport } from "@field/db/schema/imports";
+import type { FileOutline } from "@field/db/schema/imports";
+import { EMPTY_TALLY } from "@field/validators/import-fields";
+import type { Mapping } from "@field/validators/import-fields";
+import { TABLE_LIMITS } from "@field/validators/table-limits";
+
+import { deleteFile, readFile, receiveUpload, storeFile } from "../files";
+import type { Transact } from "../services";
+import { readTable, unreadable } from "../tables";
+import { proposeMapping } from "./layouts/propose-mapping";
+import { layoutById } from "./layouts/recognize-layout";
+import { REJECTION_COLUMNS } from "./rejected-rows";
+import { outlineFile } from "./review/outline-file";
+
+/** Stores an uploaded voter file and proposes its mapping. Returns the import's id. */
+export async function receiveImport(
+  transact: Transact,
+  request: IncomingMessage,
+  now: Date,
+): Promise<string> {
+  const { name, file } = await receiveUpload(
+    request,
+    TABLE_LIMITS.fileBytes,
+    (chunks) => storeFile(transact, chunks),
+  );
+  try {
+    const { outline, sample } = await readTable(
+      readFile(transact, file.fileId),
+      (table) => outlineFile(table, now.getUTCFullYear()),
+    );
+    if (sample.length === 0)
+      throw unreadable("This file has a header but no rows below it.");
+    const id = randomUUID();
+    // A download of rejected rows is the same layout, with two columns more.
+    const fingerprint = hash(
+      "sha256",
+      JSON.stringify(
+        outline.columns.filter((column) => !REJECTION_COLUMNS.includes(column)),
+      ),
+    );
+    await transact(async (scope) =>
+      scope.db.insert(voterImport).values({
+        campaignId: scope.campaignId,
+        id,
+        name: name?.slice(0, 200) || "Voter file",
+        fileId: file.fileId,
+        fileBytes: file.size,
+        outline,
+        fingerprint,
+        sample,
+        mapping:
+          (await rememberedMapping(scope, fingerprint)) ??
+          (await proposedMapping(scope, outline)),
+        choices: {},
+        status: "mapping",
+        tally: EMPTY_TALLY,
+        createdAt: now,
+      }),
+    );
+    return id;
+  } catch (error) {
+    await transact((scope) => deleteFile(scope, file.fileId));
+    throw error;
+  }
+}
+
+async function rememberedMapping(
+  { db, campaignId }: CampaignScope,
+  fingerprint: string,
+): Promise<Mapping | undefined> {
+  const [last] = await db
+    .select({ mapping: voterImport.mapping })
+    .from(voterImport)
+    .where(
+      and(
+        eq(voterImport.campaignId, campaignId),
+        eq(voterImport.fingerprint, fingerprint),
+        inArray(voterImport.status, ["running", "done"]),
+      ),
+    )
+    .orderBy(desc(voterImport.startedAt))
+    .limit(1);
+  return last?.mapping;
+}
+
+async function proposedMapping(
+  { db, campaignId }: CampaignScope,
+  { columns, layoutId }: FileOutline,
+): Promise<Mapping> {
+  const [office] = await db
+    .select({ level: campaign.level })
+    .from(campaign)
+    .where(eq(campaign.campaignId, campaignId));
+  return proposeMapping(columns, layoutById(layoutId), office!.level);
+}

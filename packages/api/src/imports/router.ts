@@ -1,0 +1,91 @@
+import {
+  importIdSchema,
+  importReportSchema,
+  importSettingsSchema,
+} from "@field/validators/imports";
+
+import { recordAction } from "../audit";
+import { memberProcedure, rest, router } from "../trpc";
+import { cancelImport, startImport, startKeepingByZip } from "./import-actions";
+import { getImport } from "./import-record";
+import { importReport, recentImports } from "./import-report";
+import { receiveImport } from "./receive-import";
+import { rejectedRowsDownload } from "./rejected-rows";
+import { reviewImport } from "./review/review-import";
+
+const admin = memberProcedure("admin");
+
+export const importsRouter = router({
+  list: admin
+    .meta(rest("GET", "/imports"))
+    .query(async ({ ctx }) => ({ imports: await ctx.transact(recentImports) })),
+
+  upload: admin.meta(rest("POST", "/imports")).mutation(async ({ ctx }) => {
+    const id = await receiveImport(
+      ctx.transact,
+      ctx.request,
+      ctx.services.now(),
+    );
+    return reviewImport(ctx.transact, { id });
+  }),
+
+  review: admin
+    .meta(rest("POST", "/imports/{id}/review"))
+    .input(importSettingsSchema)
+    .query(({ ctx, input }) => reviewImport(ctx.transact, input)),
+
+  run: admin
+    .meta(rest("POST", "/imports/{id}/run"))
+    .input(importSettingsSchema)
+    .mutation(async ({ ctx, input }) => {
+      const review = await reviewImport(ctx.transact, input);
+      await ctx.transact((scope) =>
+        startImport(scope, ctx.services.jobs, ctx.member.id, review),
+      );
+      return {};
+    }),
+
+  get: admin
+    .meta(rest("GET", "/imports/{id}"))
+    .input(importReportSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) =>
+        importReport(scope, input.id, input.rejectedLimit),
+      ),
+    ),
+
+  cancel: admin
+    .meta(rest("POST", "/imports/{id}/cancel"))
+    .input(importIdSchema)
+    .mutation(async ({ ctx, input }) => {
+      await ctx.transact((scope) => cancelImport(scope, input.id));
+      return {};
+    }),
+
+  keepByZip: admin
+    .meta(rest("POST", "/imports/{id}/keep-by-zip"))
+    .input(importIdSchema)
+    .mutation(async ({ ctx, input }) => {
+      await ctx.transact((scope) =>
+        startKeepingByZip(scope, ctx.services.jobs, input.id),
+      );
+      return {};
+    }),
+
+  rejectedRows: admin
+    .meta(rest("GET", "/imports/{id}/rejected"))
+    .input(importIdSchema)
+    .query(async ({ ctx, input }) => {
+      const record = await ctx.transact(async (scope) => {
+        const record = await getImport(scope, input.id);
+        await recordAction(
+          scope,
+          ctx.member.id,
+          "export",
+          `Downloaded the rejected rows of ${record.name}`,
+        );
+        return record;
+      });
+      ctx.replyRaw(rejectedRowsDownload(ctx.transact, record));
+    }),
+});

@@ -1,0 +1,154 @@
+import { hash } from "node:crypto";
+
+import { parseAddress } from "@field/geo/address/parse-address";
+import type { ParsedAddress } from "@field/geo/address/parse-address";
+import { normalizeUnit } from "@field/geo/address/units";
+import { couldBeInUs } from "@field/geo/point";
+import { nameCase } from "@field/rules/name-case";
+import { normalizeGender, normalizeParty } from "@field/rules/party-and-gender";
+import { precinctName } from "@field/rules/precinct-name";
+import type { ImportField } from "@field/validators/import-fields";
+
+import { readBirth } from "../cells/read-birth";
+import { readHome } from "../cells/read-home";
+import { readName } from "../cells/read-name";
+import { readPhones } from "../cells/read-phones";
+import { readFlag, readNumber, readScore } from "../cells/read-values";
+import { electionMarkReader, hasElections } from "../history/election-marks";
+import { headerKey } from "../layouts/recognize-layout";
+import type { Person, Voter } from "./person";
+import { readLeftOut } from "./read-left-out";
+import type { RowPlan } from "./row-plan";
+
+const ID_KINDS: Record<string, Voter["idKind"]> = {
+  voterfilevanid: "van_my_voters",
+  vanid: "van",
+};
+const MAX_VOTES = 200;
+
+/** Turns a row's cells into what they say about a person. */
+export function personReader(plan: RowPlan): (row: string[]) => Person {
+  const { layout, thisYear } = plan;
+  const {
+    dateOrder = "month_first",
+    supportScale = "percent",
+    elections,
+  } = plan.choices;
+  const idKind =
+    ID_KINDS[headerKey(plan.mapping.externalId?.[0] ?? "")] ?? null;
+  const chosen = new Set(elections);
+  const marksOf =
+    hasElections(plan) && chosen.size > 0 ? electionMarkReader(plan) : null;
+
+  return (row) => {
+    const cell = (field: ImportField): string => plan.cellOf(row, field);
+    // Null and Nan are names, so a name is never taken for a placeholder.
+    const [first = "", last = ""] = [
+      plan.cellsOf(row, "firstName")[0],
+      plan.cellsOf(row, "lastName")[0],
+    ];
+    const name = readName(first, last, cell("fullName"));
+    const home = readHome({
+      address: plan.cellsOf(row, "address"),
+      unit: plan.cellsOf(row, "unit"),
+      city: cell("city"),
+      state: cell("state"),
+      zip: cell("zip"),
+    });
+    const address = parseAddress(home.address);
+    const point = {
+      lat: readNumber(cell("lat")) ?? NaN,
+      lng: readNumber(cell("lng")) ?? NaN,
+    };
+    const birth = readBirth(cell("dob"), cell("age"), dateOrder, thisYear);
+    const phoneCells = plan.cellsOf(row, "phone");
+    const phones = readPhones(phoneCells);
+    const supportScore = readScore(cell("supportScore"), supportScale);
+    const marks = marksOf?.(row) ?? [];
+    const votes = marks
+      .filter(({ election, counted }) => counted && chosen.has(election))
+      .map(({ election }) => election);
+    const isHistory = plan.kind === "history";
+    const externalId = readId(cell("externalId"), layout?.idDigits);
+    const within = plan
+      .cellsOf(row, "county")
+      .filter(Boolean)
+      .map(nameCase)
+      .join(", ");
+
+    const faults: Person["faults"] = [];
+    if (phones.length === 0 && phoneCells.some(Boolean))
+      faults.push("unusablePhone");
+    if (!birth && (cell("dob") || cell("age"))) faults.push("unusableBirth");
+    if (supportScore === null && cell("supportScore"))
+      faults.push("unusableScore");
+    if (!couldBeInUs(point) && (cell("lat") || cell("lng")))
+      faults.push("unusableCoordinates");
+
+    return {
+      plain: {
+        externalId,
+        idKind: externalId ? idKind : null,
+        matchKey:
+          plan.kind === "voters"
+            ? matchKey(name, address, home.unit, point)
+            : null,
+        gender: normalizeGender(cell("gender")),
+        party:
+          (plan.mapping.party &&
+            layout?.parties?.[cell("party").toUpperCase()]) ??
+          normalizeParty(cell("party")),
+        precinct: cell("precinct")
+          ? precinctName(cell("precinct"), within)
+          : null,
+        district: cell("district") || null,
+        supportScore,
+        voteHistoryCount:
+          readCount(cell("voteHistoryCount")) ??
+          (marks.length > 0 && !isHistory ? new Set(votes).size : null),
+      },
+      firstName: name.firstName,
+      lastName: name.lastName,
+      birth,
+      home,
+      address,
+      point: couldBeInUs(point) ? point : null,
+      phones,
+      alreadyVoted: readFlag(cell("alreadyVoted")),
+      hasBlankHistory: !!marksOf && !isHistory && marks.length === 0,
+      votes: isHistory ? votes : null,
+      leftOut: readLeftOut(plan, row),
+      isRegistered: !!cell("status"),
+      faults,
+    };
+  };
+}
+
+function readId(cell: string, digits = 0): string | null {
+  return cell ? cell.replace(/^(\d+)\.0$/, "$1").padStart(digits, "0") : null;
+}
+
+function readCount(cell: string): number | null {
+  const count = readNumber(cell) ?? -1;
+  return Number.isInteger(count) && count >= 0 && count <= MAX_VOTES
+    ? count
+    : null;
+}
+
+/** Birth and ZIP are compared afterwards, since a later file may have more or less of them. */
+function matchKey(
+  name: Pick<Person, "firstName" | "lastName">,
+  address: ParsedAddress,
+  unit: string | null,
+  point: { lat: number; lng: number },
+): string {
+  const letters = `${name.firstName}|${name.lastName}`
+    .normalize("NFD")
+    .toUpperCase()
+    .replace(/[^\p{L}\d|]/gu, "");
+  const place = address.street
+    ? `${address.number}|${address.street}|${normalizeUnit(unit)}`
+    : `${point.lat},${point.lng}`;
+  const hex = hash("md5", `${letters}|${place}`);
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+}

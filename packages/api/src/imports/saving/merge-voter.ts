@@ -1,0 +1,89 @@
+import type { Person } from "../rows/person";
+import type { PersonRow } from "../rows/prepare-batch";
+import type { PlacingFailure } from "../rows/rejection-reason";
+import { mergeLocation } from "./merge-location";
+import type { VoterValues } from "./new-voter";
+
+const MAX_SPARE_PHONES = 5;
+
+/** What a row changes about a voter that we have. A blank erases nothing, and an admin's corrections stay. */
+export function mergeVoter(
+  known: VoterValues,
+  row: PersonRow,
+  elections: ReadonlySet<string>,
+): Partial<VoterValues> | PlacingFailure {
+  const { person } = row;
+  const location = mergeLocation(known, row);
+  if (typeof location === "string") return location;
+
+  const stated = {
+    ...person.plain,
+    firstName: person.firstName || null,
+    lastName: person.lastName || null,
+    alreadyVoted: person.alreadyVoted,
+    active: person.isRegistered || null,
+  };
+  const changes: Record<string, unknown> = {
+    ...Object.fromEntries(
+      Object.entries(stated).filter(([, value]) => value !== null),
+    ),
+    ...location,
+    ...mergeBirth(known, person),
+    ...mergePhones(known, person),
+    ...mergeVotes(known, person, elections),
+  };
+  for (const field of known.correctedFields) delete changes[field];
+  return changes;
+}
+
+/** A year or an age never replaces a full date that agrees with it. */
+function mergeBirth(
+  known: VoterValues,
+  { birth }: Person,
+): Partial<VoterValues> {
+  if (!birth || known.correctedFields.includes("dob")) return {};
+  const addsNothing = birth.fromAge
+    ? known.birthYear !== null
+    : !birth.dob && birth.birthYear === known.birthYear;
+  return addsNothing ? {} : { dob: birth.dob, birthYear: birth.birthYear };
+}
+
+/** A number that is new to us is dialled first, and the others are kept as spares. */
+function mergePhones(
+  known: VoterValues,
+  { phones }: Person,
+): Partial<VoterValues> {
+  const [first] = phones;
+  if (!first) return {};
+  const had = known.phone
+    ? [known.phone, ...known.sparePhones]
+    : known.sparePhones;
+  const isSettled =
+    known.correctedFields.includes("phone") ||
+    (known.phone !== null && had.includes(first));
+  const phone = isSettled ? known.phone : first;
+  const spares = new Set(
+    [...had, ...phones].filter((number) => number !== phone),
+  );
+  return { phone, sparePhones: [...spares].slice(-MAX_SPARE_PHONES) };
+}
+
+function mergeVotes(
+  known: VoterValues,
+  person: Person,
+  elections: ReadonlySet<string>,
+): Partial<VoterValues> {
+  if (person.votes) {
+    const votedIn = [...new Set([...(known.votedIn ?? []), ...person.votes])];
+    return {
+      votedIn,
+      voteHistoryCount: votedIn.filter((election) => elections.has(election))
+        .length,
+    };
+  }
+  const isFirstWord =
+    person.hasBlankHistory &&
+    known.voteHistoryCount === null &&
+    person.plain.voteHistoryCount === null;
+  return isFirstWord ? { voteHistoryCount: 0 } : {};
+}

@@ -1,0 +1,98 @@
+import { getTableColumns } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+
+import type { CampaignScope } from "@field/db";
+import { voter } from "@field/db/schema/voters";
+
+import type { Person, Voter } from "../rows/person";
+import type { VoterValues } from "./new-voter";
+
+export interface VoterMatcher {
+  find(person: Person): VoterValues | undefined;
+  /** Lets a later row of the same batch find this voter. */
+  add(voter: VoterValues): void;
+}
+
+const COLUMNS = Object.keys(getTableColumns(voter))
+  .map((key) => `${toSnakeCase(key)} as "${key}"`)
+  .join(", ");
+
+/**
+ * The ordering is what makes the planner use the column's own index. In a campaign's first import
+ * the statistics say that it has no voters, so an index on the campaign alone looks as good.
+ */
+const lookUpBy = (column: string, type: string): string => `
+  select found.* from unnest($2::${type}[]) as wanted (key), lateral (
+    select ${COLUMNS} from voter
+    where campaign_id = $1 and ${column} >= wanted.key and ${column} <= wanted.key
+    order by ${column} for no key update) as found`;
+
+const BY_ID = lookUpBy("external_id", "text");
+const BY_MATCH_KEY = lookUpBy("match_key", "uuid");
+const ANY_WITHOUT_ID =
+  "select 1 from voter where campaign_id = $1 and external_id is null order by external_id limit 1";
+
+/** Locks the voters that a batch's people may be. They match by id, and without one by name, birth and address. */
+export async function lockMatches(
+  { sql, campaignId }: CampaignScope,
+  people: Person[],
+): Promise<VoterMatcher> {
+  const byId = new Map<string, VoterValues>();
+  const byMatchKey = new Map<string, VoterValues[]>();
+  const add = (one: VoterValues): void => {
+    if (one.externalId) byId.set(one.externalId, one);
+    if (one.matchKey)
+      byMatchKey.set(one.matchKey, [
+        ...(byMatchKey.get(one.matchKey) ?? []),
+        one,
+      ]);
+  };
+  const lookUp = async (
+    query: string,
+    keys: (string | null)[],
+  ): Promise<void> => {
+    const wanted = [...new Set(keys)].filter((key) => key !== null);
+    if (wanted.length === 0) return;
+    for (const one of await sql<Voter>(query, [campaignId, wanted])) {
+      if (!one.externalId || !byId.has(one.externalId)) add(one);
+    }
+  };
+
+  await lookUp(
+    BY_ID,
+    people.map(({ plain }) => plain.externalId),
+  );
+  const unmatched = people.filter(
+    ({ plain }) => plain.matchKey && !byId.has(plain.externalId ?? ""),
+  );
+  const anyLacksId =
+    unmatched.length > 0 &&
+    (await sql(ANY_WITHOUT_ID, [campaignId])).length > 0;
+  await lookUp(
+    BY_MATCH_KEY,
+    unmatched.map(({ plain }) =>
+      anyLacksId || !plain.externalId ? plain.matchKey : null,
+    ),
+  );
+
+  return {
+    add,
+    find: (person) =>
+      byId.get(person.plain.externalId ?? "") ??
+      byMatchKey
+        .get(person.plain.matchKey ?? "")
+        ?.find((known) => couldBe(known, person)),
+  };
+}
+
+/** Two ids are two people, however alike. So are a parent and child of one name. */
+function couldBe(known: VoterValues, { plain, birth, home }: Person): boolean {
+  const corrected = (field: string): boolean =>
+    known.correctedFields.includes(field);
+  if (plain.externalId && known.externalId) return false;
+  if (home.zip && known.zip && home.zip !== known.zip && !corrected("zip"))
+    return false;
+  if (!birth || known.birthYear === null || corrected("dob")) return true;
+  if (birth.dob && known.dob) return birth.dob === known.dob;
+  return Math.abs(birth.birthYear - known.birthYear) <= 1;
+}
