@@ -53,8 +53,9 @@ export async function inCampaign<Result>(
       },
       afterCommit: (callback) => callbacks.push(callback),
     });
+    // After a swallowed error, a bare commit would roll back and report success; any other statement fails.
     await run(
-      ...(touched.size ? [appendChange(campaignId, touched)] : []),
+      touched.size ? appendChange(campaignId, touched) : "select",
       "commit",
     );
   } catch (error) {

@@ -9,10 +9,19 @@ export {
   type InsertedVoter,
   type NewVoter,
 } from "./insert-voters";
-export { CAMPAIGN_ROLE, withSchemaLock } from "./migrate";
+export {
+  CAMPAIGN_ROLE,
+  migrate,
+  migrationHashes,
+  withSchemaLock,
+} from "./migrate";
 export {
   openDatabase,
   type Database,
   type DatabaseLocation,
 } from "./open-database";
 export type { Queries } from "./queries";
+export { readAllRows, writeAllRows, type RowPage } from "./copy-rows";
+export { distributeTables } from "./distribute";
+export { openCopy } from "./embedded/open-copy";
+export { listTables, type TableFacts } from "./list-tables";

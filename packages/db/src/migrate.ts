@@ -1,11 +1,13 @@
 import { fileURLToPath } from "node:url";
+import { readMigrationFiles } from "drizzle-orm/migrator";
 import { drizzle } from "drizzle-orm/node-postgres";
-import { migrate as runMigrations } from "drizzle-orm/node-postgres/migrator";
+import { PgDialect } from "drizzle-orm/pg-core";
+import type { PgSession } from "drizzle-orm/pg-core";
 import type pg from "pg";
 
-export const MIGRATIONS_FOLDER = fileURLToPath(
-  new URL("../drizzle", import.meta.url),
-);
+const MIGRATIONS = {
+  migrationsFolder: fileURLToPath(new URL("../drizzle", import.meta.url)),
+};
 
 /** The plain role that campaign transactions take on, since the tables' owner bypasses row-level security. */
 export const CAMPAIGN_ROLE = "field_app";
@@ -41,11 +43,27 @@ export async function withSchemaLock(
   }
 }
 
-export async function migrate(pool: pg.Pool): Promise<void> {
+/** The hash of each migration in this release, oldest first. */
+export function migrationHashes(): string[] {
+  return readMigrationFiles(MIGRATIONS).map(({ hash }) => hash);
+}
+
+/** Applies the migrations that the database lacks; with `count`, only among the oldest so many. */
+export async function migrate(pool: pg.Pool, count?: number): Promise<void> {
+  const migrations = readMigrationFiles(MIGRATIONS).slice(0, count);
   await withSchemaLock(pool, async (client) => {
-    await runMigrations(drizzle({ client }), {
-      migrationsFolder: MIGRATIONS_FOLDER,
-    });
+    await new PgDialect().migrate(
+      migrations,
+      drizzle({ client })._.session as unknown as PgSession,
+      MIGRATIONS,
+    );
+    const applied = await client.query(
+      "select from drizzle.__drizzle_migrations",
+    );
+    if (count === undefined && applied.rows.length > migrations.length)
+      throw new Error(
+        "This database was written by a newer Campaign Field. Upgrade before starting.",
+      );
     await client.query(ensureRole);
     await client.query(
       `grant select, insert, update, delete on all tables in schema public to ${CAMPAIGN_ROLE}`,

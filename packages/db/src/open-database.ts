@@ -1,5 +1,6 @@
 import pg from "pg";
 
+import { errorCode } from "./database-error";
 import { openEmbedded } from "./embedded/open-embedded";
 import type { EngineOptions } from "./embedded/start-engine";
 import { migrate } from "./migrate";
@@ -11,18 +12,20 @@ export type DatabaseLocation = { url: string } | EngineOptions;
 /** Queries here bypass row-level security. Use them for global tables, and `inCampaign` for the rest. */
 export interface Database extends Queries {
   engine: "embedded" | "postgres" | "citus";
+  location: DatabaseLocation;
   pool: pg.Pool;
   close: () => Promise<void>;
 }
 
-/** Connects, and brings the schema up to date. */
+/** Connects, and brings the schema up to date, or only as far as `migrationCount` for loading an older backup. */
 export async function openDatabase(
   location: DatabaseLocation,
+  migrationCount?: number,
 ): Promise<Database> {
   const { pool, close } =
     "url" in location ? openServer(location.url) : await openEmbedded(location);
   try {
-    await migrate(pool);
+    await migrate(pool, migrationCount);
     const citus = await pool.query(
       "select from pg_extension where extname = 'citus'",
     );
@@ -30,12 +33,17 @@ export async function openDatabase(
     return {
       ...queriesOn(pool),
       engine: "url" in location ? server : "embedded",
+      location,
       pool,
       close,
     };
   } catch (error) {
     await close();
-    throw error;
+    if (!("url" in location)) throw error;
+    throw new Error(
+      `Cannot use the database at POSTGRES_URL: ${(error as Error).message || errorCode(error)}`,
+      { cause: error },
+    );
   }
 }
 

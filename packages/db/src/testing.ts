@@ -3,19 +3,15 @@ import { existsSync } from "node:fs";
 import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { readMigrationFiles } from "drizzle-orm/migrator";
 import pg from "pg";
 
 import { openEmbedded } from "./embedded/open-embedded";
-import { migrate, MIGRATIONS_FOLDER } from "./migrate";
+import { migrate, migrationHashes } from "./migrate";
 
 /** A migrated, empty embedded database as a tar file. Loading it is several times quicker than creating one. */
 export async function emptySnapshot(): Promise<string> {
-  const hashes = readMigrationFiles({
-    migrationsFolder: MIGRATIONS_FOLDER,
-  }).map(({ hash }) => hash);
   const key = createHash("sha256")
-    .update(hashes.join())
+    .update(migrationHashes().join())
     .digest("hex")
     .slice(0, 16);
   const file = fileURLToPath(

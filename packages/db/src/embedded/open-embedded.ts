@@ -26,9 +26,10 @@ export async function openEmbedded(
     max: 1,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 60_000,
+    // The engine has one session for life, so a new client inherits what the last one left.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types do not say so.
+    onConnect: (client) => client.query("rollback; deallocate all"),
   });
-  // The engine has one session for life, so a new client inherits what the last one left.
-  pool.on("connect", (client) => void client.query("rollback; deallocate all"));
   return {
     pool,
     engine,

@@ -1,0 +1,33 @@
+import type { Queries } from "./queries";
+
+export interface TableFacts {
+  name: string;
+  /** True for a table under row-level security; the rest are global. */
+  perCampaign: boolean;
+  primaryKey: string[];
+  columns: string[];
+  /** How many rows to read at once: few where one row can hold megabytes. */
+  pageSize: number;
+}
+
+const FACTS = `
+  select c.relname::text as name, c.relrowsecurity as "perCampaign",
+    array(select a.attname::text from pg_constraint k, unnest(k.conkey) with ordinality as key (number, place), pg_attribute a
+          where k.conrelid = c.oid and k.contype = 'p' and a.attrelid = c.oid and a.attnum = key.number order by place) as "primaryKey",
+    array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0 and not attisdropped order by attnum) as columns,
+    case when exists (select from pg_attribute where attrelid = c.oid and atttypid in ('bytea'::regtype, 'int[]'::regtype))
+         then 16 else 2000 end as "pageSize",
+    array(select confrelid::regclass::text from pg_constraint where conrelid = c.oid and contype = 'f' and confrelid <> c.oid) as parents
+  from pg_class c where c.relnamespace = 'public'::regnamespace and c.relkind = 'r' order by 1`;
+
+/** Every table, read from the database itself so that none is missed. A table comes after those that it refers to. */
+export async function listTables(queries: Queries): Promise<TableFacts[]> {
+  const tables = await queries.sql<TableFacts & { parents: string[] }>(FACTS);
+  const ordered = new Set<TableFacts>();
+  const visit = (table: (typeof tables)[number]): void => {
+    tables.filter(({ name }) => table.parents.includes(name)).forEach(visit);
+    ordered.add(table);
+  };
+  tables.forEach(visit);
+  return [...ordered];
+}
