@@ -10,3 +10,9 @@ export type { Services } from "./services";
 export { startApi, type RunningApi } from "./start-api";
 export { logFailure } from "./errors";
 export { sendJson } from "./http/serve-rest";
+export {
+  backupParts,
+  readBackupFile,
+  restoreParts,
+  writeBackupFile,
+} from "./backups";

@@ -6,3 +6,4 @@ export {
   type Settings,
 } from "./read-settings";
 export { loadSecretKey, SECRET_KEY_FILE } from "./secret-key";
+export { settingsRegistry } from "./registry";

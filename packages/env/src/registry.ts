@@ -14,6 +14,7 @@ const commaList = (item: z.ZodType<string, string>) =>
     .pipe(z.array(item))
     .default([]);
 
+const countMessage = "must be a whole number, 0 or more";
 const portMessage = "must be a port number from 0 to 65535";
 
 /** Every setting of the server. `.env.example` and the doctor command are made from this. */
@@ -36,6 +37,14 @@ export const settingsRegistry = z.object({
     .default("data")
     .describe(
       "The folder for the embedded database, backups and generated secrets.",
+    ),
+  BACKUPS_KEPT: z.coerce
+    .number(countMessage)
+    .int(countMessage)
+    .min(0, countMessage)
+    .default(7)
+    .describe(
+      "How many nightly backups of the embedded database to keep. 0 turns them off.",
     ),
   POSTGRES_URL: z
     .url({

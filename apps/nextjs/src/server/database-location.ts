@@ -1,12 +1,11 @@
 import path from "node:path";
 
-import type { DatabaseLocation } from "@field/db";
 import type { Settings } from "@field/env";
 
 export function databaseLocation({
   POSTGRES_URL,
   DATA_DIR,
-}: Settings): DatabaseLocation {
+}: Settings): { url: string } | { folder: string } {
   return POSTGRES_URL
     ? { url: POSTGRES_URL }
     : { folder: path.join(DATA_DIR, "database") };

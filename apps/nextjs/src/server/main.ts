@@ -2,15 +2,48 @@
 import { existsSync } from "node:fs";
 import { parseArgs } from "node:util";
 
+import { readSettings } from "@field/env";
+
+import {
+  backUp,
+  distribute,
+  moveToPostgres,
+  restore,
+} from "./commands/data-commands";
+import { doctor } from "./commands/doctor";
 import { start } from "./commands/start";
 
+const USAGE = `Usage: campaign-field COMMAND
+
+  start [--lan] [--demo]   Serve. --lan serves the room's Wi-Fi; --demo keeps everything in memory
+  backup FILE              Write the whole installation to a file
+  restore FILE             Load a backup into an empty DATA_DIR or PostgreSQL database
+  move POSTGRES_URL        Copy the embedded database to an empty PostgreSQL database
+  distribute               Shard the tables by campaign on Citus
+  doctor                   Check the settings, the database and the disk
+
+Settings come from the environment and from a .env file in this folder.`;
+
 async function main(): Promise<void> {
-  if (existsSync(".env")) process.loadEnvFile();
-  const { values } = parseArgs({
+  const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { lan: { type: "boolean" }, demo: { type: "boolean" } },
+    options: {
+      lan: { type: "boolean" },
+      demo: { type: "boolean" },
+      help: { type: "boolean", short: "h" },
+    },
   });
-  await start(values);
+  if (values.help) return console.log(USAGE);
+  if (existsSync(".env")) process.loadEnvFile();
+  const settings = readSettings(process.env);
+  const [command = "start", argument] = positionals;
+  if (command === "start") return start(settings, values);
+  if (command === "doctor") return doctor(settings);
+  if (command === "distribute") return distribute(settings);
+  if (command === "backup" && argument) return backUp(settings, argument);
+  if (command === "restore" && argument) return restore(settings, argument);
+  if (command === "move" && argument) return moveToPostgres(settings, argument);
+  throw new Error(USAGE);
 }
 
 try {

@@ -1,7 +1,13 @@
+import { nightlyBackupChore } from "../backups";
 import { abandonedUploadsChore, importJob } from "../imports";
 import type { Chore, Job } from "./job";
 import { pruneChore, vacuumChore } from "./upkeep";
 
 export const jobs: Job<unknown>[] = [importJob];
 
-export const chores: Chore[] = [abandonedUploadsChore, pruneChore, vacuumChore];
+export const chores: Chore[] = [
+  abandonedUploadsChore,
+  nightlyBackupChore,
+  pruneChore,
+  vacuumChore,
+];

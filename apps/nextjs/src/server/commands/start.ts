@@ -1,17 +1,19 @@
-import { readSettings } from "@field/env";
+import type { Settings } from "@field/env";
 
 import { lanSettings } from "../lan-settings";
 import { startServer } from "../start-server";
 
 /** Serves until the process is told to stop. */
-export async function start({
-  lan,
-  demo,
-}: {
-  lan?: boolean;
-  demo?: boolean;
-}): Promise<void> {
-  const given = readSettings(process.env);
+export async function start(
+  given: Settings,
+  {
+    lan,
+    demo,
+  }: {
+    lan?: boolean;
+    demo?: boolean;
+  },
+): Promise<void> {
   const settings = lan ? { ...given, ...lanSettings(given.PORT) } : given;
   const server = await startServer(settings, { inMemory: demo ?? false });
   console.log(`Campaign Field is ready at ${settings.PUBLIC_URL}/app/`);
