@@ -1,9 +1,15 @@
 import { assignmentsRouter } from "./assignments/router";
 import { auditRouter } from "./audit/router";
+import { authRouter } from "./auth/router";
+import { campaignsRouter } from "./campaigns/router";
 import { healthProcedure } from "./http/health";
 import { importsRouter } from "./imports/router";
 import { layersRouter } from "./layers/router";
 import { listsRouter } from "./lists/router";
+import { invitesRouter } from "./invites/router";
+import { joinRouter } from "./join/router";
+import { meRouter } from "./me/router";
+import { membersRouter } from "./members/router";
 import { noticesRouter } from "./notices/router";
 import { scriptsRouter } from "./scripts/router";
 import { streetsRouter } from "./streets/router";
@@ -13,10 +19,16 @@ import { votersRouter } from "./voters/router";
 export const fieldRouter = router({
   assignments: assignmentsRouter,
   audit: auditRouter,
+  auth: authRouter,
+  campaigns: campaignsRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,
   imports: importsRouter,
+  invites: invitesRouter,
+  join: joinRouter,
+  me: meRouter,
+  members: membersRouter,
   notices: noticesRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,

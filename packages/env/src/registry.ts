@@ -91,6 +91,58 @@ export const settingsRegistry = z.object({
     .regex(/^20\d\d$/, "must be a year, such as 2025")
     .default("2025")
     .describe("Which year's Census streets to fetch."),
+  GOOGLE_CLIENT_ID: z
+    .string()
+    .optional()
+    .describe("The web client's id, for sign-in with Google."),
+  GOOGLE_CLIENT_SECRET: z.string().optional().describe("That client's secret."),
+  GOOGLE_ISSUER: webAddress
+    .default("https://accounts.google.com")
+    .describe("Where Google's sign-in service is."),
+  APP_BUNDLE_ID: z
+    .string()
+    .optional()
+    .describe(
+      "The installed app's id on iOS and Android, for sign-in with Apple on iOS and for app links.",
+    ),
+  APPLE_TEAM_ID: z
+    .string()
+    .optional()
+    .describe(
+      "The Apple developer team, for sign-in with Apple and for links that open the iOS app.",
+    ),
+  APPLE_KEY_ID: z
+    .string()
+    .optional()
+    .describe("The id of the team's Sign in with Apple key."),
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .includes("BEGIN PRIVATE KEY", "must be the text of Apple's .p8 file")
+    .transform((pem) => pem.replaceAll("\\n", "\n"))
+    .optional()
+    .describe("That key: the text of its .p8 file."),
+  APPLE_SERVICES_ID: z
+    .string()
+    .optional()
+    .describe(
+      "The Services ID, for sign-in with Apple on Android and the web.",
+    ),
+  APPLE_ISSUER: webAddress
+    .default("https://appleid.apple.com")
+    .describe("Where Apple's sign-in service is."),
+  ANDROID_CERT_FINGERPRINTS: commaList(
+    z
+      .string()
+      .regex(
+        /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+        "must be SHA-256 fingerprints such as AB:CD:…, separated by commas",
+      ),
+  ).describe("The Android app's signing certificates, for links that open it."),
+  SENTRY_DSN: webAddress
+    .optional()
+    .describe(
+      "Where the app sends crash reports, with the user's id and nothing else about them.",
+    ),
   LOG_LEVEL: z
     .enum(
       ["debug", "info", "warn", "error", "silent"],

@@ -19,6 +19,9 @@ export const pruneChore: Chore = {
     await database.sql("delete from auth_session where expires_at < $1", [
       now(),
     ]);
+    await database.sql("delete from auth_verification where expires_at < $1", [
+      now(),
+    ]);
     await database.sql("delete from voter_change where created_at < $1", [
       new Date(now().getTime() - DAY_MS),
     ]);

@@ -1,1 +1,2 @@
+export { clientNetwork } from "./client-network";
 export { countUse, usesSoFar, type Limit } from "./count-use";

@@ -1,1 +1,12 @@
 export { admitMember } from "./admit-member";
+export {
+  currentMember,
+  isThisMember,
+  lockTeam,
+  setRole,
+  type Member,
+} from "./team";
+export { handOverMember } from "./hand-over-member";
+export { deletePhoto, photoPath, photoReply, savePhoto } from "./photos";
+export { dropUnusedAccount, retireMember } from "./retire-member";
+export { othersOnTeam } from "./manage-members";

@@ -5,6 +5,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
 } from "drizzle-orm/pg-core";
 
@@ -41,9 +42,11 @@ export const session = pgTable(
     expiresAt: instant().notNull(),
     ipAddress: text(),
     userAgent: text(),
+    /** A digest of the join request that opened it, so that a repeat of that request gets the same session. */
+    joinRequest: text(),
     ...stamps(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.joinRequest)],
 );
 
 export const account = pgTable(
@@ -62,7 +65,10 @@ export const account = pgTable(
     password: text(),
     ...stamps(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [
+    index().on(table.userId),
+    unique("account_subject").on(table.providerId, table.accountId),
+  ],
 );
 
 export const verification = pgTable(

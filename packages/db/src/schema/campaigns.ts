@@ -9,7 +9,13 @@ import {
 
 import { MAP_APPEARANCES, OFFICE_LEVELS, ROLES } from "@field/validators/enums";
 
-import { campaignRow, instant, keyedByCampaign } from "../columns";
+import {
+  belongsTo,
+  bytes,
+  campaignRow,
+  instant,
+  keyedByCampaign,
+} from "../columns";
 
 export const campaign = pgTable(
   "campaign",
@@ -36,10 +42,27 @@ export const member = pgTable(
     /** Set by an invite that carries every open phone assignment, later ones too. */
     joinsEveryPhoneBank: boolean().notNull().default(false),
     createdAt: instant().notNull(),
+    /** When the app was last opened, to within a few minutes. */
+    lastSeenAt: instant(),
     removedAt: instant(),
   },
   (table) => [
     ...keyedByCampaign(table, table.id),
     unique("member_user").on(table.campaignId, table.userId),
+  ],
+);
+
+export const memberPhoto = pgTable(
+  "member_photo",
+  {
+    ...campaignRow(),
+    memberId: uuid().notNull(),
+    type: text().notNull(),
+    content: bytes().notNull(),
+  },
+  (table) => [
+    ...keyedByCampaign(table, table.memberId),
+    belongsTo(table, table.memberId, member),
+    unique("member_photo_address").on(table.campaignId, table.id),
   ],
 );

@@ -1,0 +1,42 @@
+import { emailCodes } from "@field/auth";
+
+import type { RequestContext } from "../context";
+import { refuse } from "../errors";
+import { perServer } from "../services";
+import { completeSignIn } from "./complete-sign-in";
+import { deliverCode } from "./deliver-code";
+import { countSignInStart, countSignInSuccess } from "./sign-in-limits";
+
+const REFUSALS = {
+  wrong: "That code is not right. Check the newest code, or ask for another.",
+  spent: "That code has expired or was tried too often. Ask for a new one.",
+};
+
+const codesOf = perServer(({ database, secretKey, settings }) =>
+  emailCodes(database, secretKey, settings.PUBLIC_URL),
+);
+
+export async function sendEmailCode(
+  context: RequestContext,
+  email: string,
+): Promise<void> {
+  await countSignInStart(context, email);
+  await deliverCode(
+    context.services,
+    email,
+    await codesOf(context.services).issue(email),
+  );
+}
+
+export async function signInWithEmailCode(
+  context: RequestContext,
+  email: string,
+  code: string,
+): Promise<{ token: string }> {
+  const result = await codesOf(context.services).redeem(email, code);
+  // Not 401, which would sign out a volunteer who mistypes while adding an email.
+  if ("refusal" in result)
+    throw refuse("BAD_REQUEST", REFUSALS[result.refusal]);
+  await countSignInSuccess(context, email);
+  return completeSignIn(context, result);
+}

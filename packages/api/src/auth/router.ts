@@ -1,0 +1,99 @@
+import { eq } from "drizzle-orm";
+
+import { session } from "@field/db/schema/accounts";
+import type { SignInProvider } from "@field/validators/account-options";
+import {
+  browserCallbackSchema,
+  browserFinishSchema,
+  browserStartSchema,
+  emailCodeSchema,
+  idTokenSchema,
+  verifyCodeSchema,
+} from "@field/validators/accounts";
+
+import { publicProcedure, rest, router, userProcedure } from "../trpc";
+import {
+  CALLBACK_PATH,
+  finishBrowserSignIn,
+  receiveCallback,
+  startBrowserSignIn,
+} from "./browser-sign-in";
+import { sendEmailCode, signInWithEmailCode } from "./email-sign-in";
+import { providersOf } from "./providers";
+import { issueNonce, signInWithIdToken } from "./token-sign-in";
+
+const idTokenProcedure = (provider: SignInProvider) =>
+  publicProcedure
+    .meta(rest("POST", `/auth/${provider}`))
+    .input(idTokenSchema)
+    .mutation(({ ctx, input }) => signInWithIdToken(ctx, provider, input));
+
+const callbackProcedure = (method: "GET" | "POST") =>
+  publicProcedure
+    .meta(rest(method, CALLBACK_PATH))
+    .input(browserCallbackSchema)
+    .mutation(async ({ ctx, input }) =>
+      ctx.replyRaw(await receiveCallback(ctx.services, input)),
+    );
+
+export const authRouter = router({
+  options: publicProcedure
+    .meta(rest("GET", "/auth/options"))
+    .query(({ ctx: { services } }) => {
+      const { apple, google } = providersOf(services);
+      return {
+        codeDelivery: services.settings.SMTP_URL
+          ? ("mail" as const)
+          : ("terminal" as const),
+        providers: {
+          apple: Boolean(apple?.browserClientId),
+          appleNative: Boolean(apple?.nativeClientId),
+          google: Boolean(google),
+        },
+        sentryDsn: services.settings.SENTRY_DSN ?? null,
+      };
+    }),
+
+  emailCode: publicProcedure
+    .meta(rest("POST", "/auth/email-code"))
+    .input(emailCodeSchema)
+    .mutation(({ ctx, input }) => sendEmailCode(ctx, input.email)),
+
+  verify: publicProcedure
+    .meta(rest("POST", "/auth/verify"))
+    .input(verifyCodeSchema)
+    .mutation(({ ctx, input }) =>
+      signInWithEmailCode(ctx, input.email, input.code),
+    ),
+
+  nonce: publicProcedure
+    .meta(rest("POST", "/auth/nonce"))
+    .mutation(async ({ ctx }) => ({ nonce: await issueNonce(ctx) })),
+
+  apple: idTokenProcedure("apple"),
+  google: idTokenProcedure("google"),
+
+  browserStart: publicProcedure
+    .meta(rest("POST", "/auth/browser/start"))
+    .input(browserStartSchema)
+    .mutation(({ ctx, input }) => startBrowserSignIn(ctx, input)),
+
+  // Google redirects; Apple posts a form.
+  browserCallback: callbackProcedure("GET"),
+  browserFormCallback: callbackProcedure("POST"),
+
+  browserFinish: publicProcedure
+    .meta(rest("POST", "/auth/browser/finish"))
+    .input(browserFinishSchema)
+    .mutation(({ ctx, input }) =>
+      finishBrowserSignIn(ctx, input.handoff, input.secret),
+    ),
+
+  signOut: userProcedure
+    .meta(rest("POST", "/auth/sign-out"))
+    .mutation(async ({ ctx }) => {
+      await ctx.services.database.db
+        .delete(session)
+        .where(eq(session.token, ctx.user.token));
+    }),
+});

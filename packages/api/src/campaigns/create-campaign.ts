@@ -1,0 +1,38 @@
+import { randomUUID } from "node:crypto";
+
+import { campaign } from "@field/db/schema/campaigns";
+import { displayNameSchema } from "@field/validators/accounts";
+
+import { describeAccount } from "../auth";
+import type { Membership } from "../identify";
+import { admitMember } from "../members";
+import { transactIn } from "../services";
+import type { Services } from "../services";
+
+type NewCampaign = Omit<
+  typeof campaign.$inferInsert,
+  "campaignId" | "createdAt"
+> & { displayName?: string };
+
+/** Makes a campaign with this user as its admin. The caller decides whether they may. */
+export async function createCampaign(
+  services: Services,
+  userId: string,
+  { displayName, ...fields }: NewCampaign,
+): Promise<Membership> {
+  const campaignId = randomUUID();
+  const account = await describeAccount(services.database, userId);
+  displayName ??= displayNameSchema
+    .catch("Organizer")
+    .parse(account.name || account.email?.split("@")[0]);
+  const id = await transactIn(
+    services,
+    campaignId,
+  )(async (scope) => {
+    await scope.db
+      .insert(campaign)
+      .values({ ...fields, campaignId, createdAt: scope.now });
+    return admitMember(scope, { userId, role: "admin", displayName });
+  });
+  return { id, campaignId, role: "admin" };
+}

@@ -1,0 +1,3 @@
+export { createCampaign } from "./create-campaign";
+export { eraseCampaign } from "./erase-campaign";
+export { readCampaign } from "./read-campaign";

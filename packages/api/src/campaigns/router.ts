@@ -1,0 +1,22 @@
+import { createCampaignSchema } from "@field/validators/accounts";
+
+import { mayCreateCampaigns } from "../auth";
+import { refuse } from "../errors";
+import { rest, router, userProcedure } from "../trpc";
+import { createCampaign } from "./create-campaign";
+
+export const campaignsRouter = router({
+  create: userProcedure
+    .meta(rest("POST", "/campaigns"))
+    .input(createCampaignSchema)
+    .mutation(async ({ ctx: { services, user }, input }) => {
+      if (!(await mayCreateCampaigns(services, user.id)))
+        throw refuse(
+          "FORBIDDEN",
+          "Only this server's organizers can create campaigns. Ask whoever runs it to add your email to ORGANIZER_EMAILS.",
+        );
+      return {
+        id: (await createCampaign(services, user.id, input)).campaignId,
+      };
+    }),
+});

@@ -1,0 +1,96 @@
+import { and, desc, eq, isNull } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { invite } from "@field/db/schema/invites";
+import { inviteStatus } from "@field/rules/invite-status";
+import type { InviteStatus } from "@field/rules/invite-status";
+import type { Role } from "@field/validators/enums";
+
+import { openWork } from "../assignments";
+import type { Services } from "../services";
+import type { Invite } from "./create-invite";
+import { linkTo } from "./invite-link";
+
+export interface SharedInvite {
+  id: string;
+  code: string;
+  url: string;
+  role: Role;
+  maxUses: number;
+  expiresAt: string;
+}
+
+interface InviteFigures {
+  /** How many of those who joined went on to a first call or door. */
+  started: number;
+  /** From opening the link or form to joining. Null until someone has joined through the app. */
+  medianSeconds: number | null;
+}
+
+export interface ListedInvite extends SharedInvite, InviteFigures {
+  status: InviteStatus;
+  joined: number;
+  everyPhoneBank: boolean;
+  /** The names of the open assignments that a newcomer would get now. */
+  work: string[];
+}
+
+export function shareInvite(
+  services: Services,
+  { id, code, role, maxUses, expiresAt }: Invite,
+): SharedInvite {
+  return {
+    id,
+    code,
+    url: linkTo(services, code),
+    role,
+    maxUses,
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
+/** Every invite, newest first. Return codes are not among them. */
+export async function listInvites(
+  services: Services,
+  scope: CampaignScope,
+): Promise<ListedInvite[]> {
+  const invites = await scope.db
+    .select()
+    .from(invite)
+    .where(
+      and(
+        eq(invite.campaignId, scope.campaignId),
+        isNull(invite.returningMemberId),
+      ),
+    )
+    .orderBy(desc(invite.createdAt), invite.id);
+  const figures = await figuresByInvite(scope);
+  const open = await openWork(scope);
+  return invites.map((row) => ({
+    ...shareInvite(services, row),
+    status: inviteStatus(row, scope.now),
+    joined: row.uses,
+    started: figures.get(row.id)?.started ?? 0,
+    medianSeconds: figures.get(row.id)?.medianSeconds ?? null,
+    everyPhoneBank: row.assignmentIds === null,
+    work: open
+      .filter(
+        ({ id, kind }) => row.assignmentIds?.includes(id) ?? kind === "phone",
+      )
+      .map(({ name }) => name),
+  }));
+}
+
+async function figuresByInvite(
+  scope: CampaignScope,
+): Promise<Map<string, InviteFigures>> {
+  const rows = await scope.sql<InviteFigures & { id: string }>(
+    `select u.invite_id as id,
+            count(*) filter (where exists (
+              select from attempt a where a.campaign_id = u.campaign_id and a.member_id = u.member_id and a.stands)) as started,
+            percentile_cont(0.5) within group (order by u.seconds_taken) as "medianSeconds"
+     from invite_use u where u.campaign_id = $1 group by u.campaign_id, u.invite_id`,
+    [scope.campaignId],
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}

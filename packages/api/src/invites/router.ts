@@ -1,0 +1,57 @@
+import { memberIdSchema } from "@field/validators/accounts";
+import { createInviteSchema, inviteIdSchema } from "@field/validators/invites";
+
+import { memberProcedure, rest, router } from "../trpc";
+import { readArrivals } from "./arrivals";
+import { createInvite } from "./create-invite";
+import { linkReach } from "./invite-link";
+import { listInvites, shareInvite } from "./list-invites";
+import { issueReturnCode } from "./return-code";
+import { revokeInvite } from "./revoke-invites";
+
+const admin = memberProcedure("admin");
+
+export const invitesRouter = router({
+  list: admin.meta(rest("GET", "/invites")).query(async ({ ctx }) => ({
+    invites: await ctx.transact((scope) => listInvites(ctx.services, scope)),
+    reach: linkReach(ctx.services.settings),
+  })),
+
+  create: admin
+    .meta(rest("POST", "/invites"))
+    .input(createInviteSchema)
+    .mutation(async ({ ctx, input }) =>
+      shareInvite(
+        ctx.services,
+        await ctx.transact((scope) =>
+          createInvite(scope, ctx.member.id, input),
+        ),
+      ),
+    ),
+
+  revoke: admin
+    .meta(rest("DELETE", "/invites/{id}"))
+    .input(inviteIdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => revokeInvite(scope, ctx.member.id, input.id)),
+    ),
+
+  arrivals: admin
+    .meta(rest("GET", "/invites/{id}/arrivals"))
+    .input(inviteIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => readArrivals(scope, input.id)),
+    ),
+
+  returnCode: admin
+    .meta(rest("POST", "/members/{id}/return-code"))
+    .input(memberIdSchema)
+    .mutation(async ({ ctx, input }) =>
+      shareInvite(
+        ctx.services,
+        await ctx.transact((scope) =>
+          issueReturnCode(scope, ctx.member.id, input.id),
+        ),
+      ),
+    ),
+});

@@ -1,0 +1,27 @@
+import { inviteUse } from "@field/db/schema/invites";
+import { DEFAULT_INVITE_USES } from "@field/validators/account-options";
+
+import type { SampleStep } from "../sample/sample-step";
+import { storeInvite } from "./create-invite";
+
+/** An open volunteer invite, which the invented volunteers came in on. */
+export const sampleInvite: SampleStep = ({ transact, admin, volunteers }) =>
+  transact(async (scope) => {
+    const { db, campaignId, now } = scope;
+    const { id } = await storeInvite(scope, {
+      role: "volunteer",
+      maxUses: DEFAULT_INVITE_USES,
+      uses: volunteers.length,
+      createdBy: admin.id,
+    });
+    await db
+      .insert(inviteUse)
+      .values(
+        volunteers.map((volunteer) => ({
+          campaignId,
+          inviteId: id,
+          memberId: volunteer.id,
+          createdAt: now,
+        })),
+      );
+  });

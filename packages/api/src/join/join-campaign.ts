@@ -1,0 +1,81 @@
+import { keyedDigest, openCodeOnlyAccount } from "@field/auth";
+import type { CampaignScope } from "@field/db";
+import type { Role } from "@field/validators/enums";
+import type { JoinRequest } from "@field/validators/invites";
+
+import type { RequestContext } from "../context";
+import { identify } from "../identify";
+import { currentMember, lockTeam } from "../members";
+import { transactIn } from "../services";
+import { findCode } from "./find-code";
+import { ensureOpen, hasUsed, loadInvite } from "./offered-invite";
+import {
+  admitNewcomer,
+  readmitReturner,
+  widenMembership,
+} from "./redeem-invite";
+
+const REPEAT_MS = 10 * 60_000;
+
+export interface Joined {
+  token: string;
+  campaignId: string;
+  memberId: string;
+  role: Role;
+}
+
+/** The account, its session, the member and their work are made in one transaction, or not at all. */
+export async function joinCampaign(
+  context: RequestContext,
+  request: JoinRequest,
+): Promise<Joined> {
+  const { services } = context;
+  const { code, campaignId, inviteId } = await findCode(context, request);
+  const user = await identify(context);
+  const digest =
+    request.requestId &&
+    keyedDigest(services.secretKey, "join", `${code} ${request.requestId}`);
+  return transactIn(
+    services,
+    campaignId,
+  )(async (scope) => {
+    await lockTeam(scope);
+    const repeated = digest && (await earlierReply(scope, digest));
+    if (repeated) return repeated;
+
+    const invite = await loadInvite(scope, inviteId);
+    const existing = user && (await currentMember(scope, { userId: user.id }));
+    if (existing && (await hasUsed(scope, invite, existing)))
+      return {
+        token: user.token,
+        campaignId,
+        memberId: existing.id,
+        role: existing.role,
+      };
+
+    ensureOpen(scope, invite);
+    const { userId, token } = user
+      ? { userId: user.id, token: user.token }
+      : await openCodeOnlyAccount(scope, scope.now, digest);
+    const { id, role } = invite.returningMemberId
+      ? await readmitReturner(scope, invite, invite.returningMemberId, userId)
+      : existing
+        ? await widenMembership(scope, invite, existing)
+        : await admitNewcomer(scope, invite, userId, request);
+    return { token, campaignId, memberId: id, role };
+  });
+}
+
+/** Only a session that a join opened is ever repeated, so a request id cannot open someone's whole account. */
+async function earlierReply(
+  scope: CampaignScope,
+  digest: string,
+): Promise<Joined | undefined> {
+  const [joined] = await scope.prepared<Joined>(
+    `select s.token, m.campaign_id as "campaignId", m.member_id as "memberId", m.role
+     from auth_session s join user_campaign m on m.user_id = s.user_id
+     where s.join_request = $1 and s.created_at > $2 and m.campaign_id = $3`,
+    [digest, new Date(scope.now.getTime() - REPEAT_MS), scope.campaignId],
+  );
+  return joined;
+}

@@ -1,0 +1,48 @@
+import type { Role } from "@field/validators/enums";
+
+import { readCampaign } from "../campaigns";
+import type { RequestContext } from "../context";
+import { identify } from "../identify";
+import { currentMember } from "../members";
+import { transactIn } from "../services";
+import { findCode } from "./find-code";
+import {
+  ensureOpen,
+  hasUsed,
+  loadInvite,
+  returningMember,
+} from "./offered-invite";
+
+export interface InvitePreview {
+  campaignName: string;
+  role: Role;
+  expiresAt: string;
+  /** Set for a return code or a current member, who need not be asked their name. */
+  returningName: string | null;
+}
+
+export async function lookUpInvite(
+  context: RequestContext,
+  entered: { code: string; key?: string },
+): Promise<InvitePreview> {
+  const { campaignId, inviteId } = await findCode(context, entered);
+  const user = await identify(context);
+  return transactIn(
+    context.services,
+    campaignId,
+  )(async (scope) => {
+    const invite = await loadInvite(scope, inviteId);
+    let member = user && (await currentMember(scope, { userId: user.id }));
+    if (!member || !(await hasUsed(scope, invite, member))) {
+      ensureOpen(scope, invite);
+      if (invite.returningMemberId)
+        member = await returningMember(scope, invite.returningMemberId);
+    }
+    return {
+      campaignName: (await readCampaign(scope)).name,
+      role: invite.role,
+      expiresAt: invite.expiresAt.toISOString(),
+      returningName: member?.displayName ?? null,
+    };
+  });
+}

@@ -1,0 +1,68 @@
+import type { CampaignScope } from "@field/db";
+import { inviteStatus } from "@field/rules/invite-status";
+
+import { found, refuse } from "../errors";
+import { needsReturnCode } from "../invites";
+import type { Invite } from "../invites";
+import { currentMember } from "../members";
+import type { Member } from "../members";
+
+export type OfferedInvite = Omit<
+  Invite,
+  "campaignId" | "createdBy" | "createdAt"
+>;
+
+const REFUSALS = {
+  expired: "That code has expired. Ask your organizer for a new one.",
+  revoked: "That code was revoked. Ask your organizer for a new one.",
+  used_up: "That code has been used up. Ask your organizer for a new one.",
+};
+
+export async function loadInvite(
+  scope: CampaignScope,
+  id: string,
+): Promise<OfferedInvite> {
+  const [invite] = await scope.prepared<OfferedInvite>(
+    `select id, code, role, uses, max_uses as "maxUses", assignment_ids as "assignmentIds",
+            returning_member_id as "returningMemberId", expires_at as "expiresAt", revoked_at as "revokedAt"
+     from invite where campaign_id = $1 and id = $2`,
+    [scope.campaignId, id],
+  );
+  return found(invite, "code");
+}
+
+export function ensureOpen(
+  { now }: CampaignScope,
+  invite: OfferedInvite,
+): void {
+  const status = inviteStatus(invite, now);
+  if (status !== "open") throw refuse("CONFLICT", REFUSALS[status]);
+}
+
+/** Whether this member already came in on this invite, so that using it again changes nothing. */
+export async function hasUsed(
+  scope: CampaignScope,
+  invite: OfferedInvite,
+  member: Member,
+): Promise<boolean> {
+  if (invite.returningMemberId) return invite.returningMemberId === member.id;
+  const uses = await scope.prepared(
+    "select from invite_use where campaign_id = $1 and invite_id = $2 and member_id = $3",
+    [scope.campaignId, invite.id, member.id],
+  );
+  return uses.length > 0;
+}
+
+/** Whom a return code reopens. It lapses if they have since been removed, promoted or added an email. */
+export async function returningMember(
+  scope: CampaignScope,
+  id: string,
+): Promise<Member> {
+  const member = await currentMember(scope, { id });
+  if (!member || !(await needsReturnCode(scope, member)))
+    throw refuse(
+      "CONFLICT",
+      "That return code no longer applies. Sign in, or ask your organizer for an invite.",
+    );
+  return member;
+}

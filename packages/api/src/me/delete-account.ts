@@ -1,0 +1,67 @@
+import { eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { user } from "@field/db/schema/accounts";
+import { member } from "@field/db/schema/campaigns";
+
+import { recordAction } from "../audit";
+import { revokeGrants } from "../auth";
+import { eraseCampaign, readCampaign } from "../campaigns";
+import { refuse } from "../errors";
+import type { SignedInUser } from "../identify";
+import { isThisMember, lockTeam, othersOnTeam, retireMember } from "../members";
+import { transactIn } from "../services";
+import type { Services } from "../services";
+
+/** Deletes the account, its name and its photos. The calls and doors that it logged stay with their campaigns. */
+export async function deleteAccount(
+  services: Services,
+  { id, memberships }: SignedInUser,
+  mayErase: boolean,
+): Promise<void> {
+  // Every campaign is checked before any is left, so that a refusal changes nothing.
+  for (const each of memberships)
+    await transactIn(
+      services,
+      each.campaignId,
+    )((scope) => isLastMember(scope, each.id, mayErase));
+  for (const each of memberships)
+    await transactIn(
+      services,
+      each.campaignId,
+    )(async (scope) => {
+      await lockTeam(scope);
+      if (await isLastMember(scope, each.id, mayErase))
+        return eraseCampaign(scope);
+      await retireMember(scope, each.id);
+      await scope.db
+        .update(member)
+        .set({ displayName: "Former member" })
+        .where(isThisMember(scope, each.id));
+      await recordAction(scope, each.id, "deletion", "Deleted their account");
+    });
+  await revokeGrants(services, id);
+  await services.database.db.delete(user).where(eq(user.id, id));
+}
+
+/** Refuses to leave a team with no admin, or to erase a campaign unasked. */
+async function isLastMember(
+  scope: CampaignScope,
+  memberId: string,
+  mayErase: boolean,
+): Promise<boolean> {
+  const others = await othersOnTeam(scope, memberId);
+  if (others.admins) return false;
+  const { name } = await readCampaign(scope);
+  if (others.members)
+    throw refuse(
+      "CONFLICT",
+      `You are the only admin of ${name}. In Team, make someone else an admin or remove everyone else first.`,
+    );
+  if (!mayErase)
+    throw refuse(
+      "PRECONDITION_FAILED",
+      `You are the only member of ${name}. Deleting your account also erases, for good, every campaign that has nobody else, with all its voters and results.`,
+    );
+  return true;
+}

@@ -1,0 +1,83 @@
+import { renewSession } from "@field/auth";
+import type { CampaignScope } from "@field/db";
+import type { MapAppearance, Role } from "@field/validators/enums";
+
+import { describeAccount, mayCreateCampaigns } from "../auth";
+import type { SignedInUser } from "../identify";
+import { photoPath } from "../members";
+import { transactIn } from "../services";
+import type { Services } from "../services";
+
+const SEEN_EVERY_MS = 5 * 60_000;
+
+export interface MyMembership {
+  campaignId: string;
+  memberId: string;
+  role: Role;
+  displayName: string;
+  campaignName: string;
+  campaignState: string;
+  isSample: boolean;
+  /** A path on this server. */
+  photoUrl: string | null;
+  mapAppearance: MapAppearance;
+}
+
+export interface Me {
+  userId: string;
+  email: string | null;
+  codeOnly: boolean;
+  mayCreateCampaigns: boolean;
+  memberships: MyMembership[];
+}
+
+/** The app asks this whenever it opens, so it also renews the session and notes the visit. */
+export async function readMe(
+  services: Services,
+  user: SignedInUser,
+): Promise<Me> {
+  await renewSession(services.database, services.now(), user.token);
+  const { email, codeOnly } = await describeAccount(services.database, user.id);
+  const memberships: MyMembership[] = [];
+  for (const { campaignId, id } of user.memberships)
+    memberships.push(
+      ...(await transactIn(
+        services,
+        campaignId,
+      )((scope) => visitMembership(scope, id))),
+    );
+  memberships.sort((a, b) => a.campaignName.localeCompare(b.campaignName));
+  return {
+    userId: user.id,
+    email,
+    codeOnly,
+    mayCreateCampaigns: await mayCreateCampaigns(services, user.id),
+    memberships,
+  };
+}
+
+async function visitMembership(
+  scope: CampaignScope,
+  memberId: string,
+): Promise<MyMembership[]> {
+  const { campaignId, now } = scope;
+  await scope.prepared(
+    "update member set last_seen_at = $3 where campaign_id = $1 and id = $2 and (last_seen_at is null or last_seen_at < $4)",
+    [campaignId, memberId, now, new Date(now.getTime() - SEEN_EVERY_MS)],
+  );
+  const rows = await scope.prepared<
+    Omit<MyMembership, "photoUrl"> & { photoId: string | null }
+  >(
+    `select m.campaign_id as "campaignId", m.id as "memberId", m.role, m.display_name as "displayName",
+            c.name as "campaignName", c.state as "campaignState", c.is_sample as "isSample",
+            p.id as "photoId", m.map_appearance as "mapAppearance"
+     from member m join campaign c on c.campaign_id = m.campaign_id
+     left join member_photo p on p.campaign_id = m.campaign_id and p.member_id = m.id
+     where m.campaign_id = $1 and m.id = $2`,
+    [campaignId, memberId],
+  );
+  return rows.map(({ photoId, ...row }) => ({
+    ...row,
+    photoUrl: photoPath(campaignId, photoId),
+  }));
+}

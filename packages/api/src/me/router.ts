@@ -1,0 +1,79 @@
+import { z } from "zod";
+
+import { member } from "@field/db/schema/campaigns";
+import { PHOTO_MAX_BYTES } from "@field/validators/account-options";
+import { deleteAccountSchema, profileSchema } from "@field/validators/accounts";
+
+import { receiveWholeUpload } from "../files";
+import {
+  deletePhoto,
+  isThisMember,
+  photoPath,
+  photoReply,
+  savePhoto,
+} from "../members";
+import { transactIn } from "../services";
+import {
+  memberProcedure,
+  publicProcedure,
+  rest,
+  router,
+  userProcedure,
+} from "../trpc";
+import { deleteAccount } from "./delete-account";
+import { readMe } from "./read-me";
+
+export const meRouter = router({
+  get: userProcedure
+    .meta(rest("GET", "/me"))
+    .query(({ ctx }) => readMe(ctx.services, ctx.user)),
+
+  update: memberProcedure()
+    .meta(rest("PATCH", "/me"))
+    .input(profileSchema)
+    .mutation(async ({ ctx, input }) => {
+      await ctx.transact((scope) =>
+        scope.db
+          .update(member)
+          .set({ ...input, lastSeenAt: scope.now })
+          .where(isThisMember(scope, ctx.member.id)),
+      );
+    }),
+
+  setPhoto: memberProcedure()
+    .meta(rest("POST", "/me/photo"))
+    .mutation(async ({ ctx }) => {
+      const { file } = await receiveWholeUpload(ctx.request, PHOTO_MAX_BYTES);
+      return {
+        photoUrl: photoPath(
+          ctx.member.campaignId,
+          await savePhoto(ctx.transact, ctx.member.id, file),
+        ),
+      };
+    }),
+
+  removePhoto: memberProcedure()
+    .meta(rest("DELETE", "/me/photo"))
+    .mutation(({ ctx }) =>
+      ctx.transact((scope) => deletePhoto(scope, ctx.member.id)),
+    ),
+
+  photo: publicProcedure
+    .meta(rest("GET", "/photos/{campaignId}/{id}"))
+    .input(z.object({ campaignId: z.uuid(), id: z.uuid() }))
+    .query(async ({ ctx, input }) =>
+      ctx.replyRaw(
+        await transactIn(
+          ctx.services,
+          input.campaignId,
+        )((scope) => photoReply(scope, input.id)),
+      ),
+    ),
+
+  remove: userProcedure
+    .meta(rest("DELETE", "/me"))
+    .input(deleteAccountSchema)
+    .mutation(({ ctx, input }) =>
+      deleteAccount(ctx.services, ctx.user, input?.eraseCampaigns ?? false),
+    ),
+});

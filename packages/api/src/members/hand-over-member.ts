@@ -1,0 +1,67 @@
+import { eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { userCampaign } from "@field/db/schema/accounts";
+import { member } from "@field/db/schema/campaigns";
+import { outranks } from "@field/rules/roles";
+
+import { found } from "../errors";
+import { retireMember } from "./retire-member";
+import { currentMember, isThisMember, lockTeam, setRole } from "./team";
+import type { Member } from "./team";
+
+/** Moves a membership to another account, and returns the member that the account ends up with. */
+export async function handOverMember(
+  scope: CampaignScope,
+  memberId: string,
+  userId: string,
+): Promise<Member> {
+  await lockTeam(scope);
+  const moving = found(await currentMember(scope, { id: memberId }), "member");
+  const existing = await currentMember(scope, { userId });
+  if (existing && existing.id !== moving.id)
+    return mergeMembers(scope, moving, existing);
+  await scope.db
+    .update(member)
+    .set({ userId })
+    .where(isThisMember(scope, memberId));
+  await scope.db
+    .update(userCampaign)
+    .set({ userId })
+    .where(eq(userCampaign.memberId, memberId));
+  return { ...moving, userId };
+}
+
+/** One person joined twice. The member that stays gets the other's calls, doors, work and invites, and the higher role. */
+async function mergeMembers(
+  scope: CampaignScope,
+  twin: Member,
+  kept: Member,
+): Promise<Member> {
+  const ids = [scope.campaignId, twin.id, kept.id];
+  await scope.sql(
+    "update attempt set member_id = $3 where campaign_id = $1 and member_id = $2",
+    ids,
+  );
+  await scope.sql(
+    `insert into assignee (campaign_id, member_id, assignment_id, kind)
+     select campaign_id, $3, assignment_id, kind from assignee where campaign_id = $1 and member_id = $2
+     on conflict do nothing`,
+    ids,
+  );
+  await scope.sql(
+    `update invite_use set member_id = $3 where campaign_id = $1 and member_id = $2
+       and invite_id not in (select invite_id from invite_use where campaign_id = $1 and member_id = $3)`,
+    ids,
+  );
+  await retireMember(scope, twin.id);
+  const role = outranks(twin.role, kept.role) ? twin.role : kept.role;
+  const joinsEveryPhoneBank =
+    twin.joinsEveryPhoneBank || kept.joinsEveryPhoneBank;
+  await setRole(scope, kept.id, role);
+  await scope.db
+    .update(member)
+    .set({ joinsEveryPhoneBank })
+    .where(isThisMember(scope, kept.id));
+  return { ...kept, role, joinsEveryPhoneBank };
+}

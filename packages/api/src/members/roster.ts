@@ -1,0 +1,91 @@
+import type { CampaignScope } from "@field/db";
+import type { Role } from "@field/validators/enums";
+
+import { openWork } from "../assignments";
+import { photoPath } from "./photos";
+
+export interface RosterMember {
+  id: string;
+  displayName: string;
+  role: Role;
+  photoUrl: string | null;
+  email: string | null;
+  codeOnly: boolean;
+  /** The last invite that they used. */
+  invite: { id: string; code: string } | null;
+  joinedAt: string;
+  lastActiveAt: string;
+  calls: number;
+  doors: number;
+  /** The names of their open assignments. */
+  work: string[];
+}
+
+type Row = Pick<
+  RosterMember,
+  "id" | "displayName" | "role" | "invite" | "calls" | "doors"
+> & {
+  photoId: string | null;
+  joinedAt: Date;
+  lastActiveAt: Date;
+  joinsEveryPhoneBank: boolean;
+  assignmentIds: string[];
+};
+
+const byName = new Intl.Collator("en", { sensitivity: "base", numeric: true });
+
+/** Current members, by name. */
+export async function readRoster(
+  scope: CampaignScope,
+): Promise<RosterMember[]> {
+  const rows = await scope.sql<Row>(
+    `select m.id, m.display_name as "displayName", m.role, p.id as "photoId", m.created_at as "joinedAt",
+            m.joins_every_phone_bank as "joinsEveryPhoneBank",
+            greatest(m.created_at, m.last_seen_at, done.latest) as "lastActiveAt",
+            coalesce(done.calls, 0) as calls, coalesce(done.doors, 0) as doors,
+            array(select assignment_id from assignee a where a.campaign_id = m.campaign_id and a.member_id = m.id) as "assignmentIds",
+            (select json_build_object('id', i.id, 'code', i.code)
+             from invite_use u join invite i on i.campaign_id = u.campaign_id and i.id = u.invite_id
+             where u.campaign_id = m.campaign_id and u.member_id = m.id order by u.created_at desc limit 1) as invite
+     from member m
+     left join member_photo p on p.campaign_id = m.campaign_id and p.member_id = m.id
+     left join (select campaign_id, member_id, max(captured_at) as latest,
+                       count(*) filter (where channel = 'phone') as calls, count(*) filter (where channel = 'door') as doors
+                from attempt where campaign_id = $1 and stands group by 1, 2) done
+       on done.campaign_id = m.campaign_id and done.member_id = m.id
+     where m.campaign_id = $1 and m.removed_at is null`,
+    [scope.campaignId],
+  );
+  const accounts = await accountsByMember(
+    scope,
+    rows.map(({ id }) => id),
+  );
+  const open = await openWork(scope);
+  return rows
+    .map(({ photoId, assignmentIds, joinsEveryPhoneBank, ...row }) => ({
+      ...row,
+      email: accounts.get(row.id)?.email ?? null,
+      codeOnly: accounts.get(row.id)?.codeOnly ?? false,
+      photoUrl: photoPath(scope.campaignId, photoId),
+      joinedAt: row.joinedAt.toISOString(),
+      lastActiveAt: row.lastActiveAt.toISOString(),
+      work: open
+        .filter(
+          ({ id, kind }) =>
+            (joinsEveryPhoneBank && kind === "phone") ||
+            assignmentIds.includes(id),
+        )
+        .map(({ name }) => name),
+    }))
+    .sort((a, b) => byName.compare(a.displayName, b.displayName));
+}
+
+// Its own query, because a sharded database cannot join global tables to a campaign's.
+async function accountsByMember(scope: CampaignScope, memberIds: string[]) {
+  const rows = await scope.sql<Pick<RosterMember, "id" | "email" | "codeOnly">>(
+    `select m.member_id as id, case when u.email_verified then u.email end as email, u.is_anonymous as "codeOnly"
+     from user_campaign m join auth_user u on u.id = m.user_id where m.member_id = any($1)`,
+    [memberIds],
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}

@@ -1,0 +1,29 @@
+import { changeRoleSchema, memberIdSchema } from "@field/validators/accounts";
+
+import { memberProcedure, rest, router } from "../trpc";
+import { changeRole, removeMember } from "./manage-members";
+import { readRoster } from "./roster";
+
+const admin = memberProcedure("admin");
+
+export const membersRouter = router({
+  list: admin
+    .meta(rest("GET", "/members"))
+    .query(async ({ ctx }) => ({ members: await ctx.transact(readRoster) })),
+
+  changeRole: admin
+    .meta(rest("PATCH", "/members/{id}"))
+    .input(changeRoleSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) =>
+        changeRole(scope, ctx.member.id, input.id, input.role),
+      ),
+    ),
+
+  remove: admin
+    .meta(rest("DELETE", "/members/{id}"))
+    .input(memberIdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => removeMember(scope, ctx.member.id, input.id)),
+    ),
+});

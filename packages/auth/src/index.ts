@@ -1,0 +1,17 @@
+export { emailCodes, EMAIL_CODE_MINUTES, type EmailCodes } from "./email-codes";
+export { keyedDigest, randomSecret, sameSecret } from "./secrets";
+export {
+  openCodeOnlyAccount,
+  openSession,
+  renewSession,
+  type OpenedSession,
+} from "./sessions";
+export { appleProvider } from "./providers/apple";
+export { googleProvider } from "./providers/google";
+export type {
+  Grant,
+  Identity,
+  IdentityProvider,
+} from "./providers/identity-provider";
+export { accountForIdentity, grantsOf } from "./provider-accounts";
+export { issueTicket, redeemTicket } from "./tickets";

@@ -1,0 +1,89 @@
+import { z } from "zod";
+
+import {
+  NAME_MAX_LENGTH,
+  SIGN_IN_PROVIDERS,
+  US_STATES,
+} from "./account-options";
+import { MAP_APPEARANCES, OFFICE_LEVELS, ROLES } from "./enums";
+
+// Control characters, and the marks that reverse the direction of the text after them.
+const SPACING = /[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
+
+const oneLine = (missing: string) =>
+  z
+    .string(missing)
+    .overwrite((text) => text.replace(SPACING, " ").trim())
+    .regex(/[^\p{Cf}\s]/u, missing)
+    .max(NAME_MAX_LENGTH, `Use at most ${NAME_MAX_LENGTH} characters.`);
+
+export const displayNameSchema = oneLine("Enter your name.");
+
+const secret = z.string().min(1).max(200);
+
+export const emailCodeSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .max(254)
+    .pipe(z.email("Enter a valid email address.")),
+});
+
+export const verifyCodeSchema = emailCodeSchema.extend({
+  code: z
+    .string()
+    .max(40)
+    .overwrite((code) => code.replace(/[\s-]/g, "")),
+});
+
+export const idTokenSchema = z.object({
+  idToken: z.string().min(1).max(10_000),
+  nonce: secret,
+  /** Apple gives the name to the device, once, outside the token. */
+  name: displayNameSchema.optional().catch(undefined),
+  /** Apple's, kept as a refresh token so that deleting the account can revoke it. */
+  authorizationCode: z.string().max(2_000).optional(),
+});
+
+export const browserStartSchema = z.object({
+  provider: z.enum(SIGN_IN_PROVIDERS),
+  returnTo: z.enum(["web", "app"]),
+});
+
+export const browserCallbackSchema = z.object({
+  state: secret.optional(),
+  code: z.string().max(2_000).optional(),
+  error: z.string().max(200).optional(),
+  /** Apple's JSON with the name. */
+  user: z.string().max(2_000).optional(),
+});
+
+export const browserFinishSchema = z.object({ handoff: secret, secret });
+
+export const profileSchema = z.object({
+  displayName: displayNameSchema.optional(),
+  mapAppearance: z.enum(MAP_APPEARANCES).optional(),
+});
+
+export const deleteAccountSchema = z
+  .object({ eraseCampaigns: z.boolean().optional() })
+  .optional();
+
+export const createCampaignSchema = z.object({
+  name: oneLine("Enter the campaign's name."),
+  level: z.enum(OFFICE_LEVELS, "Choose federal, state or local."),
+  state: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (code) => code in US_STATES,
+      "Use a state's two-letter code, such as FL.",
+    ),
+  displayName: displayNameSchema.optional(),
+});
+
+export const memberIdSchema = z.object({ id: z.uuid() });
+
+export const changeRoleSchema = memberIdSchema.extend({ role: z.enum(ROLES) });
