@@ -11,7 +11,8 @@ CREATE TABLE "auth_account" (
 	"scope" text,
 	"password" text,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
-	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "account_subject" UNIQUE("provider_id","account_id")
 );
 --> statement-breakpoint
 CREATE TABLE "auth_session" (
@@ -21,6 +22,7 @@ CREATE TABLE "auth_session" (
 	"expires_at" timestamp with time zone NOT NULL,
 	"ip_address" text,
 	"user_agent" text,
+	"join_request" text,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "auth_session_token_unique" UNIQUE("token")
@@ -112,12 +114,24 @@ CREATE TABLE "member" (
 	"map_appearance" text DEFAULT 'auto' NOT NULL,
 	"joins_every_phone_bank" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
+	"last_seen_at" timestamp with time zone,
 	"removed_at" timestamp with time zone,
 	CONSTRAINT "member_campaign_id_id_pk" PRIMARY KEY("campaign_id","id"),
 	CONSTRAINT "member_user" UNIQUE("campaign_id","user_id")
 );
 --> statement-breakpoint
 ALTER TABLE "member" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "member_photo" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "member_photo_campaign_id_member_id_pk" PRIMARY KEY("campaign_id","member_id"),
+	CONSTRAINT "member_photo_address" UNIQUE("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "member_photo" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "file_chunk" (
 	"campaign_id" uuid NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -173,6 +187,39 @@ CREATE TABLE "rate_limit" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invite" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"code" char(6) NOT NULL,
+	"role" text NOT NULL,
+	"assignment_ids" uuid[],
+	"returning_member_id" uuid,
+	"max_uses" integer NOT NULL,
+	"uses" integer DEFAULT 0 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"revoked_at" timestamp with time zone,
+	CONSTRAINT "invite_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "invite" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invite_code" (
+	"code" char(6) PRIMARY KEY NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"invite_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invite_use" (
+	"campaign_id" uuid NOT NULL,
+	"invite_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"seconds_taken" real,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invite_use_campaign_id_invite_id_member_id_pk" PRIMARY KEY("campaign_id","invite_id","member_id")
+);
+--> statement-breakpoint
+ALTER TABLE "invite_use" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "layer" (
 	"campaign_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -427,12 +474,16 @@ ALTER TABLE "auth_account" ADD CONSTRAINT "auth_account_user_id_auth_user_id_fk"
 ALTER TABLE "auth_session" ADD CONSTRAINT "auth_session_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_campaign" ADD CONSTRAINT "user_campaign_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt" ADD CONSTRAINT "attempt_campaign_id_voter_id_voter_campaign_id_id_fk" FOREIGN KEY ("campaign_id","voter_id") REFERENCES "public"."voter"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_photo" ADD CONSTRAINT "member_photo_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_rejection" ADD CONSTRAINT "import_rejection_campaign_id_import_id_voter_import_campaign_id_id_fk" FOREIGN KEY ("campaign_id","import_id") REFERENCES "public"."voter_import"("campaign_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_invite_id_invite_campaign_id_id_fk" FOREIGN KEY ("campaign_id","invite_id") REFERENCES "public"."invite"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "phone_assignment" ADD CONSTRAINT "phone_assignment_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "script_version" ADD CONSTRAINT "script_version_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignee" ADD CONSTRAINT "assignee_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_account_user_id_index" ON "auth_account" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_session_user_id_index" ON "auth_session" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_session_join_request_index" ON "auth_session" USING btree ("join_request");--> statement-breakpoint
 CREATE INDEX "auth_verification_identifier_index" ON "auth_verification" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "attempt_voter" ON "attempt" USING btree ("campaign_id","voter_id");--> statement-breakpoint
 CREATE INDEX "attempt_number" ON "attempt" USING btree ("campaign_id","phone_dialled") WHERE phone_dialled is not null;--> statement-breakpoint
@@ -440,6 +491,7 @@ CREATE INDEX "attempt_member" ON "attempt" USING btree ("campaign_id","member_id
 CREATE INDEX "attempt_supersedes" ON "attempt" USING btree ("campaign_id","supersedes") WHERE supersedes is not null;--> statement-breakpoint
 CREATE INDEX "attempt_assignment" ON "attempt" USING btree ("campaign_id","assignment_id","captured_at");--> statement-breakpoint
 CREATE INDEX "audit_entry_time" ON "audit_entry" USING btree ("campaign_id","created_at");--> statement-breakpoint
+CREATE INDEX "invite_use_member" ON "invite_use" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "phone_hold_caller" ON "phone_hold" USING btree ("campaign_id","assignment_id","member_id");--> statement-breakpoint
 CREATE INDEX "queue_entry_phone" ON "queue_entry" USING btree ("campaign_id","phone","assignment_id") WHERE phone is not null;--> statement-breakpoint
@@ -455,9 +507,12 @@ CREATE POLICY "own_campaign" ON "attempt" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_campaign" ON "audit_entry" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "campaign" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "member" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "member_photo" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "file_chunk" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "import_rejection" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "voter_import" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "invite" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "invite_use" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "layer" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "saved_list" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "notice" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

@@ -1,5 +1,6 @@
+import { sampleInvite } from "../invites/sample";
 import { sampleScripts } from "../scripts/sample";
 import type { SampleStep } from "./sample-step";
 
 /** In order: streets and boundaries, list, script, phone assignment and its history, invite, then the rest. */
-export const sampleSteps: SampleStep[] = [sampleScripts];
+export const sampleSteps: SampleStep[] = [sampleScripts, sampleInvite];

@@ -2,6 +2,7 @@ export { callerFor, type Caller, type Reply } from "./caller";
 export { eventually } from "./eventually";
 export { inventVoter } from "./invent-voter";
 export { hasSharedFiles, sharedFile } from "./shared-files";
+export { askForCode, joinByCode, signInByEmail } from "./signing-in";
 export { startStandIn, type StandIn } from "./stand-in";
 export {
   newCampaign,
