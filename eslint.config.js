@@ -1,1 +1,1 @@
-export { default } from "@field/eslint-config";
+export { default } from "./tooling/eslint/index.js";

@@ -12,7 +12,7 @@ export const root = path.resolve(fileURLToPath(import.meta.url), "../../..");
  */
 export function run(command, args, folder = ".") {
   const { status } = spawnSync(command, args, {
-    cwd: path.join(root, folder),
+    cwd: path.resolve(root, folder),
     stdio: "inherit",
     // npx is a batch file on Windows.
     shell: process.platform === "win32" && command === "npx",
