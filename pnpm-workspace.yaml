@@ -20,6 +20,7 @@ catalog:
   drizzle-orm: 0.45.4
   fast-check: ^4.3.0
   fflate: ^0.8.2
+  maplibre-gl: 6.24.0
   p-limit: 7.3.3
   pg: 8.23.1
   react: 19.2.3

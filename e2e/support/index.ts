@@ -2,3 +2,11 @@ export { expect } from "@playwright/test";
 export { accessibilityFaults, scrollsSideways } from "./accessibility";
 export { DESKTOP, PHONE } from "./browser";
 export { test } from "./fixtures";
+export {
+  drawnOnMap,
+  mapLook,
+  mapSettled,
+  moveMap,
+  screenPointOf,
+  tapMap,
+} from "./map";

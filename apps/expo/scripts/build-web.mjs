@@ -1,5 +1,5 @@
 // Exports the web app to dist/. `--quick` skips compression, for development.
-import { readdirSync } from "node:fs";
+import { copyFileSync, readdirSync } from "node:fs";
 import path from "node:path";
 
 import { precompress } from "./precompress.mjs";
@@ -15,5 +15,11 @@ function builtFiles() {
 }
 
 runExpo(["export", "--platform=web"], { EXPO_BASE_URL: "/app" });
+// Metro cannot bundle the web map's worker.
+const mapWorker = "maplibre-gl-worker.mjs";
+copyFileSync(
+  path.join(appRoot, "node_modules/maplibre-gl/dist", mapWorker),
+  path.join(dist, mapWorker),
+);
 writeServiceWorker(dist, builtFiles());
 if (!process.argv.includes("--quick")) await precompress(builtFiles());

@@ -1,13 +1,14 @@
 import { assignmentsRouter } from "./assignments/router";
 import { auditRouter } from "./audit/router";
 import { authRouter } from "./auth/router";
+import { basemapRouter } from "./basemap/router";
 import { campaignsRouter } from "./campaigns/router";
 import { healthProcedure } from "./http/health";
 import { importsRouter } from "./imports/router";
-import { layersRouter } from "./layers/router";
-import { listsRouter } from "./lists/router";
 import { invitesRouter } from "./invites/router";
 import { joinRouter } from "./join/router";
+import { layersRouter } from "./layers/router";
+import { listsRouter } from "./lists/router";
 import { meRouter } from "./me/router";
 import { membersRouter } from "./members/router";
 import { noticesRouter } from "./notices/router";
@@ -21,6 +22,7 @@ export const fieldRouter = router({
   audit: auditRouter,
   auth: authRouter,
   campaigns: campaignsRouter,
+  basemap: basemapRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,

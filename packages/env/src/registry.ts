@@ -143,6 +143,15 @@ export const settingsRegistry = z.object({
     .describe(
       "Where the app sends crash reports, with the user's id and nothing else about them.",
     ),
+  GOOGLE_TILES_KEY: z
+    .string()
+    .optional()
+    .describe(
+      "A Map Tiles API key, restricted to PUBLIC_URL, for Google's map in browsers. Without it, maps show the campaign's Census streets.",
+    ),
+  GOOGLE_TILES_URL: webAddress
+    .default("https://tile.googleapis.com")
+    .describe("The address of Google's Map Tiles API."),
   LOG_LEVEL: z
     .enum(
       ["debug", "info", "warn", "error", "silent"],

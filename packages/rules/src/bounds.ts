@@ -2,6 +2,8 @@ import type { MultiPolygon, Point, Polygon, Position } from "geojson";
 
 export type Shape = Polygon | MultiPolygon;
 
+export type LngLat = [lng: number, lat: number];
+
 export type Bounds = [west: number, south: number, east: number, north: number];
 
 /** Each polygon of a shape as its rings: the outer one, then its holes. */
@@ -46,4 +48,20 @@ export function boundsContain(
   return (
     lng >= bounds[0] && lng <= bounds[2] && lat >= bounds[1] && lat <= bounds[3]
   );
+}
+
+export function centreOf([west, south, east, north]: Bounds): LngLat {
+  return [(west + east) / 2, (south + north) / 2];
+}
+
+/** Grows a box outward to a grid as coarse as itself, so that small pans ask the server the same question. */
+export function snapOutward([west, south, east, north]: Bounds): Bounds {
+  const size = Math.max(east - west, north - south, 1e-6);
+  const step = 2 ** Math.floor(Math.log2(size / 4));
+  return [
+    Math.max(-180, Math.floor(west / step) * step),
+    Math.max(-90, Math.floor(south / step) * step),
+    Math.min(180, Math.ceil(east / step) * step),
+    Math.min(90, Math.ceil(north / step) * step),
+  ];
 }

@@ -6,7 +6,10 @@ export type Role = (typeof ROLES)[number];
 export const OFFICE_LEVELS = ["federal", "state", "local"] as const;
 export type OfficeLevel = (typeof OFFICE_LEVELS)[number];
 
-export const MAP_APPEARANCES = ["day", "night", "auto"] as const;
+export const MAP_THEME_NAMES = ["day", "night"] as const;
+export type MapThemeName = (typeof MAP_THEME_NAMES)[number];
+
+export const MAP_APPEARANCES = [...MAP_THEME_NAMES, "auto"] as const;
 export type MapAppearance = (typeof MAP_APPEARANCES)[number];
 
 export const WORK_KINDS = ["phone", "canvass", "petition"] as const;

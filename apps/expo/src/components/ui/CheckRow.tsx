@@ -11,6 +11,8 @@ import { Touchable } from "./Touchable";
 interface CheckRowProps {
   label: string;
   hint?: string;
+  /** A count shown at the end of the row. */
+  detail?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
   role?: "checkbox" | "radio";
@@ -20,6 +22,7 @@ interface CheckRowProps {
 export function CheckRow({
   label,
   hint,
+  detail,
   checked,
   onChange,
   role = "checkbox",
@@ -50,6 +53,11 @@ export function CheckRow({
           </Text>
         ) : null}
       </Column>
+      {detail ? (
+        <Text variant="smallStrong" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }

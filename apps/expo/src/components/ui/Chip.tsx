@@ -15,6 +15,8 @@ interface ChipProps {
   selected?: boolean;
   /** `radio` where only one of a group can be chosen. */
   role?: "checkbox" | "radio";
+  /** Makes the chip a button that opens options; `selected` then only sets its look. */
+  expanded?: boolean;
   /** A count or key shown after the label. */
   detail?: string;
   icon?: IconName;
@@ -26,18 +28,25 @@ interface ChipProps {
 export function Chip({
   label,
   selected,
+  expanded,
   role = "checkbox",
   detail,
   icon,
   ...props
 }: ChipProps): ReactElement {
   const tone = selected ? "onLight" : "default";
+  const isChoice = selected !== undefined && expanded === undefined;
   return (
     <Touchable
       {...props}
-      role={selected === undefined ? "button" : role}
-      aria-checked={selected}
-      style={[styles.chip, selected && styles.selected]}
+      role={isChoice ? role : "button"}
+      aria-checked={isChoice ? selected : undefined}
+      aria-expanded={expanded}
+      style={[
+        styles.chip,
+        expanded && styles.expanded,
+        selected && styles.selected,
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={TONE_COLORS[tone]} />}
       <Text variant="smallStrong" tone={tone} style={styles.label}>
@@ -67,6 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: palette.lineStrong,
   },
+  expanded: { backgroundColor: palette.raised, borderColor: palette.text },
   selected: { backgroundColor: palette.text, borderColor: palette.text },
   label: { flexShrink: 1 },
 });

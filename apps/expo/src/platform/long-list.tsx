@@ -1,0 +1,1 @@
+export { LegendList as LongList } from "@legendapp/list/react-native";

@@ -1,0 +1,17 @@
+import type { ComponentType, ReactElement } from "react";
+import { lazy, Suspense } from "react";
+import type { LegendListProps } from "@legendapp/list/react-native";
+
+const LoadedList = lazy(async () => ({
+  default: (await import("@legendapp/list/react-native")).LegendList,
+}));
+
+/** Legend List, loaded on first use. Several routes need it, so a static import would add it to every page. */
+export function LongList<Item>(props: LegendListProps<Item>): ReactElement {
+  const List = LoadedList as ComponentType<LegendListProps<Item>>;
+  return (
+    <Suspense>
+      <List {...props} />
+    </Suspense>
+  );
+}

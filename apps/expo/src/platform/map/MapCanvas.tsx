@@ -1,0 +1,154 @@
+import { useEffect, useImperativeHandle, useRef } from "react";
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import Constants from "expo-constants";
+import NativeMap, { PROVIDER_GOOGLE } from "react-native-maps";
+
+import type { LngLat } from "@field/rules/bounds";
+import { googleMapStyle, MAP_THEMES } from "@field/rules/map-themes";
+
+import { corner, space, typeface } from "~/styles";
+import { CAMERA_MS, FOLLOW_CAMERA } from "./map-metrics";
+import {
+  flatProjection,
+  regionOf,
+  toLatLng,
+  toLngLat,
+  viewOf,
+} from "./native/regions";
+import { SceneOverlays } from "./native/SceneOverlays";
+import { useVisibleScene } from "./native/use-visible-scene";
+import type { MapCanvasProps } from "./types";
+
+const GOOGLE_STYLES = {
+  day: googleMapStyle("day"),
+  night: googleMapStyle("night"),
+};
+/** Apple's map takes a height in metres where Google's takes a zoom, which it counts one higher than we do. */
+const FOLLOW = {
+  pitch: FOLLOW_CAMERA.pitch,
+  zoom: FOLLOW_CAMERA.zoom + 1,
+  altitude: 250,
+};
+
+/** An iOS build made without a Google key does not contain Google's SDK, and shows Apple's map. */
+const provider =
+  Platform.OS === "android" || Constants.expoConfig?.extra?.hasGoogleMapsOnIos
+    ? PROVIDER_GOOGLE
+    : undefined;
+
+/** The phones' back end: react-native-maps. */
+export function MapCanvas(props: MapCanvasProps) {
+  const { ref, themeName, initialBounds, insets, follow } = props;
+  const theme = MAP_THEMES[themeName];
+  const map = useRef<NativeMap>(null);
+  const { width } = useWindowDimensions();
+  const view = props.view ?? viewOf(regionOf(initialBounds), width);
+  const visible = useVisibleScene(props, view.bounds);
+  const press = (at: LngLat) => props.onPress(at, flatProjection(view.zoom));
+
+  useImperativeHandle(ref, () => ({
+    fitTo: (bounds) =>
+      map.current?.animateToRegion(regionOf(bounds), CAMERA_MS),
+    zoomBy: (steps) =>
+      void map.current
+        ?.getCamera()
+        .then(({ zoom, altitude }) =>
+          map.current?.animateCamera(
+            {
+              zoom: zoom && zoom + steps,
+              altitude: altitude && altitude / 2 ** steps,
+            },
+            { duration: CAMERA_MS },
+          ),
+        ),
+  }));
+
+  const [lng, lat] = follow?.at ?? [];
+  const heading = follow?.heading ?? 0;
+  const ready = props.view !== undefined;
+  useEffect(() => {
+    if (!ready) return;
+    const camera =
+      lng !== undefined && lat !== undefined
+        ? { ...FOLLOW, center: toLatLng([lng, lat]), heading }
+        : { pitch: 0, heading: 0 };
+    map.current?.animateCamera(camera, { duration: CAMERA_MS });
+  }, [ready, lng, lat, heading]);
+
+  return (
+    <View style={styles.fill}>
+      <NativeMap
+        ref={map}
+        testID="map"
+        accessibilityLabel={props.label}
+        style={styles.fill}
+        provider={provider}
+        customMapStyle={GOOGLE_STYLES[themeName]}
+        userInterfaceStyle={themeName === "night" ? "dark" : "light"}
+        initialRegion={regionOf(initialBounds)}
+        mapPadding={{
+          top: insets.top ?? 0,
+          bottom: insets.bottom ?? 0,
+          left: 0,
+          right: 0,
+        }}
+        rotateEnabled={!!follow}
+        pitchEnabled={!!follow}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        zoomTapEnabled={false}
+        onMapReady={() => props.onViewChange(view)}
+        onRegionChangeComplete={(region) =>
+          props.onViewChange(viewOf(region, width))
+        }
+        onPress={({ nativeEvent }) => {
+          if (nativeEvent.action !== "marker-press")
+            press(toLngLat(nativeEvent.coordinate));
+        }}
+        onLongPress={({ nativeEvent }) =>
+          props.onPoint(toLngLat(nativeEvent.coordinate))
+        }
+      >
+        <SceneOverlays
+          scene={props}
+          visible={visible}
+          theme={theme}
+          onPress={press}
+        />
+      </NativeMap>
+      {visible.crowded && (
+        <Text
+          style={[
+            styles.crowded,
+            {
+              top: (insets.top ?? 0) + space.sm,
+              color: theme.text,
+              backgroundColor: theme.halo,
+            },
+          ]}
+        >
+          Zoom in to see everything here
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  crowded: {
+    position: "absolute",
+    alignSelf: "center",
+    overflow: "hidden",
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.input,
+    ...typeface.body,
+  },
+});

@@ -1,0 +1,33 @@
+import type { MapInsets, MapPin } from "./types";
+
+export const FOLLOW_CAMERA = { pitch: 60, zoom: 17.5 };
+export const CLOSEST_FIT_ZOOM = 17;
+export const CAMERA_MS = 400;
+export const AREA_OPACITY = { normal: 0.7, dimmed: 0.32, selected: 0.8 };
+
+const FIT_MARGIN = 24;
+
+export function fitPadding({
+  top = 0,
+  bottom = 0,
+}: MapInsets): Record<"top" | "right" | "bottom" | "left", number> {
+  return {
+    top: top + FIT_MARGIN,
+    bottom: bottom + FIT_MARGIN,
+    left: FIT_MARGIN,
+    right: FIT_MARGIN,
+  };
+}
+
+export function pinRadius({ symbol, active }: MapPin): number {
+  const plain = symbol ? Math.max(11, 4 * symbol.length + 3) : 5;
+  return active ? plain + 4 : plain;
+}
+
+/** Black or white, whichever reads on a #RRGGBB pin. */
+export function inkOn(color: string): string {
+  const channel = (at: number) =>
+    (parseInt(color.slice(at, at + 2), 16) / 255) ** 2.2;
+  const light = 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
+  return light > 0.18 ? "#000000" : "#FFFFFF";
+}

@@ -1,0 +1,11 @@
+import { useColorScheme } from "react-native";
+
+import { mapThemeName } from "@field/rules/map-themes";
+import type { MapThemeName } from "@field/validators/enums";
+
+import { useMember } from "~/lib/session";
+
+/** The member's map appearance, with "auto" settled by the system's setting. */
+export function useMapThemeName(): MapThemeName {
+  return mapThemeName(useMember().mapAppearance, useColorScheme() === "dark");
+}

@@ -1,0 +1,97 @@
+import { useEffect, useImperativeHandle, useRef } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { MAP_THEMES } from "@field/rules/map-themes";
+
+import { space, typeface } from "~/styles";
+import {
+  CAMERA_MS,
+  CLOSEST_FIT_ZOOM,
+  fitPadding,
+  FOLLOW_CAMERA,
+} from "../map-metrics";
+import type { MapCanvasProps } from "../types";
+import { MapMessage } from "./MapMessage";
+import { useBaseMap } from "./use-base-map";
+import { useMapLibre } from "./use-maplibre";
+import { useScene } from "./use-scene";
+import { UserMarker } from "./UserMarker";
+
+const NO_WEBGL =
+  "This browser cannot draw maps, because WebGL is off or missing. Everything else on this screen still works.";
+
+/** The browser's back end. Reach it only through MapCanvas, or every page will load MapLibre. */
+export function LibreCanvas(props: MapCanvasProps) {
+  const { ref, themeName, insets, view, follow, user, draft, previewed } =
+    props;
+  const theme = MAP_THEMES[themeName];
+  const container = useRef<HTMLDivElement>(null);
+  const { map, unsupported } = useMapLibre(container, props);
+  const credit = useBaseMap(map, themeName, view);
+  useScene(map, props);
+
+  useImperativeHandle(ref, () => ({
+    fitTo: (bounds) =>
+      map?.fitBounds(bounds, {
+        padding: fitPadding(insets),
+        maxZoom: CLOSEST_FIT_ZOOM,
+        duration: CAMERA_MS,
+      }),
+    zoomBy: (steps) =>
+      map?.zoomTo(map.getZoom() + steps, { duration: CAMERA_MS }),
+  }));
+
+  const [lng, lat] = follow?.at ?? [];
+  const bearing = follow?.heading ?? 0;
+  useEffect(() => {
+    if (lng !== undefined && lat !== undefined)
+      map?.easeTo({
+        ...FOLLOW_CAMERA,
+        center: [lng, lat],
+        bearing,
+        duration: CAMERA_MS,
+      });
+    else if (map?.getPitch())
+      map.easeTo({ pitch: 0, bearing: 0, duration: CAMERA_MS });
+  }, [map, lng, lat, bearing]);
+
+  const cursor = draft ? "crosshair" : previewed ? "pointer" : "grab";
+  return (
+    <View style={styles.fill}>
+      <div
+        ref={container}
+        data-testid="map"
+        style={{ position: "absolute", inset: 0, cursor, userSelect: "none" }}
+      />
+      {map && user && <UserMarker map={map} {...user} />}
+      {credit && (
+        <Text
+          style={[
+            styles.credit,
+            {
+              bottom: insets.bottom ?? 0,
+              color: theme.streetName,
+              backgroundColor: theme.land,
+            },
+          ]}
+        >
+          {credit}
+        </Text>
+      )}
+      {unsupported && <MapMessage themeName={themeName} text={NO_WEBGL} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: "hidden" },
+  credit: {
+    position: "absolute",
+    right: 0,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderTopLeftRadius: space.sm,
+    ...typeface.body,
+    fontSize: 10,
+  },
+});

@@ -1,0 +1,79 @@
+import { Map as LibreMap, setWorkerUrl } from "maplibre-gl";
+
+import { CLOSEST_FIT_ZOOM, fitPadding } from "../map-metrics";
+import type { MapCanvasProps } from "../types";
+import { mapStyle } from "./map-style";
+
+// Metro cannot bundle the worker, so the web build copies it beside the app.
+setWorkerUrl("/app/maplibre-gl-worker.mjs");
+
+/** Throws where the browser has no WebGL. `latest` gives the current props, so listeners are bound once. */
+export function createMap(
+  container: HTMLElement,
+  latest: () => MapCanvasProps,
+): LibreMap {
+  const { themeName, initialBounds, insets, label } = latest();
+  const map = new LibreMap({
+    container,
+    style: mapStyle(themeName),
+    bounds: initialBounds,
+    fitBoundsOptions: {
+      padding: fitPadding(insets),
+      maxZoom: CLOSEST_FIT_ZOOM,
+    },
+    locale: { "Map.Title": label },
+    maxZoom: 20,
+    fadeDuration: 0,
+    attributionControl: false,
+    renderWorldCopies: false,
+    // Two quick taps add and remove an area; they must not zoom as well.
+    doubleClickZoom: false,
+    dragRotate: false,
+    touchPitch: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  // All that this map needs of MapLibre's 70 kB style sheet.
+  Object.assign(map.getCanvas().style, {
+    position: "absolute",
+    touchAction: "none",
+  });
+
+  const reportView = () =>
+    latest().onViewChange({
+      bounds: map
+        .getBounds()
+        .toArray()
+        .flat() as MapCanvasProps["initialBounds"],
+      zoom: map.getZoom(),
+    });
+  map.on("load", reportView);
+  map.on("moveend", reportView);
+  map.on("click", ({ lngLat }) =>
+    latest().onPress(lngLat.toArray(), (at) => map.project(at)),
+  );
+  // Touch screens imitate a mouse move on each tap, so hovering listens to pointers instead.
+  container.onpointermove = ({ pointerType, buttons, offsetX, offsetY }) => {
+    if (pointerType === "mouse" && buttons === 0)
+      latest().onPoint(map.unproject([offsetX, offsetY]).toArray());
+  };
+  container.onpointerleave = ({ pointerType }) => {
+    if (pointerType === "mouse") latest().onPoint(undefined);
+  };
+  onLongTouch(map, (at) => latest().onPoint(at));
+  return map;
+}
+
+const LONG_TOUCH_MS = 500;
+
+/** Timed here because Safari on iPhones sends no event for a long press. */
+function onLongTouch(map: LibreMap, report: MapCanvasProps["onPoint"]) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const cancel = () => clearTimeout(timer);
+  map.on("touchstart", ({ lngLat, points }) => {
+    cancel();
+    if (points.length === 1)
+      timer = setTimeout(() => report(lngLat.toArray()), LONG_TOUCH_MS);
+  });
+  for (const event of ["touchend", "touchcancel", "movestart"] as const)
+    map.on(event, cancel);
+}

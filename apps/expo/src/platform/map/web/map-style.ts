@@ -1,0 +1,225 @@
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  StyleSpecification,
+} from "maplibre-gl";
+
+import { MAP_THEMES } from "@field/rules/map-themes";
+import type { MapThemeName } from "@field/validators/enums";
+
+import { AREA_OPACITY } from "../map-metrics";
+
+const SOURCES = [
+  "streets",
+  "areas",
+  "labels",
+  "selected",
+  "previewed",
+  "lines",
+  "draft",
+  "pins",
+] as const;
+export type SourceName = (typeof SOURCES)[number];
+
+function byZoom(...stops: number[]): ExpressionSpecification {
+  return ["interpolate", ["linear"], ["zoom"], ...stops];
+}
+
+function byRank(major: number, minor: number): ExpressionSpecification {
+  return ["case", ["get", "major"], major, minor];
+}
+
+/** Fills thin out at street level, where the streets and dots matter more. */
+export function areaOpacity(opacity: number): ExpressionSpecification {
+  return byZoom(13.5, opacity, 16, opacity / 3);
+}
+
+/** The whole style, with empty sources. With no glyph address, labels use the app's own font. */
+export function mapStyle(name: MapThemeName): StyleSpecification {
+  const theme = MAP_THEMES[name];
+  const font = ["Albert Sans SemiBold", "Albert Sans"];
+  const round = { "line-join": "round", "line-cap": "round" } as const;
+  const halo = { "text-halo-color": theme.halo, "text-halo-width": 1.4 };
+  const line = (
+    id: string,
+    source: SourceName,
+    paint: Extract<LayerSpecification, { type: "line" }>["paint"],
+  ): LayerSpecification => ({ id, source, type: "line", layout: round, paint });
+
+  const layers: LayerSpecification[] = [
+    {
+      id: "land",
+      type: "background",
+      paint: { "background-color": theme.land },
+    },
+    {
+      id: "area-fills",
+      source: "areas",
+      type: "fill",
+      paint: {
+        "fill-color": [
+          "to-color",
+          ["coalesce", ["feature-state", "fill"], theme.area],
+        ],
+        "fill-opacity": areaOpacity(AREA_OPACITY.normal),
+        "fill-antialias": false,
+      },
+    },
+    {
+      id: "selected-fills",
+      source: "selected",
+      type: "fill",
+      paint: {
+        "fill-color": ["coalesce", ["get", "fill"], theme.selected],
+        "fill-opacity": [
+          "interpolate",
+          ["linear"],
+          ["zoom"],
+          13.5,
+          ["case", ["has", "fill"], AREA_OPACITY.selected, 0.2],
+          16,
+          0.1,
+        ],
+        "fill-antialias": false,
+      },
+    },
+    line("streets", "streets", {
+      "line-color": theme.street,
+      "line-opacity": byZoom(11, 0.5, 15, 1),
+      "line-width": [
+        "interpolate",
+        ["linear"],
+        ["zoom"],
+        11,
+        byRank(1.2, 0.5),
+        14,
+        byRank(3, 1.2),
+        16,
+        byRank(8, 5),
+        19,
+        byRank(34, 24),
+      ],
+    }),
+    {
+      id: "area-borders",
+      source: "areas",
+      type: "line",
+      paint: {
+        "line-color": theme.border,
+        "line-opacity": byZoom(9, 0.3, 13, 0.7),
+        "line-width": byZoom(9, 0.5, 14, 1.4),
+      },
+    },
+    line("previewed", "previewed", {
+      "line-color": theme.text,
+      "line-width": 2,
+    }),
+    line("selected-casing", "selected", {
+      "line-color": theme.halo,
+      "line-width": byZoom(9, 3, 13, 6),
+    }),
+    line("selected", "selected", {
+      "line-color": theme.selected,
+      "line-width": byZoom(9, 1.5, 13, 3),
+    }),
+    line("lines", "lines", {
+      "line-color": ["coalesce", ["get", "color"], theme.route],
+      "line-width": 3,
+      "line-dasharray": [0.1, 2],
+    }),
+    {
+      id: "draft-fill",
+      source: "draft",
+      type: "fill",
+      filter: ["==", ["geometry-type"], "Polygon"],
+      paint: { "fill-color": theme.selected, "fill-opacity": 0.18 },
+    },
+    line("draft-edge", "draft", {
+      "line-color": theme.selected,
+      "line-width": 2.5,
+    }),
+    {
+      id: "street-names",
+      source: "streets",
+      type: "symbol",
+      minzoom: 14.5,
+      layout: {
+        "symbol-placement": "line",
+        "text-field": ["get", "name"],
+        "text-font": font,
+        "text-size": 11,
+      },
+      paint: { "text-color": theme.streetName, ...halo },
+    },
+    {
+      id: "pins",
+      source: "pins",
+      type: "circle",
+      paint: {
+        "circle-radius": ["get", "radius"],
+        "circle-color": ["get", "color"],
+        "circle-stroke-color": [
+          "case",
+          ["get", "active"],
+          theme.text,
+          theme.halo,
+        ],
+        "circle-stroke-width": ["case", ["get", "active"], 3, 1.5],
+      },
+    },
+    {
+      id: "area-labels",
+      source: "labels",
+      type: "symbol",
+      layout: {
+        "text-field": [
+          "format",
+          ["get", "label"],
+          {},
+          ["get", "caption"],
+          { "font-scale": 0.88 },
+        ],
+        "text-font": font,
+        "text-size": 13,
+        "text-padding": 6,
+      },
+      paint: { "text-color": theme.text, ...halo },
+    },
+    {
+      id: "pin-symbols",
+      source: "pins",
+      type: "symbol",
+      filter: ["has", "symbol"],
+      layout: {
+        "text-field": ["get", "symbol"],
+        "text-font": font,
+        "text-size": 12,
+        "text-padding": 0,
+      },
+      paint: { "text-color": ["get", "ink"] },
+    },
+    {
+      id: "draft-corners",
+      source: "draft",
+      type: "circle",
+      filter: ["==", ["geometry-type"], "Point"],
+      paint: {
+        "circle-radius": 5,
+        "circle-color": theme.halo,
+        "circle-stroke-color": theme.selected,
+        "circle-stroke-width": 2.5,
+      },
+    },
+  ];
+
+  const data = { type: "FeatureCollection" as const, features: [] };
+  return {
+    version: 8,
+    name,
+    transition: { duration: 0 },
+    sources: Object.fromEntries(
+      SOURCES.map((source) => [source, { type: "geojson", data }]),
+    ),
+    layers,
+  };
+}

@@ -1,0 +1,84 @@
+import type { Feature, Geometry } from "geojson";
+
+import type { LngLat } from "@field/rules/bounds";
+import { innerPointOf } from "@field/rules/inner-point";
+
+import type { RouterOutputs } from "~/lib/api";
+import { inkOn, pinRadius } from "../map-metrics";
+import type { MapArea, MapLine, MapPin, MapScene } from "../types";
+
+type Looks = MapScene["areaLooks"];
+
+function feature(geometry: Geometry, properties: object = {}): Feature {
+  return { type: "Feature", geometry, properties };
+}
+
+function point(coordinates: LngLat, properties?: object): Feature {
+  return feature({ type: "Point", coordinates }, properties);
+}
+
+/** Numbered by position, so that shading can change without sending the shapes again. */
+export function areaFeatures(areas: readonly MapArea[] = []): Feature[] {
+  return areas.map(({ geometry }, id) => ({ ...feature(geometry), id }));
+}
+
+export function selectedFeatures(
+  areas: readonly MapArea[] = [],
+  looks: Looks,
+): Feature[] {
+  return areas.map(({ id, geometry }) => {
+    const fill = looks?.get(id)?.fill;
+    return feature(geometry, fill ? { id, fill } : { id });
+  });
+}
+
+export function labelFeatures(
+  areas: readonly MapArea[] = [],
+  looks: Looks,
+): Feature[] {
+  return areas.flatMap(({ id, label, geometry }) => {
+    if (!label) return [];
+    const caption = looks?.get(id)?.caption;
+    return point(innerPointOf(geometry), {
+      label,
+      caption: caption ? `\n${caption}` : "",
+    });
+  });
+}
+
+export function pinFeatures(pins: readonly MapPin[] = []): Feature[] {
+  return pins.map((pin) =>
+    point(pin.at, {
+      id: pin.id,
+      color: pin.color,
+      radius: pinRadius(pin),
+      active: pin.active ?? false,
+      ...(pin.symbol && { symbol: pin.symbol, ink: inkOn(pin.color) }),
+    }),
+  );
+}
+
+export function lineFeatures(lines: readonly MapLine[] = []): Feature[] {
+  return lines.map(({ path, ...properties }) =>
+    feature({ type: "LineString", coordinates: path }, properties),
+  );
+}
+
+export function streetFeatures(
+  streets: RouterOutputs["basemap"]["streets"]["streets"] = [],
+): Feature[] {
+  return streets.map(({ line, ...properties }) =>
+    feature({ type: "LineString", coordinates: line }, properties),
+  );
+}
+
+export function draftFeatures(corners: readonly LngLat[] = []): Feature[] {
+  const edge =
+    corners.length >= 3
+      ? feature({ type: "Polygon", coordinates: [[...corners, corners[0]!]] })
+      : feature({ type: "LineString", coordinates: [...corners] });
+  return [
+    ...(corners.length >= 2 ? [edge] : []),
+    ...corners.map((corner) => point(corner)),
+  ];
+}

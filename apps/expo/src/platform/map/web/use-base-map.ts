@@ -1,0 +1,63 @@
+import { useEffect } from "react";
+import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import type { Map as LibreMap } from "maplibre-gl";
+
+import { snapOutward } from "@field/rules/bounds";
+import type { MapThemeName } from "@field/validators/enums";
+
+import { trpc } from "~/lib/api";
+import type { MapView } from "../types";
+import { streetFeatures } from "./scene-features";
+import { fillSource } from "./use-scene";
+
+const STREETS_FROM_ZOOM = 11;
+const TEN_MINUTES = 600_000;
+
+/** Google's tiles where the server has a key, else the campaign's own streets; never both. Returns the credit to show. */
+export function useBaseMap(
+  map: LibreMap | undefined,
+  theme: MapThemeName,
+  view: MapView | undefined,
+): string | undefined {
+  const lasting = { staleTime: TEN_MINUTES, placeholderData: keepPreviousData };
+  const tiles = useQuery(
+    trpc.basemap.tiles.queryOptions({ theme }, { ...lasting, retry: false }),
+  );
+  const tileUrl = tiles.data?.tileUrl;
+  const bounds = view && snapOutward(view.bounds);
+  const zoom = Math.round(view?.zoom ?? 0);
+
+  const credit = useQuery(
+    trpc.basemap.credit.queryOptions(
+      tileUrl && bounds ? { theme, bounds, zoom } : skipToken,
+      lasting,
+    ),
+  ).data;
+  const wantsStreets =
+    !tiles.isPending && !tileUrl && zoom >= STREETS_FROM_ZOOM;
+  const loadedStreets = useQuery(
+    trpc.basemap.streets.queryOptions(
+      wantsStreets && bounds ? { bounds } : skipToken,
+      lasting,
+    ),
+  ).data?.streets;
+  const streets = wantsStreets ? loadedStreets : undefined;
+
+  useEffect(
+    () => fillSource(map, "streets", streetFeatures(streets)),
+    [map, streets],
+  );
+  useEffect(() => {
+    if (!map || !tileUrl) return;
+    if (map.getLayer("tiles")) map.removeLayer("tiles").removeSource("tiles");
+    map.addSource("tiles", { type: "raster", tiles: [tileUrl], tileSize: 256 });
+    map.addLayer(
+      { id: "tiles", type: "raster", source: "tiles" },
+      "area-fills",
+    );
+  }, [map, tileUrl]);
+
+  if (tileUrl)
+    return ["Google Maps", credit?.copyright].filter(Boolean).join(" · ");
+  return streets?.length ? "Streets: US Census Bureau" : undefined;
+}

@@ -1,0 +1,64 @@
+import {
+  streetsInViewSchema,
+  tileCreditSchema,
+  tilesSchema,
+} from "@field/validators/basemap";
+
+import { refuse } from "../errors";
+import type { GoogleTiles } from "../providers/google-tiles";
+import { googleTiles } from "../providers/google-tiles";
+import type { Services } from "../services";
+import { perServer } from "../services";
+import { memberProcedure, rest, router } from "../trpc";
+import { streetsInView } from "./streets-in-view";
+
+const tilesOf = perServer(({ settings }) => {
+  const { GOOGLE_TILES_URL, GOOGLE_TILES_KEY, PUBLIC_URL } = settings;
+  return GOOGLE_TILES_KEY
+    ? googleTiles(GOOGLE_TILES_URL, GOOGLE_TILES_KEY, PUBLIC_URL)
+    : null;
+});
+
+/** Null where no key is set. */
+async function askGoogle(
+  services: Services,
+  ask: (tiles: GoogleTiles) => Promise<string>,
+) {
+  const tiles = tilesOf(services);
+  try {
+    return tiles && (await ask(tiles));
+  } catch (error) {
+    services.log.warn(`Google's map tiles are unavailable: ${String(error)}`);
+    throw refuse("BAD_GATEWAY", "Google's map is unavailable just now.");
+  }
+}
+
+export const basemapRouter = router({
+  streets: memberProcedure()
+    .meta(rest("POST", "/basemap/streets"))
+    .input(streetsInViewSchema)
+    .query(async ({ ctx, input }) => ({
+      streets: await ctx.transact(
+        (scope) => streetsInView(scope, input.bounds),
+        { readOnly: true },
+      ),
+    })),
+
+  tiles: memberProcedure()
+    .meta(rest("GET", "/basemap/tiles"))
+    .input(tilesSchema)
+    .query(async ({ ctx, input }) => ({
+      tileUrl: await askGoogle(ctx.services, (tiles) =>
+        tiles.tileUrl(input.theme),
+      ),
+    })),
+
+  credit: memberProcedure()
+    .meta(rest("POST", "/basemap/credit"))
+    .input(tileCreditSchema)
+    .query(async ({ ctx, input }) => ({
+      copyright: await askGoogle(ctx.services, (tiles) =>
+        tiles.copyright(input),
+      ),
+    })),
+});
