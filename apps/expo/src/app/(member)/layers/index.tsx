@@ -1,0 +1,1 @@
+export { LayersScreen as default } from "~/features/layers/LayersScreen";

@@ -1,0 +1,1 @@
+export { NewLayerScreen as default } from "~/features/layers/NewLayerScreen";

@@ -1,0 +1,1 @@
+export { VoterScreen as default } from "~/features/voters/detail/VoterScreen";

@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { useEffect } from "react";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+
+import { Banner, EmptyState, QueryView, Screen } from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { showLayer, startFrom } from "./builder-store";
+import { ListBuilder } from "./ListBuilder";
+
+/** Loads `?listId=` into the builder, then drops it from the address so that a reload keeps later changes. */
+function useReopenedList() {
+  const { listId } = useLocalSearchParams<{ listId?: string }>();
+  const list = useQuery(
+    trpc.lists.get.queryOptions(listId ? { id: listId } : skipToken),
+  );
+  useEffect(() => {
+    if (!list.data) return;
+    startFrom(list.data.filters ?? { inLists: [list.data.id] });
+    router.setParams({ listId: undefined });
+  }, [list.data]);
+  return listId ? list : undefined;
+}
+
+function useLinkedLayer() {
+  const { layerId } = useLocalSearchParams<{ layerId?: string }>();
+  useEffect(() => {
+    if (layerId) showLayer(layerId);
+  }, [layerId]);
+}
+
+export function ListBuilderScreen(): ReactElement {
+  useLinkedLayer();
+  const reopening = useReopenedList();
+  const layers = useQuery(trpc.layers.list.queryOptions());
+  const { bounds } = layers.data ?? {};
+  if (layers.data && bounds && !reopening)
+    return <ListBuilder campaign={{ ...layers.data, bounds }} />;
+
+  const forbidden = <Banner message="Only campaign admins can build lists." />;
+  return (
+    <Screen title="Build a list" emphasis="list" back="/lists">
+      {reopening ? (
+        <QueryView query={reopening} forbidden={forbidden}>
+          {() => null}
+        </QueryView>
+      ) : (
+        <QueryView query={layers} forbidden={forbidden}>
+          {() => (
+            <EmptyState
+              icon="map"
+              title="No voters to map yet"
+              message="Import your voter file, and its precincts will appear here, ready to tap."
+              action={{
+                label: "Import voters",
+                onPress: () => router.navigate("/import"),
+              }}
+            />
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+
+import { filterCharts } from "@field/rules/filter-charts";
+import type { VoterSummary } from "@field/validators/voters";
+
+import { Column, EmptyState } from "~/components/ui";
+import { changeFilters, useBuilder } from "../builder-store";
+import { ColumnChart } from "./ColumnChart";
+
+export function Charts({ summary }: { summary: VoterSummary }): ReactElement {
+  const chips = useBuilder((state) => state.chips);
+  return (
+    <ScrollView>
+      {summary.count === 0 ? (
+        <EmptyState
+          icon="filter"
+          title="No voters match"
+          message="Remove a filter, or select more of the map."
+        />
+      ) : (
+        <Column>
+          {filterCharts(chips, summary.charts).map((chart) => (
+            <ColumnChart
+              key={chart.title}
+              chart={chart}
+              onPress={changeFilters}
+            />
+          ))}
+        </Column>
+      )}
+    </ScrollView>
+  );
+}

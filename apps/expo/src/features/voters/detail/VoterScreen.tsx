@@ -1,0 +1,138 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { fullName } from "@field/rules/name-case";
+import type { Voter } from "@field/validators/voters";
+
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  confirm,
+  goBack,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+  toast,
+  TwoPane,
+} from "~/components/ui";
+import { ContactRow } from "~/features/contacts";
+import { api, errorMessage, trpc } from "~/lib/api";
+import { refetchVoters } from "../refetch-voters";
+import { CorrectionSheet } from "./CorrectionSheet";
+import { VoterFacts } from "./VoterFacts";
+import { VoterPin } from "./VoterPin";
+
+async function deleteVoter(voter: Voter) {
+  const name = fullName(voter);
+  const agreed = await confirm({
+    title: `Delete ${name}?`,
+    message:
+      "A voter with logged calls or knocks is marked inactive instead, so that their history is kept.",
+    confirmLabel: "Delete",
+    danger: true,
+  });
+  if (!agreed) return;
+  try {
+    const { result } = await api.voters.remove.mutate({ id: voter.id });
+    toast(
+      result === "deleted"
+        ? `${name} was deleted.`
+        : `${name} was marked inactive.`,
+    );
+    if (result === "deleted") goBack("/lists");
+    await refetchVoters();
+  } catch (error) {
+    toast(errorMessage(error), { tone: "error" });
+  }
+}
+
+export function VoterScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const detail = useQuery(trpc.voters.get.queryOptions({ id }));
+  const [correcting, setCorrecting] = useState(false);
+  return (
+    <Screen
+      title={detail.data ? fullName(detail.data.voter) : "Voter"}
+      back="/lists"
+      width="wide"
+    >
+      <QueryView
+        query={detail}
+        forbidden={
+          <Banner message="Only campaign admins can open a voter's record." />
+        }
+      >
+        {({ voter, history }) => (
+          <>
+            {!voter.active && (
+              <Banner
+                tone="caution"
+                message="Inactive: left out of counts, lists, calls and doors."
+              />
+            )}
+            <TwoPane
+              left={
+                <Column>
+                  <Section
+                    label="Details"
+                    action={
+                      <Button
+                        label="Correct"
+                        icon="edit-2"
+                        variant="secondary"
+                        compact
+                        onPress={() => setCorrecting(true)}
+                      />
+                    }
+                  >
+                    <VoterFacts voter={voter} />
+                  </Section>
+                  <Section label="Contact history">
+                    <Card>
+                      <Column>
+                        {history.map((contact) => (
+                          <ContactRow key={contact.id} contact={contact} />
+                        ))}
+                        {history.length === 0 && (
+                          <Text tone="muted">
+                            Nobody has called or knocked yet.
+                          </Text>
+                        )}
+                      </Column>
+                    </Card>
+                  </Section>
+                </Column>
+              }
+              right={
+                <Column>
+                  <VoterPin voter={voter} />
+                  {voter.active && (
+                    <Button
+                      label="Delete voter"
+                      icon="trash-2"
+                      variant="danger"
+                      compact
+                      onPress={() => deleteVoter(voter)}
+                      style={{ alignSelf: "flex-start" }}
+                    />
+                  )}
+                </Column>
+              }
+            />
+            {correcting && (
+              <CorrectionSheet
+                voter={voter}
+                onClose={() => setCorrecting(false)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

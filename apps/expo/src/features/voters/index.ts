@@ -1,0 +1,3 @@
+export { refetchVoters } from "./refetch-voters";
+export { VoterList } from "./VoterList";
+export { VoterRow } from "./VoterRow";
