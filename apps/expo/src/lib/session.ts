@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import type { MapAppearance, Role } from "@field/validators/enums";
+import type { RouterOutputs } from "@field/api";
 
 import { clearDownloads } from "~/platform/downloads-folder";
 import { readServer, writeServer } from "~/platform/server-address";
@@ -9,21 +9,8 @@ import { readToken, writeToken } from "~/platform/token-store";
 import { queryClient } from "./query-client";
 import { readJson, writeJson } from "./stored-json";
 
-export interface Member {
-  campaignId: string;
-  campaignName: string;
-  memberId: string;
-  role: Role;
-  displayName: string;
-  mapAppearance: MapAppearance;
-  photoUrl: string | null;
-}
-
-export interface Account {
-  userId: string;
-  email: string | null;
-  memberships: Member[];
-}
+export type Account = RouterOutputs["me"]["get"];
+export type Member = Account["memberships"][number];
 
 interface Session {
   server: string;

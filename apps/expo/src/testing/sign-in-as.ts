@@ -6,10 +6,14 @@ export function accountOf(name: string, member: Partial<Member> = {}): Account {
   return {
     userId: `${name}-user`,
     email: null,
+    codeOnly: true,
+    mayCreateCampaigns: false,
     memberships: [
       {
         campaignId: "campaign",
         campaignName: "Rivera for Council",
+        campaignState: "FL",
+        isSample: false,
         memberId: `${name}-member`,
         role: "volunteer",
         displayName: name,

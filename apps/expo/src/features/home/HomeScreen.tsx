@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { router } from "expo-router";
 
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
 import { NoticeList } from "~/features/notices";
 import { useMember } from "~/lib/session";
+import { enableNotifications } from "~/platform/notifications";
 import { corner, TOUCH_SIZE } from "~/styles";
+import { AddEmailOffer } from "./AddEmailOffer";
 import { AssignmentList } from "./AssignmentList";
 import { SetupChecklist } from "./SetupChecklist";
 import { Shortcuts } from "./Shortcuts";
@@ -13,6 +16,8 @@ import { Shortcuts } from "./Shortcuts";
 export function HomeScreen(): ReactElement {
   const { displayName, campaignName, photoUrl, role } = useMember();
   const [firstName] = displayName.split(" ");
+  // Asked here, so that the prompt never interrupts joining.
+  useEffect(() => void enableNotifications(), []);
   return (
     <Screen
       title={`Hello, ${firstName}`}
@@ -29,6 +34,7 @@ export function HomeScreen(): ReactElement {
         </Touchable>
       }
     >
+      <AddEmailOffer />
       <TwoPane
         rightWidth={360}
         left={

@@ -1,7 +1,6 @@
 // Shows its children once the account is known, from the device or the server, and keeps it fresh.
 import type { ReactElement, ReactNode } from "react";
 import { useQuery } from "@tanstack/react-query";
-import { Redirect } from "expo-router";
 
 import { QueryView, Screen } from "~/components/ui";
 import { ACCOUNT_QUERY } from "~/lib/account";
@@ -11,14 +10,14 @@ export function AccountGate({
   children,
 }: {
   children: ReactNode;
-}): ReactElement {
+}): ReactElement | null {
   const isSignedIn = useSession((session) => session.token !== null);
   const isKnown = useSession((session) => session.account !== null);
   const { error, refetch } = useQuery({
     ...ACCOUNT_QUERY,
     enabled: isSignedIn,
   });
-  if (!isSignedIn) return <Redirect href="/welcome" />;
+  if (!isSignedIn) return null;
   if (isKnown) return <>{children}</>;
   return (
     <Screen width="narrow">

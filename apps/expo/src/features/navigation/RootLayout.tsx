@@ -7,10 +7,29 @@ import { StatusBar } from "expo-status-bar";
 
 import { Overlays } from "~/components/ui";
 import { queryClient } from "~/lib/api";
+import { useSession } from "~/lib/session";
 import { useTypefaces } from "~/platform/fonts";
 import { keepOfflineCopy } from "~/platform/offline-copy";
 import { onWake } from "~/platform/wake";
 import { STACK_OPTIONS } from "./stack-options";
+import { useCrashReports } from "./use-crash-reports";
+
+/** A guarded route leaves the history when its guard fails, so Back cannot undo a sign-out. */
+function Routes(): ReactElement {
+  const isSignedIn = useSession((session) => session.token !== null);
+  useCrashReports();
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(member)" />
+        <Stack.Screen name="campaigns" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
 
 export function RootLayout(): ReactElement | null {
   useEffect(() => onWake(() => focusManager.onFocus()), []);
@@ -19,7 +38,7 @@ export function RootLayout(): ReactElement | null {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="light" />
-      <Stack screenOptions={STACK_OPTIONS} />
+      <Routes />
       <Overlays />
     </QueryClientProvider>
   );

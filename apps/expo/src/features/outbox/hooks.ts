@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
+import { deviceStore } from "~/lib/device-store";
 import type { Capture, CaptureKind } from "./captures";
-import { useOutboxState } from "./outbox-state";
+import { HAS_CAPTURED, useOutboxState } from "./outbox-state";
 
 /**
  * This member's captures of one kind, oldest first. Synced ones stay until the app closes, so that
@@ -50,4 +51,10 @@ export function useOnSynced(listener: () => unknown): void {
       ),
     [],
   );
+}
+
+/** Whether this member has logged any work on this device. */
+export function useHasCaptured(): boolean {
+  const hasToday = useOutboxState(({ captures }) => captures.length > 0);
+  return hasToday || deviceStore.get(HAS_CAPTURED) === true;
 }

@@ -1,5 +1,12 @@
 export type { Capture, Payloads, SignatureReply } from "./captures";
-export { useCaptures, useOnSynced, useSyncStatus } from "./hooks";
+export {
+  useCaptures,
+  useHasCaptured,
+  useOnSynced,
+  useSyncStatus,
+} from "./hooks";
 export { retryCapture, saveCapture } from "./save-capture";
 export { syncNow } from "./sync";
 export { UnsyncedBanner } from "./UnsyncedBanner";
+export { countUnsynced } from "./outbox-state";
+export { SyncStatusCard } from "./SyncStatusCard";

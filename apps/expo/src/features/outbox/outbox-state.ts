@@ -6,6 +6,7 @@ import { openOutboxStore } from "~/platform/outbox-store";
 import type { Capture } from "./captures";
 
 export const ENTRY_FORMAT = 1;
+export const HAS_CAPTURED = "has-captured";
 const SYNCED_KEPT = 300;
 
 interface OutboxState {
@@ -43,6 +44,15 @@ export function currentOwner(): string | null {
 export async function storedEntries(owner: string): Promise<OutboxEntry[]> {
   const entries = await (await outboxStore()).list(owner);
   return entries.filter((entry) => entry.format <= ENTRY_FORMAT);
+}
+
+/** What this account has on the device, across its campaigns. */
+export async function countUnsynced(): Promise<number> {
+  const memberships = useSession.getState().account?.memberships ?? [];
+  const entries = await Promise.all(
+    memberships.map(ownerOf).map(storedEntries),
+  );
+  return entries.flat().length;
 }
 
 function toCapture({ id, kind, payload, refusal }: OutboxEntry): Capture {

@@ -1,7 +1,9 @@
+import { deviceStore } from "~/lib/device-store";
 import type { CaptureKind, Payloads } from "./captures";
 import {
   currentOwner,
   ENTRY_FORMAT,
+  HAS_CAPTURED,
   outboxStore,
   reloadCaptures,
 } from "./outbox-state";
@@ -34,6 +36,7 @@ export async function saveCapture<Kind extends CaptureKind>(
       { cause },
     );
   }
+  deviceStore.set(HAS_CAPTURED, true);
   await reloadCaptures();
   void syncNow();
 }

@@ -1,18 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Redirect, router, useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 
 import { Button, Column, Icon, Row, Screen, Text } from "~/components/ui";
-import { useSession } from "~/lib/session";
 import { palette, space } from "~/styles";
 import { RotatingTagline } from "./RotatingTagline";
 import { TurfPicture } from "./TurfPicture";
 
 export function WelcomeScreen(): ReactElement | null {
-  const isSignedIn = useSession((session) => session.token !== null);
   // Stops the tagline turning behind Join and Sign in.
   if (!useIsFocused()) return null;
-  if (isSignedIn) return <Redirect href="/" />;
   return (
     <Screen gradient width="narrow">
       <Row style={styles.brand}>

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+
+import { Button, Row, Screen } from "~/components/ui";
+import { AccountGate } from "~/features/navigation";
+import { deleteAccount, signOut } from "~/features/profile";
+import { useSession } from "~/lib/session";
+import { CampaignChoices } from "./CampaignChoices";
+import { CreateCampaignForm } from "./CreateCampaignForm";
+
+export function CampaignsScreen(): ReactElement {
+  const { account, member } = useSession();
+  const [isCreating, setCreating] = useState(false);
+  return (
+    <AccountGate>
+      {isCreating ? (
+        <Screen
+          back={() => setCreating(false)}
+          title="New campaign"
+          emphasis="campaign"
+          width="narrow"
+        >
+          <CreateCampaignForm />
+        </Screen>
+      ) : (
+        <Screen
+          back={member !== null}
+          title="Your campaigns"
+          emphasis="campaigns"
+          subtitle={account?.email ?? undefined}
+          width="narrow"
+        >
+          {account && (
+            <CampaignChoices
+              account={account}
+              onCreate={() => setCreating(true)}
+            />
+          )}
+          {/* With no campaign there is no Profile to find these in. */}
+          {!member && (
+            <Row spread wrap>
+              <Button
+                label="Sign out"
+                variant="link"
+                compact
+                onPress={signOut}
+              />
+              <Button
+                label="Delete my account"
+                variant="link"
+                compact
+                onPress={deleteAccount}
+              />
+            </Row>
+          )}
+        </Screen>
+      )}
+    </AccountGate>
+  );
+}

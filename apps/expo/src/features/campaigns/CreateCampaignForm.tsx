@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+
+import { US_STATES } from "@field/validators/account-options";
+import type { OfficeLevel } from "@field/validators/enums";
+
+import {
+  Banner,
+  Button,
+  Field,
+  FieldFrame,
+  Segmented,
+  Select,
+} from "~/components/ui";
+import { errorMessage, rest } from "~/lib/api";
+import { openNewCampaign } from "./open-campaign";
+
+const LEVELS = [
+  { value: "local", label: "Local" },
+  { value: "state", label: "State" },
+  { value: "federal", label: "Federal" },
+] as const;
+const STATES = Object.entries(US_STATES).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+export function CreateCampaignForm(): ReactElement {
+  const [name, setName] = useState("");
+  const [level, setLevel] = useState<OfficeLevel>("local");
+  const [state, setState] = useState<string>();
+  const [showsErrors, setShowsErrors] = useState(false);
+  const create = useMutation({
+    mutationFn: async () => {
+      const { data } = await rest.post<{ id: string }>("/campaigns", {
+        name,
+        level,
+        state,
+      });
+      await openNewCampaign(data.id);
+    },
+  });
+  return (
+    <>
+      <Field
+        label="Campaign name"
+        value={name}
+        placeholder="Rivera for City Council"
+        error={
+          showsErrors && !name.trim() ? "Enter the campaign's name." : null
+        }
+        autoFocus
+        autoCapitalize="words"
+        onChangeText={setName}
+      />
+      <FieldFrame label="Office level">
+        <Segmented
+          label="Office level"
+          options={LEVELS}
+          value={level}
+          onChange={setLevel}
+        />
+      </FieldFrame>
+      <Select
+        label="State"
+        options={STATES}
+        value={state}
+        error={showsErrors && !state ? "Choose a state." : null}
+        onChange={setState}
+      />
+      {create.error && (
+        <Banner tone="error" message={errorMessage(create.error)} />
+      )}
+      <Button
+        label="Create campaign"
+        busy={create.isPending}
+        onPress={() =>
+          name.trim() && state ? create.mutate() : setShowsErrors(true)
+        }
+      />
+    </>
+  );
+}

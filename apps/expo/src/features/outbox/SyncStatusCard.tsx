@@ -1,0 +1,62 @@
+// What is still on this device, and why the server refused anything that it did.
+import type { ReactElement } from "react";
+
+import { counted, OUTCOME_WORDS } from "@field/rules/wording";
+
+import { Button, Card, ListRow } from "~/components/ui";
+import { formatDateTime } from "~/lib/format";
+import { useCaptures, useSyncStatus } from "./hooks";
+import { retryCapture } from "./save-capture";
+import { syncNow } from "./sync";
+
+export function SyncStatusCard(): ReactElement {
+  const { pending, isSyncing } = useSyncStatus();
+  const refused = [
+    ...useCaptures("attempt"),
+    ...useCaptures("signature"),
+  ].filter(({ state }) => state === "refused");
+  return (
+    <Card>
+      <ListRow
+        icon={pending > 0 ? "cloud-off" : "check-circle"}
+        title={
+          pending > 0
+            ? `${counted(pending, "result")} waiting to upload`
+            : "Up to date"
+        }
+        subtitle={
+          pending > 0
+            ? "Safe on this device until the server has them."
+            : "0 pending"
+        }
+        trailing={
+          pending > 0 && (
+            <Button
+              label="Sync now"
+              variant="secondary"
+              compact
+              busy={isSyncing}
+              onPress={syncNow}
+            />
+          )
+        }
+      />
+      {refused.map(({ id, payload, reason }) => (
+        <ListRow
+          key={id}
+          icon="alert-triangle"
+          title={`${"outcome" in payload ? OUTCOME_WORDS[payload.outcome] : `Signature of ${payload.name}`}, ${formatDateTime(payload.capturedAt)}`}
+          subtitle={`Not accepted: ${reason}`}
+          trailing={
+            <Button
+              label="Try again"
+              variant="secondary"
+              compact
+              onPress={() => retryCapture(id)}
+            />
+          }
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { deleteAccount } from "./delete-account";
+export { signOut } from "./sign-out";

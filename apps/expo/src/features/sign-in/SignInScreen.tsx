@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { router } from "expo-router";
+
+import { Button, Column, Screen } from "~/components/ui";
+import { signIn } from "~/lib/account";
+import { useSession } from "~/lib/session";
+import { EmailCodeForm } from "./EmailCodeForm";
+import { ProviderButtons } from "./ProviderButtons";
+import { ServerChoice } from "./ServerChoice";
+
+async function enter(token: string): Promise<void> {
+  await signIn(token);
+  router.replace("/campaigns");
+}
+
+export function SignInScreen(): ReactElement {
+  const server = useSession((session) => session.server);
+  return (
+    <Screen
+      back
+      title="Sign in"
+      emphasis="in"
+      subtitle="For organizers, and volunteers who added an email."
+      width="narrow"
+    >
+      {server !== "" && (
+        <Column key={server}>
+          <EmailCodeForm submitLabel="Sign in" onToken={enter} />
+          <ProviderButtons onToken={enter} />
+        </Column>
+      )}
+      <Button
+        label="I have an invite code"
+        variant="link"
+        onPress={() => router.replace("/join")}
+      />
+      <ServerChoice />
+    </Screen>
+  );
+}

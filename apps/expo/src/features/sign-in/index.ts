@@ -1,0 +1,2 @@
+export { AddEmailSheet } from "./AddEmailSheet";
+export { ServerChoice } from "./ServerChoice";

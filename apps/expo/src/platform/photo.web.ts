@@ -1,0 +1,35 @@
+import type { PickedFile } from "./files";
+import { pickFile } from "./files";
+
+const SIZE = 320;
+
+/** Cropped square and shrunk, which also drops the place where it was taken. */
+export async function pickPhoto(): Promise<PickedFile | null> {
+  const file = await pickFile(["image/*"]);
+  if (!file) return null;
+  const image = await createImageBitmap(file.part).catch(() => {
+    throw new Error("That file is not a picture. Choose a JPEG, PNG or WebP.");
+  });
+  const side = Math.min(image.width, image.height);
+  const canvas = Object.assign(document.createElement("canvas"), {
+    width: SIZE,
+    height: SIZE,
+  });
+  canvas
+    .getContext("2d")
+    ?.drawImage(
+      image,
+      (image.width - side) / 2,
+      (image.height - side) / 2,
+      side,
+      side,
+      0,
+      0,
+      SIZE,
+      SIZE,
+    );
+  const part = await new Promise<Blob | null>((resolve) =>
+    canvas.toBlob(resolve, "image/jpeg"),
+  );
+  return part && { name: "photo.jpg", part };
+}
