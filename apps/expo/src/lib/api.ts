@@ -11,8 +11,8 @@ export type { RouterInputs, RouterOutputs } from "@field/api";
 export { errorMessage, errorStatus } from "./errors";
 export { queryClient };
 
-// Here a 401 means a wrong code, not a dead session.
-const SIGN_IN_CALL = /^\/(api\/trpc\/)?auth\b/;
+// Here a 401 is about what was offered, not about the session.
+const SIGN_IN_CALL = /^\/auth\//;
 
 /** For the spec's named calls, uploads and downloads. Paths start at the server's root. */
 export const rest = axios.create({ timeout: 30_000 });
