@@ -4,6 +4,7 @@ import type { Settings } from "@field/env";
 export function outsideAddresses(settings: Settings): string[] {
   const addresses: (string | undefined)[] = [
     settings.GOOGLE_TILES_KEY && settings.GOOGLE_TILES_URL,
+    settings.SENTRY_DSN,
   ];
   return addresses.filter((address) => address !== undefined);
 }

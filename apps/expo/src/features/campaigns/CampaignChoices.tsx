@@ -15,7 +15,7 @@ import {
   Row,
   Text,
 } from "~/components/ui";
-import { api, errorMessage } from "~/lib/api";
+import { errorMessage, rest } from "~/lib/api";
 import type { Account } from "~/lib/session";
 import { palette } from "~/styles";
 import { openCampaign, openNewCampaign } from "./open-campaign";
@@ -30,7 +30,10 @@ export function CampaignChoices({
   const { memberships, mayCreateCampaigns } = account;
   const sample = useMutation({
     mutationFn: async () =>
-      openNewCampaign((await api.sample.open.mutate()).campaignId),
+      openNewCampaign(
+        (await rest.post<{ campaignId: string }>("/sample/open", {})).data
+          .campaignId,
+      ),
   });
   const isNew = memberships.length === 0;
   return (

@@ -5,9 +5,15 @@ import { counted, OUTCOME_WORDS } from "@field/rules/wording";
 
 import { Button, Card, ListRow } from "~/components/ui";
 import { formatDateTime } from "~/lib/format";
+import type { Capture } from "./captures";
 import { useCaptures, useSyncStatus } from "./hooks";
 import { retryCapture } from "./save-capture";
 import { syncNow } from "./sync";
+
+function describe(payload: Capture["payload"]): string {
+  if (!("outcome" in payload)) return `Signature of ${payload.name}`;
+  return payload.outcome ? OUTCOME_WORDS[payload.outcome] : "Undo";
+}
 
 export function SyncStatusCard(): ReactElement {
   const { pending, isSyncing } = useSyncStatus();
@@ -45,7 +51,7 @@ export function SyncStatusCard(): ReactElement {
         <ListRow
           key={id}
           icon="alert-triangle"
-          title={`${"outcome" in payload ? OUTCOME_WORDS[payload.outcome] : `Signature of ${payload.name}`}, ${formatDateTime(payload.capturedAt)}`}
+          title={`${describe(payload)}, ${formatDateTime(payload.capturedAt)}`}
           subtitle={`Not accepted: ${reason}`}
           trailing={
             <Button

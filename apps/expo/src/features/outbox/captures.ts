@@ -1,14 +1,7 @@
-import type { Channel, Outcome } from "@field/validators/enums";
+import type { AttemptCapture } from "@field/validators/attempts";
 
 export interface Payloads {
-  attempt: {
-    id: string;
-    voterId: string;
-    assignmentId: string;
-    channel: Channel;
-    outcome: Outcome;
-    capturedAt: string;
-  };
+  attempt: AttemptCapture;
   signature: {
     id: string;
     petitionId: string;

@@ -1,3 +1,5 @@
+import type { BatchReceipt } from "@field/validators/attempts";
+
 import { errorMessage, errorStatus, rest } from "~/lib/api";
 import type { OutboxEntry } from "~/platform/outbox-entry";
 import type { CaptureKind, SignatureReply } from "./captures";
@@ -12,11 +14,6 @@ export interface Verdict {
   id: string;
   refusal?: string;
   reply?: SignatureReply;
-}
-
-interface BatchReply {
-  accepted: string[];
-  rejected: { id: string; reason: string }[];
 }
 
 export const BATCH_SIZES: Record<CaptureKind, number> = {
@@ -46,7 +43,7 @@ const SENDERS: Record<
 > = {
   async attempt(batch, sender) {
     const attempts = batch.map((entry) => entry.payload);
-    const { accepted, rejected } = await post<BatchReply>(
+    const { accepted, rejected } = await post<BatchReceipt>(
       "/attempts/batch",
       { attempts },
       sender,

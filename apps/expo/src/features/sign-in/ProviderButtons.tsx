@@ -4,18 +4,23 @@ import { useEffect } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
+import type { SignInProvider } from "@field/validators/account-options";
+import { SIGN_IN_PROVIDERS } from "@field/validators/account-options";
+
 import { Banner, Button, Column, Text } from "~/components/ui";
 import { errorMessage } from "~/lib/api";
 import { useServerOptions } from "~/lib/use-server-options";
 import { hasAppleSheet } from "~/platform/provider-sign-in";
-import type { Provider } from "./provider-flows";
 import {
   finishFromBrowser,
   signInWithAppleSheet,
   startInBrowser,
 } from "./provider-flows";
 
-const NAMES: Record<Provider, string> = { apple: "Apple", google: "Google" };
+const NAMES: Record<SignInProvider, string> = {
+  apple: "Apple",
+  google: "Google",
+};
 
 export function ProviderButtons({
   onToken,
@@ -44,11 +49,9 @@ export function ProviderButtons({
     apple: usesAppleSheet || providers.apple,
     google: providers.google,
   };
-  const missing = (["apple", "google"] as const).filter(
-    (provider) => !offered[provider],
-  );
+  const missing = SIGN_IN_PROVIDERS.filter((provider) => !offered[provider]);
 
-  async function start(provider: Provider) {
+  async function start(provider: SignInProvider) {
     if (provider === "apple" && usesAppleSheet) return signInWithAppleSheet();
     const returned = await startInBrowser(provider);
     if (returned) router.setParams(returned);
@@ -73,7 +76,7 @@ export function ProviderButtons({
           or
         </Text>
       )}
-      {(["apple", "google"] as const).map(
+      {SIGN_IN_PROVIDERS.map(
         (provider) =>
           offered[provider] && (
             <Button

@@ -1,3 +1,5 @@
+import type { SignInProvider } from "@field/validators/account-options";
+
 import { rest } from "~/lib/api";
 import {
   openAppleSheet,
@@ -6,15 +8,13 @@ import {
 } from "~/platform/provider-sign-in";
 import { storage } from "~/platform/storage";
 
-export type Provider = "apple" | "google";
-
 // Proves that the device which comes back from the provider is the one that left.
 const SECRET_KEY = "field.sign-in-secret";
 const APPLE_NAME_KEY = "field.apple-name";
 
 /** Sends the user to the provider. Gives the query that they came back with, if they have. */
 export async function startInBrowser(
-  provider: Provider,
+  provider: SignInProvider,
 ): Promise<Record<string, string> | null> {
   const { data } = await rest.post<{ url: string; secret: string }>(
     "/auth/browser/start",
