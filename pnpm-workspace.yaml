@@ -7,6 +7,8 @@ packages:
 
 catalog:
   "@electric-sql/pglite": 0.6.4
+  "@fontsource/albert-sans": ^5.3.0
+  "@fontsource/ibm-plex-serif": ^5.3.0
   "@playwright/test": 1.66.1
   "@trpc/client": 11.25.2
   "@trpc/server": 11.25.2
@@ -20,6 +22,7 @@ catalog:
   drizzle-orm: 0.45.4
   fast-check: ^4.3.0
   fflate: ^0.8.2
+  jose: ^6.3.3
   maplibre-gl: 6.24.0
   p-limit: 7.3.3
   pg: 8.23.1
@@ -27,6 +30,7 @@ catalog:
   react-dom: 19.2.3
   tailwindcss: ^4.3.5
   tsx: ^4.23.18
+  uqr: ^0.1.3
   vitest: ^4.1.12
   zod: 4.7.3
 

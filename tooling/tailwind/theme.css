@@ -5,4 +5,6 @@
   --color-raised: #323848;
   --color-muted: #a3a8b8;
   --color-link: #7fa3ff;
+  --font-sans: "Albert Sans", system-ui, sans-serif;
+  --font-serif: "IBM Plex Serif", Georgia, serif;
 }

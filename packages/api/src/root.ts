@@ -1,3 +1,4 @@
+import { appLinksRouter } from "./app-links/router";
 import { assignmentsRouter } from "./assignments/router";
 import { auditRouter } from "./audit/router";
 import { authRouter } from "./auth/router";
@@ -18,6 +19,7 @@ import { router } from "./trpc";
 import { votersRouter } from "./voters/router";
 
 export const fieldRouter = router({
+  appLinks: appLinksRouter,
   assignments: assignmentsRouter,
   audit: auditRouter,
   auth: authRouter,

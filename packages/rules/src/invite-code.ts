@@ -45,3 +45,13 @@ export function inviteLink({
 export function spacedCode(code: string): string {
   return `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`;
 }
+
+/** The printable page for an invite link. */
+export function flyerLink(link: string): string {
+  return link.replace("/app/join?", "/flyer?");
+}
+
+/** What to type into a browser to reach an invite link's server. */
+export function typedAddress(link: string): string {
+  return link.replace(/^https:\/\/|\/app\/join.*/g, "");
+}

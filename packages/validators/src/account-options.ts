@@ -6,6 +6,7 @@ export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
 export const INVITE_DAYS = 14;
 export const DEFAULT_INVITE_USES = 250;
 export const MAX_INVITE_USES = 10_000;
+export const INVITE_USES_MESSAGE = "Enter a number from 1 to 10,000.";
 
 export const SIGN_IN_PROVIDERS = ["apple", "google"] as const;
 export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];

@@ -1,19 +1,21 @@
 import { z } from "zod";
 
-import { DEFAULT_INVITE_USES, MAX_INVITE_USES } from "./account-options";
+import {
+  DEFAULT_INVITE_USES,
+  INVITE_USES_MESSAGE,
+  MAX_INVITE_USES,
+} from "./account-options";
 import { displayNameSchema } from "./accounts";
 import { ROLES } from "./enums";
-
-const usesMessage = `Enter a number from 1 to ${MAX_INVITE_USES.toLocaleString("en-US")}.`;
 
 export const createInviteSchema = z.object({
   role: z.enum(ROLES),
   /** Left out, a volunteer gets every open phone assignment, later ones too. */
   assignmentIds: z.array(z.uuid()).max(1_000).optional(),
   maxUses: z
-    .int(usesMessage)
-    .min(1, usesMessage)
-    .max(MAX_INVITE_USES, usesMessage)
+    .int(INVITE_USES_MESSAGE)
+    .min(1, INVITE_USES_MESSAGE)
+    .max(MAX_INVITE_USES, INVITE_USES_MESSAGE)
     .default(DEFAULT_INVITE_USES),
 });
 export type NewInvite = z.output<typeof createInviteSchema>;

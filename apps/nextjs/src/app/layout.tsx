@@ -1,6 +1,10 @@
 import type { ReactNode } from "react";
 import type { Metadata } from "next";
 
+import "@fontsource/albert-sans/latin-400.css";
+import "@fontsource/albert-sans/latin-600.css";
+import "@fontsource/ibm-plex-serif/latin-700.css";
+import "@fontsource/ibm-plex-serif/latin-700-italic.css";
 import "./styles.css";
 
 export const metadata: Metadata = {
@@ -18,7 +22,9 @@ export default function RootLayout({
 }): ReactNode {
   return (
     <html lang="en">
-      <body className="bg-page text-white antialiased">{children}</body>
+      <body className="bg-page text-white antialiased print:bg-white">
+        {children}
+      </body>
     </html>
   );
 }

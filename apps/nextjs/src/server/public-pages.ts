@@ -1,6 +1,8 @@
 import { randomBytes } from "node:crypto";
 import type { IncomingMessage, ServerResponse } from "node:http";
 
+import { localUrl } from "@field/env";
+
 import { NEXT_FOLDER } from "./locations";
 import { pagePolicy } from "./security-headers";
 
@@ -24,6 +26,9 @@ export function servePublicPages(): PageHandler {
     // Next.js reads the nonce for its own scripts from the request.
     request.headers["content-security-policy"] = policy;
     response.setHeader("content-security-policy", policy);
+    // Where a page finds the API. It is always overwritten, so no client can point a page elsewhere.
+    const { localAddress = "", localPort = 0 } = request.socket;
+    request.headers["x-own-origin"] = localUrl(localAddress, localPort);
     await (
       await (handler ??= startNext())
     )(request, response);

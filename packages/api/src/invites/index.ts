@@ -1,4 +1,4 @@
 export type { Invite } from "./create-invite";
-export { inviteKey, linkTo } from "./invite-link";
+export { isKeyOf, linkTo } from "./invite-link";
 export { revokePersonalCodes } from "./revoke-invites";
 export { needsReturnCode } from "./return-code";

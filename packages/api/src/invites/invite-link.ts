@@ -1,4 +1,4 @@
-import { keyedDigest } from "@field/auth";
+import { keyedDigest, sameSecret } from "@field/auth";
 import { isLoopback } from "@field/env";
 import type { Settings } from "@field/env";
 import { inviteLink } from "@field/rules/invite-code";
@@ -6,8 +6,16 @@ import { inviteLink } from "@field/rules/invite-code";
 import type { Services } from "../services";
 
 /** A link's 128-bit secret. It is derived from the code, so checking it needs no query. */
-export function inviteKey({ secretKey }: Services, code: string): string {
+function inviteKey({ secretKey }: Services, code: string): string {
   return keyedDigest(secretKey, "invite", code).slice(0, 32);
+}
+
+export function isKeyOf(
+  services: Services,
+  code: string,
+  key: string,
+): boolean {
+  return sameSecret(key, inviteKey(services, code));
 }
 
 export function linkTo(services: Services, code: string): string {

@@ -1,9 +1,8 @@
-import { sameSecret } from "@field/auth";
 import { readInvite } from "@field/rules/invite-code";
 
 import type { RequestContext } from "../context";
 import { refuse } from "../errors";
-import { inviteKey } from "../invites";
+import { isKeyOf } from "../invites";
 import { clientNetwork, countUse, usesSoFar } from "../limits";
 
 /** docs/team.md works out the odds that these leave. */
@@ -29,7 +28,7 @@ export async function findCode(
     `select code, campaign_id as "campaignId", invite_id as "inviteId" from invite_code where code = $1`,
     [code],
   );
-  if (!key || !sameSecret(key, inviteKey(services, code)))
+  if (!key || !isKeyOf(services, code, key))
     await judgeGuess(context, Boolean(row));
   if (!row)
     throw refuse(

@@ -16,7 +16,6 @@ import {
 export interface InvitePreview {
   campaignName: string;
   role: Role;
-  expiresAt: string;
   /** Set for a return code or a current member, who need not be asked their name. */
   returningName: string | null;
 }
@@ -41,7 +40,6 @@ export async function lookUpInvite(
     return {
       campaignName: (await readCampaign(scope)).name,
       role: invite.role,
-      expiresAt: invite.expiresAt.toISOString(),
       returningName: member?.displayName ?? null,
     };
   });

@@ -1,6 +1,7 @@
 import { inviteEntrySchema, joinSchema } from "@field/validators/invites";
 
 import { publicProcedure, rest, router } from "../trpc";
+import { readFlyer } from "./flyer";
 import { joinCampaign } from "./join-campaign";
 import { lookUpInvite } from "./look-up";
 
@@ -9,6 +10,11 @@ export const joinRouter = router({
     .meta(rest("POST", "/join/look-up"))
     .input(inviteEntrySchema)
     .query(({ ctx, input }) => lookUpInvite(ctx, input)),
+
+  flyer: publicProcedure
+    .meta(rest("POST", "/join/flyer"))
+    .input(inviteEntrySchema.required())
+    .query(({ ctx, input }) => readFlyer(ctx, input)),
 
   accept: publicProcedure
     .meta(rest("POST", "/join"))

@@ -1,0 +1,59 @@
+// An invite's code, what it grants, and how well it has worked.
+import type { ReactElement } from "react";
+
+import { spacedCode } from "@field/rules/invite-code";
+import { ROLE_WORDS } from "@field/rules/roles";
+
+import { Badge, Card, Column, Icon, Row, Stat, Text } from "~/components/ui";
+import { formatCount, formatDate } from "~/lib/format";
+import { palette } from "~/styles";
+import type { ListedInvite } from "../team-data";
+import { describeWork, formatSeconds, STATUS_WORDS } from "../team-words";
+
+export function InviteCard({
+  invite,
+  onPress,
+}: {
+  invite: ListedInvite;
+  onPress?: () => void;
+}): ReactElement {
+  const { status, role, joined, maxUses, medianSeconds } = invite;
+  const isOpen = status === "open";
+  const lacksWork = isOpen && role === "volunteer" && invite.work.length === 0;
+  return (
+    <Card onPress={onPress} testID="invite">
+      <Column gap="xs">
+        <Row spread>
+          <Row wrap style={{ flex: 1 }}>
+            <Text variant="heading">{spacedCode(invite.code)}</Text>
+            <Badge
+              label={ROLE_WORDS[role]}
+              tone={role === "volunteer" ? "muted" : "caution"}
+            />
+            {!isOpen && <Badge label={STATUS_WORDS[status]} />}
+          </Row>
+          {isOpen && <Icon name="chevron-right" color={palette.muted} />}
+        </Row>
+        <Text variant="small" tone="muted">
+          {describeWork(invite)}
+          {isOpen && ` · Until ${formatDate(invite.expiresAt)}`}
+        </Text>
+        {lacksWork && (
+          <Text variant="small" tone="caution">
+            Newcomers would have no work yet.
+          </Text>
+        )}
+      </Column>
+      {role === "volunteer" && (
+        <Row wrap gap="md">
+          <Stat value={joined} label={`of ${formatCount(maxUses)} joined`} />
+          <Stat value={invite.started} label="started work" />
+          <Stat
+            value={medianSeconds === null ? "–" : formatSeconds(medianSeconds)}
+            label="median to join"
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

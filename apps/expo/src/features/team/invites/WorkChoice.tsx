@@ -1,0 +1,85 @@
+// What a newcomer finds on Home: every phone bank, or the assignments ticked here.
+import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+
+import type { WorkKind } from "@field/validators/enums";
+
+import {
+  CheckRow,
+  Column,
+  FieldFrame,
+  QueryView,
+  Segmented,
+  Text,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+
+const MODES = [
+  { value: "every", label: "Every phone bank" },
+  { value: "chosen", label: "Choose" },
+];
+
+const KIND_HINTS: Record<WorkKind, string> = {
+  phone: "Phone bank",
+  canvass: "Turf. Each newcomer gets one of those ticked.",
+  petition: "Petition",
+};
+
+interface WorkChoiceProps {
+  /** Undefined for every open phone bank. */
+  chosen: string[] | undefined;
+  onChange: (chosen: string[] | undefined) => void;
+}
+
+export function WorkChoice({
+  chosen,
+  onChange,
+}: WorkChoiceProps): ReactElement {
+  const open = useQuery(trpc.assignments.open.queryOptions());
+  return (
+    <FieldFrame
+      label="Work on arrival"
+      hint={
+        chosen ? undefined : "Phone banks that you open later are included."
+      }
+    >
+      <Segmented
+        label="Work on arrival"
+        options={MODES}
+        value={chosen ? "chosen" : "every"}
+        onChange={(mode) =>
+          onChange(mode === "chosen" ? (chosen ?? []) : undefined)
+        }
+      />
+      {chosen && (
+        <QueryView query={open}>
+          {({ assignments }) => (
+            <Column gap="none">
+              {assignments.length === 0 && (
+                <Text tone="muted">
+                  Nothing is open yet. Make a phone bank, turf or petition
+                  first.
+                </Text>
+              )}
+              {assignments.map(({ id, name, kind }) => (
+                <CheckRow
+                  key={id}
+                  label={name}
+                  hint={KIND_HINTS[kind]}
+                  checked={chosen.includes(id)}
+                  onChange={(checked) =>
+                    onChange(
+                      checked
+                        ? [...chosen, id]
+                        : chosen.filter((each) => each !== id),
+                    )
+                  }
+                />
+              ))}
+            </Column>
+          )}
+        </QueryView>
+      )}
+    </FieldFrame>
+  );
+}

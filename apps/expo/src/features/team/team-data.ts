@@ -1,0 +1,21 @@
+import { toast } from "~/components/ui";
+import type { RouterOutputs } from "~/lib/api";
+import { errorMessage, queryClient, trpc } from "~/lib/api";
+
+export type InviteList = RouterOutputs["invites"]["list"];
+export type ListedInvite = InviteList["invites"][number];
+export type SharedInvite = RouterOutputs["invites"]["create"];
+export type RosterMember = RouterOutputs["members"]["list"]["members"][number];
+
+/** The roster and the invites' figures move together. */
+export function refreshTeam(): void {
+  void queryClient.invalidateQueries(trpc.invites.pathFilter());
+  void queryClient.invalidateQueries(trpc.members.pathFilter());
+}
+
+/** Options for any mutation of the team. */
+export const TEAM_CHANGE = {
+  onSettled: refreshTeam,
+  onError: (error: unknown): void =>
+    toast(errorMessage(error), { tone: "error" }),
+};

@@ -1,0 +1,19 @@
+// A public page that is only words.
+import type { ReactNode } from "react";
+
+export function Article({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <main className="mx-auto max-w-xl px-6 py-16">
+      <h1 className="font-serif text-3xl font-bold">{title}</h1>
+      <div className="text-muted [&_a]:text-link mt-4 space-y-4 text-lg [&_a]:underline [&_h2]:pt-4 [&_h2]:font-serif [&_h2]:text-xl [&_h2]:font-bold [&_h2]:text-white">
+        {children}
+      </div>
+    </main>
+  );
+}

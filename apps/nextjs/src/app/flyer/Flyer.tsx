@@ -1,0 +1,72 @@
+// One sheet of paper, in dark ink on white so that any printer can make it.
+import type { ReactNode } from "react";
+import { renderSVG } from "uqr";
+
+import { spacedCode, typedAddress } from "@field/rules/invite-code";
+
+import type { FlyerContent } from "./fetch-flyer";
+
+const STEPS = [
+  "Scan with your phone's camera",
+  "Type your name",
+  "Start talking to voters",
+];
+
+export function Flyer({
+  campaignName,
+  code,
+  url,
+  expiresAt,
+}: FlyerContent): ReactNode {
+  const qrCode = `data:image/svg+xml,${encodeURIComponent(renderSVG(url, { ecc: "Q", border: 4 }))}`;
+  // The last day on which it works from morning to night anywhere in the United States.
+  const lastDay = new Date(
+    Date.parse(expiresAt) - 86_400_000,
+  ).toLocaleDateString("en-US", {
+    month: "long",
+    day: "numeric",
+    timeZone: "Pacific/Honolulu",
+  });
+  return (
+    <article className="text-page flex flex-col items-center rounded-2xl bg-white px-6 py-10 text-center sm:px-14 print:px-6 print:py-4">
+      <p className="font-serif text-3xl font-bold italic">Volunteer with</p>
+      <h1
+        className={`mt-2 font-serif leading-tight font-bold wrap-anywhere ${campaignName.length > 32 ? "text-3xl sm:text-4xl" : "text-4xl sm:text-6xl"}`}
+      >
+        {campaignName}
+      </h1>
+      <p className="mt-3 text-xl">No account to make. Nothing to install.</p>
+      <img
+        src={qrCode}
+        alt="QR code of the invite link"
+        className="my-2 w-[3.9in] max-w-full"
+      />
+      <ol className="grid w-full gap-4 sm:grid-cols-3">
+        {STEPS.map((step, index) => (
+          <li
+            key={step}
+            className="flex items-center gap-3 text-lg leading-snug font-semibold sm:flex-col sm:gap-2"
+          >
+            <span
+              aria-hidden
+              className="border-page grid size-10 shrink-0 place-items-center rounded-full border-2"
+            >
+              {index + 1}
+            </span>
+            {step}
+          </li>
+        ))}
+      </ol>
+      <div className="border-page/30 mt-6 w-full border-t pt-6">
+        <p className="text-lg wrap-anywhere">
+          No camera? Go to <strong>{typedAddress(url)}</strong> and join with
+          this code:
+        </p>
+        <p className="mt-2 text-4xl font-semibold tracking-[0.15em] sm:text-6xl">
+          {spacedCode(code)}
+        </p>
+        <p className="mt-3">Good through {lastDay}</p>
+      </div>
+    </article>
+  );
+}
