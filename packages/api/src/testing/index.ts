@@ -1,5 +1,10 @@
 export { callerFor, type Caller, type Reply } from "./caller";
 export { eventually } from "./eventually";
+export {
+  CLIENTS,
+  startIdentityStandIn,
+  type IdentityStandIn,
+} from "./identity-stand-in";
 export { inventVoter } from "./invent-voter";
 export { hasSharedFiles, sharedFile } from "./shared-files";
 export { askForCode, joinByCode, signInByEmail } from "./signing-in";
