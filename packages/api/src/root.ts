@@ -4,6 +4,7 @@ import { auditRouter } from "./audit/router";
 import { authRouter } from "./auth/router";
 import { basemapRouter } from "./basemap/router";
 import { campaignsRouter } from "./campaigns/router";
+import { conversationsRouter } from "./conversations/router";
 import { healthProcedure } from "./http/health";
 import { importsRouter } from "./imports/router";
 import { invitesRouter } from "./invites/router";
@@ -13,6 +14,7 @@ import { listsRouter } from "./lists/router";
 import { meRouter } from "./me/router";
 import { membersRouter } from "./members/router";
 import { noticesRouter } from "./notices/router";
+import { phoneReportsRouter } from "./phone-reports/router";
 import { scriptsRouter } from "./scripts/router";
 import { streetsRouter } from "./streets/router";
 import { router } from "./trpc";
@@ -25,6 +27,7 @@ export const fieldRouter = router({
   auth: authRouter,
   campaigns: campaignsRouter,
   basemap: basemapRouter,
+  conversations: conversationsRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,
@@ -34,6 +37,7 @@ export const fieldRouter = router({
   me: meRouter,
   members: membersRouter,
   notices: noticesRouter,
+  phoneReports: phoneReportsRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,
   voters: votersRouter,

@@ -142,6 +142,15 @@ CREATE TABLE "file_chunk" (
 );
 --> statement-breakpoint
 ALTER TABLE "file_chunk" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "follow_up" (
+	"campaign_id" uuid NOT NULL,
+	"call_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"done_at" timestamp with time zone,
+	CONSTRAINT "follow_up_campaign_id_call_id_pk" PRIMARY KEY("campaign_id","call_id")
+);
+--> statement-breakpoint
+ALTER TABLE "follow_up" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "import_rejection" (
 	"campaign_id" uuid NOT NULL,
 	"import_id" uuid NOT NULL,
@@ -404,6 +413,26 @@ CREATE TABLE "street_edge" (
 );
 --> statement-breakpoint
 ALTER TABLE "street_edge" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "van_export" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"result_names" jsonb NOT NULL,
+	"count" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "van_export_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "van_export" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "van_export_row" (
+	"campaign_id" uuid NOT NULL,
+	"call_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"export_id" uuid NOT NULL,
+	CONSTRAINT "van_export_row_campaign_id_call_id_pk" PRIMARY KEY("campaign_id","call_id")
+);
+--> statement-breakpoint
+ALTER TABLE "van_export_row" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "counter" (
 	"campaign_id" uuid NOT NULL,
 	"name" text NOT NULL,
@@ -480,6 +509,7 @@ ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_invite_id_invite
 ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "phone_assignment" ADD CONSTRAINT "phone_assignment_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "script_version" ADD CONSTRAINT "script_version_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "van_export_row" ADD CONSTRAINT "van_export_row_campaign_id_export_id_van_export_campaign_id_id_fk" FOREIGN KEY ("campaign_id","export_id") REFERENCES "public"."van_export"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignee" ADD CONSTRAINT "assignee_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_account_user_id_index" ON "auth_account" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_session_user_id_index" ON "auth_session" USING btree ("user_id");--> statement-breakpoint
@@ -490,6 +520,8 @@ CREATE INDEX "attempt_number" ON "attempt" USING btree ("campaign_id","phone_dia
 CREATE INDEX "attempt_member" ON "attempt" USING btree ("campaign_id","member_id","assignment_id");--> statement-breakpoint
 CREATE INDEX "attempt_supersedes" ON "attempt" USING btree ("campaign_id","supersedes") WHERE supersedes is not null;--> statement-breakpoint
 CREATE INDEX "attempt_assignment" ON "attempt" USING btree ("campaign_id","assignment_id","captured_at");--> statement-breakpoint
+CREATE INDEX "attempt_synced" ON "attempt" USING btree ("campaign_id","assignment_id","synced_at");--> statement-breakpoint
+CREATE INDEX "attempt_follow_up" ON "attempt" USING btree ("campaign_id","captured_at","id") WHERE stands and (quality or outcome = 'other_language');--> statement-breakpoint
 CREATE INDEX "audit_entry_time" ON "audit_entry" USING btree ("campaign_id","created_at");--> statement-breakpoint
 CREATE INDEX "invite_use_member" ON "invite_use" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
@@ -500,6 +532,7 @@ CREATE INDEX "queue_entry_waiting" ON "queue_entry" USING btree ("campaign_id","
 CREATE INDEX "queue_entry_progress" ON "queue_entry" USING btree ("campaign_id","assignment_id","contacted") WHERE attempted;--> statement-breakpoint
 CREATE INDEX "street_edge_root" ON "street_edge" USING btree ("campaign_id","root");--> statement-breakpoint
 CREATE INDEX "street_edge_bounds" ON "street_edge" USING btree ("campaign_id","south","north","west","east");--> statement-breakpoint
+CREATE INDEX "van_export_row_attempt" ON "van_export_row" USING btree ("campaign_id","attempt_id");--> statement-breakpoint
 CREATE INDEX "voter_match_key" ON "voter" USING btree ("campaign_id","match_key");--> statement-breakpoint
 CREATE INDEX "voter_zip_only" ON "voter" USING btree ("campaign_id","zip") WHERE placement = 'zip' and active;--> statement-breakpoint
 CREATE INDEX "assignee_assignment" ON "assignee" USING btree ("campaign_id","assignment_id");--> statement-breakpoint
@@ -509,6 +542,7 @@ CREATE POLICY "own_campaign" ON "campaign" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "own_campaign" ON "member" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "member_photo" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "file_chunk" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "follow_up" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "import_rejection" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "voter_import" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "invite" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
@@ -526,6 +560,8 @@ CREATE POLICY "own_campaign" ON "script" AS PERMISSIVE FOR ALL TO public USING (
 CREATE POLICY "own_campaign" ON "script_version" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "street_county" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "street_edge" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "van_export" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "van_export_row" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "counter" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "voter" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "voter_change" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

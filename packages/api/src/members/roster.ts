@@ -1,4 +1,5 @@
 import type { CampaignScope } from "@field/db";
+import { naturalOrder } from "@field/rules/natural-order";
 import type { Role } from "@field/validators/enums";
 
 import { openWork } from "../assignments";
@@ -17,6 +18,7 @@ export interface RosterMember {
   lastActiveAt: string;
   calls: number;
   doors: number;
+  joinsEveryPhoneBank: boolean;
   /** The names of their open assignments. */
   work: string[];
 }
@@ -31,8 +33,6 @@ type Row = Pick<
   joinsEveryPhoneBank: boolean;
   assignmentIds: string[];
 };
-
-const byName = new Intl.Collator("en", { sensitivity: "base", numeric: true });
 
 /** Current members, by name. */
 export async function readRoster(
@@ -64,6 +64,7 @@ export async function readRoster(
   return rows
     .map(({ photoId, assignmentIds, joinsEveryPhoneBank, ...row }) => ({
       ...row,
+      joinsEveryPhoneBank,
       email: accounts.get(row.id)?.email ?? null,
       codeOnly: accounts.get(row.id)?.codeOnly ?? false,
       photoUrl: photoPath(scope.campaignId, photoId),
@@ -77,7 +78,7 @@ export async function readRoster(
         )
         .map(({ name }) => name),
     }))
-    .sort((a, b) => byName.compare(a.displayName, b.displayName));
+    .sort((a, b) => naturalOrder.compare(a.displayName, b.displayName));
 }
 
 // Its own query, because a sharded database cannot join global tables to a campaign's.

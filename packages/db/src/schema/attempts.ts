@@ -69,5 +69,13 @@ export const attempt = pgTable(
       table.assignmentId,
       table.capturedAt,
     ),
+    index("attempt_synced").on(
+      table.campaignId,
+      table.assignmentId,
+      table.syncedAt,
+    ),
+    index("attempt_follow_up")
+      .on(table.campaignId, table.capturedAt, table.id)
+      .where(sql`stands and (quality or outcome = 'other_language')`),
   ],
 );

@@ -1,9 +1,6 @@
-import { ValueColumn } from "./value-column";
+import { naturalOrder } from "@field/rules/natural-order";
 
-export const naturalOrder = new Intl.Collator("en-US", {
-  numeric: true,
-  sensitivity: "base",
-});
+import { ValueColumn } from "./value-column";
 
 /** A column that voters can be sorted by. */
 export class TextColumn extends ValueColumn<string> {

@@ -1,10 +1,10 @@
+import { naturalOrder } from "@field/rules/natural-order";
 import type { Area, Layer } from "@field/validators/layers";
 import type { PlacementProblem } from "@field/validators/map-options";
 
 import { found } from "../../errors";
 import type { Bitset } from "../columns/bitset";
 import { emptyBitset, without } from "../columns/bitset";
-import { naturalOrder } from "../columns/text-column";
 import type { ValueColumn } from "../columns/value-column";
 import type { PlacedLayer } from "../placed-layer";
 import type { VoterIndex } from "../voter-index";

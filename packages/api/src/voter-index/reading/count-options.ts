@@ -1,3 +1,4 @@
+import { naturalOrder } from "@field/rules/natural-order";
 import { OUTCOMES } from "@field/validators/enums";
 import type { Band } from "@field/validators/map-options";
 import {
@@ -13,7 +14,6 @@ import type {
 
 import type { Bitset } from "../columns/bitset";
 import { countBits, countBoth } from "../columns/bitset";
-import { naturalOrder } from "../columns/text-column";
 import type { ValueColumn } from "../columns/value-column";
 import type { RangeFilter } from "./conditions";
 import { answered, contactedSince, inRange } from "./conditions";

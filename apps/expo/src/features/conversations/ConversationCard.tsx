@@ -1,0 +1,113 @@
+// One conversation with its note in place, and who follows it up.
+import type { ReactElement } from "react";
+import { useState } from "react";
+
+import { formatPhone } from "@field/rules/format-phone";
+import { fullName } from "@field/rules/name-case";
+import {
+  OUTCOME_WORDS,
+  QUALITY_REASON_WORDS,
+  SUPPORT_WORDS,
+} from "@field/rules/wording";
+
+import { Badge, Button, Card, Column, Row, Sheet, Text } from "~/components/ui";
+import { QualityBadge } from "~/features/contacts";
+import { MemberPicker } from "~/features/member-picker";
+import { formatDateTime } from "~/lib/format";
+import { palette } from "~/styles";
+import type { Conversation } from "./feed-types";
+import { useFollowUp } from "./use-follow-up";
+
+export function ConversationCard({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
+  const { id, notes, done, ownerId, ownerName, phone, precinct, support } =
+    conversation;
+  const { save, isSaving } = useFollowUp();
+  const [isAssigning, setAssigning] = useState(false);
+  const name = fullName(conversation);
+  const needsLanguage = conversation.outcome === "other_language";
+  const facts = [
+    phone && formatPhone(phone),
+    precinct && `Precinct ${precinct}`,
+    support && SUPPORT_WORDS[support],
+  ];
+  return (
+    <Card
+      aria-label={name}
+      accent={needsLanguage ? palette.caution : palette.good}
+    >
+      <Column gap="none">
+        <Text variant="heading" level={2}>
+          {name}
+        </Text>
+        <Text variant="small" tone="muted" selectable>
+          {facts.filter(Boolean).join(" · ")}
+        </Text>
+      </Column>
+      {notes ? (
+        <Text variant="large" selectable>
+          “{notes}”
+        </Text>
+      ) : (
+        <Text tone="muted">No note was left.</Text>
+      )}
+      <Row wrap>
+        {needsLanguage ? (
+          <Badge
+            label={OUTCOME_WORDS.other_language}
+            tone="caution"
+            icon="globe"
+          />
+        ) : (
+          <QualityBadge />
+        )}
+        {conversation.reasons.map((reason) => (
+          <Badge key={reason} label={QUALITY_REASON_WORDS[reason]} />
+        ))}
+      </Row>
+      <Row spread wrap>
+        <Text variant="small" tone="muted">
+          {conversation.channel === "phone" ? "Called by" : "Visited by"}{" "}
+          {conversation.callerName} · {formatDateTime(conversation.capturedAt)}
+        </Text>
+        <Row wrap style={{ flexShrink: 1 }}>
+          <Button
+            compact
+            variant="secondary"
+            icon={ownerName ? "user" : "user-plus"}
+            label={ownerName ?? "Assign"}
+            aria-label={ownerName ? `Owner: ${ownerName}` : undefined}
+            onPress={() => setAssigning(true)}
+          />
+          <Button
+            compact
+            variant="secondary"
+            icon={done ? "rotate-ccw" : "check"}
+            label={done ? "Reopen" : "Mark done"}
+            busy={isSaving}
+            onPress={() => save({ id, done: !done })}
+          />
+        </Row>
+      </Row>
+      <Sheet
+        open={isAssigning}
+        title="Who follows up?"
+        subtitle={name}
+        onClose={() => setAssigning(false)}
+      >
+        <MemberPicker
+          single
+          label="Owner"
+          value={ownerId ? [ownerId] : []}
+          onChange={(chosen) => {
+            save({ id, ownerId: chosen[0] ?? null });
+            setAssigning(false);
+          }}
+        />
+      </Sheet>
+    </Card>
+  );
+}

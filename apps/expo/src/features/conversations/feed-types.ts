@@ -1,0 +1,4 @@
+import type { RouterOutputs } from "~/lib/api";
+
+export type Conversation =
+  RouterOutputs["conversations"]["list"]["conversations"][number];

@@ -1,0 +1,1 @@
+export { CALL_ID } from "./call-id";

@@ -1,0 +1,70 @@
+import type { CampaignScope } from "@field/db";
+import { naturalOrder } from "@field/rules/natural-order";
+import { PHONE_OUTCOMES } from "@field/validators/enums";
+import type { PhoneOutcome } from "@field/validators/enums";
+import type {
+  CallCounts,
+  CallPeriod,
+  QuestionAnswers,
+} from "@field/validators/phone-reports";
+import type { ReportStep } from "@field/validators/report-options";
+
+import { answersByQuestion } from "./answers-by-question";
+import { countsBy, totalCounts } from "./call-counts";
+import { callsOverTime } from "./calls-over-time";
+import type { Tally } from "./tally-hours";
+
+export interface NamedCounts extends CallCounts {
+  name: string;
+}
+
+export interface ReportDetail {
+  totals: CallCounts;
+  step: ReportStep;
+  periods: CallPeriod[];
+  outcomes: { outcome: PhoneOutcome; count: number }[];
+  support: { level: number; count: number }[];
+  questions: QuestionAnswers[];
+  /** By name: the quality flag is self-reported, so nobody is ranked. */
+  callers: NamedCounts[];
+  precincts: NamedCounts[];
+}
+
+const SUPPORT_LEVELS = [5, 4, 3, 2, 1];
+const byName = (a: NamedCounts, b: NamedCounts) =>
+  naturalOrder.compare(a.name, b.name);
+
+export async function reportDetail(
+  scope: CampaignScope,
+  tallies: Tally[],
+  view: { timeZone: string; step?: ReportStep },
+): Promise<ReportDetail> {
+  const callers = countsBy(tallies, "caller");
+  const outcomes = countsBy(tallies, "outcome");
+  const support = countsBy(tallies, "support");
+  const members = await scope.sql<{ id: string; name: string }>(
+    "select id, display_name as name from member where campaign_id = $1 and id = any($2)",
+    [scope.campaignId, [...callers.keys()]],
+  );
+  return {
+    totals: totalCounts(tallies),
+    ...callsOverTime(tallies, view.timeZone, view.step),
+    outcomes: PHONE_OUTCOMES.map((outcome) => ({
+      outcome,
+      count: outcomes.get(outcome)?.dials ?? 0,
+    }))
+      .filter(({ count }) => count > 0)
+      .sort((a, b) => b.count - a.count),
+    support: SUPPORT_LEVELS.map((level) => ({
+      level,
+      count: support.get(String(level))?.dials ?? 0,
+    })),
+    questions: await answersByQuestion(scope, tallies),
+    callers: members
+      .map(({ id, name }) => ({ name, ...callers.get(id)! }))
+      .sort(byName),
+    precincts: [...countsBy(tallies, "precinct")]
+      .map(([name, counts]) => ({ name: name ?? "No precinct", ...counts }))
+      .sort(byName),
+  };
+}

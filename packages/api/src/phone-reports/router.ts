@@ -1,0 +1,75 @@
+import {
+  reportDetailSchema,
+  reportIdSchema,
+  vanExportSchema,
+} from "@field/validators/phone-reports";
+
+import { memberProcedure, rest, router } from "../trpc";
+import { totalCounts } from "./call-counts";
+import { leftOutDownload, plainDownload, vanDownload } from "./downloads";
+import { openReport, phoneBankName } from "./open-report";
+import { reportDetail } from "./report-detail";
+import { makeVanFile } from "./van/make-van-file";
+import { vanStatus } from "./van/van-status";
+
+const admin = memberProcedure("admin");
+
+export const phoneReportsRouter = router({
+  totals: admin
+    .meta(rest("GET", "/phone-assignments/{id}/report"))
+    .input(reportIdSchema)
+    .query(async ({ ctx, input }) => {
+      const { tallies } = await openReport(ctx, input.id);
+      const { dials, conversations, quality } = totalCounts(tallies);
+      return { attempts: dials, conversations, qualityConversations: quality };
+    }),
+
+  detail: admin
+    .meta(rest("GET", "/phone-assignments/{id}/report/detail"))
+    .input(reportDetailSchema)
+    .query(async ({ ctx, input }) => {
+      const { tallies } = await openReport(ctx, input.id);
+      return ctx.transact((scope) => reportDetail(scope, tallies, input));
+    }),
+
+  export: admin
+    .meta(rest("GET", "/phone-assignments/{id}/export"))
+    .input(reportIdSchema)
+    .query(async ({ ctx, input }) =>
+      ctx.replyRaw(await plainDownload(ctx, input.id)),
+    ),
+
+  vanStatus: admin
+    .meta(rest("GET", "/phone-assignments/{id}/van-files"))
+    .input(reportIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        await phoneBankName(scope, input.id);
+        return vanStatus(scope, input.id);
+      }),
+    ),
+
+  makeVanFile: admin
+    .meta(rest("POST", "/phone-assignments/{id}/van-files"))
+    .input(vanExportSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        await phoneBankName(scope, input.id);
+        return makeVanFile(scope, input.id, input.resultNames);
+      }),
+    ),
+
+  vanFile: admin
+    .meta(rest("GET", "/van-files/{id}"))
+    .input(reportIdSchema)
+    .query(async ({ ctx, input }) =>
+      ctx.replyRaw(await vanDownload(ctx, input.id)),
+    ),
+
+  vanLeftOut: admin
+    .meta(rest("GET", "/phone-assignments/{id}/van-left-out"))
+    .input(reportIdSchema)
+    .query(async ({ ctx, input }) =>
+      ctx.replyRaw(await leftOutDownload(ctx, input.id)),
+    ),
+});
