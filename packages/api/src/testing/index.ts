@@ -21,3 +21,5 @@ export {
   testServer,
   type TestServer,
 } from "./test-server";
+export { geometryCache } from "../voter-index";
+export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";

@@ -12,9 +12,14 @@ export async function relocate(
   id: string,
   changes: VoterChanges,
 ): Promise<Location | undefined> {
-  if (!("address" in changes || "zip" in changes || "city" in changes)) return;
+  if (
+    [changes.address, changes.zip, changes.city].every(
+      (field) => field === undefined,
+    )
+  )
+    return;
   const row = await transact((scope) => lockVoter(scope, id));
-  const { address, zip, city } = { ...row, ...changes };
+  const { address = row.address, zip = row.zip, city = row.city } = changes;
   const inPlace = locationAt(
     row,
     row.placement,

@@ -9,6 +9,8 @@ import type { AreaTopology } from "@field/validators/layers";
 /** With this many corners, and this grid, a city's or a state's precincts compress to under 500 kB. */
 const VERTEX_BUDGET = 80_000;
 const GRID = 30_000;
+/** No one edge may take so many that a phone stalls on its polygon. */
+const EDGE_BUDGET = 4_000;
 /** Corners that neighbours meant to share, but that differ by a hair, are joined on this grid. */
 const SNAP_GRID = 300_000;
 
@@ -29,7 +31,13 @@ export function packShapes(shapes: (Geometry | null)[]): AreaTopology {
   for (const area of weighted.objects.areas.geometries) {
     keepTriangle(weighted.arcs, area);
   }
-  const simplified = simplify(weighted, weightToKeep(weighted.arcs));
+  const { arcs } = weighted;
+  for (const arc of arcs) dropAllBut(EDGE_BUDGET, arc);
+  dropAllBut(
+    Math.max(VERTEX_BUDGET, arcs.length * 2 + VERTEX_BUDGET / 4),
+    arcs.flat(),
+  );
+  const simplified = simplify(weighted, Number.MIN_VALUE);
   const corners = (ring: number[]): number =>
     ring.reduce((sum, arc) => sum + arcAt(simplified.arcs, arc).length - 1, 0);
   const kept = filter(simplified, (ring) => corners(ring.flat()) >= 3);
@@ -40,15 +48,14 @@ function arcAt(arcs: Position[][], arc: number): Position[] {
   return arcs[arc < 0 ? ~arc : arc]!;
 }
 
-/** A weighted point is [longitude, latitude, the area lost without it]; the ends of arcs are always kept. */
-function weightToKeep(arcs: Position[][]): number {
-  const weights = Float64Array.from(
-    arcs
-      .flatMap((arc) => arc.map((point) => point[2]!))
-      .filter(Number.isFinite),
-  ).sort();
-  const spare = Math.max(VERTEX_BUDGET - arcs.length * 2, VERTEX_BUDGET / 4);
-  return weights[weights.length - spare] ?? 0;
+/** A weighted point is [longitude, latitude, the area lost without it]; the ends of arcs weigh Infinity. */
+function dropAllBut(count: number, points: Position[]): void {
+  if (points.length <= count) return;
+  const weights = Float64Array.from(points, (point) => point[2]!).sort();
+  const heaviestDropped = weights[points.length - count - 1]!;
+  for (const point of points) {
+    if (point[2]! <= heaviestDropped && point[2] !== Infinity) point[2] = 0;
+  }
 }
 
 function keepTriangle(arcs: Position[][], area: GeometryObject): void {
