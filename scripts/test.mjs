@@ -22,6 +22,7 @@ if (process.env.REQUIRE_ALL_TESTS && skipped.length) {
   process.exit(1);
 }
 
+process.env.TEST_ON_EMBEDDED = "1";
 install();
 build(hasBrowser ? [] : ["server", "pages"]);
 pnpm([

@@ -16,3 +16,4 @@ export {
   restoreParts,
   writeBackupFile,
 } from "./backups";
+export { firstRunLink } from "./sample/first-run";

@@ -3,6 +3,7 @@ import { assignmentsRouter } from "./assignments/router";
 import { auditRouter } from "./audit/router";
 import { authRouter } from "./auth/router";
 import { basemapRouter } from "./basemap/router";
+import { campaignDataRouter } from "./campaign-data/router";
 import { campaignsRouter } from "./campaigns/router";
 import { conversationsRouter } from "./conversations/router";
 import { healthProcedure } from "./http/health";
@@ -15,6 +16,7 @@ import { meRouter } from "./me/router";
 import { membersRouter } from "./members/router";
 import { noticesRouter } from "./notices/router";
 import { phoneReportsRouter } from "./phone-reports/router";
+import { sampleRouter } from "./sample/router";
 import { scriptsRouter } from "./scripts/router";
 import { streetsRouter } from "./streets/router";
 import { router } from "./trpc";
@@ -25,6 +27,7 @@ export const fieldRouter = router({
   assignments: assignmentsRouter,
   audit: auditRouter,
   auth: authRouter,
+  campaignData: campaignDataRouter,
   campaigns: campaignsRouter,
   basemap: basemapRouter,
   conversations: conversationsRouter,
@@ -38,6 +41,7 @@ export const fieldRouter = router({
   members: membersRouter,
   notices: noticesRouter,
   phoneReports: phoneReportsRouter,
+  sample: sampleRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,
   voters: votersRouter,

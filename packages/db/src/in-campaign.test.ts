@@ -3,13 +3,11 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { inCampaign, openDatabase } from ".";
-import { emptySnapshot, scratchPostgres } from "./testing";
+import { emptySnapshot, postgresForTests, scratchPostgres } from "./testing";
 
 let database, scratch;
 beforeAll(async () => {
-  scratch =
-    process.env.TEST_POSTGRES_URL &&
-    (await scratchPostgres(process.env.TEST_POSTGRES_URL));
+  scratch = postgresForTests && (await scratchPostgres(postgresForTests));
   database = await openDatabase(
     scratch ? { url: scratch.url } : { snapshot: await emptySnapshot() },
   );

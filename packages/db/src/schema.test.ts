@@ -27,6 +27,7 @@ test("only the tables that are known to be global lack row-level security", () =
     "auth_user",
     "auth_verification",
     "installation_fact",
+    "invite_code",
     "rate_limit",
     "user_campaign",
   ]);

@@ -35,6 +35,11 @@ export async function emptySnapshot(): Promise<string> {
   return file;
 }
 
+/** The PostgreSQL server that ordinary tests run on, if any. `npm test` keeps them on the embedded database. */
+export const postgresForTests: string | undefined = process.env.TEST_ON_EMBEDDED
+  ? undefined
+  : process.env.TEST_POSTGRES_URL;
+
 /** Creates an empty database on a PostgreSQL server. */
 export async function scratchPostgres(
   serverUrl: string,

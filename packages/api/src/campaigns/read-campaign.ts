@@ -4,8 +4,8 @@ import { found } from "../errors";
 
 export async function readCampaign(
   scope: CampaignScope,
-): Promise<{ name: string }> {
-  const [campaign] = await scope.prepared<{ name: string }>(
+): Promise<{ name: string; isSample: boolean }> {
+  const [campaign] = await scope.prepared<{ name: string; isSample: boolean }>(
     "select name from campaign where campaign_id = $1",
     [scope.campaignId],
   );

@@ -1,6 +1,11 @@
 import { sampleInvite } from "../invites/sample";
 import { sampleScripts } from "../scripts/sample";
 import type { SampleStep } from "./sample-step";
+import { sampleTownMap } from "./town-map";
 
 /** In order: streets and boundaries, list, script, phone assignment and its history, invite, then the rest. */
-export const sampleSteps: SampleStep[] = [sampleScripts, sampleInvite];
+export const sampleSteps: SampleStep[] = [
+  sampleTownMap,
+  sampleScripts,
+  sampleInvite,
+];

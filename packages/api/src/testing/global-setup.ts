@@ -1,6 +1,6 @@
-import { emptySnapshot } from "@field/db/testing";
+import { emptySnapshot, postgresForTests } from "@field/db/testing";
 
 /** Makes the empty database once, before the workers race to. */
 export async function setup(): Promise<void> {
-  if (!process.env.TEST_POSTGRES_URL) await emptySnapshot();
+  if (!postgresForTests) await emptySnapshot();
 }

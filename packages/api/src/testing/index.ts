@@ -23,3 +23,4 @@ export {
 } from "./test-server";
 export { geometryCache } from "../voter-index";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";
+export { tableDigests } from "./table-digests";

@@ -1,12 +1,17 @@
 import type { IncomingMessage, ServerResponse } from "node:http";
 
 import type { DatabaseLocation } from "@field/db";
-import { emptySnapshot, scratchPostgres } from "@field/db/testing";
+import {
+  emptySnapshot,
+  postgresForTests,
+  scratchPostgres,
+} from "@field/db/testing";
 import { readSettings } from "@field/env";
 
 import type { ApiHandler } from "../http/api-handler";
 import type { Services } from "../services";
 import { startApi } from "../start-api";
+import type { ApiOptions } from "../start-api";
 import { startStandIn } from "./stand-in";
 
 export const TEST_SECRET_KEY = "a key for tests that protects nothing";
@@ -38,15 +43,16 @@ export async function startTestServer({
   location,
   host = apiAlone,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const postgresUrl = process.env.TEST_POSTGRES_URL;
   const scratch =
-    !location && postgresUrl ? await scratchPostgres(postgresUrl) : undefined;
+    !location && postgresForTests
+      ? await scratchPostgres(postgresForTests)
+      : undefined;
   const listener = await startStandIn((request, response) =>
     serve(request, response),
   );
   const printed: string[] = [];
   let stoppedAt: Date | null = null;
-  const api = await startApi({
+  const options: ApiOptions = {
     settings: readSettings({
       PUBLIC_URL: listener.url,
       // No test may reach the real Census server.
@@ -60,8 +66,13 @@ export async function startTestServer({
       (scratch ? { url: scratch.url } : { snapshot: await emptySnapshot() }),
     print: (line) => printed.push(line),
     now: () => new Date(stoppedAt ?? Date.now()),
-  });
-  const serve = host(api.handle, api.services);
+  };
+  const api = await startApi(options);
+  // On PostgreSQL two servers take turns, so every test also shows that they agree.
+  const apis = scratch ? [api, await startApi(options)] : [api];
+  let turn = 0;
+  const handle: ApiHandler = (request, response) => apis[turn++ % apis.length]!.handle(request, response);
+  const serve = host(handle, api.services);
   return {
     url: listener.url,
     services: api.services,
@@ -69,7 +80,7 @@ export async function startTestServer({
     setClock: (time) => (stoppedAt = time === null ? null : new Date(time)),
     stop: async () => {
       await listener.stop();
-      await api.stop();
+      await Promise.all(apis.map(({ stop }) => stop()));
       await scratch?.drop();
     },
   };

@@ -32,6 +32,7 @@ const DESTINATIONS: Destination[] = [
     roles: ["admin", "finance"],
   },
   { label: "Import", path: "/import", icon: "upload", roles: ["admin"] },
+  { label: "Data", path: "/data", icon: "database", roles: ["admin"] },
   { label: "Assistant", path: "/assistant", icon: "message-circle" },
   { label: "Profile", path: "/profile", icon: "user" },
 ];

@@ -1,3 +1,4 @@
+import { firstRunLink } from "@field/api";
 import type { Settings } from "@field/env";
 
 import { lanSettings } from "../lan-settings";
@@ -16,7 +17,12 @@ export async function start(
 ): Promise<void> {
   const settings = lan ? { ...given, ...lanSettings(given.PORT) } : given;
   const server = await startServer(settings, { inMemory: demo ?? false });
+  const link = await firstRunLink(server.services);
   console.log(`Campaign Field is ready at ${settings.PUBLIC_URL}/app/`);
+  if (link)
+    console.log(
+      `New here? This link opens a sample campaign, once, with no form to fill:\n\n  ${link}\n`,
+    );
   if (demo) console.log("This is a demo: everything is lost when it stops.");
   // A terminal's Ctrl-C reaches us twice when a script passes it on, so the handlers stay.
   await new Promise((resolve) =>

@@ -1,0 +1,1 @@
+export { CampaignDataScreen as default } from "~/features/campaign-data";

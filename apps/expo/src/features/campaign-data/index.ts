@@ -1,0 +1,1 @@
+export { CampaignDataScreen } from "./CampaignDataScreen";

@@ -1,0 +1,44 @@
+import { z } from "zod";
+
+import { recordAction } from "../audit";
+import { eraseCampaign, readCampaign } from "../campaigns";
+import { refuse } from "../errors";
+import { fileDownload } from "../files";
+import { memberProcedure, rest, router } from "../trpc";
+import { exportCampaign } from "./export-campaign";
+
+export const campaignDataRouter = router({
+  export: memberProcedure("admin")
+    .meta(rest("GET", "/campaign/export"))
+    .query(async ({ ctx }) => {
+      await ctx.transact((scope) =>
+        recordAction(
+          scope,
+          ctx.member.id,
+          "export",
+          "Exported the whole campaign",
+        ),
+      );
+      ctx.replyRaw(
+        fileDownload(
+          "campaign.zip",
+          "application/zip",
+          exportCampaign(ctx.transact),
+        ),
+      );
+    }),
+
+  erase: memberProcedure("admin")
+    .meta(rest("DELETE", "/campaign"))
+    .input(z.object({ name: z.string().trim().max(200) }))
+    .mutation(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        if ((await readCampaign(scope)).name !== input.name)
+          throw refuse(
+            "BAD_REQUEST",
+            "Type the campaign's name exactly, to confirm.",
+          );
+        await eraseCampaign(scope);
+      }),
+    ),
+});

@@ -1,0 +1,46 @@
+import { keyedDigest, sameSecret } from "@field/auth";
+
+import {
+  claimFirstAccount,
+  firstAccountId,
+  openCodeOnlyAccount,
+} from "../auth";
+import { eraseCampaign } from "../campaigns";
+import { refuse } from "../errors";
+import { transactIn } from "../services";
+import type { Services } from "../services";
+import { buildSample } from "./build-sample";
+
+const firstRunKey = ({ secretKey }: Services): string =>
+  keyedDigest(secretKey, "first run", "").slice(0, 24);
+
+/** The link that opens the sample as the first account, for as long as there is none. */
+export async function firstRunLink(
+  services: Services,
+): Promise<string | undefined> {
+  if (await firstAccountId(services.database)) return undefined;
+  return `${services.settings.PUBLIC_URL}/app/start?key=${firstRunKey(services)}`;
+}
+
+export async function startFirstRun(
+  services: Services,
+  key: string,
+): Promise<{ token: string; campaignId: string }> {
+  const { database } = services;
+  const used = refuse(
+    "CONFLICT",
+    "This link has been used. Sign in with your email instead.",
+  );
+  if (!sameSecret(key, firstRunKey(services)))
+    throw refuse(
+      "NOT_FOUND",
+      "This is not the link that the server printed. Copy it again from the terminal.",
+    );
+  if (await firstAccountId(database)) throw used;
+  const { userId, token } = await openCodeOnlyAccount(database, services.now());
+  const campaignId = await buildSample(services, userId);
+  // Claimed last, so that a build that fails does not use the link up.
+  if (await claimFirstAccount(database, userId)) return { token, campaignId };
+  await transactIn(services, campaignId)(eraseCampaign);
+  throw used;
+}

@@ -1,0 +1,49 @@
+import { z } from "zod";
+
+import { mayCreateCampaigns } from "../auth";
+import { refuse } from "../errors";
+import {
+  memberProcedure,
+  publicProcedure,
+  rest,
+  router,
+  userProcedure,
+} from "../trpc";
+import { startFirstRun } from "./first-run";
+import { openSample } from "./open-sample";
+import { PRACTICE_FILES } from "./practice-files";
+
+export const sampleRouter = router({
+  open: userProcedure
+    .meta(rest("POST", "/sample"))
+    .mutation(async ({ ctx: { services, user } }) => {
+      if (!(await mayCreateCampaigns(services, user.id)))
+        throw refuse(
+          "FORBIDDEN",
+          "Only this server's organizers can open the sample campaign.",
+        );
+      return { campaignId: await openSample(services, user) };
+    }),
+
+  start: publicProcedure
+    .meta(rest("POST", "/sample/start"))
+    .input(z.object({ key: z.string().max(100) }))
+    .mutation(({ ctx, input }) => startFirstRun(ctx.services, input.key)),
+
+  files: memberProcedure("admin")
+    .meta(rest("GET", "/sample/files"))
+    .query(() => ({
+      files: Object.entries(PRACTICE_FILES).map(([kind, { label, name }]) => ({
+        label,
+        name,
+        path: `/sample/files/${kind}`,
+      })),
+    })),
+
+  file: memberProcedure("admin")
+    .meta(rest("GET", "/sample/files/{kind}"))
+    .input(z.object({ kind: z.enum(["voters", "streets", "precincts"]) }))
+    .query(({ ctx, input }) =>
+      ctx.replyRaw(PRACTICE_FILES[input.kind].download()),
+    ),
+});

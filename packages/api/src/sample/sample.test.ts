@@ -1,0 +1,106 @@
+import { expect, test } from "vitest";
+
+import {
+  callerFor,
+  eventually,
+  newCampaign,
+  newUser,
+  startTestServer,
+  testServer,
+} from "../testing";
+import { firstRunLink } from "./first-run";
+
+test("the sample is made once, with a town, a list, a script, an open phone bank and an invite", async () => {
+  const server = await testServer();
+  const user = callerFor(server, (await newUser(server)).token);
+  const opened = await Promise.all([
+    user.ok("POST", "/sample"),
+    user.ok("POST", "/sample"),
+  ]);
+  expect([...opened, await user.ok("POST", "/sample")]).toEqual(
+    Array(3).fill(opened[0]),
+  );
+  expect((await user.ok("GET", "/me")).memberships).toMatchObject([
+    { role: "admin", isSample: true },
+  ]);
+
+  const { voters } = await user.ok("POST", "/voters/search", {
+    filters: {},
+    limit: 1000,
+  });
+  expect(
+    voters.filter(({ phone }) => phone && !/55501\d\d$/.test(phone)),
+  ).toEqual([]);
+  expect(
+    (await user.ok("POST", "/voters/count", { filters: {} })).count,
+  ).toBeCloseTo(10_000, -3.3);
+  expect(await user.ok("GET", "/assignments/setup")).toEqual({
+    hasVoters: true,
+    hasList: true,
+    hasScript: true,
+    hasAssignment: true,
+    hasVolunteers: true,
+  });
+});
+
+test("the first-run link works once, and only with its key", async () => {
+  const server = await startTestServer();
+  const stranger = callerFor(server);
+  const key = new URL(await firstRunLink(server.services)).searchParams.get(
+    "key",
+  );
+  expect(
+    (await stranger.request("POST", "/sample/start", { key: "guess" })).status,
+  ).toBe(404);
+  const { token, campaignId } = await stranger.ok("POST", "/sample/start", {
+    key,
+  });
+  expect(
+    (await callerFor(server, token).ok("GET", "/me")).memberships,
+  ).toMatchObject([{ campaignId, role: "admin" }]);
+  expect(
+    (await stranger.request("POST", "/sample/start", { key })).status,
+  ).toBe(409);
+  expect(await firstRunLink(server.services)).toBeUndefined();
+  await server.stop();
+});
+
+test("the practice files import into an empty campaign with no rejected row", async () => {
+  const { admin, server } = await newCampaign();
+  const fetchFile = async (kind) => {
+    const { name, path } = (await admin.ok("GET", "/sample/files")).files.find(
+      (file) => file.path.endsWith(kind),
+    );
+    return {
+      name,
+      content: await (
+        await fetch(server.url + path, { headers: admin.headers })
+      ).blob(),
+    };
+  };
+  expect(
+    (await admin.upload("/streets", await fetchFile("streets"))).status,
+  ).toBe(200);
+  const { id } = (await admin.upload("/imports", await fetchFile("voters")))
+    .body;
+  await admin.ok("POST", `/imports/${id}/run`, {});
+  const report = await eventually(async () => {
+    const now = await admin.ok("GET", `/imports/${id}`);
+    return now.status !== "running" && now;
+  });
+  expect(report).toMatchObject({ status: "done", rejected: [] });
+
+  const layer = (
+    await admin.upload("/layers", await fetchFile("precincts"), {
+      name: "Precincts",
+      kind: "precinct",
+    })
+  ).body;
+  const { byArea } = await admin.ok("POST", "/voters/count", {
+    filters: {},
+    layerId: layer.id,
+  });
+  expect(Object.values(byArea).reduce((sum, count) => sum + count)).toBe(
+    report.created,
+  );
+});
