@@ -1,7 +1,7 @@
-import { createRequire } from "node:module";
 import type { FeatureCollection } from "geojson";
 import { feature } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
+import countyAtlas from "us-atlas/counties-10m.json" with { type: "json" };
 
 import type { Shape } from "@field/rules/bounds";
 import { areaFinder } from "@field/rules/point-in-polygon";
@@ -36,9 +36,7 @@ let outlines: { counties: County[]; find: AreaFinder } | undefined;
 const countyByZip = new Map<string, County | null>();
 
 function loadOutlines(): NonNullable<typeof outlines> {
-  const atlas = createRequire(import.meta.url)(
-    "us-atlas/counties-10m.json",
-  ) as Atlas;
+  const atlas = countyAtlas as unknown as Atlas;
   const read = (layer: "counties" | "states") =>
     (
       feature(atlas, atlas.objects[layer]) as FeatureCollection<

@@ -24,3 +24,10 @@ export {
 export { geometryCache } from "../voter-index";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";
 export { tableDigests } from "./table-digests";
+export {
+  finishedImport,
+  importVoterFile,
+  uploadVoterFile,
+} from "./import-voter-file";
+export { inventVoterFile } from "./invent-voter-file";
+export { votersOf } from "./voters-of";

@@ -12,6 +12,9 @@ const TYPES: [type: string, pattern: RegExp][] = [
   ["other", /\b(oth|other)\b/],
 ];
 
+const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
+const WRITTEN_DATE = new RegExp(`\\d{8}|\\d+[-/. ](\\d+|${MONTH})[-/. ]\\d+|${MONTH} \\d+,? \\d+`);
+
 /**
  * One name for an election however a file writes it: "2024-11 general", "2024-03-19 primary",
  * or "2024 primary" where only the year is given. Names sort by date. Null if the text names none.
@@ -48,10 +51,8 @@ function electionDate(
     return `${monthAndYear[2]}-${monthAndYear[1]}`;
   const spaced = words.replace(/\b(\d\d)(\d\d)(\d\d)\b/, "$1/$2/$3");
   const date =
-    /\d{8}|\d+[-/. ]\d+[-/. ]\d+|(\d+[- ])?[a-z]{3,9}[- ][\d, ]{6,}|\d+-[a-z]{3}-\d+/.exec(
-      spaced,
-    )?.[0];
-  const exact = date && readDate(date.trim(), order, thisYear);
+    WRITTEN_DATE.exec(spaced)?.[0];
+  const exact = date && readDate(date, order, thisYear);
   if (exact) return exact;
   const year = /\b(?:19|20)\d\d\b|\b\d\d\b/.exec(words)?.[0];
   return year

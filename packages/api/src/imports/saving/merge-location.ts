@@ -43,7 +43,9 @@ export function mergeLocation(
     };
   }
 
+  const saysLess = !home.address || (known.unit !== null && !home.unit);
   const changes = {
+    ...(saysLess && { matchKey: known.matchKey }),
     unit:
       home.unit && normalizeUnit(home.unit) !== normalizeUnit(known.unit)
         ? home.unit
