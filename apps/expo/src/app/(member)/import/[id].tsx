@@ -1,0 +1,1 @@
+export { ImportDetailScreen as default } from "~/features/import/ImportDetailScreen";

@@ -1,0 +1,34 @@
+// A button that saves a file from the server, and says why if it cannot.
+import type { ReactElement } from "react";
+import { useMutation } from "@tanstack/react-query";
+
+import { Button, toast } from "~/components/ui";
+import { errorMessage } from "~/lib/api";
+import { saveDownload } from "~/platform/files";
+
+interface DownloadButtonProps {
+  label: string;
+  path: string;
+  fileName: string;
+}
+
+export function DownloadButton({
+  label,
+  path,
+  fileName,
+}: DownloadButtonProps): ReactElement {
+  const download = useMutation({
+    mutationFn: () => saveDownload(path, fileName),
+    onError: (error) => toast(errorMessage(error)),
+  });
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon="download"
+      label={label}
+      busy={download.isPending}
+      onPress={() => download.mutate()}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+// One import, from checking its columns through progress to its report.
+import type { ReactElement } from "react";
+import { useEffect } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { EmptyState, QueryView, Screen } from "~/components/ui";
+import { queryClient, trpc } from "~/lib/api";
+import { ProgressView } from "./report/ProgressView";
+import { ReportView } from "./report/ReportView";
+import { ReviewView } from "./review/ReviewView";
+
+const POLL_MS = 700;
+const REJECTED_SHOWN = 100;
+
+export function ImportDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(
+    trpc.imports.get.queryOptions(
+      { id, rejectedLimit: REJECTED_SHOWN },
+      {
+        refetchInterval: ({ state }) =>
+          state.data?.status === "running" ? POLL_MS : false,
+      },
+    ),
+  );
+  const report = query.data;
+  const hasEnded = report?.status === "done" || report?.status === "failed";
+
+  // New voters change every count in the app.
+  useEffect(() => {
+    if (hasEnded) void queryClient.invalidateQueries();
+  }, [hasEnded]);
+
+  if (!report) {
+    return (
+      <Screen back title="Import">
+        <QueryView
+          query={query}
+          forbidden={
+            <EmptyState icon="lock" title="Only organizers import voters" />
+          }
+        >
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  if (hasEnded) return <ReportView report={report} />;
+  return report.status === "running" ? (
+    <ProgressView report={report} isOffline={query.isError} />
+  ) : (
+    <ReviewView id={id} name={report.name} />
+  );
+}

@@ -1,0 +1,142 @@
+// The proposed mapping, the file's questions and five rows as they will be read, for the admin to confirm.
+import type { ReactElement } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import {
+  Banner,
+  Button,
+  QueryView,
+  Screen,
+  Text,
+  TwoPane,
+} from "~/components/ui";
+import { errorMessage, queryClient, trpc } from "~/lib/api";
+import { ElectionChoice } from "./ElectionChoice";
+import { KeepOnlyChoice } from "./KeepOnlyChoice";
+import { MappingList } from "./MappingList";
+import { PreviewTable } from "./PreviewTable";
+import { QuestionCard } from "./QuestionCard";
+import { useReview } from "./use-review";
+
+const KIND_NOTES = {
+  update:
+    "This file updates voters that you already have, by their id. It adds nobody.",
+  history:
+    "This file has a row for each vote. It sets the vote history of voters that you already have.",
+};
+
+export function ReviewView({
+  id,
+  name,
+}: {
+  id: string;
+  name: string;
+}): ReactElement {
+  const { query, isStale, map, choose } = useReview(id);
+  const review = query.data;
+  const run = useMutation(
+    trpc.imports.run.mutationOptions({
+      onSuccess: () => {
+        void queryClient.invalidateQueries(trpc.imports.list.pathFilter());
+        return queryClient.invalidateQueries(trpc.imports.get.pathFilter());
+      },
+    }),
+  );
+  const discard = useMutation(
+    trpc.imports.cancel.mutationOptions({
+      onSuccess: () => {
+        void queryClient.invalidateQueries(trpc.imports.list.pathFilter());
+        router.dismissTo("/import");
+      },
+    }),
+  );
+  const isUnanswered = review?.questions.some(
+    ({ key }) => !review.choices[key],
+  );
+  const obstacle =
+    review?.problem ??
+    (isUnanswered ? "Answer the questions at the top to go on." : null);
+  const failure = run.error ?? discard.error;
+
+  return (
+    <Screen
+      back
+      width="wide"
+      title="Check the columns"
+      emphasis="columns"
+      subtitle={review?.layout ? `${name} · ${review.layout} layout` : name}
+      footer={
+        review && (
+          <>
+            {failure && <Banner tone="error" message={errorMessage(failure)} />}
+            {obstacle ? (
+              <Text variant="small" tone="caution" center>
+                {obstacle}
+              </Text>
+            ) : null}
+            <Button
+              label="Import"
+              disabled={Boolean(obstacle) || isStale}
+              busy={run.isPending}
+              onPress={() =>
+                run.mutate({
+                  id,
+                  mapping: review.mapping,
+                  choices: review.choices,
+                })
+              }
+            />
+          </>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(review) => (
+          <>
+            {review.warnings.map((warning) => (
+              <Banner key={warning} tone="caution" message={warning} />
+            ))}
+            {review.kind !== "voters" && !review.problem && (
+              <Banner message={KIND_NOTES[review.kind]} />
+            )}
+            {review.questions.map((question) => (
+              <QuestionCard
+                key={question.key}
+                question={question}
+                answer={review.choices[question.key]}
+                onAnswer={(answer) => choose({ [question.key]: answer })}
+              />
+            ))}
+            <TwoPane
+              leftWidth={360}
+              left={<MappingList review={review} onMap={map} />}
+              right={
+                <>
+                  <PreviewTable rows={review.preview} />
+                  {review.elections.length > 0 && (
+                    <ElectionChoice
+                      offered={review.elections}
+                      chosen={review.choices.elections ?? []}
+                      onChange={(elections) => choose({ elections })}
+                    />
+                  )}
+                  <KeepOnlyChoice
+                    review={review}
+                    onChange={(keepOnly) => choose({ keepOnly })}
+                  />
+                  <Button
+                    variant="link"
+                    label="Discard this file"
+                    busy={discard.isPending}
+                    onPress={() => discard.mutate({ id })}
+                  />
+                </>
+              }
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
