@@ -1,11 +1,13 @@
 import { appLinksRouter } from "./app-links/router";
 import { assignmentsRouter } from "./assignments/router";
+import { attemptsRouter } from "./attempts/router";
 import { auditRouter } from "./audit/router";
 import { authRouter } from "./auth/router";
 import { basemapRouter } from "./basemap/router";
 import { campaignDataRouter } from "./campaign-data/router";
 import { campaignsRouter } from "./campaigns/router";
 import { conversationsRouter } from "./conversations/router";
+import { doNotCallRouter } from "./do-not-call/router";
 import { healthProcedure } from "./http/health";
 import { importsRouter } from "./imports/router";
 import { invitesRouter } from "./invites/router";
@@ -17,6 +19,7 @@ import { membersRouter } from "./members/router";
 import { noticesRouter } from "./notices/router";
 import { phoneReportsRouter } from "./phone-reports/router";
 import { sampleRouter } from "./sample/router";
+import { phoneRouter } from "./phone/router";
 import { scriptsRouter } from "./scripts/router";
 import { streetsRouter } from "./streets/router";
 import { router } from "./trpc";
@@ -25,12 +28,14 @@ import { votersRouter } from "./voters/router";
 export const fieldRouter = router({
   appLinks: appLinksRouter,
   assignments: assignmentsRouter,
+  attempts: attemptsRouter,
   audit: auditRouter,
   auth: authRouter,
   campaignData: campaignDataRouter,
   campaigns: campaignsRouter,
   basemap: basemapRouter,
   conversations: conversationsRouter,
+  doNotCall: doNotCallRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,
@@ -42,6 +47,7 @@ export const fieldRouter = router({
   notices: noticesRouter,
   phoneReports: phoneReportsRouter,
   sample: sampleRouter,
+  phone: phoneRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,
   voters: votersRouter,

@@ -5,13 +5,23 @@ import type { AttemptCapture } from "./attempts";
 import type { Channel, Outcome, PhoneOutcome, QualityReason } from "./enums";
 import type { PhoneProgress } from "./phone";
 import { phoneAssignmentIdSchema } from "./phone";
-import type { DialRefusal, QueueOrder, WaitReason } from "./phone-options";
+import type {
+  CallingHours,
+  DialRefusal,
+  QueueOrder,
+  WaitReason,
+} from "./phone-options";
+import type { ScriptVersion } from "./script-content";
 import type { Voter } from "./voters";
 
 export const claimSchema = phoneAssignmentIdSchema.extend({
   /** Calls whose results are still in the device's outbox. They stay held, but are not returned or counted among the three. */
   finished: z.array(z.uuid()).max(100).optional(),
+  /** Asks for the script too, so that the first screen needs one round trip. */
+  withScript: z.boolean().optional(),
 });
+
+export type ClaimRequest = z.infer<typeof claimSchema>;
 
 export const heldNumberSchema = phoneAssignmentIdSchema.extend({
   phone: z.string().regex(/^\+\d{6,15}$/, "Give the number in E.164."),
@@ -67,9 +77,12 @@ export interface Claim {
     id: string;
     name: string;
     order: QueueOrder;
+    callingHours: CallingHours | null;
     scriptId: string;
     scriptVersionId: string;
   };
+  /** Only where it was asked for. */
+  script?: ScriptVersion;
   serverTime: string;
 }
 
@@ -83,6 +96,7 @@ export interface RecentCall extends Pick<
 > {
   voter: Voter;
   phone: string;
+  timeZone: string;
   outcome: PhoneOutcome;
   answers: NonNullable<AttemptCapture["answers"]>;
   scriptVersionId: string | null;

@@ -1,3 +1,4 @@
+import { phoneWork } from "../phone";
 import type { WorkProvider } from "../work";
 
-export const workProviders: WorkProvider[] = [];
+export const workProviders: WorkProvider[] = [phoneWork];

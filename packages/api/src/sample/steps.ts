@@ -1,4 +1,5 @@
 import { sampleInvite } from "../invites/sample";
+import { samplePhoneBank } from "../phone/sample";
 import { sampleScripts } from "../scripts/sample";
 import type { SampleStep } from "./sample-step";
 import { sampleTownMap } from "./town-map";
@@ -7,5 +8,6 @@ import { sampleTownMap } from "./town-map";
 export const sampleSteps: SampleStep[] = [
   sampleTownMap,
   sampleScripts,
+  samplePhoneBank,
   sampleInvite,
 ];

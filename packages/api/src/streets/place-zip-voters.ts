@@ -1,6 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import { parseAddress } from "@field/geo/address/parse-address";
 
+import { followVoters } from "../phone";
 import type { Transact } from "../services";
 import { locate } from "./locate";
 import type { Location } from "./locate";
@@ -68,6 +69,8 @@ async function move(
       from + ORDINALS_AT_ONCE,
     ],
   );
-  scope.touchVoters(moved.map(({ ordinal }) => ordinal));
+  const ordinals = moved.map(({ ordinal }) => ordinal);
+  scope.touchVoters(ordinals);
+  await followVoters(scope, ordinals);
   return moved.length;
 }

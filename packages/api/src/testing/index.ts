@@ -31,3 +31,9 @@ export {
 } from "./import-voter-file";
 export { inventVoterFile } from "./invent-voter-file";
 export { votersOf } from "./voters-of";
+export {
+  newPhoneBank,
+  passMinutes,
+  type PhoneBank,
+  type TestCaller,
+} from "./phone-bank";

@@ -7,6 +7,7 @@ import type { Voter } from "@field/validators/voters";
 
 import { recordAction } from "../audit";
 import { refuse } from "../errors";
+import { followVoters } from "../phone";
 import { toE164 } from "../phones";
 import type { Transact } from "../services";
 import type { Location } from "../streets";
@@ -85,6 +86,7 @@ async function save(
 ): Promise<Voter> {
   await scope.db.update(voter).set(changes).where(isVoter(scope, row.id));
   scope.touchVoters([row.ordinal]);
+  await followVoters(scope, [row.ordinal]);
   return toVoter({ ...row, ...changes }, scope.now);
 }
 

@@ -5,6 +5,7 @@ import { attempt } from "@field/db/schema/attempts";
 import { voter } from "@field/db/schema/voters";
 
 import { recordAction } from "../audit";
+import { followVoters } from "../phone";
 import { isVoter, lockVoter } from "./read-voters";
 
 /** Deletes a voter, unless attempts name them: history is kept, so they become inactive instead. */
@@ -24,6 +25,7 @@ export async function removeVoter(
   if (attempts === 0) {
     await db.delete(voter).where(isVoter(scope, id));
     await recordAction(scope, memberId, "deletion", "Deleted a voter");
+    await followVoters(scope, [ordinal]);
     return "deleted";
   }
   await db
@@ -34,5 +36,6 @@ export async function removeVoter(
     })
     .where(isVoter(scope, id));
   await recordAction(scope, memberId, "deletion", "Marked a voter inactive");
+  await followVoters(scope, [ordinal]);
   return "inactive";
 }

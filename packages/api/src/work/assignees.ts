@@ -41,14 +41,11 @@ export async function isAssigned(
   return rows.length > 0;
 }
 
-/** Returns those who were not assigned before. Refuses anyone who is not a current member. */
-export async function addAssignees(
-  scope: CampaignScope,
-  work: Work,
+/** Refuses anyone who is not a current member. */
+export async function requireMembers(
+  { db, campaignId }: CampaignScope,
   memberIds: string[],
-): Promise<string[]> {
-  if (!memberIds.length) return [];
-  const { db, campaignId } = scope;
+): Promise<void> {
   const members = await db
     .select({ id: member.id })
     .from(member)
@@ -64,10 +61,21 @@ export async function addAssignees(
       "NOT_FOUND",
       "One of those people is not a member of this campaign.",
     );
+}
+
+/** Returns those who were not assigned before. Refuses anyone who is not a current member. */
+export async function addAssignees(
+  scope: CampaignScope,
+  work: Work,
+  memberIds: string[],
+): Promise<string[]> {
+  if (!memberIds.length) return [];
+  const { db, campaignId } = scope;
+  await requireMembers(scope, memberIds);
   const added = await db
     .insert(assignee)
     .values(
-      members.map(({ id }) => ({
+      memberIds.map((id) => ({
         campaignId,
         memberId: id,
         assignmentId: work.id,

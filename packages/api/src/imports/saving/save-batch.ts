@@ -4,6 +4,7 @@ import { importRejection } from "@field/db/schema/imports";
 import { voter } from "@field/db/schema/voters";
 import type { ImportTally } from "@field/validators/import-fields";
 
+import { followVoters } from "../../phone";
 import type { PreparedBatch } from "../rows/prepare-batch";
 import type { RowPlan } from "../rows/row-plan";
 import { settleBatch } from "./settle-batch";
@@ -31,7 +32,9 @@ export async function saveBatch(
   await insertRows(scope, voter, settled.changed, {
     replaceBy: ["campaignId", "id"],
   });
-  scope.touchVoters(settled.changed.map(({ ordinal }) => ordinal));
+  const changed = settled.changed.map(({ ordinal }) => ordinal);
+  scope.touchVoters(changed);
+  await followVoters(scope, changed);
   await insertRows(
     scope,
     importRejection,

@@ -1,0 +1,38 @@
+import { attemptSchema } from "@field/validators/attempts";
+import type { AttemptCapture, BatchReceipt } from "@field/validators/attempts";
+
+import { describeZodError } from "../errors";
+import type { Membership } from "../identify";
+import type { Transact } from "../services";
+import { transactRacing } from "../transact-racing";
+import { saveAttempts } from "./save-attempts";
+
+/** The id exactly as it was sent, so that the device can match the answer to its outbox. */
+function sentId(item: unknown): string {
+  const id = item instanceof Object && "id" in item ? item.id : undefined;
+  return typeof id === "string" ? id : "";
+}
+
+/** Answers for each item by itself, so that a bad one never keeps the rest in the outbox. */
+export async function receiveBatch(
+  transact: Transact,
+  member: Membership,
+  items: unknown[],
+): Promise<BatchReceipt> {
+  const parsed = items.map((item) => attemptSchema.safeParse(item));
+  const captures = new Map<string, AttemptCapture>();
+  for (const { data } of parsed)
+    if (data && !captures.has(data.id)) captures.set(data.id, data);
+  const refusals = await transactRacing(transact, (scope) =>
+    saveAttempts(scope, member, [...captures.values()]),
+  );
+
+  const receipt: BatchReceipt = { accepted: [], rejected: [] };
+  parsed.forEach(({ data, error }, position) => {
+    const id = sentId(items[position]);
+    const reason = data ? refusals.get(data.id) : describeZodError(error);
+    if (reason) receipt.rejected.push({ id, reason });
+    else receipt.accepted.push(id);
+  });
+  return receipt;
+}

@@ -1,0 +1,65 @@
+import type { CampaignScope } from "@field/db";
+import { formatPhone } from "@field/rules/format-phone";
+
+import { recordAction } from "../audit";
+import { found, refuse } from "../errors";
+import { refreshEntries } from "../phone";
+import { toE164 } from "../phones";
+
+interface Block {
+  source: "admin" | "file";
+  note: string;
+  memberId: string;
+}
+
+/** Blocks these numbers, and returns how many were new. One that a caller had blocked can no longer be undone by them. */
+export async function blockNumbers(
+  scope: CampaignScope,
+  phones: string[],
+  { source, note, memberId }: Block,
+): Promise<number> {
+  const [counts] = await scope.prepared<{ listed: number }>(
+    `with written as (
+       insert into do_not_call (campaign_id, phone, source, note, member_id, created_at)
+       select $1, phone, $3, $4, $5, $6 from unnest($2::text[]) as phone
+       on conflict (campaign_id, phone) do update set source = $3, note = $4, member_id = $5
+       where do_not_call.source = 'call')
+     select count(*) as listed from do_not_call where campaign_id = $1 and phone = any ($2)`,
+    [scope.campaignId, phones, source, note, memberId, scope.now],
+  );
+  await refreshEntries(scope, { phones });
+  return phones.length - counts!.listed;
+}
+
+export async function addNumber(
+  scope: CampaignScope,
+  memberId: string,
+  given: { phone: string; note?: string },
+): Promise<{ phone: string }> {
+  const phone = toE164(given.phone);
+  if (!phone)
+    throw refuse("BAD_REQUEST", "Enter a phone number with its area code.");
+  const note = given.note ?? "";
+  await blockNumbers(scope, [phone], { source: "admin", note, memberId });
+  return { phone };
+}
+
+/** Lets a number be called again, and records who decided so. */
+export async function removeNumber(
+  scope: CampaignScope,
+  memberId: string,
+  typed: string,
+): Promise<void> {
+  const [removed] = await scope.sql<{ phone: string }>(
+    "delete from do_not_call where campaign_id = $1 and phone = $2 returning phone",
+    [scope.campaignId, toE164(typed) ?? typed],
+  );
+  const { phone } = found(removed, "number");
+  await refreshEntries(scope, { phones: [phone] });
+  await recordAction(
+    scope,
+    memberId,
+    "deletion",
+    `Took ${formatPhone(phone)} off the do-not-call list`,
+  );
+}

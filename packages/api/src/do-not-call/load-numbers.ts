@@ -1,0 +1,79 @@
+import { setImmediate as otherRequests } from "node:timers/promises";
+
+import { counted } from "@field/rules/wording";
+import type { DoNotCallLoad } from "@field/validators/do-not-call";
+import { PHONE_LIMITS } from "@field/validators/phone-options";
+
+import { recordAction } from "../audit";
+import { refuse } from "../errors";
+import { inSlices } from "../phone";
+import { toE164 } from "../phones";
+import type { Transact } from "../services";
+import { readTable } from "../tables";
+import type { Table } from "../tables";
+import { blockNumbers } from "./edit-numbers";
+
+const PHONE_HEADING = /phone|cell|mobile|tel/i;
+const LISTED_ROWS = 100;
+
+/** Reads the columns that are headed as phones, or every column where none is. */
+async function readNumbers(
+  table: Table,
+): Promise<{ phones: Set<string>; unreadableRows: number[] }> {
+  const named = table.columns.map((name) => PHONE_HEADING.test(name));
+  const readsAll = !named.includes(true);
+  // A bare list has no header, whatever its first line was taken for.
+  const phones = new Set(table.columns.flatMap((name) => toE164(name) ?? []));
+  const unreadableRows: number[] = [];
+  for await (const rows of table.batches) {
+    for (const { number, cells } of rows) {
+      const inRow = cells
+        .filter((_, column) => readsAll || named[column])
+        .flatMap((cell) => toE164(cell) ?? []);
+      if (!inRow.length) unreadableRows.push(number);
+      for (const phone of inRow) phones.add(phone);
+    }
+    await otherRequests();
+  }
+  return { phones, unreadableRows };
+}
+
+/** Blocks every number in a file, whether or not a voter has it yet. */
+export async function loadNumbers(
+  transact: Transact,
+  memberId: string,
+  upload: { name: string; file: Buffer },
+): Promise<DoNotCallLoad> {
+  const { phones, unreadableRows } = await readTable(upload.file, readNumbers);
+  if (!phones.size)
+    throw refuse(
+      "BAD_REQUEST",
+      "No phone numbers were found in this file. Put one on each row, with its area code.",
+    );
+  const note = upload.name.slice(0, PHONE_LIMITS.doNotCallNoteLength);
+  let added = 0;
+  await inSlices(transact, [...phones], async (scope, slice) => {
+    const fresh = await blockNumbers(scope, slice, {
+      source: "file",
+      note,
+      memberId,
+    });
+    scope.afterCommit(() => (added += fresh));
+  });
+  await transact((scope) =>
+    recordAction(
+      scope,
+      memberId,
+      "import",
+      `Added ${counted(added, "number")} to the do-not-call list from ${note}`,
+    ),
+  );
+  return {
+    added,
+    alreadyListed: phones.size - added,
+    unreadable: {
+      count: unreadableRows.length,
+      rows: unreadableRows.slice(0, LISTED_ROWS),
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import type { CampaignScope } from "@field/db";
+import { phoneAssignment } from "@field/db/schema/phone";
+import type { PhoneAssignmentChanges } from "@field/validators/phone";
+import type { PhoneStatus } from "@field/validators/phone-options";
+
+import { loadScript } from "../../scripts";
+import type { Transact } from "../../services";
+import { inSlices } from "../queue/in-slices";
+import { refreshEntries } from "../queue/refresh-entries";
+import { releaseHolds } from "../queue/release-holds";
+import {
+  isAssignment,
+  loadAssignment,
+  loadChangeable,
+  queuedOrdinals,
+} from "./load-assignment";
+import { staffAssignment } from "./staff-assignment";
+
+/** The settings that queue entries are derived from. */
+const QUEUE_SHAPING = ["queueOrder", "restHours", "maxTries"] as const;
+
+function rework(
+  transact: Transact,
+  assignmentId: string,
+  voterOrdinals: number[],
+): Promise<void> {
+  return inSlices(transact, voterOrdinals, (scope, ordinals) =>
+    refreshEntries(scope, { ordinals, assignmentId }),
+  );
+}
+
+export async function updateAssignment(
+  transact: Transact,
+  { id, assigneeIds, order, ...changes }: PhoneAssignmentChanges,
+): Promise<void> {
+  const affected = await transact(async (scope) => {
+    const before = await loadChangeable(scope, id);
+    if (changes.scriptId && changes.scriptId !== before.scriptId)
+      await loadScript(scope, changes.scriptId);
+    const [after] = await scope.db
+      .update(phoneAssignment)
+      .set({ ...changes, queueOrder: order ?? before.queueOrder })
+      .where(isAssignment(scope, id))
+      .returning();
+    if (assigneeIds) await staffAssignment(scope, after!, assigneeIds);
+    const reshaped = QUEUE_SHAPING.some((key) => before[key] !== after![key]);
+    return reshaped ? queuedOrdinals(scope, id) : [];
+  });
+  await rework(transact, id, affected);
+}
+
+/** Pausing and closing free every hold. Results for calls already handed out are still kept. */
+export async function setStatus(
+  scope: CampaignScope,
+  { id, status }: { id: string; status: PhoneStatus },
+): Promise<void> {
+  await (status === "closed" ? loadAssignment : loadChangeable)(scope, id);
+  await scope.db
+    .update(phoneAssignment)
+    .set({ status })
+    .where(isAssignment(scope, id));
+  if (status !== "open") await releaseHolds(scope, { assignmentId: id });
+}
+
+/** Ends the rests that this assignment's own dials began. Returns how many voters that made due. */
+export async function startPass(
+  transact: Transact,
+  id: string,
+): Promise<number> {
+  const { resting, now } = await transact(async (scope) => {
+    await loadChangeable(scope, id);
+    await scope.db
+      .update(phoneAssignment)
+      .set({ passStartedAt: scope.now })
+      .where(isAssignment(scope, id));
+    return {
+      resting: await queuedOrdinals(scope, id, scope.now),
+      now: scope.now,
+    };
+  });
+  await rework(transact, id, resting);
+  const still = new Set(
+    await transact((scope) => queuedOrdinals(scope, id, now)),
+  );
+  return resting.filter((ordinal) => !still.has(ordinal)).length;
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from "node:crypto";
+
+import { phoneAssignment } from "@field/db/schema/phone";
+import type { NewPhoneAssignment } from "@field/validators/phone";
+import { DEFAULT_QUEUE_SETTINGS as DEFAULTS } from "@field/validators/phone-options";
+
+import { loadScript } from "../../scripts";
+import type { Transact } from "../../services";
+import { requireMembers } from "../../work";
+import { fillQueue } from "../queue/fill-queue";
+import { isAssignment, listOrdinals } from "./load-assignment";
+import { staffAssignment } from "./staff-assignment";
+
+/** Returns its id once it is ready to call. */
+export async function createAssignment(
+  transact: Transact,
+  {
+    assigneeIds = [],
+    order = DEFAULTS.order,
+    restHours = DEFAULTS.restHours,
+    maxTries = DEFAULTS.maxTries,
+    hourlyCap = DEFAULTS.hourlyCap,
+    callingHours = DEFAULTS.callingHours,
+    ...given
+  }: NewPhoneAssignment,
+): Promise<string> {
+  const id = randomUUID();
+  const ordinals = await transact(async (scope) => {
+    await loadScript(scope, given.scriptId);
+    await requireMembers(scope, assigneeIds);
+    const listed = await listOrdinals(scope, given.listId);
+    await scope.db.insert(phoneAssignment).values({
+      ...given,
+      campaignId: scope.campaignId,
+      id,
+      status: "preparing",
+      queueOrder: order,
+      restHours,
+      maxTries,
+      hourlyCap,
+      callingHours,
+      voterCount: listed.length,
+      createdAt: scope.now,
+    });
+    return listed;
+  });
+  await fillQueue(transact, id, ordinals);
+  await transact(async (scope) => {
+    await scope.db
+      .update(phoneAssignment)
+      .set({ status: "open" })
+      .where(isAssignment(scope, id));
+    await staffAssignment(scope, { id, name: given.name }, assigneeIds);
+  });
+  return id;
+}

@@ -1,0 +1,90 @@
+import { and, eq, ne } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { savedList } from "@field/db/schema/lists";
+import { phoneAssignment } from "@field/db/schema/phone";
+import type { PhoneStatus } from "@field/validators/phone-options";
+
+import { found, refuse } from "../../errors";
+
+export type AssignmentRow = typeof phoneAssignment.$inferSelect & {
+  status: PhoneStatus;
+};
+
+export function isAssignment(
+  { campaignId }: CampaignScope,
+  id: string,
+): SQL | undefined {
+  return and(
+    eq(phoneAssignment.campaignId, campaignId),
+    eq(phoneAssignment.id, id),
+  );
+}
+
+/** Newest first, without any that is still being prepared. */
+export async function findAssignments(
+  { db, campaignId }: CampaignScope,
+  condition?: SQL,
+): Promise<AssignmentRow[]> {
+  const rows = await db
+    .select()
+    .from(phoneAssignment)
+    .where(
+      and(
+        eq(phoneAssignment.campaignId, campaignId),
+        ne(phoneAssignment.status, "preparing"),
+        condition,
+      ),
+    )
+    .orderBy(phoneAssignment.createdAt, phoneAssignment.id);
+  return rows.reverse() as AssignmentRow[];
+}
+
+export async function loadAssignment(
+  scope: CampaignScope,
+  id: string,
+): Promise<AssignmentRow> {
+  const [row] = await findAssignments(scope, eq(phoneAssignment.id, id));
+  return found(row, "phone assignment");
+}
+
+export async function loadChangeable(
+  scope: CampaignScope,
+  id: string,
+): Promise<AssignmentRow> {
+  const row = await loadAssignment(scope, id);
+  if (row.status === "closed")
+    throw refuse(
+      "CONFLICT",
+      "This assignment is closed. Make a new one from its list.",
+    );
+  return row;
+}
+
+export async function listOrdinals(
+  { db, campaignId }: CampaignScope,
+  listId: string,
+): Promise<number[]> {
+  const [list] = await db
+    .select({ ordinals: savedList.voterOrdinals })
+    .from(savedList)
+    .where(and(eq(savedList.campaignId, campaignId), eq(savedList.id, listId)));
+  return found(list, "list").ordinals;
+}
+
+/** The voters in an assignment's queue; with `restingAfter`, only those not due by then. */
+export async function queuedOrdinals(
+  scope: CampaignScope,
+  id: string,
+  restingAfter?: Date,
+): Promise<number[]> {
+  const [queue] = await scope.sql<{ ordinals: number[] }>(
+    `select array(
+       select voter_ordinal from queue_entry
+       where campaign_id = $1 and assignment_id = $2 and ($3::timestamptz is null or finished is null and due_at > $3)
+       order by 1) as ordinals`,
+    [scope.campaignId, id, restingAfter],
+  );
+  return queue!.ordinals;
+}

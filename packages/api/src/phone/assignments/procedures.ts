@@ -1,0 +1,85 @@
+import {
+  createPhoneAssignmentSchema,
+  listPhoneAssignmentsSchema,
+  phoneAssignmentIdSchema,
+  previewListSchema,
+  setPhoneStatusSchema,
+  updatePhoneAssignmentSchema,
+} from "@field/validators/phone";
+
+import { transactRacing } from "../../transact-racing";
+import { memberProcedure, rest } from "../../trpc";
+import { setStatus, startPass, updateAssignment } from "./change-assignment";
+import { countStandings } from "./count-standings";
+import { createAssignment } from "./create-assignment";
+import {
+  describeAssignment,
+  listAssignments,
+  previewList,
+} from "./describe-assignments";
+import { syncList } from "./sync-list";
+
+const admin = memberProcedure("admin");
+
+export const assignmentProcedures = {
+  list: admin
+    .meta(rest("GET", "/phone-assignments"))
+    .input(listPhoneAssignmentsSchema)
+    .query(async ({ ctx, input }) => ({
+      assignments: await ctx.transact((scope) =>
+        listAssignments(scope, input?.listId),
+      ),
+    })),
+
+  get: admin
+    .meta(rest("GET", "/phone-assignments/{id}"))
+    .input(phoneAssignmentIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => describeAssignment(scope, input.id)),
+    ),
+
+  standings: admin
+    .meta(rest("GET", "/phone-assignments/{id}/standings"))
+    .input(phoneAssignmentIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => countStandings(scope, input.id)),
+    ),
+
+  previewList: admin
+    .meta(rest("GET", "/lists/{listId}/phone-preview"))
+    .input(previewListSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => previewList(scope, input.listId)),
+    ),
+
+  create: admin
+    .meta(rest("POST", "/phone-assignments"))
+    .input(createPhoneAssignmentSchema)
+    .mutation(async ({ ctx, input }) => ({
+      id: await createAssignment(ctx.transact, input),
+    })),
+
+  update: admin
+    .meta(rest("PATCH", "/phone-assignments/{id}"))
+    .input(updatePhoneAssignmentSchema)
+    .mutation(({ ctx, input }) => updateAssignment(ctx.transact, input)),
+
+  setStatus: admin
+    .meta(rest("POST", "/phone-assignments/{id}/status"))
+    .input(setPhoneStatusSchema)
+    .mutation(({ ctx, input }) =>
+      transactRacing(ctx.transact, (scope) => setStatus(scope, input)),
+    ),
+
+  startPass: admin
+    .meta(rest("POST", "/phone-assignments/{id}/passes"))
+    .input(phoneAssignmentIdSchema)
+    .mutation(async ({ ctx, input }) => ({
+      woken: await startPass(ctx.transact, input.id),
+    })),
+
+  syncList: admin
+    .meta(rest("POST", "/phone-assignments/{id}/sync-list"))
+    .input(phoneAssignmentIdSchema)
+    .mutation(({ ctx, input }) => syncList(ctx.transact, input.id)),
+};

@@ -1,0 +1,26 @@
+import type { CampaignScope } from "@field/db";
+
+import { notify } from "../../notices";
+import { setAssignees } from "../../work";
+import { stopCalling } from "../calling/give-back";
+import { mayCall } from "../calling/take-seat";
+
+/** Makes exactly these members the assignees: newcomers are told, and anyone who lost access gives up their holds. */
+export async function staffAssignment(
+  scope: CampaignScope,
+  { id, name }: { id: string; name: string },
+  memberIds: string[],
+): Promise<void> {
+  const added = await setAssignees(scope, { id, kind: "phone" }, memberIds);
+  await notify(scope, added, {
+    text: `You have calls to make: ${name}`,
+    path: `/call/${id}`,
+  });
+  const dropped = await scope.sql<{ memberId: string }>(
+    `select seat.member_id as "memberId" from phone_caller seat, (select $2::uuid as id) a
+     where seat.campaign_id = $1 and seat.assignment_id = $2 and not ${mayCall("seat.member_id")}`,
+    [scope.campaignId, id],
+  );
+  for (const { memberId } of dropped)
+    await stopCalling(scope, { memberId, assignmentId: id });
+}

@@ -1,0 +1,54 @@
+import type { CampaignScope } from "@field/db";
+
+import type { Transact } from "../../services";
+import { deriveEntries } from "../queue/derive-entries";
+import { noteTimeZones } from "../queue/follow-voters";
+import { inSlices } from "../queue/in-slices";
+import {
+  listOrdinals,
+  loadChangeable,
+  queuedOrdinals,
+} from "./load-assignment";
+
+function missingFrom(others: number[], ordinals: number[]): number[] {
+  const present = new Set(others);
+  return ordinals.filter((ordinal) => !present.has(ordinal));
+}
+
+/** Makes the queue hold exactly the list's voters as they are now. Results already logged stay. */
+export async function syncList(
+  transact: Transact,
+  id: string,
+): Promise<{ added: number; removed: number }> {
+  const { listed, queued } = await transact(async (scope) => {
+    const { listId } = await loadChangeable(scope, id);
+    return {
+      listed: await listOrdinals(scope, listId),
+      queued: await queuedOrdinals(scope, id),
+    };
+  });
+  const came = missingFrom(queued, listed);
+  const went = missingFrom(listed, queued);
+  await inSlices(transact, went, (scope, ordinals) =>
+    scope.sql(
+      "delete from queue_entry where campaign_id = $1 and assignment_id = $2 and voter_ordinal = any ($3)",
+      [scope.campaignId, id, ordinals],
+    ),
+  );
+  await inSlices(transact, came, async (scope, ordinals) => {
+    const keys = ordinals.map((ordinal) => ({ assignmentId: id, ordinal }));
+    await deriveEntries(scope, keys);
+    await noteTimeZones(scope, keys);
+  });
+  await transact((scope) => recount(scope, id));
+  return { added: came.length, removed: went.length };
+}
+
+async function recount(scope: CampaignScope, id: string): Promise<void> {
+  await scope.sql(
+    `update phone_assignment
+     set voter_count = (select count(*) from queue_entry where campaign_id = $1 and assignment_id = $2)
+     where campaign_id = $1 and id = $2`,
+    [scope.campaignId, id],
+  );
+}

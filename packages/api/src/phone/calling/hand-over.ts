@@ -1,0 +1,114 @@
+import type { CampaignScope } from "@field/db";
+import { callingHoursEnd } from "@field/rules/calling-hours";
+import { whyNext } from "@field/rules/why-next";
+import type { Call, EarlierContact } from "@field/validators/calls";
+import { CONTACT_OUTCOMES } from "@field/validators/enums";
+
+import { toVoter } from "../../voters";
+import type { VoterRow } from "../../voters";
+import type { Hold } from "./renew-holds";
+import type { Seat } from "./take-seat";
+import { VOTER_COLUMNS } from "./voter-columns";
+
+interface Person {
+  number: string;
+  timeZone: string;
+  due: boolean;
+  tries: number;
+  callBackAt: Date | null;
+  voter: VoterRow;
+  history: EarlierContact[] | null;
+}
+
+const RECENT_CONTACTS = 5;
+
+const HISTORY = `
+  select json_agg(json_build_object(
+    'id', id, 'channel', channel, 'outcome', outcome, 'support', support, 'quality', quality,
+    'qualityReasons', quality_reasons, 'notes', notes, 'capturedAt', captured_at,
+    'memberName', (select display_name from member where campaign_id = $1 and id = attempt.member_id))
+    order by captured_at desc, id)
+  from attempt where campaign_id = $1 and voter_id = v.id and stands`;
+
+// Do-not-call is read again here, so that no race in keeping entries up to date can show a blocked number.
+const HAND_OVER = `
+  with people as (
+    select held.call_id, entry.* from unnest($5::text[], $6::uuid[]) as held (phone, call_id), lateral (
+      select phone, voter_ordinal, time_zone, priority, tries, due_at, call_back_by, finished from queue_entry
+      where campaign_id = $1 and phone = held.phone and assignment_id = $2 offset 0) entry
+    where finished is null and time_zone = any ($7)
+      and not exists (select from do_not_call where campaign_id = $1 and phone = held.phone offset 0)),
+  handed as (
+    insert into handout (campaign_id, assignment_id, member_id, voter_ordinal, phone, call_id, script_version_id, handed_at)
+    select $1, $2, $3, voter_ordinal, phone, call_id, $8, $4 from people
+    on conflict (campaign_id, assignment_id, member_id, voter_ordinal, phone) do update
+    set call_id = excluded.call_id, script_version_id = $8, handed_at = $4, skipped_until = null
+    where handout.call_id <> excluded.call_id)
+  select people.phone as number, time_zone as "timeZone", coalesce(due_at <= $4, true) as due, tries,
+         case when call_back_by is not null then due_at end as "callBackAt",
+         row_to_json(v) as voter, (${HISTORY}) as history
+  from people, lateral (
+    select ${VOTER_COLUMNS} from voter where campaign_id = $1 and ordinal = people.voter_ordinal offset 0) v
+  order by due desc, priority, voter_ordinal`;
+
+/** Turns holds into calls, in calling order, and records who was shown. A hold with nobody left to call gives none. */
+export async function handOver(
+  scope: CampaignScope,
+  seat: Seat,
+  holds: Hold[],
+): Promise<Call[]> {
+  if (!holds.length) return [];
+  const people = await scope.prepared<Person>(HAND_OVER, [
+    scope.campaignId,
+    seat.assignment.id,
+    seat.memberId,
+    scope.now,
+    holds.map(({ phone }) => phone),
+    holds.map(({ callId }) => callId),
+    seat.openZones,
+    seat.assignment.scriptVersionId,
+  ]);
+  const numbers = new Set(people.flatMap((p) => (p.due ? [p.number] : [])));
+  return [...numbers].map((number) =>
+    toCall(
+      seat,
+      holds.find(({ phone }) => phone === number)!,
+      people.filter((person) => person.number === number),
+      scope.now,
+    ),
+  );
+}
+
+function toCall(seat: Seat, hold: Hold, people: Person[], now: Date): Call {
+  const { voter, history, tries, callBackAt, timeZone } = people[0]!;
+  const contacts: readonly string[] = CONTACT_OUTCOMES;
+  return {
+    id: hold.callId,
+    phone: hold.phone,
+    voters: people.map((person) => ({
+      ...toVoter(person.voter, now),
+      history: (person.history ?? []).filter(
+        ({ quality }, position) => quality || position < RECENT_CONTACTS,
+      ),
+    })),
+    timeZone,
+    why: whyNext(seat.assignment.order, {
+      supportScore: voter.supportScore,
+      voteHistoryCount: voter.voteHistoryCount,
+      statedSupport: history?.find(({ support }) => support)?.support ?? null,
+      contactedBefore: !!history?.some(({ outcome }) =>
+        contacts.includes(outcome),
+      ),
+      tries,
+      isCallBack: callBackAt !== null,
+    }),
+    callBackAt: callBackAt?.toISOString() ?? null,
+    heldUntil: hold.heldUntil.toISOString(),
+    hoursEndAt:
+      callingHoursEnd(
+        seat.assignment.callingHours,
+        timeZone,
+        now,
+      )?.toISOString() ?? null,
+  };
+}

@@ -1,0 +1,77 @@
+import type { CampaignScope } from "@field/db";
+import type { RecentCall, Tally } from "@field/validators/calls";
+
+import type { Membership } from "../../identify";
+import { toVoter } from "../../voters";
+import type { VoterRow } from "../../voters";
+import { queueProgress } from "../queue/queue-progress";
+import { mayCall, permitted } from "./take-seat";
+import { VOTER_COLUMNS } from "./voter-columns";
+
+const RECENT_CALLS = 50;
+
+const OWN_RESULTS =
+  "attempt where campaign_id = $1 and assignment_id = $2 and member_id = $3 and stands";
+
+async function readableAssignment(
+  scope: CampaignScope,
+  member: Membership,
+  id: string,
+): Promise<{ id: string; voterCount: number }> {
+  const [row] = await scope.prepared<{ voterCount: number; allowed: boolean }>(
+    `select voter_count as "voterCount", ${mayCall("$3")} as allowed
+     from phone_assignment a where campaign_id = $1 and id = $2`,
+    [scope.campaignId, id, member.id],
+  );
+  return { id, voterCount: permitted(row).voterCount };
+}
+
+export async function callerTally(
+  scope: CampaignScope,
+  member: Membership,
+  id: string,
+): Promise<Tally> {
+  const assignment = await readableAssignment(scope, member, id);
+  const [mine] = await scope.prepared<Tally["mine"]>(
+    `select count(*) as dials, count(*) filter (where outcome = 'talked') as conversations,
+            count(*) filter (where quality) as "qualityConversations"
+     from ${OWN_RESULTS}`,
+    [scope.campaignId, id, member.id],
+  );
+  return { mine: mine!, team: await queueProgress(scope, assignment) };
+}
+
+const RECENT = `
+  select row_to_json(v) as voter, json_build_object(
+    'id', own.id, 'phone', phone_dialled, 'outcome', outcome, 'answers', answers, 'support', support,
+    'quality', quality, 'qualityReasons', quality_reasons, 'notes', notes, 'scriptVersionId', script_version_id,
+    'timeZone', v."timeZone", 'callBackAt', call_back_at, 'capturedAt', captured_at) as call
+  from (select * from ${OWN_RESULTS} order by captured_at desc, id offset 0) own,
+  lateral (select ${VOTER_COLUMNS} from voter where campaign_id = $1 and ordinal = own.voter_ordinal offset 0) v
+  where right(phone_dialled, length($4)) = $4 and not exists (
+    select from unnest($5::text[]) as word where strpos(lower(v."firstName" || ' ' || v."lastName"), lower(word)) = 0)
+  order by captured_at desc, own.id limit ${RECENT_CALLS}`;
+
+/** The caller's own results, newest first. A search is by a number's last digits or, with any letter in it, by name. */
+export async function recentCalls(
+  scope: CampaignScope,
+  member: Membership,
+  { id, search = "" }: { id: string; search?: string },
+): Promise<RecentCall[]> {
+  await readableAssignment(scope, member, id);
+  const byName = /[^\d\s()+.-]/.test(search);
+  const rows = await scope.prepared<{
+    voter: VoterRow;
+    call: Omit<RecentCall, "voter">;
+  }>(RECENT, [
+    scope.campaignId,
+    id,
+    member.id,
+    byName ? "" : search.replace(/\D/g, ""),
+    byName ? search.split(/\s+/) : [],
+  ]);
+  return rows.map(({ voter, call }) => ({
+    ...call,
+    voter: toVoter(voter, scope.now),
+  }));
+}

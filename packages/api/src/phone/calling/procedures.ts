@@ -1,0 +1,74 @@
+import {
+  claimSchema,
+  heldNumberSchema,
+  recentCallsSchema,
+} from "@field/validators/calls";
+import { phoneAssignmentIdSchema } from "@field/validators/phone";
+
+import { transactRacing } from "../../transact-racing";
+import { memberProcedure, rest } from "../../trpc";
+import { claimCalls } from "./claim-calls";
+import { dialNumber } from "./dial-number";
+import { skipCall, stopCalling } from "./give-back";
+import { callerTally, recentCalls } from "./own-calls";
+
+const READ = { readOnly: true, keyed: true };
+
+export const callingProcedures = {
+  claim: memberProcedure()
+    .meta(rest("POST", "/phone-assignments/{id}/claim"))
+    .input(claimSchema)
+    .mutation(({ ctx, input }) =>
+      transactRacing(ctx.transact, (scope) =>
+        claimCalls(scope, ctx.member, input),
+      ),
+    ),
+
+  dial: memberProcedure()
+    .meta(rest("POST", "/phone-assignments/{id}/dial"))
+    .input(heldNumberSchema)
+    .mutation(({ ctx, input }) =>
+      transactRacing(ctx.transact, (scope) =>
+        dialNumber(scope, ctx.member, input),
+      ),
+    ),
+
+  skip: memberProcedure()
+    .meta(rest("POST", "/phone-assignments/{id}/skip"))
+    .input(heldNumberSchema)
+    .mutation(({ ctx, input }) =>
+      transactRacing(ctx.transact, (scope) =>
+        skipCall(scope, ctx.member, input),
+      ),
+    ),
+
+  leave: memberProcedure()
+    .meta(rest("POST", "/phone-assignments/{id}/leave"))
+    .input(phoneAssignmentIdSchema)
+    .mutation(({ ctx, input }) =>
+      transactRacing(ctx.transact, (scope) =>
+        stopCalling(scope, {
+          memberId: ctx.member.id,
+          assignmentId: input.id,
+          keepDialled: true,
+        }),
+      ),
+    ),
+
+  tally: memberProcedure()
+    .meta(rest("GET", "/phone-assignments/{id}/tally"))
+    .input(phoneAssignmentIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => callerTally(scope, ctx.member, input.id), READ),
+    ),
+
+  recent: memberProcedure()
+    .meta(rest("GET", "/phone-assignments/{id}/recent"))
+    .input(recentCallsSchema)
+    .query(async ({ ctx, input }) => ({
+      calls: await ctx.transact(
+        (scope) => recentCalls(scope, ctx.member, input),
+        READ,
+      ),
+    })),
+};

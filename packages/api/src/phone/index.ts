@@ -1,0 +1,6 @@
+export { createAssignment } from "./assignments/create-assignment";
+export { phoneChannel } from "./phone-channel";
+export { phoneWork } from "./phone-work";
+export { followVoters } from "./queue/follow-voters";
+export { inSlices } from "./queue/in-slices";
+export { refreshEntries } from "./queue/refresh-entries";

@@ -1,0 +1,82 @@
+import type { CampaignScope } from "@field/db";
+
+import type { AttemptChannel, Permit, StoredAttempt } from "../attempts";
+import { followDoNotCallResults } from "./follow-do-not-call-results";
+import { refreshEntries } from "./queue/refresh-entries";
+
+// An admin reads every voter anyway, so may log for anyone in the assignment.
+const PERMITS = `
+  select permit.* from unnest($4::uuid[], $5::int[], $6::text[])
+    with ordinality as sent (assignment_id, ordinal, phone, position)
+  left join lateral (
+    (select handed_at as "notBefore", phone as "phoneDialled", script_version_id as "scriptVersionId" from handout
+     where campaign_id = $1 and assignment_id = sent.assignment_id and member_id = $2 and voter_ordinal = sent.ordinal
+     order by phone is distinct from sent.phone, handed_at desc)
+    union all
+    select a.created_at, entry.phone, (select current_version_id from script where campaign_id = $1 and id = a.script_id)
+    from phone_assignment a, lateral (
+      select phone from queue_entry
+      where campaign_id = $1 and assignment_id = a.id and voter_ordinal = sent.ordinal offset 0) entry
+    where $3 and a.campaign_id = $1 and a.id = sent.assignment_id
+    limit 1) permit on true
+  order by position`;
+
+export const phoneChannel: AttemptChannel = {
+  async authorize(scope, member, captures) {
+    const permits = await scope.prepared<Permit | { notBefore: null }>(
+      PERMITS,
+      [
+        scope.campaignId,
+        member.id,
+        member.role === "admin",
+        captures.map(({ assignmentId }) => assignmentId),
+        captures.map(({ voterOrdinal }) => voterOrdinal),
+        captures.map(({ phone }) => phone),
+      ],
+    );
+    return permits.map((permit) =>
+      permit.notBefore
+        ? permit
+        : { reason: "That voter was not handed to you in this assignment." },
+    );
+  },
+
+  async settle(scope, member, changes) {
+    const changed = [...changes.added, ...changes.withdrawn];
+    // A correction is about an earlier call, so it leaves a present hold alone.
+    const ended = numbersOf(changes.added.filter((each) => !each.supersedes));
+    if (ended.length)
+      await scope.prepared(
+        "delete from phone_hold where campaign_id = $1 and phone = any ($2) and member_id = $3",
+        [scope.campaignId, ended, member.id],
+      );
+    await followDoNotCallResults(scope, member.id, changes);
+    await refreshEntries(scope, {
+      phones: numbersOf(changed),
+      ordinals: [
+        ...changed.map(({ voterOrdinal }) => voterOrdinal),
+        ...(await reconnectedVoters(scope, changes.withdrawn)),
+      ],
+    });
+  },
+};
+
+function numbersOf(attempts: StoredAttempt[]): string[] {
+  return attempts.flatMap(({ phoneDialled }) => phoneDialled ?? []);
+}
+
+/** Everyone who lists a number whose Disconnected was taken back. Their entries have moved off it, so no index finds them. */
+async function reconnectedVoters(
+  scope: CampaignScope,
+  withdrawn: StoredAttempt[],
+): Promise<number[]> {
+  const phones = numbersOf(
+    withdrawn.filter(({ outcome }) => outcome === "disconnected"),
+  );
+  if (!phones.length) return [];
+  const voters = await scope.sql<{ ordinal: number }>(
+    "select ordinal from voter where campaign_id = $1 and (phone = any ($2) or spare_phones && $2)",
+    [scope.campaignId, phones],
+  );
+  return voters.map(({ ordinal }) => ordinal);
+}

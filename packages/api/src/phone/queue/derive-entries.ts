@@ -1,0 +1,112 @@
+import type { CampaignScope } from "@field/db";
+import { CONTACT_OUTCOMES } from "@field/validators/enums";
+import {
+  FINISHING_OUTCOMES,
+  MISS_OUTCOMES,
+} from "@field/validators/phone-options";
+
+import { JOIN_VOTER, PRIORITY, sqlList, VOTER_EXCLUSION } from "./entry-rules";
+
+export interface EntryKey {
+  assignmentId: string;
+  ordinal: number;
+}
+
+const HERE = "assignment_id = a.id";
+const IS_MISS = `${HERE} and outcome in (${sqlList(MISS_OUTCOMES)})`;
+const IS_CONTACT = `outcome in (${sqlList(CONTACT_OUTCOMES)})`;
+const IS_CALL_BACK = `${HERE} and outcome = 'call_back'`;
+const latest = (column: string, filter: string): string =>
+  `(array_agg(${column} order by captured_at desc, id) filter (where ${filter}))[1]`;
+
+const OWN_RESULTS = `
+  select coalesce(bool_or(${HERE}), false) as attempted,
+         coalesce(bool_or(${HERE} and ${IS_CONTACT}), false) as contacted,
+         coalesce(bool_or(${IS_CONTACT}), false) as contacted_anywhere,
+         (count(*) filter (where ${IS_MISS}))::int as misses,
+         (array[${sqlList(FINISHING_OUTCOMES)}])[
+           min(array_position(array[${sqlList(FINISHING_OUTCOMES)}], outcome)) filter (where ${HERE})] as ended,
+         ${latest("support", "support is not null")} as stated,
+         ${latest("call_back_at", IS_CALL_BACK)} as call_back_at,
+         ${latest("member_id", IS_CALL_BACK)} as call_back_by,
+         max(captured_at) filter (where ${IS_CALL_BACK}) as promised_at,
+         coalesce(array_agg(phone_dialled) filter (where outcome = 'wrong_number'), '{}') as wrong_numbers
+  from attempt where campaign_id = $1 and voter_id = v.id and stands`;
+
+// A miss logged at one instant for several people on the number is one dial.
+const FIRST_GOOD_NUMBER = `
+  select listed.phone, dials.*
+  from unnest(array[v.phone] || v.spare_phones) with ordinality as listed (phone, position), lateral (
+    select max(captured_at) as last_dial,
+           max(captured_at) filter (where not ${HERE} or a.pass_started_at is null or captured_at > a.pass_started_at)
+             + a.rest_hours * interval '1 hour' as rests_until,
+           (count(distinct captured_at) filter (where ${IS_MISS}))::int as misses,
+           bool_or(outcome = 'disconnected') as disconnected
+    from attempt where campaign_id = $1 and phone_dialled = listed.phone and stands) dials
+  where listed.phone is not null and listed.phone <> all (own.wrong_numbers) and dials.disconnected is not true
+  order by position limit 1`;
+
+// A call-back is pending until the number is dialled again at or after its time.
+const STATE = `
+  select case when not coalesce(number.last_dial > own.promised_at and number.last_dial >= own.call_back_at, false)
+           then own.call_back_at end as call_back_at,
+         greatest(own.misses, number.misses) as tries,
+         (select true from do_not_call where campaign_id = $1 and phone = number.phone) as blocked,
+         (select held_until from phone_hold where campaign_id = $1 and phone = number.phone) as held_until
+  offset 0`;
+
+const DERIVED_COLUMNS = [
+  "priority",
+  "phone",
+  "time_zone",
+  "finished",
+  "due_at",
+  "wakes_at",
+  "call_back_by",
+  "tries",
+  "scored",
+  "attempted",
+  "contacted",
+];
+
+const DERIVE = `
+  insert into queue_entry (campaign_id, assignment_id, voter_ordinal, ${DERIVED_COLUMNS.join(", ")})
+  select $1, a.id, key.ordinal,
+    coalesce((extract(epoch from state.call_back_at) / 60)::int - (1 << 30), ${PRIORITY}),
+    number.phone,
+    coalesce(v.time_zone, 'UTC'),
+    coalesce(own.ended, ${VOTER_EXCLUSION}, case
+      when number.phone is null then 'bad_number'
+      when state.blocked then 'do_not_call'
+      when state.tries >= a.max_tries and state.call_back_at is null then 'out_of_tries' end),
+    coalesce(state.call_back_at, number.rests_until),
+    nullif(greatest(coalesce(state.call_back_at, number.rests_until), state.held_until, $2::timestamptz), $2),
+    case when state.call_back_at is not null then own.call_back_by end,
+    least(state.tries, 255), v.support_score is not null, own.attempted, own.contacted
+  from unnest($3::uuid[], $4::int[]) as key (assignment_id, ordinal)
+  cross join lateral (
+    select id, queue_order, rest_hours, max_tries, pass_started_at
+    from phone_assignment where campaign_id = $1 and id = key.assignment_id offset 0) a
+  ${JOIN_VOTER}
+  cross join lateral (${OWN_RESULTS}) own
+  left join lateral (${FIRST_GOOD_NUMBER}) number on true
+  cross join lateral (${STATE}) state
+  on conflict (campaign_id, assignment_id, voter_ordinal) do update
+  set ${DERIVED_COLUMNS.map((column) => `${column} = excluded.${column}`).join(", ")}`;
+
+/**
+ * Works these entries out afresh from what is true now, so that no event needs rules of its own and an undo
+ * needs no inverse. Lock entries that exist first, or two transactions can each miss the other's change.
+ */
+export async function deriveEntries(
+  scope: CampaignScope,
+  keys: EntryKey[],
+): Promise<void> {
+  if (!keys.length) return;
+  await scope.prepared(DERIVE, [
+    scope.campaignId,
+    scope.now,
+    keys.map(({ assignmentId }) => assignmentId),
+    keys.map(({ ordinal }) => ordinal),
+  ]);
+}

@@ -1,0 +1,42 @@
+// SQL that both ways of writing a queue entry share. It reads `a` (the assignment), `v` (the voter, all null
+// once deleted) and `own` (the voter's results).
+
+/** Under the turnout order, the score from which someone who has not told us counts as a supporter. */
+const SUPPORTER_SCORE = 60;
+
+const SCORE_FALLING = "coalesce(100 - v.support_score, 101)";
+const VOTES = "least(v.vote_history_count, 254)";
+const UNKNOWN_VOTES = "when v.vote_history_count is null then 255";
+
+const SUPPORTERS_FIRST = `case
+  when own.stated >= 4 then 0 when own.stated = 3 then 1 when own.stated <= 2 then 2
+  when v.support_score >= ${SUPPORTER_SCORE} then 0 when v.support_score is null then 1 else 2 end`;
+
+/** The sort keys packed into one number, the weightiest in the highest bits. An unknown value comes last. */
+export const PRIORITY = `(
+    (case a.queue_order
+      when 'support' then ${SCORE_FALLING}
+      when 'persuasion' then coalesce(abs(v.support_score - 50), 101)
+      else (${SUPPORTERS_FIRST}) * 256 + case ${UNKNOWN_VOTES} else ${VOTES} end end << 20)
+  + (own.contacted_anywhere::int << 19)
+  + (coalesce(case a.queue_order when 'persuasion' then abs(own.stated - 3) else 5 - own.stated end, 5) << 16)
+  + (case when a.queue_order = 'turnout' then ${SCORE_FALLING} ${UNKNOWN_VOTES} else 254 - ${VOTES} end << 8)
+  + least(own.misses, 255))`;
+
+/** Why the voter's own record keeps them out of every queue; null where it does not. */
+export const VOTER_EXCLUSION = `case
+  when v.id is null then 'deleted'
+  when v.departed is not null then v.departed
+  when not v.active then 'inactive'
+  when v.already_voted then 'already_voted'
+  when v.phone is null and cardinality(v.spare_phones) = 0 then 'no_phone' end`;
+
+/** Joins `v` to `key`. `offset 0` keeps it a lookup by key, whatever the statistics suggest. */
+export const JOIN_VOTER = `left join lateral (
+  select id, phone, spare_phones, time_zone, support_score, vote_history_count, departed, active, already_voted
+  from voter where campaign_id = $1 and ordinal = key.ordinal offset 0) v on true`;
+
+/** A list of the code's own constants, for `in (…)`. Never for a user's text. */
+export function sqlList(constants: readonly string[]): string {
+  return constants.map((constant) => `'${constant}'`).join(", ");
+}

@@ -1,0 +1,41 @@
+import type { CampaignScope } from "@field/db";
+
+import { deriveEntries } from "./derive-entries";
+import type { EntryKey } from "./derive-entries";
+
+interface Affected {
+  /** These voters, in `assignmentId` or else in every assignment that is not closed. */
+  ordinals?: number[];
+  assignmentId?: string;
+  /** Everyone on these numbers, in every assignment. */
+  phones?: string[];
+}
+
+// Always in the same order, so that two transactions seldom wait on each other in a circle.
+const LOCK = `
+  select key.assignment_id as "assignmentId", key.ordinal from (
+    select id as assignment_id, ordinal from phone_assignment, unnest($2::int[]) as ordinal
+    where campaign_id = $1 and coalesce(id = $3, status <> 'closed')
+    union
+    select entry.* from unnest($4::text[]) as given (phone), lateral (
+      select assignment_id, voter_ordinal from queue_entry where campaign_id = $1 and phone = given.phone offset 0) entry
+    order by 1, 2) key,
+  lateral (
+    select from queue_entry
+    where campaign_id = $1 and assignment_id = key.assignment_id and voter_ordinal = key.ordinal for update) locked`;
+
+/** Brings the entries that a change can have affected up to date, and returns them. */
+export async function refreshEntries(
+  scope: CampaignScope,
+  { ordinals = [], assignmentId, phones = [] }: Affected,
+): Promise<EntryKey[]> {
+  if (!ordinals.length && !phones.length) return [];
+  const keys = await scope.prepared<EntryKey>(LOCK, [
+    scope.campaignId,
+    ordinals,
+    assignmentId,
+    phones,
+  ]);
+  await deriveEntries(scope, keys);
+  return keys;
+}
