@@ -1,0 +1,73 @@
+// What was just saved, with the ways to take it back.
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button, Icon, Row, Text } from "~/components/ui";
+import { corner, palette, space, TONE_COLORS } from "~/styles";
+import { callSummary } from "./call-summary";
+import { undoLast } from "./session/finish-call";
+import { correct } from "./session/reopen-call";
+import type { ShiftStore } from "./session/shift-store";
+import { isQuality } from "./shift/result";
+import type { Shift } from "./shift/shift";
+import { lastCall } from "./shift/steps";
+
+interface LastResultProps {
+  store: ShiftStore;
+  shift: Shift;
+  now: number;
+}
+
+export function LastResult({
+  store,
+  shift,
+  now,
+}: LastResultProps): ReactElement | null {
+  const last = lastCall(shift, now);
+  if (!last) return null;
+  return (
+    <Row wrap style={styles.strip}>
+      <Row role="status" aria-label="Last result" style={styles.words}>
+        <Icon
+          name={last.draft.results.some(isQuality) ? "star" : "check"}
+          size={16}
+          color={TONE_COLORS.good}
+        />
+        <Text variant="small" style={styles.summary}>
+          {callSummary(last)}
+        </Text>
+      </Row>
+      <Row gap="xs" wrap>
+        <Button
+          variant="link"
+          compact
+          label="Undo"
+          onPress={() => undoLast(store)}
+        />
+        <Button
+          variant="link"
+          compact
+          label="Correct"
+          onPress={() => correct(store, last)}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    gap: 0,
+    paddingLeft: 12,
+    paddingRight: space.xs,
+    borderRadius: corner.input,
+    backgroundColor: palette.lineFaint,
+  },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    paddingVertical: space.xs,
+  },
+  summary: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+// Why there is no call on screen. Only the server can say that the work is done.
+import type { ReactElement } from "react";
+import { useState } from "react";
+
+import { Badge, Button, EmptyState, goBack, Loading } from "~/components/ui";
+import { formatDate, formatTime } from "~/lib/format";
+import { refreshCalls } from "./session/server-link";
+import type { ShiftState, ShiftStore } from "./session/shift-store";
+import { WAIT_WORDS } from "./shift/wording";
+
+const GO_HOME = { label: "Back to Home", onPress: () => goBack("/") };
+
+function resumeWords(resumesAt: string, now: number): string {
+  const day =
+    formatDate(resumesAt) === formatDate(now) ? "today" : formatDate(resumesAt);
+  return `Calls resume ${day} at ${formatTime(resumesAt)}, your time`;
+}
+
+interface NoCallsProps {
+  store: ShiftStore;
+  state: ShiftState;
+  now: number;
+}
+
+export function NoCalls({
+  store,
+  state: { wait, failure },
+  now,
+}: NoCallsProps): ReactElement {
+  const [isAsking, setAsking] = useState(false);
+  const ask = async () => {
+    setAsking(true);
+    await refreshCalls(store);
+    setAsking(false);
+  };
+  if (failure?.isFinal)
+    return (
+      <EmptyState
+        icon="lock"
+        title="This phone bank isn't open to you"
+        message="Ask your organizer to assign it to you."
+        action={GO_HOME}
+      />
+    );
+  if (failure)
+    return (
+      <EmptyState
+        icon="cloud-off"
+        title="Can't get your next call"
+        message={`${failure.message} Everything that you logged is safe.`}
+      >
+        <Button label="Try again" busy={isAsking} onPress={ask} />
+      </EmptyState>
+    );
+  if (!wait) return <Loading />;
+  if (wait.reason === "finished" || wait.reason === "closed")
+    return <EmptyState {...WAIT_WORDS[wait.reason]} action={GO_HOME} />;
+  return (
+    <EmptyState {...WAIT_WORDS[wait.reason]}>
+      {wait.resumesAt && (
+        <Badge
+          tone="link"
+          icon="clock"
+          label={resumeWords(wait.resumesAt, now)}
+        />
+      )}
+      <Button
+        variant="link"
+        label="Check again"
+        busy={isAsking}
+        onPress={ask}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,35 @@
+// Two lines for someone who has never called. It blocks nothing, and goes once they have.
+import type { ReactElement } from "react";
+import { useState } from "react";
+
+import { Banner, useIsWide } from "~/components/ui";
+import { deviceStore } from "~/lib/device-store";
+import type { CallView } from "../call-view";
+
+const DISMISSED = "first-call-hint-dismissed";
+
+export function FirstCallHint({
+  view,
+}: {
+  view: CallView;
+}): ReactElement | null {
+  const [isDismissed, setDismissed] = useState(() =>
+    deviceStore.get<boolean>(DISMISSED),
+  );
+  const isWide = useIsWide();
+  if (isDismissed || view.call.draft || view.state.shift.log.length > 0)
+    return null;
+  const how = isWide
+    ? "Dial from your phone, put it on speaker, and read the script here."
+    : "Tap Call, turn on the speaker, then switch back here for the script.";
+  const dismiss = () => {
+    deviceStore.set(DISMISSED, true);
+    setDismissed(true);
+  };
+  return (
+    <Banner
+      message={`${how}\nVoters will see your phone number.`}
+      onDismiss={dismiss}
+    />
+  );
+}

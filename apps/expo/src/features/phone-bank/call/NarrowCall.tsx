@@ -1,0 +1,95 @@
+// A call on a phone: everything to read scrolls, and the taps of a miss stay under the thumb.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { Button, Card, Row, Screen, SectionLabel } from "~/components/ui";
+import { MissingOutcome } from "../result/MissingOutcome";
+import { MoreOutcomes } from "../result/MoreOutcomes";
+import { OutcomeTiles } from "../result/OutcomeTiles";
+import { ResultDetails } from "../result/ResultDetails";
+import { editDraft } from "../session/edit-draft";
+import { CallButton } from "./CallButton";
+import { FirstCallHint } from "./FirstCallHint";
+import type { LayoutProps } from "./layout-props";
+import { ScriptCard } from "./ScriptCard";
+import { NextButton, SkipButton } from "./StepButtons";
+import { useCallScroll } from "./use-call-scroll";
+import { useCallShortcuts } from "./use-call-shortcuts";
+import { VoterCard } from "./VoterCard";
+
+/** Large text can make the outcomes taller than this share of the screen. They then scroll with the script. */
+const PINNED_SHARE = 0.16;
+
+export function NarrowCall({
+  view,
+  header,
+  top,
+  alert,
+}: LayoutProps): ReactElement {
+  useCallShortcuts(view);
+  const { call, store } = view;
+  const scroller = useCallScroll(view, true);
+  const { height } = useWindowDimensions();
+  const [arePinned, setPinned] = useState(true);
+  const buttons = call.draft ? (
+    <>
+      {arePinned && (
+        <View
+          onLayout={({ nativeEvent }) =>
+            setPinned(
+              nativeEvent.layout.height < Math.max(96, height * PINNED_SHARE),
+            )
+          }
+        >
+          <OutcomeTiles view={view} />
+        </View>
+      )}
+      <Row wrap spread>
+        <SkipButton view={view} />
+        {arePinned && <MoreOutcomes view={view} />}
+        <NextButton view={view} />
+      </Row>
+    </>
+  ) : (
+    // Call is never where Next was, so a double tap cannot dial the next voter.
+    <>
+      <CallButton view={view} />
+      <Row wrap spread>
+        <SkipButton view={view} />
+        <Button
+          variant="link"
+          compact
+          label="Log a result"
+          onPress={() => editDraft(store)}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Screen
+      {...header}
+      scrollRef={scroller}
+      footer={
+        <>
+          {alert}
+          <MissingOutcome view={view} />
+          {buttons}
+        </>
+      }
+    >
+      {top}
+      <VoterCard view={view} withRedial />
+      <FirstCallHint view={view} />
+      <ScriptCard key={call.phone} view={view} />
+      {call.draft && (
+        <Card>
+          <SectionLabel>Result</SectionLabel>
+          {!arePinned && <OutcomeTiles view={view} />}
+          {!arePinned && <MoreOutcomes view={view} />}
+          <ResultDetails view={view} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { RefObject } from "react";
+import { useEffect, useRef } from "react";
+import type { ScrollView } from "react-native";
+
+import type { CallView } from "../call-view";
+
+/** Starts each call, and each further person on it, at the top. The pane that holds the call-back time, near its end, goes there when one is needed. */
+export function useCallScroll(
+  { call, draft, result, state }: CallView,
+  holdsResult: boolean,
+): RefObject<ScrollView | null> {
+  const scroller = useRef<ScrollView>(null);
+  const needsTime =
+    holdsResult && result.outcome === "call_back" && !result.callBackAt;
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [call.phone, call.reopened, draft.results.length]);
+  useEffect(() => {
+    if (!needsTime) return;
+    const frame = requestAnimationFrame(() =>
+      scroller.current?.scrollToEnd({ animated: false }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [needsTime, state.problem]);
+  return scroller;
+}

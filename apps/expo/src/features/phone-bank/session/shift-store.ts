@@ -1,0 +1,57 @@
+import type { StoreApi } from "zustand";
+import { createStore } from "zustand";
+
+import type { Wait } from "@field/validators/calls";
+
+import { deviceStore } from "~/lib/device-store";
+import type { DraftProblem } from "../shift/draft";
+import type { Shift } from "../shift/shift";
+import { NEW_SHIFT } from "../shift/shift";
+
+export interface Notice {
+  tone: "caution" | "error";
+  title: string;
+  message: string;
+}
+
+export interface ShiftState {
+  assignmentId: string;
+  shift: Shift;
+  /** False once the caller has left, when late replies must change nothing. */
+  isOpen: boolean;
+  /** Why the last claim gave nothing. */
+  wait: Wait | null;
+  /** Why the last claim failed. `isFinal` where trying again cannot help. */
+  failure: { message: string; isFinal: boolean } | null;
+  notice: Notice | null;
+  problem: DraftProblem | null;
+  busy: "checking" | "saving" | null;
+}
+
+export type ShiftStore = StoreApi<ShiftState>;
+
+/** One assignment's state. The shift goes to the device on every change, so that it survives a kill. */
+export function createShiftStore(assignmentId: string): ShiftStore {
+  const key = `shift ${assignmentId}`;
+  const store = createStore<ShiftState>(() => ({
+    assignmentId,
+    shift: deviceStore.get<Shift>(key) ?? NEW_SHIFT,
+    isOpen: false,
+    wait: null,
+    failure: null,
+    notice: null,
+    problem: null,
+    busy: null,
+  }));
+  store.subscribe(({ shift, isOpen }, before) => {
+    if (isOpen && shift !== before.shift) deviceStore.set(key, shift);
+  });
+  return store;
+}
+
+export function changeShift(
+  store: ShiftStore,
+  change: (shift: Shift) => Shift,
+): void {
+  store.setState(({ shift }) => ({ shift: change(shift) }));
+}
