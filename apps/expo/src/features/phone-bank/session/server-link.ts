@@ -50,6 +50,12 @@ async function sendSkips(store: ShiftStore): Promise<void> {
 }
 
 async function claim(store: ShiftStore): Promise<void> {
+  // With nothing left to show, the server needs the last result before it can say why.
+  if (
+    store.getState().shift.calls.length === 0 &&
+    store.getState().shift.log.length > 0
+  )
+    await syncNow();
   await sendSkips(store);
   const { assignmentId: id, shift } = store.getState();
   const reply = await api.phone.claim.mutate(

@@ -38,8 +38,8 @@ export function useShift(assignmentId: string): [ShiftState, ShiftStore] {
     return () => clearInterval(timer);
   }, [store, isWaiting]);
 
-  // Why nothing is left can change once the server has the last result.
-  useOnSynced(() => isWaiting && refreshCalls(store));
+  // An upload that gets through means that the server is back.
+  useOnSynced(() => state.failure && refreshCalls(store));
 
   return [state, store];
 }

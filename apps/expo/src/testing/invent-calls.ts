@@ -1,0 +1,53 @@
+import { STARTER_SCRIPTS } from "@field/rules/starter-scripts";
+import type { Call, CallVoter, Claim } from "@field/validators/calls";
+import type { ScriptVersion } from "@field/validators/script-content";
+
+export const SCRIPT: ScriptVersion = {
+  ...STARTER_SCRIPTS[0].content,
+  id: "script",
+  versionId: "v1",
+  version: 1,
+};
+
+/** A held call whose ids are the first names of the people on it. */
+export function inventCall(lastDigit: number, ...firstNames: string[]): Call {
+  return {
+    id: `call-${firstNames.join("-")}`,
+    phone: `+1850555010${lastDigit}`,
+    voters: firstNames.map(
+      (firstName) =>
+        ({
+          id: firstName,
+          firstName,
+          lastName: "Example",
+          age: null,
+          history: [],
+        }) as unknown as CallVoter,
+    ),
+    timeZone: "America/Chicago",
+    why: "Not yet contacted",
+    callBackAt: null,
+    heldUntil: new Date(Date.now() + 15 * 60_000).toISOString(),
+    hoursEndAt: null,
+  };
+}
+
+export function inventClaim(
+  calls: Call[],
+  scriptVersionId = SCRIPT.versionId,
+): Claim {
+  return {
+    calls,
+    wait: calls.length > 0 ? null : { reason: "finished", resumesAt: null },
+    assignment: {
+      id: "bank",
+      name: "Tuesday calls",
+      order: "support",
+      callingHours: null,
+      scriptId: SCRIPT.id,
+      scriptVersionId,
+    },
+    script: SCRIPT,
+    serverTime: new Date().toISOString(),
+  };
+}
