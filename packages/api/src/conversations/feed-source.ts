@@ -7,7 +7,9 @@ const IN_FEED =
   "a.campaign_id = $1 and a.stands and (a.quality or a.outcome = 'other_language')";
 
 const CONDITIONS: Record<keyof FeedFilters, (value: string) => string> = {
-  status: (value) => `(f.done_at is null) = (${value} = 'open')`,
+  // As an inequality, the planner expects most rows to pass, and reads the index in order without sorting them all.
+  status: (value) =>
+    `case when f.done_at is null then 'done' else 'open' end <> ${value}`,
   reason: (value) =>
     `(${value} = any(a.quality_reasons) or a.outcome = ${value} or (a.quality and ${value} = 'quality'))`,
   callerId: (value) => `a.member_id = ${value}`,

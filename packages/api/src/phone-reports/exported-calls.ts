@@ -3,8 +3,10 @@ import type { PhoneOutcome, QualityReason } from "@field/validators/enums";
 import type { CsvCell } from "../files";
 import type { Transact } from "../services";
 import type { AskedQuestion } from "./asked-questions";
+import { everySpan } from "./spans";
 
 const PAGE_SIZE = 2_000;
+const CALLS_SEARCHED = 20_000;
 
 export interface ExportedCall {
   id: string;
@@ -44,8 +46,10 @@ export async function* exportedCalls(
   { assignmentId, where, params = [] }: CallSelection,
   columns: CallColumn[],
 ): AsyncGenerator<CsvCell[][]> {
-  const last = `$${params.length + 3}::uuid`;
-  const lastTime = `coalesce((select captured_at from attempt where campaign_id = $1 and id = ${last}), '-infinity')`;
+  const [start, end, last] = [3, 4, 5].map(
+    (place) => `$${params.length + place}`,
+  );
+  const lastTime = `coalesce((select captured_at from attempt where campaign_id = $1 and id = ${last}), ${start})`;
   const text = `
     select a.id, a.captured_at as "capturedAt", a.phone_dialled as phone, a.outcome, a.support, a.quality,
       a.quality_reasons as "qualityReasons", a.notes, a.call_back_at as "callBackAt", a.script_version_id as "versionId",
@@ -53,20 +57,30 @@ export async function* exportedCalls(
     from (
       select * from attempt a
       where a.campaign_id = $1 and a.assignment_id = $2 and (${where})
-        and a.captured_at >= ${lastTime} and (a.captured_at > ${lastTime} or a.id > ${last})
+        and a.captured_at >= ${lastTime} and a.captured_at < ${end}
+        and (${last}::uuid is null or a.captured_at > ${lastTime} or a.id > ${last})
       order by a.captured_at, a.id limit ${PAGE_SIZE}) a,
     lateral (
       select external_id as "externalId", first_name as "firstName", last_name as "lastName", precinct, time_zone as "timeZone"
       from voter where campaign_id = $1 and id = a.voter_id limit 1) v
     order by a.captured_at, a.id`;
-  let page: ExportedCall[] = [];
-  do {
-    const lastId = page.at(-1)?.id ?? null;
-    page = await transact(({ sql, campaignId }) =>
-      sql<ExportedCall>(text, [campaignId, assignmentId, ...params, lastId]),
-    );
-    yield page.map((call) => columns.map(({ cell }) => cell(call)));
-  } while (page.length === PAGE_SIZE);
+  for await (const span of everySpan(transact, assignmentId, CALLS_SEARCHED)) {
+    let page: ExportedCall[] = [];
+    do {
+      const lastId = page.at(-1)?.id ?? null;
+      page = await transact(({ sql, campaignId }) =>
+        sql<ExportedCall>(text, [
+          campaignId,
+          assignmentId,
+          ...params,
+          span.start,
+          span.end,
+          lastId,
+        ]),
+      );
+      yield page.map((call) => columns.map(({ cell }) => cell(call)));
+    } while (page.length === PAGE_SIZE);
+  }
 }
 
 /** What was answered in a call whose script asked this question. */

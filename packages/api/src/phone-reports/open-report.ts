@@ -1,10 +1,17 @@
-import type { CampaignScope } from "@field/db";
+import { LRUCache } from "lru-cache";
 
-import { found } from "../errors";
 import type { Membership } from "../identify";
+import { loadAssignment } from "../phone";
+import { perServer } from "../services";
 import type { Services, Transact } from "../services";
-import { readTallies } from "./read-tallies";
+import { CallLedger } from "./call-ledger";
 import type { Tally } from "./tally-hours";
+
+const LEDGERS_KEPT = 50;
+
+const ledgersOf = perServer(
+  () => new LRUCache<string, CallLedger>({ max: LEDGERS_KEPT }),
+);
 
 export interface Reader {
   services: Services;
@@ -12,22 +19,14 @@ export interface Reader {
   transact: Transact;
 }
 
-export async function phoneBankName(
-  { sql, campaignId }: CampaignScope,
-  id: string,
-): Promise<string> {
-  const [row] = await sql<{ name: string }>(
-    "select name from phone_assignment where campaign_id = $1 and id = $2",
-    [campaignId, id],
-  );
-  return found(row, "phone bank").name;
-}
-
 /** A phone bank's name and its counts as of now, or a 404. */
 export async function openReport(
   { services, member, transact }: Reader,
   id: string,
 ): Promise<{ name: string; tallies: Tally[] }> {
-  const name = await transact((scope) => phoneBankName(scope, id));
-  return { name, tallies: await readTallies(services, member.campaignId, id) };
+  const { name } = await transact((scope) => loadAssignment(scope, id));
+  const [ledgers, key] = [ledgersOf(services), `${member.campaignId}/${id}`];
+  const ledger = ledgers.get(key) ?? new CallLedger(transact, id);
+  ledgers.set(key, ledger);
+  return { name, tallies: await ledger.read(services.now) };
 }

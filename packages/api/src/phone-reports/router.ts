@@ -4,10 +4,11 @@ import {
   vanExportSchema,
 } from "@field/validators/phone-reports";
 
+import { loadAssignment } from "../phone";
 import { memberProcedure, rest, router } from "../trpc";
 import { totalCounts } from "./call-counts";
 import { leftOutDownload, plainDownload, vanDownload } from "./downloads";
-import { openReport, phoneBankName } from "./open-report";
+import { openReport } from "./open-report";
 import { reportDetail } from "./report-detail";
 import { makeVanFile } from "./van/make-van-file";
 import { vanStatus } from "./van/van-status";
@@ -42,19 +43,17 @@ export const phoneReportsRouter = router({
   vanStatus: admin
     .meta(rest("GET", "/phone-assignments/{id}/van-files"))
     .input(reportIdSchema)
-    .query(({ ctx, input }) =>
-      ctx.transact(async (scope) => {
-        await phoneBankName(scope, input.id);
-        return vanStatus(scope, input.id);
-      }),
-    ),
+    .query(async ({ ctx, input }) => {
+      await ctx.transact((scope) => loadAssignment(scope, input.id));
+      return vanStatus(ctx.transact, input.id);
+    }),
 
   makeVanFile: admin
     .meta(rest("POST", "/phone-assignments/{id}/van-files"))
     .input(vanExportSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
-        await phoneBankName(scope, input.id);
+        await loadAssignment(scope, input.id);
         return makeVanFile(scope, input.id, input.resultNames);
       }),
     ),

@@ -1,4 +1,5 @@
 export { createAssignment } from "./assignments/create-assignment";
+export { loadAssignment } from "./assignments/load-assignment";
 export { phoneChannel } from "./phone-channel";
 export { phoneWork } from "./phone-work";
 export { followVoters } from "./queue/follow-voters";

@@ -1,8 +1,9 @@
 import { and, desc, eq } from "drizzle-orm";
 
-import type { CampaignScope } from "@field/db";
 import { vanExport } from "@field/db/schema/van-exports";
 
+import type { Transact } from "../../services";
+import { everySpan } from "../spans";
 import { currentResultNames } from "./result-names";
 import type { ResultNames } from "./result-names";
 import { READY, WITHDRAWN, WITHOUT_VAN_ID } from "./van-conditions";
@@ -17,33 +18,45 @@ interface VanStatus {
   files: { id: string; count: number; createdAt: Date }[];
 }
 
+const CALLS_PER_SPAN = 20_000;
+
+const countOf = (condition: string) => `(
+  select count(*) from attempt a
+  where campaign_id = $1 and assignment_id = $2 and captured_at >= $3 and captured_at < $4 and ${condition})`;
+
+const COUNTS = `
+  select ${countOf(READY)} as ready, ${countOf(WITHOUT_VAN_ID)} as "withoutVanId", ${countOf(WITHDRAWN)} as changed`;
+
 export async function vanStatus(
-  scope: CampaignScope,
+  transact: Transact,
   assignmentId: string,
 ): Promise<VanStatus> {
-  const { db, sql, campaignId } = scope;
-  const countOf = async (condition: string): Promise<number> => {
-    const [row] = await sql<{ count: number }>(
-      `select count(*) from attempt a where campaign_id = $1 and assignment_id = $2 and ${condition}`,
-      [campaignId, assignmentId],
+  const sums = { ready: 0, withoutVanId: 0, changed: 0 };
+  for await (const { start, end } of everySpan(
+    transact,
+    assignmentId,
+    CALLS_PER_SPAN,
+  )) {
+    const [counts] = await transact(({ sql, campaignId }) =>
+      sql<typeof sums>(COUNTS, [campaignId, assignmentId, start, end]),
     );
-    return row!.count;
-  };
+    sums.ready += counts!.ready;
+    sums.withoutVanId += counts!.withoutVanId;
+    sums.changed += counts!.changed;
+  }
   const { id, count, createdAt } = vanExport;
-  return {
-    ready: await countOf(READY),
-    withoutVanId: await countOf(WITHOUT_VAN_ID),
-    changed: await countOf(WITHDRAWN),
+  return transact(async (scope) => ({
+    ...sums,
     resultNames: await currentResultNames(scope),
-    files: await db
+    files: await scope.db
       .select({ id, count, createdAt })
       .from(vanExport)
       .where(
         and(
-          eq(vanExport.campaignId, campaignId),
+          eq(vanExport.campaignId, scope.campaignId),
           eq(vanExport.assignmentId, assignmentId),
         ),
       )
       .orderBy(desc(createdAt)),
-  };
+  }));
 }

@@ -1,10 +1,8 @@
 import type { CampaignScope } from "@field/db";
 
+import type { Transact } from "../services";
 import { HOUR_MS, hourOf } from "./tally-hours";
 import type { Span } from "./tally-hours";
-
-/** Few enough that callers are not kept waiting on the embedded database's one connection. */
-const CALLS_PER_SPAN = 2_000;
 
 const hourOfCall = (from: string, order: string) => `(
   select ${hourOf("captured_at")} from attempt
@@ -12,7 +10,7 @@ const hourOfCall = (from: string, order: string) => `(
 
 const NEXT_SPAN = `
   select ${hourOfCall("$3", "")} as start,
-    coalesce(${hourOfCall("$3", `offset ${CALLS_PER_SPAN}`)}, ${hourOfCall("$3", "desc")}) + interval '1 hour' as end`;
+    coalesce(${hourOfCall("$3", "offset $4")}, ${hourOfCall("$3", "desc")}) + interval '1 hour' as end`;
 
 // A new capture also changes the hours of those that it corrects, and of other corrections of the same call.
 const CHANGED_HOURS = `
@@ -28,18 +26,26 @@ const CHANGED_HOURS = `
     offset 0) other
   where recent.supersedes is not null`;
 
-/** The next hours that hold calls, from `from` on; null after the last. */
-export async function nextSpan(
-  { sql, campaignId }: CampaignScope,
+/** An assignment's hours in order, about `calls` at a time, so that no transaction keeps callers waiting for long. */
+export async function* everySpan(
+  transact: Transact,
   assignmentId: string,
-  from: Date,
-): Promise<Span | null> {
-  const [span] = await sql<Span | { start: null }>(NEXT_SPAN, [
-    campaignId,
-    assignmentId,
-    from,
-  ]);
-  return span?.start ? span : null;
+  calls: number,
+): AsyncGenerator<Span, void> {
+  let from = new Date(0);
+  while (true) {
+    const [span] = await transact(({ sql, campaignId }) =>
+      sql<Span | { start: null }>(NEXT_SPAN, [
+        campaignId,
+        assignmentId,
+        from,
+        calls,
+      ]),
+    );
+    if (!span?.start) return;
+    yield span;
+    from = span.end;
+  }
 }
 
 /** The hours whose counts may have changed through captures uploaded `since`. */

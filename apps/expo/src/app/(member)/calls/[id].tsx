@@ -1,0 +1,1 @@
+export { PhoneBankScreen as default } from "~/features/calls/live/PhoneBankScreen";

@@ -1,0 +1,1 @@
+export { NewPhoneBankScreen as default } from "~/features/calls/form/NewPhoneBankScreen";

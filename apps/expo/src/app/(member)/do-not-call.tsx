@@ -1,0 +1,1 @@
+export { DoNotCallScreen as default } from "~/features/do-not-call/DoNotCallScreen";

@@ -1,0 +1,127 @@
+// The Calls tab: every phone bank with its progress, and the tools around them.
+import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import type { PhoneAssignmentSummary } from "@field/validators/phone";
+
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Text,
+  TwoPane,
+  useIsWide,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { formatDate } from "~/lib/format";
+import { palette, space } from "~/styles";
+import { BankProgress } from "./BankProgress";
+import { BankStatus } from "./BankStatus";
+import { ConversationsLink } from "./ConversationsLink";
+import { useLive } from "./use-live";
+
+const REFRESH_MS = 10_000;
+
+export function CallsScreen(): ReactElement {
+  const query = useQuery(trpc.phone.list.queryOptions({}, useLive(REFRESH_MS)));
+  const isWide = useIsWide();
+  const newButton = (
+    <Button
+      compact={isWide}
+      icon="plus"
+      label="New phone bank"
+      onPress={() => router.push("/calls/new")}
+    />
+  );
+  return (
+    <Screen
+      width="wide"
+      title="Phone banks"
+      emphasis="banks"
+      actions={isWide && newButton}
+      footer={!isWide && newButton}
+    >
+      <TwoPane
+        rightWidth={300}
+        left={
+          <QueryView query={query}>
+            {({ assignments }) => <Banks banks={assignments} />}
+          </QueryView>
+        }
+        right={
+          <Card style={{ gap: 0, paddingVertical: space.xs }}>
+            <ConversationsLink divider />
+            <ListRow
+              divider
+              icon="file-text"
+              title="Scripts"
+              subtitle="What callers say and ask"
+              onPress={() => router.navigate("/scripts")}
+            />
+            <ListRow
+              icon="phone-off"
+              title="Do not call"
+              subtitle="Numbers that are never offered"
+              onPress={() => router.push("/do-not-call")}
+            />
+          </Card>
+        }
+      />
+    </Screen>
+  );
+}
+
+function Banks({ banks }: { banks: PhoneAssignmentSummary[] }): ReactElement {
+  if (banks.length === 0)
+    return (
+      <EmptyState
+        icon="phone"
+        title="No phone banks yet"
+        message="Make one from a saved list and a script. Callers then get the best voter to ring next."
+      />
+    );
+  const closed = banks.filter(({ status }) => status === "closed");
+  return (
+    <>
+      {banks
+        .filter(({ status }) => status !== "closed")
+        .map((bank) => (
+          <BankCard key={bank.id} bank={bank} />
+        ))}
+      {closed.length > 0 && (
+        <Section label="Closed">
+          {closed.map((bank) => (
+            <BankCard key={bank.id} bank={bank} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+function BankCard({ bank }: { bank: PhoneAssignmentSummary }): ReactElement {
+  return (
+    <Card
+      accent={bank.status === "closed" ? undefined : palette.phone}
+      onPress={() => router.push(`/calls/${bank.id}`)}
+    >
+      <Column gap="xs">
+        <Text variant="heading">{bank.name}</Text>
+        <Row wrap>
+          <BankStatus {...bank} />
+          <Text variant="small" tone="muted">
+            Started {formatDate(bank.createdAt)}
+          </Text>
+        </Row>
+      </Column>
+      <BankProgress {...bank} />
+    </Card>
+  );
+}

@@ -1,0 +1,156 @@
+// A phone bank's name, script and order, and the pace of its calls.
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { QUEUE_ORDER_WORDS } from "@field/rules/queue-wording";
+import { counted } from "@field/rules/wording";
+import { PHONE_LIMITS, QUEUE_ORDERS } from "@field/validators/phone-options";
+
+import {
+  Banner,
+  Column,
+  Field,
+  FieldFrame,
+  QueryView,
+  Segmented,
+  Select,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { space } from "~/styles";
+import type { BankDraft, DraftErrors } from "./bank-draft";
+import { HoursFields } from "./HoursFields";
+
+const ORDERS = QUEUE_ORDERS.map((value) => ({
+  value,
+  label: QUEUE_ORDER_WORDS[value].name,
+}));
+
+const NUMBERS = [
+  {
+    field: "restHours",
+    label: "Rest (hours)",
+    hint: "Between dials",
+    inputMode: "decimal",
+  },
+  {
+    field: "maxTries",
+    label: "Tries",
+    hint: "For each voter",
+    inputMode: "numeric",
+  },
+  {
+    field: "hourlyCap",
+    label: "Hourly cap",
+    hint: "Calls per caller",
+    inputMode: "numeric",
+  },
+] as const;
+
+export interface DraftProps {
+  draft: BankDraft;
+  errors: DraftErrors;
+  onChange: (change: Partial<BankDraft>) => void;
+}
+
+interface BankFieldsProps extends DraftProps {
+  hasScores?: boolean;
+  /** Shown for a script that has been deleted since it was chosen. */
+  scriptTitle?: string;
+}
+
+export function BankFields({
+  draft,
+  errors,
+  onChange,
+  hasScores,
+  scriptTitle,
+}: BankFieldsProps): ReactElement {
+  const query = useQuery(trpc.scripts.list.queryOptions());
+  const order = QUEUE_ORDER_WORDS[draft.order];
+  return (
+    <Column>
+      <Field
+        label="Name"
+        hint="Callers see this."
+        error={errors.name}
+        value={draft.name}
+        maxLength={PHONE_LIMITS.nameLength}
+        onChangeText={(name) => onChange({ name })}
+      />
+      <QueryView query={query}>
+        {({ scripts }) =>
+          scripts.length === 0 && !scriptTitle ? (
+            <Banner
+              tone={errors.scriptId ? "error" : "info"}
+              message="Callers need a script. A starter takes a minute."
+              action={{
+                label: "Write a script",
+                onPress: () => router.push("/scripts/new"),
+              }}
+            />
+          ) : (
+            <Select
+              label="Script"
+              placeholder={scriptTitle}
+              error={errors.scriptId}
+              options={scripts.map(({ id, title, questionCount }) => ({
+                value: id,
+                label: title,
+                detail: counted(questionCount, "question"),
+              }))}
+              value={draft.scriptId}
+              onChange={(scriptId) => onChange({ scriptId })}
+            />
+          )
+        }
+      </QueryView>
+      <FieldFrame
+        label="Who is called first"
+        hint={hasScores === false ? undefined : order.rule}
+      >
+        <Segmented
+          label="Who is called first"
+          options={ORDERS}
+          value={draft.order}
+          onChange={(chosen) => onChange({ order: chosen })}
+        />
+      </FieldFrame>
+      {hasScores === false && <Banner message={order.withoutScores} />}
+    </Column>
+  );
+}
+
+export function PaceFields({
+  draft,
+  errors,
+  onChange,
+}: DraftProps): ReactElement {
+  return (
+    <Column>
+      <HoursFields
+        hours={draft.callingHours}
+        error={errors.callingHours}
+        onChange={(callingHours) => onChange({ callingHours })}
+      />
+      <View style={styles.numbers}>
+        {NUMBERS.map(({ field, ...props }) => (
+          <View key={field} style={styles.number}>
+            <Field
+              {...props}
+              error={errors[field]}
+              value={draft[field]}
+              onChangeText={(text) => onChange({ [field]: text })}
+            />
+          </View>
+        ))}
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  numbers: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  number: { flexGrow: 1, flexBasis: 90 },
+});

@@ -1,0 +1,115 @@
+// The same counts by caller, by precinct and over time. Rows go by name, so nobody is ranked.
+import type { ReactElement } from "react";
+import { useState } from "react";
+
+import {
+  Button,
+  Card,
+  DataTable,
+  SearchField,
+  Section,
+  Segmented,
+  Text,
+  useIsWide,
+} from "~/components/ui";
+import type { TableColumn } from "~/components/ui";
+import { formatCount } from "~/lib/format";
+import { periodLabel } from "./period-label";
+import { countWithRate } from "./rates";
+import type { Report } from "./report-types";
+
+type Line = Report["callers"][number];
+
+const ROWS_AT_A_TIME = 25;
+
+const FIGURES: TableColumn<Line>[] = [
+  { title: "Dials", width: 48, numeric: true, cell: (line) => line.dials },
+  {
+    title: "Contacts",
+    width: 88,
+    numeric: true,
+    cell: (line) => countWithRate(line.contacts, line.dials),
+  },
+  {
+    title: "Conversations",
+    width: 96,
+    numeric: true,
+    cell: (line) => line.conversations,
+  },
+  {
+    title: "Quality",
+    width: 80,
+    numeric: true,
+    cell: (line) => countWithRate(line.quality, line.conversations),
+  },
+];
+
+export function Breakdown({ report }: { report: Report }): ReactElement {
+  const [view, setView] = useState(0);
+  const [search, setSearch] = useState("");
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  const isWide = useIsWide();
+  const views = [
+    { title: "Caller", lines: report.callers },
+    { title: "Precinct", lines: report.precincts },
+    {
+      title: report.step === "day" ? "Day" : "Hour",
+      lines: report.periods
+        .filter(({ dials }) => dials > 0)
+        .map((period) => ({ ...period, name: periodLabel(period.start) })),
+    },
+  ];
+  const { title, lines } = views[view]!;
+  const matching = lines.filter(({ name }) =>
+    name.toLowerCase().includes(search.trim().toLowerCase()),
+  );
+  const figures = isWide
+    ? FIGURES
+    : FIGURES.filter((column) => column.title !== "Conversations");
+  return (
+    <Section label="Breakdown">
+      <Card>
+        <Segmented
+          label="Break down by"
+          options={views.map((option, value) => ({
+            value,
+            label: option.title,
+          }))}
+          value={view}
+          onChange={(chosen) => {
+            setView(chosen);
+            setSearch("");
+          }}
+        />
+        {lines.length > ROWS_AT_A_TIME && (
+          <SearchField
+            label={`Search by ${title.toLowerCase()}`}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
+        <DataTable
+          label={`Calls by ${title.toLowerCase()}`}
+          columns={[
+            { title, width: isWide ? 140 : 76, cell: (line) => line.name },
+            ...figures,
+          ]}
+          rows={matching.slice(0, limit)}
+          rowKey={(_, place) => place}
+        />
+        {matching.length > limit && (
+          <Button
+            variant="link"
+            label={`Show more of ${formatCount(matching.length)}`}
+            onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
+          />
+        )}
+        <Text variant="small" tone="muted">
+          Contacts are a share of dials, and quality a share of conversations.
+          Callers mark quality themselves, so read their notes before comparing
+          them.
+        </Text>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+import type { RouterOutputs } from "~/lib/api";
+
+export type Report = RouterOutputs["phoneReports"]["detail"];

@@ -1,0 +1,48 @@
+// Blocks one number by hand.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+
+import { formatPhone } from "@field/rules/format-phone";
+import { PHONE_LIMITS } from "@field/validators/phone-options";
+
+import { Button, Card, Field, toast } from "~/components/ui";
+import { errorMessage, trpc } from "~/lib/api";
+import { refreshBlocked } from "./refresh-blocked";
+
+export function AddNumberCard(): ReactElement {
+  const [phone, setPhone] = useState("");
+  const [note, setNote] = useState("");
+  const add = useMutation(
+    trpc.doNotCall.add.mutationOptions({
+      onSuccess: (added) => {
+        setPhone("");
+        setNote("");
+        toast(`${formatPhone(added.phone)} is blocked`);
+        return refreshBlocked();
+      },
+    }),
+  );
+  const submit = () => add.mutate({ phone, note });
+  return (
+    <Card>
+      <Field
+        label="Phone number"
+        inputMode="tel"
+        autoComplete="off"
+        value={phone}
+        error={add.error ? errorMessage(add.error) : undefined}
+        onChangeText={setPhone}
+        onSubmitEditing={submit}
+      />
+      <Field
+        label="Note (optional)"
+        maxLength={PHONE_LIMITS.doNotCallNoteLength}
+        value={note}
+        onChangeText={setNote}
+        onSubmitEditing={submit}
+      />
+      <Button label="Block number" busy={add.isPending} onPress={submit} />
+    </Card>
+  );
+}

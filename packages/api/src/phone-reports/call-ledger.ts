@@ -1,0 +1,70 @@
+import type { Transact } from "../services";
+import { changedHours, everySpan } from "./spans";
+import { tallyHours } from "./tally-hours";
+import type { Span, Tally } from "./tally-hours";
+
+/** An upload is stamped when its transaction begins, so it can commit after a look that followed its stamp. */
+const SLOW_COMMIT_MS = 60_000;
+const SWEEP_AFTER_MS = 30 * 60_000;
+const CALLS_PER_SPAN = 2_000;
+
+/**
+ * An assignment's counts, hour by hour. After the first look only the hours that new uploads touched
+ * are counted again, so a live report costs little however many calls came before.
+ */
+export class CallLedger {
+  readonly #hours = new Map<number, Tally>();
+  #lookedAt: number | null = null;
+  #sweptAt = 0;
+  #sweep: AsyncGenerator<Span, void> | null = null;
+  #turn: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly transact: Transact,
+    private readonly assignmentId: string,
+  ) {}
+
+  /** Readers take turns, so that an older count never overwrites a newer one. */
+  read(now: () => Date): Promise<Tally[]> {
+    const look = () => this.#look(now().getTime());
+    return (this.#turn = this.#turn.then(look, look));
+  }
+
+  async #look(now: number): Promise<Tally[]> {
+    if (this.#lookedAt === null) {
+      this.#hours.clear();
+      for await (const span of this.#spans()) await this.#count(span);
+      this.#sweptAt = now;
+    } else {
+      const since = new Date(Math.min(this.#lookedAt, now) - SLOW_COMMIT_MS);
+      const changed = await this.transact((scope) =>
+        changedHours(scope, this.assignmentId, since),
+      );
+      for (const hour of changed) await this.#count(hour);
+      if (now - this.#sweptAt > SWEEP_AFTER_MS) await this.#sweepOn(now);
+    }
+    this.#lookedAt = now;
+    return [...this.#hours.values()];
+  }
+
+  /** Voters change precinct without any new capture, so old hours are counted again too, one span a look. */
+  async #sweepOn(now: number): Promise<void> {
+    const next = await (this.#sweep ??= this.#spans()).next();
+    if (!next.done) return this.#count(next.value);
+    this.#sweep = null;
+    this.#sweptAt = now;
+  }
+
+  #spans(): AsyncGenerator<Span, void> {
+    return everySpan(this.transact, this.assignmentId, CALLS_PER_SPAN);
+  }
+
+  async #count(span: Span): Promise<void> {
+    const tallies = await this.transact((scope) =>
+      tallyHours(scope, this.assignmentId, span),
+    );
+    // An hour whose only call was undone gives no tally to replace the old one.
+    this.#hours.delete(span.start.getTime());
+    for (const [hour, tally] of tallies) this.#hours.set(hour, tally);
+  }
+}
