@@ -8,6 +8,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: true,
   reporter: "list",
+  // The server runs in this process, and its built pages must not be compiled again.
+  build: { external: ["**/.next/**"] },
   use: {
     launchOptions: chromiumOptions(),
     viewport: PHONE,

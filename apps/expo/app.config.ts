@@ -2,6 +2,10 @@ import type { ExpoConfig } from "expo/config";
 
 const { env } = process;
 const APP_ID = env.APP_BUNDLE_ID ?? "org.campaignfield.app";
+// Invite links to this server open the app, once it serves the association files (docs/team.md).
+const linkHosts = env.APP_SERVER_URL?.startsWith("https:")
+  ? [new URL(env.APP_SERVER_URL).hostname]
+  : [];
 const PAGE_COLOR = "#0E1530";
 
 const config: ExpoConfig = {
@@ -17,9 +21,16 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
   },
   android: {
     package: APP_ID,
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, path: "/app/join" }],
+    })),
     // Voter data on the device stays out of cloud backups.
     allowBackup: false,
     blockedPermissions: [

@@ -41,9 +41,9 @@ export function inviteLink({
   return `${server}/app/join?code=${code}&key=${key}`;
 }
 
-/** "ACD EFG", which is easier to read across a room. */
+/** "ACD EFG", which is easier to read across a room. The space never breaks a line. */
 export function spacedCode(code: string): string {
-  return `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`;
+  return `${code.slice(0, CODE_LENGTH / 2)}\u00A0${code.slice(CODE_LENGTH / 2)}`;
 }
 
 /** The printable page for an invite link. */

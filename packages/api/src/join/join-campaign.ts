@@ -8,7 +8,12 @@ import { identify } from "../identify";
 import { currentMember, lockTeam } from "../members";
 import { transactIn } from "../services";
 import { findCode } from "./find-code";
-import { ensureOpen, hasUsed, loadInvite } from "./offered-invite";
+import {
+  ensureOpen,
+  hasUsed,
+  loadInvite,
+  returningMember,
+} from "./offered-invite";
 import {
   admitNewcomer,
   readmitReturner,
@@ -54,11 +59,14 @@ export async function joinCampaign(
       };
 
     ensureOpen(scope, invite);
+    const returning =
+      invite.returningMemberId &&
+      (await returningMember(scope, invite.returningMemberId, existing));
     const { userId, token } = user
       ? { userId: user.id, token: user.token }
       : await openCodeOnlyAccount(scope, scope.now, digest);
-    const { id, role } = invite.returningMemberId
-      ? await readmitReturner(scope, invite, invite.returningMemberId, userId)
+    const { id, role } = returning
+      ? await readmitReturner(scope, invite, returning, userId)
       : existing
         ? await widenMembership(scope, invite, existing)
         : await admitNewcomer(scope, invite, userId, request);

@@ -35,7 +35,7 @@ export async function lookUpInvite(
     if (!member || !(await hasUsed(scope, invite, member))) {
       ensureOpen(scope, invite);
       if (invite.returningMemberId)
-        member = await returningMember(scope, invite.returningMemberId);
+        member = await returningMember(scope, invite.returningMemberId, member);
     }
     return {
       campaignName: (await readCampaign(scope)).name,

@@ -57,7 +57,14 @@ export async function hasUsed(
 export async function returningMember(
   scope: CampaignScope,
   id: string,
+  bearer: Member | undefined,
 ): Promise<Member> {
+  // A volunteer who joined again is merged with their old self. An organizer trying the link must not be.
+  if (bearer && bearer.role !== "volunteer")
+    throw refuse(
+      "CONFLICT",
+      "That return code is for a volunteer's phone. Using it here would give you their history.",
+    );
   const member = await currentMember(scope, { id });
   if (!member || !(await needsReturnCode(scope, member)))
     throw refuse(

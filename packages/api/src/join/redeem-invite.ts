@@ -16,7 +16,6 @@ import {
 } from "../members";
 import type { Member } from "../members";
 import { notifyAdmins } from "../notices";
-import { returningMember } from "./offered-invite";
 import type { OfferedInvite } from "./offered-invite";
 
 type Admitted = Pick<Member, "id" | "role">;
@@ -68,11 +67,10 @@ export async function widenMembership(
 export async function readmitReturner(
   scope: CampaignScope,
   invite: OfferedInvite,
-  memberId: string,
+  returning: Member,
   userId: string,
 ): Promise<Admitted> {
-  const returning = await returningMember(scope, memberId);
-  const readmitted = await handOverMember(scope, memberId, userId);
+  const readmitted = await handOverMember(scope, returning.id, userId);
   await spend(scope, invite);
   await dropUnusedAccount(scope, returning.userId);
   return readmitted;

@@ -6,6 +6,7 @@ export {
   type IdentityStandIn,
 } from "./identity-stand-in";
 export { inventVoter } from "./invent-voter";
+export { logACall } from "./log-a-call";
 export { hasSharedFiles, sharedFile } from "./shared-files";
 export { askForCode, joinByCode, signInByEmail } from "./signing-in";
 export { startStandIn, type StandIn } from "./stand-in";

@@ -16,7 +16,7 @@ export function SideRail(): ReactElement {
     <View role="navigation" aria-label="Main" style={styles.rail}>
       <ScrollView contentContainerStyle={styles.content}>
         <Touchable
-          aria-label={`${campaignName}: switch campaign`}
+          aria-label={`Campaign Field ${campaignName}: switch campaign`}
           onPress={() => router.push("/campaigns")}
           style={styles.campaign}
         >

@@ -43,7 +43,7 @@ export function ShareCode({
           tone="caution"
           title="Other devices can't open this link"
           message={
-            "It works only on this computer. Restart with “npm start -- --lan” to serve the room's Wi-Fi, or set PUBLIC_URL to your server's address."
+            "To serve the room's Wi-Fi, restart with\nnpm start -- --lan\nOn a hosted server, set PUBLIC_URL."
           }
         />
       )}

@@ -35,7 +35,7 @@ export function InviteCard({
           {isOpen && <Icon name="chevron-right" color={palette.muted} />}
         </Row>
         <Text variant="small" tone="muted">
-          {describeWork(invite)}
+          {role === "volunteer" ? describeWork(invite) : "For one person"}
           {isOpen && ` · Until ${formatDate(invite.expiresAt)}`}
         </Text>
         {lacksWork && (

@@ -61,7 +61,7 @@ export function RoomView({
                 {spacedCode(invite.code)}
               </Text>
               <Text variant="large" center>
-                Scan with your camera, or enter the code at{"\n"}
+                Scan it, or enter the code at{"\n"}
                 {typedAddress(invite.url)}
               </Text>
             </Column>

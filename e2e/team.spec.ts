@@ -1,0 +1,94 @@
+import { callerFor, joinByCode } from "@field/api/testing";
+
+import {
+  accessibilityFaults,
+  DESKTOP,
+  expect,
+  scrollsSideways,
+  test,
+} from "./support";
+
+test("an organizer invites a room, watches it arrive, and manages who came", async ({
+  campaign,
+  open,
+}) => {
+  const page = await open(campaign.admin, "/team", { viewport: DESKTOP });
+  const button = (name: string | RegExp) =>
+    page.getByRole("button", { name, exact: true });
+
+  await button("Invite volunteers").click();
+  await expect(
+    page.getByText("Other devices can't open this link"),
+  ).toBeVisible();
+  const code = await page.getByTestId("invite-code").innerText();
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await button("Room view").click();
+  await expect(page.getByText("Be the first to join")).toBeVisible();
+  const dana = await joinByCode(campaign, "dana lee", code);
+  const cher = await joinByCode(campaign, "Cher", code);
+  await expect(page.getByText("2 people have joined")).toBeVisible();
+  await button("Close room view").click();
+  await expect(page.getByTestId("member")).toContainText([
+    "Cher",
+    "dana lee",
+    "Test admin",
+  ]);
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await button(/^Cher/).click();
+  await page.getByRole("radio", { name: "Finance" }).click();
+  await button("Change role").click();
+  await expect(page.getByRole("radio", { name: "Finance" })).toBeChecked();
+  expect(await cher.ok("GET", "/me")).toMatchObject({
+    memberships: [{ role: "finance" }],
+  });
+  await button("Close").click();
+
+  await button(/^dana lee/).click();
+  await button("Remove from team").click();
+  await button("Remove").click();
+  await button("Revoke").click();
+  await expect(page.getByText("No open invites")).toBeVisible();
+  await expect(page.getByTestId("member")).toHaveCount(2);
+  expect((await dana.request("GET", "/assignments")).status).toBe(401);
+  expect(
+    (
+      await callerFor(campaign.server).request("POST", "/join", {
+        code,
+        name: "dana lee",
+      })
+    ).status,
+  ).toBe(409);
+});
+
+test("an invite's flyer prints on one page, until the invite is revoked", async ({
+  campaign,
+  open,
+}) => {
+  const page = await open(campaign.admin, "/team", {
+    viewport: { width: 360, height: 740 },
+  });
+  await page.getByRole("button", { name: "Invite volunteers" }).click();
+  const code = await page.getByTestId("invite-code").innerText();
+  expect(await scrollsSideways(page)).toBe(false);
+
+  const opened = page.context().waitForEvent("page");
+  await page.getByRole("button", { name: "Flyer" }).click();
+  const flyer = await opened;
+  await expect(
+    flyer.getByRole("heading", { name: "Example for Council" }),
+  ).toBeVisible();
+  await expect(flyer.getByText(code)).toBeVisible();
+  expect(await accessibilityFaults(flyer)).toEqual([]);
+  expect(await scrollsSideways(flyer)).toBe(false);
+  expect(
+    (await flyer.pdf()).toString("latin1").match(/\/Type \/Page\b/g),
+  ).toHaveLength(1);
+
+  await page.getByRole("button", { name: "Revoke invite" }).click();
+  await page.getByRole("button", { name: "Revoke", exact: true }).click();
+  await expect(page.getByText("Invite revoked")).toBeVisible();
+  await flyer.reload();
+  await expect(flyer.getByText("That code was revoked")).toBeVisible();
+});
