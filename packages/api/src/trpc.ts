@@ -31,7 +31,8 @@ export function rest(method: Method, path: `/${string}`): ProcedureMeta {
 export const publicProcedure = t.procedure
   .meta({ access: "public" })
   .use(async ({ ctx, next, path }) => {
-    const result = await next();
+    // The REST adapter passes the raw body as earlier input, and tRPC would merge its undeclared fields into the checked ones.
+    const result = await next({ input: undefined });
     if (!result.ok) throw explainError(result.error, ctx.services.log, path);
     return result;
   });
