@@ -178,7 +178,8 @@ export function filterChips(
     title: text,
     options: valueOptions(options, filters.answers?.[key], (next) => {
       const { [key]: _old, ...others } = filters.answers ?? {};
-      return { answers: next ? { ...others, [key]: next } : others };
+      const kept = next ? { ...others, [key]: next } : others;
+      return { answers: Object.keys(kept).length ? kept : undefined };
     }),
   }));
   const contact = yesNoOptions(

@@ -5,9 +5,12 @@ import type { Filters } from "@field/validators/filters";
 import { filterSentence } from "./filter-sentence";
 
 const names = {
-  area: (id: string) => ({ a: "Oak Hill", b: "Riverside" })[id],
-  list: (id: string) => ({ one: "Week 1" })[id],
-  question: (key: string) => ({ sign: "Yard sign?" })[key],
+  areas: new Map([
+    ["a", { name: "Oak Hill" }],
+    ["b", { name: "Riverside" }],
+  ]),
+  lists: [{ id: "one", name: "Week 1" }],
+  answers: [{ key: "sign", text: "Yard sign?" }],
 };
 const shape = { type: "Polygon" as const, coordinates: [] };
 

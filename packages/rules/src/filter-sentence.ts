@@ -3,11 +3,11 @@ import type { Band } from "@field/validators/map-options";
 
 import { counted, OUTCOME_WORDS, SUPPORT_WORDS } from "./wording";
 
-/** Looks up what the filter holds only by id or key. */
+/** The names of what a filter holds only by id or key. */
 export interface FilterNames {
-  area: (id: string) => string | undefined;
-  list: (id: string) => string | undefined;
-  question: (key: string) => string | undefined;
+  areas?: ReadonlyMap<string, { name: string }>;
+  lists: readonly { id: string; name: string }[];
+  answers: readonly { key: string; text: string }[];
 }
 
 const MOST_NAMED = 3;
@@ -34,7 +34,9 @@ function joined(parts: readonly string[], word: string): string {
 
 function placeText({ areaIds = [], shapes = [] }: Filters, names: FilterNames) {
   const labels =
-    areaIds.length <= MOST_NAMED ? areaIds.map(names.area) : [undefined];
+    areaIds.length <= MOST_NAMED
+      ? areaIds.map((id) => names.areas?.get(id)?.name)
+      : [undefined];
   const areas = labels.every((label) => label !== undefined)
     ? labels
     : [counted(areaIds.length, "selected area")];
@@ -77,7 +79,7 @@ function filedIn(noun: string, values: readonly string[] = []) {
 export function filterSentence(filters: Filters, names: FilterNames): string {
   const quoted = (text: string) => `“${text}”`;
   const list = (id: string) => {
-    const name = names.list(id);
+    const name = names.lists.find((each) => each.id === id)?.name;
     return name ? quoted(name) : "a deleted list";
   };
   const since = filters.contact?.since
@@ -112,7 +114,10 @@ export function filterSentence(filters: Filters, names: FilterNames): string {
     ),
     ...Object.entries(filters.answers ?? {}).map(([key, answers]) => {
       const answered = anyOf("answered", answers, quoted);
-      return answered && `${answered} to ${quoted(names.question(key) ?? key)}`;
+      return (
+        answered &&
+        `${answered} to ${quoted(names.answers.find((each) => each.key === key)?.text ?? key)}`
+      );
     }),
     either(
       filters.quality,

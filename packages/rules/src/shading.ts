@@ -1,5 +1,7 @@
 import type { ShadingMetric } from "@field/validators/map-options";
 
+import { counted } from "./wording";
+
 export const METRIC_WORDS: Record<ShadingMetric, string> = {
   matching: "Matching voters",
   share: "Share matching",
@@ -14,6 +16,14 @@ const isFraction = (metric: ShadingMetric) =>
 export function metricText(metric: ShadingMetric, value: number): string {
   if (!isFraction(metric)) return Math.round(value).toLocaleString("en-US");
   return `${Number((value * 100).toFixed(value < 0.1 ? 1 : 0))}%`;
+}
+
+/** With its unit, for a caption under a label that may itself be a number. */
+export function metricCaption(metric: ShadingMetric, value: number): string {
+  if (metric === "matching") return counted(value, "voter");
+  const text = metricText(metric, value);
+  if (metric === "support") return `score ${text}`;
+  return metric === "quality" ? `${text} quality` : text;
 }
 
 export interface ShadeStep {

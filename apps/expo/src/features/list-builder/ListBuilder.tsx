@@ -122,6 +122,9 @@ export function ListBuilder({
     };
     return (
       <Screen width="full" scroll={false}>
+        <Text level={1} style={styles.unseen}>
+          Build a list
+        </Text>
         <PullUpSheet
           behind={mapView}
           header={header}
@@ -163,6 +166,7 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
   },
   title: { paddingTop: space.sm },
+  unseen: { position: "absolute", opacity: 0 },
   panes: { flex: 1, flexDirection: "row" },
   pane: {
     width: PANE_WIDTH,

@@ -65,6 +65,10 @@ export function changeFilters(change: Filters): void {
   });
 }
 
+export function clearFilters(): void {
+  update({ chips: {} });
+}
+
 /** Replaces the selection and the chips, as when a saved list is reopened. */
 export function startFrom({
   areaIds = [],

@@ -49,7 +49,7 @@ export function VoterList({ search, onOpen }: VoterListProps): ReactElement {
       <Row>
         <Column fill>
           <SearchField
-            label="Search name, address or phone"
+            label="Name, address or phone"
             value={typed}
             maxLength={200}
             onChangeText={setTyped}

@@ -1,23 +1,8 @@
-import type { MapInsets, MapPin } from "./types";
+import type { MapPin } from "./types";
 
 export const FOLLOW_CAMERA = { pitch: 60, zoom: 17.5 };
-export const CLOSEST_FIT_ZOOM = 17;
 export const CAMERA_MS = 400;
-export const AREA_OPACITY = { normal: 0.7, dimmed: 0.32, selected: 0.8 };
-
-const FIT_MARGIN = 24;
-
-export function fitPadding({
-  top = 0,
-  bottom = 0,
-}: MapInsets): Record<"top" | "right" | "bottom" | "left", number> {
-  return {
-    top: top + FIT_MARGIN,
-    bottom: bottom + FIT_MARGIN,
-    left: FIT_MARGIN,
-    right: FIT_MARGIN,
-  };
-}
+export const AREA_OPACITY = { normal: 0.85, dimmed: 0.45, selected: 0.9 };
 
 export function pinRadius({ symbol, active }: MapPin): number {
   const plain = symbol ? Math.max(11, 4 * symbol.length + 3) : 5;

@@ -4,7 +4,7 @@ import { useState } from "react";
 import type { FilterChip } from "@field/rules/filter-chips";
 
 import { Button, Chip, ChipRow, useIsWide } from "~/components/ui";
-import { changeFilters } from "../builder-store";
+import { clearFilters, useBuilder } from "../builder-store";
 
 interface FilterChipsProps {
   chips: FilterChip[];
@@ -22,13 +22,14 @@ export function FilterChips({
 }: FilterChipsProps): ReactElement {
   const isWide = useIsWide();
   const [unfolded, setUnfolded] = useState(false);
-  const inUse = chips.filter(({ value }) => value !== undefined);
+  // Read from the store, so that a filter which the server refuses can still be cleared.
+  const hasFilters = useBuilder((state) => Object.keys(state.chips).length > 0);
   const shown = chips.filter(
     (chip, at) =>
       !isWide ||
       unfolded ||
       at < ALWAYS_SHOWN ||
-      inUse.includes(chip) ||
+      chip.value !== undefined ||
       chip.id === openId,
   );
   return (
@@ -51,12 +52,13 @@ export function FilterChips({
           onPress={() => setUnfolded(!unfolded)}
         />
       )}
-      {inUse.length > 1 && (
+      {hasFilters && (
         <Button
-          label="Clear filters"
+          label="Clear"
+          aria-label="Clear filters"
           variant="link"
           compact
-          onPress={() => inUse.forEach(({ cleared }) => changeFilters(cleared))}
+          onPress={clearFilters}
         />
       )}
     </ChipRow>

@@ -33,7 +33,7 @@ interface BuilderMapProps {
   onFind: () => void;
 }
 
-const WIDE_INSETS = { top: 64, bottom: 0 };
+const WIDE_INSETS = { top: 56, bottom: 0 };
 const PHONE_INSETS = { top: 104, bottom: space.md };
 
 /** The list builder's map, with the tools that float over it. */
@@ -85,7 +85,10 @@ export function BuilderMap({
         draft={drawing.corners}
         onTap={onTap}
         onPreview={setPreviewed}
-        onViewChange={setView}
+        onViewChange={(next) => {
+          setView(next);
+          setPreviewed(undefined);
+        }}
       />
       <Column gap="sm" style={[styles.overlay, styles.top]}>
         <Row spread style={styles.passThrough}>

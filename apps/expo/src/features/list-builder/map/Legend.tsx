@@ -30,17 +30,16 @@ interface LegendProps {
 export function Legend({ metric, steps }: LegendProps): ReactElement {
   const chosen = useBuilder((state) => state.metric);
   const [choosing, setChoosing] = useState(false);
-  const title = chosen ? METRIC_WORDS[metric ?? chosen] : "No shading";
+  const title = chosen
+    ? `Shading: ${METRIC_WORDS[metric ?? chosen]}`
+    : "Shading: none";
   const choose = (next: ShadingMetric | null) => {
     shadeBy(next);
     setChoosing(false);
   };
   return (
     <>
-      <Touchable
-        aria-label={`Shade by: ${title}`}
-        onPress={() => setChoosing(true)}
-      >
+      <Touchable onPress={() => setChoosing(true)}>
         <MapPanel style={styles.panel}>
           <Row gap="xs" spread>
             <Text variant="caption">{title}</Text>

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { MAP_THEMES } from "@field/rules/map-themes";
 import type { ShadeStep } from "@field/rules/shading";
-import { metricText, shadeOf, shadeSteps } from "@field/rules/shading";
+import { metricCaption, shadeOf, shadeSteps } from "@field/rules/shading";
 
 import type { AreaLook } from "~/platform/map";
 import { useMapThemeName } from "~/platform/map";
@@ -36,7 +36,7 @@ export function useAreaLooks(shading: Shading | undefined): AreaLooks {
       if (value !== null)
         looks.set(id, {
           fill: shadeOf(steps, value),
-          caption: metricText(shading.metric, value),
+          caption: metricCaption(shading.metric, value),
         });
     }
     return { looks, steps };

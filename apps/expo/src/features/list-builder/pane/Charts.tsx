@@ -5,6 +5,7 @@ import { filterCharts } from "@field/rules/filter-charts";
 import type { VoterSummary } from "@field/validators/voters";
 
 import { Column, EmptyState } from "~/components/ui";
+import { space } from "~/styles";
 import { changeFilters, useBuilder } from "../builder-store";
 import { ColumnChart } from "./ColumnChart";
 
@@ -19,7 +20,7 @@ export function Charts({ summary }: { summary: VoterSummary }): ReactElement {
           message="Remove a filter, or select more of the map."
         />
       ) : (
-        <Column>
+        <Column style={{ paddingVertical: space.sm }}>
           {filterCharts(chips, summary.charts).map((chart) => (
             <ColumnChart
               key={chart.title}

@@ -7,9 +7,9 @@ import type { Filters } from "@field/validators/filters";
 
 import { Column, Row, SectionLabel, Text, Touchable } from "~/components/ui";
 import { formatCount } from "~/lib/format";
-import { palette, space } from "~/styles";
+import { palette, space, typeface } from "~/styles";
 
-const TALLEST = 44;
+const TALLEST = 48;
 
 interface ColumnChartProps {
   chart: FilterChart;
@@ -32,7 +32,7 @@ export function ColumnChart({
           </Text>
         )}
       </Row>
-      <Row gap="xs" style={styles.bars}>
+      <View style={styles.bars}>
         {chart.bars.map(({ label, count, chosen, change }) => (
           <Touchable
             key={label}
@@ -65,22 +65,23 @@ export function ColumnChart({
               tone={chosen ? "default" : "muted"}
               center
               numberOfLines={2}
+              style={typeface.body}
             >
               {label}
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </View>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  bars: { alignItems: "flex-start" },
+  bars: { flexDirection: "row", alignItems: "flex-start" },
   column: { flex: 1, gap: space.xs },
   plot: { minHeight: TALLEST + 20, justifyContent: "flex-end", gap: 2 },
   bar: {
-    marginHorizontal: 2,
+    marginHorizontal: space.xs,
     borderTopLeftRadius: space.xs,
     borderTopRightRadius: space.xs,
     // The map's own hue: one colour for every party.

@@ -51,13 +51,13 @@ export function Totals({ summary, areas, action }: TotalsProps): ReactElement {
             numberOfLines={isWide ? undefined : 3}
             testID="filter-sentence"
           >
-            {filterSentence(filters, {
-              area: (id) => areas.byId.get(id)?.name,
-              list: (id) => options.lists.find((list) => list.id === id)?.name,
-              question: (key) =>
-                options.answers.find((question) => question.key === key)?.text,
-            })}
+            {filterSentence(filters, { ...options, areas: areas.byId })}
           </Text>
+          {isWide && !filters.areaIds?.length && !filters.shapes?.length && (
+            <Text variant="small" tone="muted">
+              Tap areas on the map to choose where.
+            </Text>
+          )}
         </Column>
       )}
     </QueryView>

@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** Google's street map lies under the fills, and must show through. */
-const OVER_TILES = 0.7;
+const OVER_TILES = 0.6;
 
 export function SceneOverlays({ scene, visible, theme, onPress }: Props) {
   const { areaLooks, selected, previewed, lines, draft = [], user } = scene;

@@ -4,13 +4,9 @@ import { StyleSheet, Text, View } from "react-native";
 import { MAP_THEMES } from "@field/rules/map-themes";
 
 import { space, typeface } from "~/styles";
-import {
-  CAMERA_MS,
-  CLOSEST_FIT_ZOOM,
-  fitPadding,
-  FOLLOW_CAMERA,
-} from "../map-metrics";
+import { CAMERA_MS, FOLLOW_CAMERA } from "../map-metrics";
 import type { MapCanvasProps } from "../types";
+import { fitOptions } from "./fit-options";
 import { MapMessage } from "./MapMessage";
 import { useBaseMap } from "./use-base-map";
 import { useMapLibre } from "./use-maplibre";
@@ -33,8 +29,7 @@ export function LibreCanvas(props: MapCanvasProps) {
   useImperativeHandle(ref, () => ({
     fitTo: (bounds) =>
       map?.fitBounds(bounds, {
-        padding: fitPadding(insets),
-        maxZoom: CLOSEST_FIT_ZOOM,
+        ...fitOptions(insets),
         duration: CAMERA_MS,
       }),
     zoomBy: (steps) =>

@@ -1,7 +1,9 @@
 import { Map as LibreMap, setWorkerUrl } from "maplibre-gl";
 
-import { CLOSEST_FIT_ZOOM, fitPadding } from "../map-metrics";
+import type { Bounds } from "@field/rules/bounds";
+
 import type { MapCanvasProps } from "../types";
+import { fitOptions } from "./fit-options";
 import { mapStyle } from "./map-style";
 
 // Metro cannot bundle the worker, so the web build copies it beside the app.
@@ -17,10 +19,7 @@ export function createMap(
     container,
     style: mapStyle(themeName),
     bounds: initialBounds,
-    fitBoundsOptions: {
-      padding: fitPadding(insets),
-      maxZoom: CLOSEST_FIT_ZOOM,
-    },
+    fitBoundsOptions: fitOptions(insets),
     locale: { "Map.Title": label },
     maxZoom: 20,
     fadeDuration: 0,
@@ -38,16 +37,19 @@ export function createMap(
     touchAction: "none",
   });
 
-  const reportView = () =>
+  map.on("moveend", () =>
     latest().onViewChange({
-      bounds: map
-        .getBounds()
-        .toArray()
-        .flat() as MapCanvasProps["initialBounds"],
+      bounds: map.getBounds().toArray().flat() as Bounds,
       zoom: map.getZoom(),
-    });
-  map.on("load", reportView);
-  map.on("moveend", reportView);
+    }),
+  );
+  // The bounds, or the room for them, may have changed while the style loaded. Fitting also reports the first view.
+  map.on("load", () =>
+    map.fitBounds(latest().initialBounds, {
+      ...fitOptions(latest().insets),
+      animate: false,
+    }),
+  );
   map.on("click", ({ lngLat }) =>
     latest().onPress(lngLat.toArray(), (at) => map.project(at)),
   );

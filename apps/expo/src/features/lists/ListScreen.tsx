@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { counted } from "@field/rules/wording";
+
+import {
+  Banner,
+  Column,
+  QueryView,
+  Screen,
+  Segmented,
+  useIsWide,
+} from "~/components/ui";
+import { VoterList } from "~/features/voters";
+import { trpc } from "~/lib/api";
+import { space } from "~/styles";
+import { ListActions } from "./ListActions";
+import { savedWhen } from "./saved-when";
+
+const TABS = [
+  { value: "actions", label: "Use this list" },
+  { value: "voters", label: "Voters" },
+] as const;
+
+export function ListScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isWide = useIsWide();
+  const [tab, setTab] = useState<(typeof TABS)[number]["value"]>("actions");
+  const query = useQuery(trpc.lists.get.queryOptions({ id }));
+  const subtitle =
+    query.data &&
+    `${counted(query.data.count, "voter")} · ${savedWhen(query.data)}`;
+  return (
+    <Screen
+      title={query.data?.name ?? "List"}
+      subtitle={subtitle}
+      back="/lists"
+      width="wide"
+      scroll={false}
+    >
+      <QueryView
+        query={query}
+        forbidden={<Banner message="Only campaign admins can see lists." />}
+      >
+        {(list) => (
+          <Column fill>
+            {!isWide && (
+              <Segmented
+                label="Show"
+                options={TABS}
+                value={tab}
+                onChange={setTab}
+              />
+            )}
+            <View style={styles.panes}>
+              {(isWide || tab === "actions") && (
+                <ScrollView style={isWide && styles.actions}>
+                  <ListActions list={list} />
+                </ScrollView>
+              )}
+              {(isWide || tab === "voters") && (
+                <VoterList search={{ filters: { inLists: [id] } }} />
+              )}
+            </View>
+          </Column>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row", gap: space.xl },
+  actions: { flexGrow: 0, width: 400 },
+});

@@ -1,0 +1,22 @@
+import type { FitBoundsOptions } from "maplibre-gl";
+
+import type { MapInsets } from "../types";
+
+const MARGIN = 32;
+/** Fitting a single house stops at its street. */
+const CLOSEST_ZOOM = 17;
+
+export function fitOptions({
+  top = 0,
+  bottom = 0,
+}: MapInsets): FitBoundsOptions {
+  return {
+    padding: {
+      top: top + MARGIN,
+      bottom: bottom + MARGIN,
+      left: MARGIN,
+      right: MARGIN,
+    },
+    maxZoom: CLOSEST_ZOOM,
+  };
+}

@@ -1,0 +1,16 @@
+import { MAP_THEMES } from "@field/rules/map-themes";
+
+import { expect, mapLook, test } from "../support";
+import { addSmallTown } from "../support/small-town";
+
+const NIGHT = { style: "night", land: MAP_THEMES.night.land };
+
+test("Check 11: with the setting on night, the list builder's map is dark", async ({
+  campaign,
+  open,
+}) => {
+  await addSmallTown(campaign);
+  await campaign.admin.ok("PATCH", "/me", { mapAppearance: "night" });
+  const page = await open(campaign.admin, "/map", { colorScheme: "light" });
+  expect(await mapLook(page)).toMatchObject(NIGHT);
+});

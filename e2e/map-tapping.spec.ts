@@ -1,0 +1,208 @@
+import type { Page } from "@playwright/test";
+
+import {
+  accessibilityFaults,
+  DESKTOP,
+  drawnOnMap,
+  expect,
+  mapLook,
+  moveMap,
+  screenPointOf,
+  scrollsSideways,
+  tapMap,
+  test,
+} from "./support";
+import {
+  addSmallTown,
+  addTownVoters,
+  PRECINCTS,
+  townPoint,
+} from "./support/small-town";
+
+const { Oak, Pine, Elm } = PRECINCTS;
+const countIs = (page: Page, count: number) =>
+  expect(page.getByTestId("live-count")).toHaveText(String(count));
+const press = (page: Page, name: string) =>
+  page.getByRole("button", { name, exact: true }).click();
+
+test("taps add and remove areas, across layers, with undo, and survive a reload", async ({
+  campaign,
+  open,
+}) => {
+  await addSmallTown(campaign);
+  const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
+  await expect(page.getByTestId("legend")).toContainText("120");
+  const asked: string[] = [];
+  page.on("request", (request) => asked.push(request.url()));
+
+  await tapMap(page, Oak.at);
+  await tapMap(page, Pine.at);
+  await countIs(page, 200);
+  await press(page, "Undo");
+  await countIs(page, 120);
+  await expect(
+    page.getByRole("checkbox", { name: "Republican: 60" }),
+  ).toBeVisible();
+  await press(page, "Redo");
+  await tapMap(page, Oak.at);
+  await countIs(page, 80);
+  expect(asked.filter((url) => url.includes("shading"))).toEqual([]);
+
+  await page.getByRole("radio", { name: "Wards" }).click();
+  await expect.poll(() => drawnOnMap(page, "area-fills")).toHaveLength(2);
+  await tapMap(page, Oak.at);
+  await countIs(page, 200);
+  await page.getByRole("checkbox", { name: "65+: 100" }).click();
+  await countIs(page, 100);
+
+  await page.reload();
+  await expect(page.getByTestId("filter-sentence")).toHaveText(
+    "Voters in Pine and West who are aged 65 or older.",
+  );
+  await expect.poll(() => drawnOnMap(page, "selected-fills")).toHaveLength(2);
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test("a tap highlights without the server, and a slow reply never replaces a newer one", async ({
+  campaign,
+  open,
+}) => {
+  await addSmallTown(campaign);
+  const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
+  await countIs(page, 240);
+  await expect.poll(() => drawnOnMap(page, "area-fills")).toHaveLength(3);
+  let release = () => undefined as unknown;
+  await page.route(
+    "**/voters.summary",
+    (route) => void (release = () => route.continue()),
+    { times: 1 },
+  );
+
+  await tapMap(page, Oak.at);
+  await expect.poll(() => drawnOnMap(page, "selected-fills")).toHaveLength(1);
+  await tapMap(page, Elm.at);
+  await countIs(page, 160);
+  await Promise.all([page.waitForResponse("**/voters.summary"), release()]);
+  await mapLook(page);
+  await countIs(page, 160);
+});
+
+test("areas are also chosen by drawing, by name and by view, and previewed by hovering", async ({
+  campaign,
+  open,
+}) => {
+  await addSmallTown(campaign);
+  const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
+  await expect.poll(() => drawnOnMap(page, "area-fills")).toHaveLength(3);
+  const { x, y } = await screenPointOf(page, Pine.at);
+  await page.mouse.move(x, y);
+  await expect(page.getByTestId("area-preview")).toHaveText("Pine80 voters");
+
+  await press(page, "Draw a shape");
+  for (const corner of [
+    townPoint(0.5, -0.1),
+    townPoint(1, -0.1),
+    townPoint(1, 1.1),
+    townPoint(0.5, 1.1),
+  ])
+    await tapMap(page, corner);
+  await press(page, "Finish");
+  await countIs(page, 60);
+
+  await press(page, "Find an area");
+  await page.getByLabel("Find an area by name").fill("el");
+  await page.getByRole("checkbox", { name: "Elm 40" }).press("Space");
+  await countIs(page, 100);
+
+  await press(page, "Clear selection");
+  await moveMap(page, townPoint(2, 0.5), 15);
+  await press(page, "Select all in view");
+  await expect(page.getByTestId("filter-sentence")).toHaveText(
+    "All voters in Pine and Elm.",
+  );
+});
+
+test("on a small phone, a household's dot opens its voters, and dots follow the filters", async ({
+  campaign,
+  open,
+}) => {
+  await addSmallTown(campaign);
+  const page = await open(campaign.admin, "/map", {
+    viewport: { width: 360, height: 640 },
+    hasTouch: true,
+  });
+  const home = townPoint(0.05, 0.02);
+  await moveMap(page, home, 18);
+  await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(1);
+  const { x, y } = await screenPointOf(page, home);
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByTestId("voter-row")).toHaveText([/Test0 Oak/]);
+  await press(page, "Close");
+
+  await press(page, "Party");
+  await page.getByRole("checkbox", { name: /^Republican/ }).click();
+  await press(page, "Done");
+  await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(0);
+  expect(await scrollsSideways(page)).toBe(false);
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test("with no boundary file, approximate outlines can be tapped, and auto follows the system", async ({
+  campaign,
+  open,
+}) => {
+  await addTownVoters(campaign);
+  const page = await open(campaign.admin, "/map", { colorScheme: "light" });
+  await expect(page.getByText("Approximate outlines")).toBeVisible();
+  await expect.poll(() => drawnOnMap(page, "area-fills")).toHaveLength(3);
+  await tapMap(page, townPoint(1.5, 0.5));
+  await countIs(page, 80);
+
+  expect((await mapLook(page)).style).toBe("day");
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect.poll(async () => (await mapLook(page)).style).toBe("night");
+  await expect.poll(() => drawnOnMap(page, "selected-fills")).toHaveLength(1);
+});
+
+test("voters known only by ZIP area get tappable points and the precinct checklist", async ({
+  campaign,
+  open,
+}) => {
+  const inZip = (zip: string, [lng, lat]: number[], precinct: string) => ({
+    zip,
+    lng,
+    lat,
+    precinct,
+    placement: "zip" as const,
+  });
+  await campaign.addVoters([
+    inZip("32570", Oak.at, "1"),
+    inZip("32570", Oak.at, "2"),
+    inZip("32571", Elm.at, "2"),
+    inZip("32571", Elm.at, "2"),
+  ]);
+  const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
+  await expect(page.getByRole("button", { name: "Add streets" })).toBeVisible();
+  await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(2);
+  await tapMap(page, Oak.at);
+  await countIs(page, 2);
+  await page.getByRole("radio", { name: "Areas" }).click();
+  await page.getByRole("checkbox", { name: "Precinct 2 3" }).click();
+  await countIs(page, 4);
+});
+
+test("without WebGL the map says so, and the checklist still builds a list", async ({
+  campaign,
+  open,
+}) => {
+  await addSmallTown(campaign);
+  const page = await open(campaign.admin, "/lists", { viewport: DESKTOP });
+  await page.evaluate(
+    () => void (HTMLCanvasElement.prototype.getContext = () => null),
+  );
+  await press(page, "New list");
+  await expect(page.getByText("This browser cannot draw maps")).toBeVisible();
+  await page.getByRole("radio", { name: "Areas" }).click();
+  await page.getByRole("checkbox", { name: /^Oak/ }).click();
+  await countIs(page, 120);
+});
