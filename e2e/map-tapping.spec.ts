@@ -186,7 +186,7 @@ test("voters known only by ZIP area get tappable points and the precinct checkli
   await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(2);
   await tapMap(page, Oak.at);
   await countIs(page, 2);
-  await page.getByRole("radio", { name: "Areas" }).click();
+  await page.getByRole("radio", { name: "Areas", exact: true }).click();
   await page.getByRole("checkbox", { name: "Precinct 2 3" }).click();
   await countIs(page, 4);
 });

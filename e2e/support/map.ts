@@ -1,19 +1,21 @@
-import type { Page } from "@playwright/test";
+import type { JSHandle, Page } from "@playwright/test";
 import type { Map as LibreMap } from "maplibre-gl";
 
-type LngLat = [lng: number, lat: number];
-type MapElement = HTMLElement & { map: LibreMap };
+import type { LngLat } from "@field/rules/bounds";
 
-// Screens lower in the stack stay mounted, but hidden.
-const mapOn = (page: Page) => page.getByTestId("map").filter({ visible: true });
-
-/** Waits until the map has loaded, stopped moving and drawn everything it was given. */
-export async function mapSettled(page: Page): Promise<void> {
-  await mapOn(page).evaluate(async (element: MapElement) => {
-    while (!element.map) await new Promise(requestAnimationFrame);
-    element.map.triggerRepaint();
-    await element.map.once("idle");
+/** The map in view, once it has loaded, stopped moving and drawn everything that it was given. */
+export async function mapSettled(page: Page): Promise<JSHandle<LibreMap>> {
+  const settled = await page.waitForFunction(() => {
+    const all = document.querySelectorAll<HTMLElement & { map?: LibreMap }>(
+      "[data-testid=map]",
+    );
+    // Screens lower in the stack stay mounted, but hidden.
+    const map = Array.from(all).find((element) =>
+      element.checkVisibility(),
+    )?.map;
+    return map?.loaded() && !map.isMoving() && map;
   });
+  return settled as JSHandle<LibreMap>;
 }
 
 /** Where a coordinate is in the window. */
@@ -21,10 +23,9 @@ export async function screenPointOf(
   page: Page,
   at: LngLat,
 ): Promise<{ x: number; y: number }> {
-  await mapSettled(page);
-  return mapOn(page).evaluate((element: MapElement, at) => {
-    const { x, y } = element.map.project(at);
-    const frame = element.getBoundingClientRect();
+  return (await mapSettled(page)).evaluate((map, at) => {
+    const { x, y } = map.project(at);
+    const frame = map.getContainer().getBoundingClientRect();
     return { x: frame.x + x, y: frame.y + y };
   }, at);
 }
@@ -40,11 +41,9 @@ export async function moveMap(
   center: LngLat,
   zoom: number,
 ): Promise<void> {
-  await mapSettled(page);
-  await mapOn(page).evaluate(
-    (element: MapElement, camera) => void element.map.jumpTo(camera),
-    { center, zoom },
-  );
+  await (
+    await mapSettled(page)
+  ).evaluate((map, camera) => void map.jumpTo(camera), { center, zoom });
   await mapSettled(page);
 }
 
@@ -56,12 +55,16 @@ interface MapLook {
 }
 
 export async function mapLook(page: Page): Promise<MapLook> {
-  await mapSettled(page);
-  return mapOn(page).evaluate(({ map }: MapElement) => ({
-    style: map.getStyle().name,
-    land: map.getPaintProperty("land", "background-color"),
-    pitch: map.getPitch(),
-  }));
+  return (await mapSettled(page)).evaluate((map) => {
+    // A change of theme replaces the map, and the old one has no style.
+    const style = map.getStyle() as
+      ReturnType<LibreMap["getStyle"]> | undefined;
+    return {
+      style: style?.name,
+      land: style && map.getPaintProperty("land", "background-color"),
+      pitch: map.getPitch(),
+    };
+  });
 }
 
 /** The properties of what a style layer has drawn in view: a pin's `id`, `color` and `symbol`, say. */
@@ -69,9 +72,10 @@ export async function drawnOnMap(
   page: Page,
   layer: "pins" | "selected-fills" | "area-fills" | "lines" | "streets",
 ): Promise<Record<string, unknown>[]> {
-  await mapSettled(page);
-  const drawn = await mapOn(page).evaluate(
-    ({ map }: MapElement, layer) =>
+  const drawn = await (
+    await mapSettled(page)
+  ).evaluate(
+    (map, layer) =>
       map
         .queryRenderedFeatures({ layers: [layer] })
         .map(({ id, properties }) => JSON.stringify({ id, ...properties })),
