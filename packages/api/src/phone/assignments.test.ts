@@ -3,7 +3,12 @@ import { expect, test } from "vitest";
 
 import { member } from "@field/db/schema/campaigns";
 
-import { newCampaign, newPhoneBank, passMinutes } from "../testing";
+import {
+  importVoterFile,
+  newCampaign,
+  newPhoneBank,
+  passMinutes,
+} from "../testing";
 import type { Caller } from "../testing";
 
 test("assignees, admins and those invited to every phone bank may call, and nobody else", async () => {
@@ -172,4 +177,23 @@ test("another campaign's list, script or member is refused, as are hours that en
   expect(
     (await bank.campaign.admin.trpc.phone.list.query()).assignments,
   ).toHaveLength(1);
+});
+
+test("a re-import that marks a voter as having voted takes them out of the queue", async () => {
+  const empty = await newPhoneBank(0);
+  const { admin } = empty.campaign;
+  const importWith = (voted: string) =>
+    importVoterFile(
+      admin,
+      `externalId,firstName,lastName,address,lat,lng,phone,Already voted\nV1,Ana,Ruiz,1 Example St,30.6,-87.05,850-555-0142,${voted}`,
+    );
+  await importWith("No");
+  const list = await admin.trpc.lists.create.mutate({
+    name: "All",
+    filters: {},
+  });
+  const bank = await empty.another({ listId: list.id });
+  expect(await bank.reasons()).toEqual({ first_try: 1 });
+  await importWith("Yes");
+  expect(await bank.reasons()).toEqual({ already_voted: 1 });
 });
