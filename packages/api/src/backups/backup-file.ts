@@ -1,8 +1,8 @@
 import { createReadStream, createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
-import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
+import split from "split2";
 
 import type { BackupPart } from "./backup-parts";
 
@@ -30,11 +30,13 @@ export async function writeBackupFile(
 export async function* readBackupFile(
   file: string,
 ): AsyncGenerator<BackupPart> {
-  const input =
-    createReadStream(file).compose<NodeJS.ReadableStream>(createGunzip());
+  const parts = split(JSON.parse);
+  // A failure at any stage also fails `parts`, and is reported from there.
+  pipeline(createReadStream(file), createGunzip(), parts).catch(
+    () => undefined,
+  );
   try {
-    for await (const line of createInterface({ input }))
-      yield JSON.parse(line) as BackupPart;
+    yield* parts as AsyncIterable<BackupPart>;
   } catch (cause) {
     const missing = (cause as NodeJS.ErrnoException).code === "ENOENT";
     throw new Error(

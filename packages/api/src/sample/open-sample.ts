@@ -1,35 +1,40 @@
+import { eq } from "drizzle-orm";
+
+import { userCampaign } from "@field/db/schema/accounts";
+import { rateLimit } from "@field/db/schema/installation";
+
 import { readCampaign } from "../campaigns";
-import type { SignedInUser } from "../identify";
-import { perServer, transactIn } from "../services";
+import { refuse } from "../errors";
+import { countUse } from "../limits";
+import { transactIn } from "../services";
 import type { Services } from "../services";
 import { buildSample } from "./build-sample";
 
-/** Builds under way, by user, so that a double tap waits for the first. */
-const building = perServer(() => new Map<string, Promise<string>>());
-
 /** The id of the user's sample campaign, which is made the first time that they ask. */
-export function openSample(
+export async function openSample(
   services: Services,
-  user: SignedInUser,
+  userId: string,
 ): Promise<string> {
-  const underWay = building(services);
-  if (!underWay.has(user.id))
-    underWay.set(
-      user.id,
-      findOrBuild(services, user).finally(() => underWay.delete(user.id)),
+  const { database } = services;
+  // One build at a time for a user, whichever server process a double tap reaches.
+  const turn = { key: `sample:${userId}`, windowSeconds: 60 };
+  if ((await countUse(database, services.now(), turn)) > 1)
+    throw refuse(
+      "CONFLICT",
+      "Your sample campaign is being built. Try again in a moment.",
     );
-  return underWay.get(user.id)!;
-}
-
-async function findOrBuild(
-  services: Services,
-  { id, memberships }: SignedInUser,
-): Promise<string> {
-  for (const { campaignId, role } of memberships)
-    if (
-      role === "admin" &&
-      (await transactIn(services, campaignId)(readCampaign)).isSample
-    )
-      return campaignId;
-  return buildSample(services, id);
+  try {
+    for (const { campaignId, role } of await database.db
+      .select()
+      .from(userCampaign)
+      .where(eq(userCampaign.userId, userId)))
+      if (
+        role === "admin" &&
+        (await transactIn(services, campaignId)(readCampaign)).isSample
+      )
+        return campaignId;
+    return await buildSample(services, userId);
+  } finally {
+    await database.db.delete(rateLimit).where(eq(rateLimit.key, turn.key));
+  }
 }

@@ -22,7 +22,7 @@ export const sampleRouter = router({
           "FORBIDDEN",
           "Only this server's organizers can open the sample campaign.",
         );
-      return { campaignId: await openSample(services, user) };
+      return { campaignId: await openSample(services, user.id) };
     }),
 
   start: publicProcedure

@@ -13,12 +13,13 @@ import { firstRunLink } from "./first-run";
 test("the sample is made once, with a town, a list, a script, an open phone bank and an invite", async () => {
   const server = await testServer();
   const user = callerFor(server, (await newUser(server)).token);
-  const opened = await Promise.all([
-    user.ok("POST", "/sample"),
-    user.ok("POST", "/sample"),
+  const doubleTap = await Promise.all([
+    user.request("POST", "/sample"),
+    user.request("POST", "/sample"),
   ]);
-  expect([...opened, await user.ok("POST", "/sample")]).toEqual(
-    Array(3).fill(opened[0]),
+  expect(doubleTap.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect(await user.ok("POST", "/sample")).toEqual(
+    doubleTap.find(({ status }) => status === 200).body,
   );
   expect((await user.ok("GET", "/me")).memberships).toMatchObject([
     { role: "admin", isSample: true },
