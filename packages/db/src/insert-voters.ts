@@ -25,8 +25,6 @@ export async function insertVoters(
   voters: NewVoter[],
 ): Promise<InsertedVoter[]> {
   const first = await reserveOrdinals(scope, voters.length);
-  // Ids that start alike land together in the primary key, which keeps a large import steady.
-  const idStart = randomUUID().slice(0, 8);
   const rows = voters.map((given, index) => ({
     alreadyVoted: false,
     active: true,
@@ -34,7 +32,7 @@ export async function insertVoters(
     correctedFields: [],
     ...given,
     campaignId: scope.campaignId,
-    id: idStart + randomUUID().slice(8),
+    id: randomUUID(),
     ordinal: first + index,
   }));
   await insertRows(scope, voter, rows);

@@ -1,8 +1,10 @@
+import { remember } from "./remember";
+
 const hasOneCase = (text: string): boolean =>
   text === text.toUpperCase() || text === text.toLowerCase();
 
 /** "JO ELLEN O'MCKAY" becomes "Jo Ellen O'McKay". A name in mixed case is someone's own spelling, and stays. */
-export function nameCase(name: string): string {
+export const nameCase = remember((name: string): string => {
   if (!hasOneCase(name)) return name;
   return name
     .toLowerCase()
@@ -14,7 +16,7 @@ export function nameCase(name: string): string {
       (_, letter: string) => `Mc${letter.toUpperCase()}`,
     )
     .replace(/ (Ii|Iii|Iv)$/, (numeral) => numeral.toUpperCase());
-}
+});
 
 /** Like `nameCase`, for a street line or a unit: "12B NW 5TH ST" becomes "12B NW 5th St". */
 export function addressCase(address: string): string {

@@ -1,3 +1,5 @@
+import { remember } from "./remember";
+
 const PARTY_SPELLINGS = {
   Democratic: "D DEM DEMOCRAT DEMOCRATS DFL",
   Republican: "R REP GOP REPUBLICANS",
@@ -37,7 +39,7 @@ const PARTIES = bySpelling(PARTY_SPELLINGS);
 const GENDERS = bySpelling(GENDER_SPELLINGS);
 
 /** One name for each party. A party that is not listed here keeps its own, in capitals. */
-export function normalizeParty(text: string): string | null {
+export const normalizeParty = remember((text: string): string | null => {
   const spelling = letters(text);
   if (UNKNOWN.has(spelling)) return null;
   return (
@@ -45,8 +47,8 @@ export function normalizeParty(text: string): string | null {
       spelling.replace(/PARTY(AFFILIATION|PREFERENCE)?$/, "") || spelling,
     ) ?? text.trim().toUpperCase()
   );
-}
+});
 
-export function normalizeGender(text: string): string | null {
+export const normalizeGender = remember((text: string): string | null => {
   return GENDERS.get(letters(text)) ?? null;
-}
+});

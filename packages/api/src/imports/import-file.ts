@@ -30,6 +30,7 @@ export async function importFile(
     batch: PreparedBatch,
     rows: FileRow[],
     progress: number,
+    onWriting: () => void,
   ): Promise<boolean> =>
     transact(async (scope) => {
       const key = [scope.campaignId, record.id];
@@ -43,6 +44,7 @@ export async function importFile(
         { id: record.id, tally: ours.tally },
         plan,
         batch,
+        onWriting,
       );
       await scope.prepared(
         "update voter_import set position = $3, progress = $4, tally = $5 where campaign_id = $1 and id = $2",
@@ -58,16 +60,15 @@ export async function importFile(
         signal.throwIfAborted();
         const batch = await prepare(rows);
         if (!(await saving)) return false;
-        saving = save(
-          batch,
-          rows,
-          Math.min(
-            0.99,
-            table.progress.read / (table.progress.total || record.fileBytes),
-          ),
-        );
-        // Its failure is met at the next await of it; until then it must not count as unhandled.
-        saving.catch(() => undefined);
+        const progress =
+          table.progress.read / (table.progress.total || record.fileBytes);
+        // Reading on any sooner would hold up the transaction's short statements, and then leave us idle for its long one.
+        await new Promise<unknown>((readOn, fail) => {
+          saving = save(batch, rows, Math.min(0.99, progress), () =>
+            readOn(null),
+          );
+          saving.then(readOn, fail);
+        });
       }
     } finally {
       await saving;

@@ -1,3 +1,5 @@
+import { remember } from "@field/rules/remember";
+
 import { standardWord } from "./street-words";
 
 const COUNTY_ROAD = /\b(?:(?:COUNTY|CO|CNTY) (?:RD|HWY|RTE)|C R|CR) ?(?=\d)/;
@@ -8,7 +10,7 @@ const STATE_ROUTE =
   /^(?!N[EW]|S[EW]|CR|FM|RM|IH)[A-Z]{2}(?: HWY)? (?=\d+[A-Z]?(?: [NSEW])?$)/;
 
 /** One spelling for a street's name: "North Fifth Avenue" and "N. 5th Ave" are both "N 5 AVE". */
-export function normalizeStreet(name: string): string {
+export const normalizeStreet = remember((name: string): string => {
   return name
     .normalize("NFD")
     .toUpperCase()
@@ -21,4 +23,4 @@ export function normalizeStreet(name: string): string {
     .replace(COUNTY_ROAD, "CR ")
     .replace(HIGHWAY, "HWY ")
     .replace(STATE_ROUTE, "HWY ");
-}
+});

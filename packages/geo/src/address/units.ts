@@ -14,6 +14,8 @@ export function splitUnit(address: string): {
   line: string;
   unit: string | null;
 } {
+  if (address.search(UNIT_AT_END) < 0)
+    return { line: address.trim(), unit: null };
   for (const { index } of address.matchAll(UNIT_AT_END)) {
     const line = address.slice(0, index).trim();
     // "100 FL 87" is a highway, not a floor: a unit comes after a number and a street.

@@ -1,3 +1,5 @@
+import { remember } from "@field/rules/remember";
+
 import { DIRECTIONS, STREET_TYPES } from "../address/street-words";
 
 export interface StreetName {
@@ -8,7 +10,7 @@ export interface StreetName {
 }
 
 /** Takes apart a name that `normalizeStreet` has spelled. */
-export function splitStreetName(street: string): StreetName {
+export const splitStreetName = remember((street: string): StreetName => {
   const words = street.split(" ");
   const directions: string[] = [];
   const types: string[] = [];
@@ -25,7 +27,7 @@ export function splitStreetName(street: string): StreetName {
     directions: directions.join(" "),
     types: types.join(" "),
   };
-}
+});
 
 /**
  * How loosely an address names a street of the same root: 0 is exactly, and each part that one

@@ -12,22 +12,26 @@ export interface Birth {
 /** Some states pre-register sixteen-year-olds. */
 const AGES = { youngest: 15, oldest: 125 };
 
-/** What is known of a birth from a date or year, or failing that an age. */
+const isPossible = (year: number, thisYear: number): boolean =>
+  year <= thisYear - AGES.youngest && year >= thisYear - AGES.oldest;
+
+/** From a date, or a year alone. */
 export function readBirth(
-  born: string,
-  age: string,
+  cell: string,
   order: DateOrder,
   thisYear: number,
 ): Birth | null {
-  const isPossible = (year: number) =>
-    year <= thisYear - AGES.youngest && year >= thisYear - AGES.oldest;
-  const year = /^(19|20)\d\d(?=(\.0+|0000)?$)/.exec(born)?.[0];
-  const dob =
-    born && !year ? readDate(born, order, thisYear - AGES.youngest) : null;
+  const year = /^(19|20)\d\d(?=(\.0+|0000)?$)/.exec(cell)?.[0];
+  const dob = year ? null : readDate(cell, order, thisYear - AGES.youngest);
   const birthYear = Number(year ?? dob?.slice(0, 4));
-  if (isPossible(birthYear)) return { dob, birthYear, fromAge: false };
-  const yearFromAge = thisYear - Math.floor(Number(age));
-  return isPossible(yearFromAge)
-    ? { dob: null, birthYear: yearFromAge, fromAge: true }
+  return isPossible(birthYear, thisYear)
+    ? { dob, birthYear, fromAge: false }
+    : null;
+}
+
+export function birthFromAge(cell: string, thisYear: number): Birth | null {
+  const birthYear = thisYear - Math.floor(Number(cell));
+  return isPossible(birthYear, thisYear)
+    ? { dob: null, birthYear, fromAge: true }
     : null;
 }

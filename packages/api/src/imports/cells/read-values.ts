@@ -13,6 +13,7 @@ export const readFlag = (cell: string): boolean | null =>
 
 /** For numbers too small to have thousands, so that a comma can only be a decimal point. */
 export function readNumber(cell: string): number | null {
+  if (cell && Number.isFinite(+cell)) return +cell;
   const value = cell
     ? Number(
         cell

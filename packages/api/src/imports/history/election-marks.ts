@@ -1,3 +1,5 @@
+import { remember } from "@field/rules/remember";
+
 import { isBlank, readFlag } from "../cells/read-values";
 import type { RowPlan } from "../rows/row-plan";
 import { electionKey } from "./election-key";
@@ -6,8 +8,6 @@ export interface ElectionMark {
   election: string;
   counted: boolean;
 }
-
-const MAX_SPELLINGS_KEPT = 50_000;
 
 /** Reads the elections that a row speaks of: from a column for each, a list in one cell, or a row for each vote. */
 export function electionMarkReader(
@@ -20,12 +20,11 @@ export function electionMarkReader(
   const isVote = (code: string): boolean =>
     readFlag(code) !== false && !layout?.notVoted?.includes(code.toUpperCase());
 
-  const keys = new Map<string, string | null>();
+  const keyOf = remember((text) =>
+    electionKey(text, thisYear, plan.choices.dateOrder),
+  );
   const mark = (text: string, counted: boolean): ElectionMark[] => {
-    if (keys.size > MAX_SPELLINGS_KEPT) keys.clear();
-    if (!keys.has(text))
-      keys.set(text, electionKey(text, thisYear, plan.choices.dateOrder));
-    const election = keys.get(text);
+    const election = keyOf(text);
     return election ? [{ election, counted }] : [];
   };
 

@@ -7,9 +7,10 @@ import { couldBeInUs } from "@field/geo/point";
 import { nameCase } from "@field/rules/name-case";
 import { normalizeGender, normalizeParty } from "@field/rules/party-and-gender";
 import { precinctName } from "@field/rules/precinct-name";
+import { remember } from "@field/rules/remember";
 import type { ImportField } from "@field/validators/import-fields";
 
-import { readBirth } from "../cells/read-birth";
+import { birthFromAge, readBirth } from "../cells/read-birth";
 import { readHome } from "../cells/read-home";
 import { readName } from "../cells/read-name";
 import { readPhones } from "../cells/read-phones";
@@ -36,6 +37,7 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
   } = plan.choices;
   const idKind =
     ID_KINDS[headerKey(plan.mapping.externalId?.[0] ?? "")] ?? null;
+  const birthOn = remember((cell) => readBirth(cell, dateOrder, thisYear));
   const chosen = new Set(elections);
   const marksOf =
     hasElections(plan) && chosen.size > 0 ? electionMarkReader(plan) : null;
@@ -60,7 +62,7 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
       lat: readNumber(cell("lat")) ?? NaN,
       lng: readNumber(cell("lng")) ?? NaN,
     };
-    const birth = readBirth(cell("dob"), cell("age"), dateOrder, thisYear);
+    const birth = birthOn(cell("dob")) ?? birthFromAge(cell("age"), thisYear);
     const phoneCells = plan.cellsOf(row, "phone");
     const phones = readPhones(phoneCells);
     const supportScore = readScore(cell("supportScore"), supportScale);
@@ -135,6 +137,13 @@ function readCount(cell: string): number | null {
     : null;
 }
 
+const nameLetters = remember((name) =>
+  name
+    .normalize("NFD")
+    .toUpperCase()
+    .replace(/[^\p{L}\d]/gu, ""),
+);
+
 /** Birth and ZIP are compared afterwards, since a later file may have more or less of them. */
 function matchKey(
   name: Pick<Person, "firstName" | "lastName">,
@@ -142,10 +151,7 @@ function matchKey(
   unit: string | null,
   point: { lat: number; lng: number },
 ): string {
-  const letters = `${name.firstName}|${name.lastName}`
-    .normalize("NFD")
-    .toUpperCase()
-    .replace(/[^\p{L}\d|]/gu, "");
+  const letters = `${nameLetters(name.firstName)}|${nameLetters(name.lastName)}`;
   const place = address.street
     ? `${address.number}|${address.street}|${normalizeUnit(unit)}`
     : `${point.lat},${point.lng}`;

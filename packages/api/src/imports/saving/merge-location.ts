@@ -2,9 +2,9 @@ import { parseAddress } from "@field/geo/address/parse-address";
 import { normalizeUnit } from "@field/geo/address/units";
 import type { Placement } from "@field/validators/enums";
 
+import type { Voter } from "../rows/person";
 import type { PersonRow } from "../rows/prepare-batch";
 import type { PlacingFailure } from "../rows/rejection-reason";
-import type { VoterValues } from "./new-voter";
 
 const TRUST: Record<Placement, number> = {
   zip: 0,
@@ -16,9 +16,9 @@ const TRUST: Record<Placement, number> = {
 
 /** What a row changes about where a voter lives, or why their new address cannot be placed. */
 export function mergeLocation(
-  known: VoterValues,
+  known: Voter,
   { person: { home, address }, location }: PersonRow,
-): Partial<VoterValues> | PlacingFailure {
+): Partial<Voter> | PlacingFailure {
   if (
     known.correctedFields.some(
       (field) => field === "address" || field === "zip",

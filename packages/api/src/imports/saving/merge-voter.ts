@@ -1,17 +1,16 @@
-import type { Person } from "../rows/person";
+import type { Person, Voter } from "../rows/person";
 import type { PersonRow } from "../rows/prepare-batch";
 import type { PlacingFailure } from "../rows/rejection-reason";
 import { mergeLocation } from "./merge-location";
-import type { VoterValues } from "./new-voter";
 
 const MAX_SPARE_PHONES = 5;
 
 /** What a row changes about a voter that we have. A blank erases nothing, and an admin's corrections stay. */
 export function mergeVoter(
-  known: VoterValues,
+  known: Voter,
   row: PersonRow,
   elections: ReadonlySet<string>,
-): Partial<VoterValues> | PlacingFailure {
+): Partial<Voter> | PlacingFailure {
   const { person } = row;
   const location = mergeLocation(known, row);
   if (typeof location === "string") return location;
@@ -37,10 +36,7 @@ export function mergeVoter(
 }
 
 /** A year or an age never replaces a full date that agrees with it. */
-function mergeBirth(
-  known: VoterValues,
-  { birth }: Person,
-): Partial<VoterValues> {
+function mergeBirth(known: Voter, { birth }: Person): Partial<Voter> {
   if (!birth || known.correctedFields.includes("dob")) return {};
   const addsNothing = birth.fromAge
     ? known.birthYear !== null
@@ -49,10 +45,7 @@ function mergeBirth(
 }
 
 /** A number that is new to us is dialled first, and the others are kept as spares. */
-function mergePhones(
-  known: VoterValues,
-  { phones }: Person,
-): Partial<VoterValues> {
+function mergePhones(known: Voter, { phones }: Person): Partial<Voter> {
   const [first] = phones;
   if (!first) return {};
   const had = known.phone
@@ -69,10 +62,10 @@ function mergePhones(
 }
 
 function mergeVotes(
-  known: VoterValues,
+  known: Voter,
   person: Person,
   elections: ReadonlySet<string>,
-): Partial<VoterValues> {
+): Partial<Voter> {
   if (person.votes) {
     const votedIn = [...new Set([...(known.votedIn ?? []), ...person.votes])];
     return {

@@ -1,12 +1,19 @@
 import type { Location } from "../../streets";
 import type { Person, Voter } from "../rows/person";
 
-export type VoterValues = Omit<Voter, "campaignId" | "id" | "ordinal">;
+export type VoterKeys = Pick<Voter, "campaignId" | "id" | "ordinal">;
 
-export function newVoter(person: Person, location: Location): VoterValues {
+export function newVoter(
+  person: Person,
+  location: Location,
+  keys: VoterKeys,
+): Voter {
   const { plain, home, birth, phones } = person;
-  // Written out, because spreading three objects costs more than the rest of the row.
+  // Written out, because spreading objects this wide costs more than the rest of the row.
   return {
+    campaignId: keys.campaignId,
+    id: keys.id,
+    ordinal: keys.ordinal,
     externalId: plain.externalId,
     idKind: plain.idKind,
     matchKey: plain.matchKey,

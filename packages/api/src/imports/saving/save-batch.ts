@@ -1,4 +1,6 @@
-import { insertRows, insertVoters, reserveOrdinals } from "@field/db";
+import { randomUUID } from "node:crypto";
+
+import { insertRows, reserveOrdinals } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { importRejection } from "@field/db/schema/imports";
 import { voter } from "@field/db/schema/voters";
@@ -13,28 +15,38 @@ import { lockMatches } from "./voter-matcher";
 /** Further rejected rows are only counted. So many mean a wrong mapping or a wrong file. */
 export const MAX_REJECTIONS_KEPT = 200_000;
 
-/** Saves a batch's voters and rejected rows, and returns the import's tally with them added. */
+/** Saves a batch's voters and rejected rows, and returns the import's tally with them added. `onWriting` tells when the database has long work in hand. */
 export async function saveBatch(
   scope: CampaignScope,
   { id, tally }: { id: string; tally: ImportTally },
   plan: RowPlan,
   batch: PreparedBatch,
+  onWriting?: () => void,
 ): Promise<ImportTally> {
   // Takes the counter's lock, so that two imports cannot both find someone missing and add them.
-  await reserveOrdinals(scope, 0);
+  let ordinal = await reserveOrdinals(scope, 0);
   const matcher = await lockMatches(
     scope,
     batch.people.map(({ person }) => person),
   );
-  const settled = settleBatch(plan, batch, matcher);
+  // Ids that start alike land together in the primary key, which keeps a large import steady.
+  const idStart = randomUUID().slice(0, 8);
+  const settled = settleBatch(plan, batch, matcher, () => ({
+    campaignId: scope.campaignId,
+    id: idStart + randomUUID().slice(8),
+    ordinal: ordinal++,
+  }));
 
-  if (settled.added.length > 0) await insertVoters(scope, settled.added);
-  await insertRows(scope, voter, settled.changed, {
-    replaceBy: ["campaignId", "id"],
+  const voters = [...settled.added, ...settled.changed];
+  const writing = insertRows(scope, voter, voters, {
+    key: ["campaignId", "id"],
+    replace: true,
   });
-  const changed = settled.changed.map(({ ordinal }) => ordinal);
-  scope.touchVoters(changed);
-  await followVoters(scope, changed);
+  onWriting?.();
+  await writing;
+  await reserveOrdinals(scope, settled.added.length);
+  scope.touchVoters(voters.map((one) => one.ordinal));
+  await followVoters(scope, settled.changed.map((one) => one.ordinal));
   await insertRows(
     scope,
     importRejection,

@@ -10,7 +10,7 @@ import type { PlacingFailure } from "../rows/rejection-reason";
 import type { RowPlan } from "../rows/row-plan";
 import { mergeVoter } from "./merge-voter";
 import { newVoter } from "./new-voter";
-import type { VoterValues } from "./new-voter";
+import type { VoterKeys } from "./new-voter";
 import type { VoterMatcher } from "./voter-matcher";
 
 export interface Rejection {
@@ -20,7 +20,7 @@ export interface Rejection {
 }
 
 export interface Settled {
-  added: VoterValues[];
+  added: Voter[];
   changed: Voter[];
   rejections: Rejection[];
   tally: ImportTally;
@@ -31,20 +31,21 @@ export function settleBatch(
   plan: RowPlan,
   batch: PreparedBatch,
   matcher: VoterMatcher,
+  nextKeys: () => VoterKeys,
 ): Settled {
   const elections = new Set(plan.choices.elections);
   const tally = { ...EMPTY_TALLY, filteredOut: batch.filteredOut };
-  const added: VoterValues[] = [];
+  const added = new Set<Voter>();
   const changed = new Set<Voter>();
   const rejections: Rejection[] = [...batch.broken];
 
-  const change = (known: VoterValues, changes: Partial<VoterValues>): void => {
+  const change = (known: Voter, changes: Partial<Voter>): void => {
     const differs = Object.entries(changes).some(
       ([field, value]) =>
-        !isDeepStrictEqual(value, known[field as keyof VoterValues]),
+        !isDeepStrictEqual(value, known[field as keyof Voter]),
     );
     Object.assign(known, changes);
-    if (differs && "id" in known) changed.add(known as Voter);
+    if (differs && !added.has(known)) changed.add(known);
   };
   const reject = (
     { source }: PersonRow,
@@ -60,7 +61,7 @@ export function settleBatch(
   const count = (
     { person }: PersonRow,
     as: "created" | "updated",
-    saved: VoterValues,
+    saved: Voter,
   ): void => {
     tally[as]++;
     for (const fault of person.faults) tally[fault]++;
@@ -96,8 +97,8 @@ export function settleBatch(
     } else if (typeof location === "string") {
       unplaced(row, location);
     } else {
-      const one = newVoter(person, location);
-      added.push(one);
+      const one = newVoter(person, location, nextKeys());
+      added.add(one);
       matcher.add(one);
       count(row, "created", one);
     }
@@ -105,5 +106,5 @@ export function settleBatch(
 
   tally.rejected = rejections.length;
   tally.unknownStreet = rejections.filter(({ kind }) => kind).length;
-  return { added, changed: [...changed], rejections, tally };
+  return { added: [...added], changed: [...changed], rejections, tally };
 }

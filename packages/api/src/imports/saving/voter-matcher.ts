@@ -5,12 +5,11 @@ import type { CampaignScope } from "@field/db";
 import { voter } from "@field/db/schema/voters";
 
 import type { Person, Voter } from "../rows/person";
-import type { VoterValues } from "./new-voter";
 
 export interface VoterMatcher {
-  find(person: Person): VoterValues | undefined;
+  find(person: Person): Voter | undefined;
   /** Lets a later row of the same batch find this voter. */
-  add(voter: VoterValues): void;
+  add(voter: Voter): void;
 }
 
 const COLUMNS = Object.keys(getTableColumns(voter))
@@ -37,9 +36,9 @@ export async function lockMatches(
   { sql, campaignId }: CampaignScope,
   people: Person[],
 ): Promise<VoterMatcher> {
-  const byId = new Map<string, VoterValues>();
-  const byMatchKey = new Map<string, VoterValues[]>();
-  const add = (one: VoterValues): void => {
+  const byId = new Map<string, Voter>();
+  const byMatchKey = new Map<string, Voter[]>();
+  const add = (one: Voter): void => {
     if (one.externalId) byId.set(one.externalId, one);
     if (one.matchKey)
       byMatchKey.set(one.matchKey, [
@@ -86,7 +85,7 @@ export async function lockMatches(
 }
 
 /** Two ids are two people, however alike. So are a parent and child of one name. */
-function couldBe(known: VoterValues, { plain, birth, home }: Person): boolean {
+function couldBe(known: Voter, { plain, birth, home }: Person): boolean {
   const corrected = (field: string): boolean =>
     known.correctedFields.includes(field);
   if (plain.externalId && known.externalId) return false;

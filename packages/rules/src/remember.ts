@@ -1,0 +1,16 @@
+const MAX_KEPT = 100_000;
+
+/** Remembers what a pure function of text gave, for names and streets that a large file repeats endlessly. */
+export function remember<Result>(
+  work: (text: string) => Result,
+): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    let result = results.get(text);
+    if (result === undefined) {
+      if (results.size >= MAX_KEPT) results.clear();
+      results.set(text, (result = work(text)));
+    }
+    return result;
+  };
+}
