@@ -58,6 +58,6 @@
         <noscript>Turn on JavaScript to use Campaign Field.</noscript>
       </main>
     </div>
-    <script src="/app/browser-check.js"></script>
+    <script src="/app/browser-check.js" defer></script>
   </body>
 </html>

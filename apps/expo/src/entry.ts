@@ -1,4 +1,11 @@
 import "expo-router/entry";
+// A new volunteer's screens ship with the first download, which saves a round trip for each.
+import "~/app/_layout";
+import "~/app/(member)/_layout";
+import "~/app/(member)/(tabs)/_layout";
+import "~/app/(member)/(tabs)/index";
+import "~/app/join";
+import "~/app/welcome";
 
 import { checkNotices } from "~/features/notices/check-notices";
 import { defineBackgroundCheck } from "~/platform/notifications";

@@ -1,11 +1,14 @@
-import { createTRPCClient, httpLink } from "@trpc/client";
-import { createTRPCOptionsProxy } from "@trpc/tanstack-react-query";
 import axios, { isAxiosError } from "axios";
 
 import type { FieldRouter } from "@field/api";
 
 import { queryClient } from "./query-client";
 import { endSession, useSession } from "./session";
+import {
+  createTRPCClient,
+  createTRPCOptionsProxy,
+  httpLink,
+} from "./trpc-library";
 
 export type { RouterInputs, RouterOutputs } from "@field/api";
 export { errorMessage, errorStatus } from "./errors";

@@ -1,5 +1,6 @@
-import { TRPCClientError } from "@trpc/client";
 import { isAxiosError } from "axios";
+
+import { TRPCClientError } from "./trpc-library";
 
 const UNREACHABLE =
   "Can't reach the server. Check your connection and try again.";

@@ -31,7 +31,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement | null {
   if (!title && !back && !actions) return null;
   return (
-    <Column gap="xs">
+    <Column gap={back ? "sm" : "xs"}>
       <Row gap="md" wrap>
         {typeof back === "function" ? (
           <BackButton onPress={back} />

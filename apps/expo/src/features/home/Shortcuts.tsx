@@ -30,7 +30,7 @@ const CALL_TIME = {
 const ASSISTANT = {
   icon: "message-circle",
   title: "Ask the assistant",
-  subtitle: "Questions about your turf and progress",
+  subtitle: "Questions about your work",
   path: "/assistant",
 } as const;
 
