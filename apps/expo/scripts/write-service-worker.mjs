@@ -2,7 +2,8 @@ import { createHash } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-const NOT_NEEDED_OFFLINE = /^(metadata\.json|sw\.js)$/;
+const NOT_NEEDED_OFFLINE =
+  /^(metadata\.json|sw\.js)$|\/sentry-|\/expo-router\/assets\//;
 
 /** Writes `sw.js`: the worker's source, headed by this build's version and file list. */
 export function writeServiceWorker(dist, files) {

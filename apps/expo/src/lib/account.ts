@@ -15,12 +15,12 @@ async function fetchAccount(token: string): Promise<Account> {
   return data;
 }
 
-/** Starts a session from a new token. */
+/** Starts a session from a new token. If `/me` is lost, the token is kept and `AccountGate` asks again. */
 export async function signIn(
   token: string,
   campaignId: string | null = null,
 ): Promise<void> {
-  setSession(token, await fetchAccount(token), campaignId);
+  setSession(token, await fetchAccount(token).catch(() => null), campaignId);
 }
 
 /** Reads `/me` again, after anything that changes a name, role, appearance or membership. */

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import type { TextStyle } from "react-native";
+import icons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf";
 import sans from "@fontsource/albert-sans/files/albert-sans-latin-400-normal.woff2";
 import sansStrong from "@fontsource/albert-sans/files/albert-sans-latin-600-normal.woff2";
 import displayItalic from "@fontsource/ibm-plex-serif/files/ibm-plex-serif-latin-700-italic.woff2";
@@ -36,6 +37,7 @@ const FACES: [family: string, url: string, FontFaceDescriptors][] = [
   ["IBM Plex Serif", display, { weight: "700" }],
   ["IBM Plex Serif", displayItalic, { weight: "700", style: "italic" }],
   ["Inria Serif", heading, { weight: "700" }],
+  ["Feather", icons, { display: "block" }],
 ];
 
 /** Never waits: a face is fetched once text needs it, and system type stands in until then. */
@@ -43,7 +45,7 @@ export function useTypefaces(): boolean {
   useEffect(() => {
     for (const [family, url, traits] of FACES) {
       document.fonts.add(
-        new FontFace(family, `url("${url}")`, { ...traits, display: "swap" }),
+        new FontFace(family, `url("${url}")`, { display: "swap", ...traits }),
       );
     }
   }, []);

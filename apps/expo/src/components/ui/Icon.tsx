@@ -1,11 +1,11 @@
 // A thin line icon from Feather. Always decorative: whatever holds it carries the name.
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import Feather from "@expo/vector-icons/Feather";
 
+import { Glyph } from "~/platform/Glyph";
 import { palette } from "~/styles";
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -20,7 +20,7 @@ export function Icon({
 }: IconProps): ReactElement {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Feather
+      <Glyph
         name={name}
         size={size}
         color={color}

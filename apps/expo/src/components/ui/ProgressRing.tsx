@@ -1,8 +1,8 @@
 // Progress as a ring around its percentage.
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 
+import { Circle, Svg } from "~/platform/svg";
 import { palette } from "~/styles";
 import type { ProgressProps } from "./progress";
 import { percentOf, progressRole } from "./progress";

@@ -15,7 +15,7 @@ import {
   Row,
   Text,
 } from "~/components/ui";
-import { errorMessage, rest } from "~/lib/api";
+import { api, errorMessage } from "~/lib/api";
 import type { Account } from "~/lib/session";
 import { palette } from "~/styles";
 import { openCampaign, openNewCampaign } from "./open-campaign";
@@ -30,10 +30,7 @@ export function CampaignChoices({
   const { memberships, mayCreateCampaigns } = account;
   const sample = useMutation({
     mutationFn: async () =>
-      openNewCampaign(
-        (await rest.post<{ campaignId: string }>("/sample/open", {})).data
-          .campaignId,
-      ),
+      openNewCampaign((await api.sample.open.mutate()).campaignId),
   });
   const isNew = memberships.length === 0;
   return (

@@ -6,15 +6,11 @@ import { router, useLocalSearchParams } from "expo-router";
 
 import { EmptyState, Loading, Screen } from "~/components/ui";
 import { signIn } from "~/lib/account";
-import { errorMessage, rest } from "~/lib/api";
+import { api, errorMessage } from "~/lib/api";
 import { useSession } from "~/lib/session";
 
 async function openSample(key: string): Promise<void> {
-  const { token, campaignId } = (
-    await rest.post<{ token: string; campaignId: string }>("/sample/start", {
-      key,
-    })
-  ).data;
+  const { token, campaignId } = await api.sample.start.mutate({ key });
   await signIn(token, campaignId);
   router.replace("/map");
 }

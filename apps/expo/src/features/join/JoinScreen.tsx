@@ -28,7 +28,7 @@ export function JoinScreen(): ReactElement {
   const { details, refusal } = useInvite(isReady ? invite : null);
 
   if (newServer) return <TrustServerStep origin={newServer} />;
-  if (step === "location" && session.member) return <LocationStep />;
+  if (step === "location" && session.token) return <LocationStep />;
   if (!invite || !isReady || refusal || step === "code")
     return <CodeStep previous={invite} refusal={refusal} onInvite={go} />;
   return (

@@ -1,7 +1,8 @@
 // The tab screens, with the bottom tabs under them on a phone.
 import type { ReactElement } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { Slot, usePathname } from "expo-router";
+import { router, Slot, usePathname } from "expo-router";
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -10,14 +11,19 @@ import {
 import { useIsWide } from "~/components/ui";
 import { useMember } from "~/lib/session";
 import { palette } from "~/styles";
-import { isAt, tabsFor } from "./destinations";
+import { isAt, mayOpen, tabsFor } from "./destinations";
 import { NavLink } from "./NavLink";
 
 export function TabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const pathname = usePathname();
-  const { tabs } = tabsFor(useMember().role);
+  const { role } = useMember();
+  const isForbidden = !mayOpen(role, pathname);
+  useEffect(() => {
+    if (isForbidden) router.replace("/");
+  }, [isForbidden]);
+  const { tabs } = tabsFor(role);
   const current = tabs.find((tab) => isAt(tab, pathname)) ?? tabs.at(-1);
   return (
     <View style={styles.fill}>

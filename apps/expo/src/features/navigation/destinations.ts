@@ -64,3 +64,11 @@ export function tabsFor(role: Role): {
 export function isAt({ path }: Destination, pathname: string): boolean {
   return pathname === path || pathname.startsWith(`${path}/`);
 }
+
+/** False for a destination that this role does not have. */
+export function mayOpen(role: Role, pathname: string): boolean {
+  return (
+    DESTINATIONS.find(({ path }) => path === pathname)?.roles?.includes(role) ??
+    true
+  );
+}

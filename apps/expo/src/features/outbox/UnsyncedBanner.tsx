@@ -1,9 +1,11 @@
 // A strip above every signed-in screen while captures wait or were refused.
 import type { ReactElement } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { router } from "expo-router";
 
 import { Icon, Text, Touchable } from "~/components/ui";
+import { deviceStore } from "~/lib/device-store";
 import { useDebounced } from "~/lib/use-debounced";
 import { palette, space, tint, TOUCH_SIZE } from "~/styles";
 import { useSyncStatus } from "./hooks";
@@ -11,16 +13,28 @@ import { syncNow } from "./sync";
 
 // A healthy upload ends sooner, so the screen does not jump after every call.
 const PATIENCE_MS = 3000;
+const REFUSALS_SEEN = "refusals-seen";
 
 export function UnsyncedBanner(): ReactElement | null {
   const { pending, refused, isStalled } = useSyncStatus();
   const isSlow = useDebounced(pending > 0, PATIENCE_MS);
   const isWaiting = pending > 0 && (isStalled || isSlow);
-  if (!isWaiting && refused === 0) return null;
+  // Refused captures stay listed in Profile, but are announced only until they have been looked at.
+  const [refusalsSeen, setRefusalsSeen] = useState(
+    () => deviceStore.get<number>(REFUSALS_SEEN) ?? 0,
+  );
+  useEffect(() => {
+    deviceStore.set(REFUSALS_SEEN, refusalsSeen || null);
+  }, [refusalsSeen]);
+  if (!isWaiting && (refused === 0 || refused === refusalsSeen)) return null;
+  const showRefusals = () => {
+    setRefusalsSeen(refused);
+    router.navigate("/profile");
+  };
   return (
     <View role="status">
       <Touchable
-        onPress={isWaiting ? syncNow : () => router.navigate("/profile")}
+        onPress={isWaiting ? syncNow : showRefusals}
         style={styles.strip}
       >
         <Icon

@@ -2,8 +2,10 @@
 import type { ReactElement } from "react";
 
 import { Sheet, Text, toast } from "~/components/ui";
-import { signIn } from "~/lib/account";
-import { useSession } from "~/lib/session";
+import { syncNow } from "~/features/outbox";
+import { ACCOUNT_QUERY } from "~/lib/account";
+import { queryClient } from "~/lib/api";
+import { setSession, useSession } from "~/lib/session";
 import { EmailCodeForm } from "./EmailCodeForm";
 
 export function AddEmailSheet({
@@ -14,7 +16,10 @@ export function AddEmailSheet({
   onClose: () => void;
 }): ReactElement {
   async function adopt(token: string) {
-    await signIn(token, useSession.getState().campaignId);
+    // At once, because the old token has just stopped working.
+    const { account, campaignId } = useSession.getState();
+    setSession(token, account, campaignId);
+    await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY.queryKey });
     onClose();
     toast("Email added. You can now sign in on any device.");
   }
@@ -23,7 +28,12 @@ export function AddEmailSheet({
       <Text tone="muted">
         Sign in with it on any phone or computer, and your work will be there.
       </Text>
-      <EmailCodeForm submitLabel="Add email" onToken={adopt} />
+      {/* Adding an email can merge this member into another, so their captures go first. */}
+      <EmailCodeForm
+        submitLabel="Add email"
+        beforeVerifying={syncNow}
+        onToken={adopt}
+      />
     </Sheet>
   );
 }

@@ -9,11 +9,13 @@ import { useServerOptions } from "~/lib/use-server-options";
 
 interface EmailCodeFormProps {
   submitLabel: string;
+  beforeVerifying?: () => Promise<void>;
   onToken: (token: string) => Promise<void>;
 }
 
 export function EmailCodeForm({
   submitLabel,
+  beforeVerifying,
   onToken,
 }: EmailCodeFormProps): ReactElement {
   const isInTerminal = useServerOptions().data?.codeDelivery === "terminal";
@@ -27,6 +29,7 @@ export function EmailCodeForm({
   });
   const verify = useMutation({
     mutationFn: async () => {
+      await beforeVerifying?.();
       const { data } = await rest.post<{ token: string }>("/auth/verify", {
         email: sentTo,
         code: code.replace(/\s/g, ""),

@@ -1,8 +1,8 @@
 // A few blocks of a town, with a walk half done.
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 
+import { Circle, G, Path, Rect, Svg } from "~/platform/svg";
 import { palette } from "~/styles";
 
 const COLUMNS = [30, 126, 222];
