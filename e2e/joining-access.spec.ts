@@ -34,10 +34,10 @@ async function tabToAndPress(page: Page, name: string): Promise<void> {
 
 for (const textSize of ["100%", "200%"]) {
   test(`Welcome, Join and Home pass axe and work by keyboard on a small phone, at ${textSize} text`, async ({
-    campaign,
     open,
+    server,
   }) => {
-    const { code } = await phoneBankInvite(campaign);
+    const { code } = await phoneBankInvite(server);
     const page = await open(null, "/", {
       viewport: { width: 360, height: 640 },
       reducedMotion: "reduce",

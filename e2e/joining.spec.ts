@@ -58,11 +58,10 @@ test("a reload at the name step keeps the code, and a lost reply on a single-use
 });
 
 test("an expired link and a wrong code each say which, and stay on the code step", async ({
-  campaign,
   open,
   server,
 }) => {
-  const { url } = await phoneBankInvite(campaign);
+  const { url } = await phoneBankInvite(server);
   server.setClock(new Date(Date.now() + 15 * 86_400_000));
   const page = await open(null, url);
   await expect(page.getByRole("alert")).toContainText("expired");
@@ -90,10 +89,10 @@ test("a removed volunteer loses the campaign, and its data leaves the device", a
 });
 
 test("after one visit the app opens offline, on routes that were never visited too", async ({
-  campaign,
   open,
+  server,
 }) => {
-  const { url } = await phoneBankInvite(campaign);
+  const { url } = await phoneBankInvite(server);
   const page = await open(null, url, { serviceWorkers: "allow" });
   await page.getByLabel("Your name").fill("Cher");
   await button(page, "Join").click();
@@ -105,7 +104,7 @@ test("after one visit the app opens offline, on routes that were never visited t
   await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByText(VOTER_NAME).first()).toBeVisible();
-  await page.goto(`${campaign.server.url}/app/`);
+  await page.goto(`${server.url}/app/`);
   await expect(page.getByRole("heading", { name: PHONE_BANK })).toBeVisible();
   await page.getByRole("link", { name: "Profile" }).click();
   await expect(button(page, "Sign out")).toBeVisible();

@@ -75,7 +75,7 @@ const config: ExpoConfig = {
     "expo-sqlite",
   ],
   extra: {
-    defaultServer: env.APP_SERVER_URL,
+    defaultServer: env.APP_SERVER_URL && new URL(env.APP_SERVER_URL).origin,
     hasGoogleMapsOnIos: Boolean(env.GOOGLE_MAPS_IOS_KEY),
   },
 };

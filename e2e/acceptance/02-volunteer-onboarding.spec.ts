@@ -7,10 +7,10 @@ import {
 
 // `npm run bench -- join` holds this same path to the clock.
 test("Check 2: a volunteer joins with a code and a name, and Home has their assignment", async ({
-  campaign,
   open,
+  server,
 }) => {
-  const { code } = await phoneBankInvite(campaign);
+  const { code } = await phoneBankInvite(server);
   const page = await open(null, "/");
   await page.getByRole("button", { name: "Join with code" }).click();
   await page

@@ -1,35 +1,20 @@
-import type { TestCampaign } from "@field/api/testing";
+import { newPhoneBank } from "@field/api/testing";
+import type { TestServer } from "@field/api/testing";
 
 export const PHONE_BANK = "Tuesday calls";
-/** Every invented voter's name ends this way. */
+/** Every invented voter's name has this form. */
 export const VOTER_NAME = /Test\d+ Voter/;
 
 export interface PhoneBankInvite {
   code: string;
   url: string;
-  assignmentId: string;
 }
 
-/** Opens a phone bank that may be worked at any hour, and makes the default invite, which carries it. */
+/** A new campaign with an open phone bank, and the default invite, which carries it. */
 export async function phoneBankInvite(
-  campaign: TestCampaign,
+  server: TestServer,
   voters = 20,
 ): Promise<PhoneBankInvite> {
-  const { admin } = campaign;
-  const listId = await campaign.addList(await campaign.addVoters(voters));
-  const script = await admin.ok<{ id: string }>("POST", "/scripts", {
-    title: "Hello",
-    body: "Hi, this is {callerName}.",
-    questions: [],
-  });
-  const { id } = await admin.ok<{ id: string }>("POST", "/phone-assignments", {
-    name: PHONE_BANK,
-    listId,
-    scriptId: script.id,
-    callingHours: null,
-  });
-  const { code, url } = await admin.ok<PhoneBankInvite>("POST", "/invites", {
-    role: "volunteer",
-  });
-  return { code, url, assignmentId: id };
+  const { campaign } = await newPhoneBank(voters, { name: PHONE_BANK }, server);
+  return campaign.admin.ok("POST", "/invites", { role: "volunteer" });
 }
