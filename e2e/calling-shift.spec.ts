@@ -41,7 +41,7 @@ for (const [size, viewport] of Object.entries({
       await expect(voter).toHaveText("Ida Example");
       await expect(page.getByText("Why next: Support score 99")).toBeVisible();
       await expect(
-        page.getByText("Voters will see your phone number."),
+        page.getByText("Voters will see your number."),
       ).toBeVisible();
       expect(await accessibilityFaults(page)).toEqual([]);
       await logMiss(page);
@@ -108,10 +108,10 @@ for (const [size, viewport] of Object.entries({
       await expect(voter).toHaveText("Ed Example");
       await press(page, "Recent calls");
       await page.getByRole("searchbox").fill("0177");
-      await expect(page.getByRole("button", { name: "Rang back" })).toHaveCount(
-        1,
-      );
-      await press(page, "Rang back");
+      await expect(
+        page.getByRole("button", { name: "They called back" }),
+      ).toHaveCount(1);
+      await press(page, "They called back");
       await expect(voter).toHaveText("Ida Example");
       await choose(page, "Talked");
       await press(page, "Save");
@@ -168,16 +168,14 @@ test("a computer offers a QR code, and the whole loop from the keyboard", async 
   await afterKeys(["s"], "Cy");
 
   expect(dialled).toHaveLength(1);
-  await expect
-    .poll(bank.results)
-    .toMatchObject([
-      {
-        name: "Ana",
-        quality: true,
-        notes: "Sunny 1s",
-        answers: { vote: "Yes" },
-      },
-    ]);
+  await expect.poll(bank.results).toMatchObject([
+    {
+      name: "Ana",
+      quality: true,
+      notes: "Sunny 1s",
+      answers: { vote: "Yes" },
+    },
+  ]);
 });
 
 test("a whole call fits 360 × 640 with text at twice the size", async ({

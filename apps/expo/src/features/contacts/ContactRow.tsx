@@ -37,13 +37,13 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
   return (
     <View style={[styles.row, quality && styles.quality]}>
       {quality && <QualityBadge />}
-      <Row wrap style={styles.summary}>
+      <Row wrap gap="xs">
         <Icon
           name={channel === "phone" ? "phone" : "home"}
           size={14}
           color={palette.muted}
         />
-        <Text variant="smallStrong">
+        <Text variant="smallStrong" style={styles.summary}>
           {joined(OUTCOME_WORDS[outcome], SUPPORT_WORDS[support ?? 0])}
         </Text>
         <Text variant="small" tone="muted">
@@ -71,7 +71,7 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: space.xs },
-  summary: { rowGap: 0 },
+  summary: { marginHorizontal: space.xs },
   quality: {
     padding: 12,
     borderRadius: corner.input,

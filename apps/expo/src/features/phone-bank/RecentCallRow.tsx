@@ -38,7 +38,7 @@ export function RecentCallRow({
           variant="secondary"
           compact
           icon="phone-incoming"
-          label="Rang back"
+          label="They called back"
           onPress={onRingBack}
         />
         <Button variant="link" compact label="Correct" onPress={onCorrect} />

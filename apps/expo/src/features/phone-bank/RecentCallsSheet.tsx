@@ -1,12 +1,14 @@
 // The caller's own calls, found by name or last digits when someone rings back.
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { Banner, Loading, SearchField, Sheet, Text } from "~/components/ui";
 import { useCaptures } from "~/features/outbox";
 import { trpc } from "~/lib/api";
 import { useDebounced } from "~/lib/use-debounced";
+import { space } from "~/styles";
 import { RecentCallRow } from "./RecentCallRow";
 import { correct, logRingBack } from "./session/reopen-call";
 import type { ShiftState, ShiftStore } from "./session/shift-store";
@@ -43,8 +45,9 @@ export function RecentCallsSheet({
   return (
     <Sheet
       title="Recent calls"
-      subtitle="Did someone ring back? Find them here."
+      subtitle="Did someone call you back? Find them here."
       onClose={onClose}
+      scroll={false}
     >
       <SearchField
         label="Name or last digits"
@@ -58,24 +61,31 @@ export function RecentCallsSheet({
           message="Can't reach the server, so only the calls on this device are shown."
         />
       )}
-      {calls.map((call) => (
-        <RecentCallRow
-          key={call.draft.results[0]?.id}
-          call={call}
-          onRingBack={reopen(logRingBack, call)}
-          onCorrect={reopen(correct, call)}
-        />
-      ))}
-      {calls.length === 0 &&
-        (older.isPending ? (
-          <Loading />
-        ) : (
-          <Text tone="muted">
-            {search
-              ? "None of your calls match that."
-              : "Calls that you log will appear here."}
-          </Text>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      >
+        {calls.map((call) => (
+          <RecentCallRow
+            key={call.draft.results[0]?.id}
+            call={call}
+            onRingBack={reopen(logRingBack, call)}
+            onCorrect={reopen(correct, call)}
+          />
         ))}
+        {calls.length === 0 &&
+          (older.isPending ? (
+            <Loading />
+          ) : (
+            <Text tone="muted">
+              {search
+                ? "None of your calls match that."
+                : "Calls that you log will appear here."}
+            </Text>
+          ))}
+      </ScrollView>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: space.md } });

@@ -21,7 +21,7 @@ export function TallyBar({ tally }: { tally: Tally | null }): ReactElement {
       style={!tally && styles.hidden}
       aria-hidden={!tally}
     >
-      <Row wrap spread style={styles.tight}>
+      <Row wrap spread gap="xs">
         <Text variant="smallStrong">
           You: {counted(tally?.mine.dials ?? 0, "dial")} ·{" "}
           {counted(tally?.mine.conversations ?? 0, "conversation")}
@@ -49,5 +49,4 @@ export function TallyBar({ tally }: { tally: Tally | null }): ReactElement {
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-  tight: { rowGap: 0 },
 });

@@ -48,7 +48,7 @@ function QuestionInput({
         {label}
         {isMultiple && (
           <Text variant="small" tone="muted">
-            {"  Choose any"}
+            {"  Choose\u00A0any"}
           </Text>
         )}
       </Text>

@@ -9,8 +9,10 @@ import { placeCall } from "../session/place-call";
 
 export function CallButton({
   view: { call, state, store },
+  onCall,
 }: {
   view: CallView;
+  onCall?: () => void;
 }): ReactElement {
   return (
     <Button
@@ -18,7 +20,10 @@ export function CallButton({
       variant={call.draft ? "secondary" : "primary"}
       label={`Call ${formatPhone(call.phone)}`}
       busy={state.busy === "checking"}
-      onPress={() => placeCall(store)}
+      onPress={() => {
+        onCall?.();
+        return placeCall(store);
+      }}
     />
   );
 }

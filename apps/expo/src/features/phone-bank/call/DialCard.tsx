@@ -28,7 +28,7 @@ export function DialCard({ view }: { view: CallView }): ReactElement {
           <Text variant="small" tone="muted">
             {isClear
               ? "Scan with your phone's camera to dial, or:"
-              : "Press Call first, to check that this number may still be dialled."}
+              : "Press Call first, to check that this number may still be dialed."}
           </Text>
           <CallButton view={view} />
         </Column>

@@ -21,14 +21,14 @@ export function FirstCallHint({
     return null;
   const how = isWide
     ? "Dial from your phone, put it on speaker, and read the script here."
-    : "Tap Call, turn on the speaker, then switch back here for the script.";
+    : "Tap Call, turn on the speaker and come back here for the script.";
   const dismiss = () => {
     deviceStore.set(DISMISSED, true);
     setDismissed(true);
   };
   return (
     <Banner
-      message={`${how}\nVoters will see your phone number.`}
+      message={`${how}\nVoters will see your number.`}
       onDismiss={dismiss}
     />
   );

@@ -1,9 +1,16 @@
 // A call on a phone: everything to read scrolls, and the taps of a miss stay under the thumb.
 import type { ReactElement } from "react";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { Button, Card, Row, Screen, SectionLabel } from "~/components/ui";
+import {
+  Button,
+  Card,
+  Column,
+  Row,
+  Screen,
+  SectionLabel,
+} from "~/components/ui";
 import { MissingOutcome } from "../result/MissingOutcome";
 import { MoreOutcomes } from "../result/MoreOutcomes";
 import { OutcomeTiles } from "../result/OutcomeTiles";
@@ -32,6 +39,9 @@ export function NarrowCall({
   const scroller = useCallScroll(view, true);
   const { height } = useWindowDimensions();
   const [arePinned, setPinned] = useState(true);
+  const voterTop = useRef(0);
+  const makeRoomForScript = () =>
+    scroller.current?.scrollTo({ y: voterTop.current, animated: false });
   const buttons = call.draft ? (
     <>
       {arePinned && (
@@ -54,7 +64,7 @@ export function NarrowCall({
   ) : (
     // Call is never where Next was, so a double tap cannot dial the next voter.
     <>
-      <CallButton view={view} />
+      <CallButton view={view} onCall={makeRoomForScript} />
       <Row wrap spread>
         <SkipButton view={view} />
         <Button
@@ -78,15 +88,26 @@ export function NarrowCall({
         </>
       }
     >
-      {top}
+      <Column
+        onLayout={({ nativeEvent: { layout } }) =>
+          (voterTop.current = layout.y + layout.height)
+        }
+      >
+        {top}
+      </Column>
       <VoterCard view={view} withRedial />
+      {call.draft && !arePinned && (
+        <>
+          <OutcomeTiles view={view} />
+          <MoreOutcomes view={view} />
+        </>
+      )}
       <FirstCallHint view={view} />
       <ScriptCard key={call.phone} view={view} />
       {call.draft && (
         <Card>
           <SectionLabel>Result</SectionLabel>
-          {!arePinned && <OutcomeTiles view={view} />}
-          {!arePinned && <MoreOutcomes view={view} />}
+
           <ResultDetails view={view} />
         </Card>
       )}

@@ -7,7 +7,7 @@ import { fullName, nameCase } from "@field/rules/name-case";
 
 import type { IconName } from "~/components/ui";
 import { Badge, Button, Card, Column, Icon, Row, Text } from "~/components/ui";
-import { palette, textSize } from "~/styles";
+import { palette, space, textSize } from "~/styles";
 import type { CallView } from "../call-view";
 import { placeCall } from "../session/place-call";
 import { voterTime } from "../shift/voter-time";
@@ -16,7 +16,7 @@ import { WhoAnswered } from "./WhoAnswered";
 
 const REOPENED_WORDS = {
   correction: "Correcting a result",
-  ring_back: "They rang back",
+  ring_back: "They called you back",
 };
 
 function Fact({
@@ -27,7 +27,7 @@ function Fact({
   children: string;
 }): ReactElement {
   return (
-    <Row style={styles.shrink}>
+    <Row style={styles.fact}>
       <Icon name={icon} size={14} color={palette.link} />
       <Text variant="small" selectable style={styles.shrink}>
         {children}
@@ -90,15 +90,15 @@ export function VoterCard({
           />
         )}
       </Row>
-      <Column gap="xs">
-        <Row wrap gap="md" style={styles.facts}>
+      <Column gap="sm">
+        <Row wrap gap="xs">
           <Fact icon="phone">{formatPhone(call.phone)}</Fact>
           <Fact icon="clock">{`${voterTime(now, call.timeZone)} their time`}</Fact>
         </Row>
         {!call.reopened && call.why ? (
-          <Fact
-            icon={call.callBackAt ? "phone-incoming" : "trending-up"}
-          >{`Why next: ${call.why}`}</Fact>
+          <Text variant="caption" tone={call.callBackAt ? "caution" : "muted"}>
+            Why next: {call.why}
+          </Text>
         ) : null}
       </Column>
       {call.voters.length > 1 && <WhoAnswered view={view} />}
@@ -110,6 +110,6 @@ export function VoterCard({
 const styles = StyleSheet.create({
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   title: textSize(28, 34),
-  facts: { rowGap: 4 },
+  fact: { flexShrink: 1, gap: 6, marginRight: space.sm },
   shrink: { flexShrink: 1 },
 });

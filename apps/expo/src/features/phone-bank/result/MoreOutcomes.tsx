@@ -45,7 +45,7 @@ export function MoreOutcomes({
   return (
     <>
       <Button
-        variant="secondary"
+        variant={words ? "primary" : "secondary"}
         compact
         icon={words ? "check" : "more-horizontal"}
         label={words ?? "More"}

@@ -7,7 +7,6 @@ import { syncNow } from "~/features/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";
 import { useSession } from "~/lib/session";
 import { receiveClaim, releaseHolds } from "../shift/holds";
-import { NEW_SHIFT } from "../shift/shift";
 import type { ShiftStore } from "./shift-store";
 import { changeShift } from "./shift-store";
 
@@ -86,7 +85,9 @@ export async function refreshCalls(store: ShiftStore): Promise<void> {
         wait: null,
         failure: { message: errorMessage(error), isFinal },
       });
-      if (isFinal) changeShift(store, () => NEW_SHIFT);
+      // Voters leave the device with the access, except a call under way, whose result is still wanted.
+      if (isFinal)
+        changeShift(store, (shift) => ({ ...releaseHolds(shift), log: [] }));
     }
   });
 }

@@ -10,7 +10,7 @@ export const WAIT_WORDS: Record<
     icon: "clock",
     title: "Everyone left is resting",
     message:
-      "They were dialled recently or asked for a later call, so we leave them in peace for now.",
+      "They were dialed recently or asked for a later call, so we leave them in peace for now.",
   },
   outside_hours: {
     icon: "moon",
@@ -54,7 +54,7 @@ export const WAIT_WORDS: Record<
 export const REFUSAL_WORDS: Record<DialRefusal, string> = {
   taken: "Another caller has this number now.",
   outside_hours: "Calling hours have ended where this voter lives.",
-  resting: "This number was dialled a short while ago.",
+  resting: "This number was dialed a short while ago.",
   do_not_call: "This number is now on the do-not-call list.",
   left_queue: "This voter no longer needs a call.",
   paused: "Your organizer has paused this phone bank.",

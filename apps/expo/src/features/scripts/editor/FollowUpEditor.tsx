@@ -1,7 +1,7 @@
 // When a question is asked: always, or after certain answers to an earlier one.
 import type { ReactElement } from "react";
 
-import { Chip, ChipRow, Column, Select, Text } from "~/components/ui";
+import { Chip, ChipRow, Column, FieldFrame, Select } from "~/components/ui";
 import type { QuestionDraft } from "./script-draft";
 
 const ALWAYS = { value: "always", label: "Always" };
@@ -40,30 +40,29 @@ export function FollowUpEditor({
         }
       />
       {parent && followUp && (
-        <ChipRow label="Only if the answer is">
-          <Text variant="small" tone="muted">
-            Only if the answer is
-          </Text>
-          {parent.options.map((option, position) => {
-            const others = followUp.positions.filter(
-              (each) => each !== position,
-            );
-            const isChosen = others.length < followUp.positions.length;
-            return (
-              <Chip
-                key={position}
-                label={option || `Answer ${position + 1}`}
-                selected={isChosen}
-                onPress={() =>
-                  onChange({
-                    ...followUp,
-                    positions: isChosen ? others : [...others, position],
-                  })
-                }
-              />
-            );
-          })}
-        </ChipRow>
+        <FieldFrame label="Only if the answer is">
+          <ChipRow label="Only if the answer is">
+            {parent.options.map((option, position) => {
+              const others = followUp.positions.filter(
+                (each) => each !== position,
+              );
+              const isChosen = others.length < followUp.positions.length;
+              return (
+                <Chip
+                  key={position}
+                  label={option || `Answer ${position + 1}`}
+                  selected={isChosen}
+                  onPress={() =>
+                    onChange({
+                      ...followUp,
+                      positions: isChosen ? others : [...others, position],
+                    })
+                  }
+                />
+              );
+            })}
+          </ChipRow>
+        </FieldFrame>
       )}
     </Column>
   );

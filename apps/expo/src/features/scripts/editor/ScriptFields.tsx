@@ -39,7 +39,7 @@ export function ScriptFields({
       />
       <PassageField
         label="Opening"
-        hint="What to say first. Short sentences are easier to read aloud."
+        hint="Short sentences are easier to read aloud."
         lines={7}
         {...passage("body")}
       />
