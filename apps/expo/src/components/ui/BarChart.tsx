@@ -22,6 +22,8 @@ interface BarChartProps {
   /** The chart's name for screen readers. */
   label: string;
   bars: readonly Bar[];
+  /** What a full bar stands for. Left out: the largest value. */
+  total?: number;
   onPress?: (bar: Bar) => unknown;
   color?: string;
 }
@@ -29,10 +31,11 @@ interface BarChartProps {
 export function BarChart({
   label,
   bars,
+  total,
   onPress,
   color = palette.phone,
 }: BarChartProps): ReactElement {
-  const longest = Math.max(...bars.map((bar) => bar.value));
+  const longest = total ?? Math.max(...bars.map((bar) => bar.value));
   return (
     <View role="group" aria-label={label}>
       {bars.map((bar) => {

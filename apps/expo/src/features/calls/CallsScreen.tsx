@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import type { PhoneAssignmentSummary } from "@field/validators/phone";
+import type { PhoneStatus } from "@field/validators/phone-options";
 
 import {
   Button,
@@ -87,14 +88,14 @@ function Banks({ banks }: { banks: PhoneAssignmentSummary[] }): ReactElement {
         message="Make one from a saved list and a script. Callers then get the best voter to ring next."
       />
     );
-  const closed = banks.filter(({ status }) => status === "closed");
+  const having = (wanted: PhoneStatus) =>
+    banks.filter(({ status }) => status === wanted);
+  const closed = having("closed");
   return (
     <>
-      {banks
-        .filter(({ status }) => status !== "closed")
-        .map((bank) => (
-          <BankCard key={bank.id} bank={bank} />
-        ))}
+      {[...having("open"), ...having("paused")].map((bank) => (
+        <BankCard key={bank.id} bank={bank} />
+      ))}
       {closed.length > 0 && (
         <Section label="Closed">
           {closed.map((bank) => (

@@ -1,6 +1,7 @@
 // One conversation with its note in place, and who follows it up.
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { router } from "expo-router";
 
 import { formatPhone } from "@field/rules/format-phone";
 import { fullName } from "@field/rules/name-case";
@@ -10,7 +11,16 @@ import {
   SUPPORT_WORDS,
 } from "@field/rules/wording";
 
-import { Badge, Button, Card, Column, Row, Sheet, Text } from "~/components/ui";
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Sheet,
+  Text,
+} from "~/components/ui";
 import { QualityBadge } from "~/features/contacts";
 import { MemberPicker } from "~/features/member-picker";
 import { formatDateTime } from "~/lib/format";
@@ -39,14 +49,22 @@ export function ConversationCard({
       aria-label={name}
       accent={needsLanguage ? palette.caution : palette.good}
     >
-      <Column gap="none">
-        <Text variant="heading" level={2}>
-          {name}
-        </Text>
-        <Text variant="small" tone="muted" selectable>
-          {facts.filter(Boolean).join(" · ")}
-        </Text>
-      </Column>
+      <Row>
+        <Column fill gap="none">
+          <Text variant="heading" level={2}>
+            {name}
+          </Text>
+          <Text variant="small" tone="muted" selectable>
+            {facts.filter(Boolean).join(" · ")}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-right"
+          variant="plain"
+          label={`Open ${name}`}
+          onPress={() => router.push(`/voters/${conversation.voterId}`)}
+        />
+      </Row>
       {notes ? (
         <Text variant="large" selectable>
           “{notes}”

@@ -30,7 +30,7 @@ interface MemberPickerProps {
   /** At most one member. */
   single?: boolean;
   /** Why a member is included whatever is chosen here, if they are. */
-  alwaysIncluded?: (member: Member) => string | false;
+  alwaysIncluded?: (member: Member) => string | undefined;
 }
 
 export function MemberPicker(props: MemberPickerProps): ReactElement {
@@ -97,7 +97,7 @@ function MemberRows({
               key={member.id}
               role={single ? "radio" : "checkbox"}
               label={member.displayName}
-              hint={reason ? reason : undefined}
+              hint={reason}
               disabled={Boolean(reason)}
               checked={isChecked(member)}
               onChange={(checked) => (checked ? add : drop)([member.id])}

@@ -52,7 +52,8 @@ export function VanExport({
         <>
           <Text tone="muted">
             Each call goes into one file only, so uploading every file once adds
-            no duplicates. In VAN, choose My Voters and map the columns by hand.
+            no duplicates. In VAN, choose the database that the list came from
+            and map the columns by hand.
           </Text>
           {ready > 0 && (
             <Toggle

@@ -12,7 +12,7 @@ export function CallerPicker(props: {
       {...props}
       label="Callers"
       alwaysIncluded={(member) =>
-        member.joinsEveryPhoneBank && "Invited to every phone bank"
+        member.joinsEveryPhoneBank ? "Invited to every phone bank" : undefined
       }
     />
   );

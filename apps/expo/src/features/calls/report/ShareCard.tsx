@@ -33,7 +33,9 @@ export function ShareCard({
           {detail}
         </Text>
       </Column>
-      {total > 0 && bars.length > 0 && <BarChart label={title} bars={bars} />}
+      {total > 0 && bars.length > 0 && (
+        <BarChart label={title} bars={bars} total={total} />
+      )}
     </Card>
   );
 }

@@ -97,14 +97,12 @@ export function TrendChart({
             ];
           })}
         </Svg>
-        <Row style={points.length > FEWEST_SLOTS ? styles.ends : styles.each}>
-          {(points.length > FEWEST_SLOTS ? ends : points).map(
-            (point, place) => (
-              <Text key={place} variant="caption" tone="muted">
-                {point.label}
-              </Text>
-            ),
-          )}
+        <Row style={points.length > 2 ? styles.ends : styles.each}>
+          {ends.map((point, place) => (
+            <Text key={place} variant="caption" tone="muted">
+              {point.label}
+            </Text>
+          ))}
         </Row>
       </View>
     </View>
