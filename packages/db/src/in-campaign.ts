@@ -9,6 +9,8 @@ export interface CampaignScope extends Queries {
   now: Date;
   /** Notes voters whose filterable facts changed. They enter the change log with the commit. */
   touchVoters: (ordinals: Iterable<number>) => void;
+  /** Notes that the do-not-call list changed, so that the map reads it again. */
+  touchDoNotCall: () => void;
   afterCommit: (callback: () => void) => void;
 }
 
@@ -44,6 +46,7 @@ export async function inCampaign<Result>(
       await client.query(text);
   };
   const touched = new Set<number>();
+  let touchedDoNotCall = false;
   const callbacks: (() => void)[] = [];
   let result: Result;
   try {
@@ -61,10 +64,14 @@ export async function inCampaign<Result>(
       touchVoters: (ordinals) => {
         for (const ordinal of ordinals) touched.add(Number(ordinal));
       },
+      touchDoNotCall: () => {
+        touchedDoNotCall = true;
+      },
       afterCommit: (callback) => callbacks.push(callback),
     });
     // After a swallowed error, a bare commit would roll back and report success; any other statement fails.
     await run(
+      ...(touchedDoNotCall ? [countUp(campaignId, "do_not_call")] : []),
       touched.size ? appendChange(campaignId, touched) : "select",
       "commit",
     );
@@ -80,12 +87,18 @@ export async function inCampaign<Result>(
   return result;
 }
 
+function countUp(
+  campaignId: string,
+  name: "voter_change" | "do_not_call",
+): string {
+  return `insert into counter (campaign_id, name, value) values ('${campaignId}', '${name}', 1)
+    on conflict (campaign_id, name) do update set value = counter.value + 1 returning campaign_id, value`;
+}
+
 /** The counter's row lock orders commits, so a slow one is never skipped. Taken last, it is held only for the commit itself. */
 function appendChange(campaignId: string, ordinals: Set<number>): string {
   return `
-    with next as (
-      insert into counter (campaign_id, name, value) values ('${campaignId}', 'voter_change', 1)
-      on conflict (campaign_id, name) do update set value = counter.value + 1 returning campaign_id, value)
+    with next as (${countUp(campaignId, "voter_change")})
     insert into voter_change (campaign_id, version, ordinals)
     select campaign_id, value, '{${[...ordinals].join(",")}}' from next on conflict do nothing`;
 }

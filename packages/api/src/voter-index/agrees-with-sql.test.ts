@@ -245,7 +245,11 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
       { filters, withPrecincts: true },
     );
     expect(callableNumbers).toBe(
-      new Set(rows.flatMap(({ phone }) => phone ?? [])).size,
+      new Set(
+        rows.flatMap(({ phone, already_voted }) =>
+          phone && !already_voted ? phone : [],
+        ),
+      ).size,
     );
     const optionOf = (
       name,

@@ -22,6 +22,8 @@ export class ContactColumns {
   readonly quality = new FlagColumn();
   /** By question key: the options of the latest answer, as a JSON list. */
   readonly answers = new Map<string, ValueColumn<string>>();
+  /** By the voter who was called: numbers found disconnected, which are dead for everyone who shares them. */
+  readonly disconnected = new Map<number, number[]>();
   questions: SurveyQuestion[] = [];
   #capacity = 0;
 
@@ -49,6 +51,14 @@ export class ContactColumns {
       ordinal,
       attempts.some(({ quality }) => quality),
     );
+
+    const dead = attempts.filter(({ outcome }) => outcome === "disconnected");
+    if (dead.length === 0) this.disconnected.delete(ordinal);
+    else
+      this.disconnected.set(
+        ordinal,
+        dead.map(({ phone }) => Number(phone)),
+      );
 
     for (const { key } of this.questions) {
       const chosen = attempts

@@ -23,6 +23,7 @@ export interface Head {
   /** One past the highest ordinal. */
   ordinals: number;
   scriptVersions: number;
+  doNotCallVersion: number;
   layers: LayerHead[];
   lists: ListHead[];
 }
@@ -32,6 +33,7 @@ const counter = (name: string): string =>
 
 const HEAD = `
   select ${counter("voter_change")} as version, ${counter("voter_ordinal")} as ordinals,
+    ${counter("do_not_call")} as "doNotCallVersion",
     (select count(*) from script_version where campaign_id = $1) as "scriptVersions",
     (select coalesce(json_agg(json_build_object('id', id, 'number', number, 'name', name, 'kind', kind,
         'labelField', label_field, 'linkedTo', linked_to, 'fileId', file_id) order by number), '[]')

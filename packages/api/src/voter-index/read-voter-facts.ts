@@ -7,6 +7,7 @@ export interface AttemptFacts {
   quality: boolean;
   answers: Record<string, string | string[]>;
   day: string;
+  phone: string | null;
 }
 
 export interface VoterFacts {
@@ -24,7 +25,8 @@ export interface VoterFacts {
   zipArea: string | null;
   precinct: string | null;
   district: string | null;
-  phone: string | null;
+  /** The main number, then any spares. */
+  phones: string[] | null;
   voteHistoryCount: number | null;
   supportScore: number | null;
   alreadyVoted: boolean;
@@ -40,11 +42,13 @@ const FACTS = `
       v.birth_year * 10000) as birth,
     v.gender, v.party, v.address, v.unit, v.building_key as "buildingKey", v.lat, v.lng,
     case when v.placement = 'zip' then coalesce(v.zip, 'Unknown') end as "zipArea",
-    v.precinct, v.district, v.phone, v.vote_history_count as "voteHistoryCount",
+    v.precinct, v.district, case when v.phone is not null then array_to_json(v.phone || v.spare_phones) end as phones,
+    v.vote_history_count as "voteHistoryCount",
     v.support_score as "supportScore", v.already_voted as "alreadyVoted", v.departed is not null as departed,
     (select json_agg(
         json_build_object('outcome', a.outcome, 'support', a.support, 'quality', a.quality,
-          'answers', a.answers, 'day', (a.captured_at at time zone v.time_zone)::date)
+          'answers', a.answers, 'phone', a.phone_dialled,
+          'day', (a.captured_at at time zone v.time_zone)::date)
         order by a.captured_at desc, a.synced_at desc, a.id)
       from attempt a where a.campaign_id = v.campaign_id and a.voter_id = v.id and a.stands) as attempts
   from voter v

@@ -33,6 +33,7 @@ export class VoterColumns {
   readonly voteHistoryCount = new ValueColumn<number>();
   readonly supportScore = new ValueColumn<number>();
   readonly door = new SharedColumn();
+  /** The first number that was not wrong for them, or disconnected when they were called. */
   readonly phone = new SharedColumn();
 
   grow(capacity: number): void {
@@ -70,7 +71,7 @@ export class VoterColumns {
     this.lng[ordinal] = facts.lng;
     this.departed.set(ordinal, facts.departed);
     this.alreadyVoted.set(ordinal, facts.alreadyVoted);
-    this.hasPhone.set(ordinal, facts.phone !== null);
+    this.hasPhone.set(ordinal, facts.phones !== null);
     this.firstName.set(ordinal, facts.firstName);
     this.lastName.set(ordinal, facts.lastName);
     this.street.set(ordinal, street ?? facts.address);
@@ -79,8 +80,20 @@ export class VoterColumns {
     this.voteHistoryCount.set(ordinal, facts.voteHistoryCount);
     this.supportScore.set(ordinal, facts.supportScore);
     this.door.set(ordinal, facts.zipArea === null ? doorKey(facts) : null);
-    this.phone.set(ordinal, facts.phone === null ? null : Number(facts.phone));
+    this.phone.set(ordinal, numberToCall(facts));
   }
+}
+
+function numberToCall({ phones, attempts }: VoterFacts): number | null {
+  const good = phones?.find(
+    (number) =>
+      !attempts?.some(
+        ({ phone, outcome }) =>
+          phone === number &&
+          (outcome === "wrong_number" || outcome === "disconnected"),
+      ),
+  );
+  return good ? Number(good) : null;
 }
 
 /** A 52-bit hash: among a million doors, two collide about once in ten thousand campaigns. */

@@ -9,6 +9,7 @@ import { ContactColumns } from "./contact-columns";
 import { layerGeometry } from "./layer-geometry";
 import { PlacedLayer } from "./placed-layer";
 import { readChanges } from "./read-changes";
+import { readDoNotCall } from "./read-do-not-call";
 import type { LayerHead, ListHead } from "./read-head";
 import { readHead } from "./read-head";
 import { readListOrdinals } from "./read-list-ordinals";
@@ -33,11 +34,13 @@ export class VoterIndex {
   readonly contacts = new ContactColumns();
   layers: PlacedLayer[] = [];
   lists: IndexedList[] = [];
+  doNotCall: number[] = [];
   capacity = 0;
   /** The change-log version at which a voter last came, went or moved. */
   movedAt = 0;
   #version: number | null = null;
   #scriptVersions = 0;
+  #doNotCallVersion: number | null = null;
 
   constructor(readonly transact: Transact) {}
 
@@ -49,15 +52,22 @@ export class VoterIndex {
       this.contacts.questions = await this.#read(readQuestions);
       this.#scriptVersions = head.scriptVersions;
     }
+    if (head.doNotCallVersion !== this.#doNotCallVersion) {
+      this.doNotCall = await this.#read(readDoNotCall);
+      this.#doNotCallVersion = head.doNotCallVersion;
+    }
     this.#keepLayers(head.layers);
 
     const after = this.#version;
     if (head.version !== after) {
+      const logged =
+        after === null
+          ? null
+          : await this.#read((scope) =>
+              readChanges(scope, after, head.version),
+            );
       const changed =
-        (after !== null &&
-          (await this.#read((scope) =>
-            readChanges(scope, after, head.version),
-          ))) ||
+        logged ??
         Array.from({ length: head.ordinals }, (_, ordinal) => ordinal);
       for (let from = 0; from < changed.length; from += VOTERS_PER_READ) {
         await this.#reload(

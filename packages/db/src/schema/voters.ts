@@ -84,7 +84,9 @@ export const counter = pgTable(
   "counter",
   {
     campaignId: uuid().notNull(),
-    name: text({ enum: ["voter_ordinal", "voter_change", "layer"] }).notNull(),
+    name: text({
+      enum: ["voter_ordinal", "voter_change", "layer", "do_not_call"],
+    }).notNull(),
     value: bigint({ mode: "number" }).notNull(),
   },
   (table) => keyedByCampaign(table, table.name),

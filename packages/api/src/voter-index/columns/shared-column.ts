@@ -1,5 +1,5 @@
 import type { Bitset } from "./bitset";
-import { countBits, emptyBitset, lowestOrdinal } from "./bitset";
+import { countBits, emptyBitset, lowestOrdinal, setBit } from "./bitset";
 import { resized } from "./resized";
 
 const MAX_LOAD = 0.75;
@@ -29,7 +29,7 @@ export class SharedColumn {
   }
 
   /** How many different ones the voters have, other than those left out. */
-  countDistinct(voters: Bitset, leftOut: Iterable<number> = []): number {
+  countDistinct(voters: Bitset, leftOut: number[][] = []): number {
     const { ids } = this;
     const seen = emptyBitset(this.#nextId);
     for (let at = 0; at < voters.length; at++) {
@@ -38,10 +38,9 @@ export class SharedColumn {
         seen[id >>> 5]! |= 1 << id;
       }
     }
-    seen[0]! &= ~1;
-    for (const key of leftOut) {
-      const id = this.#idOf(key);
-      seen[id >>> 5]! &= ~(1 << id);
+    setBit(seen, 0, false);
+    for (const keys of leftOut) {
+      for (const key of keys) setBit(seen, this.#idOf(key), false);
     }
     return countBits(seen);
   }

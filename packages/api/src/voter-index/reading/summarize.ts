@@ -27,7 +27,10 @@ export function summarize(
   return {
     count,
     doors: voters.door.countDistinct(stillHere),
-    callableNumbers: voters.phone.countDistinct(stillHere),
+    callableNumbers: voters.phone.countDistinct(
+      without(stillHere, voters.alreadyVoted.bits),
+      [index.doNotCall, ...index.contacts.disconnected.values()],
+    ),
     charts: {
       parties: withUnknown(countValues(voters.party, matching)),
       age: withUnknown(countBands(evaluation, "age", matching)),
