@@ -16,6 +16,9 @@ export type AreaFinder = (lng: number, lat: number) => number;
 
 const MAX_BANDS = 512;
 const MAX_GRID_SIDE = 512;
+const MANY_CORNERS = 64;
+const CELLS_PER_SIDE = 64;
+const [INSIDE, OUTSIDE, NEAR_EDGE] = [1, 2, 3];
 
 /** Cuts a span into equal slots, and gives the slot of a value within the span. */
 function slotFinder(
@@ -48,8 +51,7 @@ function polygonTest(rings: Position[][]): PointTest {
     });
   }
 
-  return (lng, lat) => {
-    if (!boundsContain(bounds, lng, lat)) return false;
+  const crossesOddly: PointTest = (lng, lat) => {
     const edges = bands[bandOf(lat)]!;
     let inside = false;
     for (let at = 0; at < edges.length; at += 4) {
@@ -59,6 +61,40 @@ function polygonTest(rings: Position[][]): PointTest {
       if (lng < crossing) inside = !inside;
     }
     return inside;
+  };
+  const test =
+    points.length < MANY_CORNERS
+      ? crossesOddly
+      : rememberByCell(rings, bounds, crossesOddly);
+  return (lng, lat) => boundsContain(bounds, lng, lat) && test(lng, lat);
+}
+
+/** Every point of a grid cell that no edge comes near has the same answer, so only the first is tested. */
+function rememberByCell(
+  rings: Position[][],
+  [west, south, east, north]: Bounds,
+  test: PointTest,
+): PointTest {
+  const columnOf = slotFinder(west, east, CELLS_PER_SIDE);
+  const rowOf = slotFinder(south, north, CELLS_PER_SIDE);
+  const cells = new Uint8Array(CELLS_PER_SIDE ** 2);
+  for (const ring of rings) {
+    ring.forEach((from, at) => {
+      const edge = boundsOfPoints([from, ring[(at + 1) % ring.length]!]);
+      for (let row = rowOf(edge[1]); row <= rowOf(edge[3]); row++) {
+        const start = row * CELLS_PER_SIDE;
+        cells.fill(
+          NEAR_EDGE,
+          start + columnOf(edge[0]),
+          start + columnOf(edge[2]) + 1,
+        );
+      }
+    });
+  }
+  return (lng, lat) => {
+    const cell = rowOf(lat) * CELLS_PER_SIDE + columnOf(lng);
+    if (cells[cell] === NEAR_EDGE) return test(lng, lat);
+    return (cells[cell] ||= test(lng, lat) ? INSIDE : OUTSIDE) === INSIDE;
   };
 }
 

@@ -13,9 +13,10 @@ const ISSUES = ["Housing", "Schools", "Transit"];
 const PRECINCTS = Array.from({ length: 300 }, (_, at) => String(at));
 
 function star(random, lng, lat, reach) {
-  const ring = Array.from({ length: 12 }, (_, at) => {
+  const corners = lng < -86.8 ? 12 : 150;
+  const ring = Array.from({ length: corners }, (_, at) => {
     const [angle, radius] = [
-      (at * Math.PI) / 6,
+      (2 * at * Math.PI) / corners,
       reach * (0.5 + random.next() / 2),
     ];
     return [lng + radius * Math.cos(angle), lat + radius * Math.sin(angle)];

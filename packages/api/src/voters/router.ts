@@ -12,7 +12,6 @@ import {
 
 import { memberProcedure, rest, router } from "../trpc";
 import {
-  countBits,
   countByArea,
   findLayer,
   householdDots,
@@ -32,8 +31,8 @@ export const votersRouter = router({
     .meta(rest("POST", "/voters/count"))
     .input(countVotersSchema)
     .query(({ ctx, input: { filters, layerId } }) =>
-      withFilters(ctx, filters, ({ index, matching, lifting }): VoterCount => ({
-        count: countBits(matching),
+      withFilters(ctx, filters, ({ index, count, lifting }): VoterCount => ({
+        count,
         byArea: layerId
           ? countByArea(findLayer(index, layerId), lifting("selection"))
           : undefined,

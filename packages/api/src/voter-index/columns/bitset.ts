@@ -24,8 +24,15 @@ export function setBit(set: Bitset, ordinal: number, on: boolean): void {
 }
 
 export function both(a: Bitset, b: Bitset): Bitset {
-  const result = new Int32Array(a.length);
-  for (let at = 0; at < a.length; at++) result[at] = a[at]! & b[at]!;
+  return allOf([a, b]);
+}
+
+export function allOf([first, ...others]: [Bitset, ...Bitset[]]): Bitset {
+  if (others.length === 0) return first;
+  const result = first.slice();
+  for (const other of others) {
+    for (let at = 0; at < result.length; at++) result[at]! &= other[at]!;
+  }
   return result;
 }
 
@@ -56,9 +63,16 @@ export function countBits(set: Bitset): number {
   return countBoth(set, set);
 }
 
+/** A quick guess, from the lowest bit of every seventh word. */
+export function isMostlyFull(set: Bitset): boolean {
+  let balance = 0;
+  for (let at = 0; at < set.length; at += 7) balance += set[at]! & 1 ? 1 : -1;
+  return balance > 0;
+}
+
 /** The ordinal of the lowest bit of the set's word `at`. */
 export function lowestOrdinal(at: number, word: number): number {
-  return at * 32 + 31 - Math.clz32(word & -word);
+  return (at << 5) | (31 ^ Math.clz32(word & ~(word - 1)));
 }
 
 /** In ascending order. */

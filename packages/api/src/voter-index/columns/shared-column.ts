@@ -2,7 +2,7 @@ import type { Bitset } from "./bitset";
 import { countBits, emptyBitset, lowestOrdinal, setBit } from "./bitset";
 import { resized } from "./resized";
 
-const MAX_LOAD = 0.75;
+const MAX_LOAD = 0.8;
 
 /**
  * Something that a few voters share, such as a door or a phone number, known by a whole number under 2^53.
@@ -63,7 +63,7 @@ export class SharedColumn {
   #add(key: number): number {
     const id = this.#nextId++;
     if (id === this.#keys.length) {
-      this.#keys = resized(this.#keys, Math.ceil(id * 1.25));
+      this.#keys = resized(this.#keys, Math.ceil(id * 1.125));
       this.#slots = new Int32Array(Math.ceil(this.#keys.length / MAX_LOAD));
       for (let old = 1; old < id; old++) {
         this.#slots[this.#slotOf(this.#keys[old]!)] = old;

@@ -1,7 +1,13 @@
 import { LRUCache } from "lru-cache";
 
 import type { Bitset } from "./bitset";
-import { countBoth, emptyBitset, lowestOrdinal, setBit } from "./bitset";
+import {
+  countBoth,
+  emptyBitset,
+  isMostlyFull,
+  lowestOrdinal,
+  setBit,
+} from "./bitset";
 import { resized } from "./resized";
 
 type Codes = Uint8Array | Uint16Array | Int32Array;
@@ -11,7 +17,7 @@ interface View<Value> {
   bits: Bitset;
 }
 
-const MAX_VIEWS = 14;
+const MAX_VIEWS = 10;
 /** Up to this many values, a bitset for each counts faster than visiting the voters. */
 const FEW_VALUES = 8;
 
@@ -68,8 +74,13 @@ export class ValueColumn<Value extends string | number> {
     const bits = emptyBitset(codes.length);
     for (let at = 0; at < bits.length; at++) {
       let word = 0;
-      for (let bit = 0; bit < 32; bit++) {
-        word |= wanted[codes[at * 32 + bit]!]! << bit;
+      for (let bit = 0, from = at << 5; bit < 32; bit += 4, from += 4) {
+        word |=
+          (wanted[codes[from]!]! |
+            (wanted[codes[from + 1]!]! << 1) |
+            (wanted[codes[from + 2]!]! << 2) |
+            (wanted[codes[from + 3]!]! << 3)) <<
+          bit;
       }
       bits[at] = word;
     }
@@ -106,10 +117,19 @@ export class ValueColumn<Value extends string | number> {
     }
     const { codes } = this;
     const known = this.known();
-    const counts = new Int32Array(this.values.length);
+    // Where most voters are in the set, it is quicker to take away those who are not.
+    const most = isMostlyFull(voters);
+    const [flip, step] = most ? [-1, -1] : [0, 1];
+    const counts = most
+      ? Int32Array.from(this.#uses)
+      : new Int32Array(this.values.length);
     for (let at = 0; at < voters.length; at++) {
-      for (let word = voters[at]! & known[at]!; word !== 0; word &= word - 1) {
-        counts[codes[lowestOrdinal(at, word)]!]!++;
+      for (
+        let word = (voters[at]! ^ flip) & known[at]!;
+        word !== 0;
+        word &= word - 1
+      ) {
+        counts[codes[lowestOrdinal(at, word)]!]! += step;
       }
     }
     return this.#byValue(counts);

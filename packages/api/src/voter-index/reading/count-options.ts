@@ -63,22 +63,23 @@ function countListed<Value extends string | number>(
   return values.map((value) => ({ value, count: counts.get(value) ?? 0 }));
 }
 
-function countYesNo(set: Bitset, voters: Bitset): YesNoCount {
-  const yes = countBoth(voters, set);
-  return { yes, no: countBits(voters) - yes };
-}
-
 /** Counts each chip's options with that chip's own filter lifted. */
 export function countOptions(
   evaluation: Evaluation,
   withPrecincts: boolean,
 ): FilterOptions {
-  const { index, filters, lifting } = evaluation;
+  const { index, filters, lifting, matching, count } = evaluation;
   const { voters, contacts } = index;
   const bands = (filter: RangeFilter) =>
     countBands(evaluation, filter, lifting(filter));
+  const sizeOf = (set: Bitset): number =>
+    set === matching ? count : countBits(set);
+  const countYesNo = (set: Bitset, among: Bitset): YesNoCount => {
+    const yes = countBoth(among, set);
+    return { yes, no: sizeOf(among) - yes };
+  };
   const [couldBeIn, couldBeOut] = [lifting("inLists"), lifting("notInLists")];
-  const beforeExcluding = countBits(couldBeOut);
+  const beforeExcluding = sizeOf(couldBeOut);
 
   return {
     precincts: withPrecincts

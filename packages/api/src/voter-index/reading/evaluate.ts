@@ -1,7 +1,7 @@
 import type { Filters } from "@field/validators/filters";
 
 import type { Bitset } from "../columns/bitset";
-import { bitsetOf, both } from "../columns/bitset";
+import { allOf, bitsetOf, both, countBits } from "../columns/bitset";
 import type { VoterIndex } from "../voter-index";
 import type { ConditionName } from "./conditions";
 import { conditionsOf } from "./conditions";
@@ -12,8 +12,9 @@ export interface Evaluation {
   filters: Filters;
   now: Date;
   matching: Bitset;
-  /** Who would match if these filters were lifted. */
-  lifting: (...names: ConditionName[]) => Bitset;
+  count: number;
+  /** Who would match if this filter were lifted: `matching` itself, when it limits nothing. */
+  lifting: (name: ConditionName) => Bitset;
 }
 
 /** The one place where filters become voters, so that counts, shading, pages and lists agree. */
@@ -28,17 +29,20 @@ export function evaluate(
     ? both(active, bitsetOf(among, index.capacity))
     : active;
   const conditions = conditionsOf(index, filters, now);
-  const allBut = (names: ConditionName[]): Bitset =>
-    [...conditions]
-      .filter(([name]) => !names.includes(name))
-      .reduce((kept, [, set]) => both(kept, set), everyone);
-  const matching = allBut([]);
+  const allBut = (lifted?: ConditionName): Bitset =>
+    allOf([
+      everyone,
+      ...[...conditions].flatMap(([name, set]) =>
+        name === lifted ? [] : [set],
+      ),
+    ]);
+  const matching = allBut();
   return {
     index,
     filters,
     now,
     matching,
-    lifting: (...names) =>
-      names.some((name) => conditions.has(name)) ? allBut(names) : matching,
+    count: countBits(matching),
+    lifting: (name) => (conditions.has(name) ? allBut(name) : matching),
   };
 }

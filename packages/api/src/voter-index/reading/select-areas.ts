@@ -18,10 +18,13 @@ export function selectAreas(
   const tapped = areaLayers(index)
     .filter(({ info }) => areaIds.some((id) => id.startsWith(info.areaPrefix)))
     .map(({ column, idStart }) =>
-      column.select((value) => ids.has(idStart + value)),
+      column.view(`areas ${JSON.stringify(areaIds)}`, (value) =>
+        ids.has(idStart + value),
+      ),
     );
   const drawn = shapes.map((shape) => inShape(index, shape));
-  return [...tapped, ...drawn].reduce(either, emptyBitset(index.capacity));
+  const parts = [...tapped, ...drawn];
+  return parts.length > 0 ? parts.reduce(either) : emptyBitset(index.capacity);
 }
 
 /** The voters with a pin of their own within the bounds. A ZIP point says too little to count. */

@@ -1,6 +1,6 @@
 import type { OptionCount, VoterSummary } from "@field/validators/voters";
 
-import { countBits, without } from "../columns/bitset";
+import { without } from "../columns/bitset";
 import {
   countBands,
   countOptions,
@@ -13,9 +13,9 @@ export function summarize(
   evaluation: Evaluation,
   withPrecincts = false,
 ): VoterSummary {
-  const { index, matching } = evaluation;
-  const { voters } = index;
-  const count = countBits(matching);
+  const { index, filters, matching, count } = evaluation;
+  const { voters, contacts } = index;
+  const options = countOptions(evaluation, withPrecincts);
   const stillHere = without(matching, voters.departed.bits);
   const withUnknown = <Value>(
     bars: OptionCount<Value>[],
@@ -23,22 +23,33 @@ export function summarize(
     const unknown = bars.reduce((left, bar) => left - bar.count, count);
     return unknown > 0 ? [...bars, { value: null, count: unknown }] : bars;
   };
+  const bandChart = (filter: "age" | "supportScore") =>
+    withUnknown(
+      filters[filter]
+        ? countBands(evaluation, filter, matching)
+        : options[filter],
+    );
 
   return {
     count,
     doors: voters.door.countDistinct(stillHere),
     callableNumbers: voters.phone.countDistinct(
       without(stillHere, voters.alreadyVoted.bits),
-      [index.doNotCall, ...index.contacts.disconnected.values()],
+      [index.doNotCall, ...contacts.disconnected.values()],
     ),
+    // A chip that filters nothing has already counted its chart.
     charts: {
-      parties: withUnknown(countValues(voters.party, matching)),
-      age: withUnknown(countBands(evaluation, "age", matching)),
-      supportScore: withUnknown(
-        countBands(evaluation, "supportScore", matching),
+      parties: withUnknown(
+        filters.parties ? countValues(voters.party, matching) : options.parties,
       ),
-      statedSupport: withUnknown(countSupport(evaluation, matching)),
+      age: bandChart("age"),
+      supportScore: bandChart("supportScore"),
+      statedSupport: withUnknown(
+        filters.statedSupport
+          ? countSupport(evaluation, matching)
+          : options.statedSupport,
+      ),
     },
-    options: countOptions(evaluation, withPrecincts),
+    options,
   };
 }
