@@ -27,6 +27,7 @@ export async function blockNumbers(
      select count(*) as listed from do_not_call where campaign_id = $1 and phone = any ($2)`,
     [scope.campaignId, phones, source, note, memberId, scope.now],
   );
+  scope.touchDoNotCall();
   await refreshEntries(scope, { phones });
   return phones.length - counts!.listed;
 }
@@ -55,6 +56,7 @@ export async function removeNumber(
     [scope.campaignId, toE164(typed) ?? typed],
   );
   const { phone } = found(removed, "number");
+  scope.touchDoNotCall();
   await refreshEntries(scope, { phones: [phone] });
   await recordAction(
     scope,

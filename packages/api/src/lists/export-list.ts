@@ -10,7 +10,7 @@ import { readListOrdinals } from "../voter-index";
 import { readVoters } from "../voters";
 import { readList } from "./read-lists";
 
-const VOTERS_PER_PAGE = 2_000;
+const VOTERS_PER_PAGE = 1_000;
 
 /** The API's field names, so that the file maps itself when it is imported again. */
 const COLUMNS = [

@@ -15,6 +15,7 @@ export async function followDoNotCallResults(
   { added, withdrawn }: AttemptChanges,
 ): Promise<void> {
   const [asked, takenBack] = [requests(added), requests(withdrawn)];
+  if (asked.length + takenBack.length > 0) scope.touchDoNotCall();
   if (asked.length)
     await scope.sql(
       `insert into do_not_call (campaign_id, phone, source, member_id, created_at)

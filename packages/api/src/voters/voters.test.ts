@@ -106,6 +106,35 @@ test("three voters at two spellings of one address are one dot, and 412 and 412 
   ).toEqual({ households: [], tooMany: true });
 });
 
+test("callable numbers count a shared number once, and leave out blocked, wrong and dead ones", async () => {
+  const campaign = await newCampaign();
+  const [shared, wrong, spare, dead, voted] = [1, 2, 3, 4, 5].map(
+    (last) => `+1850555010${last}`,
+  );
+  const voters = await campaign.addVoters([
+    { phone: wrong, sparePhones: [spare] },
+    { phone: dead },
+    { phone: dead },
+    { phone: shared },
+    { phone: shared },
+    { phone: voted, alreadyVoted: true },
+    { phone: null },
+  ]);
+  const { trpc } = campaign.admin;
+  const callable = async () =>
+    (await trpc.voters.summary.query({})).callableNumbers;
+  expect(await callable()).toBe(3);
+  await addTestAttempts(campaign, [
+    { voter: voters[0], outcome: "wrong_number", phoneDialled: wrong },
+    { voter: voters[1], outcome: "disconnected", phoneDialled: dead },
+  ]);
+  expect(await callable()).toBe(2);
+  await trpc.doNotCall.add.mutate({ phone: spare });
+  expect(await callable()).toBe(1);
+  await trpc.doNotCall.remove.mutate({ phone: spare });
+  expect(await callable()).toBe(2);
+});
+
 test("search finds the start of any word of a name or address, without accents, or a phone's last digits", async () => {
   const { admin, addVoters } = await newCampaign();
   await addVoters([
