@@ -1,5 +1,6 @@
 import { nightlyBackupChore } from "../backups";
 import { abandonedUploadsChore, importJob } from "../imports";
+import { statisticsChore } from "../phone";
 import type { Chore, Job } from "./job";
 import { pruneChore, vacuumChore } from "./upkeep";
 
@@ -10,4 +11,5 @@ export const chores: Chore[] = [
   nightlyBackupChore,
   pruneChore,
   vacuumChore,
+  statisticsChore,
 ];

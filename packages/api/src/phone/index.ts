@@ -5,3 +5,4 @@ export { phoneWork } from "./phone-work";
 export { followVoters } from "./queue/follow-voters";
 export { inSlices } from "./queue/in-slices";
 export { refreshEntries } from "./queue/refresh-entries";
+export { statisticsChore } from "./statistics-chore";

@@ -45,13 +45,9 @@ export const phoneChannel: AttemptChannel = {
     const changed = [...changes.added, ...changes.withdrawn];
     // A correction is about an earlier call, so it leaves a present hold alone.
     const ended = numbersOf(changes.added.filter((each) => !each.supersedes));
-    if (ended.length)
-      await scope.prepared(
-        "delete from phone_hold where campaign_id = $1 and phone = any ($2) and member_id = $3",
-        [scope.campaignId, ended, member.id],
-      );
     await followDoNotCallResults(scope, member.id, changes);
     await refreshEntries(scope, {
+      ending: { memberId: member.id, phones: ended },
       phones: numbersOf(changed),
       ordinals: [
         ...changed.map(({ voterOrdinal }) => voterOrdinal),

@@ -3,6 +3,7 @@ import { PHONE_LIMITS } from "@field/validators/phone-options";
 
 import type { Membership } from "../../identify";
 import { releaseHolds } from "../queue/release-holds";
+import type { Holds } from "../queue/release-holds";
 import { minutesAfter, takeSeat } from "./take-seat";
 
 /** Frees the number for the other callers, and records no attempt. */
@@ -33,7 +34,7 @@ export async function skipCall(
 /** Ends a member's calling, in one assignment or in all, and frees what they hold. */
 export async function stopCalling(
   scope: CampaignScope,
-  holds: { memberId: string; assignmentId?: string; keepDialled?: boolean },
+  holds: Holds & { memberId: string },
 ): Promise<void> {
   await scope.prepared(
     `update phone_caller set active_until = least(active_until, $4)

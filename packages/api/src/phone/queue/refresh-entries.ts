@@ -9,10 +9,13 @@ interface Affected {
   assignmentId?: string;
   /** Everyone on these numbers, in every assignment. */
   phones?: string[];
+  /** Holds to end first. It saves the busiest path, a saved result, a round trip. */
+  ending?: { memberId: string; phones: string[] };
 }
 
 // Always in the same order, so that two transactions seldom wait on each other in a circle.
 const LOCK = `
+  with ended as (delete from phone_hold where campaign_id = $1 and phone = any ($5) and member_id = $6)
   select key.assignment_id as "assignmentId", key.ordinal from (
     select id as assignment_id, ordinal from phone_assignment, unnest($2::int[]) as ordinal
     where campaign_id = $1 and coalesce(id = $3, status <> 'closed')
@@ -27,7 +30,7 @@ const LOCK = `
 /** Brings the entries that a change can have affected up to date, and returns them. */
 export async function refreshEntries(
   scope: CampaignScope,
-  { ordinals = [], assignmentId, phones = [] }: Affected,
+  { ordinals = [], assignmentId, phones = [], ending }: Affected,
 ): Promise<EntryKey[]> {
   if (!ordinals.length && !phones.length) return [];
   const keys = await scope.prepared<EntryKey>(LOCK, [
@@ -35,6 +38,8 @@ export async function refreshEntries(
     ordinals,
     assignmentId,
     phones,
+    ending?.phones ?? [],
+    ending?.memberId,
   ]);
   await deriveEntries(scope, keys);
   return keys;

@@ -1,8 +1,11 @@
+import { and, eq, inArray, not } from "drizzle-orm";
+
 import type { CampaignScope } from "@field/db";
+import { phoneHold } from "@field/db/schema/phone";
 
 import { refreshEntries } from "./refresh-entries";
 
-interface Holds {
+export interface Holds {
   assignmentId?: string;
   memberId?: string;
   phones?: string[];
@@ -13,14 +16,19 @@ interface Holds {
 /** Frees the holds that match all that is given, and puts their voters back in every queue. */
 export async function releaseHolds(
   scope: CampaignScope,
-  { assignmentId, memberId, phones, keepDialled = false }: Holds,
+  { assignmentId, memberId, phones, keepDialled }: Holds,
 ): Promise<void> {
-  const freed = await scope.prepared<{ phone: string }>(
-    `delete from phone_hold
-     where campaign_id = $1 and coalesce(assignment_id = $2, true) and coalesce(member_id = $3, true)
-       and coalesce(phone = any ($4), true) and not ($5 and dialled)
-     returning phone`,
-    [scope.campaignId, assignmentId, memberId, phones, keepDialled],
-  );
+  const freed = await scope.db
+    .delete(phoneHold)
+    .where(
+      and(
+        eq(phoneHold.campaignId, scope.campaignId),
+        assignmentId ? eq(phoneHold.assignmentId, assignmentId) : undefined,
+        memberId ? eq(phoneHold.memberId, memberId) : undefined,
+        phones && inArray(phoneHold.phone, phones),
+        keepDialled ? not(phoneHold.dialled) : undefined,
+      ),
+    )
+    .returning({ phone: phoneHold.phone });
   await refreshEntries(scope, { phones: freed.map(({ phone }) => phone) });
 }
