@@ -35,6 +35,12 @@ const NUDGES = [0, 0.01, 0.03, 0.1].flatMap(
 let outlines: { counties: County[]; find: AreaFinder } | undefined;
 const countyByZip = new Map<string, County | null>();
 
+/** Louisiana has parishes. Alaska, the District, the territories and independent cities go by their bare names. */
+function kindOfCounty(fips: string): string {
+  if (fips.startsWith("22")) return " Parish";
+  return /^(02|11|[67]|(24|29|32)5|51[5-9])/.test(fips) ? "" : " County";
+}
+
 function loadOutlines(): NonNullable<typeof outlines> {
   const atlas = countyAtlas as unknown as Atlas;
   const read = (layer: "counties" | "states") =>
@@ -51,7 +57,7 @@ function loadOutlines(): NonNullable<typeof outlines> {
   return {
     counties: areas.map(({ id, properties }) => ({
       fips: String(id),
-      name: properties.name,
+      name: properties.name + kindOfCounty(String(id)),
       state: states.get(String(id).slice(0, 2)) ?? "",
     })),
     find: areaFinder(areas.map(({ geometry }) => geometry)),

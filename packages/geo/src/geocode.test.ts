@@ -102,7 +102,7 @@ describe("geocode", () => {
 it("finds the county of a ZIP on a barrier island", () => {
   expect(countyOfZip("33139")).toEqual({
     fips: "12086",
-    name: "Miami-Dade",
+    name: "Miami-Dade County",
     state: "Florida",
   });
 });

@@ -66,6 +66,8 @@ export interface ImportChoices {
   supportScale?: SupportScale;
   /** The elections that count towards vote history. Left out, the last four generals. */
   elections?: string[];
+  /** For a list of people who have voted, which has no column that says so. */
+  everyoneVoted?: boolean;
   keepOnly?: { column: string; values: string[] };
 }
 

@@ -14,6 +14,7 @@ const choicesSchema = z.strictObject({
   dateOrder: z.enum(DATE_ORDERS).optional(),
   supportScale: z.enum(SUPPORT_SCALES).optional(),
   elections: z.array(z.string().max(100)).max(200).optional(),
+  everyoneVoted: z.boolean().optional(),
   keepOnly: z
     .object({
       column,

@@ -3,8 +3,10 @@ export const TABLE_LIMITS = {
   fileBytes: 8 * 2 ** 30,
   unzippedBytes: 60e9,
   /** A workbook is read whole, unlike text. */
-  workbookBytes: 800e6,
+  workbookBytes: 300e6,
   /** A vote history file has a row for each vote. */
   rows: 300e6,
+  /** One after another. A spreadsheet can end in a million. */
+  emptyRows: 2e6,
   columns: 2_000,
 };

@@ -38,6 +38,7 @@ const OTHER_KINDS: [signature: string, advice: string][] = [
     "This is a picture, not a table. Choose a CSV, .xlsx or zip file.",
   ],
 ];
+const PIECE_BYTES = 32 * 1024;
 const TABLE_NAME =
   /^(?!__MACOSX)(.*\/)?[^./][^/]*\.(csv|tsv|tab|txt|psv|dat|xls|xlsx)$/i;
 
@@ -58,7 +59,7 @@ export async function withFileParts<Result>(
       {
         name: "",
         size: 0,
-        records: (onBytes) => textRecords(counting(all, onBytes)),
+        records: (onBytes) => textRecords(inPieces(all, onBytes)),
       },
     ]);
   }
@@ -100,7 +101,7 @@ async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
     records: (onBytes) =>
       /\.xlsx$/i.test(entry.fileName)
         ? zippedWorkbook(zip, entry, `${file}.xlsx`)
-        : textRecords(counting(memberBytes(zip, entry), onBytes)),
+        : textRecords(inPieces(memberBytes(zip, entry), onBytes)),
   }));
 }
 
@@ -127,13 +128,17 @@ async function* memberBytes(
   }
 }
 
-async function* counting(
+/** Small pieces let requests be served between them, and make progress smooth. */
+async function* inPieces(
   source: AsyncIterable<Uint8Array>,
   onBytes?: (count: number) => void,
 ): AsyncGenerator<Uint8Array> {
   for await (const chunk of source) {
-    onBytes?.(chunk.length);
-    yield chunk;
+    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
+      const piece = chunk.subarray(at, at + PIECE_BYTES);
+      onBytes?.(piece.length);
+      yield piece;
+    }
   }
 }
 

@@ -13,6 +13,8 @@ export interface TableStart {
   firstDataRow: number;
 }
 
+const MAX_NAME_LENGTH = 200;
+
 const filled = ({ cells }: TableRow): number => cells.filter(Boolean).length;
 const digits = (cell: string): number => cell.replace(/\D/g, "").length;
 const looksLikeValue = (cell: string): boolean =>
@@ -61,7 +63,8 @@ export function findHeader(head: TableRow[]): TableStart {
 
 function distinctNames(header: string[]): string[] {
   const taken = new Set<string>();
-  return header.map((cell, at) => {
+  return header.map((written, at) => {
+    const cell = written.slice(0, MAX_NAME_LENGTH);
     const name = !cell
       ? `Column ${at + 1}`
       : taken.has(cell)

@@ -59,16 +59,23 @@ describe("readTable", () => {
     async (encoding) => {
       const { cells } = await read(
         iconv.encode(
-          `name,zip\n${"Ana,32570\n".repeat(20_000)}Peñalver’s,32571`,
+          `name,zip\n${"Ana,32570\n".repeat(20_000)}Peñalver-Šimek,32571`,
           encoding,
         ),
       );
       expect([cells.length, cells.at(-1)]).toEqual([
         20_001,
-        ["Peñalver’s", "32571"],
+        ["Peñalver-Šimek", "32571"],
       ]);
     },
   );
+
+  it("undoes a word processor's punctuation and a spreadsheet's text marks", async () => {
+    expect(
+      (await read('name,zip,phone\n O’Mock–Faux\u00A0,="０２１３４",\'+1 850'))
+        .cells,
+    ).toEqual([["O'Mock-Faux", "02134", "+1 850"]]);
+  });
 
   it("keeps a stray quotation mark inside its own cell", async () => {
     expect((await read('name,zip\n"Bud" Lee,32570\nAna,32571')).cells).toEqual([
@@ -96,6 +103,7 @@ describe("readTable", () => {
   it.each([
     ["", /is empty/],
     ['name,zip\nAna,32570\n"Ben,32571\nCy,32572', /Row 3 never ends/],
+    [",".repeat(1e6), /Row 1 never ends/],
     ["%PDF-1.7", /is a PDF/],
     ["PK\x03\x04 cut short", /zip cannot be opened/],
     [zip({ "map.shp": "x" }), /holds no CSV/],

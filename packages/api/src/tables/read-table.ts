@@ -119,6 +119,7 @@ async function* numberedRows(
   part?: string,
 ): AsyncGenerator<TableRow[]> {
   let number = 0;
+  let lastFilled = 0;
   for await (const records of batches) {
     const rows: TableRow[] = [];
     for (const record of records) {
@@ -129,13 +130,18 @@ async function* numberedRows(
       );
       if (cells.some(Boolean)) rows.push({ number, cells, part });
     }
+    lastFilled = rows.at(-1)?.number ?? lastFilled;
+    checkLimit("emptyRows", number - lastFilled);
     if (rows.length > 0) yield rows;
   }
 }
 
 function cleanCell(cell: string): string {
   return cell
-    .normalize()
+    .replace(/ ?½/g, " 1/2")
+    .normalize("NFKC")
+    .replace(/[‘’]/g, "'")
+    .replace(/[\u2010-\u2015−]/g, "-")
     .replace(/[\s\p{Cc}\u200B]+/gu, " ")
     .trim()
     .replace(/^'(?=[=+\-@\d])|^="(.*)"$/, "$1");

@@ -14,6 +14,8 @@ const WORDS: Record<Limit, (limit: number) => string> = {
   workbookBytes: (limit) =>
     `is a workbook that unzips to over ${limit / 1e6} MB. Save it as CSV`,
   rows: (limit) => `has over ${limit / 1e6} million rows. Split it`,
+  emptyRows: (limit) =>
+    `has over ${limit / 1e6} million empty rows together. Remove them`,
   columns: (limit) =>
     `has over ${limit.toLocaleString("en-US")} columns. Remove some`,
 };

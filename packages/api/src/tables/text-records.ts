@@ -8,6 +8,8 @@ import { toUtf8 } from "./to-utf8";
 
 const SEPARATORS = [",", "\t", "|", ";"];
 const SAMPLE = { bytes: 64 * 1024, records: 30 };
+/** The widest vendor file has about a twentieth of this in a row. */
+const MAX_ROW_BYTES = 128 * 1024;
 const SEPARATOR_LINE = /^\uFEFF?"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
 
 const LENIENT: Options = {
@@ -15,7 +17,6 @@ const LENIENT: Options = {
   record_delimiter: ["\r\n", "\n", "\r"],
   relax_column_count: true,
   relax_quotes: true,
-  max_record_size: 1e6,
 };
 
 /** Every record of delimited text, empty ones too. A `SEP=` line is left out, as a spreadsheet does. */
@@ -37,8 +38,12 @@ export async function* textRecords(
     parser.on("end", resolve).on("error", resolve),
   );
 
+  let unfinishedBytes = 0;
   for await (const piece of all) {
     if (await new Promise((written) => parser.write(piece, written))) break;
+    unfinishedBytes = records.length > 0 ? 0 : unfinishedBytes + piece.length;
+    if (unfinishedBytes > MAX_ROW_BYTES)
+      throw brokenAt(parser.info.records + 1);
     yield records;
     records = [];
   }
@@ -51,7 +56,7 @@ export async function* textRecords(
   yield records;
 }
 
-function brokenAt(row: number, cause: CsvError): Error {
+function brokenAt(row: number, cause?: CsvError): Error {
   return unreadable(
     `Row ${row} never ends: it opens a quotation mark that is not closed, or this is not a table. Fix that row and try again.`,
     cause,

@@ -3,10 +3,9 @@ import iconv from "iconv-lite";
 
 import { lengthAtLeast, peek } from "./peek";
 
-const PIECE_BYTES = 32 * 1024;
 const SNIFF_BYTES = 512;
 
-/** UTF-8, UTF-16 or Windows-1252 as UTF-8, in pieces small enough to parse between requests. */
+/** UTF-8, UTF-16 or Windows-1252 as UTF-8. */
 export async function* toUtf8(
   source: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<Buffer> {
@@ -20,21 +19,15 @@ export async function* toUtf8(
   let carried: Buffer = Buffer.alloc(0);
 
   for await (const chunk of all) {
-    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
-      const piece = Buffer.concat([
-        carried,
-        chunk.subarray(at, at + PIECE_BYTES),
-      ]);
-      if (wide) {
-        yield Buffer.from(wide.write(piece));
-        continue;
-      }
-      // Cut after an ASCII byte, so that no character is split.
-      const end =
-        piece.findLastIndex((byte) => byte < 0x80) + 1 || piece.length;
-      carried = piece.subarray(end);
-      yield narrowToUtf8(piece.subarray(0, end));
+    const piece = Buffer.concat([carried, chunk]);
+    if (wide) {
+      yield Buffer.from(wide.write(piece));
+      continue;
     }
+    // Cut after an ASCII byte, so that no character is split.
+    const end = piece.findLastIndex((byte) => byte < 0x80) + 1 || piece.length;
+    carried = piece.subarray(end);
+    yield narrowToUtf8(piece.subarray(0, end));
   }
   yield wide ? Buffer.from(wide.end() ?? "") : narrowToUtf8(carried);
 }

@@ -37,7 +37,7 @@ export function readHome(cells: HomeCells): Home {
     address: addressCase(line),
     unit: normalizeUnit(unit) ? addressCase(unit) : null,
     city: nameCase(cells.city || town) || null,
-    state: (cells.state || state).toUpperCase() || null,
+    state: (cells.state || state).replaceAll(".", "").toUpperCase() || null,
     zip: readZip(cells.zip || zip),
   };
 }

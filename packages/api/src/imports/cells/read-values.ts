@@ -18,7 +18,7 @@ export function readNumber(cell: string): number | null {
     ? Number(
         cell
           .replace(",", ".")
-          .replace("−", "-")
+          .replace(/^\((.+)\)$|^(.+)-$/, "-$1$2")
           .replace(/ ?[%°]$/, ""),
       )
     : NaN;
@@ -48,6 +48,10 @@ export function readZip(cell: string): string | null {
   if (digits.length < 3 || digits.length > 9) return null;
   return digits.padStart(digits.length > 5 ? 9 : 5, "0").slice(0, 5);
 }
+
+/** An id, precinct or district as written, but for the ".0" that some tools add to whole numbers. */
+export const readCode = (cell: string): string =>
+  cell.endsWith(".0") ? cell.replace(/^(\d+)\.0$/, "$1") : cell;
 
 /** Equal for "07" and "7", and for "WAKE" and "Wake". */
 export const codeKey = (cell: string): string =>

@@ -5,7 +5,12 @@ import { electionColumns } from "../history/election-columns";
 import { headerlessNames, recognizeLayout } from "../layouts/recognize-layout";
 
 /** Thousands of rows of a narrow file, and still a hundred of the widest. */
-const SAMPLE = { cells: 60_000, minRows: 100 };
+const SAMPLE = {
+  cells: 60_000,
+  minRows: 100,
+  characters: 2e6,
+  cellLength: 2_000,
+};
 
 /** Reads the start of a file, to learn its layout and keep a sample for the questions and the preview. */
 export async function outlineFile(
@@ -16,12 +21,20 @@ export async function outlineFile(
     SAMPLE.minRows,
     Math.ceil(SAMPLE.cells / table.columns.length),
   );
-  const rows: string[][] = [];
+  const sample: string[][] = [];
+  let characters = 0;
+  const isFull = () =>
+    sample.length >= sampleRows || characters > SAMPLE.characters;
   for await (const batch of table.batches) {
-    for (const { cells } of batch) rows.push(cells);
-    if (rows.length > sampleRows) break;
+    for (const { cells } of batch) {
+      if (isFull()) break;
+      sample.push(
+        cells.map((cell) => (cell.length > SAMPLE.cellLength ? "" : cell)),
+      );
+      characters += cells.join().length;
+    }
+    if (isFull()) break;
   }
-  const sample = rows.slice(0, sampleRows);
 
   const columns =
     (!table.hasHeader && headerlessNames(table.columns.length, sample)) ||
@@ -46,7 +59,7 @@ export async function outlineFile(
         thisYear,
       ),
       otherParts: table.otherParts.filter((name) => name !== mapName),
-      sampleIsWhole: rows.length <= sampleRows,
+      sampleIsWhole: !isFull(),
     },
   };
 }

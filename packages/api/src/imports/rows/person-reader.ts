@@ -14,9 +14,14 @@ import { birthFromAge, readBirth } from "../cells/read-birth";
 import { readHome } from "../cells/read-home";
 import { readName } from "../cells/read-name";
 import { readPhones } from "../cells/read-phones";
-import { readFlag, readNumber, readScore } from "../cells/read-values";
+import {
+  readCode,
+  readFlag,
+  readNumber,
+  readScore,
+} from "../cells/read-values";
 import { electionMarkReader, hasElections } from "../history/election-marks";
-import { headerKey } from "../layouts/recognize-layout";
+import { headerKey, layoutById } from "../layouts/recognize-layout";
 import type { Person, Voter } from "./person";
 import { readLeftOut } from "./read-left-out";
 import type { RowPlan } from "./row-plan";
@@ -34,10 +39,16 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
     dateOrder = "month_first",
     supportScale = "percent",
     elections,
+    everyoneVoted,
   } = plan.choices;
   const idKind =
     ID_KINDS[headerKey(plan.mapping.externalId?.[0] ?? "")] ?? null;
   const birthOn = remember((cell) => readBirth(cell, dateOrder, thisYear));
+  const partyOf = (cell: string, state: string | null): string | null => {
+    // A vendor passes on New York's own codes, where IND is a party.
+    const own = (state === "NY" ? layoutById("ny") : layout)?.parties;
+    return own?.[cell.toUpperCase()] ?? normalizeParty(cell);
+  };
   const chosen = new Set(elections);
   const marksOf =
     hasElections(plan) && chosen.size > 0 ? electionMarkReader(plan) : null;
@@ -96,14 +107,11 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
             ? matchKey(name, address, home.unit, point)
             : null,
         gender: normalizeGender(cell("gender")),
-        party:
-          (plan.mapping.party &&
-            layout?.parties?.[cell("party").toUpperCase()]) ??
-          normalizeParty(cell("party")),
+        party: plan.mapping.party ? partyOf(cell("party"), home.state) : null,
         precinct: cell("precinct")
-          ? precinctName(cell("precinct"), within)
+          ? precinctName(readCode(cell("precinct")), within)
           : null,
-        district: cell("district") || null,
+        district: readCode(cell("district")) || null,
         supportScore,
         voteHistoryCount:
           readCount(cell("voteHistoryCount")) ??
@@ -116,7 +124,7 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
       address,
       point: couldBeInUs(point) ? point : null,
       phones,
-      alreadyVoted: readFlag(cell("alreadyVoted")),
+      alreadyVoted: everyoneVoted ? true : readFlag(cell("alreadyVoted")),
       hasBlankHistory: !!marksOf && !isHistory && marks.length === 0,
       votes: isHistory ? votes : null,
       leftOut: readLeftOut(plan, row),
@@ -127,7 +135,7 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
 }
 
 function readId(cell: string, digits = 0): string | null {
-  return cell ? cell.replace(/^(\d+)\.0$/, "$1").padStart(digits, "0") : null;
+  return cell ? readCode(cell).padStart(digits, "0") : null;
 }
 
 function readCount(cell: string): number | null {

@@ -94,6 +94,14 @@ describe("importing again", () => {
     expect(await votersOf(campaign)).toMatchObject([{ active: true }]);
   });
 
+  it("marks everyone in a bare list of ids as having voted", async () => {
+    const { campaign } = await campaignWithAda();
+    await importVoterFile(campaign.admin, "VANID\nA1", {
+      choices: { everyoneVoted: true },
+    });
+    expect(await votersOf(campaign)).toMatchObject([{ alreadyVoted: true }]);
+  });
+
   it("adds phones, scores and marks from a file of ids, and reports the ids that it cannot match", async () => {
     const { campaign, again } = await campaignWithAda();
     const report = await again(

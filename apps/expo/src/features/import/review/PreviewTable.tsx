@@ -27,7 +27,7 @@ const COLUMNS: {
     width: 180,
     cell: (row) => joined(row.address, row.unit),
   },
-  { title: "Town", cell: (row) => joined(row.city, row.zip) },
+  { title: "Town, ZIP", cell: (row) => joined(row.city, row.zip) },
   { title: "Born", cell: (row) => row.born },
   { title: "Party", cell: (row) => row.party },
   {

@@ -9,6 +9,7 @@ import {
   QueryView,
   Screen,
   Text,
+  Toggle,
   TwoPane,
 } from "~/components/ui";
 import { errorMessage, queryClient, trpc } from "~/lib/api";
@@ -56,7 +57,7 @@ export function ReviewView({
   );
   const obstacle =
     review?.problem ??
-    (isUnanswered ? "Answer the questions at the top to go on." : null);
+    (isUnanswered ? "Answer each question at the top to go on." : null);
   const failure = run.error ?? discard.error;
 
   return (
@@ -100,6 +101,13 @@ export function ReviewView({
             {review.kind !== "voters" && !review.problem && (
               <Banner message={KIND_NOTES[review.kind]} />
             )}
+            {review.kind === "update" && !review.problem && (
+              <Toggle
+                label="Everyone in this file has already voted"
+                value={review.choices.everyoneVoted ?? false}
+                onChange={(everyoneVoted) => choose({ everyoneVoted })}
+              />
+            )}
             {review.questions.map((question) => (
               <QuestionCard
                 key={question.key}
@@ -108,12 +116,11 @@ export function ReviewView({
                 onAnswer={(answer) => choose({ [question.key]: answer })}
               />
             ))}
+            <PreviewTable rows={review.preview} />
             <TwoPane
-              leftWidth={360}
               left={<MappingList review={review} onMap={map} />}
               right={
                 <>
-                  <PreviewTable rows={review.preview} />
                   {review.elections.length > 0 && (
                     <ElectionChoice
                       offered={review.elections}
