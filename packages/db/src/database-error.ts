@@ -8,8 +8,8 @@ export function errorCode(error: unknown): string | undefined {
     : errorCode(error.cause);
 }
 
-// Connection lost, resources used up (a full disk), shutting down, I/O failure, deadlock.
-const PASSING_CODES = /^(08|53|57P|58|40|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
+// Connection lost, resources used up, read-only (both mean a full disk), shutting down, I/O failure, deadlock.
+const PASSING_CODES = /^(08|53|25006|57P|58|40|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
 const PASSING_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 

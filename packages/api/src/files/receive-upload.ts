@@ -63,7 +63,8 @@ export async function receiveUpload<File>(
     };
     form.on("field", (name, value) => (fields[name] = value));
     form.on("file", (field, stream, name) => {
-      stream.on("error", () => reject(cutShort));
+      // Its cause is reported by the form or by `consume`, whichever failed.
+      stream.on("error", () => undefined);
       if (field !== "file") return void stream.resume();
       open = stream.on("limit", () => fail(tooLarge));
       received = consume(stream).then((file) => ({ name, file }));

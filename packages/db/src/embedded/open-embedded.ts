@@ -3,6 +3,7 @@ import type { Worker } from "node:worker_threads";
 import pg from "pg";
 import lockfile from "proper-lockfile";
 
+import { isDiskNearlyFull, RESERVE_MB } from "./disk-space.mjs";
 import { EngineSocket } from "./engine-socket";
 import { startEngine, stopEngine } from "./start-engine";
 import type { EngineOptions } from "./start-engine";
@@ -44,6 +45,10 @@ export async function openEmbedded(
 /** Two engines on one folder lose each other's rows without an error. */
 async function lockFolder(folder: string): Promise<() => Promise<void>> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (isDiskNearlyFull(folder))
+    throw new Error(
+      `The disk of ${folder} has under ${RESERVE_MB} MB free. Free some space and start again.`,
+    );
   try {
     // The retries outlast the lock of a process that crashed.
     return await lockfile.lock(folder, {

@@ -14,6 +14,12 @@ export async function startEngine(options: EngineOptions): Promise<Worker> {
     workerData: options,
     execArgv: [],
   });
+  engine.once("exit", (status) => {
+    if (status !== 0)
+      throw new Error(
+        "The embedded database could not write to its disk and stopped. What it acknowledged is safe; start again.",
+      );
+  });
   await once(engine, "message");
   return engine;
 }
