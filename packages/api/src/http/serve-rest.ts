@@ -52,6 +52,8 @@ export async function serveRest(
     { context: { ...base, rawBody, replyRaw: (reply) => (raw = reply) } },
   );
   if (!result.matched) return false;
+  // What is left of a refused upload would otherwise stall the next request on this connection.
+  request.unpipe().resume();
   if (raw && result.response.status < 400) {
     response.writeHead(raw.status ?? 200, {
       "cache-control": "no-store",

@@ -30,6 +30,7 @@ export function townVoters(): NewVoter[] {
     )
     .map((voter, at) => ({
       ...voter,
+      idKind: "van" as const,
       externalId: `SAMPLE-${String(at + 1).padStart(5, "0")}`,
     }));
 }
