@@ -31,7 +31,8 @@ test("a kill during a call keeps the voter, the draft and that call's script; th
   });
 
   const renewed = page.waitForResponse(/scripts\.version/);
-  await page.reload();
+  // A killed app starts again at Home.
+  await page.goto(page.url().replace(bank.route, "/"));
   await renewed;
   await expect(voterOnScreen(page)).toHaveText("Ana Example");
   await expect(page.getByLabel("What would help you decide?")).toHaveValue(
@@ -119,6 +120,32 @@ test("leaving frees the held calls, except one that was dialled and not yet logg
   expect(await bank.heldNumbers()).toBe(3);
   await press(page, "Back");
   await expect.poll(bank.heldNumbers).toBe(1);
+  await page.reload();
+  await expect(page.getByText("Start calling")).toBeVisible();
+});
+
+test("a call made on one device is found by name and corrected on another", async ({
+  campaign,
+  open,
+}) => {
+  const bank = await phoneBank(campaign, VOTERS);
+  const first = await open(bank.volunteer, bank.route);
+  await choose(first, "Yes");
+  await first.getByLabel("Notes").fill("Keen");
+  await press(first, "Next");
+  await expect.poll(bank.results).toHaveLength(1);
+
+  const second = await open(bank.volunteer, bank.route);
+  await expect(voterOnScreen(second)).toHaveText("Ben Example");
+  await press(second, "Recent calls");
+  await second.getByRole("searchbox").fill("ana");
+  await press(second, "Correct");
+  await expect(second.getByRole("radio", { name: "Yes" })).toBeChecked();
+  await choose(second, "No");
+  await press(second, "Save");
+  await expect
+    .poll(bank.results)
+    .toMatchObject([{ name: "Ana", answers: { vote: "No" }, notes: "Keen" }]);
 });
 
 test("a call-back is set on the voter's clock, and the screen says when calls resume", async ({

@@ -5,6 +5,7 @@ import { router } from "expo-router";
 
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
 import { NoticeList } from "~/features/notices";
+import { useResumeInterruptedCall } from "~/features/phone-bank";
 import { useMember } from "~/lib/session";
 import { enableNotifications } from "~/platform/notifications";
 import { corner, TOUCH_SIZE } from "~/styles";
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
   const [firstName] = displayName.split(" ");
   // Asked here, so that the prompt never interrupts joining.
   useEffect(() => void enableNotifications(), []);
+  useResumeInterruptedCall();
   return (
     <Screen
       title={`Hello, ${firstName}`}

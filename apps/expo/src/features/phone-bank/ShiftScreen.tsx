@@ -60,9 +60,7 @@ export function ShiftScreen({
   const top = !failure?.isFinal && (
     <>
       <TallyBar tally={tally} />
-      {!view?.call.reopened && (
-        <LastResult store={store} shift={shift} now={now} />
-      )}
+      <LastResult store={store} shift={shift} now={now} />
     </>
   );
   const alert = notice && (

@@ -45,6 +45,9 @@ export function VoterCard({
   withRedial?: boolean;
 }): ReactElement {
   const { call, voter, now, state, store } = view;
+  const status = call.reopened
+    ? REOPENED_WORDS[call.reopened.as]
+    : call.draft?.wasUndone && "Undone. Choose a new outcome, or skip";
   const about = [
     voter.age !== null && `Age ${voter.age}`,
     voter.party,
@@ -54,13 +57,7 @@ export function VoterCard({
     .join(" · ");
   return (
     <Card accent={palette.phone} aria-label="Voter">
-      {call.reopened && (
-        <Badge
-          tone="caution"
-          icon="edit-3"
-          label={REOPENED_WORDS[call.reopened.as]}
-        />
-      )}
+      {status && <Badge tone="caution" icon="edit-3" label={status} />}
       <Row wrap>
         <Column gap="none" style={styles.name}>
           <Text

@@ -109,7 +109,7 @@ export async function skip(store: ShiftStore): Promise<void> {
 export async function undoLast(store: ShiftStore): Promise<void> {
   const { shift } = store.getState();
   const last = lastCall(shift, serverNow(shift));
-  if (!last || shift.calls[0]?.reopened) return;
+  if (!last) return;
   const context = contextFor(store, last.phone);
   const captures = last.draft.results.map((result) =>
     undoCapture(result, context),

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import { useOnSynced } from "~/features/outbox";
 import { onWake } from "~/platform/wake";
+import { noteCallUnderWay } from "./interrupted-call";
 import { leave, refreshCalls } from "./server-link";
 import type { ShiftState, ShiftStore } from "./shift-store";
 import { createShiftStore } from "./shift-store";
@@ -27,6 +28,14 @@ export function useShift(assignmentId: string): [ShiftState, ShiftStore] {
         leave(store);
       };
     }, [store]),
+  );
+
+  const isUnderWay = state.shift.calls[0]?.draft !== undefined;
+  useFocusEffect(
+    useCallback(() => {
+      noteCallUnderWay(isUnderWay ? assignmentId : null);
+      return () => noteCallUnderWay(null);
+    }, [assignmentId, isUnderWay]),
   );
 
   const isWaiting = state.shift.calls.length === 0 || state.failure !== null;

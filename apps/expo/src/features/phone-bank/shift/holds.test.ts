@@ -5,7 +5,7 @@ import { draftOf, editResult } from "./draft";
 import { isClearToDial, receiveClaim, releaseHolds } from "./holds";
 import type { Shift } from "./shift";
 import { changeCall, NEW_SHIFT, serverNow } from "./shift";
-import { logCall, skipCall, undoCall } from "./steps";
+import { lastCall, logCall, skipCall, undoCall } from "./steps";
 
 const [ana, ben, cy] = [
   inventCall(1, "Ana"),
@@ -50,6 +50,13 @@ test("an undone call that the server draws again is still one call, with its not
     { outcome: null, notes: "Hello" },
   ]);
   expect(shift.calls[0]?.draft?.results[0]?.id).not.toBe(draft.results[0]?.id);
+});
+
+test("a second Undo does not take back the call before", () => {
+  const at = new Date().toISOString();
+  const both = logCall(logCall(holding, ben, draft, at), ana, draft, at);
+  expect(lastCall(both, Date.now())?.phone).toBe(ana.phone);
+  expect(lastCall(undoCall(both, both.log[0]!), Date.now())).toBeUndefined();
 });
 
 test("an edited script reaches the next call and not the one under way", () => {

@@ -12,6 +12,8 @@ export interface Draft {
   results: Result[];
   /** Whose result is on screen. */
   voterId: string;
+  /** Its first result was taken back. */
+  wasUndone?: boolean;
 }
 
 export interface OpenCall extends Call {

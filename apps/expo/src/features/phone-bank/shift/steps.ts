@@ -10,9 +10,11 @@ const LAST_FOR_MS = 2 * 3_600_000;
 
 /** The call that Undo takes back. An earlier shift's is corrected from the recent calls instead. */
 export function lastCall(
-  { log: [last] }: Shift,
+  { log: [last], calls: [shown] }: Shift,
   now: number,
 ): LoggedCall | undefined {
+  // While one is being redone, a second tap must not take back the one before it.
+  if (shown?.reopened ?? shown?.draft?.wasUndone) return undefined;
   return last && now - Date.parse(last.loggedAt) < LAST_FOR_MS
     ? last
     : undefined;
@@ -85,7 +87,7 @@ export function undoCall(shift: Shift, logged: LoggedCall): Shift {
       log: shift.log.filter((other) => other !== logged),
       finishedIds: shift.finishedIds.filter((id) => id !== logged.id),
     },
-    { ...logged, draft: { ...draft, results } },
+    { ...logged, draft: { ...draft, results, wasUndone: true } },
   );
 }
 

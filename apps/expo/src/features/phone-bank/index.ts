@@ -1,0 +1,1 @@
+export { useResumeInterruptedCall } from "./session/interrupted-call";
