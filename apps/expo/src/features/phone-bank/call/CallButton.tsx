@@ -19,7 +19,7 @@ export function CallButton({
       icon="phone"
       variant={call.draft ? "secondary" : "primary"}
       label={`Call ${formatPhone(call.phone)}`}
-      busy={state.busy === "checking"}
+      busy={state.isChecking}
       onPress={() => {
         onCall?.();
         return placeCall(store);

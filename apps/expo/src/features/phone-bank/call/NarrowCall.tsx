@@ -103,7 +103,7 @@ export function NarrowCall({
         </>
       )}
       <FirstCallHint view={view} />
-      <ScriptCard key={call.phone} view={view} />
+      <ScriptCard view={view} />
       {call.draft && (
         <Card>
           <SectionLabel>Result</SectionLabel>

@@ -17,15 +17,15 @@ export function ScriptCard({
   const values = useMergeValues(voter);
   const [choice, setChoice] = useState<{
     isVoicemail: boolean;
-    under: typeof result.outcome;
+    under: string;
   }>();
-  // The outcome picks the text, until the caller picks the other for that outcome.
+  // The outcome picks the text, until the caller picks the other for this voter and outcome.
+  const moment = `${voter.id} ${result.outcome}`;
   const isVoicemail =
-    choice?.under === result.outcome
+    choice?.under === moment
       ? choice.isVoicemail
       : result.outcome === "left_message" && script.voicemail !== "";
-  const flip = () =>
-    setChoice({ isVoicemail: !isVoicemail, under: result.outcome });
+  const flip = () => setChoice({ isVoicemail: !isVoicemail, under: moment });
   useShortcuts(state.isOpen, { v: flip });
   return (
     <Card aria-label="Script">

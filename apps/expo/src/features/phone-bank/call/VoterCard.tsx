@@ -82,7 +82,7 @@ export function VoterCard({
             icon="phone"
             label="Call"
             aria-label={`Call ${formatPhone(call.phone)}`}
-            busy={state.busy === "checking"}
+            busy={state.isChecking}
             onPress={() => placeCall(store)}
           />
         )}

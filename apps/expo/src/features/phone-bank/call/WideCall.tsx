@@ -38,7 +38,7 @@ export function WideCall({
       >
         <VoterCard view={view} />
         <FirstCallHint view={view} />
-        <ScriptCard key={view.call.phone} view={view} />
+        <ScriptCard view={view} />
       </ScrollView>
     </>
   );

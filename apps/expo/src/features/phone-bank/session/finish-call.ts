@@ -19,6 +19,9 @@ import { toCaptures, undoCapture } from "../shift/to-captures";
 import { refreshCalls } from "./server-link";
 import type { ShiftStore } from "./shift-store";
 
+/** Guards against a double tap. It is kept out of the store, where it would cost Next a render. */
+const saving = new WeakSet<ShiftStore>();
+
 function contextFor(store: ShiftStore, phone: string): CaptureContext {
   const { assignmentId, shift } = store.getState();
   return {
@@ -34,13 +37,13 @@ async function advance(
   captures: AttemptCapture[],
   step: (shift: Shift) => Shift,
 ): Promise<void> {
-  if (store.getState().busy === "saving") return;
-  store.setState({ busy: "saving" });
+  if (saving.has(store)) return;
+  saving.add(store);
   try {
     for (const capture of captures) await saveCapture("attempt", capture);
     store.setState(({ shift }) => ({
       shift: step(shift),
-      busy: null,
+
       wait: null,
       notice: null,
       problem: null,
@@ -48,13 +51,14 @@ async function advance(
     void refreshCalls(store);
   } catch (error) {
     store.setState({
-      busy: null,
       notice: {
         tone: "error",
         title: "Not saved",
         message: errorMessage(error),
       },
     });
+  } finally {
+    saving.delete(store);
   }
 }
 

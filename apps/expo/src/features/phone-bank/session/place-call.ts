@@ -52,7 +52,7 @@ async function openDialer(store: ShiftStore, phone: string): Promise<void> {
 }
 
 async function checkThenDial(store: ShiftStore, call: OpenCall): Promise<void> {
-  store.setState({ busy: "checking" });
+  store.setState({ isChecking: true });
   try {
     // An undo must reach the server before the number can be held again.
     await syncNow();
@@ -71,15 +71,15 @@ async function checkThenDial(store: ShiftStore, call: OpenCall): Promise<void> {
       },
     });
   } finally {
-    store.setState(({ busy }) => ({ busy: busy === "checking" ? null : busy }));
+    store.setState({ isChecking: false });
   }
 }
 
 /** Dials at once while the hold and the calling hours last, and after that only on the server's word. */
 export async function placeCall(store: ShiftStore): Promise<void> {
-  const { shift, busy } = store.getState();
+  const { shift, isChecking } = store.getState();
   const [call] = shift.calls;
-  if (!call || busy) return;
+  if (!call || isChecking) return;
   store.setState({ notice: null });
   if (!isClearToDial(call, serverNow(shift))) return checkThenDial(store, call);
   askToDial(store, call).catch(() => {

@@ -25,7 +25,8 @@ export interface ShiftState {
   failure: { message: string; isFinal: boolean } | null;
   notice: Notice | null;
   problem: DraftProblem | null;
-  busy: "checking" | "saving" | null;
+  /** Call is waiting for the server's word. */
+  isChecking: boolean;
 }
 
 export type ShiftStore = StoreApi<ShiftState>;
@@ -41,7 +42,7 @@ export function createShiftStore(assignmentId: string): ShiftStore {
     failure: null,
     notice: null,
     problem: null,
-    busy: null,
+    isChecking: false,
   }));
   store.subscribe(({ shift, isOpen }, before) => {
     if (isOpen && shift !== before.shift) deviceStore.set(key, shift);
