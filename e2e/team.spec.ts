@@ -66,6 +66,11 @@ test("an invite's flyer prints on one page, until the invite is revoked", async 
   campaign,
   open,
 }) => {
+  const name =
+    "Committee to Elect Maximiliana Wrenhaven-Example to the Water Management Board";
+  await campaign.transact(({ sql }) =>
+    sql("update campaign set name = $1", [name]),
+  );
   const page = await open(campaign.admin, "/team", {
     viewport: { width: 360, height: 740 },
   });
@@ -76,9 +81,7 @@ test("an invite's flyer prints on one page, until the invite is revoked", async 
   const opened = page.context().waitForEvent("page");
   await page.getByRole("button", { name: "Flyer" }).click();
   const flyer = await opened;
-  await expect(
-    flyer.getByRole("heading", { name: "Example for Council" }),
-  ).toBeVisible();
+  await expect(flyer.getByRole("heading", { name })).toBeVisible();
   await expect(flyer.getByText(code)).toBeVisible();
   expect(await accessibilityFaults(flyer)).toEqual([]);
   expect(await scrollsSideways(flyer)).toBe(false);

@@ -50,14 +50,10 @@ export async function revokeGrants(
   services: Services,
   userId: string,
 ): Promise<void> {
-  for (const grant of await grantsOf(
-    services.database,
-    services.secretKey,
-    userId,
-  ))
-    await providersOf(services)
-      [grant.provider]?.revoke(grant)
-      .catch((error) =>
-        logFailure(services.log, error, { service: grant.provider }),
-      );
+  const providers = providersOf(services);
+  const grants = await grantsOf(services.database, services.secretKey, userId);
+  for (const { provider: service, ...grant } of grants)
+    await providers[service]
+      ?.revoke(grant)
+      .catch((error) => logFailure(services.log, error, { service }));
 }

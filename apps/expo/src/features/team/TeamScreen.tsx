@@ -21,7 +21,8 @@ import { Roster } from "./roster/Roster";
 import type { SharedInvite } from "./team-data";
 import { TEAM_CHANGE } from "./team-data";
 
-const REFRESH_MS = 20_000;
+// The roster counts every call and door, so it is asked for sparingly.
+const REFRESH_MS = 60_000;
 
 export function TeamScreen(): ReactElement {
   const isWide = useIsWide();

@@ -19,19 +19,18 @@ export function Flyer({
   expiresAt,
 }: FlyerContent): ReactNode {
   const qrCode = `data:image/svg+xml,${encodeURIComponent(renderSVG(url, { ecc: "Q", border: 4 }))}`;
-  // The last day on which it works from morning to night anywhere in the United States.
-  const lastDay = new Date(
-    Date.parse(expiresAt) - 86_400_000,
-  ).toLocaleDateString("en-US", {
+  const expiry = new Date(expiresAt).toLocaleString("en-US", {
     month: "long",
     day: "numeric",
-    timeZone: "Pacific/Honolulu",
+    hour: "numeric",
+    minute: "2-digit",
+    timeZoneName: "short",
   });
   return (
     <article className="text-page flex flex-col items-center rounded-2xl bg-white px-6 py-10 text-center sm:px-14 print:px-6 print:py-4">
       <p className="font-serif text-3xl font-bold italic">Volunteer with</p>
       <h1
-        className={`mt-2 font-serif leading-tight font-bold wrap-anywhere ${campaignName.length > 32 ? "text-3xl sm:text-4xl" : "text-4xl sm:text-6xl"}`}
+        className={`mt-2 font-serif leading-tight font-bold wrap-anywhere ${campaignName.length > 20 ? "text-3xl sm:text-4xl" : "text-4xl sm:text-6xl"}`}
       >
         {campaignName}
       </h1>
@@ -39,7 +38,7 @@ export function Flyer({
       <img
         src={qrCode}
         alt="QR code of the invite link"
-        className="my-2 w-[3.9in] max-w-full"
+        className="my-2 w-[3.5in] max-w-full"
       />
       <ol className="grid w-full gap-4 sm:grid-cols-3">
         {STEPS.map((step, index) => (
@@ -65,7 +64,7 @@ export function Flyer({
         <p className="mt-2 text-4xl font-semibold tracking-[0.15em] sm:text-6xl">
           {spacedCode(code)}
         </p>
-        <p className="mt-3">Good through {lastDay}</p>
+        <p className="mt-3">Good until {expiry}</p>
       </div>
     </article>
   );
