@@ -1,4 +1,4 @@
-import { callerFor, joinByCode } from "@field/api/testing";
+import { callerFor, joinByCode, newPhoneBank } from "@field/api/testing";
 
 import {
   accessibilityFaults,
@@ -94,4 +94,40 @@ test("an invite's flyer prints on one page, until the invite is revoked", async 
   await expect(page.getByText("Invite revoked")).toBeVisible();
   await flyer.reload();
   await expect(flyer.getByText("That code was revoked")).toBeVisible();
+});
+
+test("an invite's options choose its work and limit, and a return code reopens its volunteer's place", async ({
+  server,
+  open,
+}) => {
+  const bank = await newPhoneBank(3, { name: "Ward 4" }, server);
+  await bank.another({ name: "Ward 5" });
+  const page = await open(bank.campaign.admin, "/team");
+  await page.getByRole("button", { name: "Invite with options" }).click();
+  await page.getByRole("radio", { name: "Choose" }).click();
+  await page.getByRole("checkbox", { name: "Ward 4" }).click();
+  await page.getByLabel("Use limit").fill("0");
+  await page.getByRole("button", { name: "Create invite" }).click();
+  await expect(
+    page.getByText("Enter a number from 1 to 10,000."),
+  ).toBeVisible();
+  await page.getByLabel("Use limit").fill("12");
+  await page.getByRole("button", { name: "Create invite" }).click();
+  await expect(page.getByText("For 12 people")).toBeVisible();
+
+  const shownCode = () => page.getByTestId("invite-code").innerText();
+  const dana = await joinByCode(
+    bank.campaign,
+    "Dana Example",
+    await shownCode(),
+  );
+  expect(await dana.ok("GET", "/assignments")).toMatchObject({
+    assignments: [{ name: "Ward 4" }],
+  });
+
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: /^Dana Example/ }).click();
+  await page.getByRole("button", { name: "Make a return code" }).click();
+  const onNewPhone = await joinByCode(bank.campaign, "Dana", await shownCode());
+  expect(onNewPhone.memberId).toBe(dana.memberId);
 });

@@ -69,13 +69,15 @@ export function MemberSheet({
           {invite && `, with invite ${spacedCode(invite.code)}`}
         </Text>
       </FieldFrame>
-      <FieldFrame label="Work">
-        <Text>
-          {work.length
-            ? work.join(", ")
-            : "None yet. Add them to a phone bank, turf or petition."}
-        </Text>
-      </FieldFrame>
+      {(role === "volunteer" || work.length > 0) && (
+        <FieldFrame label="Work">
+          <Text>
+            {work.length
+              ? work.join(", ")
+              : "None yet. Add them to a phone bank, turf or petition."}
+          </Text>
+        </FieldFrame>
+      )}
       <FieldFrame label="Role" hint={ROLE_POWERS[role]}>
         <Segmented
           label="Role"
