@@ -5,12 +5,17 @@ import { expect, test } from "vitest";
 import { seededRandom } from "@field/rules/seeded-random";
 
 import { addTestAttempts, addTestLayer, newCampaign } from "../testing";
+import { filtersAsSql } from "../testing/filters-as-sql";
+import {
+  inventAttempts,
+  inventVoters,
+  ISSUES,
+  OUTCOMES,
+  PARTIES,
+  PRECINCTS,
+} from "../testing/varied-voters";
 
 const TODAY = "2030-06-15";
-const PARTIES = ["Democratic", "Republican", "Green"];
-const OUTCOMES = ["talked", "no_answer", "refused", "call_back"];
-const ISSUES = ["Housing", "Schools", "Transit"];
-const PRECINCTS = Array.from({ length: 300 }, (_, at) => String(at));
 
 function star(random, lng, lat, reach) {
   const corners = lng < -86.8 ? 12 : 150;
@@ -24,88 +29,6 @@ function star(random, lng, lat, reach) {
   return [...ring, ring[0]];
 }
 
-function inventVoters(random, count) {
-  const maybe = (value) => (random.chance(0.85) ? value : null);
-  return Array.from({ length: count }, () => {
-    const birthYear = maybe(random.between(1950, 2012));
-    return {
-      lng: -87 + random.next() * 0.4,
-      lat: 30.5 + random.next() * 0.2,
-      placement: random.chance(0.1) ? "zip" : "file",
-      lastName: random.pick(["Alder", "Birch", "Cedar"]),
-      firstName: random.pick(["Ana", "Ben", "Cy"]),
-      birthYear,
-      dob: birthYear && maybe(`${birthYear}-06-${random.between(13, 17)}`),
-      party: maybe(random.pick(PARTIES)),
-      gender: maybe(random.pick(["Female", "Male"])),
-      precinct: maybe(random.pick(PRECINCTS)),
-      district: maybe(random.pick(["1", "2"])),
-      phone: maybe(`+185055501${random.between(10, 99)}`),
-      voteHistoryCount: maybe(random.between(0, 4)),
-      supportScore: maybe(random.between(0, 100)),
-      alreadyVoted: random.chance(0.2),
-    };
-  });
-}
-
-function inventAttempts(random, voters) {
-  return voters.map(() => ({
-    voter: random.pick(voters),
-    outcome: random.pick(OUTCOMES),
-    stands: random.chance(0.85),
-    support: random.chance(0.5) ? random.between(1, 5) : null,
-    quality: random.chance(0.2),
-    answers: random.chance(0.5)
-      ? {
-          issue: random.chance(0.5)
-            ? random.pick(ISSUES)
-            : ISSUES.slice(random.between(0, 2)),
-        }
-      : {},
-    capturedAt: new Date(
-      Date.parse("2030-06-01") + random.between(0, 10 * 864e5),
-    ),
-  }));
-}
-
-const latest = (what, where = "true") =>
-  `(select ${what} from attempt where voter_id = voter.id and stands and ${where} order by captured_at desc limit 1)`;
-const AGE = `coalesce(date_part('year', age('${TODAY}'::date, dob)), 2030 - birth_year)`;
-const quoted = (values) => values.map((value) => `'${value}'`).join();
-const anyOf = (column) => (values) =>
-  values.length ? `${column} in (${quoted(values)})` : "true";
-const within =
-  (column) =>
-  ({ min, max }) =>
-    [
-      min === undefined || `${column} >= ${min}`,
-      max === undefined || `${column} <= ${max}`,
-    ].join(" and ");
-const listed = (ids) =>
-  `ordinal in (select unnest(voter_ordinals) from saved_list where id in (${quoted(ids)}))`;
-
-const AS_SQL = {
-  parties: anyOf("party"),
-  genders: anyOf("gender"),
-  precincts: anyOf("precinct"),
-  districts: anyOf("district"),
-  age: within(AGE),
-  voteHistoryCount: within("vote_history_count"),
-  supportScore: within("support_score"),
-  hasPhone: (wanted) => `(phone is not null) = ${wanted}`,
-  alreadyVoted: (wanted) => `already_voted = ${wanted}`,
-  statedSupport: anyOf(latest("support", "support is not null")),
-  lastOutcomes: anyOf(latest("outcome")),
-  quality: (wanted) => `exists ${latest("1", "quality")} = ${wanted}`,
-  contact: ({ contacted, since = "1900-01-01" }) =>
-    `exists ${latest("1", `outcome <> 'no_answer' and captured_at >= '${since} 00:00 America/Chicago'`)} = ${contacted}`,
-  answers: ({ issue }) =>
-    issue.length
-      ? `${latest("answers -> 'issue'", "answers ? 'issue'")} ?| array[${quoted(issue)}]`
-      : "true",
-  inLists: (ids) => (ids.length ? listed(ids) : "true"),
-  notInLists: (ids) => (ids.length ? `not ${listed(ids)}` : "true"),
-};
 const ORDERS = {
   name: (way) => `last_name ${way}, first_name ${way}`,
   supportScore: (way) => `support_score ${way} nulls last`,
@@ -185,12 +108,9 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
     { areaIds: tapped = [], shapes: drawn = [], ...chips },
     order = "",
   ) {
-    const where = Object.entries(chips).map(([name, value]) =>
-      AS_SQL[name](value),
-    );
     const rows = await transact(({ sql }) =>
       sql(
-        `select * from voter where ${["active", ...where].join(" and ")} order by ${order} ordinal`,
+        `select * from voter where ${filtersAsSql(chips, TODAY)} order by ${order} ordinal`,
       ),
     );
     const chosen = [

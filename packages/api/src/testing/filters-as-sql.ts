@@ -1,0 +1,59 @@
+import type { Filters } from "@field/validators/filters";
+import type { Band } from "@field/validators/map-options";
+
+const quoted = (values: (string | number)[]): string =>
+  values.map((value) => `'${value}'`).join();
+
+const latest = (what: string, where = "true"): string =>
+  `(select ${what} from attempt where voter_id = voter.id and stands and ${where} order by captured_at desc limit 1)`;
+
+const anyOf = (column: string, values: (string | number)[] = []): string[] =>
+  values.length > 0 ? [`${column} in (${quoted(values)})`] : [];
+
+const within = (column: string, { min, max }: Band = {}): string[] => [
+  ...(min === undefined ? [] : [`${column} >= ${min}`]),
+  ...(max === undefined ? [] : [`${column} <= ${max}`]),
+];
+
+const is = (condition: string, wanted: boolean | undefined): string[] =>
+  wanted === undefined ? [] : [`(${condition}) = ${wanted}`];
+
+const listed = (wanted: boolean, ids: string[] = []): string[] =>
+  ids.length > 0
+    ? is(
+        `ordinal in (select unnest(voter_ordinals) from saved_list where id in (${quoted(ids)}))`,
+        wanted,
+      )
+    : [];
+
+/** The voter index's oracle: a test's own filters, other than areas and shapes, as a plain condition on `voter`. */
+export function filtersAsSql(filters: Filters, today: string): string {
+  const { contact, answers = {} } = filters;
+  const age = `coalesce(date_part('year', age('${today}'::date, dob)), ${today.slice(0, 4)} - birth_year)`;
+  const contacted = `outcome in ('talked', 'refused', 'call_back')
+    and captured_at >= '${contact?.since ?? "1900-01-01"}'::timestamp at time zone voter.time_zone`;
+  return [
+    "active",
+    ...anyOf("party", filters.parties),
+    ...anyOf("gender", filters.genders),
+    ...anyOf("precinct", filters.precincts),
+    ...anyOf("district", filters.districts),
+    ...anyOf(latest("support", "support is not null"), filters.statedSupport),
+    ...anyOf(latest("outcome"), filters.lastOutcomes),
+    ...within(age, filters.age),
+    ...within("vote_history_count", filters.voteHistoryCount),
+    ...within("support_score", filters.supportScore),
+    ...is("phone is not null", filters.hasPhone),
+    ...is("already_voted", filters.alreadyVoted),
+    ...is(`exists ${latest("1", "quality")}`, filters.quality),
+    ...is(`exists ${latest("1", contacted)}`, contact?.contacted),
+    ...listed(true, filters.inLists),
+    ...listed(false, filters.notInLists),
+    ...Object.entries(answers)
+      .filter(([, options]) => options.length > 0)
+      .map(
+        ([key, options]) =>
+          `${latest(`answers -> '${key}'`, `answers ? '${key}'`)} ?| array[${quoted(options)}]`,
+      ),
+  ].join(" and ");
+}

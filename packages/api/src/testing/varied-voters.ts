@@ -1,0 +1,75 @@
+import type { InsertedVoter, NewVoter } from "@field/db";
+import type { SeededRandom } from "@field/rules/seeded-random";
+import type { Outcome } from "@field/validators/enums";
+
+import type { addTestAttempts } from "./map-kit";
+
+export const PARTIES = ["Democratic", "Republican", "Green"];
+export const OUTCOMES: Outcome[] = [
+  "talked",
+  "no_answer",
+  "refused",
+  "call_back",
+];
+export const ISSUES = ["Housing", "Schools", "Transit"];
+export const PRECINCTS = Array.from({ length: 300 }, (_, at) => String(at));
+
+/** Voters with every filterable field, each now and then unknown. Birthdays cluster around 15 June. */
+export function inventVoters(
+  random: SeededRandom,
+  count: number,
+): Partial<NewVoter>[] {
+  const maybe = <Value>(value: Value) => (random.chance(0.85) ? value : null);
+  return Array.from({ length: count }, () => {
+    const birthYear = maybe(random.between(1950, 2012));
+    return {
+      lng: -87 + random.next() * 0.4,
+      lat: 30.5 + random.next() * 0.2,
+      placement: random.chance(0.1) ? "zip" : "file",
+      lastName: random.pick(["Alder", "Birch", "Cedar"]),
+      firstName: random.pick(["Ana", "Ben", "Cy"]),
+      birthYear,
+      dob:
+        birthYear === null
+          ? null
+          : maybe(`${birthYear}-06-${random.between(13, 17)}`),
+      party: maybe(random.pick(PARTIES)),
+      gender: maybe(random.pick(["Female", "Male"])),
+      precinct: maybe(random.pick(PRECINCTS)),
+      district: maybe(random.pick(["1", "2"])),
+      phone: maybe(`+185055501${random.between(10, 99)}`),
+      voteHistoryCount: maybe(random.between(0, 4)),
+      supportScore: maybe(random.between(0, 100)),
+      alreadyVoted: random.chance(0.2),
+    };
+  });
+}
+
+/** As many attempts as voters, spread unevenly over them and over early June 2030. */
+export function inventAttempts(
+  random: SeededRandom,
+  voters: InsertedVoter[],
+): Parameters<typeof addTestAttempts>[1] {
+  return voters.map(() => ({
+    voter: random.pick(voters),
+    outcome: random.pick(OUTCOMES),
+    stands: random.chance(0.85),
+    support: random.chance(0.5) ? random.between(1, 5) : null,
+    quality: random.chance(0.2),
+    answers: Object.fromEntries(
+      random.chance(0.5)
+        ? [
+            [
+              "issue",
+              random.chance(0.5)
+                ? random.pick(ISSUES)
+                : ISSUES.slice(random.between(0, 2)),
+            ],
+          ]
+        : [],
+    ),
+    capturedAt: new Date(
+      Date.parse("2030-06-01") + random.between(0, 10 * 864e5),
+    ),
+  }));
+}
