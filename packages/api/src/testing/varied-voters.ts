@@ -73,3 +73,21 @@ export function inventAttempts(
     ),
   }));
 }
+
+/** A ragged closed ring. Those in the east have enough corners to be tested by grid cell. */
+export function star(
+  random: SeededRandom,
+  lng: number,
+  lat: number,
+  reach: number,
+): number[][] {
+  const corners = lng < -86.8 ? 12 : 150;
+  const ring = Array.from({ length: corners }, (_, at) => {
+    const [angle, radius] = [
+      (2 * at * Math.PI) / corners,
+      reach * (0.5 + random.next() / 2),
+    ];
+    return [lng + radius * Math.cos(angle), lat + radius * Math.sin(angle)];
+  });
+  return [...ring, ring[0]!];
+}

@@ -13,21 +13,10 @@ import {
   OUTCOMES,
   PARTIES,
   PRECINCTS,
+  star,
 } from "../testing/varied-voters";
 
 const TODAY = "2030-06-15";
-
-function star(random, lng, lat, reach) {
-  const corners = lng < -86.8 ? 12 : 150;
-  const ring = Array.from({ length: corners }, (_, at) => {
-    const [angle, radius] = [
-      (2 * at * Math.PI) / corners,
-      reach * (0.5 + random.next() / 2),
-    ];
-    return [lng + radius * Math.cos(angle), lat + radius * Math.sin(angle)];
-  });
-  return [...ring, ring[0]];
-}
 
 const ORDERS = {
   name: (way) => `last_name ${way}, first_name ${way}`,
@@ -77,8 +66,8 @@ function arbitraryFilters(areaIds, shapes, listIds) {
 test("counts, options, pages and saved lists equal plain SQL and Turf, while voters keep changing", async () => {
   const random = seededRandom(11);
   const campaign = await newCampaign();
-  const { admin, transact } = campaign;
-  campaign.server.setClock(`${TODAY}T18:00Z`);
+  const { admin, transact, server } = campaign;
+  server.setClock(`${TODAY}T18:00Z`);
   await admin.ok("POST", "/scripts", {
     title: "Issues",
     body: "Hello",
