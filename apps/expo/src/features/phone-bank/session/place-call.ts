@@ -27,7 +27,8 @@ async function askToDial(
     ? { heldUntil: answer.heldUntil, hoursEndAt: answer.hoursEndAt }
     : { heldUntil: LAPSED };
   changeShift(store, (shift) => changeCall(shift, phone, hold));
-  if (!answer.allowed)
+  // A slow request can be overtaken by the result of its own call, and then its refusal means nothing.
+  if (!answer.allowed && store.getState().shift.calls[0]?.phone === phone)
     store.setState({
       notice: {
         tone: "caution",
