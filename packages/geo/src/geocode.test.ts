@@ -46,6 +46,7 @@ describe("geocode", () => {
     eastward("Oak St", 30.7, "101 199", "198 100"),
     eastward("N Elm Ave", 30.71, "1 99"),
     eastward("Example Ave", 30.72, "89-01 89-99"),
+    eastward("J D Sample Rd", 30.74, "1 99"),
     eastward("Main St", 30.73, "1 99"),
     eastward("Main St", 30.4, "1 99", undefined, "32566"),
   ]);
@@ -85,6 +86,11 @@ describe("geocode", () => {
       lng: expect.closeTo(-87.005, 3),
     });
     expect(place("121-123 Oak St")).toEqual(place("121 Oak St"));
+  });
+
+  it("reads a lone letter as the street's initial or the house's, whichever is known", () => {
+    expect(place("5 J D Sample Rd").lat).toBeCloseTo(30.74, 3);
+    expect(place("103 B Oak St")).toEqual(place("103 Oak St"));
   });
 
   it("needs a ZIP only for a street name that two towns share", () => {

@@ -23,12 +23,30 @@ export type GeocodeFailure = "no_zip" | "unknown_zip" | "unknown_street";
 /** ZIP lines move, so a range in another ZIP is accepted this close to the address's own. */
 const NEIGHBOURING_ZIP_METRES = 12_000;
 
+/** The roots that `geocode` will ask `sidesOf` for. */
+export function rootsOf({
+  street,
+  streetWithInitial,
+}: ParsedAddress): string[] {
+  return (streetWithInitial ? [street, streetWithInitial] : [street]).map(
+    (name) => splitStreetName(name).root,
+  );
+}
+
 /** Places an address on its street where the county's streets are loaded, else by its ZIP area. */
 export function geocode(
   address: ParsedAddress,
   zip: string | null,
   streets: KnownStreets,
 ): Geocoded | GeocodeFailure {
+  if (address.streetWithInitial) {
+    const found = geocode(
+      { number: address.number, street: address.streetWithInitial, unit: "" },
+      zip,
+      streets,
+    );
+    if (typeof found !== "string" && found.placement !== "zip") return found;
+  }
   const sides = streets.sidesOf(splitStreetName(address.street).root);
   if (!zip) {
     const place = placeOnStreet(address, null, sides);

@@ -4,7 +4,7 @@ import type { CampaignScope } from "@field/db";
 import { streetCounty, streetEdge } from "@field/db/schema/streets";
 import type { ParsedAddress } from "@field/geo/address/parse-address";
 import type { KnownStreets } from "@field/geo/geocode";
-import { splitStreetName } from "@field/geo/streets/street-name";
+import { rootsOf } from "@field/geo/geocode";
 import { sidesByRoot } from "@field/geo/streets/street-sides";
 import type { StreetSide } from "@field/geo/streets/street-sides";
 
@@ -37,11 +37,7 @@ export async function openStreetBook(transact: Transact): Promise<StreetBook> {
   return async (addresses) => {
     if (entries > MAX_ENTRIES_KEPT)
       [kept, entries] = [new Map<string, StreetSide[]>(), 0];
-    const roots = new Set(
-      counties.size > 0
-        ? addresses.map(({ street }) => splitStreetName(street).root)
-        : [],
-    );
+    const roots = new Set(counties.size > 0 ? addresses.flatMap(rootsOf) : []);
     const unread = [...roots].filter((root) => !kept.has(root));
     if (unread.length > 0) {
       const edges = await transact((scope) => readEdges(scope, unread));

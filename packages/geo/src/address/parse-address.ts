@@ -9,6 +9,8 @@ export interface ParsedAddress {
   street: string;
   /** As `normalizeUnit` spells it. */
   unit: string;
+  /** In "12 B Lowery Rd" the letter may end the number or start the street; this is the street in that case. */
+  streetWithInitial?: string;
 }
 
 const HOUSE_NUMBER =
@@ -35,6 +37,8 @@ export function parseAddress(address: string): ParsedAddress {
   return {
     number: number ?? null,
     street: normalizeStreet(street),
+    streetWithInitial:
+      spaced && letter ? normalizeStreet(`${letter} ${street}`) : undefined,
     unit: normalizeUnit(unit?.split(",")[0]),
   };
 }

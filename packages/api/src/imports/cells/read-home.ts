@@ -26,7 +26,7 @@ const WITH_TOWN = /^(.+), ?([^,\d]+?),? ([A-Z]{2}),?(?: (\d{5})(?:-\d{4})?)?$/i;
 export function readHome(cells: HomeCells): Home {
   const joined = joinParts(cells.address.filter((part) => !isBlank(part)));
   const [, street = joined, town = "", state = "", zip = ""] =
-    (joined.includes(",") && WITH_TOWN.exec(joined)) || [];
+    (joined.includes(",") ? WITH_TOWN.exec(joined) : null) ?? [];
   const { line, unit: inner } = splitUnit(street);
   const given = cells.unit.filter((part) => !isBlank(part)).join(" ");
   const unit =

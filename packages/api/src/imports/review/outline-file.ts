@@ -36,9 +36,9 @@ export async function outlineFile(
     if (isFull()) break;
   }
 
-  const columns =
-    (!table.hasHeader && headerlessNames(table.columns.length, sample)) ||
-    table.columns;
+  const columns = table.hasHeader
+    ? table.columns
+    : (headerlessNames(table.columns.length, sample) ?? table.columns);
   const layout = recognizeLayout(columns);
   const mapName = table.otherParts.find((name) =>
     layout?.electionMap?.test(name),

@@ -1,6 +1,11 @@
 import { describe, expect, it } from "vitest";
 
-import { importVoterFile, newCampaign, votersOf } from "../../testing";
+import {
+  importVoterFile,
+  newCampaign,
+  newPhoneBank,
+  votersOf,
+} from "../../testing";
 
 const HEADER =
   "externalId,firstName,lastName,dob,party,address,unit,zip,lat,lng,phone,status";
@@ -52,7 +57,10 @@ describe("importing again", () => {
         `,ADA,MOCKWELL,1980-03-04,GRN,12 Oak Street Apt 2,,32570\n${child}\n${child}`,
       ),
     ).toMatchObject({ created: 1, updated: 2 });
-    expect(await again(`A2${child}`)).toMatchObject({ created: 0, updated: 1 });
+    expect(await again(`A2${child}\nA2${child}`)).toMatchObject({
+      created: 0,
+      updated: 2,
+    });
     expect(await votersOf(campaign)).toMatchObject([
       { externalId: "A1", party: "Green" },
       { externalId: "A2", birthYear: 2005 },
@@ -75,11 +83,31 @@ describe("importing again", () => {
       {
         firstName: "Addie",
         phone: "+18505550199",
+        sparePhones: [],
         lat: 30.7,
         placement: "admin",
         party: "Republican",
       },
     ]);
+  });
+
+  it("keeps a voter's calls and their wish not to be called", async () => {
+    const bank = await newPhoneBank([
+      { externalId: "A1", phone: "+18505550101" },
+    ]);
+    const caller = await bank.addCaller();
+    await caller.claim();
+    await caller.log(bank.voters[0]!, "do_not_call");
+    expect(
+      await importVoterFile(bank.campaign.admin, `${HEADER}\n${ADA}`),
+    ).toMatchObject({ updated: 1 });
+    expect(await caller.names()).toEqual([]);
+    expect(
+      await bank.campaign.admin.ok(
+        "GET",
+        `/phone-assignments/${bank.id}/report`,
+      ),
+    ).toMatchObject({ attempts: 1 });
   });
 
   it("makes a removed voter inactive, and active once they register again", async () => {

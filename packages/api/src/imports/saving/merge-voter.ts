@@ -47,14 +47,12 @@ function mergeBirth(known: Voter, { birth }: Person): Partial<Voter> {
 /** A number that is new to us is dialled first, and the others are kept as spares. */
 function mergePhones(known: Voter, { phones }: Person): Partial<Voter> {
   const [first] = phones;
-  if (!first) return {};
+  // A number that an admin removed must not come back as a spare.
+  if (!first || known.correctedFields.includes("phone")) return {};
   const had = known.phone
     ? [known.phone, ...known.sparePhones]
     : known.sparePhones;
-  const isSettled =
-    known.correctedFields.includes("phone") ||
-    (known.phone !== null && had.includes(first));
-  const phone = isSettled ? known.phone : first;
+  const phone = known.phone && had.includes(first) ? known.phone : first;
   const spares = new Set(
     [...had, ...phones].filter((number) => number !== phone),
   );

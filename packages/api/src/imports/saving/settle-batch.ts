@@ -82,7 +82,9 @@ export function settleBatch(
         unplaced(row, changes);
         continue;
       }
+      const hadId = known.externalId !== null;
       change(known, changes);
+      if (!hadId && known.externalId) matcher.add(known);
       count(row, "updated", known);
     } else if (plan.kind === "history") {
       tally.otherVoters++;
