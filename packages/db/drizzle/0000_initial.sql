@@ -132,6 +132,64 @@ CREATE TABLE "member_photo" (
 );
 --> statement-breakpoint
 ALTER TABLE "member_photo" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "call_block" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"prospect_ids" uuid[] NOT NULL,
+	CONSTRAINT "call_block_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "call_block" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "call_log" (
+	"campaign_id" uuid NOT NULL,
+	"block_id" uuid NOT NULL,
+	"donor_id" uuid NOT NULL,
+	"outcome" text NOT NULL,
+	"pledge_cents" bigint,
+	"logged_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "call_log_campaign_id_block_id_donor_id_pk" PRIMARY KEY("campaign_id","block_id","donor_id")
+);
+--> statement-breakpoint
+ALTER TABLE "call_log" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "donation" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"donor_id" uuid NOT NULL,
+	"cents" bigint NOT NULL,
+	"date" date NOT NULL,
+	"source" text NOT NULL,
+	"source_ref" text NOT NULL,
+	"refunded" boolean DEFAULT false NOT NULL,
+	"recipient_id" text,
+	"other_committee" boolean DEFAULT false NOT NULL,
+	"payout_id" text,
+	"payout_cents" bigint,
+	CONSTRAINT "donation_campaign_id_id_pk" PRIMARY KEY("campaign_id","id"),
+	CONSTRAINT "donation_source_ref" UNIQUE("campaign_id","source_ref")
+);
+--> statement-breakpoint
+ALTER TABLE "donation" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "donor" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"band_by_hand" text,
+	"contact_preference" text NOT NULL,
+	"total_cents" bigint DEFAULT 0 NOT NULL,
+	"voter_id" uuid,
+	"version" bigint NOT NULL,
+	CONSTRAINT "donor_campaign_id_id_pk" PRIMARY KEY("campaign_id","id"),
+	CONSTRAINT "donor_email" UNIQUE("campaign_id","email")
+);
+--> statement-breakpoint
+ALTER TABLE "donor" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "file_chunk" (
 	"campaign_id" uuid NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -196,6 +254,59 @@ CREATE TABLE "rate_limit" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "actblue_connection" (
+	"campaign_id" uuid NOT NULL,
+	"webhook_digest" text,
+	"last_webhook_at" timestamp with time zone,
+	"sealed_keys" text,
+	"entity_id" text,
+	"pending_reports" jsonb,
+	"has_history" boolean DEFAULT false NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"last_error" text,
+	CONSTRAINT "actblue_connection_campaign_id_pk" PRIMARY KEY("campaign_id")
+);
+--> statement-breakpoint
+ALTER TABLE "actblue_connection" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_connection" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" text NOT NULL,
+	"sealed_token" text NOT NULL,
+	"name" text NOT NULL,
+	"account_keys" text[] NOT NULL,
+	"cursor" text DEFAULT '' NOT NULL,
+	"syncing" boolean DEFAULT false NOT NULL,
+	"needs_reconnect" boolean DEFAULT false NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"last_error" text,
+	CONSTRAINT "bank_connection_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bank_connection" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_deposit" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"source_ref" text NOT NULL,
+	"cents" bigint NOT NULL,
+	"date" date NOT NULL,
+	"description" text NOT NULL,
+	"set_aside" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "bank_deposit_campaign_id_id_pk" PRIMARY KEY("campaign_id","id"),
+	CONSTRAINT "bank_deposit_source_ref" UNIQUE("campaign_id","source_ref")
+);
+--> statement-breakpoint
+ALTER TABLE "bank_deposit" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pending_bank_connection" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sealed_link_token" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "pending_bank_connection_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "pending_bank_connection" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "invite" (
 	"campaign_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -504,6 +615,9 @@ ALTER TABLE "auth_session" ADD CONSTRAINT "auth_session_user_id_auth_user_id_fk"
 ALTER TABLE "user_campaign" ADD CONSTRAINT "user_campaign_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt" ADD CONSTRAINT "attempt_campaign_id_voter_id_voter_campaign_id_id_fk" FOREIGN KEY ("campaign_id","voter_id") REFERENCES "public"."voter"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_photo" ADD CONSTRAINT "member_photo_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_log" ADD CONSTRAINT "call_log_campaign_id_block_id_call_block_campaign_id_id_fk" FOREIGN KEY ("campaign_id","block_id") REFERENCES "public"."call_block"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_log" ADD CONSTRAINT "call_log_campaign_id_donor_id_donor_campaign_id_id_fk" FOREIGN KEY ("campaign_id","donor_id") REFERENCES "public"."donor"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "donation" ADD CONSTRAINT "donation_campaign_id_donor_id_donor_campaign_id_id_fk" FOREIGN KEY ("campaign_id","donor_id") REFERENCES "public"."donor"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_rejection" ADD CONSTRAINT "import_rejection_campaign_id_import_id_voter_import_campaign_id_id_fk" FOREIGN KEY ("campaign_id","import_id") REFERENCES "public"."voter_import"("campaign_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_invite_id_invite_campaign_id_id_fk" FOREIGN KEY ("campaign_id","invite_id") REFERENCES "public"."invite"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -523,6 +637,11 @@ CREATE INDEX "attempt_assignment" ON "attempt" USING btree ("campaign_id","assig
 CREATE INDEX "attempt_synced" ON "attempt" USING btree ("campaign_id","assignment_id","synced_at");--> statement-breakpoint
 CREATE INDEX "attempt_follow_up" ON "attempt" USING btree ("campaign_id","captured_at","id") WHERE stands and (quality or outcome = 'other_language');--> statement-breakpoint
 CREATE INDEX "audit_entry_time" ON "audit_entry" USING btree ("campaign_id","created_at");--> statement-breakpoint
+CREATE INDEX "call_log_donor" ON "call_log" USING btree ("campaign_id","donor_id");--> statement-breakpoint
+CREATE INDEX "donation_donor" ON "donation" USING btree ("campaign_id","donor_id");--> statement-breakpoint
+CREATE INDEX "donor_name" ON "donor" USING btree ("campaign_id","name_key");--> statement-breakpoint
+CREATE INDEX "donor_voter" ON "donor" USING btree ("campaign_id","voter_id");--> statement-breakpoint
+CREATE INDEX "donor_version" ON "donor" USING btree ("campaign_id","version","id");--> statement-breakpoint
 CREATE INDEX "invite_use_member" ON "invite_use" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "phone_hold_caller" ON "phone_hold" USING btree ("campaign_id","assignment_id","member_id");--> statement-breakpoint
@@ -541,10 +660,18 @@ CREATE POLICY "own_campaign" ON "audit_entry" AS PERMISSIVE FOR ALL TO public US
 CREATE POLICY "own_campaign" ON "campaign" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "member" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "member_photo" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "call_block" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "call_log" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "donation" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "donor" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "file_chunk" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "follow_up" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "import_rejection" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "voter_import" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "actblue_connection" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "bank_connection" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "bank_deposit" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "pending_bank_connection" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "invite" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "invite_use" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "layer" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   customType,
   foreignKey,
   pgPolicy,
@@ -14,6 +15,8 @@ interface CampaignColumns {
 }
 
 export const instant = () => timestamp({ withTimezone: true });
+
+export const cents = () => bigint({ mode: "number" });
 
 export const bytes = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 

@@ -85,7 +85,7 @@ export const counter = pgTable(
   {
     campaignId: uuid().notNull(),
     name: text({
-      enum: ["voter_ordinal", "voter_change", "layer", "do_not_call"],
+      enum: ["voter_ordinal", "voter_change", "layer", "do_not_call", "donor"],
     }).notNull(),
     value: bigint({ mode: "number" }).notNull(),
   },

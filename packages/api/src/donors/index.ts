@@ -1,0 +1,1 @@
+export { fundraisingFigures } from "./fundraising-figures";

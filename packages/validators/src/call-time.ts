@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+import type { CallTimeOutcome } from "./donor-options";
+import { CALL_TIME_OUTCOMES, DONOR_LIMITS } from "./donor-options";
+import { amountSchema, donorFiltersSchema } from "./donors";
+
+const SIZE_RULE = `Enter a number from 1 to ${DONOR_LIMITS.prospects}.`;
+
+export const createBlockSchema = z.object({
+  start: z.iso.datetime({
+    offset: true,
+    error: "Enter a time such as 2:00 PM.",
+  }),
+  end: z.iso.datetime({ offset: true, error: "Enter a time such as 4:00 PM." }),
+  /** The most prospects to take. */
+  size: z
+    .int(SIZE_RULE)
+    .min(1, SIZE_RULE)
+    .max(DONOR_LIMITS.prospects, SIZE_RULE)
+    .default(50),
+  from: z.union([
+    z.object({ listId: z.uuid() }),
+    z.object({ search: donorFiltersSchema }),
+  ]),
+});
+export type BlockInput = z.infer<typeof createBlockSchema>;
+
+export const logCallSchema = z.object({
+  id: z.uuid(),
+  donorId: z.uuid(),
+  outcome: z.enum(CALL_TIME_OUTCOMES),
+  /** Needed with `pledged`, and otherwise ignored. */
+  pledge: amountSchema.optional(),
+});
+export type CallInput = z.infer<typeof logCallSchema>;
+
+export interface Prospect {
+  id: string;
+  name: string;
+  outcome: CallTimeOutcome | null;
+  pledge: string | null;
+}
+
+export interface CallBlock {
+  id: string;
+  /** Where its prospects came from. */
+  title: string;
+  ownerName: string;
+  start: string;
+  end: string;
+  totals: {
+    prospects: number;
+    called: number;
+    pledged: string;
+    outcomes: Record<CallTimeOutcome, number>;
+  };
+}
+
+export interface CallBlockDetail extends CallBlock {
+  /** In calling order. */
+  prospects: Prospect[];
+}
