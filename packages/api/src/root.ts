@@ -18,11 +18,12 @@ import { meRouter } from "./me/router";
 import { membersRouter } from "./members/router";
 import { noticesRouter } from "./notices/router";
 import { phoneReportsRouter } from "./phone-reports/router";
-import { sampleRouter } from "./sample/router";
 import { phoneRouter } from "./phone/router";
+import { sampleRouter } from "./sample/router";
 import { scriptsRouter } from "./scripts/router";
 import { streetsRouter } from "./streets/router";
 import { router } from "./trpc";
+import { turfsRouter } from "./turfs/router";
 import { votersRouter } from "./voters/router";
 
 export const fieldRouter = router({
@@ -50,6 +51,7 @@ export const fieldRouter = router({
   phone: phoneRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,
+  turfs: turfsRouter,
   voters: votersRouter,
 });
 

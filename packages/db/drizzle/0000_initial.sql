@@ -524,6 +524,29 @@ CREATE TABLE "street_edge" (
 );
 --> statement-breakpoint
 ALTER TABLE "street_edge" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "turf" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"list_id" uuid NOT NULL,
+	"script_id" uuid,
+	"polygon" jsonb NOT NULL,
+	"voter_ordinals" integer[] NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"dispatched_at" timestamp with time zone,
+	CONSTRAINT "turf_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "turf" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "turf_holder" (
+	"campaign_id" uuid NOT NULL,
+	"turf_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"opened_at" timestamp with time zone,
+	CONSTRAINT "turf_holder_campaign_id_turf_id_member_id_pk" PRIMARY KEY("campaign_id","turf_id","member_id")
+);
+--> statement-breakpoint
+ALTER TABLE "turf_holder" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "van_export" (
 	"campaign_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -623,6 +646,8 @@ ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_invite_id_invite
 ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "phone_assignment" ADD CONSTRAINT "phone_assignment_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "script_version" ADD CONSTRAINT "script_version_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "turf" ADD CONSTRAINT "turf_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "turf_holder" ADD CONSTRAINT "turf_holder_campaign_id_turf_id_turf_campaign_id_id_fk" FOREIGN KEY ("campaign_id","turf_id") REFERENCES "public"."turf"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "van_export_row" ADD CONSTRAINT "van_export_row_campaign_id_export_id_van_export_campaign_id_id_fk" FOREIGN KEY ("campaign_id","export_id") REFERENCES "public"."van_export"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignee" ADD CONSTRAINT "assignee_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_account_user_id_index" ON "auth_account" USING btree ("user_id");--> statement-breakpoint
@@ -687,6 +712,8 @@ CREATE POLICY "own_campaign" ON "script" AS PERMISSIVE FOR ALL TO public USING (
 CREATE POLICY "own_campaign" ON "script_version" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "street_county" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "street_edge" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "turf" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "turf_holder" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "van_export" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "van_export_row" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "counter" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

@@ -81,6 +81,11 @@ export const settingsRegistry = z.object({
       "The mail server for sign-in codes. Without it, codes are printed in the server's terminal.",
     ),
   MAIL_FROM: z.string().optional().describe("The sender of sign-in mail."),
+  WEATHER_URL: webAddress
+    .default("https://api.weather.gov")
+    .describe(
+      "The National Weather Service's API, which each device asks for the weather in 3D mode.",
+    ),
   CENSUS_URL: webAddress
     .default("https://www2.census.gov/geo/tiger")
     .describe(

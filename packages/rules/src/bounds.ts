@@ -65,3 +65,15 @@ export function snapOutward([west, south, east, north]: Bounds): Bounds {
     Math.min(90, Math.ceil(north / step) * step),
   ];
 }
+
+/** The length of a degree of longitude at a latitude, as a share of a degree of latitude. */
+export function longitudeScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
+export function padBounds(
+  [west, south, east, north]: Bounds,
+  degrees: number,
+): Bounds {
+  return [west - degrees, south - degrees, east + degrees, north + degrees];
+}

@@ -5,6 +5,7 @@ export function outsideAddresses(settings: Settings): string[] {
   const addresses: (string | undefined)[] = [
     settings.GOOGLE_TILES_KEY && settings.GOOGLE_TILES_URL,
     settings.SENTRY_DSN,
+    settings.WEATHER_URL,
   ];
   return addresses.filter((address) => address !== undefined);
 }

@@ -67,7 +67,11 @@ export async function spawnServer(
   const child = spawn(
     command[0]!,
     command.slice(1),
-    isolated({ ...environment, PORT }),
+    isolated({
+      WEATHER_URL: `http://127.0.0.1:${PORT}/no-weather`,
+      ...environment,
+      PORT,
+    }),
   );
   const exited = once(child, "exit");
   const killWithUs = (): boolean => child.kill("SIGKILL");

@@ -1,4 +1,5 @@
 import { phoneWork } from "../phone";
+import { canvassWork } from "../turfs";
 import type { WorkProvider } from "../work";
 
-export const workProviders: WorkProvider[] = [phoneWork];
+export const workProviders: WorkProvider[] = [phoneWork, canvassWork];

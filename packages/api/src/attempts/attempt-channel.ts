@@ -46,7 +46,7 @@ export interface AttemptChannel {
     captures: PlacedCapture[],
   ): Promise<(Permit | Refusal)[]>;
   /** Brings the channel's own state up to date. It sees every channel's changes: a move learnt at a door also ends calls. */
-  settle(
+  settle?(
     scope: CampaignScope,
     member: Membership,
     changes: AttemptChanges,

@@ -21,15 +21,13 @@ export async function saveAttempts(
   for (const channel of CHANNELS) {
     const own = placed.filter((capture) => capture.channel === channel);
     if (!own.length) continue;
-    const answers = await attemptChannels[channel]?.authorize(
+    const answers = await attemptChannels[channel].authorize(
       scope,
       member,
       own,
     );
     own.forEach((capture, position) => {
-      const answer = answers?.[position] ?? {
-        reason: "That assignment was not found.",
-      };
+      const answer = answers[position]!;
       if ("reason" in answer) refusals.set(capture.id, answer.reason);
       else rows.push(toAttemptRow(capture, answer, scope.now));
     });
@@ -40,7 +38,7 @@ export async function saveAttempts(
   const changed = [...changes.added, ...changes.withdrawn];
   await followDepartures(scope, changed);
   for (const channel of Object.values(attemptChannels))
-    await channel.settle(scope, member, changes);
+    await channel.settle?.(scope, member, changes);
   scope.touchVoters(changed.map(({ voterOrdinal }) => voterOrdinal));
   return refusals;
 }

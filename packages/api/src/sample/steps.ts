@@ -1,6 +1,7 @@
 import { sampleInvite } from "../invites/sample";
 import { samplePhoneBank } from "../phone/sample";
 import { sampleScripts } from "../scripts/sample";
+import { sampleTurfs } from "../turfs/sample";
 import type { SampleStep } from "./sample-step";
 import { sampleTownMap } from "./town-map";
 
@@ -10,4 +11,5 @@ export const sampleSteps: SampleStep[] = [
   sampleScripts,
   samplePhoneBank,
   sampleInvite,
+  sampleTurfs,
 ];

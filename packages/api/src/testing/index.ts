@@ -38,3 +38,4 @@ export {
   type PhoneBank,
   type TestCaller,
 } from "./phone-bank";
+export { newCanvass, WHOLE_COUNTY, type Canvass } from "./canvass";

@@ -55,8 +55,9 @@ export async function startTestServer({
   const options: ApiOptions = {
     settings: readSettings({
       PUBLIC_URL: listener.url,
-      // No test may reach the real Census server.
+      // No test may reach the real Census or weather server.
       CENSUS_URL: listener.url,
+      WEATHER_URL: `${listener.url}/no-weather`,
       LOG_LEVEL: "error",
       ...environment,
     }),
@@ -71,7 +72,8 @@ export async function startTestServer({
   // On PostgreSQL two servers take turns, so every test also shows that they agree.
   const apis = scratch ? [api, await startApi(options)] : [api];
   let turn = 0;
-  const handle: ApiHandler = (request, response) => apis[turn++ % apis.length]!.handle(request, response);
+  const handle: ApiHandler = (request, response) =>
+    apis[turn++ % apis.length]!.handle(request, response);
   const serve = host(handle, api.services);
   return {
     url: listener.url,

@@ -1,2 +1,2 @@
-export { readVoters } from "./read-voters";
+export { readVoters, readVotersByOrdinal } from "./read-voters";
 export { toVoter, type VoterRow } from "./to-voter";

@@ -11,9 +11,17 @@ import { toVoter } from "./to-voter";
 
 /** In the order given. Deleted voters are left out; inactive ones are not. */
 export async function readVoters(
-  { db, campaignId, now }: CampaignScope,
+  scope: CampaignScope,
   ordinals: readonly number[],
 ): Promise<Voter[]> {
+  const byOrdinal = await readVotersByOrdinal(scope, ordinals);
+  return ordinals.flatMap((ordinal) => byOrdinal.get(ordinal) ?? []);
+}
+
+export async function readVotersByOrdinal(
+  { db, campaignId, now }: CampaignScope,
+  ordinals: readonly number[],
+): Promise<Map<number, Voter>> {
   const rows = await db
     .select()
     .from(voter)
@@ -23,10 +31,7 @@ export async function readVoters(
         sql`${voter.ordinal} = any(${sql.param(ordinals)})`,
       ),
     );
-  const byOrdinal = new Map(
-    rows.map((row) => [row.ordinal, toVoter(row, now)]),
-  );
-  return ordinals.flatMap((ordinal) => byOrdinal.get(ordinal) ?? []);
+  return new Map(rows.map((row) => [row.ordinal, toVoter(row, now)]));
 }
 
 export function isVoter(

@@ -1,0 +1,179 @@
+import { expect, test } from "vitest";
+
+import { callerFor, newCampaign, newCanvass, WHOLE_COUNTY } from "../testing";
+import type { Caller } from "../testing";
+import { turfFigures } from "./turf-figures";
+
+async function canvassOf(voters: Parameters<typeof newCanvass>[1]) {
+  const campaign = await newCampaign();
+  const canvass = await newCanvass(campaign, voters);
+  const { turfs } = campaign.admin.trpc;
+  return {
+    ...canvass,
+    campaign,
+    turfs,
+    read: () => turfs.get.query({ id: canvass.id }),
+  };
+}
+
+const workOf = async (member: Caller) =>
+  (await member.trpc.assignments.list.query()).assignments;
+
+test("a volunteer sees a turf and is told of it only once it is dispatched to them", async () => {
+  const campaign = await newCampaign();
+  const { admin } = campaign;
+  const [walker, other] = [
+    await campaign.addMember(),
+    await campaign.addMember(),
+  ];
+  const listId = await campaign.addList(await campaign.addVoters(2));
+  const { id } = await admin.trpc.turfs.create.mutate({
+    name: "Riverside",
+    listId,
+    polygon: WHOLE_COUNTY,
+    assigneeIds: [walker.memberId],
+  });
+  expect(await workOf(walker)).toEqual([]);
+  expect((await walker.request("GET", `/turfs/${id}`)).status).toBe(403);
+
+  await admin.ok("POST", `/turfs/${id}/dispatch`);
+  await admin.ok("POST", `/turfs/${id}/dispatch`);
+  expect(await walker.ok("GET", `/turfs/${id}`)).toMatchObject({
+    status: "dispatched",
+    voters: [{}, {}],
+  });
+  expect((await walker.trpc.notices.list.query()).notices).toMatchObject([
+    { path: `/canvass/${id}` },
+  ]);
+  for (const path of [`/turfs/${id}`, `/turfs/${id}/packet`])
+    expect((await other.request("GET", path)).status).toBe(403);
+});
+
+test("after 2 of 10 doors, Home, the packet, the admin's view and the assistant's figures agree", async () => {
+  const { id, campaign, volunteer, knock, turfs } = await canvassOf(10);
+  await knock(0, "not_home");
+  await knock(0, "talked", { support: 4 });
+  await knock(1, "not_home");
+
+  const progress = {
+    voters: 10,
+    contacted: 1,
+    attempted: 2,
+    doors: 10,
+    doorsKnocked: 2,
+    doorsDone: 1,
+  };
+  expect(await workOf(volunteer)).toMatchObject([
+    { kind: "canvass", done: 1, attempted: 2, total: 10 },
+  ]);
+  expect((await turfs.list.query()).turfs).toMatchObject([{ progress }]);
+  expect(await volunteer.trpc.turfs.packet.query({ id })).toMatchObject({
+    progress,
+    results: [{}, {}, {}],
+  });
+  const figuresFor = (memberId: string) =>
+    campaign.transact((scope) =>
+      turfFigures(scope, {
+        id: memberId,
+        role: "volunteer",
+        campaignId: campaign.id,
+      }),
+    );
+  expect(await figuresFor(volunteer.memberId)).toMatchObject([
+    { ...progress, outcomes: { not_home: 2, talked: 1 }, support: { 4: 1 } },
+  ]);
+  expect(await figuresFor((await campaign.addMember()).memberId)).toEqual([]);
+});
+
+test("a turf is complete once every household has a result other than not home, and an undo reopens it", async () => {
+  const { knock, read } = await canvassOf([
+    { address: "1 Oak St" },
+    { address: "1 Oak St" },
+    {},
+  ]);
+  await knock(0, "refused");
+  await knock(2, "not_home");
+  expect((await read()).status).toBe("dispatched");
+  const { accepted } = await knock(2, "moved");
+  expect(await read()).toMatchObject({
+    status: "complete",
+    progress: { voters: 3 },
+  });
+  await knock(2, null, { supersedes: accepted[0] });
+  expect((await read()).status).toBe("dispatched");
+});
+
+test("doors that arrive after the turf was reassigned and its list deleted still count", async () => {
+  const { id, listId, campaign, volunteer, knock, turfs, read } =
+    await canvassOf(3);
+  const next = await campaign.addMember();
+  await turfs.update.mutate({ id, assigneeIds: [next.memberId] });
+  await campaign.admin.ok("DELETE", `/lists/${listId}`);
+
+  expect((await knock(0, "talked")).rejected).toEqual([]);
+  expect((await read()).progress.contacted).toBe(1);
+  expect((await volunteer.request("GET", `/turfs/${id}`)).status).toBe(403);
+  expect((await next.trpc.notices.list.query()).notices).toHaveLength(1);
+});
+
+test("a door is refused, with its reason, from someone never assigned or about a voter outside the turf", async () => {
+  const { campaign, knock } = await canvassOf(1);
+  const [outsider] = await campaign.addVoters(1);
+  expect(
+    (await knock(0, "talked", {}, await campaign.addMember())).rejected,
+  ).toMatchObject([{ reason: "That turf was not dispatched to you." }]);
+  expect(
+    (await knock(0, "talked", { voterId: outsider!.id })).rejected,
+  ).toMatchObject([{ reason: "That voter is not in this turf." }]);
+});
+
+test("a voter found to have moved leaves every other turf", async () => {
+  const { listId, knock, turfs } = await canvassOf(2);
+  const other = await turfs.create.mutate({
+    name: "Again",
+    listId,
+    polygon: WHOLE_COUNTY,
+  });
+  await knock(0, "moved");
+  expect((await turfs.get.query(other)).voters).toMatchObject([
+    { firstName: "Test1" },
+  ]);
+});
+
+test("storing a turf on a phone does not count as opening it", async () => {
+  const { id, volunteer, read } = await canvassOf(1);
+  await volunteer.trpc.turfs.packet.query({ id });
+  expect((await read()).assignees).toMatchObject([{ hasOpened: false }]);
+  await volunteer.trpc.turfs.opened.mutate({ id });
+  expect((await read()).assignees).toMatchObject([{ hasOpened: true }]);
+});
+
+test("newcomers on one invite are spread over its unfinished turfs, one each", async () => {
+  const { id: finished, campaign, knock, turfs } = await canvassOf(1);
+  await knock(0, "talked");
+  await turfs.update.mutate({ id: finished, assigneeIds: [] });
+  const listId = await campaign.addList(await campaign.addVoters(20));
+  const { ids } = await turfs.split.mutate({
+    listId,
+    name: "Ward",
+    doorsPerTurf: 10,
+  });
+  const { code } = await campaign.admin.ok<{ code: string }>(
+    "POST",
+    "/invites",
+    {
+      role: "volunteer",
+      assignmentIds: [finished, ...ids],
+    },
+  );
+  await turfs.dispatchAll.mutate({ listId });
+
+  await Promise.all(
+    ["Ann", "Ben", "Cy", "Di"].map((name) =>
+      callerFor(campaign.server).ok("POST", "/join", { code, name }),
+    ),
+  );
+  expect(
+    (await turfs.list.query()).turfs.map(({ assignees }) => assignees.length),
+  ).toEqual([0, 2, 2]);
+});

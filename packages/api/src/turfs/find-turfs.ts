@@ -1,0 +1,77 @@
+import type { SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { turf } from "@field/db/schema/turfs";
+import { assignee } from "@field/db/schema/work";
+import { naturalOrder } from "@field/rules/natural-order";
+
+import { found, refuse } from "../errors";
+import type { Membership } from "../identify";
+import { isAssigned } from "../work";
+
+export type TurfRow = typeof turf.$inferSelect;
+
+export function isTurf(
+  { campaignId }: CampaignScope,
+  id: string,
+): SQL | undefined {
+  return and(eq(turf.campaignId, campaignId), eq(turf.id, id));
+}
+
+/** By name. */
+export async function findTurfs(
+  { db, campaignId }: CampaignScope,
+  condition?: SQL,
+): Promise<TurfRow[]> {
+  const rows = await db
+    .select()
+    .from(turf)
+    .where(and(eq(turf.campaignId, campaignId), condition))
+    .orderBy(turf.id);
+  return rows.sort((a, b) => naturalOrder.compare(a.name, b.name));
+}
+
+export function dispatchedTo(
+  scope: CampaignScope,
+  memberId: string,
+): Promise<TurfRow[]> {
+  const assigned = scope.db
+    .select({ id: assignee.assignmentId })
+    .from(assignee)
+    .where(
+      and(
+        eq(assignee.campaignId, scope.campaignId),
+        eq(assignee.memberId, memberId),
+      ),
+    );
+  return findTurfs(
+    scope,
+    and(isNotNull(turf.dispatchedAt), inArray(turf.id, assigned)),
+  );
+}
+
+/** An admin reads any turf; anyone else, only one that was dispatched to them. */
+export async function readableTurf(
+  scope: CampaignScope,
+  member: Membership,
+  id: string,
+): Promise<TurfRow> {
+  const row = found((await findTurfs(scope, eq(turf.id, id)))[0], "turf");
+  if (member.role === "admin") return row;
+  if (row.dispatchedAt && (await isAssigned(scope, id, member.id))) return row;
+  throw refuse("FORBIDDEN", "This turf is not assigned to you.");
+}
+
+/** The turf, held against other writers until the transaction ends. */
+export async function lockTurf(
+  scope: CampaignScope,
+  id: string,
+): Promise<TurfRow> {
+  const [row] = await scope.db
+    .select()
+    .from(turf)
+    .where(isTurf(scope, id))
+    .for("no key update");
+  return found(row, "turf");
+}

@@ -1,0 +1,138 @@
+import {
+  changeTurfSchema,
+  drawTurfSchema,
+  splitListSchema,
+  turfIdSchema,
+  turfListSchema,
+} from "@field/validators/turfs";
+
+import { refuse } from "../errors";
+import { memberProcedure, rest, router } from "../trpc";
+import { drawTurf, splitList } from "./cut-turfs";
+import { findTurfs, lockTurf, readableTurf } from "./find-turfs";
+import { buildingDots, listCoverage } from "./list-doors";
+import {
+  changeTurf,
+  dispatchDrafts,
+  noteOpened,
+  removeDraft,
+} from "./manage-turfs";
+import { packTurf, votersOf } from "./pack-turf";
+import { surveyTurf, surveyTurfs } from "./survey-turfs";
+
+const admin = memberProcedure("admin");
+
+export const turfsRouter = router({
+  list: admin.meta(rest("GET", "/turfs")).query(({ ctx }) =>
+    ctx.transact(async (scope) => {
+      const surveys = await surveyTurfs(scope, await findTurfs(scope));
+      return { turfs: surveys.map(({ summary }) => summary) };
+    }),
+  ),
+
+  coverage: admin
+    .meta(rest("GET", "/lists/{listId}/turf-coverage"))
+    .input(turfListSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => listCoverage(scope, input.listId)),
+    ),
+
+  buildings: admin
+    .meta(rest("GET", "/lists/{listId}/buildings"))
+    .input(turfListSchema)
+    .query(async ({ ctx, input }) => ({
+      dots: await buildingDots(ctx.transact, input.listId),
+    })),
+
+  create: admin
+    .meta(rest("POST", "/turfs"))
+    .input(drawTurfSchema)
+    .mutation(async ({ ctx, input }) => ({
+      id: await drawTurf(ctx.transact, input),
+    })),
+
+  split: admin
+    .meta(rest("POST", "/turfs/split"))
+    .input(splitListSchema)
+    .mutation(async ({ ctx, input }) => ({
+      ids: await splitList(ctx.transact, input),
+    })),
+
+  update: admin
+    .meta(rest("PATCH", "/turfs/{id}"))
+    .input(changeTurfSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => changeTurf(scope, input)),
+    ),
+
+  dispatch: admin
+    .meta(rest("POST", "/turfs/{id}/dispatch"))
+    .input(turfIdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        await lockTurf(scope, input.id);
+        await dispatchDrafts(scope, "id", input.id);
+      }),
+    ),
+
+  dispatchAll: admin
+    .meta(rest("POST", "/lists/{listId}/dispatch-turfs"))
+    .input(turfListSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        const count = await dispatchDrafts(scope, "listId", input.listId);
+        if (!count) throw refuse("NOT_FOUND", "That list has no draft turfs.");
+        return { dispatched: count };
+      }),
+    ),
+
+  remove: admin
+    .meta(rest("DELETE", "/turfs/{id}"))
+    .input(turfIdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => removeDraft(scope, input.id, ctx.member.id)),
+    ),
+
+  get: memberProcedure()
+    .meta(rest("GET", "/turfs/{id}"))
+    .input(turfIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        const turf = await readableTurf(scope, ctx.member, input.id);
+        const survey = await surveyTurf(scope, turf);
+        return {
+          ...survey.summary,
+          polygon: turf.polygon,
+          assigneeIds: survey.summary.assignees.map(({ id }) => id),
+          voters: [...(await votersOf(scope, survey)).values()],
+        };
+      }),
+    ),
+
+  packet: memberProcedure()
+    .meta(rest("GET", "/turfs/{id}/packet"))
+    .input(turfIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact(async (scope) =>
+        packTurf(
+          scope,
+          await readableTurf(scope, ctx.member, input.id),
+          ctx.services.settings,
+        ),
+      ),
+    ),
+
+  opened: memberProcedure()
+    .meta(rest("POST", "/turfs/{id}/opened"))
+    .input(turfIdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        const { id, dispatchedAt } = await readableTurf(
+          scope,
+          ctx.member,
+          input.id,
+        );
+        if (dispatchedAt) await noteOpened(scope, id, ctx.member.id);
+      }),
+    ),
+});

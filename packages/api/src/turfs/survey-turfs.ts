@@ -1,0 +1,96 @@
+import type { CampaignScope } from "@field/db";
+import type { Building } from "@field/rules/households";
+import { groupHouseholds } from "@field/rules/households";
+import { isComplete, turfProgress } from "@field/rules/turf-progress";
+import type { DoorOutcome } from "@field/validators/enums";
+import type { TurfSummary } from "@field/validators/turfs";
+
+import type { TurfRow } from "./find-turfs";
+import type { TurfResident } from "./read-residents";
+import { readResidents } from "./read-residents";
+
+interface Knock {
+  /** The voter's ordinal. */
+  voterId: number;
+  outcome: DoorOutcome;
+  support: number | null;
+}
+
+export interface TurfSurvey {
+  summary: TurfSummary;
+  buildings: Building<TurfResident>[];
+  /** The results that stand, oldest first. */
+  knocks: Knock[];
+}
+
+const KNOCKS = `
+  select assignment_id as "turfId", json_agg(json_build_object(
+    'voterId', voter_ordinal, 'outcome', outcome, 'support', support) order by captured_at) as items
+  from attempt where campaign_id = $1 and assignment_id = any ($2::uuid[]) and stands group by assignment_id`;
+
+// A door that arrives from a phone shows that the turf was opened, even if that was offline.
+const ASSIGNEES = `
+  select assignment_id as "turfId", json_agg(json_build_object('id', member.id, 'displayName', display_name, 'hasOpened',
+    exists (select from turf_holder holder where holder.campaign_id = $1 and turf_id = given.assignment_id
+              and holder.member_id = member.id and opened_at is not null)
+    or exists (select from attempt where attempt.campaign_id = $1 and attempt.member_id = member.id
+              and attempt.assignment_id = given.assignment_id)) order by display_name) as items
+  from assignee given join member on member.campaign_id = given.campaign_id and member.id = given.member_id
+  where given.campaign_id = $1 and assignment_id = any ($2::uuid[]) group by assignment_id`;
+
+/** Where each turf stands now. Home, the admin's view, the canvass map and the assistant all start from this. */
+export async function surveyTurfs(
+  scope: CampaignScope,
+  turfs: TurfRow[],
+): Promise<TurfSurvey[]> {
+  if (!turfs.length) return [];
+  const byTurf = async <Item>(query: string): Promise<Map<string, Item[]>> => {
+    const rows = await scope.sql<{ turfId: string; items: Item[] }>(query, [
+      scope.campaignId,
+      turfs.map(({ id }) => id),
+    ]);
+    return new Map(rows.map(({ turfId, items }) => [turfId, items]));
+  };
+  const allKnocks = await byTurf<Knock>(KNOCKS);
+  const assignees = await byTurf<TurfSummary["assignees"][number]>(ASSIGNEES);
+  const everyone = await readResidents(
+    scope,
+    turfs.flatMap(({ voterOrdinals }) => voterOrdinals),
+  );
+  const residents = new Map(everyone.map((each) => [each.ordinal, each]));
+
+  return turfs.map(({ id, name, listId, scriptId, ...row }) => {
+    const knocks = allKnocks.get(id) ?? [];
+    const knocked = new Set(knocks.map(({ voterId }) => voterId));
+    // A move learnt at this turf's own door keeps its pin, so that it can be seen and corrected.
+    const buildings = groupHouseholds(
+      row.voterOrdinals
+        .flatMap((ordinal) => residents.get(ordinal) ?? [])
+        .filter(
+          ({ ordinal, hasDeparted }) => !hasDeparted || knocked.has(ordinal),
+        ),
+    );
+    const doors = buildings
+      .flatMap(({ households }) => households)
+      .map((household) => household.map(({ ordinal }) => ordinal));
+    const progress = turfProgress(doors, knocks);
+    const underWay = isComplete(progress) ? "complete" : "dispatched";
+    const summary: TurfSummary = {
+      id,
+      name,
+      listId,
+      scriptId,
+      status: row.dispatchedAt ? underWay : "draft",
+      progress,
+      assignees: assignees.get(id) ?? [],
+    };
+    return { summary, buildings, knocks };
+  });
+}
+
+export async function surveyTurf(
+  scope: CampaignScope,
+  turf: TurfRow,
+): Promise<TurfSurvey> {
+  return (await surveyTurfs(scope, [turf]))[0]!;
+}

@@ -1,0 +1,55 @@
+import type { CampaignScope } from "@field/db";
+import type { DoorOutcome } from "@field/validators/enums";
+import type { TurfStatus } from "@field/validators/turf-options";
+import type { TurfProgress } from "@field/validators/turfs";
+
+import type { Membership } from "../identify";
+import { dispatchedTo, findTurfs } from "./find-turfs";
+import { surveyTurfs } from "./survey-turfs";
+
+/** Counts alone: nothing here names a voter. */
+export interface TurfFigures extends TurfProgress {
+  id: string;
+  name: string;
+  status: TurfStatus;
+  volunteers: number;
+  /** Volunteers who have not opened it. */
+  unopened: number;
+  outcomes: Partial<Record<DoorOutcome, number>>;
+  /** Voters by the level, 1 to 5, that they last stated at this turf's doors. */
+  support: Partial<Record<number, number>>;
+}
+
+function tally<Key extends string | number>(
+  keys: Iterable<Key>,
+): Partial<Record<Key, number>> {
+  const counts: Partial<Record<Key, number>> = {};
+  for (const key of keys) counts[key] = (counts[key] ?? 0) + 1;
+  return counts;
+}
+
+/** Every turf for an admin, and a member's own for anyone else. */
+export async function turfFigures(
+  scope: CampaignScope,
+  member: Membership,
+): Promise<TurfFigures[]> {
+  const turfs = await (member.role === "admin"
+    ? findTurfs(scope)
+    : dispatchedTo(scope, member.id));
+  return (await surveyTurfs(scope, turfs)).map(({ summary, knocks }) => {
+    const { id, name, status, progress, assignees } = summary;
+    const stated = new Map<number, number>();
+    for (const { voterId, support } of knocks)
+      if (support) stated.set(voterId, support);
+    return {
+      id,
+      name,
+      status,
+      ...progress,
+      volunteers: assignees.length,
+      unopened: assignees.filter(({ hasOpened }) => !hasOpened).length,
+      outcomes: tally(knocks.map(({ outcome }) => outcome)),
+      support: tally(stated.values()),
+    };
+  });
+}
