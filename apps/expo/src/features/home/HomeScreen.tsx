@@ -3,6 +3,8 @@ import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { router } from "expo-router";
 
+import { initials } from "@field/rules/initials";
+
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
 import { NoticeList } from "~/features/notices";
 import { useResumeInterruptedCall } from "~/features/phone-bank";
@@ -28,7 +30,7 @@ export function HomeScreen(): ReactElement {
       width="wide"
       actions={
         <Touchable
-          aria-label="Your account"
+          aria-label={`${initials(displayName)}, your account`}
           onPress={() => router.dismissTo("/profile")}
           style={styles.avatar}
         >
