@@ -15,7 +15,7 @@ const PICTURE = fileURLToPath(
 const button = (page: Page, name: string) =>
   page.getByRole("button", { name, exact: true });
 
-async function askForCode(
+async function requestCodeOnScreen(
   page: Page,
   server: TestServer,
   email: string,
@@ -36,7 +36,7 @@ test("an organizer signs in by email code, creates a campaign and sets up their 
 }) => {
   const page = await open(null, "/", { viewport: DESKTOP });
   await button(page, "Sign in").click();
-  const code = await askForCode(page, server, "olive@example.test");
+  const code = await requestCodeOnScreen(page, server, "olive@example.test");
   await page
     .getByLabel("Sign-in code")
     .fill(code === "000000" ? "111111" : "000000");
@@ -88,7 +88,7 @@ test("a code-only volunteer is warned before signing out, and can add an email a
   await page.getByRole("button", { name: "Add an email" }).click();
   await page
     .getByLabel("Sign-in code")
-    .fill(await askForCode(page, server, "dana@example.test"));
+    .fill(await requestCodeOnScreen(page, server, "dana@example.test"));
   await button(page, "Add email").click();
   await expect(
     page.getByText("dana@example.test", { exact: true }),
@@ -97,7 +97,7 @@ test("a code-only volunteer is warned before signing out, and can add an email a
   const otherPhone = await open(null, "/sign-in");
   await otherPhone
     .getByLabel("Sign-in code")
-    .fill(await askForCode(otherPhone, server, "dana@example.test"));
+    .fill(await requestCodeOnScreen(otherPhone, server, "dana@example.test"));
   await button(otherPhone, "Sign in").click();
   await otherPhone.getByRole("button", { name: "Example for Council" }).click();
   await expect(

@@ -1,6 +1,6 @@
 import { expect, test } from "./support";
 import { chromiumOptions } from "./support/browser";
-import { logMiss } from "./support/caller";
+import { logMiss, watchDialer } from "./support/caller";
 import { phoneBankInvite, VOTER_NAME } from "./support/phone-bank-invite";
 
 // A name other than localhost makes the loopback server an insecure origin, as on an office's Wi-Fi.
@@ -28,6 +28,7 @@ test("on plain HTTP and without WebGL, a volunteer joins and logs a call", async
   await expect(page.getByText(VOTER_NAME).first()).toBeVisible();
 
   const upload = page.waitForResponse("**/attempts/batch");
+  await watchDialer(page);
   await logMiss(page);
   expect(await (await upload).json()).toMatchObject({
     accepted: [expect.any(String)],

@@ -59,7 +59,7 @@ export function AssignmentCard({
           </Text>
           <Text variant="small" tone="muted">
             {formatCount(done)} of {formatCount(total)} {kind.counted}
-            {attempted ? ` · ${formatCount(attempted)} attempted` : ""}
+            {attempted ? `\n${formatCount(attempted)} attempted` : ""}
           </Text>
         </Column>
         <ProgressRing

@@ -31,7 +31,7 @@ export function HomeScreen(): ReactElement {
       actions={
         <Touchable
           aria-label={`${initials(displayName)}, your account`}
-          onPress={() => router.dismissTo("/profile")}
+          onPress={() => router.navigate("/profile")}
           style={styles.avatar}
         >
           <Avatar name={displayName} photoUrl={photoUrl} size={TOUCH_SIZE} />

@@ -1,7 +1,7 @@
 // One destination, as a tab or a line of the side rail.
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { router } from "expo-router";
+import { router, useSegments } from "expo-router";
 
 import { Icon, Text, Touchable } from "~/components/ui";
 import { corner, palette, space, TOUCH_SIZE } from "~/styles";
@@ -18,12 +18,18 @@ export function NavLink({
   isCurrent,
   shape,
 }: NavLinkProps): ReactElement {
+  const isOnATab = (useSegments() as string[]).includes("(tabs)");
+  // Between tabs, Back retraces the steps. A screen stacked above them is closed, which frees its map.
+  const open = () =>
+    isOnATab
+      ? router.navigate(destination.path)
+      : router.dismissTo(destination.path);
   return (
     <Touchable
       role="link"
       aria-current={isCurrent ? "page" : undefined}
       accessibilityState={{ selected: isCurrent }}
-      onPress={() => router.dismissTo(destination.path)}
+      onPress={open}
       style={[
         styles[shape],
         isCurrent &&

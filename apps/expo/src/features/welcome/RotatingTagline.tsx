@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
 
 import { Text, useReducedMotion } from "~/components/ui";
-import { textSize, typeface } from "~/styles";
+import { typeface } from "~/styles";
 
 const ACTIVITIES = [
   "canvassing",
@@ -45,11 +45,15 @@ export function RotatingTagline(): ReactElement {
       aria-level={1}
       aria-label={`Made for ${all}`}
     >
-      <Text variant="title" style={styles.line}>
+      <Text allowFontScaling={false} variant="title" style={styles.line}>
         Made for
       </Text>
       <Animated.View style={{ opacity }}>
-        <Text variant="title" style={[styles.line, typeface.displayItalic]}>
+        <Text
+          allowFontScaling={false}
+          variant="title"
+          style={[styles.line, typeface.displayItalic]}
+        >
           {isStill ? all : `${ACTIVITIES[turn % ACTIVITIES.length]}.`}
         </Text>
       </Animated.View>
@@ -57,4 +61,5 @@ export function RotatingTagline(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: textSize(40, 48) });
+// Already more than twice the body size; scaled further, its words would break in the middle.
+const styles = StyleSheet.create({ line: { fontSize: 40, lineHeight: 48 } });
