@@ -5,6 +5,7 @@ export { chooseFile } from "./choose-file";
 export { test } from "./fixtures";
 export {
   drawnOnMap,
+  isHighlighted,
   mapLook,
   mapSettled,
   moveMap,

@@ -67,10 +67,26 @@ export async function mapLook(page: Page): Promise<MapLook> {
   });
 }
 
+/** Whether the selection's warm tint is painted at a coordinate. */
+export async function isHighlighted(page: Page, at: LngLat): Promise<boolean> {
+  const point = await screenPointOf(page, at);
+  const highlights = page
+    .getByTestId("map-highlights")
+    .filter({ visible: true });
+  return highlights.evaluate((canvas: HTMLCanvasElement, { x, y }) => {
+    const frame = canvas.getBoundingClientRect();
+    const ratio = canvas.width / frame.width;
+    const pixel = canvas
+      .getContext("2d")!
+      .getImageData((x - frame.x) * ratio, (y - frame.y) * ratio, 1, 1).data;
+    return pixel[0]! > pixel[2]! + 100;
+  }, point);
+}
+
 /** The properties of what a style layer has drawn in view: a pin's `id`, `color` and `symbol`, say. */
 export async function drawnOnMap(
   page: Page,
-  layer: "pins" | "selected-fills" | "area-fills" | "lines" | "streets",
+  layer: "pins" | "area-fills" | "lines" | "streets",
 ): Promise<Record<string, unknown>[]> {
   const drawn = await (
     await mapSettled(page)

@@ -36,7 +36,9 @@ export const QUALITY_REASON_WORDS: Record<QualityReason, string> = {
   has_question: "Has a question",
 };
 
+const COUNTS = new Intl.NumberFormat("en-US");
+
 /** "1 voter", "1,204 voters". */
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? one : many}`;
+  return `${COUNTS.format(count)} ${count === 1 ? one : many}`;
 }

@@ -18,7 +18,11 @@ export { queryClient };
 const SIGN_IN_CALL = /^\/auth\//;
 
 /** For the spec's named calls, uploads and downloads. Paths start at the server's root. */
-export const rest = axios.create({ timeout: 30_000 });
+export const rest = axios.create({
+  timeout: 30_000,
+  // Sessions use no cookie, and looking for one would hold each request back by a frame.
+  withXSRFToken: false,
+});
 
 rest.interceptors.request.use(
   (request) => {

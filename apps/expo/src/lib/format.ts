@@ -2,6 +2,7 @@
 type Instant = string | number | Date;
 
 const MINUTE_MS = 60_000;
+const COUNTS = new Intl.NumberFormat("en-US");
 const DATE_ONLY = /^\d{4}-\d\d-\d\d$/;
 
 /** A date with no time is that day wherever the device is, not midnight in UTC. */
@@ -15,7 +16,7 @@ function toDate(instant: Instant): Date {
 
 /** "1,204". */
 export function formatCount(count: number): string {
-  return count.toLocaleString("en-US");
+  return COUNTS.format(count);
 }
 
 /** "Mar 4", with the year when it is not this one. */

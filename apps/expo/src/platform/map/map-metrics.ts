@@ -2,7 +2,6 @@ import type { MapPin } from "./types";
 
 export const FOLLOW_CAMERA = { pitch: 60, zoom: 17.5 };
 export const CAMERA_MS = 400;
-export const AREA_OPACITY = { normal: 0.85, dimmed: 0.45, selected: 0.9 };
 
 export function pinRadius({ symbol, active }: MapPin): number {
   const plain = symbol ? Math.max(11, 4 * symbol.length + 3) : 5;

@@ -58,7 +58,7 @@ export interface MapScene {
   /** Outlined, labelled and tappable. */
   areas?: readonly MapArea[];
   areaLooks?: ReadonlyMap<string, AreaLook>;
-  /** Highlighted. They need not be among `areas`. */
+  /** Highlighted, while the map lies flat. They need not be among `areas`. */
   selected?: readonly MapArea[];
   previewed?: MapArea;
   pins?: readonly MapPin[];

@@ -64,7 +64,7 @@ export function ColumnChart({
               variant="caption"
               tone={chosen ? "default" : "muted"}
               center
-              numberOfLines={2}
+              numberOfLines={label.includes(" ") ? 2 : 1}
               style={typeface.body}
             >
               {label}

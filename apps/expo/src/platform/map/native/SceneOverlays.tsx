@@ -6,7 +6,7 @@ import { innerPointOf } from "@field/rules/inner-point";
 import type { MapTheme } from "@field/rules/map-themes";
 
 import { corner, typeface } from "~/styles";
-import { AREA_OPACITY, inkOn, pinRadius } from "../map-metrics";
+import { inkOn, pinRadius } from "../map-metrics";
 import type { MapPin, MapScene } from "../types";
 import { IslandPolygon } from "./IslandPolygon";
 import { MapMarker } from "./MapMarker";
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** Google's street map lies under the fills, and must show through. */
-const OVER_TILES = 0.6;
+const AREA_OPACITY = { normal: 0.5, dimmed: 0.25 };
 
 export function SceneOverlays({ scene, visible, theme, onPress }: Props) {
   const { areaLooks, selected, previewed, lines, draft = [], user } = scene;
@@ -35,7 +35,7 @@ export function SceneOverlays({ scene, visible, theme, onPress }: Props) {
           key={key}
           rings={rings}
           fill={areaLooks?.get(area.id)?.fill ?? theme.area}
-          opacity={opacity * OVER_TILES}
+          opacity={opacity}
           stroke={theme.border}
           strokeWidth={1}
           zIndex={1}

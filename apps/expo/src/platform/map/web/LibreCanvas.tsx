@@ -7,6 +7,7 @@ import { space, typeface } from "~/styles";
 import { CAMERA_MS, FOLLOW_CAMERA } from "../map-metrics";
 import type { MapCanvasProps } from "../types";
 import { fitOptions } from "./fit-options";
+import { Highlights } from "./Highlights";
 import { MapMessage } from "./MapMessage";
 import { useBaseMap } from "./use-base-map";
 import { useMapLibre } from "./use-maplibre";
@@ -58,6 +59,14 @@ export function LibreCanvas(props: MapCanvasProps) {
         data-testid="map"
         style={{ position: "absolute", inset: 0, cursor, userSelect: "none" }}
       />
+      {map && (
+        <Highlights
+          map={map}
+          theme={theme}
+          selected={props.selected}
+          previewed={previewed}
+        />
+      )}
       {map && user && <UserMarker map={map} {...user} />}
       {credit && (
         <Text

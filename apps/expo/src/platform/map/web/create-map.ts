@@ -5,6 +5,7 @@ import type { Bounds } from "@field/rules/bounds";
 import type { MapCanvasProps } from "../types";
 import { fitOptions } from "./fit-options";
 import { mapStyle } from "./map-style";
+import { startDragsLate } from "./start-drags-late";
 
 // Metro cannot bundle the worker, so the web build copies it beside the app.
 setWorkerUrl("/app/maplibre-gl-worker.mjs");
@@ -50,32 +51,21 @@ export function createMap(
       animate: false,
     }),
   );
-  map.on("click", ({ lngLat }) =>
-    latest().onPress(lngLat.toArray(), (at) => map.project(at)),
-  );
+  // MapLibre reports a long press under this name.
+  map.on("contextmenu", ({ lngLat }) => latest().onPoint(lngLat.toArray()));
+
+  startDragsLate(container);
+  const positionOf = ({ offsetX, offsetY }: MouseEvent) =>
+    map.unproject([offsetX, offsetY]).toArray();
+  container.onclick = (click) =>
+    latest().onPress(positionOf(click), (at) => map.project(at));
   // Touch screens imitate a mouse move on each tap, so hovering listens to pointers instead.
-  container.onpointermove = ({ pointerType, buttons, offsetX, offsetY }) => {
-    if (pointerType === "mouse" && buttons === 0)
-      latest().onPoint(map.unproject([offsetX, offsetY]).toArray());
+  container.onpointermove = (move) => {
+    if (move.pointerType === "mouse" && move.buttons === 0)
+      latest().onPoint(positionOf(move));
   };
   container.onpointerleave = ({ pointerType }) => {
     if (pointerType === "mouse") latest().onPoint(undefined);
   };
-  onLongTouch(map, (at) => latest().onPoint(at));
   return map;
-}
-
-const LONG_TOUCH_MS = 500;
-
-/** Timed here because Safari on iPhones sends no event for a long press. */
-function onLongTouch(map: LibreMap, report: MapCanvasProps["onPoint"]) {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const cancel = () => clearTimeout(timer);
-  map.on("touchstart", ({ lngLat, points }) => {
-    cancel();
-    if (points.length === 1)
-      timer = setTimeout(() => report(lngLat.toArray()), LONG_TOUCH_MS);
-  });
-  for (const event of ["touchend", "touchcancel", "movestart"] as const)
-    map.on(event, cancel);
 }

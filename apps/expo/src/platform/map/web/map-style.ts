@@ -7,14 +7,10 @@ import type {
 import { MAP_THEMES } from "@field/rules/map-themes";
 import type { MapThemeName } from "@field/validators/enums";
 
-import { AREA_OPACITY } from "../map-metrics";
-
 const SOURCES = [
   "streets",
   "areas",
   "labels",
-  "selected",
-  "previewed",
   "lines",
   "draft",
   "pins",
@@ -27,11 +23,6 @@ function byZoom(...stops: number[]): ExpressionSpecification {
 
 function byRank(major: number, minor: number): ExpressionSpecification {
   return ["case", ["get", "major"], major, minor];
-}
-
-/** Fills thin out at street level, where the streets and dots matter more. */
-export function areaOpacity(opacity: number): ExpressionSpecification {
-  return byZoom(13.5, opacity, 16, opacity / 3);
 }
 
 /** The whole style, with empty sources. With no glyph address, labels use the app's own font. */
@@ -61,25 +52,8 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
           "to-color",
           ["coalesce", ["feature-state", "fill"], theme.area],
         ],
-        "fill-opacity": areaOpacity(AREA_OPACITY.normal),
-        "fill-antialias": false,
-      },
-    },
-    {
-      id: "selected-fills",
-      source: "selected",
-      type: "fill",
-      paint: {
-        "fill-color": ["coalesce", ["get", "fill"], theme.selected],
-        "fill-opacity": [
-          "interpolate",
-          ["linear"],
-          ["zoom"],
-          13.5,
-          ["case", ["has", "fill"], AREA_OPACITY.selected, 0.2],
-          16,
-          0.1,
-        ],
+        // Fills thin out at street level, where the streets and dots matter more.
+        "fill-opacity": byZoom(13.5, 0.85, 16, 0.3),
         "fill-antialias": false,
       },
     },
@@ -115,18 +89,6 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
         "line-width": byZoom(9, 0.5, 14, 1.4),
       },
     },
-    line("previewed", "previewed", {
-      "line-color": theme.text,
-      "line-width": 2,
-    }),
-    line("selected-casing", "selected", {
-      "line-color": theme.halo,
-      "line-width": byZoom(9, 3, 13, 6),
-    }),
-    line("selected", "selected", {
-      "line-color": theme.selected,
-      "line-width": byZoom(9, 1.5, 13, 3),
-    }),
     line("lines", "lines", {
       "line-color": ["coalesce", ["get", "color"], theme.route],
       "line-width": 3,
@@ -186,7 +148,7 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
         ],
         "text-font": font,
         "text-size": byZoom(11.5, 12, 13, 15),
-        "text-padding": 2,
+        "text-padding": 4,
       },
       paint: { "text-color": theme.text, ...halo },
     },

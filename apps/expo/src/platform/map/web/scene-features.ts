@@ -1,6 +1,7 @@
 import type { Feature, Geometry } from "geojson";
 
 import type { LngLat } from "@field/rules/bounds";
+import { boundsOf } from "@field/rules/bounds";
 import { innerPointOf } from "@field/rules/inner-point";
 
 import type { RouterOutputs } from "~/lib/api";
@@ -22,22 +23,18 @@ export function areaFeatures(areas: readonly MapArea[] = []): Feature[] {
   return areas.map(({ geometry }, id) => ({ ...feature(geometry), id }));
 }
 
-export function selectedFeatures(
-  areas: readonly MapArea[] = [],
-  looks: Looks,
-): Feature[] {
-  return areas.map(({ id, geometry }) => {
-    const fill = looks?.get(id)?.fill;
-    return feature(geometry, fill ? { id, fill } : { id });
-  });
-}
+const LABEL_PIXELS = 44;
 
+/** Only for areas that are wide enough at this zoom to hold a label. */
 export function labelFeatures(
   areas: readonly MapArea[] = [],
   looks: Looks,
+  zoom: number,
 ): Feature[] {
+  const narrowest = (LABEL_PIXELS * 360) / (512 * 2 ** zoom);
   return areas.flatMap(({ id, label, geometry }) => {
-    if (!label) return [];
+    const [west, , east] = boundsOf(geometry);
+    if (!label || east - west < narrowest) return [];
     const caption = looks?.get(id)?.caption;
     return point(innerPointOf(geometry), {
       label,

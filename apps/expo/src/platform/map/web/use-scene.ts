@@ -2,17 +2,14 @@ import { useEffect } from "react";
 import type { Feature } from "geojson";
 import type { GeoJSONSource, Map as LibreMap } from "maplibre-gl";
 
-import { AREA_OPACITY } from "../map-metrics";
-import type { MapScene } from "../types";
+import type { MapCanvasProps } from "../types";
 import type { SourceName } from "./map-style";
-import { areaOpacity } from "./map-style";
 import {
   areaFeatures,
   draftFeatures,
   labelFeatures,
   lineFeatures,
   pinFeatures,
-  selectedFeatures,
 } from "./scene-features";
 
 export function fillSource(
@@ -25,10 +22,13 @@ export function fillSource(
     ?.setData({ type: "FeatureCollection", features });
 }
 
-/** Keeps each source in step with its own prop, so a tap uploads the selection and nothing else. */
-export function useScene(map: LibreMap | undefined, scene: MapScene): void {
-  const { areas, areaLooks, selected, previewed, pins, lines, draft } = scene;
-  const dimmed = !!selected?.length;
+/** Keeps each source in step with its own prop, so that only what changed is uploaded. */
+export function useScene(
+  map: LibreMap | undefined,
+  scene: MapCanvasProps,
+): void {
+  const { areas, areaLooks, pins, lines, draft, view } = scene;
+  const labelZoom = Math.ceil((view?.zoom ?? 0) * 4) / 4;
 
   useEffect(() => fillSource(map, "areas", areaFeatures(areas)), [map, areas]);
   useEffect(() => {
@@ -38,19 +38,10 @@ export function useScene(map: LibreMap | undefined, scene: MapScene): void {
         { fill: areaLooks?.get(area.id)?.fill ?? null },
       ),
     );
-    fillSource(map, "labels", labelFeatures(areas, areaLooks));
   }, [map, areas, areaLooks]);
   useEffect(
-    () => fillSource(map, "selected", selectedFeatures(selected, areaLooks)),
-    [map, selected, areaLooks],
-  );
-  useEffect(() => {
-    const opacity = dimmed ? AREA_OPACITY.dimmed : AREA_OPACITY.normal;
-    map?.setPaintProperty("area-fills", "fill-opacity", areaOpacity(opacity));
-  }, [map, dimmed]);
-  useEffect(
-    () => fillSource(map, "previewed", areaFeatures(previewed && [previewed])),
-    [map, previewed],
+    () => fillSource(map, "labels", labelFeatures(areas, areaLooks, labelZoom)),
+    [map, areas, areaLooks, labelZoom],
   );
   useEffect(() => fillSource(map, "pins", pinFeatures(pins)), [map, pins]);
   useEffect(() => fillSource(map, "lines", lineFeatures(lines)), [map, lines]);
