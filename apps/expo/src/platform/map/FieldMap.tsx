@@ -55,10 +55,9 @@ export function FieldMap(props: FieldMapProps): ReactElement {
   }));
 
   const [west, south, east, north] = bounds;
-  useEffect(
-    () => canvas.current?.fitTo([west, south, east, north]),
-    [west, south, east, north],
-  );
+  useEffect(() => {
+    canvas.current?.fitTo([west, south, east, north]);
+  }, [west, south, east, north]);
 
   return (
     <View

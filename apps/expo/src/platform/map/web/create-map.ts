@@ -51,14 +51,23 @@ export function createMap(
       animate: false,
     }),
   );
-  // MapLibre reports a long press under this name.
-  map.on("contextmenu", ({ lngLat }) => latest().onPoint(lngLat.toArray()));
+  // MapLibre reports a long press under this name. Lifting the finger then is not a tap.
+  let wasLongPress = false;
+  container.onpointerdown = () => {
+    wasLongPress = false;
+  };
+  map.on("contextmenu", ({ lngLat }) => {
+    wasLongPress = true;
+    latest().onPoint(lngLat.toArray());
+  });
 
   startDragsLate(container);
   const positionOf = ({ offsetX, offsetY }: MouseEvent) =>
     map.unproject([offsetX, offsetY]).toArray();
-  container.onclick = (click) =>
-    latest().onPress(positionOf(click), (at) => map.project(at));
+  container.onclick = (click) => {
+    if (!wasLongPress)
+      latest().onPress(positionOf(click), (at) => map.project(at));
+  };
   // Touch screens imitate a mouse move on each tap, so hovering listens to pointers instead.
   container.onpointermove = (move) => {
     if (move.pointerType === "mouse" && move.buttons === 0)
