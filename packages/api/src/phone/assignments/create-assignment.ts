@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { CampaignScope } from "@field/db";
 import { phoneAssignment } from "@field/db/schema/phone";
 import type { NewPhoneAssignment } from "@field/validators/phone";
 import { DEFAULT_QUEUE_SETTINGS as DEFAULTS } from "@field/validators/phone-options";
@@ -29,6 +30,7 @@ export async function createAssignment(
     await loadScript(scope, given.scriptId);
     await requireMembers(scope, assigneeIds);
     const listed = await listOrdinals(scope, given.listId);
+    await discardAbandoned(scope);
     await scope.db.insert(phoneAssignment).values({
       ...given,
       campaignId: scope.campaignId,
@@ -53,4 +55,15 @@ export async function createAssignment(
     await staffAssignment(scope, { id, name: given.name }, assigneeIds);
   });
   return id;
+}
+
+/** Clears away any assignment that a crash left half made. */
+async function discardAbandoned(scope: CampaignScope): Promise<void> {
+  await scope.sql(
+    `with abandoned as (
+       delete from phone_assignment
+       where campaign_id = $1 and status = 'preparing' and created_at < $2::timestamptz - interval '1 hour' returning id)
+     delete from queue_entry where campaign_id = $1 and assignment_id in (select id from abandoned)`,
+    [scope.campaignId, scope.now],
+  );
 }

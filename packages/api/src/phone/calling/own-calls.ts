@@ -2,10 +2,11 @@ import type { CampaignScope } from "@field/db";
 import type { RecentCall, Tally } from "@field/validators/calls";
 
 import type { Membership } from "../../identify";
+import type { Services } from "../../services";
 import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
-import { queueProgress } from "../queue/queue-progress";
 import { mayCall, permitted } from "./take-seat";
+import { teamProgress } from "./team-progress";
 import { VOTER_COLUMNS } from "./voter-columns";
 
 const RECENT_CALLS = 50;
@@ -27,6 +28,7 @@ async function readableAssignment(
 }
 
 export async function callerTally(
+  services: Services,
   scope: CampaignScope,
   member: Membership,
   id: string,
@@ -38,7 +40,7 @@ export async function callerTally(
      from ${OWN_RESULTS}`,
     [scope.campaignId, id, member.id],
   );
-  return { mine: mine!, team: await queueProgress(scope, assignment) };
+  return { mine: mine!, team: await teamProgress(services, scope, assignment) };
 }
 
 const RECENT = `

@@ -59,7 +59,10 @@ export const callingProcedures = {
     .meta(rest("GET", "/phone-assignments/{id}/tally"))
     .input(phoneAssignmentIdSchema)
     .query(({ ctx, input }) =>
-      ctx.transact((scope) => callerTally(scope, ctx.member, input.id), READ),
+      ctx.transact(
+        (scope) => callerTally(ctx.services, scope, ctx.member, input.id),
+        READ,
+      ),
     ),
 
   recent: memberProcedure()
