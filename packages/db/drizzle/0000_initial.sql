@@ -670,8 +670,8 @@ CREATE INDEX "donor_version" ON "donor" USING btree ("campaign_id","version","id
 CREATE INDEX "invite_use_member" ON "invite_use" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "phone_hold_caller" ON "phone_hold" USING btree ("campaign_id","assignment_id","member_id");--> statement-breakpoint
-CREATE INDEX "queue_entry_phone" ON "queue_entry" USING btree ("campaign_id","phone","assignment_id") WHERE phone is not null;--> statement-breakpoint
-CREATE INDEX "queue_entry_ready" ON "queue_entry" USING btree ("campaign_id","assignment_id","time_zone","priority","voter_ordinal") WHERE finished is null and wakes_at is null;--> statement-breakpoint
+CREATE INDEX "queue_entry_phone" ON "queue_entry" USING btree ("phone","campaign_id","assignment_id") WHERE phone is not null;--> statement-breakpoint
+CREATE INDEX "queue_entry_ready" ON "queue_entry" USING btree ("assignment_id","time_zone","priority","voter_ordinal") WHERE finished is null and wakes_at is null;--> statement-breakpoint
 CREATE INDEX "queue_entry_waiting" ON "queue_entry" USING btree ("campaign_id","assignment_id","time_zone","wakes_at") WHERE finished is null and wakes_at is not null;--> statement-breakpoint
 CREATE INDEX "queue_entry_progress" ON "queue_entry" USING btree ("campaign_id","assignment_id","contacted") WHERE attempted;--> statement-breakpoint
 CREATE INDEX "street_edge_root" ON "street_edge" USING btree ("campaign_id","root");--> statement-breakpoint

@@ -88,11 +88,12 @@ export const queueEntry = pgTable(
     const { campaignId, assignmentId, voterOrdinal, timeZone } = table;
     return [
       ...keyedByCampaign(table, assignmentId, voterOrdinal),
+      // These two take every new row, and fill faster without the campaign in front.
       index("queue_entry_phone")
-        .on(campaignId, table.phone, assignmentId)
+        .on(table.phone, campaignId, assignmentId)
         .where(sql`phone is not null`),
       index("queue_entry_ready")
-        .on(campaignId, assignmentId, timeZone, table.priority, voterOrdinal)
+        .on(assignmentId, timeZone, table.priority, voterOrdinal)
         .where(sql`finished is null and wakes_at is null`),
       index("queue_entry_waiting")
         .on(campaignId, assignmentId, timeZone, table.wakesAt)
