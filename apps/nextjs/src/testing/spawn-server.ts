@@ -58,21 +58,26 @@ export function runCommand(
   });
 }
 
-/** Starts the built server as its own process, on a free loopback port unless PORT is given, and waits until it is ready. */
+/**
+ * Starts the built server as its own process, on a free loopback port unless PORT is given, and waits until it is ready.
+ * With `installedIn`, it is the package installed in that folder.
+ */
 export async function spawnServer(
   environment: Environment,
-  command: string[] = [process.execPath, builtCommand(), "start"],
+  installedIn?: string,
 ): Promise<ServerProcess> {
   const PORT = environment.PORT ?? (await freePort());
-  const child = spawn(
-    command[0]!,
-    command.slice(1),
-    isolated({
-      WEATHER_URL: `http://127.0.0.1:${PORT}/no-weather`,
-      ...environment,
-      PORT,
-    }),
-  );
+  const options = isolated({
+    WEATHER_URL: `http://127.0.0.1:${PORT}/no-weather`,
+    ...environment,
+    PORT,
+  });
+  const child = installedIn
+    ? spawn(`${installedIn}/node_modules/.bin/campaign-field`, ["start"], {
+        ...options,
+        cwd: installedIn,
+      })
+    : spawn(process.execPath, [builtCommand(), "start"], options);
   const exited = once(child, "exit");
   const killWithUs = (): boolean => child.kill("SIGKILL");
   process.on("exit", killWithUs);
