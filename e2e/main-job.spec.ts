@@ -181,7 +181,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
     await expect(admin.getByTestId("live-count")).toHaveText(
       listed.length.toLocaleString("en-US"),
     );
-    await press(admin, "Age");
+    await press(admin, "Done");
     await mapSettled(admin);
     await picture(admin, "3-map");
     await admin.getByRole("radio", { name: "Voters" }).click();
@@ -252,7 +252,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
       volunteer.getByRole("heading", { name: /North county Democrats/ }),
     ).toBeVisible();
     await picture(volunteer, "5-home");
-    await press(volunteer, "Start calling");
+    await press(volunteer, /^Start calling/);
 
     voterName = await voterOnScreen(volunteer).innerText();
     await picture(volunteer, "5-call");
