@@ -1,4 +1,4 @@
-import type { LocationPermission } from "./location";
+import type { Fix, LocationPermission } from "./location";
 
 export const canAskForLocation = isSecureContext;
 
@@ -16,4 +16,18 @@ export function askForLocation(): Promise<boolean> {
       { maximumAge: Infinity, timeout: 5000 },
     ),
   );
+}
+
+export function watchLocation(listener: (fix: Fix | null) => void): () => void {
+  const watch = navigator.geolocation.watchPosition(
+    ({ coords: { longitude, latitude, heading } }) =>
+      // Standing still gives NaN.
+      listener({
+        at: [longitude, latitude],
+        heading: heading && heading > 0 ? heading : undefined,
+      }),
+    () => listener(null),
+    { enableHighAccuracy: true },
+  );
+  return () => navigator.geolocation.clearWatch(watch);
 }

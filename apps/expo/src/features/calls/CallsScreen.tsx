@@ -20,13 +20,13 @@ import {
   TwoPane,
   useIsWide,
 } from "~/components/ui";
+import { ContactProgress } from "~/features/contacts";
 import { trpc } from "~/lib/api";
 import { formatDate } from "~/lib/format";
+import { useLive } from "~/lib/use-live";
 import { palette, space } from "~/styles";
-import { BankProgress } from "./BankProgress";
 import { BankStatus } from "./BankStatus";
 import { ConversationsLink } from "./ConversationsLink";
-import { useLive } from "./use-live";
 
 const REFRESH_MS = 10_000;
 
@@ -122,7 +122,7 @@ function BankCard({ bank }: { bank: PhoneAssignmentSummary }): ReactElement {
           </Text>
         </Row>
       </Column>
-      <BankProgress {...bank} />
+      <ContactProgress {...bank} />
     </Card>
   );
 }

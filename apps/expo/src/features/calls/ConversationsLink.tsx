@@ -6,7 +6,7 @@ import { router } from "expo-router";
 import { ListRow } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { formatCount } from "~/lib/format";
-import { useLive } from "./use-live";
+import { useLive } from "~/lib/use-live";
 
 const REFRESH_MS = 15_000;
 

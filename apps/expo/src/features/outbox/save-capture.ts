@@ -10,26 +10,26 @@ import {
 import { syncNow } from "./sync";
 
 /**
- * Resolves once the capture is on disk, and uploads it in the background. It rejects if the
- * device could not keep it, and the screen must then keep the form.
+ * Resolves once the captures are on disk, and uploads them in the background. It rejects if the
+ * device could not keep one, and the screen must then keep the form.
  */
 export async function saveCapture<Kind extends CaptureKind>(
   kind: Kind,
-  payload: Payloads[Kind],
+  ...payloads: Payloads[Kind][]
 ): Promise<void> {
   const owner = currentOwner();
   if (!owner) throw new Error("Sign in again to save this.");
   try {
-    await (
-      await outboxStore()
-    ).add({
-      id: payload.id,
-      owner,
-      kind,
-      format: ENTRY_FORMAT,
-      payload,
-      refusal: null,
-    });
+    const store = await outboxStore();
+    for (const payload of payloads)
+      await store.add({
+        id: payload.id,
+        owner,
+        kind,
+        format: ENTRY_FORMAT,
+        payload,
+        refusal: null,
+      });
   } catch (cause) {
     throw new Error(
       "This device could not save that. Free some space and try again.",

@@ -34,6 +34,12 @@ export interface MapLine {
   color?: string;
 }
 
+export interface MapStreet {
+  name: string;
+  major: boolean;
+  line: LngLat[];
+}
+
 export interface MapView {
   bounds: Bounds;
   /** As MapLibre counts it, on every platform: a town is about 12, a street 16. */
@@ -65,6 +71,10 @@ export interface MapScene {
   lines?: readonly MapLine[];
   /** The corners of a shape being drawn; see `useShapeDrawing`. */
   draft?: readonly LngLat[];
+  /** Streets stored on the device, drawn when there is no other base map. */
+  keptStreets?: MapStreet[];
+  /** Tells a phone that its tiles may be missing, which its map never reports. */
+  offline?: boolean;
   user?: { at: LngLat; avatar: ReactNode };
   /** Tilts the camera and keeps it on this point. Leave it out to lie flat again. */
   follow?: { at: LngLat; heading?: number };

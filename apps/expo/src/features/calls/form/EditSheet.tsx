@@ -6,8 +6,8 @@ import type { PhoneAssignmentChanges } from "@field/validators/phone";
 
 import { Banner, Button, Sheet, toast } from "~/components/ui";
 import { errorMessage, trpc } from "~/lib/api";
+import { mayDiscard } from "~/lib/may-discard";
 import { refreshBanks } from "../refresh-banks";
-import { mayDiscard } from "./may-discard";
 
 interface EditSheetProps {
   title: string;

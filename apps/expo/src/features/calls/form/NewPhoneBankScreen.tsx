@@ -24,12 +24,12 @@ import {
 } from "~/components/ui";
 import { errorMessage, trpc } from "~/lib/api";
 import { formatCount } from "~/lib/format";
+import { mayDiscard } from "~/lib/may-discard";
 import { refreshBanks } from "../refresh-banks";
 import { readDraft, toDraft } from "./bank-draft";
 import type { BankDraft } from "./bank-draft";
 import { BankFields, PaceFields } from "./BankFields";
 import { CallerPicker } from "./CallerPicker";
-import { mayDiscard } from "./may-discard";
 
 const HEADER = {
   title: "New phone bank",

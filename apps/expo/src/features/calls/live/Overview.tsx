@@ -6,14 +6,14 @@ import { QUEUE_ORDER_WORDS } from "@field/rules/queue-wording";
 import type { PhoneAssignmentDetail } from "@field/validators/phone";
 
 import { Banner, Card, QueryView, Row, Text, TwoPane } from "~/components/ui";
+import { ContactProgress } from "~/features/contacts";
 import { trpc } from "~/lib/api";
 import { formatTime } from "~/lib/format";
+import { useLive } from "~/lib/use-live";
 import { space } from "~/styles";
-import { BankProgress } from "../BankProgress";
 import { BankStatus } from "../BankStatus";
 import { clockTime } from "../clock-time";
 import { ConversationsLink } from "../ConversationsLink";
-import { useLive } from "../use-live";
 import { setStatus } from "./bank-actions";
 import { CallersCard } from "./CallersCard";
 import { StandingsCard } from "./StandingsCard";
@@ -83,7 +83,7 @@ export function Overview({
                   aria-label="Progress"
                   style={{ gap: space.xs, paddingBottom: space.xs }}
                 >
-                  <BankProgress {...standings} />
+                  <ContactProgress {...standings} />
                   <ConversationsLink assignmentId={bank.id} />
                 </Card>
                 <CallersCard

@@ -12,11 +12,11 @@ import {
   useIsWide,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
+import { useLive } from "~/lib/use-live";
 import { ExportSheet } from "../export/ExportSheet";
 import { CallersSheet } from "../form/CallersSheet";
 import { SettingsSheet } from "../form/SettingsSheet";
 import { CallReport } from "../report/CallReport";
-import { useLive } from "../use-live";
 import { ManageSheet } from "./ManageSheet";
 import { Overview } from "./Overview";
 

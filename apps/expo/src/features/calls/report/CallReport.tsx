@@ -8,7 +8,7 @@ import type { ReportStep } from "@field/validators/report-options";
 
 import { Chip, ChipRow, EmptyState, QueryView, Section } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import { useLive } from "../use-live";
+import { useLive } from "~/lib/use-live";
 import { Answers } from "./Answers";
 import { Breakdown } from "./Breakdown";
 import { Trends } from "./Trends";

@@ -30,6 +30,14 @@ export function SceneOverlays({ scene, visible, theme, onPress }: Props) {
   const opacity = selected?.length ? AREA_OPACITY.dimmed : AREA_OPACITY.normal;
   return (
     <>
+      {visible.streets.map(({ line, major }, index) => (
+        <Polyline
+          key={index}
+          coordinates={line.map(toLatLng)}
+          strokeColor={theme.street}
+          strokeWidth={major ? 6 : 4}
+        />
+      ))}
       {visible.islands.map(({ key, area, rings }) => (
         <IslandPolygon
           key={key}

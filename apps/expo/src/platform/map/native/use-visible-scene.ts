@@ -4,10 +4,15 @@ import type { Position } from "geojson";
 import type { Bounds } from "@field/rules/bounds";
 import { boundsOfPoints, polygonsOf } from "@field/rules/bounds";
 
-import type { MapArea, MapPin, MapScene } from "../types";
+import type { MapArea, MapPin, MapScene, MapStreet } from "../types";
 import { nearestInView } from "./nearest-in-view";
 
-export const NATIVE_LIMITS = { islands: 300, pins: 250, labels: 40 };
+export const NATIVE_LIMITS = {
+  islands: 300,
+  pins: 250,
+  labels: 40,
+  streets: 300,
+};
 
 /** One native polygon. An area of many islands costs one for each. */
 export interface Island {
@@ -47,6 +52,7 @@ interface VisibleScene {
   selectedIslands: Island[];
   labelled: MapArea[];
   pins: MapPin[];
+  streets: MapStreet[];
   /** Whether something in view was left undrawn. It can still be tapped. */
   crowded: boolean;
 }
@@ -64,6 +70,17 @@ export function useVisibleScene(scene: MapScene, view: Bounds): VisibleScene {
       ),
     [scene.pins, view],
   );
+  const keptStreets = scene.offline ? scene.keptStreets : undefined;
+  const streets = useMemo(
+    () =>
+      nearestInView(
+        keptStreets ?? [],
+        ({ line }) => boundsOfPoints(line),
+        view,
+        NATIVE_LIMITS.streets,
+      ),
+    [keptStreets, view],
+  );
   const inView = [...new Set(areas.shown.map(({ area }) => area))];
   return {
     islands: areas.shown,
@@ -73,6 +90,7 @@ export function useVisibleScene(scene: MapScene, view: Bounds): VisibleScene {
         ? []
         : inView.filter(({ label }) => label),
     pins: pins.shown,
+    streets: streets.shown,
     crowded: areas.hidden + selected.hidden + pins.hidden > 0,
   };
 }

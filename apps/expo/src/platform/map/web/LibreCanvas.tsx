@@ -24,7 +24,7 @@ export function LibreCanvas(props: MapCanvasProps) {
   const theme = MAP_THEMES[themeName];
   const container = useRef<HTMLDivElement>(null);
   const { map, unsupported } = useMapLibre(container, props);
-  const credit = useBaseMap(map, themeName, view);
+  const credit = useBaseMap(map, themeName, view, props.keptStreets);
   useScene(map, props);
 
   useImperativeHandle(ref, () => ({

@@ -6,7 +6,7 @@ import { snapOutward } from "@field/rules/bounds";
 import type { MapThemeName } from "@field/validators/enums";
 
 import { trpc } from "~/lib/api";
-import type { MapView } from "../types";
+import type { MapStreet, MapView } from "../types";
 import { streetFeatures } from "./scene-features";
 import { fillSource } from "./use-scene";
 
@@ -18,6 +18,7 @@ export function useBaseMap(
   map: LibreMap | undefined,
   theme: MapThemeName,
   view: MapView | undefined,
+  keptStreets: MapStreet[] | undefined,
 ): string | undefined {
   const lasting = { staleTime: TEN_MINUTES, placeholderData: keepPreviousData };
   const tiles = useQuery(
@@ -41,7 +42,9 @@ export function useBaseMap(
       lasting,
     ),
   ).data?.streets;
-  const streets = wantsStreets ? loadedStreets : undefined;
+  const streets = tileUrl
+    ? undefined
+    : ((wantsStreets ? loadedStreets : undefined) ?? keptStreets);
 
   useEffect(
     () => fillSource(map, "streets", streetFeatures(streets)),

@@ -6,11 +6,12 @@ import type { PhoneProgress } from "@field/validators/phone";
 import { Column, ProgressBar, Row, Text } from "~/components/ui";
 import { formatCount } from "~/lib/format";
 
-export function BankProgress({
+export function ContactProgress({
   contacted,
   attempted,
   total,
-}: PhoneProgress): ReactElement {
+  color,
+}: PhoneProgress & { color?: string }): ReactElement {
   return (
     <Column gap="sm">
       <ProgressBar
@@ -18,6 +19,7 @@ export function BankProgress({
         value={contacted}
         secondary={attempted}
         total={total}
+        color={color}
       />
       <Row spread wrap>
         <Text variant="smallStrong">
