@@ -21,14 +21,15 @@ export function whyNext(order: QueueOrder, facts: PriorityFacts): string {
   const contact = facts.contactedBefore
     ? "Contacted before"
     : "Not yet contacted";
-  const stated = statedSupport !== null && SUPPORT_WORDS[statedSupport];
+  const stated =
+    statedSupport === null ? undefined : SUPPORT_WORDS[statedSupport];
   const votes =
     voteHistoryCount !== null &&
     `Voted in ${counted(voteHistoryCount, "election")}`;
   const reasons = {
     support: [score, contact, stated, !score && votes],
     persuasion: [score && `${score}, closest to undecided`, contact, stated],
-    turnout: [stated || score, votes, contact],
+    turnout: [stated ?? score, votes, contact],
   }[order];
   return [...reasons, tries > 0 && `Try ${tries + 1}`]
     .filter(Boolean)

@@ -103,11 +103,11 @@ function resultInventor(
   return () => {
     const outcome = random.pick(OUTCOMES);
     if (outcome !== "talked") return { outcome };
-    const story = random.chance(0.25) && untold.pop();
+    const story = random.chance(0.25) ? untold.pop() : undefined;
     return {
       outcome,
       quality: !!story,
-      ...(story || random.pick(PLAIN_TALKS)),
+      ...(story ?? random.pick(PLAIN_TALKS)),
     };
   };
 }
