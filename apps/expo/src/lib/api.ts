@@ -15,7 +15,7 @@ export { errorMessage, errorStatus } from "./errors";
 export { queryClient };
 
 // Here a 401 is about what was offered, not about the session.
-const SIGN_IN_CALL = /^\/auth\//;
+const SIGN_IN_PATHS = "/auth/";
 
 /** For the spec's named calls, uploads and downloads. Paths start at the server's root. */
 export const rest = axios.create({
@@ -44,7 +44,7 @@ rest.interceptors.response.use(undefined, (error: unknown) => {
   if (
     isAxiosError(error) &&
     error.response?.status === 401 &&
-    !SIGN_IN_CALL.test(error.config?.url ?? "")
+    !error.config?.url?.startsWith(SIGN_IN_PATHS)
   ) {
     const sent = error.config?.headers.get("Authorization");
     if (sent === `Bearer ${useSession.getState().token}`) endSession();

@@ -11,7 +11,7 @@ export interface Fix {
 export type LocationPermission = "granted" | "denied" | "unasked";
 
 /** False where asking could only fail: a browser on plain HTTP. */
-export const canAskForLocation: boolean = true;
+export const canAskForLocation = true;
 
 export async function locationPermission(): Promise<LocationPermission> {
   const { granted, status } = await Location.getForegroundPermissionsAsync();

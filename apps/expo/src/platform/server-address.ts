@@ -5,7 +5,7 @@ import { storage } from "./storage";
 const KEY = "field.server";
 
 /** A browser belongs to the server that served it; an installed app can be pointed at another. */
-export const canChangeServer: boolean = true;
+export const canChangeServer = true;
 
 /** The trusted server's origin, or "" in a build that has none until it opens an invite link. */
 export function readServer(): string {
