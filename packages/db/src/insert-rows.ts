@@ -29,38 +29,41 @@ export async function insertRows<Table extends PgTable>(
       key,
       column,
       name: `"${toSnakeCase(key)}"`,
-      type: column.getSQLType(),
     }));
   const names = columns.map(({ name }) => name).join(", ");
-  // unnest would flatten an array of arrays, so those travel as text.
-  const lists = columns.map(
-    ({ type }, at) => `$${at + 1}::${type.endsWith("]") ? "text" : type}[]`,
-  );
   const replacements = columns
     .filter(({ key }) => !onConflict?.key.includes(key))
     .map(({ name }) => `${name} = excluded.${name}`);
-  const statement = `
-    insert into "${getTableName(table)}" (${names})
-    select ${columns.map(({ name, type }) => `${name}::${type}`).join(", ")}
-    from unnest(${lists.join(", ")}) as given (${names})
+  const conflict = `
     on conflict ${onConflict ? `(${onConflict.key.map(toSnakeCase).join(", ")})` : ""}
     do ${onConflict?.replace ? `update set ${replacements.join(", ")}` : "nothing"}`;
 
   for (let start = 0; start < given.length; start += ROWS_PER_STATEMENT) {
     const batch = given.slice(start, start + ROWS_PER_STATEMENT);
-    await queries.sql(
-      statement,
-      columns.map(({ key, column }) =>
-        arrayParameter(
-          column,
-          batch.map((row) => row[key]),
-        ),
+    const sources = columns.map(({ key, column }, at) =>
+      columnSource(
+        column,
+        batch.map((row) => row[key]),
+        `$${at + 1}`,
       ),
+    );
+    // The series gives the rows their number where every column is constant.
+    await queries.sql(
+      `insert into "${getTableName(table)}" (${names})
+       select ${sources.map(({ expression }) => expression).join(", ")}
+       from (select generate_series(1, ${batch.length})${sources.map(({ list }) => list ?? "").join("")}) as given ${conflict}`,
+      sources.map(({ parameter }) => parameter),
     );
   }
 }
 
-function arrayParameter(column: PgColumn, given: unknown[]): unknown {
+/** A column's values travel as one array, or as one value where they are all the same. */
+function columnSource(
+  column: PgColumn,
+  given: unknown[],
+  placeholder: string,
+): { expression: string; list?: string; parameter: unknown } {
+  const type = column.getSQLType();
   const isPlain = ["string", "number", "boolean"].includes(column.dataType);
   const values = isPlain
     ? given
@@ -69,7 +72,15 @@ function arrayParameter(column: PgColumn, given: unknown[]): unknown {
           ? null
           : column.mapToDriverValue(value),
       );
+  if (values.every((value) => value === values[0]))
+    return { expression: `${placeholder}::${type}`, parameter: values[0] };
+
   // Without escapes, a JSON array is a PostgreSQL array but for its brackets, and far quicker to write.
   const json = JSON.stringify(values);
-  return json.includes("\\") ? values : `{${json.slice(1, -1)}}`;
+  return {
+    expression: `"${placeholder}"::${type}`,
+    // unnest would flatten an array of arrays, so those travel as text.
+    list: `, unnest(${placeholder}::${type.endsWith("]") ? "text" : type}[]) as "${placeholder}"`,
+    parameter: json.includes("\\") ? values : `{${json.slice(1, -1)}}`,
+  };
 }

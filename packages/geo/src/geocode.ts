@@ -55,14 +55,12 @@ export function geocode(
 
   const centre = zipPoint(zip);
   const countyIsLoaded = streets.counties.has(countyOfZip(zip)?.fips ?? "");
-  const plausible = sides.filter(
-    ({ zip: sideZip, line: [start] }) =>
-      sideZip === zip ||
-      (countyIsLoaded &&
-        metresBetween(centre!, { lng: start![0], lat: start![1] }) <
-          NEIGHBOURING_ZIP_METRES),
-  );
-  const place = placeOnStreet(address, zip, plausible);
+  const isPlausible = ({ zip: sideZip, line: [start] }: StreetSide): boolean =>
+    sideZip === zip ||
+    (countyIsLoaded &&
+      metresBetween(centre!, { lng: start![0], lat: start![1] }) <
+        NEIGHBOURING_ZIP_METRES);
+  const place = placeOnStreet(address, zip, sides, isPlausible);
   if (place && place !== "ambiguous") return { ...place, zip };
   if (!centre) return "unknown_zip";
   return countyIsLoaded

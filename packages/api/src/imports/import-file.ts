@@ -2,7 +2,6 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 
 import type { ImportTally } from "@field/validators/import-fields";
 
-import { readFile } from "../files";
 import type { JobRun } from "../jobs";
 import { openStreetBook } from "../streets";
 import { readTable } from "../tables";
@@ -12,6 +11,7 @@ import { batchPreparer } from "./rows/prepare-batch";
 import type { FileRow, PreparedBatch } from "./rows/prepare-batch";
 import { planRows } from "./rows/row-plan";
 import { saveBatch } from "./saving/save-batch";
+import { readUpload } from "./stored-upload";
 
 export const BATCH_ROWS = 500;
 
@@ -53,7 +53,7 @@ export async function importFile(
       return true;
     });
 
-  return readTable(readFile(transact, record.fileId!), async (table) => {
+  return readTable(readUpload(transact, record.fileId!), async (table) => {
     let saving = Promise.resolve(true);
     try {
       for await (const rows of batchesAfter(table, record.position)) {

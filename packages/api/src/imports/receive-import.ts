@@ -10,13 +10,14 @@ import { EMPTY_TALLY } from "@field/validators/import-fields";
 import type { Mapping } from "@field/validators/import-fields";
 import { TABLE_LIMITS } from "@field/validators/table-limits";
 
-import { deleteFile, readFile, receiveUpload, storeFile } from "../files";
+import { deleteFile, receiveUpload } from "../files";
 import type { Transact } from "../services";
 import { readTable, unreadable } from "../tables";
 import { proposeMapping } from "./layouts/propose-mapping";
 import { layoutById } from "./layouts/recognize-layout";
 import { REJECTION_COLUMNS } from "./rejected-rows";
 import { outlineFile } from "./review/outline-file";
+import { readUpload, storeUpload } from "./stored-upload";
 
 /** Stores an uploaded voter file and proposes its mapping. Returns the import's id. */
 export async function receiveImport(
@@ -27,11 +28,11 @@ export async function receiveImport(
   const { name, file } = await receiveUpload(
     request,
     TABLE_LIMITS.fileBytes,
-    (chunks) => storeFile(transact, chunks),
+    (chunks) => storeUpload(transact, chunks),
   );
   try {
     const { outline, sample } = await readTable(
-      readFile(transact, file.fileId),
+      readUpload(transact, file.fileId),
       (table) => outlineFile(table, now.getUTCFullYear()),
     );
     if (sample.length === 0)

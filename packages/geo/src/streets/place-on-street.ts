@@ -39,22 +39,24 @@ export function placeOnStreet(
   address: ParsedAddress,
   zip: string | null,
   sides: readonly StreetSide[],
+  isPlausible?: (side: StreetSide) => boolean,
 ): StreetPlace | "ambiguous" | null {
   const written = splitStreetName(address.street);
-  const readings = readHouseNumber(address.number ?? "");
-  if (readings.length === 0) return null;
+  const [likeliest, plain] = readHouseNumber(address.number ?? "");
+  if (!likeliest) return null;
 
   let best: Candidate[] = [];
   for (const side of sides) {
-    const looseness = nameLooseness(written, side.name);
-    if (looseness === null) continue;
-    const { series, value } =
-      readings.find((one) => one.series === side.series) ?? readings[0]!;
+    const { series, value } = side.series === plain?.series ? plain : likeliest;
     const gap = Math.max(
       0,
       Math.min(side.from, side.to) - value,
       value - Math.max(side.from, side.to),
     );
+    // A highway has thousands of sides, and nearly all are ruled out here.
+    if (best[0] && gap > best[0].cost) continue;
+    const looseness = nameLooseness(written, side.name);
+    if (looseness === null) continue;
     const fitsParity = value % 2 === side.from % 2 || value % 2 === side.to % 2;
     const cost =
       (gap > 0 ? COST.outOfRange + gap : 0) +
@@ -62,7 +64,8 @@ export function placeOnStreet(
       looseness * COST.looseName +
       (zip && zip !== side.zip ? COST.otherZip : 0) +
       (series === side.series ? 0 : COST.otherSeries);
-    if (best[0] && cost > best[0].cost) continue;
+    if ((best[0] && cost > best[0].cost) || isPlausible?.(side) === false)
+      continue;
     if (cost !== best[0]?.cost) best = [];
     best.push({
       side,
