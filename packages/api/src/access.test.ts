@@ -12,6 +12,7 @@ import {
   newCampaign,
   newUser,
   tableDigests,
+  TEST_SIGNATURE,
   testServer,
 } from "./testing";
 import { exampleInput } from "./testing/example-input";
@@ -30,6 +31,7 @@ const NEEDED_FIELDS = {
   "phone.dial": () => ({ phone: "+18505550100" }),
   "phone.skip": () => ({ phone: "+18505550100" }),
   "phoneReports.detail": () => ({ timeZone: "America/Chicago" }),
+  "signatures.add": () => ({ signatureImage: TEST_SIGNATURE }),
   "streets.fetch": () => ({ fips: "20183" }),
 };
 

@@ -17,6 +17,7 @@ import { listsRouter } from "./lists/router";
 import { meRouter } from "./me/router";
 import { membersRouter } from "./members/router";
 import { noticesRouter } from "./notices/router";
+import { petitionsRouter, signaturesRouter } from "./petitions/router";
 import { phoneReportsRouter } from "./phone-reports/router";
 import { phoneRouter } from "./phone/router";
 import { sampleRouter } from "./sample/router";
@@ -46,6 +47,8 @@ export const fieldRouter = router({
   me: meRouter,
   members: membersRouter,
   notices: noticesRouter,
+  petitions: petitionsRouter,
+  signatures: signaturesRouter,
   phoneReports: phoneReportsRouter,
   sample: sampleRouter,
   phone: phoneRouter,

@@ -381,6 +381,35 @@ CREATE TABLE "notice" (
 );
 --> statement-breakpoint
 ALTER TABLE "notice" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "petition" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"threshold" integer NOT NULL,
+	"jurisdiction" text NOT NULL,
+	"valid_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "petition_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "petition" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "signature" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"petition_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"dob" date NOT NULL,
+	"image" "bytea" NOT NULL,
+	"matched_voter_id" uuid,
+	"matched_voter_ordinal" integer,
+	"status" text NOT NULL,
+	"captured_by" uuid NOT NULL,
+	"captured_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "signature_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "signature" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "do_not_call" (
 	"campaign_id" uuid NOT NULL,
 	"phone" text NOT NULL,
@@ -586,6 +615,7 @@ CREATE TABLE "voter" (
 	"last_name" text NOT NULL,
 	"dob" date,
 	"birth_year" smallint,
+	"is_year_from_age" boolean DEFAULT false NOT NULL,
 	"gender" text,
 	"party" text,
 	"address" text NOT NULL,
@@ -644,6 +674,9 @@ ALTER TABLE "donation" ADD CONSTRAINT "donation_campaign_id_donor_id_donor_campa
 ALTER TABLE "import_rejection" ADD CONSTRAINT "import_rejection_campaign_id_import_id_voter_import_campaign_id_id_fk" FOREIGN KEY ("campaign_id","import_id") REFERENCES "public"."voter_import"("campaign_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_invite_id_invite_campaign_id_id_fk" FOREIGN KEY ("campaign_id","invite_id") REFERENCES "public"."invite"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_use" ADD CONSTRAINT "invite_use_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature" ADD CONSTRAINT "signature_campaign_id_petition_id_petition_campaign_id_id_fk" FOREIGN KEY ("campaign_id","petition_id") REFERENCES "public"."petition"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature" ADD CONSTRAINT "signature_campaign_id_matched_voter_id_voter_campaign_id_id_fk" FOREIGN KEY ("campaign_id","matched_voter_id") REFERENCES "public"."voter"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature" ADD CONSTRAINT "signature_campaign_id_captured_by_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","captured_by") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "phone_assignment" ADD CONSTRAINT "phone_assignment_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "script_version" ADD CONSTRAINT "script_version_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "turf" ADD CONSTRAINT "turf_campaign_id_script_id_script_campaign_id_id_fk" FOREIGN KEY ("campaign_id","script_id") REFERENCES "public"."script"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -669,6 +702,9 @@ CREATE INDEX "donor_voter" ON "donor" USING btree ("campaign_id","voter_id");-->
 CREATE INDEX "donor_version" ON "donor" USING btree ("campaign_id","version","id");--> statement-breakpoint
 CREATE INDEX "invite_use_member" ON "invite_use" USING btree ("campaign_id","member_id");--> statement-breakpoint
 CREATE INDEX "notice_member" ON "notice" USING btree ("campaign_id","member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "signature_counts_once" ON "signature" USING btree ("campaign_id","petition_id","matched_voter_id") WHERE status = 'valid';--> statement-breakpoint
+CREATE INDEX "signature_in_order" ON "signature" USING btree ("campaign_id","petition_id","captured_at","id");--> statement-breakpoint
+CREATE INDEX "signature_voter" ON "signature" USING btree ("campaign_id","matched_voter_id");--> statement-breakpoint
 CREATE INDEX "phone_hold_caller" ON "phone_hold" USING btree ("campaign_id","assignment_id","member_id");--> statement-breakpoint
 CREATE INDEX "queue_entry_phone" ON "queue_entry" USING btree ("phone","campaign_id","assignment_id") WHERE phone is not null;--> statement-breakpoint
 CREATE INDEX "queue_entry_ready" ON "queue_entry" USING btree ("assignment_id","time_zone","priority","voter_ordinal") WHERE finished is null and wakes_at is null;--> statement-breakpoint
@@ -678,6 +714,7 @@ CREATE INDEX "street_edge_root" ON "street_edge" USING btree ("campaign_id","roo
 CREATE INDEX "street_edge_bounds" ON "street_edge" USING btree ("campaign_id","south","north","west","east");--> statement-breakpoint
 CREATE INDEX "van_export_row_attempt" ON "van_export_row" USING btree ("campaign_id","attempt_id");--> statement-breakpoint
 CREATE INDEX "voter_match_key" ON "voter" USING btree ("campaign_id","match_key");--> statement-breakpoint
+CREATE INDEX "voter_signer" ON "voter" USING btree ("campaign_id","birth_year","building_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "voter_zip_only" ON "voter" USING btree ("campaign_id","zip") WHERE placement = 'zip' and active;--> statement-breakpoint
 CREATE INDEX "assignee_assignment" ON "assignee" USING btree ("campaign_id","assignment_id");--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "attempt" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
@@ -702,6 +739,8 @@ CREATE POLICY "own_campaign" ON "invite_use" AS PERMISSIVE FOR ALL TO public USI
 CREATE POLICY "own_campaign" ON "layer" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "saved_list" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "notice" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "petition" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "signature" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "do_not_call" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "handout" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "phone_assignment" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint

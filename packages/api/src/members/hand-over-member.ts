@@ -32,7 +32,7 @@ export async function handOverMember(
   return { ...moving, userId };
 }
 
-/** One person joined twice. The member that stays gets the other's calls, doors, work and invites, and the higher role. */
+/** One person joined twice. The member that stays gets the other's calls, doors, signatures, work and invites, and the higher role. */
 async function mergeMembers(
   scope: CampaignScope,
   twin: Member,
@@ -41,6 +41,10 @@ async function mergeMembers(
   const ids = [scope.campaignId, twin.id, kept.id];
   await scope.sql(
     "update attempt set member_id = $3 where campaign_id = $1 and member_id = $2",
+    ids,
+  );
+  await scope.sql(
+    "update signature set captured_by = $3 where campaign_id = $1 and captured_by = $2",
     ids,
   );
   await scope.sql(

@@ -1,4 +1,5 @@
 import { sampleInvite } from "../invites/sample";
+import { samplePetition } from "../petitions/sample";
 import { samplePhoneBank } from "../phone/sample";
 import { sampleScripts } from "../scripts/sample";
 import { sampleTurfs } from "../turfs/sample";
@@ -12,4 +13,5 @@ export const sampleSteps: SampleStep[] = [
   samplePhoneBank,
   sampleInvite,
   sampleTurfs,
+  samplePetition,
 ];

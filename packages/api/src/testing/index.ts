@@ -39,3 +39,9 @@ export {
   type TestCaller,
 } from "./phone-bank";
 export { newCanvass, WHOLE_COUNTY, type Canvass } from "./canvass";
+export {
+  newPetitionDrive,
+  SIGNERS,
+  TEST_SIGNATURE,
+  type PetitionDrive,
+} from "./petition-drive";

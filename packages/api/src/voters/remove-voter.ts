@@ -2,13 +2,14 @@ import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { attempt } from "@field/db/schema/attempts";
+import { signature } from "@field/db/schema/petitions";
 import { voter } from "@field/db/schema/voters";
 
 import { recordAction } from "../audit";
 import { followVoters } from "../phone";
 import { isVoter, lockVoter } from "./read-voters";
 
-/** Deletes a voter, unless attempts name them: history is kept, so they become inactive instead. */
+/** Deletes a voter, unless attempts or signatures name them: history is kept, so they become inactive instead. */
 export async function removeVoter(
   scope: CampaignScope,
   memberId: string,
@@ -20,9 +21,13 @@ export async function removeVoter(
     attempt,
     and(eq(attempt.campaignId, campaignId), eq(attempt.voterId, id)),
   );
+  const signatures = await db.$count(
+    signature,
+    and(eq(signature.campaignId, campaignId), eq(signature.matchedVoterId, id)),
+  );
   scope.touchVoters([ordinal]);
 
-  if (attempts === 0) {
+  if (attempts + signatures === 0) {
     await db.delete(voter).where(isVoter(scope, id));
     await recordAction(scope, memberId, "deletion", "Deleted a voter");
     await followVoters(scope, [ordinal]);

@@ -39,6 +39,8 @@ export const voter = pgTable(
     dob: date(),
     /** Set whenever the year is known, with or without a full date. */
     birthYear: smallint(),
+    /** The file gave only an age, so the true year may be the one before. */
+    isYearFromAge: boolean().notNull().default(false),
     gender: text(),
     party: text(),
     address: text().notNull(),
@@ -73,6 +75,12 @@ export const voter = pgTable(
     unique("voter_ordinal").on(table.campaignId, table.ordinal),
     unique("voter_external_id").on(table.campaignId, table.externalId),
     index("voter_match_key").on(table.campaignId, table.matchKey),
+    // A range over the key's opening street number. Row-level security rules out an index on an expression.
+    index("voter_signer").on(
+      table.campaignId,
+      table.birthYear,
+      table.buildingKey.op("text_pattern_ops"),
+    ),
     index("voter_zip_only")
       .on(table.campaignId, table.zip)
       .where(sql`placement = 'zip' and active`),

@@ -41,7 +41,13 @@ function mergeBirth(known: Voter, { birth }: Person): Partial<Voter> {
   const addsNothing = birth.fromAge
     ? known.birthYear !== null
     : !birth.dob && birth.birthYear === known.birthYear;
-  return addsNothing ? {} : { dob: birth.dob, birthYear: birth.birthYear };
+  return addsNothing
+    ? {}
+    : {
+        dob: birth.dob,
+        birthYear: birth.birthYear,
+        isYearFromAge: birth.fromAge,
+      };
 }
 
 /** A number that is new to us is dialled first, and the others are kept as spares. */

@@ -21,6 +21,7 @@ export function newVoter(
     lastName: person.lastName,
     dob: birth?.dob ?? null,
     birthYear: birth?.birthYear ?? null,
+    isYearFromAge: birth?.fromAge ?? false,
     gender: plain.gender,
     party: plain.party,
     address: home.address,

@@ -32,7 +32,7 @@ async function deleteVoter(voter: Voter) {
   const agreed = await confirm({
     title: `Delete ${name}?`,
     message:
-      "A voter with logged calls or knocks is marked inactive instead, so that their history is kept.",
+      "A voter with logged calls, knocks or signatures is marked inactive instead, so that their history is kept.",
     confirmLabel: "Delete",
     danger: true,
   });

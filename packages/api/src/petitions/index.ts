@@ -1,0 +1,1 @@
+export { petitionWork } from "./petition-work";

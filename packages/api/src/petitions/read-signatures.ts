@@ -1,0 +1,70 @@
+import type { CampaignScope } from "@field/db";
+import type {
+  ReviewedSignature,
+  SignaturePage,
+  SignatureQuery,
+} from "@field/validators/petitions";
+
+import type { RawReply } from "../context";
+import { found } from "../errors";
+import { outsideSigners } from "./review-petition";
+import type { OpenPetition } from "./review-petition";
+
+type Row = Omit<ReviewedSignature, "isOutside" | "capturedAt"> & {
+  ordinal: number | null;
+  capturedAt: Date;
+};
+
+const PAGE = `
+  select id, name, address, dob, status, captured_at as "capturedAt", matched_voter_ordinal as ordinal,
+    (select display_name from member where campaign_id = $1 and id = signed.captured_by) as collector,
+    (select json_build_object('id', id, 'externalId', external_id, 'firstName', first_name, 'lastName', last_name, 'address', address)
+     from voter where campaign_id = $1 and id = signed.matched_voter_id) as voter
+  from signature signed
+  where campaign_id = $1 and petition_id = $2
+    and ($3::text is null or status = $3) and ($4::int[] is null or matched_voter_ordinal = any ($4))
+    and ($5::uuid is null or (captured_at, id) < (select captured_at, id from signature where campaign_id = $1 and id = $5))
+  order by captured_at desc, id desc limit $6`;
+
+/** Newest first. */
+export async function readSignatures(
+  scope: CampaignScope,
+  opened: OpenPetition,
+  { group, cursor }: Omit<SignatureQuery, "id">,
+  size = 50,
+): Promise<SignaturePage> {
+  const [status, ordinals] =
+    group === "outside"
+      ? ["valid", await outsideSigners(scope, opened)]
+      : [group, null];
+  const rows = await scope.sql<Row>(PAGE, [
+    scope.campaignId,
+    opened.petition.id,
+    status,
+    ordinals,
+    cursor,
+    size + 1,
+  ]);
+  return {
+    signatures: rows.slice(0, size).map(({ ordinal, capturedAt, ...row }) => ({
+      ...row,
+      capturedAt: capturedAt.toISOString(),
+      isOutside: ordinal !== null && opened.isOutside?.(ordinal) === true,
+    })),
+    nextCursor: rows.length > size ? rows[size - 1]!.id : null,
+  };
+}
+
+export async function readSignatureImage(
+  scope: CampaignScope,
+  id: string,
+): Promise<RawReply> {
+  const [row] = await scope.sql<{ image: Buffer }>(
+    "select image from signature where campaign_id = $1 and id = $2",
+    [scope.campaignId, id],
+  );
+  return {
+    headers: { "content-type": "image/png" },
+    body: [found(row, "signature").image],
+  };
+}

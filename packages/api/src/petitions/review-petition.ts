@@ -1,0 +1,71 @@
+import type { CampaignScope } from "@field/db";
+import type { SignatureVerdict } from "@field/validators/petition-options";
+import type { Petition, PetitionReview } from "@field/validators/petitions";
+
+import type { Transact } from "../services";
+import type { IndexReader } from "../voter-index";
+import { openIndex } from "../voter-index";
+import { assigneesOf } from "../work";
+import { outsideTest } from "./districts";
+import { readPetition } from "./read-petitions";
+
+/** A procedure's `ctx` will do. */
+export type Reviewer = IndexReader & { transact: Transact };
+
+export interface OpenPetition {
+  petition: Petition;
+  isOutside: ReturnType<typeof outsideTest>;
+}
+
+/** The flag is worked out on reading, so it follows new boundaries and a changed jurisdiction. */
+export async function openPetition(
+  { transact, services, member }: Reviewer,
+  id: string,
+): Promise<OpenPetition> {
+  const petition = await transact((scope) => readPetition(scope, id));
+  const index = await openIndex(services, member.campaignId);
+  return { petition, isOutside: outsideTest(index, petition.jurisdiction) };
+}
+
+/** The ordinals of counted signers who live outside the jurisdiction. */
+export async function outsideSigners(
+  scope: CampaignScope,
+  { petition, isOutside }: OpenPetition,
+): Promise<number[]> {
+  if (!isOutside) return [];
+  const [row] = await scope.sql<{ ordinals: number[] | null }>(
+    "select json_agg(matched_voter_ordinal) as ordinals from signature where campaign_id = $1 and petition_id = $2 and status = 'valid'",
+    [scope.campaignId, petition.id],
+  );
+  return row?.ordinals?.filter(isOutside) ?? [];
+}
+
+export async function reviewPetition(
+  reviewer: Reviewer,
+  id: string,
+): Promise<PetitionReview> {
+  const opened = await openPetition(reviewer, id);
+  return reviewer.transact(async (scope) => {
+    const counts = {
+      valid: 0,
+      duplicate: 0,
+      invalid: 0,
+      outside: (await outsideSigners(scope, opened)).length,
+    };
+    for (const { status, count } of await scope.sql<{
+      status: SignatureVerdict;
+      count: number;
+    }>(
+      "select status, count(*) from signature where campaign_id = $1 and petition_id = $2 group by status",
+      [scope.campaignId, id],
+    ))
+      counts[status] = count;
+    return {
+      ...opened.petition,
+      validCount: counts.valid,
+      counts,
+      isDistrict: opened.isOutside !== null,
+      assigneeIds: await assigneesOf(scope, id),
+    };
+  });
+}

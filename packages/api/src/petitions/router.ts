@@ -1,0 +1,110 @@
+import {
+  changePetitionSchema,
+  newPetitionSchema,
+  petitionIdSchema,
+  signatureCaptureSchema,
+  signatureIdSchema,
+  signatureQuerySchema,
+} from "@field/validators/petitions";
+
+import { transactRacing } from "../transact-racing";
+import { memberProcedure, rest, router } from "../trpc";
+import { openIndex } from "../voter-index";
+import { addSignature } from "./add-signature";
+import { districtNames } from "./districts";
+import { exportSignatures } from "./export-signatures";
+import {
+  readPetition,
+  readPetitions,
+  requireCollector,
+} from "./read-petitions";
+import { readSignatureImage, readSignatures } from "./read-signatures";
+import { openPetition, reviewPetition } from "./review-petition";
+import { changePetition, createPetition } from "./save-petition";
+
+const admin = memberProcedure("admin");
+
+export const petitionsRouter = router({
+  list: admin.meta(rest("GET", "/petitions")).query(async ({ ctx }) => ({
+    petitions: await ctx.transact((scope) => readPetitions(scope)),
+  })),
+
+  districts: admin
+    .meta(rest("GET", "/petition-districts"))
+    .query(async ({ ctx }) => ({
+      districts: districtNames(
+        await openIndex(ctx.services, ctx.member.campaignId),
+      ),
+    })),
+
+  create: admin
+    .meta(rest("POST", "/petitions"))
+    .input(newPetitionSchema)
+    .mutation(async ({ ctx, input }) => ({
+      id: await ctx.transact((scope) => createPetition(scope, input)),
+    })),
+
+  update: admin
+    .meta(rest("PATCH", "/petitions/{id}"))
+    .input(changePetitionSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => changePetition(scope, input)),
+    ),
+
+  get: admin
+    .meta(rest("GET", "/petitions/{id}"))
+    .input(petitionIdSchema)
+    .query(({ ctx, input }) => reviewPetition(ctx, input.id)),
+
+  progress: memberProcedure()
+    .meta(rest("GET", "/petitions/{id}/progress"))
+    .input(petitionIdSchema)
+    .query(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        const petition = await readPetition(scope, input.id);
+        await requireCollector(scope, ctx.member, input.id);
+        return petition;
+      }),
+    ),
+
+  export: admin
+    .meta(rest("GET", "/petitions/{id}/export"))
+    .input(petitionIdSchema)
+    .query(async ({ ctx, input }) =>
+      ctx.replyRaw(
+        await exportSignatures(
+          ctx.transact,
+          ctx.member.id,
+          await openPetition(ctx, input.id),
+        ),
+      ),
+    ),
+});
+
+export const signaturesRouter = router({
+  add: memberProcedure()
+    .meta(rest("POST", "/signatures"))
+    .input(signatureCaptureSchema)
+    .mutation(({ ctx, input }) =>
+      transactRacing(ctx.transact, (scope) =>
+        addSignature(scope, ctx.member, input),
+      ),
+    ),
+
+  list: admin
+    .meta(rest("GET", "/petitions/{id}/signatures"))
+    .input(signatureQuerySchema)
+    .query(async ({ ctx, input }) => {
+      const opened = await openPetition(ctx, input.id);
+      return ctx.transact((scope) => readSignatures(scope, opened, input));
+    }),
+
+  image: admin
+    .meta(rest("GET", "/signatures/{id}/image"))
+    .input(signatureIdSchema)
+    .query(async ({ ctx, input }) =>
+      ctx.replyRaw(
+        await ctx.transact((scope) => readSignatureImage(scope, input.id)),
+      ),
+    ),
+});

@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto";
+import { and, eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { petition } from "@field/db/schema/petitions";
+import type { NewPetition, PetitionChange } from "@field/validators/petitions";
+
+import { notify } from "../notices";
+import { setAssignees } from "../work";
+import { readPetition } from "./read-petitions";
+
+export async function createPetition(
+  scope: CampaignScope,
+  { assigneeIds = [], ...fields }: NewPetition,
+): Promise<string> {
+  const id = randomUUID();
+  await scope.db
+    .insert(petition)
+    .values({
+      ...fields,
+      id,
+      campaignId: scope.campaignId,
+      createdAt: scope.now,
+    });
+  await assignCollectors(scope, { id, title: fields.title }, assigneeIds);
+  return id;
+}
+
+export async function changePetition(
+  scope: CampaignScope,
+  { id, assigneeIds, ...changes }: PetitionChange,
+): Promise<void> {
+  const { title } = await readPetition(scope, id);
+  const fields = { ...changes, title: changes.title ?? title };
+  await scope.db
+    .update(petition)
+    .set(fields)
+    .where(and(eq(petition.campaignId, scope.campaignId), eq(petition.id, id)));
+  if (assigneeIds)
+    await assignCollectors(scope, { id, title: fields.title }, assigneeIds);
+}
+
+async function assignCollectors(
+  scope: CampaignScope,
+  { id, title }: { id: string; title: string },
+  memberIds: string[],
+): Promise<void> {
+  const added = await setAssignees(scope, { id, kind: "petition" }, memberIds);
+  await notify(scope, added, {
+    text: `You have signatures to collect: ${title}`,
+    path: `/collect/${id}`,
+  });
+}
