@@ -14,6 +14,18 @@ const KEPT = "assignments";
 const WHILE_WAITING_MS = 10_000;
 const WHILE_WORKING_MS = 60_000;
 
+const turfsOf = (work: Assignments | null) =>
+  work?.assignments.filter(({ kind }) => kind === "canvass") ?? [];
+
+/** Stores the member's turfs for use offline. Someone who only makes calls never loads this code. */
+function keepTurfs(work: Assignments, before: Assignments | null): void {
+  if (turfsOf(work).length + turfsOf(before).length === 0) return;
+  import("~/features/canvass/offline/keep-assigned-turfs")
+    .then(({ keepAssignedTurfs }) => keepAssignedTurfs(turfsOf(work)))
+    // Home's next refresh tries again.
+    .catch(() => undefined);
+}
+
 /** The member's work, shown from the device at once and refreshed whenever Home is in view. */
 export function useAssignments(): UseQueryResult<Assignments> {
   const queryKey = trpc.assignments.list.queryKey() as readonly unknown[];
@@ -26,6 +38,7 @@ export function useAssignments(): UseQueryResult<Assignments> {
         throw new Error(
           "Your assignments could not be read. Check your connection.",
         );
+      keepTurfs(data, deviceStore.get<Assignments>(KEPT));
       deviceStore.set(KEPT, data);
       return data;
     },

@@ -1,0 +1,1 @@
+export { TurfsScreen as default } from "~/features/turfs/TurfsScreen";

@@ -1,0 +1,1 @@
+export { CanvassScreen as default } from "~/features/canvass/CanvassScreen";

@@ -1,0 +1,1 @@
+export { TurfScreen as default } from "~/features/turfs/detail/TurfScreen";

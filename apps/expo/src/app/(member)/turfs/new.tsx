@@ -1,0 +1,1 @@
+export { NewTurfScreen as default } from "~/features/turfs/editor/NewTurfScreen";

@@ -1,0 +1,1 @@
+export { stopPin, turfBounds } from "./stop-pin";

@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent, useMemo } from "react";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+
+import type { DoorResult, TurfPacket } from "@field/validators/turfs";
+
+import type { Capture } from "~/features/outbox";
+import { useCaptures } from "~/features/outbox";
+import { api, queryClient } from "~/lib/api";
+import { useMember } from "~/lib/session";
+import { useLive } from "~/lib/use-live";
+import { downloadTurf, keepTurf, keptTurf } from "./kept-turfs";
+import { withCaptures } from "./with-captures";
+
+const REFRESH_MS = 60_000;
+const keyOf = (id: string) => ["canvass", id];
+
+/** The turf from the device at once, then from the server, which also brings a partner's doors. */
+export function useTurf(id: string): UseQueryResult<TurfPacket> {
+  const query = useQuery({
+    queryKey: keyOf(id),
+    queryFn: () => downloadTurf(id),
+    initialData: () => keptTurf(id) ?? undefined,
+    initialDataUpdatedAt: 0,
+    ...useLive(REFRESH_MS),
+  });
+  const isReached = query.isSuccess && query.isFetchedAfterMount;
+  useEffect(() => {
+    // If this is lost, the first door to arrive says the same.
+    if (isReached) api.turfs.opened.mutate({ id }).catch(() => undefined);
+  }, [id, isReached]);
+  return query;
+}
+
+interface TurfResults {
+  results: DoorResult[];
+  refused: Capture<"attempt">[];
+}
+
+export function useResults(turf: TurfPacket): TurfResults {
+  const { memberId } = useMember();
+  const captures = useCaptures("attempt");
+  const { synced, ...shown } = useMemo(() => {
+    const own = captures.filter(
+      ({ payload }) => payload.assignmentId === turf.id,
+    );
+    const payloads = (...states: Capture["state"][]) =>
+      own
+        .filter(({ state }) => states.includes(state))
+        .map(({ payload }) => payload);
+    return {
+      results: withCaptures(
+        turf.results,
+        payloads("pending", "synced"),
+        memberId,
+      ),
+      refused: own.filter(({ state }) => state === "refused"),
+      synced: payloads("synced"),
+    };
+  }, [captures, turf, memberId]);
+
+  // The outbox lets go of what was acknowledged, so the device's copy takes it over.
+  const syncedIds = synced.map(({ id }) => id).join();
+  const absorb = useEffectEvent(() => {
+    const results = withCaptures(turf.results, synced, memberId);
+    keepTurf({ ...turf, results });
+    queryClient.setQueryData<TurfPacket>(keyOf(turf.id), { ...turf, results });
+  });
+  useEffect(() => {
+    if (syncedIds) absorb();
+  }, [syncedIds, turf]);
+  return shown;
+}

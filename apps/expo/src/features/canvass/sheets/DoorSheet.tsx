@@ -1,0 +1,125 @@
+// One household: who lives there, what happened before, and the form for this knock.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+
+import type { MarkedDoor, MarkedStop } from "@field/rules/door-status";
+import { addressCase } from "@field/rules/name-case";
+import type { TurfPacket } from "@field/validators/turfs";
+
+import {
+  Banner,
+  Button,
+  Column,
+  Segmented,
+  Sheet,
+  Text,
+} from "~/components/ui";
+import type { Capture } from "~/features/outbox";
+import { mayDiscard } from "~/lib/may-discard";
+import { unitName, voterLine } from "../door-words";
+import type { DoorEntry } from "../log-doors";
+import { logDoors } from "../log-doors";
+import type { DoorDraft } from "./door-draft";
+import { BLANK_DRAFT, correctionOf, readDraft } from "./door-draft";
+import { DoorForm } from "./DoorForm";
+import { DoorHistory } from "./DoorHistory";
+
+interface DoorSheetProps {
+  turf: TurfPacket;
+  stop: MarkedStop;
+  door: MarkedDoor;
+  refused: Capture<"attempt">[];
+  /** Given at a two-unit address, whose doors are then both offered. */
+  onSwitch?: (doorId: string) => void;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function DoorSheet(props: DoorSheetProps): ReactElement {
+  const { turf, stop, door, refused, onSwitch, onSaved, onClose } = props;
+  const [draft, setDraft] = useState<DoorDraft>(BLANK_DRAFT);
+  const [wasSent, setSent] = useState(false);
+  const log = useMutation({
+    mutationFn: (entry: DoorEntry) => logDoors(turf, [entry]),
+  });
+  const entry = readDraft(draft, door, turf.script);
+  const hasDetails = Boolean(
+    draft.notes || draft.support || Object.keys(draft.answers).length,
+  );
+  const discarding = async (then: () => void) =>
+    (await mayDiscard(hasDetails)) && then();
+  const save = () =>
+    typeof entry === "string"
+      ? setSent(true)
+      : log.mutate(entry, { onSuccess: onSaved });
+
+  return (
+    <Sheet
+      title={addressCase(stop.address)}
+      subtitle={door.unit && !onSwitch ? unitName(door) : undefined}
+      onClose={() => discarding(onClose)}
+      footer={
+        <>
+          {log.error && <Banner tone="error" message={log.error.message} />}
+          {wasSent && typeof entry === "string" && (
+            <Text variant="small" tone="error" center>
+              Check the marked field above.
+            </Text>
+          )}
+          <Button
+            label={draft.supersedes ? "Save correction" : "Save"}
+            busy={log.isPending}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      {onSwitch && (
+        <Segmented
+          label="Unit"
+          options={stop.doors.map((each) => ({
+            value: each.id,
+            label: unitName(each),
+          }))}
+          value={door.id}
+          onChange={(id) =>
+            id !== door.id && void discarding(() => onSwitch(id))
+          }
+        />
+      )}
+      <Column gap="xs">
+        {door.voters.map((voter) => (
+          <Text key={voter.id} tone="muted">
+            {voterLine(voter)}
+          </Text>
+        ))}
+      </Column>
+      {draft.supersedes ? (
+        <Banner
+          message="Correcting your earlier result."
+          action={{ label: "Cancel", onPress: () => setDraft(BLANK_DRAFT) }}
+        />
+      ) : (
+        <DoorHistory
+          turf={turf}
+          door={door}
+          refused={refused}
+          onCorrect={(result) =>
+            void discarding(() => setDraft(correctionOf(result)))
+          }
+          onUndo={({ id, voterId }) =>
+            log.mutate({ voterId, outcome: null, supersedes: id })
+          }
+        />
+      )}
+      <DoorForm
+        door={door}
+        script={turf.script}
+        draft={draft}
+        missing={wasSent && typeof entry === "string" ? entry : undefined}
+        onChange={(change) => setDraft({ ...draft, ...change })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+// The Turfs tab: every turf, under the list that it was cut from.
+import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import {
+  Button,
+  EmptyState,
+  QueryView,
+  Screen,
+  useIsWide,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { useLive } from "~/lib/use-live";
+import { ListTurfs } from "./ListTurfs";
+
+const REFRESH_MS = 20_000;
+
+export function TurfsScreen(): ReactElement {
+  const query = useQuery(
+    trpc.turfs.list.queryOptions(undefined, useLive(REFRESH_MS)),
+  );
+  const isWide = useIsWide();
+  const newButton = (
+    <Button
+      compact={isWide}
+      icon="plus"
+      label="New turf"
+      onPress={() => router.push("/turfs/new")}
+    />
+  );
+  return (
+    <Screen
+      width="wide"
+      title="Canvass turfs"
+      emphasis="turfs"
+      actions={isWide && newButton}
+      footer={!isWide && newButton}
+    >
+      <QueryView query={query}>
+        {({ turfs }) =>
+          turfs.length === 0 ? (
+            <EmptyState
+              icon="map"
+              title="No turfs yet"
+              message="Cut a saved list into walkable turfs, then send each to a volunteer's phone."
+            />
+          ) : (
+            [...new Set(turfs.map(({ listId }) => listId))].map((listId) => (
+              <ListTurfs
+                key={listId}
+                listId={listId}
+                turfs={turfs.filter((turf) => turf.listId === listId)}
+              />
+            ))
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+
+import type { TurfSummary } from "@field/validators/turfs";
+
+import { Banner, Button, Sheet } from "~/components/ui";
+import { MemberPicker } from "~/features/member-picker";
+import { errorMessage, trpc } from "~/lib/api";
+import { refreshTurfs } from "../refresh-turfs";
+
+export function AssignSheet({
+  turf,
+  onClose,
+}: {
+  turf: TurfSummary;
+  onClose: () => void;
+}): ReactElement {
+  const [assigneeIds, setAssigneeIds] = useState(
+    turf.assignees.map(({ id }) => id),
+  );
+  const update = useMutation(
+    trpc.turfs.update.mutationOptions({
+      onSuccess: () => refreshTurfs().then(onClose),
+    }),
+  );
+  return (
+    <Sheet
+      title="Assign volunteers"
+      subtitle={
+        turf.status === "draft"
+          ? "They are notified when you dispatch."
+          : "Anyone you add is notified now."
+      }
+      onClose={onClose}
+      footer={
+        <>
+          {update.error && (
+            <Banner tone="error" message={errorMessage(update.error)} />
+          )}
+          <Button
+            label="Save"
+            busy={update.isPending}
+            onPress={() => update.mutate({ id: turf.id, assigneeIds })}
+          />
+        </>
+      }
+    >
+      <MemberPicker
+        label="Volunteers"
+        value={assigneeIds}
+        onChange={setAssigneeIds}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+// Chooses the list that turfs are cut from, then opens the editor on it.
+import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+
+import { counted } from "@field/rules/wording";
+
+import { Card, EmptyState, ListRow, QueryView, Screen } from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { space } from "~/styles";
+import { TurfEditor } from "./TurfEditor";
+
+const HEADER = { title: "New turf", emphasis: "turf", back: "/turfs" } as const;
+
+export function NewTurfScreen(): ReactElement {
+  const { listId } = useLocalSearchParams<{ listId?: string }>();
+  return listId ? (
+    <ListBuildings key={listId} listId={listId} />
+  ) : (
+    <ListChoice />
+  );
+}
+
+function ListBuildings({ listId }: { listId: string }): ReactElement {
+  const buildings = useQuery(trpc.turfs.buildings.queryOptions({ listId }));
+  const coverage = useQuery(trpc.turfs.coverage.queryOptions({ listId }));
+  if (buildings.data?.dots.length && coverage.data)
+    return (
+      <TurfEditor
+        listId={listId}
+        dots={buildings.data.dots}
+        coverage={coverage.data}
+      />
+    );
+  return (
+    <Screen {...HEADER}>
+      <QueryView<unknown> query={buildings.data ? coverage : buildings}>
+        {() => (
+          <EmptyState
+            icon="map-pin"
+            title="This list has no doors"
+            message="Voters placed by ZIP area only cannot be knocked. Load your county's streets under Import, or choose another list."
+            action={{
+              label: "Choose another list",
+              onPress: () => router.replace("/turfs/new"),
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ListChoice(): ReactElement {
+  const query = useQuery(trpc.lists.list.queryOptions());
+  return (
+    <Screen {...HEADER} subtitle="Whose doors will you knock?">
+      <QueryView query={query}>
+        {({ lists }) =>
+          lists.length === 0 ? (
+            <EmptyState
+              icon="list"
+              title="First, make a list"
+              message="Turfs are cut from a saved list of voters."
+              action={{
+                label: "Make a list",
+                onPress: () => router.replace("/map"),
+              }}
+            />
+          ) : (
+            <Card style={{ gap: 0, paddingVertical: space.xs }}>
+              {lists.map(({ id, name, count }, position) => (
+                <ListRow
+                  key={id}
+                  divider={position < lists.length - 1}
+                  title={name}
+                  subtitle={counted(count, "voter")}
+                  onPress={() => router.setParams({ listId: id })}
+                />
+              ))}
+            </Card>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

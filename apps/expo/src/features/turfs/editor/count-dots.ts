@@ -1,0 +1,30 @@
+import type { Shape } from "@field/rules/bounds";
+import { shapeTest } from "@field/rules/point-in-polygon";
+import type { BuildingDot } from "@field/validators/turfs";
+
+export interface DotCount {
+  doors: number;
+  voters: number;
+  votersInTurfs: number;
+}
+
+function total(dots: BuildingDot[]): DotCount {
+  const sum = (column: 2 | 3 | 4) =>
+    dots.reduce((all, dot) => all + dot[column], 0);
+  return { doors: sum(2), voters: sum(3), votersInTurfs: sum(4) };
+}
+
+/** By the server's own rule, so that the count while drawing is the count that is saved. */
+export function countInside(
+  dots: BuildingDot[],
+  shape: Shape | undefined,
+): DotCount {
+  const isInside = shape && shapeTest(shape);
+  return total(isInside ? dots.filter(([lng, lat]) => isInside(lng, lat)) : []);
+}
+
+export function countUncut(dots: BuildingDot[]): DotCount {
+  return total(
+    dots.filter(([, , , voters, votersInTurfs]) => votersInTurfs < voters),
+  );
+}
