@@ -43,12 +43,12 @@ export async function readRoster(
             m.joins_every_phone_bank as "joinsEveryPhoneBank",
             greatest(m.created_at, m.last_seen_at, done.latest) as "lastActiveAt",
             coalesce(done.calls, 0) as calls, coalesce(done.doors, 0) as doors,
-            array(select assignment_id from assignee a where a.campaign_id = m.campaign_id and a.member_id = m.id) as "assignmentIds",
+            array(select assignment_id from assignee a where a.campaign_id = $1 and a.member_id = m.id) as "assignmentIds",
             (select json_build_object('id', i.id, 'code', i.code)
-             from invite_use u join invite i on i.campaign_id = u.campaign_id and i.id = u.invite_id
-             where u.campaign_id = m.campaign_id and u.member_id = m.id order by u.created_at desc limit 1) as invite
+             from invite_use u join invite i on i.campaign_id = $1 and i.id = u.invite_id
+             where u.campaign_id = $1 and u.member_id = m.id order by u.created_at desc limit 1) as invite
      from member m
-     left join member_photo p on p.campaign_id = m.campaign_id and p.member_id = m.id
+     left join member_photo p on p.campaign_id = $1 and p.member_id = m.id
      left join (select campaign_id, member_id, max(captured_at) as latest,
                        count(*) filter (where channel = 'phone') as calls, count(*) filter (where channel = 'door') as doors
                 from attempt where campaign_id = $1 and stands group by 1, 2) done

@@ -13,6 +13,12 @@ interface Affected {
   ending?: { memberId: string; phones: string[] };
 }
 
+// A null member would make the delete's condition a constant, which Citus cannot route.
+const NO_HOLDS = {
+  memberId: "00000000-0000-0000-0000-000000000000",
+  phones: [],
+};
+
 // Always in the same order, so that two transactions seldom wait on each other in a circle.
 const LOCK = `
   with ended as (delete from phone_hold where campaign_id = $1 and phone = any ($5) and member_id = $6)
@@ -30,7 +36,7 @@ const LOCK = `
 /** Brings the entries that a change can have affected up to date, and returns them. */
 export async function refreshEntries(
   scope: CampaignScope,
-  { ordinals = [], assignmentId, phones = [], ending }: Affected,
+  { ordinals = [], assignmentId, phones = [], ending = NO_HOLDS }: Affected,
 ): Promise<EntryKey[]> {
   if (!ordinals.length && !phones.length) return [];
   const keys = await scope.prepared<EntryKey>(LOCK, [
@@ -38,8 +44,8 @@ export async function refreshEntries(
     ordinals,
     assignmentId,
     phones,
-    ending?.phones ?? [],
-    ending?.memberId,
+    ending.phones,
+    ending.memberId,
   ]);
   await deriveEntries(scope, keys);
   return keys;
