@@ -2,9 +2,9 @@
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 
+import { DownloadButton } from "~/components/DownloadButton";
 import { Card, QueryView, Row, Section, Text } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import { DownloadButton } from "./DownloadButton";
 
 export function PracticeFiles(): ReactElement {
   const list = useQuery(trpc.sample.files.queryOptions());

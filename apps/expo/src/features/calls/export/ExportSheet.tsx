@@ -2,8 +2,8 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { DownloadButton } from "~/components/DownloadButton";
 import { Segmented, Sheet, Text } from "~/components/ui";
-import { DownloadButton } from "./DownloadButton";
 import { VanExport } from "./VanExport";
 
 const FORMATS = [
@@ -42,7 +42,7 @@ export function ExportSheet({
           <DownloadButton
             label="Download CSV"
             path={`/phone-assignments/${id}/export`}
-            name={`${name} calls`}
+            fileName={`${name} calls.csv`}
           />
         </>
       )}

@@ -8,6 +8,7 @@ import { PHONE_OUTCOMES } from "@field/validators/enums";
 import type { PhoneOutcome } from "@field/validators/enums";
 import { VAN_RESULT_NAME_LENGTH } from "@field/validators/report-options";
 
+import { DownloadButton } from "~/components/DownloadButton";
 import {
   Banner,
   Button,
@@ -21,7 +22,6 @@ import {
 import { api, errorMessage, trpc } from "~/lib/api";
 import { formatDateTime } from "~/lib/format";
 import { saveDownload } from "~/platform/files";
-import { DownloadButton } from "./DownloadButton";
 
 export function VanExport({
   id,
@@ -110,7 +110,7 @@ export function VanExport({
               <DownloadButton
                 label="Download the left-out calls"
                 path={`/phone-assignments/${id}/van-left-out`}
-                name={`${name} left out of VAN`}
+                fileName={`${name} left out of VAN.csv`}
               />
             </Section>
           )}
@@ -125,7 +125,7 @@ export function VanExport({
                     <DownloadButton
                       label="Download"
                       path={`/van-files/${file.id}`}
-                      name={`${name} for VAN`}
+                      fileName={`${name} for VAN.csv`}
                     />
                   }
                 />

@@ -4,10 +4,10 @@ import { useMutation } from "@tanstack/react-query";
 
 import { counted } from "@field/rules/wording";
 
+import { DownloadButton } from "~/components/DownloadButton";
 import { Banner, Card, ListRow, Section, Text } from "~/components/ui";
 import type { RouterOutputs } from "~/lib/api";
 import { errorMessage, queryClient, trpc } from "~/lib/api";
-import { DownloadButton } from "../DownloadButton";
 
 export function RejectedRows({
   report,

@@ -1,4 +1,4 @@
-// Downloads a CSV file, with a spinner meanwhile and a message if it fails.
+// A button that saves a file from the server, and says why if it cannot.
 import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 
@@ -9,16 +9,16 @@ import { saveDownload } from "~/platform/files";
 interface DownloadButtonProps {
   label: string;
   path: string;
-  name: string;
+  fileName: string;
 }
 
 export function DownloadButton({
   label,
   path,
-  name,
+  fileName,
 }: DownloadButtonProps): ReactElement {
   const download = useMutation({
-    mutationFn: () => saveDownload(path, `${name}.csv`),
+    mutationFn: () => saveDownload(path, fileName),
     onError: (error) => toast(errorMessage(error), { tone: "error" }),
   });
   return (
@@ -28,7 +28,7 @@ export function DownloadButton({
       icon="download"
       label={label}
       busy={download.isPending}
-      onPress={download.mutate}
+      onPress={() => download.mutate()}
     />
   );
 }
