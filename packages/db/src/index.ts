@@ -1,5 +1,6 @@
 export { advanceCounter } from "./advance-counter";
 export { errorCode, isOutage } from "./database-error";
+export { giveWay } from "./embedded/give-way";
 export { vacuumEmbedded } from "./embedded/vacuum";
 export { inCampaign, type CampaignScope } from "./in-campaign";
 export { insertRows } from "./insert-rows";

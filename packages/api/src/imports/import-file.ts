@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 
+import { giveWay } from "@field/db";
 import type { ImportTally } from "@field/validators/import-fields";
 
 import type { JobRun } from "../jobs";
@@ -20,7 +21,7 @@ export const BATCH_ROWS = 500;
  * is saved. Returns false if the import was cancelled, or another process has taken it over.
  */
 export async function importFile(
-  { transact, signal }: JobRun<unknown>,
+  { services, transact, signal }: JobRun<unknown>,
   record: ImportRecord,
 ): Promise<boolean> {
   const plan = planRows(record, record.startedAt!);
@@ -60,6 +61,7 @@ export async function importFile(
         signal.throwIfAborted();
         const batch = await prepare(rows);
         if (!(await saving)) return false;
+        await giveWay(services.database);
         const progress =
           table.progress.read / (table.progress.total || record.fileBytes);
         // Reading on any sooner would hold up the transaction's short statements, and then leave us idle for its long one.

@@ -7,8 +7,14 @@ const DAY_MS = 86_400_000;
 export const vacuumChore: Chore = {
   name: "vacuum",
   everyMs: 20_000,
-  run: async ({ database }) =>
-    database.engine === "embedded" && vacuumEmbedded(database),
+  run: async ({ database }) => {
+    if (database.engine !== "embedded") return;
+    // Vacuuming voters holds up every request for seconds, and an import would call for it again and again.
+    const importing = await database.sql(
+      "select 1 from voter_import where status = 'running' limit 1",
+    );
+    await vacuumEmbedded(database, importing.length > 0 ? ["voter"] : []);
+  },
 };
 
 export const pruneChore: Chore = {

@@ -1,6 +1,7 @@
 import { toE164 } from "../../phones";
 
 const AREA_CODE = /^\(?\d{3}\)?$/;
+const LONGEST_SINGLE = "+1 (850) 555-0101".length;
 const BETWEEN_NUMBERS = /(?<=\d{4}) ?(?:[,;/|]| or ) ?(?=[(+]?\d{3}|\+?1)/i;
 
 /** The usable numbers among some cells, in order and once each. An area code in a column of its own joins the next. */
@@ -12,7 +13,9 @@ export function readPhones(cells: string[]): string[] {
       /\.0$/,
       "",
     );
-    for (const text of written.split(BETWEEN_NUMBERS)) {
+    for (const text of written.length > LONGEST_SINGLE
+      ? written.split(BETWEEN_NUMBERS)
+      : [written]) {
       const phone = toE164(text);
       if (phone && !phones.includes(phone)) phones.push(phone);
     }

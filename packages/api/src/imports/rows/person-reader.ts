@@ -163,6 +163,5 @@ function matchKey(
   const place = address.street
     ? `${address.number}|${address.street}|${normalizeUnit(unit)}`
     : `${point.lat},${point.lng}`;
-  const hex = hash("md5", `${letters}|${place}`);
-  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+  return hash("md5", `${letters}|${place}`);
 }

@@ -53,6 +53,8 @@ export async function lockMatches(
     const wanted = [...new Set(keys)].filter((key) => key !== null);
     if (wanted.length === 0) return;
     for (const one of await sql<Voter>(query, [campaignId, wanted])) {
+      // Rows carry their key as a bare hash, without a uuid's hyphens.
+      one.matchKey &&= one.matchKey.replaceAll("-", "");
       if (!one.externalId || !byId.has(one.externalId)) add(one);
     }
   };
