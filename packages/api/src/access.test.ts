@@ -1,58 +1,25 @@
 // Walks every procedure in the router, so that a new one cannot be missed.
 import { beforeAll, expect, test } from "vitest";
 
-import { listTables } from "@field/db";
 import { ROLES } from "@field/validators/enums";
 
 import { admitMember } from "./members";
-import { fieldRouter } from "./root";
 import { transactIn } from "./services";
 import {
+  anIdOfEachKind,
   callerFor,
+  callProcedure,
+  everyProcedure,
+  inputFor,
   newCampaign,
   newUser,
   tableDigests,
-  TEST_SIGNATURE,
   testServer,
 } from "./testing";
-import { exampleInput } from "./testing/example-input";
 
-const procedures = Object.entries(fieldRouter._def.procedures).map(
-  ([name, { _def }]) => ({
-    name,
-    parser: _def.inputs[0],
-    ..._def.meta,
-  }),
-);
-const forMembers = procedures.filter(({ access }) => Array.isArray(access));
-
-/** Fields whose rules a JSON schema cannot express, so that the walk gets past validation. */
-const NEEDED_FIELDS = {
-  "phone.dial": () => ({ phone: "+18505550100" }),
-  "phone.skip": () => ({ phone: "+18505550100" }),
-  "phoneReports.detail": () => ({ timeZone: "America/Chicago" }),
-  "signatures.add": () => ({ signatureImage: TEST_SIGNATURE }),
-  "streets.fetch": () => ({ fips: "20183" }),
-};
-
-function inputFor({ name, parser }, id) {
-  return (
-    parser && { ...exampleInput(parser, id), ...NEEDED_FIELDS[name]?.(id) }
-  );
-}
-
-function call(caller, procedure, id) {
-  const { method, path } = procedure.route;
-  const input = inputFor(procedure, id) ?? {};
-  const filled = path.replace(/\{(\w+)\}/g, (_, field) => input[field] ?? id);
-  if (method !== "GET") return caller.request(method, filled, input);
-  const query = Object.entries(input).flatMap(([field, value]) =>
-    path.includes(`{${field}}`)
-      ? []
-      : [Array.isArray(value) ? [`${field}[]`, value[0]] : [field, value]],
-  );
-  return caller.request(method, `${filled}?${new URLSearchParams(query)}`);
-}
+const forMembers = everyProcedure.filter(({ access }) => Array.isArray(access));
+const call = (caller, procedure, id) =>
+  callProcedure(caller, procedure, inputFor(procedure, id));
 
 async function statuses(caller, among) {
   const seen = {};
@@ -89,21 +56,13 @@ beforeAll(async () => {
     "update voter set external_id = 'PRIVATE-' || ordinal::text where campaign_id = $1",
     [campaignId],
   );
-  // One id of every kind that the campaign has.
-  ids = [];
-  for (const { name, perCampaign, columns } of await listTables(
-    server.services.database,
-  ))
-    if (perCampaign && columns.includes("id"))
-      for (const { id } of await server.services.database.sql(
-        `select id from "${name}" where campaign_id = $1 limit 1`,
-        [campaignId],
-      ))
-        ids.push(id);
+  ids = Object.values(
+    await anIdOfEachKind(server.services.database, campaignId),
+  );
 });
 
 test("whatever is open to more than admins is exactly as reviewed in access.txt", async () => {
-  const lines = procedures
+  const lines = everyProcedure
     .filter(({ access }) => String(access) !== "admin")
     .map(
       ({ name, access, route }) =>
@@ -126,7 +85,7 @@ test("the walk's inputs pass validation, so that it reaches each procedure's own
 });
 
 test("a stranger, with no token or a made-up one, gets 401 from all but the public procedures", async () => {
-  const guarded = procedures.filter(({ access }) => access !== "public");
+  const guarded = everyProcedure.filter(({ access }) => access !== "public");
   expect(
     await statuses(callerFor(server, undefined, campaignId), guarded),
   ).toEqual({ 401: all(guarded) });
@@ -189,7 +148,7 @@ test("another campaign's admin, using this campaign's ids, learns nothing and ch
   for (const procedure of forMembers) {
     const takesId =
       procedure.route.path.includes("{") ||
-      JSON.stringify(inputFor(procedure, ids[0]) ?? "").includes(ids[0]);
+      JSON.stringify(inputFor(procedure, ids[0])).includes(ids[0]);
     for (const id of takesId ? ids : ids.slice(0, 1)) {
       // An id that never existed must get the same answer, or the answer tells something.
       const unknownId = crypto.randomUUID();

@@ -45,3 +45,9 @@ export {
   TEST_SIGNATURE,
   type PetitionDrive,
 } from "./petition-drive";
+export {
+  anIdOfEachKind,
+  callProcedure,
+  everyProcedure,
+  inputFor,
+} from "./every-procedure";

@@ -1,0 +1,94 @@
+import type { z } from "zod";
+
+import { listTables } from "@field/db";
+import type { Queries } from "@field/db";
+
+import { fieldRouter } from "../root";
+import type { ProcedureMeta } from "../trpc";
+import type { Caller, Reply } from "./caller";
+import { exampleInput } from "./example-input";
+import { TEST_SIGNATURE } from "./petition-drive";
+
+export interface ProcedureFacts extends Required<ProcedureMeta> {
+  name: string;
+  type: "query" | "mutation";
+  parser?: z.ZodType;
+}
+
+type Input = Record<string, unknown>;
+
+interface Definition {
+  _def: {
+    type: ProcedureFacts["type"];
+    inputs: z.ZodType[];
+    meta: Required<ProcedureMeta>;
+  };
+}
+
+export const everyProcedure: ProcedureFacts[] = Object.entries(
+  fieldRouter._def.procedures as unknown as Record<string, Definition>,
+).map(([name, { _def }]) => ({
+  name,
+  type: _def.type,
+  parser: _def.inputs[0],
+  ..._def.meta,
+}));
+
+/** Fields whose rules a JSON schema cannot express, so that a walk gets past validation. */
+const NEEDED_FIELDS: Record<string, (id: string) => Input> = {
+  "phone.dial": () => ({ phone: "+18505550100" }),
+  "phone.skip": () => ({ phone: "+18505550100" }),
+  "phoneReports.detail": () => ({ timeZone: "America/Chicago" }),
+  "signatures.add": () => ({ signatureImage: TEST_SIGNATURE }),
+  "streets.fetch": () => ({ fips: "20183" }),
+};
+
+/** A valid input with `id` in each field that takes one; with `optionalIds` false, only in those that require one. */
+export function inputFor(
+  { name, parser }: ProcedureFacts,
+  id: string,
+  optionalIds = true,
+): Input {
+  return {
+    ...(parser && (exampleInput(parser, id, optionalIds) as Input)),
+    ...NEEDED_FIELDS[name]?.(id),
+  };
+}
+
+export function callProcedure(
+  caller: Caller,
+  { route: { method, path } }: ProcedureFacts,
+  input: Input,
+): Promise<Reply> {
+  const filled = path.replace(/\{(\w+)\}/g, (_, field: string) =>
+    String(input[field]),
+  );
+  if (method !== "GET") return caller.request(method, filled, input);
+  const query = Object.entries(input)
+    .filter(([field]) => !path.includes(`{${field}}`))
+    .map(([field, value]): [string, string] => [
+      Array.isArray(value) ? `${field}[]` : field,
+      String(value),
+    ]);
+  return caller.request(
+    method,
+    `${filled}?${new URLSearchParams(query).toString()}`,
+  );
+}
+
+/** One id from each of the campaign's tables that has any, by table. */
+export async function anIdOfEachKind(
+  queries: Queries,
+  campaignId: string,
+): Promise<Record<string, string>> {
+  const ids: Record<string, string> = {};
+  for (const { name, perCampaign, columns } of await listTables(queries)) {
+    if (!perCampaign || !columns.includes("id")) continue;
+    const [row] = await queries.sql<{ id: string }>(
+      `select id from "${name}" where campaign_id = $1 limit 1`,
+      [campaignId],
+    );
+    if (row) ids[name] = row.id;
+  }
+  return ids;
+}
