@@ -90,7 +90,12 @@ export function ListBuilder({
   );
   const save = <SaveListButton summary={summary} compact={!isWide} />;
   const totals = (
-    <Totals summary={summary} areas={areas} action={!isWide && save} />
+    <Totals
+      summary={summary}
+      areas={areas}
+      action={!isWide && save}
+      brief={!isWide && !raised}
+    />
   );
   const details = openChip ? (
     <ChipOptions

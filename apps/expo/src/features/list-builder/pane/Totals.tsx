@@ -6,7 +6,7 @@ import { filterSentence } from "@field/rules/filter-sentence";
 import { counted } from "@field/rules/wording";
 import type { VoterSummary } from "@field/validators/voters";
 
-import { Column, QueryView, Row, Text, useIsWide } from "~/components/ui";
+import { Column, QueryView, Row, Text } from "~/components/ui";
 import { formatCount } from "~/lib/format";
 import { useFilters } from "../builder-store";
 import type { BuilderAreas } from "../use-areas";
@@ -15,12 +15,21 @@ interface TotalsProps {
   summary: UseQueryResult<VoterSummary, unknown>;
   areas: BuilderAreas;
   action: ReactNode;
+  /** Keeps to a fixed height, so that the map above does not shift with each tap. */
+  brief: boolean;
 }
 
 /** The live count, and the filter that gives it as one sentence. */
-export function Totals({ summary, areas, action }: TotalsProps): ReactElement {
+export function Totals({
+  summary,
+  areas,
+  action,
+  brief,
+}: TotalsProps): ReactElement {
   const filters = useFilters();
-  const isWide = useIsWide();
+  const isUntouched = Object.values(filters).every(
+    (value) => Array.isArray(value) && value.length === 0,
+  );
   const stale = summary.isPlaceholderData;
   return (
     <QueryView query={summary}>
@@ -46,18 +55,20 @@ export function Totals({ summary, areas, action }: TotalsProps): ReactElement {
             </Column>
             {action}
           </Row>
-          <Text
-            variant="small"
-            numberOfLines={isWide ? undefined : 3}
-            testID="filter-sentence"
-          >
-            {filterSentence(filters, { ...options, areas: areas.byId })}
-          </Text>
-          {isWide && !filters.areaIds?.length && !filters.shapes?.length && (
-            <Text variant="small" tone="muted">
-              Tap areas on the map to choose where.
+          <Column gap="none" style={styles.sentence}>
+            <Text
+              variant="small"
+              numberOfLines={brief ? 2 : undefined}
+              testID="filter-sentence"
+            >
+              {filterSentence(filters, { ...options, areas: areas.byId })}
             </Text>
-          )}
+            {isUntouched && (
+              <Text variant="small" tone="muted">
+                Tap areas on the map, or choose a filter.
+              </Text>
+            )}
+          </Column>
         </Column>
       )}
     </QueryView>
@@ -65,5 +76,6 @@ export function Totals({ summary, areas, action }: TotalsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  sentence: { minHeight: 40 },
   stale: { opacity: 0.7 },
 });

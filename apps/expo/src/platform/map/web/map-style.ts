@@ -53,7 +53,7 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
           ["coalesce", ["feature-state", "fill"], theme.area],
         ],
         // Fills thin out at street level, where the streets and dots matter more.
-        "fill-opacity": byZoom(13.5, 0.85, 16, 0.3),
+        "fill-opacity": byZoom(13.5, 0.85, 15.5, 0.25),
         "fill-antialias": false,
       },
     },

@@ -10,8 +10,8 @@ import type { MapScene } from "../types";
 /** Paths are kept in pixels at this zoom, from their own corner, because a canvas holds only 32-bit numbers. */
 const PATH_ZOOM = 12;
 const WORLD_PIXELS = 512 * 2 ** PATH_ZOOM;
-const OUTSIDE_VEIL = 0.38;
-const INSIDE_TINT = 0.1;
+const OUTSIDE_VEIL = 0.28;
+const INSIDE_TINT = 0.07;
 /** Past this many outlines in view, thick ones would hide the areas. */
 const MANY = 200;
 

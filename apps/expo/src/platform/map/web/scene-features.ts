@@ -23,19 +23,20 @@ export function areaFeatures(areas: readonly MapArea[] = []): Feature[] {
   return areas.map(({ geometry }, id) => ({ ...feature(geometry), id }));
 }
 
-const LABEL_PIXELS = 44;
+const PIXELS_NEEDED = { label: 40, caption: 76 };
 
-/** Only for areas that are wide enough at this zoom to hold a label. */
+/** Only for areas that are wide enough at this zoom to hold a label, and perhaps a caption. */
 export function labelFeatures(
   areas: readonly MapArea[] = [],
   looks: Looks,
   zoom: number,
 ): Feature[] {
-  const narrowest = (LABEL_PIXELS * 360) / (512 * 2 ** zoom);
+  const pixelsPerDegree = (512 * 2 ** zoom) / 360;
   return areas.flatMap(({ id, label, geometry }) => {
     const [west, , east] = boundsOf(geometry);
-    if (!label || east - west < narrowest) return [];
-    const caption = looks?.get(id)?.caption;
+    const width = (east - west) * pixelsPerDegree;
+    if (!label || width < PIXELS_NEEDED.label) return [];
+    const caption = width >= PIXELS_NEEDED.caption && looks?.get(id)?.caption;
     return point(innerPointOf(geometry), {
       label,
       caption: caption ? `\n${caption}` : "",
