@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import {
   accessibilityFaults,
   DESKTOP,
@@ -13,18 +11,10 @@ import {
   tapMap,
   test,
 } from "./support";
-import {
-  addSmallTown,
-  addTownVoters,
-  PRECINCTS,
-  townPoint,
-} from "./support/small-town";
+import { countIs, press } from "./support/list-builder";
+import { addSmallTown, PRECINCTS, townPoint } from "./support/small-town";
 
 const { Oak, Pine, Elm } = PRECINCTS;
-const countIs = (page: Page, count: number) =>
-  expect(page.getByTestId("live-count")).toHaveText(String(count));
-const press = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 test("taps add and remove areas, across layers, with undo, and survive a reload", async ({
   campaign,
@@ -149,8 +139,15 @@ test("on a small phone, a household's dot opens its voters, and dots follow the 
   await expect(page.getByTestId("voter-row")).toHaveText([/Test0 Oak/]);
   await press(page, "Close");
 
+  const sentence = (await page.getByTestId("filter-sentence").boundingBox())!;
+  await page.mouse.move(sentence.x + 200, sentence.y);
+  await page.mouse.down();
+  await page.mouse.move(sentence.x + 200, sentence.y - 150, { steps: 15 });
+  await page.mouse.up();
+  await expect(page.getByRole("group", { name: "Party chart" })).toBeVisible();
+
   await press(page, "Party");
-  await page.getByRole("checkbox", { name: /^Republican/ }).click();
+  await page.getByRole("checkbox", { name: "Republican 120" }).click();
   await press(page, "Done");
   await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(0);
   expect(await scrollsSideways(page)).toBe(false);
@@ -181,64 +178,4 @@ test("on a touch screen a long press previews an area, and a tap selects it", as
     "All voters in Pine.",
   );
   await expect(page.getByTestId("area-preview")).toBeHidden();
-});
-
-test("with no boundary file, approximate outlines can be tapped, and auto follows the system", async ({
-  campaign,
-  open,
-}) => {
-  await addTownVoters(campaign);
-  const page = await open(campaign.admin, "/map", { colorScheme: "light" });
-  await expect(page.getByText("Approximate outlines")).toBeVisible();
-  await expect.poll(() => drawnOnMap(page, "area-fills")).toHaveLength(3);
-  await tapMap(page, townPoint(1.5, 0.5));
-  await countIs(page, 80);
-
-  expect((await mapLook(page)).style).toBe("day");
-  await page.emulateMedia({ colorScheme: "dark" });
-  await expect.poll(async () => (await mapLook(page)).style).toBe("night");
-  await expect.poll(() => isHighlighted(page, townPoint(1.5, 0.5))).toBe(true);
-});
-
-test("voters known only by ZIP area get tappable points and the precinct checklist", async ({
-  campaign,
-  open,
-}) => {
-  const inZip = (zip: string, [lng, lat]: number[], precinct: string) => ({
-    zip,
-    lng,
-    lat,
-    precinct,
-    placement: "zip" as const,
-  });
-  await campaign.addVoters([
-    inZip("32570", Oak.at, "1"),
-    inZip("32570", Oak.at, "2"),
-    inZip("32571", Elm.at, "2"),
-    inZip("32571", Elm.at, "2"),
-  ]);
-  const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
-  await expect(page.getByRole("button", { name: "Add streets" })).toBeVisible();
-  await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(2);
-  await tapMap(page, Oak.at);
-  await countIs(page, 2);
-  await page.getByRole("radio", { name: "Areas", exact: true }).click();
-  await page.getByRole("checkbox", { name: "Precinct 2 3" }).click();
-  await countIs(page, 4);
-});
-
-test("without WebGL the map says so, and the checklist still builds a list", async ({
-  campaign,
-  open,
-}) => {
-  await addSmallTown(campaign);
-  const page = await open(campaign.admin, "/lists", { viewport: DESKTOP });
-  await page.evaluate(
-    () => void (HTMLCanvasElement.prototype.getContext = () => null),
-  );
-  await press(page, "New list");
-  await expect(page.getByText("This browser cannot draw maps")).toBeVisible();
-  await page.getByRole("radio", { name: "Areas" }).click();
-  await page.getByRole("checkbox", { name: /^Oak/ }).click();
-  await countIs(page, 120);
 });

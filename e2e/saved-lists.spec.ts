@@ -1,12 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
-import type { Page } from "@playwright/test";
 
 import { accessibilityFaults, DESKTOP, expect, tapMap, test } from "./support";
+import { countIs, press } from "./support/list-builder";
 import { addSmallTown, townPoint } from "./support/small-town";
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).last().click();
 
 test("a list is refreshed into its phone bank, exported, reopened, renamed and deleted", async ({
   campaign,

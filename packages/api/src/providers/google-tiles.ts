@@ -66,11 +66,11 @@ export function googleTiles(
         session: await sessions.forceFetch(theme),
         key,
       });
-      return `${baseUrl}/v1/2dtiles/{z}/{x}/{y}?${query}`;
+      return `${baseUrl}/v1/2dtiles/{z}/{x}/{y}?${query.toString()}`;
     },
     copyright: (view) =>
       askCopyright(view, false).catch((error: unknown) => {
-        const status = (isAxiosError(error) && error.response?.status) || 0;
+        const status = isAxiosError(error) ? (error.response?.status ?? 0) : 0;
         const sessionMayHaveEnded =
           status >= 400 && status < 500 && status !== 429;
         if (!sessionMayHaveEnded) throw error;
