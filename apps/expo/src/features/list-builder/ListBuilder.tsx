@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
@@ -72,6 +72,11 @@ export function ListBuilder({
     setTab(nextTab);
     setRaised(chipId !== undefined || nextTab === "areas");
   };
+  // Stable, so that a reply arriving during a drag does not restart the gesture.
+  const raise = useCallback((next: boolean) => {
+    setRaised(next);
+    if (!next) setOpenChipId(undefined);
+  }, []);
   const showArea = ({ geometry }: NamedArea) => {
     if (geometry) map.current?.fitTo(withSurroundings(boundsOf(geometry)));
   };
@@ -121,10 +126,6 @@ export function ListBuilder({
         {chipRow}
       </Column>
     );
-    const raise = (next: boolean) => {
-      setRaised(next);
-      if (!next) setOpenChipId(undefined);
-    };
     return (
       <Screen width="full" scroll={false}>
         <Text level={1} style={styles.unseen}>

@@ -114,6 +114,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   header: {
+    // In a browser, selecting text would end the drag.
+    userSelect: "none",
     paddingHorizontal: space.md,
     paddingTop: space.lg,
     paddingBottom: 12,
