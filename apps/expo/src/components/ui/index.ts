@@ -38,7 +38,7 @@ export { Touchable } from "./Touchable";
 export { TwoPane } from "./TwoPane";
 export { BackButton, goBack } from "./BackButton";
 export { confirm, promptName } from "./dialogs";
-export { toast } from "./toast";
+export { toast, toastError } from "./toast";
 export { useIsWide } from "./use-is-wide";
 export { useReducedMotion } from "./use-reduced-motion";
 export type { Bar } from "./BarChart";

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import { errorMessage } from "~/lib/errors";
 import type { Action } from "./Banner";
 
 interface Toast {
@@ -15,4 +16,8 @@ export const useToast = create<{ current: Toast | null }>(() => ({
 /** Shows a short message at the top of the screen for a few seconds. */
 export function toast(message: string, options?: Omit<Toast, "message">): void {
   useToast.setState({ current: { message, ...options } });
+}
+
+export function toastError(error: unknown): void {
+  toast(errorMessage(error), { tone: "error" });
 }

@@ -15,15 +15,12 @@ import {
   QueryView,
   Row,
   Screen,
-  toast,
+  toastError,
 } from "~/components/ui";
 import { refetchVoters } from "~/features/voters";
-import { api, errorMessage, trpc } from "~/lib/api";
+import { api, trpc } from "~/lib/api";
 import { LayerChoices } from "./LayerChoices";
 import { PlacementReport } from "./PlacementReport";
-
-const showError = (error: unknown) =>
-  toast(errorMessage(error), { tone: "error" });
 
 function rename({ id, name }: Layer) {
   return promptName({
@@ -56,7 +53,7 @@ export function LayerScreen(): ReactElement {
   const update = useMutation(
     trpc.layers.update.mutationOptions({
       onSuccess: refetchVoters,
-      onError: showError,
+      onError: toastError,
     }),
   );
   const layer = query.data?.layer;
@@ -112,7 +109,7 @@ export function LayerScreen(): ReactElement {
                 icon="trash-2"
                 variant="danger"
                 compact
-                onPress={() => remove(report.layer).catch(showError)}
+                onPress={() => remove(report.layer).catch(toastError)}
               />
             </Row>
           </>

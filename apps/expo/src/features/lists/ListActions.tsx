@@ -15,9 +15,10 @@ import {
   promptName,
   Section,
   toast,
+  toastError,
 } from "~/components/ui";
 import { refetchVoters } from "~/features/voters";
-import { api, errorMessage, queryClient, trpc } from "~/lib/api";
+import { api, queryClient, trpc } from "~/lib/api";
 import { saveDownload } from "~/platform/files";
 import { space } from "~/styles";
 import { ListSentence } from "./ListSentence";
@@ -28,9 +29,6 @@ const WORK = [
   { title: "Cut turfs for canvassing", icon: "map-pin", path: "/turfs/new" },
   { title: "Make a donor call list", icon: "heart", path: "/call-time/new" },
 ] as const;
-
-const showError = (error: unknown) =>
-  toast(errorMessage(error), { tone: "error" });
 
 function rename({ id, name }: SavedListDetail) {
   return promptName({
@@ -63,7 +61,7 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
   const refresh = useMutation(
     trpc.lists.refresh.mutationOptions({
       onSuccess: refetchVoters,
-      onError: showError,
+      onError: toastError,
     }),
   );
   const download = useMutation({
@@ -72,7 +70,7 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
         `/lists/${id}/export`,
         `${name.replace(/[^\p{L}\d -]/gu, "").trim() || "list"}.csv`,
       ),
-    onError: showError,
+    onError: toastError,
   });
   const rows = { paddingVertical: space.xs, gap: 0 };
   return (
@@ -124,7 +122,7 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
           <ListRow
             title="Delete"
             icon="trash-2"
-            onPress={() => remove(list).catch(showError)}
+            onPress={() => remove(list).catch(toastError)}
           />
         </Card>
       </Section>

@@ -18,10 +18,11 @@ import {
   Section,
   Text,
   toast,
+  toastError,
   TwoPane,
 } from "~/components/ui";
 import { ContactRow } from "~/features/contacts";
-import { api, errorMessage, trpc } from "~/lib/api";
+import { api, trpc } from "~/lib/api";
 import { refetchVoters } from "../refetch-voters";
 import { CorrectionSheet } from "./CorrectionSheet";
 import { VoterFacts } from "./VoterFacts";
@@ -47,7 +48,7 @@ async function deleteVoter(voter: Voter) {
     if (result === "deleted") goBack("/lists");
     await refetchVoters();
   } catch (error) {
-    toast(errorMessage(error), { tone: "error" });
+    toastError(error);
   }
 }
 
