@@ -1,5 +1,6 @@
 import { appLinksRouter } from "./app-links/router";
 import { assignmentsRouter } from "./assignments/router";
+import { assistantRouter } from "./assistant/router";
 import { attemptsRouter } from "./attempts/router";
 import { auditRouter } from "./audit/router";
 import { authRouter } from "./auth/router";
@@ -30,6 +31,7 @@ import { votersRouter } from "./voters/router";
 export const fieldRouter = router({
   appLinks: appLinksRouter,
   assignments: assignmentsRouter,
+  assistant: assistantRouter,
   attempts: attemptsRouter,
   audit: auditRouter,
   auth: authRouter,

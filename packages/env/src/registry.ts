@@ -15,6 +15,7 @@ const commaList = (item: z.ZodType<string, string>) =>
     .default([]);
 
 const countMessage = "must be a whole number, 0 or more";
+const timeoutMessage = "must be a number of seconds above 0, at most 55";
 const portMessage = "must be a port number from 0 to 65535";
 
 /** Every setting of the server. `.env.example` and the doctor command are made from this. */
@@ -157,6 +158,25 @@ export const settingsRegistry = z.object({
   GOOGLE_TILES_URL: webAddress
     .default("https://tile.googleapis.com")
     .describe("The address of Google's Map Tiles API."),
+  ASSISTANT_URL: webAddress
+    .optional()
+    .describe(
+      "An OpenAI-compatible endpoint for the assistant, such as http://127.0.0.1:8080/v1. Without it, the assistant gives its built-in reports and templates.",
+    ),
+  ASSISTANT_MODEL: z
+    .string()
+    .default("default")
+    .describe("The name of a model at that endpoint that can call tools."),
+  ASSISTANT_KEY: z
+    .string()
+    .optional()
+    .describe("That endpoint's key, if it asks for one."),
+  ASSISTANT_TIMEOUT_SECONDS: z.coerce
+    .number(timeoutMessage)
+    .positive(timeoutMessage)
+    .max(55, timeoutMessage)
+    .default(30)
+    .describe("How long the model may take over one question."),
   LOG_LEVEL: z
     .enum(
       ["debug", "info", "warn", "error", "silent"],

@@ -5,6 +5,7 @@ import { userCampaign } from "@field/db/schema/accounts";
 import { member } from "@field/db/schema/campaigns";
 
 import { withdrawWork } from "../assignments";
+import { forgetHistory } from "../assistant";
 import { deletePhoto } from "./photos";
 import { isThisMember } from "./team";
 
@@ -17,6 +18,7 @@ export async function retireMember(
   await withdrawWork(scope, memberId);
   await db.delete(userCampaign).where(eq(userCampaign.memberId, memberId));
   await deletePhoto(scope, memberId);
+  await forgetHistory(scope, memberId);
   await db
     .update(member)
     .set({ userId: null, removedAt: now, joinsEveryPhoneBank: false })

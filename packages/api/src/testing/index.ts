@@ -7,6 +7,7 @@ export {
 } from "./identity-stand-in";
 export { inventVoter } from "./invent-voter";
 export { logACall } from "./log-a-call";
+export { startModelStandIn, type ModelStandIn } from "./model-stand-in";
 export { hasSharedFiles, sharedFile } from "./shared-files";
 export { askForCode, joinByCode, signInByEmail } from "./signing-in";
 export { startStandIn, type StandIn } from "./stand-in";

@@ -1,3 +1,3 @@
 export { canvassWork } from "./canvass-work";
 export { doorChannel } from "./door-channel";
-export { turfFigures, type TurfFigures } from "./turf-figures";
+export { turfFigures, visibleTurfs, type TurfFigures } from "./turf-figures";

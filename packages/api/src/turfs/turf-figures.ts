@@ -4,6 +4,7 @@ import type { TurfStatus } from "@field/validators/turf-options";
 import type { TurfProgress } from "@field/validators/turfs";
 
 import type { Membership } from "../identify";
+import type { TurfRow } from "./find-turfs";
 import { dispatchedTo, findTurfs } from "./find-turfs";
 import { surveyTurfs } from "./survey-turfs";
 
@@ -29,13 +30,22 @@ function tally<Key extends string | number>(
 }
 
 /** Every turf for an admin, and a member's own for anyone else. */
+export function visibleTurfs(
+  scope: CampaignScope,
+  member: Membership,
+): Promise<TurfRow[]> {
+  return member.role === "admin"
+    ? findTurfs(scope)
+    : dispatchedTo(scope, member.id);
+}
+
+/** For the turfs that the member may see. `choose` narrows them before their voters are read. */
 export async function turfFigures(
   scope: CampaignScope,
   member: Membership,
+  choose = (turfs: TurfRow[]): TurfRow[] => turfs,
 ): Promise<TurfFigures[]> {
-  const turfs = await (member.role === "admin"
-    ? findTurfs(scope)
-    : dispatchedTo(scope, member.id));
+  const turfs = choose(await visibleTurfs(scope, member));
   return (await surveyTurfs(scope, turfs)).map(({ summary, knocks }) => {
     const { id, name, status, progress, assignees } = summary;
     const stated = new Map<number, number>();

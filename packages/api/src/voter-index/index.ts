@@ -33,4 +33,5 @@ export { matchText } from "./reading/match-text";
 export { pageOf } from "./reading/page-of";
 export { shadeAreas } from "./reading/shade-areas";
 export { readListOrdinals } from "./read-list-ordinals";
+export { readQuestions } from "./read-questions";
 export type { VoterIndex } from "./voter-index";

@@ -81,6 +81,9 @@ export const voter = pgTable(
       table.birthYear,
       table.buildingKey.op("text_pattern_ops"),
     ),
+    index("voter_inactive")
+      .on(table.campaignId)
+      .where(sql`not active`),
     index("voter_zip_only")
       .on(table.campaignId, table.zip)
       .where(sql`placement = 'zip' and active`),

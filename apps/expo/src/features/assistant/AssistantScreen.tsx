@@ -1,0 +1,76 @@
+// A chat that reads the campaign's figures and writes drafts.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { ScrollView } from "react-native";
+import { useQuery } from "@tanstack/react-query";
+
+import { turfQuestion } from "@field/rules/assistant-request";
+
+import { Column, QueryView, Screen, Text, useIsWide } from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { Composer } from "./Composer";
+import { Suggestions } from "./Suggestions";
+import { Transcript } from "./Transcript";
+import { TurfSheet } from "./TurfSheet";
+import { useAsking } from "./use-asking";
+import { useLinkedTurf } from "./use-linked-turf";
+
+const WITH_MODEL =
+  "Names, numbers and addresses are kept from the model. Check its answers.";
+const WITHOUT_MODEL =
+  "No model is connected, so answers are built-in reports and templates.";
+
+export function AssistantScreen(): ReactElement {
+  const conversation = useQuery(trpc.assistant.conversation.queryOptions());
+  const asking = useAsking();
+  const isWide = useIsWide();
+  const [isChoosingTurf, setChoosingTurf] = useState(false);
+  const analyze = (name: string) => {
+    setChoosingTurf(false);
+    asking.ask(turfQuestion(name));
+  };
+  useLinkedTurf(analyze);
+  const { data } = conversation;
+  const hasBegun = Boolean(asking.pending ?? data?.messages.length);
+  const suggestions = {
+    onAsk: asking.ask,
+    onChooseTurf: () => setChoosingTurf(true),
+    disabled: asking.pending !== undefined,
+  };
+  return (
+    <Screen
+      title="Assistant"
+      subtitle={data && (data.hasModel ? WITH_MODEL : WITHOUT_MODEL)}
+      compact={hasBegun && !isWide}
+      scroll={false}
+      footer={
+        <>
+          {hasBegun && <Suggestions {...suggestions} scroll={!isWide} />}
+          <Composer {...asking} />
+        </>
+      }
+    >
+      <QueryView query={conversation}>
+        {({ messages }) =>
+          hasBegun ? (
+            <Transcript messages={messages} pending={asking.pending} />
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Column>
+                <Text variant="heading">What would you like to know?</Text>
+                <Text tone="muted">
+                  It reads the figures that your role may see and writes drafts.
+                  It never changes anything.
+                </Text>
+                <Suggestions {...suggestions} />
+              </Column>
+            </ScrollView>
+          )
+        }
+      </QueryView>
+      {isChoosingTurf && (
+        <TurfSheet onChoose={analyze} onClose={() => setChoosingTurf(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+// One answer, as plain text, with Copy and any draft that the member may save.
+import type { ReactElement } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import type {
+  AssistantAction,
+  AssistantReply,
+} from "@field/validators/assistant";
+
+import { Banner, Button, Card, Row, Text, toast } from "~/components/ui";
+import { errorMessage, queryClient, trpc } from "~/lib/api";
+import { copyText } from "~/platform/share";
+
+function SaveScript({ script }: AssistantAction): ReactElement {
+  const save = useMutation(
+    trpc.scripts.create.mutationOptions({
+      onSuccess: () => {
+        toast("Script saved");
+        return queryClient.invalidateQueries(trpc.scripts.pathFilter());
+      },
+    }),
+  );
+  const saved = save.data;
+  if (saved)
+    return (
+      <Button
+        label="Open script"
+        icon="check"
+        variant="secondary"
+        compact
+        onPress={() => router.push(`/scripts/${saved.id}`)}
+      />
+    );
+  return (
+    <>
+      {save.error && <Banner tone="error" message={errorMessage(save.error)} />}
+      <Button
+        label="Save as script"
+        variant="secondary"
+        compact
+        busy={save.isPending}
+        onPress={() => save.mutate(script)}
+      />
+    </>
+  );
+}
+
+export function Reply({ text, actions }: AssistantReply): ReactElement {
+  const copy = () =>
+    copyText(text).then(
+      () => toast("Copied"),
+      () => toast("Could not copy. Select the text instead."),
+    );
+  return (
+    <Card aria-label="Assistant's answer">
+      {text.split(/\n{2,}/).map((paragraph, at) => (
+        <Text key={at} selectable>
+          {paragraph}
+        </Text>
+      ))}
+      <Row wrap>
+        {actions.map((action) => (
+          <SaveScript key={action.script.title} {...action} />
+        ))}
+        <Button
+          label="Copy"
+          icon="copy"
+          variant="link"
+          compact
+          onPress={copy}
+        />
+      </Row>
+    </Card>
+  );
+}

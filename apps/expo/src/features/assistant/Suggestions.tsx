@@ -1,0 +1,42 @@
+// The reports and drafts that the member's role may ask for, a tap each.
+import type { ReactElement } from "react";
+
+import { SUGGESTIONS } from "@field/rules/assistant-request";
+import { reportsFor } from "@field/validators/assistant-options";
+
+import { Chip, ChipRow } from "~/components/ui";
+import { useMember } from "~/lib/session";
+
+interface SuggestionsProps {
+  onAsk: (message: string) => void;
+  onChooseTurf: () => void;
+  disabled: boolean;
+  scroll?: boolean;
+}
+
+export function Suggestions({
+  onAsk,
+  onChooseTurf,
+  disabled,
+  scroll,
+}: SuggestionsProps): ReactElement {
+  const { role } = useMember();
+  return (
+    <ChipRow label="Suggestions" scroll={scroll}>
+      {[...reportsFor(role), ...(["script", "message"] as const)].map(
+        (request) => (
+          <Chip
+            key={request}
+            label={SUGGESTIONS[request]}
+            disabled={disabled}
+            onPress={
+              request === "turf"
+                ? onChooseTurf
+                : () => onAsk(SUGGESTIONS[request])
+            }
+          />
+        ),
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,1 @@
+export { forgetHistory } from "./history";

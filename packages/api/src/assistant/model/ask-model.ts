@@ -1,0 +1,102 @@
+// Loaded on the first question, so that a server with no model never loads the AI SDK.
+import { createOpenAICompatible } from "@ai-sdk/openai-compatible";
+import { APICallError, generateText, stepCountIs } from "ai";
+
+import { scriptAsText } from "@field/rules/assistant-drafts";
+import { redact } from "@field/rules/redact";
+import type { AssistantReply } from "@field/validators/assistant";
+import { ASSISTANT_UNAVAILABLE } from "@field/validators/assistant-options";
+import type { ScriptContent } from "@field/validators/script-content";
+
+import { logFailure, refuse } from "../../errors";
+import { readHistory } from "../history";
+import type { Reader } from "../reader";
+import { newAliases } from "./aliases";
+import { campaignVocabulary } from "./campaign-vocabulary";
+import { INSTRUCTIONS } from "./instructions";
+import { modelTools } from "./model-tools";
+
+const MOST = {
+  steps: 5,
+  earlierMessages: 6,
+  outputTokens: 1_500,
+  replyLength: 10_000,
+};
+
+export async function askModel(
+  reader: Reader,
+  question: string,
+  baseURL: string,
+): Promise<AssistantReply> {
+  const { settings, log } = reader.services;
+  const vocabulary = await campaignVocabulary(reader);
+  const history = await reader.read((scope) =>
+    readHistory(scope, reader.member.id),
+  );
+  const quote = (text: string): string => redact(text, vocabulary);
+  const aliases = newAliases();
+  const stop = new AbortController();
+  const timer = setTimeout(
+    () => stop.abort(),
+    settings.ASSISTANT_TIMEOUT_SECONDS * 1_000,
+  );
+  let script: ScriptContent | undefined;
+  try {
+    const { text } = await generateText({
+      // A model given as a string would go to the SDK's own hosted gateway.
+      model: createOpenAICompatible({
+        name: "operator",
+        baseURL,
+        apiKey: settings.ASSISTANT_KEY,
+      }).chatModel(settings.ASSISTANT_MODEL),
+      system: INSTRUCTIONS,
+      messages: [
+        ...history.slice(-MOST.earlierMessages),
+        { role: "user" as const, text: question },
+      ].map(({ role, text }) => ({ role, content: quote(text) })),
+      tools: modelTools(
+        { ...reader, question, quote, name: aliases.hide },
+        {
+          onScript: (offered) => (script = offered),
+          onFailure: (error) => {
+            logFailure(log, error, { procedure: "assistant.ask" });
+            stop.abort();
+          },
+        },
+      ),
+      stopWhen: stepCountIs(MOST.steps),
+      maxOutputTokens: MOST.outputTokens,
+      maxRetries: 0,
+      abortSignal: stop.signal,
+    });
+    return replyOf(
+      aliases.reveal(text.trim().slice(0, MOST.replyLength)),
+      script,
+    );
+  } catch (error) {
+    // The SDK's errors carry the conversation, which stays out of the logs.
+    const status = APICallError.isInstance(error)
+      ? error.statusCode
+      : undefined;
+    log.warn(
+      { status, cause: (error as Error).name },
+      "The assistant's model gave no answer.",
+    );
+    throw refuse("SERVICE_UNAVAILABLE", ASSISTANT_UNAVAILABLE);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function replyOf(
+  text: string,
+  script: ScriptContent | undefined,
+): AssistantReply {
+  if (script)
+    return {
+      text: `${text}\n\n${scriptAsText(script)}`.trim(),
+      actions: [{ kind: "save_script", script }],
+    };
+  if (!text) throw new Error("The model wrote nothing.");
+  return { text, actions: [] };
+}

@@ -1,0 +1,74 @@
+import type { Tool, ToolSet } from "ai";
+import { tool } from "ai";
+import { z } from "zod";
+
+import type { ReportName } from "@field/validators/assistant-options";
+import { reportsFor } from "@field/validators/assistant-options";
+import type { ScriptContent } from "@field/validators/script-content";
+import { createScriptSchema } from "@field/validators/scripts";
+
+import { describeZodError } from "../../errors";
+import type { ReportRequest } from "../reports";
+import { REPORTS } from "../reports";
+
+interface Listeners {
+  onScript: (script: ScriptContent) => void;
+  /** Gets a report's error, whose text could quote the database and so must not reach the model. */
+  onFailure: (error: unknown) => void;
+}
+
+const offeredScript = z.object({
+  title: z.string(),
+  body: z
+    .string()
+    .describe(
+      "What to say first. May use {firstName}, {callerName} and {campaignName}.",
+    ),
+  questions: z
+    .array(
+      z.object({ text: z.string(), options: z.array(z.string()).default([]) }),
+    )
+    .default([]),
+  closing: z.string().default(""),
+});
+
+/** The role's reports, and a way to show a draft. None of them writes, and no report takes an argument. */
+export function modelTools(
+  request: ReportRequest,
+  { onScript, onFailure }: Listeners,
+): ToolSet {
+  const reportTool = (name: ReportName): Tool => {
+    let built: Promise<unknown> | undefined;
+    return tool({
+      description: REPORTS[name].about,
+      inputSchema: z.object({}),
+      execute: () => (built ??= REPORTS[name].build(request).catch(onFailure)),
+    });
+  };
+  return {
+    ...Object.fromEntries(
+      reportsFor(request.member.role).map((name) => [
+        `${name}_report`,
+        reportTool(name),
+      ]),
+    ),
+    offer_script: tool({
+      description: "Shows the user a draft script. It saves nothing.",
+      inputSchema: offeredScript,
+      execute: ({ questions, ...words }) => {
+        const keyed = questions.map((question) => ({
+          ...question,
+          key: crypto.randomUUID(),
+        }));
+        const script = createScriptSchema.safeParse({
+          ...words,
+          questions: keyed,
+        });
+        if (!script.success)
+          return `Not shown. ${describeZodError(script.error)}`;
+        onScript(script.data);
+        return "Shown to the user.";
+      },
+    }),
+  };
+}

@@ -1,0 +1,39 @@
+import type { CampaignScope } from "@field/db";
+
+import type { Membership } from "../identify";
+import type { Services, Transact } from "../services";
+
+/** Who is asking, and the assistant's way into the database, which refuses every write. */
+export interface Reader {
+  services: Services;
+  member: Membership;
+  read: <Result>(
+    work: (scope: CampaignScope) => Promise<Result>,
+  ) => Promise<Result>;
+}
+
+export function readerFor({
+  services,
+  member,
+  transact,
+}: Omit<Reader, "read"> & { transact: Transact }): Reader {
+  return {
+    services,
+    member,
+    read: (work) => transact(work, { readOnly: true }),
+  };
+}
+
+/** The member whose work a report is limited to; null for an admin, who sees everyone's. */
+export function limitedTo({ member }: Reader): string | null {
+  return member.role === "admin" ? null : member.id;
+}
+
+export async function readCampaignName({ read }: Reader): Promise<string> {
+  const [row] = await read(({ sql, campaignId }) =>
+    sql<{ name: string }>("select name from campaign where campaign_id = $1", [
+      campaignId,
+    ]),
+  );
+  return row!.name;
+}

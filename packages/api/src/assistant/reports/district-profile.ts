@@ -1,0 +1,71 @@
+import type { CampaignScope } from "@field/db";
+import { filterCharts } from "@field/rules/filter-charts";
+import { counted } from "@field/rules/wording";
+
+import type { Membership } from "../../identify";
+import { visibleTurfs } from "../../turfs";
+import { profileVoters } from "../../voter-index";
+import { limitedTo } from "../reader";
+import type { Report, ReportRequest } from "./report";
+import { breakdown } from "./sentences";
+
+async function ownVoters(
+  scope: CampaignScope,
+  member: Membership,
+): Promise<number[]> {
+  const tried = await scope.sql<{ ordinal: number }>(
+    "select distinct voter_ordinal as ordinal from attempt where campaign_id = $1 and member_id = $2 and stands",
+    [scope.campaignId, member.id],
+  );
+  const turfs = await visibleTurfs(scope, member);
+  return [
+    ...tried.map(({ ordinal }) => ordinal),
+    ...turfs.flatMap(({ voterOrdinals }) => voterOrdinals),
+  ];
+}
+
+export async function districtProfile(request: ReportRequest): Promise<Report> {
+  const { read, member, quote } = request;
+  const among = limitedTo(request)
+    ? await read((scope) => ownVoters(scope, member))
+    : undefined;
+  const { count, doors, callableNumbers, charts } = await profileVoters(
+    request,
+    {},
+    { among },
+  );
+  if (!count)
+    return {
+      facts: [
+        among
+          ? "I can profile the voters in your own turfs and calls, and there are none yet."
+          : "The campaign has no voters yet. Import a voter file first.",
+      ],
+    };
+
+  const parties = charts.parties.map(({ value, count }) => ({
+    value: value && quote(value),
+    count,
+  }));
+  // Scores, and what voters told other people, are not a member's own work.
+  const shown = {
+    ...charts,
+    parties,
+    ...(among && { supportScore: [], statedSupport: [] }),
+  };
+  return {
+    facts: [
+      `${among ? "Your turfs and calls cover" : "The district has"} ${counted(count, "voter")} at ${counted(doors, "door")}, with ${counted(callableNumbers, "phone number")} that can be called.`,
+      ...filterCharts({}, shown).flatMap(({ title, bars, rest, restLabel }) =>
+        breakdown(
+          title,
+          [
+            ...bars.map((bar): [string, number] => [bar.label, bar.count]),
+            [restLabel.replace(/^./, (first) => first.toUpperCase()), rest],
+          ],
+          count,
+        ),
+      ),
+    ],
+  };
+}

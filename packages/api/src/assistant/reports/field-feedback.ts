@@ -1,0 +1,78 @@
+import { counted, QUALITY_REASON_WORDS } from "@field/rules/wording";
+import type { QualityReason } from "@field/validators/enums";
+import type { Answers } from "@field/validators/script-content";
+
+import { readQuestions } from "../../voter-index";
+import { limitedTo } from "../reader";
+import type { Report, ReportRequest } from "./report";
+import type { Tally } from "./sentences";
+import { breakdown, largest, supportBreakdown } from "./sentences";
+
+const MOST = { conversations: 2_000, questions: 4, notes: 40, noteLength: 400 };
+
+interface Talk {
+  support: number | null;
+  reasons: QualityReason[];
+  answers: Answers;
+  notes: string;
+}
+
+const LATEST_TALKS = `
+  select support, quality_reasons as reasons, answers, notes from attempt
+  where campaign_id = $1 and stands and outcome = 'talked' and ($2::uuid is null or member_id = $2)
+  order by captured_at desc limit ${MOST.conversations}`;
+
+const tallyOf = (labels: string[]): Tally =>
+  largest(labels.map((label) => [label, 1]));
+
+export async function fieldFeedback(request: ReportRequest): Promise<Report> {
+  const { read, quote } = request;
+  const own = limitedTo(request);
+  const { talks, questions } = await read(async (scope) => ({
+    talks: await scope.sql<Talk>(LATEST_TALKS, [scope.campaignId, own]),
+    questions: await readQuestions(scope),
+  }));
+  if (!talks.length)
+    return {
+      facts: [
+        `${own ? "You have" : "The team has"} logged no conversations yet, so there is no feedback to summarize.`,
+      ],
+    };
+
+  const notes = talks.map(({ notes }) => notes).filter(Boolean);
+  const answered = questions
+    .map(({ key, text, options }) => ({
+      text,
+      chosen: talks
+        .flatMap(({ answers }) => answers[key] ?? [])
+        .filter((option) => options.includes(option)),
+    }))
+    .sort((a, b) => b.chosen.length - a.chosen.length)
+    .slice(0, MOST.questions);
+  return {
+    facts: [
+      `This is from ${own ? "your" : "the team's"} latest ${counted(talks.length, "conversation")}, with ${counted(notes.length, "note")}.`,
+      ...supportBreakdown(
+        (level) => talks.filter(({ support }) => support === level).length,
+      ),
+      ...answered.flatMap(({ text, chosen }) =>
+        breakdown(
+          `“${quote(text)}”`,
+          tallyOf(chosen).map(([option, count]) => [quote(option), count]),
+        ),
+      ),
+      ...breakdown(
+        "In quality conversations",
+        tallyOf(
+          talks.flatMap(({ reasons }) =>
+            reasons.map((reason) => QUALITY_REASON_WORDS[reason]),
+          ),
+        ),
+      ),
+    ],
+    // Cut after redaction: half a name may be an everyday word.
+    notes: notes
+      .slice(0, MOST.notes)
+      .map((note) => quote(note).slice(0, MOST.noteLength)),
+  };
+}
