@@ -58,6 +58,19 @@ CREATE TABLE "auth_verification" (
 	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "assistant_message" (
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"actions" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "assistant_message_campaign_id_id_pk" PRIMARY KEY("campaign_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "assistant_message" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attempt" (
 	"campaign_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -666,6 +679,7 @@ ALTER TABLE "assignee" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "auth_account" ADD CONSTRAINT "auth_account_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_session" ADD CONSTRAINT "auth_session_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_campaign" ADD CONSTRAINT "user_campaign_user_id_auth_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_message" ADD CONSTRAINT "assistant_message_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt" ADD CONSTRAINT "attempt_campaign_id_voter_id_voter_campaign_id_id_fk" FOREIGN KEY ("campaign_id","voter_id") REFERENCES "public"."voter"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_photo" ADD CONSTRAINT "member_photo_campaign_id_member_id_member_campaign_id_id_fk" FOREIGN KEY ("campaign_id","member_id") REFERENCES "public"."member"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_log" ADD CONSTRAINT "call_log_campaign_id_block_id_call_block_campaign_id_id_fk" FOREIGN KEY ("campaign_id","block_id") REFERENCES "public"."call_block"("campaign_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -687,6 +701,7 @@ CREATE INDEX "auth_account_user_id_index" ON "auth_account" USING btree ("user_i
 CREATE INDEX "auth_session_user_id_index" ON "auth_session" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_session_join_request_index" ON "auth_session" USING btree ("join_request");--> statement-breakpoint
 CREATE INDEX "auth_verification_identifier_index" ON "auth_verification" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "assistant_message_member" ON "assistant_message" USING btree ("campaign_id","member_id","position");--> statement-breakpoint
 CREATE INDEX "attempt_voter" ON "attempt" USING btree ("campaign_id","voter_id");--> statement-breakpoint
 CREATE INDEX "attempt_number" ON "attempt" USING btree ("campaign_id","phone_dialled") WHERE phone_dialled is not null;--> statement-breakpoint
 CREATE INDEX "attempt_member" ON "attempt" USING btree ("campaign_id","member_id","assignment_id");--> statement-breakpoint
@@ -715,8 +730,10 @@ CREATE INDEX "street_edge_bounds" ON "street_edge" USING btree ("campaign_id","s
 CREATE INDEX "van_export_row_attempt" ON "van_export_row" USING btree ("campaign_id","attempt_id");--> statement-breakpoint
 CREATE INDEX "voter_match_key" ON "voter" USING btree ("campaign_id","match_key");--> statement-breakpoint
 CREATE INDEX "voter_signer" ON "voter" USING btree ("campaign_id","birth_year","building_key" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "voter_inactive" ON "voter" USING btree ("campaign_id") WHERE not active;--> statement-breakpoint
 CREATE INDEX "voter_zip_only" ON "voter" USING btree ("campaign_id","zip") WHERE placement = 'zip' and active;--> statement-breakpoint
 CREATE INDEX "assignee_assignment" ON "assignee" USING btree ("campaign_id","assignment_id");--> statement-breakpoint
+CREATE POLICY "own_campaign" ON "assistant_message" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "attempt" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "audit_entry" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_campaign" ON "campaign" AS PERMISSIVE FOR ALL TO public USING (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid) WITH CHECK (campaign_id = nullif(current_setting('app.campaign_id', true), '')::uuid);--> statement-breakpoint
