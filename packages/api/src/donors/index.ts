@@ -1,1 +1,13 @@
 export { fundraisingFigures } from "./fundraising-figures";
+export { readDonorFile } from "./import/read-donor-file";
+export { readPerson } from "./import/read-person";
+export { actBlueRef } from "./import/read-row";
+export { lockDonors, type DonorScope } from "./ledger/lock-donors";
+export { matchDonors } from "./ledger/match-donors";
+export { nameKeyOf, type Person } from "./ledger/person";
+export { recomputeTotals } from "./ledger/recompute-totals";
+export type { IncomingGift } from "./ledger/record-gifts";
+export { recordInSlices } from "./ledger/record-in-slices";
+export { readAmount } from "./read-amount";
+export { readDonorRow } from "./read-donor";
+export { findDonors } from "./search/find-donors";

@@ -1,0 +1,30 @@
+import type { CampaignScope } from "@field/db";
+import { callLog } from "@field/db/schema/donors";
+import type { CallInput } from "@field/validators/call-time";
+
+import { readAmount } from "../donors";
+import { found } from "../errors";
+
+/** Sets a prospect's result in a block. Logging again replaces it, so a retry or a correction counts once. */
+export async function logCall(
+  { db, sql, campaignId, now }: CampaignScope,
+  { id, donorId, outcome, pledge }: CallInput,
+): Promise<void> {
+  const [block] = await sql(
+    "select from call_block where campaign_id = $1 and id = $2 and $3 = any(prospect_ids)",
+    [campaignId, id, donorId],
+  );
+  found(block, "prospect");
+  const result = {
+    outcome,
+    pledgeCents: outcome === "pledged" ? readAmount("pledge", pledge) : null,
+    loggedAt: now,
+  };
+  await db
+    .insert(callLog)
+    .values({ ...result, campaignId, blockId: id, donorId })
+    .onConflictDoUpdate({
+      target: [callLog.campaignId, callLog.blockId, callLog.donorId],
+      set: result,
+    });
+}

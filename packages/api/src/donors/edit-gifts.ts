@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto";
+import { and, eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { donation } from "@field/db/schema/donors";
+import { formatMoney, toDollars } from "@field/rules/money";
+import type { GiftInput } from "@field/validators/donors";
+
+import { recordAction } from "../audit";
+import { found, refuse } from "../errors";
+import { giftDateProblem } from "./gift-date-problem";
+import { lockDonors } from "./ledger/lock-donors";
+import { recomputeTotals } from "./ledger/recompute-totals";
+import { readAmount } from "./read-amount";
+import { readDonorRow } from "./read-donor";
+
+export async function addGift(
+  scope: CampaignScope,
+  { donorId, requestId, amount, date }: GiftInput,
+): Promise<void> {
+  const cents = readAmount("amount", amount);
+  const problem = giftDateProblem(date, scope.now);
+  if (problem) throw refuse("BAD_REQUEST", `date: ${problem}`);
+  const locked = await lockDonors(scope);
+  await readDonorRow(scope, donorId);
+  const sourceRef = `hand:${requestId ?? randomUUID()}`;
+  await scope.db
+    .insert(donation)
+    .values({
+      campaignId: scope.campaignId,
+      donorId,
+      cents,
+      date,
+      source: "manual",
+      sourceRef,
+    })
+    .onConflictDoNothing();
+  await recomputeTotals(locked, [donorId]);
+}
+
+/** Takes back a mistake. A gift made from a deposit returns that deposit to review. */
+export async function removeGift(
+  scope: CampaignScope,
+  memberId: string,
+  id: string,
+): Promise<void> {
+  const locked = await lockDonors(scope);
+  const [removed] = await scope.db
+    .delete(donation)
+    .where(and(eq(donation.campaignId, scope.campaignId), eq(donation.id, id)))
+    .returning();
+  const { source, donorId, cents, date } = found(removed, "gift");
+  if (source === "actblue")
+    throw refuse(
+      "CONFLICT",
+      "This gift is ActBlue's record. Refund it there, and it stops counting here.",
+    );
+  await recomputeTotals(locked, [donorId]);
+  await recordAction(
+    scope,
+    memberId,
+    "deletion",
+    `Removed a gift of ${formatMoney(toDollars(cents))} dated ${date}`,
+  );
+}

@@ -1,0 +1,95 @@
+import { createHash } from "node:crypto";
+import { setImmediate as otherRequests } from "node:timers/promises";
+
+import { counted } from "@field/rules/wording";
+import { DONOR_LIMITS } from "@field/validators/donor-options";
+
+import { readDate } from "../../imports";
+import { readTable, unreadable } from "../../tables";
+import type { Person } from "../ledger/person";
+import { nameKeyOf } from "../ledger/person";
+import type { IncomingGift } from "../ledger/record-gifts";
+import { donorColumns } from "./donor-columns";
+import { readRow } from "./read-row";
+
+export interface DonorFile {
+  gifts: IncomingGift[];
+  /** Everyone whose details should be applied, even if their gift is a repeat. */
+  people: Person[];
+  rejected: { row: number; reason: string }[];
+  ignoredColumns: string[];
+}
+
+/** Two equal rows are two gifts, yet reading the file again gives the same two references. */
+function referenceMaker(): (
+  person: Person,
+  date: string,
+  cents: number,
+) => string {
+  const counts = new Map<string, number>();
+  return ({ name, email, phone }, date, cents) => {
+    const digest = createHash("sha256")
+      .update(JSON.stringify([email ?? [nameKeyOf(name), phone], date, cents]))
+      .digest("base64url");
+    counts.set(digest, (counts.get(digest) ?? 0) + 1);
+    return `file:${digest.slice(0, 22)}:${counts.get(digest)}`;
+  };
+}
+
+/** One date that can only be day first means that the file's other dates cannot be trusted. */
+function refuseDayFirst(row: number, cell: string, year: number): void {
+  if (
+    /^\d\d?\.\d\d?\.\d/.test(cell) ||
+    (!readDate(cell, "month_first", year) && readDate(cell, "day_first", year))
+  )
+    throw unreadable(
+      `The date in row ${row}, ${cell}, seems to put the day first. Write dates as 3/14/2026 or 2026-03-14.`,
+    );
+}
+
+/** Reads a table of donors and gifts, an upload or ActBlue's own, without saving anything. */
+export function readDonorFile(
+  bytes: Uint8Array,
+  now: Date,
+): Promise<DonorFile> {
+  return readTable(bytes, async (table) => {
+    const { cellsOf, ignored } = donorColumns(table.columns);
+    const file: DonorFile = {
+      gifts: [],
+      people: [],
+      rejected: [],
+      ignoredColumns: ignored,
+    };
+    const makeReference = referenceMaker();
+    let count = 0;
+    for await (const rows of table.batches) {
+      if ((count += rows.length) > DONOR_LIMITS.fileRows)
+        throw unreadable(
+          `This file has over ${counted(DONOR_LIMITS.fileRows, "row")}. Split it and try again.`,
+        );
+      for (const { number, cells: written } of rows) {
+        const cells = cellsOf(written);
+        refuseDayFirst(number, cells.date, now.getUTCFullYear());
+        const row = written.slice(table.columns.length).some(Boolean)
+          ? "It has more cells than the header. Put quotation marks around a value that holds a comma."
+          : readRow(cells, now);
+        if (typeof row === "string") {
+          file.rejected.push({ row: number, reason: row });
+          continue;
+        }
+        const { person, gift } = row;
+        if (gift)
+          file.gifts.push({
+            ...gift,
+            person,
+            sourceRef:
+              gift.sourceRef ?? makeReference(person, gift.date, gift.cents),
+          });
+        if (!gift || person.contactPreference || person.bandByHand)
+          file.people.push(person);
+      }
+      await otherRequests();
+    }
+    return file;
+  });
+}

@@ -1,0 +1,25 @@
+import { nameCase } from "@field/rules/name-case";
+import { DONOR_LIMITS } from "@field/validators/donor-options";
+import { emailSchema } from "@field/validators/donors";
+
+import { toE164 } from "../../phones";
+import type { Person } from "../ledger/person";
+
+/** A person from a provider's or a file's text. An address or number that cannot be used is left out. */
+export function readPerson(
+  name: string,
+  email?: string | null,
+  phone?: string | null,
+): Person {
+  return {
+    name:
+      nameCase(
+        name
+          .replace(/[\s\p{Cc}]+/gu, " ")
+          .trim()
+          .slice(0, DONOR_LIMITS.nameLength),
+      ) || "Unnamed donor",
+    email: emailSchema.safeParse(email?.trim()).data ?? null,
+    phone: toE164(phone),
+  };
+}

@@ -1,0 +1,37 @@
+import { eq } from "drizzle-orm";
+
+import { actBlueConnection } from "@field/db/schema/integrations";
+
+import { readCampaign } from "../../campaigns";
+import { inSlices } from "../../phone";
+import type { Transact } from "../../services";
+import { lockDonors } from "./lock-donors";
+import type { IncomingGift } from "./record-gifts";
+import { recordGifts } from "./record-gifts";
+
+/** Records any number of gifts in short transactions, less those that ActBlue paid to another committee. Returns how many were new. */
+export async function recordInSlices(
+  transact: Transact,
+  gifts: IncomingGift[],
+): Promise<number> {
+  let added = 0;
+  await inSlices(transact, gifts, async (scope, slice) => {
+    const locked = await lockDonors(scope);
+    // A campaign that was erased during a long sync must not get its donors back.
+    await readCampaign(scope);
+    const [connection] = await scope.db
+      .select({ entityId: actBlueConnection.entityId })
+      .from(actBlueConnection)
+      .where(eq(actBlueConnection.campaignId, scope.campaignId));
+    const entityId = connection?.entityId;
+    const count = await recordGifts(
+      locked,
+      slice.filter(
+        ({ recipientId }) =>
+          !entityId || !recipientId || recipientId === entityId,
+      ),
+    );
+    scope.afterCommit(() => (added += count));
+  });
+  return added;
+}

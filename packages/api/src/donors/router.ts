@@ -1,0 +1,93 @@
+import { z } from "zod";
+
+import { DONOR_LIMITS } from "@field/validators/donor-options";
+import type { DonorPage } from "@field/validators/donors";
+import {
+  addGiftSchema,
+  donorSchema,
+  searchDonorsSchema,
+  updateDonorSchema,
+} from "@field/validators/donors";
+
+import { receiveWholeUpload } from "../files";
+import { memberProcedure, rest, router } from "../trpc";
+import { addGift, removeGift } from "./edit-gifts";
+import { fundraisingFigures } from "./fundraising-figures";
+import { importDonors } from "./import/import-donors";
+import { readDonorFile } from "./import/read-donor-file";
+import { readDonor } from "./read-donor";
+import { saveDonor } from "./save-donor";
+import { findDonors } from "./search/find-donors";
+
+const finance = memberProcedure("admin", "finance");
+const byId = z.object({ id: z.uuid() });
+
+export const donorsRouter = router({
+  search: finance
+    .meta(rest("GET", "/donors"))
+    .input(searchDonorsSchema)
+    .query(async ({ ctx, input }): Promise<DonorPage> => {
+      const all = await findDonors(ctx.services, ctx.member.campaignId, input);
+      const start = input.cursor ?? 0;
+      const end = start + input.limit;
+      return {
+        donors: all.slice(start, end),
+        total: all.length,
+        nextCursor: end < all.length ? end : null,
+      };
+    }),
+
+  figures: finance
+    .meta(rest("GET", "/fundraising"))
+    .query(({ ctx }) => ctx.transact(fundraisingFigures)),
+
+  get: finance
+    .meta(rest("GET", "/donors/{id}"))
+    .input(byId)
+    .query(({ ctx, input }) =>
+      ctx.transact((scope) => readDonor(scope, input.id)),
+    ),
+
+  create: finance
+    .meta(rest("POST", "/donors"))
+    .input(donorSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => saveDonor(scope, input)),
+    ),
+
+  update: finance
+    .meta(rest("PUT", "/donors/{id}"))
+    .input(updateDonorSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => saveDonor(scope, input)),
+    ),
+
+  addGift: finance
+    .meta(rest("POST", "/donors/{donorId}/gifts"))
+    .input(addGiftSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => addGift(scope, input)),
+    ),
+
+  removeGift: finance
+    .meta(rest("DELETE", "/gifts/{id}"))
+    .input(byId)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => removeGift(scope, ctx.member.id, input.id)),
+    ),
+
+  upload: finance
+    .meta(rest("POST", "/donors/import"))
+    .mutation(async ({ ctx }) => {
+      const { name, file } = await receiveWholeUpload(
+        ctx.request,
+        DONOR_LIMITS.fileBytes,
+      );
+      return importDonors(
+        ctx.transact,
+        ctx.member.id,
+        name,
+        await readDonorFile(file, ctx.services.now()),
+      );
+    }),
+});

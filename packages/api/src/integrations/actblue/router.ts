@@ -1,0 +1,84 @@
+import { z } from "zod";
+
+import { actBlueConnection } from "@field/db/schema/integrations";
+import {
+  ACTBLUE_HOOKS,
+  actBlueEntitySchema,
+  actBlueKeysSchema,
+} from "@field/validators/integrations";
+
+import { recordAction } from "../../audit";
+import { memberProcedure, publicProcedure, rest, router } from "../../trpc";
+import { seal } from "../sealed";
+import { isOurs, saveActBlue } from "./connection";
+import { receiveNotice } from "./receive-notice";
+import { setEntity } from "./set-entity";
+import { startActBlueSync } from "./sync-job";
+import { issueWebhookLogin } from "./webhook-login";
+
+const finance = memberProcedure("admin", "finance");
+
+export const actBlueRouter = router({
+  issueWebhooks: finance
+    .meta(rest("POST", "/integrations/actblue"))
+    .mutation(({ ctx }) =>
+      ctx.transact((scope) => issueWebhookLogin(scope, ctx.services.settings)),
+    ),
+
+  setKeys: finance
+    .meta(rest("PUT", "/integrations/actblue/keys"))
+    .input(actBlueKeysSchema)
+    .mutation(async ({ ctx, input }) => {
+      const sealedKeys = await seal(
+        ctx.services,
+        ctx.member.campaignId,
+        JSON.stringify(input),
+      );
+      await ctx.transact(async (scope) => {
+        await saveActBlue(scope, {
+          sealedKeys,
+          hasHistory: false,
+          syncId: null,
+        });
+        await startActBlueSync(ctx.services, scope);
+      });
+    }),
+
+  setEntity: finance
+    .meta(rest("PUT", "/integrations/actblue/entity"))
+    .input(actBlueEntitySchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => setEntity(ctx.services, scope, input.entityId)),
+    ),
+
+  sync: finance
+    .meta(rest("POST", "/integrations/actblue/sync"))
+    .mutation(({ ctx }) =>
+      ctx.transact((scope) => startActBlueSync(ctx.services, scope)),
+    ),
+
+  disconnect: finance
+    .meta(rest("DELETE", "/integrations/actblue"))
+    .mutation(({ ctx }) =>
+      ctx.transact(async (scope) => {
+        const removed = await scope.db
+          .delete(actBlueConnection)
+          .where(isOurs(scope))
+          .returning();
+        if (removed.length)
+          await recordAction(
+            scope,
+            ctx.member.id,
+            "deletion",
+            "Disconnected ActBlue",
+          );
+      }),
+    ),
+
+  webhook: publicProcedure
+    .meta(rest("POST", "/webhooks/actblue/{campaignId}/{hook}"))
+    .input(z.object({ campaignId: z.uuid(), hook: z.enum(ACTBLUE_HOOKS) }))
+    .mutation(({ ctx, input }) =>
+      receiveNotice(ctx, input.campaignId, input.hook),
+    ),
+});

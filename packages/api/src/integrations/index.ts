@@ -1,0 +1,4 @@
+export { actBlueSyncJob } from "./actblue/sync-job";
+export { finishLinksJob } from "./plaid/receive-webhook";
+export { bankSyncJob } from "./plaid/sync-job";
+export { unlinkBankJob } from "./plaid/unlink-job";

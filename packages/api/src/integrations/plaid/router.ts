@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+import { memberProcedure, publicProcedure, rest, router } from "../../trpc";
+import { readBank } from "./banks";
+import { finishLinks } from "./finish-links";
+import { receivePlaidWebhook } from "./receive-webhook";
+import { removeBank } from "./remove-bank";
+import { startLink } from "./start-link";
+import { startBankSync } from "./sync-job";
+
+const finance = memberProcedure("admin", "finance");
+const byId = z.object({ id: z.uuid() });
+
+export const plaidRouter = router({
+  startLink: finance
+    .meta(rest("POST", "/integrations/plaid/link"))
+    .input(z.object({ bankId: z.uuid().optional() }).prefault({}))
+    .mutation(({ ctx, input }) =>
+      startLink(ctx.services, ctx.member.campaignId, input.bankId),
+    ),
+
+  finishLink: finance
+    .meta(rest("POST", "/integrations/plaid/finish"))
+    .mutation(async ({ ctx }) => ({
+      added: await finishLinks(ctx.services, ctx.member.campaignId),
+    })),
+
+  sync: finance
+    .meta(rest("POST", "/integrations/plaid/banks/{id}/sync"))
+    .input(byId)
+    .mutation(({ ctx, input }) =>
+      ctx.transact(async (scope) => {
+        if (!(await readBank(scope, input.id)).syncing)
+          await startBankSync(ctx.services, scope, input.id);
+      }),
+    ),
+
+  unlink: finance
+    .meta(rest("DELETE", "/integrations/plaid/banks/{id}"))
+    .input(byId)
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) =>
+        removeBank(ctx.services, scope, ctx.member.id, input.id),
+      ),
+    ),
+
+  webhook: publicProcedure
+    .meta(rest("POST", "/webhooks/plaid/{campaignId}"))
+    .input(z.object({ campaignId: z.uuid() }))
+    .mutation(({ ctx, input }) => receivePlaidWebhook(ctx, input.campaignId)),
+});
