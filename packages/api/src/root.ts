@@ -5,12 +5,17 @@ import { attemptsRouter } from "./attempts/router";
 import { auditRouter } from "./audit/router";
 import { authRouter } from "./auth/router";
 import { basemapRouter } from "./basemap/router";
+import { callTimeRouter } from "./call-time/router";
 import { campaignDataRouter } from "./campaign-data/router";
 import { campaignsRouter } from "./campaigns/router";
 import { conversationsRouter } from "./conversations/router";
 import { doNotCallRouter } from "./do-not-call/router";
+import { donorsRouter } from "./donors/router";
 import { healthProcedure } from "./http/health";
 import { importsRouter } from "./imports/router";
+import { actBlueRouter } from "./integrations/actblue/router";
+import { plaidRouter } from "./integrations/plaid/router";
+import { integrationsRouter } from "./integrations/router";
 import { invitesRouter } from "./invites/router";
 import { joinRouter } from "./join/router";
 import { layersRouter } from "./layers/router";
@@ -29,21 +34,26 @@ import { turfsRouter } from "./turfs/router";
 import { votersRouter } from "./voters/router";
 
 export const fieldRouter = router({
+  actBlue: actBlueRouter,
   appLinks: appLinksRouter,
   assignments: assignmentsRouter,
   assistant: assistantRouter,
   attempts: attemptsRouter,
   audit: auditRouter,
   auth: authRouter,
+  callTime: callTimeRouter,
   campaignData: campaignDataRouter,
   campaigns: campaignsRouter,
   basemap: basemapRouter,
   conversations: conversationsRouter,
   doNotCall: doNotCallRouter,
+  donors: donorsRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,
   imports: importsRouter,
+  plaid: plaidRouter,
+  integrations: integrationsRouter,
   invites: invitesRouter,
   join: joinRouter,
   me: meRouter,

@@ -177,6 +177,32 @@ export const settingsRegistry = z.object({
     .max(55, timeoutMessage)
     .default(30)
     .describe("How long the model may take over one question."),
+  ACTBLUE_URL: webAddress
+    .default("https://secure.actblue.com/api/v1")
+    .describe("The address of ActBlue's CSV API."),
+  PLAID_CLIENT_ID: z
+    .string()
+    .optional()
+    .describe(
+      "The Plaid team's client id. Without it, banks cannot be linked.",
+    ),
+  PLAID_SECRET: z
+    .string()
+    .optional()
+    .describe("That team's secret for the environment at PLAID_URL."),
+  PLAID_URL: webAddress
+    .default("https://production.plaid.com")
+    .describe(
+      "The address of Plaid's API. Its sandbox is https://sandbox.plaid.com.",
+    ),
+  DONOR_SYNC_PAUSE_MS: z.coerce
+    .number(countMessage)
+    .int(countMessage)
+    .min(0, countMessage)
+    .default(10_000)
+    .describe(
+      "The pause between requests to ActBlue, and before the first retry at Plaid. Lower it only against a stand-in.",
+    ),
   LOG_LEVEL: z
     .enum(
       ["debug", "info", "warn", "error", "silent"],

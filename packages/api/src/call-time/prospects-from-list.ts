@@ -46,7 +46,7 @@ export async function prospectsFromList(
   const locked = await lockDonors(scope);
   const voters = await sql<ListedVoter>(VOTERS, [
     campaignId,
-    [...(await readListOrdinals(scope, listId))],
+    await readListOrdinals(scope, listId),
   ]);
   const donors = await sql<KnownDonor>(DONORS, [
     campaignId,

@@ -38,7 +38,7 @@ export const campaignDataRouter = router({
             "BAD_REQUEST",
             "Type the campaign's name exactly, to confirm.",
           );
-        await eraseCampaign(scope);
+        await eraseCampaign(scope, ctx.services.jobs);
       }),
     ),
 });

@@ -1,8 +1,15 @@
 import { listTables } from "@field/db";
 import type { CampaignScope } from "@field/db";
 
+import { unlinkEveryBank } from "../integrations/plaid/unlink-job";
+import type { JobQueue } from "../jobs";
+
 /** Deletes every row of the campaign. The tables come from the catalog, so a new one cannot be forgotten. */
-export async function eraseCampaign(scope: CampaignScope): Promise<void> {
+export async function eraseCampaign(
+  scope: CampaignScope,
+  jobs: JobQueue,
+): Promise<void> {
+  await unlinkEveryBank(jobs, scope);
   const childrenFirst = (await listTables(scope)).reverse();
   for (const { name, columns } of childrenFirst)
     if (columns.includes("campaign_id"))

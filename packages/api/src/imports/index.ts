@@ -1,1 +1,2 @@
 export { abandonedUploadsChore, importJob } from "./import-job";
+export { readDate } from "./cells/read-date";

@@ -5,17 +5,12 @@ import {
 } from "@field/validators/integrations";
 
 import { memberProcedure, rest, router } from "../trpc";
-import { actBlueRouter } from "./actblue/router";
 import { listDeposits, nameDeposit, setDepositAside } from "./deposits";
-import { plaidRouter } from "./plaid/router";
 import { readConnections } from "./read-connections";
 
 const finance = memberProcedure("admin", "finance");
 
 export const integrationsRouter = router({
-  actBlue: actBlueRouter,
-  plaid: plaidRouter,
-
   status: finance
     .meta(rest("GET", "/integrations"))
     .query(({ ctx }) =>

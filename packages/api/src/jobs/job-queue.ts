@@ -60,6 +60,7 @@ export async function enqueue<Data>(
   scope: CampaignScope,
   job: Job<Data>,
   data: Data,
+  delaySeconds = 0,
 ): Promise<void> {
   const queued: QueuedJob = {
     name: job.name,
@@ -67,6 +68,7 @@ export async function enqueue<Data>(
     data,
   };
   await queue.boss.send(QUEUE, queued, {
+    startAfter: delaySeconds,
     db: {
       executeSql: async (text, values) => ({
         rows: await scope.sql(text, values),

@@ -1,10 +1,22 @@
 import { nightlyBackupChore } from "../backups";
 import { abandonedUploadsChore, importJob } from "../imports";
+import {
+  actBlueSyncJob,
+  bankSyncJob,
+  finishLinksJob,
+  unlinkBankJob,
+} from "../integrations";
 import { statisticsChore } from "../phone";
 import type { Chore, Job } from "./job";
 import { pruneChore, vacuumChore } from "./upkeep";
 
-export const jobs: Job<unknown>[] = [importJob];
+export const jobs: Job<unknown>[] = [
+  importJob,
+  actBlueSyncJob,
+  bankSyncJob,
+  finishLinksJob,
+  unlinkBankJob,
+];
 
 export const chores: Chore[] = [
   abandonedUploadsChore,

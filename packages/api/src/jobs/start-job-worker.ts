@@ -1,3 +1,5 @@
+import { TRPCError } from "@trpc/server";
+
 import { isOutage } from "@field/db";
 
 import { logFailure } from "../errors";
@@ -39,7 +41,10 @@ export function startJobWorker(
     } catch (error) {
       if (stopping.signal.aborted || isOutage(error))
         return void (await boss.fail(QUEUE, id));
-      logFailure(services.log, error, { job: name });
+      // A refusal is the fault of a file or a provider, and the job shows it to its user.
+      if (error instanceof TRPCError)
+        services.log.warn({ job: name }, error.message);
+      else logFailure(services.log, error, { job: name });
       await job?.giveUp?.(run, error);
     }
     await boss.deleteJob(QUEUE, id);

@@ -32,7 +32,7 @@ export async function deleteAccount(
     )(async (scope) => {
       await lockTeam(scope);
       if (await isLastMember(scope, each.id, mayErase))
-        return eraseCampaign(scope);
+        return eraseCampaign(scope, services.jobs);
       await retireMember(scope, each.id);
       await scope.db
         .update(member)

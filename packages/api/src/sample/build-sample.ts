@@ -52,7 +52,7 @@ export async function buildSample(
     };
     for (const step of sampleSteps) await step(build);
   } catch (error) {
-    await transact(eraseCampaign);
+    await transact((scope) => eraseCampaign(scope, services.jobs));
     throw error;
   }
   return admin.campaignId;

@@ -41,6 +41,9 @@ export async function startFirstRun(
   const campaignId = await buildSample(services, userId);
   // Claimed last, so that a build that fails does not use the link up.
   if (await claimFirstAccount(database, userId)) return { token, campaignId };
-  await transactIn(services, campaignId)(eraseCampaign);
+  await transactIn(
+    services,
+    campaignId,
+  )((scope) => eraseCampaign(scope, services.jobs));
   throw used;
 }

@@ -1,3 +1,5 @@
+import { sampleCallBlock } from "../call-time/sample";
+import { sampleDonors } from "../donors/sample";
 import { sampleInvite } from "../invites/sample";
 import { samplePetition } from "../petitions/sample";
 import { samplePhoneBank } from "../phone/sample";
@@ -14,4 +16,6 @@ export const sampleSteps: SampleStep[] = [
   sampleInvite,
   sampleTurfs,
   samplePetition,
+  sampleDonors,
+  sampleCallBlock,
 ];

@@ -36,6 +36,8 @@ export const everyProcedure: ProcedureFacts[] = Object.entries(
 
 /** Fields whose rules a JSON schema cannot express, so that a walk gets past validation. */
 const NEEDED_FIELDS: Record<string, (id: string) => Input> = {
+  "actBlue.setEntity": () => ({ entityId: "90001" }),
+  "donors.addGift": () => ({ amount: "25" }),
   "phone.dial": () => ({ phone: "+18505550100" }),
   "phone.skip": () => ({ phone: "+18505550100" }),
   "phoneReports.detail": () => ({ timeZone: "America/Chicago" }),

@@ -52,3 +52,7 @@ export {
   everyProcedure,
   inputFor,
 } from "./every-procedure";
+export { actBlueNotice, connectWebhooks } from "./actblue-notices";
+export { startActBlueStandIn } from "./actblue-stand-in";
+export { startPlaidStandIn } from "./plaid-stand-in";
+export { donorTotals } from "./donor-totals";

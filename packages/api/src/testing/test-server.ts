@@ -57,6 +57,9 @@ export async function startTestServer({
       PUBLIC_URL: listener.url,
       // No test may reach the real Census or weather server.
       CENSUS_URL: listener.url,
+      ACTBLUE_URL: listener.url,
+      PLAID_URL: listener.url,
+      DONOR_SYNC_PAUSE_MS: "1",
       WEATHER_URL: `${listener.url}/no-weather`,
       LOG_LEVEL: "error",
       ...environment,

@@ -27,8 +27,10 @@ export const actBlueConnection = pgTable(
     lastWebhookAt: instant(),
     sealedKeys: text(),
     entityId: text(),
-    /** What the running sync has still to fetch; null when none is running. */
-    pendingReports: jsonb().$type<ActBlueReport[]>(),
+    /** Names the running sync, and is null when there is none. */
+    syncId: uuid(),
+    /** What that sync has still to fetch. */
+    pendingReports: jsonb().$type<ActBlueReport[]>().notNull().default([]),
     /** False until a sync has read the whole history with the present keys and entity id. */
     hasHistory: boolean().notNull().default(false),
     lastSyncAt: instant(),

@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 
+import { lockDonors } from "../../donors/ledger/lock-donors";
 import { logFailure } from "../../errors";
 import type { Job, JobQueue } from "../../jobs";
 import { enqueue } from "../../jobs";
@@ -52,6 +53,8 @@ export async function unlinkEveryBank(
   jobs: JobQueue,
   scope: CampaignScope,
 ): Promise<void> {
+  // Waits for a bank that is being added at this moment.
+  await lockDonors(scope);
   for (const { sealedToken } of await readBanks(scope))
     await unlinkLater(jobs, scope, sealedToken);
 }

@@ -1,19 +1,10 @@
+import { foldText } from "@field/rules/fold-text";
+
 import type { Bitset } from "../columns/bitset";
 import { bitsetOf, both, either, ordinalsOf } from "../columns/bitset";
 import type { VoterIndex } from "../voter-index";
 
 const MAX_WORDS = 6;
-const PLAIN = /^[\w ]*$/;
-
-/** Lower case, without accents or apostrophes, and with other punctuation as spaces. */
-function fold(text: string): string {
-  if (PLAIN.test(text)) return text.toLowerCase();
-  return text
-    .normalize("NFD")
-    .replace(/[\p{M}'’]/gu, "")
-    .replace(/[^\p{L}\p{N}]+/gu, " ")
-    .toLowerCase();
-}
 
 /** The voters whose name and address have a word starting with each word typed, or whose phone ends in the digits typed. */
 export function matchText(
@@ -22,11 +13,11 @@ export function matchText(
   text: string,
 ): Bitset {
   const { firstName, lastName, street, houseNumber } = index.voters;
-  const words = fold(text).split(" ").filter(Boolean).slice(0, MAX_WORDS);
+  const words = foldText(text).split(" ").filter(Boolean).slice(0, MAX_WORDS);
   const byWords = words
     .map((word) => {
       const startsWord = (value: string): boolean =>
-        ` ${fold(value)}`.includes(` ${word}`);
+        ` ${foldText(value)}`.includes(` ${word}`);
       return [firstName, lastName, street, houseNumber]
         .map((column) => column.select(startsWord))
         .reduce(either);
