@@ -69,6 +69,8 @@ export async function spawnServer(
   const PORT = environment.PORT ?? (await freePort());
   const options = isolated({
     WEATHER_URL: `http://127.0.0.1:${PORT}/no-weather`,
+    ACTBLUE_URL: `http://127.0.0.1:${PORT}/no-actblue`,
+    PLAID_URL: `http://127.0.0.1:${PORT}/no-plaid`,
     ...environment,
     PORT,
   });
