@@ -7,16 +7,18 @@ const STORED = `attempt.id, voter_ordinal as "voterOrdinal", assignment_id as "a
   supersedes, phone_dialled as "phoneDialled"`;
 
 const INSERT = `
-  insert into attempt (campaign_id, member_id, synced_at, stands, id, voter_id, voter_ordinal, assignment_id, channel,
-    outcome, supersedes, phone_dialled, script_version_id, answers, support, quality, quality_reasons, notes,
-    call_back_at, captured_at)
-  select $1, $2, $3, outcome is not null, sent.*
-  from jsonb_to_recordset($4) as sent (id uuid, "voterId" uuid, "voterOrdinal" int, "assignmentId" uuid, channel text,
-    outcome text, supersedes uuid, "phoneDialled" text, "scriptVersionId" uuid, answers jsonb, support smallint,
-    quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, "capturedAt" timestamptz)
-  on conflict do nothing
-  returning ${STORED},
-    (select count(*) from attempt later where later.campaign_id = $1 and later.supersedes = attempt.id) > 0 as awaited`;
+  with stored as (
+    insert into attempt (campaign_id, member_id, synced_at, stands, id, voter_id, voter_ordinal, assignment_id, channel,
+      outcome, supersedes, phone_dialled, script_version_id, answers, support, quality, quality_reasons, notes,
+      call_back_at, captured_at)
+    select $1, $2, $3, outcome is not null, sent.*
+    from jsonb_to_recordset($4) as sent (id uuid, "voterId" uuid, "voterOrdinal" int, "assignmentId" uuid, channel text,
+      outcome text, supersedes uuid, "phoneDialled" text, "scriptVersionId" uuid, answers jsonb, support smallint,
+      quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, "capturedAt" timestamptz)
+    on conflict do nothing
+    returning ${STORED})
+  select *, (select count(*) from attempt where campaign_id = $1 and supersedes = stored.id) > 0 as awaited
+  from stored`;
 
 // Of several that supersede one capture, the latest stands. Nothing stands again, so arrival order cannot matter.
 const WITHDRAW = `
