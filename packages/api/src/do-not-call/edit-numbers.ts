@@ -19,12 +19,15 @@ export async function blockNumbers(
   { source, note, memberId }: Block,
 ): Promise<number> {
   const [counts] = await scope.prepared<{ listed: number }>(
-    `with written as (
-       insert into do_not_call (campaign_id, phone, source, note, member_id, created_at)
-       select $1, phone, $3, $4, $5, $6 from unnest($2::text[]) as phone
-       on conflict (campaign_id, phone) do update set source = $3, note = $4, member_id = $5
-       where do_not_call.source = 'call')
-     select count(*) as listed from do_not_call where campaign_id = $1 and phone = any ($2)`,
+    "select count(*) as listed from do_not_call where campaign_id = $1 and phone = any ($2)",
+    [scope.campaignId, phones],
+  );
+  await scope.prepared(
+    `insert into do_not_call (campaign_id, phone, source, note, member_id, created_at)
+     select $1, phone, $3, $4, $5, $6 from unnest($2::text[]) as phone
+     on conflict (campaign_id, phone) do update
+     set source = excluded.source, note = excluded.note, member_id = excluded.member_id
+     where do_not_call.source = 'call'`,
     [scope.campaignId, phones, source, note, memberId, scope.now],
   );
   scope.touchDoNotCall();
