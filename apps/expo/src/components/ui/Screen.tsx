@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { useState } from "react";
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -27,6 +28,8 @@ interface ScreenProps extends ScreenHeaderProps {
   /** `false` gives the children the remaining height, for maps, long lists and panes. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Holds the page still while a finger draws on it. In a browser, `touch-action` does that. */
+  isHeldStill?: boolean;
   /** `full` also drops the padding around the children. */
   width?: keyof typeof MAX_WIDTHS;
   gradient?: boolean;
@@ -37,6 +40,7 @@ export function Screen({
   footer,
   scroll = true,
   scrollRef,
+  isHeldStill,
   width = "regular",
   gradient,
   ...header
@@ -94,6 +98,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            scrollEnabled={!isHeldStill || Platform.OS === "web"}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.grow}
           >

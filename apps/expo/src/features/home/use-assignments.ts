@@ -26,6 +26,13 @@ function keepTurfs(work: Assignments, before: Assignments | null): void {
     .catch(() => undefined);
 }
 
+/** An assignment as Home last saw it, for a screen that is first opened offline. */
+export function keptAssignment(id: string): Assignment | undefined {
+  return deviceStore
+    .get<Assignments>(KEPT)
+    ?.assignments.find((each) => each.id === id);
+}
+
 /** The member's work, shown from the device at once and refreshed whenever Home is in view. */
 export function useAssignments(): UseQueryResult<Assignments> {
   const queryKey = trpc.assignments.list.queryKey() as readonly unknown[];

@@ -1,22 +1,12 @@
 import type { AttemptCapture } from "@field/validators/attempts";
+import type {
+  SignatureCapture,
+  SignatureReply,
+} from "@field/validators/petitions";
 
 export interface Payloads {
   attempt: AttemptCapture;
-  signature: {
-    id: string;
-    petitionId: string;
-    name: string;
-    address: string;
-    dob: string;
-    signatureImage: string;
-    capturedAt: string;
-  };
-}
-
-export interface SignatureReply {
-  status: "pending" | "valid" | "invalid" | "duplicate";
-  validCount: number;
-  threshold: number;
+  signature: SignatureCapture;
 }
 
 export type CaptureKind = keyof Payloads;

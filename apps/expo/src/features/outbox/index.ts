@@ -1,4 +1,4 @@
-export type { Capture, Payloads, SignatureReply } from "./captures";
+export type { Capture, Payloads } from "./captures";
 export {
   useCaptures,
   useHasCaptured,

@@ -1,8 +1,9 @@
 import type { BatchReceipt } from "@field/validators/attempts";
+import type { SignatureReply } from "@field/validators/petitions";
 
 import { errorMessage, errorStatus, rest } from "~/lib/api";
 import type { OutboxEntry } from "~/platform/outbox-entry";
-import type { CaptureKind, SignatureReply } from "./captures";
+import type { CaptureKind } from "./captures";
 
 export interface Sender {
   token: string;

@@ -1,0 +1,1 @@
+export { PetitionsScreen as default } from "~/features/petitions/PetitionsScreen";

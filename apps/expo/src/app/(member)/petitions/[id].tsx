@@ -1,0 +1,1 @@
+export { PetitionScreen as default } from "~/features/petitions/review/PetitionScreen";

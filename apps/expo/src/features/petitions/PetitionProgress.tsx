@@ -1,0 +1,32 @@
+// Valid signatures against the threshold.
+import type { ReactElement } from "react";
+
+import { petitionProgress } from "@field/rules/petition-progress";
+import type { Petition } from "@field/validators/petitions";
+
+import { Column, ProgressBar, Row, Text } from "~/components/ui";
+import { palette } from "~/styles";
+
+export function PetitionProgress({
+  validCount,
+  threshold,
+}: Pick<Petition, "validCount" | "threshold">): ReactElement {
+  return (
+    <Column gap="sm">
+      <Row spread wrap>
+        <Text variant="small" tone="muted">
+          Valid signatures
+        </Text>
+        <Text variant="strong" testID="petition-progress">
+          {petitionProgress(validCount, threshold)}
+        </Text>
+      </Row>
+      <ProgressBar
+        label="Valid signatures"
+        value={validCount}
+        total={threshold}
+        color={palette.petitions}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,92 @@
+// The Petitions tab: every drive with its progress.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import type { Petition } from "@field/validators/petitions";
+
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  QueryView,
+  Screen,
+  Text,
+  useIsWide,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { useLive } from "~/lib/use-live";
+import { palette } from "~/styles";
+import { LazyPetitionSheet } from "./LazyPetitionSheet";
+import { NotAFiling } from "./NotAFiling";
+import { PetitionProgress } from "./PetitionProgress";
+
+const REFRESH_MS = 10_000;
+
+export function PetitionsScreen(): ReactElement {
+  const query = useQuery(
+    trpc.petitions.list.queryOptions(undefined, useLive(REFRESH_MS)),
+  );
+  const [isCreating, setCreating] = useState(false);
+  const isWide = useIsWide();
+  const newButton = (
+    <Button
+      compact={isWide}
+      icon="plus"
+      label="New petition"
+      onPress={() => setCreating(true)}
+    />
+  );
+  return (
+    <Screen
+      title="Petition drives"
+      emphasis="drives"
+      actions={isWide && newButton}
+      footer={!isWide && newButton}
+    >
+      <QueryView query={query}>
+        {({ petitions }) =>
+          petitions.length ? (
+            petitions.map((petition) => (
+              <PetitionCard key={petition.id} {...petition} />
+            ))
+          ) : (
+            <EmptyState
+              icon="edit-3"
+              title="No petitions yet"
+              message="Make one and choose who collects. Each signature is checked against your voter file on the spot."
+            />
+          )
+        }
+      </QueryView>
+      <NotAFiling />
+      {isCreating && <LazyPetitionSheet onClose={() => setCreating(false)} />}
+    </Screen>
+  );
+}
+
+function PetitionCard({
+  id,
+  title,
+  jurisdiction,
+  ...progress
+}: Petition): ReactElement {
+  return (
+    <Card
+      accent={palette.petitions}
+      onPress={() => router.push(`/petitions/${id}`)}
+    >
+      <Column gap="none">
+        <Text variant="heading">{title}</Text>
+        {jurisdiction ? (
+          <Text variant="small" tone="muted">
+            {jurisdiction}
+          </Text>
+        ) : null}
+      </Column>
+      <PetitionProgress {...progress} />
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+
+import { SIGNATURE_WORDS } from "@field/rules/petition-progress";
+
+import { Badge } from "~/components/ui";
+
+const TONES = {
+  valid: "good",
+  duplicate: "caution",
+  invalid: "error",
+  outside: "caution",
+  pending: "muted",
+} as const;
+
+export function StatusBadge({
+  status,
+}: {
+  status: keyof typeof SIGNATURE_WORDS;
+}): ReactElement {
+  return <Badge label={SIGNATURE_WORDS[status]} tone={TONES[status]} />;
+}
