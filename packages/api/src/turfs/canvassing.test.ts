@@ -1,6 +1,12 @@
 import { expect, test } from "vitest";
 
-import { callerFor, newCampaign, newCanvass, WHOLE_COUNTY } from "../testing";
+import {
+  callerFor,
+  importVoterFile,
+  newCampaign,
+  newCanvass,
+  WHOLE_COUNTY,
+} from "../testing";
 import type { Caller } from "../testing";
 import { turfFigures } from "./turf-figures";
 
@@ -138,6 +144,21 @@ test("a voter found to have moved leaves every other turf", async () => {
   expect((await turfs.get.query(other)).voters).toMatchObject([
     { firstName: "Test1" },
   ]);
+});
+
+test("someone who has already voted leaves the turf, unless their door was settled", async () => {
+  const { campaign, knock, read } = await canvassOf([
+    { externalId: "A" },
+    { externalId: "B" },
+    { externalId: "C" },
+  ]);
+  await knock(0, "talked");
+  await knock(1, "not_home");
+  await importVoterFile(campaign.admin, "externalId,voted\nA,Y\nB,Y\nC,Y");
+  expect(await read()).toMatchObject({
+    status: "complete",
+    voters: [{ externalId: "A" }],
+  });
 });
 
 test("storing a turf on a phone does not count as opening it", async () => {

@@ -8,7 +8,7 @@ import { found, refuse } from "../errors";
 import { readList, readListOrdinals } from "../lists";
 import type { Transact } from "../services";
 import type { TurfResident } from "./read-residents";
-import { HAS_DOOR, readResidents } from "./read-residents";
+import { HAS_DOOR, NEEDS_NO_KNOCK, readResidents } from "./read-residents";
 
 const VOTERS_AT_ONCE = 20_000;
 
@@ -34,7 +34,7 @@ export async function listResidents(
     const slice = ordinals.splice(0, VOTERS_AT_ONCE);
     slices.push(await transact((scope) => readResidents(scope, slice)));
   }
-  return slices.flat().filter(({ hasDeparted }) => !hasDeparted);
+  return slices.flat().filter(({ needsNoKnock }) => !needsNoKnock);
 }
 
 export async function ordinalsInTurfs(
@@ -69,7 +69,7 @@ export async function listCoverage(
   const [counts] = await scope.sql<Omit<ListCoverage, "name">>(
     `select count(*) filter (where ${HAS_DOOR})::int as "inNoTurf",
             count(*) filter (where placement = 'zip')::int as "withoutDoor"
-     from voter where campaign_id = $1 and active and departed is null and ordinal = any (array(
+     from voter where campaign_id = $1 and active and not ${NEEDS_NO_KNOCK} and ordinal = any (array(
        select unnest(voter_ordinals) from saved_list where campaign_id = $1 and id = $2 except ${IN_TURFS}))`,
     [scope.campaignId, listId],
   );

@@ -61,13 +61,17 @@ export async function surveyTurfs(
 
   return turfs.map(({ id, name, listId, scriptId, ...row }) => {
     const knocks = allKnocks.get(id) ?? [];
-    const knocked = new Set(knocks.map(({ voterId }) => voterId));
-    // A move learnt at this turf's own door keeps its pin, so that it can be seen and corrected.
+    const settled = new Set(
+      knocks
+        .filter(({ outcome }) => outcome !== "not_home")
+        .map(({ voterId }) => voterId),
+    );
+    // A door that this turf settled keeps its pin, so that its result still counts and can be corrected.
     const buildings = groupHouseholds(
       row.voterOrdinals
         .flatMap((ordinal) => residents.get(ordinal) ?? [])
         .filter(
-          ({ ordinal, hasDeparted }) => !hasDeparted || knocked.has(ordinal),
+          ({ ordinal, needsNoKnock }) => !needsNoKnock || settled.has(ordinal),
         ),
     );
     const doors = buildings
