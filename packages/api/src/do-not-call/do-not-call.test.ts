@@ -75,3 +75,14 @@ test("a caller's undo does not lift a block that an admin also made", async () =
   await caller.log(bank.voters[0]!, null, { supersedes });
   expect(await bank.reasons()).toEqual({ do_not_call: 1 });
 });
+
+test.each([
+  ["two to a cell", "Phone,Cell\n850-555-0141 / 850-555-0142,8505550143.0", 3],
+  ["with the area code apart", "850,5550141\n850,5550142", 2],
+  ["after a three-digit id", "101,8505550141\n102,8505550142", 2],
+])("numbers written %s are all blocked", async (_how, file, added) => {
+  expect((await load(await newPhoneBank(1), file)).body).toMatchObject({
+    added,
+    unreadable: { count: 0 },
+  });
+});

@@ -7,7 +7,7 @@ import { PHONE_LIMITS } from "@field/validators/phone-options";
 import { recordAction } from "../audit";
 import { refuse } from "../errors";
 import { inSlices } from "../phone";
-import { toE164 } from "../phones";
+import { readPhones } from "../phones";
 import type { Transact } from "../services";
 import { readTable } from "../tables";
 import type { Table } from "../tables";
@@ -23,13 +23,13 @@ async function readNumbers(
   const named = table.columns.map((name) => PHONE_HEADING.test(name));
   const readsAll = !named.includes(true);
   // A bare list has no header, whatever its first line was taken for.
-  const phones = new Set(table.columns.flatMap((name) => toE164(name) ?? []));
+  const phones = new Set(readPhones(table.columns));
   const unreadableRows: number[] = [];
   for await (const rows of table.batches) {
     for (const { number, cells } of rows) {
-      const inRow = cells
-        .filter((_, column) => readsAll || named[column])
-        .flatMap((cell) => toE164(cell) ?? []);
+      const inRow = readPhones(
+        cells.filter((_, column) => readsAll || named[column]),
+      );
       if (!inRow.length) unreadableRows.push(number);
       for (const phone of inRow) phones.add(phone);
     }

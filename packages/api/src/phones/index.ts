@@ -1,1 +1,2 @@
+export { readPhones } from "./read-phones";
 export { toE164 } from "./to-e164";

@@ -10,10 +10,10 @@ import { precinctName } from "@field/rules/precinct-name";
 import { remember } from "@field/rules/remember";
 import type { ImportField } from "@field/validators/import-fields";
 
+import { readPhones } from "../../phones";
 import { birthFromAge, readBirth } from "../cells/read-birth";
 import { readHome } from "../cells/read-home";
 import { readName } from "../cells/read-name";
-import { readPhones } from "../cells/read-phones";
 import {
   readCode,
   readFlag,

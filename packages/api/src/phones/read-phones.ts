@@ -1,6 +1,7 @@
-import { toE164 } from "../../phones";
+import { toE164 } from "./to-e164";
 
 const AREA_CODE = /^\(?\d{3}\)?$/;
+const LOCAL_NUMBER = /^\d{3}[ .-]?\d{4}(?!\d)/;
 const LONGEST_SINGLE = "+1 (850) 555-0101".length;
 const BETWEEN_NUMBERS = /(?<=\d{4}) ?(?:[,;/|]| or ) ?(?=[(+]?\d{3}|\+?1)/i;
 
@@ -9,10 +10,9 @@ export function readPhones(cells: string[]): string[] {
   const phones: string[] = [];
   cells.forEach((cell, at) => {
     const before = cells[at - 1] ?? "";
-    const written = (AREA_CODE.test(before) ? before + cell : cell).replace(
-      /\.0$/,
-      "",
-    );
+    const written = (
+      AREA_CODE.test(before) && LOCAL_NUMBER.test(cell) ? before + cell : cell
+    ).replace(/\.0$/, "");
     for (const text of written.length > LONGEST_SINGLE
       ? written.split(BETWEEN_NUMBERS)
       : [written]) {
