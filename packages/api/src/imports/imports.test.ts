@@ -11,6 +11,21 @@ const HEADER =
   "External ID,first_name,LASTNAME,dob,address,zip,lat,lng,phone,supportScore";
 
 describe("importing a voter file", () => {
+  it("keeps one street address in two towns apart when the file has no ZIP or city", async () => {
+    const { admin } = await newCampaign();
+    await importVoterFile(
+      admin,
+      `firstName,lastName,address,lat,lng
+Ada,Mockwell,12 Oak St,30.6,-87.05
+Ben,Mockwell,12 OAK STREET,30.6001,-87.0501
+Cy,Sampleton,12 Oak St,30.9,-87.05`,
+    );
+    expect(await admin.trpc.voters.summary.query({})).toMatchObject({
+      count: 3,
+      doors: 2,
+    });
+  });
+
   it("reports each rejected row by its spreadsheet number, and imports the fixed download", async () => {
     const campaign = await newCampaign();
     const report = await importVoterFile(

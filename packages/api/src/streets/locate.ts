@@ -22,8 +22,10 @@ export function locationAt(
   zip: string | null,
   city: string | null = null,
 ): Location {
-  // Without a ZIP the town tells two Oak Streets apart, and without an address the point does.
-  const area = address.street ? (zip ?? city?.toUpperCase()) : `${lat},${lng}`;
+  // The ZIP tells two Oak Streets apart, or else the town, or else the point to about a kilometre.
+  const area = address.street
+    ? (zip ?? city?.toUpperCase() ?? `${lat.toFixed(2)},${lng.toFixed(2)}`)
+    : `${lat},${lng}`;
   return {
     buildingKey: buildingKey(address, area),
     zip,
