@@ -21,11 +21,24 @@ const looksLikeValue = (cell: string): boolean =>
   /^[\d(+-][\d\s()./+-]*$|^\d+ \S+ \S|^[A-Z]{1,3}\d{6,}$/i.test(cell) &&
   digits(cell) > 0;
 
+/** A title may hold a separator, but is narrower than the names right below it and the rows below those. */
+function isTitle({ cells }: TableRow, [names, ...rows]: TableRow[]): boolean {
+  return (
+    !!names &&
+    filled(names) > cells.length &&
+    !names.cells.some(looksLikeValue) &&
+    rows.length > 0 &&
+    rows.every((row) => row.cells.length > cells.length)
+  );
+}
+
 /** Finds the header below any title lines, given the first rows that are not empty. */
 export function findHeader(head: TableRow[]): TableStart {
   const fullest = Math.max(...head.map(filled));
   const at = head.findIndex(
-    (row) => filled(row) >= Math.max(Math.min(2, fullest), fullest * 0.6),
+    (row, place) =>
+      filled(row) >= Math.max(Math.min(2, fullest), fullest * 0.6) &&
+      !isTitle(row, head.slice(place + 1)),
   );
   const first = head[at]!;
   const below = head.slice(at + 1);

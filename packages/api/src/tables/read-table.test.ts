@@ -84,6 +84,24 @@ describe("readTable", () => {
     ]);
   });
 
+  it("refuses a quotation mark that would swallow the rows up to the next one", async () => {
+    await expect(
+      read(
+        'name,home\nAna,1 Oak St\n"Bud,2 Oak St\nCy,3 Oak St\nDi,"4 Oak St, Apt 2"\nEd,5 Oak St',
+      ),
+    ).rejects.toThrow("Row 3 never ends");
+    expect((await read('name,note\nAna,"""Yes""\nshe said"')).cells).toEqual([
+      ["Ana", '"Yes" she said'],
+    ]);
+  });
+
+  it("passes over a title with a comma above a narrow header", async () => {
+    const table = await read(
+      "Phones, from our vendor\nid,phone,score\n1,8505550101,70",
+    );
+    expect(table.columns).toEqual(["id", "phone", "score"]);
+  });
+
   it("reads a zip's parts in order and leaves out its notes", async () => {
     const table = await read(
       zip({

@@ -12,6 +12,8 @@ const SAMPLE = { bytes: 64 * 1024, records: 30 };
 const MAX_ROW_BYTES = 128 * 1024;
 const SEPARATOR_LINE = /^\uFEFF?"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
 
+/** A cell whose unclosed quotation mark ran on through later rows, until one that opens another cell. */
+const RUNAWAY_CELL = /^"[^"\r\n]*(?=[\r\n]).*[,\t|;\r\n]"\S/s;
 const LENIENT: Options = {
   bom: true,
   record_delimiter: ["\r\n", "\n", "\r"],
@@ -27,13 +29,22 @@ export async function* textRecords(
   const sample = Buffer.concat(head).toString();
   const declared = SEPARATOR_LINE.exec(sample)?.[1];
 
-  let records: string[][] = [];
+  const records: string[][] = [];
   const parser = parse({
     ...LENIENT,
     delimiter: declared ?? likeliestSeparator(sample),
     from: declared ? 2 : 1,
   });
   parser.on("data", (record: string[]) => records.push(record));
+  let taken = 0;
+  const take = (): string[][] => {
+    const runaway = records.findIndex((record) =>
+      record.some((cell) => cell.startsWith('"') && RUNAWAY_CELL.test(cell)),
+    );
+    if (runaway >= 0) throw brokenAt(taken + runaway + 1);
+    taken += records.length;
+    return records.splice(0);
+  };
   const ended = new Promise<Error | undefined>((resolve) =>
     parser.on("end", resolve).on("error", resolve),
   );
@@ -44,8 +55,7 @@ export async function* textRecords(
     unfinishedBytes = records.length > 0 ? 0 : unfinishedBytes + piece.length;
     if (unfinishedBytes > MAX_ROW_BYTES)
       throw brokenAt(parser.info.records + 1);
-    yield records;
-    records = [];
+    yield take();
   }
   parser.end();
   const fault = await ended;
@@ -53,7 +63,7 @@ export async function* textRecords(
     throw fault instanceof CsvError
       ? brokenAt(parser.info.records + 1, fault)
       : fault;
-  yield records;
+  yield take();
 }
 
 function brokenAt(row: number, cause?: CsvError): Error {
