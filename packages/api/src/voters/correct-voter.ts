@@ -60,6 +60,8 @@ async function applyChanges(
     ...("dob" in changes && {
       birthYear: dob ? Number(dob.slice(0, 4)) : null,
     }),
+    // Otherwise callers would go on ringing a voter who shows no phone.
+    ...(changes.phone === null && { sparePhones: [] }),
     ...location,
     correctedFields: [...new Set([...row.correctedFields, ...fields])],
   });

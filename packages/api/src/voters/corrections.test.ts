@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { addTestAttempts, newCampaign } from "../testing";
+import { addTestAttempts, newCampaign, newPhoneBank } from "../testing";
 
 const countOf = async ({ admin }) =>
   (await admin.ok("POST", "/voters/count", {})).count;
@@ -89,4 +89,15 @@ test("another campaign's voters can be neither counted, read nor changed", async
   expect((await other.admin.request("DELETE", `/voters/${id}`)).status).toBe(
     404,
   );
+});
+
+test("a voter whose phone is cleared is not rung on a spare", async () => {
+  const bank = await newPhoneBank([
+    { phone: "+18505550141", sparePhones: ["+18505550142"] },
+  ]);
+  await bank.campaign.admin.trpc.voters.correct.mutate({
+    id: bank.voters[0].id,
+    changes: { phone: null },
+  });
+  expect(await bank.reasons()).toEqual({ no_phone: 1 });
 });
