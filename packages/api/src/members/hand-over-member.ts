@@ -58,6 +58,14 @@ async function mergeMembers(
        and invite_id not in (select invite_id from invite_use where campaign_id = $1 and member_id = $3)`,
     ids,
   );
+  // A result can be corrected only by someone who was handed its voter.
+  await scope.sql(
+    `insert into handout (campaign_id, assignment_id, member_id, voter_ordinal, phone, call_id, script_version_id, handed_at)
+     select campaign_id, assignment_id, $3, voter_ordinal, phone, call_id, script_version_id, handed_at
+     from handout where campaign_id = $1 and member_id = $2
+     on conflict do nothing`,
+    ids,
+  );
   await retireMember(scope, twin.id);
   const role = outranks(twin.role, kept.role) ? twin.role : kept.role;
   const joinsEveryPhoneBank =
