@@ -18,7 +18,7 @@ test("a code-only volunteer can delete their account, and their calls stay witho
   ).toEqual([]);
   const kept = await campaign.transact(({ sql }) =>
     sql(
-      "select display_name as name, user_id from attempt join member on member.id = member_id",
+      "select display_name as name, user_id from attempt a join member m on m.campaign_id = a.campaign_id and m.id = member_id",
     ),
   );
   expect(kept).toEqual([{ name: "Former member", user_id: null }]);

@@ -87,7 +87,7 @@ test("removing a volunteer who holds calls ends access, frees the holds and keep
   expect(await staying.names()).toHaveLength(2);
   const kept = await bank.campaign.transact(({ sql }) =>
     sql(
-      "select display_name as name from attempt join member on member.id = member_id",
+      "select display_name as name from attempt a join member m on m.campaign_id = a.campaign_id and m.id = member_id",
     ),
   );
   expect(kept).toEqual([{ name: "Dana Example" }]);

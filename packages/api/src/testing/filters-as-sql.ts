@@ -5,7 +5,7 @@ const quoted = (values: (string | number)[]): string =>
   values.map((value) => `'${value}'`).join();
 
 const latest = (what: string, where = "true"): string =>
-  `(select ${what} from attempt where voter_id = voter.id and stands and ${where} order by captured_at desc limit 1)`;
+  `(select ${what} from attempt where campaign_id = $1 and voter_id = voter.id and stands and ${where} order by captured_at desc limit 1)`;
 
 const anyOf = (column: string, values: (string | number)[] = []): string[] =>
   values.length > 0 ? [`${column} in (${quoted(values)})`] : [];
@@ -21,19 +21,19 @@ const is = (condition: string, wanted: boolean | undefined): string[] =>
 const listed = (wanted: boolean, ids: string[] = []): string[] =>
   ids.length > 0
     ? is(
-        `ordinal in (select unnest(voter_ordinals) from saved_list where id in (${quoted(ids)}))`,
+        `ordinal in (select unnest(voter_ordinals) from saved_list where campaign_id = $1 and id in (${quoted(ids)}))`,
         wanted,
       )
     : [];
 
-/** The voter index's oracle: a test's own filters, other than areas and shapes, as a plain condition on `voter`. */
+/** The voter index's oracle: a test's own filters, other than areas and shapes, as a plain condition on `voter` in campaign `$1`. */
 export function filtersAsSql(filters: Filters, today: string): string {
   const { contact, answers = {} } = filters;
   const age = `coalesce(date_part('year', age('${today}'::date, dob)), ${today.slice(0, 4)} - birth_year)`;
   const contacted = `outcome in ('talked', 'refused', 'call_back')
     and captured_at >= '${contact?.since ?? "1900-01-01"}'::timestamp at time zone voter.time_zone`;
   return [
-    "active",
+    "campaign_id = $1 and active",
     ...anyOf("party", filters.parties),
     ...anyOf("gender", filters.genders),
     ...anyOf("precinct", filters.precincts),

@@ -100,6 +100,7 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
     const rows = await transact(({ sql }) =>
       sql(
         `select * from voter where ${filtersAsSql(chips, TODAY)} order by ${order} ordinal`,
+        [campaign.id],
       ),
     );
     const chosen = [
