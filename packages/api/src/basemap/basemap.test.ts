@@ -104,7 +104,10 @@ describe("with a Google key", () => {
       GOOGLE_TILES_URL: standIn.url,
       GOOGLE_TILES_KEY: "test-key",
     };
-    campaign = await newCampaign(await startTestServer({ environment }));
+    // Each server keeps its own sessions with Google.
+    campaign = await newCampaign(
+      await startTestServer({ environment, alone: true }),
+    );
   });
   afterAll(async () => {
     await campaign.server.stop();

@@ -30,6 +30,8 @@ interface TestServerOptions {
   environment?: Record<string, string>;
   /** Left out: a new database, in memory or on TEST_POSTGRES_URL. */
   location?: DatabaseLocation;
+  /** One server even on PostgreSQL, for a test of what each keeps for itself. */
+  alone?: boolean;
   /** Puts something in front of the API, such as the web app. */
   host?: (
     api: ApiHandler,
@@ -41,6 +43,7 @@ interface TestServerOptions {
 export async function startTestServer({
   environment,
   location,
+  alone,
   host = apiAlone,
 }: TestServerOptions = {}): Promise<TestServer> {
   const scratch =
@@ -73,7 +76,7 @@ export async function startTestServer({
   };
   const api = await startApi(options);
   // On PostgreSQL two servers take turns, so every test also shows that they agree.
-  const apis = scratch ? [api, await startApi(options)] : [api];
+  const apis = scratch && !alone ? [api, await startApi(options)] : [api];
   let turn = 0;
   const handle: ApiHandler = (request, response) =>
     apis[turn++ % apis.length]!.handle(request, response);
