@@ -7,7 +7,7 @@ import {
   newCampaign,
   newCanvass,
   tableDigests,
-  WHOLE_COUNTY,
+  LOWER_48,
 } from "../testing";
 import { readerFor } from "./reader";
 
@@ -36,7 +36,7 @@ async function busyCampaign() {
   await campaign.admin.ok("POST", "/turfs", {
     name: "Hilltop",
     listId: await campaign.addList(others),
-    polygon: WHOLE_COUNTY,
+    polygon: LOWER_48,
   });
   return { ...campaign, wren: canvass.volunteer };
 }

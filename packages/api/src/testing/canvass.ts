@@ -8,15 +8,15 @@ import type { TurfPolygon } from "@field/validators/turfs";
 import type { TestCampaign, TestMember } from "./test-campaign";
 
 /** Holds every invented voter. */
-export const WHOLE_COUNTY: TurfPolygon = {
+export const LOWER_48: TurfPolygon = {
   type: "Polygon",
   coordinates: [
     [
-      [-88, 30],
-      [-86, 30],
-      [-86, 32],
-      [-88, 32],
-      [-88, 30],
+      [-125, 24],
+      [-66, 24],
+      [-66, 50],
+      [-125, 50],
+      [-125, 24],
     ],
   ],
 };
@@ -47,7 +47,7 @@ export async function newCanvass(
   const { id } = await campaign.admin.ok<{ id: string }>("POST", "/turfs", {
     name: "Riverside",
     listId,
-    polygon: WHOLE_COUNTY,
+    polygon: LOWER_48,
     assigneeIds: [volunteer.memberId],
     scriptId,
   });

@@ -39,7 +39,7 @@ export {
   type PhoneBank,
   type TestCaller,
 } from "./phone-bank";
-export { newCanvass, WHOLE_COUNTY, type Canvass } from "./canvass";
+export { newCanvass, LOWER_48, type Canvass } from "./canvass";
 export {
   newPetitionDrive,
   SIGNERS,

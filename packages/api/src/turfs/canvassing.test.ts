@@ -5,7 +5,7 @@ import {
   importVoterFile,
   newCampaign,
   newCanvass,
-  WHOLE_COUNTY,
+  LOWER_48,
 } from "../testing";
 import type { Caller } from "../testing";
 import { turfFigures } from "./turf-figures";
@@ -36,7 +36,7 @@ test("a volunteer sees a turf and is told of it only once it is dispatched to th
   const { id } = await admin.trpc.turfs.create.mutate({
     name: "Riverside",
     listId,
-    polygon: WHOLE_COUNTY,
+    polygon: LOWER_48,
     assigneeIds: [walker.memberId],
   });
   expect(await workOf(walker)).toEqual([]);
@@ -138,7 +138,7 @@ test("a voter found to have moved leaves every other turf", async () => {
   const other = await turfs.create.mutate({
     name: "Again",
     listId,
-    polygon: WHOLE_COUNTY,
+    polygon: LOWER_48,
   });
   await knock(0, "moved");
   expect((await turfs.get.query(other)).voters).toMatchObject([

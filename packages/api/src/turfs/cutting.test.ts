@@ -1,11 +1,6 @@
 import { expect, test } from "vitest";
 
-import {
-  importVoterFile,
-  newCampaign,
-  votersOf,
-  WHOLE_COUNTY,
-} from "../testing";
+import { importVoterFile, LOWER_48, newCampaign, votersOf } from "../testing";
 
 async function withList(
   voters: Parameters<Awaited<ReturnType<typeof newCampaign>>["addVoters"]>[0],
@@ -16,13 +11,13 @@ async function withList(
 }
 
 const houses = (count: number) => Array.from({ length: count }, () => ({}));
-const WHOLE = { name: "All", polygon: WHOLE_COUNTY };
+const WHOLE = { name: "All", polygon: LOWER_48 };
 
 test("a drawn turf holds the list's voters inside the shape, and the rest are counted", async () => {
   const { campaign, listId, turfs } = await withList([
     {},
     {},
-    { lat: 33 },
+    { lat: 61 },
     { placement: "zip" },
   ]);
   await campaign.addVoters([{ firstName: "Unlisted" }]);

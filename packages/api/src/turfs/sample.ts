@@ -65,7 +65,7 @@ export const sampleTurfs: SampleStep = async (build) => {
       await dispatchDrafts(earlier, "id", id);
     });
   }
-  await knockSome(build, ids[0]!, volunteers[0]!, 16);
+  await knockSome(build, ids[0]!, volunteers[0]!, 24);
   await knockSome(build, ids[1]!, volunteers[1]!, 35);
 };
 

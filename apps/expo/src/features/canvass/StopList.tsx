@@ -1,7 +1,7 @@
 // The map's stops as a list: the route in order, then the doors to try again, then those that are done.
 import type { ReactElement } from "react";
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { addressCase } from "@field/rules/name-case";
 
@@ -39,16 +39,17 @@ export function StopList({
       estimatedItemSize={ROW_HEIGHT}
       maintainVisibleContentPosition={false}
       style={styles.list}
-      contentContainerStyle={styles.rows}
       keyExtractor={({ stop }) => stop.id}
       renderItem={({ item: { stop, place } }) => (
-        <ListRow
-          divider
-          leading={<StatusMark status={stop.status} place={place} />}
-          title={addressCase(stop.address)}
-          subtitle={stopSummary(stop)}
-          onPress={() => onOpen(stop.id)}
-        />
+        <View style={styles.row}>
+          <ListRow
+            divider
+            leading={<StatusMark status={stop.status} place={place} />}
+            title={addressCase(stop.address)}
+            subtitle={stopSummary(stop)}
+            onPress={() => onOpen(stop.id)}
+          />
+        </View>
       )}
     />
   );
@@ -56,5 +57,5 @@ export function StopList({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  rows: { paddingHorizontal: space.md },
+  row: { paddingHorizontal: space.md },
 });

@@ -1,5 +1,5 @@
 import type { MarkedStop } from "@field/rules/door-status";
-import { addressCase, fullName } from "@field/rules/name-case";
+import { addressCase, fullName, nameCase } from "@field/rules/name-case";
 import { counted } from "@field/rules/wording";
 import type { Door, DoorVoter } from "@field/validators/turfs";
 
@@ -10,13 +10,19 @@ export function unitName({ unit }: Door): string {
   return /^(#|[a-z]{2,}\.?\s)/i.test(unit) ? addressCase(unit) : `Unit ${unit}`;
 }
 
+/** "Ann, Ben Example": a surname is said once for those in a row who share it. */
 export function residentNames({ voters }: Door): string {
-  return voters.map(fullName).join(", ");
+  return voters
+    .map((voter, position) =>
+      voter.lastName === voters[position + 1]?.lastName
+        ? nameCase(voter.firstName)
+        : fullName(voter),
+    )
+    .join(", ");
 }
 
-/** "Ada Example, 54, Democratic". */
-export function voterLine(voter: DoorVoter): string {
-  return [fullName(voter), voter.age, voter.party].filter(Boolean).join(" · ");
+export function voterFacts({ age, party }: DoorVoter): string {
+  return [age, party].filter(Boolean).join(" · ");
 }
 
 export function stopSummary({ doors, status }: MarkedStop): string {

@@ -4,20 +4,21 @@ import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
 import type { MarkedDoor, MarkedStop } from "@field/rules/door-status";
-import { addressCase } from "@field/rules/name-case";
+import { addressCase, fullName } from "@field/rules/name-case";
 import type { TurfPacket } from "@field/validators/turfs";
 
 import {
   Banner,
   Button,
   Column,
+  Row,
   Segmented,
   Sheet,
   Text,
 } from "~/components/ui";
 import type { Capture } from "~/features/outbox";
 import { mayDiscard } from "~/lib/may-discard";
-import { unitName, voterLine } from "../door-words";
+import { unitName, voterFacts } from "../door-words";
 import type { DoorEntry } from "../log-doors";
 import { logDoors } from "../log-doors";
 import type { DoorDraft } from "./door-draft";
@@ -58,6 +59,7 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
     <Sheet
       title={addressCase(stop.address)}
       subtitle={door.unit && !onSwitch ? unitName(door) : undefined}
+      width={600}
       onClose={() => discarding(onClose)}
       footer={
         <>
@@ -90,9 +92,12 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
       )}
       <Column gap="xs">
         {door.voters.map((voter) => (
-          <Text key={voter.id} tone="muted">
-            {voterLine(voter)}
-          </Text>
+          <Row key={voter.id} spread wrap>
+            <Text>{fullName(voter)}</Text>
+            <Text variant="small" tone="muted">
+              {voterFacts(voter)}
+            </Text>
+          </Row>
         ))}
       </Column>
       {draft.supersedes ? (

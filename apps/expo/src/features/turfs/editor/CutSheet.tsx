@@ -74,7 +74,7 @@ export function CutSheet({
   return (
     <Sheet
       title={shape ? "Save this turf" : "Split into turfs"}
-      subtitle={`${counted(doors, "door")}. Nobody is notified until you dispatch.`}
+      subtitle={`${counted(doors, "door")}`}
       onClose={async () =>
         (await mayDiscard(name !== offeredName)) && onClose()
       }
