@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import { lazy, Suspense } from "react";
+import { useEffect, useState } from "react";
 
 import type { MapCanvasProps } from "./types";
 import { MapMessage } from "./web/MapMessage";
@@ -13,18 +13,19 @@ function NotLoaded({ themeName }: MapCanvasProps) {
   );
 }
 
-const LibreCanvas = lazy<ComponentType<MapCanvasProps>>(() =>
-  import("./web/LibreCanvas").then(
-    (loaded) => ({ default: loaded.LibreCanvas }),
-    () => ({ default: NotLoaded }),
-  ),
-);
+let loaded: { Canvas: ComponentType<MapCanvasProps> } | undefined;
 
-/** Loads MapLibre when a map is first shown. A static import would put it in the chunk that every page loads. */
+/**
+ * Loads MapLibre when a map is first shown. A static import would put it in the chunk that every
+ * page loads, and Suspense would hold the map back for 300 ms after it had arrived.
+ */
 export function MapCanvas(props: MapCanvasProps) {
-  return (
-    <Suspense>
-      <LibreCanvas {...props} />
-    </Suspense>
-  );
+  const [ready, setReady] = useState(loaded);
+  useEffect(() => {
+    import("./web/LibreCanvas").then(
+      ({ LibreCanvas }) => setReady((loaded ??= { Canvas: LibreCanvas })),
+      () => setReady({ Canvas: NotLoaded }),
+    );
+  }, []);
+  return ready && <ready.Canvas {...props} />;
 }

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useQuery } from "@tanstack/react-query";
+import { replaceEqualDeep, useQuery } from "@tanstack/react-query";
 
 import type { DoorResult, TurfPacket } from "@field/validators/turfs";
 
@@ -62,12 +62,20 @@ export function useResults(turf: TurfPacket): TurfResults {
   // The outbox lets go of what was acknowledged, so the device's copy takes it over.
   const syncedIds = synced.map(({ id }) => id).join();
   const absorb = useEffectEvent(() => {
-    const results = withCaptures(turf.results, synced, memberId);
-    keepTurf({ ...turf, results });
-    queryClient.setQueryData<TurfPacket>(keyOf(turf.id), { ...turf, results });
+    const newer = {
+      ...turf,
+      results: withCaptures(turf.results, synced, memberId),
+    };
+    keepTurf(newer);
+    queryClient.setQueryData(keyOf(turf.id), newer);
   });
   useEffect(() => {
     if (syncedIds) absorb();
   }, [syncedIds, turf]);
-  return shown;
+
+  // Each step of an upload makes new objects, which would redraw the map for nothing.
+  const [results, setResults] = useState(shown.results);
+  const latest = replaceEqualDeep(results, shown.results);
+  if (latest !== results) setResults(latest);
+  return { results: latest, refused: shown.refused };
 }

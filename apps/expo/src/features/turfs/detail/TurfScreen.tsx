@@ -113,6 +113,11 @@ function TurfDetail({ turf }: { turf: TurfPacket }): ReactElement {
       back="/turfs"
       actions={
         <>
+          <IconButton
+            icon="message-circle"
+            label="Analyze with the assistant"
+            onPress={() => router.navigate(`/assistant?turfId=${id}`)}
+          />
           <IconButton icon="edit-2" label="Rename turf" onPress={rename} />
           {isDraft && (
             <IconButton icon="trash-2" label="Delete turf" onPress={remove} />
