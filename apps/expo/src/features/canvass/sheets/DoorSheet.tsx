@@ -45,9 +45,10 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
     mutationFn: (entry: DoorEntry) => logDoors(turf, [entry]),
   });
   const entry = readDraft(draft, door, turf.script);
-  const hasDetails = Boolean(
-    draft.notes || draft.support || Object.keys(draft.answers).length,
-  );
+  const hasDetails =
+    draft.notes !== "" ||
+    draft.support !== null ||
+    Object.keys(draft.answers).length > 0;
   const discarding = async (then: () => void) =>
     (await mayDiscard(hasDetails)) && then();
   const save = () =>
