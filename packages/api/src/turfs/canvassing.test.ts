@@ -3,9 +3,9 @@ import { expect, test } from "vitest";
 import {
   callerFor,
   importVoterFile,
+  LOWER_48,
   newCampaign,
   newCanvass,
-  LOWER_48,
 } from "../testing";
 import type { Caller } from "../testing";
 import { turfFigures } from "./turf-figures";
