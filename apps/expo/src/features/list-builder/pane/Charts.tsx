@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 import { ScrollView } from "react-native";
 
 import { filterCharts } from "@field/rules/filter-charts";
@@ -9,7 +10,12 @@ import { space } from "~/styles";
 import { changeFilters, useBuilder } from "../builder-store";
 import { ColumnChart } from "./ColumnChart";
 
-export function Charts({ summary }: { summary: VoterSummary }): ReactElement {
+/** Memoized: the request for a tap's count waits for the render that the tap causes. */
+export const Charts = memo(function Charts({
+  summary,
+}: {
+  summary: VoterSummary;
+}): ReactElement {
   const chips = useBuilder((state) => state.chips);
   return (
     <ScrollView>
@@ -32,4 +38,4 @@ export function Charts({ summary }: { summary: VoterSummary }): ReactElement {
       )}
     </ScrollView>
   );
-}
+});
