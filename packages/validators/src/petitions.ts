@@ -53,8 +53,8 @@ export type SignatureCapture = z.infer<typeof signatureCaptureSchema>;
 
 export const signatureQuerySchema = petitionIdSchema.extend({
   group: z.enum(SIGNATURE_GROUPS).optional(),
-  /** The last signature of the page before. */
-  cursor: z.uuid().nullish(),
+  /** The `nextCursor` of the page before. */
+  cursor: z.string().max(100).nullish(),
 });
 export type SignatureQuery = z.infer<typeof signatureQuerySchema>;
 

@@ -23,8 +23,8 @@ const PAGE = `
   from signature signed
   where campaign_id = $1 and petition_id = $2
     and ($3::text is null or status = $3) and ($4::int[] is null or matched_voter_ordinal = any ($4))
-    and ($5::uuid is null or (captured_at, id) < (select captured_at, id from signature where campaign_id = $1 and id = $5))
-  order by captured_at desc, id desc limit $6`;
+    and ($5::timestamptz is null or (captured_at, id) < ($5, $6::uuid))
+  order by captured_at desc, id desc limit $7`;
 
 /** Newest first. */
 export async function readSignatures(
@@ -37,21 +37,24 @@ export async function readSignatures(
     group === "outside"
       ? ["valid", await outsideSigners(scope, opened)]
       : [group, null];
+  const [beforeTime, beforeId] = cursor?.split("_") ?? [];
   const rows = await scope.sql<Row>(PAGE, [
     scope.campaignId,
     opened.petition.id,
     status,
     ordinals,
-    cursor,
+    beforeTime,
+    beforeId,
     size + 1,
   ]);
+  const last = rows.length > size ? rows[size - 1]! : null;
   return {
     signatures: rows.slice(0, size).map(({ ordinal, capturedAt, ...row }) => ({
       ...row,
       capturedAt: capturedAt.toISOString(),
       isOutside: ordinal !== null && opened.isOutside?.(ordinal) === true,
     })),
-    nextCursor: rows.length > size ? rows[size - 1]!.id : null,
+    nextCursor: last && `${last.capturedAt.toISOString()}_${last.id}`,
   };
 }
 
