@@ -87,7 +87,7 @@ async function figuresByInvite(
   const rows = await scope.sql<InviteFigures & { id: string }>(
     `select u.invite_id as id,
             count(*) filter (where exists (
-              select from attempt a where a.campaign_id = u.campaign_id and a.member_id = u.member_id and a.stands)) as started,
+              select from attempt a where a.campaign_id = $1 and a.member_id = u.member_id and a.stands)) as started,
             percentile_cont(0.5) within group (order by u.seconds_taken) as "medianSeconds"
      from invite_use u where u.campaign_id = $1 group by u.campaign_id, u.invite_id`,
     [scope.campaignId],

@@ -50,7 +50,7 @@ const FACTS = `
           'answers', a.answers, 'phone', a.phone_dialled,
           'day', (a.captured_at at time zone v.time_zone)::date)
         order by a.captured_at desc, a.synced_at desc, a.id)
-      from attempt a where a.campaign_id = v.campaign_id and a.voter_id = v.id and a.stands) as attempts
+      from attempt a where a.campaign_id = $1 and a.voter_id = v.id and a.stands) as attempts
   from voter v
   where v.campaign_id = $1 and v.active and v.ordinal between $2 and $3
     and ($4::int[] is null or v.ordinal = any($4))`;
