@@ -8,7 +8,7 @@ const vocabulary = {
     "wants better school road roads lives spoke baker rose green neighbor hope times son worried will",
   ),
   names: words("rose green an do call will"),
-  streets: words("school rd"),
+  streets: words("school rd district"),
 };
 
 test.each([
@@ -50,6 +50,11 @@ test.each([
   ["a number in pairs", "at 85 05 55 01 42", "at [removed]"],
   ["a number in words", "at five five five oh one four two", "at [removed]"],
   ["an address", "lives at 12 school road", "lives at [removed]"],
+  [
+    "a street named by an essential word",
+    "lives at 12 District Rd",
+    "lives at [removed]",
+  ],
   ["an email address", "email hope.baker@example.org", "email [removed]"],
   ["another alphabet", "spoke with 王小明", "spoke with [removed]"],
 ])("redaction handles %s", (_, text, expected) => {

@@ -57,7 +57,8 @@ function kindOf(
   if (/^\d{1,2}$/.test(key) || (NUMBER_WORDS.has(key) && !names.has(key)))
     return "number";
   if (ESSENTIAL.has(key)) {
-    if (!names.has(key) || key.length === 1) return "plain";
+    if (key.length === 1 || !(names.has(key) || streets.has(key)))
+      return "plain";
     return capitalized ? "private" : "nameLike";
   }
   if (capitalized || names.has(key) || !english.has(key)) return "private";

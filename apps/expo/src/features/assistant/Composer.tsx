@@ -37,6 +37,7 @@ export function Composer({
         </Column>
         <Button
           label="Ask"
+          style={styles.ask}
           busy={pending !== undefined}
           disabled={!typed.trim()}
           onPress={() => ask(typed)}
@@ -46,4 +47,7 @@ export function Composer({
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-end" },
+  ask: { minHeight: 48 },
+});

@@ -46,6 +46,17 @@ function SaveScript({ script }: AssistantAction): ReactElement {
   );
 }
 
+/** A line that opens a list is its heading. */
+function Paragraph({ text }: { text: string }): ReactElement {
+  const [heading = ""] = /^[^•\n]+(?=\n•)/.exec(text) ?? [];
+  return (
+    <Text selectable>
+      {heading ? <Text variant="strong">{heading}</Text> : null}
+      {text.slice(heading.length)}
+    </Text>
+  );
+}
+
 export function Reply({ text, actions }: AssistantReply): ReactElement {
   const copy = () =>
     copyText(text).then(
@@ -55,9 +66,7 @@ export function Reply({ text, actions }: AssistantReply): ReactElement {
   return (
     <Card aria-label="Assistant's answer">
       {text.split(/\n{2,}/).map((paragraph, at) => (
-        <Text key={at} selectable>
-          {paragraph}
-        </Text>
+        <Paragraph key={at} text={paragraph} />
       ))}
       <Row wrap>
         {actions.map((action) => (

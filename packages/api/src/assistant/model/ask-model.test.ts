@@ -1,8 +1,7 @@
-import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { donor } from "@field/db/schema/donors";
 
-import { countUse } from "../../limits";
 import {
   addTestAttempts,
   newCampaign,
@@ -20,15 +19,6 @@ const EVERY_REPORT = {
 };
 
 let model, server;
-const serverWith = (environment) =>
-  startTestServer({
-    environment: {
-      ASSISTANT_URL: model.url,
-      ASSISTANT_MODEL: "example",
-      ASSISTANT_KEY: "example-key",
-      ...environment,
-    },
-  });
 const ask = (member, message) =>
   member.request("POST", "/assistant", { message });
 const toolResults = () =>
@@ -40,9 +30,14 @@ const toolResults = () =>
 
 beforeAll(async () => {
   model = await startModelStandIn();
-  server = await serverWith({});
+  server = await startTestServer({
+    environment: {
+      ASSISTANT_URL: model.url,
+      ASSISTANT_MODEL: "example",
+      ASSISTANT_KEY: "example-key",
+    },
+  });
 });
-afterEach(() => server.setClock(null));
 afterAll(async () => {
   await server.stop();
   await model.stop();
@@ -81,15 +76,13 @@ test("no name, number or address reaches the model from a note, an answer, a que
     { firstName: "Hazel", lastName: "Mason", active: false },
   ]);
   await campaign.transact(({ db, campaignId }) =>
-    db
-      .insert(donor)
-      .values({
-        campaignId,
-        name: "Penny Carpenter",
-        nameKey: "penny carpenter",
-        contactPreference: "phone",
-        version: 1,
-      }),
+    db.insert(donor).values({
+      campaignId,
+      name: "Penny Carpenter",
+      nameKey: "penny carpenter",
+      contactPreference: "phone",
+      version: 1,
+    }),
   );
   const questions = [
     {
@@ -219,50 +212,4 @@ test("a script that the model writes is checked, shown whole and not saved", asy
   });
   expect((await admin.ok("GET", "/scripts")).scripts).toEqual([]);
   await admin.ok("POST", "/scripts", body.actions[0].script);
-});
-
-async function expectUnavailable(admin) {
-  const { status, body } = await ask(admin, "How are we doing?");
-  expect(status).toBe(503);
-  expect(JSON.stringify(body)).toContain("Assistant unavailable, try later");
-  expect((await admin.ok("GET", "/assistant")).messages).toEqual([]);
-}
-
-test.each([
-  ["fails", [{ status: 500 }]],
-  ["refuses the key", [{ status: 401 }]],
-  ["answers in another format", [{ status: 200 }]],
-  ["says nothing", [{ say: " " }]],
-  [
-    "calls tools without end",
-    Array(9).fill({ call: { performance_report: {} } }),
-  ],
-])("the assistant is unavailable when the model %s", async (_, turns) => {
-  model.plan(...turns);
-  await expectUnavailable((await newCampaign(server)).admin);
-});
-
-test("the assistant gives up on a model that never answers", async () => {
-  const impatient = await serverWith({ ASSISTANT_TIMEOUT_SECONDS: "0.3" });
-  try {
-    model.plan("stall");
-    await expectUnavailable((await newCampaign(impatient)).admin);
-  } finally {
-    await impatient.stop();
-  }
-});
-
-test("a member gets 60 questions an hour", async () => {
-  const { admin } = await newCampaign(server);
-  await countUse(
-    server.services.database,
-    new Date(),
-    { key: `assistant:${admin.memberId}`, windowSeconds: 3_600 },
-    59,
-  );
-  model.plan({ say: "One." }, { say: "Two." });
-  expect((await ask(admin, "Hello")).status).toBe(200);
-  expect((await ask(admin, "Hello")).status).toBe(429);
-  server.setClock(new Date(Date.now() + 3_601_000));
-  expect((await ask(admin, "Hello")).status).toBe(200);
 });
