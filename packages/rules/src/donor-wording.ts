@@ -6,6 +6,8 @@ import type {
 } from "@field/validators/donor-options";
 import type { DonorFilters } from "@field/validators/donors";
 
+import { formatMoney } from "./money";
+
 export const BAND_WORDS: Record<CapacityBand, string> = {
   under_250: "Under $250",
   "250_1k": "$250 to $1,000",
@@ -45,4 +47,14 @@ export function describeSearch({
     contactPreference && PREFERENCE_WORDS[contactPreference],
   ];
   return parts.filter(Boolean).join(" · ") || "All donors";
+}
+
+/** "Pledged $250", or "No answer". */
+export function describeCall(
+  outcome: CallTimeOutcome,
+  pledge: string | null,
+): string {
+  return pledge
+    ? `${CALL_TIME_WORDS[outcome]} ${formatMoney(pledge)}`
+    : CALL_TIME_WORDS[outcome];
 }

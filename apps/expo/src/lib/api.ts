@@ -11,7 +11,7 @@ import {
 } from "./trpc-library";
 
 export type { RouterInputs, RouterOutputs } from "@field/api";
-export { errorMessage, errorStatus } from "./errors";
+export { errorMessage, errorStatus, fieldFault } from "./errors";
 export { queryClient };
 
 // Here a 401 is about what was offered, not about the session.

@@ -41,3 +41,13 @@ export function errorMessage(error: unknown): string {
   if (failure.response) return messageIn(failure.response.data) ?? UNKNOWN;
   return failure.code === "ECONNABORTED" ? TOO_SLOW : UNREACHABLE;
 }
+
+/** A refusal's message, and the field at fault where the server names one, as in "changes.zip: …". */
+export function fieldFault(error: unknown): {
+  field?: string;
+  message: string;
+} {
+  const message = errorMessage(error);
+  const named = /^(?:\w+\.)*(\w+): (.*)/.exec(message);
+  return named ? { field: named[1], message: named[2]! } : { message };
+}

@@ -7,7 +7,7 @@ import type { VoterChanges } from "@field/validators/voter-correction";
 import type { Voter } from "@field/validators/voters";
 
 import { Banner, Button, confirm, Field, Sheet, toast } from "~/components/ui";
-import { errorMessage, trpc } from "~/lib/api";
+import { fieldFault, trpc } from "~/lib/api";
 import { refetchVoters } from "../refetch-voters";
 
 type FieldName = keyof VoterChanges;
@@ -43,13 +43,6 @@ function valueOf(name: FieldName, typed: string) {
   return isNumber ? Number(text) : text;
 }
 
-/** The server checks the values, and names the field at fault as "changes.zip: …". */
-function faultOf(error: unknown): { field?: string; message: string } {
-  const message = errorMessage(error);
-  const named = /^changes\.(\w+): (.*)/.exec(message);
-  return named ? { field: named[1], message: named[2]! } : { message };
-}
-
 export function CorrectionSheet({
   voter,
   onClose,
@@ -74,7 +67,7 @@ export function CorrectionSheet({
   const changes = Object.fromEntries(
     changed.map((name) => [name, valueOf(name, textOf(name))]),
   );
-  const fault = correct.error && faultOf(correct.error);
+  const fault = correct.error && fieldFault(correct.error);
 
   async function close() {
     const discard = {

@@ -1,0 +1,1 @@
+export { CallTimeScreen as default } from "~/features/call-time/CallTimeScreen";

@@ -1,0 +1,1 @@
+export { DonorsScreen as default } from "~/features/donors/DonorsScreen";

@@ -1,0 +1,1 @@
+export { NewBlockScreen as default } from "~/features/call-time/NewBlockScreen";

@@ -1,0 +1,1 @@
+export { DonorScreen as default } from "~/features/donors/detail/DonorScreen";

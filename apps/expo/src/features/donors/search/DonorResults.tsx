@@ -1,0 +1,83 @@
+// The donors that fit a search, a page at a time.
+import type { ReactElement } from "react";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+
+import { BAND_WORDS, PREFERENCE_WORDS } from "@field/rules/donor-wording";
+import { formatMoney } from "@field/rules/money";
+import { counted } from "@field/rules/wording";
+import type { Donor, DonorFilters } from "@field/validators/donors";
+
+import {
+  Button,
+  Column,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Text,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { useDebounced } from "~/lib/use-debounced";
+
+export function DonorResults({
+  filters,
+  onPick,
+}: {
+  filters: DonorFilters;
+  onPick: (donor: Donor) => unknown;
+}): ReactElement {
+  const name = useDebounced(filters.name?.trim());
+  const query = useInfiniteQuery(
+    trpc.donors.search.infiniteQueryOptions(
+      { ...filters, name },
+      {
+        placeholderData: keepPreviousData,
+        getNextPageParam: (page) => page.nextCursor,
+      },
+    ),
+  );
+  return (
+    <QueryView query={query}>
+      {({ pages }) =>
+        pages[0]?.total ? (
+          <Column gap="none">
+            <Text variant="small" tone="muted" role="status">
+              {name
+                ? "Closest names first"
+                : `${counted(pages[0].total, "donor")}, by total given`}
+            </Text>
+            {pages
+              .flatMap(({ donors }) => donors)
+              .map((donor) => (
+                <ListRow
+                  key={donor.id}
+                  divider
+                  title={donor.name}
+                  subtitle={`${BAND_WORDS[donor.capacityBand]} · ${PREFERENCE_WORDS[donor.contactPreference]}`}
+                  trailing={
+                    <Text variant="strong">
+                      {formatMoney(donor.totalGiven)}
+                    </Text>
+                  }
+                  onPress={() => onPick(donor)}
+                />
+              ))}
+            {query.hasNextPage && (
+              <Button
+                variant="link"
+                label="Show more"
+                busy={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
+            )}
+          </Column>
+        ) : (
+          <EmptyState
+            icon="search"
+            title="No donor matches"
+            message="Check the spelling, widen the search or add the donor."
+          />
+        )
+      }
+    </QueryView>
+  );
+}
