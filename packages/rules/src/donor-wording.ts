@@ -35,7 +35,7 @@ export const CALL_TIME_WORDS: Record<CallTimeOutcome, string> = {
   callback: "Call back",
 };
 
-/** "$250 to $1,000 · Prefers phone", or "All donors". */
+/** "Donors: $250 to $1,000 · Prefers phone", or "All donors". */
 export function describeSearch({
   name,
   capacityBand,
@@ -46,7 +46,9 @@ export function describeSearch({
     capacityBand && BAND_WORDS[capacityBand],
     contactPreference && PREFERENCE_WORDS[contactPreference],
   ];
-  return parts.filter(Boolean).join(" · ") || "All donors";
+  return parts.some(Boolean)
+    ? `Donors: ${parts.filter(Boolean).join(" · ")}`
+    : "All donors";
 }
 
 /** "Pledged $250", or "No answer". */

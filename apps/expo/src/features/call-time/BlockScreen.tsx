@@ -12,12 +12,14 @@ import {
   Button,
   Column,
   EmptyState,
+  goBack,
   QueryView,
   Row,
   Screen,
   TwoPane,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
+import { mayDiscard } from "~/lib/may-discard";
 import { BlockProgress } from "./BlockProgress";
 import { BlockTotals } from "./BlockTotals";
 import { describeBlock } from "./describe-block";
@@ -50,11 +52,14 @@ export function BlockScreen(): ReactElement {
     open(nextAfter(prospects, savedId)),
   );
   const nextId = nextAfter(prospects, current?.id);
+  const leave = async () =>
+    (await mayDiscard(result.outcome !== (current?.outcome ?? null))) &&
+    goBack("/call-time");
 
   return (
     <Screen
       compact
-      back="/call-time"
+      back={leave}
       width="wide"
       title={query.data?.title ?? "Call block"}
       subtitle={query.data && describeBlock(query.data)}

@@ -5,7 +5,7 @@ import { CALL_TIME_WORDS, describeCall } from "@field/rules/donor-wording";
 import type { CallBlockDetail } from "@field/validators/call-time";
 import { CALL_TIME_OUTCOMES } from "@field/validators/donor-options";
 
-import { Card, Column, ListRow, Row, Section, Stat } from "~/components/ui";
+import { BarChart, Card, Column, ListRow, Section } from "~/components/ui";
 
 interface BlockTotalsProps {
   block: CallBlockDetail;
@@ -21,15 +21,15 @@ export function BlockTotals({
   return (
     <>
       <Card aria-label="Totals">
-        <Row wrap gap="md">
-          {CALL_TIME_OUTCOMES.map((outcome) => (
-            <Stat
-              key={outcome}
-              label={CALL_TIME_WORDS[outcome]}
-              value={totals.outcomes[outcome]}
-            />
-          ))}
-        </Row>
+        <BarChart
+          label="Results"
+          total={totals.called}
+          bars={CALL_TIME_OUTCOMES.map((outcome) => ({
+            key: outcome,
+            label: CALL_TIME_WORDS[outcome],
+            value: totals.outcomes[outcome],
+          }))}
+        />
       </Card>
       <Section label="Prospects">
         <Column gap="none">

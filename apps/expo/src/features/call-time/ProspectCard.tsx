@@ -9,11 +9,10 @@ import type { Prospect } from "@field/validators/call-time";
 import {
   Button,
   Card,
-  Chip,
-  ChipRow,
   Field,
   QueryView,
   Section,
+  Segmented,
   Text,
   toast,
 } from "~/components/ui";
@@ -71,17 +70,12 @@ export function ProspectCard({
         )}
       </Card>
       <Section label="Result">
-        <ChipRow label="Result">
-          {OUTCOMES.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              selected={result.outcome === value}
-              onPress={() => result.change({ outcome: value })}
-            />
-          ))}
-        </ChipRow>
+        <Segmented
+          label="Result"
+          options={OUTCOMES}
+          value={result.outcome}
+          onChange={(outcome) => result.change({ outcome })}
+        />
         {result.outcome === "pledged" && (
           <Field
             label="Pledge in dollars"

@@ -1,7 +1,7 @@
 // Sends the user to Plaid's own page, and picks up the result when they come back.
 import type { ReactElement } from "react";
+import { Linking } from "react-native";
 import { useMutation } from "@tanstack/react-query";
-import { openURL } from "expo-linking";
 
 import { Banner, Button, Sheet, Text } from "~/components/ui";
 import { api, errorMessage } from "~/lib/api";
@@ -45,7 +45,7 @@ export function PlaidSheet({
           <Button
             icon="external-link"
             label="Open Plaid"
-            onPress={() => openURL(visit.url)}
+            onPress={() => Linking.openURL(visit.url)}
           />
           <Button
             variant="secondary"
