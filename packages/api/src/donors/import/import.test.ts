@@ -16,18 +16,19 @@ test("a file adds donors and gifts, names its bad rows, and adds nothing when re
 ADA,FABLE,ada@example.org,,"$1,250.50",3/14/2026,
 Ada,Fable,ada@example.org,850-555-0100,25,2026-03-15,
 Ada,Fable,ada@example.org,,25,2026-03-15,
-Ben,Mock,,,,,
+Ben,Mock,,,$0.00,,
 ,,nobody@example.org,,5,2026-03-15,
 Eli,Mock,,,"12,50",2026-03-15,
 Fay,Mock,,555,5,2026-03-15,
-Gus,Mock,,,5,,`;
+Gus,Mock,,,5,,
+Hal,Mock,,,#N/A,2026-03-15,`;
   const report = await upload(admin, content);
   expect(report).toMatchObject({
     donorsAdded: 2,
     giftsAdded: 3,
     ignoredColumns: ["Employer"],
   });
-  expect(report.rejected.rows.map(({ row }) => row)).toEqual([6, 7, 8, 9]);
+  expect(report.rejected.rows.map(({ row }) => row)).toEqual([6, 7, 8, 9, 10]);
   expect(await upload(admin, content)).toMatchObject({
     donorsAdded: 0,
     giftsAdded: 0,

@@ -11,6 +11,7 @@ import type { DonorCells } from "./donor-columns";
 import { readPerson } from "./read-person";
 
 const BLANK = /^(n\/?a|#n\/a|null|nan|-+)?$/i;
+const ZERO = /^\$?0+(\.0+)?$/;
 const PREFERENCES: [ContactPreference, RegExp][] = [
   ["none", /^(none|no contact|do not contact)$/i],
   ["phone", /^(prefers )?(phone|call)$/i],
@@ -34,7 +35,7 @@ export function actBlueRef(lineItemId: string): string {
 export function readRow(cells: DonorCells, now: Date): DonorFileRow | string {
   const name = cells.name || `${cells.firstName} ${cells.lastName}`.trim();
   // ActBlue's money counts whatever its donor typed.
-  if (!name && !cells.lineItemId) return "There is no name.";
+  if (!/[\p{L}\d]/u.test(name) && !cells.lineItemId) return "There is no name.";
   const person = readPerson(name, cells.email, cells.phone);
   if (!cells.lineItemId) {
     if (!person.email && !BLANK.test(cells.email))
@@ -53,7 +54,13 @@ export function readRow(cells: DonorCells, now: Date): DonorFileRow | string {
   if (!person.bandByHand && !BLANK.test(cells.band))
     return `The band ${quoted(cells.band)} is not one of ${CAPACITY_BANDS.join(", ")}.`;
 
-  if (BLANK.test(cells.amount)) return { person };
+  // Beside a date, "n/a" or 0 stands for a gift whose amount was lost.
+  if (
+    !cells.amount ||
+    (BLANK.test(cells.date) &&
+      (BLANK.test(cells.amount) || ZERO.test(cells.amount)))
+  )
+    return { person };
   const gift = readGift(cells, now);
   return typeof gift === "string" ? gift : { person, gift };
 }
@@ -68,6 +75,7 @@ function readGift(
   );
   if (cents === null)
     return `${quoted(cells.amount)} is not an amount above zero, such as 1,250.00.`;
+  if (!cells.date) return "There is an amount but no date.";
   const date = readDate(cells.date, "month_first", now.getUTCFullYear());
   if (!date) return `${quoted(cells.date)} is not a date, such as 3/14/2026.`;
   const problem = giftDateProblem(date, now);

@@ -1,6 +1,10 @@
 import Fuse from "fuse.js";
 
-import { DONOR_LIMITS } from "@field/validators/donor-options";
+import {
+  CAPACITY_BANDS,
+  CONTACT_PREFERENCES,
+  DONOR_LIMITS,
+} from "@field/validators/donor-options";
 import type { Donor, DonorFilters } from "@field/validators/donors";
 
 import { nameKeyOf } from "../ledger/person";
@@ -11,13 +15,6 @@ const MAX_WORDS = 6;
 const MAX_WORD_LENGTH = 24;
 // About one slip in three letters.
 const FUZZY = { keys: ["nameKey"], ignoreLocation: true, threshold: 0.34 };
-
-interface Entry {
-  slot: number;
-  nameKey: string;
-  totalCents: number;
-  donor: Donor;
-}
 
 /** Each run of three letters in these words, padded so that their beginnings count for more. */
 function trigramsOf(words: string[]): Set<string> {
@@ -33,96 +30,100 @@ function trigramsOf(words: string[]): Set<string> {
 const compareText = (a: string, b: string): number =>
   a < b ? -1 : Number(a > b);
 
-/** A total order, so that every process gives the same answer. */
-function largestFirst(a: Entry, b: Entry): number {
-  return (
-    b.totalCents - a.totalCents ||
-    compareText(a.donor.name, b.donor.name) ||
-    compareText(a.donor.id, b.donor.id)
-  );
+/** A bit for the band and one for the preference, so that a scan reads one small number for each donor. */
+function traitsOf({ capacityBand, contactPreference }: DonorFilters): number {
+  const band = capacityBand ? 1 << CAPACITY_BANDS.indexOf(capacityBand) : 0;
+  const preference = contactPreference
+    ? 1 << CONTACT_PREFERENCES.indexOf(contactPreference)
+    : 0;
+  return band | (preference << CAPACITY_BANDS.length);
 }
 
-/** One campaign's donors in memory. fuse.js is too slow to read them all, so trigrams pick the names that it ranks. */
+/** One campaign's donors in memory, each in a slot. fuse.js is too slow to read them all, so trigrams pick the names that it ranks. */
 export class DonorIndex {
-  private readonly byId = new Map<string, Entry>();
+  private readonly slotById = new Map<string, number>();
   private readonly slotsByTrigram = new Map<string, number[]>();
-  private readonly entries: Entry[] = [];
+  private readonly donors: Donor[] = [];
+  private readonly nameKeys: string[] = [];
+  private readonly totals: number[] = [];
+  private readonly traits: number[] = [];
+  private readonly order: number[] = [];
   private isSorted = true;
 
   put(row: DonorRow): void {
-    let entry = this.byId.get(row.id);
-    if (!entry) {
-      entry = {
-        slot: this.entries.length,
-        nameKey: "",
-        totalCents: 0,
-        donor: toDonor(row),
-      };
-      this.byId.set(row.id, entry);
-      this.entries.push(entry);
-    }
-    if (entry.nameKey !== row.nameKey) this.rename(entry, row.nameKey);
-    entry.totalCents = row.totalCents;
-    entry.donor = toDonor(row);
+    const slot = this.slotById.get(row.id) ?? this.order.length;
+    if (slot === this.order.length) this.order.push(slot);
+    this.slotById.set(row.id, slot);
+    if (this.nameKeys[slot] !== row.nameKey) this.rename(slot, row.nameKey);
+    this.donors[slot] = toDonor(row);
+    this.totals[slot] = row.totalCents;
+    this.traits[slot] = traitsOf(this.donors[slot]);
     this.isSorted = false;
   }
 
   /** The closest names first where a name is given, and otherwise the largest totals. */
-  search({
-    name = "",
-    capacityBand,
-    contactPreference,
-  }: DonorFilters): Donor[] {
-    if (!this.isSorted) this.entries.sort(largestFirst);
-    this.isSorted = true;
-    const fits = ({ donor }: Entry): boolean =>
-      (!capacityBand || donor.capacityBand === capacityBand) &&
-      (!contactPreference || donor.contactPreference === contactPreference);
-    if (!name.trim())
-      return this.entries.filter(fits).map(({ donor }) => donor);
+  search(filters: DonorFilters): Donor[] {
+    const wanted = traitsOf(filters);
+    const fitting = this.largestFirst().filter(
+      (slot) => (this.traits[slot]! & wanted) === wanted,
+    );
+    if (!filters.name?.trim()) return fitting.map((slot) => this.donors[slot]!);
 
-    const words = nameKeyOf(name)
+    const words = nameKeyOf(filters.name)
       .split(" ", MAX_WORDS)
       .map((word) => word.slice(0, MAX_WORD_LENGTH));
-    return new Fuse(this.shortlist(words, fits), FUZZY)
+    const closest = this.shortlist(words, fitting).map((slot) => ({
+      slot,
+      nameKey: this.nameKeys[slot],
+    }));
+    return new Fuse(closest, FUZZY)
       .search({ $and: words.map((nameKey) => ({ nameKey })) })
-      .map(({ item }) => item.donor);
+      .map(({ item }) => this.donors[item.slot]!);
   }
 
-  private shortlist(words: string[], fits: (entry: Entry) => boolean): Entry[] {
+  /** A total order, so that every process gives the same answer. */
+  private largestFirst(): number[] {
+    const { order, totals, donors } = this;
+    if (!this.isSorted)
+      order.sort(
+        (a, b) =>
+          totals[b]! - totals[a]! ||
+          compareText(donors[a]!.name, donors[b]!.name) ||
+          compareText(donors[a]!.id, donors[b]!.id),
+      );
+    this.isSorted = true;
+    return order;
+  }
+
+  private shortlist(words: string[], among: number[]): number[] {
     const trigrams = trigramsOf(words);
-    const shared = new Uint8Array(this.entries.length);
+    const shared = new Uint8Array(this.order.length);
     for (const trigram of trigrams)
       for (const slot of this.slotsByTrigram.get(trigram) ?? [])
         shared[slot]!++;
 
     const byShared = Array.from(
       { length: trigrams.size + 1 },
-      (): Entry[] => [],
+      (): number[] => [],
     );
-    for (const entry of this.entries) {
-      const count = shared[entry.slot]!;
-      if (
-        count > 0 &&
-        byShared[count]!.length < DONOR_LIMITS.nameMatches &&
-        fits(entry)
-      )
-        byShared[count]!.push(entry);
+    for (const slot of among) {
+      const count = shared[slot]!;
+      if (count > 0 && byShared[count]!.length < DONOR_LIMITS.nameMatches)
+        byShared[count]!.push(slot);
     }
     return byShared.reverse().flat().slice(0, DONOR_LIMITS.nameMatches);
   }
 
-  private rename(entry: Entry, nameKey: string): void {
-    if (entry.nameKey)
-      for (const trigram of trigramsOf(entry.nameKey.split(" "))) {
-        const slots = this.slotsByTrigram.get(trigram)!;
-        slots.splice(slots.indexOf(entry.slot), 1);
-      }
+  private rename(slot: number, nameKey: string): void {
+    for (const trigram of trigramsOf(this.nameKeys[slot]?.split(" ") ?? [])) {
+      const slots = this.slotsByTrigram.get(trigram)!;
+      slots.splice(slots.indexOf(slot), 1);
+    }
     for (const trigram of trigramsOf(nameKey.split(" "))) {
       if (!this.slotsByTrigram.has(trigram))
         this.slotsByTrigram.set(trigram, []);
-      this.slotsByTrigram.get(trigram)!.push(entry.slot);
+      this.slotsByTrigram.get(trigram)!.push(slot);
     }
-    entry.nameKey = nameKey;
+    this.nameKeys[slot] = nameKey;
   }
 }
