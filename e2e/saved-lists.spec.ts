@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import { accessibilityFaults, DESKTOP, expect, tapMap, test } from "./support";
-import { countIs, press } from "./support/list-builder";
+import { press } from "./support/list-builder";
 import { addSmallTown, townPoint } from "./support/small-town";
 
 test("a list is refreshed into its phone bank, exported, reopened, renamed and deleted", async ({

@@ -27,24 +27,41 @@ function chartOf<Value>(
   counts: OptionCount<Value | null>[],
   barsOf: (known: OptionCount<Value>[]) => ChipOption[],
 ): FilterChart {
-  const sum = (all: { count: number }[]) => all.reduce((total, { count }) => total + count, 0);
-  const known = counts.filter((each): each is OptionCount<Value> => each.value !== null);
+  const sum = (all: { count: number }[]) =>
+    all.reduce((total, { count }) => total + count, 0);
+  const known = counts.filter(
+    (each): each is OptionCount<Value> => each.value !== null,
+  );
   const bars = barsOf(known).slice(0, MOST_BARS);
   return { title, bars, restLabel, rest: sum(counts) - sum(bars) };
 }
 
 /** The selection's small charts. One with nothing to show, as when a file has no scores, is left out. */
-export function filterCharts(filters: Filters, charts: VoterSummary["charts"]): FilterChart[] {
+export function filterCharts(
+  filters: Filters,
+  charts: VoterSummary["charts"],
+): FilterChart[] {
   return [
     chartOf("Party", "other or unknown", charts.parties, (known) =>
-      valueOptions(known.sort((a, b) => b.count - a.count), filters.parties, (parties) => ({ parties })),
+      valueOptions(
+        known.sort((a, b) => b.count - a.count),
+        filters.parties,
+        (parties) => ({ parties }),
+      ),
     ),
-    chartOf("Age", "unknown", charts.age, (known) => bandOptions(filters, "age", known, shortBand)),
+    chartOf("Age", "unknown", charts.age, (known) =>
+      bandOptions(filters, "age", known, shortBand),
+    ),
     chartOf("Support score", "unscored", charts.supportScore, (known) =>
       bandOptions(filters, "supportScore", known, shortBand),
     ),
     chartOf("Stated support", "have not said", charts.statedSupport, (known) =>
-      valueOptions(known, filters.statedSupport, (statedSupport) => ({ statedSupport }), (level) => SUPPORT_WORDS[level]!),
+      valueOptions(
+        known,
+        filters.statedSupport,
+        (statedSupport) => ({ statedSupport }),
+        (level) => SUPPORT_WORDS[level]!,
+      ),
     ),
   ].filter(({ bars }) => bars.some(({ count }) => count > 0));
 }

@@ -4,10 +4,10 @@ import { donation, donor } from "@field/db/schema/donors";
 
 import {
   addTestAttempts,
+  LOWER_48,
   newCampaign,
   newCanvass,
   tableDigests,
-  LOWER_48,
 } from "../testing";
 import { readerFor } from "./reader";
 
@@ -90,27 +90,23 @@ test("fundraising is told to finance and admins alone", async () => {
   const campaign = await newCampaign();
   const [campaignId, id] = [campaign.id, crypto.randomUUID()];
   await campaign.transact(async ({ db }) => {
-    await db
-      .insert(donor)
-      .values({
-        campaignId,
-        id,
-        name: "Ada Samplewood",
-        nameKey: "ada samplewood",
-        contactPreference: "phone",
-        totalCents: 12_550,
-        version: 1,
-      });
-    await db
-      .insert(donation)
-      .values({
-        campaignId,
-        donorId: id,
-        cents: 12_550,
-        date: "2020-01-01",
-        source: "manual",
-        sourceRef: "manual:1",
-      });
+    await db.insert(donor).values({
+      campaignId,
+      id,
+      name: "Ada Samplewood",
+      nameKey: "ada samplewood",
+      contactPreference: "phone",
+      totalCents: 12_550,
+      version: 1,
+    });
+    await db.insert(donation).values({
+      campaignId,
+      donorId: id,
+      cents: 12_550,
+      date: "2020-01-01",
+      source: "manual",
+      sourceRef: "manual:1",
+    });
   });
   for (const member of [campaign.admin, await campaign.addMember("finance")])
     expect(await told(member, "How much have we raised?")).toContain(

@@ -19,15 +19,13 @@ export async function storeFile(
   let size = 0;
   const save = (content: Buffer): Promise<unknown> =>
     transact(({ db, campaignId, now }) =>
-      db
-        .insert(fileChunk)
-        .values({
-          campaignId,
-          fileId,
-          position: position++,
-          content,
-          createdAt: now,
-        }),
+      db.insert(fileChunk).values({
+        campaignId,
+        fileId,
+        position: position++,
+        content,
+        createdAt: now,
+      }),
     );
   try {
     let waiting: Buffer[] = [];

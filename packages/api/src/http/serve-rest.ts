@@ -14,7 +14,10 @@ export const restRouter = toORPCRouter(fieldRouter);
 
 const handler = new StandardOpenAPIHandler<RequestContext>(restRouter, {
   plugins: [new ZodCoercionPlugin()],
-  customErrorResponseBodyEncoder: ({ code, message }) => ({ code, message }),
+  customErrorResponseBodyEncoder: ({ code, message }) => ({
+    code: String(code),
+    message,
+  }),
 });
 
 export function sendJson(

@@ -41,12 +41,10 @@ export async function listDeposits(
     offset,
   ]);
   return {
-    deposits: rows
-      .slice(0, PAGE)
-      .map(({ cents, ...deposit }) => ({
-        ...deposit,
-        amount: toDollars(cents),
-      })),
+    deposits: rows.slice(0, PAGE).map(({ cents, ...deposit }) => ({
+      ...deposit,
+      amount: toDollars(cents),
+    })),
     nextCursor: rows.length > PAGE ? offset + PAGE : null,
   };
 }

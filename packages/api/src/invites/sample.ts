@@ -14,14 +14,12 @@ export const sampleInvite: SampleStep = ({ transact, admin, volunteers }) =>
       uses: volunteers.length,
       createdBy: admin.id,
     });
-    await db
-      .insert(inviteUse)
-      .values(
-        volunteers.map((volunteer) => ({
-          campaignId,
-          inviteId: id,
-          memberId: volunteer.id,
-          createdAt: now,
-        })),
-      );
+    await db.insert(inviteUse).values(
+      volunteers.map((volunteer) => ({
+        campaignId,
+        inviteId: id,
+        memberId: volunteer.id,
+        createdAt: now,
+      })),
+    );
   });

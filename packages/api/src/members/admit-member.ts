@@ -16,13 +16,11 @@ export async function admitMember(
     .insert(member)
     .values({ ...newcomer, campaignId, createdAt: now })
     .returning({ id: member.id });
-  await db
-    .insert(userCampaign)
-    .values({
-      campaignId,
-      memberId: row!.id,
-      userId: newcomer.userId,
-      role: newcomer.role,
-    });
+  await db.insert(userCampaign).values({
+    campaignId,
+    memberId: row!.id,
+    userId: newcomer.userId,
+    role: newcomer.role,
+  });
   return row!.id;
 }

@@ -13,16 +13,14 @@ export async function notify(
   content: Notice,
 ): Promise<void> {
   if (!memberIds.length) return;
-  await db
-    .insert(notice)
-    .values(
-      memberIds.map((memberId) => ({
-        ...content,
-        campaignId,
-        memberId,
-        createdAt: now,
-      })),
-    );
+  await db.insert(notice).values(
+    memberIds.map((memberId) => ({
+      ...content,
+      campaignId,
+      memberId,
+      createdAt: now,
+    })),
+  );
 }
 
 export async function notifyAdmins(

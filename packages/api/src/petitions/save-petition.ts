@@ -14,14 +14,12 @@ export async function createPetition(
   { assigneeIds = [], ...fields }: NewPetition,
 ): Promise<string> {
   const id = randomUUID();
-  await scope.db
-    .insert(petition)
-    .values({
-      ...fields,
-      id,
-      campaignId: scope.campaignId,
-      createdAt: scope.now,
-    });
+  await scope.db.insert(petition).values({
+    ...fields,
+    id,
+    campaignId: scope.campaignId,
+    createdAt: scope.now,
+  });
   await assignCollectors(scope, { id, title: fields.title }, assigneeIds);
   return id;
 }

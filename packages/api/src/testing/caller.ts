@@ -80,7 +80,7 @@ export function callerFor(
     },
     upload: (path, file, fields = {}) => {
       const form = new FormData();
-      form.set("file", new Blob([file.content as string]), file.name);
+      form.set("file", new Blob([file.content]), file.name);
       for (const [name, value] of Object.entries(fields)) form.set(name, value);
       return request("POST", path, form);
     },

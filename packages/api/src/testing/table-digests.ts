@@ -2,7 +2,10 @@ import { listTables } from "@field/db";
 import type { Queries } from "@field/db";
 
 /** Each table's row count and a hash of its contents, for comparing two databases or two moments. */
-export async function tableDigests(queries: Queries, campaignId?: string): Promise<Record<string, string>> {
+export async function tableDigests(
+  queries: Queries,
+  campaignId?: string,
+): Promise<Record<string, string>> {
   const digests: Record<string, string> = {};
   for (const { name, perCampaign } of await listTables(queries)) {
     if (campaignId && !perCampaign) continue;

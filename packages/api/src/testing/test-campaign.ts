@@ -40,22 +40,18 @@ export async function newUser({
 }: TestServer): Promise<{ userId: string; token: string }> {
   const [userId, token] = [randomUUID(), randomUUID()];
   const { db } = services.database;
-  await db
-    .insert(user)
-    .values({
-      id: userId,
-      name: "",
-      email: `${userId}@example.test`,
-      emailVerified: true,
-    });
-  await db
-    .insert(session)
-    .values({
-      id: randomUUID(),
-      userId,
-      token,
-      expiresAt: new Date("2100-01-01"),
-    });
+  await db.insert(user).values({
+    id: userId,
+    name: "",
+    email: `${userId}@example.test`,
+    emailVerified: true,
+  });
+  await db.insert(session).values({
+    id: randomUUID(),
+    userId,
+    token,
+    expiresAt: new Date("2100-01-01"),
+  });
   return { userId, token };
 }
 
@@ -67,15 +63,13 @@ export async function newCampaign(
   const id = randomUUID();
   const transact = transactIn(server.services, id);
   await transact(({ db, now }) =>
-    db
-      .insert(campaign)
-      .values({
-        campaignId: id,
-        name: "Example for Council",
-        level: "local",
-        state: "FL",
-        createdAt: now,
-      }),
+    db.insert(campaign).values({
+      campaignId: id,
+      name: "Example for Council",
+      level: "local",
+      state: "FL",
+      createdAt: now,
+    }),
   );
   const addMember = async (
     role: Role = "volunteer",

@@ -56,17 +56,15 @@ export function MapCanvas(props: MapCanvasProps) {
     fitTo: (bounds) =>
       map.current?.animateToRegion(regionOf(bounds), CAMERA_MS),
     zoomBy: (steps) =>
-      void map.current
-        ?.getCamera()
-        .then(({ zoom, altitude }) =>
-          map.current?.animateCamera(
-            {
-              zoom: zoom && zoom + steps,
-              altitude: altitude && altitude / 2 ** steps,
-            },
-            { duration: CAMERA_MS },
-          ),
+      void map.current?.getCamera().then(({ zoom, altitude }) =>
+        map.current?.animateCamera(
+          {
+            zoom: zoom && zoom + steps,
+            altitude: altitude && altitude / 2 ** steps,
+          },
+          { duration: CAMERA_MS },
         ),
+      ),
   }));
 
   const [lng, lat] = follow?.at ?? [];

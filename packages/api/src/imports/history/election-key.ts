@@ -13,7 +13,9 @@ const TYPES: [type: string, pattern: RegExp][] = [
 ];
 
 const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
-const WRITTEN_DATE = new RegExp(`\\d{8}|\\d+[-/. ](\\d+|${MONTH})[-/. ]\\d+|${MONTH} \\d+,? \\d+`);
+const WRITTEN_DATE = new RegExp(
+  `\\d{8}|\\d+[-/. ](\\d+|${MONTH})[-/. ]\\d+|${MONTH} \\d+,? \\d+`,
+);
 
 /**
  * One name for an election however a file writes it: "2024-11 general", "2024-03-19 primary",
@@ -50,8 +52,7 @@ function electionDate(
   if (monthAndYear && Number(monthAndYear[2]) <= thisYear)
     return `${monthAndYear[2]}-${monthAndYear[1]}`;
   const spaced = words.replace(/\b(\d\d)(\d\d)(\d\d)\b/, "$1/$2/$3");
-  const date =
-    WRITTEN_DATE.exec(spaced)?.[0];
+  const date = WRITTEN_DATE.exec(spaced)?.[0];
   const exact = date && readDate(date, order, thisYear);
   if (exact) return exact;
   const year = /\b(?:19|20)\d\d\b|\b\d\d\b/.exec(words)?.[0];

@@ -26,7 +26,8 @@ export function mappingProblem({
       !MANY_COLUMN_FIELDS.includes(field) && mapping[field]?.[1] !== undefined,
   );
   if (crowded) return `Choose one column for ${IMPORT_FIELD_LABELS[crowded]}.`;
-  if (choices.keepOnly?.values.length === 0) return `Say which values of "${choices.keepOnly.column}" to keep.`;
+  if (choices.keepOnly?.values.length === 0)
+    return `Say which values of "${choices.keepOnly.column}" to keep.`;
   if (!mapping.lat !== !mapping.lng)
     return "Choose columns for both latitude and longitude, or for neither.";
   if (kind === "history" && !mapping.externalId)

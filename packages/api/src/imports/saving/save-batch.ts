@@ -46,7 +46,10 @@ export async function saveBatch(
   await writing;
   await reserveOrdinals(scope, settled.added.length);
   scope.touchVoters(voters.map((one) => one.ordinal));
-  await followVoters(scope, settled.changed.map((one) => one.ordinal));
+  await followVoters(
+    scope,
+    settled.changed.map((one) => one.ordinal),
+  );
   await insertRows(
     scope,
     importRejection,
