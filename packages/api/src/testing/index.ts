@@ -56,3 +56,4 @@ export { actBlueNotice, connectWebhooks } from "./actblue-notices";
 export { startActBlueStandIn } from "./actblue-stand-in";
 export { startPlaidStandIn } from "./plaid-stand-in";
 export { donorTotals } from "./donor-totals";
+export { linkedBank } from "./linked-bank";
