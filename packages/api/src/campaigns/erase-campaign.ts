@@ -3,12 +3,14 @@ import type { CampaignScope } from "@field/db";
 
 import { unlinkEveryBank } from "../integrations/plaid/unlink-job";
 import type { JobQueue } from "../jobs";
+import { lockTeam } from "../members";
 
 /** Deletes every row of the campaign. The tables come from the catalog, so a new one cannot be forgotten. */
 export async function eraseCampaign(
   scope: CampaignScope,
   jobs: JobQueue,
 ): Promise<void> {
+  await lockTeam(scope);
   await unlinkEveryBank(jobs, scope);
   const childrenFirst = (await listTables(scope)).reverse();
   for (const { name, columns } of childrenFirst)

@@ -10,8 +10,9 @@ export type Member = typeof member.$inferSelect;
 
 /** Makes the campaign's joins, role changes and removals take turns, so that each sees the last one's result. */
 export async function lockTeam(scope: CampaignScope): Promise<void> {
+  // Not a row lock: a Citus worker frees that before the coordinator has committed the account and session.
   await scope.prepared(
-    "select from campaign where campaign_id = $1 for no key update",
+    "select pg_advisory_xact_lock(hashtextextended($1, 0))",
     [scope.campaignId],
   );
 }
