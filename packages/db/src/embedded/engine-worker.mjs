@@ -17,6 +17,10 @@ const settings = [
   "shared_buffers=256MB",
   "work_mem=32MB",
   "random_page_cost=1.1",
+  // Nothing replicates from here, and filling each new log file with zeros would stall the one connection.
+  "wal_level=minimal",
+  "max_wal_senders=0",
+  "wal_init_zero=off",
   ...(folder ? ["fsync=on", "wal_sync_method=fsync"] : []),
 ];
 
