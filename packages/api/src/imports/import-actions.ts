@@ -61,7 +61,7 @@ export async function cancelImport(
   id: string,
 ): Promise<void> {
   const { status, fileId } = await getImport(scope, id, { lock: true });
-  if (status !== "mapping") return endImport(scope, id, "It was cancelled.");
+  if (status !== "mapping") return endImport(scope, id, "It was canceled.");
   await scope.db.delete(voterImport).where(isImport(scope, id));
   await deleteFile(scope, fileId!);
 }

@@ -81,7 +81,7 @@ describe("the import job", () => {
     const report = await finishedImport(campaign.admin, id);
     expect(report).toMatchObject({
       status: "failed",
-      message: "It was cancelled.",
+      message: "It was canceled.",
     });
     expect(report.created).toBeLessThan(49_950);
     expect(await votersOf(campaign)).toHaveLength(report.created);

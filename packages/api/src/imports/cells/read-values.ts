@@ -25,6 +25,8 @@ export function readNumber(cell: string): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
+export const TOP_OF_SHORT_SCALES = 5;
+
 const TO_PERCENT: Record<SupportScale, (value: number) => number> = {
   percent: (value) => value,
   fraction: (value) => value * 100,

@@ -5,7 +5,7 @@ import type {
 } from "@field/validators/import-fields";
 
 import { readDate } from "../cells/read-date";
-import { scoreValue } from "../cells/read-values";
+import { scoreValue, TOP_OF_SHORT_SCALES } from "../cells/read-values";
 import type { RowPlan } from "../rows/row-plan";
 
 interface Asking<Key extends keyof ImportChoices> {
@@ -23,12 +23,12 @@ const longDate = (date: string): string =>
     timeZone: "UTC",
   });
 
-/** The order of day and month where the sample or the layout shows it, and otherwise the question. */
+/** The order of day and month where the sample or the layout shows it, or the question. Undefined if the sample has nothing to ask about. */
 export function settleDateOrder(
   plan: RowPlan,
   sample: string[][],
-): DateOrder | Asking<"dateOrder"> {
-  const field = plan.kind === "history" ? "electionDate" : "dob";
+): DateOrder | Asking<"dateOrder"> | undefined {
+  const field = plan.dateField;
   const readings = sample
     .map((row) => plan.cellOf(row, field))
     .map((cell) => ({
@@ -41,7 +41,7 @@ export function settleDateOrder(
   if (provesMonth !== provesDay)
     return provesMonth ? "month_first" : "day_first";
   const open = readings.find(({ month, day }) => month && day && month !== day);
-  if (!open || plan.layout?.dateOrder) return "month_first";
+  if (!open || plan.layout?.dateOrder) return plan.layout?.dateOrder;
   return {
     key: "dateOrder",
     text: `In "${plan.mapping[field]![0]}", which day is ${open.cell}?`,
@@ -52,16 +52,17 @@ export function settleDateOrder(
   };
 }
 
-/** Scores above 5 can only be out of 100. Tools disagree about the rest. */
+/** Scores above 5 can only be out of 100. Tools disagree about the rest. Undefined if the sample has no score to go by. */
 export function settleSupportScale(
   plan: RowPlan,
   sample: string[][],
-): SupportScale | Asking<"supportScale"> {
+): SupportScale | Asking<"supportScale"> | undefined {
   const scores = sample.flatMap(
     (row) => scoreValue(plan.cellOf(row, "supportScore")) ?? [],
   );
   const highest = scores.reduce((most, score) => Math.max(most, score), 0);
-  if (highest > 5 || highest === 0) return "percent";
+  if (highest === 0) return undefined;
+  if (highest > TOP_OF_SHORT_SCALES) return "percent";
   return {
     key: "supportScale",
     text: `"${plan.mapping.supportScore![0]}" goes up to ${highest}. How does it show support?`,

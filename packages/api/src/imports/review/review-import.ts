@@ -65,7 +65,7 @@ export async function reviewImport(
   ];
   choices.dateOrder ??= typeof dateOrder === "string" ? dateOrder : undefined;
   choices.supportScale ??=
-    typeof supportScale === "string" ? supportScale : plan.layout?.supportScale;
+    typeof supportScale === "object" ? plan.layout?.supportScale : supportScale;
   const { offered, byDefault } = offerElections(plan, sample, earlier);
   choices.elections ??= byDefault;
 
@@ -83,7 +83,7 @@ export async function reviewImport(
     mapping,
     choices,
     questions: [dateOrder, supportScale].filter(
-      (settled) => typeof settled !== "string",
+      (settled) => typeof settled === "object",
     ),
     elections: offered,
     preview: previewRows(plan, sample),

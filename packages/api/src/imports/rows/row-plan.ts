@@ -19,6 +19,8 @@ export interface RowPlan {
   mapping: Mapping;
   choices: ImportChoices;
   kind: FileKind;
+  /** The field whose dates the order of day and month is about. */
+  dateField: ImportField;
   thisYear: number;
   /** The cells of a field's columns, in the mapping's order. */
   cellsOf: (row: string[], field: ImportField) => string[];
@@ -46,6 +48,7 @@ export function planRows(
     mapping,
     choices,
     kind: kindOf(mapping),
+    dateField: mapping.electionDate ? "electionDate" : "dob",
     thisYear: now.getUTCFullYear(),
     cellsOf: (row, field) => positions[field]?.map((at) => row[at] ?? "") ?? [],
     cellOf: (row, field) => {

@@ -1,6 +1,7 @@
 import { IMPORT_FIELDS } from "@field/validators/import-fields";
 
 import { codeKey } from "../cells/read-values";
+import { ambiguityFinder } from "./ambiguity-finder";
 import type { RowPlan } from "./row-plan";
 
 const MAX_CELL_LENGTH = 200;
@@ -13,6 +14,7 @@ export function rowFaultFinder(
   const kept = IMPORT_FIELDS.flatMap((field) =>
     field === "electionList" ? [] : (plan.mapping[field] ?? []),
   ).map((name) => columns.indexOf(name));
+  const ambiguityOf = ambiguityFinder(plan);
   return (row) => {
     if (row.length > width && row.slice(width).some(Boolean)) {
       return "This row has more cells than the header. Look for a separator inside one of its values.";
@@ -23,7 +25,7 @@ export function rowFaultFinder(
     const id = plan.cellOf(row, "externalId");
     if (/^\d([.,]\d+)?E\+\d+$/i.test(id))
       return `A spreadsheet shortened the id to ${id}. Import the original file, or format that column as text.`;
-    return null;
+    return ambiguityOf(row);
   };
 }
 
