@@ -26,7 +26,7 @@ export async function completeSignIn(
     await transactIn(
       services,
       campaignId,
-    )((scope) => handOverMember(scope, id, userId));
+    )((scope) => handOverMember(scope, id, userId, "existing"));
   await passOnFirstAccount(database, earlier.id, userId);
   // Its sessions end with it: whoever else holds one has not proved the email.
   await database.db.delete(user).where(eq(user.id, earlier.id));

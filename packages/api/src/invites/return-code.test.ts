@@ -65,11 +65,17 @@ test("it opens that one membership and no other campaign", async () => {
   ]);
 });
 
-test("a volunteer who has already joined again ends up as one member", async () => {
-  const { campaign, redeem, volunteers } = await lostPhone();
+test("a volunteer who has already joined again ends up as their first member, whose captures the phone may hold", async () => {
+  const { campaign, volunteer, redeem, volunteers } = await lostPhone();
   const again = await joinByCode(campaign, "Dana E");
-  await redeem(again);
-  expect(await volunteers()).toMatchObject([{ id: again.memberId, calls: 1 }]);
+  const { body } = await redeem(again);
+  expect(await volunteers()).toMatchObject([
+    { id: volunteer.memberId, calls: 1 },
+  ]);
+  expect((await again.ok("GET", "/me")).memberships).toMatchObject([
+    { memberId: volunteer.memberId },
+  ]);
+  expect((await redeem(again)).body).toEqual(body);
 });
 
 test("an admin who tries the link takes nothing, and leaves it unspent", async () => {

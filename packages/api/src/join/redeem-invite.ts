@@ -70,7 +70,13 @@ export async function readmitReturner(
   returning: Member,
   userId: string,
 ): Promise<Admitted> {
-  const readmitted = await handOverMember(scope, returning.id, userId);
+  // The phone may still hold captures under the returning member's id, which only that member can send.
+  const readmitted = await handOverMember(
+    scope,
+    returning.id,
+    userId,
+    "moving",
+  );
   await spend(scope, invite);
   await dropUnusedAccount(scope, returning.userId);
   return readmitted;

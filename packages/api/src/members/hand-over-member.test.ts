@@ -11,7 +11,7 @@ test("someone who joined twice can still correct the calls of their other self",
   const supersedes = await twin.log(bank.voters[0]!, "refused");
   await bank.campaign.transact(async (scope) => {
     const account = await currentMember(scope, { id: kept.memberId });
-    await handOverMember(scope, twin.memberId, account!.userId!);
+    await handOverMember(scope, twin.memberId, account!.userId!, "existing");
   });
   await kept.log(bank.voters[0]!, "talked", { supersedes });
   expect(await bank.reasons()).toEqual({ talked: 1 });

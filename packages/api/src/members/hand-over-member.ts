@@ -10,17 +10,23 @@ import { retireMember } from "./retire-member";
 import { currentMember, isThisMember, lockTeam, setRole } from "./team";
 import type { Member } from "./team";
 
-/** Moves a membership to another account, and returns the member that the account ends up with. */
+/**
+ * Moves a membership to another account, and returns the member that the account ends up with.
+ * If the account has one already, the two are merged, and `survivor` says which keeps its id.
+ */
 export async function handOverMember(
   scope: CampaignScope,
   memberId: string,
   userId: string,
+  survivor: "moving" | "existing",
 ): Promise<Member> {
   await lockTeam(scope);
-  const moving = found(await currentMember(scope, { id: memberId }), "member");
+  let moving = found(await currentMember(scope, { id: memberId }), "member");
   const existing = await currentMember(scope, { userId });
-  if (existing && existing.id !== moving.id)
-    return mergeMembers(scope, moving, existing);
+  if (existing && existing.id !== moving.id) {
+    if (survivor === "existing") return mergeMembers(scope, moving, existing);
+    moving = await mergeMembers(scope, existing, moving);
+  }
   await scope.db
     .update(member)
     .set({ userId })

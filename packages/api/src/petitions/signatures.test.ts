@@ -180,7 +180,7 @@ test("signatures follow a collector who is merged into another member", async ()
   await drive.sign(ada);
   const kept = await campaign.addMember("volunteer", "Kit Kept");
   await campaign.transact((scope) =>
-    handOverMember(scope, drive.collector.memberId, kept.userId),
+    handOverMember(scope, drive.collector.memberId, kept.userId, "existing"),
   );
   expect(await stored()).toMatchObject([{ collector: "Kit Kept" }]);
 });

@@ -10,3 +10,4 @@ export { syncNow } from "./sync";
 export { UnsyncedBanner } from "./UnsyncedBanner";
 export { countUnsynced } from "./outbox-state";
 export { SyncStatusCard } from "./SyncStatusCard";
+export { uploadBeforeMerge } from "./upload-before-merge";

@@ -47,12 +47,16 @@ export async function storedEntries(owner: string): Promise<OutboxEntry[]> {
 }
 
 /** What this account has on the device, across its campaigns. */
-export async function countUnsynced(): Promise<number> {
+export async function accountEntries(): Promise<OutboxEntry[]> {
   const memberships = useSession.getState().account?.memberships ?? [];
   const entries = await Promise.all(
     memberships.map(ownerOf).map(storedEntries),
   );
-  return entries.flat().length;
+  return entries.flat();
+}
+
+export async function countUnsynced(): Promise<number> {
+  return (await accountEntries()).length;
 }
 
 function toCapture({ id, kind, payload, refusal }: OutboxEntry): Capture {

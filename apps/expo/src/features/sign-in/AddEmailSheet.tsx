@@ -2,7 +2,6 @@
 import type { ReactElement } from "react";
 
 import { Sheet, Text, toast } from "~/components/ui";
-import { syncNow } from "~/features/outbox";
 import { ACCOUNT_QUERY } from "~/lib/account";
 import { queryClient } from "~/lib/api";
 import { setSession, useSession } from "~/lib/session";
@@ -28,12 +27,7 @@ export function AddEmailSheet({
       <Text tone="muted">
         Sign in with it on any phone or computer, and your work will be there.
       </Text>
-      {/* Adding an email can merge this member into another, so their captures go first. */}
-      <EmailCodeForm
-        submitLabel="Add email"
-        beforeVerifying={syncNow}
-        onToken={adopt}
-      />
+      <EmailCodeForm submitLabel="Add email" onToken={adopt} />
     </Sheet>
   );
 }

@@ -4,18 +4,17 @@ import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
 import { Banner, Button, Column, Field, Row, toast } from "~/components/ui";
+import { uploadBeforeMerge } from "~/features/outbox";
 import { errorMessage, rest } from "~/lib/api";
 import { useServerOptions } from "~/lib/use-server-options";
 
 interface EmailCodeFormProps {
   submitLabel: string;
-  beforeVerifying?: () => Promise<void>;
   onToken: (token: string) => Promise<void>;
 }
 
 export function EmailCodeForm({
   submitLabel,
-  beforeVerifying,
   onToken,
 }: EmailCodeFormProps): ReactElement {
   const isInTerminal = useServerOptions().data?.codeDelivery === "terminal";
@@ -29,7 +28,8 @@ export function EmailCodeForm({
   });
   const verify = useMutation({
     mutationFn: async () => {
-      await beforeVerifying?.();
+      // The email may belong to another member of this campaign, into whom this one is merged.
+      await uploadBeforeMerge();
       const { data } = await rest.post<{ token: string }>("/auth/verify", {
         email: sentTo,
         code: code.replace(/\s/g, ""),
