@@ -39,7 +39,9 @@ test("a list is refreshed into its phone bank, exported, reopened, renamed and d
     /Nova Newcomer/,
   ]);
   await press(page, "Update Tuesday calls");
-  await expect(page.getByText("Updated: 1 added, 0 removed")).toBeVisible();
+  await expect(
+    page.getByText("Updated: 1 voter added, 0 voters removed"),
+  ).toBeVisible();
   await press(page, "Done");
 
   const [download] = await Promise.all([

@@ -4,7 +4,7 @@ import type {
   StandingReason,
 } from "@field/validators/phone-options";
 
-import { OUTCOME_WORDS } from "./wording";
+import { counted, OUTCOME_WORDS } from "./wording";
 
 export const QUEUE_ORDER_WORDS: Record<
   QueueOrder,
@@ -45,7 +45,7 @@ export const STANDING_REASON_WORDS: Record<StandingReason, string> = {
   call_back_due: "Call-back due",
   held_here: "With a caller",
   held_elsewhere: "With a caller in another assignment",
-  recently_dialled: "Dialled recently",
+  recently_dialled: "Dialed recently",
   call_back_later: "Call-back set for later",
   outside_hours: "Too early or late where they live",
   talked: OUTCOME_WORDS.talked,
@@ -62,3 +62,15 @@ export const STANDING_REASON_WORDS: Record<StandingReason, string> = {
   inactive: "Marked inactive",
   deleted: "Deleted",
 };
+
+/** What updating a phone bank from its list did. */
+export function listSyncWords({
+  added,
+  removed,
+  keptForCallBack,
+}: Record<"added" | "removed" | "keptForCallBack", number>): string {
+  const kept = keptForCallBack
+    ? `, ${counted(keptForCallBack, "voter")} kept for a call-back`
+    : "";
+  return `${counted(added, "voter")} added, ${counted(removed, "voter")} removed${kept}`;
+}

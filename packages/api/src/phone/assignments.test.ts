@@ -151,6 +151,7 @@ test("an assignment takes up a refreshed list, and outlives it", async () => {
   expect(await phone.syncList.mutate({ id: bank.id })).toEqual({
     added: 1,
     removed: 1,
+    keptForCallBack: 0,
   });
 
   await lists.remove.mutate({ id: list.id });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { listSyncWords } from "@field/rules/queue-wording";
 import { counted } from "@field/rules/wording";
 import type { ListRefresh } from "@field/validators/lists";
 import type { PhoneAssignmentSummary } from "@field/validators/phone";
@@ -18,7 +19,6 @@ import {
 } from "~/components/ui";
 import { VoterRow } from "~/features/voters";
 import { errorMessage, queryClient, trpc } from "~/lib/api";
-import { formatCount } from "~/lib/format";
 
 interface RefreshSheetProps {
   listId: string;
@@ -36,9 +36,7 @@ function PhoneBankRow({
       onSuccess: () => queryClient.invalidateQueries(trpc.phone.pathFilter()),
     }),
   );
-  const result =
-    sync.data &&
-    `Updated: ${formatCount(sync.data.added)} added, ${formatCount(sync.data.removed)} removed`;
+  const result = sync.data && `Updated: ${listSyncWords(sync.data)}`;
   return (
     <ListRow
       icon="phone"

@@ -15,11 +15,11 @@ function missingFrom(others: number[], ordinals: number[]): number[] {
   return ordinals.filter((ordinal) => !present.has(ordinal));
 }
 
-/** Makes the queue hold exactly the list's voters as they are now. Results already logged stay. */
+/** Makes the queue hold the list's voters as they are now, and anyone still owed a call-back. Results already logged stay. */
 export async function syncList(
   transact: Transact,
   id: string,
-): Promise<{ added: number; removed: number }> {
+): Promise<{ added: number; removed: number; keptForCallBack: number }> {
   const { listed, queued } = await transact(async (scope) => {
     const { listId } = await loadChangeable(scope, id);
     return {
@@ -29,19 +29,27 @@ export async function syncList(
   });
   const came = missingFrom(queued, listed);
   const went = missingFrom(listed, queued);
-  await inSlices(transact, went, (scope, ordinals) =>
-    scope.sql(
-      "delete from queue_entry where campaign_id = $1 and assignment_id = $2 and voter_ordinal = any ($3)",
+  let removed = 0;
+  await inSlices(transact, went, async (scope, ordinals) => {
+    const deleted = await scope.sql(
+      `delete from queue_entry where campaign_id = $1 and assignment_id = $2 and voter_ordinal = any ($3)
+         and (call_back_by is null or finished is not null)
+       returning voter_ordinal`,
       [scope.campaignId, id, ordinals],
-    ),
-  );
+    );
+    removed += deleted.length;
+  });
   await inSlices(transact, came, async (scope, ordinals) => {
     const keys = ordinals.map((ordinal) => ({ assignmentId: id, ordinal }));
     await deriveEntries(scope, keys);
     await noteTimeZones(scope, keys);
   });
   await transact((scope) => recount(scope, id));
-  return { added: came.length, removed: went.length };
+  return {
+    added: came.length,
+    removed,
+    keptForCallBack: went.length - removed,
+  };
 }
 
 async function recount(scope: CampaignScope, id: string): Promise<void> {

@@ -1,8 +1,9 @@
+import { listSyncWords } from "@field/rules/queue-wording";
 import { counted } from "@field/rules/wording";
 import type { PhoneStatus } from "@field/validators/phone-options";
 
-import { confirm, toast } from "~/components/ui";
-import { api, errorMessage } from "~/lib/api";
+import { confirm, toast, toastError } from "~/components/ui";
+import { api } from "~/lib/api";
 import { refreshBanks } from "../refresh-banks";
 
 const STATUS_NEWS = {
@@ -17,7 +18,7 @@ async function announce(change: () => Promise<string>): Promise<void> {
     toast(await change());
     await refreshBanks();
   } catch (error) {
-    toast(errorMessage(error), { tone: "error" });
+    toastError(error);
   }
 }
 
@@ -43,7 +44,7 @@ export async function startPass(id: string): Promise<void> {
   const isSure = await confirm({
     title: "Start another pass?",
     message:
-      "Voters resting after this phone bank's calls can be rung again now. For those who are out of tries, raise Tries in Settings.",
+      "Voters resting after this phone bank's calls can be called again now. For those who are out of tries, raise Tries in Settings.",
     confirmLabel: "Start pass",
   });
   if (!isSure) return;
@@ -57,9 +58,9 @@ export async function startPass(id: string): Promise<void> {
 
 export function matchList(id: string): Promise<void> {
   return announce(async () => {
-    const { added, removed } = await api.phone.syncList.mutate({ id });
-    return added + removed > 0
-      ? `${counted(added, "voter")} added, ${counted(removed, "voter")} removed`
+    const change = await api.phone.syncList.mutate({ id });
+    return Object.values(change).some(Boolean)
+      ? listSyncWords(change)
       : "It already matches its list";
   });
 }
