@@ -44,7 +44,7 @@ async function busyCampaign() {
 test("an admin is told the whole campaign's real numbers", async () => {
   const { admin } = await busyCampaign();
   expect(await told(admin, "How many voters are there?")).toMatch(
-    /has 10 voters at 10 doors.*Unaffiliated: 6 \(60%\).*Green: 4 \(40%\)/s,
+    /has 10 voters, with 10 doors to knock.*Unaffiliated: 6 \(60%\).*Green: 4 \(40%\)/s,
   );
   expect(await told(admin, "How are we doing?")).toMatch(
     /3 calls, 2 in the last 7 days. 2 reached the voter \(67%\), with 1 quality conversation.*2 door results/s,

@@ -96,3 +96,17 @@ test("finance sees only the list of lists, volunteers nothing, and other campaig
     200, 404, 404, 200,
   ]);
 });
+
+test("deleting a voter lowers the count of the lists that held them, and of no other", async () => {
+  const { admin, addVoters } = await newCampaign();
+  const [green] = await addVoters([{ party: "Green" }, { party: "Other" }]);
+  const { lists, voters } = admin.trpc;
+  const everyone = await lists.create.mutate({ name: "All", filters: {} });
+  const others = await lists.create.mutate({
+    name: "Others",
+    filters: { parties: ["Other"] },
+  });
+  await voters.remove.mutate({ id: green!.id });
+  for (const { id } of [everyone, others])
+    expect((await lists.get.query({ id })).count).toBe(1);
+});

@@ -1,6 +1,6 @@
 import type { CampaignScope } from "@field/db";
 
-/** A saved list's voters in ascending order, some of whom may since have been deleted. Undefined if there is no such list. */
+/** A saved list's voters in ascending order. Undefined if there is no such list. */
 export async function readListOrdinals(
   scope: CampaignScope,
   listId: string,

@@ -109,7 +109,7 @@ function tidied(changes: VoterChanges, now: Date): VoterChanges {
   if (phone && !tidy.phone) {
     throw refuse(
       "BAD_REQUEST",
-      "That phone number cannot be dialled. Include the area code.",
+      "That phone number cannot be dialed. Include the area code.",
     );
   }
   if (gender && !tidy.gender) {

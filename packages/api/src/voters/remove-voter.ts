@@ -6,6 +6,7 @@ import { signature } from "@field/db/schema/petitions";
 import { voter } from "@field/db/schema/voters";
 
 import { recordAction } from "../audit";
+import { dropFromLists } from "../lists";
 import { followVoters } from "../phone";
 import { isVoter, lockVoter } from "./read-voters";
 
@@ -29,6 +30,7 @@ export async function removeVoter(
 
   if (attempts + signatures === 0) {
     await db.delete(voter).where(isVoter(scope, id));
+    await dropFromLists(scope, ordinal);
     await recordAction(scope, memberId, "deletion", "Deleted a voter");
     await followVoters(scope, [ordinal]);
     return "deleted";

@@ -106,6 +106,19 @@ test("three voters at two spellings of one address are one dot, and 412 and 412 
   ).toEqual({ households: [], tooMany: true });
 });
 
+test("a door counts only while someone behind it has yet to vote, as in a turf", async () => {
+  const { admin, addVoters } = await newCampaign();
+  await addVoters([
+    { buildingKey: buildingKey("12 Oak St"), alreadyVoted: true },
+    { buildingKey: buildingKey("14 Oak St"), alreadyVoted: true },
+    { buildingKey: buildingKey("14 Oak St") },
+  ]);
+  expect(await admin.trpc.voters.summary.query({})).toMatchObject({
+    count: 3,
+    doors: 1,
+  });
+});
+
 test("callable numbers count a shared number once, and leave out blocked, wrong and dead ones", async () => {
   const campaign = await newCampaign();
   const [shared, wrong, spare, dead, voted] = [1, 2, 3, 4, 5].map(

@@ -55,7 +55,7 @@ export async function districtProfile(request: ReportRequest): Promise<Report> {
   };
   return {
     facts: [
-      `${among ? "Your turfs and calls cover" : "The district has"} ${counted(count, "voter")} at ${counted(doors, "door")}, with ${counted(callableNumbers, "phone number")} that can be called.`,
+      `${among ? "Your turfs and calls cover" : "The district has"} ${counted(count, "voter")}, with ${counted(doors, "door")} to knock and ${counted(callableNumbers, "phone number")} that can be called.`,
       ...filterCharts({}, shown).flatMap(({ title, bars, rest, restLabel }) =>
         breakdown(
           title,

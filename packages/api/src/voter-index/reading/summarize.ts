@@ -16,7 +16,10 @@ export function summarize(
   const { index, filters, matching, count } = evaluation;
   const { voters, contacts } = index;
   const options = countOptions(evaluation, withPrecincts);
-  const stillHere = without(matching, voters.departed.bits);
+  const toReach = without(
+    without(matching, voters.departed.bits),
+    voters.alreadyVoted.bits,
+  );
   const withUnknown = <Value>(
     bars: OptionCount<Value>[],
   ): OptionCount<Value | null>[] => {
@@ -32,11 +35,11 @@ export function summarize(
 
   return {
     count,
-    doors: voters.door.countDistinct(stillHere),
-    callableNumbers: voters.phone.countDistinct(
-      without(stillHere, voters.alreadyVoted.bits),
-      [index.doNotCall, ...contacts.disconnected.values()],
-    ),
+    doors: voters.door.countDistinct(toReach),
+    callableNumbers: voters.phone.countDistinct(toReach, [
+      index.doNotCall,
+      ...contacts.disconnected.values(),
+    ]),
     // A chip that filters nothing has already counted its chart.
     charts: {
       parties: withUnknown(
