@@ -5,8 +5,9 @@ import { router, useLocalSearchParams } from "expo-router";
 
 import { Banner, EmptyState, QueryView, Screen } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import { showLayer, startFrom } from "./builder-store";
+import { showLayer } from "./builder-store";
 import { ListBuilder } from "./ListBuilder";
+import { reopenList } from "./reopen-list";
 
 /** Loads `?listId=` into the builder, then drops it from the address so that a reload keeps later changes. */
 function useReopenedList() {
@@ -16,8 +17,9 @@ function useReopenedList() {
   );
   useEffect(() => {
     if (!list.data) return;
-    startFrom(list.data.filters ?? { inLists: [list.data.id] });
-    router.setParams({ listId: undefined });
+    void reopenList(list.data).then(() =>
+      router.setParams({ listId: undefined }),
+    );
   }, [list.data]);
   return listId ? list : undefined;
 }

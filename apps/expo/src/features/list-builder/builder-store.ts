@@ -7,6 +7,7 @@ import type {
 import {
   historyFrom,
   NOTHING_SELECTED,
+  selectionSize,
   stepSelection,
 } from "@field/rules/map-selection";
 import type { Filters } from "@field/validators/filters";
@@ -19,6 +20,8 @@ interface BuilderState {
   history: SelectionHistory;
   /** What the chips hold: every filter but the selection. */
   chips: Filters;
+  /** The selection or the chips have changed since a list was saved or opened. */
+  isEdited: boolean;
   /** Null until the admin chooses one. */
   layerId: string | null;
   metric: ShadingMetric | null;
@@ -28,6 +31,7 @@ const STORAGE_KEY = "list-builder";
 const EMPTY: BuilderState = {
   history: historyFrom(NOTHING_SELECTED),
   chips: {},
+  isEdited: false,
   layerId: null,
   metric: "matching",
 };
@@ -52,13 +56,17 @@ useSession.subscribe((now, before) => {
 });
 
 export function select(step: SelectionStep): void {
-  update({ history: stepSelection(useBuilder.getState().history, step) });
+  update({
+    history: stepSelection(useBuilder.getState().history, step),
+    isEdited: true,
+  });
 }
 
 /** An undefined value removes that filter. */
 export function changeFilters(change: Filters): void {
   const merged = Object.entries({ ...useBuilder.getState().chips, ...change });
   update({
+    isEdited: true,
     chips: Object.fromEntries(
       merged.filter(([, value]) => value !== undefined),
     ),
@@ -66,7 +74,7 @@ export function changeFilters(change: Filters): void {
 }
 
 export function clearFilters(): void {
-  update({ chips: {} });
+  update({ chips: {}, isEdited: true });
 }
 
 /** Replaces the selection and the chips, as when a saved list is reopened. */
@@ -75,7 +83,14 @@ export function startFrom({
   shapes = [],
   ...chips
 }: Filters): void {
-  update({ chips, history: historyFrom({ areaIds, shapes }) });
+  update({ chips, history: historyFrom({ areaIds, shapes }), isEdited: false });
+}
+
+export function hasUnsavedFilters(): boolean {
+  const { isEdited, chips, history } = useBuilder.getState();
+  return (
+    isEdited && Object.keys(chips).length + selectionSize(history.present) > 0
+  );
 }
 
 export function showLayer(layerId: string): void {
