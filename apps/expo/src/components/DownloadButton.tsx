@@ -2,8 +2,7 @@
 import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 
-import { Button, toast } from "~/components/ui";
-import { errorMessage } from "~/lib/api";
+import { Button, toastError } from "~/components/ui";
 import { saveDownload } from "~/platform/files";
 
 interface DownloadButtonProps {
@@ -19,7 +18,7 @@ export function DownloadButton({
 }: DownloadButtonProps): ReactElement {
   const download = useMutation({
     mutationFn: () => saveDownload(path, fileName),
-    onError: (error) => toast(errorMessage(error), { tone: "error" }),
+    onError: toastError,
   });
   return (
     <Button

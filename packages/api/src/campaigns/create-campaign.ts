@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { campaign } from "@field/db/schema/campaigns";
+import { nameCase } from "@field/rules/name-case";
 import { displayNameSchema } from "@field/validators/accounts";
 
 import { describeAccount } from "../auth";
@@ -24,7 +25,7 @@ export async function createCampaign(
   const account = await describeAccount(services.database, userId);
   displayName ??= displayNameSchema
     .catch("Organizer")
-    .parse(account.name || account.email?.split("@")[0]);
+    .parse(account.name || nameCase(account.email?.split("@")[0] ?? ""));
   const id = await transactIn(
     services,
     campaignId,

@@ -21,7 +21,7 @@ describe("the plain export", () => {
       await bank.download(`/phone-assignments/${bank.id}/export`),
     ).toMatchObject([
       {
-        "Phone dialled": "(850) 555-0101",
+        "Phone dialed": "(850) 555-0101",
         "Voter's local time": "2026-10-03 20:30",
         Outcome: "Talked",
         Support: "Strong support",

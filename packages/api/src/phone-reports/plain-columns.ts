@@ -21,7 +21,7 @@ export const CALL_COLUMNS: CallColumn[] = [
   { title: "First name", cell: (call) => call.firstName },
   { title: "Last name", cell: (call) => call.lastName },
   { title: "Precinct", cell: (call) => call.precinct },
-  { title: "Phone dialled", cell: ({ phone }) => phone && formatPhone(phone) },
+  { title: "Phone dialed", cell: ({ phone }) => phone && formatPhone(phone) },
   {
     title: "Voter's local time",
     cell: (call) => wallClock(call.capturedAt, call.timeZone),

@@ -31,6 +31,7 @@ export { SectionLabel } from "./SectionLabel";
 export { Segmented } from "./Segmented";
 export { Select } from "./Select";
 export { Sheet } from "./Sheet";
+export { ShowMore } from "./ShowMore";
 export { Stat } from "./Stat";
 export { Text } from "./Text";
 export { Toggle } from "./Toggle";

@@ -85,7 +85,7 @@ function Banks({ banks }: { banks: PhoneAssignmentSummary[] }): ReactElement {
       <EmptyState
         icon="phone"
         title="No phone banks yet"
-        message="Make one from a saved list and a script. Callers then get the best voter to ring next."
+        message="Make one from a saved list and a script. Callers then get the best voter to call next."
       />
     );
   const having = (wanted: PhoneStatus) =>

@@ -2,7 +2,13 @@
 import type { ReactElement } from "react";
 import { useInfiniteQuery } from "@tanstack/react-query";
 
-import { Button, Card, EmptyState, ListRow, QueryView } from "~/components/ui";
+import {
+  Card,
+  EmptyState,
+  ListRow,
+  QueryView,
+  ShowMore,
+} from "~/components/ui";
 import type { IconName } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import type { RouterOutputs } from "~/lib/api";
@@ -48,14 +54,7 @@ export function ActivityLog(): ReactElement {
                 divider={at < entries.length - 1}
               />
             ))}
-            {log.hasNextPage && (
-              <Button
-                variant="link"
-                label="Show earlier"
-                busy={log.isFetchingNextPage}
-                onPress={() => log.fetchNextPage()}
-              />
-            )}
+            <ShowMore query={log} label="Show earlier" />
           </Card>
         );
       }}

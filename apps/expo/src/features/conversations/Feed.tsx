@@ -4,7 +4,7 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import type { FeedFilters } from "@field/validators/conversations";
 
-import { Button, Column, QueryView } from "~/components/ui";
+import { Column, QueryView, ShowMore } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { ConversationCard } from "./ConversationCard";
 
@@ -39,14 +39,7 @@ export function Feed({
                 conversation={conversation}
               />
             ))}
-            {feed.hasNextPage && (
-              <Button
-                variant="secondary"
-                label="Show earlier"
-                busy={feed.isFetchingNextPage}
-                onPress={feed.fetchNextPage}
-              />
-            )}
+            <ShowMore query={feed} variant="secondary" label="Show earlier" />
           </Column>
         );
       }}

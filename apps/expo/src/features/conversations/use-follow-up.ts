@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 
 import type { FollowUpChange } from "@field/validators/conversations";
 
-import { toast } from "~/components/ui";
-import { errorMessage, queryClient, trpc } from "~/lib/api";
+import { toast, toastError } from "~/components/ui";
+import { queryClient, trpc } from "~/lib/api";
 
 /** Saves an owner or a done mark. A done row leaves the open feed, so the toast can bring it back. */
 export function useFollowUp(): {
@@ -22,7 +22,7 @@ export function useFollowUp(): {
             },
           });
       },
-      onError: (error) => toast(errorMessage(error), { tone: "error" }),
+      onError: toastError,
     }),
   );
   return { save: mutate, isSaving: isPending };

@@ -19,10 +19,11 @@ import {
   ListRow,
   QueryView,
   SearchField,
+  ShowMore,
   Text,
-  toast,
+  toastError,
 } from "~/components/ui";
-import { errorMessage, trpc } from "~/lib/api";
+import { trpc } from "~/lib/api";
 import { formatDate } from "~/lib/format";
 import { useDebounced } from "~/lib/use-debounced";
 import { refreshBlocked } from "./refresh-blocked";
@@ -59,7 +60,7 @@ export function BlockedNumbers(): ReactElement {
   const remove = useMutation(
     trpc.doNotCall.remove.mutationOptions({
       onSuccess: refreshBlocked,
-      onError: (error) => toast(errorMessage(error), { tone: "error" }),
+      onError: toastError,
     }),
   );
   const unblock = async (phone: string) => {
@@ -122,14 +123,7 @@ export function BlockedNumbers(): ReactElement {
                     }
                   />
                 ))}
-              {query.hasNextPage && (
-                <Button
-                  variant="link"
-                  label="Show more"
-                  busy={query.isFetchingNextPage}
-                  onPress={query.fetchNextPage}
-                />
-              )}
+              <ShowMore query={query} />
             </Column>
           );
         }}

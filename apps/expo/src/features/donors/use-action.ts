@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { toast } from "~/components/ui";
-import { errorMessage } from "~/lib/api";
+import { toastError } from "~/components/ui";
 import { refreshDonors } from "./refresh-donors";
 
 /** A change with no form: the screens follow it, and a failure is shown as a toast. */
@@ -12,7 +11,7 @@ export function useAction(): {
   const { mutate, isPending } = useMutation({
     mutationFn: (action: () => Promise<unknown>) => action(),
     onSuccess: refreshDonors,
-    onError: (error) => toast(errorMessage(error), { tone: "error" }),
+    onError: toastError,
   });
   return { run: mutate, busy: isPending };
 }

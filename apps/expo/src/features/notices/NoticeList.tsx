@@ -4,8 +4,14 @@ import { StyleSheet } from "react-native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
-import { Card, IconButton, ListRow, Section, toast } from "~/components/ui";
-import { errorMessage, queryClient, trpc } from "~/lib/api";
+import {
+  Card,
+  IconButton,
+  ListRow,
+  Section,
+  toastError,
+} from "~/components/ui";
+import { queryClient, trpc } from "~/lib/api";
 import { formatAgo } from "~/lib/format";
 import { space } from "~/styles";
 
@@ -18,7 +24,7 @@ export function NoticeList(): ReactElement | null {
   const dismiss = useMutation(
     trpc.notices.dismiss.mutationOptions({
       onSuccess: () => queryClient.invalidateQueries(trpc.notices.pathFilter()),
-      onError: (error) => toast(errorMessage(error), { tone: "error" }),
+      onError: toastError,
     }),
   );
   if (notices.length === 0) return null;

@@ -1,4 +1,4 @@
-import { confirm, toast } from "~/components/ui";
+import { confirm, toast, toastError } from "~/components/ui";
 import { syncNow } from "~/features/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";
 import { endSession } from "~/lib/session";
@@ -12,13 +12,11 @@ async function remove(eraseCampaigns: boolean): Promise<void> {
     endSession();
     toast("Your account is deleted.");
   } catch (error) {
-    const message = errorMessage(error);
-    if (errorStatus(error) !== WOULD_ERASE_CAMPAIGNS)
-      return toast(message, { tone: "error" });
+    if (errorStatus(error) !== WOULD_ERASE_CAMPAIGNS) return toastError(error);
     if (
       await confirm({
         title: "Erase your campaign too?",
-        message,
+        message: errorMessage(error),
         confirmLabel: "Erase everything",
         danger: true,
       })

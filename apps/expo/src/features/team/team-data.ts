@@ -1,6 +1,6 @@
-import { toast } from "~/components/ui";
+import { toastError } from "~/components/ui";
 import type { RouterOutputs } from "~/lib/api";
-import { errorMessage, queryClient, trpc } from "~/lib/api";
+import { queryClient, trpc } from "~/lib/api";
 
 export type InviteList = RouterOutputs["invites"]["list"];
 export type ListedInvite = InviteList["invites"][number];
@@ -16,6 +16,5 @@ export function refreshTeam(): void {
 /** Options for any mutation of the team. */
 export const TEAM_CHANGE = {
   onSettled: refreshTeam,
-  onError: (error: unknown): void =>
-    toast(errorMessage(error), { tone: "error" }),
+  onError: toastError,
 };

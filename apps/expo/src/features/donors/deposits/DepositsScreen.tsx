@@ -4,11 +4,11 @@ import { useState } from "react";
 import { useInfiniteQuery } from "@tanstack/react-query";
 
 import {
-  Button,
   EmptyState,
   QueryView,
   Screen,
   Segmented,
+  ShowMore,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { optionsOf } from "../options-of";
@@ -62,14 +62,7 @@ export function DepositsScreen(): ReactElement {
           ));
         }}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label="Show more"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} />
     </Screen>
   );
 }

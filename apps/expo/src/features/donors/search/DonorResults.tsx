@@ -8,11 +8,11 @@ import { counted } from "@field/rules/wording";
 import type { Donor, DonorFilters } from "@field/validators/donors";
 
 import {
-  Button,
   Column,
   EmptyState,
   ListRow,
   QueryView,
+  ShowMore,
   Text,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
@@ -61,14 +61,7 @@ export function DonorResults({
                   onPress={() => onPick(donor)}
                 />
               ))}
-            {query.hasNextPage && (
-              <Button
-                variant="link"
-                label="Show more"
-                busy={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
+            <ShowMore query={query} />
           </Column>
         ) : (
           <EmptyState

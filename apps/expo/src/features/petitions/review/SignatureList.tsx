@@ -15,7 +15,6 @@ import type {
 } from "@field/validators/petitions";
 
 import {
-  Button,
   Chip,
   ChipRow,
   Column,
@@ -23,6 +22,7 @@ import {
   ListRow,
   QueryView,
   Section,
+  ShowMore,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { formatCount } from "~/lib/format";
@@ -108,14 +108,7 @@ export function SignatureList({
           );
         }}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label="Show more"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} variant="secondary" />
       {opened && (
         <SignatureSheet
           signature={opened}

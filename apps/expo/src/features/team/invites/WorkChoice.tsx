@@ -1,4 +1,4 @@
-// What a newcomer finds on Home: every phone bank, or the assignments ticked here.
+// What a newcomer finds on Home: every phone bank, or the assignments checked here.
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 
@@ -21,7 +21,7 @@ const MODES = [
 
 const KIND_HINTS: Record<WorkKind, string> = {
   phone: "Phone bank",
-  canvass: "Turf. Each newcomer gets one of those ticked.",
+  canvass: "Turf. Each newcomer gets one of those checked.",
   petition: "Petition",
 };
 

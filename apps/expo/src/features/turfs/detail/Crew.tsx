@@ -31,7 +31,7 @@ export function Crew({ turf }: { turf: TurfPacket }): ReactElement {
       <Card>
         {assignees.length === 0 ? (
           <Text variant="small" tone="muted">
-            Nobody yet. Assign members here, or tick this turf on an invite in
+            Nobody yet. Assign members here, or choose this turf on an invite in
             Team: each newcomer gets one turf of its pool.
           </Text>
         ) : (

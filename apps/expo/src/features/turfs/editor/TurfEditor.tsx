@@ -69,7 +69,7 @@ export function TurfEditor({
           {corners && count.votersInTurfs > 0 ? (
             <Text variant="small" tone="caution">
               {counted(count.votersInTurfs, "voter is", "voters are")} in
-              another turf already (grey dots).
+              another turf already (gray dots).
             </Text>
           ) : (
             <CoverageNote {...coverage} />
