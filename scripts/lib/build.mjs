@@ -11,7 +11,12 @@ const sharedWithApp = [
 const parts = {
   server: {
     label: "the server",
-    inputs: ["pnpm-lock.yaml", "packages", "apps/nextjs"],
+    inputs: [
+      "pnpm-lock.yaml",
+      "packages",
+      "apps/nextjs/src/server",
+      "apps/nextjs/build-server.mjs",
+    ],
     output: "apps/nextjs/dist/server/main.mjs",
     folder: "apps/nextjs",
     args: ["build-server.mjs"],

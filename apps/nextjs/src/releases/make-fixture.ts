@@ -1,0 +1,36 @@
+// Run once for each release: keeps a data folder and a backup that every later release must open.
+import { execFileSync } from "node:child_process";
+import { mkdirSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+import { callerFor, newUser } from "@field/api/testing";
+
+import { runCommand, seedInstallation } from "../testing";
+import { storedFacts } from "./stored-facts";
+
+const folder = fileURLToPath(
+  new URL(`../../releases/${process.argv[2]}`, import.meta.url),
+);
+// Fails if it exists: a released fixture is never made again.
+mkdirSync(folder);
+
+const { seeded, environment, remove } = await seedInstallation(
+  "embedded",
+  async (server) => {
+    const { token } = await newUser(server);
+    const admin = callerFor(server, token);
+    await admin.ok("POST", "/sample");
+    return { token, facts: await storedFacts(admin) };
+  },
+);
+runCommand(["backup", path.join(folder, "backup.gz")], environment);
+execFileSync("tar", [
+  "-cJf",
+  path.join(folder, "data-folder.tar.xz"),
+  "-C",
+  environment.DATA_DIR!,
+  "database",
+]);
+writeFileSync(path.join(folder, "stored.json"), JSON.stringify(seeded));
+await remove();

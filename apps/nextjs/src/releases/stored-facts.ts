@@ -1,0 +1,38 @@
+import type { Caller } from "@field/api/testing";
+
+/** What a campaign stored, as the fixed routes show it. Nothing here changes with the date. */
+export async function storedFacts(
+  admin: Caller,
+): Promise<Record<string, unknown>> {
+  const get = (path: string): Promise<unknown> => admin.ok("GET", path);
+  const { assignments } = await admin.trpc.assignments.open.query();
+  const phoneBank = assignments.find(({ kind }) => kind === "phone");
+  const { voters } = await admin.trpc.voters.search.query({
+    filters: {},
+    limit: 3,
+  });
+  return {
+    voterCount: await admin.ok("POST", "/voters/count", { filters: {} }),
+    voters: voters.map(({ id, firstName, lastName, dob, address, phone }) => ({
+      id,
+      firstName,
+      lastName,
+      dob,
+      address,
+      phone,
+    })),
+    lists: (await admin.trpc.lists.list.query()).lists.map(
+      ({ id, name, count }) => ({ id, name, count }),
+    ),
+    assignments: await get("/assignments"),
+    report: await get(`/phone-assignments/${phoneBank?.id}/report`),
+    donors: (
+      await admin.ok<{ donors: { name: string; totalGiven: string }[] }>(
+        "GET",
+        "/donors",
+      )
+    ).donors
+      .slice(0, 3)
+      .map(({ name, totalGiven }) => ({ name, totalGiven })),
+  };
+}
