@@ -9,6 +9,7 @@ export {
   mapLook,
   mapSettled,
   moveMap,
+  paintAt,
   screenPointOf,
   tapMap,
 } from "./map";

@@ -67,38 +67,61 @@ export async function mapLook(page: Page): Promise<MapLook> {
   });
 }
 
-/** Whether the selection's warm tint is painted at a coordinate. */
-export async function isHighlighted(page: Page, at: LngLat): Promise<boolean> {
-  const point = await screenPointOf(page, at);
-  const highlights = page
-    .getByTestId("map-highlights")
-    .filter({ visible: true });
-  return highlights.evaluate((canvas: HTMLCanvasElement, { x, y }) => {
-    const frame = canvas.getBoundingClientRect();
-    const ratio = canvas.width / frame.width;
-    const pixel = canvas
-      .getContext("2d")!
-      .getImageData((x - frame.x) * ratio, (y - frame.y) * ratio, 1, 1).data;
-    return pixel[0]! > pixel[2]! + 100;
-  }, point);
+/** The red, green, blue and opacity that a canvas over the map has at a coordinate. */
+export async function paintAt(
+  page: Page,
+  canvasId: "map-marks" | "map-highlights",
+  at: LngLat,
+  pixelsLeft = 0,
+): Promise<number[]> {
+  const { x, y } = await screenPointOf(page, at);
+  const overlay = page.getByTestId(canvasId).filter({ visible: true });
+  return overlay.evaluate(
+    (canvas: HTMLCanvasElement, { x, y }) => {
+      const frame = canvas.getBoundingClientRect();
+      const ratio = canvas.width / frame.width;
+      const pixel = canvas
+        .getContext("2d")!
+        .getImageData((x - frame.x) * ratio, (y - frame.y) * ratio, 1, 1);
+      return Array.from(pixel.data);
+    },
+    { x: x - pixelsLeft, y },
+  );
 }
 
-/** The properties of what a style layer has drawn in view: a pin's `id`, `color` and `symbol`, say. */
+/** Whether the selection's warm tint is painted at a coordinate. */
+export async function isHighlighted(page: Page, at: LngLat): Promise<boolean> {
+  const [red, , blue] = await paintAt(page, "map-highlights", at);
+  return red! > blue! + 100;
+}
+
+type Drawn = Record<string, unknown>;
+
+/** The properties of what is drawn in view: a pin's `id`, `color` and `symbol`, say. */
 export async function drawnOnMap(
   page: Page,
-  layer: "pins" | "area-fills" | "lines" | "streets",
-): Promise<Record<string, unknown>[]> {
+  kind: "pins" | "area-fills" | "lines" | "streets",
+): Promise<Drawn[]> {
   const drawn = await (
     await mapSettled(page)
-  ).evaluate(
-    (map, layer) =>
-      map
-        .queryRenderedFeatures({ layers: [layer] })
-        .map(({ id, properties }) => JSON.stringify({ id, ...properties })),
-    layer,
-  );
+  ).evaluate((map, kind) => {
+    // Lines, and pins that bear a symbol, are on a canvas over the map. The other pins are its dots.
+    const marks = map
+      .getContainer()
+      .parentElement!.querySelector<
+        HTMLElement & { painted: Partial<Record<string, Drawn[]>> }
+      >("[data-testid=map-marks]");
+    const features =
+      kind === "lines"
+        ? []
+        : map.queryRenderedFeatures({
+            layers: [kind === "pins" ? "dots" : kind],
+          });
+    return [
+      ...features.map(({ id, properties }) => ({ id, ...properties })),
+      ...(marks?.painted[kind] ?? []),
+    ].map((each) => JSON.stringify(each));
+  }, kind);
   // A shape is reported once for each tile that it crosses.
-  return [...new Set(drawn)].map(
-    (each) => JSON.parse(each) as Record<string, unknown>,
-  );
+  return [...new Set(drawn)].map((each) => JSON.parse(each) as Drawn);
 }

@@ -6,7 +6,8 @@ import { innerPointOf } from "@field/rules/inner-point";
 import type { MapTheme } from "@field/rules/map-themes";
 
 import { corner, typeface } from "~/styles";
-import { inkOn, pinRadius } from "../map-metrics";
+import { inkOn } from "../map-metrics";
+import { pinLook } from "../pin-look";
 import type { MapPin, MapScene } from "../types";
 import { IslandPolygon } from "./IslandPolygon";
 import { MapMarker } from "./MapMarker";
@@ -146,13 +147,18 @@ export function SceneOverlays({ scene, visible, theme, onPress }: Props) {
 }
 
 function PinFace({ pin, theme }: { pin: MapPin; theme: MapTheme }) {
-  const size = 2 * pinRadius(pin) + 4;
-  const borderColor = pin.active ? theme.text : theme.halo;
+  const { color, radius, ringColor } = pinLook(pin, theme);
+  const size = 2 * radius + 4;
   return (
     <View
       style={[
         styles.pin,
-        { width: size, height: size, backgroundColor: pin.color, borderColor },
+        {
+          width: size,
+          height: size,
+          backgroundColor: color,
+          borderColor: ringColor,
+        },
       ]}
     >
       <Text

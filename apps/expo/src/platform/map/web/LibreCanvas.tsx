@@ -7,8 +7,8 @@ import { space, typeface } from "~/styles";
 import { CAMERA_MS, FOLLOW_CAMERA } from "../map-metrics";
 import type { MapCanvasProps } from "../types";
 import { fitOptions } from "./fit-options";
-import { Highlights } from "./Highlights";
 import { MapMessage } from "./MapMessage";
+import { PaintedScene } from "./PaintedScene";
 import { useBaseMap } from "./use-base-map";
 import { useMapLibre } from "./use-maplibre";
 import { useScene } from "./use-scene";
@@ -23,7 +23,7 @@ export function LibreCanvas(props: MapCanvasProps) {
     props;
   const theme = MAP_THEMES[themeName];
   const container = useRef<HTMLDivElement>(null);
-  const { map, unsupported } = useMapLibre(container, props);
+  const { camera, map, unsupported } = useMapLibre(container, props);
   const credit = useBaseMap(map, themeName, view, props.keptStreets);
   useScene(map, props);
 
@@ -59,15 +59,8 @@ export function LibreCanvas(props: MapCanvasProps) {
         data-testid="map"
         style={{ position: "absolute", inset: 0, cursor, userSelect: "none" }}
       />
-      {map && (
-        <Highlights
-          map={map}
-          theme={theme}
-          selected={props.selected}
-          previewed={previewed}
-        />
-      )}
-      {map && user && <UserMarker map={map} {...user} />}
+      {camera && <PaintedScene map={camera} theme={theme} scene={props} />}
+      {camera && user && <UserMarker map={camera} {...user} />}
       {credit && (
         <Text
           style={[

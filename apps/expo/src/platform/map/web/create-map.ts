@@ -1,8 +1,7 @@
 import { Map as LibreMap, setWorkerUrl } from "maplibre-gl";
 
-import type { Bounds } from "@field/rules/bounds";
-
 import type { MapCanvasProps } from "../types";
+import { boundsInView } from "./camera";
 import { fitOptions } from "./fit-options";
 import { mapStyle } from "./map-style";
 import { startDragsLate } from "./start-drags-late";
@@ -40,7 +39,7 @@ export function createMap(
 
   map.on("moveend", () =>
     latest().onViewChange({
-      bounds: map.getBounds().toArray().flat() as Bounds,
+      bounds: boundsInView(map),
       zoom: map.getZoom(),
     }),
   );

@@ -7,14 +7,7 @@ import type {
 import { MAP_THEMES } from "@field/rules/map-themes";
 import type { MapThemeName } from "@field/validators/enums";
 
-const SOURCES = [
-  "streets",
-  "areas",
-  "labels",
-  "lines",
-  "draft",
-  "pins",
-] as const;
+const SOURCES = ["streets", "areas", "labels", "draft", "dots"] as const;
 export type SourceName = (typeof SOURCES)[number];
 
 function byZoom(...stops: number[]): ExpressionSpecification {
@@ -29,13 +22,7 @@ function byRank(major: number, minor: number): ExpressionSpecification {
 export function mapStyle(name: MapThemeName): StyleSpecification {
   const theme = MAP_THEMES[name];
   const font = ["Albert Sans SemiBold", "Albert Sans"];
-  const round = { "line-join": "round", "line-cap": "round" } as const;
   const halo = { "text-halo-color": theme.halo, "text-halo-width": 1.4 };
-  const line = (
-    id: string,
-    source: SourceName,
-    paint: Extract<LayerSpecification, { type: "line" }>["paint"],
-  ): LayerSpecification => ({ id, source, type: "line", layout: round, paint });
 
   const layers: LayerSpecification[] = [
     {
@@ -89,11 +76,6 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
         "line-width": byZoom(9, 0.5, 14, 1.4),
       },
     },
-    line("lines", "lines", {
-      "line-color": ["coalesce", ["get", "color"], theme.route],
-      "line-width": 3,
-      "line-dasharray": [0.1, 2],
-    }),
     {
       id: "draft-fill",
       source: "draft",
@@ -101,10 +83,13 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
       filter: ["==", ["geometry-type"], "Polygon"],
       paint: { "fill-color": theme.selected, "fill-opacity": 0.18 },
     },
-    line("draft-edge", "draft", {
-      "line-color": theme.selected,
-      "line-width": 2.5,
-    }),
+    {
+      id: "draft-edge",
+      source: "draft",
+      type: "line",
+      layout: { "line-join": "round", "line-cap": "round" },
+      paint: { "line-color": theme.selected, "line-width": 2.5 },
+    },
     {
       id: "street-names",
       source: "streets",
@@ -119,19 +104,14 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
       paint: { "text-color": theme.streetName, ...halo },
     },
     {
-      id: "pins",
-      source: "pins",
+      id: "dots",
+      source: "dots",
       type: "circle",
       paint: {
         "circle-radius": ["get", "radius"],
         "circle-color": ["get", "color"],
-        "circle-stroke-color": [
-          "case",
-          ["get", "active"],
-          theme.text,
-          theme.halo,
-        ],
-        "circle-stroke-width": ["case", ["get", "active"], 3, 1.5],
+        "circle-stroke-color": ["get", "ringColor"],
+        "circle-stroke-width": ["get", "ringWidth"],
       },
     },
     {
@@ -151,19 +131,6 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
         "text-padding": 4,
       },
       paint: { "text-color": theme.text, ...halo },
-    },
-    {
-      id: "pin-symbols",
-      source: "pins",
-      type: "symbol",
-      filter: ["has", "symbol"],
-      layout: {
-        "text-field": ["get", "symbol"],
-        "text-font": font,
-        "text-size": 12,
-        "text-padding": 0,
-      },
-      paint: { "text-color": ["get", "ink"] },
     },
     {
       id: "draft-corners",

@@ -6,6 +6,7 @@ import { boundsOf, boundsOverlap, polygonsOf } from "@field/rules/bounds";
 import type { MapTheme } from "@field/rules/map-themes";
 
 import type { MapScene } from "../types";
+import { boundsInView } from "./camera";
 
 /** Paths are kept in pixels at this zoom, from their own corner, because a canvas holds only 32-bit numbers. */
 const PATH_ZOOM = 12;
@@ -46,22 +47,16 @@ function outlineOf(shape: Shape): Outline {
 
 /** Veils what is outside the selection, and outlines the selected and previewed areas. A tilted map gets neither. */
 export function paintHighlights(
-  canvas: HTMLCanvasElement,
+  brush: CanvasRenderingContext2D,
   map: LibreMap,
   theme: MapTheme,
   { selected = [], previewed }: Pick<MapScene, "selected" | "previewed">,
 ): void {
-  const { width, height } = map.getCanvas();
-  if (canvas.width !== width || canvas.height !== height)
-    Object.assign(canvas, { width, height });
-  const brush = canvas.getContext("2d")!;
-  brush.resetTransform();
-  brush.clearRect(0, 0, width, height);
   if (map.getPitch() > 0) return;
 
   const ratio = map.getPixelRatio();
   const scale = 2 ** (map.getZoom() - PATH_ZOOM);
-  const view = map.getBounds().toArray().flat() as Bounds;
+  const view = boundsInView(map);
   const inView = selected
     .map(({ geometry }) => outlineOf(geometry))
     .filter(({ bounds }) => boundsOverlap(bounds, view));
@@ -95,7 +90,12 @@ export function paintHighlights(
 
   if (selected.length > 0) {
     Object.assign(brush, { fillStyle: theme.land, globalAlpha: OUTSIDE_VEIL });
-    brush.fillRect(0, 0, width, height);
+    brush.fillRect(
+      0,
+      0,
+      brush.canvas.width / ratio,
+      brush.canvas.height / ratio,
+    );
     brush.globalCompositeOperation = "destination-out";
     paint(inView, theme.land, 1);
     brush.globalCompositeOperation = "source-over";

@@ -3,10 +3,12 @@ import type { Feature, Geometry } from "geojson";
 import type { LngLat } from "@field/rules/bounds";
 import { boundsOf } from "@field/rules/bounds";
 import { innerPointOf } from "@field/rules/inner-point";
+import type { MapTheme } from "@field/rules/map-themes";
 
 import type { RouterOutputs } from "~/lib/api";
-import { inkOn, pinRadius } from "../map-metrics";
-import type { MapArea, MapLine, MapPin, MapScene } from "../types";
+import { pinLook } from "../pin-look";
+import type { MapArea, MapPin, MapScene } from "../types";
+import { pixelsPerDegree } from "./camera";
 
 type Looks = MapScene["areaLooks"];
 
@@ -31,10 +33,9 @@ export function labelFeatures(
   looks: Looks,
   zoom: number,
 ): Feature[] {
-  const pixelsPerDegree = (512 * 2 ** zoom) / 360;
   return areas.flatMap(({ id, label, geometry }) => {
     const [west, , east] = boundsOf(geometry);
-    const width = (east - west) * pixelsPerDegree;
+    const width = (east - west) * pixelsPerDegree(zoom);
     if (!label || width < PIXELS_NEEDED.label) return [];
     const caption = width >= PIXELS_NEEDED.caption && looks?.get(id)?.caption;
     return point(innerPointOf(geometry), {
@@ -44,21 +45,12 @@ export function labelFeatures(
   });
 }
 
-export function pinFeatures(pins: readonly MapPin[] = []): Feature[] {
-  return pins.map((pin) =>
-    point(pin.at, {
-      id: pin.id,
-      color: pin.color,
-      radius: pinRadius(pin),
-      active: pin.active ?? false,
-      ...(pin.symbol && { symbol: pin.symbol, ink: inkOn(pin.color) }),
-    }),
-  );
-}
-
-export function lineFeatures(lines: readonly MapLine[] = []): Feature[] {
-  return lines.map(({ path, ...properties }) =>
-    feature({ type: "LineString", coordinates: path }, properties),
+export function dotFeatures(
+  theme: MapTheme,
+  dots: readonly MapPin[] = [],
+): Feature[] {
+  return dots.map((dot) =>
+    point(dot.at, { id: dot.id, ...pinLook(dot, theme) }),
   );
 }
 

@@ -6,6 +6,8 @@ import type { MapCanvasProps } from "../types";
 import { createMap } from "./create-map";
 
 interface MapLibreState {
+  /** The map from its first moment: it can place a coordinate on screen long before it draws. */
+  camera?: LibreMap;
   /** Set once the style has loaded and sources can be filled. */
   map?: LibreMap;
   unsupported?: boolean;
@@ -25,10 +27,11 @@ export function useMapLibre(
     const element = container.current!;
     try {
       const map = createMap(element, () => latest.current);
+      setState({ camera: map });
       map.on("load", () => {
         // Browser tests project coordinates and wait for drawing through this.
         Object.assign(element, { map });
-        setState({ map });
+        setState({ camera: map, map });
       });
       return () => map.remove();
     } catch {

@@ -1,15 +1,16 @@
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import type { Feature } from "geojson";
 import type { GeoJSONSource, Map as LibreMap } from "maplibre-gl";
+
+import { MAP_THEMES } from "@field/rules/map-themes";
 
 import type { MapCanvasProps } from "../types";
 import type { SourceName } from "./map-style";
 import {
   areaFeatures,
+  dotFeatures,
   draftFeatures,
   labelFeatures,
-  lineFeatures,
-  pinFeatures,
 } from "./scene-features";
 
 export function fillSource(
@@ -27,8 +28,13 @@ export function useScene(
   map: LibreMap | undefined,
   scene: MapCanvasProps,
 ): void {
-  const { areas, areaLooks, pins, lines, draft, view } = scene;
+  const { areas, areaLooks, pins, draft, view, themeName } = scene;
   const labelZoom = Math.ceil((view?.zoom ?? 0) * 4) / 4;
+  // Plain dots come by the ten thousand, which takes WebGL. Without any, a change of pins leaves MapLibre alone.
+  const dots = useMemo(() => {
+    const plain = pins?.filter((pin) => !pin.symbol);
+    return plain?.length ? plain : undefined;
+  }, [pins]);
 
   useEffect(() => fillSource(map, "areas", areaFeatures(areas)), [map, areas]);
   useEffect(() => {
@@ -43,7 +49,9 @@ export function useScene(
     () => fillSource(map, "labels", labelFeatures(areas, areaLooks, labelZoom)),
     [map, areas, areaLooks, labelZoom],
   );
-  useEffect(() => fillSource(map, "pins", pinFeatures(pins)), [map, pins]);
-  useEffect(() => fillSource(map, "lines", lineFeatures(lines)), [map, lines]);
+  useEffect(
+    () => fillSource(map, "dots", dotFeatures(MAP_THEMES[themeName], dots)),
+    [map, themeName, dots],
+  );
   useEffect(() => fillSource(map, "draft", draftFeatures(draft)), [map, draft]);
 }
