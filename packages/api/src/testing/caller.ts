@@ -80,7 +80,11 @@ export function callerFor(
     },
     upload: (path, file, fields = {}) => {
       const form = new FormData();
-      form.set("file", new Blob([file.content]), file.name);
+      const { content, name: fileName } = file;
+      // The browser's types refuse bytes that might be in shared memory; a copy never is.
+      const part =
+        content instanceof Uint8Array ? new Uint8Array(content) : content;
+      form.set("file", new Blob([part]), fileName);
       for (const [name, value] of Object.entries(fields)) form.set(name, value);
       return request("POST", path, form);
     },
