@@ -225,7 +225,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
     await press(admin, "Invite volunteers");
     inviteCode = await admin.getByTestId("invite-code").innerText();
     await picture(admin, "4-invite");
-    await admin.keyboard.press("Escape");
+    await press(admin, "Close");
   });
 
   const callable = listed.filter(({ phone }) => phone);
