@@ -21,6 +21,8 @@ await build({
   splitting: true,
   platform: "node",
   target: "node20",
+  // Otherwise each `\p{L}` pattern becomes a `new RegExp`, built again at every use.
+  supported: { "regexp-unicode-property-escapes": true },
   format: "esm",
   external: [...Object.keys(dependencies), "pg-native"],
   // Bundled CommonJS libraries still call require.

@@ -7,7 +7,7 @@ export async function advanceCounter(
   name: typeof counter.$inferSelect.name,
   step = 1,
 ): Promise<number> {
-  const [row] = await scope.sql<{ value: number }>(
+  const [row] = await scope.prepared<{ value: number }>(
     `insert into counter (campaign_id, name, value) values ($1, $2, $3)
      on conflict (campaign_id, name) do update set value = counter.value + excluded.value returning value`,
     [scope.campaignId, name, step],

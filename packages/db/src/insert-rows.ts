@@ -6,7 +6,7 @@ import type { Queries } from "./queries";
 
 const ROWS_PER_STATEMENT = 2_000;
 
-interface OnConflict {
+interface ConflictKey {
   /** The columns of the one unique key to check, which is quicker than checking all. */
   key: string[];
   replace?: boolean;
@@ -14,13 +14,14 @@ interface OnConflict {
 
 /**
  * Bulk insert, several times faster than Drizzle's `values`. Rows that already exist are skipped, unless replaced.
+ * "fail" is quickest, for rows that are known to be new.
  * A column that no row names takes its default; one that some row names is null in the others.
  */
 export async function insertRows<Table extends PgTable>(
   queries: Queries,
   table: Table,
   rows: Table["$inferInsert"][],
-  onConflict?: OnConflict,
+  onConflict?: ConflictKey | "fail",
 ): Promise<void> {
   const given = rows as Record<string, unknown>[];
   const columns = Object.entries<PgColumn>(getTableColumns(table))
@@ -31,12 +32,8 @@ export async function insertRows<Table extends PgTable>(
       name: `"${toSnakeCase(key)}"`,
     }));
   const names = columns.map(({ name }) => name).join(", ");
-  const replacements = columns
-    .filter(({ key }) => !onConflict?.key.includes(key))
-    .map(({ name }) => `${name} = excluded.${name}`);
-  const conflict = `
-    on conflict ${onConflict ? `(${onConflict.key.map(toSnakeCase).join(", ")})` : ""}
-    do ${onConflict?.replace ? `update set ${replacements.join(", ")}` : "nothing"}`;
+  const conflict =
+    onConflict === "fail" ? "" : conflictClause(columns, onConflict);
 
   for (let start = 0; start < given.length; start += ROWS_PER_STATEMENT) {
     const batch = given.slice(start, start + ROWS_PER_STATEMENT);
@@ -55,6 +52,18 @@ export async function insertRows<Table extends PgTable>(
       sources.map(({ parameter }) => parameter),
     );
   }
+}
+
+function conflictClause(
+  columns: { key: string; name: string }[],
+  onConflict?: ConflictKey,
+): string {
+  const replacements = columns
+    .filter(({ key }) => !onConflict?.key.includes(key))
+    .map(({ name }) => `${name} = excluded.${name}`);
+  return `
+    on conflict ${onConflict ? `(${onConflict.key.map(toSnakeCase).join(", ")})` : ""}
+    do ${onConflict?.replace ? `update set ${replacements.join(", ")}` : "nothing"}`;
 }
 
 /** A column's values travel as one array, or as one value where they are all the same. */

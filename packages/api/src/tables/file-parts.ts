@@ -38,7 +38,7 @@ const OTHER_KINDS: [signature: string, advice: string][] = [
     "This is a picture, not a table. Choose a CSV, .xlsx or zip file.",
   ],
 ];
-const PIECE_BYTES = 32 * 1024;
+const PIECE_BYTES = 8 * 1024;
 const TABLE_NAME =
   /^(?!__MACOSX)(.*\/)?[^./][^/]*\.(csv|tsv|tab|txt|psv|dat|xls|xlsx)$/i;
 

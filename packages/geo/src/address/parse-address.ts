@@ -16,13 +16,18 @@ export interface ParsedAddress {
 const HOUSE_NUMBER =
   /^((?:[NSEW]\d+ ?)?[A-Z]{0,2}\d+(?:-\d+)?)(?:-?([A-Z])\b| ([A-DF-MO-RT-VX-Z])(?= \S+ \S))?(?:[ -](\d\/\d))?(?:[ ,]+|$)/;
 
+const ODD_SPACING = /\s{2,}|[^\S ]/g;
+
+const beforeComma = (text: string): string =>
+  text.includes(",") ? text.slice(0, text.indexOf(",")) : text;
+
 /** Splits the street line of an address. Anything after a comma that is not a unit is dropped. */
 export function parseAddress(address: string): ParsedAddress {
-  const { line, unit } = splitUnit(address.replace(/\s+/g, " "));
+  const { line, unit } = splitUnit(address.replace(ODD_SPACING, " "));
   const text = line.toUpperCase().replace(/ ?½/, " 1/2");
   const [matched = "", digits, joined, spaced, fraction] =
     HOUSE_NUMBER.exec(text) ?? [];
-  let street = text.slice(matched.length).split(",")[0]!;
+  let street = beforeComma(text.slice(matched.length));
   let letter = joined ?? spaced ?? "";
   // In "12 K St NW" the letter is the street's name.
   if (spaced && STREET_TYPES.has(standardWord(street.split(/\W/)[0]!))) {
@@ -39,7 +44,7 @@ export function parseAddress(address: string): ParsedAddress {
     street: normalizeStreet(street),
     streetWithInitial:
       spaced && letter ? normalizeStreet(`${letter} ${street}`) : undefined,
-    unit: normalizeUnit(unit?.split(",")[0]),
+    unit: normalizeUnit(unit && beforeComma(unit)),
   };
 }
 

@@ -13,15 +13,15 @@ export const readFlag = (cell: string): boolean | null =>
 
 /** For numbers too small to have thousands, so that a comma can only be a decimal point. */
 export function readNumber(cell: string): number | null {
-  if (cell && Number.isFinite(+cell)) return +cell;
-  const value = cell
-    ? Number(
-        cell
-          .replace(",", ".")
-          .replace(/^\((.+)\)$|^(.+)-$/, "-$1$2")
-          .replace(/ ?[%°]$/, ""),
-      )
-    : NaN;
+  if (!cell) return null;
+  const plain = Number(cell);
+  if (Number.isFinite(plain)) return plain;
+  const value = Number(
+    cell
+      .replace(",", ".")
+      .replace(/^\((.+)\)$|^(.+)-$/, "-$1$2")
+      .replace(/ ?[%°]$/, ""),
+  );
   return Number.isFinite(value) ? value : null;
 }
 

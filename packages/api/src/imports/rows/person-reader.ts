@@ -73,6 +73,7 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
       lat: readNumber(cell("lat")) ?? NaN,
       lng: readNumber(cell("lng")) ?? NaN,
     };
+    const isInUs = couldBeInUs(point);
     const birth = birthOn(cell("dob")) ?? birthFromAge(cell("age"), thisYear);
     const phoneCells = plan.cellsOf(row, "phone");
     const phones = readPhones(phoneCells);
@@ -95,7 +96,7 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
     if (!birth && (cell("dob") || cell("age"))) faults.push("unusableBirth");
     if (supportScore === null && cell("supportScore"))
       faults.push("unusableScore");
-    if (!couldBeInUs(point) && (cell("lat") || cell("lng")))
+    if (!isInUs && (cell("lat") || cell("lng")))
       faults.push("unusableCoordinates");
 
     return {
@@ -122,7 +123,7 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
       birth,
       home,
       address,
-      point: couldBeInUs(point) ? point : null,
+      point: isInUs ? point : null,
       phones,
       alreadyVoted: everyoneVoted ? true : readFlag(cell("alreadyVoted")),
       hasBlankHistory: !!marksOf && !isHistory && marks.length === 0,

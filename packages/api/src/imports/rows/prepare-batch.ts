@@ -1,3 +1,5 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+
 import type { GeocodeFailure } from "@field/geo/geocode";
 import { zipPoint } from "@field/geo/zip-point";
 
@@ -30,6 +32,9 @@ export interface PreparedBatch {
   filteredOut: number;
 }
 
+/** The transaction of the batch before waits for us between its statements, so reading pauses this often. */
+const ROWS_AT_A_STRETCH = 50;
+
 export function batchPreparer(
   plan: RowPlan,
   streetsFor: StreetBook,
@@ -44,6 +49,7 @@ export function batchPreparer(
   return async (rows) => {
     const batch: PreparedBatch = { people: [], broken: [], filteredOut: 0 };
     for (const source of rows) {
+      if (source.position % ROWS_AT_A_STRETCH === 0) await letOthersRun();
       const isKept = passes(source.cells);
       if (!isKept) batch.filteredOut++;
       if (!isKept && !readLeftOut(plan, source.cells)) continue;

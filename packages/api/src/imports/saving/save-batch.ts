@@ -38,13 +38,18 @@ export async function saveBatch(
   }));
 
   const voters = [...settled.added, ...settled.changed];
-  const writing = insertRows(scope, voter, voters, {
-    key: ["campaignId", "id"],
-    replace: true,
-  });
+  const writing = insertRows(
+    scope,
+    voter,
+    voters,
+    settled.changed.length > 0
+      ? { key: ["campaignId", "id"], replace: true }
+      : "fail",
+  );
   onWriting?.();
   await writing;
-  await reserveOrdinals(scope, settled.added.length);
+  if (settled.added.length > 0)
+    await reserveOrdinals(scope, settled.added.length);
   scope.touchVoters(voters.map((one) => one.ordinal));
   await followVoters(
     scope,

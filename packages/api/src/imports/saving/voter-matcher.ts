@@ -28,8 +28,10 @@ const lookUpBy = (column: string, type: string): string => `
 
 const BY_ID = lookUpBy("external_id", "text");
 const BY_MATCH_KEY = lookUpBy("match_key", "uuid");
-const ANY_WITHOUT_ID =
-  "select 1 from voter where campaign_id = $1 and external_id is null order by external_id limit 1";
+/** Only those with a match key can be found. A plain `is not null` could make the planner walk that whole index. */
+const ANY_WITHOUT_ID = `
+  select 1 from voter where campaign_id = $1 and external_id is null and num_nonnulls(match_key) <> 0
+  order by external_id limit 1`;
 
 /** Locks the voters that a batch's people may be. They match by id, and without one by name, birth and address. */
 export async function lockMatches(
