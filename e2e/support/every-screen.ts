@@ -42,12 +42,14 @@ export function everyScreen(
 /** Waits until the screen is there and nothing on it is still loading. */
 export async function contentShown(page: Page): Promise<void> {
   await page.waitForFunction(() => {
-    const shows = (selector: string): boolean =>
+    const [hasScreen, isLoading] = [
+      "main, [role=main]",
+      "[role=status] [role=progressbar]",
+    ].map((selector) =>
       Array.from(document.querySelectorAll(selector)).some((element) =>
         element.checkVisibility(),
-      );
-    return (
-      shows("main, [role=main]") && !shows("[role=status] [role=progressbar]")
+      ),
     );
+    return hasScreen && !isLoading;
   });
 }
