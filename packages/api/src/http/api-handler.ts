@@ -28,7 +28,9 @@ const TRPC_PREFIX = "/api/trpc/";
 const MAX_CALLS_PER_BATCH = 50;
 
 // Smaller replies fit the first round trip anyway, so compressing them only costs time.
-const compress = promisify(compression({ threshold: 8_000 }) as Middleware);
+const compress = promisify(
+  compression({ threshold: 8_000, level: 3 }) as Middleware,
+);
 
 const restOnly = (): never => {
   throw refuse(

@@ -12,8 +12,24 @@ import { readBody } from "./read-body";
 
 export const restRouter = toORPCRouter(fieldRouter);
 
+/** Keeps oRPC from copying a whole reply before `JSON.stringify` reads it again. */
+class Verbatim {
+  constructor(private readonly value: unknown) {}
+
+  toJSON(): unknown {
+    return this.value;
+  }
+}
+
 const handler = new StandardOpenAPIHandler<RequestContext>(restRouter, {
   plugins: [new ZodCoercionPlugin()],
+  customJsonSerializers: [
+    {
+      condition: (value) =>
+        value instanceof Object && value.constructor === Object,
+      serialize: (value) => new Verbatim(value),
+    },
+  ],
   customErrorResponseBodyEncoder: ({ code, message }) => ({
     code: String(code),
     message,

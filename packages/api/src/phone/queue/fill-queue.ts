@@ -39,8 +39,19 @@ export async function fillQueue(
   assignmentId: string,
   voterOrdinals: number[],
 ): Promise<void> {
-  await inSlices(transact, voterOrdinals, (scope, slice) =>
-    scope.prepared(ADD_AS_UNTOUCHED, [scope.campaignId, assignmentId, slice]),
+  const middle = Math.ceil(voterOrdinals.length / 2);
+  await Promise.all(
+    [voterOrdinals.slice(0, middle), voterOrdinals.slice(middle)].map((half) =>
+      inSlices(transact, half, async (scope, slice) => {
+        // The commit that opens the assignment takes these to disk with it.
+        await scope.sql("set local synchronous_commit = off");
+        await scope.prepared(ADD_AS_UNTOUCHED, [
+          scope.campaignId,
+          assignmentId,
+          slice,
+        ]);
+      }),
+    ),
   );
   const [touched] = await transact(
     (scope) =>

@@ -24,15 +24,8 @@ export function setBit(set: Bitset, ordinal: number, on: boolean): void {
 }
 
 export function both(a: Bitset, b: Bitset): Bitset {
-  return allOf([a, b]);
-}
-
-export function allOf([first, ...others]: [Bitset, ...Bitset[]]): Bitset {
-  if (others.length === 0) return first;
-  const result = first.slice();
-  for (const other of others) {
-    for (let at = 0; at < result.length; at++) result[at]! &= other[at]!;
-  }
+  const result = new Int32Array(a.length);
+  for (let at = 0; at < a.length; at++) result[at] = a[at]! & b[at]!;
   return result;
 }
 
@@ -48,14 +41,35 @@ export function without(a: Bitset, b: Bitset): Bitset {
   return result;
 }
 
+function bitsIn(word: number): number {
+  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** Adds four words at a time, column by column, and counts only the carries (Harley-Seal). */
 export function countBoth(a: Bitset, b: Bitset): number {
-  let count = 0;
-  for (let at = 0; at < a.length; at++) {
-    let word = a[at]! & b[at]!;
-    word = (word - ((word >>> 1) & 0x55555555)) | 0;
-    word = (word & 0x33333333) + ((word >>> 2) & 0x33333333);
-    count += Math.imul((word + (word >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+  const whole = a.length & ~3;
+  let ones = 0;
+  let twos = 0;
+  let fours = 0;
+  for (let at = 0; at < whole; at += 4) {
+    const w = a[at]! & b[at]!;
+    const x = a[at + 1]! & b[at + 1]!;
+    const y = a[at + 2]! & b[at + 2]!;
+    const z = a[at + 3]! & b[at + 3]!;
+    const firstCarry = (ones & w) | ((ones ^ w) & x);
+    ones ^= w ^ x;
+    const secondCarry = (ones & y) | ((ones ^ y) & z);
+    ones ^= y ^ z;
+    fours =
+      (fours +
+        bitsIn((twos & firstCarry) | ((twos ^ firstCarry) & secondCarry))) |
+      0;
+    twos ^= firstCarry ^ secondCarry;
   }
+  let count = 4 * fours + 2 * bitsIn(twos) + bitsIn(ones);
+  for (let at = whole; at < a.length; at++) count += bitsIn(a[at]! & b[at]!);
   return count;
 }
 

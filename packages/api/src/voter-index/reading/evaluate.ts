@@ -1,7 +1,7 @@
 import type { Filters } from "@field/validators/filters";
 
 import type { Bitset } from "../columns/bitset";
-import { allOf, bitsetOf, both, countBits } from "../columns/bitset";
+import { bitsetOf, both, countBits } from "../columns/bitset";
 import type { VoterIndex } from "../voter-index";
 import type { ConditionName } from "./conditions";
 import { conditionsOf } from "./conditions";
@@ -29,20 +29,28 @@ export function evaluate(
     ? both(active, bitsetOf(among, index.capacity))
     : active;
   const conditions = conditionsOf(index, filters, now);
-  const allBut = (lifted?: ConditionName): Bitset =>
-    allOf([
-      everyone,
-      ...[...conditions].flatMap(([name, set]) =>
-        name === lifted ? [] : [set],
-      ),
-    ]);
-  const matching = allBut();
+  const [names, sets] = [[...conditions.keys()], [...conditions.values()]];
+  // Running intersections from each end, so that lifting any one filter is a single step.
+  const before = [everyone];
+  for (const set of sets) before.push(both(before.at(-1)!, set));
+  const matching = before.at(-1)!;
+  const tails: Bitset[] = [];
+  const from = (at: number): Bitset =>
+    (tails[at] ??=
+      at === sets.length - 1 ? sets[at]! : both(sets[at]!, from(at + 1)));
+  const lifting = (name: ConditionName): Bitset => {
+    const at = names.indexOf(name);
+    if (at < 0) return matching;
+    return at === sets.length - 1
+      ? before[at]!
+      : both(before[at]!, from(at + 1));
+  };
   return {
     index,
     filters,
     now,
     matching,
     count: countBits(matching),
-    lifting: (name) => (conditions.has(name) ? allBut(name) : matching),
+    lifting,
   };
 }

@@ -1,6 +1,6 @@
 import type { OptionCount, VoterSummary } from "@field/validators/voters";
 
-import { without } from "../columns/bitset";
+import { both, without } from "../columns/bitset";
 import {
   countBands,
   countOptions,
@@ -36,10 +36,10 @@ export function summarize(
   return {
     count,
     doors: voters.door.countDistinct(toReach),
-    callableNumbers: voters.phone.countDistinct(toReach, [
-      index.doNotCall,
-      ...contacts.disconnected.values(),
-    ]),
+    callableNumbers: voters.phone.countDistinct(
+      both(toReach, voters.hasPhone.bits),
+      [index.doNotCall, ...contacts.disconnected.values()],
+    ),
     // A chip that filters nothing has already counted its chart.
     charts: {
       parties: withUnknown(
