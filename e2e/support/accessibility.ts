@@ -3,6 +3,11 @@ import axe from "axe-core";
 
 /** What axe finds wrong with the page as it stands, a line for each element. Expect an empty list. */
 export async function accessibilityFaults(page: Page): Promise<string[]> {
+  // A sheet gets its dialog role only once it has faded in.
+  await page.waitForFunction(() => {
+    const top = Array.from(document.querySelectorAll("[aria-modal]")).at(-1);
+    return !top || top.hasAttribute("role");
+  });
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>("axe.run()");
   return violations.flatMap(({ id, nodes }) =>
