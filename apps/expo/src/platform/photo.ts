@@ -4,7 +4,7 @@ import type { PickedFile } from "./files";
 import { fileAt } from "./files";
 
 /** A square photo from the library, or `null` if the user cancels. */
-export async function pickPhoto(): Promise<PickedFile | null> {
+export async function chooseAvatarPhoto(): Promise<PickedFile | null> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: "images",
     allowsEditing: true,

@@ -4,7 +4,7 @@ import { pickFile } from "./files";
 const SIZE = 320;
 
 /** Cropped square and shrunk, which also drops the place where it was taken. */
-export async function pickPhoto(): Promise<PickedFile | null> {
+export async function chooseAvatarPhoto(): Promise<PickedFile | null> {
   const file = await pickFile(["image/*"]);
   if (!file) return null;
   const image = await createImageBitmap(file.part).catch(() => {

@@ -6,7 +6,7 @@ import { transactIn } from "../services";
 import { findCode } from "./find-code";
 import { ensureOpen, loadInvite } from "./offered-invite";
 
-export interface Flyer {
+export interface FlyerWords {
   campaignName: string;
   code: string;
   url: string;
@@ -17,7 +17,7 @@ export interface Flyer {
 export async function readFlyer(
   context: RequestContext,
   entered: { code: string; key: string },
-): Promise<Flyer> {
+): Promise<FlyerWords> {
   const { services } = context;
   if (!isKeyOf(services, entered.code, entered.key))
     throw refuse(

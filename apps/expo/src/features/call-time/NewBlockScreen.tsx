@@ -11,10 +11,10 @@ import {
   Button,
   Column,
   Field,
+  PillSwitch,
   Row,
   Screen,
   Section,
-  Segmented,
   Select,
 } from "~/components/ui";
 import { optionsOf } from "~/features/donors/options-of";
@@ -82,7 +82,7 @@ export function NewBlockScreen(): ReactElement {
       }
     >
       <Section label="Prospects">
-        <Segmented
+        <PillSwitch
           label="Prospects come from"
           options={SOURCES}
           value={source}

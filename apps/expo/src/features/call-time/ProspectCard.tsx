@@ -10,9 +10,9 @@ import {
   Button,
   Card,
   Field,
+  PillSwitch,
   QueryView,
   Section,
-  Segmented,
   Text,
   toast,
 } from "~/components/ui";
@@ -70,7 +70,7 @@ export function ProspectCard({
         )}
       </Card>
       <Section label="Result">
-        <Segmented
+        <PillSwitch
           label="Result"
           options={OUTCOMES}
           value={result.outcome}

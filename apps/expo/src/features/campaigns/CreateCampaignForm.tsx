@@ -10,7 +10,7 @@ import {
   Button,
   Field,
   FieldFrame,
-  Segmented,
+  PillSwitch,
   Select,
 } from "~/components/ui";
 import { errorMessage, rest } from "~/lib/api";
@@ -55,7 +55,7 @@ export function CreateCampaignForm(): ReactElement {
         onChangeText={setName}
       />
       <FieldFrame label="Office level">
-        <Segmented
+        <PillSwitch
           label="Office level"
           options={LEVELS}
           value={level}

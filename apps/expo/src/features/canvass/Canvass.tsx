@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { TurfPacket } from "@field/validators/turfs";
 
-import { Banner, Column, Screen, Segmented, useIsWide } from "~/components/ui";
+import { Banner, Column, PillSwitch, Screen, useIsWide } from "~/components/ui";
 import { ContactProgress } from "~/features/contacts";
 import { palette, space } from "~/styles";
 import { CanvassMap } from "./CanvassMap";
@@ -52,7 +52,7 @@ export function Canvass({
         total={walk.progress.voters}
         color={palette.doors}
       />
-      <Segmented
+      <PillSwitch
         label="View"
         options={VIEWS.filter(({ value }) => !isWide || value !== "list")}
         value={view}

@@ -11,8 +11,8 @@ import {
   Button,
   Column,
   EmptyState,
+  PillSwitch,
   Screen,
-  Segmented,
   Sheet,
   TwoPane,
   useIsWide,
@@ -68,7 +68,7 @@ export function ConversationsScreen(): ReactElement {
   ) : null;
   const feed = (
     <Column>
-      <Segmented
+      <PillSwitch
         label="Follow-up"
         value={status}
         onChange={setStatus}

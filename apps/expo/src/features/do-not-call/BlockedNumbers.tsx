@@ -25,7 +25,7 @@ import {
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { formatDate } from "~/lib/format";
-import { useDebounced } from "~/lib/use-debounced";
+import { useSettled } from "~/lib/use-settled";
 import { refreshBlocked } from "./refresh-blocked";
 
 const SOURCE_WORDS = {
@@ -47,7 +47,7 @@ function describe({
 
 export function BlockedNumbers(): ReactElement {
   const [typed, setTyped] = useState("");
-  const search = useDebounced(typed);
+  const search = useSettled(typed);
   const query = useInfiniteQuery(
     trpc.doNotCall.list.infiniteQueryOptions(
       { search },

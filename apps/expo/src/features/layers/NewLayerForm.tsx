@@ -15,8 +15,8 @@ import {
   Field,
   FieldFrame,
   ListRow,
+  PillSwitch,
   Screen,
-  Segmented,
 } from "~/components/ui";
 import { refetchVoters } from "~/features/voters";
 import { errorMessage } from "~/lib/api";
@@ -101,7 +101,7 @@ export function NewLayerForm({
         />
       </Card>
       <FieldFrame label="These are">
-        <Segmented
+        <PillSwitch
           label="These are"
           options={KINDS}
           value={kind}

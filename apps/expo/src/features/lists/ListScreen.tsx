@@ -9,9 +9,9 @@ import { counted } from "@field/rules/wording";
 import {
   Banner,
   Column,
+  PillSwitch,
   QueryView,
   Screen,
-  Segmented,
   useIsWide,
 } from "~/components/ui";
 import { VoterList } from "~/features/voters";
@@ -48,7 +48,7 @@ export function ListScreen(): ReactElement {
         {(list) => (
           <Column fill>
             {!isWide && (
-              <Segmented
+              <PillSwitch
                 label="Show"
                 options={TABS}
                 value={tab}

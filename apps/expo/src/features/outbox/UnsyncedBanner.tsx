@@ -6,7 +6,7 @@ import { router } from "expo-router";
 
 import { Icon, Text, Touchable } from "~/components/ui";
 import { deviceStore } from "~/lib/device-store";
-import { useDebounced } from "~/lib/use-debounced";
+import { useSettled } from "~/lib/use-settled";
 import { palette, space, tint, TOUCH_SIZE } from "~/styles";
 import { useSyncStatus } from "./hooks";
 import { syncNow } from "./sync";
@@ -17,7 +17,7 @@ const REFUSALS_SEEN = "refusals-seen";
 
 export function UnsyncedBanner(): ReactElement | null {
   const { pending, refused, isStalled } = useSyncStatus();
-  const isSlow = useDebounced(pending > 0, PATIENCE_MS);
+  const isSlow = useSettled(pending > 0, PATIENCE_MS);
   const isWaiting = pending > 0 && (isStalled || isSlow);
   // Refused captures stay listed in Profile, but are announced only until they have been looked at.
   const [refusalsSeen, setRefusalsSeen] = useState(

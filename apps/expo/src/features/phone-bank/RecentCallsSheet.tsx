@@ -7,7 +7,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { Banner, Loading, SearchField, Sheet, Text } from "~/components/ui";
 import { useCaptures } from "~/features/outbox";
 import { trpc } from "~/lib/api";
-import { useDebounced } from "~/lib/use-debounced";
+import { useSettled } from "~/lib/use-settled";
 import { space } from "~/styles";
 import { RecentCallRow } from "./RecentCallRow";
 import { correct, logRingBack } from "./session/reopen-call";
@@ -31,7 +31,7 @@ export function RecentCallsSheet({
   const [search, setSearch] = useState("");
   const older = useQuery(
     trpc.phone.recent.queryOptions(
-      { id: assignmentId, search: useDebounced(search) },
+      { id: assignmentId, search: useSettled(search) },
       { placeholderData: keepPreviousData, gcTime: 0 },
     ),
   );

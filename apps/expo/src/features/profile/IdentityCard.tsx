@@ -17,11 +17,11 @@ import { refreshAccount } from "~/lib/account";
 import { api } from "~/lib/api";
 import { useMember } from "~/lib/session";
 import { uploadFile } from "~/lib/upload-file";
-import { pickPhoto } from "~/platform/photo";
+import { chooseAvatarPhoto } from "~/platform/photo";
 import { useProfileChange } from "./use-profile-change";
 
 async function choosePhoto(): Promise<void> {
-  const photo = await pickPhoto();
+  const photo = await chooseAvatarPhoto();
   if (photo) await uploadFile("/me/photo", photo);
 }
 

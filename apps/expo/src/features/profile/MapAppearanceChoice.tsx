@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { MapAppearance } from "@field/validators/enums";
 
-import { Section, Segmented, Text } from "~/components/ui";
+import { PillSwitch, Section, Text } from "~/components/ui";
 import { api } from "~/lib/api";
 import { useMember } from "~/lib/session";
 import { useProfileChange } from "./use-profile-change";
@@ -20,7 +20,7 @@ export function MapAppearanceChoice(): ReactElement {
   );
   return (
     <Section label="Map appearance">
-      <Segmented
+      <PillSwitch
         label="Map appearance"
         options={OPTIONS}
         value={change.isPending ? change.variables : saved}

@@ -13,7 +13,7 @@ import {
   Text,
 } from "~/components/ui";
 import { errorMessage, trpc } from "~/lib/api";
-import { useDebounced } from "~/lib/use-debounced";
+import { useSettled } from "~/lib/use-settled";
 import { LongList } from "~/platform/long-list";
 import { BY_NAME, SortButton } from "./SortButton";
 import { VoterRow } from "./VoterRow";
@@ -29,7 +29,7 @@ const ROW_HEIGHT = 60;
 export function VoterList({ search, onOpen }: VoterListProps): ReactElement {
   const [typed, setTyped] = useState("");
   const [order, setOrder] = useState(BY_NAME);
-  const text = useDebounced(typed.trim());
+  const text = useSettled(typed.trim());
   const input = {
     ...search,
     text,

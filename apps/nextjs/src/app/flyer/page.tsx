@@ -3,8 +3,8 @@ import type { Metadata } from "next";
 
 import { Article } from "../Article";
 import { fetchFlyer } from "./fetch-flyer";
-import { Flyer } from "./Flyer";
-import { PrintButton } from "./PrintButton";
+import { InviteFlyer } from "./InviteFlyer";
+import { PrintFlyer } from "./PrintFlyer";
 
 export const metadata: Metadata = { title: "Volunteer flyer" };
 
@@ -31,9 +31,9 @@ export default async function FlyerPage({
           Anyone who sees this flyer can join and see the voters in its
           assignments. Post it only where you trust the room.
         </p>
-        <PrintButton />
+        <PrintFlyer />
       </div>
-      <Flyer {...flyer} />
+      <InviteFlyer {...flyer} />
     </main>
   );
 }

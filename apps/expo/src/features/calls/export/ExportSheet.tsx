@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 
 import { DownloadButton } from "~/components/DownloadButton";
-import { Segmented, Sheet, Text } from "~/components/ui";
+import { PillSwitch, Sheet, Text } from "~/components/ui";
 import { VanExport } from "./VanExport";
 
 const FORMATS = [
@@ -25,7 +25,7 @@ export function ExportSheet({
   const [format, setFormat] = useState("plain");
   return (
     <Sheet title="Export calls" subtitle={name} onClose={onClose}>
-      <Segmented
+      <PillSwitch
         label="Format"
         options={FORMATS}
         value={format}

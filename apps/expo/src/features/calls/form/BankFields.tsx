@@ -13,8 +13,8 @@ import {
   Column,
   Field,
   FieldFrame,
+  PillSwitch,
   QueryView,
-  Segmented,
   Select,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
@@ -110,7 +110,7 @@ export function BankFields({
         label="Who is called first"
         hint={hasScores === false ? undefined : order.rule}
       >
-        <Segmented
+        <PillSwitch
           label="Who is called first"
           options={ORDERS}
           value={draft.order}

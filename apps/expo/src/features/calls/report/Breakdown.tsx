@@ -6,9 +6,9 @@ import {
   Button,
   Card,
   DataTable,
+  PillSwitch,
   SearchField,
   Section,
-  Segmented,
   Text,
   useIsWide,
 } from "~/components/ui";
@@ -69,7 +69,7 @@ export function Breakdown({ report }: { report: Report }): ReactElement {
   return (
     <Section label="Breakdown">
       <Card>
-        <Segmented
+        <PillSwitch
           label="Break down by"
           options={views.map((option, value) => ({
             value,

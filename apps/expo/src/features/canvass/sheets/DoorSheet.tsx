@@ -11,8 +11,8 @@ import {
   Banner,
   Button,
   Column,
+  PillSwitch,
   Row,
-  Segmented,
   Sheet,
   Text,
 } from "~/components/ui";
@@ -79,7 +79,7 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
       }
     >
       {onSwitch && (
-        <Segmented
+        <PillSwitch
           label="Unit"
           options={stop.doors.map((each) => ({
             value: each.id,

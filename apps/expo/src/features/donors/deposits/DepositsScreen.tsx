@@ -5,9 +5,9 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 
 import {
   EmptyState,
+  PillSwitch,
   QueryView,
   Screen,
-  Segmented,
   ShowMore,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
@@ -43,7 +43,7 @@ export function DepositsScreen(): ReactElement {
       emphasis="deposits"
       subtitle="A deposit counts as a gift once you name its donor."
     >
-      <Segmented
+      <PillSwitch
         label="Deposits"
         options={VIEWS}
         value={view}

@@ -16,7 +16,7 @@ import {
   Text,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import { useDebounced } from "~/lib/use-debounced";
+import { useSettled } from "~/lib/use-settled";
 
 export function DonorResults({
   filters,
@@ -25,7 +25,7 @@ export function DonorResults({
   filters: DonorFilters;
   onPick: (donor: Donor) => unknown;
 }): ReactElement {
-  const name = useDebounced(filters.name?.trim());
+  const name = useSettled(filters.name?.trim());
   const query = useInfiniteQuery(
     trpc.donors.search.infiniteQueryOptions(
       { ...filters, name },

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { VoterSummary } from "@field/validators/voters";
 
-import { Column, Segmented } from "~/components/ui";
+import { Column, PillSwitch } from "~/components/ui";
 import { VoterList } from "~/features/voters";
 import { useFilters } from "../builder-store";
 import type { BuilderAreas, NamedArea } from "../use-areas";
@@ -35,7 +35,7 @@ export function PaneTabs({
   const filters = useFilters();
   return (
     <Column fill gap="sm">
-      <Segmented label="Show" options={TABS} value={tab} onChange={onTab} />
+      <PillSwitch label="Show" options={TABS} value={tab} onChange={onTab} />
       {tab === "charts" && summary && <Charts summary={summary} />}
       {tab === "voters" && <VoterList search={{ filters }} />}
       {tab === "areas" && <AreaChecklist {...checklist} />}

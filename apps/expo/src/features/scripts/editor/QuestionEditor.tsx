@@ -9,8 +9,8 @@ import {
   Column,
   Field,
   IconButton,
+  PillSwitch,
   Row,
-  Segmented,
   Text,
 } from "~/components/ui";
 import { palette } from "~/styles";
@@ -79,7 +79,7 @@ export function QuestionEditor({
         value={question.text}
         onChangeText={(text) => change({ text })}
       />
-      <Segmented
+      <PillSwitch
         label="Kind of answer"
         options={KINDS}
         value={question.kind}

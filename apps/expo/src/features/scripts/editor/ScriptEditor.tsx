@@ -10,8 +10,8 @@ import {
   Banner,
   Button,
   IconButton,
+  PillSwitch,
   Screen,
-  Segmented,
   Text,
   TwoPane,
   useIsWide,
@@ -117,7 +117,7 @@ export function ScriptEditor({
         <TwoPane fill left={fields} right={preview} rightWidth={420} />
       ) : (
         <>
-          <Segmented
+          <PillSwitch
             label="View"
             options={PANES}
             value={pane}

@@ -14,7 +14,7 @@ import {
   Button,
   Field,
   FieldFrame,
-  Segmented,
+  PillSwitch,
   Sheet,
   Text,
 } from "~/components/ui";
@@ -65,7 +65,7 @@ export function InviteOptionsSheet({
       }
     >
       <FieldFrame label="Role" hint={ROLE_POWERS[role]}>
-        <Segmented
+        <PillSwitch
           label="Role"
           options={ROLE_OPTIONS}
           value={role}

@@ -8,8 +8,8 @@ import {
   CheckRow,
   Column,
   FieldFrame,
+  PillSwitch,
   QueryView,
-  Segmented,
   Text,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
@@ -43,7 +43,7 @@ export function WorkChoice({
         chosen ? undefined : "Phone banks that you open later are included."
       }
     >
-      <Segmented
+      <PillSwitch
         label="Work on arrival"
         options={MODES}
         value={chosen ? "chosen" : "every"}

@@ -7,8 +7,8 @@ import { spacedCode } from "@field/rules/invite-code";
 import {
   Button,
   FieldFrame,
+  PillSwitch,
   Row,
-  Segmented,
   Sheet,
   Stat,
   Text,
@@ -79,7 +79,7 @@ export function MemberSheet({
         </FieldFrame>
       )}
       <FieldFrame label="Role" hint={ROLE_POWERS[role]}>
-        <Segmented
+        <PillSwitch
           label="Role"
           options={ROLE_OPTIONS}
           value={role}

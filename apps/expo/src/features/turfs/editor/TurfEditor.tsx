@@ -11,9 +11,9 @@ import {
   Column,
   goBack,
   IconButton,
+  PillSwitch,
   Row,
   Screen,
-  Segmented,
   Text,
   useIsWide,
 } from "~/components/ui";
@@ -51,7 +51,7 @@ export function TurfEditor({
 
   const controls = (
     <Column style={styles.controls}>
-      <Segmented
+      <PillSwitch
         label="How to cut"
         options={METHODS}
         value={corners ? "draw" : "split"}

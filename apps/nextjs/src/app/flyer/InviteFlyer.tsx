@@ -12,7 +12,7 @@ const STEPS = [
   "Start talking to voters",
 ];
 
-export function Flyer({
+export function InviteFlyer({
   campaignName,
   code,
   url,

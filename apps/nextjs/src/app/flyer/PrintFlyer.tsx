@@ -2,7 +2,7 @@
 
 import type { ReactNode } from "react";
 
-export function PrintButton(): ReactNode {
+export function PrintFlyer(): ReactNode {
   return (
     <button
       type="button"

@@ -12,7 +12,7 @@ export interface Option<Value> {
   detail?: string;
 }
 
-interface SegmentedProps<Value> {
+interface PillSwitchProps<Value> {
   /** The group's name for screen readers. */
   label: string;
   options: readonly Option<Value>[];
@@ -20,12 +20,12 @@ interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Segmented<Value extends string | number>({
+export function PillSwitch<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: SegmentedProps<Value>): ReactElement {
+}: PillSwitchProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
