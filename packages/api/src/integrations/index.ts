@@ -1,4 +1,5 @@
 export { actBlueSyncJob } from "./actblue/sync-job";
+export { dailySyncChore } from "./daily-sync";
 export { finishLinksJob } from "./plaid/receive-webhook";
 export { bankSyncJob } from "./plaid/sync-job";
 export { unlinkBankJob } from "./plaid/unlink-job";

@@ -3,6 +3,7 @@ import { abandonedUploadsChore, importJob } from "../imports";
 import {
   actBlueSyncJob,
   bankSyncJob,
+  dailySyncChore,
   finishLinksJob,
   unlinkBankJob,
 } from "../integrations";
@@ -20,6 +21,7 @@ export const jobs: Job<unknown>[] = [
 
 export const chores: Chore[] = [
   abandonedUploadsChore,
+  dailySyncChore,
   nightlyBackupChore,
   pruneChore,
   vacuumChore,

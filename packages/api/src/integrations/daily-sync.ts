@@ -1,0 +1,37 @@
+import { subHours } from "date-fns";
+
+import type { Chore } from "../jobs";
+import { hasPlaid } from "../providers/plaid";
+import { transactIn } from "../services";
+import { startActBlueSync } from "./actblue/sync-job";
+import { startBankSync } from "./plaid/sync-job";
+
+const DUE = "(last_sync_at is null or last_sync_at < $1)";
+
+/** Webhooks get lost, and never reach a server with no public address. A sync that fails stays due, and is tried each hour. */
+export const dailySyncChore: Chore = {
+  name: "donor sync",
+  everyMs: 3_600_000,
+  async run(services) {
+    const due = (query: string) =>
+      services.database.sql<{ campaign_id: string; id: string }>(query, [
+        subHours(services.now(), 24),
+      ]);
+    for (const { campaign_id } of await due(
+      `select campaign_id from actblue_connection where sealed_keys is not null and sync_id is null and ${DUE}`,
+    ))
+      await transactIn(
+        services,
+        campaign_id,
+      )((scope) => startActBlueSync(services, scope));
+
+    if (!hasPlaid(services.settings)) return;
+    for (const { campaign_id, id } of await due(
+      `select campaign_id, id from bank_connection where not syncing and not needs_reconnect and ${DUE}`,
+    ))
+      await transactIn(
+        services,
+        campaign_id,
+      )((scope) => startBankSync(services, scope, id));
+  },
+};
