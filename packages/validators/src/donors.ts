@@ -57,7 +57,7 @@ export const updateDonorSchema = donorSchema.extend({ id: z.uuid() });
 
 export const addGiftSchema = z.object({
   donorId: z.uuid(),
-  /** Chosen by the client, so that a retry adds nothing. */
+  /** Chosen by the client, so that a retry replaces the gift instead of adding another. */
   requestId: z.uuid().optional(),
   amount: amountSchema,
   date: z.iso.date("Enter a date such as 3/14/2026."),

@@ -71,6 +71,17 @@ test("a list's voters link to matching donors or become prospects, once", async 
   expect(await donorTotals(finance)).toHaveLength(6);
 });
 
+test("a donor who wants no contact is not called under their name on the voter file", async () => {
+  const { addVoters, addList, create } = await setUp();
+  const listId = await addList(
+    await addVoters([
+      { firstName: "Deirdre", lastName: "Private", phone: "+18505550104" },
+      { firstName: "Nia", lastName: "Newcomer", phone: "+18505550105" },
+    ]),
+  );
+  expect(namesIn(await create({ listId }))).toEqual(["Nia Newcomer"]);
+});
+
 test("totals follow the latest result of each prospect, and a pledge is not a gift", async () => {
   const { finance, create, log } = await setUp();
   const block = await create({ search: {} });

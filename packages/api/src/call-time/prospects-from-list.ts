@@ -61,6 +61,10 @@ export async function prospectsFromList(
       .map((donor) => [`${donor.nameKey}\n${donor.phone}`, donor]),
   );
 
+  // The voter file may spell their name another way.
+  const barred = new Set(
+    donors.filter(({ callable }) => !callable).map(({ phone }) => phone),
+  );
   const chosen = voters
     .map((voter) => ({
       voter,
@@ -68,7 +72,10 @@ export async function prospectsFromList(
         byVoter.get(voter.id) ??
         byNameAndPhone.get(`${nameKeyOf(fullName(voter))}\n${voter.phone}`),
     }))
-    .filter(({ voter, donor }) => donor?.callable ?? voter.dialable)
+    .filter(
+      ({ voter, donor }) =>
+        donor?.callable ?? (voter.dialable && !barred.has(voter.phone)),
+    )
     .sort(
       (a, b) =>
         Number(a.donor?.wasCalled ?? false) -

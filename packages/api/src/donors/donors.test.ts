@@ -124,3 +124,12 @@ test("bad or repeated details are refused by field", async () => {
     await field(`/donors/${id}/gifts`, { amount: "5", date: "2999-02-01" }),
   ]).toEqual(["name", "email", "email", "phone", "phone", "amount", "date"]);
 });
+
+test("a gift that is corrected and sent again, after its reply was lost, has the corrected amount", async () => {
+  const { admin } = await newCampaign();
+  const { id } = await admin.ok("POST", "/donors", { name: "Ada Fable" });
+  const gift = { requestId: crypto.randomUUID(), date: "2026-02-01" };
+  for (const amount of ["25", "250"])
+    await admin.ok("POST", `/donors/${id}/gifts`, { ...gift, amount });
+  expect(await donorTotals(admin)).toEqual(["Ada Fable 250.00"]);
+});

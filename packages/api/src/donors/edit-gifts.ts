@@ -34,7 +34,11 @@ export async function addGift(
       source: "manual",
       sourceRef,
     })
-    .onConflictDoNothing();
+    .onConflictDoUpdate({
+      target: [donation.campaignId, donation.sourceRef],
+      set: { cents, date },
+      setWhere: eq(donation.donorId, donorId),
+    });
   await recomputeTotals(locked, [donorId]);
 }
 

@@ -84,3 +84,37 @@ test.each([
     expect(await donorTotals(admin)).toEqual([]);
   },
 );
+
+test("a spreadsheet that has since gained addresses and numbers adds those, and no gift twice", async () => {
+  const { admin } = await newCampaign();
+  const file = (...rows) =>
+    ["Name,Email,Phone,Amount,Date", ...rows].join("\n");
+  await upload(
+    admin,
+    file("Ada Fable,,8505550100,100,2026-03-14", "Ben Mock,,,50,2026-03-14"),
+  );
+  const later = file(
+    "Ada Fable,ada@example.org,8505550100,100,2026-03-14",
+    "Ben Mock,,8505550101,50,2026-03-14",
+    "Ben Mock,,8505550101,50,2026-03-14",
+  );
+  expect(await upload(admin, later)).toMatchObject({ giftsAdded: 1 });
+  expect(await upload(admin, later)).toMatchObject({ giftsAdded: 0 });
+  const { donors } = await admin.ok("GET", "/donors");
+  expect(donors.toSorted((a, b) => a.name.localeCompare(b.name))).toMatchObject(
+    [
+      { email: "ada@example.org", totalGiven: "100.00" },
+      { phone: "+18505550101", totalGiven: "100.00" },
+    ],
+  );
+});
+
+test("a file's line items for another committee add neither gifts nor donors", async () => {
+  const { admin } = await newCampaign();
+  await admin.ok("PUT", "/integrations/actblue/entity", { entityId: "7001" });
+  await upload(
+    admin,
+    "Lineitem ID,Recipient ID,Date,Amount,Name\n1,7001,2026-03-02,25,Ada Fable\n2,9,2026-03-02,25,Ben Mock",
+  );
+  expect(await donorTotals(admin)).toEqual(["Ada Fable 25.00"]);
+});

@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import { setImmediate as otherRequests } from "node:timers/promises";
 
 import { counted } from "@field/rules/wording";
@@ -7,10 +6,12 @@ import { DONOR_LIMITS } from "@field/validators/donor-options";
 import { readDate } from "../../imports";
 import { readTable, unreadable } from "../../tables";
 import type { Person } from "../ledger/person";
-import { nameKeyOf } from "../ledger/person";
 import type { IncomingGift } from "../ledger/record-gifts";
 import { donorColumns } from "./donor-columns";
+import { fileReferences } from "./file-references";
 import { readRow } from "./read-row";
+
+const GIFTS_AT_ONCE = 2_000;
 
 export interface DonorFile {
   gifts: IncomingGift[];
@@ -18,22 +19,6 @@ export interface DonorFile {
   people: Person[];
   rejected: { row: number; reason: string }[];
   ignoredColumns: string[];
-}
-
-/** Two equal rows are two gifts, yet reading the file again gives the same two references. */
-function referenceMaker(): (
-  person: Person,
-  date: string,
-  cents: number,
-) => string {
-  const counts = new Map<string, number>();
-  return ({ name, email, phone }, date, cents) => {
-    const digest = createHash("sha256")
-      .update(JSON.stringify([email ?? [nameKeyOf(name), phone], date, cents]))
-      .digest("base64url");
-    counts.set(digest, (counts.get(digest) ?? 0) + 1);
-    return `file:${digest.slice(0, 22)}:${counts.get(digest)}`;
-  };
 }
 
 /** One date that can only be day first means that the file's other dates cannot be trusted. */
@@ -60,7 +45,7 @@ export function readDonorFile(
       rejected: [],
       ignoredColumns: ignored,
     };
-    const makeReference = referenceMaker();
+    const references = fileReferences();
     let count = 0;
     for await (const rows of table.batches) {
       if ((count += rows.length) > DONOR_LIMITS.fileRows)
@@ -82,13 +67,16 @@ export function readDonorFile(
           file.gifts.push({
             ...gift,
             person,
-            sourceRef:
-              gift.sourceRef ?? makeReference(person, gift.date, gift.cents),
+            sourceRef: gift.sourceRef ?? references.own({ ...gift, person }),
           });
         if (!gift || person.contactPreference || person.bandByHand)
           file.people.push(person);
       }
       await otherRequests();
+    }
+    for (const [at, gift] of file.gifts.entries()) {
+      if (gift.source === "manual") gift.earlierRefs = references.earlier(gift);
+      if (at % GIFTS_AT_ONCE === 0) await otherRequests();
     }
     return file;
   });

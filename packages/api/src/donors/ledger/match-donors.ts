@@ -71,10 +71,13 @@ export async function matchDonors(
     .forEach(remember);
 
   const ids = keyed.map((person) => {
+    const formerId = byId.get(person.formerId ?? "")?.id;
     const id =
       matchKeys(person)
         .map((key) => idByKey.get(key))
-        .find(Boolean) ?? randomUUID();
+        .find(Boolean) ??
+      formerId ??
+      randomUUID();
     const known = byId.get(id) ?? {
       ...person,
       campaignId,

@@ -12,6 +12,8 @@ export interface Person {
   contactPreference?: ContactPreference;
   bandByHand?: CapacityBand;
   voterId?: string;
+  /** The donor that they were recorded as before, taken if nothing else matches. */
+  formerId?: string;
 }
 
 /** Equal for two spellings of one name, in whichever order, as in "RUIZ, ANA" and "Ana Ruíz". */

@@ -11,25 +11,43 @@ export interface IncomingGift extends Omit<
   "campaignId" | "donorId"
 > {
   person: Person;
+  /** References under which it may have been stored when less was known of its donor. */
+  earlierRefs?: string[];
 }
 
 /** Adds the gifts whose `sourceRef` is new, and returns how many. A repeat can only bring news of a refund or a payout. */
 export async function recordGifts(
   scope: DonorScope,
   gifts: IncomingGift[],
+  keepsOthers: boolean,
 ): Promise<number> {
   const { sql, campaignId } = scope;
-  const stored = await sql<{ ref: string }>(
-    "select source_ref as ref from donation where campaign_id = $1 and source_ref = any($2)",
-    [campaignId, gifts.map(({ sourceRef }) => sourceRef)],
+  const stored = await sql<{ ref: string; donorId: string }>(
+    `select source_ref as ref, donor_id as "donorId" from donation where campaign_id = $1 and source_ref = any($2)`,
+    [
+      campaignId,
+      gifts.flatMap(({ sourceRef, earlierRefs = [] }) => [
+        sourceRef,
+        ...earlierRefs,
+      ]),
+    ],
   );
-  const seen = new Set(stored.map(({ ref }) => ref));
+  const donorOf = new Map(stored.map(({ ref, donorId }) => [ref, donorId]));
+  const seen = new Set(donorOf.keys());
   const [fresh, repeats]: [IncomingGift[], IncomingGift[]] = [[], []];
+  const betterKnown: Person[] = [];
   for (const gift of gifts) {
-    (seen.has(gift.sourceRef) ? repeats : fresh).push(gift);
+    const known = [gift.sourceRef, ...(gift.earlierRefs ?? [])].find((ref) =>
+      seen.has(ref),
+    );
+    if (known) repeats.push({ ...gift, sourceRef: known });
+    else if (keepsOthers || !gift.otherCommittee) fresh.push(gift);
+    if (known && known !== gift.sourceRef)
+      betterKnown.push({ ...gift.person, formerId: donorOf.get(known) });
     seen.add(gift.sourceRef);
   }
 
+  await matchDonors(scope, betterKnown);
   const donorIds = await matchDonors(
     scope,
     fresh.map(({ person }) => person),

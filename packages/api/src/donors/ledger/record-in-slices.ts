@@ -9,10 +9,14 @@ import { lockDonors } from "./lock-donors";
 import type { IncomingGift } from "./record-gifts";
 import { recordGifts } from "./record-gifts";
 
-/** Records any number of gifts in short transactions, less those that ActBlue paid to another committee. Returns how many were new. */
+/**
+ * Records any number of gifts in short transactions, and returns how many were new.
+ * Those that ActBlue paid to another committee are skipped, or with `keepsOthers` stored uncounted.
+ */
 export async function recordInSlices(
   transact: Transact,
   gifts: IncomingGift[],
+  { keepsOthers = false } = {},
 ): Promise<number> {
   let added = 0;
   await inSlices(transact, gifts, async (scope, slice) => {
@@ -26,10 +30,13 @@ export async function recordInSlices(
     const entityId = connection?.entityId;
     const count = await recordGifts(
       locked,
-      slice.filter(
-        ({ recipientId }) =>
-          !entityId || !recipientId || recipientId === entityId,
-      ),
+      slice.map((gift) => ({
+        ...gift,
+        otherCommittee: Boolean(
+          entityId && gift.recipientId && gift.recipientId !== entityId,
+        ),
+      })),
+      keepsOthers,
     );
     scope.afterCommit(() => (added += count));
   });

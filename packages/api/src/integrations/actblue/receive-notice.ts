@@ -56,9 +56,12 @@ function giftsIn(
     donor.email,
     donor.phone,
   );
+  // A refund that names none of its line items is of them all.
+  const isWhollyRefunded =
+    (hook === "refund" || Boolean(contribution.refundedAt)) &&
+    !lineitems.some(({ refundedAt }) => refundedAt);
   return lineitems.map((item) => {
-    const refunded =
-      hook === "refund" || Boolean(item.refundedAt ?? contribution.refundedAt);
+    const refunded = isWhollyRefunded || Boolean(item.refundedAt);
     const cents = readCents(
       refunded ? item.amount.replace(/^-/, "") : item.amount,
     );
@@ -97,6 +100,8 @@ export async function receiveNotice(
   await recordInSlices(
     transact,
     giftsIn(readWebhook(noticeSchema, await rawBody()), hook),
+    // A webhook cannot be asked for again, and the entity id may have been mistyped.
+    { keepsOthers: true },
   );
   await transact((scope) => updateActBlue(scope, { lastWebhookAt: scope.now }));
 }
