@@ -14,11 +14,27 @@ function districtLayers(index: VoterIndex): AreaLayer[] {
   return areaLayers(index).filter(({ info }) => info.kind === "district");
 }
 
+const withLayer = (layer: AreaLayer, label: string): string =>
+  `${layer.info.name} ${label}`;
+
+/** A label that two uploaded layers share, as a state's house and senate do, is given with its layer's name. */
 export function districtNames(index: VoterIndex): string[] {
-  const labels = districtLayers(index).flatMap((layer) =>
-    layer.areas().map(({ label }) => label),
+  const districts = districtLayers(index).flatMap((layer) =>
+    layer.areas().map(({ label }) => ({ layer, label })),
   );
-  return [...new Set(labels)];
+  const layersOf = new Map<string, Set<AreaLayer>>();
+  for (const { layer, label } of districts.filter(
+    ({ layer }) => layer.uploaded,
+  )) {
+    const key = spelled(label);
+    layersOf.set(key, (layersOf.get(key) ?? new Set()).add(layer));
+  }
+  const names = districts.map(({ layer, label }) =>
+    (layersOf.get(spelled(label))?.size ?? 0) > 1
+      ? withLayer(layer, label)
+      : label,
+  );
+  return [...new Set(names)];
 }
 
 /**
@@ -31,9 +47,12 @@ export function outsideTest(
 ): ((ordinal: number) => boolean) | null {
   const wanted = spelled(jurisdiction);
   if (!wanted) return null;
-  for (const { areas, column, idStart, uploaded } of districtLayers(index)) {
+  for (const layer of districtLayers(index)) {
+    const { areas, column, idStart, uploaded } = layer;
     const inside = areas()
-      .filter(({ label }) => spelled(label) === wanted)
+      .filter(({ label }) =>
+        [label, withLayer(layer, label)].map(spelled).includes(wanted),
+      )
       .map(({ id }) => id);
     if (!inside.length) continue;
     return (ordinal) => {

@@ -88,6 +88,40 @@ test("uploaded boundaries decide who is outside, also where they hold only the o
   expect(signatures).toMatchObject([{ name: "Twin1 Sample" }]);
 });
 
+test("districts of one number in two layers are told apart by the layer's name", async () => {
+  const campaign = await newCampaign();
+  const drive = await newPetitionDrive(campaign);
+  const voter = { address: "5 Dock St", dob: "1990-01-01" };
+  await drive.addVoters([
+    { ...voter, firstName: "Ida", lastName: "Sample", ...inSquare(0) },
+  ]);
+  for (const [name, labels] of [
+    ["State House", ["2", "3"]],
+    ["State Senate", ["1", "2"]],
+  ])
+    await addTestLayer(
+      campaign,
+      labels.map((label) => ({ name: label })),
+      { kind: "district", name },
+    );
+  await drive.sign({ ...voter, name: "Ida Sample" });
+  const outsideOf = async (jurisdiction) => {
+    await campaign.admin.ok("PATCH", `/petitions/${drive.id}`, {
+      jurisdiction,
+    });
+    const { isDistrict, counts } = await campaign.admin.ok(
+      "GET",
+      `/petitions/${drive.id}`,
+    );
+    return isDistrict && counts.outside;
+  };
+  expect(await outsideOf("State House District 2")).toBe(0);
+  expect(await outsideOf("State Senate 2")).toBe(1);
+  expect(
+    (await campaign.admin.ok("GET", "/petition-districts")).districts,
+  ).toEqual(expect.arrayContaining(["State House 2", "State Senate 2", "3"]));
+});
+
 test("pages give each signature once, even those of one instant", async () => {
   const campaign = await newCampaign();
   const long = await newPetitionDrive(campaign);
