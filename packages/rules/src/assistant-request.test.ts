@@ -18,6 +18,7 @@ test.each([
   "Make Sam an admin",
   "Create a list of young voters",
   "Summarize feedback, then close the phone bank",
+  "Write a script, then delete the old one",
   "Mark everyone as contacted",
 ])("“%s” asks for a change", (question) => {
   expect(readRequest(question)).toBe("change");
@@ -29,6 +30,8 @@ test.each([
   ["How many calls did I make?", "performance"],
   ["What are voters saying about climate change?", "feedback"],
   ["Create a persuasion script about removing tolls", "script"],
+  ["Write a script about the voter purge", "script"],
+  ["Draft a message on our plan to erase medical debt", "message"],
   ["Write a text to donors", "message"],
   ["How much have we raised?", "fundraising"],
   ["Analyze turf Money Hill", "turf"],

@@ -35,6 +35,10 @@ const RECORD = anyOf(
 const NEW_WRITING =
   /\b(?:create|make)(?: me| us)? an? (?:[\w-]+ ){0,3}(?:script|message|text|email|draft|summary|report|analysis)\b/g;
 
+/** What a draft is to be about, such as "the voter purge", asks for nothing. */
+const TOPIC =
+  /\b((?:write|draft|compose)\b[^.,;!?]*?) (?:about|on|against)\b(?:(?!\b(?:and|then)\b)[^.,;!?])*/g;
+
 const ASKS_FOR_CHANGE = [
   mentions("delete erase wipe purge rename overwrite"),
   new RegExp(`^${POLITELY}${CHANGE}\\b`),
@@ -90,6 +94,7 @@ export function readRequest(question: string): AssistantRequest | undefined {
     .replace(/\s+/g, " ")
     .trim()
     .replace(NEW_WRITING, (asked) => asked.replace(/^\w+/, "write"));
-  if (ASKS_FOR_CHANGE.some((pattern) => pattern.test(text))) return "change";
+  const order = text.replace(TOPIC, "$1 ");
+  if (ASKS_FOR_CHANGE.some((pattern) => pattern.test(order))) return "change";
   return SUBJECTS.find(([, pattern]) => pattern.test(text))?.[0];
 }

@@ -213,3 +213,16 @@ test("a script that the model writes is checked, shown whole and not saved", asy
   expect((await admin.ok("GET", "/scripts")).scripts).toEqual([]);
   await admin.ok("POST", "/scripts", body.actions[0].script);
 });
+
+test("a turf's alias in a script is given its name again", async () => {
+  const campaign = await newCampaign(server);
+  await newCanvass(campaign, 1);
+  const [{ name }] = (await campaign.admin.ok("GET", "/turfs")).turfs;
+  model.plan(
+    { call: { turf_report: {} } },
+    { call: { offer_script: { title: "Doors in [name 1]", body: "Hello." } } },
+    { say: "Here it is." },
+  );
+  const { body } = await ask(campaign.admin, "Write a script for my turf");
+  expect(body.actions[0].script.title).toBe(`Doors in ${name}`);
+});

@@ -57,6 +57,7 @@ export async function askModel(
       tools: modelTools(
         { ...reader, question, quote, name: aliases.hide },
         {
+          reveal: aliases.reveal,
           onScript: (offered) => (script = offered),
           onFailure: (error) => {
             logFailure(log, error, { procedure: "assistant.ask" });

@@ -11,7 +11,9 @@ import { describeZodError } from "../../errors";
 import type { ReportRequest } from "../reports";
 import { REPORTS } from "../reports";
 
-interface Listeners {
+interface ToolHooks {
+  /** Puts the names of turfs and members back in place of their aliases. */
+  reveal: (text: string) => string;
   onScript: (script: ScriptContent) => void;
   /** Gets a report's error, whose text could quote the database and so must not reach the model. */
   onFailure: (error: unknown) => void;
@@ -35,7 +37,7 @@ const offeredScript = z.object({
 /** The role's reports, and a way to show a draft. None of them writes, and no report takes an argument. */
 export function modelTools(
   request: ReportRequest,
-  { onScript, onFailure }: Listeners,
+  { reveal, onScript, onFailure }: ToolHooks,
 ): ToolSet {
   const reportTool = (name: ReportName): Tool => {
     let built: Promise<unknown> | undefined;
@@ -55,14 +57,16 @@ export function modelTools(
     offer_script: tool({
       description: "Shows the user a draft script. It saves nothing.",
       inputSchema: offeredScript,
-      execute: ({ questions, ...words }) => {
-        const keyed = questions.map((question) => ({
-          ...question,
-          key: crypto.randomUUID(),
-        }));
+      execute: ({ title, body, questions, closing }) => {
         const script = createScriptSchema.safeParse({
-          ...words,
-          questions: keyed,
+          title: reveal(title),
+          body: reveal(body),
+          closing: reveal(closing),
+          questions: questions.map(({ text, options }) => ({
+            key: crypto.randomUUID(),
+            text: reveal(text),
+            options: options.map(reveal),
+          })),
         });
         if (!script.success)
           return `Not shown. ${describeZodError(script.error)}`;
