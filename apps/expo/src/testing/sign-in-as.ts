@@ -15,6 +15,7 @@ export function accountOf(name: string, member: Partial<Member> = {}): Account {
         campaignState: "FL",
         isSample: false,
         memberId: `${name}-member`,
+        formerMemberIds: null,
         role: "volunteer",
         displayName: name,
         mapAppearance: "auto",

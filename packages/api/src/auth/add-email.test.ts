@@ -68,7 +68,7 @@ test("if that account is in the same campaign, the two become one member with al
     { id: first.memberId, role: "finance", calls: 2, work: ["Ward 4"] },
   ]);
   expect((await account.ok("GET", "/me")).memberships).toMatchObject([
-    { role: "finance" },
+    { role: "finance", formerMemberIds: [second.memberId] },
   ]);
 });
 

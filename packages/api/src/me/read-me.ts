@@ -13,6 +13,8 @@ const SEEN_EVERY_MS = 5 * 60_000;
 export interface MyMembership {
   campaignId: string;
   memberId: string;
+  /** Members that were merged into this one, if any. Their captures are now this member's to upload. */
+  formerMemberIds: string[] | null;
   role: Role;
   displayName: string;
   campaignName: string;
@@ -70,7 +72,9 @@ async function visitMembership(
   >(
     `select m.campaign_id as "campaignId", m.id as "memberId", m.role, m.display_name as "displayName",
             c.name as "campaignName", c.state as "campaignState", c.is_sample as "isSample",
-            p.id as "photoId", m.map_appearance as "mapAppearance"
+            p.id as "photoId", m.map_appearance as "mapAppearance",
+            (select json_agg(id order by created_at) from member
+             where campaign_id = $1 and merged_into = $2) as "formerMemberIds"
      from member m join campaign c on c.campaign_id = m.campaign_id
      left join member_photo p on p.campaign_id = m.campaign_id and p.member_id = m.id
      where m.campaign_id = $1 and m.id = $2`,

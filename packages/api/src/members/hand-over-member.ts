@@ -45,6 +45,11 @@ async function mergeMembers(
   kept: Member,
 ): Promise<Member> {
   const ids = [scope.campaignId, twin.id, kept.id];
+  // First, because the twin's row lock waits out an upload that is under way.
+  await scope.sql(
+    "update member set merged_into = $3 where campaign_id = $1 and (id = $2 or merged_into = $2)",
+    ids,
+  );
   await scope.sql(
     "update attempt set member_id = $3 where campaign_id = $1 and member_id = $2",
     ids,
@@ -64,11 +69,17 @@ async function mergeMembers(
        and invite_id not in (select invite_id from invite_use where campaign_id = $1 and member_id = $3)`,
     ids,
   );
-  // A result can be corrected only by someone who was handed its voter.
+  // A result is taken only from someone who was handed its voter, or has held its turf.
   await scope.sql(
     `insert into handout (campaign_id, assignment_id, member_id, voter_ordinal, phone, call_id, script_version_id, handed_at)
      select campaign_id, assignment_id, $3, voter_ordinal, phone, call_id, script_version_id, handed_at
      from handout where campaign_id = $1 and member_id = $2
+     on conflict do nothing`,
+    ids,
+  );
+  await scope.sql(
+    `insert into turf_holder (campaign_id, turf_id, member_id, opened_at)
+     select campaign_id, turf_id, $3, opened_at from turf_holder where campaign_id = $1 and member_id = $2
      on conflict do nothing`,
     ids,
   );

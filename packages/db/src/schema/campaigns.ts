@@ -1,6 +1,7 @@
 import {
   boolean,
   char,
+  index,
   pgTable,
   text,
   unique,
@@ -45,10 +46,13 @@ export const member = pgTable(
     /** When the app was last opened, to within a few minutes. */
     lastSeenAt: instant(),
     removedAt: instant(),
+    /** The member that this one became in a merge, who uploads what devices still hold under this id. */
+    mergedInto: uuid(),
   },
   (table) => [
     ...keyedByCampaign(table, table.id),
     unique("member_user").on(table.campaignId, table.userId),
+    index().on(table.campaignId, table.mergedInto),
   ],
 );
 

@@ -1,7 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
-import { saveCapture } from "~/features/outbox";
 import { queryClient } from "~/lib/api";
 import { changeServer, useSession } from "~/lib/session";
 import { accountOf, signInAs } from "~/testing/sign-in-as";
@@ -75,35 +74,4 @@ test("someone signed in joins with their own token, and opens the new campaign",
     body: { name: "ana" },
   });
   expect(useSession.getState().member?.memberId).toBe("second-member");
-});
-
-test("a return code waits until this member's captures have uploaded", async () => {
-  signInAs("ben");
-  const replies: Record<string, unknown> = {
-    "/join/look-up": { ...INVITE, returningName: "Ben" },
-    "/join": { token: "ben-token", campaignId: "campaign" },
-    "/me": accountOf("ben", { memberId: "earlier-member" }),
-  };
-  const seen = standInServer(({ path }) =>
-    replies[path] ? [200, replies[path]] : "offline",
-  );
-  const joins = () => seen.filter(({ path }) => path === "/join");
-  await saveCapture("attempt", {
-    id: "knock",
-    voterId: "v",
-    assignmentId: "t",
-    channel: "door",
-    outcome: "talked",
-    capturedAt: "",
-  });
-  openJoin("/join?code=ACDEFG");
-  await screen.findByText("Rivera for Council");
-  fireEvent.press(screen.getByText("Join"));
-  expect(await screen.findByText(/1 result on this device/)).toBeOnTheScreen();
-  expect(joins()).toEqual([]);
-
-  replies["/attempts/batch"] = { accepted: ["knock"], rejected: [] };
-  fireEvent.press(screen.getByText("Join"));
-  expect(await screen.findByText("Not now")).toBeOnTheScreen();
-  expect(joins()).toHaveLength(1);
 });

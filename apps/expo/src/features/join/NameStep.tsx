@@ -5,7 +5,6 @@ import { useMutation } from "@tanstack/react-query";
 import { NAME_MAX_LENGTH } from "@field/validators/account-options";
 
 import { Button, Field } from "~/components/ui";
-import { uploadBeforeMerge } from "~/features/outbox";
 import { errorMessage } from "~/lib/api";
 import { useSession } from "~/lib/session";
 import { appLink, openAppLink } from "~/platform/app-link";
@@ -41,8 +40,6 @@ export function NameStep({
     mutationFn: async () => {
       const name = returningName ?? typed.trim();
       if (!name) throw new Error("Enter your name.");
-      // Until the look-up says otherwise, this may be a return code, which merges members.
-      if (returningName !== null) await uploadBeforeMerge();
       await join(invite, name, Math.round((Date.now() - startedAt) / 1000));
     },
     onSuccess: onJoined,

@@ -10,4 +10,3 @@ export { syncNow } from "./sync";
 export { UnsyncedBanner } from "./UnsyncedBanner";
 export { countUnsynced } from "./outbox-state";
 export { SyncStatusCard } from "./SyncStatusCard";
-export { uploadBeforeMerge } from "./upload-before-merge";

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import type { Member } from "~/lib/session";
 import { ownerOf, useSession } from "~/lib/session";
 import type { OutboxEntry, OutboxStore } from "~/platform/outbox-entry";
 import { openOutboxStore } from "~/platform/outbox-store";
@@ -35,28 +36,20 @@ export function outboxStore(): Promise<OutboxStore> {
   }));
 }
 
-export function currentOwner(): string | null {
-  const { member } = useSession.getState();
-  return member && ownerOf(member);
-}
-
-/** An owner's entries, leaving alone any that a newer version of the app wrote. */
-export async function storedEntries(owner: string): Promise<OutboxEntry[]> {
-  const entries = await (await outboxStore()).list(owner);
-  return entries.filter((entry) => entry.format <= ENTRY_FORMAT);
-}
-
-/** What this account has on the device, across its campaigns. */
-export async function accountEntries(): Promise<OutboxEntry[]> {
-  const memberships = useSession.getState().account?.memberships ?? [];
-  const entries = await Promise.all(
-    memberships.map(ownerOf).map(storedEntries),
+/** A member's entries and those of anyone merged into them, leaving alone any that a newer version of the app wrote. */
+export async function storedEntries(member: Member): Promise<OutboxEntry[]> {
+  const owners = [...(member.formerMemberIds ?? []), member.memberId].map(
+    (memberId) => ownerOf({ ...member, memberId }),
   );
-  return entries.flat();
+  const store = await outboxStore();
+  const entries = await Promise.all(owners.map((owner) => store.list(owner)));
+  return entries.flat().filter((entry) => entry.format <= ENTRY_FORMAT);
 }
 
+/** How many captures this account has on the device, across its campaigns. */
 export async function countUnsynced(): Promise<number> {
-  return (await accountEntries()).length;
+  const memberships = useSession.getState().account?.memberships ?? [];
+  return (await Promise.all(memberships.map(storedEntries))).flat().length;
 }
 
 function toCapture({ id, kind, payload, refusal }: OutboxEntry): Capture {
@@ -68,9 +61,9 @@ function toCapture({ id, kind, payload, refusal }: OutboxEntry): Capture {
 export async function reloadCaptures(
   replies = new Map<string, Capture["reply"]>(),
 ): Promise<void> {
-  const owner = currentOwner();
-  const entries = owner ? await storedEntries(owner) : [];
-  if (owner !== currentOwner()) return;
+  const { member } = useSession.getState();
+  const entries = member ? await storedEntries(member) : [];
+  if (member?.memberId !== useSession.getState().member?.memberId) return;
   useOutboxState.setState(({ captures }) => {
     const merged = new Map<string, Capture>();
     for (const capture of captures.slice(-SYNCED_KEPT - entries.length)) {

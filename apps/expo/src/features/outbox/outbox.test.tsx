@@ -103,6 +103,36 @@ test("a 401 clears voter data but keeps the capture, which only its owner ever s
   expect(deviceStore.get("held")).toBeNull();
 });
 
+test("after a merge, the member who stays uploads what the other left waiting, and sees what was refused", async () => {
+  signInAs("twin");
+  const [refused = ""] = await logDoors(1);
+  standInServer(() => [400, { message: "Notes are too long." }]);
+  await syncNow();
+  standInServer(() => "offline");
+  const waiting = await logDoors(2);
+
+  const seen = acceptAll();
+  signInAs("kept", { formerMemberIds: ["twin-member"] });
+  await syncNow();
+  expect(seen.map((request) => [request.token, idsIn(request)])).toEqual([
+    ["kept-token", waiting],
+  ]);
+  expect(states()).toEqual(["refused", "synced", "synced"]);
+  expect(useOutboxState.getState().captures[0]?.id).toBe(refused);
+});
+
+test.each([429, 503])(
+  "a %i keeps captures queued, and they upload by themselves later",
+  async (status) => {
+    standInServer(() => [status, { message: "Try again shortly." }]);
+    await logDoors(2);
+    expect(states()).toEqual(["pending", "pending"]);
+    acceptAll();
+    await jest.advanceTimersByTimeAsync(5 * 60_000);
+    expect(states()).toEqual(["synced", "synced"]);
+  },
+);
+
 test("a signature's verdict reaches the screen", async () => {
   const reply = { status: "valid", validCount: 2, threshold: 2 };
   standInServer(() => [200, reply]);

@@ -1,7 +1,7 @@
 import { deviceStore } from "~/lib/device-store";
+import { ownerOf, useSession } from "~/lib/session";
 import type { CaptureKind, Payloads } from "./captures";
 import {
-  currentOwner,
   ENTRY_FORMAT,
   HAS_CAPTURED,
   outboxStore,
@@ -17,8 +17,9 @@ export async function saveCapture<Kind extends CaptureKind>(
   kind: Kind,
   ...payloads: Payloads[Kind][]
 ): Promise<void> {
-  const owner = currentOwner();
-  if (!owner) throw new Error("Sign in again to save this.");
+  const { member } = useSession.getState();
+  if (!member) throw new Error("Sign in again to save this.");
+  const owner = ownerOf(member);
   try {
     const store = await outboxStore();
     for (const payload of payloads)

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 
-import { ownerOf, useSession } from "~/lib/session";
+import { useSession } from "~/lib/session";
 import type { OutboxEntry } from "~/platform/outbox-entry";
 import type { CaptureKind } from "./captures";
 import {
@@ -44,7 +44,7 @@ async function uploadPending(): Promise<boolean> {
   if (!token || !account) return true;
   const sending: Promise<boolean>[] = [];
   for (const member of account.memberships) {
-    const pending = (await storedEntries(ownerOf(member))).filter(
+    const pending = (await storedEntries(member)).filter(
       (entry) => entry.refusal === null,
     );
     for (const [kind, size] of Object.entries(BATCH_SIZES) as [

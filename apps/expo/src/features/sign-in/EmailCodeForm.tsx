@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
 import { Banner, Button, Column, Field, Row, toast } from "~/components/ui";
-import { uploadBeforeMerge } from "~/features/outbox";
 import { errorMessage, rest } from "~/lib/api";
 import { useServerOptions } from "~/lib/use-server-options";
 
@@ -28,8 +27,6 @@ export function EmailCodeForm({
   });
   const verify = useMutation({
     mutationFn: async () => {
-      // The email may belong to another member of this campaign, into whom this one is merged.
-      await uploadBeforeMerge();
       const { data } = await rest.post<{ token: string }>("/auth/verify", {
         email: sentTo,
         code: code.replace(/\s/g, ""),
