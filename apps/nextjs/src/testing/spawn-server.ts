@@ -4,7 +4,7 @@ import { once } from "node:events";
 import { tmpdir } from "node:os";
 import { fileURLToPath } from "node:url";
 
-import { eventually, startStandIn } from "@field/api/testing";
+import { eventually, providersAt, startStandIn } from "@field/api/testing";
 
 export interface ServerProcess {
   url: string;
@@ -68,9 +68,7 @@ export async function spawnServer(
 ): Promise<ServerProcess> {
   const PORT = environment.PORT ?? (await freePort());
   const options = isolated({
-    WEATHER_URL: `http://127.0.0.1:${PORT}/no-weather`,
-    ACTBLUE_URL: `http://127.0.0.1:${PORT}/no-actblue`,
-    PLAID_URL: `http://127.0.0.1:${PORT}/no-plaid`,
+    ...providersAt(`http://127.0.0.1:${PORT}`),
     ...environment,
     PORT,
   });

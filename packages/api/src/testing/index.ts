@@ -8,6 +8,7 @@ export {
 export { inventVoter } from "./invent-voter";
 export { logACall } from "./log-a-call";
 export { startModelStandIn, type ModelStandIn } from "./model-stand-in";
+export { providersAt } from "./providers-at";
 export { hasSharedFiles, sharedFile } from "./shared-files";
 export { askForCode, joinByCode, signInByEmail } from "./signing-in";
 export { startStandIn, type StandIn } from "./stand-in";

@@ -12,6 +12,7 @@ import type { ApiHandler } from "../http/api-handler";
 import type { Services } from "../services";
 import { startApi } from "../start-api";
 import type { ApiOptions } from "../start-api";
+import { providersAt } from "./providers-at";
 import { startStandIn } from "./stand-in";
 
 export const TEST_SECRET_KEY = "a key for tests that protects nothing";
@@ -58,12 +59,8 @@ export async function startTestServer({
   const options: ApiOptions = {
     settings: readSettings({
       PUBLIC_URL: listener.url,
-      // No test may reach the real Census or weather server.
-      CENSUS_URL: listener.url,
-      ACTBLUE_URL: listener.url,
-      PLAID_URL: listener.url,
+      ...providersAt(listener.url),
       DONOR_SYNC_PAUSE_MS: "1",
-      WEATHER_URL: `${listener.url}/no-weather`,
       LOG_LEVEL: "error",
       ...environment,
     }),
