@@ -14,6 +14,7 @@ export interface RequestContext {
   request: IncomingMessage;
   /** The client's IP address. Forwarded headers count only from TRUSTED_PROXIES. */
   clientAddress: () => string;
+  setHeader: (name: string, value: string) => void;
   /** The body exactly as a REST client sent it, for checking a webhook's signature. */
   rawBody: () => Promise<Buffer>;
   replyRaw: (reply: RawReply) => void;

@@ -6,6 +6,7 @@ import type { Role } from "@field/validators/enums";
 import type { RequestContext } from "./context";
 import { explainError, refuse } from "./errors";
 import { chooseMembership, identify } from "./identify";
+import { limitRequests } from "./limits";
 import { transactIn } from "./services";
 
 type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -43,6 +44,7 @@ export const userProcedure = publicProcedure
   .use(async ({ ctx, next }) => {
     const user = await identify(ctx);
     if (!user) throw refuse("UNAUTHORIZED", "Sign in to continue.");
+    await limitRequests(ctx, user.id);
     return next({ ctx: { user } });
   });
 

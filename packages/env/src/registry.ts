@@ -16,6 +16,7 @@ const commaList = (item: z.ZodType<string, string>) =>
 
 const countMessage = "must be a whole number, 0 or more";
 const timeoutMessage = "must be a number of seconds above 0, at most 55";
+const rateMessage = "must be a whole number, 100 or more";
 const portMessage = "must be a port number from 0 to 65535";
 
 /** Every setting of the server. `.env.example` and the doctor command are made from this. */
@@ -72,6 +73,12 @@ export const settingsRegistry = z.object({
       "must be IP addresses or ranges, separated by commas",
     ),
   ).describe("Reverse proxies whose X-Forwarded-For header is believed."),
+  REQUESTS_PER_MINUTE: z.coerce
+    .number(rateMessage)
+    .int(rateMessage)
+    .min(100, rateMessage)
+    .default(60_000)
+    .describe("How many requests one signed-in account may make in a minute."),
   SMTP_URL: z
     .url({
       protocol: /^smtps?$/,

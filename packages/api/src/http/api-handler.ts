@@ -53,6 +53,7 @@ export function createApiHandler(services: Services): ApiHandler {
       services,
       request,
       clientAddress: () => proxyAddress(request, isTrustedProxy),
+      setHeader: (name, value) => void response.setHeader(name, value),
       rawBody: restOnly,
       replyRaw: restOnly,
     };

@@ -1,2 +1,3 @@
 export { clientNetwork } from "./client-network";
 export { countUse, usesSoFar, type Limit } from "./count-use";
+export { limitRequests } from "./limit-requests";
