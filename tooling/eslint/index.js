@@ -41,7 +41,10 @@ export default defineConfig(
       "react-hooks/exhaustive-deps": "error",
     },
   },
-  importDirection,
+  {
+    plugins: { field: { rules: { "import-direction": importDirection } } },
+    rules: { "field/import-direction": "error" },
+  },
   {
     files: untypedFiles,
     extends: [tseslint.configs.disableTypeChecked],

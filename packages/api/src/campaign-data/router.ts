@@ -1,10 +1,11 @@
 import { z } from "zod";
 
 import { recordAction } from "../audit";
-import { eraseCampaign, readCampaign } from "../campaigns";
+import { readCampaign } from "../campaigns";
 import { refuse } from "../errors";
 import { fileDownload } from "../files";
 import { memberProcedure, rest, router } from "../trpc";
+import { eraseCampaign } from "./erase-campaign";
 import { exportCampaign } from "./export-campaign";
 
 export const campaignDataRouter = router({

@@ -6,7 +6,8 @@ import { member } from "@field/db/schema/campaigns";
 
 import { recordAction } from "../audit";
 import { revokeGrants } from "../auth";
-import { eraseCampaign, readCampaign } from "../campaigns";
+import { eraseCampaign } from "../campaign-data";
+import { readCampaign } from "../campaigns";
 import { refuse } from "../errors";
 import type { SignedInUser } from "../identify";
 import { isThisMember, lockTeam, othersOnTeam, retireMember } from "../members";

@@ -7,7 +7,8 @@ import { TOWN } from "@field/geo/sample-town/town-grid";
 import { seededRandom } from "@field/rules/seeded-random";
 import type { SeededRandom } from "@field/rules/seeded-random";
 
-import { createCampaign, eraseCampaign } from "../campaigns";
+import { eraseCampaign } from "../campaign-data";
+import { createCampaign } from "../campaigns";
 import type { Membership } from "../identify";
 import { transactIn } from "../services";
 import type { Services } from "../services";

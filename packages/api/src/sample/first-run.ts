@@ -5,7 +5,7 @@ import {
   firstAccountId,
   openCodeOnlyAccount,
 } from "../auth";
-import { eraseCampaign } from "../campaigns";
+import { eraseCampaign } from "../campaign-data";
 import { refuse } from "../errors";
 import { transactIn } from "../services";
 import type { Services } from "../services";

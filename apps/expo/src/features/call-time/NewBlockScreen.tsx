@@ -17,9 +17,7 @@ import {
   Section,
   Select,
 } from "~/components/ui";
-import { optionsOf } from "~/features/donors/options-of";
-import { refreshDonors } from "~/features/donors/refresh-donors";
-import { DonorSearchFields } from "~/features/donors/search/DonorSearchFields";
+import { DonorSearchFields, optionsOf, refreshDonors } from "~/features/donors";
 import { fieldFault, trpc } from "~/lib/api";
 import { currentStep, dayOptions, timeOn, timeOptions } from "./block-times";
 import { ListPicker } from "./ListPicker";

@@ -16,9 +16,7 @@ import {
   Text,
   toast,
 } from "~/components/ui";
-import { DonorHistory } from "~/features/donors/detail/DonorHistory";
-import { DonorSummary } from "~/features/donors/detail/DonorSummary";
-import { optionsOf } from "~/features/donors/options-of";
+import { DonorHistory, DonorSummary, optionsOf } from "~/features/donors";
 import { trpc } from "~/lib/api";
 import { dial } from "~/platform/dialer";
 import type { CallResult } from "./use-call-result";

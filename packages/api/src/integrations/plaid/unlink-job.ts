@@ -1,6 +1,6 @@
 import type { CampaignScope } from "@field/db";
 
-import { lockDonors } from "../../donors/ledger/lock-donors";
+import { lockDonors } from "../../donors";
 import { logFailure } from "../../errors";
 import type { Job, JobQueue } from "../../jobs";
 import { enqueue } from "../../jobs";

@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { Petition } from "@field/validators/petitions";
 
-import { keptAssignment } from "~/features/home/use-assignments";
+import { keptAssignment } from "~/features/home";
 import { useCaptures } from "~/features/outbox";
 import type { Capture } from "~/features/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";

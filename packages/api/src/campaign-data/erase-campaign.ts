@@ -1,7 +1,7 @@
 import { listTables } from "@field/db";
 import type { CampaignScope } from "@field/db";
 
-import { unlinkEveryBank } from "../integrations/plaid/unlink-job";
+import { unlinkEveryBank } from "../integrations";
 import type { JobQueue } from "../jobs";
 import { lockTeam } from "../members";
 

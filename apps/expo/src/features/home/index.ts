@@ -1,0 +1,1 @@
+export { keptAssignment } from "./use-assignments";

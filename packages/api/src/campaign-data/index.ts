@@ -1,0 +1,1 @@
+export { eraseCampaign } from "./erase-campaign";
