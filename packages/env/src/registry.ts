@@ -17,6 +17,7 @@ const commaList = (item: z.ZodType<string, string>) =>
 const countMessage = "must be a whole number, 0 or more";
 const timeoutMessage = "must be a number of seconds above 0, at most 55";
 const rateMessage = "must be a whole number, 100 or more";
+const memoryMessage = "must be a whole number of megabytes, 1 or more";
 const portMessage = "must be a port number from 0 to 65535";
 
 /** Every setting of the server. `.env.example` and the doctor command are made from this. */
@@ -47,6 +48,14 @@ export const settingsRegistry = z.object({
     .default(7)
     .describe(
       "How many nightly backups of the embedded database to keep. 0 turns them off.",
+    ),
+  INDEX_MEMORY_MB: z.coerce
+    .number(memoryMessage)
+    .int(memoryMessage)
+    .min(1, memoryMessage)
+    .default(1000)
+    .describe(
+      "Memory for the voter and donor indexes of all campaigns. A million voters take 100 MB.",
     ),
   POSTGRES_URL: z
     .url({

@@ -10,4 +10,4 @@ export type { IncomingGift } from "./ledger/record-gifts";
 export { recordInSlices } from "./ledger/record-in-slices";
 export { readAmount } from "./read-amount";
 export { readDonorRow } from "./read-donor";
-export { findDonors } from "./search/find-donors";
+export { findDonors, warmDonorsChore } from "./search/find-donors";

@@ -27,7 +27,7 @@ export function toDonor({
   contactPreference,
   totalCents,
   bandByHand,
-}: DonorRow): Donor {
+}: Omit<DonorRow, "campaignId" | "voterId">): Donor {
   return {
     id,
     name,

@@ -21,5 +21,7 @@ export interface Job<Data> {
 export interface Chore {
   name: string;
   everyMs: number;
-  run(services: Services): Promise<unknown>;
+  /** Runs once straight after a start too, without delaying it. */
+  atStart?: boolean;
+  run(services: Services, stopping?: AbortSignal): Promise<unknown>;
 }

@@ -1,4 +1,5 @@
 import { nightlyBackupChore } from "../backups";
+import { warmDonorsChore } from "../donors";
 import { abandonedUploadsChore, importJob } from "../imports";
 import {
   actBlueSyncJob,
@@ -8,6 +9,7 @@ import {
   unlinkBankJob,
 } from "../integrations";
 import { statisticsChore } from "../phone";
+import { warmVotersChore } from "../voter-index";
 import type { Chore, Job } from "./job";
 import { pruneChore, vacuumChore } from "./upkeep";
 
@@ -26,4 +28,6 @@ export const chores: Chore[] = [
   pruneChore,
   vacuumChore,
   statisticsChore,
+  warmVotersChore,
+  warmDonorsChore,
 ];

@@ -8,21 +8,23 @@ export function startChores(
   chores: Chore[],
 ): () => Promise<void> {
   const running = new Map<Chore, Promise<unknown>>();
+  const stopping = new AbortController();
+  const start = (chore: Chore): void => {
+    if (running.has(chore)) return;
+    const run = chore
+      .run(services, stopping.signal)
+      .catch((error) => logFailure(services.log, error, { chore: chore.name }));
+    running.set(
+      chore,
+      run.finally(() => running.delete(chore)),
+    );
+  };
   const timers = chores.map((chore) =>
-    setInterval(() => {
-      if (running.has(chore)) return;
-      const run = chore
-        .run(services)
-        .catch((error) =>
-          logFailure(services.log, error, { chore: chore.name }),
-        );
-      running.set(
-        chore,
-        run.finally(() => running.delete(chore)),
-      );
-    }, chore.everyMs),
+    setInterval(start, chore.everyMs, chore),
   );
+  chores.filter(({ atStart }) => atStart).forEach(start);
   return async () => {
+    stopping.abort();
     timers.forEach(clearInterval);
     await Promise.all(running.values());
   };

@@ -38,41 +38,56 @@ export class ContactColumns {
     }
   }
 
-  /** `attempts` run from newest to oldest. */
-  set(ordinal: number, attempts: readonly AttemptFacts[]): void {
-    const contact = attempts.find(({ outcome }) =>
-      contactOutcomes.has(outcome),
+  /** Replaces what is known of these voters. Their attempts run from newest to oldest. */
+  set(changed: number[], attemptsOf: Map<number, AttemptFacts[]>): void {
+    const ordinals = changed.filter(
+      (ordinal) =>
+        attemptsOf.has(ordinal) || this.lastOutcome.get(ordinal) !== null,
     );
-    const stated = attempts.find(({ support }) => support !== null);
-    this.lastOutcome.set(ordinal, attempts[0]?.outcome ?? null);
-    this.lastContactDay.set(ordinal, contact?.day ?? null);
-    this.statedSupport.set(ordinal, stated?.support ?? null);
-    this.quality.set(
-      ordinal,
-      attempts.some(({ quality }) => quality),
+    const histories = ordinals.map((ordinal) => attemptsOf.get(ordinal) ?? []);
+    const latest = <Value>(valueOf: (attempt: AttemptFacts) => Value | null) =>
+      histories.map(
+        (attempts) =>
+          attempts.map(valueOf).find((value) => value !== null) ?? null,
+      );
+    this.lastOutcome.setEach(
+      ordinals,
+      latest(({ outcome }) => outcome),
+    );
+    this.lastContactDay.setEach(
+      ordinals,
+      latest(({ outcome, day }) => (contactOutcomes.has(outcome) ? day : null)),
+    );
+    this.statedSupport.setEach(
+      ordinals,
+      latest(({ support }) => support),
     );
 
-    const dead = attempts.filter(({ outcome }) => outcome === "disconnected");
-    if (dead.length === 0) this.disconnected.delete(ordinal);
-    else
-      this.disconnected.set(
+    histories.forEach((attempts, at) => {
+      const ordinal = ordinals[at]!;
+      this.quality.set(
         ordinal,
-        dead.map(({ phone }) => Number(phone)),
+        attempts.some(({ quality }) => quality),
       );
+      const dead = attempts
+        .filter(({ outcome }) => outcome === "disconnected")
+        .map(({ phone }) => Number(phone));
+      if (dead.length === 0) this.disconnected.delete(ordinal);
+      else this.disconnected.set(ordinal, dead);
+    });
 
     for (const { key } of this.questions) {
-      const chosen = attempts
-        .map(({ answers }) =>
-          Object.hasOwn(answers, key) ? [answers[key]].flat() : [],
-        )
-        .find((options) => options.length > 0);
+      const chosen = latest(({ answers }) => {
+        const options = Object.hasOwn(answers, key)
+          ? [answers[key]].flat()
+          : [];
+        return options.length > 0 ? JSON.stringify(options) : null;
+      });
       // A question takes no memory until someone answers it.
-      if (chosen && !this.answers.has(key)) {
+      if (!this.answers.has(key) && chosen.some(Boolean)) {
         this.answers.set(key, new ValueColumn(this.#capacity));
       }
-      this.answers
-        .get(key)
-        ?.set(ordinal, chosen ? JSON.stringify(chosen) : null);
+      this.answers.get(key)?.setEach(ordinals, chosen);
     }
   }
 }

@@ -19,7 +19,7 @@ export {
   parseGeometry,
   type LayerGeometry,
 } from "./layer-geometry";
-export { openIndex } from "./open-index";
+export { openIndex, warmVotersChore } from "./open-index";
 export {
   areaLayers,
   countByArea,

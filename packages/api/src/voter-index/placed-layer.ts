@@ -3,6 +3,7 @@ import { areaLinker } from "@field/geo/boundaries/area-linker";
 import { labelAreas } from "@field/geo/boundaries/label-areas";
 import type { Bounds } from "@field/rules/bounds";
 import { boundsContain, boundsOf } from "@field/rules/bounds";
+import type { AreaFinder } from "@field/rules/point-in-polygon";
 import type { Area } from "@field/validators/layers";
 
 import { hasBit } from "./columns/bitset";
@@ -57,10 +58,18 @@ export class PlacedLayer {
     return this.#links.get(value)!;
   }
 
+  place(ordinals: number[], { findArea }: LayerGeometry): void {
+    this.areaId.setEach(
+      ordinals,
+      ordinals.map((ordinal) => this.#decideArea(ordinal, findArea)),
+    );
+  }
+
   /** The file's value decides where it names an area. Otherwise position does, unless the pin is only a ZIP point. */
-  place(ordinal: number, { findArea }: LayerGeometry): void {
+  #decideArea(ordinal: number, findArea: AreaFinder): string | null {
     const { voters, head } = this;
-    const [lng, lat] = [voters.lng[ordinal]!, voters.lat[ordinal]!];
+    const lng = voters.lng[ordinal]!;
+    const lat = voters.lat[ordinal]!;
     const hasDoor =
       hasBit(voters.active.bits, ordinal) && voters.zip.get(ordinal) === null;
     const byPosition = hasDoor ? findArea(lng, lat) : NOWHERE;
@@ -81,8 +90,8 @@ export class PlacedLayer {
     else if (named.length > 1 && hasDoor && !named.includes(byPosition)) {
       area = this.#nearest(named, lng, lat);
     }
-    this.areaId.set(ordinal, area === NOWHERE ? null : this.areas[area]!.id);
     this.disagreeing.set(ordinal, hasDoor && area !== byPosition);
+    return area === NOWHERE ? null : this.areas[area]!.id;
   }
 
   #nearest(areas: number[], lng: number, lat: number): number {

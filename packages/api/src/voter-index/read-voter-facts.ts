@@ -2,6 +2,7 @@ import type { CampaignScope } from "@field/db";
 import type { Outcome } from "@field/validators/enums";
 
 export interface AttemptFacts {
+  ordinal: number;
   outcome: Outcome;
   support: number | null;
   quality: boolean;
@@ -10,63 +11,97 @@ export interface AttemptFacts {
   phone: string | null;
 }
 
+/** Some voters, as a list for each fact. That is parsed and stored several times faster than a row for each voter. */
 export interface VoterFacts {
-  ordinal: number;
-  firstName: string;
-  lastName: string;
-  birth: number | null;
-  gender: string | null;
-  party: string | null;
-  address: string;
-  unit: string | null;
-  buildingKey: string;
-  lat: number;
-  lng: number;
-  zipArea: string | null;
-  precinct: string | null;
-  district: string | null;
-  /** The main number, then any spares. */
-  phones: string[] | null;
-  voteHistoryCount: number | null;
-  supportScore: number | null;
-  alreadyVoted: boolean;
-  departed: boolean;
-  /** Newest first. */
-  attempts: AttemptFacts[] | null;
+  ordinal: number[];
+  firstName: string[];
+  lastName: string[];
+  birth: (number | null)[];
+  gender: (string | null)[];
+  party: (string | null)[];
+  address: string[];
+  unit: (string | null)[];
+  buildingKey: string[];
+  lat: number[];
+  lng: number[];
+  zipArea: (string | null)[];
+  precinct: (string | null)[];
+  district: (string | null)[];
+  /** The digits of the main number. */
+  phone: (number | null)[];
+  voteHistoryCount: (number | null)[];
+  supportScore: (number | null)[];
+  alreadyVoted: boolean[];
+  departed: boolean[];
+  /** Null where there are none. */
+  sparePhones: (string[] | null)[];
+  /** By ordinal, newest first. */
+  attempts: Map<number, AttemptFacts[]>;
 }
 
-const FACTS = `
-  select v.ordinal, v.first_name as "firstName", v.last_name as "lastName",
-    coalesce(
-      (date_part('year', v.dob) * 10000 + date_part('month', v.dob) * 100 + date_part('day', v.dob))::int,
-      v.birth_year * 10000) as birth,
-    v.gender, v.party, v.address, v.unit, v.building_key as "buildingKey", v.lat, v.lng,
-    case when v.placement = 'zip' then coalesce(v.zip, 'Unknown') end as "zipArea",
-    v.precinct, v.district, case when v.phone is not null then array_to_json(v.phone || v.spare_phones) end as phones,
-    v.vote_history_count as "voteHistoryCount",
-    v.support_score as "supportScore", v.already_voted as "alreadyVoted", v.departed is not null as departed,
-    (select json_agg(
-        json_build_object('outcome', a.outcome, 'support', a.support, 'quality', a.quality,
-          'answers', a.answers, 'phone', a.phone_dialled,
-          'day', (a.captured_at at time zone v.time_zone)::date)
-        order by a.captured_at desc, a.synced_at desc, a.id)
-      from attempt a where a.campaign_id = $1 and a.voter_id = v.id and a.stands) as attempts
-  from voter v
-  where v.campaign_id = $1 and v.active and v.ordinal between $2 and $3
-    and ($4::int[] is null or v.ordinal = any($4))`;
+type Lists = Omit<VoterFacts, "attempts">;
 
-/** The active voters among these ascending ordinals, each with their attempts as of the same instant. */
+const SOURCES: Record<keyof Lists, string> = {
+  ordinal: "ordinal",
+  firstName: "first_name",
+  lastName: "last_name",
+  birth: `coalesce(
+    (date_part('year', dob) * 10000 + date_part('month', dob) * 100 + date_part('day', dob))::int, birth_year * 10000)`,
+  gender: "gender",
+  party: "party",
+  address: "address",
+  unit: "unit",
+  buildingKey: "building_key",
+  lat: "lat",
+  lng: "lng",
+  zipArea: "case when placement = 'zip' then coalesce(zip, 'Unknown') end",
+  precinct: "precinct",
+  district: "district",
+  phone: "phone::bigint",
+  voteHistoryCount: "vote_history_count",
+  supportScore: "support_score",
+  alreadyVoted: "already_voted",
+  departed: "departed is not null",
+  sparePhones: "case when cardinality(spare_phones) > 0 then spare_phones end",
+};
+
+const ASKED_FOR = `v.campaign_id = $1 and v.active and v.ordinal between $2 and $3
+  and ($4::int[] is null or v.ordinal = any($4))`;
+
+const ATTEMPTS = `
+  select json_agg(
+    json_build_object('ordinal', v.ordinal, 'outcome', a.outcome, 'support', a.support, 'quality', a.quality,
+      'answers', a.answers, 'phone', a.phone_dialled, 'day', (a.captured_at at time zone v.time_zone)::date)
+    order by a.captured_at desc, a.synced_at desc, a.id)
+  from voter v, lateral (
+    select id, outcome, support, quality, answers, phone_dialled, captured_at, synced_at
+    from attempt where campaign_id = $1 and voter_id = v.id and stands offset 0) a
+  where ${ASKED_FOR}`;
+
+const FACTS = `
+  select ${Object.entries(SOURCES)
+    .map(([name, source]) => `coalesce(json_agg(${source}), '[]') as "${name}"`)
+    .join(", ")},
+    coalesce((${ATTEMPTS}), '[]') as attempts
+  from voter v where ${ASKED_FOR}`;
+
+/** The active voters among these ascending ordinals, with their attempts as of the same instant. */
 export async function readVoterFacts(
   scope: CampaignScope,
   ordinals: number[],
-): Promise<Map<number, VoterFacts>> {
+): Promise<VoterFacts> {
   const [first, last] = [ordinals[0]!, ordinals.at(-1)!];
   const unbroken = last - first + 1 === ordinals.length;
-  const rows = await scope.sql<VoterFacts>(FACTS, [
+  const [row] = await scope.sql<Lists & { attempts: AttemptFacts[] }>(FACTS, [
     scope.campaignId,
     first,
     last,
     unbroken ? null : ordinals,
   ]);
-  return new Map(rows.map((row) => [row.ordinal, row]));
+  const attempts = new Map<number, AttemptFacts[]>();
+  for (const attempt of row!.attempts) {
+    if (!attempts.has(attempt.ordinal)) attempts.set(attempt.ordinal, []);
+    attempts.get(attempt.ordinal)!.push(attempt);
+  }
+  return { ...row!, attempts };
 }

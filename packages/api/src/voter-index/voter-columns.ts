@@ -44,65 +44,105 @@ export class VoterColumns {
     this.lng = resized(this.lng, capacity);
   }
 
-  /** Whether these facts could put the voter in another area. */
-  wouldMove(ordinal: number, facts: VoterFacts | undefined): boolean {
-    if (!hasBit(this.active.bits, ordinal)) return facts !== undefined;
-    return (
-      facts?.lat !== this.lat[ordinal] ||
-      facts?.lng !== this.lng[ordinal] ||
-      facts?.precinct !== this.precinct.get(ordinal) ||
-      facts.district !== this.district.get(ordinal) ||
-      facts.zipArea !== this.zip.get(ordinal)
+  /** The voters whom these facts could put in another area. */
+  wouldMove(facts: VoterFacts): number[] {
+    return facts.ordinal.filter(
+      (ordinal, at) =>
+        !hasBit(this.active.bits, ordinal) ||
+        facts.lat[at] !== this.lat[ordinal] ||
+        facts.lng[at] !== this.lng[ordinal] ||
+        facts.precinct[at] !== this.precinct.get(ordinal) ||
+        facts.district[at] !== this.district.get(ordinal) ||
+        facts.zipArea[at] !== this.zip.get(ordinal),
     );
   }
 
-  /** Without facts, the voter is deleted or inactive. Their sort keys stay, for a page that ended on them. */
-  set(ordinal: number, facts: VoterFacts | undefined): void {
-    this.active.set(ordinal, facts !== undefined);
-    this.gender.set(ordinal, facts?.gender ?? null);
-    this.party.set(ordinal, facts?.party ?? null);
-    this.precinct.set(ordinal, facts?.precinct ?? null);
-    this.district.set(ordinal, facts?.district ?? null);
-    this.zip.set(ordinal, facts?.zipArea ?? null);
-    if (!facts) return;
+  /** For voters who are deleted or inactive. Their sort keys stay, for a page that ended on them. */
+  remove(ordinals: number[]): void {
+    for (const ordinal of ordinals) this.active.set(ordinal, false);
+    const { gender, party, precinct, district, zip } = this;
+    for (const column of [gender, party, precinct, district, zip])
+      column.clear(ordinals);
+  }
 
-    const [, number, street] = NUMBER_AND_STREET.exec(facts.address) ?? [];
-    this.lat[ordinal] = facts.lat;
-    this.lng[ordinal] = facts.lng;
-    this.departed.set(ordinal, facts.departed);
-    this.alreadyVoted.set(ordinal, facts.alreadyVoted);
-    this.hasPhone.set(ordinal, facts.phones !== null);
-    this.firstName.set(ordinal, facts.firstName);
-    this.lastName.set(ordinal, facts.lastName);
-    this.street.set(ordinal, street ?? facts.address);
-    this.houseNumber.set(ordinal, number ?? null);
-    this.birth.set(ordinal, facts.birth);
-    this.voteHistoryCount.set(ordinal, facts.voteHistoryCount);
-    this.supportScore.set(ordinal, facts.supportScore);
-    this.door.set(ordinal, facts.zipArea === null ? doorKey(facts) : null);
-    this.phone.set(ordinal, numberToCall(facts));
+  /** One column at a time, so that its dictionary stays in the processor's cache. */
+  set(facts: VoterFacts): void {
+    const { ordinal: ordinals } = facts;
+    const addresses = facts.address.map(splitAddress);
+    this.firstName.setEach(ordinals, facts.firstName);
+    this.lastName.setEach(ordinals, facts.lastName);
+    this.street.setEach(
+      ordinals,
+      addresses.map(({ street }) => street),
+    );
+    this.houseNumber.setEach(
+      ordinals,
+      addresses.map(({ number }) => number),
+    );
+    this.birth.setEach(ordinals, facts.birth);
+    this.gender.setEach(ordinals, facts.gender);
+    this.party.setEach(ordinals, facts.party);
+    this.precinct.setEach(ordinals, facts.precinct);
+    this.district.setEach(ordinals, facts.district);
+    this.zip.setEach(ordinals, facts.zipArea);
+    this.voteHistoryCount.setEach(ordinals, facts.voteHistoryCount);
+    this.supportScore.setEach(ordinals, facts.supportScore);
+    this.door.setEach(ordinals, doorKeys(facts));
+    this.phone.setEach(ordinals, numbersToCall(facts));
+    ordinals.forEach((ordinal, at) => {
+      this.lat[ordinal] = facts.lat[at]!;
+      this.lng[ordinal] = facts.lng[at]!;
+      this.active.set(ordinal, true);
+      this.departed.set(ordinal, facts.departed[at]!);
+      this.alreadyVoted.set(ordinal, facts.alreadyVoted[at]!);
+      this.hasPhone.set(ordinal, facts.phone[at] !== null);
+    });
   }
 }
 
-function numberToCall({ phones, attempts }: VoterFacts): number | null {
-  const good = phones?.find(
-    (number) =>
-      !attempts?.some(
-        ({ phone, outcome }) =>
-          phone === number &&
-          (outcome === "wrong_number" || outcome === "disconnected"),
-      ),
-  );
-  return good ? Number(good) : null;
+function splitAddress(address: string): {
+  number: string | null;
+  street: string;
+} {
+  const parts = NUMBER_AND_STREET.exec(address);
+  return { number: parts?.[1] ?? null, street: parts?.[2] ?? address };
 }
 
-/** A 52-bit hash: among a million doors, two collide about once in ten thousand campaigns. */
-function doorKey({ buildingKey, unit }: VoterFacts): number {
-  const text = `${buildingKey}#${normalizeUnit(unit)}`;
-  let [low, high] = [0x811c9dc5, 0x41c6ce57];
-  for (let at = 0; at < text.length; at++) {
-    low = Math.imul(low ^ text.charCodeAt(at), 0x01000193);
-    high = Math.imul(high ^ (high >>> 15) ^ text.charCodeAt(at), 0x5f356495);
+function numbersToCall(facts: VoterFacts): (number | null)[] {
+  return facts.phone.map((main, at) => {
+    const attempts = facts.attempts.get(facts.ordinal[at]!);
+    if (main === null || !attempts) return main;
+    const bad = attempts
+      .filter(
+        ({ outcome }) =>
+          outcome === "wrong_number" || outcome === "disconnected",
+      )
+      .map(({ phone }) => Number(phone));
+    const spares = facts.sparePhones[at]?.map(Number) ?? [];
+    return [main, ...spares].find((number) => !bad.includes(number)) ?? null;
+  });
+}
+
+function doorKeys(facts: VoterFacts): (number | null)[] {
+  const units = new Map(
+    [...new Set(facts.unit)].map((unit) => [unit, `#${normalizeUnit(unit)}`]),
+  );
+  return facts.buildingKey.map((building, at) =>
+    facts.zipArea[at] === null
+      ? hashOf([building, units.get(facts.unit[at]!)!])
+      : null,
+  );
+}
+
+/** 52 bits: among a million doors, two collide about once in ten thousand campaigns. */
+function hashOf(texts: string[]): number {
+  let low = 0x811c9dc5 | 0;
+  let high = 0x41c6ce57;
+  for (const text of texts) {
+    for (let at = 0; at < text.length; at++) {
+      low = Math.imul(low ^ text.charCodeAt(at), 0x01000193);
+      high = Math.imul(high ^ (high >>> 15) ^ text.charCodeAt(at), 0x5f356495);
+    }
   }
   return (high >>> 12) * 2 ** 32 + (low >>> 0);
 }

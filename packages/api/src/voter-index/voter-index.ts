@@ -1,9 +1,14 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { chunk, range } from "es-toolkit";
+import { pMapIterable } from "p-map";
 
-import type { CampaignScope } from "@field/db";
+import type { CampaignScope, Database } from "@field/db";
+import { giveWay } from "@field/db";
 
-import type { Transact } from "../services";
-import { bitsetOf } from "./columns/bitset";
+import type { CampaignIndex } from "../memory";
+import type { Services, Transact } from "../services";
+import { transactIn } from "../services";
+import { bitsetOf, hasBit } from "./columns/bitset";
 import { FlagColumn } from "./columns/flag-column";
 import { ContactColumns } from "./contact-columns";
 import { layerGeometry } from "./layer-geometry";
@@ -14,12 +19,15 @@ import type { LayerHead, ListHead } from "./read-head";
 import { readHead } from "./read-head";
 import { readListOrdinals } from "./read-list-ordinals";
 import { readQuestions } from "./read-questions";
+import type { VoterFacts } from "./read-voter-facts";
 import { readVoterFacts } from "./read-voter-facts";
 import { VoterColumns } from "./voter-columns";
 
 /** Small enough that neither the one embedded connection nor the event loop is held for long. */
 const VOTERS_PER_READ = 4_000;
 const VOTERS_PER_TURN = 25_000;
+const READS_AT_ONCE = 3;
+const BYTES_PER_VOTER = 100;
 
 export interface IndexedList extends ListHead {
   members: FlagColumn;
@@ -29,7 +37,8 @@ export interface IndexedList extends ListHead {
  * One campaign's voters as columns in memory. It changes only inside `catchUp`, and only by whole
  * voters between awaits, so a reader that does not await sees a consistent state.
  */
-export class VoterIndex {
+export class VoterIndex implements CampaignIndex {
+  readonly transact: Transact;
   readonly voters = new VoterColumns();
   readonly contacts = new ContactColumns();
   layers: PlacedLayer[] = [];
@@ -41,10 +50,17 @@ export class VoterIndex {
   #version: number | null = null;
   #scriptVersions = 0;
   #doNotCallVersion: number | null = null;
+  readonly #database: Database;
 
-  constructor(readonly transact: Transact) {}
+  constructor(services: Services, campaignId: string) {
+    this.transact = transactIn(services, campaignId);
+    this.#database = services.database;
+  }
 
-  /** Applies everything committed so far. Calls must not overlap; after a failure the next one resumes. */
+  get bytes(): number {
+    return this.capacity * BYTES_PER_VOTER;
+  }
+
   async catchUp(): Promise<void> {
     const head = await this.#read(readHead);
     this.#reserve(head.ordinals);
@@ -66,15 +82,7 @@ export class VoterIndex {
           : await this.#read((scope) =>
               readChanges(scope, after, head.version),
             );
-      const changed =
-        logged ??
-        Array.from({ length: head.ordinals }, (_, ordinal) => ordinal);
-      for (let from = 0; from < changed.length; from += VOTERS_PER_READ) {
-        await this.#reload(
-          changed.slice(from, from + VOTERS_PER_READ),
-          head.version,
-        );
-      }
+      await this.#reload(logged ?? range(head.ordinals), head.version);
       this.#version = head.version;
     }
 
@@ -103,25 +111,47 @@ export class VoterIndex {
     }
   }
 
+  /** The database reads the next pages while this thread stores the last. */
   async #reload(ordinals: number[], version: number): Promise<void> {
-    const facts = await this.#read((scope) => readVoterFacts(scope, ordinals));
-    const moved = ordinals.filter((ordinal) =>
-      this.voters.wouldMove(ordinal, facts.get(ordinal)),
+    const pages = pMapIterable(
+      chunk(ordinals, VOTERS_PER_READ),
+      async (asked, turn) => {
+        if (turn > 0) await giveWay(this.#database);
+        const facts = await this.#read((scope) => readVoterFacts(scope, asked));
+        return { asked, facts };
+      },
+      {
+        concurrency: this.#database.engine === "embedded" ? 1 : READS_AT_ONCE,
+        backpressure: READS_AT_ONCE,
+      },
     );
+    for await (const { asked, facts } of pages)
+      await this.#store(asked, facts, version);
+  }
+
+  async #store(
+    asked: number[],
+    facts: VoterFacts,
+    version: number,
+  ): Promise<void> {
+    const found = new Set(facts.ordinal);
+    const gone = asked.filter(
+      (ordinal) =>
+        hasBit(this.voters.active.bits, ordinal) && !found.has(ordinal),
+    );
+    const moved = [...gone, ...this.voters.wouldMove(facts)];
     const geometries = await Promise.all(
       (moved.length > 0 ? this.layers : []).map(({ head }) =>
         layerGeometry(this.transact, head.fileId),
       ),
     );
 
-    for (const ordinal of ordinals) {
-      const voter = facts.get(ordinal);
-      this.voters.set(ordinal, voter);
-      this.contacts.set(ordinal, voter?.attempts ?? []);
-    }
-    geometries.forEach((geometry, at) => {
-      for (const ordinal of moved) this.layers[at]!.place(ordinal, geometry);
-    });
+    this.voters.remove(gone);
+    this.voters.set(facts);
+    this.contacts.set(asked, facts.attempts);
+    geometries.forEach((geometry, at) =>
+      this.layers[at]!.place(moved, geometry),
+    );
     if (moved.length > 0) this.movedAt = version;
   }
 
@@ -142,9 +172,9 @@ export class VoterIndex {
     const geometry = await layerGeometry(this.transact, head.fileId);
     const layer = new PlacedLayer(head, geometry, this.voters);
     layer.grow(this.capacity);
-    for (let ordinal = 0; ordinal < this.capacity; ordinal++) {
-      if (ordinal % VOTERS_PER_TURN === 0) await yieldToOthers();
-      layer.place(ordinal, geometry);
+    for (const ordinals of chunk(range(this.capacity), VOTERS_PER_TURN)) {
+      await yieldToOthers();
+      layer.place(ordinals, geometry);
     }
     this.layers = [...this.layers, layer].sort(
       (a, b) => a.head.number - b.head.number,

@@ -1,5 +1,6 @@
 import Fuse from "fuse.js";
 
+import { giveWay } from "@field/db";
 import {
   CAPACITY_BANDS,
   CONTACT_PREFERENCES,
@@ -7,22 +8,32 @@ import {
 } from "@field/validators/donor-options";
 import type { Donor, DonorFilters } from "@field/validators/donors";
 
+import type { CampaignIndex } from "../../memory";
+import type { Services } from "../../services";
+import { transactIn } from "../../services";
 import { nameKeyOf } from "../ledger/person";
-import type { DonorRow } from "../read-donor";
 import { toDonor } from "../read-donor";
+import type { DonorCursor, IndexedDonor } from "./read-changed-donors";
+import { readChangedDonors } from "./read-changed-donors";
 
+const PAGE = 2_000;
+const START = { version: 0, id: "00000000-0000-0000-0000-000000000000" };
+const BYTES_PER_DONOR = 700;
 const MAX_WORDS = 6;
 const MAX_WORD_LENGTH = 24;
 // About one slip in three letters.
 const FUZZY = { keys: ["nameKey"], ignoreLocation: true, threshold: 0.34 };
 
-/** Each run of three letters in these words, padded so that their beginnings count for more. */
-function trigramsOf(words: string[]): Set<string> {
-  const trigrams = new Set<string>();
+/** Each run of three letters in these words, padded so that their beginnings count for more, as ten bits a letter. */
+function trigramsOf(words: string[]): Set<number> {
+  const trigrams = new Set<number>();
   for (const word of words) {
-    const padded = `  ${word} `;
-    for (let at = 0; at + 3 <= padded.length; at++)
-      trigrams.add(padded.slice(at, at + 3));
+    let run = 0;
+    for (let at = 0; at <= word.length; at++) {
+      const letter = at < word.length ? word.charCodeAt(at) & 0x3ff : 0;
+      run = ((run & 0xfffff) << 10) | letter;
+      trigrams.add(run);
+    }
   }
   return trigrams;
 }
@@ -40,17 +51,41 @@ function traitsOf({ capacityBand, contactPreference }: DonorFilters): number {
 }
 
 /** One campaign's donors in memory, each in a slot. fuse.js is too slow to read them all, so trigrams pick the names that it ranks. */
-export class DonorIndex {
+export class DonorIndex implements CampaignIndex {
   private readonly slotById = new Map<string, number>();
-  private readonly slotsByTrigram = new Map<string, number[]>();
+  private readonly slotsByTrigram = new Map<number, number[]>();
   private readonly donors: Donor[] = [];
   private readonly nameKeys: string[] = [];
   private readonly totals: number[] = [];
   private readonly traits: number[] = [];
   private readonly order: number[] = [];
   private isSorted = true;
+  private seen: DonorCursor = START;
 
-  put(row: DonorRow): void {
+  constructor(
+    private readonly services: Services,
+    private readonly campaignId: string,
+  ) {}
+
+  get bytes(): number {
+    return this.donors.length * BYTES_PER_DONOR;
+  }
+
+  async catchUp(): Promise<void> {
+    const transact = transactIn(this.services, this.campaignId);
+    for (;;) {
+      const rows = await transact(
+        (scope) => readChangedDonors(scope, this.seen, PAGE),
+        { readOnly: true, keyed: true },
+      );
+      for (const row of rows) this.put(row);
+      this.seen = rows.at(-1) ?? this.seen;
+      if (rows.length < PAGE) return;
+      await giveWay(this.services.database);
+    }
+  }
+
+  private put(row: IndexedDonor): void {
     const slot = this.slotById.get(row.id) ?? this.order.length;
     if (slot === this.order.length) this.order.push(slot);
     this.slotById.set(row.id, slot);
@@ -82,7 +117,7 @@ export class DonorIndex {
   }
 
   /** A total order, so that every process gives the same answer. */
-  private largestFirst(): number[] {
+  largestFirst(): number[] {
     const { order, totals, donors } = this;
     if (!this.isSorted)
       order.sort(
@@ -120,9 +155,9 @@ export class DonorIndex {
       slots.splice(slots.indexOf(slot), 1);
     }
     for (const trigram of trigramsOf(nameKey.split(" "))) {
-      if (!this.slotsByTrigram.has(trigram))
-        this.slotsByTrigram.set(trigram, []);
-      this.slotsByTrigram.get(trigram)!.push(slot);
+      const slots = this.slotsByTrigram.get(trigram);
+      if (slots) slots.push(slot);
+      else this.slotsByTrigram.set(trigram, [slot]);
     }
     this.nameKeys[slot] = nameKey;
   }

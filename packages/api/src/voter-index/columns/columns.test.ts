@@ -10,7 +10,10 @@ const everyone = Array.from({ length: SIZE }, (_, ordinal) => ordinal);
 test("a column keeps its values as its dictionary outgrows one byte and then two", () => {
   const column = new ValueColumn(SIZE);
   const multiples = column.view("multiples", (value) => value % 1_000 === 0);
-  for (const ordinal of everyone) column.set(ordinal, ordinal * 2);
+  column.setEach(
+    everyone,
+    everyone.map((ordinal) => ordinal * 2),
+  );
   expect(everyone.map((ordinal) => column.get(ordinal) / 2)).toEqual(everyone);
   expect([...ordinalsOf(multiples)]).toEqual(
     everyone.filter((ordinal) => ordinal % 500 === 0),
@@ -20,8 +23,10 @@ test("a column keeps its values as its dictionary outgrows one byte and then two
 test("a shared column tells apart keys that differ only in their high bits, as it grows", () => {
   const column = new SharedColumn();
   column.grow(SIZE);
-  for (const ordinal of everyone)
-    column.set(ordinal, Math.floor(ordinal / 2) * 2 ** 32 + 7);
+  column.setEach(
+    everyone,
+    everyone.map((ordinal) => Math.floor(ordinal / 2) * 2 ** 32 + 7),
+  );
   const all = bitsetOf(everyone, SIZE);
   expect([
     countBits(all),

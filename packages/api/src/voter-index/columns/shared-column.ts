@@ -24,8 +24,12 @@ export class SharedColumn {
     return id ? this.#keys[id]! : null;
   }
 
-  set(ordinal: number, key: number | null): void {
-    this.ids[ordinal] = key === null ? 0 : this.#idOf(key) || this.#add(key);
+  setEach(ordinals: number[], keys: (number | null)[]): void {
+    ordinals.forEach((ordinal, at) => {
+      const key = keys[at] ?? null;
+      this.ids[ordinal] =
+        key === null ? 0 : this.#idOf(key) || this.#add(key, ordinal);
+    });
   }
 
   /** How many different ones the voters have, other than those left out. */
@@ -60,10 +64,15 @@ export class SharedColumn {
     return slot;
   }
 
-  #add(key: number): number {
+  #add(key: number, ordinal: number): number {
     const id = this.#nextId++;
     if (id === this.#keys.length) {
-      this.#keys = resized(this.#keys, Math.ceil(id * 1.125));
+      // Growing is slow and spare room is costly, so it expects the voters still to come to be like those so far.
+      const expected = (id * this.ids.length) / Math.max(id, ordinal + 1);
+      this.#keys = resized(
+        this.#keys,
+        Math.ceil(Math.min(id * 4, expected) * 1.06) + 1,
+      );
       this.#slots = new Int32Array(Math.ceil(this.#keys.length / MAX_LOAD));
       for (let old = 1; old < id; old++) {
         this.#slots[this.#slotOf(this.#keys[old]!)] = old;

@@ -45,18 +45,25 @@ export class ValueColumn<Value extends string | number> {
     return this.values[this.codes[ordinal]!] ?? null;
   }
 
-  set(ordinal: number, value: Value | null): void {
-    const code =
-      value === null ? 0 : (this.#codeOf.get(value) ?? this.#add(value));
-    const old = this.codes[ordinal]!;
-    if (code === old) return;
-    this.codes[ordinal] = code;
-    this.#uses[old]!--;
-    this.#uses[code]!++;
-    if (this.#views.size === 0) return;
-    for (const { bits, accepts } of this.#views.values()) {
-      setBit(bits, ordinal, value !== null && accepts(value));
+  setEach(ordinals: number[], values: (Value | null)[]): void {
+    const views = [...this.#views.values()];
+    for (let at = 0; at < ordinals.length; at++) {
+      const ordinal = ordinals[at]!;
+      const value = values[at] ?? null;
+      const code =
+        value === null ? 0 : (this.#codeOf.get(value) ?? this.#add(value));
+      const old = this.codes[ordinal]!;
+      if (code === old) continue;
+      this.codes[ordinal] = code;
+      this.#uses[old]!--;
+      this.#uses[code]!++;
+      for (const { bits, accepts } of views)
+        setBit(bits, ordinal, value !== null && accepts(value));
     }
+  }
+
+  clear(ordinals: number[]): void {
+    this.setEach(ordinals, []);
   }
 
   /** The values that some voter has, with how many do. */

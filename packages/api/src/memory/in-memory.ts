@@ -1,0 +1,85 @@
+import { LRUCache } from "lru-cache";
+
+import type { Services } from "../services";
+import { perServer } from "../services";
+
+const IDLE_MS = 30 * 60_000;
+/** Even an empty index takes some room. */
+const LEAST_BYTES = 500_000;
+
+/** A copy of part of one campaign, which can be dropped at any time. */
+export interface CampaignIndex {
+  /** Applies everything committed so far. Calls never overlap; after a failure the next one resumes. */
+  catchUp: () => Promise<void>;
+  /** An estimate. */
+  readonly bytes: number;
+}
+
+interface Follower<Index> {
+  index: Index;
+  running: Promise<unknown>;
+  /** The catch-up that has not begun yet. Whoever asks meanwhile shares it. */
+  waiting?: Promise<void>;
+}
+
+export interface IndexKind<Index> {
+  /** The index, holding everything committed before this call. Never call it inside a transaction. */
+  open: (services: Services, campaignId: string) => Promise<Index>;
+  /** Whether it can be opened without pushing out an index that someone may want. */
+  hasRoom: (services: Services, campaignId: string) => boolean;
+}
+
+const followersOf = perServer(
+  ({ settings }) =>
+    new LRUCache<string, { follower: Follower<CampaignIndex> }>({
+      maxSize: settings.INDEX_MEMORY_MB * 1e6,
+      // An index larger than the whole budget is still kept, alone.
+      sizeCalculation: ({ follower }) =>
+        Math.min(
+          LEAST_BYTES + follower.index.bytes,
+          settings.INDEX_MEMORY_MB * 1e6,
+        ),
+      ttl: IDLE_MS,
+      ttlAutopurge: true,
+    }),
+);
+
+/** Keeps an index of this kind for each campaign in use. All kinds share one budget, and the least recently used goes first. */
+export function inMemory<Index extends CampaignIndex>(
+  name: string,
+  create: (services: Services, campaignId: string) => Index,
+): IndexKind<Index> {
+  const keyOf = (campaignId: string): string => `${name} ${campaignId}`;
+  return {
+    async open(services, campaignId) {
+      const [followers, key] = [followersOf(services), keyOf(campaignId)];
+      const follower = followers.get(key)?.follower ?? {
+        index: create(services, campaignId),
+        running: Promise.resolve(),
+      };
+      // The cache weighs an entry again only when it is given a new object.
+      followers.set(key, { follower });
+      await catchUp(follower);
+      followers.set(key, { follower });
+      return follower.index as Index;
+    },
+    hasRoom(services, campaignId) {
+      const followers = followersOf(services);
+      return (
+        followers.has(keyOf(campaignId)) ||
+        followers.calculatedSize < followers.maxSize / 2
+      );
+    },
+  };
+}
+
+function catchUp(follower: Follower<CampaignIndex>): Promise<void> {
+  if (!follower.waiting) {
+    follower.waiting = follower.running.then(() => {
+      follower.waiting = undefined;
+      return follower.index.catchUp();
+    });
+    follower.running = Promise.allSettled([follower.waiting]);
+  }
+  return follower.waiting;
+}

@@ -1,0 +1,2 @@
+export { inMemory, type CampaignIndex } from "./in-memory";
+export { keepWarm } from "./keep-warm";
