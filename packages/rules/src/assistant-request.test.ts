@@ -35,6 +35,7 @@ test.each([
   ["Write a text to donors", "message"],
   ["How much have we raised?", "fundraising"],
   ["Analyze turf Money Hill", "turf"],
+  ["How many signatures have volunteers collected?", undefined],
   ["Make it shorter", undefined],
   ["What is the capital of Peru?", undefined],
 ])("“%s” is read as %s", (question, request) => {

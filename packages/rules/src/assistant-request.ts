@@ -49,7 +49,7 @@ const ASKS_FOR_CHANGE = [
 ];
 
 /** The first that fits wins, so the narrower subjects come first. */
-const SUBJECTS: [AssistantRequest, RegExp][] = [
+const SUBJECTS: [AssistantRequest | undefined, RegExp][] = [
   ["turf", /^analy[sz]e turf\b/],
   [
     "script",
@@ -59,6 +59,8 @@ const SUBJECTS: [AssistantRequest, RegExp][] = [
     "message",
     /\b(?:write|compose|draft)\b.*\b(?:message|text|email|letter|post|reminder|invitation|thank)|^draft\b/,
   ],
+  // No report has these, and one about something else would pass for an answer.
+  [undefined, mentions("petitions? signatures?")],
   [
     "fundraising",
     mentions(
