@@ -50,7 +50,7 @@ export function build(names = []) {
     if (names.length && !names.includes(name)) continue;
     whenChanged({ name, inputs, output }, () => {
       console.log(`Building ${label}…`);
-      run(process.execPath, args, folder);
+      run(process.execPath, args, folder, { quiet: true });
     });
   }
 }

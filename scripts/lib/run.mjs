@@ -9,11 +9,13 @@ export const root = path.resolve(fileURLToPath(import.meta.url), "../../..");
  * @param {string} command
  * @param {string[]} args
  * @param {string} [folder] relative to the checkout
+ * @param {{ quiet?: boolean }} [options] `quiet` shows its output only if it fails
  */
-export function run(command, args, folder = ".") {
-  const { status } = spawnSync(command, args, {
+export function run(command, args, folder = ".", { quiet = false } = {}) {
+  const { status, stdout, stderr } = spawnSync(command, args, {
     cwd: path.resolve(root, folder),
-    stdio: "inherit",
+    stdio: quiet ? "pipe" : "inherit",
+    maxBuffer: Infinity,
     // npx is a batch file on Windows.
     shell: process.platform === "win32" && command === "npx",
     env: {
@@ -22,5 +24,7 @@ export function run(command, args, folder = ".") {
       TURBO_TELEMETRY_DISABLED: "1",
     },
   });
-  if (status !== 0) process.exit(status ?? 1);
+  if (status === 0) return;
+  if (quiet) console.error(`${stdout ?? ""}${stderr ?? ""}`);
+  process.exit(status ?? 1);
 }
