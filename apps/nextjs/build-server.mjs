@@ -14,6 +14,7 @@ await build({
   entryPoints: {
     main: "src/server/main.ts",
     "engine-worker": "../../packages/db/src/embedded/engine-worker.mjs",
+    "parse-worker": "../../packages/api/src/parsing/run-parser.ts",
   },
   outdir: "dist/server",
   outExtension: { ".js": ".mjs" },

@@ -23,9 +23,9 @@ export function boundsOfPoints(points: Iterable<Position>): Bounds {
 }
 
 export function boundsOf(shape: Shape | Point): Bounds {
-  return boundsOfPoints(
-    shape.type === "Point" ? [shape.coordinates] : polygonsOf(shape).flat(2),
-  );
+  return shape.type === "Point"
+    ? boundsOfPoints([shape.coordinates])
+    : joinBounds(polygonsOf(shape).flat().map(boundsOfPoints));
 }
 
 export function joinBounds(all: readonly Bounds[]): Bounds {

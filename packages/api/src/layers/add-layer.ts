@@ -1,15 +1,19 @@
 import { advanceCounter } from "@field/db";
 import { layer } from "@field/db/schema/layers";
-import { packShapes } from "@field/geo/boundaries/pack-shapes";
-import type { Area, NewLayer } from "@field/validators/layers";
+import type { Area, AreaTopology, NewLayer } from "@field/validators/layers";
 
 import { recordAction } from "../audit";
 import { deleteFile, storeFile } from "../files";
+import { parseInWorker } from "../parsing";
 import type { Services } from "../services";
 import { transactIn } from "../services";
-import { findLayer, geometryCache, openIndex } from "../voter-index";
+import {
+  collectGeometry,
+  findLayer,
+  geometryCache,
+  openIndex,
+} from "../voter-index";
 import { checkLabelField, describeFields } from "./describe-fields";
-import { readUpload } from "./read-upload";
 
 /** Adds a boundary file as a layer, and returns once every voter is placed in it. A bad file changes nothing. */
 export async function addLayer(
@@ -21,38 +25,40 @@ export async function addLayer(
   given: NewLayer,
 ): Promise<{ id: string; areas: Area[] }> {
   const { campaignId } = member;
-  const geometry = readUpload(file);
+  const parsing = parseInWorker("boundariesAndTopology", file);
+  const geometry = await collectGeometry(parsing.batches);
   if (given.labelField) checkLabelField(geometry.fields, given.labelField);
   const labelField =
     given.labelField ??
     describeFields(await openIndex(services, campaignId), geometry.fields)[0]
       ?.name;
-  const topology = packShapes(geometry.boundaries.map(({ shape }) => shape));
 
   const transact = transactIn(services, campaignId);
   const { fileId } = await storeFile(transact, [file]);
-  const id = await transact(async (scope) => {
-    const number = await advanceCounter(scope, "layer");
-    const [added] = await scope.db
-      .insert(layer)
-      .values({
-        ...given,
-        campaignId,
-        number,
-        labelField,
-        fileId,
-        topology,
-        createdAt: scope.now,
-      })
-      .returning({ id: layer.id });
-    await recordAction(
-      scope,
-      member.id,
-      "import",
-      `Added the map layer "${given.name}"`,
-    );
-    return added!.id;
-  }).catch(async (error: unknown) => {
+  const save = (topology: AreaTopology) =>
+    transact(async (scope) => {
+      const number = await advanceCounter(scope, "layer");
+      const [added] = await scope.db
+        .insert(layer)
+        .values({
+          ...given,
+          campaignId,
+          number,
+          labelField,
+          fileId,
+          topology,
+          createdAt: scope.now,
+        })
+        .returning({ id: layer.id });
+      await recordAction(
+        scope,
+        member.id,
+        "import",
+        `Added the map layer "${given.name}"`,
+      );
+      return added!.id;
+    });
+  const id = await parsing.summary.then(save).catch(async (error: unknown) => {
     await transact((scope) => deleteFile(scope, fileId));
     throw error;
   });

@@ -14,12 +14,11 @@ import { describeZodError, refuse } from "../errors";
 import { receiveWholeUpload } from "../files";
 import { memberProcedure, rest, router } from "../trpc";
 import type { IndexReader } from "../voter-index";
-import { openIndex } from "../voter-index";
+import { openIndex, parseGeometry } from "../voter-index";
 import { addLayer } from "./add-layer";
 import { describeFields } from "./describe-fields";
 import { layerShapes } from "./layer-shapes";
 import { listLayers } from "./list-layers";
-import { readUpload } from "./read-upload";
 import { reportLayer } from "./report-layer";
 import { removeLayer, updateLayer } from "./stored-layer";
 
@@ -50,7 +49,7 @@ export const layersRouter = router({
         ctx.request,
         BOUNDARY_LIMITS.fileBytes,
       );
-      const geometry = readUpload(file);
+      const geometry = await parseGeometry(file);
       const fields = describeFields(await indexOf(ctx), geometry.fields);
       return {
         areaCount: geometry.boundaries.length,

@@ -5,13 +5,11 @@ import { insertRows } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { streetCounty, streetEdge } from "@field/db/schema/streets";
 import type { County } from "@field/geo/counties";
-import { GeoFileError } from "@field/geo/files/geo-file-error";
-import { readStreetFile } from "@field/geo/streets/read-street-file";
 import type { FileEdge } from "@field/geo/streets/read-street-file";
 import { streetRoot } from "@field/geo/streets/street-sides";
 import { boundsOfPoints } from "@field/rules/bounds";
 
-import { refuse } from "../errors";
+import { parseInWorker } from "../parsing";
 import type { Transact } from "../services";
 import { placeZipVoters } from "./place-zip-voters";
 
@@ -22,14 +20,12 @@ export interface LoadedStreets {
   placed: number;
 }
 
-const EDGES_AT_ONCE = 1_000;
-
 /** Adds or replaces one county's streets from a Census ADDRFEAT zip. */
 export async function loadStreets(
   transact: Transact,
   zip: Uint8Array,
 ): Promise<LoadedStreets> {
-  const { county, edges } = readOrRefuse(zip);
+  const { batches, summary } = parseInWorker("streets", zip);
   const loadId = randomUUID();
   const drawn = new Set<string>();
   const toRow = (
@@ -54,10 +50,9 @@ export async function loadStreets(
     };
   };
 
-  for (let start = 0; start < edges.length; start += EDGES_AT_ONCE) {
-    const rows = edges
-      .slice(start, start + EDGES_AT_ONCE)
-      .map((edge, at) => toRow(edge, start + at));
+  let edgeCount = 0;
+  for await (const edges of batches) {
+    const rows = edges.map((edge) => toRow(edge, edgeCount++));
     await transact((scope) =>
       insertRows(
         scope,
@@ -66,24 +61,15 @@ export async function loadStreets(
       ),
     );
   }
+  const county = await summary;
   await transact((scope) =>
-    switchTo(scope, { fips: county.fips, loadId, edgeCount: edges.length }),
+    switchTo(scope, { fips: county.fips, loadId, edgeCount }),
   );
   return {
     county,
-    edges: edges.length,
+    edges: edgeCount,
     placed: await placeZipVoters(transact),
   };
-}
-
-function readOrRefuse(zip: Uint8Array): ReturnType<typeof readStreetFile> {
-  try {
-    return readStreetFile(zip);
-  } catch (error) {
-    throw error instanceof GeoFileError
-      ? refuse("BAD_REQUEST", error.message)
-      : error;
-  }
 }
 
 async function switchTo(

@@ -7,10 +7,10 @@ import { TRPCError } from "@trpc/server";
 import { openPromise } from "yauzl";
 import type { Entry, ZipFile } from "yauzl";
 
+import { parseInWorker } from "../parsing";
 import { lengthAtLeast, peek } from "./peek";
 import { checkLimit, unreadable } from "./table-limits";
 import { textRecords } from "./text-records";
-import { workbookRecords } from "./workbook-records";
 
 export type Bytes = Uint8Array | AsyncIterable<Uint8Array>;
 
@@ -89,7 +89,13 @@ async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
     );
   if (entries.some(({ fileName }) => fileName === "xl/workbook.xml")) {
     checkLimit("workbookBytes", size);
-    return [{ name: "", size: 0, records: () => workbookRecords(file) }];
+    return [
+      {
+        name: "",
+        size: 0,
+        records: () => parseInWorker("workbook", file).batches,
+      },
+    ];
   }
 
   const tables = entries.filter(({ fileName }) => TABLE_NAME.test(fileName));

@@ -14,6 +14,7 @@ export {
   type IndexReader,
 } from "./evaluate-filters";
 export {
+  collectGeometry,
   geometryCache,
   layerGeometry,
   parseGeometry,

@@ -4,11 +4,12 @@ import { LRUCache } from "lru-cache";
 import type { Boundary } from "@field/geo/boundaries/boundary";
 import type { LabelField } from "@field/geo/boundaries/label-fields";
 import { labelFields } from "@field/geo/boundaries/label-fields";
-import { readBoundaries } from "@field/geo/boundaries/read-boundaries";
 import type { AreaFinder } from "@field/rules/point-in-polygon";
 import { areaFinder } from "@field/rules/point-in-polygon";
 
 import { readFile } from "../files";
+import type { PlainBoundary } from "../parsing";
+import { parseInWorker } from "../parsing";
 import type { Transact } from "../services";
 
 export interface LayerGeometry {
@@ -28,8 +29,17 @@ export const geometryCache = new LRUCache<string, LayerGeometry, Transact>({
     parseGeometry(await buffer(readFile(context, fileId))),
 });
 
-export function parseGeometry(bytes: Uint8Array): LayerGeometry {
-  const boundaries = readBoundaries(bytes);
+export function parseGeometry(file: Uint8Array): Promise<LayerGeometry> {
+  return collectGeometry(parseInWorker("boundaries", file).batches);
+}
+
+export async function collectGeometry(
+  batches: AsyncIterable<PlainBoundary[]>,
+): Promise<LayerGeometry> {
+  const boundaries: Boundary[] = [];
+  for await (const batch of batches)
+    for (const { shape, fields } of batch)
+      boundaries.push({ shape, fields: new Map(fields) });
   return {
     boundaries,
     fields: labelFields(boundaries),

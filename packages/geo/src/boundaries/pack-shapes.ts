@@ -61,12 +61,22 @@ function dropAllBut(count: number, points: Position[]): void {
 function keepTriangle(arcs: Position[][], area: GeometryObject): void {
   if (area.type !== "Polygon" && area.type !== "MultiPolygon") return;
   const outerRings = (area.type === "Polygon" ? [area.arcs] : area.arcs).map(
-    ([outer = []]) =>
-      outer
-        .flatMap((arc) => arcAt(arcs, arc).slice(1))
-        .sort((a, b) => b[2]! - a[2]! || 0),
+    ([outer = []]) => heaviestFour(outer.map((arc) => arcAt(arcs, arc))),
   );
   const size = (ring: Position[]): number => ring[2]?.[2] ?? 0;
   const largest = outerRings.sort((a, b) => size(b) - size(a) || 0)[0] ?? [];
-  for (const point of largest.slice(0, 4)) point[2] = Infinity;
+  for (const point of largest) point[2] = Infinity;
+}
+
+/** Heaviest first. An arc's first point is the last of the one before. */
+function heaviestFour(ring: Position[][]): Position[] {
+  const kept: Position[] = [];
+  for (const arc of ring) {
+    for (const point of arc.slice(1)) {
+      if (kept.length === 4 && point[2]! <= kept[3]![2]!) continue;
+      kept[Math.min(kept.length, 3)] = point;
+      kept.sort((a, b) => b[2]! - a[2]! || 0);
+    }
+  }
+  return kept;
 }

@@ -6,37 +6,13 @@ import {
   newCampaign,
   uploadVoterFile,
   votersOf,
+  workbook,
 } from "../../testing";
 
 async function imported(...files: (string | Uint8Array)[]) {
   const campaign = await newCampaign();
   for (const file of files) await importVoterFile(campaign.admin, file);
   return votersOf(campaign);
-}
-
-/** The least that a spreadsheet program opens as a workbook. */
-function workbook(rows: (string | number)[][]): Uint8Array {
-  const cell = (value: string | number, at: string) =>
-    typeof value === "number"
-      ? `<c r="${at}"><v>${value}</v></c>`
-      : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
-  const data = rows.map(
-    (row, y) =>
-      `<row r="${y + 1}">${row.map((value, x) => cell(value, `${String.fromCharCode(65 + x)}${y + 1}`)).join("")}</row>`,
-  );
-  const relations =
-    "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
-  return zipSync({
-    "xl/workbook.xml": Buffer.from(
-      `<workbook xmlns:r="${relations}"><sheets><sheet name="Voters" sheetId="1" r:id="r1"/></sheets></workbook>`,
-    ),
-    "xl/_rels/workbook.xml.rels": Buffer.from(
-      `<Relationships><Relationship Id="r1" Type="${relations}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-    ),
-    "xl/worksheets/sheet1.xml": Buffer.from(
-      `<worksheet><sheetData>${data.join("")}</sheetData></worksheet>`,
-    ),
-  });
 }
 
 it("reads the District of Columbia's workbook, which has no ids, twice without twins", async () => {

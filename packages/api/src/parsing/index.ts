@@ -1,0 +1,2 @@
+export { parseInWorker } from "./parse-in-worker";
+export type { PlainBoundary } from "./parsers";

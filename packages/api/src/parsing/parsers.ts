@@ -1,0 +1,53 @@
+// The parsers that run in a worker thread. Each loads its libraries on first use, so that a thread starts quickly.
+import type { County } from "@field/geo/counties";
+import type { FileEdge } from "@field/geo/streets/read-street-file";
+import type { Shape } from "@field/rules/bounds";
+import type { AreaTopology } from "@field/validators/layers";
+
+interface Parsed<Item, Summary = never> {
+  /** They travel as JSON. */
+  items: Item[];
+  /** Runs while the server is reading the items. */
+  summarize?: () => Summary;
+}
+
+export interface PlainBoundary {
+  shape: Shape;
+  fields: [name: string, value: string][];
+}
+
+async function workbook(path: string): Promise<Parsed<string[]>> {
+  const { readWorkbook } = await import("./read-workbook");
+  return { items: await readWorkbook(path) };
+}
+
+async function boundaries(file: Uint8Array): Promise<Parsed<PlainBoundary>> {
+  const { readBoundaries } =
+    await import("@field/geo/boundaries/read-boundaries");
+  return {
+    items: readBoundaries(file).map(({ shape, fields }) => ({
+      shape,
+      fields: [...fields],
+    })),
+  };
+}
+
+async function boundariesAndTopology(
+  file: Uint8Array,
+): Promise<Parsed<PlainBoundary, AreaTopology>> {
+  const { packShapes } = await import("@field/geo/boundaries/pack-shapes");
+  const { items } = await boundaries(file);
+  return {
+    items,
+    summarize: () => packShapes(items.map(({ shape }) => shape)),
+  };
+}
+
+async function streets(zip: Uint8Array): Promise<Parsed<FileEdge, County>> {
+  const { readStreetFile } =
+    await import("@field/geo/streets/read-street-file");
+  const { county, edges } = readStreetFile(zip);
+  return { items: edges, summarize: () => county };
+}
+
+export const PARSERS = { workbook, boundaries, boundariesAndTopology, streets };
