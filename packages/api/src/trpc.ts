@@ -66,3 +66,6 @@ export function memberProcedure(...roles: Role[]) {
     });
   });
 }
+
+/** For those who may see donors and money. */
+export const financeProcedure = memberProcedure("admin", "finance");

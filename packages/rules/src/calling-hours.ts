@@ -1,6 +1,7 @@
 import type { CallingHours } from "@field/validators/phone-options";
 
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "./durations";
+
 const DAY_MINUTES = 1_440;
 
 const clocks = new Map<string, Intl.DateTimeFormat>();

@@ -4,6 +4,7 @@ import type { OptionCount, VoterSummary } from "@field/validators/voters";
 
 import type { ChipOption } from "./filter-chips";
 import { bandOptions, valueOptions } from "./filter-chips";
+import { sumOf } from "./sum-of";
 import { SUPPORT_WORDS } from "./wording";
 
 export interface FilterChart {
@@ -27,8 +28,7 @@ function chartOf<Value>(
   counts: OptionCount<Value | null>[],
   barsOf: (known: OptionCount<Value>[]) => ChipOption[],
 ): FilterChart {
-  const sum = (all: { count: number }[]) =>
-    all.reduce((total, { count }) => total + count, 0);
+  const sum = (all: { count: number }[]) => sumOf(all, ({ count }) => count);
   const known = counts.filter(
     (each): each is OptionCount<Value> => each.value !== null,
   );

@@ -1,5 +1,7 @@
 import type { SignatureGroup } from "@field/validators/petition-options";
 
+import { formatCount } from "./wording";
+
 /** The same on every screen and in the export. */
 export const SIGNATURE_WORDS: Record<SignatureGroup | "pending", string> = {
   valid: "Valid",
@@ -15,5 +17,5 @@ export function petitionProgress(
   threshold: number,
 ): string {
   const percent = Math.min(100, Math.floor((100 * validCount) / threshold));
-  return `${validCount.toLocaleString("en-US")}/${threshold.toLocaleString("en-US")} (${percent}%)`;
+  return `${formatCount(validCount)}/${formatCount(threshold)} (${percent}%)`;
 }

@@ -1,6 +1,6 @@
 import type { ShadingMetric } from "@field/validators/map-options";
 
-import { counted } from "./wording";
+import { counted, formatCount } from "./wording";
 
 export const METRIC_WORDS: Record<ShadingMetric, string> = {
   matching: "Matching voters",
@@ -14,7 +14,7 @@ const isFraction = (metric: ShadingMetric) =>
   metric === "share" || metric === "coverage";
 
 export function metricText(metric: ShadingMetric, value: number): string {
-  if (!isFraction(metric)) return Math.round(value).toLocaleString("en-US");
+  if (!isFraction(metric)) return formatCount(Math.round(value));
   return `${Number((value * 100).toFixed(value < 0.1 ? 1 : 0))}%`;
 }
 

@@ -1,5 +1,6 @@
 import type { Bounds, LngLat } from "./bounds";
 import { boundsOfPoints, longitudeScale, padBounds } from "./bounds";
+import { sumOf } from "./sum-of";
 
 interface Splittable {
   at: LngLat;
@@ -16,7 +17,7 @@ export interface TurfPart<Building> {
 const MARGIN = 0.0003;
 
 export function countDoors(buildings: readonly Splittable[]): number {
-  return buildings.reduce((sum, { households }) => sum + households.length, 0);
+  return sumOf(buildings, ({ households }) => households.length);
 }
 
 export function turfsFor(doors: number, doorsPerTurf: number): number {

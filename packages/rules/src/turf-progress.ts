@@ -1,6 +1,7 @@
 import type { DoorOutcome } from "@field/validators/enums";
-import { CONTACT_OUTCOMES } from "@field/validators/enums";
 import type { TurfProgress } from "@field/validators/turfs";
+
+import { isContact } from "./is-contact";
 
 interface Result<Key> {
   voterId: Key;
@@ -22,9 +23,7 @@ export function turfProgress<Key>(
   };
   const isAttempted = having(() => true);
   const isSettled = having((outcome) => outcome !== "not_home");
-  const isContacted = having((outcome) =>
-    CONTACT_OUTCOMES.some((contact) => contact === outcome),
-  );
+  const isContacted = having((outcome) => isContact({ outcome }));
   const voters = doors.flat();
   return {
     voters: voters.length,

@@ -27,6 +27,9 @@ export const SUPPORT_WORDS: Record<number, string> = {
   1: "Strongly against",
 };
 
+/** In the order shown. */
+export const SUPPORT_LEVELS = [5, 4, 3, 2, 1];
+
 export const QUALITY_REASON_WORDS: Record<QualityReason, string> = {
   shared_story: "Shared a story",
   moved_view: "Moved their view",
@@ -38,7 +41,12 @@ export const QUALITY_REASON_WORDS: Record<QualityReason, string> = {
 
 const COUNTS = new Intl.NumberFormat("en-US");
 
+/** "1,204". */
+export function formatCount(count: number): string {
+  return COUNTS.format(count);
+}
+
 /** "1 voter", "1,204 voters". */
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${COUNTS.format(count)} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }

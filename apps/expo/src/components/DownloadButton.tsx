@@ -9,15 +9,18 @@ interface DownloadButtonProps {
   label: string;
   path: string;
   fileName: string;
+  onSaved?: () => unknown;
 }
 
 export function DownloadButton({
   label,
   path,
   fileName,
+  onSaved,
 }: DownloadButtonProps): ReactElement {
   const download = useMutation({
     mutationFn: () => saveDownload(path, fileName),
+    onSuccess: onSaved,
     onError: toastError,
   });
   return (

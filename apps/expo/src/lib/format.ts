@@ -1,8 +1,10 @@
 // Counts, dates and times in the device's own time zone.
+import { MINUTE_MS } from "@field/rules/durations";
+
+export { formatCount } from "@field/rules/wording";
+
 type Instant = string | number | Date;
 
-const MINUTE_MS = 60_000;
-const COUNTS = new Intl.NumberFormat("en-US");
 const DATE_ONLY = /^\d{4}-\d\d-\d\d$/;
 
 /** A date with no time is that day wherever the device is, not midnight in UTC. */
@@ -12,11 +14,6 @@ function toDate(instant: Instant): Date {
       ? `${instant}T12:00`
       : instant,
   );
-}
-
-/** "1,204". */
-export function formatCount(count: number): string {
-  return COUNTS.format(count);
 }
 
 /** "Mar 4", with the year when it is not this one. */

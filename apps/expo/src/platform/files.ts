@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { rest } from "~/lib/api";
+import { fetchFile } from "~/lib/fetch-file";
 import { downloadsFolder } from "./downloads-folder";
 
 export interface PickedFile {
@@ -36,10 +36,7 @@ export async function saveDownload(
   path: string,
   fileName: string,
 ): Promise<void> {
-  const { data } = await rest.get<ArrayBuffer>(path, {
-    responseType: "arraybuffer",
-    timeout: 0,
-  });
+  const data = await fetchFile(path);
   const file = new File(downloadsFolder(), fileName.replace(/[^\w .-]/g, "_"));
   file.write(new Uint8Array(data));
   await shareAsync(file.uri);

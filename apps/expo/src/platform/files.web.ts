@@ -1,4 +1,4 @@
-import { rest } from "~/lib/api";
+import { fetchFile } from "~/lib/fetch-file";
 import type { PickedFile } from "./files";
 
 // A plain input hands over the File without reading it.
@@ -25,10 +25,7 @@ export async function saveDownload(
   path: string,
   fileName: string,
 ): Promise<void> {
-  const { data } = await rest.get<ArrayBuffer>(path, {
-    responseType: "arraybuffer",
-    timeout: 0,
-  });
+  const data = await fetchFile(path);
   const href = URL.createObjectURL(new Blob([data]));
   Object.assign(document.createElement("a"), {
     href,

@@ -1,4 +1,5 @@
 import type { attempt } from "@field/db/schema/attempts";
+import { DAY_MS } from "@field/rules/durations";
 
 import type { Permit, PlacedCapture } from "./attempt-channel";
 
@@ -7,7 +8,6 @@ export type AttemptRow = Omit<
   "campaignId" | "memberId" | "stands" | "syncedAt"
 >;
 
-const DAY_MS = 86_400_000;
 const FURTHEST_CALL_BACK_MS = 366 * DAY_MS;
 
 function within(time: number, earliest: number, latest: number): Date {

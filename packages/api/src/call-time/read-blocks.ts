@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import { toDollars } from "@field/rules/money";
+import { sumOf } from "@field/rules/sum-of";
 import type { CallBlock, CallBlockDetail } from "@field/validators/call-time";
 import type { CallTimeOutcome } from "@field/validators/donor-options";
 
@@ -36,9 +37,7 @@ function toBlock(block: BlockRow, rows: ProspectRow[]): CallBlock {
   const outcomes = { no_answer: 0, pledged: 0, declined: 0, callback: 0 };
   const called = rows.flatMap(({ outcome }) => outcome ?? []);
   for (const outcome of called) outcomes[outcome]++;
-  const pledged = toDollars(
-    rows.reduce((sum, { pledgeCents }) => sum + (pledgeCents ?? 0), 0),
-  );
+  const pledged = toDollars(sumOf(rows, ({ pledgeCents }) => pledgeCents ?? 0));
   return {
     ...block,
     start: block.start.toISOString(),

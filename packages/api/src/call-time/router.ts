@@ -2,31 +2,29 @@ import { z } from "zod";
 
 import { createBlockSchema, logCallSchema } from "@field/validators/call-time";
 
-import { memberProcedure, rest, router } from "../trpc";
+import { financeProcedure, rest, router } from "../trpc";
 import { createBlock } from "./create-block";
 import { logCall } from "./log-call";
 import { readBlock, readBlocks } from "./read-blocks";
 
-const finance = memberProcedure("admin", "finance");
-
 export const callTimeRouter = router({
-  list: finance
+  list: financeProcedure
     .meta(rest("GET", "/call-blocks"))
     .query(async ({ ctx }) => ({ blocks: await ctx.transact(readBlocks) })),
 
-  get: finance
+  get: financeProcedure
     .meta(rest("GET", "/call-blocks/{id}"))
     .input(z.object({ id: z.uuid() }))
     .query(({ ctx, input }) =>
       ctx.transact((scope) => readBlock(scope, input.id)),
     ),
 
-  create: finance
+  create: financeProcedure
     .meta(rest("POST", "/call-blocks"))
     .input(createBlockSchema)
     .mutation(({ ctx, input }) => createBlock(ctx, input)),
 
-  log: finance
+  log: financeProcedure
     .meta(rest("PUT", "/call-blocks/{id}/calls/{donorId}"))
     .input(logCallSchema)
     .mutation(({ ctx, input }) =>

@@ -1,6 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import { BAND_FLOORS } from "@field/rules/capacity-band";
 import { toDollars } from "@field/rules/money";
+import { sumOf } from "@field/rules/sum-of";
 import { CAPACITY_BANDS, GIFT_SOURCES } from "@field/validators/donor-options";
 import type { FundraisingFigures } from "@field/validators/donors";
 
@@ -21,13 +22,6 @@ const CALLS = `
   from call_log where campaign_id = $1`;
 
 type Counts<Name extends string> = Record<Name, number>;
-
-function sumOf<Name extends string>(
-  rows: Counts<NoInfer<Name>>[],
-  name: Name,
-): number {
-  return rows.reduce((sum, row) => sum + row[name], 0);
-}
 
 function byKey<Key extends string, Value>(
   keys: readonly Key[],
@@ -56,15 +50,18 @@ export async function fundraisingFigures({
   const [calls] = await sql<Counts<"calls" | "pledges" | "pledged">>(CALLS, [
     campaignId,
   ]);
-  const [gifts, raised] = [sumOf(giving, "gifts"), sumOf(giving, "raised")];
+  const [gifts, raised] = [
+    sumOf(giving, (row) => row.gifts),
+    sumOf(giving, (row) => row.raised),
+  ];
   return {
-    donors: sumOf(bands, "donors"),
-    donorsWhoGave: sumOf(bands, "gave"),
+    donors: sumOf(bands, (row) => row.donors),
+    donorsWhoGave: sumOf(bands, (row) => row.gave),
     gifts,
     raised: toDollars(raised),
-    raisedInLast30Days: toDollars(sumOf(giving, "recent")),
+    raisedInLast30Days: toDollars(sumOf(giving, (row) => row.recent)),
     averageGift: toDollars(gifts && Math.round(raised / gifts)),
-    refunded: toDollars(sumOf(giving, "refunded")),
+    refunded: toDollars(sumOf(giving, (row) => row.refunded)),
     raisedBySource: byKey(GIFT_SOURCES, (key) =>
       toDollars(giving.find(({ source }) => source === key)?.raised ?? 0),
     ),

@@ -10,7 +10,7 @@ import {
 } from "@field/validators/donors";
 
 import { receiveWholeUpload } from "../files";
-import { memberProcedure, rest, router } from "../trpc";
+import { financeProcedure, rest, router } from "../trpc";
 import { addGift, removeGift } from "./edit-gifts";
 import { fundraisingFigures } from "./fundraising-figures";
 import { importDonors } from "./import/import-donors";
@@ -19,11 +19,10 @@ import { readDonor } from "./read-donor";
 import { saveDonor } from "./save-donor";
 import { findDonors } from "./search/find-donors";
 
-const finance = memberProcedure("admin", "finance");
 const byId = z.object({ id: z.uuid() });
 
 export const donorsRouter = router({
-  search: finance
+  search: financeProcedure
     .meta(rest("GET", "/donors"))
     .input(searchDonorsSchema)
     .query(async ({ ctx, input }): Promise<DonorPage> => {
@@ -37,46 +36,46 @@ export const donorsRouter = router({
       };
     }),
 
-  figures: finance
+  figures: financeProcedure
     .meta(rest("GET", "/fundraising"))
     .query(({ ctx }) => ctx.transact(fundraisingFigures)),
 
-  get: finance
+  get: financeProcedure
     .meta(rest("GET", "/donors/{id}"))
     .input(byId)
     .query(({ ctx, input }) =>
       ctx.transact((scope) => readDonor(scope, input.id)),
     ),
 
-  create: finance
+  create: financeProcedure
     .meta(rest("POST", "/donors"))
     .input(donorSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => saveDonor(scope, input)),
     ),
 
-  update: finance
+  update: financeProcedure
     .meta(rest("PUT", "/donors/{id}"))
     .input(updateDonorSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => saveDonor(scope, input)),
     ),
 
-  addGift: finance
+  addGift: financeProcedure
     .meta(rest("POST", "/donors/{donorId}/gifts"))
     .input(addGiftSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => addGift(scope, input)),
     ),
 
-  removeGift: finance
+  removeGift: financeProcedure
     .meta(rest("DELETE", "/gifts/{id}"))
     .input(byId)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => removeGift(scope, ctx.member.id, input.id)),
     ),
 
-  upload: finance
+  upload: financeProcedure
     .meta(rest("POST", "/donors/import"))
     .mutation(async ({ ctx }) => {
       const { name, file } = await receiveWholeUpload(

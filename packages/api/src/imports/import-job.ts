@@ -1,11 +1,11 @@
 import { TRPCError } from "@trpc/server";
 
+import { DAY_MS, HOUR_MS } from "@field/rules/durations";
+
 import type { Chore, Job } from "../jobs";
 import { importFile } from "./import-file";
 import { endImport, getImport } from "./import-record";
 import { keepByZip } from "./keep-by-zip";
-
-const DAY_MS = 86_400_000;
 
 export const importJob: Job<{ id: string }> = {
   name: "voter-import",
@@ -33,7 +33,7 @@ export const importJob: Job<{ id: string }> = {
 /** A voter file that was uploaded and never imported is not kept past a day. */
 export const abandonedUploadsChore: Chore = {
   name: "abandoned-uploads",
-  everyMs: 3_600_000,
+  everyMs: HOUR_MS,
   run: async ({ database, now }) => {
     const abandoned = await database.sql<{
       campaignId: string;

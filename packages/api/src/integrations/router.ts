@@ -4,20 +4,18 @@ import {
   setAsideSchema,
 } from "@field/validators/integrations";
 
-import { memberProcedure, rest, router } from "../trpc";
+import { financeProcedure, rest, router } from "../trpc";
 import { listDeposits, nameDeposit, setDepositAside } from "./deposits";
 import { readConnections } from "./read-connections";
 
-const finance = memberProcedure("admin", "finance");
-
 export const integrationsRouter = router({
-  status: finance
+  status: financeProcedure
     .meta(rest("GET", "/integrations"))
     .query(({ ctx }) =>
       ctx.transact((scope) => readConnections(scope, ctx.services.settings)),
     ),
 
-  deposits: finance
+  deposits: financeProcedure
     .meta(rest("GET", "/deposits"))
     .input(listDepositsSchema)
     .query(({ ctx, input }) =>
@@ -26,14 +24,14 @@ export const integrationsRouter = router({
       ),
     ),
 
-  nameDeposit: finance
+  nameDeposit: financeProcedure
     .meta(rest("POST", "/deposits/{id}/donor"))
     .input(nameDepositSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => nameDeposit(scope, input.id, input.donorId)),
     ),
 
-  setAside: finance
+  setAside: financeProcedure
     .meta(rest("PATCH", "/deposits/{id}"))
     .input(setAsideSchema)
     .mutation(({ ctx, input }) =>

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from "node:crypto";
 
 import type { CampaignScope } from "@field/db";
 import { invite, inviteCode } from "@field/db/schema/invites";
+import { DAY_MS } from "@field/rules/durations";
 import { CODE_ALPHABET, CODE_LENGTH } from "@field/rules/invite-code";
 import { ROLE_WORDS } from "@field/rules/roles";
 import { INVITE_DAYS } from "@field/validators/account-options";
@@ -59,7 +60,7 @@ export async function storeInvite(
   const { db, campaignId, now } = scope;
   const id = randomUUID();
   const code = await reserveCode(scope, id);
-  const expiresAt = new Date(now.getTime() + INVITE_DAYS * 86_400_000);
+  const expiresAt = new Date(now.getTime() + INVITE_DAYS * DAY_MS);
   const [row] = await db
     .insert(invite)
     .values({ ...terms, campaignId, id, code, createdAt: now, expiresAt })

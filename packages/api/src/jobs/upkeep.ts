@@ -1,8 +1,7 @@
 import { vacuumEmbedded } from "@field/db";
+import { DAY_MS, HOUR_MS } from "@field/rules/durations";
 
 import type { Chore } from "./job";
-
-const DAY_MS = 86_400_000;
 
 export const vacuumChore: Chore = {
   name: "vacuum",
@@ -19,7 +18,7 @@ export const vacuumChore: Chore = {
 
 export const pruneChore: Chore = {
   name: "prune",
-  everyMs: 3_600_000,
+  everyMs: HOUR_MS,
   run: async ({ database, now }) => {
     await database.sql("delete from rate_limit where resets_at < $1", [now()]);
     await database.sql("delete from auth_session where expires_at < $1", [

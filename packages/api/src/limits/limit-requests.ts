@@ -1,5 +1,6 @@
 import { LRUCache } from "lru-cache";
 
+import { MINUTE_MS } from "@field/rules/durations";
 import { counted } from "@field/rules/wording";
 
 import type { RequestContext } from "../context";
@@ -7,7 +8,6 @@ import { refuse } from "../errors";
 import { perServer } from "../services";
 import { countUse } from "./count-use";
 
-const MINUTE_MS = 60_000;
 /** A process adds to the shared count once in this many requests, so that the rest write nothing. */
 const STEP = 100;
 

@@ -1,9 +1,10 @@
+import { DAY_MS } from "@field/rules/durations";
 import type { Role } from "@field/validators/enums";
 
 import type { Chore } from "../jobs";
 import type { IndexKind } from "./in-memory";
 
-const ACTIVE_MS = 14 * 86_400_000;
+const ACTIVE_MS = 14 * DAY_MS;
 
 // An import would have every voter read as it is written, and slow it down. They are read once it is over.
 const ACTIVE_CAMPAIGNS = `

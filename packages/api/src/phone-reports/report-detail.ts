@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/natural-order";
+import { SUPPORT_LEVELS } from "@field/rules/wording";
 import { PHONE_OUTCOMES } from "@field/validators/enums";
 import type { PhoneOutcome } from "@field/validators/enums";
 import type {
@@ -30,7 +31,6 @@ export interface ReportDetail {
   precincts: NamedCounts[];
 }
 
-const SUPPORT_LEVELS = [5, 4, 3, 2, 1];
 const byName = (a: NamedCounts, b: NamedCounts) =>
   naturalOrder.compare(a.name, b.name);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { DAY_MS, HOUR_MS } from "@field/rules/durations";
 import type { SeededRandom } from "@field/rules/seeded-random";
 import type { AttemptCapture } from "@field/validators/attempts";
 import type { PhoneOutcome } from "@field/validators/enums";
@@ -10,8 +11,6 @@ import type { Transact } from "../services";
 import { createAssignment } from "./assignments/create-assignment";
 import { PLAIN_TALKS, QUALITY_TALKS } from "./sample-talks";
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const SHIFT_MS = 2 * HOUR_MS;
 const DAYS = 5;
 

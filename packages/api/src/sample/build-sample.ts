@@ -4,6 +4,7 @@ import { insertRows, insertVoters } from "@field/db";
 import type { CampaignScope, InsertedVoter } from "@field/db";
 import { member } from "@field/db/schema/campaigns";
 import { TOWN } from "@field/geo/sample-town/town-grid";
+import { DAY_MS } from "@field/rules/durations";
 import { seededRandom } from "@field/rules/seeded-random";
 import type { SeededRandom } from "@field/rules/seeded-random";
 
@@ -18,7 +19,7 @@ import { townVoters } from "./town-voters";
 
 const VOLUNTEERS = 6;
 const VOTERS_AT_ONCE = 2_000;
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** Makes a sample campaign with this user as its admin, and returns its id. If any step fails, nothing is left. */
 export async function buildSample(

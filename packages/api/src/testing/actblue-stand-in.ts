@@ -1,6 +1,8 @@
 import { json } from "node:stream/consumers";
 import { stringify } from "csv-stringify/sync";
 
+import { DAY_MS } from "@field/rules/durations";
+
 import type { StandIn } from "./stand-in";
 import { startStandIn } from "./stand-in";
 
@@ -20,7 +22,7 @@ const COLUMNS = [
   "Refund ID",
   "Fee",
 ];
-const SIX_MONTHS_MS = 181 * 86_400_000;
+const SIX_MONTHS_MS = 181 * DAY_MS;
 
 interface CsvRequest {
   csv_type: string;

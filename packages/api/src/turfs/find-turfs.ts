@@ -3,12 +3,11 @@ import { and, eq, inArray, isNotNull } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { turf } from "@field/db/schema/turfs";
-import { assignee } from "@field/db/schema/work";
 import { naturalOrder } from "@field/rules/natural-order";
 
 import { found, refuse } from "../errors";
 import type { Membership } from "../identify";
-import { isAssigned } from "../work";
+import { isAssigned, workOf } from "../work";
 
 export type TurfRow = typeof turf.$inferSelect;
 
@@ -36,15 +35,7 @@ export function dispatchedTo(
   scope: CampaignScope,
   memberId: string,
 ): Promise<TurfRow[]> {
-  const assigned = scope.db
-    .select({ id: assignee.assignmentId })
-    .from(assignee)
-    .where(
-      and(
-        eq(assignee.campaignId, scope.campaignId),
-        eq(assignee.memberId, memberId),
-      ),
-    );
+  const assigned = workOf(scope, memberId);
   return findTurfs(
     scope,
     and(isNotNull(turf.dispatchedAt), inArray(turf.id, assigned)),

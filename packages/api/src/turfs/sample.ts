@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { boundsOfPoints, centreOf } from "@field/rules/bounds";
+import { DAY_MS } from "@field/rules/durations";
 import { walkingRoute } from "@field/rules/walking-route";
 import type { AttemptCapture } from "@field/validators/attempts";
 import type { DoorOutcome } from "@field/validators/enums";
@@ -15,7 +16,6 @@ import { listResidents } from "./list-doors";
 import { changeTurf, dispatchDrafts } from "./manage-turfs";
 import { packTurf } from "./pack-turf";
 
-const DAY_MS = 86_400_000;
 const DOOR_MS = 4 * 60_000;
 const NEIGHBOURHOOD_VOTERS = 420;
 

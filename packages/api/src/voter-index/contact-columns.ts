@@ -1,5 +1,5 @@
+import { isContact } from "@field/rules/is-contact";
 import type { Outcome } from "@field/validators/enums";
-import { CONTACT_OUTCOMES } from "@field/validators/enums";
 
 import { FlagColumn } from "./columns/flag-column";
 import { ValueColumn } from "./columns/value-column";
@@ -10,8 +10,6 @@ export interface SurveyQuestion {
   text: string;
   options: string[];
 }
-
-const contactOutcomes = new Set<Outcome>(CONTACT_OUTCOMES);
 
 /** What the attempts that stand say about each voter, by ordinal. */
 export class ContactColumns {
@@ -56,7 +54,7 @@ export class ContactColumns {
     );
     this.lastContactDay.setEach(
       ordinals,
-      latest(({ outcome, day }) => (contactOutcomes.has(outcome) ? day : null)),
+      latest(({ outcome, day }) => (isContact({ outcome }) ? day : null)),
     );
     this.statedSupport.setEach(
       ordinals,

@@ -1,3 +1,4 @@
+import type { SQLWrapper } from "drizzle-orm";
 import { and, eq, inArray, isNull, notInArray } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
@@ -27,6 +28,19 @@ export async function assigneesOf(
     .from(assignee)
     .where(ofAssignment(scope, assignmentId));
   return rows.map(({ id }) => id);
+}
+
+/** A subquery for the ids of a member's work, of every kind. */
+export function workOf(
+  { db, campaignId }: CampaignScope,
+  memberId: string,
+): SQLWrapper {
+  return db
+    .select({ id: assignee.assignmentId })
+    .from(assignee)
+    .where(
+      and(eq(assignee.campaignId, campaignId), eq(assignee.memberId, memberId)),
+    );
 }
 
 export async function isAssigned(

@@ -4,5 +4,6 @@ export {
   isAssigned,
   requireMembers,
   setAssignees,
+  workOf,
 } from "./assignees";
 export type { Assignment, WorkProvider } from "./work-provider";

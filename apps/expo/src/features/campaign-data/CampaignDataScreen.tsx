@@ -1,10 +1,9 @@
 // The admin's record of what was done with the campaign's data, and the ways to take it out or erase it.
 import type { ReactElement } from "react";
 import { useState } from "react";
-import { useMutation } from "@tanstack/react-query";
 
+import { DownloadButton } from "~/components/DownloadButton";
 import {
-  Banner,
   Button,
   Card,
   EmptyState,
@@ -13,19 +12,14 @@ import {
   Section,
   Text,
 } from "~/components/ui";
-import { errorMessage, queryClient, trpc } from "~/lib/api";
+import { queryClient, trpc } from "~/lib/api";
 import { useMember } from "~/lib/session";
-import { saveDownload } from "~/platform/files";
 import { ActivityLog } from "./ActivityLog";
 import { DeleteCampaignSheet } from "./DeleteCampaignSheet";
 
 export function CampaignDataScreen(): ReactElement {
   const { campaignName, role } = useMember();
   const [deleting, setDeleting] = useState(false);
-  const download = useMutation({
-    mutationFn: () => saveDownload("/campaign/export", "campaign.zip"),
-    onSuccess: () => queryClient.invalidateQueries(trpc.audit.pathFilter()),
-  });
   if (role !== "admin")
     return (
       <Screen>
@@ -47,13 +41,13 @@ export function CampaignDataScreen(): ReactElement {
           Keep it private.
         </Text>
         <Row wrap>
-          <Button
-            compact
-            variant="secondary"
-            icon="download"
+          <DownloadButton
             label="Export everything"
-            busy={download.isPending}
-            onPress={() => download.mutate()}
+            path="/campaign/export"
+            fileName="campaign.zip"
+            onSaved={() =>
+              queryClient.invalidateQueries(trpc.audit.pathFilter())
+            }
           />
           <Button
             compact
@@ -63,9 +57,6 @@ export function CampaignDataScreen(): ReactElement {
             onPress={() => setDeleting(true)}
           />
         </Row>
-        {download.error && (
-          <Banner tone="error" message={errorMessage(download.error)} />
-        )}
       </Card>
       <Section label="Activity">
         <ActivityLog />

@@ -1,13 +1,9 @@
 // What a voter told us, chosen in words and never as a bare number.
 import type { ReactElement } from "react";
 
-import { SUPPORT_WORDS } from "@field/rules/wording";
+import { SUPPORT_LEVELS, SUPPORT_WORDS } from "@field/rules/wording";
 
 import { Chip, ChipRow, Column, Text } from "~/components/ui";
-
-const LEVELS = Object.entries(SUPPORT_WORDS)
-  .map(([level, label]) => ({ level: Number(level), label }))
-  .reverse();
 
 interface SupportPickerProps {
   value: number | null | undefined;
@@ -23,11 +19,11 @@ export function SupportPicker({
     <Column gap="sm">
       <Text variant="strong">Where do they stand?</Text>
       <ChipRow label="Support">
-        {LEVELS.map(({ level, label }) => (
+        {SUPPORT_LEVELS.map((level) => (
           <Chip
             key={level}
             role="radio"
-            label={label}
+            label={SUPPORT_WORDS[level]!}
             selected={level === value}
             onPress={() => onChange(level === value ? null : level)}
           />

@@ -1,7 +1,7 @@
 // Creates a petition, or changes one and who collects for it.
 import type { ReactElement } from "react";
 import { useState } from "react";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import {
@@ -10,21 +10,11 @@ import {
 } from "@field/validators/petition-options";
 import type { NewPetition, PetitionReview } from "@field/validators/petitions";
 
-import {
-  Banner,
-  Button,
-  Chip,
-  ChipRow,
-  Field,
-  Section,
-  Sheet,
-  toast,
-} from "~/components/ui";
+import { Banner, Button, Field, Section, Sheet, toast } from "~/components/ui";
 import { MemberPicker } from "~/features/member-picker";
 import { api, errorMessage, queryClient, trpc } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
-
-const DISTRICTS_SHOWN = 6;
+import { JurisdictionField } from "./JurisdictionField";
 
 export interface PetitionSheetProps {
   /** Left out for a new one. */
@@ -126,43 +116,5 @@ export function PetitionSheet({
         />
       </Section>
     </Sheet>
-  );
-}
-
-function JurisdictionField({
-  value,
-  onChange,
-}: {
-  value: string;
-  onChange: (value: string) => void;
-}): ReactElement {
-  const { data } = useQuery(trpc.petitions.districts.queryOptions());
-  const districts = data?.districts ?? [];
-  const search = districts.includes(value) ? "" : value.trim().toLowerCase();
-  const offered = districts
-    .filter((district) => district.toLowerCase().includes(search))
-    .slice(0, DISTRICTS_SHOWN);
-  return (
-    <>
-      <Field
-        label="Jurisdiction"
-        hint="Name one of your districts, and signers from outside it are flagged."
-        maxLength={PETITION_LIMITS.jurisdictionLength}
-        value={value}
-        onChangeText={onChange}
-      />
-      {offered.length > 0 && (
-        <ChipRow label="Your districts">
-          {offered.map((district) => (
-            <Chip
-              key={district}
-              label={district}
-              selected={district === value}
-              onPress={() => onChange(district === value ? "" : district)}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </>
   );
 }

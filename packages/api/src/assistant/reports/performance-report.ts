@@ -1,10 +1,12 @@
-import { counted, OUTCOME_WORDS } from "@field/rules/wording";
+import { isContact } from "@field/rules/is-contact";
+import { sumOf } from "@field/rules/sum-of";
+import { counted, formatCount, OUTCOME_WORDS } from "@field/rules/wording";
 import type { Channel, Outcome } from "@field/validators/enums";
-import { CHANNELS, CONTACT_OUTCOMES } from "@field/validators/enums";
+import { CHANNELS } from "@field/validators/enums";
 
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
-import { breakdown, figure, largest, percent } from "./sentences";
+import { breakdown, largest, percent } from "./sentences";
 
 interface Group {
   memberId: string;
@@ -28,26 +30,19 @@ const CHANNEL_WORDS: Record<Channel, string> = {
   phone: "call",
   door: "door result",
 };
-const contactOutcomes = new Set<Outcome>(CONTACT_OUTCOMES);
-
-const sumOf = (
-  groups: Group[],
-  field: "results" | "recent" | "quality",
-): number => groups.reduce((sum, group) => sum + group[field], 0);
-
 function channelFacts(
   who: string,
   channel: Channel,
   groups: Group[],
 ): string[] {
-  const results = sumOf(groups, "results");
+  const results = sumOf(groups, ({ results }) => results);
   if (!results) return [];
-  const contacts = sumOf(
-    groups.filter(({ outcome }) => contactOutcomes.has(outcome)),
-    "results",
-  );
+  const contacts = sumOf(groups.filter(isContact), ({ results }) => results);
   return [
-    `${who} logged ${counted(results, CHANNEL_WORDS[channel])}, ${figure(sumOf(groups, "recent"))} in the last 7 days. ${figure(contacts)} reached the voter (${percent(contacts, results)}), with ${counted(sumOf(groups, "quality"), "quality conversation")}.`,
+    `${who} logged ${counted(results, CHANNEL_WORDS[channel])}, ${formatCount(sumOf(groups, ({ recent }) => recent))} in the last 7 days. ${formatCount(contacts)} reached the voter (${percent(contacts, results)}), with ${counted(
+      sumOf(groups, ({ quality }) => quality),
+      "quality conversation",
+    )}.`,
     ...breakdown(
       "Most common results",
       largest(

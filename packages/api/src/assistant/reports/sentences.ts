@@ -1,10 +1,13 @@
-import { SUPPORT_WORDS } from "@field/rules/wording";
+import { sumOf } from "@field/rules/sum-of";
+import {
+  formatCount,
+  SUPPORT_LEVELS,
+  SUPPORT_WORDS,
+} from "@field/rules/wording";
 
 export type Tally = [label: string, count: number][];
 
 const MOST_PARTS = 6;
-
-export const figure = (count: number): string => count.toLocaleString("en-US");
 
 export function percent(part: number, whole: number): string {
   return `${whole ? Math.round((100 * part) / whole) : 0}%`;
@@ -28,7 +31,7 @@ export function breakdown(
     .filter(([, count]) => count > 0)
     .map(
       ([label, count]) =>
-        `• ${label}: ${figure(count)}${whole ? ` (${percent(count, whole)})` : ""}`,
+        `• ${label}: ${formatCount(count)}${whole ? ` (${percent(count, whole)})` : ""}`,
     );
   return lines.length ? [[heading, ...lines].join("\n")] : [];
 }
@@ -36,13 +39,13 @@ export function breakdown(
 export function supportBreakdown(
   countAt: (level: number) => number | undefined,
 ): string[] {
-  const tally: Tally = [5, 4, 3, 2, 1].map((level) => [
+  const tally: Tally = SUPPORT_LEVELS.map((level) => [
     SUPPORT_WORDS[level]!,
     countAt(level) ?? 0,
   ]);
   return breakdown(
     "Support, among those who said",
     tally,
-    tally.reduce((sum, [, count]) => sum + count, 0),
+    sumOf(tally, ([, count]) => count),
   );
 }

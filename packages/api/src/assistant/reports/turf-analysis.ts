@@ -1,18 +1,12 @@
 import { wordsOf } from "@field/rules/redact";
-import { counted, OUTCOME_WORDS } from "@field/rules/wording";
+import { counted, formatCount, OUTCOME_WORDS } from "@field/rules/wording";
 import { DOOR_OUTCOMES } from "@field/validators/enums";
 
 import type { TurfFigures } from "../../turfs";
 import { turfFigures } from "../../turfs";
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
-import {
-  breakdown,
-  figure,
-  largest,
-  percent,
-  supportBreakdown,
-} from "./sentences";
+import { breakdown, largest, percent, supportBreakdown } from "./sentences";
 
 const MOST_TURFS = 10;
 
@@ -39,7 +33,7 @@ function progress({
   contacted,
   voters,
 }: TurfFigures): string {
-  return `${figure(doorsKnocked)} of ${counted(doors, "door")} knocked (${percent(doorsKnocked, doors)}), and ${figure(contacted)} of ${counted(voters, "voter")} contacted`;
+  return `${formatCount(doorsKnocked)} of ${counted(doors, "door")} knocked (${percent(doorsKnocked, doors)}), and ${formatCount(contacted)} of ${counted(voters, "voter")} contacted`;
 }
 
 function nextStep({
@@ -51,7 +45,7 @@ function nextStep({
 }: TurfFigures): string {
   if (status === "draft") return "It has not been dispatched yet.";
   if (status === "complete") return "It is complete.";
-  const left = `Still to do: ${counted(doors - doorsKnocked, "door")} not yet knocked, and ${figure(doorsKnocked - doorsDone)} to try again.`;
+  const left = `Still to do: ${counted(doors - doorsKnocked, "door")} not yet knocked, and ${formatCount(doorsKnocked - doorsDone)} to try again.`;
   return unopened
     ? `${left} ${counted(unopened, "volunteer has", "volunteers have")} not opened it.`
     : left;

@@ -1,11 +1,11 @@
 import { isExists } from "date-fns/isExists";
 
+import { DAY_MS } from "@field/rules/durations";
 import type { DateOrder } from "@field/validators/import-fields";
 
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const TIME_OF_DAY = /[T ]+\d{1,2}:\d\d.*$/i;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 /**
  * A date in any common spelling as YYYY-MM-DD, or null. `order` settles 03/04/1980, and a

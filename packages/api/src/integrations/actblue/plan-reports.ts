@@ -1,6 +1,6 @@
 import type { ActBlueReport } from "@field/db/schema/integrations";
+import { DAY_MS } from "@field/rules/durations";
 
-const DAY_MS = 86_400_000;
 /** ActBlue makes reports of at most six months. */
 const WINDOW_DAYS = 180;
 const HISTORY_DAYS = 720;

@@ -8,7 +8,7 @@ import {
 } from "@field/validators/integrations";
 
 import { recordAction } from "../../audit";
-import { memberProcedure, publicProcedure, rest, router } from "../../trpc";
+import { financeProcedure, publicProcedure, rest, router } from "../../trpc";
 import { seal } from "../sealed";
 import { isOurs, saveActBlue } from "./connection";
 import { receiveNotice } from "./receive-notice";
@@ -16,16 +16,14 @@ import { setEntity } from "./set-entity";
 import { startActBlueSync } from "./sync-job";
 import { issueWebhookLogin } from "./webhook-login";
 
-const finance = memberProcedure("admin", "finance");
-
 export const actBlueRouter = router({
-  issueWebhooks: finance
+  issueWebhooks: financeProcedure
     .meta(rest("POST", "/integrations/actblue"))
     .mutation(({ ctx }) =>
       ctx.transact((scope) => issueWebhookLogin(scope, ctx.services.settings)),
     ),
 
-  setKeys: finance
+  setKeys: financeProcedure
     .meta(rest("PUT", "/integrations/actblue/keys"))
     .input(actBlueKeysSchema)
     .mutation(async ({ ctx, input }) => {
@@ -44,20 +42,20 @@ export const actBlueRouter = router({
       });
     }),
 
-  setEntity: finance
+  setEntity: financeProcedure
     .meta(rest("PUT", "/integrations/actblue/entity"))
     .input(actBlueEntitySchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => setEntity(ctx.services, scope, input.entityId)),
     ),
 
-  sync: finance
+  sync: financeProcedure
     .meta(rest("POST", "/integrations/actblue/sync"))
     .mutation(({ ctx }) =>
       ctx.transact((scope) => startActBlueSync(ctx.services, scope)),
     ),
 
-  disconnect: finance
+  disconnect: financeProcedure
     .meta(rest("DELETE", "/integrations/actblue"))
     .mutation(({ ctx }) =>
       ctx.transact(async (scope) => {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { memberProcedure, publicProcedure, rest, router } from "../../trpc";
+import { financeProcedure, publicProcedure, rest, router } from "../../trpc";
 import { readBank } from "./banks";
 import { finishLinks } from "./finish-links";
 import { receivePlaidWebhook } from "./receive-webhook";
@@ -8,24 +8,23 @@ import { removeBank } from "./remove-bank";
 import { startLink } from "./start-link";
 import { startBankSync } from "./sync-job";
 
-const finance = memberProcedure("admin", "finance");
 const byId = z.object({ id: z.uuid() });
 
 export const plaidRouter = router({
-  startLink: finance
+  startLink: financeProcedure
     .meta(rest("POST", "/integrations/plaid/link"))
     .input(z.object({ bankId: z.uuid().optional() }).prefault({}))
     .mutation(({ ctx, input }) =>
       startLink(ctx.services, ctx.member.campaignId, input.bankId),
     ),
 
-  finishLink: finance
+  finishLink: financeProcedure
     .meta(rest("POST", "/integrations/plaid/finish"))
     .mutation(async ({ ctx }) => ({
       added: await finishLinks(ctx.services, ctx.member.campaignId),
     })),
 
-  sync: finance
+  sync: financeProcedure
     .meta(rest("POST", "/integrations/plaid/banks/{id}/sync"))
     .input(byId)
     .mutation(({ ctx, input }) =>
@@ -35,7 +34,7 @@ export const plaidRouter = router({
       }),
     ),
 
-  unlink: finance
+  unlink: financeProcedure
     .meta(rest("DELETE", "/integrations/plaid/banks/{id}"))
     .input(byId)
     .mutation(({ ctx, input }) =>

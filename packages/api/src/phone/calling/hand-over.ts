@@ -1,8 +1,8 @@
 import type { CampaignScope } from "@field/db";
 import { callingHoursEnd } from "@field/rules/calling-hours";
+import { isContact } from "@field/rules/is-contact";
 import { whyNext } from "@field/rules/why-next";
 import type { Call, EarlierContact } from "@field/validators/calls";
-import { CONTACT_OUTCOMES } from "@field/validators/enums";
 
 import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
@@ -81,7 +81,6 @@ export async function handOver(
 
 function toCall(seat: Seat, hold: Hold, people: Person[], now: Date): Call {
   const { voter, history, tries, callBackAt, timeZone } = people[0]!;
-  const contacts: readonly string[] = CONTACT_OUTCOMES;
   return {
     id: hold.callId,
     phone: hold.phone,
@@ -96,9 +95,7 @@ function toCall(seat: Seat, hold: Hold, people: Person[], now: Date): Call {
       supportScore: voter.supportScore,
       voteHistoryCount: voter.voteHistoryCount,
       statedSupport: history?.find(({ support }) => support)?.support ?? null,
-      contactedBefore: !!history?.some(({ outcome }) =>
-        contacts.includes(outcome),
-      ),
+      contactedBefore: !!history?.some(isContact),
       tries,
       isCallBack: callBackAt !== null,
     }),

@@ -1,4 +1,5 @@
 import { naturalOrder } from "@field/rules/natural-order";
+import { SUPPORT_LEVELS } from "@field/rules/wording";
 import { OUTCOMES } from "@field/validators/enums";
 import type { Band } from "@field/validators/map-options";
 import {
@@ -19,7 +20,6 @@ import type { RangeFilter } from "./conditions";
 import { answered, contactedSince, inRange } from "./conditions";
 import type { Evaluation } from "./evaluate";
 
-const SUPPORT_LEVELS = [5, 4, 3, 2, 1];
 const BANDS: Record<RangeFilter, readonly Band[]> = {
   age: AGE_BANDS,
   voteHistoryCount: HISTORY_BANDS,

@@ -1,3 +1,4 @@
+import { formatCount } from "@field/rules/wording";
 import { PHONE_LIMITS } from "@field/validators/phone-options";
 import type { QueueSettings } from "@field/validators/phone-options";
 
@@ -47,7 +48,7 @@ export function readDraft(draft: BankDraft): {
   ): number => {
     const [text, most] = [draft[field].trim(), PHONE_LIMITS[field]];
     if (!pattern.test(text) || Number(text) < least || Number(text) > most)
-      errors[field] = `Enter ${least} to ${most.toLocaleString("en-US")}.`;
+      errors[field] = `Enter ${least} to ${formatCount(most)}.`;
     return Number(text);
   };
   const settings = {

@@ -1,6 +1,7 @@
 // What voters said, question by question, beside how the dials ended.
 import type { ReactElement } from "react";
 
+import { sumOf } from "@field/rules/sum-of";
 import { counted, OUTCOME_WORDS, SUPPORT_WORDS } from "@field/rules/wording";
 import type { QuestionAnswers } from "@field/validators/phone-reports";
 
@@ -22,7 +23,7 @@ export function Answers({
 }: {
   report: Report;
 }): ReactElement {
-  const stated = support.reduce((sum, { count }) => sum + count, 0);
+  const stated = sumOf(support, ({ count }) => count);
   return (
     <TwoPane
       left={

@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import axios from "axios";
 
 import type { LngLat } from "@field/rules/bounds";
+import { DAY_MS } from "@field/rules/durations";
 
 import { useSession } from "~/lib/session";
 
@@ -19,8 +20,6 @@ interface Period {
   temperature: number | { value: number | null; unitCode: string } | null;
   temperatureUnit?: string;
 }
-
-const DAY_MS = 86_400_000;
 
 /** Apart from the app's own client, so that the bearer token never goes to the weather service. */
 export const weatherClient = axios.create({ timeout: 5000 });

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { DAY_MS } from "@field/rules/durations";
+
 import { Chip, ChipRow, Column, Field } from "~/components/ui";
 import { space } from "~/styles";
 import { changeFilters, useBuilder } from "../builder-store";
 
-const DAY_MS = 86_400_000;
 const DATE_LENGTH = "YYYY-MM-DD".length;
 
 /** Canadian English writes the device's own date as YYYY-MM-DD. */

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useRef } from "react";
 import type { TextInput } from "react-native";
 
+import { isContact } from "@field/rules/is-contact";
 import { fullName } from "@field/rules/name-case";
 import { ATTEMPT_LIMITS } from "@field/validators/phone-options";
 
@@ -11,7 +12,7 @@ import { SupportPicker } from "~/features/contacts";
 import type { CallView } from "../call-view";
 import { editDraft } from "../session/edit-draft";
 import { addVoter } from "../shift/draft";
-import { isContact, isMiss } from "../shift/result";
+import { isMiss } from "../shift/result";
 import { useShortcuts } from "../use-shortcuts";
 import { CallBackPicker } from "./CallBackPicker";
 import { QualityToggle } from "./QualityToggle";

@@ -1,5 +1,4 @@
 import type { PhoneOutcome, QualityReason } from "@field/validators/enums";
-import { CONTACT_OUTCOMES } from "@field/validators/enums";
 import { MISS_OUTCOMES } from "@field/validators/phone-options";
 import type { Answers } from "@field/validators/script-content";
 
@@ -34,10 +33,6 @@ export function blankResult(voterId: string): Result {
 
 export function isMiss({ outcome }: Result): boolean {
   return MISS_OUTCOMES.some((miss) => miss === outcome);
-}
-
-export function isContact({ outcome }: Result): boolean {
-  return CONTACT_OUTCOMES.some((contact) => contact === outcome);
 }
 
 export function isQuality({ outcome, quality }: Result): boolean {

@@ -1,3 +1,4 @@
+import { isContact } from "@field/rules/is-contact";
 import { answersToSave } from "@field/rules/script-branching";
 import type { AttemptCapture } from "@field/validators/attempts";
 import type { Question } from "@field/validators/script-content";
@@ -5,7 +6,7 @@ import type { Question } from "@field/validators/script-content";
 import { newId } from "~/lib/new-id";
 import { resultsToSave } from "./draft";
 import type { Result } from "./result";
-import { isContact, isQuality } from "./result";
+import { isQuality } from "./result";
 import type { Draft } from "./shift";
 
 export interface CaptureContext {

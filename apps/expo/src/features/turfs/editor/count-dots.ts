@@ -1,5 +1,6 @@
 import type { Shape } from "@field/rules/bounds";
 import { shapeTest } from "@field/rules/point-in-polygon";
+import { sumOf } from "@field/rules/sum-of";
 import type { BuildingDot } from "@field/validators/turfs";
 
 export interface DotCount {
@@ -9,8 +10,7 @@ export interface DotCount {
 }
 
 function total(dots: BuildingDot[]): DotCount {
-  const sum = (column: 2 | 3 | 4) =>
-    dots.reduce((all, dot) => all + dot[column], 0);
+  const sum = (column: 2 | 3 | 4) => sumOf(dots, (dot) => dot[column]);
   return { doors: sum(2), voters: sum(3), votersInTurfs: sum(4) };
 }
 
