@@ -13,9 +13,9 @@ import type { Stop, TurfPacket } from "@field/validators/turfs";
 
 import { Overlays } from "~/components/ui";
 import { syncNow } from "~/features/outbox";
-import { currentOwner, storedEntries } from "~/features/outbox/outbox-state";
+import { storedEntries } from "~/features/outbox/outbox-state";
 import { queryClient } from "~/lib/api";
-import { changeServer } from "~/lib/session";
+import { changeServer, useSession } from "~/lib/session";
 import { signInAs } from "~/testing/sign-in-as";
 import { standInServer } from "~/testing/stand-in-server";
 import { CanvassScreen } from "./CanvassScreen";
@@ -91,7 +91,7 @@ async function openOffline() {
 }
 
 async function queued(): Promise<AttemptCapture[]> {
-  const entries = await storedEntries(currentOwner()!);
+  const entries = await storedEntries(useSession.getState().member!);
   return entries.map(({ payload }) => payload as AttemptCapture);
 }
 
