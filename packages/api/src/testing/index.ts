@@ -24,6 +24,7 @@ export {
   testServer,
   type TestServer,
 } from "./test-server";
+export { followVoters } from "../phone";
 export { geometryCache } from "../voter-index";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";
 export { tableDigests } from "./table-digests";
