@@ -8,7 +8,9 @@ import {
   finishLinksJob,
   unlinkBankJob,
 } from "../integrations";
-import { statisticsChore } from "../phone";
+import { statisticsChore, warmStandingsChore } from "../phone";
+import { warmReportsChore } from "../phone-reports";
+import { warmTurfsChore } from "../turfs";
 import { warmVotersChore } from "../voter-index";
 import type { Chore, Job } from "./job";
 import { pruneChore, vacuumChore } from "./upkeep";
@@ -30,4 +32,7 @@ export const chores: Chore[] = [
   statisticsChore,
   warmVotersChore,
   warmDonorsChore,
+  warmStandingsChore,
+  warmReportsChore,
+  warmTurfsChore,
 ];

@@ -22,11 +22,14 @@ interface Follower<Index> {
   waiting?: Promise<void>;
 }
 
+/** With `partId`, a campaign has several of the kind, such as one for each phone bank. */
+type IndexKey = [services: Services, campaignId: string, partId?: string];
+
 export interface IndexKind<Index> {
   /** The index, holding everything committed before this call. Never call it inside a transaction. */
-  open: (services: Services, campaignId: string) => Promise<Index>;
+  open: (...key: IndexKey) => Promise<Index>;
   /** Whether it can be opened without pushing out an index that someone may want. */
-  hasRoom: (services: Services, campaignId: string) => boolean;
+  hasRoom: (...key: IndexKey) => boolean;
 }
 
 const followersOf = perServer(
@@ -47,14 +50,17 @@ const followersOf = perServer(
 /** Keeps an index of this kind for each campaign in use. All kinds share one budget, and the least recently used goes first. */
 export function inMemory<Index extends CampaignIndex>(
   name: string,
-  create: (services: Services, campaignId: string) => Index,
+  create: (services: Services, campaignId: string, partId: string) => Index,
 ): IndexKind<Index> {
-  const keyOf = (campaignId: string): string => `${name} ${campaignId}`;
+  const keyOf = (...ids: string[]): string => [name, ...ids].join(" ");
   return {
-    async open(services, campaignId) {
-      const [followers, key] = [followersOf(services), keyOf(campaignId)];
+    async open(services, campaignId, partId = "") {
+      const [followers, key] = [
+        followersOf(services),
+        keyOf(campaignId, partId),
+      ];
       const follower = followers.get(key)?.follower ?? {
-        index: create(services, campaignId),
+        index: create(services, campaignId, partId),
         running: Promise.resolve(),
       };
       // The cache weighs an entry again only when it is given a new object.
@@ -63,10 +69,10 @@ export function inMemory<Index extends CampaignIndex>(
       followers.set(key, { follower });
       return follower.index as Index;
     },
-    hasRoom(services, campaignId) {
+    hasRoom(services, campaignId, partId = "") {
       const followers = followersOf(services);
       return (
-        followers.has(keyOf(campaignId)) ||
+        followers.has(keyOf(campaignId, partId)) ||
         followers.calculatedSize < followers.maxSize / 2
       );
     },

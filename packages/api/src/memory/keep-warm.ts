@@ -2,6 +2,8 @@ import { DAY_MS } from "@field/rules/durations";
 import type { Role } from "@field/validators/enums";
 
 import type { Chore } from "../jobs";
+import { transactIn } from "../services";
+import type { Transact } from "../services";
 import type { IndexKind } from "./in-memory";
 
 const ACTIVE_MS = 14 * DAY_MS;
@@ -13,26 +15,40 @@ const ACTIVE_CAMPAIGNS = `
     select from voter_import where voter_import.campaign_id = member.campaign_id and status = 'running')
   group by campaign_id order by max(last_seen_at) desc`;
 
+interface Warming<Index> {
+  /** Works out what its first reader would otherwise wait for. */
+  prepare?: (index: Index) => unknown;
+  partsOf?: (transact: Transact) => Promise<string[]>;
+  everyMs?: number;
+}
+
 /** Builds and follows the index of each campaign where one of its readers lately opened the app, so that none waits for it. */
 export function keepWarm<Index>(
   name: string,
   kind: IndexKind<Index>,
   readers: Role[],
-  prepare: (index: Index) => unknown,
+  {
+    prepare,
+    partsOf = () => Promise.resolve([""]),
+    everyMs = 15_000,
+  }: Warming<Index> = {},
 ): Chore {
   return {
     name,
-    everyMs: 15_000,
+    everyMs,
     atStart: true,
     async run(services, stopping) {
       const campaigns = await services.database.sql<{ id: string }>(
         ACTIVE_CAMPAIGNS,
         [readers, new Date(services.now().getTime() - ACTIVE_MS)],
       );
-      for (const { id } of campaigns) {
-        if (!stopping?.aborted && kind.hasRoom(services, id))
-          await prepare(await kind.open(services, id));
-      }
+      for (const { id } of campaigns)
+        for (const partId of await partsOf(transactIn(services, id))) {
+          if (stopping?.aborted || !kind.hasRoom(services, id, partId))
+            continue;
+          const index = await kind.open(services, id, partId);
+          await prepare?.(index);
+        }
     },
   };
 }

@@ -54,7 +54,7 @@ test("a start builds the indexes of campaigns whose organizers were lately there
   await lapsed.admin.ok("GET", "/me");
   lapsed.server.setClock(null);
 
-  const chore = keepWarm("test", kind, ["admin"], () => undefined);
+  const chore = keepWarm("test", kind, ["admin"]);
   const run = vi.spyOn(chore, "run");
   onTestFinished(startChores(services, [chore]));
   await eventually(() =>
@@ -69,7 +69,7 @@ test("warming leaves half of the memory to the campaigns that ask for it", async
   const { services, kind, built } = await withBudget(8);
   for (const { admin } of [await newCampaign(), await newCampaign()])
     await admin.ok("GET", "/me");
-  const chore = keepWarm("test", kind, ["admin"], () => undefined);
+  const chore = keepWarm("test", kind, ["admin"]);
   await chore.run(services);
   await chore.run(services);
   expect(built).toHaveLength(1);

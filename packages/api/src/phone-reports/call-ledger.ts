@@ -1,3 +1,4 @@
+import type { CampaignIndex } from "../memory";
 import type { Transact } from "../services";
 import { changedHours, everySpan } from "./spans";
 import { tallyHours } from "./tally-hours";
@@ -7,31 +8,44 @@ import type { Span, Tally } from "./tally-hours";
 const SLOW_COMMIT_MS = 60_000;
 const SWEEP_AFTER_MS = 30 * 60_000;
 const CALLS_PER_SPAN = 2_000;
+const BYTES_PER_ROW = 150;
+
+// An import can give any voter a VANID or a new precinct.
+const IMPORTS_ENDED =
+  "select count(*) from voter_import where campaign_id = $1 and started_at is not null and status <> 'running'";
 
 /**
  * An assignment's counts, hour by hour. After the first look only the hours that new uploads touched
  * are counted again, so a live report costs little however many calls came before.
  */
-export class CallLedger {
+export class CallLedger implements CampaignIndex {
   readonly #hours = new Map<number, Tally>();
   #lookedAt: number | null = null;
   #sweptAt = 0;
   #sweep: AsyncGenerator<Span, void> | null = null;
-  #turn: Promise<unknown> = Promise.resolve();
+  #importsEnded = 0;
+  tallies: Tally[] = [];
 
   constructor(
     private readonly transact: Transact,
     private readonly assignmentId: string,
+    private readonly now: () => Date,
   ) {}
 
-  /** Readers take turns, so that an older count never overwrites a newer one. */
-  read(now: () => Date): Promise<Tally[]> {
-    const look = () => this.#look(now().getTime());
-    return (this.#turn = this.#turn.then(look, look));
+  get bytes(): number {
+    return this.tallies.reduce(
+      (bytes, { rows, answers }) =>
+        bytes + (rows.length + answers.length) * BYTES_PER_ROW,
+      0,
+    );
   }
 
-  async #look(now: number): Promise<Tally[]> {
-    if (this.#lookedAt === null) {
+  async catchUp(): Promise<void> {
+    const now = this.now().getTime();
+    const [imports] = await this.transact(({ sql, campaignId }) =>
+      sql<{ count: number }>(IMPORTS_ENDED, [campaignId]),
+    );
+    if (this.#lookedAt === null || imports!.count !== this.#importsEnded) {
       this.#hours.clear();
       for await (const span of this.#spans()) await this.#count(span);
       this.#sweptAt = now;
@@ -44,7 +58,8 @@ export class CallLedger {
       if (now - this.#sweptAt > SWEEP_AFTER_MS) await this.#sweepOn(now);
     }
     this.#lookedAt = now;
-    return [...this.#hours.values()];
+    this.#importsEnded = imports!.count;
+    this.tallies = [...this.#hours.values()];
   }
 
   /** Voters change precinct without any new capture, so old hours are counted again too, one span a look. */

@@ -2,8 +2,9 @@ import { describe, expect, it } from "vitest";
 
 import { insertRows } from "@field/db";
 import { attempt } from "@field/db/schema/attempts";
+import { seededRandom } from "@field/rules/seeded-random";
 
-import { testServer } from "../testing";
+import { importVoterFile, testServer } from "../testing";
 import { reportedBank } from "../testing/reported-bank";
 
 describe("the plain export", () => {
@@ -137,6 +138,52 @@ describe("files for VAN", () => {
     expect(await bank.download(`/van-files/${second.id}`)).toMatchObject([
       { VANID: "9000002", Result: "No Answer" },
     ]);
+  });
+
+  it("are announced with the counts that they then hold, through random corrections and undos", async () => {
+    const bank = await reportedBank(people);
+    const { makeVanFile, vanStatus } = bank.campaign.admin.trpc.phoneReports;
+    const random = seededRandom(20_261_104);
+    const logged = [await bank.log(0)];
+    for (let file = 0; file < 5; file++) {
+      logged.push(await bank.log(1));
+      for (let step = 0; step < 6; step++)
+        logged.push(
+          await bank.log(
+            random.between(0, 3),
+            random.pick([
+              {},
+              { supersedes: random.pick(logged) },
+              { supersedes: random.pick(logged), outcome: null },
+            ]),
+          ),
+        );
+      await bank.log(0);
+      const status = await vanStatus.query({ id: bank.id });
+      const leftOut = await bank.download(
+        `/phone-assignments/${bank.id}/van-left-out`,
+      );
+      const countOf = (reason: string) =>
+        leftOut.filter(({ Reason }) => Reason!.startsWith(reason)).length;
+      expect(status).toMatchObject({
+        ready: (await makeVanFile.mutate({ id: bank.id })).count,
+        withoutVanId: countOf("No VANID"),
+        changed: countOf("Undone"),
+      });
+    }
+  });
+
+  it("take an earlier call once an import gives its voter a VANID", async () => {
+    const bank = await reportedBank([{ externalId: "9000003" }]);
+    const { admin, server } = bank.campaign;
+    const status = () =>
+      admin.trpc.phoneReports.vanStatus.query({ id: bank.id });
+    await bank.log(0);
+    server.setClock(new Date(Date.now() + 5 * 60_000));
+    await status();
+    expect(await status()).toMatchObject({ ready: 0, withoutVanId: 1 });
+    await importVoterFile(admin, "VANID,Party\n9000003,Green\n");
+    expect(await status()).toMatchObject({ ready: 1, withoutVanId: 0 });
   });
 
   it("report voters with no VANID, and calls corrected after export, separately", async () => {

@@ -1,1 +1,2 @@
 export { CALL_ID } from "./call-id";
+export { warmReportsChore } from "./open-report";

@@ -1,16 +1,26 @@
-import { LRUCache } from "lru-cache";
-
 import type { Membership } from "../identify";
-import { loadAssignment } from "../phone";
-import { perServer } from "../services";
+import type { Chore } from "../jobs";
+import { inMemory, keepWarm } from "../memory";
+import { largeOpenAssignments, loadAssignment } from "../phone";
+import { transactIn } from "../services";
 import type { Services, Transact } from "../services";
 import { CallLedger } from "./call-ledger";
 import type { Tally } from "./tally-hours";
 
-const LEDGERS_KEPT = 50;
+const ledgers = inMemory(
+  "calls",
+  (services, campaignId, id) =>
+    new CallLedger(transactIn(services, campaignId), id, services.now),
+);
 
-const ledgersOf = perServer(
-  () => new LRUCache<string, CallLedger>({ max: LEDGERS_KEPT }),
+export const warmReportsChore: Chore = keepWarm(
+  "call ledgers",
+  ledgers,
+  ["admin"],
+  {
+    partsOf: largeOpenAssignments,
+    everyMs: 60_000,
+  },
 );
 
 export interface Reader {
@@ -25,8 +35,6 @@ export async function openReport(
   id: string,
 ): Promise<{ name: string; tallies: Tally[] }> {
   const { name } = await transact((scope) => loadAssignment(scope, id));
-  const [ledgers, key] = [ledgersOf(services), `${member.campaignId}/${id}`];
-  const ledger = ledgers.get(key) ?? new CallLedger(transact, id);
-  ledgers.set(key, ledger);
-  return { name, tallies: await ledger.read(services.now) };
+  const { tallies } = await ledgers.open(services, member.campaignId, id);
+  return { name, tallies };
 }

@@ -43,10 +43,7 @@ export const phoneReportsRouter = router({
   vanStatus: admin
     .meta(rest("GET", "/phone-assignments/{id}/van-files"))
     .input(reportIdSchema)
-    .query(async ({ ctx, input }) => {
-      await ctx.transact((scope) => loadAssignment(scope, input.id));
-      return vanStatus(ctx.transact, input.id);
-    }),
+    .query(({ ctx, input }) => vanStatus(ctx, input.id)),
 
   makeVanFile: admin
     .meta(rest("POST", "/phone-assignments/{id}/van-files"))

@@ -2,7 +2,10 @@ import type { CampaignScope } from "@field/db";
 import { CONTACT_OUTCOMES } from "@field/validators/enums";
 import type { CallCounts } from "@field/validators/phone-reports";
 
-export type Dimension = "time" | "caller" | "precinct" | "outcome" | "support";
+import { IS_VAN_ID } from "./van/van-conditions";
+
+export type Dimension =
+  "time" | "caller" | "precinct" | "outcome" | "support" | "hasVanId";
 
 export interface TallyRow extends CallCounts {
   by: Dimension;
@@ -39,21 +42,23 @@ const HOUR = `date_part('epoch', ${hourOf("a.captured_at")}) * 1000 as hour`;
 const IN_SPAN = `a.campaign_id = $1 and a.assignment_id = $2 and a.stands
   and a.captured_at >= $3 and a.captured_at < $4`;
 
-// The precinct is a subquery so that it costs one look-up a call, never a scan of the voters.
+// The voter is a subquery so that it costs one look-up a call, never a scan of the voters.
 const COUNTS = `
   with call as materialized (
-    select ${HOUR}, date_bin('15 minutes', a.captured_at, 'epoch') as quarter, a.member_id, a.outcome, a.support, a.quality,
-      (select precinct from voter where campaign_id = $1 and id = a.voter_id) as precinct
-    from attempt a where ${IN_SPAN})
+    select ${HOUR}, date_bin('15 minutes', a.captured_at, 'epoch') as quarter, a.member_id, a.outcome, a.support, a.quality, v.*
+    from attempt a, lateral (
+      select precinct, ${IS_VAN_ID} as has_van_id from voter where campaign_id = $1 and id = a.voter_id offset 0) v
+    where ${IN_SPAN})
   select hour,
     case 0 when grouping(quarter) then 'time' when grouping(member_id) then 'caller'
-      when grouping(precinct) then 'precinct' when grouping(outcome) then 'outcome' else 'support' end as by,
-    coalesce(extract(epoch from quarter)::text, member_id::text, precinct, outcome, support::text) as key,
+      when grouping(precinct) then 'precinct' when grouping(outcome) then 'outcome'
+      when grouping(support) then 'support' else 'hasVanId' end as by,
+    coalesce(extract(epoch from quarter)::text, member_id::text, precinct, outcome, support::text, has_van_id::text) as key,
     count(*) as dials,
     count(*) filter (where outcome = any($5)) as contacts,
     count(*) filter (where outcome = 'talked') as conversations,
     count(*) filter (where quality) as quality
-  from call group by hour, grouping sets (quarter, member_id, precinct, outcome, support)`;
+  from call group by hour, grouping sets (quarter, member_id, precinct, outcome, support, has_van_id)`;
 
 // Only choices that the script offered are kept, so free text stays in the database.
 const ANSWERS = `

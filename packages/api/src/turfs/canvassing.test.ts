@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 
 import {
@@ -53,6 +54,35 @@ test("a volunteer sees a turf and is told of it only once it is dispatched to th
   ]);
   for (const path of [`/turfs/${id}`, `/turfs/${id}/packet`])
     expect((await other.request("GET", path)).status).toBe(403);
+});
+
+test("the list of turfs follows each door, undo and deleted voter since it was last read", async () => {
+  const { campaign, knock, voters, turfs, read } = await canvassOf(3);
+  const other = await newCanvass(campaign, 2);
+  const undone = randomUUID();
+  const listed = async () =>
+    (await turfs.list.query()).turfs.map(({ id, status, progress }) => ({
+      id,
+      status,
+      progress,
+    }));
+  for (const change of [
+    () => knock(0, "talked", { id: undone }),
+    () => other.knock(1, "refused"),
+    () => knock(0, null, { supersedes: undone }),
+    () => campaign.admin.trpc.voters.remove.mutate({ id: voters[2]!.id }),
+    () => other.knock(0, "moved"),
+  ]) {
+    const before = await listed();
+    await change();
+    const after = await listed();
+    expect(after).not.toEqual(before);
+    for (const { id, status, progress } of [
+      await read(),
+      await turfs.get.query({ id: other.id }),
+    ])
+      expect(after).toContainEqual({ id, status, progress });
+  }
 });
 
 test("after 2 of 10 doors, Home, the packet, the admin's view and the assistant's figures agree", async () => {

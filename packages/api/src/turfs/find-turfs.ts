@@ -11,6 +11,14 @@ import { isAssigned, workOf } from "../work";
 
 export type TurfRow = typeof turf.$inferSelect;
 
+export type TurfHead = Pick<
+  TurfRow,
+  "id" | "name" | "listId" | "scriptId" | "dispatchedAt"
+>;
+
+const byName = (a: TurfHead, b: TurfHead): number =>
+  naturalOrder.compare(a.name, b.name);
+
 export function isTurf(
   { campaignId }: CampaignScope,
   id: string,
@@ -28,7 +36,21 @@ export async function findTurfs(
     .from(turf)
     .where(and(eq(turf.campaignId, campaignId), condition))
     .orderBy(turf.id);
-  return rows.sort((a, b) => naturalOrder.compare(a.name, b.name));
+  return rows.sort(byName);
+}
+
+/** Every turf by name, without its voters or shape. */
+export async function turfHeads({
+  db,
+  campaignId,
+}: CampaignScope): Promise<TurfHead[]> {
+  const { id, name, listId, scriptId, dispatchedAt } = turf;
+  const heads = await db
+    .select({ id, name, listId, scriptId, dispatchedAt })
+    .from(turf)
+    .where(eq(turf.campaignId, campaignId))
+    .orderBy(id);
+  return heads.sort(byName);
 }
 
 export function dispatchedTo(

@@ -8,10 +8,10 @@ export interface TurfResident extends Resident {
 }
 
 /** An SQL condition on `voter`. A point that stands for a whole ZIP area is never a door. */
-export const HAS_DOOR = "active and placement <> 'zip'";
+const HAS_DOOR = "active and placement <> 'zip'";
 
 /** An SQL condition on `voter`: moved, deceased or already voted. */
-export const NEEDS_NO_KNOCK = "(departed is not null or already_voted)";
+const NEEDS_NO_KNOCK = "(departed is not null or already_voted)";
 
 type Row = [number, string, string | null, number, number, boolean];
 

@@ -9,8 +9,9 @@ import {
 import { refuse } from "../errors";
 import { memberProcedure, rest, router } from "../trpc";
 import { drawTurf, splitList } from "./cut-turfs";
-import { findTurfs, lockTurf, readableTurf } from "./find-turfs";
-import { buildingDots, listCoverage } from "./list-doors";
+import { lockTurf, readableTurf } from "./find-turfs";
+import { listCoverage } from "./list-coverage";
+import { buildingDots } from "./list-doors";
 import {
   changeTurf,
   dispatchDrafts,
@@ -18,24 +19,20 @@ import {
   removeDraft,
 } from "./manage-turfs";
 import { packTurf, votersOf } from "./pack-turf";
-import { surveyTurf, surveyTurfs } from "./survey-turfs";
+import { surveyTurf } from "./survey-turfs";
+import { listTurfs } from "./turf-board";
 
 const admin = memberProcedure("admin");
 
 export const turfsRouter = router({
-  list: admin.meta(rest("GET", "/turfs")).query(({ ctx }) =>
-    ctx.transact(async (scope) => {
-      const surveys = await surveyTurfs(scope, await findTurfs(scope));
-      return { turfs: surveys.map(({ summary }) => summary) };
-    }),
-  ),
+  list: admin.meta(rest("GET", "/turfs")).query(async ({ ctx }) => ({
+    turfs: await listTurfs(ctx.services, ctx.member.campaignId),
+  })),
 
   coverage: admin
     .meta(rest("GET", "/lists/{listId}/turf-coverage"))
     .input(turfListSchema)
-    .query(({ ctx, input }) =>
-      ctx.transact((scope) => listCoverage(scope, input.listId)),
-    ),
+    .query(({ ctx, input }) => listCoverage(ctx, input.listId)),
 
   buildings: admin
     .meta(rest("GET", "/lists/{listId}/buildings"))

@@ -3,9 +3,9 @@ import type { Building } from "@field/rules/households";
 import { groupHouseholds } from "@field/rules/households";
 import { isComplete, turfProgress } from "@field/rules/turf-progress";
 import type { DoorOutcome } from "@field/validators/enums";
-import type { TurfSummary } from "@field/validators/turfs";
+import type { TurfProgress, TurfSummary } from "@field/validators/turfs";
 
-import type { TurfRow } from "./find-turfs";
+import type { TurfHead, TurfRow } from "./find-turfs";
 import type { TurfResident } from "./read-residents";
 import { readResidents } from "./read-residents";
 
@@ -38,29 +38,60 @@ const ASSIGNEES = `
   from assignee given join member on member.campaign_id = given.campaign_id and member.id = given.member_id
   where given.campaign_id = $1 and assignment_id = any ($2::uuid[]) group by assignment_id`;
 
+type Assignees = Map<string, TurfSummary["assignees"]>;
+
+async function readByTurf<Item>(
+  { sql, campaignId }: CampaignScope,
+  query: string,
+  turfs: TurfHead[],
+): Promise<Map<string, Item[]>> {
+  const rows = await sql<{ turfId: string; items: Item[] }>(query, [
+    campaignId,
+    turfs.map(({ id }) => id),
+  ]);
+  return new Map(rows.map(({ turfId, items }) => [turfId, items]));
+}
+
+export function readAssignees(
+  scope: CampaignScope,
+  turfs: TurfHead[],
+): Promise<Assignees> {
+  return readByTurf(scope, ASSIGNEES, turfs);
+}
+
+export function summarizeTurf(
+  { id, name, listId, scriptId, dispatchedAt }: TurfHead,
+  progress: TurfProgress,
+  assignees: Assignees,
+): TurfSummary {
+  const underWay = isComplete(progress) ? "complete" : "dispatched";
+  return {
+    id,
+    name,
+    listId,
+    scriptId,
+    status: dispatchedAt ? underWay : "draft",
+    progress,
+    assignees: assignees.get(id) ?? [],
+  };
+}
+
 /** Where each turf stands now. Home, the admin's view, the canvass map and the assistant all start from this. */
 export async function surveyTurfs(
   scope: CampaignScope,
   turfs: TurfRow[],
 ): Promise<TurfSurvey[]> {
   if (!turfs.length) return [];
-  const byTurf = async <Item>(query: string): Promise<Map<string, Item[]>> => {
-    const rows = await scope.sql<{ turfId: string; items: Item[] }>(query, [
-      scope.campaignId,
-      turfs.map(({ id }) => id),
-    ]);
-    return new Map(rows.map(({ turfId, items }) => [turfId, items]));
-  };
-  const allKnocks = await byTurf<Knock>(KNOCKS);
-  const assignees = await byTurf<TurfSummary["assignees"][number]>(ASSIGNEES);
+  const allKnocks = await readByTurf<Knock>(scope, KNOCKS, turfs);
+  const assignees = await readAssignees(scope, turfs);
   const everyone = await readResidents(
     scope,
     turfs.flatMap(({ voterOrdinals }) => voterOrdinals),
   );
   const residents = new Map(everyone.map((each) => [each.ordinal, each]));
 
-  return turfs.map(({ id, name, listId, scriptId, ...row }) => {
-    const knocks = allKnocks.get(id) ?? [];
+  return turfs.map((row) => {
+    const knocks = allKnocks.get(row.id) ?? [];
     const settled = new Set(
       knocks
         .filter(({ outcome }) => outcome !== "not_home")
@@ -77,17 +108,7 @@ export async function surveyTurfs(
     const doors = buildings
       .flatMap(({ households }) => households)
       .map((household) => household.map(({ ordinal }) => ordinal));
-    const progress = turfProgress(doors, knocks);
-    const underWay = isComplete(progress) ? "complete" : "dispatched";
-    const summary: TurfSummary = {
-      id,
-      name,
-      listId,
-      scriptId,
-      status: row.dispatchedAt ? underWay : "draft",
-      progress,
-      assignees: assignees.get(id) ?? [],
-    };
+    const summary = summarizeTurf(row, turfProgress(doors, knocks), assignees);
     return { summary, buildings, knocks };
   });
 }

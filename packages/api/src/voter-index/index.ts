@@ -33,6 +33,7 @@ export { householdDots } from "./reading/household-dots";
 export { matchText } from "./reading/match-text";
 export { pageOf } from "./reading/page-of";
 export { shadeAreas } from "./reading/shade-areas";
+export { changesSince } from "./read-changes";
 export { readListOrdinals } from "./read-list-ordinals";
 export { readQuestions } from "./read-questions";
 export type { VoterIndex } from "./voter-index";

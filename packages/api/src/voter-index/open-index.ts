@@ -25,10 +25,14 @@ export const warmVotersChore: Chore = keepWarm(
   "voter indexes",
   voterIndexes,
   ["admin"],
-  async ({ voters: { lastName, firstName, street, houseNumber } }) => {
-    for (const column of [lastName, firstName, street, houseNumber]) {
-      await yieldToOthers();
-      column.ranks();
-    }
+  {
+    prepare: async ({
+      voters: { lastName, firstName, street, houseNumber },
+    }) => {
+      for (const column of [lastName, firstName, street, houseNumber]) {
+        await yieldToOthers();
+        column.ranks();
+      }
+    },
   },
 );

@@ -15,3 +15,20 @@ export async function readChanges(
   const changed = new Set(changes.flatMap(({ ordinals }) => ordinals));
   return [...changed].sort((a, b) => a - b);
 }
+
+/** The log's present version, and the voters changed since an earlier one. `changed` is null where everyone must be read again. */
+export async function changesSince(
+  scope: CampaignScope,
+  earlier: number | null,
+): Promise<{ version: number; changed: number[] | null }> {
+  const [counter] = await scope.prepared<{ value: number }>(
+    "select value from counter where campaign_id = $1 and name = 'voter_change'",
+    [scope.campaignId],
+  );
+  const version = counter?.value ?? 0;
+  return {
+    version,
+    changed:
+      earlier === null ? null : await readChanges(scope, earlier, version),
+  };
+}

@@ -42,6 +42,8 @@ export const phoneAssignment = pgTable(
     /** This assignment's own dials up to then no longer rest a number. */
     passStartedAt: instant(),
     voterCount: integer().notNull().default(0),
+    /** Rises when entries change in bulk, which the change log does not hear of. */
+    revision: integer().notNull().default(0),
     /** Every zone that its voters are or were in. A claim looks only in those where it is calling time. */
     timeZones: text()
       .array()

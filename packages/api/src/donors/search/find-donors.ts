@@ -23,5 +23,5 @@ export const warmDonorsChore: Chore = keepWarm(
   "donor indexes",
   donorIndexes,
   ["admin", "finance"],
-  (index) => index.largestFirst(),
+  { prepare: (index) => index.largestFirst() },
 );

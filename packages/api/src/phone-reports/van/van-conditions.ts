@@ -1,8 +1,11 @@
 // Conditions on attempt `a`, in a query whose $1 is the campaign.
 import { CALL_ID } from "../call-id";
 
-const HAS_VAN_ID = `exists (
-  select from voter where campaign_id = $1 and id = a.voter_id and external_id is not null and id_kind is not null)`;
+/** A condition on `voter`. */
+export const IS_VAN_ID = "external_id is not null and id_kind is not null";
+
+export const HAS_VAN_ID = `exists (
+  select from voter where campaign_id = $1 and id = a.voter_id and ${IS_VAN_ID})`;
 
 const NOT_EXPORTED = `not exists (
   select from van_export_row where campaign_id = $1 and call_id = ${CALL_ID})`;

@@ -2,11 +2,12 @@ import { and, desc, eq } from "drizzle-orm";
 
 import { vanExport } from "@field/db/schema/van-exports";
 
-import type { Transact } from "../../services";
-import { everySpan } from "../spans";
+import { countsBy } from "../call-counts";
+import { openReport } from "../open-report";
+import type { Reader } from "../open-report";
 import { currentResultNames } from "./result-names";
 import type { ResultNames } from "./result-names";
-import { READY, WITHDRAWN, WITHOUT_VAN_ID } from "./van-conditions";
+import { CORRECTED, HAS_VAN_ID, WITHDRAWN } from "./van-conditions";
 
 interface VanStatus {
   /** Calls that no file has held yet. */
@@ -18,45 +19,57 @@ interface VanStatus {
   files: { id: string; count: number; createdAt: Date }[];
 }
 
-const CALLS_PER_SPAN = 20_000;
+// Only a capture that corrects another, or that was corrected, can have changed since it went into a file.
+const CORRECTIONS = `
+  select count(*) filter (where ${WITHDRAWN}) as changed,
+    count(*) filter (where ${CORRECTED} and ${HAS_VAN_ID}) as "correctedWith",
+    count(*) filter (where ${CORRECTED} and not ${HAS_VAN_ID}) as "correctedWithout"
+  from (
+    select distinct unnest(array[id, supersedes]) as id from attempt where campaign_id = $1 and supersedes is not null) involved,
+  lateral (select * from attempt where campaign_id = $1 and id = involved.id and assignment_id = $2 offset 0) a`;
 
-const countOf = (condition: string) => `(
-  select count(*) from attempt a
-  where campaign_id = $1 and assignment_id = $2 and captured_at >= $3 and captured_at < $4 and ${condition})`;
+type Corrections = Record<
+  "changed" | "correctedWith" | "correctedWithout",
+  number
+>;
 
-const COUNTS = `
-  select ${countOf(READY)} as ready, ${countOf(WITHOUT_VAN_ID)} as "withoutVanId", ${countOf(WITHDRAWN)} as changed`;
-
+/** The report's count of calls, less those that files have held, so that no call is read. */
 export async function vanStatus(
-  transact: Transact,
+  reader: Reader,
   assignmentId: string,
 ): Promise<VanStatus> {
-  const sums = { ready: 0, withoutVanId: 0, changed: 0 };
-  for await (const { start, end } of everySpan(
-    transact,
-    assignmentId,
-    CALLS_PER_SPAN,
-  )) {
-    const [counts] = await transact(({ sql, campaignId }) =>
-      sql<typeof sums>(COUNTS, [campaignId, assignmentId, start, end]),
-    );
-    sums.ready += counts!.ready;
-    sums.withoutVanId += counts!.withoutVanId;
-    sums.changed += counts!.changed;
-  }
   const { id, count, createdAt } = vanExport;
-  return transact(async (scope) => ({
-    ...sums,
-    resultNames: await currentResultNames(scope),
-    files: await scope.db
-      .select({ id, count, createdAt })
-      .from(vanExport)
-      .where(
-        and(
-          eq(vanExport.campaignId, scope.campaignId),
-          eq(vanExport.assignmentId, assignmentId),
-        ),
-      )
-      .orderBy(desc(createdAt)),
-  }));
+  const { corrections, files, resultNames } = await reader.transact(
+    async (scope) => ({
+      corrections: await scope.sql<Corrections>(CORRECTIONS, [
+        scope.campaignId,
+        assignmentId,
+      ]),
+      resultNames: await currentResultNames(scope),
+      files: await scope.db
+        .select({ id, count, createdAt })
+        .from(vanExport)
+        .where(
+          and(
+            eq(vanExport.campaignId, scope.campaignId),
+            eq(vanExport.assignmentId, assignmentId),
+          ),
+        )
+        .orderBy(desc(createdAt)),
+    }),
+  );
+  const { changed, correctedWith, correctedWithout } = corrections[0]!;
+  const { tallies } = await openReport(reader, assignmentId);
+  const calls = countsBy(tallies, "hasVanId");
+  const filed = files.reduce((sum, file) => sum + file.count, 0) - changed;
+  // A call may be undone between the two readings.
+  const left = (key: string, taken: number): number =>
+    Math.max(0, (calls.get(key)?.dials ?? 0) - taken);
+  return {
+    ready: left("true", filed + correctedWith),
+    withoutVanId: left("false", correctedWithout),
+    changed,
+    resultNames,
+    files,
+  };
 }

@@ -9,6 +9,8 @@ import type {
 } from "@field/validators/phone";
 
 import { found } from "../../errors";
+import { both, countBits, withFilters } from "../../voter-index";
+import type { IndexReader } from "../../voter-index";
 import { assigneesOf } from "../../work";
 import { queueProgress } from "../queue/queue-progress";
 import { activeCallers } from "./active-callers";
@@ -75,18 +77,20 @@ export async function describeAssignment(
   };
 }
 
-export async function previewList(
-  scope: CampaignScope,
+export function previewList(
+  reader: IndexReader,
   listId: string,
 ): Promise<ListPreview> {
-  const [preview] = await scope.sql<ListPreview>(
-    `select list.count as total, voters.* from saved_list list, lateral (
-       select count(*) filter (where phone is not null or cardinality(spare_phones) > 0) as "withPhone",
-              count(support_score) > 0 as "hasScores"
-       from unnest(list.voter_ordinals) as listed, lateral (
-         select phone, spare_phones, support_score from voter where campaign_id = $1 and ordinal = listed offset 0) v) voters
-     where list.campaign_id = $1 and list.id = $2`,
-    [scope.campaignId, listId],
-  );
-  return found(preview, "list");
+  return withFilters(reader, { inLists: [listId] }, ({ index, matching }) => {
+    const { members } = found(
+      index.lists.find(({ id }) => id === listId),
+      "list",
+    );
+    const { hasPhone, supportScore } = index.voters;
+    return {
+      total: countBits(members.bits),
+      withPhone: countBits(both(matching, hasPhone.bits)),
+      hasScores: countBits(both(matching, supportScore.known())) > 0,
+    };
+  });
 }

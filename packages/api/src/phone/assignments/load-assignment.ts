@@ -1,4 +1,4 @@
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, gte, ne } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
@@ -7,6 +7,9 @@ import { phoneAssignment } from "@field/db/schema/phone";
 import type { PhoneStatus } from "@field/validators/phone-options";
 
 import { found, refuse } from "../../errors";
+import type { Transact } from "../../services";
+
+const LARGE_VOTER_COUNT = 20_000;
 
 export type AssignmentRow = typeof phoneAssignment.$inferSelect & {
   status: PhoneStatus;
@@ -39,6 +42,20 @@ export async function findAssignments(
     )
     .orderBy(phoneAssignment.createdAt, phoneAssignment.id);
   return rows.reverse() as AssignmentRow[];
+}
+
+/** Those that take long enough to count for it to be done ahead of an organizer's visit. */
+export async function largeOpenAssignments(
+  transact: Transact,
+): Promise<string[]> {
+  const { status, voterCount } = phoneAssignment;
+  const rows = await transact((scope) =>
+    findAssignments(
+      scope,
+      and(eq(status, "open"), gte(voterCount, LARGE_VOTER_COUNT)),
+    ),
+  );
+  return rows.map(({ id }) => id);
 }
 
 export async function loadAssignment(

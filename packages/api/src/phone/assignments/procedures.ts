@@ -9,8 +9,8 @@ import {
 
 import { transactRacing } from "../../transact-racing";
 import { memberProcedure, rest } from "../../trpc";
+import { countStandings } from "../standings/count-standings";
 import { setStatus, startPass, updateAssignment } from "./change-assignment";
-import { countStandings } from "./count-standings";
 import { createAssignment } from "./create-assignment";
 import {
   describeAssignment,
@@ -42,15 +42,13 @@ export const assignmentProcedures = {
     .meta(rest("GET", "/phone-assignments/{id}/standings"))
     .input(phoneAssignmentIdSchema)
     .query(({ ctx, input }) =>
-      ctx.transact((scope) => countStandings(scope, input.id)),
+      countStandings(ctx.services, ctx.member.campaignId, input.id),
     ),
 
   previewList: admin
     .meta(rest("GET", "/lists/{listId}/phone-preview"))
     .input(previewListSchema)
-    .query(({ ctx, input }) =>
-      ctx.transact((scope) => previewList(scope, input.listId)),
-    ),
+    .query(({ ctx, input }) => previewList(ctx, input.listId)),
 
   create: admin
     .meta(rest("POST", "/phone-assignments"))

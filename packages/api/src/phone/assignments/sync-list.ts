@@ -4,6 +4,7 @@ import type { Transact } from "../../services";
 import { deriveEntries } from "../queue/derive-entries";
 import { noteTimeZones } from "../queue/follow-voters";
 import { inSlices } from "../queue/in-slices";
+import { reviseQueue } from "../queue/refresh-entries";
 import {
   listOrdinals,
   loadChangeable,
@@ -37,12 +38,14 @@ export async function syncList(
        returning voter_ordinal`,
       [scope.campaignId, id, ordinals],
     );
+    await reviseQueue(scope, id);
     removed += deleted.length;
   });
   await inSlices(transact, came, async (scope, ordinals) => {
     const keys = ordinals.map((ordinal) => ({ assignmentId: id, ordinal }));
     await deriveEntries(scope, keys);
     await noteTimeZones(scope, keys);
+    await reviseQueue(scope, id);
   });
   await transact((scope) => recount(scope, id));
   return {

@@ -48,5 +48,18 @@ export async function refreshEntries(
     ending.memberId,
   ]);
   await deriveEntries(scope, keys);
+  if (assignmentId) await reviseQueue(scope, assignmentId);
+  else scope.touchVoters(keys.map(({ ordinal }) => ordinal));
   return keys;
+}
+
+/** Tells the standings of every server process to read the whole queue again. */
+export async function reviseQueue(
+  scope: CampaignScope,
+  assignmentId: string,
+): Promise<void> {
+  await scope.prepared(
+    "update phone_assignment set revision = revision + 1 where campaign_id = $1 and id = $2",
+    [scope.campaignId, assignmentId],
+  );
 }

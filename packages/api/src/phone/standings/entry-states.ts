@@ -1,0 +1,112 @@
+import { isDeepStrictEqual } from "node:util";
+
+import type { CampaignScope } from "@field/db";
+import type { StandingReason } from "@field/validators/phone-options";
+
+import type { CampaignIndex } from "../../memory";
+import type { Transact } from "../../services";
+import { changesSince } from "../../voter-index";
+import { inSlices } from "../queue/in-slices";
+
+/** What decides an entry's standing, apart from holds and the time. A queue has few that differ. */
+export interface EntryState {
+  finished: StandingReason | null;
+  timeZone: string;
+  isCallBack: boolean;
+  tried: boolean;
+  scored: boolean;
+}
+
+interface StateGroup extends EntryState {
+  ordinals: number[];
+  dueAt: (number | null)[];
+}
+
+const ORDINALS_PER_READ = 20_000;
+
+const HEAD = `
+  select revision, (select value from counter where campaign_id = $1 and name = 'voter_ordinal') as ordinals
+  from phone_assignment where campaign_id = $1 and id = $2`;
+
+const groupsWhere = (condition: string): string => `
+  select finished, time_zone as "timeZone", call_back_by is not null as "isCallBack", tries > 0 or attempted as tried, scored,
+    json_agg(voter_ordinal) as ordinals, json_agg(date_part('epoch', due_at) * 1000) as "dueAt"
+  from queue_entry where campaign_id = $1 and assignment_id = $2 and ${condition} group by 1, 2, 3, 4, 5`;
+
+/** One assignment's queue in memory, by ordinal, so that counting its standings reads only what changed. */
+export class EntryStates implements CampaignIndex {
+  /** The first stands for a voter who is not in the queue. */
+  readonly states: (EntryState | null)[] = [null];
+  stateOf = new Uint16Array(0);
+  /** In epoch milliseconds. */
+  dueAt = new Float64Array(0);
+  #revision: number | null = null;
+  #version: number | null = null;
+
+  constructor(
+    private readonly transact: Transact,
+    private readonly assignmentId: string,
+  ) {}
+
+  get bytes(): number {
+    return this.stateOf.byteLength + this.dueAt.byteLength;
+  }
+
+  async catchUp(): Promise<void> {
+    const { head, version, changed } = await this.transact(async (scope) => {
+      const [head] = await scope.sql<{ revision: number; ordinals: number }>(
+        HEAD,
+        [scope.campaignId, this.assignmentId],
+      );
+      return { head: head!, ...(await changesSince(scope, this.#version)) };
+    });
+    if (changed && head.revision === this.#revision)
+      await inSlices(this.transact, changed, async (scope, ordinals) =>
+        this.#store(
+          await this.#read(scope, "voter_ordinal = any ($3)", ordinals),
+        ),
+      );
+    else await this.#load(head.ordinals);
+    this.#revision = head.revision;
+    this.#version = version;
+  }
+
+  /** Readers keep the old arrays until the new ones are whole. */
+  async #load(size: number): Promise<void> {
+    const groups: StateGroup[] = [];
+    for (let from = 0; from < size; from += ORDINALS_PER_READ)
+      groups.push(
+        ...(await this.transact((scope) =>
+          this.#read(
+            scope,
+            `voter_ordinal >= $3 and voter_ordinal < $3 + ${ORDINALS_PER_READ}`,
+            from,
+          ),
+        )),
+      );
+    this.stateOf = new Uint16Array(size);
+    this.dueAt = new Float64Array(size);
+    this.#store(groups);
+  }
+
+  #read(
+    { sql, campaignId }: CampaignScope,
+    condition: string,
+    value: unknown,
+  ): Promise<StateGroup[]> {
+    return sql(groupsWhere(condition), [campaignId, this.assignmentId, value]);
+  }
+
+  #store(groups: StateGroup[]): void {
+    for (const { ordinals, dueAt, ...state } of groups) {
+      const known = this.states.findIndex((other) =>
+        isDeepStrictEqual(other, state),
+      );
+      const code = known < 0 ? this.states.push(state) - 1 : known;
+      ordinals.forEach((ordinal, at) => {
+        this.stateOf[ordinal] = code;
+        this.dueAt[ordinal] = Math.round(dueAt[at] ?? 0);
+      });
+    }
+  }
+}

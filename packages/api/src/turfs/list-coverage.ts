@@ -1,0 +1,40 @@
+import type { ListCoverage } from "@field/validators/turfs";
+
+import { found } from "../errors";
+import {
+  bitsetOf,
+  both,
+  countBits,
+  withFilters,
+  without,
+} from "../voter-index";
+import type { IndexReader } from "../voter-index";
+import { turfBoards } from "./turf-board";
+
+/** The list's voters who still need a knock and are in none of its turfs, with a door and without. */
+export async function listCoverage(
+  reader: IndexReader,
+  listId: string,
+): Promise<ListCoverage> {
+  const { turfs } = await turfBoards.open(
+    reader.services,
+    reader.member.campaignId,
+  );
+  const filters = { inLists: [listId], alreadyVoted: false };
+  return withFilters(reader, filters, ({ index, matching }) => {
+    const { name } = found(
+      index.lists.find(({ id }) => id === listId),
+      "list",
+    );
+    const held = [...turfs.values()]
+      .filter((turf) => turf.listId === listId)
+      .flatMap(({ ordinals }) => [...ordinals]);
+    const { departed, zip } = index.voters;
+    const left = without(
+      without(matching, departed.bits),
+      bitsetOf(held, index.capacity),
+    );
+    const withoutDoor = countBits(both(left, zip.known()));
+    return { name, inNoTurf: countBits(left) - withoutDoor, withoutDoor };
+  });
+}

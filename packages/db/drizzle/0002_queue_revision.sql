@@ -1,0 +1,1 @@
+ALTER TABLE "phone_assignment" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;
