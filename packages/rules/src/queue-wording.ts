@@ -40,6 +40,7 @@ export const STANDING_GROUP_WORDS: Record<StandingGroup, string> = {
 };
 
 export const STANDING_REASON_WORDS: Record<StandingReason, string> = {
+  being_added: "Still being added",
   first_try: "Not tried yet",
   retry: "Due another try",
   call_back_due: "Call-back due",

@@ -64,7 +64,7 @@ export const FINISHING_OUTCOMES = [
 
 /** Every voter of an assignment has exactly one of these reasons, so the groups add up to the list. */
 export const STANDING_REASONS = {
-  ready: ["first_try", "retry", "call_back_due"],
+  ready: ["first_try", "retry", "call_back_due", "being_added"],
   held: ["held_here", "held_elsewhere"],
   resting: ["recently_dialled", "call_back_later"],
   outsideHours: ["outside_hours"],
@@ -89,6 +89,7 @@ export type WaitReason =
   | "resting"
   | "outside_hours"
   | "held_by_others"
+  | "being_added"
   | "skipped"
   | "hourly_cap"
   | "paused"

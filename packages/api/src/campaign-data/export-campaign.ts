@@ -6,7 +6,8 @@ import type { TableFacts } from "@field/db";
 import type { Transact } from "../services";
 
 /** Bookkeeping, and whatever would let the reader of an export get in. */
-const LEFT_OUT_TABLES = /^(counter|voter_change|invite|.*_connection)$/;
+const LEFT_OUT_TABLES =
+  /^(counter|voter_change|queue_tail|invite|.*_connection)$/;
 
 type Row = Record<string, unknown>;
 

@@ -8,7 +8,7 @@ import {
   finishLinksJob,
   unlinkBankJob,
 } from "../integrations";
-import { statisticsChore, warmStandingsChore } from "../phone";
+import { fillQueuesChore, statisticsChore, warmStandingsChore } from "../phone";
 import { warmReportsChore } from "../phone-reports";
 import { warmTurfsChore } from "../turfs";
 import { warmVotersChore } from "../voter-index";
@@ -30,6 +30,7 @@ export const chores: Chore[] = [
   pruneChore,
   vacuumChore,
   statisticsChore,
+  fillQueuesChore,
   warmVotersChore,
   warmDonorsChore,
   warmStandingsChore,

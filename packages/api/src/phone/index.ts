@@ -5,6 +5,7 @@ export {
 } from "./assignments/load-assignment";
 export { phoneChannel } from "./phone-channel";
 export { phoneWork } from "./phone-work";
+export { fillQueuesChore } from "./queue/fill-queues-chore";
 export { followVoters } from "./queue/follow-voters";
 export { inSlices } from "./queue/in-slices";
 export { refreshEntries } from "./queue/refresh-entries";

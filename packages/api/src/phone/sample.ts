@@ -9,6 +9,7 @@ import { saveAttempts } from "../attempts";
 import type { SampleBuild, SampleStep } from "../sample/sample-step";
 import type { Transact } from "../services";
 import { createAssignment } from "./assignments/create-assignment";
+import { finishQueue } from "./queue/enter-batch";
 import { PLAIN_TALKS, QUALITY_TALKS } from "./sample-talks";
 
 const SHIFT_MS = 2 * HOUR_MS;
@@ -50,6 +51,7 @@ export const samplePhoneBank: SampleStep = async (build) => {
     assigneeIds: volunteers.map(({ id }) => id),
     callingHours: null,
   });
+  await finishQueue(at(now - DAYS * DAY_MS), assignmentId);
   made.phoneAssignmentId = assignmentId;
 
   const voterIds = await someCallable(build, assignmentId);

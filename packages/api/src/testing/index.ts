@@ -1,5 +1,6 @@
 export { callerFor, type Caller, type Reply } from "./caller";
 export { eventually } from "./eventually";
+export { filledQueue } from "./filled-queue";
 export {
   CLIENTS,
   startIdentityStandIn,

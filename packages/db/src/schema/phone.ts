@@ -107,6 +107,17 @@ export const queueEntry = pgTable(
   },
 );
 
+/** A new assignment's voters who have no entry yet, in batches in calling order. */
+export const queueTail = pgTable(
+  "queue_tail",
+  {
+    ...inAssignment(),
+    position: integer().notNull(),
+    voterOrdinals: integer().array().notNull(),
+  },
+  (table) => keyedByCampaign(table, table.assignmentId, table.position),
+);
+
 /** Keyed by number, so that the database itself lets one caller hold it across every assignment. */
 export const phoneHold = pgTable(
   "phone_hold",

@@ -8,7 +8,7 @@ import { DEFAULT_QUEUE_SETTINGS as DEFAULTS } from "@field/validators/phone-opti
 import { loadScript } from "../../scripts";
 import type { Transact } from "../../services";
 import { requireMembers } from "../../work";
-import { fillQueue } from "../queue/fill-queue";
+import { startQueue } from "../queue/start-queue";
 import { isAssignment, listOrdinals } from "./load-assignment";
 import { staffAssignment } from "./staff-assignment";
 
@@ -46,7 +46,7 @@ export async function createAssignment(
     });
     return listed;
   });
-  await fillQueue(transact, id, ordinals);
+  await startQueue(transact, id, ordinals);
   await transact(async (scope) => {
     await scope.db
       .update(phoneAssignment)
@@ -59,11 +59,15 @@ export async function createAssignment(
 
 /** Clears away any assignment that a crash left half made. */
 async function discardAbandoned(scope: CampaignScope): Promise<void> {
-  await scope.sql(
-    `with abandoned as (
-       delete from phone_assignment
-       where campaign_id = $1 and status = 'preparing' and created_at < $2::timestamptz - interval '1 hour' returning id)
-     delete from queue_entry where campaign_id = $1 and assignment_id in (select id from abandoned)`,
+  const abandoned = await scope.sql<{ id: string }>(
+    `delete from phone_assignment
+     where campaign_id = $1 and status = 'preparing' and created_at < $2::timestamptz - interval '1 hour' returning id`,
     [scope.campaignId, scope.now],
   );
+  for (const { id } of abandoned)
+    for (const table of ["queue_tail", "queue_entry"])
+      await scope.sql(
+        `delete from ${table} where campaign_id = $1 and assignment_id = $2`,
+        [scope.campaignId, id],
+      );
 }

@@ -2,6 +2,7 @@ import type { CampaignScope } from "@field/db";
 
 import type { Transact } from "../../services";
 import { deriveEntries } from "../queue/derive-entries";
+import { finishQueue } from "../queue/enter-batch";
 import { noteTimeZones } from "../queue/follow-voters";
 import { inSlices } from "../queue/in-slices";
 import { reviseQueue } from "../queue/refresh-entries";
@@ -21,6 +22,7 @@ export async function syncList(
   transact: Transact,
   id: string,
 ): Promise<{ added: number; removed: number; keptForCallBack: number }> {
+  await finishQueue(transact, id);
   const { listed, queued } = await transact(async (scope) => {
     const { listId } = await loadChangeable(scope, id);
     return {

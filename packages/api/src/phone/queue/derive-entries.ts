@@ -19,7 +19,7 @@ const IS_CALL_BACK = `${HERE} and outcome = 'call_back'`;
 const latest = (column: string, filter: string): string =>
   `(array_agg(${column} order by captured_at desc, id) filter (where ${filter}))[1]`;
 
-const OWN_RESULTS = `
+export const OWN_RESULTS = `
   select coalesce(bool_or(${HERE}), false) as attempted,
          coalesce(bool_or(${HERE} and ${IS_CONTACT}), false) as contacted,
          coalesce(bool_or(${IS_CONTACT}), false) as contacted_anywhere,

@@ -31,6 +31,16 @@ export const VOTER_EXCLUSION = `case
   when v.already_voted then 'already_voted'
   when v.phone is null and cardinality(v.spare_phones) = 0 then 'no_phone' end`;
 
+export const ASSIGNMENT_ORDER = `select $2::uuid as id,
+  (select queue_order from phone_assignment where campaign_id = $1 and id = $2) as queue_order`;
+
+export const HAS_RESULTS =
+  "exists (select from attempt where campaign_id = $1 and voter_id = v.id offset 0)";
+
+/** Stands for `own` where the voter has none. */
+export const NO_RESULTS =
+  "select null::int as stated, false as contacted_anywhere, 0 as misses";
+
 /** Joins `v` to `key`. `offset 0` keeps it a lookup by key, whatever the statistics suggest. */
 export const JOIN_VOTER = `left join lateral (
   select id, phone, spare_phones, time_zone, support_score, vote_history_count, departed, active, already_voted

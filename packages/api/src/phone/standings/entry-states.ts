@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { partition } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import type { StandingReason } from "@field/validators/phone-options";
@@ -22,11 +23,28 @@ interface StateGroup extends EntryState {
   dueAt: (number | null)[];
 }
 
+interface TailBatch {
+  position: number;
+  ordinals: number[];
+}
+
+const IN_TAIL: EntryState = {
+  finished: "being_added",
+  timeZone: "UTC",
+  isCallBack: false,
+  tried: false,
+  scored: false,
+};
+
 const ORDINALS_PER_READ = 20_000;
 
 const HEAD = `
-  select revision, (select value from counter where campaign_id = $1 and name = 'voter_ordinal') as ordinals
+  select revision, (select value from counter where campaign_id = $1 and name = 'voter_ordinal') as ordinals,
+    (select min(position) from queue_tail where campaign_id = $1 and assignment_id = $2) as "tailFrom"
   from phone_assignment where campaign_id = $1 and id = $2`;
+
+const TAIL =
+  "select position, to_json(voter_ordinals) as ordinals from queue_tail where campaign_id = $1 and assignment_id = $2";
 
 const groupsWhere = (condition: string): string => `
   select finished, time_zone as "timeZone", call_back_by is not null as "isCallBack", tries > 0 or attempted as tried, scored,
@@ -42,6 +60,8 @@ export class EntryStates implements CampaignIndex {
   dueAt = new Float64Array(0);
   #revision: number | null = null;
   #version: number | null = null;
+  /** The batches that had no entries at the last read. */
+  #tail: TailBatch[] = [];
 
   constructor(
     private readonly transact: Transact,
@@ -54,26 +74,41 @@ export class EntryStates implements CampaignIndex {
 
   async catchUp(): Promise<void> {
     const { head, version, changed } = await this.transact(async (scope) => {
-      const [head] = await scope.sql<{ revision: number; ordinals: number }>(
-        HEAD,
-        [scope.campaignId, this.assignmentId],
-      );
+      const [head] = await scope.sql<{
+        revision: number;
+        ordinals: number;
+        tailFrom: number | null;
+      }>(HEAD, [scope.campaignId, this.assignmentId]);
       return { head: head!, ...(await changesSince(scope, this.#version)) };
     });
-    if (changed && head.revision === this.#revision)
-      await inSlices(this.transact, changed, async (scope, ordinals) =>
+    if (changed && head.revision === this.#revision) {
+      const [entered, waiting] = partition(
+        this.#tail,
+        ({ position }) => position < (head.tailFrom ?? Infinity),
+      );
+      const stale = changed.concat(...entered.map(({ ordinals }) => ordinals));
+      await inSlices(this.transact, stale, async (scope, ordinals) =>
         this.#store(
           await this.#read(scope, "voter_ordinal = any ($3)", ordinals),
         ),
       );
-    else await this.#load(head.ordinals);
+      this.#tail = waiting;
+    } else await this.#load(head.ordinals);
     this.#revision = head.revision;
     this.#version = version;
   }
 
   /** Readers keep the old arrays until the new ones are whole. */
   async #load(size: number): Promise<void> {
-    const groups: StateGroup[] = [];
+    const tail = await this.transact(({ sql, campaignId }) =>
+      sql<TailBatch>(TAIL, [campaignId, this.assignmentId]),
+    );
+    // First, so that a batch that is entered meanwhile takes its entries' states.
+    const groups: StateGroup[] = tail.map(({ ordinals }) => ({
+      ...IN_TAIL,
+      ordinals,
+      dueAt: [],
+    }));
     for (let from = 0; from < size; from += ORDINALS_PER_READ)
       groups.push(
         ...(await this.transact((scope) =>
@@ -87,6 +122,7 @@ export class EntryStates implements CampaignIndex {
     this.stateOf = new Uint16Array(size);
     this.dueAt = new Float64Array(size);
     this.#store(groups);
+    this.#tail = tail;
   }
 
   #read(

@@ -22,6 +22,11 @@ export const WAIT_WORDS: Record<
     title: "Other callers have the rest",
     message: "Any call that they don't make comes back here.",
   },
+  being_added: {
+    icon: "clock",
+    title: "More calls are on their way",
+    message: "This phone bank is new, and its voters are still being added.",
+  },
   skipped: {
     icon: "skip-forward",
     title: "Only calls you skipped are left",
