@@ -67,7 +67,7 @@ test("an invite's flyer prints on one page, until the invite is revoked", async 
   open,
 }) => {
   const name =
-    "Committee to Elect Maximiliana Wrenhaven-Example to the Water Management Board";
+    "Committee to Elect Maximiliana <b>Wrenhaven-Example</b> to the Water Management Board";
   await campaign.transact(({ sql }) =>
     sql("update campaign set name = $1", [name]),
   );

@@ -1,13 +1,22 @@
-import { buffer } from "node:stream/consumers";
+import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
 
-import { callerFor, eventually, startStandIn } from "@field/api/testing";
-import { seededRandom } from "@field/rules/seeded-random";
+import {
+  callerFor,
+  eventually,
+  newCampaign,
+  newCanvass,
+  newPetitionDrive,
+  SIGNERS,
+} from "@field/api/testing";
+import { readSettings } from "@field/env";
 
+import { withDatabase } from "../server/commands/data-commands";
 import { seedInstallation, spawnServer } from "../testing";
+import { startBadNetwork } from "../testing/bad-network";
 import { expectStoredOnce } from "../testing/expect-stored-once";
-import { seedShift, workShift } from "../testing/field-traffic";
+import { persist, seedShift, workShift } from "../testing/field-traffic";
 import { startFlakyLink } from "../testing/flaky-link";
 
 const hasPostgres = Boolean(process.env.TEST_POSTGRES_URL);
@@ -34,7 +43,7 @@ function startVolunteers(server, shift) {
   };
 }
 
-test("with requests dropped, delayed and repeated, and replies lost, each join and capture lands once", async () => {
+test("with requests dropped, delayed and repeated, and replies lost, each join and call lands once", async () => {
   const {
     seeded: shift,
     environment,
@@ -44,39 +53,84 @@ test("with requests dropped, delayed and repeated, and replies lost, each join a
   );
   const server = await spawnServer(environment);
   onTestFinished(() => server.stop().then(remove));
-  const random = seededRandom(4);
-  const late = [];
-  const network = await startStandIn(async (request, response) => {
-    const body = await buffer(request);
-    const headers = {
-      "content-type": "application/json",
-      authorization: request.headers.authorization ?? "",
-    };
-    const deliver = async () => {
-      await sleep(random.between(0, 60));
-      const reply = await fetch(server.url + request.url, {
-        method: "POST",
-        headers,
-        body,
-      });
-      return { status: reply.status, text: await reply.text() };
-    };
-    if (random.chance(0.15)) return response.destroy();
-    if (random.chance(0.4)) late.push(deliver());
-    const { status, text } = await deliver();
-    if (random.chance(0.15)) return response.destroy();
-    response
-      .writeHead(status, { "content-type": "application/json" })
-      .end(text);
-  });
+  const network = await startBadNetwork(server, 4);
 
   const volunteers = startVolunteers(network, shift);
   await volunteers.logMore(150);
   const acknowledged = await volunteers.finish();
-  await Promise.all(late);
   await network.stop();
   await server.stop();
   await expectStoredOnce(environment, acknowledged);
+});
+
+test("on the same network each door, its correction and each signature land once, in whatever order", async () => {
+  const { seeded, environment, remove } = await seedInstallation(
+    hasPostgres ? "postgres" : "embedded",
+    async (server) => {
+      const campaign = await newCampaign(server);
+      return {
+        canvass: await newCanvass(campaign, 30),
+        drive: await newPetitionDrive(campaign),
+      };
+    },
+  );
+  const { canvass, drive } = seeded;
+  const server = await spawnServer(environment);
+  onTestFinished(() => server.stop().then(remove));
+  const network = await startBadNetwork(server, 9);
+
+  const knocks = canvass.voters.map((voter) => ({
+    id: randomUUID(),
+    voterId: voter.id,
+    assignmentId: canvass.id,
+    channel: "door",
+    outcome: "not_home",
+    capturedAt: new Date().toISOString(),
+  }));
+  const corrections = knocks.map((knock) => ({
+    ...knock,
+    id: randomUUID(),
+    outcome: "talked",
+    supersedes: knock.id,
+  }));
+  // Each voter signs five times, so that rivals for the one valid signature race as well.
+  const signatures = Object.values(SIGNERS).flatMap((signer) =>
+    [1, 2, 3, 4, 5].map(() => drive.capture(signer)),
+  );
+  const [walker, collector] = [canvass.volunteer, drive.collector].map(
+    ({ token }) => callerFor(network, token),
+  );
+  await Promise.all([
+    ...knocks
+      .flatMap((knock, at) => [knock, corrections[at]])
+      .map((attempt) =>
+        persist(walker, "POST", "/attempts/batch", { attempts: [attempt] }),
+      ),
+    ...signatures.map((signature) =>
+      persist(collector, "POST", "/signatures", signature),
+    ),
+  ]);
+  await network.stop();
+  await server.stop();
+
+  await withDatabase(readSettings(environment), async ({ sql }) => {
+    const idsOf = (rows) => rows.map(({ id }) => id).sort();
+    expect(idsOf(await sql("select id from attempt where stands"))).toEqual(
+      idsOf(corrections),
+    );
+    expect(idsOf(await sql("select id from attempt where not stands"))).toEqual(
+      idsOf(knocks),
+    );
+    expect(idsOf(await sql("select id from signature"))).toEqual(
+      idsOf(signatures),
+    );
+    expect(
+      await sql("select from signature where status = 'valid'"),
+    ).toHaveLength(3);
+    expect(await sql("select valid_count as valid from petition")).toEqual([
+      { valid: 3 },
+    ]);
+  });
 });
 
 test.skipIf(!hasPostgres)(
@@ -128,7 +182,7 @@ test.skipIf(!hasPostgres)(
     expect(logs.map((line) => JSON.parse(line).level)).toContain(50);
     expect(logs.join()).not.toMatch(
       new RegExp(
-        `${shift.adminToken}|${shift.code}|Test Caller|Example St|55501\\d\\d"`,
+        `${shift.adminToken}|${shift.code}|${shift.assignmentId}|Test Caller|Example St|55501\\d\\d"`,
       ),
     );
   },

@@ -50,6 +50,18 @@ test("a photo is served as what it really is, and its address ends when it is re
   ]).toEqual([null, 404]);
 });
 
+test("a photo's address works under no other campaign, and ends when its member is removed", async () => {
+  const [ours, theirs] = [await newCampaign(), await newCampaign()];
+  const volunteer = await ours.addMember("volunteer");
+  const { photoUrl } = (await upload(volunteer, PNG)).body;
+  const statusOf = async (path) =>
+    (await theirs.admin.request("GET", path)).status;
+  expect(await statusOf(photoUrl.replace(ours.id, theirs.id))).toBe(404);
+  expect(await statusOf(photoUrl)).toBe(200);
+  await ours.admin.ok("DELETE", `/members/${volunteer.memberId}`);
+  expect(await statusOf(photoUrl)).toBe(404);
+});
+
 test.each([
   ["a drawing", '<svg xmlns="http://www.w3.org/2000/svg"/>', 400],
   ["an empty file", "", 400],
