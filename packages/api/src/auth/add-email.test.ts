@@ -70,6 +70,12 @@ test("if that account is in the same campaign, the two become one member with al
   expect((await account.ok("GET", "/me")).memberships).toMatchObject([
     { role: "finance", formerMemberIds: [second.memberId] },
   ]);
+  expect(
+    (await campaign.admin.ok("GET", "/activity")).entries[0],
+  ).toMatchObject({
+    kind: "role_change",
+    summary: "Merged with Test Twin, and has the Finance role",
+  });
 });
 
 test("a wrong code leaves the volunteer signed in as they were", async () => {

@@ -43,9 +43,10 @@ export async function startImport(
 export async function startKeepingByZip(
   scope: CampaignScope,
   jobs: JobQueue,
+  memberId: string,
   id: string,
 ): Promise<void> {
-  const { status } = await getImport(scope, id, { lock: true });
+  const { status, name } = await getImport(scope, id, { lock: true });
   if (status !== "done")
     throw refuse(
       "CONFLICT",
@@ -53,6 +54,12 @@ export async function startKeepingByZip(
     );
   await updateImport(scope, id, { status: "running", progress: 0 });
   await enqueue(jobs, scope, importJob, { id });
+  await recordAction(
+    scope,
+    memberId,
+    "import",
+    `Kept rejected rows of ${name} by ZIP area`,
+  );
 }
 
 /** Discards an upload that has not started. A running import stops, and keeps what it has saved. */

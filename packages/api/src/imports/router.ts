@@ -67,7 +67,7 @@ export const importsRouter = router({
     .input(importIdSchema)
     .mutation(async ({ ctx, input }) => {
       await ctx.transact((scope) =>
-        startKeepingByZip(scope, ctx.services.jobs, input.id),
+        startKeepingByZip(scope, ctx.services.jobs, ctx.member.id, input.id),
       );
       return {};
     }),

@@ -3,8 +3,9 @@ import { eq } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { userCampaign } from "@field/db/schema/accounts";
 import { member } from "@field/db/schema/campaigns";
-import { outranks } from "@field/rules/roles";
+import { outranks, ROLE_WORDS } from "@field/rules/roles";
 
+import { recordAction } from "../audit";
 import { found } from "../errors";
 import { retireMember } from "./retire-member";
 import { currentMember, isThisMember, lockTeam, setRole } from "./team";
@@ -88,6 +89,12 @@ async function mergeMembers(
   const joinsEveryPhoneBank =
     twin.joinsEveryPhoneBank || kept.joinsEveryPhoneBank;
   await setRole(scope, kept.id, role);
+  await recordAction(
+    scope,
+    kept.id,
+    role === kept.role ? "change" : "role_change",
+    `Merged with ${twin.displayName}, and has the ${ROLE_WORDS[role]} role`,
+  );
   await scope.db
     .update(member)
     .set({ joinsEveryPhoneBank })
