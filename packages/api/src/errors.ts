@@ -9,6 +9,10 @@ export function refuse(code: TRPCError["code"], message: string): TRPCError {
   return new TRPCError({ code, message });
 }
 
+export function bodyTooLarge(): TRPCError {
+  return refuse("PAYLOAD_TOO_LARGE", "The request is over the limit of 4 MB.");
+}
+
 /** The row, or a 404. Another campaign's id gets the same answer as one that never existed. */
 export function found<Row>(row: Row | null | undefined, what: string): Row {
   if (row === undefined || row === null)
@@ -29,6 +33,8 @@ export function explainError(
 ): TRPCError {
   if (error.code === "BAD_REQUEST" && error.cause instanceof ZodError)
     return refuse("BAD_REQUEST", describeZodError(error.cause));
+  // tRPC's own refusal of a body has no words.
+  if (error.message === "PAYLOAD_TOO_LARGE") return bodyTooLarge();
   if (error.code !== "INTERNAL_SERVER_ERROR") return error;
   logFailure(log, error.cause ?? error, { procedure });
   if (isOutage(error.cause))
@@ -48,7 +54,7 @@ export function explainError(
   );
 }
 
-/** Logs a failure without its query's values, which may be a voter's. */
+/** Logs a failure without its query's values, or whatever else its message quotes, which may be a voter's. */
 export function logFailure(
   log: Logger,
   error: unknown,
@@ -56,16 +62,19 @@ export function logFailure(
 ): void {
   const frames =
     error instanceof Error
-      ? error.stack?.match(/(?<=\n {4}at ).+/g)
+      ? error.stack?.replace(error.message, "").match(/(?<=\n {4}at ).+/g)
       : undefined;
   let root = error;
   while (root instanceof Error && root.cause instanceof Error)
     root = root.cause;
   const message = root instanceof Error ? root.message : "unknown failure";
-  // Data errors quote the offending value.
-  const quotesData = errorCode(root)?.startsWith("22");
+  const code = errorCode(root);
+  // The database quotes a value only in class 22; otherwise it quotes tables and constraints.
+  const quotesSchema = /^(?!22)\d/.test(code ?? "");
   log.error(
-    { ...where, code: errorCode(root), frames },
-    quotesData ? message.replace(/".*"/s, '"…"') : message,
+    { ...where, code, frames },
+    quotesSchema
+      ? message
+      : message.replace(/".*"/s, '"…"').replace(/\S+@\S+/g, "…@…"),
   );
 }

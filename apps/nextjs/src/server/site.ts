@@ -38,7 +38,6 @@ export function createSite(
   }
 
   return (request, response) => {
-    // The query is left out of the log, since it may hold a code or a name.
     const [path = "/"] = (request.url ?? "/").split("?");
     if (log.isLevelEnabled("debug")) {
       const started = performance.now();
@@ -46,7 +45,7 @@ export function createSite(
         log.debug(
           {
             method: request.method,
-            path,
+            path: loggedPath(path),
             status: response.statusCode,
             ms: Math.round(performance.now() - started),
           },
@@ -56,7 +55,7 @@ export function createSite(
     }
     setSecurityHeaders(response, settings);
     route(request, response, path).catch((error) => {
-      logFailure(log, error, { path });
+      logFailure(log, error, { path: loggedPath(path) });
       if (response.headersSent) response.destroy();
       else
         sendJson(response, 500, {
@@ -64,4 +63,9 @@ export function createSite(
         });
     });
   };
+}
+
+/** A query may hold a code or a name, and an id may be a voter's or the secret of a photo's address. */
+function loggedPath(path: string): string {
+  return path.replace(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/gi, "{id}");
 }

@@ -4,6 +4,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { eventually } from "@field/api/testing";
+
 import { freePort, runCommand, spawnServer } from "../testing";
 
 let DATA_DIR, server;
@@ -67,4 +69,17 @@ test("a second process on the same data folder is refused", async () => {
   });
   expect(status).toBe(1);
   expect(stderr).toMatch(/^Another Campaign Field process is using .*\n$/);
+});
+
+test("a crash is one JSON line, without the values that its error carries", async () => {
+  const crash = `process.on("SIGUSR2", () => { throw Object.assign(new Error("Failed"), { params: [process.env.VOTER] }) })`;
+  const crashing = await spawnServer({
+    DATA_DIR: `${DATA_DIR}-crashing`,
+    VOTER: "Ada Samplewood",
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(crash)}`,
+  });
+  await crashing.stop("SIGUSR2");
+  await eventually(async () => crashing.output().includes("Failed"));
+  expect(crashing.output()).toMatch(/^\{.*"origin":"uncaughtException".*\}$/m);
+  expect(crashing.output()).not.toContain("Samplewood");
 });

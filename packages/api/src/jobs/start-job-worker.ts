@@ -41,9 +41,9 @@ export function startJobWorker(
     } catch (error) {
       if (stopping.signal.aborted || isOutage(error))
         return void (await boss.fail(QUEUE, id));
-      // A refusal is the fault of a file or a provider, and the job shows it to its user.
+      // A refusal is the fault of a file or a provider, and the job shows it to its user. Its words may quote either.
       if (error instanceof TRPCError)
-        services.log.warn({ job: name }, error.message);
+        services.log.warn({ job: name, code: error.code }, "job refused");
       else logFailure(services.log, error, { job: name });
       await job?.giveUp?.(run, error);
     }

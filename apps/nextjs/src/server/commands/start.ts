@@ -1,4 +1,4 @@
-import { firstRunLink } from "@field/api";
+import { firstRunLink, logFailure } from "@field/api";
 import type { Settings } from "@field/env";
 
 import { lanSettings } from "../lan-settings";
@@ -17,6 +17,11 @@ export async function start(
 ): Promise<void> {
   const settings = lan ? { ...given, ...lanSettings(given.PORT) } : given;
   const server = await startServer(settings, { inMemory: demo ?? false });
+  // Node would print the whole error, with a failed query's values.
+  process.on("uncaughtException", (error, origin) => {
+    logFailure(server.services.log, error, { origin });
+    process.exit(1);
+  });
   const link = await firstRunLink(server.services);
   console.log(`Campaign Field is ready at ${settings.PUBLIC_URL}/app/`);
   if (link)
