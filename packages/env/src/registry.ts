@@ -86,7 +86,7 @@ export const settingsRegistry = z.object({
     .number(rateMessage)
     .int(rateMessage)
     .min(100, rateMessage)
-    .default(60_000)
+    .default(120_000)
     .describe("How many requests one signed-in account may make in a minute."),
   SMTP_URL: z
     .url({

@@ -9,12 +9,18 @@ export const latitudeSchema = z.number().min(-90).max(90);
 const ringSchema = z
   .array(z.tuple([longitudeSchema, latitudeSchema]))
   .min(3, "A shape needs at least three corners.")
-  .max(MAP_LIMITS.drawnVertices, "This shape has too many corners.");
+  .max(
+    MAP_LIMITS.drawnVertices,
+    `A shape may have at most ${MAP_LIMITS.drawnVertices.toLocaleString("en-US")} corners.`,
+  );
 
 /** A GeoJSON Polygon. A ring need not repeat its first corner. */
 export const drawnShapeSchema = z.object({
   type: z.literal("Polygon"),
-  coordinates: z.array(ringSchema).min(1).max(10),
+  coordinates: z
+    .array(ringSchema)
+    .min(1)
+    .max(10, "A shape may have at most nine holes."),
 });
 export type DrawnShape = z.infer<typeof drawnShapeSchema>;
 

@@ -71,3 +71,11 @@ test("the first 99 requests of a minute write nothing", async () => {
   await spend(server.services, "quiet", 1);
   expect(await stored()).toEqual([{ used: 100 }]);
 });
+
+test("a full disk, which refuses the count, refuses no request", async () => {
+  const full = Object.assign(new Error("read-only"), { code: "25006" });
+  const database = { prepared: () => Promise.reject(full) };
+  expect(await spend({ ...server.services, database }, "reader", 300)).toBe(
+    300,
+  );
+});

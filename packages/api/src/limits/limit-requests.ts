@@ -1,5 +1,6 @@
 import { LRUCache } from "lru-cache";
 
+import { isOutage } from "@field/db";
 import { MINUTE_MS } from "@field/rules/durations";
 import { counted } from "@field/rules/wording";
 
@@ -44,6 +45,11 @@ export async function limitRequests(
   if (++tally.unreported < STEP) return;
   tally.unreported = 0;
   const limit = { key: `requests:${userId}:${minute}`, windowSeconds: 60 };
-  if ((await countUse(services.database, now, limit, STEP)) >= allowed)
-    tally.isSpent = true;
+  try {
+    if ((await countUse(services.database, now, limit, STEP)) >= allowed)
+      tally.isSpent = true;
+  } catch (error) {
+    // A full disk refuses writes, and reading must go on.
+    if (!isOutage(error)) throw error;
+  }
 }
