@@ -1,9 +1,8 @@
-import type { inferRouterInputs, inferRouterOutputs } from "@trpc/server";
+import type { inferRouterOutputs } from "@trpc/server";
 
 import type { FieldRouter } from "./root";
 
 export type { FieldRouter };
-export type RouterInputs = inferRouterInputs<FieldRouter>;
 export type RouterOutputs = inferRouterOutputs<FieldRouter>;
 
 export type { Services } from "./services";

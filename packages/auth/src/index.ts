@@ -1,4 +1,4 @@
-export { emailCodes, EMAIL_CODE_MINUTES, type EmailCodes } from "./email-codes";
+export { emailCodes, EMAIL_CODE_MINUTES } from "./email-codes";
 export { keyedDigest, randomSecret, sameSecret } from "./secrets";
 export {
   openCodeOnlyAccount,
@@ -8,10 +8,6 @@ export {
 } from "./sessions";
 export { appleProvider } from "./providers/apple";
 export { googleProvider } from "./providers/google";
-export type {
-  Grant,
-  Identity,
-  IdentityProvider,
-} from "./providers/identity-provider";
+export type { IdentityProvider } from "./providers/identity-provider";
 export { accountForIdentity, grantsOf } from "./provider-accounts";
 export { issueTicket, redeemTicket } from "./tickets";

@@ -5,5 +5,5 @@ export {
   readSettings,
   type Settings,
 } from "./read-settings";
-export { loadSecretKey, SECRET_KEY_FILE } from "./secret-key";
+export { loadSecretKey } from "./secret-key";
 export { settingsRegistry } from "./registry";

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import type { Settings } from "./read-settings";
 
-export const SECRET_KEY_FILE = "secret-key";
+const SECRET_KEY_FILE = "secret-key";
 
 /** The SECRET_KEY setting, or else a key that is generated on first run and readable by its owner alone. */
 export function loadSecretKey({ SECRET_KEY, DATA_DIR }: Settings): string {

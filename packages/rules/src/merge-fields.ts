@@ -14,7 +14,7 @@ export const MERGE_FIELDS = {
   campaignName: { label: "Campaign", isName: false, otherwise: "the campaign" },
 } as const;
 
-export type MergeField = keyof typeof MERGE_FIELDS;
+type MergeField = keyof typeof MERGE_FIELDS;
 export type MergeValues = Partial<Record<MergeField, string | null>>;
 
 export interface MergedPart {

@@ -9,7 +9,7 @@ export const ASSISTANT_LIMITS = {
 
 export const ASSISTANT_UNAVAILABLE = "Assistant unavailable, try later";
 
-export const REPORT_NAMES = [
+const REPORT_NAMES = [
   "district",
   "turf",
   "performance",

@@ -8,6 +8,5 @@ export const FOLLOW_UP_REASONS = [
   ...QUALITY_REASONS,
   "other_language",
 ] as const;
-export type FollowUpReason = (typeof FOLLOW_UP_REASONS)[number];
 
 export const VAN_RESULT_NAME_LENGTH = 50;

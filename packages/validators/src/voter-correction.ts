@@ -4,7 +4,7 @@ const text = z.string().trim().max(200);
 const clearable = text.transform((value) => value || null).nullable();
 
 /** Only the fields that changed; null clears one. */
-export const voterChangesSchema = z
+const voterChangesSchema = z
   .strictObject({
     firstName: text,
     lastName: text.min(1, "Enter a last name."),

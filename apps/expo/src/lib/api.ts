@@ -10,7 +10,7 @@ import {
   httpLink,
 } from "./trpc-library";
 
-export type { RouterInputs, RouterOutputs } from "@field/api";
+export type { RouterOutputs } from "@field/api";
 export { errorMessage, errorStatus, fieldFault } from "./errors";
 export { queryClient };
 

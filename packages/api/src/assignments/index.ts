@@ -1,7 +1,1 @@
-export {
-  assignmentsOf,
-  giveWork,
-  openWork,
-  withdrawWork,
-  type OpenWork,
-} from "./member-work";
+export { giveWork, openWork, withdrawWork } from "./member-work";

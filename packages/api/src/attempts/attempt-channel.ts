@@ -16,7 +16,7 @@ export interface Permit {
   scriptVersionId: string | null;
 }
 
-export interface Refusal {
+interface Refusal {
   reason: string;
 }
 

@@ -2,8 +2,6 @@ export type {
   AttemptChanges,
   AttemptChannel,
   Permit,
-  PlacedCapture,
-  Refusal,
   StoredAttempt,
 } from "./attempt-channel";
 export { saveAttempts } from "./save-attempts";

@@ -6,7 +6,7 @@ import { logFailure, refuse } from "../errors";
 import { perServer } from "../services";
 import type { Services } from "../services";
 
-export const PROVIDER_NAMES: Record<SignInProvider, string> = {
+const PROVIDER_NAMES: Record<SignInProvider, string> = {
   apple: "Apple",
   google: "Google",
 };

@@ -4,7 +4,7 @@ export { readPerson } from "./import/read-person";
 export { actBlueRef } from "./import/read-row";
 export { lockDonors, type DonorScope } from "./ledger/lock-donors";
 export { matchDonors } from "./ledger/match-donors";
-export { nameKeyOf, type Person } from "./ledger/person";
+export { nameKeyOf } from "./ledger/person";
 export { recomputeTotals } from "./ledger/recompute-totals";
 export type { IncomingGift } from "./ledger/record-gifts";
 export { recordInSlices } from "./ledger/record-in-slices";

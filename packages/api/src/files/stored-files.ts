@@ -7,7 +7,7 @@ import { fileChunk } from "@field/db/schema/files";
 import type { Transact } from "../services";
 
 /** Every chunk but the last has this size, so a reader can seek. */
-export const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 1024 * 1024;
 
 /** Stores a stream with one short transaction a chunk. If the stream fails, nothing is kept. */
 export async function storeFile(

@@ -10,7 +10,7 @@ import type { Services } from "../services";
 
 const SEEN_EVERY_MS = 5 * 60_000;
 
-export interface MyMembership {
+interface MyMembership {
   campaignId: string;
   memberId: string;
   /** Members that were merged into this one, if any. Their captures are now this member's to upload. */

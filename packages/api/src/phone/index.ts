@@ -1,4 +1,3 @@
-export { createAssignment } from "./assignments/create-assignment";
 export {
   largeOpenAssignments,
   loadAssignment,

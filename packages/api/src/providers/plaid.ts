@@ -12,7 +12,7 @@ const TIMEOUT_MS = 30_000;
 const RETRIES_IN_A_JOB = 4;
 
 /** A failed call, in words for the user. It carries nothing of the request, which holds secrets. */
-export class PlaidFailure extends TRPCError {
+class PlaidFailure extends TRPCError {
   constructor(
     readonly status: number | undefined,
     readonly plaidCode: string | undefined,

@@ -1,2 +1,1 @@
 export { loadScript, loadScriptVersions } from "./load-script";
-export { createScript } from "./save-script";

@@ -6,7 +6,7 @@ const FILLER =
   /^(PCT|PREC|PRECINCT|DIST|DISTRICT|NO|ED|VTD|CD|CONGRESSIONAL|LEGISLATIVE|STATE|HOUSE|SENATE|COUNTY)$/;
 
 /** A code without its padding, punctuation and filler words: `0101`, `101.0` and `PCT 101` give `101`; `101 B` does not. */
-export function areaCode(value: string): string {
+function areaCode(value: string): string {
   const parts =
     value
       .toUpperCase()

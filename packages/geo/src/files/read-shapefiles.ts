@@ -5,8 +5,6 @@ import { parseDbf, parseShp } from "shpjs";
 
 import { GeoFileError } from "./geo-file-error";
 
-export const SHAPEFILE_PARTS = /\.(shp|dbf|prj|cpg)$/;
-
 /** The features of each shapefile among a zip's files, by path, in longitude and latitude if it has a .prj. */
 export function readShapefiles(
   files: Map<string, Uint8Array>,

@@ -15,8 +15,8 @@ export interface Block {
   row: number;
 }
 
-export const COLUMNS = 26;
-export const ROWS = 22;
+const COLUMNS = 26;
+const ROWS = 22;
 
 const CENTRE = { lng: -98.6, lat: 39.86 };
 const BLOCK_METRES = 135;

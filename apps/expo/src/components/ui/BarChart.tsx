@@ -9,7 +9,7 @@ import { Row } from "./Row";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export interface Bar {
+interface Bar {
   key: string;
   label: string;
   value: number;

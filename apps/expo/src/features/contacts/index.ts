@@ -1,4 +1,4 @@
-export { ContactRow, type Contact } from "./ContactRow";
+export { ContactRow } from "./ContactRow";
 export { QualityBadge } from "./QualityBadge";
 export { SupportPicker } from "./SupportPicker";
 export { ContactProgress } from "./ContactProgress";

@@ -1,4 +1,4 @@
-export type { Capture, Payloads } from "./captures";
+export type { Capture } from "./captures";
 export {
   useCaptures,
   useHasCaptured,

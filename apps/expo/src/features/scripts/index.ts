@@ -1,4 +1,3 @@
-export { QuestionsForm } from "./QuestionsForm";
 export { ScriptForm } from "./ScriptForm";
 export { ScriptText } from "./ScriptText";
 export { useMergeValues } from "./use-merge-values";

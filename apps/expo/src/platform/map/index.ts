@@ -8,8 +8,6 @@ export type {
   AreaLook,
   MapArea,
   MapHandle,
-  MapInsets,
-  MapLine,
   MapPin,
   MapTap,
   MapView,

@@ -33,7 +33,7 @@ const HEADINGS = {
 const PREFIX =
   /^(donor|contributor|contribution|donation|gift|transaction)(?=.)/;
 
-export type DonorField = keyof typeof HEADINGS;
+type DonorField = keyof typeof HEADINGS;
 export type DonorCells = Record<DonorField, string>;
 
 export interface DonorColumns {

@@ -12,7 +12,7 @@ import type {
 export type FieldSources = Partial<Record<ImportField, string>>;
 
 /** A file that is published without a header row. */
-export interface Headerless {
+interface Headerless {
   /** The name to give each column; the file must have as many. */
   names: string[];
   /** A column, counting from 1, and what it looks like in this file and no other as wide. */

@@ -13,7 +13,7 @@ import { settleBatch } from "./settle-batch";
 import { lockMatches } from "./voter-matcher";
 
 /** Further rejected rows are only counted. So many mean a wrong mapping or a wrong file. */
-export const MAX_REJECTIONS_KEPT = 200_000;
+const MAX_REJECTIONS_KEPT = 200_000;
 
 /** Saves a batch's voters and rejected rows, and returns the import's tally with them added. `onWriting` tells when the database has long work in hand. */
 export async function saveBatch(

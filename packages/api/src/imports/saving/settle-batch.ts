@@ -13,7 +13,7 @@ import { newVoter } from "./new-voter";
 import type { VoterKeys } from "./new-voter";
 import type { VoterMatcher } from "./voter-matcher";
 
-export interface Rejection {
+interface Rejection {
   source: FileRow;
   reason: string;
   kind?: "unknown_street";

@@ -12,7 +12,7 @@ const HEIGHT = 112;
 const INSET = 8;
 const FEWEST_SLOTS = 4;
 
-export interface TrendPoint {
+interface TrendPoint {
   label: string;
   /** Null where a rate has nothing to divide by. */
   value: number | null;

@@ -18,7 +18,7 @@ const DOTS_FROM_ZOOM = 14.5;
 const BUILDING_DOORS = 3;
 
 /** A household's dot, or a ZIP area's point, whose id is then its area's. */
-export interface BuilderPin extends MapPin {
+interface BuilderPin extends MapPin {
   household?: HouseholdDot;
 }
 

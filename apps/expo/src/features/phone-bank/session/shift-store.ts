@@ -8,7 +8,7 @@ import type { DraftProblem } from "../shift/draft";
 import type { Shift } from "../shift/shift";
 import { NEW_SHIFT } from "../shift/shift";
 
-export interface Notice {
+interface Notice {
   tone: "caution" | "error";
   title: string;
   message: string;
