@@ -6,7 +6,7 @@ import { PHONE_LIMITS } from "@field/validators/phone-options";
 
 import { recordAction } from "../audit";
 import { refuse } from "../errors";
-import { inSlices } from "../phone";
+import { inSlices } from "../in-slices";
 import { readPhones } from "../phones";
 import type { Transact } from "../services";
 import { readTable } from "../tables";

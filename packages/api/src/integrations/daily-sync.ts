@@ -3,7 +3,7 @@ import { subHours } from "date-fns";
 import type { Chore } from "../jobs";
 import { hasPlaid } from "../providers/plaid";
 import { transactIn } from "../services";
-import { startActBlueSync } from "./actblue/sync-job";
+import { startActBlueSync } from "./actblue/start-sync";
 import { startBankSync } from "./plaid/sync-job";
 
 const DUE = "(last_sync_at is null or last_sync_at < $1)";

@@ -4,7 +4,7 @@ import type { Connections } from "@field/validators/integrations";
 
 import { hasPlaid } from "../providers/plaid";
 import { readActBlue } from "./actblue/connection";
-import { countDepositsToReview } from "./deposits";
+import { countDepositsToReview } from "./deposits/list-deposits";
 import { readBanks } from "./plaid/banks";
 
 /** How each connection is doing. No credential leaves the server. */

@@ -5,7 +5,8 @@ import {
 } from "@field/validators/integrations";
 
 import { financeProcedure, rest, router } from "../trpc";
-import { listDeposits, nameDeposit, setDepositAside } from "./deposits";
+import { listDeposits } from "./deposits/list-deposits";
+import { nameDeposit, setDepositAside } from "./deposits/review-deposit";
 import { readConnections } from "./read-connections";
 
 export const integrationsRouter = router({

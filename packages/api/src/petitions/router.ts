@@ -2,15 +2,10 @@ import {
   changePetitionSchema,
   newPetitionSchema,
   petitionIdSchema,
-  signatureCaptureSchema,
-  signatureIdSchema,
-  signatureQuerySchema,
 } from "@field/validators/petitions";
 
-import { transactRacing } from "../transact-racing";
 import { memberProcedure, rest, router } from "../trpc";
 import { openIndex } from "../voter-index";
-import { addSignature } from "./add-signature";
 import { districtNames } from "./districts";
 import { exportSignatures } from "./export-signatures";
 import {
@@ -18,7 +13,6 @@ import {
   readPetitions,
   requireCollector,
 } from "./read-petitions";
-import { readSignatureImage, readSignatures } from "./read-signatures";
 import { openPetition, reviewPetition } from "./review-petition";
 import { changePetition, createPetition } from "./save-petition";
 
@@ -77,34 +71,6 @@ export const petitionsRouter = router({
           ctx.member.id,
           await openPetition(ctx, input.id),
         ),
-      ),
-    ),
-});
-
-export const signaturesRouter = router({
-  add: memberProcedure()
-    .meta(rest("POST", "/signatures"))
-    .input(signatureCaptureSchema)
-    .mutation(({ ctx, input }) =>
-      transactRacing(ctx.transact, (scope) =>
-        addSignature(scope, ctx.member, input),
-      ),
-    ),
-
-  list: admin
-    .meta(rest("GET", "/petitions/{id}/signatures"))
-    .input(signatureQuerySchema)
-    .query(async ({ ctx, input }) => {
-      const opened = await openPetition(ctx, input.id);
-      return ctx.transact((scope) => readSignatures(scope, opened, input));
-    }),
-
-  image: admin
-    .meta(rest("GET", "/signatures/{id}/image"))
-    .input(signatureIdSchema)
-    .query(async ({ ctx, input }) =>
-      ctx.replyRaw(
-        await ctx.transact((scope) => readSignatureImage(scope, input.id)),
       ),
     ),
 });

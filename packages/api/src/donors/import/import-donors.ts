@@ -5,7 +5,7 @@ import { counted } from "@field/rules/wording";
 import type { DonorImport } from "@field/validators/donors";
 
 import { recordAction } from "../../audit";
-import { inSlices } from "../../phone";
+import { inSlices } from "../../in-slices";
 import type { Transact } from "../../services";
 import { lockDonors } from "../ledger/lock-donors";
 import { matchDonors } from "../ledger/match-donors";

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import { actBlueConnection } from "@field/db/schema/integrations";
 
 import { readCampaign } from "../../campaigns";
-import { inSlices } from "../../phone";
+import { inSlices } from "../../in-slices";
 import type { Transact } from "../../services";
 import { lockDonors } from "./lock-donors";
 import type { IncomingGift } from "./record-gifts";

@@ -13,7 +13,7 @@ import { seal } from "../sealed";
 import { isOurs, saveActBlue } from "./connection";
 import { receiveNotice } from "./receive-notice";
 import { setEntity } from "./set-entity";
-import { startActBlueSync } from "./sync-job";
+import { startActBlueSync } from "./start-sync";
 import { issueWebhookLogin } from "./webhook-login";
 
 export const actBlueRouter = router({

@@ -3,7 +3,7 @@ import type { CampaignScope } from "@field/db";
 import { lockDonors, recomputeTotals } from "../../donors";
 import type { Services } from "../../services";
 import { readActBlue, saveActBlue } from "./connection";
-import { startActBlueSync } from "./sync-job";
+import { startActBlueSync } from "./start-sync";
 
 /** Says which recipient is the campaign. Gifts already stored for any other stop counting, and count again if it is changed back. */
 export async function setEntity(

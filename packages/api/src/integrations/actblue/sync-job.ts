@@ -1,7 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { and, eq } from "drizzle-orm";
 
-import type { CampaignScope } from "@field/db";
 import type { ActBlueReport } from "@field/db/schema/integrations";
 import { actBlueConnection } from "@field/db/schema/integrations";
 import { counted } from "@field/rules/wording";
@@ -10,13 +8,10 @@ import type { ActBlueKeys } from "@field/validators/integrations";
 import { readDonorFile, recordInSlices } from "../../donors";
 import { refuse } from "../../errors";
 import type { Job, JobRun } from "../../jobs";
-import { enqueue } from "../../jobs";
 import { actBlueReports } from "../../providers/actblue";
-import type { Services } from "../../services";
 import { unseal } from "../sealed";
 import { syncError } from "../sync-error";
-import { isOurs, readActBlue, saveActBlue } from "./connection";
-import { planReports } from "./plan-reports";
+import { isOurs, readActBlue } from "./connection";
 
 type SyncRun = JobRun<{ syncId: string }>;
 
@@ -101,25 +96,3 @@ export const actBlueSyncJob: Job<SyncRun["data"]> = {
   giveUp: async (run, error) =>
     void (await advance(run, { syncId: null, lastError: syncError(error) })),
 };
-
-/** Starts a sync, unless one is running. */
-export async function startActBlueSync(
-  { jobs }: Services,
-  scope: CampaignScope,
-): Promise<void> {
-  const [connection] = await scope.db
-    .select()
-    .from(actBlueConnection)
-    .where(isOurs(scope))
-    .for("update");
-  if (!connection?.sealedKeys)
-    throw refuse("PRECONDITION_FAILED", "Enter ActBlue's API keys first.");
-  if (connection.syncId) return;
-  const syncId = randomUUID();
-  const pendingReports = planReports(
-    scope.now,
-    connection.hasHistory ? connection.lastSyncAt : null,
-  );
-  await saveActBlue(scope, { syncId, pendingReports, lastError: null });
-  await enqueue(jobs, scope, actBlueSyncJob, { syncId });
-}

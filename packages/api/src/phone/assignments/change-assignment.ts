@@ -3,9 +3,9 @@ import { phoneAssignment } from "@field/db/schema/phone";
 import type { PhoneAssignmentChanges } from "@field/validators/phone";
 import type { PhoneStatus } from "@field/validators/phone-options";
 
+import { inSlices } from "../../in-slices";
 import { loadScript } from "../../scripts";
 import type { Transact } from "../../services";
-import { inSlices } from "../queue/in-slices";
 import { refreshEntries } from "../queue/refresh-entries";
 import { releaseHolds } from "../queue/release-holds";
 import {

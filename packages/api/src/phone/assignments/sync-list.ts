@@ -1,10 +1,10 @@
 import type { CampaignScope } from "@field/db";
 
+import { inSlices } from "../../in-slices";
 import type { Transact } from "../../services";
 import { deriveEntries } from "../queue/derive-entries";
 import { finishQueue } from "../queue/enter-batch";
 import { noteTimeZones } from "../queue/follow-voters";
-import { inSlices } from "../queue/in-slices";
 import { reviseQueue } from "../queue/refresh-entries";
 import {
   listOrdinals,

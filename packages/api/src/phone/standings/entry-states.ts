@@ -4,10 +4,10 @@ import { partition } from "es-toolkit";
 import type { CampaignScope } from "@field/db";
 import type { StandingReason } from "@field/validators/phone-options";
 
+import { inSlices } from "../../in-slices";
 import type { CampaignIndex } from "../../memory";
 import type { Transact } from "../../services";
 import { changesSince } from "../../voter-index";
-import { inSlices } from "../queue/in-slices";
 
 /** What decides an entry's standing, apart from holds and the time. A queue has few that differ. */
 export interface EntryState {

@@ -1,6 +1,5 @@
-// A phone bank's name, script and order, and the pace of its calls.
+// A phone bank's name, script and order.
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
@@ -18,35 +17,12 @@ import {
   Select,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import { space } from "~/styles";
 import type { BankDraft, DraftErrors } from "./bank-draft";
-import { HoursFields } from "./HoursFields";
 
 const ORDERS = QUEUE_ORDERS.map((value) => ({
   value,
   label: QUEUE_ORDER_WORDS[value].name,
 }));
-
-const NUMBERS = [
-  {
-    field: "restHours",
-    label: "Rest (hours)",
-    hint: "Between dials",
-    inputMode: "decimal",
-  },
-  {
-    field: "maxTries",
-    label: "Tries",
-    hint: "For each voter",
-    inputMode: "numeric",
-  },
-  {
-    field: "hourlyCap",
-    label: "Hourly cap",
-    hint: "Calls per caller",
-    inputMode: "numeric",
-  },
-] as const;
 
 export interface DraftProps {
   draft: BankDraft;
@@ -121,36 +97,3 @@ export function BankFields({
     </Column>
   );
 }
-
-export function PaceFields({
-  draft,
-  errors,
-  onChange,
-}: DraftProps): ReactElement {
-  return (
-    <Column>
-      <HoursFields
-        hours={draft.callingHours}
-        error={errors.callingHours}
-        onChange={(callingHours) => onChange({ callingHours })}
-      />
-      <View style={styles.numbers}>
-        {NUMBERS.map(({ field, ...props }) => (
-          <View key={field} style={styles.number}>
-            <Field
-              {...props}
-              error={errors[field]}
-              value={draft[field]}
-              onChangeText={(text) => onChange({ [field]: text })}
-            />
-          </View>
-        ))}
-      </View>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  numbers: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  number: { flexGrow: 1, flexBasis: 90 },
-});

@@ -28,8 +28,9 @@ import { mayDiscard } from "~/lib/may-discard";
 import { refreshBanks } from "../refresh-banks";
 import { readDraft, toDraft } from "./bank-draft";
 import type { BankDraft } from "./bank-draft";
-import { BankFields, PaceFields } from "./BankFields";
+import { BankFields } from "./BankFields";
 import { CallerPicker } from "./CallerPicker";
+import { PaceFields } from "./PaceFields";
 
 const HEADER = {
   title: "New phone bank",

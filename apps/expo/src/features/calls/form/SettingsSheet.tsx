@@ -6,8 +6,9 @@ import type { PhoneAssignmentDetail } from "@field/validators/phone";
 
 import { readDraft, toDraft } from "./bank-draft";
 import type { BankDraft } from "./bank-draft";
-import { BankFields, PaceFields } from "./BankFields";
+import { BankFields } from "./BankFields";
 import { EditSheet } from "./EditSheet";
+import { PaceFields } from "./PaceFields";
 
 export function SettingsSheet({
   bank,

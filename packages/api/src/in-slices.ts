@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
 
-import type { Transact } from "../../services";
-import { transactRacing } from "../../transact-racing";
+import type { Transact } from "./services";
+import { transactRacing } from "./transact-racing";
 
 const SLICE = 2_000;
 
