@@ -8,6 +8,7 @@ import {
   finishLinksJob,
   unlinkBankJob,
 } from "../integrations";
+import { warmOutlinesChore } from "../layers";
 import { fillQueuesChore, statisticsChore, warmStandingsChore } from "../phone";
 import { warmReportsChore } from "../phone-reports";
 import { warmTurfsChore } from "../turfs";
@@ -33,6 +34,7 @@ export const chores: Chore[] = [
   fillQueuesChore,
   warmVotersChore,
   warmDonorsChore,
+  warmOutlinesChore,
   warmStandingsChore,
   warmReportsChore,
   warmTurfsChore,

@@ -1,38 +1,56 @@
-import type { Geometry } from "geojson";
-
-import {
-  approximateOutlines,
-  pointsPerOutline,
-} from "@field/geo/boundaries/approximate-outlines";
+import { pointsPerOutline } from "@field/geo/boundaries/approximate-outlines";
 import { packShapes } from "@field/geo/boundaries/pack-shapes";
 import type { LayerShapes } from "@field/validators/layers";
 
+import type { Chore } from "../jobs";
+import { keepWarm } from "../memory";
+import { parseInWorker } from "../parsing";
 import type { AreaLayer, VoterIndex } from "../voter-index";
-import { ordinalsOf, without } from "../voter-index";
+import { ordinalsOf, voterIndexes, without } from "../voter-index";
+import { offeredLayers } from "./list-layers";
 
 /** Kept for as long as the index is, by the column that they were drawn from. */
-const drawn = new WeakMap<object, { revision: string; shapes: LayerShapes }>();
+const drawn = new WeakMap<
+  object,
+  { revision: string; shapes: Promise<LayerShapes> }
+>();
 
 /** Outlines drawn from the voters' own precinct or district values, or a point for each ZIP area. */
 export function approximateShapes(
   index: VoterIndex,
   layer: AreaLayer,
-): LayerShapes {
-  const { revision } = layer.info;
+): Promise<LayerShapes> {
+  const revision = layer.revision();
   const kept = drawn.get(layer.column);
   if (kept?.revision === revision) return kept.shapes;
+  const shapes = draw(index, layer);
+  drawn.set(layer.column, { revision, shapes });
+  shapes.catch(() => drawn.delete(layer.column));
+  return shapes;
+}
 
+async function draw(index: VoterIndex, layer: AreaLayer): Promise<LayerShapes> {
   const areas = layer.areas();
   const samples = samplePins(index, layer);
   const pins = areas.map(({ label }) => samples.get(label) ?? []);
-  const geometries: (Geometry | null)[] =
+  const topology =
     layer.info.kind === "zip"
-      ? pins.map(([pin]) => ({ type: "Point", coordinates: pin! }))
-      : approximateOutlines(pins);
-  const shapes = { areas, topology: packShapes(geometries) };
-  drawn.set(layer.column, { revision, shapes });
-  return shapes;
+      ? packShapes(pins.map(([pin]) => ({ type: "Point", coordinates: pin! })))
+      : await parseInWorker("outlines", pins).summary;
+  return { areas, topology };
 }
+
+export const warmOutlinesChore: Chore = keepWarm(
+  "outlines",
+  voterIndexes,
+  ["admin"],
+  {
+    async prepare(index) {
+      for (const layer of offeredLayers(index))
+        if (!layer.uploaded) await approximateShapes(index, layer);
+    },
+  },
+);
 
 /** An even sample of each area's pins. ZIP points count only in the ZIP layer. */
 function samplePins(
@@ -48,15 +66,16 @@ function samplePins(
   const samples = new Map(
     [...sizes.keys()].map((area) => [area, [] as [number, number][]]),
   );
-  const seen = new Int32Array(column.values.length);
+  const strides = column.values.map((area) =>
+    Math.ceil((sizes.get(area!) ?? 0) / wanted),
+  );
+  const seen = new Int32Array(strides.length);
   for (const ordinal of ordinalsOf(pinned)) {
-    const area = column.get(ordinal)!;
-    if (
-      seen[column.codes[ordinal]!]!++ % Math.ceil(sizes.get(area)! / wanted) !==
-      0
-    )
-      continue;
-    samples.get(area)!.push([voters.lng[ordinal]!, voters.lat[ordinal]!]);
+    const code = column.codes[ordinal]!;
+    if (seen[code]!++ % strides[code]! === 0)
+      samples
+        .get(column.get(ordinal)!)!
+        .push([voters.lng[ordinal]!, voters.lat[ordinal]!]);
   }
   return samples;
 }

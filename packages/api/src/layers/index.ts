@@ -1,1 +1,2 @@
 export { addLayer } from "./add-layer";
+export { warmOutlinesChore } from "./approximate-shapes";

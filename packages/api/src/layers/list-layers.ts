@@ -7,22 +7,33 @@ import { areaLayers, countBits, ordinalsOf } from "../voter-index";
 const STRAY_SHARE = 0.001;
 const BOUNDS_SAMPLE = 20_000;
 
-export function describeLayer({ info, column, uploaded }: AreaLayer): Layer {
-  return { ...info, areaCount: uploaded?.areas.length ?? column.inUse().size };
+export function describeLayer({
+  info,
+  revision,
+  column,
+  uploaded,
+}: AreaLayer): Layer {
+  return {
+    ...info,
+    revision: revision(),
+    areaCount: uploaded?.areas.length ?? column.inUse().size,
+  };
 }
 
 /** The uploaded layers, then an approximate one for each kind that has values but no upload. */
-export function listLayers(index: VoterIndex): LayerList {
+export function offeredLayers(index: VoterIndex): AreaLayer[] {
   const uploadedKinds = new Set<string>(
     index.layers.map(({ head }) => head.kind),
   );
+  return areaLayers(index).filter(
+    ({ info, column, uploaded }) =>
+      uploaded ?? (!uploadedKinds.has(info.kind) && column.inUse().size > 0),
+  );
+}
+
+export function listLayers(index: VoterIndex): LayerList {
   return {
-    layers: areaLayers(index)
-      .map(describeLayer)
-      .filter(
-        ({ approximate, kind, areaCount }) =>
-          !approximate || (areaCount > 0 && !uploadedKinds.has(kind)),
-      ),
+    layers: offeredLayers(index).map(describeLayer),
     voters: countBits(index.voters.active.bits),
     zipOnlyVoters: countBits(index.voters.zip.known()),
     bounds: voterBounds(index),

@@ -237,6 +237,21 @@ test("with no boundary file there are approximate outlines, and ZIP points for t
   ).toEqual({ count: 2 });
 });
 
+test("outlines are drawn again for a new precinct, but not for one pin among thousands", async () => {
+  const { admin, addVoters } = await newCampaign();
+  const [moved, renamed] = await addVoters(
+    Array.from({ length: 3_000 }, () => ({ precinct: "1", ...inSquare(0) })),
+  );
+  const { layers, voters } = admin.trpc;
+  const revision = async () => (await layers.list.query()).layers[0].revision;
+  const first = await revision();
+  await voters.move.mutate({ id: moved.id, ...inSquare(1) });
+  expect(await revision()).toBe(first);
+  await voters.correct.mutate({ id: renamed.id, changes: { precinct: "2" } });
+  expect(await revision()).not.toBe(first);
+  expect((await layers.shapes.query({ id: "precinct" })).areas).toHaveLength(2);
+});
+
 test("with only ZIP points, precincts can be ticked but have no outline", async () => {
   const { admin, addVoters } = await newCampaign();
   await addVoters([{ precinct: "1", placement: "zip", zip: "32570" }]);

@@ -1,7 +1,7 @@
 // The parsers that run in a worker thread. Each loads its libraries on first use, so that a thread starts quickly.
 import type { County } from "@field/geo/counties";
 import type { FileEdge } from "@field/geo/streets/read-street-file";
-import type { Shape } from "@field/rules/bounds";
+import type { LngLat, Shape } from "@field/rules/bounds";
 import type { AreaTopology } from "@field/validators/layers";
 
 interface Parsed<Item, Summary = never> {
@@ -50,4 +50,20 @@ async function streets(zip: Uint8Array): Promise<Parsed<FileEdge, County>> {
   return { items: edges, summarize: () => county };
 }
 
-export const PARSERS = { workbook, boundaries, boundariesAndTopology, streets };
+/** No file, but as slow as one: outlines around each area's pins. */
+async function outlines(
+  pins: LngLat[][],
+): Promise<Parsed<never, AreaTopology>> {
+  const { approximateOutlines } =
+    await import("@field/geo/boundaries/approximate-outlines");
+  const { packShapes } = await import("@field/geo/boundaries/pack-shapes");
+  return { items: [], summarize: () => packShapes(approximateOutlines(pins)) };
+}
+
+export const PARSERS = {
+  workbook,
+  boundaries,
+  boundariesAndTopology,
+  streets,
+  outlines,
+};

@@ -20,7 +20,7 @@ export {
   parseGeometry,
   type LayerGeometry,
 } from "./layer-geometry";
-export { openIndex, warmVotersChore } from "./open-index";
+export { openIndex, voterIndexes, warmVotersChore } from "./open-index";
 export {
   areaLayers,
   countByArea,

@@ -5,7 +5,7 @@ import { inMemory, keepWarm } from "../memory";
 import type { Services } from "../services";
 import { VoterIndex } from "./voter-index";
 
-const voterIndexes = inMemory(
+export const voterIndexes = inMemory(
   "voters",
   (services, campaignId) => new VoterIndex(services, campaignId),
 );

@@ -29,6 +29,9 @@ const VOTERS_PER_TURN = 25_000;
 const READS_AT_ONCE = 3;
 const BYTES_PER_VOTER = 100;
 
+/** The share of voters who may move before approximate outlines are drawn again. Counts always follow at once. */
+const UNSEEN_MOVES = 0.001;
+
 export interface IndexedList extends ListHead {
   members: FlagColumn;
 }
@@ -45,8 +48,9 @@ export class VoterIndex implements CampaignIndex {
   lists: IndexedList[] = [];
   doNotCall: number[] = [];
   capacity = 0;
-  /** The change-log version at which a voter last came, went or moved. */
+  /** The change-log version at which enough voters had come, gone or moved to show in an outline. */
   movedAt = 0;
+  #movedSince = 0;
   #version: number | null = null;
   #scriptVersions = 0;
   #doNotCallVersion: number | null = null;
@@ -152,7 +156,10 @@ export class VoterIndex implements CampaignIndex {
     geometries.forEach((geometry, at) =>
       this.layers[at]!.place(moved, geometry),
     );
-    if (moved.length > 0) this.movedAt = version;
+    this.#movedSince += moved.length;
+    if (this.#movedSince <= this.capacity * UNSEEN_MOVES) return;
+    this.movedAt = version;
+    this.#movedSince = 0;
   }
 
   /** Drops the layers that were deleted, relabelled or relinked. */

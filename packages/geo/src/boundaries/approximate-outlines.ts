@@ -1,15 +1,10 @@
 import { Delaunay } from "d3-delaunay";
-import type { MultiPolygon, Polygon } from "geojson";
-import { merge } from "topojson-client";
-import { topology } from "topojson-server";
-import type {
-  GeometryCollection,
-  Polygon as PackedPolygon,
-} from "topojson-specification";
+import type { MultiPolygon } from "geojson";
 
 import { boundsOfPoints } from "@field/rules/bounds";
 
-type Site = [x: number, y: number];
+import { mergeCells } from "./merge-cells";
+import type { Site } from "./merge-cells";
 
 const SITE_BUDGET = 60_000;
 /** How far the outlines reach past the outermost voter: a share of the whole span, and at least about 150 m. */
@@ -32,23 +27,19 @@ export function approximateOutlines(areas: Site[][]): (MultiPolygon | null)[] {
   if (sites.length === 0) return areas.map(() => null);
 
   const points = sites.map(({ point }) => point);
-  const fenced = [...points, ...fenceAround(points)];
-  const [west, south, east, north] = boundsOfPoints(fenced);
-  const frame = [west - 1, south - 1, east + 1, north + 1];
-  const voronoi = Delaunay.from(fenced).voronoi(frame as Delaunay.Bounds);
-
-  const geometries = sites.map((_, at): Polygon => {
-    const cell = voronoi.cellPolygon(at) as Site[] | null;
-    const ring = cell?.map(([x, y]) => [x / squeeze, y]);
-    return { type: "Polygon", coordinates: ring ? [ring] : [] };
-  });
-  const all = { type: "GeometryCollection" as const, geometries };
-  const cells = topology({ all });
-  const cellsOf = areas.map((): PackedPolygon[] => []);
-  (cells.objects.all as GeometryCollection).geometries.forEach((cell, at) =>
-    cellsOf[sites[at]!.area]!.push(cell as PackedPolygon),
-  );
-  return cellsOf.map((own) => (own.length > 0 ? merge(cells, own) : null));
+  const mesh = Delaunay.from([...points, ...fenceAround(points)]);
+  const outlines = areas.map((): MultiPolygon | null => null);
+  for (const { owner, rings } of mergeCells(
+    mesh,
+    sites.map(({ area }) => area),
+  ))
+    (outlines[owner] ??= {
+      type: "MultiPolygon",
+      coordinates: [],
+    }).coordinates.push(
+      rings.map((ring) => ring.map(([x, y]) => [x / squeeze, y])),
+    );
+  return outlines;
 }
 
 interface AreaSite {

@@ -70,6 +70,20 @@ test("approximate outlines hold their own voters, and meet without gaps or overl
   expectEachPointInOne(unpacked(outlines), [-86.999, 30.001, -86.961, 30.039]);
 });
 
+test("an area inside another is a hole in it, and an area in two places has two parts", () => {
+  const areas = [[], []];
+  for (let x = 0; x < 20; x++)
+    for (let y = 0; y < 9; y++) {
+      const isInner = y > 2 && y < 6 && x % 10 > 2 && x % 10 < 6;
+      areas[+isInner].push([-87 + x / 1e3, 30 + y / 1e3]);
+    }
+  const outlines = approximateOutlines(areas);
+  expect(
+    outlines.map(({ coordinates }) => coordinates.map(({ length }) => length)),
+  ).toEqual([[3], [1, 1]]);
+  expectEachPointInOne(unpacked(outlines), [-87, 30, -86.981, 30.008]);
+});
+
 test("a stray pin draws no island", () => {
   const block = (west) =>
     Array.from({ length: 25 }, (_, at) => [

@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { naturalOrder } from "@field/rules/natural-order";
 import type { Area, Layer } from "@field/validators/layers";
 import type { PlacementProblem } from "@field/validators/map-options";
@@ -11,7 +13,8 @@ import type { VoterIndex } from "../voter-index";
 
 /** A layer as filters see it, whether uploaded or drawn from the voters' own values. */
 export interface AreaLayer {
-  info: Omit<Layer, "areaCount">;
+  info: Omit<Layer, "areaCount" | "revision">;
+  revision: () => string;
   /** Each voter's area, as its id without `idStart`. */
   column: ValueColumn<string>;
   idStart: string;
@@ -82,8 +85,8 @@ function uploadedLayer(uploaded: PlacedLayer): AreaLayer {
       ...{ id, name, kind, labelField, linkedTo },
       approximate: false,
       areaPrefix: uploaded.areaPrefix,
-      revision: labelField ?? "",
     },
+    revision: () => labelField ?? "",
     column: uploaded.areaId,
     idStart: "",
     areas: () => uploaded.areas,
@@ -104,8 +107,9 @@ function approximateLayer(index: VoterIndex, kind: Layer["kind"]): AreaLayer {
       linkedTo: kind === "zip" ? null : kind,
       approximate: true,
       areaPrefix: idStart,
-      revision: String(index.movedAt),
     },
+    revision: () =>
+      hash("sha1", JSON.stringify([index.movedAt, ...column.inUse().keys()])),
     column,
     idStart,
     areas: () =>
