@@ -77,6 +77,13 @@ export class VoterIndex implements CampaignIndex {
       this.#doNotCallVersion = head.doNotCallVersion;
     }
     this.#keepLayers(head.layers);
+    const newLayers = head.layers.filter(({ id }) =>
+      this.layers.every((layer) => layer.head.id !== id),
+    );
+    // Their files are parsed in another thread while the voters load. A failure is met again in placing.
+    void Promise.allSettled(
+      newLayers.map(({ fileId }) => layerGeometry(this.transact, fileId)),
+    );
 
     const after = this.#version;
     if (head.version !== after) {
@@ -90,7 +97,7 @@ export class VoterIndex implements CampaignIndex {
       this.#version = head.version;
     }
 
-    for (const layer of head.layers) await this.#addLayer(layer);
+    for (const layer of newLayers) await this.#addLayer(layer);
     await this.#followLists(head.lists);
   }
 
@@ -175,7 +182,6 @@ export class VoterIndex implements CampaignIndex {
   }
 
   async #addLayer(head: LayerHead): Promise<void> {
-    if (this.layers.some((layer) => layer.head.id === head.id)) return;
     const geometry = await layerGeometry(this.transact, head.fileId);
     const layer = new PlacedLayer(head, geometry, this.voters);
     layer.grow(this.capacity);

@@ -1,16 +1,10 @@
 import { LRUCache } from "lru-cache";
 
 import type { Bitset } from "./bitset";
-import {
-  countBoth,
-  emptyBitset,
-  isMostlyFull,
-  lowestOrdinal,
-  setBit,
-} from "./bitset";
+import { countBoth, isMostlyFull, lowestOrdinal, setBit } from "./bitset";
 import { resized } from "./resized";
-
-type Codes = Uint8Array | Uint16Array | Int32Array;
+import type { Codes } from "./select-codes";
+import { selectCodes } from "./select-codes";
 
 interface View<Value> {
   accepts: (value: Value) => boolean;
@@ -77,21 +71,7 @@ export class ValueColumn<Value extends string | number> {
     for (let code = 1; code < wanted.length; code++) {
       wanted[code] = accepts(this.values[code]!) ? 1 : 0;
     }
-    const { codes } = this;
-    const bits = emptyBitset(codes.length);
-    for (let at = 0; at < bits.length; at++) {
-      let word = 0;
-      for (let bit = 0, from = at << 5; bit < 32; bit += 4, from += 4) {
-        word |=
-          (wanted[codes[from]!]! |
-            (wanted[codes[from + 1]!]! << 1) |
-            (wanted[codes[from + 2]!]! << 2) |
-            (wanted[codes[from + 3]!]! << 3)) <<
-          bit;
-      }
-      bits[at] = word;
-    }
-    return bits;
+    return selectCodes(this.codes, wanted);
   }
 
   /** Like `select`, but kept under a name and updated by each write. Do not change the result. */

@@ -1,5 +1,6 @@
-import type { Bounds, Shape } from "@field/rules/bounds";
+import type { Bounds } from "@field/rules/bounds";
 import { boundsOf } from "@field/rules/bounds";
+import type { PointTest } from "@field/rules/point-in-polygon";
 import { shapeTest } from "@field/rules/point-in-polygon";
 import type { Filters } from "@field/validators/filters";
 
@@ -22,42 +23,50 @@ export function selectAreas(
         ids.has(idStart + value),
       ),
     );
-  const drawn = shapes.map((shape) => inShape(index, shape));
+  const drawn = shapes.map((shape) =>
+    inBounds(index, boundsOf(shape), shapeTest(shape)),
+  );
   const parts = [...tapped, ...drawn];
   return parts.length > 0 ? parts.reduce(either) : emptyBitset(index.capacity);
 }
 
-/** The voters with a pin of their own within the bounds. A ZIP point says too little to count. */
+/** The voters with a pin of their own within the bounds, and the shape if one is given. A ZIP point says too little to count. */
 export function inBounds(
   { voters, capacity }: VoterIndex,
   bounds: Bounds,
+  contains?: PointTest,
 ): Bitset {
-  const [west, south, east, north] = bounds;
   const { lat, lng } = voters;
   const inside = emptyBitset(capacity);
   for (let at = 0; at < inside.length; at++) {
-    let word = 0;
-    for (let bit = 0; bit < 32; bit++) {
-      const x = lng[at * 32 + bit]!;
-      const y = lat[at * 32 + bit]!;
-      // No branches: they would be mispredicted for most voters.
-      word |=
-        (+(x >= west) & +(x <= east) & +(y >= south) & +(y <= north)) << bit;
+    let word = wordInBounds(lng, lat, at << 5, bounds);
+    // Straight away, while these pins are in the processor's cache.
+    for (let left = contains ? word : 0; left !== 0; left &= left - 1) {
+      const ordinal = lowestOrdinal(at, left);
+      if (!contains!(lng[ordinal]!, lat[ordinal]!)) word ^= left & -left;
     }
     inside[at] = word;
   }
   return without(inside, voters.zip.known());
 }
 
-function inShape(index: VoterIndex, shape: Shape): Bitset {
-  const { lat, lng } = index.voters;
-  const contains = shapeTest(shape);
-  const inside = inBounds(index, boundsOf(shape));
-  for (let at = 0; at < inside.length; at++) {
-    for (let word = inside[at]!; word !== 0; word &= word - 1) {
-      const ordinal = lowestOrdinal(at, word);
-      if (!contains(lng[ordinal]!, lat[ordinal]!)) inside[at]! ^= word & -word;
-    }
+function wordInBounds(
+  lng: Float64Array,
+  lat: Float64Array,
+  first: number,
+  bounds: Bounds,
+): number {
+  const west = bounds[0];
+  const south = bounds[1];
+  const east = bounds[2];
+  const north = bounds[3];
+  let word = 0;
+  for (let bit = 0; bit < 32; bit++) {
+    const x = lng[first + bit]!;
+    const y = lat[first + bit]!;
+    // No branches: they would be mispredicted for most voters.
+    word |=
+      (+(x >= west) & +(x <= east) & +(y >= south) & +(y <= north)) << bit;
   }
-  return inside;
+  return word;
 }
