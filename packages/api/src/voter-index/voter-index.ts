@@ -24,8 +24,8 @@ import { readVoterFacts } from "./read-voter-facts";
 import { VoterColumns } from "./voter-columns";
 
 /** Small enough that neither the one embedded connection nor the event loop is held for long. */
-const VOTERS_PER_READ = 4_000;
-const VOTERS_PER_TURN = 25_000;
+const VOTERS_PER_READ = 2_500;
+const VOTERS_PER_TURN = 5_000;
 const READS_AT_ONCE = 3;
 const BYTES_PER_VOTER = 100;
 
@@ -136,8 +136,10 @@ export class VoterIndex implements CampaignIndex {
         backpressure: READS_AT_ONCE,
       },
     );
-    for await (const { asked, facts } of pages)
+    for await (const { asked, facts } of pages) {
       await this.#store(asked, facts, version);
+      await yieldToOthers();
+    }
   }
 
   async #store(

@@ -13,6 +13,7 @@ import type { Services } from "../../services";
 import { transactIn } from "../../services";
 import { nameKeyOf } from "../ledger/person";
 import { toDonor } from "../read-donor";
+import { mergeSorted } from "./merge-sorted";
 import type { DonorCursor, IndexedDonor } from "./read-changed-donors";
 import { readChangedDonors } from "./read-changed-donors";
 
@@ -58,8 +59,9 @@ export class DonorIndex implements CampaignIndex {
   private readonly nameKeys: string[] = [];
   private readonly totals: number[] = [];
   private readonly traits: number[] = [];
-  private readonly order: number[] = [];
-  private isSorted = true;
+  private order: number[] = [];
+  /** The slots whose place in `order` is missing or out of date. */
+  private readonly changed = new Set<number>();
   private seen: DonorCursor = START;
 
   constructor(
@@ -86,14 +88,13 @@ export class DonorIndex implements CampaignIndex {
   }
 
   private put(row: IndexedDonor): void {
-    const slot = this.slotById.get(row.id) ?? this.order.length;
-    if (slot === this.order.length) this.order.push(slot);
+    const slot = this.slotById.get(row.id) ?? this.donors.length;
     this.slotById.set(row.id, slot);
     if (this.nameKeys[slot] !== row.nameKey) this.rename(slot, row.nameKey);
     this.donors[slot] = toDonor(row);
     this.totals[slot] = row.totalCents;
     this.traits[slot] = traitsOf(this.donors[slot]);
-    this.isSorted = false;
+    this.changed.add(slot);
   }
 
   /** The closest names first where a name is given, and otherwise the largest totals. */
@@ -118,21 +119,24 @@ export class DonorIndex implements CampaignIndex {
 
   /** A total order, so that every process gives the same answer. */
   largestFirst(): number[] {
-    const { order, totals, donors } = this;
-    if (!this.isSorted)
-      order.sort(
-        (a, b) =>
-          totals[b]! - totals[a]! ||
-          compareText(donors[a]!.name, donors[b]!.name) ||
-          compareText(donors[a]!.id, donors[b]!.id),
-      );
-    this.isSorted = true;
-    return order;
+    const { order, changed, totals, donors } = this;
+    if (changed.size === 0) return order;
+    const compare = (a: number, b: number): number =>
+      totals[b]! - totals[a]! ||
+      compareText(donors[a]!.name, donors[b]!.name) ||
+      compareText(donors[a]!.id, donors[b]!.id);
+    this.order = mergeSorted(
+      order.filter((slot) => !changed.has(slot)),
+      [...changed].sort(compare),
+      compare,
+    );
+    changed.clear();
+    return this.order;
   }
 
   private shortlist(words: string[], among: number[]): number[] {
     const trigrams = trigramsOf(words);
-    const shared = new Uint8Array(this.order.length);
+    const shared = new Uint8Array(this.donors.length);
     for (const trigram of trigrams)
       for (const slot of this.slotsByTrigram.get(trigram) ?? [])
         shared[slot]!++;
