@@ -108,6 +108,14 @@ test("finance imports donors, enters a gift, names a deposit and runs a call blo
     await press(page, "Save and next");
     await expect(page.getByTestId("prospect")).toHaveText("Ben Mockridge");
     await page.getByRole("radio", { name: "No answer" }).click();
+    const block = `/call-blocks/${page.url().split("/").at(-1)}`;
+    const { prospects } = await finance.ok("GET", block);
+    await finance.ok("PUT", `${block}/calls/${prospects[1].id}`, {
+      outcome: "pledged",
+      pledge: "75",
+    });
+    await press(page, "Save");
+    await expect(page.getByText("A pledge has been logged")).toBeVisible();
     await press(page, "Save");
     await expect(page.getByText("Everyone is called")).toBeVisible();
     await expect(page.getByText("2 of 2 called")).toBeVisible();

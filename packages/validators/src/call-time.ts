@@ -31,6 +31,8 @@ export const logCallSchema = z.object({
   outcome: z.enum(CALL_TIME_OUTCOMES),
   /** Needed with `pledged`, and otherwise ignored. */
   pledge: amountSchema.optional(),
+  /** The sender saw no result for this prospect, so a colleague's pledge is not replaced. */
+  isFirst: z.boolean().optional(),
 });
 export type CallInput = z.infer<typeof logCallSchema>;
 

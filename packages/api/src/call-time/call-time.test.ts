@@ -134,3 +134,18 @@ test("a block with nobody to call or no length, and a result for a stranger, are
     ).status,
   ).toBe(404);
 });
+
+test("someone who has not seen a colleague's pledge does not erase it", async () => {
+  const { create, log, read } = await setUp();
+  const block = await create({ search: {} });
+  const pledge = { outcome: "pledged", pledge: "1,000", isFirst: true };
+  await log(block, 0, pledge);
+  expect((await log(block, 0, pledge)).status).toBe(200);
+  expect(
+    await log(block, 0, { outcome: "no_answer", isFirst: true }),
+  ).toMatchObject({
+    status: 409,
+    body: { message: expect.stringContaining("pledge") },
+  });
+  expect((await read(block.id)).totals.pledged).toBe("1000.00");
+});

@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { Prospect } from "@field/validators/call-time";
 import type { CallTimeOutcome } from "@field/validators/donor-options";
 
-import { fieldFault, queryClient, trpc } from "~/lib/api";
+import { errorStatus, fieldFault, queryClient, trpc } from "~/lib/api";
 
 interface Draft {
   outcome: CallTimeOutcome | null;
@@ -45,6 +45,7 @@ export function useCallResult(
       },
     }),
   );
+  const error = log.variables?.donorId === donorId ? log.error : null;
   return {
     ...draft,
     change: (changes) =>
@@ -56,11 +57,9 @@ export function useCallResult(
         donorId,
         outcome: draft.outcome,
         pledge: draft.pledge,
+        isFirst: !prospect?.outcome && errorStatus(error) !== 409,
       }),
     isSaving: log.isPending,
-    fault:
-      log.error && log.variables.donorId === donorId
-        ? fieldFault(log.error)
-        : null,
+    fault: error && fieldFault(error),
   };
 }
