@@ -22,13 +22,11 @@ export async function* exportCampaign(
     const file = new ZipDeflate(`${table.name}.jsonl`, { level: 1 });
     zip.add(file);
     for (
-      let rows = await readPage(transact, table);
-      rows.length;
-      rows = await readPage(transact, table, rows.at(-1))
+      let lines = await readPage(transact, table);
+      lines.length;
+      lines = await readPage(transact, table, JSON.parse(lines.at(-1)!) as Row)
     ) {
-      file.push(
-        Buffer.from(rows.map((row) => `${JSON.stringify(row)}\n`).join("")),
-      );
+      file.push(Buffer.from(`${lines.join("\n")}\n`));
       yield* ready.splice(0);
     }
     file.push(new Uint8Array(), true);
@@ -41,16 +39,16 @@ async function readPage(
   transact: Transact,
   { name, primaryKey, pageSize }: TableFacts,
   after?: Row,
-): Promise<Row[]> {
+): Promise<string[]> {
   const key = primaryKey.map((column) => `"${column}"`).join();
   const past = after
     ? `and (${key}) > (${primaryKey.map((_, at) => `$${at + 2}`).join()})`
     : "";
   const rows = await transact(({ sql, campaignId }) =>
-    sql<{ row: Row }>(
-      `select to_json(whole) as row from "${name}" as whole where campaign_id = $1 ${past} order by ${key} limit ${pageSize}`,
+    sql<{ line: string }>(
+      `select to_json(whole)::text as line from "${name}" as whole where campaign_id = $1 ${past} order by ${key} limit ${pageSize}`,
       [campaignId, ...(after ? primaryKey.map((column) => after[column]) : [])],
     ),
   );
-  return rows.map(({ row }) => row);
+  return rows.map(({ line }) => line);
 }

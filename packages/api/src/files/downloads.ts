@@ -25,18 +25,10 @@ export function csvDownload(
   header: string[],
   pages: Iterable<CsvCell[][]> | AsyncIterable<CsvCell[][]>,
 ): RawReply {
-  // Numbers are exempt from the escape, or a negative longitude would gain a quote mark.
-  const cast = {
-    number: (value: number) => ({
-      value: String(value),
-      escape_formulas: false,
-    }),
-  };
   const options = {
     escape_formulas: true,
     record_delimiter: "windows",
-    quoted_match: /[\r\n]/,
-    cast,
+    quote_record_delimiter: true,
   } as const;
   async function* text(): AsyncGenerator<string> {
     yield stringify([header], { ...options, bom: true });

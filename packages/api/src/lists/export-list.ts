@@ -1,3 +1,6 @@
+import { chunk } from "es-toolkit";
+import { pMapIterable } from "p-map";
+
 import { formatPhone } from "@field/rules/format-phone";
 import type { Voter } from "@field/validators/voters";
 
@@ -61,12 +64,13 @@ export async function exportList(
     );
     return { name, ordinals: (await readListOrdinals(scope, id)) ?? [] };
   });
-  async function* pages(): AsyncGenerator<CsvCell[][]> {
-    for (let from = 0; from < ordinals.length; from += VOTERS_PER_PAGE) {
-      const page = ordinals.slice(from, from + VOTERS_PER_PAGE);
+  const pages = pMapIterable(
+    chunk(ordinals, VOTERS_PER_PAGE),
+    async (page) => {
       const voters = await transact((scope) => readVoters(scope, page));
-      yield voters.filter(({ active }) => active).map(cellsOf);
-    }
-  }
-  return csvDownload(name, [...COLUMNS], pages());
+      return voters.filter(({ active }) => active).map(cellsOf);
+    },
+    { concurrency: 2 },
+  );
+  return csvDownload(name, [...COLUMNS], pages);
 }
