@@ -14,6 +14,7 @@ import { noteTimeZones } from "./follow-voters";
 const numberIn = (table: string, column: string): string =>
   `exists (select from ${table} where campaign_id = $1 and ${column} = number.phone offset 0)`;
 
+// Row-level security lets an index look up a plain value but not a `coalesce`, so `offset 0` keeps the number plain.
 const ADD_UNTOUCHED = `
   with added as (
     insert into queue_entry (campaign_id, assignment_id, voter_ordinal, priority, phone, time_zone, finished, scored)
@@ -23,7 +24,7 @@ const ADD_UNTOUCHED = `
     cross join (${NO_RESULTS}) own
     cross join unnest($3::int[]) as key (ordinal)
     ${JOIN_VOTER}
-    cross join lateral (select coalesce(v.phone, v.spare_phones[1]) as phone) number
+    cross join lateral (select coalesce(v.phone, v.spare_phones[1]) as phone offset 0) number
     where not (${HAS_RESULTS} or ${numberIn("attempt", "phone_dialled")}
       or ${numberIn("do_not_call", "phone")} or ${numberIn("phone_hold", "phone")})
     returning voter_ordinal, time_zone)

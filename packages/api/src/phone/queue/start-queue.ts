@@ -5,9 +5,9 @@ import type { Transact } from "../../services";
 import { enterBatch } from "./enter-batch";
 import { rankVoters } from "./rank-voters";
 
-const VOTERS_PER_BATCH = 500;
-const BATCHES_PER_WRITE = 100;
-const BATCHES_BEFORE_OPENING = 4;
+const VOTERS_PER_BATCH = 250;
+const BATCHES_PER_WRITE = 200;
+const BATCHES_BEFORE_OPENING = 8;
 
 /** Puts a new assignment's voters in its tail, in calling order, and enters the first of them in the queue. */
 export async function startQueue(
