@@ -78,6 +78,17 @@ describe("the feed of conversations", () => {
     ).rejects.toThrow("No conversation matches");
   });
 
+  it("still finds a conversation by precinct once its voter is inactive", async () => {
+    const bank = await reportedBank([{ precinct: "9" }, { precinct: "10" }]);
+    await bank.log(0, { quality: true, notes: "Moved away since" });
+    await bank.log(1, { quality: true });
+    await bank.campaign.admin.ok("DELETE", `/voters/${bank.voters[0]!.id}`);
+    expect(await notesIn(bank, { precinct: "9" })).toEqual([
+      "Moved away since",
+    ]);
+    expect((await feedOf(bank).choices.query()).precincts).toEqual(["9", "10"]);
+  });
+
   it("keeps the owner and the done mark through corrections, and drops a call that is undone", async () => {
     const bank = await reportedBank(1);
     const { followUp, list, counts } = feedOf(bank);

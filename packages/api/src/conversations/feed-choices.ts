@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/natural-order";
 
-import { feedSource } from "./feed-source";
+import { IN_FEED } from "./in-feed";
 
 interface Person {
   id: string;
@@ -15,29 +15,26 @@ interface FeedChoices {
 }
 
 /** The people and precincts that appear in the feed, removed members included. */
-export async function feedChoices({
-  sql,
-  campaignId,
-}: CampaignScope): Promise<FeedChoices> {
-  const { source, params } = feedSource(campaignId, {});
+export async function feedChoices(
+  { sql, campaignId }: CampaignScope,
+  precincts: Iterable<string | null>,
+): Promise<FeedChoices> {
   const peopleAmong = async (ids: string): Promise<Person[]> => {
     const people = await sql<Person>(
       `select id, display_name as name from member where campaign_id = $1 and id in (${ids})`,
-      params,
+      [campaignId],
     );
     return people.sort((a, b) => naturalOrder.compare(a.name, b.name));
   };
-  const precincts = await sql<{ precinct: string }>(
-    `select distinct v.precinct ${source} and v.precinct is not null`,
-    params,
-  );
   return {
-    callers: await peopleAmong(`select distinct a.member_id ${source}`),
+    callers: await peopleAmong(
+      `select distinct member_id from attempt a where ${IN_FEED}`,
+    ),
     owners: await peopleAmong(
       "select owner_id from follow_up where campaign_id = $1",
     ),
-    precincts: precincts
-      .map(({ precinct }) => precinct)
+    precincts: [...new Set(precincts)]
+      .filter((name) => name !== null)
       .sort(naturalOrder.compare),
   };
 }

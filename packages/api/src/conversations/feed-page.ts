@@ -1,8 +1,7 @@
 import type { CampaignScope } from "@field/db";
-import type { FeedFilters } from "@field/validators/conversations";
 import type { Channel, Outcome, QualityReason } from "@field/validators/enums";
 
-import { feedSource } from "./feed-source";
+import type { FeedSource } from "./feed-source";
 
 const PAGE_SIZE = 30;
 
@@ -36,11 +35,10 @@ const COLUMNS = `
 
 /** Newest first. */
 export async function feedPage(
-  { sql, campaignId }: CampaignScope,
-  filters: FeedFilters,
+  { sql }: CampaignScope,
+  { source, params }: FeedSource,
   cursor?: string | null,
 ): Promise<{ conversations: Conversation[]; nextCursor: string | null }> {
-  const { source, params } = feedSource(campaignId, filters);
   const last = `$${params.length + 1}::uuid`;
   const lastTime = `coalesce((select captured_at from attempt where campaign_id = $1 and id = ${last}), 'infinity')`;
   const rows = await sql<Conversation>(

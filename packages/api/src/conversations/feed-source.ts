@@ -1,10 +1,9 @@
 import type { FeedFilters } from "@field/validators/conversations";
 
 import { CALL_ID } from "../phone-reports";
-
-/** Worded exactly as the partial index on `attempt` is, so that the feed never reads other calls. */
-const IN_FEED =
-  "a.campaign_id = $1 and a.stands and (a.quality or a.outcome = 'other_language')";
+import type { IndexReader } from "../voter-index";
+import { feedPrecincts } from "./feed-precincts";
+import { IN_FEED } from "./in-feed";
 
 const CONDITIONS: Record<keyof FeedFilters, (value: string) => string> = {
   // As an inequality, the planner expects most rows to pass, and reads the index in order without sorting them all.
@@ -15,16 +14,36 @@ const CONDITIONS: Record<keyof FeedFilters, (value: string) => string> = {
   callerId: (value) => `a.member_id = ${value}`,
   ownerId: (value) => `f.owner_id = ${value}`,
   assignmentId: (value) => `a.assignment_id = ${value}`,
-  precinct: (value) => `v.precinct = ${value}`,
+  precinct: (value) => `a.voter_ordinal = any (${value})`,
   from: (value) => `a.captured_at >= ${value}`,
   until: (value) => `a.captured_at < ${value}`,
 };
 
 /** The FROM and WHERE of the filtered feed: attempt `a`, voter `v` and follow-up `f`. */
-export function feedSource(
-  campaignId: string,
-  filters: FeedFilters,
-): { source: string; params: unknown[] } {
+export interface FeedSource {
+  source: string;
+  params: unknown[];
+}
+
+async function feedVotersIn(
+  reader: IndexReader,
+  precinct: string,
+): Promise<number[]> {
+  return [...(await feedPrecincts(reader))]
+    .filter(([, theirs]) => theirs === precinct)
+    .map(([ordinal]) => ordinal);
+}
+
+/** Never call it inside a transaction. */
+export async function feedSource(
+  reader: IndexReader,
+  { precinct, ...others }: FeedFilters,
+): Promise<FeedSource> {
+  const filters = {
+    ...others,
+    precinct:
+      precinct === undefined ? undefined : await feedVotersIn(reader, precinct),
+  };
   const given = (Object.keys(CONDITIONS) as (keyof FeedFilters)[]).filter(
     (name) => filters[name] !== undefined,
   );
@@ -37,6 +56,6 @@ export function feedSource(
       left join voter v on v.campaign_id = $1 and v.id = a.voter_id
       left join follow_up f on f.campaign_id = $1 and f.call_id = ${CALL_ID}
       where ${[IN_FEED, ...conditions].join(" and ")}`,
-    params: [campaignId, ...given.map((name) => filters[name])],
+    params: [reader.member.campaignId, ...given.map((name) => filters[name])],
   };
 }

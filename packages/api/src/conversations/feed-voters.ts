@@ -1,15 +1,13 @@
 import type { CampaignScope } from "@field/db";
-import type { FeedFilters } from "@field/validators/conversations";
 
 import { refuse } from "../errors";
-import { feedSource } from "./feed-source";
+import type { FeedSource } from "./feed-source";
 
 /** The ordinals of the active voters in the filtered feed, each once. */
 export async function feedVoters(
-  { sql, campaignId }: CampaignScope,
-  filters: FeedFilters,
+  { sql }: CampaignScope,
+  { source, params }: FeedSource,
 ): Promise<number[]> {
-  const { source, params } = feedSource(campaignId, filters);
   const [row] = await sql<{ ordinals: number[] | null }>(
     `select array_agg(distinct a.voter_ordinal) as ordinals ${source} and v.active`,
     params,

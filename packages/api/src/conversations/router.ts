@@ -10,6 +10,8 @@ import { memberProcedure, rest, router } from "../trpc";
 import { feedChoices } from "./feed-choices";
 import { feedCounts } from "./feed-counts";
 import { feedPage } from "./feed-page";
+import { feedPrecincts } from "./feed-precincts";
+import { feedSource } from "./feed-source";
 import { feedVoters } from "./feed-voters";
 import { updateFollowUp } from "./update-follow-up";
 
@@ -19,20 +21,28 @@ export const conversationsRouter = router({
   list: admin
     .meta(rest("POST", "/conversations/search"))
     .input(feedPageSchema)
-    .query(({ ctx, input }) =>
-      ctx.transact((scope) => feedPage(scope, input.filters, input.cursor)),
-    ),
+    .query(async ({ ctx, input }) => {
+      const feed = await feedSource(ctx, input.filters);
+      return ctx.transact((scope) => feedPage(scope, feed, input.cursor));
+    }),
 
   counts: admin
     .meta(rest("POST", "/conversations/count"))
     .input(feedQuerySchema)
-    .query(({ ctx, input }) =>
-      ctx.transact((scope) => feedCounts(scope, input.filters)),
-    ),
+    .query(async ({ ctx, input }) => {
+      const bothStatuses = await feedSource(ctx, {
+        ...input.filters,
+        status: undefined,
+      });
+      return ctx.transact((scope) => feedCounts(scope, bothStatuses));
+    }),
 
   choices: admin
     .meta(rest("GET", "/conversations/choices"))
-    .query(({ ctx }) => ctx.transact(feedChoices)),
+    .query(async ({ ctx }) => {
+      const precincts = await feedPrecincts(ctx);
+      return ctx.transact((scope) => feedChoices(scope, precincts.values()));
+    }),
 
   followUp: admin
     .meta(rest("PATCH", "/conversations/{id}"))
@@ -44,13 +54,14 @@ export const conversationsRouter = router({
   saveList: admin
     .meta(rest("POST", "/conversations/list"))
     .input(feedListSchema)
-    .mutation(({ ctx, input }) =>
-      ctx.transact(async (scope) =>
+    .mutation(async ({ ctx, input }) => {
+      const feed = await feedSource(ctx, input.filters);
+      return ctx.transact(async (scope) =>
         saveList(scope, {
           name: input.name,
           createdBy: ctx.member.id,
-          ordinals: await feedVoters(scope, input.filters),
+          ordinals: await feedVoters(scope, feed),
         }),
-      ),
-    ),
+      );
+    }),
 });

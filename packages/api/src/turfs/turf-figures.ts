@@ -1,11 +1,14 @@
+import { inArray } from "drizzle-orm";
+
 import type { CampaignScope } from "@field/db";
+import { turf } from "@field/db/schema/turfs";
 import type { DoorOutcome } from "@field/validators/enums";
 import type { TurfStatus } from "@field/validators/turf-options";
 import type { TurfProgress } from "@field/validators/turfs";
 
 import type { Membership } from "../identify";
-import type { TurfRow } from "./find-turfs";
-import { dispatchedTo, findTurfs } from "./find-turfs";
+import type { TurfHead } from "./find-turfs";
+import { dispatchedTo, findTurfs, turfHeads } from "./find-turfs";
 import { surveyTurfs } from "./survey-turfs";
 
 /** Counts alone: nothing here names a voter. */
@@ -33,9 +36,9 @@ function tally<Key extends string | number>(
 export function visibleTurfs(
   scope: CampaignScope,
   member: Membership,
-): Promise<TurfRow[]> {
+): Promise<TurfHead[]> {
   return member.role === "admin"
-    ? findTurfs(scope)
+    ? turfHeads(scope)
     : dispatchedTo(scope, member.id);
 }
 
@@ -43,9 +46,11 @@ export function visibleTurfs(
 export async function turfFigures(
   scope: CampaignScope,
   member: Membership,
-  choose = (turfs: TurfRow[]): TurfRow[] => turfs,
+  choose = (turfs: TurfHead[]): TurfHead[] => turfs,
 ): Promise<TurfFigures[]> {
-  const turfs = choose(await visibleTurfs(scope, member));
+  const ids = choose(await visibleTurfs(scope, member)).map(({ id }) => id);
+  const turfs = await findTurfs(scope, inArray(turf.id, ids));
+  turfs.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   return (await surveyTurfs(scope, turfs)).map(({ summary, knocks }) => {
     const { id, name, status, progress, assignees } = summary;
     const stated = new Map<number, number>();

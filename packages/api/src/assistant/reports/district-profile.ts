@@ -3,7 +3,7 @@ import { filterCharts } from "@field/rules/filter-charts";
 import { counted } from "@field/rules/wording";
 
 import type { Membership } from "../../identify";
-import { visibleTurfs } from "../../turfs";
+import { dispatchedTo } from "../../turfs";
 import { profileVoters } from "../../voter-index";
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
@@ -17,7 +17,7 @@ async function ownVoters(
     "select distinct voter_ordinal as ordinal from attempt where campaign_id = $1 and member_id = $2 and stands",
     [scope.campaignId, member.id],
   );
-  const turfs = await visibleTurfs(scope, member);
+  const turfs = await dispatchedTo(scope, member.id);
   return [
     ...tried.map(({ ordinal }) => ordinal),
     ...turfs.flatMap(({ voterOrdinals }) => voterOrdinals),

@@ -8,7 +8,8 @@ import type {
   PhoneAssignmentSummary,
 } from "@field/validators/phone";
 
-import { found } from "../../errors";
+import { readList } from "../../lists";
+import type { Transact } from "../../services";
 import { both, countBits, withFilters } from "../../voter-index";
 import type { IndexReader } from "../../voter-index";
 import { assigneesOf } from "../../work";
@@ -77,18 +78,15 @@ export async function describeAssignment(
   };
 }
 
-export function previewList(
-  reader: IndexReader,
+export async function previewList(
+  reader: IndexReader & { transact: Transact },
   listId: string,
 ): Promise<ListPreview> {
+  const { count } = await reader.transact((scope) => readList(scope, listId));
   return withFilters(reader, { inLists: [listId] }, ({ index, matching }) => {
-    const { members } = found(
-      index.lists.find(({ id }) => id === listId),
-      "list",
-    );
     const { hasPhone, supportScore } = index.voters;
     return {
-      total: countBits(members.bits),
+      total: count,
       withPhone: countBits(both(matching, hasPhone.bits)),
       hasScores: countBits(both(matching, supportScore.known())) > 0,
     };
