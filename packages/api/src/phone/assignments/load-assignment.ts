@@ -2,12 +2,12 @@ import { and, eq, gte, ne } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
-import { savedList } from "@field/db/schema/lists";
 import { phoneAssignment } from "@field/db/schema/phone";
 import type { PhoneStatus } from "@field/validators/phone-options";
 
 import { found, refuse } from "../../errors";
 import type { Transact } from "../../services";
+import { readListOrdinals } from "../../voter-index";
 
 const LARGE_VOTER_COUNT = 20_000;
 
@@ -80,14 +80,10 @@ export async function loadChangeable(
 }
 
 export async function listOrdinals(
-  { db, campaignId }: CampaignScope,
+  scope: CampaignScope,
   listId: string,
 ): Promise<number[]> {
-  const [list] = await db
-    .select({ ordinals: savedList.voterOrdinals })
-    .from(savedList)
-    .where(and(eq(savedList.campaignId, campaignId), eq(savedList.id, listId)));
-  return found(list, "list").ordinals;
+  return found(await readListOrdinals(scope, listId), "list");
 }
 
 /** The voters in an assignment's queue; with `restingAfter`, only those not due by then. */

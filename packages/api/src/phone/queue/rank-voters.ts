@@ -1,4 +1,5 @@
 import { chunk, difference } from "es-toolkit";
+import { pMapIterable } from "p-map";
 
 import type { Transact } from "../../services";
 import { OWN_RESULTS } from "./derive-entries";
@@ -10,7 +11,8 @@ import {
   VOTER_EXCLUSION,
 } from "./entry-rules";
 
-const VOTERS_PER_READ = 5_000;
+const VOTERS_PER_READ = 4_000;
+const READS_AT_ONCE = 2;
 const LAST = 2 ** 31 - 1;
 
 /** Everyone on one number. */
@@ -68,16 +70,23 @@ async function byPriority(
     groups.get(priority)!.push(household);
   };
 
-  for (const asked of chunk(listed, VOTERS_PER_READ)) {
-    const [ranks] = await transact(
-      (scope) =>
-        scope.prepared<Ranks>(RANKS, [scope.campaignId, assignmentId, asked]),
-      { readOnly: true, keyed: true },
-    );
-    const { ordinals, phones, priorities } = ranks!;
+  const pages = pMapIterable(
+    chunk(listed, VOTERS_PER_READ),
+    async (asked) => {
+      const [ranks] = await transact(
+        (scope) =>
+          scope.prepared<Ranks>(RANKS, [scope.campaignId, assignmentId, asked]),
+        { readOnly: true, keyed: true },
+      );
+      return { asked, ...ranks! };
+    },
+    { concurrency: READS_AT_ONCE },
+  );
+  for await (const { asked, ordinals, phones, priorities } of pages) {
     ordinals.forEach((ordinal, at) =>
       add(ordinal, phones[at] ?? null, priorities[at]!),
     );
+    if (ordinals.length === asked.length) continue;
     for (const deleted of difference(asked, ordinals)) add(deleted, null, LAST);
   }
   return [...groups].sort(([a], [b]) => a - b).map(([, group]) => group);

@@ -71,7 +71,7 @@ export class SharedColumn {
       const expected = (id * this.ids.length) / Math.max(id, ordinal + 1);
       this.#keys = resized(
         this.#keys,
-        Math.ceil(Math.min(id * 4, expected) * 1.06) + 1,
+        Math.ceil(Math.min(id * 4, expected) * 1.03) + 1,
       );
       this.#slots = new Int32Array(Math.ceil(this.#keys.length / MAX_LOAD));
       for (let old = 1; old < id; old++) {
