@@ -10,6 +10,8 @@ import {
 } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
+import { GestureRoot } from "~/platform/sheets/GestureRoot";
+import { SwipeDownPanel } from "~/platform/sheets/SwipeDownPanel";
 import { palette, space } from "~/styles";
 import { Column } from "./Column";
 import { IconButton } from "./IconButton";
@@ -45,59 +47,64 @@ export function SheetFrame({
   const shape = isWide
     ? [styles.dialog, { width }]
     : { paddingBottom: initialWindowMetrics?.insets.bottom };
+  const isStill = useReducedMotion();
+  const header = (
+    <Row style={styles.header}>
+      <Column fill gap="none">
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <IconButton icon="x" label="Close" variant="plain" onPress={onClose} />
+    </Row>
+  );
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={title}
-      animationType={useReducedMotion() ? "none" : "fade"}
+      animationType={isStill ? "none" : "fade"}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, isWide && styles.centred]}
-      >
-        <View role="none" style={[styles.panel, shape, !scroll && styles.tall]}>
-          <Row style={styles.header}>
-            <Column fill gap="none">
-              <Text variant="heading" level={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="small" tone="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
-            <IconButton
-              icon="x"
-              label="Close"
-              variant="plain"
-              onPress={onClose}
-            />
-          </Row>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <Column fill style={styles.content}>
-              {children}
-            </Column>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-        {/* After the panel, so that focus starts inside the sheet. */}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </KeyboardAvoidingView>
+      <GestureRoot>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, isWide && styles.centred]}
+        >
+          <SwipeDownPanel
+            grip={header}
+            isStill={isStill || isWide}
+            style={[styles.panel, shape, !scroll && styles.tall]}
+            onSwipeDown={onClose}
+          >
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <Column fill style={styles.content}>
+                {children}
+              </Column>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </SwipeDownPanel>
+          {/* After the panel, so that focus starts inside the sheet. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </KeyboardAvoidingView>
+      </GestureRoot>
       {above}
     </Modal>
   );

@@ -10,6 +10,7 @@ import { queryClient } from "~/lib/api";
 import { useSession } from "~/lib/session";
 import { useTypefaces } from "~/platform/fonts";
 import { keepOfflineCopy } from "~/platform/offline-copy";
+import { GestureRoot } from "~/platform/sheets/GestureRoot";
 import { onWake } from "~/platform/wake";
 import { STACK_OPTIONS } from "./stack-options";
 import { useCrashReports } from "./use-crash-reports";
@@ -38,8 +39,10 @@ export function RootLayout(): ReactElement | null {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="light" />
-      <Routes />
-      <Overlays />
+      <GestureRoot>
+        <Routes />
+        <Overlays />
+      </GestureRoot>
     </QueryClientProvider>
   );
 }

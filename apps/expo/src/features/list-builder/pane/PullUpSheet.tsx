@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { useEffect, useMemo, useState } from "react";
-import { Animated, Easing, PanResponder, StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Column, Icon, Touchable, useReducedMotion } from "~/components/ui";
+import { SLIDE_MS } from "~/platform/sheets/sheet-motion";
+import { SlidingDrawer } from "~/platform/sheets/SlidingDrawer";
 import { palette, space, TOUCH_SIZE } from "~/styles";
 
 interface PullUpSheetProps {
@@ -15,9 +17,6 @@ interface PullUpSheetProps {
   onRaise: (raised: boolean) => void;
 }
 
-const SLIDE_MS = 240;
-const DRAG_STARTS = 12;
-const DRAG_COUNTS = 40;
 /** How much of what is behind stays in view above the raised sheet. */
 const LEFT_UNCOVERED = 0.18;
 
@@ -31,34 +30,28 @@ export function PullUpSheet({
 }: PullUpSheetProps): ReactElement {
   const [room, setRoom] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [lift] = useState(() => new Animated.Value(0));
   const duration = useReducedMotion() ? 0 : SLIDE_MS;
   const fullLift = Math.max(0, room * (1 - LEFT_UNCOVERED) - headerHeight);
-  const resting = raised ? fullLift : 0;
 
-  const { settle, panHandlers } = useMemo(() => {
-    const settle = () =>
-      Animated.timing(lift, {
-        toValue: resting,
-        duration,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: false,
-      }).start();
-    const { panHandlers } = PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dx, dy }) =>
-        Math.abs(dy) > Math.max(DRAG_STARTS, Math.abs(dx)),
-      onPanResponderMove: (_, { dy }) =>
-        lift.setValue(Math.min(fullLift, Math.max(0, resting - dy))),
-      onPanResponderRelease: (_, { dy }) => {
-        settle();
-        if (Math.abs(dy) > DRAG_COUNTS) onRaise(dy < 0);
-      },
-      onPanResponderTerminate: settle,
-    });
-    return { settle, panHandlers };
-  }, [lift, resting, fullLift, duration, onRaise]);
-  useEffect(settle, [settle]);
-
+  const grip = (
+    <View
+      style={styles.header}
+      onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+    >
+      {header}
+      <Touchable
+        aria-label={raised ? "Hide details" : "Show details"}
+        aria-expanded={raised}
+        onPress={() => onRaise(!raised)}
+        style={styles.handle}
+      >
+        <Icon
+          name={raised ? "chevron-down" : "chevron-up"}
+          color={palette.muted}
+        />
+      </Touchable>
+    </View>
+  );
   return (
     <View
       style={styles.frame}
@@ -68,33 +61,19 @@ export function PullUpSheet({
         {behind}
       </View>
       <View style={styles.sheet}>
-        <View
-          {...panHandlers}
-          style={styles.header}
-          onLayout={({ nativeEvent }) =>
-            setHeaderHeight(nativeEvent.layout.height)
-          }
+        <SlidingDrawer
+          grip={grip}
+          height={raised ? fullLift : 0}
+          fullHeight={fullLift}
+          duration={duration}
+          onSwipe={onRaise}
         >
-          {header}
-          <Touchable
-            aria-label={raised ? "Hide details" : "Show details"}
-            aria-expanded={raised}
-            onPress={() => onRaise(!raised)}
-            style={styles.handle}
-          >
-            <Icon
-              name={raised ? "chevron-down" : "chevron-up"}
-              color={palette.muted}
-            />
-          </Touchable>
-        </View>
-        <Animated.View style={[styles.drawer, { height: lift }]}>
           {raised && (
             <Column style={[styles.details, { height: fullLift }]}>
               {children}
             </Column>
           )}
-        </Animated.View>
+        </SlidingDrawer>
       </View>
     </View>
   );
@@ -129,6 +108,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingTop: 2,
   },
-  drawer: { overflow: "hidden" },
   details: { paddingHorizontal: space.md },
 });
