@@ -1,0 +1,3 @@
+import { palette } from "@field/ui/tokens";
+
+export default { theme: { extend: { colors: palette } } };
