@@ -10,7 +10,7 @@ import { ROLES } from "./enums";
 
 export const createInviteSchema = z.object({
   role: z.enum(ROLES),
-  /** Left out, a volunteer gets every open phone assignment, later ones too. */
+  /** Left out, whoever joins gets every open phone assignment, later ones too. */
   assignmentIds: z.array(z.uuid()).max(1_000).optional(),
   maxUses: z
     .int(INVITE_USES_MESSAGE)

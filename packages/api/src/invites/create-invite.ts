@@ -37,20 +37,15 @@ export async function createInvite(
         "One of those assignments was not found, or is closed.",
       );
   }
-  if (role === "volunteer")
-    return storeInvite(scope, { role, assignmentIds, maxUses, createdBy });
+  const terms = { role, assignmentIds, maxUses, createdBy };
+  if (role === "volunteer") return storeInvite(scope, terms);
   await recordAction(
     scope,
     createdBy,
     "role_change",
     `Made an invite for the ${ROLE_WORDS[role]} role`,
   );
-  return storeInvite(scope, {
-    role,
-    assignmentIds: assignmentIds ?? [],
-    maxUses: 1,
-    createdBy,
-  });
+  return storeInvite(scope, { ...terms, maxUses: 1 });
 }
 
 export async function storeInvite(

@@ -65,14 +65,16 @@ test("a member who uses a second invite gains its work", async () => {
   expect(await workOf(volunteer)).toEqual(["First", "Later"]);
 });
 
-test("a finance invite carries no voters by default", async () => {
-  const { campaign } = await newPhoneBank(1);
-  const { code } = await campaign.admin.ok("POST", "/invites", {
-    role: "finance",
-  });
-  expect(await workOf(await joinByCode(campaign, "Fin Example", code))).toEqual(
-    [],
-  );
+test("a finance invite carries every open phone bank unless its assignments are named", async () => {
+  const { campaign } = await newPhoneBank(1, { name: "First" });
+  const workFrom = async (assignmentIds?: string[]) => {
+    const { code } = await campaign.admin.ok("POST", "/invites", {
+      role: "finance",
+      assignmentIds,
+    });
+    return workOf(await joinByCode(campaign, "Fin Example", code));
+  };
+  expect([await workFrom(), await workFrom([])]).toEqual([["First"], []]);
 });
 
 test("with no work the admin is told, once an hour", async () => {

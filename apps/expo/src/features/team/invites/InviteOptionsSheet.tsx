@@ -45,7 +45,7 @@ export function InviteOptionsSheet({
   );
 
   const submit = () => {
-    if (role !== "volunteer") return create.mutate({ role });
+    if (role !== "volunteer") return create.mutate({ role, assignmentIds: [] });
     const maxUses = Number(limit.replaceAll(",", ""));
     const isValid =
       Number.isInteger(maxUses) && maxUses >= 1 && maxUses <= MAX_INVITE_USES;
