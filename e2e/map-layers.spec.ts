@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
 import type { Page } from "@playwright/test";
 
 import {
@@ -94,37 +95,51 @@ test("a bad file is explained; a good one is linked, and its stray voters are li
   await expect(page.getByTestId("voter-row").first()).toContainText("Elm");
 });
 
-test("with a key, Google's tiles are shown and credited", async ({ open }) => {
-  const pixel = Buffer.from(
-    "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==",
-    "base64",
-  );
-  const tiles: string[] = [];
-  const google = await startStandIn(({ url = "" }, response) => {
-    response.setHeader("access-control-allow-origin", "*");
-    if (url.startsWith("/v1/2dtiles/") && tiles.push(url))
-      return response.end(pixel);
-    response.end(
-      JSON.stringify({ session: "s1", copyright: "Map data by a stand-in" }),
+const ANY_PICTURE = fileURLToPath(
+  new URL("../apps/expo/public/icon-192.png", import.meta.url),
+);
+
+for (const credit of ["text", "logo"])
+  test(`with a key, Google's tiles are shown, credited by its ${credit}`, async ({
+    open,
+  }) => {
+    const pixel = Buffer.from(
+      "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==",
+      "base64",
     );
+    const tiles: string[] = [];
+    const google = await startStandIn(({ url = "" }, response) => {
+      response.setHeader("access-control-allow-origin", "*");
+      if (url.startsWith("/v1/2dtiles/") && tiles.push(url))
+        return response.end(pixel);
+      response.end(
+        JSON.stringify({ session: "s1", copyright: "Map data by a stand-in" }),
+      );
+    });
+    const server = await startTestServer({
+      host: createSite,
+      environment: {
+        GOOGLE_TILES_URL: google.url,
+        GOOGLE_TILES_KEY: "test-key",
+        GOOGLE_LOGO_FILE: credit === "logo" ? ANY_PICTURE : "",
+      },
+    });
+    try {
+      const campaign = await newCampaign(server);
+      await addTownVoters(campaign);
+      const page = await open(campaign.admin, `${server.url}/app/map`);
+      await expect(page.getByText("Map data by a stand-in")).toBeVisible();
+      await expect(
+        credit === "logo"
+          ? page.getByAltText("Google Maps")
+          : page.getByText("Google Maps", { exact: true }),
+      ).toBeInViewport({ ratio: 1 });
+      await expect
+        .poll(() => tiles[0])
+        .toMatch(/^\/v1\/2dtiles\/\d+\/\d+\/\d+\?session=s1&key=test-key$/);
+      await page.close();
+    } finally {
+      await server.stop();
+      await google.stop();
+    }
   });
-  const server = await startTestServer({
-    host: createSite,
-    environment: { GOOGLE_TILES_URL: google.url, GOOGLE_TILES_KEY: "test-key" },
-  });
-  try {
-    const campaign = await newCampaign(server);
-    await addTownVoters(campaign);
-    const page = await open(campaign.admin, `${server.url}/app/map`);
-    await expect(
-      page.getByText("Google Maps · Map data by a stand-in"),
-    ).toBeVisible();
-    await expect
-      .poll(() => tiles[0])
-      .toMatch(/^\/v1\/2dtiles\/\d+\/\d+\/\d+\?session=s1&key=test-key$/);
-    await page.close();
-  } finally {
-    await server.stop();
-    await google.stop();
-  }
-});

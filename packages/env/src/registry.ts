@@ -171,6 +171,13 @@ export const settingsRegistry = z.object({
     .describe(
       "A Map Tiles API key, restricted to PUBLIC_URL, for Google's map in browsers. Without it, maps show the campaign's Census streets.",
     ),
+  GOOGLE_LOGO_FILE: z
+    .string()
+    .endsWith(".png", "must name a .png file")
+    .optional()
+    .describe(
+      "The outlined Google Maps logo, from the attribution assets in Google's Map Tiles policies. Without it, the tiles are credited in text.",
+    ),
   GOOGLE_TILES_URL: webAddress
     .default("https://tile.googleapis.com")
     .describe("The address of Google's Map Tiles API."),

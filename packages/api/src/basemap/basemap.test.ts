@@ -74,6 +74,7 @@ test("with no Google key there are no tiles", async () => {
   const { admin } = await newCampaign();
   expect(await admin.trpc.basemap.tiles.query({ theme: "day" })).toEqual({
     tileUrl: null,
+    logoUrl: null,
   });
 });
 
@@ -103,6 +104,7 @@ describe("with a Google key", () => {
     const environment = {
       GOOGLE_TILES_URL: standIn.url,
       GOOGLE_TILES_KEY: "test-key",
+      GOOGLE_LOGO_FILE: "no-such-logo.png",
     };
     // Each server keeps its own sessions with Google.
     campaign = await newCampaign(
@@ -134,6 +136,15 @@ describe("with a Google key", () => {
     expect(JSON.stringify(sessions[0].styles)).toContain(
       MAP_THEMES.night.water,
     );
+  });
+
+  test("a logo file that is missing leaves the tiles working", async () => {
+    expect(
+      await campaign.admin.trpc.basemap.tiles.query({ theme: "day" }),
+    ).toEqual({
+      tileUrl: expect.stringContaining("/2dtiles/"),
+      logoUrl: null,
+    });
   });
 
   test("a session that Google has ended is renewed", async () => {

@@ -10,6 +10,7 @@ import { googleTiles } from "../providers/google-tiles";
 import type { Services } from "../services";
 import { perServer } from "../services";
 import { memberProcedure, rest, router } from "../trpc";
+import { googleLogo } from "./google-logo";
 import { streetsInView } from "./streets-in-view";
 
 const tilesOf = perServer(({ settings }) => {
@@ -51,6 +52,7 @@ export const basemapRouter = router({
       tileUrl: await askGoogle(ctx.services, (tiles) =>
         tiles.tileUrl(input.theme),
       ),
+      logoUrl: await googleLogo(ctx.services),
     })),
 
   credit: memberProcedure()

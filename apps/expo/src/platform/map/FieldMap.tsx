@@ -8,6 +8,7 @@ import { MAP_THEMES } from "@field/rules/map-themes";
 import { Column, IconButton, useIsWide } from "~/components/ui";
 import { space } from "~/styles";
 import { areaAt, hitTest } from "./hit-test";
+import { CREDIT_ROOM } from "./map-metrics";
 import { MapCanvas } from "./MapCanvas";
 import type {
   MapArea,
@@ -82,7 +83,10 @@ export function FieldMap(props: FieldMapProps): ReactElement {
       {!scene.follow && (
         <Column
           gap="sm"
-          style={[styles.controls, { bottom: (insets.bottom ?? 0) + space.lg }]}
+          style={[
+            styles.controls,
+            { bottom: (insets.bottom ?? 0) + CREDIT_ROOM },
+          ]}
         >
           {isWide && (
             <IconButton

@@ -12,3 +12,4 @@ export type {
   MapTap,
   MapView,
 } from "./types";
+export { CREDIT_ROOM } from "./map-metrics";

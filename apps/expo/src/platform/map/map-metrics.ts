@@ -15,3 +15,6 @@ export function inkOn(color: string): string {
   const light = 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
   return light > 0.18 ? "#000000" : "#FFFFFF";
 }
+
+/** Controls stay this far above a map's foot, clear of Google's logo. */
+export const CREDIT_ROOM = 32;

@@ -10,7 +10,12 @@ import type { HouseholdDot } from "@field/validators/voters";
 import { BackButton, Column, Row, Sheet, useIsWide } from "~/components/ui";
 import { VoterList } from "~/features/voters";
 import type { MapArea, MapHandle, MapTap, MapView } from "~/platform/map";
-import { DrawingBar, FieldMap, useShapeDrawing } from "~/platform/map";
+import {
+  CREDIT_ROOM,
+  DrawingBar,
+  FieldMap,
+  useShapeDrawing,
+} from "~/platform/map";
 import { space } from "~/styles";
 import { select } from "../builder-store";
 import type { BuilderAreas } from "../use-areas";
@@ -109,7 +114,7 @@ export function BuilderMap({
       </Column>
       <Column
         gap="sm"
-        style={[styles.overlay, { bottom: insets.bottom + space.lg - 2 }]}
+        style={[styles.overlay, { bottom: insets.bottom + CREDIT_ROOM }]}
       >
         {preview && (
           <AreaPreview area={areas.byId.get(preview.id)} shading={shading} />

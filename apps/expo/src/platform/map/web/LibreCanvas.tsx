@@ -1,12 +1,12 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MAP_THEMES } from "@field/rules/map-themes";
 
-import { space, typeface } from "~/styles";
 import { CAMERA_MS, FOLLOW_CAMERA } from "../map-metrics";
 import type { MapCanvasProps } from "../types";
 import { fitOptions } from "./fit-options";
+import { MapCredit } from "./MapCredit";
 import { MapMessage } from "./MapMessage";
 import { PaintedScene } from "./PaintedScene";
 import { useBaseMap } from "./use-base-map";
@@ -62,18 +62,7 @@ export function LibreCanvas(props: MapCanvasProps) {
       {camera && <PaintedScene map={camera} theme={theme} scene={props} />}
       {camera && user && <UserMarker map={camera} {...user} />}
       {credit && (
-        <Text
-          style={[
-            styles.credit,
-            {
-              bottom: insets.bottom ?? 0,
-              color: theme.streetName,
-              backgroundColor: theme.land,
-            },
-          ]}
-        >
-          {credit}
-        </Text>
+        <MapCredit {...credit} theme={theme} bottom={insets.bottom ?? 0} />
       )}
       {unsupported && <MapMessage themeName={themeName} text={NO_WEBGL} />}
     </View>
@@ -82,13 +71,4 @@ export function LibreCanvas(props: MapCanvasProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: "hidden" },
-  credit: {
-    position: "absolute",
-    right: 0,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderTopLeftRadius: space.sm,
-    ...typeface.body,
-    fontSize: 10,
-  },
 });

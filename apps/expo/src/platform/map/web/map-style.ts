@@ -18,6 +18,19 @@ function byRank(major: number, minor: number): ExpressionSpecification {
   return ["case", ["get", "major"], major, minor];
 }
 
+/** At full size, a town's dots run together into one blot. */
+function smallerFromAfar(size: string): ExpressionSpecification {
+  return [
+    "interpolate",
+    ["linear"],
+    ["zoom"],
+    11.5,
+    ["*", 0.3, ["get", size]],
+    14,
+    ["get", size],
+  ];
+}
+
 /** The whole style, with empty sources. With no glyph address, labels use the app's own font. */
 export function mapStyle(name: MapThemeName): StyleSpecification {
   const theme = MAP_THEMES[name];
@@ -108,10 +121,10 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
       source: "dots",
       type: "circle",
       paint: {
-        "circle-radius": ["get", "radius"],
+        "circle-radius": smallerFromAfar("radius"),
         "circle-color": ["get", "color"],
         "circle-stroke-color": ["get", "ringColor"],
-        "circle-stroke-width": ["get", "ringWidth"],
+        "circle-stroke-width": smallerFromAfar("ringWidth"),
       },
     },
     {

@@ -10,16 +10,21 @@ import type { MapStreet, MapView } from "../types";
 import { streetFeatures } from "./scene-features";
 import { fillSource } from "./use-scene";
 
+export interface BaseMapSource {
+  notice?: string | null;
+  google?: { logoUrl?: string | null };
+}
+
 const STREETS_FROM_ZOOM = 11;
 const TEN_MINUTES = 600_000;
 
-/** Google's tiles where the server has a key, else the campaign's own streets; never both. Returns the credit to show. */
+/** Google's tiles where the server has a key, else the campaign's own streets; never both. Returns whom to credit. */
 export function useBaseMap(
   map: LibreMap | undefined,
   theme: MapThemeName,
   view: MapView | undefined,
   keptStreets: MapStreet[] | undefined,
-): string | undefined {
+): BaseMapSource | undefined {
   const lasting = { staleTime: TEN_MINUTES, placeholderData: keepPreviousData };
   const tiles = useQuery(
     trpc.basemap.tiles.queryOptions({ theme }, { ...lasting, retry: false }),
@@ -61,6 +66,9 @@ export function useBaseMap(
   }, [map, tileUrl]);
 
   if (tileUrl)
-    return ["Google Maps", credit?.copyright].filter(Boolean).join(" · ");
-  return streets?.length ? "Streets: US Census Bureau" : undefined;
+    return {
+      notice: credit?.copyright,
+      google: { logoUrl: tiles.data?.logoUrl },
+    };
+  return streets?.length ? { notice: "Streets: US Census Bureau" } : undefined;
 }
