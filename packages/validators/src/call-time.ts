@@ -47,6 +47,7 @@ export interface CallBlock {
   id: string;
   /** Where its prospects came from. */
   title: string;
+  ownerId: string;
   ownerName: string;
   start: string;
   end: string;
@@ -60,5 +61,6 @@ export interface CallBlock {
 
 export interface CallBlockDetail extends CallBlock {
   /** In calling order. */
+  prospectIds: string[];
   prospects: Prospect[];
 }

@@ -86,6 +86,7 @@ export interface Gift {
   amount: string;
   date: string;
   source: GiftSource;
+  sourceRef: string;
   /** Why the gift is not in the donor's total, if it is not. */
   uncounted: "refunded" | "other_committee" | null;
 }

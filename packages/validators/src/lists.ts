@@ -24,6 +24,8 @@ export interface SavedList {
   id: string;
   name: string;
   count: number;
+  /** A member's id. */
+  createdBy: string;
   createdAt: string;
   refreshedAt: string | null;
 }

@@ -87,6 +87,10 @@ export interface ReviewedSignature {
   dob: string;
   status: SignatureVerdict;
   isOutside: boolean;
+  petitionId: string;
+  matchedVoterId: string | null;
+  capturedBy: string;
+  /** The name of the member in `capturedBy`. */
   collector: string;
   capturedAt: string;
   voter: {

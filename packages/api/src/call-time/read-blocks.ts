@@ -8,7 +8,7 @@ import { found } from "../errors";
 import { IS_CALLABLE } from "./callable";
 
 const BLOCKS = `
-  select k.id, k.title, m.display_name as "ownerName", k.starts_at as start, k.ends_at as end
+  select k.id, k.title, k.owner_id as "ownerId", m.display_name as "ownerName", k.starts_at as start, k.ends_at as end
   from call_block k join member m on m.campaign_id = $1 and m.id = k.owner_id
   where k.campaign_id = $1 and ($2::uuid is null or k.id = $2) order by k.starts_at desc, k.id limit 100`;
 
@@ -20,7 +20,7 @@ const PROSPECTS = `
   left join call_log l on l.campaign_id = $1 and l.block_id = k.id and l.donor_id = d.id
   where k.campaign_id = $1 and k.id = any($2) and (l.outcome is not null or ${IS_CALLABLE}) order by p.place`;
 
-type BlockRow = Pick<CallBlock, "id" | "title" | "ownerName"> & {
+type BlockRow = Pick<CallBlock, "id" | "title" | "ownerId" | "ownerName"> & {
   start: Date;
   end: Date;
 };
@@ -77,6 +77,7 @@ export async function readBlock(
   const rows = await sql<ProspectRow>(PROSPECTS, [campaignId, [blockId]]);
   return {
     ...toBlock(found(block, "call block"), rows),
+    prospectIds: rows.map(({ id }) => id),
     prospects: rows.map(({ id, name, outcome, pledgeCents }) => ({
       id,
       name,

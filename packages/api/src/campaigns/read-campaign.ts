@@ -1,13 +1,17 @@
 import type { CampaignScope } from "@field/db";
+import type { campaign } from "@field/db/schema/campaigns";
 
 import { found } from "../errors";
 
-export async function readCampaign(
-  scope: CampaignScope,
-): Promise<{ name: string; isSample: boolean }> {
-  const [campaign] = await scope.prepared<{ name: string; isSample: boolean }>(
-    'select name, is_sample as "isSample" from campaign where campaign_id = $1',
+type Campaign = Omit<typeof campaign.$inferSelect, "campaignId"> & {
+  id: string;
+};
+
+export async function readCampaign(scope: CampaignScope): Promise<Campaign> {
+  const [row] = await scope.prepared<Campaign>(
+    `select campaign_id as id, name, level, state, is_sample as "isSample", created_at as "createdAt"
+     from campaign where campaign_id = $1`,
     [scope.campaignId],
   );
-  return found(campaign, "campaign");
+  return found(row, "campaign");
 }

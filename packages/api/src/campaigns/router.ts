@@ -2,10 +2,18 @@ import { createCampaignSchema } from "@field/validators/accounts";
 
 import { mayCreateCampaigns } from "../auth";
 import { refuse } from "../errors";
-import { rest, router, userProcedure } from "../trpc";
+import { memberProcedure, rest, router, userProcedure } from "../trpc";
 import { createCampaign } from "./create-campaign";
+import { readCampaign } from "./read-campaign";
 
 export const campaignsRouter = router({
+  get: memberProcedure("admin")
+    .meta(rest("GET", "/campaign"))
+    .query(async ({ ctx }) => {
+      const campaign = await ctx.transact(readCampaign);
+      return { ...campaign, createdAt: campaign.createdAt.toISOString() };
+    }),
+
   create: userProcedure
     .meta(rest("POST", "/campaigns"))
     .input(createCampaignSchema)

@@ -80,6 +80,7 @@ export async function readDonor(
       amount: toDollars(gift.cents),
       date: gift.date,
       source: gift.source,
+      sourceRef: gift.sourceRef,
       uncounted: gift.otherCommittee
         ? "other_committee"
         : gift.refunded

@@ -8,8 +8,9 @@ import type { SavedList, SavedListDetail } from "@field/validators/lists";
 
 import { found } from "../errors";
 
-const { id, name, count, createdAt, refreshedAt, filters } = savedList;
-const SHOWN = { id, name, count, createdAt, refreshedAt };
+const { id, name, count, createdBy, createdAt, refreshedAt, filters } =
+  savedList;
+const SHOWN = { id, name, count, createdBy, createdAt, refreshedAt };
 
 function withTextTimes(
   row: Pick<typeof savedList.$inferSelect, keyof typeof SHOWN>,

@@ -17,6 +17,7 @@ type Row = Omit<ReviewedSignature, "isOutside" | "capturedAt"> & {
 
 const PAGE = `
   select id, name, address, dob, status, captured_at as "capturedAt", matched_voter_ordinal as ordinal,
+    petition_id as "petitionId", matched_voter_id as "matchedVoterId", captured_by as "capturedBy",
     (select display_name from member where campaign_id = $1 and id = signed.captured_by) as collector,
     (select json_build_object('id', id, 'externalId', external_id, 'firstName', first_name, 'lastName', last_name, 'address', address)
      from voter where campaign_id = $1 and id = signed.matched_voter_id) as voter
