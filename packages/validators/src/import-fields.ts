@@ -2,7 +2,7 @@
 
 /** What a column of a voter file can be, with its name on the mapping screen. */
 export const IMPORT_FIELD_LABELS = {
-  externalId: "Voter id",
+  externalId: "Voter ID",
   firstName: "First name",
   lastName: "Last name",
   fullName: "Full name",

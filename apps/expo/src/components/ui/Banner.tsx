@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: 160,
     paddingVertical: space.xs,
+    paddingRight: space.xs,
   },
 });

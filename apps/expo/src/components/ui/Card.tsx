@@ -12,6 +12,8 @@ interface CardProps {
   /** A pressable card must hold no other control. */
   onPress?: () => unknown;
   selected?: boolean;
+  /** Holds `ListRow`s, which bring their own spacing. */
+  rows?: boolean;
   "aria-label"?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -22,6 +24,7 @@ export function Card({
   accent,
   onPress,
   selected,
+  rows,
   style,
   ...props
 }: CardProps): ReactElement {
@@ -29,6 +32,7 @@ export function Card({
     styles.card,
     accent ? styles.striped : null,
     selected && styles.selected,
+    rows && styles.rows,
     style,
   ];
   const content = (
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: palette.lineFaint,
     backgroundColor: palette.card,
   },
+  rows: { gap: 0, paddingVertical: space.xs },
   striped: { paddingLeft: space.md + space.xs },
   selected: { borderColor: palette.text },
   stripe: {

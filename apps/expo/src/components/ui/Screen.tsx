@@ -15,6 +15,8 @@ import {
 } from "react-native-safe-area-context";
 
 import { palette, space } from "~/styles";
+import type { ButtonProps } from "./Button";
+import { Button } from "./Button";
 import type { ScreenHeaderProps } from "./ScreenHeader";
 import { ScreenHeader } from "./ScreenHeader";
 import { useIsWide } from "./use-is-wide";
@@ -23,8 +25,12 @@ const MAX_WIDTHS = { narrow: 480, regular: 760, wide: 1240, full: undefined };
 
 interface ScreenProps extends ScreenHeaderProps {
   children?: ReactNode;
-  /** The main action, pinned within thumb reach. */
+  /** Within thumb reach on a phone, and beside the title on a wide screen. */
+  mainAction?: ButtonProps | false;
+  /** Pinned below the content at every width, as a form's last step is. */
   footer?: ReactNode;
+  /** For a title that may be long, such as a name that users chose. */
+  compactOnPhone?: boolean;
   /** `false` gives the children the remaining height, for maps, long lists and panes. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -33,22 +39,38 @@ interface ScreenProps extends ScreenHeaderProps {
   /** `full` also drops the padding around the children. */
   width?: keyof typeof MAX_WIDTHS;
   gradient?: boolean;
+  /** Over another screen, which stays the page's main landmark. */
+  inModal?: boolean;
 }
 
 export function Screen({
   children,
+  mainAction,
   footer,
+  compactOnPhone,
   scroll = true,
   scrollRef,
   isHeldStill,
   width = "regular",
   gradient,
-  ...header
+  inModal,
+  ...heading
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const [height, setHeight] = useState(frame.height);
-  const padding = useIsWide() ? space.xl : space.md;
+  const isWide = useIsWide();
+  const padding = isWide ? space.xl : space.md;
+  const mainButton = mainAction && <Button {...mainAction} compact={isWide} />;
+  const header = { compact: compactOnPhone && !isWide, ...heading };
+  if (isWide && mainButton)
+    header.actions = (
+      <>
+        {heading.actions}
+        {mainButton}
+      </>
+    );
+  const pinned = !isWide && mainButton ? mainButton : footer;
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   const hasHeader = Boolean(header.title ?? header.back ?? header.actions);
   const body =
@@ -71,7 +93,7 @@ export function Screen({
     );
   return (
     <View
-      role="main"
+      role={inModal ? undefined : "main"}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[
         styles.page,
@@ -107,12 +129,19 @@ export function Screen({
         ) : (
           body
         )}
-        {footer ? (
+        {pinned ? (
           <View style={!gradient && styles.footerLine}>
             <View
               style={[column, styles.footer, { paddingHorizontal: padding }]}
             >
-              {footer}
+              <View
+                style={[
+                  styles.footerItems,
+                  isWide && width === "wide" && styles.cornered,
+                ]}
+              >
+                {pinned}
+              </View>
             </View>
           </View>
         ) : null}
@@ -128,6 +157,8 @@ const styles = StyleSheet.create({
   column: { width: "100%", alignSelf: "center" },
   content: { flexGrow: 1, gap: space.md },
   fullHeader: { paddingHorizontal: space.md, paddingVertical: 12 },
-  footer: { gap: space.sm, paddingVertical: 12 },
+  footer: { paddingVertical: 12 },
+  footerItems: { gap: space.sm },
+  cornered: { width: 360, alignSelf: "flex-end" },
   footerLine: { borderTopWidth: 1, borderColor: palette.lineFaint },
 });

@@ -50,7 +50,7 @@ export function SheetFrame({
   const isStill = useReducedMotion();
   const header = (
     <Row style={styles.header}>
-      <Column fill gap="none">
+      <Column fill gap="none" style={styles.titles}>
         <Text variant="heading" level={2}>
           {title}
         </Text>
@@ -128,12 +128,18 @@ const styles = StyleSheet.create({
   },
   dialog: { borderRadius: space.lg },
   tall: { height: "90%" },
-  header: { paddingTop: 12, paddingLeft: 20, paddingRight: space.sm },
+  titles: { paddingVertical: space.sm },
+  header: {
+    alignItems: "flex-start",
+    paddingTop: 12,
+    paddingLeft: 20,
+    paddingRight: space.sm,
+  },
   content: { gap: space.md, padding: 20, paddingTop: space.sm },
   footer: {
     gap: space.sm,
     paddingHorizontal: 20,
     paddingBottom: 20,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
   },
 });

@@ -4,7 +4,6 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import {
-  Button,
   Card,
   Column,
   EmptyState,
@@ -22,13 +21,11 @@ export function CallTimeScreen(): ReactElement {
     <Screen
       title="Call time"
       emphasis="time"
-      footer={
-        <Button
-          icon="plus"
-          label="New call block"
-          onPress={() => router.push("/call-time/new")}
-        />
-      }
+      mainAction={{
+        icon: "plus",
+        label: "New call block",
+        onPress: () => router.push("/call-time/new"),
+      }}
     >
       <QueryView query={query}>
         {({ blocks }) =>

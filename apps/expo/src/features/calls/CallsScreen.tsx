@@ -7,7 +7,6 @@ import type { PhoneAssignmentSummary } from "@field/validators/phone";
 import type { PhoneStatus } from "@field/validators/phone-options";
 
 import {
-  Button,
   Card,
   Column,
   EmptyState,
@@ -18,13 +17,12 @@ import {
   Section,
   Text,
   TwoPane,
-  useIsWide,
 } from "~/components/ui";
 import { ContactProgress } from "~/features/contacts";
 import { trpc } from "~/lib/api";
 import { formatDate } from "~/lib/format";
 import { useLive } from "~/lib/use-live";
-import { palette, space } from "~/styles";
+import { palette } from "~/styles";
 import { BankStatus } from "./BankStatus";
 import { ConversationsLink } from "./ConversationsLink";
 
@@ -32,22 +30,16 @@ const REFRESH_MS = 10_000;
 
 export function CallsScreen(): ReactElement {
   const query = useQuery(trpc.phone.list.queryOptions({}, useLive(REFRESH_MS)));
-  const isWide = useIsWide();
-  const newButton = (
-    <Button
-      compact={isWide}
-      icon="plus"
-      label="New phone bank"
-      onPress={() => router.push("/calls/new")}
-    />
-  );
   return (
     <Screen
       width="wide"
       title="Phone banks"
       emphasis="banks"
-      actions={isWide && newButton}
-      footer={!isWide && newButton}
+      mainAction={{
+        icon: "plus",
+        label: "New phone bank",
+        onPress: () => router.push("/calls/new"),
+      }}
     >
       <TwoPane
         rightWidth={300}
@@ -57,7 +49,7 @@ export function CallsScreen(): ReactElement {
           </QueryView>
         }
         right={
-          <Card style={{ gap: 0, paddingVertical: space.xs }}>
+          <Card rows>
             <ConversationsLink divider />
             <ListRow
               divider

@@ -58,14 +58,6 @@ export function ConversationsScreen(): ReactElement {
       {inUse > 0 && <Button variant="link" {...clear} />}
     </>
   );
-  const saveButton = counts?.[status] ? (
-    <Button
-      compact={isWide}
-      icon="list"
-      label="Save as a list"
-      onPress={() => saveFeedAsList(filters)}
-    />
-  ) : null;
   const feed = (
     <Column>
       <PillSwitch
@@ -111,16 +103,14 @@ export function ConversationsScreen(): ReactElement {
       back="/calls"
       width="wide"
       title="Conversations"
-      compact={!isWide}
+      compactOnPhone
       subtitle={
         isWide
           ? "Talks that produced something to act on, and voters who need another language."
           : undefined
       }
       actions={
-        isWide ? (
-          saveButton
-        ) : (
+        !isWide && (
           <Button
             compact
             variant="secondary"
@@ -129,7 +119,13 @@ export function ConversationsScreen(): ReactElement {
           />
         )
       }
-      footer={!isWide && saveButton}
+      mainAction={
+        Boolean(counts?.[status]) && {
+          icon: "list",
+          label: "Save as a list",
+          onPress: () => saveFeedAsList(filters),
+        }
+      }
     >
       {isWide ? <TwoPane left={fields} leftWidth={260} right={feed} /> : feed}
       <Sheet

@@ -38,14 +38,12 @@ export function DonorsScreen(): ReactElement {
       width="wide"
       title="Your donors"
       emphasis="donors"
-      footer={
-        figures.data?.donors ? (
-          <Button
-            icon="phone"
-            label="Start call time"
-            onPress={startCallTime}
-          />
-        ) : null
+      mainAction={
+        Boolean(figures.data?.donors) && {
+          icon: "phone",
+          label: "Start call time",
+          onPress: startCallTime,
+        }
       }
       actions={
         <>

@@ -1,13 +1,11 @@
 // The places that each role goes most.
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { router } from "expo-router";
 
 import type { Role } from "@field/validators/enums";
 
 import { Card, ListRow, Section } from "~/components/ui";
 import { useMember } from "~/lib/session";
-import { space } from "~/styles";
 
 const MAP = {
   icon: "map",
@@ -44,7 +42,7 @@ export function Shortcuts(): ReactElement {
   const shortcuts = SHORTCUTS[useMember().role];
   return (
     <Section label="Shortcuts">
-      <Card style={styles.card}>
+      <Card rows>
         {shortcuts.map(({ path, ...row }, place) => (
           <ListRow
             key={path}
@@ -57,7 +55,3 @@ export function Shortcuts(): ReactElement {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space.xs },
-});

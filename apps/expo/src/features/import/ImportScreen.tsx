@@ -48,7 +48,7 @@ export function ImportScreen(): ReactElement {
                   <UploadControl upload={upload} label="Choose a voter file" />
                   <Text variant="caption" tone="muted">
                     To add phones, scores or vote history later, a file needs
-                    only the voter id.
+                    only the voter ID.
                   </Text>
                 </Card>
               </Section>

@@ -59,6 +59,7 @@ export function LayerScreen(): ReactElement {
   const layer = query.data?.layer;
   return (
     <Screen
+      compactOnPhone
       title={layer?.name ?? "Layer"}
       subtitle={layer && counted(layer.areaCount, "area")}
       back="/layers"

@@ -8,7 +8,6 @@ import type { Layer } from "@field/validators/layers";
 import {
   Badge,
   Banner,
-  Button,
   Card,
   Column,
   EmptyState,
@@ -37,13 +36,11 @@ export function LayersScreen(): ReactElement {
       emphasis="boundaries"
       subtitle="The precincts and districts that you tap on the map."
       back="/lists"
-      footer={
-        <Button
-          label="Add boundaries"
-          icon="upload"
-          onPress={() => router.push("/layers/new")}
-        />
-      }
+      mainAction={{
+        label: "Add boundaries",
+        icon: "upload",
+        onPress: () => router.push("/layers/new"),
+      }}
     >
       <QueryView
         query={query}

@@ -35,6 +35,7 @@ export function ListScreen(): ReactElement {
     `${counted(query.data.count, "voter")} · ${savedWhen(query.data)}`;
   return (
     <Screen
+      compactOnPhone
       title={query.data?.name ?? "List"}
       subtitle={subtitle}
       back="/lists"

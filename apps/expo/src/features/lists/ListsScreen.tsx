@@ -15,30 +15,23 @@ import {
   Row,
   Screen,
   Text,
-  useIsWide,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { palette } from "~/styles";
 import { savedWhen } from "./saved-when";
 
 export function ListsScreen(): ReactElement {
-  const isWide = useIsWide();
   const lists = useQuery(trpc.lists.list.queryOptions());
-  const newList = (
-    <Button
-      label="New list"
-      icon="map"
-      compact={isWide}
-      onPress={() => router.push("/map")}
-    />
-  );
   return (
     <Screen
       title="Your lists"
       emphasis="lists"
       subtitle="Save a list once, then use it for calls, doors and donors."
-      actions={isWide && newList}
-      footer={!isWide && newList}
+      mainAction={{
+        label: "New list",
+        icon: "map",
+        onPress: () => router.push("/map"),
+      }}
     >
       <Row wrap>
         <Button

@@ -1,4 +1,4 @@
-import { tabsFor } from "./destinations";
+import { destinationsFor, isAt, tabsFor } from "./destinations";
 
 test.each([
   ["admin", ["Home", "Lists", "Turfs", "Team", "More"]],
@@ -6,4 +6,16 @@ test.each([
   ["volunteer", ["Home", "Assistant", "Profile"]],
 ] as const)("a phone shows the %s their own tabs", (role, labels) => {
   expect(tabsFor(role).tabs.map(({ label }) => label)).toEqual(labels);
+});
+
+test.each([
+  ["/map", "Lists"],
+  ["/call/1", "Home"],
+  ["/calls/1", "Calls"],
+  ["/do-not-call", "Calls"],
+  ["/call-time/new", "Call time"],
+])("at %s the side rail marks %s alone", (pathname, label) => {
+  expect(
+    destinationsFor("admin").filter((place) => isAt(place, pathname)),
+  ).toMatchObject([{ label }]);
 });

@@ -8,15 +8,34 @@ export interface Destination {
   icon: IconName;
   /** Left out: everyone. */
   roles?: Role[];
+  /** Screens with paths of their own that belong under it. */
+  alsoAt?: string[];
 }
 
 /** Every top-level place, in order. A phone shows the first few as tabs and the rest under More. */
 const DESTINATIONS: Destination[] = [
-  { label: "Home", path: "/", icon: "home" },
-  { label: "Lists", path: "/lists", icon: "list", roles: ["admin"] },
+  {
+    label: "Home",
+    path: "/",
+    icon: "home",
+    alsoAt: ["/call", "/canvass", "/collect"],
+  },
+  {
+    label: "Lists",
+    path: "/lists",
+    icon: "list",
+    roles: ["admin"],
+    alsoAt: ["/map", "/layers", "/voters"],
+  },
   { label: "Turfs", path: "/turfs", icon: "map", roles: ["admin"] },
   { label: "Team", path: "/team", icon: "users", roles: ["admin"] },
-  { label: "Calls", path: "/calls", icon: "phone", roles: ["admin"] },
+  {
+    label: "Calls",
+    path: "/calls",
+    icon: "phone",
+    roles: ["admin"],
+    alsoAt: ["/conversations", "/do-not-call"],
+  },
   { label: "Scripts", path: "/scripts", icon: "file-text", roles: ["admin"] },
   { label: "Petitions", path: "/petitions", icon: "edit-3", roles: ["admin"] },
   {
@@ -61,8 +80,13 @@ export function tabsFor(role: Role): {
   };
 }
 
-export function isAt({ path }: Destination, pathname: string): boolean {
-  return pathname === path || pathname.startsWith(`${path}/`);
+export function isAt(
+  { path, alsoAt = [] }: Destination,
+  pathname: string,
+): boolean {
+  return [path, ...alsoAt].some(
+    (start) => pathname === start || pathname.startsWith(`${start}/`),
+  );
 }
 
 /** False for a destination that this role does not have. */

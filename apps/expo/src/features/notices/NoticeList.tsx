@@ -30,7 +30,7 @@ export function NoticeList(): ReactElement | null {
   if (notices.length === 0) return null;
   return (
     <Section label="Notices">
-      <Card style={styles.card}>
+      <Card rows style={styles.card}>
         {notices.map(({ id, text, path, createdAt }, place) => (
           <ListRow
             key={id}
@@ -55,5 +55,5 @@ export function NoticeList(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space.xs, paddingRight: space.xs },
+  card: { paddingRight: space.xs },
 });

@@ -22,7 +22,7 @@ export function SyncStatusCard(): ReactElement {
     ...useCaptures("signature"),
   ].filter(({ state }) => state === "refused");
   return (
-    <Card>
+    <Card rows>
       <ListRow
         icon={pending > 0 ? "cloud-off" : "check-circle"}
         title={

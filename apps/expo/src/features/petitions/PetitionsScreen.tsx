@@ -7,14 +7,12 @@ import { router } from "expo-router";
 import type { Petition } from "@field/validators/petitions";
 
 import {
-  Button,
   Card,
   Column,
   EmptyState,
   QueryView,
   Screen,
   Text,
-  useIsWide,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { useLive } from "~/lib/use-live";
@@ -30,21 +28,15 @@ export function PetitionsScreen(): ReactElement {
     trpc.petitions.list.queryOptions(undefined, useLive(REFRESH_MS)),
   );
   const [isCreating, setCreating] = useState(false);
-  const isWide = useIsWide();
-  const newButton = (
-    <Button
-      compact={isWide}
-      icon="plus"
-      label="New petition"
-      onPress={() => setCreating(true)}
-    />
-  );
   return (
     <Screen
       title="Petition drives"
       emphasis="drives"
-      actions={isWide && newButton}
-      footer={!isWide && newButton}
+      mainAction={{
+        icon: "plus",
+        label: "New petition",
+        onPress: () => setCreating(true),
+      }}
     >
       <QueryView query={query}>
         {({ petitions }) =>

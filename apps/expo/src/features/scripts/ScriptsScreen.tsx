@@ -6,14 +6,7 @@ import { router } from "expo-router";
 import { counted } from "@field/rules/wording";
 import type { ScriptSummary } from "@field/validators/script-content";
 
-import {
-  Button,
-  Card,
-  EmptyState,
-  QueryView,
-  Screen,
-  Text,
-} from "~/components/ui";
+import { Card, EmptyState, QueryView, Screen, Text } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { formatAgo } from "~/lib/format";
 import { palette } from "~/styles";
@@ -45,10 +38,8 @@ export function ScriptsScreen(): ReactElement {
       title="Your scripts"
       emphasis="scripts"
       subtitle="What volunteers say and ask, on the phone and at the door."
-      footer={
-        Boolean(list.data?.scripts.length) && (
-          <Button {...NEW_SCRIPT} icon="plus" />
-        )
+      mainAction={
+        Boolean(list.data?.scripts.length) && { ...NEW_SCRIPT, icon: "plus" }
       }
     >
       <QueryView

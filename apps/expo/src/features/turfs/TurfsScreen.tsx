@@ -3,13 +3,7 @@ import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
-import {
-  Button,
-  EmptyState,
-  QueryView,
-  Screen,
-  useIsWide,
-} from "~/components/ui";
+import { EmptyState, QueryView, Screen } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { useLive } from "~/lib/use-live";
 import { ListTurfs } from "./ListTurfs";
@@ -20,22 +14,16 @@ export function TurfsScreen(): ReactElement {
   const query = useQuery(
     trpc.turfs.list.queryOptions(undefined, useLive(REFRESH_MS)),
   );
-  const isWide = useIsWide();
-  const newButton = (
-    <Button
-      compact={isWide}
-      icon="plus"
-      label="New turf"
-      onPress={() => router.push("/turfs/new")}
-    />
-  );
   return (
     <Screen
       width="wide"
       title="Canvass turfs"
       emphasis="turfs"
-      actions={isWide && newButton}
-      footer={!isWide && newButton}
+      mainAction={{
+        icon: "plus",
+        label: "New turf",
+        onPress: () => router.push("/turfs/new"),
+      }}
     >
       <QueryView query={query}>
         {({ turfs }) =>

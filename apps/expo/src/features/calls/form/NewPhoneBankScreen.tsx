@@ -20,7 +20,6 @@ import {
   Select,
   Text,
   TwoPane,
-  useIsWide,
 } from "~/components/ui";
 import { errorMessage, trpc } from "~/lib/api";
 import { formatCount } from "~/lib/format";
@@ -61,7 +60,6 @@ export function NewPhoneBankScreen(): ReactElement {
 }
 
 function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
-  const isWide = useIsWide();
   const [listId, setListId] = useState(
     useLocalSearchParams<{ listId?: string }>().listId,
   );
@@ -121,12 +119,11 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
         label="Create phone bank"
         busy={create.isPending}
         onPress={submit}
-        style={isWide && { alignSelf: "flex-end" }}
       />
     </>
   );
   return (
-    <Screen {...HEADER} compact={!isWide} back={leave} footer={footer}>
+    <Screen {...HEADER} compactOnPhone back={leave} footer={footer}>
       <TwoPane
         left={
           <Section label="Voters and script">

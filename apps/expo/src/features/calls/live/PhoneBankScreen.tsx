@@ -34,14 +34,6 @@ export function PhoneBankScreen(): ReactElement {
   const bank = query.data;
   const onClose = () => setSheet(null);
 
-  const startButton = bank?.status === "open" && (
-    <Button
-      compact={isWide}
-      icon="phone"
-      label="Start calling"
-      onPress={() => router.push(`/call/${id}`)}
-    />
-  );
   const tool = (
     label: string,
     icon: "download" | "settings",
@@ -57,17 +49,22 @@ export function PhoneBankScreen(): ReactElement {
       {tool("Export", "download", () => setSheet("export"))}
       {bank.status !== "closed" &&
         tool("Manage", "settings", () => setSheet("manage"))}
-      {isWide && startButton}
     </>
   );
   return (
     <Screen
       back="/calls"
       width="wide"
-      compact={!isWide}
+      compactOnPhone
       title={bank?.name ?? "Phone bank"}
       actions={actions}
-      footer={!isWide && startButton}
+      mainAction={
+        bank?.status === "open" && {
+          icon: "phone",
+          label: "Start calling",
+          onPress: () => router.push(`/call/${id}`),
+        }
+      }
     >
       <QueryView query={query}>
         {(loaded) => (

@@ -48,6 +48,7 @@ export function DonorScreen(): ReactElement {
 
   return (
     <Screen
+      compactOnPhone
       back="/donors"
       title={query.data?.name ?? "Donor"}
       actions={

@@ -41,7 +41,7 @@ const COLUMNS: {
   { title: "Support", width: 80, cell: (row) => row.supportScore },
   { title: "Votes", width: 70, cell: (row) => row.voteHistoryCount },
   { title: "Already voted", cell: (row) => (row.alreadyVoted ? "Yes" : null) },
-  { title: "Voter id", width: 130, cell: (row) => row.externalId },
+  { title: "Voter ID", width: 130, cell: (row) => row.externalId },
   { title: "Counted vote", width: 150, cell: (row) => row.vote },
 ];
 

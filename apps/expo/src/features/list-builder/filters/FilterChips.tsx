@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { LinearGradient } from "expo-linear-gradient";
 
 import type { FilterChip } from "@field/rules/filter-chips";
 
 import { Button, Chip, ChipRow, useIsWide } from "~/components/ui";
+import { palette, space } from "~/styles";
 import { clearFilters, useBuilder } from "../builder-store";
 
 interface FilterChipsProps {
@@ -32,7 +35,7 @@ export function FilterChips({
       chip.value !== undefined ||
       chip.id === openId,
   );
-  return (
+  const row = (
     <ChipRow label="Filters" scroll={!isWide}>
       {shown.map(({ id, title, value }) => (
         <Chip
@@ -61,6 +64,32 @@ export function FilterChips({
           onPress={clearFilters}
         />
       )}
+      {!isWide && <View style={styles.pastFade} />}
     </ChipRow>
   );
+  if (isWide) return row;
+  // Four chips can fill a phone exactly, and only the fade then shows that there are more.
+  return (
+    <View>
+      {row}
+      <LinearGradient
+        colors={[`${palette.page}00`, palette.page]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={styles.fade}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  fade: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: space.xl,
+    pointerEvents: "none",
+  },
+  pastFade: { width: space.lg },
+});

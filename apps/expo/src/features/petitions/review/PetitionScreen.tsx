@@ -17,7 +17,6 @@ import {
   Screen,
   Text,
   TwoPane,
-  useIsWide,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { useLive } from "~/lib/use-live";
@@ -34,23 +33,19 @@ export function PetitionScreen(): ReactElement {
   const query = useQuery(
     trpc.petitions.get.queryOptions({ id }, useLive(REFRESH_MS)),
   );
-  const isWide = useIsWide();
-  const collectButton = query.data && (
-    <Button
-      compact={isWide}
-      icon="edit-3"
-      label="Collect signatures"
-      onPress={() => router.push(`/collect/${id}`)}
-    />
-  );
   return (
     <Screen
       back="/petitions"
-      compact={!isWide}
+      compactOnPhone
       width="wide"
       title={query.data?.title ?? "Petition"}
-      actions={isWide && collectButton}
-      footer={!isWide && collectButton}
+      mainAction={
+        query.data && {
+          icon: "edit-3",
+          label: "Collect signatures",
+          onPress: () => router.push(`/collect/${id}`),
+        }
+      }
     >
       <QueryView
         query={query}

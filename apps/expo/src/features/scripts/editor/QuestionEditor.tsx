@@ -75,6 +75,8 @@ export function QuestionEditor({
       </Row>
       <Field
         label="What to ask"
+        multiline
+        style={{ minHeight: 72 }}
         error={errorAt("text")}
         value={question.text}
         onChangeText={(text) => change({ text })}

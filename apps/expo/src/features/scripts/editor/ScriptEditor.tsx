@@ -8,7 +8,6 @@ import type { ScriptProblem } from "@field/validators/script-problems";
 
 import {
   Banner,
-  Button,
   IconButton,
   PillSwitch,
   Screen,
@@ -48,14 +47,6 @@ export function ScriptEditor({
     );
 
   const error = problems[0] ? describe(problems[0]) : editor.failure;
-  const saveButton = (
-    <Button
-      label="Save script"
-      compact={isWide}
-      busy={editor.isSaving}
-      onPress={editor.save}
-    />
-  );
   const fields = (
     <ScrollView
       key="fields"
@@ -93,24 +84,25 @@ export function ScriptEditor({
   return (
     <Screen
       back="/scripts"
-      compact={!isWide}
+      compactOnPhone
       title={saved ? "Edit script" : "New script"}
       emphasis="script"
       width="wide"
       scroll={false}
       actions={
-        <>
-          {saved && (
-            <IconButton
-              icon="trash-2"
-              label="Delete script"
-              onPress={editor.remove}
-            />
-          )}
-          {isWide && saveButton}
-        </>
+        saved && (
+          <IconButton
+            icon="trash-2"
+            label="Delete script"
+            onPress={editor.remove}
+          />
+        )
       }
-      footer={!isWide && saveButton}
+      mainAction={{
+        label: "Save script",
+        busy: editor.isSaving,
+        onPress: editor.save,
+      }}
     >
       {error && <Banner tone="error" message={error} />}
       {isWide ? (

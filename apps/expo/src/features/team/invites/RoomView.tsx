@@ -33,6 +33,7 @@ export function RoomView({
     <Modal statusBarTranslucent aria-label="Room view" onRequestClose={onClose}>
       <SafeAreaProvider>
         <Screen
+          inModal
           gradient
           width="full"
           title={`Join ${campaignName}`}

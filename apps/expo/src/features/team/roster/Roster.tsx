@@ -65,7 +65,7 @@ export function Roster({
           onChangeText={setSearch}
         />
       )}
-      <Card style={{ gap: 0, paddingVertical: 4 }}>
+      <Card rows>
         {matching.slice(0, shown).map((member, index, { length }) => (
           <ListRow
             key={member.id}

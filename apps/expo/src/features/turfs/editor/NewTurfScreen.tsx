@@ -7,7 +7,6 @@ import { counted } from "@field/rules/wording";
 
 import { Card, EmptyState, ListRow, QueryView, Screen } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import { space } from "~/styles";
 import { TurfEditor } from "./TurfEditor";
 
 const HEADER = { title: "New turf", emphasis: "turf", back: "/turfs" } as const;
@@ -68,7 +67,7 @@ function ListChoice(): ReactElement {
               }}
             />
           ) : (
-            <Card style={{ gap: 0, paddingVertical: space.xs }}>
+            <Card rows>
               {lists.map(({ id, name, count }, position) => (
                 <ListRow
                   key={id}

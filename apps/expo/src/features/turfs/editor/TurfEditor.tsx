@@ -64,7 +64,9 @@ export function TurfEditor({
           <Text variant="strong" role="status" testID="turf-count">
             {corners && !shape
               ? "Tap the map at each corner"
-              : `${counted(count.doors, "door")} · ${counted(count.voters, "voter")}`}
+              : !corners && count.doors === 0
+                ? "Nothing is left to split. Draw a shape instead."
+                : `${counted(count.doors, "door")} · ${counted(count.voters, "voter")}`}
           </Text>
           {corners && count.votersInTurfs > 0 ? (
             <Text variant="small" tone="caution">

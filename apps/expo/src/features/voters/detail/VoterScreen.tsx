@@ -58,6 +58,7 @@ export function VoterScreen(): ReactElement {
   const [correcting, setCorrecting] = useState(false);
   return (
     <Screen
+      compactOnPhone
       title={detail.data ? fullName(detail.data.voter) : "Voter"}
       back="/lists"
       width="wide"
