@@ -38,13 +38,13 @@ export function DonorsScreen(): ReactElement {
       width="wide"
       title="Your donors"
       emphasis="donors"
-      mainAction={
-        Boolean(figures.data?.donors) && {
-          icon: "phone",
-          label: "Start call time",
-          onPress: startCallTime,
-        }
-      }
+      // Always there: appearing late, it would push the other actions from under the pointer.
+      mainAction={{
+        icon: "phone",
+        label: "Start call time",
+        disabled: !figures.data?.donors,
+        onPress: startCallTime,
+      }}
       actions={
         <>
           <Button
