@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit";
+
 import type { Donor } from "@field/validators/donors";
 
 import type { Transact } from "../services";
@@ -12,17 +14,16 @@ export async function prospectsFromSearch(
   size: number,
 ): Promise<string[]> {
   const [fresh, called]: [string[], string[]] = [[], []];
-  for (
-    let start = 0;
-    start < donors.length && fresh.length < size;
-    start += SLICE
-  ) {
+  // Many donors give only an email, and need no look-up.
+  const ids = donors.filter(({ phone }) => phone).map(({ id }) => id);
+  for (const slice of chunk(ids, SLICE)) {
+    if (fresh.length >= size) break;
     const rows = await transact(
       ({ sql, campaignId }) =>
         sql<{ id: string; wasCalled: boolean }>(
           `select d.id, ${WAS_CALLED} as "wasCalled" from donor d
            where d.campaign_id = $1 and d.id = any($2) and ${IS_CALLABLE} order by array_position($2, d.id)`,
-          [campaignId, donors.slice(start, start + SLICE).map(({ id }) => id)],
+          [campaignId, slice],
         ),
       { keyed: true },
     );

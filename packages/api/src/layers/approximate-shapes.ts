@@ -72,7 +72,7 @@ function samplePins(
   const seen = new Int32Array(strides.length);
   for (const ordinal of ordinalsOf(pinned)) {
     const code = column.codes[ordinal]!;
-    if (seen[code]!++ % strides[code]! === 0)
+    if (!(seen[code]!++ % strides[code]!))
       samples
         .get(column.get(ordinal)!)!
         .push([voters.lng[ordinal]!, voters.lat[ordinal]!]);

@@ -1,3 +1,5 @@
+import { uniq } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/natural-order";
 import type { Role } from "@field/validators/enums";
@@ -61,6 +63,10 @@ export async function readRoster(
     rows.map(({ id }) => id),
   );
   const open = await openWork(scope);
+  const places = new Map(open.map(({ id }, place) => [id, place]));
+  const phoneBanks = open.flatMap(({ kind }, place) =>
+    kind === "phone" ? place : [],
+  );
   return rows
     .map(({ photoId, assignmentIds, joinsEveryPhoneBank, ...row }) => ({
       ...row,
@@ -70,13 +76,12 @@ export async function readRoster(
       photoUrl: photoPath(scope.campaignId, photoId),
       joinedAt: row.joinedAt.toISOString(),
       lastActiveAt: row.lastActiveAt.toISOString(),
-      work: open
-        .filter(
-          ({ id, kind }) =>
-            (joinsEveryPhoneBank && kind === "phone") ||
-            assignmentIds.includes(id),
-        )
-        .map(({ name }) => name),
+      work: uniq([
+        ...(joinsEveryPhoneBank ? phoneBanks : []),
+        ...assignmentIds.flatMap((id) => places.get(id) ?? []),
+      ])
+        .sort((a, b) => a - b)
+        .map((place) => open[place]!.name),
     }))
     .sort((a, b) => naturalOrder.compare(a.displayName, b.displayName));
 }

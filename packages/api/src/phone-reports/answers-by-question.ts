@@ -6,14 +6,13 @@ import type { Tally } from "./tally-hours";
 
 export async function answersByQuestion(
   scope: CampaignScope,
-  tallies: Tally[],
+  tally: Tally,
 ): Promise<QuestionAnswers[]> {
-  const rows = tallies.flatMap(({ answers }) => answers);
-  const questions = await askedQuestions(scope, tallies);
+  const questions = await askedQuestions(scope, tally);
   return questions
     .map(({ key, text, current, options, versionIds }) => {
       const counts = new Map<string | null, number>();
-      for (const row of rows)
+      for (const row of tally.answers)
         if (row.key === key && versionIds.has(row.versionId))
           counts.set(row.choice, (counts.get(row.choice) ?? 0) + row.count);
       const choices = options.map((label) => ({

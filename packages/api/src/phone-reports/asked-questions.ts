@@ -14,11 +14,9 @@ export interface AskedQuestion extends Question {
 /** The questions of the script versions that were answered, the newest's first. A reworded question is a different one. */
 export async function askedQuestions(
   scope: CampaignScope,
-  tallies: Tally[],
+  tally: Tally,
 ): Promise<AskedQuestion[]> {
-  const versionIds = new Set(
-    tallies.flatMap(({ answers }) => answers.map((row) => row.versionId)),
-  );
+  const versionIds = new Set(tally.answers.map((row) => row.versionId));
   const versions = await loadScriptVersions(scope, [...versionIds]);
   const asked: AskedQuestion[] = [];
   for (const version of versions)

@@ -12,27 +12,30 @@ export const NO_CALLS: CallCounts = {
 export function addCounts(
   sum: CallCounts = NO_CALLS,
   more: CallCounts,
+  sign: 1 | -1 = 1,
 ): CallCounts {
   return {
-    dials: sum.dials + more.dials,
-    contacts: sum.contacts + more.contacts,
-    conversations: sum.conversations + more.conversations,
-    quality: sum.quality + more.quality,
+    dials: sum.dials + sign * more.dials,
+    contacts: sum.contacts + sign * more.contacts,
+    conversations: sum.conversations + sign * more.conversations,
+    quality: sum.quality + sign * more.quality,
   };
 }
 
 export function countsBy(
-  tallies: Tally[],
+  tally: Tally,
   dimension: Dimension,
 ): Map<string | null, CallCounts> {
-  const sums = new Map<string | null, CallCounts>();
-  for (const { rows } of tallies)
-    for (const row of rows)
-      if (row.by === dimension)
-        sums.set(row.key, addCounts(sums.get(row.key), row));
-  return sums;
+  return new Map(
+    tally.rows.flatMap(({ by, key, ...counts }) =>
+      by === dimension ? [[key, counts]] : [],
+    ),
+  );
 }
 
-export function totalCounts(tallies: Tally[]): CallCounts {
-  return [...countsBy(tallies, "outcome").values()].reduce(addCounts, NO_CALLS);
+export function totalCounts(tally: Tally): CallCounts {
+  return [...countsBy(tally, "outcome").values()].reduce(
+    (sum, more) => addCounts(sum, more),
+    NO_CALLS,
+  );
 }

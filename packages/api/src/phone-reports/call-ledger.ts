@@ -1,5 +1,6 @@
 import type { CampaignIndex } from "../memory";
 import type { Transact } from "../services";
+import { RunningTally } from "./running-tally";
 import { changedHours, everySpan } from "./spans";
 import { tallyHours } from "./tally-hours";
 import type { Span, Tally } from "./tally-hours";
@@ -24,7 +25,9 @@ export class CallLedger implements CampaignIndex {
   #sweptAt = 0;
   #sweep: AsyncGenerator<Span, void> | null = null;
   #importsEnded = 0;
-  tallies: Tally[] = [];
+  readonly #sum = new RunningTally();
+  /** Every hour, as of the last catch-up. */
+  tally: Tally = this.#sum.snapshot();
 
   constructor(
     private readonly transact: Transact,
@@ -33,7 +36,7 @@ export class CallLedger implements CampaignIndex {
   ) {}
 
   get bytes(): number {
-    return this.tallies.reduce(
+    return [...this.#hours.values()].reduce(
       (bytes, { rows, answers }) =>
         bytes + (rows.length + answers.length) * BYTES_PER_ROW,
       0,
@@ -46,7 +49,7 @@ export class CallLedger implements CampaignIndex {
       sql<{ count: number }>(IMPORTS_ENDED, [campaignId]),
     );
     if (this.#lookedAt === null || imports!.count !== this.#importsEnded) {
-      this.#hours.clear();
+      for (const hour of this.#hours.keys()) this.#forget(hour);
       for await (const span of this.#spans()) await this.#count(span);
       this.#sweptAt = now;
     } else {
@@ -59,7 +62,7 @@ export class CallLedger implements CampaignIndex {
     }
     this.#lookedAt = now;
     this.#importsEnded = imports!.count;
-    this.tallies = [...this.#hours.values()];
+    this.tally = this.#sum.snapshot();
   }
 
   /** Voters change precinct without any new capture, so old hours are counted again too, one span a look. */
@@ -79,7 +82,17 @@ export class CallLedger implements CampaignIndex {
       tallyHours(scope, this.assignmentId, span),
     );
     // An hour whose only call was undone gives no tally to replace the old one.
-    this.#hours.delete(span.start.getTime());
-    for (const [hour, tally] of tallies) this.#hours.set(hour, tally);
+    this.#forget(span.start.getTime());
+    for (const [hour, tally] of tallies) {
+      this.#forget(hour);
+      this.#hours.set(hour, tally);
+      this.#sum.add(tally, 1);
+    }
+  }
+
+  #forget(hour: number): void {
+    const tally = this.#hours.get(hour);
+    if (tally) this.#sum.add(tally, -1);
+    this.#hours.delete(hour);
   }
 }

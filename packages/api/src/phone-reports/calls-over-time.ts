@@ -13,12 +13,12 @@ const STEPS = {
 
 /** The last 24 hours or 30 days up to the latest call, on the viewer's clock, with quiet periods as zeros. */
 export function callsOverTime(
-  tallies: Tally[],
+  tally: Tally,
   timeZone: string,
   chosenStep?: ReportStep,
 ): { step: ReportStep; periods: CallPeriod[] } {
   // Local times are handled as if they were UTC, in which every day has 24 hours.
-  const quarters = [...countsBy(tallies, "time")].map(([seconds, counts]) => ({
+  const quarters = [...countsBy(tally, "time")].map(([seconds, counts]) => ({
     local: Date.parse(
       `${wallClock(new Date(Number(seconds) * 1000), timeZone)}Z`,
     ),

@@ -44,9 +44,9 @@ export async function plainDownload(
   reader: Reader,
   assignmentId: string,
 ): Promise<RawReply> {
-  const { name, tallies } = await openReport(reader, assignmentId);
+  const { name, tally } = await openReport(reader, assignmentId);
   const questions = await reader.transact((scope) =>
-    askedQuestions(scope, tallies),
+    askedQuestions(scope, tally),
   );
   await recordExport(reader, `the calls of “${name}”`);
   return callsDownload(
@@ -70,9 +70,9 @@ export async function vanDownload(
       ),
   );
   const { assignmentId, resultNames } = found(file, "file");
-  const { name, tallies } = await openReport(reader, assignmentId);
+  const { name, tally } = await openReport(reader, assignmentId);
   const questions = await reader.transact((scope) =>
-    askedQuestions(scope, tallies),
+    askedQuestions(scope, tally),
   );
   await recordExport(reader, `calls of “${name}” for VAN`);
   const calls = { assignmentId, where: IN_FILE, params: [fileId] };

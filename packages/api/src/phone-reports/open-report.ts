@@ -33,8 +33,8 @@ export interface Reader {
 export async function openReport(
   { services, member, transact }: Reader,
   id: string,
-): Promise<{ name: string; tallies: Tally[] }> {
+): Promise<{ name: string; tally: Tally }> {
   const { name } = await transact((scope) => loadAssignment(scope, id));
-  const { tallies } = await ledgers.open(services, member.campaignId, id);
-  return { name, tallies };
+  const { tally } = await ledgers.open(services, member.campaignId, id);
+  return { name, tally };
 }

@@ -36,19 +36,19 @@ const byName = (a: NamedCounts, b: NamedCounts) =>
 
 export async function reportDetail(
   scope: CampaignScope,
-  tallies: Tally[],
+  tally: Tally,
   view: { timeZone: string; step?: ReportStep },
 ): Promise<ReportDetail> {
-  const callers = countsBy(tallies, "caller");
-  const outcomes = countsBy(tallies, "outcome");
-  const support = countsBy(tallies, "support");
+  const callers = countsBy(tally, "caller");
+  const outcomes = countsBy(tally, "outcome");
+  const support = countsBy(tally, "support");
   const members = await scope.sql<{ id: string; name: string }>(
     "select id, display_name as name from member where campaign_id = $1 and id = any($2)",
     [scope.campaignId, [...callers.keys()]],
   );
   return {
-    totals: totalCounts(tallies),
-    ...callsOverTime(tallies, view.timeZone, view.step),
+    totals: totalCounts(tally),
+    ...callsOverTime(tally, view.timeZone, view.step),
     outcomes: PHONE_OUTCOMES.map((outcome) => ({
       outcome,
       count: outcomes.get(outcome)?.dials ?? 0,
@@ -59,11 +59,11 @@ export async function reportDetail(
       level,
       count: support.get(String(level))?.dials ?? 0,
     })),
-    questions: await answersByQuestion(scope, tallies),
+    questions: await answersByQuestion(scope, tally),
     callers: members
       .map(({ id, name }) => ({ name, ...callers.get(id)! }))
       .sort(byName),
-    precincts: [...countsBy(tallies, "precinct")]
+    precincts: [...countsBy(tally, "precinct")]
       .map(([name, counts]) => ({ name: name ?? "No precinct", ...counts }))
       .sort(byName),
   };

@@ -20,8 +20,8 @@ export const phoneReportsRouter = router({
     .meta(rest("GET", "/phone-assignments/{id}/report"))
     .input(reportIdSchema)
     .query(async ({ ctx, input }) => {
-      const { tallies } = await openReport(ctx, input.id);
-      const { dials, conversations, quality } = totalCounts(tallies);
+      const { tally } = await openReport(ctx, input.id);
+      const { dials, conversations, quality } = totalCounts(tally);
       return { attempts: dials, conversations, qualityConversations: quality };
     }),
 
@@ -29,8 +29,8 @@ export const phoneReportsRouter = router({
     .meta(rest("GET", "/phone-assignments/{id}/report/detail"))
     .input(reportDetailSchema)
     .query(async ({ ctx, input }) => {
-      const { tallies } = await openReport(ctx, input.id);
-      return ctx.transact((scope) => reportDetail(scope, tallies, input));
+      const { tally } = await openReport(ctx, input.id);
+      return ctx.transact((scope) => reportDetail(scope, tally, input));
     }),
 
   export: admin

@@ -2,9 +2,10 @@ import type { ListCoverage } from "@field/validators/turfs";
 
 import { found } from "../errors";
 import {
-  bitsetOf,
   both,
   countBits,
+  emptyBitset,
+  setBit,
   withFilters,
   without,
 } from "../voter-index";
@@ -26,14 +27,12 @@ export async function listCoverage(
       index.lists.find(({ id }) => id === listId),
       "list",
     );
-    const held = [...turfs.values()]
-      .filter((turf) => turf.listId === listId)
-      .flatMap(({ ordinals }) => [...ordinals]);
+    const held = emptyBitset(index.capacity);
+    for (const turf of turfs.values())
+      if (turf.listId === listId)
+        for (const ordinal of turf.ordinals) setBit(held, ordinal, true);
     const { departed, zip } = index.voters;
-    const left = without(
-      without(matching, departed.bits),
-      bitsetOf(held, index.capacity),
-    );
+    const left = without(without(matching, departed.bits), held);
     const withoutDoor = countBits(both(left, zip.known()));
     return { name, inNoTurf: countBits(left) - withoutDoor, withoutDoor };
   });

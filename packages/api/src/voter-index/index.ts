@@ -2,6 +2,8 @@ export {
   bitsetOf,
   both,
   countBits,
+  emptyBitset,
+  setBit,
   hasBit,
   ordinalsOf,
   without,

@@ -59,8 +59,8 @@ export async function vanStatus(
     }),
   );
   const { changed, correctedWith, correctedWithout } = corrections[0]!;
-  const { tallies } = await openReport(reader, assignmentId);
-  const calls = countsBy(tallies, "hasVanId");
+  const { tally } = await openReport(reader, assignmentId);
+  const calls = countsBy(tally, "hasVanId");
   const filed = files.reduce((sum, file) => sum + file.count, 0) - changed;
   // A call may be undone between the two readings.
   const left = (key: string, taken: number): number =>
