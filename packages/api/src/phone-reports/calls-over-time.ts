@@ -1,8 +1,8 @@
+import { HOUR_MS } from "@field/rules/durations";
 import type { CallCounts, CallPeriod } from "@field/validators/phone-reports";
 import type { ReportStep } from "@field/validators/report-options";
 
 import { addCounts, countsBy, NO_CALLS } from "./call-counts";
-import { HOUR_MS } from "./tally-hours";
 import type { Tally } from "./tally-hours";
 import { wallClock } from "./wall-clock";
 

@@ -15,7 +15,7 @@ import { countsBy, totalCounts } from "./call-counts";
 import { callsOverTime } from "./calls-over-time";
 import type { Tally } from "./tally-hours";
 
-export interface NamedCounts extends CallCounts {
+interface NamedCounts extends CallCounts {
   name: string;
 }
 

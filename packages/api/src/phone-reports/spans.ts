@@ -1,7 +1,8 @@
 import type { CampaignScope } from "@field/db";
+import { HOUR_MS } from "@field/rules/durations";
 
 import type { Transact } from "../services";
-import { HOUR_MS, hourOf } from "./tally-hours";
+import { hourOf } from "./tally-hours";
 import type { Span } from "./tally-hours";
 
 const hourOfCall = (from: string, order: string) => `(

@@ -32,8 +32,6 @@ export interface Span {
   end: Date;
 }
 
-export const HOUR_MS = 3_600_000;
-
 export const hourOf = (column: string): string =>
   `date_bin('1 hour', ${column}, 'epoch')`;
 

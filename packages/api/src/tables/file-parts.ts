@@ -7,6 +7,8 @@ import { TRPCError } from "@trpc/server";
 import { openPromise } from "yauzl";
 import type { Entry, ZipFile } from "yauzl";
 
+import { sumOf } from "@field/rules/sum-of";
+
 import { parseInWorker } from "../parsing";
 import { lengthAtLeast, peek } from "./peek";
 import { checkLimit, unreadable } from "./table-limits";
@@ -81,7 +83,7 @@ async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
   const entries: Entry[] = [];
   for await (const entry of zip.eachEntry()) entries.push(entry);
   // yauzl holds each member to its declared size.
-  const size = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  const size = sumOf(entries, (entry) => entry.uncompressedSize);
   checkLimit("unzippedBytes", size);
   if (entries.some((entry) => entry.isEncrypted()))
     throw unreadable(

@@ -1,3 +1,5 @@
+import { sumOf } from "@field/rules/sum-of";
+
 /** Reads the start of a stream until `enough` says so, and gives a stream that still has all of it. */
 export async function peek<Item>(
   source: AsyncIterable<Item> | Iterable<Item>,
@@ -27,5 +29,5 @@ export async function peek<Item>(
 export function lengthAtLeast(
   length: number,
 ): (head: { length: number }[]) => boolean {
-  return (head) => head.reduce((sum, piece) => sum + piece.length, 0) >= length;
+  return (head) => sumOf(head, (piece) => piece.length) >= length;
 }

@@ -1,3 +1,5 @@
+import { sumOf } from "@field/rules/sum-of";
+
 import { withFileParts } from "./file-parts";
 import type { Bytes, FilePart } from "./file-parts";
 import { findHeader } from "./find-header";
@@ -36,7 +38,7 @@ export async function readTable<Result>(
       parts.length === 1 ? parts : await partsLikeTheLargest(parts);
     const progress = {
       read: 0,
-      total: chosen.reduce((sum, { size }) => sum + size, 0),
+      total: sumOf(chosen, ({ size }) => size),
     };
     const open = (part: FilePart) =>
       openPart(part, chosen.length > 1, (count) => (progress.read += count));

@@ -1,4 +1,4 @@
-export { callerFor, type Caller, type Reply } from "./caller";
+export { callerFor, type Caller } from "./caller";
 export { eventually } from "./eventually";
 export { filledQueue } from "./filled-queue";
 export {
@@ -8,7 +8,7 @@ export {
 } from "./identity-stand-in";
 export { inventVoter } from "./invent-voter";
 export { logACall } from "./log-a-call";
-export { startModelStandIn, type ModelStandIn } from "./model-stand-in";
+export { startModelStandIn } from "./model-stand-in";
 export { providersAt } from "./providers-at";
 export { hasSharedFiles, sharedFile } from "./shared-files";
 export { askForCode, joinByCode, signInByEmail } from "./signing-in";
@@ -42,13 +42,8 @@ export {
   type PhoneBank,
   type TestCaller,
 } from "./phone-bank";
-export { newCanvass, LOWER_48, type Canvass } from "./canvass";
-export {
-  newPetitionDrive,
-  SIGNERS,
-  TEST_SIGNATURE,
-  type PetitionDrive,
-} from "./petition-drive";
+export { newCanvass, LOWER_48 } from "./canvass";
+export { newPetitionDrive, SIGNERS, TEST_SIGNATURE } from "./petition-drive";
 export {
   anIdOfEachKind,
   callProcedure,

@@ -21,7 +21,7 @@ interface SurveyedTurf {
 }
 
 /** The progress of all a campaign's turfs. After the first look, only those with a voter in the change log are surveyed again. */
-export class TurfBoard implements CampaignIndex {
+class TurfBoard implements CampaignIndex {
   readonly turfs = new Map<string, SurveyedTurf>();
   #version: number | null = null;
 

@@ -20,7 +20,6 @@ export {
   geometryCache,
   layerGeometry,
   parseGeometry,
-  type LayerGeometry,
 } from "./layer-geometry";
 export { openIndex, voterIndexes, warmVotersChore } from "./open-index";
 export {

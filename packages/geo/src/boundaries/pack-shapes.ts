@@ -4,6 +4,7 @@ import { topology } from "topojson-server";
 import { filter, presimplify, simplify } from "topojson-simplify";
 import type { GeometryObject } from "topojson-specification";
 
+import { sumOf } from "@field/rules/sum-of";
 import type { AreaTopology } from "@field/validators/layers";
 
 /** With this many corners, and this grid, a city's or a state's precincts compress to under 500 kB. */
@@ -39,7 +40,7 @@ export function packShapes(shapes: (Geometry | null)[]): AreaTopology {
   );
   const simplified = simplify(weighted, Number.MIN_VALUE);
   const corners = (ring: number[]): number =>
-    ring.reduce((sum, arc) => sum + arcAt(simplified.arcs, arc).length - 1, 0);
+    sumOf(ring, (arc) => arcAt(simplified.arcs, arc).length - 1);
   const kept = filter(simplified, (ring) => corners(ring.flat()) >= 3);
   return quantize(kept as AreaTopology, GRID);
 }

@@ -1,3 +1,5 @@
+import { sumOf } from "@field/rules/sum-of";
+
 import type { Point } from "../point";
 import { METRES_PER_DEGREE } from "../point";
 import type { StreetEdge } from "./street-edge";
@@ -24,7 +26,7 @@ export function pointBeside(
       length: Math.sqrt(east * east + north * north),
     };
   });
-  const total = steps.reduce((sum, step) => sum + step.length, 0);
+  const total = sumOf(steps, (step) => step.length);
   const corner = Math.min(CORNER_METRES, total / 4);
   let remaining = corner + fraction * (total - 2 * corner);
   for (const { start, east, north, length } of steps) {

@@ -1,6 +1,7 @@
 import { and, desc, eq } from "drizzle-orm";
 
 import { vanExport } from "@field/db/schema/van-exports";
+import { sumOf } from "@field/rules/sum-of";
 
 import { countsBy } from "../call-counts";
 import { openReport } from "../open-report";
@@ -61,7 +62,7 @@ export async function vanStatus(
   const { changed, correctedWith, correctedWithout } = corrections[0]!;
   const { tally } = await openReport(reader, assignmentId);
   const calls = countsBy(tally, "hasVanId");
-  const filed = files.reduce((sum, file) => sum + file.count, 0) - changed;
+  const filed = sumOf(files, (file) => file.count) - changed;
   // A call may be undone between the two readings.
   const left = (key: string, taken: number): number =>
     Math.max(0, (calls.get(key)?.dials ?? 0) - taken);

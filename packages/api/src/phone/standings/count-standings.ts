@@ -1,4 +1,5 @@
 import { isCallingTime } from "@field/rules/calling-hours";
+import { sumOf } from "@field/rules/sum-of";
 import type { StandingCount, Standings } from "@field/validators/phone";
 import { STANDING_REASONS } from "@field/validators/phone-options";
 import type { StandingReason } from "@field/validators/phone-options";
@@ -91,7 +92,7 @@ function groupOf(
 }
 
 function sum(counts: { count: number }[]): number {
-  return counts.reduce((total, { count }) => total + count, 0);
+  return sumOf(counts, ({ count }) => count);
 }
 
 /** Where every voter of the assignment stands now. Each has one reason, so the groups always add up. */
