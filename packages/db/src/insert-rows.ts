@@ -32,8 +32,11 @@ export async function insertRows<Table extends PgTable>(
       name: `"${toSnakeCase(key)}"`,
     }));
   const names = columns.map(({ name }) => name).join(", ");
-  const conflict =
-    onConflict === "fail" ? "" : conflictClause(columns, onConflict);
+  // With neither clause Citus would use COPY, which row-level security forbids.
+  const ending =
+    onConflict === "fail"
+      ? "returning null"
+      : conflictClause(columns, onConflict);
 
   for (let start = 0; start < given.length; start += ROWS_PER_STATEMENT) {
     const batch = given.slice(start, start + ROWS_PER_STATEMENT);
@@ -48,7 +51,7 @@ export async function insertRows<Table extends PgTable>(
     await queries.sql(
       `insert into "${getTableName(table)}" (${names})
        select ${sources.map(({ expression }) => expression).join(", ")}
-       from (select generate_series(1, ${batch.length})${sources.map(({ list }) => list ?? "").join("")}) as given ${conflict}`,
+       from (select generate_series(1, ${batch.length})${sources.map(({ list }) => list ?? "").join("")}) as given ${ending}`,
       sources.map(({ parameter }) => parameter),
     );
   }
