@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { assigneesSeenSchema } from "./assignees";
 import type { SignatureGroup, SignatureVerdict } from "./petition-options";
 import {
   PETITION_LIMITS as LIMITS,
@@ -27,9 +28,10 @@ export const signatureIdSchema = z.object({ id: z.uuid() });
 export const newPetitionSchema = petitionFields.partial({ assigneeIds: true });
 export type NewPetition = z.infer<typeof newPetitionSchema>;
 
-export const changePetitionSchema = petitionIdSchema.extend(
-  petitionFields.partial().shape,
-);
+export const changePetitionSchema = petitionIdSchema.extend({
+  ...petitionFields.partial().shape,
+  assigneesSeen: assigneesSeenSchema,
+});
 export type PetitionChange = z.infer<typeof changePetitionSchema>;
 
 export const signatureCaptureSchema = z.object({

@@ -1,6 +1,7 @@
 // What an organizer sends and sees. The caller's side is in calls.ts.
 import { z } from "zod";
 
+import { assigneesSeenSchema } from "./assignees";
 import type {
   PhoneStatus,
   QueueSettings,
@@ -42,9 +43,10 @@ export const createPhoneAssignmentSchema = editable.extend({
 });
 export type NewPhoneAssignment = z.infer<typeof createPhoneAssignmentSchema>;
 
-export const updatePhoneAssignmentSchema = phoneAssignmentIdSchema.extend(
-  editable.partial().shape,
-);
+export const updatePhoneAssignmentSchema = phoneAssignmentIdSchema.extend({
+  ...editable.partial().shape,
+  assigneesSeen: assigneesSeenSchema,
+});
 export type PhoneAssignmentChanges = z.infer<
   typeof updatePhoneAssignmentSchema
 >;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { assigneesSeenSchema } from "./assignees";
 import type { DoorOutcome } from "./enums";
 import { drawnShapeSchema } from "./filters";
 import type { Answers, ScriptVersion } from "./script-content";
@@ -52,6 +53,7 @@ export type ListSplit = z.infer<typeof splitListSchema>;
 export const changeTurfSchema = turfIdSchema.extend({
   name: name.optional(),
   assigneeIds: assigneeIds.optional(),
+  assigneesSeen: assigneesSeenSchema,
   scriptId,
 });
 export type TurfChange = z.infer<typeof changeTurfSchema>;

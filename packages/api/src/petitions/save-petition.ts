@@ -26,7 +26,7 @@ export async function createPetition(
 
 export async function changePetition(
   scope: CampaignScope,
-  { id, assigneeIds, ...changes }: PetitionChange,
+  { id, assigneeIds, assigneesSeen, ...changes }: PetitionChange,
 ): Promise<void> {
   const { title } = await readPetition(scope, id);
   const fields = { ...changes, title: changes.title ?? title };
@@ -42,8 +42,14 @@ async function assignCollectors(
   scope: CampaignScope,
   { id, title }: { id: string; title: string },
   memberIds: string[],
+  seen?: string[],
 ): Promise<void> {
-  const added = await setAssignees(scope, { id, kind: "petition" }, memberIds);
+  const added = await setAssignees(
+    scope,
+    { id, kind: "petition" },
+    memberIds,
+    seen,
+  );
   await notify(scope, added, {
     text: `You have signatures to collect: ${title}`,
     path: `/collect/${id}`,

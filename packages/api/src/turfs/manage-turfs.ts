@@ -47,7 +47,7 @@ export async function dispatchDrafts(
 
 export async function changeTurf(
   scope: CampaignScope,
-  { id, assigneeIds, scriptId, ...change }: TurfChange,
+  { id, assigneeIds, assigneesSeen, scriptId, ...change }: TurfChange,
 ): Promise<void> {
   const { dispatchedAt, ...before } = await lockTurf(scope, id);
   const name = change.name ?? before.name;
@@ -56,7 +56,12 @@ export async function changeTurf(
   if (!assigneeIds) return;
 
   const earlier = await assigneesOf(scope, id);
-  const added = await setAssignees(scope, { id, kind: "canvass" }, assigneeIds);
+  const added = await setAssignees(
+    scope,
+    { id, kind: "canvass" },
+    assigneeIds,
+    assigneesSeen,
+  );
   if (!dispatchedAt) return;
   await announce(scope, { id, name }, added);
   await insertRows(

@@ -1,5 +1,6 @@
 import type { SQLWrapper } from "drizzle-orm";
-import { and, eq, inArray, isNull, notInArray } from "drizzle-orm";
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import { difference } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { member } from "@field/db/schema/campaigns";
@@ -101,19 +102,21 @@ export async function addAssignees(
   return added.map(({ id }) => id);
 }
 
-/** Makes exactly these members the assignees, and returns the new ones. */
+/** Makes these members the assignees, and returns the new ones. With `seen`, only what differs from that list is changed. */
 export async function setAssignees(
   scope: CampaignScope,
   work: Work,
   memberIds: string[],
+  seen?: string[],
 ): Promise<string[]> {
+  const before = seen ?? (await assigneesOf(scope, work.id));
   await scope.db
     .delete(assignee)
     .where(
       and(
         ofAssignment(scope, work.id),
-        notInArray(assignee.memberId, memberIds),
+        inArray(assignee.memberId, difference(before, memberIds)),
       ),
     );
-  return addAssignees(scope, work, memberIds);
+  return addAssignees(scope, work, difference(memberIds, before));
 }

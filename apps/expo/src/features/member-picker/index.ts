@@ -1,1 +1,2 @@
 export { MemberPicker } from "./MemberPicker";
+export { useAssigneeEdit } from "./use-assignee-edit";

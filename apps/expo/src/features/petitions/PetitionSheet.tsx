@@ -11,7 +11,7 @@ import {
 import type { NewPetition, PetitionReview } from "@field/validators/petitions";
 
 import { Banner, Button, Field, Section, Sheet, toast } from "~/components/ui";
-import { MemberPicker } from "~/features/member-picker";
+import { MemberPicker, useAssigneeEdit } from "~/features/member-picker";
 import { api, errorMessage, queryClient, trpc } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
 import { JurisdictionField } from "./JurisdictionField";
@@ -30,8 +30,8 @@ export function PetitionSheet({
     title: petition?.title ?? "",
     threshold: String(petition?.threshold ?? ""),
     jurisdiction: petition?.jurisdiction ?? "",
-    assigneeIds: petition?.assigneeIds ?? [],
   };
+  const collectors = useAssigneeEdit(petition?.assigneeIds ?? []);
   const [edits, setEdits] = useState<Partial<typeof saved>>({});
   const [wasTried, setTried] = useState(false);
   const edit = (change: typeof edits) => setEdits({ ...edits, ...change });
@@ -47,11 +47,9 @@ export function PetitionSheet({
   const save = useMutation({
     mutationFn: async (fields: NewPetition) => {
       if (!petition) return (await api.petitions.create.mutate(fields)).id;
-      // Sent only when changed, or it would drop anyone who joined by invite meanwhile.
       await api.petitions.update.mutate({
         ...fields,
         id: petition.id,
-        assigneeIds: edits.assigneeIds,
       });
       return petition.id;
     },
@@ -68,14 +66,17 @@ export function PetitionSheet({
   });
   const submit = () => {
     setTried(true);
-    if (!titleError && !thresholdError) save.mutate({ ...draft, threshold });
+    if (!titleError && !thresholdError)
+      save.mutate({ ...draft, ...collectors.change, threshold });
   };
 
   return (
     <Sheet
       title={petition ? "Edit petition" : "New petition"}
       onClose={async () =>
-        (await mayDiscard(Object.keys(edits).length > 0)) && onClose()
+        (await mayDiscard(
+          Object.keys({ ...edits, ...collectors.change }).length > 0,
+        )) && onClose()
       }
       footer={
         <>
@@ -109,11 +110,7 @@ export function PetitionSheet({
         onChange={(jurisdiction) => edit({ jurisdiction })}
       />
       <Section label="Collectors">
-        <MemberPicker
-          label="Collectors"
-          value={draft.assigneeIds}
-          onChange={(assigneeIds) => edit({ assigneeIds })}
-        />
+        <MemberPicker label="Collectors" {...collectors.picker} />
       </Section>
     </Sheet>
   );

@@ -31,7 +31,7 @@ function rework(
 
 export async function updateAssignment(
   transact: Transact,
-  { id, assigneeIds, order, ...changes }: PhoneAssignmentChanges,
+  { id, assigneeIds, assigneesSeen, order, ...changes }: PhoneAssignmentChanges,
 ): Promise<void> {
   const affected = await transact(async (scope) => {
     const before = await loadChangeable(scope, id);
@@ -42,7 +42,8 @@ export async function updateAssignment(
       .set({ ...changes, queueOrder: order ?? before.queueOrder })
       .where(isAssignment(scope, id))
       .returning();
-    if (assigneeIds) await staffAssignment(scope, after!, assigneeIds);
+    if (assigneeIds)
+      await staffAssignment(scope, after!, assigneeIds, assigneesSeen);
     const reshaped = QUEUE_SHAPING.some((key) => before[key] !== after![key]);
     return reshaped ? queuedOrdinals(scope, id) : [];
   });

@@ -5,13 +5,19 @@ import { setAssignees } from "../../work";
 import { stopCalling } from "../calling/give-back";
 import { mayCall } from "../calling/take-seat";
 
-/** Makes exactly these members the assignees: newcomers are told, and anyone who lost access gives up their holds. */
+/** Sets the assignees: newcomers are told, and anyone who lost access gives up their holds. */
 export async function staffAssignment(
   scope: CampaignScope,
   { id, name }: { id: string; name: string },
   memberIds: string[],
+  seen?: string[],
 ): Promise<void> {
-  const added = await setAssignees(scope, { id, kind: "phone" }, memberIds);
+  const added = await setAssignees(
+    scope,
+    { id, kind: "phone" },
+    memberIds,
+    seen,
+  );
   await notify(scope, added, {
     text: `You have calls to make: ${name}`,
     path: `/call/${id}`,

@@ -1,9 +1,9 @@
 // Changes who is assigned to a phone bank.
 import type { ReactElement } from "react";
-import { useState } from "react";
 
 import type { PhoneAssignmentDetail } from "@field/validators/phone";
 
+import { useAssigneeEdit } from "~/features/member-picker";
 import { CallerPicker } from "./CallerPicker";
 import { EditSheet } from "./EditSheet";
 
@@ -14,18 +14,15 @@ export function CallersSheet({
   bank: PhoneAssignmentDetail;
   onClose: () => void;
 }): ReactElement {
-  const [assigneeIds, setAssigneeIds] = useState<string[]>();
+  const { picker, change } = useAssigneeEdit(bank.assigneeIds);
   return (
     <EditSheet
       title="Assign callers"
-      changes={assigneeIds ? { id: bank.id, assigneeIds } : null}
-      isChanged={assigneeIds !== undefined}
+      changes={change ? { id: bank.id, ...change } : null}
+      isChanged={change !== undefined}
       onClose={onClose}
     >
-      <CallerPicker
-        value={assigneeIds ?? bank.assigneeIds}
-        onChange={setAssigneeIds}
-      />
+      <CallerPicker {...picker} />
     </EditSheet>
   );
 }

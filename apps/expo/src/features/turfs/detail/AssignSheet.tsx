@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
 import type { TurfSummary } from "@field/validators/turfs";
 
 import { Banner, Button, Sheet } from "~/components/ui";
-import { MemberPicker } from "~/features/member-picker";
+import { MemberPicker, useAssigneeEdit } from "~/features/member-picker";
 import { errorMessage, trpc } from "~/lib/api";
 import { refreshTurfs } from "../refresh-turfs";
 
@@ -16,7 +15,7 @@ export function AssignSheet({
   turf: TurfSummary;
   onClose: () => void;
 }): ReactElement {
-  const [assigneeIds, setAssigneeIds] = useState(
+  const { picker, change } = useAssigneeEdit(
     turf.assignees.map(({ id }) => id),
   );
   const update = useMutation(
@@ -41,16 +40,12 @@ export function AssignSheet({
           <Button
             label="Save"
             busy={update.isPending}
-            onPress={() => update.mutate({ id: turf.id, assigneeIds })}
+            onPress={() => update.mutate({ id: turf.id, ...change })}
           />
         </>
       }
     >
-      <MemberPicker
-        label="Volunteers"
-        value={assigneeIds}
-        onChange={setAssigneeIds}
-      />
+      <MemberPicker label="Volunteers" {...picker} />
     </Sheet>
   );
 }
