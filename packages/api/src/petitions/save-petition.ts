@@ -35,7 +35,12 @@ export async function changePetition(
     .set(fields)
     .where(and(eq(petition.campaignId, scope.campaignId), eq(petition.id, id)));
   if (assigneeIds)
-    await assignCollectors(scope, { id, title: fields.title }, assigneeIds);
+    await assignCollectors(
+      scope,
+      { id, title: fields.title },
+      assigneeIds,
+      assigneesSeen,
+    );
 }
 
 async function assignCollectors(

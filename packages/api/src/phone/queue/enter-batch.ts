@@ -6,7 +6,7 @@ import { refreshEntries } from "./refresh-entries";
 const TAKE_BATCH = `
   delete from queue_tail where campaign_id = $1 and assignment_id = $2 and position = (
     select position from queue_tail where campaign_id = $1 and assignment_id = $2 order by position limit 1 for update)
-  returning to_json(voter_ordinals) as ordinals`;
+  returning voter_ordinals as ordinals`;
 
 // A change of settings reworks the entries that it can see, so it must not overlap with a batch.
 const LOCK_SETTINGS =
