@@ -1,5 +1,7 @@
 import { subHours } from "date-fns";
 
+import { HOUR_MS } from "@field/rules/durations";
+
 import type { Chore } from "../jobs";
 import { hasPlaid } from "../providers/plaid";
 import { transactIn } from "../services";
@@ -11,7 +13,7 @@ const DUE = "(last_sync_at is null or last_sync_at < $1)";
 /** Webhooks get lost, and never reach a server with no public address. A sync that fails stays due, and is tried each hour. */
 export const dailySyncChore: Chore = {
   name: "donor sync",
-  everyMs: 3_600_000,
+  everyMs: HOUR_MS,
   async run(services) {
     const due = (query: string) =>
       services.database.sql<{ campaign_id: string; id: string }>(query, [

@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 
 import { isOutage } from "@field/db";
 import { MINUTE_MS } from "@field/rules/durations";
-import { counted } from "@field/rules/wording";
+import { counted, formatCount } from "@field/rules/wording";
 
 import type { RequestContext } from "../context";
 import { refuse } from "../errors";
@@ -39,7 +39,7 @@ export async function limitRequests(
     setHeader("retry-after", `${seconds}`);
     throw refuse(
       "TOO_MANY_REQUESTS",
-      `This account is past its limit of ${allowed.toLocaleString("en-US")} requests a minute. Try again in ${counted(seconds, "second", "seconds")}.`,
+      `This account is past its limit of ${formatCount(allowed)} requests a minute. Try again in ${counted(seconds, "second", "seconds")}.`,
     );
   }
   if (++tally.unreported < STEP) return;

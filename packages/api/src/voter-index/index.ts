@@ -3,9 +3,9 @@ export {
   both,
   countBits,
   emptyBitset,
-  setBit,
   hasBit,
   ordinalsOf,
+  setBit,
   without,
   type Bitset,
 } from "./columns/bitset";
