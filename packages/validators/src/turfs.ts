@@ -83,6 +83,8 @@ export interface ListCoverage {
   name: string;
   /** Voters with a door that none of this list's turfs holds. */
   inNoTurf: number;
+  /** The doors of those voters. */
+  doorsInNoTurf: number;
   /** Voters placed by ZIP area only. */
   withoutDoor: number;
 }

@@ -31,6 +31,7 @@ test("a drawn turf holds the list's voters inside the shape, and the rest are co
   ]);
   expect(await turfs.coverage.query({ listId })).toMatchObject({
     inNoTurf: 1,
+    doorsInNoTurf: 1,
     withoutDoor: 1,
   });
   const { dots } = await turfs.buildings.query({ listId });

@@ -31,9 +31,14 @@ export async function listCoverage(
     for (const turf of turfs.values())
       if (turf.listId === listId)
         for (const ordinal of turf.ordinals) setBit(held, ordinal, true);
-    const { departed, zip } = index.voters;
+    const { departed, door, zip } = index.voters;
     const left = without(without(matching, departed.bits), held);
     const withoutDoor = countBits(both(left, zip.known()));
-    return { name, inNoTurf: countBits(left) - withoutDoor, withoutDoor };
+    return {
+      name,
+      inNoTurf: countBits(left) - withoutDoor,
+      doorsInNoTurf: door.countDistinct(left),
+      withoutDoor,
+    };
   });
 }

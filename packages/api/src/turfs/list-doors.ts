@@ -1,3 +1,6 @@
+import { chunk } from "es-toolkit";
+import pMap from "p-map";
+
 import type { CampaignScope } from "@field/db";
 import { groupHouseholds } from "@field/rules/households";
 import { counted } from "@field/rules/wording";
@@ -10,7 +13,8 @@ import type { Transact } from "../services";
 import type { TurfResident } from "./read-residents";
 import { readResidents } from "./read-residents";
 
-const VOTERS_AT_ONCE = 20_000;
+const VOTERS_PER_READ = 4_000;
+const READS_AT_ONCE = 3;
 
 /** The list's voters who can be knocked, read in slices so that other requests get their turn. */
 export async function listResidents(
@@ -26,11 +30,11 @@ export async function listResidents(
       "BAD_REQUEST",
       `Turfs are cut from lists of up to ${counted(TURF_LIMITS.listVoters, "voter")}. Save a smaller list first.`,
     );
-  const slices: TurfResident[][] = [];
-  while (ordinals.length) {
-    const slice = ordinals.splice(0, VOTERS_AT_ONCE);
-    slices.push(await transact((scope) => readResidents(scope, slice)));
-  }
+  const slices = await pMap(
+    chunk(ordinals, VOTERS_PER_READ),
+    (slice) => transact((scope) => readResidents(scope, slice)),
+    { concurrency: READS_AT_ONCE },
+  );
   return slices.flat().filter(({ needsNoKnock }) => !needsNoKnock);
 }
 

@@ -13,39 +13,16 @@ const HEADER = { title: "New turf", emphasis: "turf", back: "/turfs" } as const;
 
 export function NewTurfScreen(): ReactElement {
   const { listId } = useLocalSearchParams<{ listId?: string }>();
-  return listId ? (
-    <ListBuildings key={listId} listId={listId} />
-  ) : (
-    <ListChoice />
-  );
+  return listId ? <ChosenList key={listId} listId={listId} /> : <ListChoice />;
 }
 
-function ListBuildings({ listId }: { listId: string }): ReactElement {
-  const buildings = useQuery(trpc.turfs.buildings.queryOptions({ listId }));
+function ChosenList({ listId }: { listId: string }): ReactElement {
   const coverage = useQuery(trpc.turfs.coverage.queryOptions({ listId }));
-  if (buildings.data?.dots.length && coverage.data)
-    return (
-      <TurfEditor
-        listId={listId}
-        dots={buildings.data.dots}
-        coverage={coverage.data}
-      />
-    );
+  if (coverage.data)
+    return <TurfEditor listId={listId} coverage={coverage.data} />;
   return (
     <Screen {...HEADER}>
-      <QueryView<unknown> query={buildings.data ? coverage : buildings}>
-        {() => (
-          <EmptyState
-            icon="map-pin"
-            title="This list has no doors"
-            message="Voters placed by ZIP area only cannot be knocked. Load your county's streets under Import, or choose another list."
-            action={{
-              label: "Choose another list",
-              onPress: () => router.replace("/turfs/new"),
-            }}
-          />
-        )}
-      </QueryView>
+      <QueryView query={coverage}>{() => null}</QueryView>
     </Screen>
   );
 }

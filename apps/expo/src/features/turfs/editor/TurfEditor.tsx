@@ -1,27 +1,32 @@
 // Cuts a list into turfs: split it by count, or draw one shape.
 import type { ReactElement } from "react";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 
 import { counted } from "@field/rules/wording";
-import type { BuildingDot, ListCoverage } from "@field/validators/turfs";
+import type { ListCoverage } from "@field/validators/turfs";
 
 import {
   Button,
   Column,
+  EmptyState,
   goBack,
   IconButton,
   PillSwitch,
+  QueryView,
   Row,
   Screen,
   Text,
   useIsWide,
 } from "~/components/ui";
+import { trpc } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
 import { useShapeDrawing } from "~/platform/map";
 import { space } from "~/styles";
 import { CoverageNote } from "../CoverageNote";
-import { countInside, countUncut } from "./count-dots";
+import { countInside } from "./count-dots";
 import { CutSheet } from "./CutSheet";
 import { EditorMap } from "./EditorMap";
 
@@ -32,21 +37,27 @@ const METHODS = [
 
 interface TurfEditorProps {
   listId: string;
-  dots: BuildingDot[];
   coverage: ListCoverage;
 }
 
 export function TurfEditor({
   listId,
-  dots,
   coverage,
 }: TurfEditorProps): ReactElement {
   const isWide = useIsWide();
   const drawing = useShapeDrawing();
   const [isNaming, setNaming] = useState(false);
   const { corners, shape } = drawing;
-  const uncut = useMemo(() => countUncut(dots), [dots]);
-  const count = corners ? countInside(dots, shape) : uncut;
+  // A long list's buildings take a while, and splitting need not wait for them.
+  const buildings = useQuery(trpc.turfs.buildings.queryOptions({ listId }));
+  const dots = buildings.data?.dots ?? [];
+  const count = corners
+    ? countInside(dots, shape)
+    : {
+        doors: coverage.doorsInNoTurf,
+        voters: coverage.inNoTurf,
+        votersInTurfs: 0,
+      };
   const leave = async () => (await mayDiscard(!!shape)) && goBack("/turfs");
 
   const controls = (
@@ -88,7 +99,7 @@ export function TurfEditor({
       </Row>
       <Button
         label="Continue"
-        disabled={count.doors === 0}
+        disabled={count.doors === 0 || buildings.isLoadingError}
         onPress={() => setNaming(true)}
       />
     </Column>
@@ -102,7 +113,25 @@ export function TurfEditor({
       back={leave}
     >
       <View style={[styles.body, isWide && styles.beside]}>
-        <EditorMap dots={dots} drawing={drawing} />
+        {dots.length ? (
+          <EditorMap dots={dots} drawing={drawing} />
+        ) : (
+          <View style={styles.noMap}>
+            <QueryView query={buildings}>
+              {() => (
+                <EmptyState
+                  icon="map-pin"
+                  title="This list has no doors"
+                  message="Voters placed by ZIP area only cannot be knocked. Load your county's streets under Import, or choose another list."
+                  action={{
+                    label: "Choose another list",
+                    onPress: () => router.replace("/turfs/new"),
+                  }}
+                />
+              )}
+            </QueryView>
+          </View>
+        )}
         <View style={isWide && styles.side}>{controls}</View>
       </View>
       {isNaming && (
@@ -121,6 +150,7 @@ export function TurfEditor({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   beside: { flexDirection: "row" },
+  noMap: { flex: 1, justifyContent: "center", padding: space.md },
   side: { width: 380 },
   controls: { gap: 12, padding: space.md },
 });

@@ -9,22 +9,15 @@ export interface DotCount {
   votersInTurfs: number;
 }
 
-function total(dots: BuildingDot[]): DotCount {
-  const sum = (column: 2 | 3 | 4) => sumOf(dots, (dot) => dot[column]);
-  return { doors: sum(2), voters: sum(3), votersInTurfs: sum(4) };
-}
-
 /** By the server's own rule, so that the count while drawing is the count that is saved. */
 export function countInside(
   dots: BuildingDot[],
   shape: Shape | undefined,
 ): DotCount {
   const isInside = shape && shapeTest(shape);
-  return total(isInside ? dots.filter(([lng, lat]) => isInside(lng, lat)) : []);
-}
-
-export function countUncut(dots: BuildingDot[]): DotCount {
-  return total(
-    dots.filter(([, , , voters, votersInTurfs]) => votersInTurfs < voters),
-  );
+  const inside = isInside
+    ? dots.filter(([lng, lat]) => isInside(lng, lat))
+    : [];
+  const sum = (column: 2 | 3 | 4) => sumOf(inside, (dot) => dot[column]);
+  return { doors: sum(2), voters: sum(3), votersInTurfs: sum(4) };
 }
