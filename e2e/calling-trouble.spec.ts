@@ -80,7 +80,8 @@ test("once a hold has lapsed, Call needs the server's word and saving does not",
   const page = await open(bank.volunteer, bank.route);
   const dialled = await watchDialer(page);
   await expect(voterOnScreen(page)).toHaveText("Ana Example");
-  await page.route(/phone\.(claim|dial)/, (route) => route.abort());
+  await page.route(/phone\.claim/, (route) => route.abort());
+  await page.route("**/phone.dial", (route) => route.abort());
   const later = new Date(Date.now() + 20 * MINUTE_MS);
   server.setClock(later);
   await page.clock.setFixedTime(later);
@@ -97,8 +98,8 @@ test("once a hold has lapsed, Call needs the server's word and saving does not",
     .poll(bank.results)
     .toMatchObject([{ name: "Ana", outcome: "talked" }]);
 
-  await page.unrouteAll();
-  await page.route(/phone\.claim/, (route) => route.abort());
+  // Claims stay blocked throughout, or one could replace Ben.
+  await page.unroute("**/phone.dial");
   await expect(voterOnScreen(page)).toHaveText("Ben Example");
   await press(page, CALL);
   await expect(
