@@ -55,7 +55,7 @@ export const settingsRegistry = z.object({
     .min(1, memoryMessage)
     .default(1000)
     .describe(
-      "Memory for the voter and donor indexes of all campaigns. A million voters take 100 MB.",
+      "Memory for the voter and donor indexes, standings, reports and turfs of all campaigns. The index of a million voters takes 100 MB.",
     ),
   POSTGRES_URL: z
     .url({
