@@ -2,20 +2,24 @@ import { uniq } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/natural-order";
-import type { Role } from "@field/validators/enums";
+import type { MapAppearance, Role } from "@field/validators/enums";
 
 import { openWork } from "../assignments";
 import { photoPath } from "./photos";
 
 export interface RosterMember {
   id: string;
+  campaignId: string;
+  userId: string;
   displayName: string;
   role: Role;
   photoUrl: string | null;
+  mapAppearance: MapAppearance;
   email: string | null;
   codeOnly: boolean;
   /** The last invite that they used. */
   invite: { id: string; code: string } | null;
+  inviteCode: string | null;
   joinedAt: string;
   lastActiveAt: string;
   calls: number;
@@ -27,7 +31,14 @@ export interface RosterMember {
 
 type Row = Pick<
   RosterMember,
-  "id" | "displayName" | "role" | "invite" | "calls" | "doors"
+  | "id"
+  | "userId"
+  | "displayName"
+  | "role"
+  | "mapAppearance"
+  | "invite"
+  | "calls"
+  | "doors"
 > & {
   photoId: string | null;
   joinedAt: Date;
@@ -42,6 +53,7 @@ export async function readRoster(
 ): Promise<RosterMember[]> {
   const rows = await scope.sql<Row>(
     `select m.id, m.display_name as "displayName", m.role, p.id as "photoId", m.created_at as "joinedAt",
+            m.user_id as "userId", m.map_appearance as "mapAppearance",
             m.joins_every_phone_bank as "joinsEveryPhoneBank",
             greatest(m.created_at, m.last_seen_at, done.latest) as "lastActiveAt",
             coalesce(done.calls, 0) as calls, coalesce(done.doors, 0) as doors,
@@ -70,6 +82,8 @@ export async function readRoster(
   return rows
     .map(({ photoId, assignmentIds, joinsEveryPhoneBank, ...row }) => ({
       ...row,
+      campaignId: scope.campaignId,
+      inviteCode: row.invite?.code ?? null,
       joinsEveryPhoneBank,
       email: accounts.get(row.id)?.email ?? null,
       codeOnly: accounts.get(row.id)?.codeOnly ?? false,
