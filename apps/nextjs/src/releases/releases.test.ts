@@ -5,6 +5,7 @@ import path from "node:path";
 import { describe, expect, onTestFinished, test } from "vitest";
 
 import { callerFor } from "@field/api/testing";
+import { sumOf } from "@field/rules/sum-of";
 
 import { runCommand, spawnServer } from "../testing";
 import { storedFacts } from "./stored-facts";
@@ -40,6 +41,10 @@ describe.each(readdirSync("releases"))("what release %s stored", (release) => {
     onTestFinished(() =>
       server.stop().then(() => rmSync(DATA_DIR, { recursive: true })),
     );
-    expect(await storedFacts(callerFor(server, token))).toMatchObject(facts);
+    const admin = callerFor(server, token);
+    expect(await storedFacts(admin)).toMatchObject(facts);
+    // Each member's totals are worked out by a migration, where a release did not keep them.
+    const { members } = await admin.ok("GET", "/members");
+    expect(sumOf(members, ({ calls }) => calls)).toBe(facts.report.attempts);
   });
 });

@@ -7,7 +7,7 @@ import type { Transact } from "../services";
 
 /** Bookkeeping, and whatever would let the reader of an export get in. */
 const LEFT_OUT_TABLES =
-  /^(counter|voter_change|queue_tail|invite|.*_connection)$/;
+  /^(counter|voter_change|queue_tail|member_total|invite|.*_connection)$/;
 
 type Row = Record<string, unknown>;
 

@@ -26,6 +26,25 @@ test("someone who joined twice can still correct the calls of their other self",
   expect(await bank.reasons()).toEqual({ talked: 1 });
 });
 
+test("the roster gives the member who stays the calls of both, less those undone since", async () => {
+  const bank = await newPhoneBank(6);
+  const [twin, kept] = [await bank.addCaller(), await bank.addCaller()];
+  const logAll = async (caller) => {
+    const { calls } = await caller.claim();
+    for (const { voters } of calls.slice(1))
+      await caller.log(voters[0], "busy");
+    const voter = calls[0].voters[0];
+    return { voter, supersedes: await caller.log(voter, "talked") };
+  };
+  await kept.claim();
+  const { voter, supersedes } = await logAll(twin);
+  await logAll(kept);
+  await merge(bank.campaign, twin, kept);
+  await kept.log(voter, null, { supersedes });
+  const { members } = await bank.campaign.admin.ok("GET", "/members");
+  expect(members.find(({ id }) => id === kept.memberId).calls).toBe(5);
+});
+
 test("the member who stays is told every id that was merged into them, through a chain too", async () => {
   const campaign = await newCampaign();
   const [first, second, kept, other] = await Promise.all(

@@ -7,6 +7,7 @@ import { outranks, ROLE_WORDS } from "@field/rules/roles";
 
 import { recordAction } from "../audit";
 import { found } from "../errors";
+import { moveTotals } from "../member-totals";
 import { retireMember } from "./retire-member";
 import { currentMember, isThisMember, lockTeam, setRole } from "./team";
 import type { Member } from "./team";
@@ -55,6 +56,7 @@ async function mergeMembers(
     "update attempt set member_id = $3 where campaign_id = $1 and member_id = $2",
     ids,
   );
+  await moveTotals(scope, twin.id, kept.id);
   await scope.sql(
     "update signature set captured_by = $3 where campaign_id = $1 and captured_by = $2",
     ids,

@@ -63,9 +63,9 @@ export async function readRoster(
              where u.campaign_id = $1 and u.member_id = m.id order by u.created_at desc limit 1) as invite
      from member m
      left join member_photo p on p.campaign_id = $1 and p.member_id = m.id
-     left join (select campaign_id, member_id, max(captured_at) as latest,
-                       count(*) filter (where channel = 'phone') as calls, count(*) filter (where channel = 'door') as doors
-                from attempt where campaign_id = $1 and stands group by 1, 2) done
+     left join (select campaign_id, member_id, max(latest_at) as latest,
+                       sum(results) filter (where channel = 'phone') as calls, sum(results) filter (where channel = 'door') as doors
+                from member_total where campaign_id = $1 group by 1, 2) done
        on done.campaign_id = m.campaign_id and done.member_id = m.id
      where m.campaign_id = $1 and m.removed_at is null`,
     [scope.campaignId],

@@ -25,6 +25,7 @@ export {
   testServer,
   type TestServer,
 } from "./test-server";
+export { addToTotals } from "../member-totals";
 export { followVoters } from "../phone";
 export { geometryCache } from "../voter-index";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";

@@ -6,6 +6,7 @@ import { insertRows } from "@field/db";
 import { attempt } from "@field/db/schema/attempts";
 import type { Area } from "@field/validators/layers";
 
+import { addToTotals } from "../member-totals";
 import type { TestCampaign } from "./test-campaign";
 
 /** Squares of a tenth of a degree, side by side: the nth starts at longitude -87 + n / 10. */
@@ -77,6 +78,10 @@ export async function addTestAttempts(
       ...given,
     }));
     await insertRows(scope, attempt, rows);
+    await addToTotals(
+      scope,
+      rows.filter(({ stands }) => stands),
+    );
     scope.touchVoters(rows.map(({ voterOrdinal }) => voterOrdinal));
   });
 }

@@ -74,8 +74,28 @@ export const attempt = pgTable(
       table.assignmentId,
       table.syncedAt,
     ),
+    index("attempt_latest")
+      .on(table.campaignId, table.capturedAt, table.channel)
+      .where(sql`stands`),
     index("attempt_follow_up")
       .on(table.campaignId, table.capturedAt, table.id)
       .where(sql`stands and (quality or outcome = 'other_language')`),
   ],
+);
+
+/** A member's standing attempts, counted in the transaction that changes them, so that no reader has to go through the history. */
+export const memberTotal = pgTable(
+  "member_total",
+  {
+    campaignId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    channel: text({ enum: CHANNELS }).notNull(),
+    outcome: text({ enum: OUTCOMES }).notNull(),
+    results: integer().notNull(),
+    quality: integer().notNull(),
+    /** The latest capture, even one that was undone. */
+    latestAt: instant().notNull(),
+  },
+  (table) =>
+    keyedByCampaign(table, table.memberId, table.channel, table.outcome),
 );

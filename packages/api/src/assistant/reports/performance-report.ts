@@ -1,3 +1,4 @@
+import { DAY_MS } from "@field/rules/durations";
 import { isContact } from "@field/rules/is-contact";
 import { sumOf } from "@field/rules/sum-of";
 import { counted, formatCount, OUTCOME_WORDS } from "@field/rules/wording";
@@ -14,17 +15,19 @@ interface Group {
   channel: Channel;
   outcome: Outcome;
   results: number;
-  recent: number;
   quality: number;
 }
 
+const WHOSE = "($2::uuid is null or member_id = $2)";
+
 const GROUPS = `
-  select member_id as "memberId", display_name as "memberName", channel, outcome, results, recent, quality
-  from (select member_id, channel, outcome, count(*) as results, count(*) filter (where quality) as quality,
-          count(*) filter (where captured_at > $3::timestamptz - interval '7 days') as recent
-        from attempt where campaign_id = $1 and stands and ($2::uuid is null or member_id = $2)
-        group by 1, 2, 3) groups
-  join member on member.campaign_id = $1 and member.id = member_id`;
+  select member_id as "memberId", display_name as "memberName", channel, outcome, results, quality
+  from member_total total join member on member.campaign_id = $1 and member.id = member_id
+  where total.campaign_id = $1 and results > 0 and ${WHOSE}`;
+
+const LAST_WEEK = `
+  select count(*) filter (where channel = 'phone') as phone, count(*) filter (where channel = 'door') as door
+  from attempt where campaign_id = $1 and stands and captured_at > $3 and ${WHOSE}`;
 
 const CHANNEL_WORDS: Record<Channel, string> = {
   phone: "call",
@@ -34,12 +37,13 @@ function channelFacts(
   who: string,
   channel: Channel,
   groups: Group[],
+  recent: number,
 ): string[] {
   const results = sumOf(groups, ({ results }) => results);
   if (!results) return [];
   const contacts = sumOf(groups.filter(isContact), ({ results }) => results);
   return [
-    `${who} logged ${counted(results, CHANNEL_WORDS[channel])}, ${formatCount(sumOf(groups, ({ recent }) => recent))} in the last 7 days. ${formatCount(contacts)} reached the voter (${percent(contacts, results)}), with ${counted(
+    `${who} logged ${counted(results, CHANNEL_WORDS[channel])}, ${formatCount(recent)} in the last 7 days. ${formatCount(contacts)} reached the voter (${percent(contacts, results)}), with ${counted(
       sumOf(groups, ({ quality }) => quality),
       "quality conversation",
     )}.`,
@@ -57,8 +61,15 @@ export async function performanceReport(
   request: ReportRequest,
 ): Promise<Report> {
   const own = limitedTo(request);
-  const groups = await request.read(({ sql, campaignId, now }) =>
-    sql<Group>(GROUPS, [campaignId, own, now]),
+  const { groups, lastWeek } = await request.read(
+    async ({ sql, campaignId, now }) => ({
+      groups: await sql<Group>(GROUPS, [campaignId, own]),
+      lastWeek: await sql<Record<Channel, number>>(LAST_WEEK, [
+        campaignId,
+        own,
+        new Date(now.getTime() - 7 * DAY_MS),
+      ]),
+    }),
   );
   const who = own ? "You have" : "The team has";
   if (!groups.length)
@@ -76,6 +87,7 @@ export async function performanceReport(
           who,
           channel,
           groups.filter((group) => group.channel === channel),
+          lastWeek[0]![channel],
         ),
       ),
       ...breakdown(

@@ -1,0 +1,1 @@
+export { addToTotals, moveTotals } from "./keep-totals";
