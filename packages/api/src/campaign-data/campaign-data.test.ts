@@ -1,9 +1,11 @@
+import { buffer } from "node:stream/consumers";
 import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
 
 import { listTables } from "@field/db";
 
 import { callerFor, newCampaign, newUser, testServer } from "../testing";
+import { exportCampaign } from "./export-campaign";
 
 async function exported({ server, admin }) {
   const response = await fetch(`${server.url}/campaign/export`, {
@@ -33,6 +35,16 @@ test("an export holds every voter once, nothing of another campaign, and no invi
     kind: "export",
     memberName: "Test admin",
   });
+});
+
+test("an export that the database breaks off fails, rather than ending as a whole zip", async () => {
+  const campaign = await newCampaign();
+  let transactions = 0;
+  const failing = (work) =>
+    ++transactions > 5
+      ? Promise.reject(new Error("The database went away."))
+      : campaign.transact(work);
+  await expect(buffer(exportCampaign(failing))).rejects.toThrow("went away");
 });
 
 test("deleting a campaign needs its name, leaves no row of it, and spares the others", async () => {

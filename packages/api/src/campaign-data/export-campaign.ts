@@ -1,4 +1,5 @@
-import { Zip, ZipDeflate } from "fflate";
+import { Readable } from "node:stream";
+import { ZipFile } from "yazl";
 
 import { listTables } from "@field/db";
 import type { TableFacts } from "@field/db";
@@ -11,28 +12,36 @@ const LEFT_OUT_TABLES =
 
 type Row = Record<string, unknown>;
 
-/** A zip with one JSON Lines file for each of the campaign's tables, read a page at a time. */
+/** A zip with one JSON Lines file for each of the campaign's tables, read a page at a time. Past 4 GB it is a ZIP64. */
 export async function* exportCampaign(
   transact: Transact,
 ): AsyncGenerator<Uint8Array> {
-  const ready: Uint8Array[] = [];
-  const zip = new Zip((_error, chunk) => ready.push(chunk));
-  for (const table of await transact(listTables)) {
-    if (!table.perCampaign || LEFT_OUT_TABLES.test(table.name)) continue;
-    const file = new ZipDeflate(`${table.name}.jsonl`, { level: 1 });
-    zip.add(file);
-    for (
-      let lines = await readPage(transact, table);
-      lines.length;
-      lines = await readPage(transact, table, JSON.parse(lines.at(-1)!) as Row)
-    ) {
-      file.push(Buffer.from(`${lines.join("\n")}\n`));
-      yield* ready.splice(0);
-    }
-    file.push(new Uint8Array(), true);
-  }
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  for (const table of await transact(listTables))
+    if (table.perCampaign && !LEFT_OUT_TABLES.test(table.name))
+      zip.addReadStream(
+        Readable.from(readTable(transact, table), { objectMode: false }).on(
+          "error",
+          (error) => output.destroy(error),
+        ),
+        `${table.name}.jsonl`,
+        { compressionLevel: 1 },
+      );
   zip.end();
-  yield* ready;
+  yield* output;
+}
+
+async function* readTable(
+  transact: Transact,
+  table: TableFacts,
+): AsyncGenerator<string> {
+  for (
+    let lines = await readPage(transact, table);
+    lines.length;
+    lines = await readPage(transact, table, JSON.parse(lines.at(-1)!) as Row)
+  )
+    yield `${lines.join("\n")}\n`;
 }
 
 async function readPage(
