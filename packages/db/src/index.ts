@@ -26,3 +26,4 @@ export { readAllRows, writeAllRows, type RowPage } from "./copy-rows";
 export { distributeTables } from "./distribute";
 export { openCopy } from "./embedded/open-copy";
 export { listTables, type TableFacts } from "./list-tables";
+export { VOTER_COLUMNS } from "./voter-columns";

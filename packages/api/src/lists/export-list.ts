@@ -13,7 +13,7 @@ import { readListOrdinals } from "../voter-index";
 import { readVoters } from "../voters";
 import { readList } from "./read-lists";
 
-const VOTERS_PER_PAGE = 1_000;
+const VOTERS_PER_PAGE = 500;
 
 /** The API's field names, so that the file maps itself when it is imported again. */
 const COLUMNS = [

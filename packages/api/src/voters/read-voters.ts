@@ -1,6 +1,7 @@
 import type { SQL } from "drizzle-orm";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
+import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { voter } from "@field/db/schema/voters";
 import type { Voter } from "@field/validators/voters";
@@ -19,18 +20,13 @@ export async function readVoters(
 }
 
 export async function readVotersByOrdinal(
-  { db, campaignId, now }: CampaignScope,
+  { sql, campaignId, now }: CampaignScope,
   ordinals: readonly number[],
 ): Promise<Map<number, Voter>> {
-  const rows = await db
-    .select()
-    .from(voter)
-    .where(
-      and(
-        eq(voter.campaignId, campaignId),
-        sql`${voter.ordinal} = any(${sql.param(ordinals)})`,
-      ),
-    );
+  const rows = await sql<VoterRow>(
+    `select ${VOTER_COLUMNS} from voter where campaign_id = $1 and ordinal = any ($2)`,
+    [campaignId, ordinals],
+  );
   return new Map(rows.map((row) => [row.ordinal, toVoter(row, now)]));
 }
 

@@ -1,8 +1,5 @@
-import { getTableColumns } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
-
+import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { voter } from "@field/db/schema/voters";
 
 import type { Person, Voter } from "../rows/person";
 
@@ -12,17 +9,13 @@ export interface VoterMatcher {
   add(voter: Voter): void;
 }
 
-const COLUMNS = Object.keys(getTableColumns(voter))
-  .map((key) => `${toSnakeCase(key)} as "${key}"`)
-  .join(", ");
-
 /**
  * The ordering is what makes the planner use the column's own index. In a campaign's first import
  * the statistics say that it has no voters, so an index on the campaign alone looks as good.
  */
 const lookUpBy = (column: string, type: string): string => `
   select found.* from unnest($2::${type}[]) as wanted (key), lateral (
-    select ${COLUMNS} from voter
+    select ${VOTER_COLUMNS} from voter
     where campaign_id = $1 and ${column} >= wanted.key and ${column} <= wanted.key
     order by ${column} for no key update) as found`;
 

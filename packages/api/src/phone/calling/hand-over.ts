@@ -1,3 +1,4 @@
+import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { callingHoursEnd } from "@field/rules/calling-hours";
 import { isContact } from "@field/rules/is-contact";
@@ -8,7 +9,6 @@ import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
 import type { Hold } from "./renew-holds";
 import type { Seat } from "./take-seat";
-import { VOTER_COLUMNS } from "./voter-columns";
 
 interface Person {
   number: string;

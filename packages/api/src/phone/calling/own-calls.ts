@@ -1,3 +1,4 @@
+import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import type { RecentCall, Tally } from "@field/validators/calls";
 
@@ -7,7 +8,6 @@ import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
 import { mayCall, permitted } from "./take-seat";
 import { teamProgress } from "./team-progress";
-import { VOTER_COLUMNS } from "./voter-columns";
 
 const RECENT_CALLS = 50;
 
