@@ -46,6 +46,7 @@ export function Button({
   return (
     <Touchable
       {...props}
+      once
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
       style={[styles.button, compact && styles.compact, styles[variant], style]}

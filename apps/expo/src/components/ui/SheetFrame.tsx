@@ -18,6 +18,7 @@ import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
 import { useIsWide } from "./use-is-wide";
+import { usePress } from "./use-press";
 import { useReducedMotion } from "./use-reduced-motion";
 
 export interface SheetFrameProps {
@@ -48,6 +49,7 @@ export function SheetFrame({
     ? [styles.dialog, { width }]
     : { paddingBottom: initialWindowMetrics?.insets.bottom };
   const isStill = useReducedMotion();
+  const pressBackdrop = usePress(onClose);
   const header = (
     <Row style={styles.header}>
       <Column fill gap="none" style={styles.titles}>
@@ -100,7 +102,7 @@ export function SheetFrame({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={pressBackdrop}
             style={StyleSheet.absoluteFill}
           />
         </KeyboardAvoidingView>

@@ -3,8 +3,12 @@ import type { KeyboardEvent, ReactElement } from "react";
 import type { PressableProps, StyleProp, ViewStyle } from "react-native";
 import { Pressable, StyleSheet } from "react-native";
 
+import { usePress } from "./use-press";
+
 interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress?: () => unknown;
+  /** A double tap presses it once. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -12,9 +16,11 @@ export function Touchable({
   role = "button",
   disabled,
   onPress,
+  once,
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const press = usePress(onPress, once);
   // react-native-web handles Space for buttons only.
   const keyboard = role !== "button" && {
     onKeyDown: (event: KeyboardEvent) => {
@@ -29,7 +35,7 @@ export function Touchable({
       {...keyboard}
       role={role}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={press}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
