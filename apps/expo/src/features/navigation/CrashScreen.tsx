@@ -10,10 +10,16 @@ import { recover } from "~/platform/recover";
 export function CrashScreen({
   error,
   retry,
-}: ErrorBoundaryProps): ReactElement {
+  back,
+}: ErrorBoundaryProps & { back?: boolean }): ReactElement {
   useEffect(() => reportCrash(error), [error]);
   return (
-    <Screen title="Something went wrong" emphasis="wrong" width="narrow">
+    <Screen
+      title="Something went wrong"
+      emphasis="wrong"
+      width="narrow"
+      back={back}
+    >
       <EmptyState
         icon="refresh-cw"
         title="This screen didn't open"

@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import type { ErrorBoundaryProps } from "expo-router";
 import { Redirect, Stack } from "expo-router";
 import {
   SafeAreaInsetsContext,
@@ -15,8 +16,14 @@ import { useSession } from "~/lib/session";
 import { onWake } from "~/platform/wake";
 import { palette } from "~/styles";
 import { AccountGate } from "./AccountGate";
+import { CrashScreen } from "./CrashScreen";
 import { SideRail } from "./SideRail";
 import { STACK_OPTIONS } from "./stack-options";
+
+/** One screen's failure leaves the others, and the uploads, working. */
+function CrashInFrame(props: ErrorBoundaryProps): ReactElement {
+  return <CrashScreen {...props} back />;
+}
 
 function MemberFrame(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -32,7 +39,10 @@ function MemberFrame(): ReactElement {
       <Column fill gap="none">
         <UnsyncedBanner />
         <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
-          <Stack screenOptions={STACK_OPTIONS} />
+          <Stack
+            screenOptions={STACK_OPTIONS}
+            unstable_screenErrorBoundary={CrashInFrame}
+          />
         </SafeAreaInsetsContext>
       </Column>
     </View>
