@@ -31,9 +31,14 @@ export interface ShiftState {
 
 export type ShiftStore = StoreApi<ShiftState>;
 
+const keyOf = (assignmentId: string) => `shift ${assignmentId}`;
+
+/** The stores whose last change the device had no room for. */
+const unkept = new WeakSet<ShiftStore>();
+
 /** One assignment's state. The shift goes to the device on every change, so that it survives a kill. */
 export function createShiftStore(assignmentId: string): ShiftStore {
-  const key = `shift ${assignmentId}`;
+  const key = keyOf(assignmentId);
   const store = createStore<ShiftState>(() => ({
     assignmentId,
     shift: deviceStore.get<Shift>(key) ?? NEW_SHIFT,
@@ -45,9 +50,20 @@ export function createShiftStore(assignmentId: string): ShiftStore {
     isChecking: false,
   }));
   store.subscribe(({ shift, isOpen }, before) => {
-    if (isOpen && shift !== before.shift) deviceStore.set(key, shift);
+    if (!isOpen || shift === before.shift) return;
+    if (deviceStore.set(key, shift)) unkept.delete(store);
+    else unkept.add(store);
   });
   return store;
+}
+
+/** Takes up what another browser tab has done, which this one's next change would otherwise erase. */
+export function rereadShift(store: ShiftStore): void {
+  const { assignmentId, shift } = store.getState();
+  const kept =
+    !unkept.has(store) && deviceStore.get<Shift>(keyOf(assignmentId));
+  if (kept && JSON.stringify(kept) !== JSON.stringify(shift))
+    store.setState({ shift: kept, problem: null });
 }
 
 export function changeShift(

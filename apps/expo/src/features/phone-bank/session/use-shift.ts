@@ -8,7 +8,7 @@ import { onWake } from "~/platform/wake";
 import { noteCallUnderWay } from "./interrupted-call";
 import { leave, refreshCalls } from "./server-link";
 import type { ShiftState, ShiftStore } from "./shift-store";
-import { createShiftStore } from "./shift-store";
+import { createShiftStore, rereadShift } from "./shift-store";
 
 const RENEW_MS = 4 * 60_000;
 const LOOK_AGAIN_MS = 20_000;
@@ -22,7 +22,10 @@ export function useShift(assignmentId: string): [ShiftState, ShiftStore] {
     useCallback(() => {
       store.setState({ isOpen: true });
       void refreshCalls(store);
-      const stopWaking = onWake(() => void refreshCalls(store));
+      const stopWaking = onWake(() => {
+        rereadShift(store);
+        void refreshCalls(store);
+      });
       return () => {
         stopWaking();
         leave(store);

@@ -1,0 +1,71 @@
+import type { Locator } from "@playwright/test";
+
+import { expect, test } from "./support";
+import {
+  CALL,
+  choose,
+  phoneBank,
+  press,
+  voterOnScreen,
+  watchDialer,
+} from "./support/caller";
+
+const VOTERS = ["Ana", "Ben", "Cy", "Di"].map((firstName) => ({ firstName }));
+
+/** A double tap whose second half comes only once the first has changed the screen. */
+async function doubleTap(control: Locator, shown: Locator): Promise<void> {
+  const { mouse } = control.page();
+  await control.click();
+  await expect(shown).toBeVisible();
+  await mouse.down({ clickCount: 2 });
+  await mouse.up({ clickCount: 2 });
+}
+
+test("a double tap skips one voter, and on Call chooses no outcome", async ({
+  campaign,
+  open,
+}) => {
+  const bank = await phoneBank(campaign, VOTERS);
+  const page = await open(bank.volunteer, bank.route);
+  await watchDialer(page);
+  const button = (name: string | RegExp) => page.getByRole("button", { name });
+  await doubleTap(button("Skip"), page.getByText("Ben Example"));
+  await doubleTap(button(CALL), button("Next"));
+  await expect(voterOnScreen(page)).toHaveText("Ben Example");
+  await expect(page.getByRole("radio", { checked: true })).toHaveCount(0);
+});
+
+test("a tab left behind takes up the notes typed in another, and keeps them", async ({
+  campaign,
+  open,
+}) => {
+  const bank = await phoneBank(campaign, VOTERS);
+  const first = await open(bank.volunteer, bank.route);
+  await expect(voterOnScreen(first)).toHaveText("Ana Example");
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  await press(second, "Log a result");
+  await choose(second, "Talked");
+  await second.getByLabel("Notes").fill("Wants a ride");
+  await second.close();
+
+  await first.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+  await expect(first.getByLabel("Notes")).toHaveValue("Wants a ride");
+  await first.reload();
+  await expect(first.getByLabel("Notes")).toHaveValue("Wants a ride");
+});
+
+test("a screen that cannot be fetched leaves the rest of the app working", async ({
+  campaign,
+  open,
+}) => {
+  const bank = await phoneBank(campaign, VOTERS);
+  const page = await open(bank.volunteer, "/");
+  const start = page.getByRole("button", { name: /Start calling/ });
+  await expect(start).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole("link", { name: "Assistant", exact: true }).click();
+  await expect(page.getByText("This screen didn't open")).toBeVisible();
+  await press(page, "Back");
+  await expect(start).toBeVisible();
+});
