@@ -15,15 +15,22 @@ import {
 import type { TableColumn } from "~/components/ui";
 import { formatCount } from "~/lib/format";
 import { periodLabel } from "./period-label";
-import { countWithRate } from "./rates";
+import { countWithRate, formatRate } from "./rates";
 import type { Report } from "./report-types";
 
 type Line = Report["callers"][number];
 
 const ROWS_AT_A_TIME = 25;
 
+const DIALS: TableColumn<Line> = {
+  title: "Dials",
+  width: 56,
+  numeric: true,
+  cell: (line) => line.dials,
+};
+
 const FIGURES: TableColumn<Line>[] = [
-  { title: "Dials", width: 48, numeric: true, cell: (line) => line.dials },
+  DIALS,
   {
     title: "Contacts",
     width: 88,
@@ -41,6 +48,34 @@ const FIGURES: TableColumn<Line>[] = [
     width: 80,
     numeric: true,
     cell: (line) => countWithRate(line.quality, line.conversations),
+  },
+];
+
+function countOverRate(part: number, whole: number): ReactElement {
+  return (
+    <>
+      <Text variant="small">{formatCount(part)}</Text>
+      <Text variant="caption" tone="muted">
+        {formatRate(part, whole)}
+      </Text>
+    </>
+  );
+}
+
+/** Each rate goes under its count, which leaves a name the room to stay whole. */
+const PHONE_FIGURES: TableColumn<Line>[] = [
+  DIALS,
+  {
+    title: "Contacts",
+    width: 68,
+    numeric: true,
+    cell: (line) => countOverRate(line.contacts, line.dials),
+  },
+  {
+    title: "Quality",
+    width: 56,
+    numeric: true,
+    cell: (line) => countOverRate(line.quality, line.conversations),
   },
 ];
 
@@ -63,9 +98,6 @@ export function Breakdown({ report }: { report: Report }): ReactElement {
   const matching = lines.filter(({ name }) =>
     name.toLowerCase().includes(search.trim().toLowerCase()),
   );
-  const figures = isWide
-    ? FIGURES
-    : FIGURES.filter((column) => column.title !== "Conversations");
   return (
     <Section label="Breakdown">
       <Card>
@@ -91,8 +123,8 @@ export function Breakdown({ report }: { report: Report }): ReactElement {
         <DataTable
           label={`Calls by ${title.toLowerCase()}`}
           columns={[
-            { title, width: isWide ? 140 : 76, cell: (line) => line.name },
-            ...figures,
+            { title, width: isWide ? 140 : 112, cell: (line) => line.name },
+            ...(isWide ? FIGURES : PHONE_FIGURES),
           ]}
           rows={matching.slice(0, limit)}
           rowKey={(_, place) => place}

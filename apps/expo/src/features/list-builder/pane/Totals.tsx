@@ -35,26 +35,26 @@ export function Totals({
     <QueryView query={summary}>
       {({ count, doors, callableNumbers, options }) => (
         <Column gap="xs">
-          <Row spread wrap>
-            <Column
-              gap="none"
-              role="status"
-              aria-busy={stale}
-              style={stale && styles.stale}
-            >
-              <Text tone="muted">
+          <Column gap="none">
+            <Row spread wrap>
+              <Text
+                tone="muted"
+                role="status"
+                aria-busy={stale}
+                style={stale && styles.stale}
+              >
                 <Text variant="title" testID="live-count">
                   {formatCount(count)}
                 </Text>
                 {count === 1 ? " voter" : " voters"}
               </Text>
-              <Text variant="small" tone="muted">
-                {counted(doors, "door")} ·{" "}
-                {counted(callableNumbers, "callable number")}
-              </Text>
-            </Column>
-            {action}
-          </Row>
+              {action}
+            </Row>
+            <Text variant="small" tone="muted" style={stale && styles.stale}>
+              {counted(doors, "door")} ·{" "}
+              {counted(callableNumbers, "callable number")}
+            </Text>
+          </Column>
           <Column gap="none" style={styles.sentence}>
             <Text
               variant="small"
