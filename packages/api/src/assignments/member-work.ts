@@ -5,6 +5,7 @@ import { assignee } from "@field/db/schema/work";
 import type { WorkKind } from "@field/validators/enums";
 
 import type { Membership } from "../identify";
+import type { Services } from "../services";
 import { addAssignees } from "../work";
 import type { Assignment } from "../work";
 import { workProviders } from "./providers";
@@ -18,10 +19,11 @@ export interface OpenWork {
 export async function assignmentsOf(
   scope: CampaignScope,
   member: Membership,
+  services: Services,
 ): Promise<Assignment[]> {
   const assignments: Assignment[] = [];
   for (const provider of workProviders)
-    assignments.push(...(await provider.assignedTo(scope, member)));
+    assignments.push(...(await provider.assignedTo(scope, member, services)));
   return assignments;
 }
 

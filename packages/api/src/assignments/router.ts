@@ -7,7 +7,7 @@ export const assignmentsRouter = router({
     .meta(rest("GET", "/assignments"))
     .query(async ({ ctx }) => ({
       assignments: await ctx.transact((scope) =>
-        assignmentsOf(scope, ctx.member),
+        assignmentsOf(scope, ctx.member, ctx.services),
       ),
     })),
 

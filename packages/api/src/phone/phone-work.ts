@@ -1,12 +1,12 @@
 import type { WorkProvider } from "../work";
 import { stopCalling } from "./calling/give-back";
 import { mayCall } from "./calling/take-seat";
-import { queueProgress } from "./queue/queue-progress";
+import { teamProgress } from "./calling/team-progress";
 
 export const phoneWork: WorkProvider = {
   kind: "phone",
 
-  async assignedTo(scope, member) {
+  async assignedTo(scope, member, services) {
     const rows = await scope.prepared<{
       id: string;
       name: string;
@@ -19,7 +19,11 @@ export const phoneWork: WorkProvider = {
     );
     const assignments = [];
     for (const { name, ...row } of rows) {
-      const { contacted, attempted, total } = await queueProgress(scope, row);
+      const { contacted, attempted, total } = await teamProgress(
+        services,
+        scope,
+        row,
+      );
       assignments.push({
         id: row.id,
         kind: this.kind,

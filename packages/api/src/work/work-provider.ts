@@ -2,6 +2,7 @@ import type { CampaignScope } from "@field/db";
 import type { WorkKind } from "@field/validators/enums";
 
 import type { Membership } from "../identify";
+import type { Services } from "../services";
 
 export interface Assignment {
   id: string;
@@ -18,7 +19,11 @@ export interface Assignment {
 export interface WorkProvider {
   kind: WorkKind;
   /** What this member's Home shows. */
-  assignedTo(scope: CampaignScope, member: Membership): Promise<Assignment[]>;
+  assignedTo(
+    scope: CampaignScope,
+    member: Membership,
+    services: Services,
+  ): Promise<Assignment[]>;
   /** What an invite can carry. */
   open(scope: CampaignScope): Promise<{ id: string; name: string }[]>;
   /** Which of an invite's open assignments of this kind a newcomer gets. Left out: all of them. */

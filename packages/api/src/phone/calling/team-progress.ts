@@ -13,7 +13,7 @@ const recent = perServer(
   () => new LRUCache<string, PhoneProgress>({ max: 1_000 }),
 );
 
-/** Every caller asks after every call, so a count that is slow to make is shared for a while. A small one is always fresh. */
+/** Every caller asks on Home and after every call, so a count that is slow to make is shared for a while. A small one is always fresh. */
 export async function teamProgress(
   services: Services,
   scope: CampaignScope,
