@@ -15,6 +15,11 @@ export interface Building<Person extends Resident> {
   households: Person[][];
 }
 
+/** Equal for one household, and never equal to a building's key. */
+export function doorKeyOf({ buildingKey, unitKey }: Resident): string {
+  return `${buildingKey}\n${unitKey}`;
+}
+
 /** Groups people by building and then by unit, in order of first appearance. A building stands where its first resident does. */
 export function groupHouseholds<Person extends Resident>(
   people: Iterable<Person>,
@@ -22,8 +27,8 @@ export function groupHouseholds<Person extends Resident>(
   const buildings = new Map<string, Building<Person>>();
   const households = new Map<string, Person[]>();
   for (const person of people) {
-    const { buildingKey, unitKey, lng, lat } = person;
-    const doorKey = `${buildingKey}\n${unitKey}`;
+    const { buildingKey, lng, lat } = person;
+    const doorKey = doorKeyOf(person);
     const known = households.get(doorKey);
     if (known) {
       known.push(person);

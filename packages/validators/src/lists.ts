@@ -40,4 +40,6 @@ export interface ListRefresh {
   /** `voters` holds the first 100. */
   came: { count: number; voters: Voter[] };
   went: { count: number; voters: Voter[] };
+  /** Those who came and were put in one of the list's turfs, because it has their building. */
+  joinedTurfs: number;
 }

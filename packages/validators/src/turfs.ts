@@ -50,6 +50,13 @@ export const splitListSchema = turfListSchema.extend({
 });
 export type ListSplit = z.infer<typeof splitListSchema>;
 
+export interface SplitResult {
+  /** The new drafts. */
+  ids: string[];
+  /** Voters who went to an earlier turf, because it has their building. */
+  joinedTurfs: number;
+}
+
 export const changeTurfSchema = turfIdSchema.extend({
   name: name.optional(),
   assigneeIds: assigneeIds.optional(),
@@ -83,7 +90,7 @@ export interface ListCoverage {
   name: string;
   /** Voters with a door that none of this list's turfs holds. */
   inNoTurf: number;
-  /** The doors of those voters. */
+  /** The doors of those voters, other than any at which a turf holds someone. */
   doorsInNoTurf: number;
   /** Voters placed by ZIP area only. */
   withoutDoor: number;

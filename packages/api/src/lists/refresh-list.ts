@@ -6,6 +6,7 @@ import type { ListRefresh } from "@field/validators/lists";
 
 import { found, refuse } from "../errors";
 import type { Transact } from "../services";
+import { joinTurfs } from "../turfs";
 import type { IndexReader, VoterIndex } from "../voter-index";
 import { areaLayers, ordinalsOf, withFilters, without } from "../voter-index";
 import { readVoters } from "../voters";
@@ -14,7 +15,7 @@ import { listMembers } from "./save-list";
 
 const VOTERS_SHOWN = 100;
 
-/** Runs a list's filters again, keeps the result, and says who came and went. */
+/** Runs a list's filters again, keeps the result, gives its turfs their newcomers, and says who came and went. */
 export async function refreshList(
   reader: IndexReader & { transact: Transact },
   id: string,
@@ -43,7 +44,7 @@ export async function refreshList(
     },
   );
 
-  return reader.transact(async (scope) => {
+  const refreshed = await reader.transact(async (scope) => {
     await scope.db
       .update(savedList)
       .set({
@@ -62,6 +63,8 @@ export async function refreshList(
       went: await shown(went),
     };
   });
+  const joinedTurfs = await joinTurfs(reader.transact, id, came);
+  return { ...refreshed, joinedTurfs };
 }
 
 /** Without this, deleting a layer or another list would quietly empty or swell this one. */

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 
 import { insertRows } from "@field/db";
 import type { CampaignScope } from "@field/db";
@@ -13,6 +14,7 @@ import { TURF_LIMITS } from "@field/validators/turf-options";
 import type {
   DrawnTurf,
   ListSplit,
+  SplitResult,
   TurfPolygon,
 } from "@field/validators/turfs";
 
@@ -20,8 +22,11 @@ import { refuse } from "../errors";
 import { loadScript } from "../scripts";
 import type { Transact } from "../services";
 import { addAssignees } from "../work";
-import { listResidents, ordinalsInTurfs } from "./list-doors";
+import { addNewcomers } from "./join-turfs";
+import { listResidents } from "./list-doors";
 import type { TurfResident } from "./read-residents";
+import { sortResidents } from "./sort-residents";
+import { lockTurfsOfList, turfsOfList } from "./turfs-of-list";
 
 interface Cut {
   name: string;
@@ -50,46 +55,40 @@ export async function drawTurf(
   });
 }
 
-/** Splits the list's doors that are in no turf yet into drafts, and returns their ids. */
+/** Splits the list's buildings that are in no turf yet into drafts. Its other voters who are in none join the turf that has their building. */
 export async function splitList(
   transact: Transact,
   split: ListSplit,
-): Promise<string[]> {
+): Promise<SplitResult> {
   const residents = await listResidents(transact, split.listId);
-  const held = await transact((scope) => ordinalsInTurfs(scope, split.listId));
-  const parts = splitTurfs(
-    groupHouseholds(residents.filter(({ ordinal }) => !held.has(ordinal))),
-    split.doorsPerTurf,
-  );
-  if (!parts.length)
-    throw refuse("BAD_REQUEST", "This list has no doors left to split.");
+  const earlier = await transact((scope) => turfsOfList(scope, split.listId));
+  const { free, newcomers } = await sortResidents(transact, earlier, residents);
+  const parts = splitTurfs(groupHouseholds(free), split.doorsPerTurf);
   if (parts.length > TURF_LIMITS.turfsPerSplit)
     throw refuse(
       "BAD_REQUEST",
       `That would make more than ${counted(TURF_LIMITS.turfsPerSplit, "turf")}. Choose more doors per turf.`,
     );
   return transact(async (scope) => {
-    const ids = [scope.campaignId, split.listId];
-    // Splits of one list go in single file, so that two at once cannot both take the same doors.
-    await scope.sql(
-      "select from saved_list where campaign_id = $1 and id = $2 for no key update",
-      ids,
-    );
-    if ((await ordinalsInTurfs(scope, split.listId)).size !== held.size)
+    if (!isDeepStrictEqual(await lockTurfsOfList(scope, split.listId), earlier))
       throw refuse(
         "CONFLICT",
         "This list's turfs have just changed. Try again.",
       );
-    const earlier = await scope.sql(
-      "select from turf where campaign_id = $1 and list_id = $2",
-      ids,
-    );
+    const joinedTurfs = await addNewcomers(scope, earlier, newcomers);
+    if (!parts.length && !joinedTurfs)
+      throw refuse(
+        "BAD_REQUEST",
+        newcomers.size
+          ? "The voters left live in buildings whose turfs are full. Draw a shape around them."
+          : "This list has no doors left to split.",
+      );
     const cuts = parts.map(({ buildings, bounds }, position) => ({
       name: `${split.name} ${earlier.length + position + 1}`,
       polygon: rectangle(bounds),
       buildings,
     }));
-    return saveDrafts(scope, split, cuts);
+    return { ids: await saveDrafts(scope, split, cuts), joinedTurfs };
   });
 }
 

@@ -4,6 +4,7 @@ import { found } from "../errors";
 import {
   both,
   countBits,
+  either,
   emptyBitset,
   setBit,
   withFilters,
@@ -28,16 +29,22 @@ export async function listCoverage(
       "list",
     );
     const held = emptyBitset(index.capacity);
-    for (const turf of turfs.values())
-      if (turf.listId === listId)
-        for (const ordinal of turf.ordinals) setBit(held, ordinal, true);
-    const { departed, door, zip } = index.voters;
+    for (const turf of turfs.values()) {
+      if (turf.listId !== listId) continue;
+      const away = new Set(turf.movedAway);
+      for (const ordinal of turf.ordinals)
+        if (!away.has(ordinal)) setBit(held, ordinal, true);
+    }
+    const { active, departed, door, zip } = index.voters;
     const left = without(without(matching, departed.bits), held);
     const withoutDoor = countBits(both(left, zip.known()));
+    const neighbours = both(held, active.bits);
     return {
       name,
       inNoTurf: countBits(left) - withoutDoor,
-      doorsInNoTurf: door.countDistinct(left),
+      doorsInNoTurf:
+        door.countDistinct(either(left, neighbours)) -
+        door.countDistinct(neighbours),
       withoutDoor,
     };
   });

@@ -1,7 +1,3 @@
-import { chunk } from "es-toolkit";
-import pMap from "p-map";
-
-import type { CampaignScope } from "@field/db";
 import { groupHouseholds } from "@field/rules/households";
 import { counted } from "@field/rules/wording";
 import { TURF_LIMITS } from "@field/validators/turf-options";
@@ -11,12 +7,11 @@ import { found, refuse } from "../errors";
 import { readListOrdinals } from "../lists";
 import type { Transact } from "../services";
 import type { TurfResident } from "./read-residents";
-import { readResidents } from "./read-residents";
+import { readManyResidents } from "./read-residents";
+import { sortResidents } from "./sort-residents";
+import { turfsOfList } from "./turfs-of-list";
 
-const VOTERS_PER_READ = 4_000;
-const READS_AT_ONCE = 3;
-
-/** The list's voters who can be knocked, read in slices so that other requests get their turn. */
+/** The list's voters who can be knocked. */
 export async function listResidents(
   transact: Transact,
   listId: string,
@@ -30,23 +25,8 @@ export async function listResidents(
       "BAD_REQUEST",
       `Turfs are cut from lists of up to ${counted(TURF_LIMITS.listVoters, "voter")}. Save a smaller list first.`,
     );
-  const slices = await pMap(
-    chunk(ordinals, VOTERS_PER_READ),
-    (slice) => transact((scope) => readResidents(scope, slice)),
-    { concurrency: READS_AT_ONCE },
-  );
-  return slices.flat().filter(({ needsNoKnock }) => !needsNoKnock);
-}
-
-export async function ordinalsInTurfs(
-  scope: CampaignScope,
-  listId: string,
-): Promise<Set<number>> {
-  const turfs = await scope.sql<{ ordinals: number[] }>(
-    "select to_json(voter_ordinals) as ordinals from turf where campaign_id = $1 and list_id = $2",
-    [scope.campaignId, listId],
-  );
-  return new Set(turfs.flatMap(({ ordinals }) => ordinals));
+  const residents = await readManyResidents(transact, ordinals);
+  return residents.filter(({ needsNoKnock }) => !needsNoKnock);
 }
 
 export async function buildingDots(
@@ -54,10 +34,11 @@ export async function buildingDots(
   listId: string,
 ): Promise<BuildingDot[]> {
   const residents = await listResidents(transact, listId);
-  const held = await transact((scope) => ordinalsInTurfs(scope, listId));
+  const turfs = await transact((scope) => turfsOfList(scope, listId));
+  const free = new Set((await sortResidents(transact, turfs, residents)).free);
   return groupHouseholds(residents).map(({ at, households }) => {
     const voters = households.flat();
-    const inTurfs = voters.filter(({ ordinal }) => held.has(ordinal));
+    const inTurfs = voters.filter((voter) => !free.has(voter));
     return [...at, households.length, voters.length, inTurfs.length];
   });
 }

@@ -51,9 +51,7 @@ export const turfsRouter = router({
   split: admin
     .meta(rest("POST", "/turfs/split"))
     .input(splitListSchema)
-    .mutation(async ({ ctx, input }) => ({
-      ids: await splitList(ctx.transact, input),
-    })),
+    .mutation(({ ctx, input }) => splitList(ctx.transact, input)),
 
   update: admin
     .meta(rest("PATCH", "/turfs/{id}"))

@@ -44,7 +44,7 @@ const KNOCKS: Knock[] = [
 /** A few turfs around the middle of town: two under way, one of them the admin's, one unopened, and the rest drafts. */
 export const sampleTurfs: SampleStep = async (build) => {
   const { transact, admin, volunteers, made } = build;
-  const ids = await splitList(transact, {
+  const { ids } = await splitList(transact, {
     name: "Midtown",
     listId: await saveNeighbourhood(build),
     doorsPerTurf: 60,

@@ -1,3 +1,5 @@
+import { difference } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 import type { Building } from "@field/rules/households";
 import { groupHouseholds } from "@field/rules/households";
@@ -8,6 +10,7 @@ import type { TurfProgress, TurfSummary } from "@field/validators/turfs";
 import type { TurfHead, TurfRow } from "./find-turfs";
 import type { TurfResident } from "./read-residents";
 import { readResidents } from "./read-residents";
+import { reachOf, stillInTurf } from "./still-in-turf";
 
 interface Knock {
   /** The voter's ordinal. */
@@ -21,6 +24,8 @@ export interface TurfSurvey {
   buildings: Building<TurfResident>[];
   /** The results that stand, oldest first. */
   knocks: Knock[];
+  /** The ordinals of those who now live beyond it. A result about one from an offline phone is still taken. */
+  movedAway: number[];
 }
 
 const KNOCKS = `
@@ -97,19 +102,23 @@ export async function surveyTurfs(
         .filter(({ outcome }) => outcome !== "not_home")
         .map(({ voterId }) => voterId),
     );
+    const given = row.voterOrdinals.flatMap(
+      (ordinal) => residents.get(ordinal) ?? [],
+    );
+    const staying = stillInTurf(reachOf(row.polygon), given);
     // A door that this turf settled keeps its pin, so that its result still counts and can be corrected.
     const buildings = groupHouseholds(
-      row.voterOrdinals
-        .flatMap((ordinal) => residents.get(ordinal) ?? [])
-        .filter(
-          ({ ordinal, needsNoKnock }) => !needsNoKnock || settled.has(ordinal),
-        ),
+      staying.filter(
+        ({ ordinal, active, needsNoKnock }) =>
+          !needsNoKnock || (active && settled.has(ordinal)),
+      ),
     );
     const doors = buildings
       .flatMap(({ households }) => households)
       .map((household) => household.map(({ ordinal }) => ordinal));
     const summary = summarizeTurf(row, turfProgress(doors, knocks), assignees);
-    return { summary, buildings, knocks };
+    const movedAway = difference(given, staying).map(({ ordinal }) => ordinal);
+    return { summary, buildings, knocks, movedAway };
   });
 }
 

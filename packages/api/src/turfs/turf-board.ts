@@ -17,6 +17,7 @@ const TURFS_AT_ONCE = 50;
 interface SurveyedTurf {
   listId: string;
   ordinals: Int32Array;
+  movedAway: number[];
   progress: TurfProgress;
 }
 
@@ -59,12 +60,13 @@ class TurfBoard implements CampaignIndex {
   #survey(ids: string[]): Promise<void> {
     return this.transact(async (scope) => {
       const rows = await findTurfs(scope, inArray(turf.id, ids));
-      for (const [at, { summary }] of (
+      for (const [at, { summary, movedAway }] of (
         await surveyTurfs(scope, rows)
       ).entries())
         this.turfs.set(summary.id, {
           listId: summary.listId,
           ordinals: Int32Array.from(rows[at]!.voterOrdinals),
+          movedAway,
           progress: summary.progress,
         });
     });

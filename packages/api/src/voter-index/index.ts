@@ -2,6 +2,7 @@ export {
   bitsetOf,
   both,
   countBits,
+  either,
   emptyBitset,
   hasBit,
   ordinalsOf,

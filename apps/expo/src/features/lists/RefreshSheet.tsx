@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { listSyncWords } from "@field/rules/queue-wording";
+import { joinedTurfsWords } from "@field/rules/turf-wording";
 import { counted } from "@field/rules/wording";
 import type { ListRefresh } from "@field/validators/lists";
 import type { PhoneAssignmentSummary } from "@field/validators/phone";
@@ -81,6 +82,12 @@ export function RefreshSheet({
         <Stat label="Came" value={refresh.came.count} />
         <Stat label="Went" value={refresh.went.count} />
       </Row>
+      {refresh.joinedTurfs > 0 && (
+        <Text>
+          {joinedTurfsWords(refresh.joinedTurfs)}. A door that is finished stays
+          finished.
+        </Text>
+      )}
       <QueryView query={phoneBanks}>
         {({ assignments }) =>
           assignments

@@ -6,6 +6,7 @@ interface AssignedTurf {
   id: string;
   done: number;
   attempted?: number;
+  total: number;
 }
 
 const downloads = new Map<string, { progress: string; at: number }>();
@@ -18,8 +19,8 @@ export async function keepAssignedTurfs(
   for (const id of kept)
     if (!assigned.some((turf) => turf.id === id)) forgetTurf(id);
 
-  for (const { id, done, attempted } of assigned) {
-    const progress = `${done}/${attempted}`;
+  for (const { id, done, attempted, total } of assigned) {
+    const progress = `${done}/${attempted}/${total}`;
     const last = downloads.get(id);
     const isFresh =
       last?.progress === progress && Date.now() - last.at < FRESH_MS;

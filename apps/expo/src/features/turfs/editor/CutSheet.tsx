@@ -5,6 +5,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { turfsFor } from "@field/rules/split-turfs";
+import { joinedTurfsWords } from "@field/rules/turf-wording";
 import { counted } from "@field/rules/wording";
 import {
   DEFAULT_DOORS_PER_TURF,
@@ -60,13 +61,17 @@ export function CutSheet({
         });
         return router.replace(`/turfs/${id}`);
       }
-      const { ids } = await api.turfs.split.mutate({
+      const { ids, joinedTurfs } = await api.turfs.split.mutate({
         listId,
         name,
         scriptId,
         doorsPerTurf,
       });
-      toast(`${counted(ids.length, "turf")} made`);
+      const news = [
+        ids.length > 0 && `${counted(ids.length, "turf")} made`,
+        joinedTurfs > 0 && joinedTurfsWords(joinedTurfs),
+      ];
+      toast(news.filter(Boolean).join(". "));
       router.dismissTo("/turfs");
     },
     onSuccess: () => void refreshTurfs(),
@@ -105,9 +110,11 @@ export function CutSheet({
           label="Doors per turf"
           inputMode="numeric"
           hint={
-            hasSize
-              ? `About ${counted(turfsFor(doors, doorsPerTurf), "turf")}. A building is never divided.`
-              : undefined
+            !doors
+              ? "These voters will join the turfs that have their doors."
+              : hasSize
+                ? `About ${counted(turfsFor(doors, doorsPerTurf), "turf")}. A building is never divided.`
+                : undefined
           }
           error={hasSize ? undefined : DOORS_PER_TURF_MESSAGE}
           value={size}

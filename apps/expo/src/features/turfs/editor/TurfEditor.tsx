@@ -75,7 +75,7 @@ export function TurfEditor({
           <Text variant="strong" role="status" testID="turf-count">
             {corners && !shape
               ? "Tap the map at each corner"
-              : !corners && count.doors === 0
+              : !corners && count.voters === 0
                 ? "Nothing is left to split. Draw a shape instead."
                 : `${counted(count.doors, "door")} · ${counted(count.voters, "voter")}`}
           </Text>
@@ -99,7 +99,7 @@ export function TurfEditor({
       </Row>
       <Button
         label="Continue"
-        disabled={count.doors === 0 || buildings.isLoadingError}
+        disabled={count.voters === 0 || buildings.isLoadingError}
         onPress={() => setNaming(true)}
       />
     </Column>
