@@ -30,6 +30,7 @@ export interface AssistantReply {
 
 export interface AssistantMessage extends AssistantReply {
   id: string;
+  memberId: string;
   role: "user" | "assistant";
   createdAt: string;
 }

@@ -60,6 +60,7 @@ export interface CallBlock {
 }
 
 export interface CallBlockDetail extends CallBlock {
+  campaignId: string;
   /** In calling order. */
   prospectIds: string[];
   prospects: Prospect[];

@@ -83,6 +83,7 @@ export interface DonorPage {
 
 export interface Gift {
   id: string;
+  donorId: string;
   amount: string;
   date: string;
   source: GiftSource;
@@ -92,11 +93,13 @@ export interface Gift {
 }
 
 export interface DonorDetail extends Donor {
+  campaignId: string;
   doNotCall: boolean;
   /** Newest first, like `calls`. */
   gifts: Gift[];
   calls: {
     blockId: string;
+    donorId: string;
     outcome: CallTimeOutcome;
     pledge: string | null;
     loggedAt: string;

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Filters } from "./filters";
 import { filtersSchema } from "./filters";
 import { MAP_LIMITS } from "./map-options";
+import { idPageSchema } from "./pages";
 import type { Voter } from "./voters";
 
 export const listNameSchema = z
@@ -12,6 +13,8 @@ export const listNameSchema = z
   .max(MAP_LIMITS.nameLength);
 
 export const listIdSchema = z.object({ id: z.uuid() });
+
+export const readListSchema = listIdSchema.extend(idPageSchema.shape);
 
 export const createListSchema = z.object({
   name: listNameSchema,
@@ -31,8 +34,15 @@ export interface SavedList {
 }
 
 export interface SavedListDetail extends SavedList {
+  campaignId: string;
   /** Null for a list made from chosen voters, which cannot be refreshed. */
   filters: Filters | null;
+}
+
+export interface ListVoterIds {
+  /** One page of them. */
+  voterIds: string[];
+  nextCursor: string | null;
 }
 
 export interface ListRefresh {

@@ -76,6 +76,7 @@ export interface Petition {
 }
 
 export interface PetitionReview extends Petition {
+  campaignId: string;
   assigneeIds: string[];
   counts: Record<SignatureGroup, number>;
   /** Whether the jurisdiction is one of the campaign's districts. If not, nobody is flagged. */
@@ -89,6 +90,8 @@ export interface ReviewedSignature {
   dob: string;
   status: SignatureVerdict;
   isOutside: boolean;
+  /** A path on this server, which needs an admin's token. */
+  signatureImage: string;
   petitionId: string;
   matchedVoterId: string | null;
   capturedBy: string;

@@ -2,6 +2,7 @@
 import { z } from "zod";
 
 import { assigneesSeenSchema } from "./assignees";
+import { BAD_CURSOR, idPageSchema } from "./pages";
 import type {
   PhoneStatus,
   QueueSettings,
@@ -37,6 +38,16 @@ const editable = z.object({
 });
 
 export const phoneAssignmentIdSchema = z.object({ id: z.uuid() });
+
+export const readPhoneAssignmentSchema = phoneAssignmentIdSchema.extend({
+  limit: idPageSchema.shape.limit,
+  cursor: z
+    .string()
+    .regex(/^-?\d{1,10}_\d{1,9}$/, BAD_CURSOR)
+    .refine((text) => z.int32().safeParse(parseInt(text)).success, BAD_CURSOR)
+    .nullish(),
+});
+export type PriorityOrderRequest = z.infer<typeof readPhoneAssignmentSchema>;
 
 export const createPhoneAssignmentSchema = editable.extend({
   listId: z.uuid(),
@@ -90,12 +101,19 @@ export interface PhoneAssignmentSummary extends PhoneProgress {
 
 export interface PhoneAssignmentDetail
   extends PhoneAssignmentSummary, QueueSettings {
+  campaignId: string;
   /** Null once the list is deleted. */
   listName: string | null;
   scriptId: string;
   scriptTitle: string;
   assigneeIds: string[];
   hasScores: boolean;
+}
+
+export interface PriorityOrder {
+  /** One page of voters' ids. */
+  priorityOrder: string[];
+  nextCursor: string | null;
 }
 
 export interface ActiveCaller {

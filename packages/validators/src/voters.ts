@@ -10,6 +10,7 @@ import {
   SHADING_METRICS,
   VOTER_SORTS,
 } from "./map-options";
+import { voterPageSchema } from "./pages";
 
 const filtered = z.object({ filters: filtersSchema.default({}) });
 
@@ -92,11 +93,7 @@ export const searchVotersSchema = filtered.extend({
   problem: z
     .object({ layerId: layerIdSchema, kind: z.enum(PLACEMENT_PROBLEMS) })
     .optional(),
-  limit: z.int().min(1).max(1000).default(100),
-  cursor: z
-    .string()
-    .regex(/^\d{1,9}$/, "This is not a cursor from an earlier page.")
-    .nullish(),
+  ...voterPageSchema.shape,
 });
 export type VoterSearch = z.infer<typeof searchVotersSchema>;
 
@@ -158,6 +155,9 @@ export interface VoterDetail {
   /** Newest first. */
   history: {
     id: string;
+    campaignId: string;
+    voterId: string;
+    memberId: string;
     channel: Channel;
     outcome: Outcome;
     support: number | null;
@@ -166,6 +166,7 @@ export interface VoterDetail {
     answers: { question: string; answer: string }[];
     memberName: string;
     capturedAt: string;
+    syncedAt: string;
   }[];
 }
 

@@ -31,6 +31,7 @@ export async function readHistory(
     .orderBy(assistantMessage.position);
   return rows.map(({ id, role, text, actions, createdAt }) => ({
     id,
+    memberId,
     role,
     text,
     actions,

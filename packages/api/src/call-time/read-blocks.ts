@@ -77,6 +77,7 @@ export async function readBlock(
   const rows = await sql<ProspectRow>(PROSPECTS, [campaignId, [blockId]]);
   return {
     ...toBlock(found(block, "call block"), rows),
+    campaignId,
     prospectIds: rows.map(({ id }) => id),
     prospects: rows.map(({ id, name, outcome, pledgeCents }) => ({
       id,

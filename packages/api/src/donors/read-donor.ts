@@ -74,9 +74,11 @@ export async function readDonor(
   );
   return {
     ...toDonor(row),
+    campaignId,
     doNotCall: blocks > 0,
     gifts: gifts.map((gift) => ({
       id: gift.id,
+      donorId: id,
       amount: toDollars(gift.cents),
       date: gift.date,
       source: gift.source,
@@ -89,6 +91,7 @@ export async function readDonor(
     })),
     calls: calls.map(({ blockId, outcome, pledgeCents, loggedAt }) => ({
       blockId,
+      donorId: id,
       outcome,
       pledge: pledgeCents === null ? null : toDollars(pledgeCents),
       loggedAt: loggedAt.toISOString(),

@@ -52,5 +52,9 @@ export async function readList(
     .from(savedList)
     .where(isList(scope, listId));
   const list = found(row, "list");
-  return { ...withTextTimes(list), filters: list.filters as Filters | null };
+  return {
+    ...withTextTimes(list),
+    campaignId: scope.campaignId,
+    filters: list.filters as Filters | null,
+  };
 }

@@ -2,6 +2,7 @@ import { savedList } from "@field/db/schema/lists";
 import {
   createListSchema,
   listIdSchema,
+  readListSchema,
   renameListSchema,
 } from "@field/validators/lists";
 
@@ -9,6 +10,7 @@ import { recordAction } from "../audit";
 import { memberProcedure, rest, router } from "../trpc";
 import { matchingOrdinals } from "../voter-index";
 import { exportList } from "./export-list";
+import { pageVoterIds } from "./page-voter-ids";
 import { isList, readList, readLists } from "./read-lists";
 import { refreshList } from "./refresh-list";
 import { saveList } from "./save-list";
@@ -22,9 +24,15 @@ export const listsRouter = router({
 
   get: admin
     .meta(rest("GET", "/lists/{id}"))
-    .input(listIdSchema)
+    .input(readListSchema)
     .query(({ ctx, input }) =>
-      ctx.transact((scope) => readList(scope, input.id)),
+      ctx.transact(
+        async (scope) => ({
+          ...(await readList(scope, input.id)),
+          ...(await pageVoterIds(scope, input.id, input)),
+        }),
+        { readOnly: true, keyed: true },
+      ),
     ),
 
   create: admin

@@ -10,7 +10,10 @@ import { found } from "../errors";
 import { outsideSigners } from "./review-petition";
 import type { OpenPetition } from "./review-petition";
 
-type Row = Omit<ReviewedSignature, "isOutside" | "capturedAt"> & {
+type Row = Omit<
+  ReviewedSignature,
+  "isOutside" | "capturedAt" | "signatureImage"
+> & {
   ordinal: number | null;
   capturedAt: Date;
 };
@@ -52,6 +55,7 @@ export async function readSignatures(
   return {
     signatures: rows.slice(0, size).map(({ ordinal, capturedAt, ...row }) => ({
       ...row,
+      signatureImage: `/signatures/${row.id}/image`,
       capturedAt: capturedAt.toISOString(),
       isOutside: ordinal !== null && opened.isOutside?.(ordinal) === true,
     })),

@@ -62,6 +62,7 @@ export async function reviewPetition(
       counts[status] = count;
     return {
       ...opened.petition,
+      campaignId: scope.campaignId,
       validCount: counts.valid,
       counts,
       isDistrict: opened.isOutside !== null,

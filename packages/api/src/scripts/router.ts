@@ -18,7 +18,10 @@ export const scriptsRouter = router({
     .meta(rest("GET", "/scripts/{id}"))
     .input(scriptIdSchema)
     .query(({ ctx, input }) =>
-      ctx.transact((scope) => loadScript(scope, input.id)),
+      ctx.transact(async (scope) => ({
+        ...(await loadScript(scope, input.id)),
+        campaignId: scope.campaignId,
+      })),
     ),
 
   version: memberProcedure()

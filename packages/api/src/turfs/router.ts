@@ -97,6 +97,7 @@ export const turfsRouter = router({
         const survey = await surveyTurf(scope, turf);
         return {
           ...survey.summary,
+          campaignId: turf.campaignId,
           polygon: turf.polygon,
           assigneeIds: survey.summary.assignees.map(({ id }) => id),
           voters: [...(await votersOf(scope, survey)).values()],

@@ -1,3 +1,4 @@
+import { BAD_CURSOR } from "@field/validators/pages";
 import type { VoterPage, VoterSearch } from "@field/validators/voters";
 
 import { refuse } from "../errors";
@@ -26,10 +27,7 @@ export async function searchVoters(
     (evaluation) => {
       const { index } = evaluation;
       if (after !== undefined && after >= index.capacity) {
-        throw refuse(
-          "BAD_REQUEST",
-          "This is not a cursor from an earlier page.",
-        );
+        throw refuse("BAD_REQUEST", BAD_CURSOR);
       }
       const set = narrowed(evaluation, search);
       // One more than asked for shows whether another page follows.

@@ -55,6 +55,9 @@ export async function voterDetail(
     voter: shown,
     history: attempts.map(({ attempt, memberName, questions }) => ({
       id: attempt.id,
+      campaignId,
+      voterId: attempt.voterId,
+      memberId: attempt.memberId,
       channel: attempt.channel,
       outcome: attempt.outcome!,
       support: attempt.support,
@@ -69,6 +72,7 @@ export async function voterDetail(
       })),
       memberName: memberName ?? "",
       capturedAt: attempt.capturedAt.toISOString(),
+      syncedAt: attempt.syncedAt.toISOString(),
     })),
   };
 }

@@ -13,7 +13,7 @@ import { reopenList } from "./reopen-list";
 function useReopenedList() {
   const { listId } = useLocalSearchParams<{ listId?: string }>();
   const list = useQuery(
-    trpc.lists.get.queryOptions(listId ? { id: listId } : skipToken),
+    trpc.lists.get.queryOptions(listId ? { id: listId, limit: 0 } : skipToken),
   );
   useEffect(() => {
     if (!list.data) return;

@@ -29,7 +29,7 @@ export function ListScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isWide = useIsWide();
   const [tab, setTab] = useState<(typeof TABS)[number]["value"]>("actions");
-  const query = useQuery(trpc.lists.get.queryOptions({ id }));
+  const query = useQuery(trpc.lists.get.queryOptions({ id, limit: 0 }));
   const subtitle =
     query.data &&
     `${counted(query.data.count, "voter")} · ${savedWhen(query.data)}`;

@@ -6,6 +6,8 @@ import type {
   ListPreview,
   PhoneAssignmentDetail,
   PhoneAssignmentSummary,
+  PriorityOrder,
+  PriorityOrderRequest,
 } from "@field/validators/phone";
 
 import { readList } from "../../lists";
@@ -17,6 +19,7 @@ import { queueProgress } from "../queue/queue-progress";
 import { activeCallers } from "./active-callers";
 import { findAssignments, loadAssignment } from "./load-assignment";
 import type { AssignmentRow } from "./load-assignment";
+import { pagePriorityOrder } from "./page-priority-order";
 
 async function summarize(
   scope: CampaignScope,
@@ -52,8 +55,9 @@ export async function listAssignments(
 
 export async function describeAssignment(
   scope: CampaignScope,
-  id: string,
-): Promise<PhoneAssignmentDetail> {
+  request: PriorityOrderRequest,
+): Promise<PhoneAssignmentDetail & PriorityOrder> {
+  const { id } = request;
   const row = await loadAssignment(scope, id);
   const { scriptId, restHours, maxTries, hourlyCap, callingHours } = row;
   const [related] = await scope.sql<
@@ -68,6 +72,7 @@ export async function describeAssignment(
   return {
     ...(await summarize(scope, row)),
     ...related!,
+    campaignId: scope.campaignId,
     scriptId,
     order: row.queueOrder,
     restHours,
@@ -75,6 +80,7 @@ export async function describeAssignment(
     hourlyCap,
     callingHours,
     assigneeIds: await assigneesOf(scope, id),
+    ...(await pagePriorityOrder(scope, row, request)),
   };
 }
 

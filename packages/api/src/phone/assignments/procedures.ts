@@ -3,6 +3,7 @@ import {
   listPhoneAssignmentsSchema,
   phoneAssignmentIdSchema,
   previewListSchema,
+  readPhoneAssignmentSchema,
   setPhoneStatusSchema,
   updatePhoneAssignmentSchema,
 } from "@field/validators/phone";
@@ -33,9 +34,9 @@ export const assignmentProcedures = {
 
   get: admin
     .meta(rest("GET", "/phone-assignments/{id}"))
-    .input(phoneAssignmentIdSchema)
+    .input(readPhoneAssignmentSchema)
     .query(({ ctx, input }) =>
-      ctx.transact((scope) => describeAssignment(scope, input.id)),
+      transactRacing(ctx.transact, (scope) => describeAssignment(scope, input)),
     ),
 
   standings: admin

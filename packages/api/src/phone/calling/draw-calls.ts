@@ -1,6 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import { PHONE_LIMITS } from "@field/validators/phone-options";
 
+import { firstReady } from "../queue/calling-order";
 import { HOLD_COLUMNS } from "./renew-holds";
 import type { Hold } from "./renew-holds";
 import { minutesAfter } from "./take-seat";
@@ -15,13 +16,12 @@ const KEPT_FOR_ANOTHER = `call_back_by is not null and call_back_by <> $3 and no
   select from phone_caller
   where campaign_id = $1 and assignment_id = $2 and member_id = call_back_by and active_until > $4 offset 0)`;
 
-const PICK = `
-  select best.phone from unnest($6::text[]) as zone, lateral (
-    select phone, priority, voter_ordinal from queue_entry entry
-    where campaign_id = $1 and assignment_id = $2 and time_zone = zone and finished is null and wakes_at is null
-      and not ${skippedBy("$3")} and not (${KEPT_FOR_ANOTHER})
-    order by priority, voter_ordinal limit $7 for update skip locked) best
-  order by priority, voter_ordinal limit $7`;
+const PICK = firstReady({
+  zones: "$6",
+  limit: "$7",
+  where: `not ${skippedBy("$3")} and not (${KEPT_FOR_ANOTHER})`,
+  lock: "for update skip locked",
+});
 
 const TAKE_IF_LAPSED = [
   "call_id",

@@ -7,6 +7,7 @@ import type { Call, EarlierContact } from "@field/validators/calls";
 
 import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
+import { CALLING_ORDER, isDue, isOnCall } from "../queue/calling-order";
 import type { Hold } from "./renew-holds";
 import type { Seat } from "./take-seat";
 
@@ -30,26 +31,24 @@ const HISTORY = `
     order by captured_at desc, id)
   from attempt where campaign_id = $1 and voter_id = v.id and stands`;
 
-// Do-not-call is read again here, so that no race in keeping entries up to date can show a blocked number.
 const HAND_OVER = `
   with people as (
     select held.call_id, entry.* from unnest($5::text[], $6::uuid[]) as held (phone, call_id), lateral (
       select phone, voter_ordinal, time_zone, priority, tries, due_at, call_back_by, finished from queue_entry
       where campaign_id = $1 and phone = held.phone and assignment_id = $2 offset 0) entry
-    where finished is null and time_zone = any ($7)
-      and not exists (select from do_not_call where campaign_id = $1 and phone = held.phone offset 0)),
+    where ${isOnCall("held.phone", "$7")}),
   handed as (
     insert into handout (campaign_id, assignment_id, member_id, voter_ordinal, phone, call_id, script_version_id, handed_at)
     select $1, $2, $3, voter_ordinal, phone, call_id, $8, $4 from people
     on conflict (campaign_id, assignment_id, member_id, voter_ordinal, phone) do update
     set call_id = excluded.call_id, script_version_id = $8, handed_at = $4, skipped_until = null
     where handout.call_id <> excluded.call_id)
-  select people.phone as number, time_zone as "timeZone", coalesce(due_at <= $4, true) as due, tries,
+  select people.phone as number, time_zone as "timeZone", ${isDue("$4")} as due, tries,
          case when call_back_by is not null then due_at end as "callBackAt",
          row_to_json(v) as voter, (${HISTORY}) as history
   from people, lateral (
     select ${VOTER_COLUMNS} from voter where campaign_id = $1 and ordinal = people.voter_ordinal offset 0) v
-  order by due desc, priority, voter_ordinal`;
+  order by due desc, ${CALLING_ORDER}`;
 
 /** Turns holds into calls, in calling order, and records who was shown. A hold with nobody left to call gives none. */
 export async function handOver(

@@ -25,7 +25,7 @@ const SETTINGS_REFRESH_MS = 15_000;
 export function PhoneBankScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(
-    trpc.phone.get.queryOptions({ id }, useLive(SETTINGS_REFRESH_MS)),
+    trpc.phone.get.queryOptions({ id, limit: 0 }, useLive(SETTINGS_REFRESH_MS)),
   );
   const [sheet, setSheet] = useState<
     "manage" | "settings" | "callers" | "export" | null
