@@ -27,8 +27,7 @@ test("newcomers at a turf's doors join it, on Refresh and on a split that has no
   await expect(editor.getByTestId("turf-count")).toHaveText(
     "0 doors · 1 voter",
   );
-  await press(editor, "Continue");
-  await press(editor, "Make turfs");
+  await press(editor, "Add to the turf at their door");
   await expect(editor.getByText(joined)).toBeVisible();
   await expect(
     editor.getByText("Every voter with a door is in a turf."),

@@ -5,7 +5,6 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { turfsFor } from "@field/rules/split-turfs";
-import { joinedTurfsWords } from "@field/rules/turf-wording";
 import { counted } from "@field/rules/wording";
 import {
   DEFAULT_DOORS_PER_TURF,
@@ -14,11 +13,12 @@ import {
 } from "@field/validators/turf-options";
 import type { TurfPolygon } from "@field/validators/turfs";
 
-import { Banner, Button, Field, Sheet, toast } from "~/components/ui";
+import { Banner, Button, Field, Sheet } from "~/components/ui";
 import { api, errorMessage, trpc } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
 import { refreshTurfs } from "../refresh-turfs";
 import { ScriptChoice } from "../ScriptChoice";
+import { splitList } from "./split-list";
 
 interface CutSheetProps {
   listId: string;
@@ -61,18 +61,7 @@ export function CutSheet({
         });
         return router.replace(`/turfs/${id}`);
       }
-      const { ids, joinedTurfs } = await api.turfs.split.mutate({
-        listId,
-        name,
-        scriptId,
-        doorsPerTurf,
-      });
-      const news = [
-        ids.length > 0 && `${counted(ids.length, "turf")} made`,
-        joinedTurfs > 0 && joinedTurfsWords(joinedTurfs),
-      ];
-      toast(news.filter(Boolean).join(". "));
-      router.dismissTo("/turfs");
+      await splitList({ listId, name, scriptId, doorsPerTurf });
     },
     onSuccess: () => void refreshTurfs(),
   });
@@ -110,11 +99,9 @@ export function CutSheet({
           label="Doors per turf"
           inputMode="numeric"
           hint={
-            !doors
-              ? "These voters will join the turfs that have their doors."
-              : hasSize
-                ? `About ${counted(turfsFor(doors, doorsPerTurf), "turf")}. A building is never divided.`
-                : undefined
+            hasSize
+              ? `About ${counted(turfsFor(doors, doorsPerTurf), "turf")}. A building is never divided.`
+              : undefined
           }
           error={hasSize ? undefined : DOORS_PER_TURF_MESSAGE}
           value={size}

@@ -29,6 +29,7 @@ import { CoverageNote } from "../CoverageNote";
 import { countInside } from "./count-dots";
 import { CutSheet } from "./CutSheet";
 import { EditorMap } from "./EditorMap";
+import { JoinTurfsButton } from "./JoinTurfsButton";
 
 const METHODS = [
   { value: "split", label: "Split by count" },
@@ -97,11 +98,15 @@ export function TurfEditor({
           />
         )}
       </Row>
-      <Button
-        label="Continue"
-        disabled={count.voters === 0 || buildings.isLoadingError}
-        onPress={() => setNaming(true)}
-      />
+      {count.doors === 0 && count.voters > 0 ? (
+        <JoinTurfsButton listId={listId} />
+      ) : (
+        <Button
+          label="Continue"
+          disabled={count.doors === 0 || buildings.isLoadingError}
+          onPress={() => setNaming(true)}
+        />
+      )}
     </Column>
   );
   return (
