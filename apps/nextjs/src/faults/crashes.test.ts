@@ -1,5 +1,3 @@
-import { rmSync } from "node:fs";
-import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
 
@@ -9,6 +7,7 @@ import { seededRandom } from "@field/rules/seeded-random";
 import { freePort, seedInstallation, spawnServer } from "../testing";
 import { expectStoredOnce } from "../testing/expect-stored-once";
 import { seedShift, voterFile, workShift } from "../testing/field-traffic";
+import { skipLockWait } from "../testing/skip-lock-wait";
 
 // CI asks for 50.
 const KILLS = Number(process.env.CRASH_TEST_KILLS ?? 4);
@@ -45,11 +44,7 @@ for (const engine of ["embedded", "postgres"])
         await Promise.race([volunteers, sleep(random.between(100, 900))]);
         await server.stop("SIGKILL");
         // The first restart waits out the dead process's lock, as a real one does; the rest skip those ten seconds.
-        if (kill > 0)
-          rmSync(path.join(environment.DATA_DIR, "database.lock"), {
-            recursive: true,
-            force: true,
-          });
+        if (kill > 0) skipLockWait(environment);
         server = await spawnServer(environment);
       }
       stop.abort();

@@ -1,8 +1,4 @@
 export { createSite } from "../server/site";
+export { freePort } from "./free-port";
 export { seedInstallation, type Installation } from "./seed-installation";
-export {
-  freePort,
-  runCommand,
-  spawnServer,
-  type ServerProcess,
-} from "./spawn-server";
+export { runCommand, spawnServer, type ServerProcess } from "./spawn-server";

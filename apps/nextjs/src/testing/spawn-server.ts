@@ -4,13 +4,17 @@ import { once } from "node:events";
 import { tmpdir } from "node:os";
 import { fileURLToPath } from "node:url";
 
-import { eventually, providersAt, startStandIn } from "@field/api/testing";
+import { eventually, providersAt } from "@field/api/testing";
+
+import { freePort } from "./free-port";
 
 export interface ServerProcess {
   url: string;
   pid: number;
   /** Everything printed so far, logs included. */
   output: () => string;
+  /** The signal that ended it, if one did. */
+  exited: Promise<NodeJS.Signals | null>;
   /** SIGKILL stands for a crash. */
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
@@ -38,12 +42,6 @@ function isolated(environment: Environment): {
     cwd: tmpdir(),
     env: { PATH: process.env.PATH, NODE_ENV: "production", ...environment },
   };
-}
-
-export async function freePort(): Promise<string> {
-  const probe = await startStandIn(() => undefined);
-  await probe.stop();
-  return new URL(probe.url).port;
 }
 
 /** Runs the `campaign-field` command to its end. */
@@ -78,7 +76,7 @@ export async function spawnServer(
         cwd: installedIn,
       })
     : spawn(process.execPath, [builtCommand(), "start"], options);
-  const exited = once(child, "exit");
+  const exited = once(child, "exit").then(() => child.signalCode);
   const killWithUs = (): boolean => child.kill("SIGKILL");
   process.on("exit", killWithUs);
   let output = "";
@@ -93,6 +91,7 @@ export async function spawnServer(
     url: `http://127.0.0.1:${PORT}`,
     pid: child.pid!,
     output: () => output,
+    exited,
     stop: async (signal = "SIGTERM") => {
       child.kill(signal);
       await exited;
