@@ -146,4 +146,4 @@ it("puts at least 115 of 119 real shops on their street, and 100 within 1 km", (
   expect(
     errors.filter((metres) => metres <= 1000).length,
   ).toBeGreaterThanOrEqual(100);
-}, 60_000);
+});

@@ -1,12 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import {
-  cpSync,
-  mkdtempSync,
-  rmSync,
-  statfsSync,
-  writeFileSync,
-} from "node:fs";
+import { cpSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect, onTestFinished, test } from "vitest";
@@ -15,6 +9,8 @@ import { callerFor } from "@field/api/testing";
 
 import { seedInstallation, spawnServer } from "../testing";
 import { persist, seedShift, voterFile } from "../testing/field-traffic";
+
+const DISK_BYTES = 260 * 2 ** 20;
 
 // Mounting a small disk takes root on Linux, as CI has.
 test.skipIf(!process.env.REQUIRE_ALL_TESTS)(
@@ -26,7 +22,14 @@ test.skipIf(!process.env.REQUIRE_ALL_TESTS)(
       remove,
     } = await seedInstallation("embedded", (server) => seedShift(server, 10));
     const disk = mkdtempSync(path.join(tmpdir(), "campaign-field-disk-"));
-    execFileSync("mount", ["-t", "tmpfs", "-o", "size=260m", "tmpfs", disk]);
+    execFileSync("mount", [
+      "-t",
+      "tmpfs",
+      "-o",
+      `size=${DISK_BYTES}`,
+      "tmpfs",
+      disk,
+    ]);
     cpSync(environment.DATA_DIR, disk, { recursive: true });
     const server = await spawnServer({ ...environment, DATA_DIR: disk });
     onTestFinished(async () => {
@@ -51,8 +54,10 @@ test.skipIf(!process.env.REQUIRE_ALL_TESTS)(
       capturedAt: new Date().toISOString(),
     };
 
-    const { bavail, bsize } = statfsSync(disk);
-    writeFileSync(path.join(disk, "filler"), Buffer.alloc(bavail * bsize));
+    // More than fits: what is free changes as the server writes.
+    expect(() =>
+      writeFileSync(path.join(disk, "filler"), Buffer.alloc(DISK_BYTES)),
+    ).toThrow("ENOSPC");
     const full = {
       status: 503,
       body: { message: expect.stringContaining("its disk is full") },

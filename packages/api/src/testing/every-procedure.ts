@@ -78,7 +78,17 @@ export function callProcedure(
   );
 }
 
-/** One id from each of the campaign's tables that has any, by table. */
+/** Ids are random, and these are not. */
+const ORDERING = [
+  "ordinal",
+  "created_at",
+  "captured_at",
+  "name",
+  "display_name",
+  "source_ref",
+];
+
+/** One id from each of the campaign's tables that has any, by table. In the sample it is the same record every time. */
 export async function anIdOfEachKind(
   queries: Queries,
   campaignId: string,
@@ -86,8 +96,9 @@ export async function anIdOfEachKind(
   const ids: Record<string, string> = {};
   for (const { name, perCampaign, columns } of await listTables(queries)) {
     if (!perCampaign || !columns.includes("id")) continue;
+    const order = [...ORDERING.filter((each) => columns.includes(each)), "id"];
     const [row] = await queries.sql<{ id: string }>(
-      `select id from "${name}" where campaign_id = $1 limit 1`,
+      `select id from "${name}" where campaign_id = $1 order by ${order.join()} limit 1`,
       [campaignId],
     );
     if (row) ids[name] = row.id;

@@ -13,7 +13,7 @@ import type { Stop, TurfPacket } from "@field/validators/turfs";
 
 import { Overlays } from "~/components/ui";
 import { syncNow } from "~/features/outbox";
-import { storedEntries } from "~/features/outbox/outbox-state";
+import { outboxStore, storedEntries } from "~/features/outbox/outbox-state";
 import { queryClient } from "~/lib/api";
 import { changeServer, useSession } from "~/lib/session";
 import { signInAs } from "~/testing/sign-in-as";
@@ -70,6 +70,9 @@ const TURF = {
     stop("9 Oak St", 9, ["Ed"], ["Flo", "Fay"], ["Gus"]),
   ],
 } as unknown as TurfPacket;
+
+// SQLite loads in real time, which a wait on fake timers does not allow for.
+beforeAll(outboxStore);
 
 let walkers = 0;
 

@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
+import { outboxStore } from "~/features/outbox/outbox-state";
 import { queryClient } from "~/lib/api";
 import { inventCall, inventClaim } from "~/testing/invent-calls";
 import { signInAs } from "~/testing/sign-in-as";
@@ -36,6 +37,8 @@ async function show(member: string) {
     seen.filter(({ path }) => path.includes(procedure)).length;
 }
 
+// SQLite loads in real time, which a wait on fake timers does not allow for.
+beforeAll(outboxStore);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
@@ -49,7 +52,7 @@ test("on a phone, quality is offered only with Talked, and Next does not wait fo
   fireEvent.press(screen.getByRole("radio", { name: "Talked" }));
   expect(quality()).not.toBeNull();
   fireEvent.press(screen.getByRole("button", { name: "Next" }));
-  await screen.findByText("Ben Example", {}, { timeout: 30_000 });
+  await screen.findByText("Ben Example");
 });
 
 test("holds are renewed while the screen is in front, left alone behind the dialer, and freed on leaving", async () => {

@@ -8,6 +8,7 @@ import {
   filledQueue,
   inventVoter,
   newPhoneBank,
+  testServer,
 } from "../../testing";
 import type { PhoneBank } from "../../testing";
 import { refreshEntries } from "./refresh-entries";
@@ -21,9 +22,12 @@ const people = Array.from({ length: SIZE }, (_, at): Partial<NewVoter> => ({
 }));
 
 /** As when the server has stopped just after opening. Returns what starts it again. */
-function stopFilling(): () => void {
+async function stopFilling(): Promise<() => void> {
+  const fill = fillQueuesChore.run;
   const run = vi.spyOn(fillQueuesChore, "run").mockResolvedValue(undefined);
   onTestFinished(() => run.mockRestore());
+  // A run that is under way goes on for as long as any tail is left, and would take this test's too.
+  await fill((await testServer()).services);
   return () => run.mockRestore();
 }
 
@@ -37,7 +41,7 @@ function entriesOf({ id, campaign }: PhoneBank) {
 }
 
 test("a large bank opens with its best calls and whole households, and counts the rest as being added", async () => {
-  const resume = stopFilling();
+  const resume = await stopFilling();
   const bank = await newPhoneBank(people);
   expect(await bank.reasons()).toEqual({ first_try: 2_000, being_added: 600 });
   expect(await (await bank.addCaller()).names()).toEqual([
@@ -52,7 +56,7 @@ test("a large bank opens with its best calls and whole households, and counts th
 });
 
 test("what voters told us earlier counts in who is added first", async () => {
-  stopFilling();
+  await stopFilling();
   const earlier = await newPhoneBank(SIZE, { restHours: 0 });
   const { admin } = earlier.campaign;
   await admin.trpc.phone.syncList.mutate({ id: earlier.id });
@@ -64,7 +68,7 @@ test("what voters told us earlier counts in who is added first", async () => {
 });
 
 test("voters in the tail enter as they are by then", async () => {
-  const resume = stopFilling();
+  const resume = await stopFilling();
   const bank = await newPhoneBank(SIZE);
   const { admin, transact } = bank.campaign;
   const [blocked, deleted] = bank.voters.slice(2_200);
@@ -90,7 +94,7 @@ test("voters in the tail enter as they are by then", async () => {
 });
 
 test("a caller who finds nobody is told that more are coming, until the tail is in", async () => {
-  const resume = stopFilling();
+  const resume = await stopFilling();
   const bank = await newPhoneBank(
     people.map((_, at) => ({
       timeZone: at < 2_000 ? "Pacific/Honolulu" : "America/New_York",
