@@ -44,7 +44,10 @@ test("a link to a turf runs its analysis once", async ({ campaign, open }) => {
   const page = await open(volunteer, `/assistant?turfId=${id}`);
   const analysis = page.getByText("Riverside has 0 of 4 doors knocked");
   await expect(analysis).toHaveCount(1);
-  expect(page.url()).not.toContain(id);
+  await expect(page).not.toHaveURL(new RegExp(id));
+  await page.reload();
+  await expect(analysis).toHaveCount(1);
+  expect((await volunteer.ok("GET", "/assistant")).messages).toHaveLength(2);
 });
 
 test("when the model fails, the screen says so and keeps the question", async ({

@@ -139,8 +139,12 @@ test("a call made on one device is found by name and corrected on another", asyn
   const second = await open(bank.volunteer, bank.route);
   await expect(voterOnScreen(second)).toHaveText("Ben Example");
   await press(second, "Recent calls");
+  const correct = second.getByRole("button", { name: "Correct", exact: true });
+  await expect(correct).toBeVisible();
+  await second.getByRole("searchbox").fill("cy");
+  await expect(correct).toBeHidden();
   await second.getByRole("searchbox").fill("ana");
-  await press(second, "Correct");
+  await correct.click();
   await expect(second.getByRole("radio", { name: "Yes" })).toBeChecked();
   await choose(second, "No");
   await press(second, "Save");

@@ -52,8 +52,10 @@ test("finance imports donors, enters a gift, names a deposit and runs a call blo
     await expect(page.getByText("Added 3 donors and 3 gifts.")).toBeVisible();
     await expect(page.getByText("Row 5")).toBeVisible();
     await press(page, "Close");
+    const ben = page.getByRole("button", { name: /^Ben/ });
+    await expect(ben).toBeVisible();
     await page.getByRole("searchbox").fill("fabelwood");
-    await expect(page.getByRole("button", { name: /^Ben/ })).toBeHidden();
+    await expect(ben).toBeHidden();
     await expectUsable(page);
 
     await press(page, /^Ada Fablewood/);

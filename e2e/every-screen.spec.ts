@@ -93,7 +93,11 @@ for (const [size, viewport] of Object.entries({
     server,
   }) => {
     const { code, url } = await phoneBankInvite(server);
-    const page = await open(null, "/welcome", browser);
+    // Welcome's tagline fades in and out, and has no one contrast while it does.
+    const page = await open(null, "/welcome", {
+      ...browser,
+      reducedMotion: "reduce",
+    });
     const inspect = inspector(page, size);
     const reach = async (name: string, words: string) => {
       await page.getByText(words).filter({ visible: true }).first().waitFor();

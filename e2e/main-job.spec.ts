@@ -18,6 +18,7 @@ import { shapeTest } from "@field/rules/point-in-polygon";
 import { spawnServer } from "@field/server/testing";
 
 import {
+  areasDrawn,
   chooseFile,
   DESKTOP,
   expect,
@@ -149,6 +150,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
       .map(({ shape }) => shape)
       .sort((a, b) => innerPointOf(b)[1] - innerPointOf(a)[1])
       .slice(3, 6);
+    await areasDrawn(admin);
     for (const shape of shapes) await tapMap(admin, innerPointOf(shape));
     await press(admin, "Party");
     await admin.getByRole("checkbox", { name: /^Democratic/ }).click();
@@ -273,9 +275,10 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
     await volunteer.getByLabel("Notes").fill(NOTE);
     await picture(volunteer, "5-result");
     await press(volunteer, "Next");
-    await expect(volunteer.getByRole("group", { name: "Tally" })).toContainText(
-      "1 quality",
-    );
+    const tally = volunteer.getByRole("group", { name: "Tally" });
+    await expect(tally).toContainText("1 quality");
+    // The team's figure moves only once the server has the result.
+    await expect(tally).toContainText(/1 of [\d,]+ contacted/);
   });
 
   await test.step("6. the admin sees that conversation", async () => {

@@ -1,5 +1,6 @@
 import {
   accessibilityFaults,
+  areasDrawn,
   DESKTOP,
   drawnOnMap,
   expect,
@@ -23,6 +24,7 @@ test("taps add and remove areas, across layers, with undo, and survive a reload"
   await addSmallTown(campaign);
   const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
   await expect(page.getByTestId("legend")).toContainText("120");
+  await areasDrawn(page);
   const asked: string[] = [];
   page.on("request", (request) => asked.push(request.url()));
 
@@ -63,18 +65,18 @@ test("a tap highlights without the server, and a slow reply never replaces a new
   const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
   await countIs(page, 240);
   await expect.poll(() => drawnOnMap(page, "area-fills")).toHaveLength(3);
-  let release = () => undefined as unknown;
-  await page.route(
-    "**/voters.summary",
-    (route) => void (release = () => route.continue()),
-    { times: 1 },
+  let held;
+  await page.route("**/voters.summary", (route) =>
+    held ? route.continue() : void (held = route),
   );
 
   await tapMap(page, Oak.at);
   await expect.poll(() => isHighlighted(page, Oak.at)).toBe(true);
+  await expect.poll(() => held).toBeDefined();
   await tapMap(page, Elm.at);
   await countIs(page, 160);
-  await Promise.all([page.waitForResponse("**/voters.summary"), release()]);
+  await held.continue();
+  await (await held.request().response()).finished();
   await mapLook(page);
   await countIs(page, 160);
 });
@@ -132,6 +134,7 @@ test("on a small phone, a household's dot opens its voters, and dots follow the 
     hasTouch: true,
   });
   const home = townPoint(0.05, 0.02);
+  await areasDrawn(page);
   await moveMap(page, home, 18);
   await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(1);
   const { x, y } = await screenPointOf(page, home);
@@ -139,6 +142,8 @@ test("on a small phone, a household's dot opens its voters, and dots follow the 
   await expect(page.getByTestId("voter-row")).toHaveText([/Test0 Oak/]);
   await press(page, "Close");
 
+  // Hovering waits until nothing covers the drawer and it is still.
+  await page.getByTestId("filter-sentence").hover();
   const sentence = (await page.getByTestId("filter-sentence").boundingBox())!;
   await page.mouse.move(sentence.x + 200, sentence.y);
   await page.mouse.down();

@@ -119,6 +119,7 @@ test("an organizer loads a do-not-call file and unblocks a number, with a record
     page.getByText("Blocked 2 numbers. No usable number in row 3."),
   ).toBeVisible();
 
+  await expect(page.getByText("(850) 555-0101")).toBeVisible();
   await page.getByRole("searchbox").fill("0102");
   await expect(page.getByText("(850) 555-0101")).toBeHidden();
   await page.getByRole("button", { name: "Unblock (850) 555-0102" }).click();

@@ -40,9 +40,11 @@ test("an organizer invites a room, watches it arrive, and manages who came", asy
   await page.getByRole("radio", { name: "Finance" }).click();
   await button("Change role").click();
   await expect(page.getByRole("radio", { name: "Finance" })).toBeChecked();
-  expect(await cher.ok("GET", "/me")).toMatchObject({
-    memberships: [{ role: "finance" }],
-  });
+  await expect
+    .poll(() => cher.ok("GET", "/me"))
+    .toMatchObject({
+      memberships: [{ role: "finance" }],
+    });
   await button("Close").click();
 
   await button(/^dana lee/).click();

@@ -8,6 +8,11 @@ export async function accessibilityFaults(page: Page): Promise<string[]> {
     const top = Array.from(document.querySelectorAll("[aria-modal]")).at(-1);
     return !top || top.hasAttribute("role");
   });
+  // Figures are dimmed while newer ones are on their way.
+  await page
+    .locator("[role=status][aria-busy=true]")
+    .filter({ visible: true })
+    .waitFor({ state: "detached" });
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>("axe.run()");
   return violations.flatMap(({ id, nodes }) =>

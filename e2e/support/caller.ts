@@ -10,7 +10,7 @@ export interface PhoneBank {
   route: string;
   scriptId: string;
   volunteer: TestMember;
-  /** The standing results, oldest first, as the database has them. */
+  /** The standing results, in the voters' order, and each voter's oldest first. */
   results: () => Promise<Record<string, unknown>[]>;
   heldNumbers: () => Promise<number>;
 }
@@ -48,7 +48,7 @@ export async function phoneBank(
     volunteer,
     results: () =>
       select(`select first_name as name, outcome, answers, support, quality, notes, call_back_at as "callBackAt"
-              from attempt join voter on voter.id = voter_id where stands order by captured_at, first_name`),
+              from attempt join voter on voter.id = voter_id where stands order by ordinal, captured_at`),
     heldNumbers: async () =>
       (await select("select phone from phone_hold")).length,
   };

@@ -35,7 +35,6 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
 
   campaign: async ({ server }, provide) => {
     await provide(await newCampaign(server));
-    server.setClock(null);
   },
 
   open: async ({ browser, server }, provide) => {
@@ -61,6 +60,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       return page;
     });
     for (const context of contexts) await context.close();
+    server.setClock(null);
     expect(faults, "uncaught errors and policy violations").toEqual([]);
   },
 });

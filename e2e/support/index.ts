@@ -4,6 +4,7 @@ export { DESKTOP, PHONE } from "./browser";
 export { chooseFile } from "./choose-file";
 export { test } from "./fixtures";
 export {
+  areasDrawn,
   drawnOnMap,
   isHighlighted,
   mapLook,

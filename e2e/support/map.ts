@@ -1,4 +1,5 @@
 import type { JSHandle, Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import type { Map as LibreMap } from "maplibre-gl";
 
 import type { LngLat } from "@field/rules/bounds";
@@ -18,11 +19,30 @@ export async function mapSettled(page: Page): Promise<JSHandle<LibreMap>> {
   return settled as JSHandle<LibreMap>;
 }
 
-/** Where a coordinate is in the window. */
+/** Where a coordinate is in the window, once the map's frame is still and the map has taken its size. */
 export async function screenPointOf(
   page: Page,
   at: LngLat,
 ): Promise<{ x: number; y: number }> {
+  const container = page.getByTestId("map").filter({ visible: true });
+  await expect
+    .poll(
+      () =>
+        container.evaluate(async (frame) => {
+          const place = () => JSON.stringify(frame.getBoundingClientRect());
+          const before = place();
+          await new Promise(requestAnimationFrame);
+          await new Promise(requestAnimationFrame);
+          const canvas = frame.querySelector("canvas");
+          return (
+            place() === before &&
+            canvas?.clientWidth === frame.clientWidth &&
+            canvas.clientHeight === frame.clientHeight
+          );
+        }),
+      "the map's frame is still",
+    )
+    .toBe(true);
   return (await mapSettled(page)).evaluate((map, at) => {
     const { x, y } = map.project(at);
     const frame = map.getContainer().getBoundingClientRect();
@@ -124,4 +144,9 @@ export async function drawnOnMap(
   }, kind);
   // A shape is reported once for each tile that it crosses.
   return [...new Set(drawn)].map((each) => JSON.parse(each) as Drawn);
+}
+
+/** Waits for the areas, which arrive after the map: a tap before then selects nothing. */
+export async function areasDrawn(page: Page): Promise<void> {
+  await expect.poll(() => drawnOnMap(page, "area-fills")).not.toEqual([]);
 }
