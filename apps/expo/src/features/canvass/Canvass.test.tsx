@@ -1,4 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
+import { router } from "expo-router";
 import {
   act,
   fireEvent,
@@ -222,4 +223,28 @@ test("typed notes are not thrown away without a question", async () => {
   fireEvent.press(screen.getByLabelText("Close"));
   fireEvent.press(await screen.findByText("Keep editing"));
   expect(screen.getByDisplayValue("Friendly dog")).toBeOnTheScreen();
+});
+
+test("a door's notes outlast the screen until they are saved or discarded", async () => {
+  await openOffline();
+  const visit = (turfId: string) =>
+    act(() => router.replace(`/canvass/${turfId}`));
+  tapPin("1 Oak St");
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Friendly dog");
+  visit("far");
+  visit("turf");
+  fireEvent.press(await screen.findByLabelText(/^1 Oak St:/));
+  expect(screen.getByDisplayValue("Friendly dog")).toBeOnTheScreen();
+
+  press("Not home", "Save");
+  await waitFor(() => expect(screen.queryByText("Save")).toBeNull());
+  tapPin("1 Oak St");
+  expect(screen.queryByDisplayValue("Friendly dog")).toBeNull();
+
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Cross cat");
+  fireEvent.press(screen.getByLabelText("Close"));
+  fireEvent.press(await screen.findByText("Discard"));
+  await waitFor(() => expect(screen.queryByText("Save")).toBeNull());
+  tapPin("1 Oak St");
+  expect(screen.queryByDisplayValue("Cross cat")).toBeNull();
 });

@@ -21,10 +21,10 @@ import { mayDiscard } from "~/lib/may-discard";
 import { unitName, voterFacts } from "../door-words";
 import type { DoorEntry } from "../log-doors";
 import { logDoors } from "../log-doors";
-import type { DoorDraft } from "./door-draft";
 import { BLANK_DRAFT, correctionOf, readDraft } from "./door-draft";
 import { DoorForm } from "./DoorForm";
 import { DoorHistory } from "./DoorHistory";
+import { useDoorDraft } from "./use-door-draft";
 
 interface DoorSheetProps {
   turf: TurfPacket;
@@ -39,7 +39,7 @@ interface DoorSheetProps {
 
 export function DoorSheet(props: DoorSheetProps): ReactElement {
   const { turf, stop, door, refused, onSwitch, onSaved, onClose } = props;
-  const [draft, setDraft] = useState<DoorDraft>(BLANK_DRAFT);
+  const { draft, setDraft, forget } = useDoorDraft(turf.id, door.id);
   const [wasSent, setSent] = useState(false);
   const log = useMutation({
     mutationFn: (entry: DoorEntry) => logDoors(turf, [entry]),
@@ -49,12 +49,19 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
     draft.notes !== "" ||
     draft.support !== null ||
     Object.keys(draft.answers).length > 0;
-  const discarding = async (then: () => void) =>
-    (await mayDiscard(hasDetails)) && then();
+  const discarding = async (then: () => void) => {
+    if (!(await mayDiscard(hasDetails))) return;
+    forget();
+    then();
+  };
+  const saved = () => {
+    forget();
+    onSaved();
+  };
   const save = () =>
     typeof entry === "string"
       ? setSent(true)
-      : log.mutate(entry, { onSuccess: onSaved });
+      : log.mutate(entry, { onSuccess: saved });
 
   return (
     <Sheet
