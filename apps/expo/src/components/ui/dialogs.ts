@@ -26,8 +26,13 @@ export const useDialog = create<{ dialog: Dialog | null }>(() => ({
   dialog: null,
 }));
 
-function ask(request: NameRequest, asksName: boolean): Promise<string | null> {
+/** Closes the open question, if there is one, as Cancel does. */
+export function cancelDialog(): void {
   useDialog.getState().dialog?.answer(null);
+}
+
+function ask(request: NameRequest, asksName: boolean): Promise<string | null> {
+  cancelDialog();
   return new Promise((resolve) => {
     const answer = (text: string | null) => {
       useDialog.setState({ dialog: null });

@@ -37,7 +37,7 @@ export { Toggle } from "./Toggle";
 export { Touchable } from "./Touchable";
 export { TwoPane } from "./TwoPane";
 export { BackButton, goBack } from "./BackButton";
-export { confirm, promptName } from "./dialogs";
+export { cancelDialog, confirm, promptName } from "./dialogs";
 export { toast, toastError } from "./toast";
 export { useIsWide } from "./use-is-wide";
 export { useReducedMotion } from "./use-reduced-motion";

@@ -13,12 +13,14 @@ import { keepOfflineCopy } from "~/platform/offline-copy";
 import { GestureRoot } from "~/platform/sheets/GestureRoot";
 import { onWake } from "~/platform/wake";
 import { STACK_OPTIONS } from "./stack-options";
+import { useCancelOnLeaving } from "./use-cancel-on-leaving";
 import { useCrashReports } from "./use-crash-reports";
 
 /** A guarded route leaves the history when its guard fails, so Back cannot undo a sign-out. */
 function Routes(): ReactElement {
   const isSignedIn = useSession((session) => session.token !== null);
   useCrashReports();
+  useCancelOnLeaving();
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={isSignedIn}>
