@@ -69,3 +69,34 @@ test("a screen that cannot be fetched leaves the rest of the app working", async
   await press(page, "Back");
   await expect(start).toBeVisible();
 });
+
+test("the browser's Back takes a screen's question away with it", async ({
+  campaign,
+  open,
+}) => {
+  await campaign.addList(await campaign.addVoters(1));
+  const page = await open(campaign.admin, "/lists");
+  await page.getByText("Test list").click();
+  await press(page, "Rename");
+  await expect(page.getByLabel("List name")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByLabel("List name")).toBeHidden();
+});
+
+test("a link that was cut short, and a name that is too long, are explained in plain words", async ({
+  campaign,
+  open,
+}) => {
+  const list = await open(campaign.admin, "/lists/279ccc9c-50");
+  await expect.soft(list.getByText("This link is incomplete")).toBeVisible();
+
+  const page = await open(campaign.admin, "/campaigns");
+  await press(page, "Create campaign");
+  await page.getByLabel("Campaign name").fill("Example ".repeat(11));
+  await press(page, /^State:/);
+  await choose(page, "Ohio");
+  await press(page, "Create campaign");
+  await expect(page.getByRole("alert")).toHaveText(
+    "Use at most 80 characters.",
+  );
+});

@@ -1,7 +1,7 @@
 // Loading, error and retry for a query. What the member may not see (403) is hidden.
 import type { ReactElement, ReactNode } from "react";
 
-import { errorMessage, errorStatus } from "~/lib/errors";
+import { errorMessage, errorStatus, fieldFault } from "~/lib/errors";
 import { Banner } from "./Banner";
 import { Loading } from "./Loading";
 
@@ -22,6 +22,13 @@ export function QueryView<Data>({
   if (query.data !== undefined && status !== 404)
     return <>{children(query.data)}</>;
   if (!query.error) return <Loading />;
+  if (status === 400 && fieldFault(query.error).field === "id")
+    return (
+      <Banner
+        tone="error"
+        message="This link is incomplete. Check that you have all of it."
+      />
+    );
   return (
     <Banner
       tone="error"

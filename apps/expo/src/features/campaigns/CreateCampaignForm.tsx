@@ -13,7 +13,7 @@ import {
   PillSwitch,
   Select,
 } from "~/components/ui";
-import { errorMessage, rest } from "~/lib/api";
+import { fieldFault, rest } from "~/lib/api";
 import { openNewCampaign } from "./open-campaign";
 
 const LEVELS = [
@@ -41,6 +41,8 @@ export function CreateCampaignForm(): ReactElement {
       await openNewCampaign(data.id);
     },
   });
+  const fault = create.error && fieldFault(create.error);
+  const nameFault = fault?.field === "name" ? fault.message : null;
   return (
     <>
       <Field
@@ -48,7 +50,7 @@ export function CreateCampaignForm(): ReactElement {
         value={name}
         placeholder="Rivera for City Council"
         error={
-          showsErrors && !name.trim() ? "Enter the campaign's name." : null
+          showsErrors && !name.trim() ? "Enter the campaign's name." : nameFault
         }
         autoFocus
         autoCapitalize="words"
@@ -69,9 +71,7 @@ export function CreateCampaignForm(): ReactElement {
         error={showsErrors && !state ? "Choose a state." : null}
         onChange={setState}
       />
-      {create.error && (
-        <Banner tone="error" message={errorMessage(create.error)} />
-      )}
+      {fault && !nameFault && <Banner tone="error" message={fault.message} />}
       <Button
         label="Create campaign"
         busy={create.isPending}

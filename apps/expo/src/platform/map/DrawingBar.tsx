@@ -23,7 +23,7 @@ export function DrawingBar({
   };
   return (
     <MapPanel pill>
-      <Row>
+      <Row gap="xs">
         <IconButton
           icon="x"
           label="Stop drawing"
