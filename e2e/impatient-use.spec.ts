@@ -100,3 +100,14 @@ test("a link that was cut short, and a name that is too long, are explained in p
     "Use at most 80 characters.",
   );
 });
+
+test("a refused field's error does not start with the server's name for it", async ({
+  open,
+}) => {
+  const page = await open(null, "/sign-in");
+  await page.getByLabel("Email", { exact: true }).fill("olive");
+  await press(page, "Send code");
+  await expect(page.getByRole("alert")).toHaveText(
+    "Enter a valid email address.",
+  );
+});

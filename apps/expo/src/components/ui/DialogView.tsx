@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
-import { errorMessage } from "~/lib/errors";
+import { fieldFault } from "~/lib/errors";
 import { Button } from "./Button";
 import type { Dialog } from "./dialogs";
 import { Field } from "./Field";
@@ -24,7 +24,7 @@ export function DialogView({ dialog }: { dialog: Dialog }): ReactElement {
       await dialog.save?.(name);
       dialog.answer(name);
     } catch (failure) {
-      setError(errorMessage(failure));
+      setError(fieldFault(failure).message);
       setSaving(false);
     }
   }

@@ -7,7 +7,7 @@ import { formatPhone } from "@field/rules/format-phone";
 import { PHONE_LIMITS } from "@field/validators/phone-options";
 
 import { Button, Card, Field, toast } from "~/components/ui";
-import { errorMessage, trpc } from "~/lib/api";
+import { fieldFault, trpc } from "~/lib/api";
 import { refreshBlocked } from "./refresh-blocked";
 
 export function AddNumberCard(): ReactElement {
@@ -31,7 +31,7 @@ export function AddNumberCard(): ReactElement {
         inputMode="tel"
         autoComplete="off"
         value={phone}
-        error={add.error ? errorMessage(add.error) : undefined}
+        error={add.error ? fieldFault(add.error).message : undefined}
         onChangeText={setPhone}
         onSubmitEditing={submit}
       />

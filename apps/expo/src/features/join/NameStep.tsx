@@ -5,7 +5,7 @@ import { useMutation } from "@tanstack/react-query";
 import { NAME_MAX_LENGTH } from "@field/validators/account-options";
 
 import { Button, Field } from "~/components/ui";
-import { errorMessage } from "~/lib/api";
+import { fieldFault } from "~/lib/api";
 import { useSession } from "~/lib/session";
 import { appLink, openAppLink } from "~/platform/app-link";
 import { InviteCard } from "./InviteCard";
@@ -45,7 +45,7 @@ export function NameStep({
     onSuccess: onJoined,
   });
   const submit = () => !joining.isPending && joining.mutate();
-  const error = joining.error && errorMessage(joining.error);
+  const error = joining.error && fieldFault(joining.error).message;
   const installedApp = appLink("join", { ...invite });
   return (
     <JoinStep

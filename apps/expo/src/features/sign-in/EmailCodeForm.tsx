@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
 import { Banner, Button, Column, Field, Row, toast } from "~/components/ui";
-import { errorMessage, rest } from "~/lib/api";
+import { fieldFault, rest } from "~/lib/api";
 import { useServerOptions } from "~/lib/use-server-options";
 
 interface EmailCodeFormProps {
@@ -52,7 +52,7 @@ export function EmailCodeForm({
               ? "This server sends no mail, so your code will be in its terminal."
               : "We'll send you a code. There is no password."
           }
-          error={send.error && errorMessage(send.error)}
+          error={send.error && fieldFault(send.error).message}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -77,7 +77,7 @@ export function EmailCodeForm({
       <Field
         label="Sign-in code"
         value={code}
-        error={failure && errorMessage(failure)}
+        error={failure && fieldFault(failure).message}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
