@@ -9,7 +9,13 @@ import {
   unlinkBankJob,
 } from "../integrations";
 import { warmOutlinesChore } from "../layers";
-import { fillQueuesChore, statisticsChore, warmStandingsChore } from "../phone";
+import {
+  fillQueuesChore,
+  reworkQueuesChore,
+  statisticsChore,
+  wakeQueuesChore,
+  warmStandingsChore,
+} from "../phone";
 import { warmReportsChore } from "../phone-reports";
 import { warmTurfsChore } from "../turfs";
 import { warmVotersChore } from "../voter-index";
@@ -32,6 +38,8 @@ export const chores: Chore[] = [
   vacuumChore,
   statisticsChore,
   fillQueuesChore,
+  reworkQueuesChore,
+  wakeQueuesChore,
   warmVotersChore,
   warmDonorsChore,
   warmOutlinesChore,

@@ -44,6 +44,8 @@ export const phoneAssignment = pgTable(
     voterCount: integer().notNull().default(0),
     /** Rises when entries change in bulk, which the change log does not hear of. */
     revision: integer().notNull().default(0),
+    /** After a change of settings, the entries from this voter's ordinal on are still to be derived again. */
+    reworkFrom: integer(),
     /** Every zone that its voters are or were in. A claim looks only in those where it is calling time. */
     timeZones: text()
       .array()

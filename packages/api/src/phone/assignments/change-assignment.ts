@@ -8,8 +8,10 @@ import { loadScript } from "../../scripts";
 import type { Transact } from "../../services";
 import { refreshEntries } from "../queue/refresh-entries";
 import { releaseHolds } from "../queue/release-holds";
+import { reworkBatch } from "../queue/rework-batch";
 import {
   isAssignment,
+  LARGE_VOTER_COUNT,
   loadAssignment,
   loadChangeable,
   queuedOrdinals,
@@ -19,21 +21,12 @@ import { staffAssignment } from "./staff-assignment";
 /** The settings that queue entries are derived from. */
 const QUEUE_SHAPING = ["queueOrder", "restHours", "maxTries"] as const;
 
-function rework(
-  transact: Transact,
-  assignmentId: string,
-  voterOrdinals: number[],
-): Promise<void> {
-  return inSlices(transact, voterOrdinals, (scope, ordinals) =>
-    refreshEntries(scope, { ordinals, assignmentId }),
-  );
-}
-
+/** A large queue takes new settings in the background; any other has them on return. */
 export async function updateAssignment(
   transact: Transact,
   { id, assigneeIds, assigneesSeen, order, ...changes }: PhoneAssignmentChanges,
 ): Promise<void> {
-  const affected = await transact(async (scope) => {
+  const waitsForRework = await transact(async (scope) => {
     const before = await loadChangeable(scope, id);
     if (changes.scriptId && changes.scriptId !== before.scriptId)
       await loadScript(scope, changes.scriptId);
@@ -44,10 +37,14 @@ export async function updateAssignment(
       .returning();
     if (assigneeIds)
       await staffAssignment(scope, after!, assigneeIds, assigneesSeen);
-    const reshaped = QUEUE_SHAPING.some((key) => before[key] !== after![key]);
-    return reshaped ? queuedOrdinals(scope, id) : [];
+    if (QUEUE_SHAPING.every((key) => before[key] === after![key])) return false;
+    await scope.db
+      .update(phoneAssignment)
+      .set({ reworkFrom: 0 })
+      .where(isAssignment(scope, id));
+    return before.voterCount < LARGE_VOTER_COUNT;
   });
-  await rework(transact, id, affected);
+  if (waitsForRework) while (await reworkBatch(transact, id));
 }
 
 /** Pausing and closing free every hold. Results for calls already handed out are still kept. */
@@ -79,7 +76,9 @@ export async function startPass(
       now: scope.now,
     };
   });
-  await rework(transact, id, resting);
+  await inSlices(transact, resting, (scope, ordinals) =>
+    refreshEntries(scope, { ordinals, assignmentId: id }),
+  );
   const still = new Set(
     await transact((scope) => queuedOrdinals(scope, id, now)),
   );

@@ -9,7 +9,8 @@ import { found, refuse } from "../../errors";
 import type { Transact } from "../../services";
 import { readListOrdinals } from "../../voter-index";
 
-const LARGE_VOTER_COUNT = 20_000;
+/** From this size on, what goes through the whole queue is done in the background. */
+export const LARGE_VOTER_COUNT = 20_000;
 
 export type AssignmentRow = typeof phoneAssignment.$inferSelect & {
   status: PhoneStatus;

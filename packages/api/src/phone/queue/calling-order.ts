@@ -33,7 +33,11 @@ export function isDue(now: string): string {
 }
 
 /** An entry whose hold has been renewed since it was set aside waits on; any other whose wait is over becomes ready. */
-export function wakeEntries(now: string, zones: string): string {
+export function wakeEntries(
+  now: string,
+  zones: string,
+  perZone: number | "all" = "all",
+): string {
   return `
     update queue_entry entry set wakes_at = (
       select held_until from phone_hold where campaign_id = $1 and phone = entry.phone and held_until > ${now})
@@ -41,5 +45,5 @@ export function wakeEntries(now: string, zones: string): string {
       select due.voter_ordinal from unnest(${zones}::text[]) as zone, lateral (
         select voter_ordinal from queue_entry
         where campaign_id = $1 and assignment_id = $2 and time_zone = zone and finished is null and wakes_at <= ${now}
-        for update skip locked) due))`;
+        limit ${perZone} for update skip locked) due))`;
 }

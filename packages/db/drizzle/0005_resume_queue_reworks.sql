@@ -1,0 +1,1 @@
+ALTER TABLE "phone_assignment" ADD COLUMN "rework_from" integer;
