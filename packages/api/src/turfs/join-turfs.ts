@@ -17,8 +17,8 @@ const FEW_NEWCOMERS = 2_000;
 
 // They go last, since a phone knows a door by its first voter.
 const APPEND = `
-  update turf set voter_ordinals = voter_ordinals || added.ordinals::int[]
-  from unnest($2::uuid[], $3::text[]) as added (id, ordinals)
+  update turf set voter_ordinals = voter_ordinals || added.ordinals
+  from jsonb_to_recordset($2) as added (id uuid, ordinals int[])
   where turf.campaign_id = $1 and turf.id = added.id`;
 
 /** Adds newcomers to these locked turfs, as far as each has room. Returns how many joined. */
@@ -35,8 +35,7 @@ export async function addNewcomers(
   if (!grown.length) return 0;
   await scope.sql(APPEND, [
     scope.campaignId,
-    grown.map(({ id }) => id),
-    grown.map(({ added }) => `{${added.join()}}`),
+    JSON.stringify(grown.map(({ id, added }) => ({ id, ordinals: added }))),
   ]);
   // A turf board reads a turf again when the log names a voter that it knows to be there.
   scope.touchVoters(grown.map(({ first }) => first));
