@@ -6,8 +6,9 @@ import type { Settings } from "@field/env";
 
 import { createApiHandler } from "./http/api-handler";
 import type { ApiHandler } from "./http/api-handler";
+import type { Chore } from "./jobs";
 import { openJobQueue } from "./jobs/job-queue";
-import { chores, jobs } from "./jobs/registry";
+import { chores as allChores, jobs } from "./jobs/registry";
 import { startChores } from "./jobs/start-chores";
 import { startJobWorker } from "./jobs/start-job-worker";
 import type { Services } from "./services";
@@ -18,6 +19,7 @@ export interface ApiOptions {
   location: DatabaseLocation;
   print?: (line: string) => void;
   now?: () => Date;
+  chores?: Chore[];
 }
 
 export interface RunningApi {
@@ -33,6 +35,7 @@ export async function startApi({
   location,
   print = console.log,
   now = () => new Date(),
+  chores = allChores,
 }: ApiOptions): Promise<RunningApi> {
   const database = await openDatabase(location);
   const log = pino({ level: settings.LOG_LEVEL }, process.stderr);

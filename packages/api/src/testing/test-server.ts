@@ -9,6 +9,8 @@ import {
 import { readSettings } from "@field/env";
 
 import type { ApiHandler } from "../http/api-handler";
+import { chores } from "../jobs/registry";
+import { wakeQueuesChore } from "../phone";
 import type { Services } from "../services";
 import { startApi } from "../start-api";
 import type { ApiOptions } from "../start-api";
@@ -70,6 +72,8 @@ export async function startTestServer({
       (scratch ? { url: scratch.url } : { snapshot: await emptySnapshot() }),
     print: (line) => printed.push(line),
     now: () => new Date(stoppedAt ?? Date.now()),
+    // When a test's clock jumps, this one would race the next claim for the same rows. Its own test runs it.
+    chores: chores.filter((chore) => chore !== wakeQueuesChore),
   };
   const api = await startApi(options);
   // On PostgreSQL two servers take turns, so every test also shows that they agree.

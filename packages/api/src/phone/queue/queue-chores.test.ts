@@ -50,5 +50,5 @@ test("rests that end while nobody calls are woken before the next claim, and no 
 
   passMinutes(bank, 23 * 60 + 30);
   await wakeQueuesChore.run(server.services);
-  await expect.poll(() => countEntries(bank, "wakes_at is not null")).toBe(100);
+  expect(await countEntries(bank, "wakes_at is not null")).toBe(100);
 });
