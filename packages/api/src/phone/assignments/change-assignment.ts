@@ -6,7 +6,7 @@ import type { PhoneStatus } from "@field/validators/phone-options";
 import { inSlices } from "../../in-slices";
 import { loadScript } from "../../scripts";
 import type { Transact } from "../../services";
-import { refreshEntries } from "../queue/refresh-entries";
+import { refreshEntries, reviseQueue } from "../queue/refresh-entries";
 import { releaseHolds } from "../queue/release-holds";
 import { reworkBatch } from "../queue/rework-batch";
 import {
@@ -76,9 +76,10 @@ export async function startPass(
       now: scope.now,
     };
   });
-  await inSlices(transact, resting, (scope, ordinals) =>
-    refreshEntries(scope, { ordinals, assignmentId: id }),
-  );
+  await inSlices(transact, resting, async (scope, ordinals) => {
+    await refreshEntries(scope, { ordinals, assignmentId: id });
+    await reviseQueue(scope, id);
+  });
   const still = new Set(
     await transact((scope) => queuedOrdinals(scope, id, now)),
   );

@@ -4,7 +4,7 @@ import { deriveEntries } from "./derive-entries";
 import type { EntryKey } from "./derive-entries";
 
 interface Affected {
-  /** These voters, in `assignmentId` or else in every assignment that is not closed. */
+  /** These voters, in `assignmentId` or else in every assignment that is not closed. With `assignmentId`, call `reviseQueue` too. */
   ordinals?: number[];
   assignmentId?: string;
   /** Everyone on these numbers, in every assignment. */
@@ -48,8 +48,7 @@ export async function refreshEntries(
     ending.memberId,
   ]);
   await deriveEntries(scope, keys);
-  if (assignmentId) await reviseQueue(scope, assignmentId);
-  else scope.touchVoters(keys.map(({ ordinal }) => ordinal));
+  if (!assignmentId) scope.touchVoters(keys.map(({ ordinal }) => ordinal));
   return keys;
 }
 

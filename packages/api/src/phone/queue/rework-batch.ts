@@ -1,6 +1,6 @@
 import type { Transact } from "../../services";
 import { transactRacing } from "../../transact-racing";
-import { refreshEntries } from "./refresh-entries";
+import { refreshEntries, reviseQueue } from "./refresh-entries";
 
 const BATCH_SIZE = 500;
 
@@ -34,6 +34,8 @@ export function reworkBatch(
       `update phone_assignment set rework_from = $3 where ${IS_THIS}`,
       [...key, next],
     );
+    // Only at the end, since it has the standings read the whole queue.
+    if (next === null) await reviseQueue(scope, assignmentId);
     return next !== null;
   });
 }
