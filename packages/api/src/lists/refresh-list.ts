@@ -44,6 +44,8 @@ export async function refreshList(
     },
   );
 
+  // First, since once the list is saved a repeat finds no newcomers. Joining twice adds nobody.
+  const joinedTurfs = await joinTurfs(reader.transact, id, came);
   const refreshed = await reader.transact(async (scope) => {
     await scope.db
       .update(savedList)
@@ -63,7 +65,6 @@ export async function refreshList(
       went: await shown(went),
     };
   });
-  const joinedTurfs = await joinTurfs(reader.transact, id, came);
   return { ...refreshed, joinedTurfs };
 }
 

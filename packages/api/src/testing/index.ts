@@ -8,6 +8,7 @@ export {
 } from "./identity-stand-in";
 export { inventVoter } from "./invent-voter";
 export { logACall } from "./log-a-call";
+export { losingCommit } from "./losing-commit";
 export { startModelStandIn } from "./model-stand-in";
 export { providersAt } from "./providers-at";
 export { hasSharedFiles, sharedFile } from "./shared-files";

@@ -4,7 +4,9 @@ import { expect, test } from "vitest";
 import type { NewVoter } from "@field/db";
 import { TURF_LIMITS } from "@field/validators/turf-options";
 
-import { LOWER_48, newCampaign } from "../testing";
+import { refreshList } from "../lists/refresh-list";
+import { transactIn } from "../services";
+import { losingCommit, LOWER_48, newCampaign } from "../testing";
 
 const OAK = { address: "1 Oak St", lng: -87.05, lat: 30.6 };
 const ELM = { address: "2 Elm St", lng: -87.02, lat: 30.6 };
@@ -186,3 +188,26 @@ test("a full turf takes no more, and those left over are counted and get no seco
   expect((await list.coverage()).inNoTurf).toBe(1);
   await expect(list.split()).rejects.toThrow("turfs are full");
 }, 60_000);
+
+test.each([/update "saved_list"/, /update turf/])(
+  "a Refresh that a crash stops after %s is finished by the next",
+  async (statement) => {
+    const list = await cutList([OAK, ELM]);
+    const { id, admin, server, addVoters } = list.campaign;
+    await addVoters([OAK]);
+    const crashing = losingCommit(server.services, statement, {
+      staysDown: true,
+    });
+    const reader = {
+      services: server.services,
+      member: { id: admin.memberId, campaignId: id },
+      transact: transactIn(crashing, id),
+    };
+    await expect(refreshList(reader, list.listId)).rejects.toThrow(
+      "terminated",
+    );
+
+    expect((await list.refresh()).count).toBe(3);
+    expect(await list.doors()).toEqual([["Test0,Test2"], ["Test1"]]);
+  },
+);
