@@ -46,3 +46,20 @@ test("a job is tried again after an outage, and gives up on its own fault", asyn
     "this test's job fails on purpose",
   );
 });
+
+test("an outage does not use up a job's tries, however long it lasts", async () => {
+  let runs = 0;
+  const { transact, add } = await register({
+    name: "test-long-outage",
+    run: async ({ services }) => {
+      if (++runs > 1) return;
+      await services.database.sql(
+        "update pgboss.job set retry_count = retry_limit where data->>'name' = 'test-long-outage'",
+      );
+      throw Object.assign(new Error("disk full"), { code: "53100" });
+    },
+  });
+  await transact((scope) => add(scope, null));
+  await eventually(async () => runs > 1);
+  expect(runs).toBe(2);
+});

@@ -23,6 +23,15 @@ export function startJobWorker(
   const report = (error: unknown): void =>
     logFailure(services.log, error, { job: "worker" });
 
+  /** Does not use up the job's tries: one that ran out would leave its import or sync marked as running for good. */
+  async function retryLater(id: string): Promise<void> {
+    await services.database.sql(
+      "update pgboss.job set retry_count = 0 where name = $1 and id = $2",
+      [QUEUE, id],
+    );
+    await boss.fail(QUEUE, id);
+  }
+
   async function perform(
     id: string,
     { name, campaignId, data }: QueuedJob,
@@ -39,8 +48,7 @@ export function startJobWorker(
       if (!job) throw new Error(`No job is named ${name}.`);
       await job.run(run);
     } catch (error) {
-      if (stopping.signal.aborted || isOutage(error))
-        return void (await boss.fail(QUEUE, id));
+      if (stopping.signal.aborted || isOutage(error)) return retryLater(id);
       // A refusal is the fault of a file or a provider, and the job shows it to its user. Its words may quote either.
       if (error instanceof TRPCError)
         services.log.warn({ job: name, code: error.code }, "job refused");
