@@ -50,7 +50,11 @@ export async function addBank(
       await startBankSync(services, scope, bank!.id);
     });
   } catch (error) {
-    await transact((scope) => unlinkLater(services.jobs, scope, sealedToken));
+    await transact(async (scope) => {
+      // A commit that seemed to fail may have been made.
+      if (!(await readBanks(scope)).some((bank) => bank.itemId === itemId))
+        await unlinkLater(services.jobs, scope, sealedToken);
+    });
     throw error;
   }
 }

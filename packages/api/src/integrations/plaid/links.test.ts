@@ -3,10 +3,12 @@ import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import {
   eventually,
   linkedBank,
+  losingCommit,
   newCampaign,
   startPlaidStandIn,
   startTestServer,
 } from "../../testing";
+import { finishLinks } from "./finish-links";
 
 let plaid, server;
 
@@ -115,6 +117,28 @@ test.each([
     expect(await eventually(async () => campaign.item.removed)).toBe(true);
   },
 );
+
+test("a bank whose commit is never confirmed is not removed at Plaid", async () => {
+  const { id, admin } = await newCampaign(server);
+  const { url } = await admin.ok("POST", "/integrations/plaid/link");
+  const item = plaid.signIn(url);
+  await expect(
+    finishLinks(
+      losingCommit(server.services, /insert into "bank_connection"/),
+      id,
+    ),
+  ).rejects.toThrow("terminated");
+
+  await eventually(async () => {
+    const waiting = await server.services.database.sql(
+      "select from pgboss.job where data->>'campaignId' = $1",
+      [id],
+    );
+    return !waiting.length;
+  });
+  expect(item.removed).toBeFalsy();
+  expect((await admin.ok("GET", "/integrations")).banks).toHaveLength(1);
+});
 
 test("a server with no Plaid keys says what to set", async () => {
   const { admin } = await newCampaign();
