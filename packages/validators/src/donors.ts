@@ -53,6 +53,11 @@ export const donorSchema = z.object({
 });
 export type DonorInput = z.infer<typeof donorSchema>;
 
+export const createDonorSchema = donorSchema.extend({
+  /** Chosen by the client, so that a retry replaces the donor's details instead of adding another. */
+  requestId: z.uuid().optional(),
+});
+
 export const updateDonorSchema = donorSchema.extend({ id: z.uuid() });
 
 export const addGiftSchema = z.object({

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 
 import { donorTotals, newCampaign } from "../testing";
@@ -132,4 +133,19 @@ test("a gift that is corrected and sent again, after its reply was lost, has the
   for (const amount of ["25", "250"])
     await admin.ok("POST", `/donors/${id}/gifts`, { ...gift, amount });
   expect(await donorTotals(admin)).toEqual(["Ada Fable 250.00"]);
+});
+
+test("adding a donor again after a lost reply makes one donor, with the later details", async () => {
+  const { admin, transact } = await newCampaign();
+  const requestId = randomUUID();
+  const first = await admin.ok("POST", "/donors", {
+    requestId,
+    name: "Test Donr",
+  });
+  expect(
+    await admin.ok("POST", "/donors", { requestId, name: "Test Donor" }),
+  ).toEqual(first);
+  expect(await transact(({ sql }) => sql("select name from donor"))).toEqual([
+    { name: "Test Donor" },
+  ]);
 });

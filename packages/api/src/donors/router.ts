@@ -4,7 +4,7 @@ import { DONOR_LIMITS } from "@field/validators/donor-options";
 import type { DonorPage } from "@field/validators/donors";
 import {
   addGiftSchema,
-  donorSchema,
+  createDonorSchema,
   searchDonorsSchema,
   updateDonorSchema,
 } from "@field/validators/donors";
@@ -49,7 +49,7 @@ export const donorsRouter = router({
 
   create: financeProcedure
     .meta(rest("POST", "/donors"))
-    .input(donorSchema)
+    .input(createDonorSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => saveDonor(scope, input)),
     ),

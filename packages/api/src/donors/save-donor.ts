@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
@@ -10,13 +11,25 @@ import { lockDonors } from "./ledger/lock-donors";
 import { likelyPreference, nameKeyOf } from "./ledger/person";
 import { isDonor, readDonorRow } from "./read-donor";
 
+/** The same version 8 UUID for each repeat of a request, and never one that the client chose. */
+function idForRequest(campaignId: string, requestId: string): string {
+  return hash("sha256", campaignId + requestId).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    "$1-$2-8$3-8$4-$5",
+  );
+}
+
 /** Adds a donor, or with an id replaces that donor's details. */
 export async function saveDonor(
   scope: CampaignScope,
-  input: DonorInput & { id?: string },
+  input: DonorInput & { id?: string; requestId?: string },
 ): Promise<{ id: string }> {
   const { db, campaignId, version } = await lockDonors(scope);
-  const before = input.id ? await readDonorRow(scope, input.id) : undefined;
+  const newId = input.requestId && idForRequest(campaignId, input.requestId);
+  const [repeated] = newId
+    ? await db.select().from(donor).where(isDonor(scope, newId))
+    : [];
+  const before = input.id ? await readDonorRow(scope, input.id) : repeated;
   const details = {
     name: input.name,
     nameKey: nameKeyOf(input.name),
@@ -36,7 +49,7 @@ export async function saveDonor(
           eq(donor[column], details[column] ?? ""),
         ),
       );
-  const owner = (await others("email")).find(({ id }) => id !== input.id);
+  const owner = (await others("email")).find(({ id }) => id !== before?.id);
   if (owner)
     throw refuse("CONFLICT", `email: ${owner.name} already has this address.`);
   if (
@@ -66,7 +79,7 @@ export async function saveDonor(
         .returning({ id: donor.id })
     : db
         .insert(donor)
-        .values({ ...values, campaignId })
+        .values({ ...values, campaignId, id: newId })
         .returning({ id: donor.id }));
   return saved!;
 }
