@@ -6,7 +6,7 @@ import { displayNameSchema } from "@field/validators/accounts";
 
 import { describeAccount } from "../auth";
 import type { Membership } from "../identify";
-import { admitMember } from "../members";
+import { addMember, admitMember } from "../members";
 import { transactIn } from "../services";
 import type { Services } from "../services";
 
@@ -33,7 +33,9 @@ export async function createCampaign(
     await scope.db
       .insert(campaign)
       .values({ ...fields, campaignId, createdAt: scope.now });
-    return admitMember(scope, { userId, role: "admin", displayName });
+    // A sample lets its admin in once it is built.
+    const admit = fields.isSample ? addMember : admitMember;
+    return admit(scope, { userId, role: "admin", displayName });
   });
   return { id, campaignId, role: "admin" };
 }

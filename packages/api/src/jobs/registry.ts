@@ -17,6 +17,7 @@ import {
   warmStandingsChore,
 } from "../phone";
 import { warmReportsChore } from "../phone-reports";
+import { unfinishedSamplesChore } from "../sample";
 import { warmTurfsChore } from "../turfs";
 import { warmVotersChore } from "../voter-index";
 import type { Chore, Job } from "./job";
@@ -32,6 +33,7 @@ export const jobs: Job<unknown>[] = [
 
 export const chores: Chore[] = [
   abandonedUploadsChore,
+  unfinishedSamplesChore,
   dailySyncChore,
   nightlyBackupChore,
   pruneChore,

@@ -9,6 +9,20 @@ type Newcomer = Omit<
 
 /** Makes a user a member, and returns the member's id. */
 export async function admitMember(
+  scope: CampaignScope,
+  newcomer: Newcomer,
+): Promise<string> {
+  const memberId = await addMember(scope, newcomer);
+  await letIn(scope, {
+    memberId,
+    userId: newcomer.userId,
+    role: newcomer.role,
+  });
+  return memberId;
+}
+
+/** Adds a member, whose account does not see the campaign until `letIn`. */
+export async function addMember(
   { db, campaignId, now }: CampaignScope,
   newcomer: Newcomer,
 ): Promise<string> {
@@ -16,11 +30,12 @@ export async function admitMember(
     .insert(member)
     .values({ ...newcomer, campaignId, createdAt: now })
     .returning({ id: member.id });
-  await db.insert(userCampaign).values({
-    campaignId,
-    memberId: row!.id,
-    userId: newcomer.userId,
-    role: newcomer.role,
-  });
   return row!.id;
+}
+
+export async function letIn(
+  { db, campaignId }: CampaignScope,
+  access: Omit<typeof userCampaign.$inferInsert, "campaignId">,
+): Promise<void> {
+  await db.insert(userCampaign).values({ ...access, campaignId });
 }

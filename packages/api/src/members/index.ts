@@ -1,4 +1,4 @@
-export { admitMember } from "./admit-member";
+export { addMember, admitMember, letIn } from "./admit-member";
 export {
   currentMember,
   isThisMember,

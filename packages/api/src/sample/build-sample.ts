@@ -11,6 +11,7 @@ import type { SeededRandom } from "@field/rules/seeded-random";
 import { eraseCampaign } from "../campaign-data";
 import { createCampaign } from "../campaigns";
 import type { Membership } from "../identify";
+import { letIn } from "../members";
 import { transactIn } from "../services";
 import type { Services } from "../services";
 import { inventFirstName, inventLastName } from "./invented-people";
@@ -21,7 +22,7 @@ const VOLUNTEERS = 6;
 const VOTERS_AT_ONCE = 2_000;
 const WEEK_MS = 7 * DAY_MS;
 
-/** Makes a sample campaign with this user as its admin, and returns its id. If any step fails, nothing is left. */
+/** Makes a sample campaign with this user as its admin, and returns its id. They see it only once it is whole. */
 export async function buildSample(
   services: Services,
   userId: string,
@@ -53,6 +54,9 @@ export async function buildSample(
       made: {},
     };
     for (const step of sampleSteps) await step(build);
+    await transact((scope) =>
+      letIn(scope, { userId, memberId: admin.id, role: admin.role }),
+    );
   } catch (error) {
     await transact((scope) => eraseCampaign(scope, services.jobs));
     throw error;

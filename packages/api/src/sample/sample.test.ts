@@ -1,14 +1,19 @@
 import { expect, test } from "vitest";
 
+import { DAY_MS } from "@field/rules/durations";
+
+import { unfinishedSamplesChore } from ".";
 import {
   callerFor,
   eventually,
+  losingCommit,
   newCampaign,
   newUser,
   startTestServer,
   testServer,
 } from "../testing";
 import { firstRunLink } from "./first-run";
+import { openSample } from "./open-sample";
 
 test("the sample is made once, with a town, a list, a script, an open phone bank and an invite", async () => {
   const server = await testServer();
@@ -42,6 +47,27 @@ test("the sample is made once, with a town, a list, a script, an open phone bank
     hasAssignment: true,
     hasVolunteers: true,
   });
+});
+
+test("a sample that a crash cuts short is never shown and is later erased, and the next try builds a whole one", async () => {
+  const server = await startTestServer();
+  const { userId, token } = await newUser(server);
+  const user = callerFor(server, token);
+  const crashing = losingCommit(server.services, /insert into "?voter\b/, {
+    staysDown: true,
+  });
+  await expect(openSample(crashing, userId)).rejects.toThrow("terminated");
+  expect((await user.ok("GET", "/me")).memberships).toEqual([]);
+
+  const { campaignId } = await user.ok("POST", "/sample");
+  expect((await user.ok("GET", "/assignments/setup")).hasAssignment).toBe(true);
+
+  server.setClock(new Date(Date.now() + DAY_MS));
+  await unfinishedSamplesChore.run(server.services);
+  expect(
+    await server.services.database.sql("select campaign_id from campaign"),
+  ).toEqual([{ campaign_id: campaignId }]);
+  await server.stop();
 });
 
 test("the first-run link works once, and only with its key", async () => {

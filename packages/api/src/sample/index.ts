@@ -1,0 +1,1 @@
+export { unfinishedSamplesChore } from "./unfinished-samples-chore";
