@@ -11,6 +11,10 @@ export async function eraseCampaign(
   jobs: JobQueue,
 ): Promise<void> {
   await lockTeam(scope);
+  // Waits for the loads that write `whileCampaignLasts`, and holds back their next transactions.
+  await scope.sql("select from campaign where campaign_id = $1 for update", [
+    scope.campaignId,
+  ]);
   await unlinkEveryBank(jobs, scope);
   const childrenFirst = (await listTables(scope)).reverse();
   for (const { name, columns } of childrenFirst)

@@ -11,6 +11,7 @@ import { readPhones } from "../phones";
 import type { Transact } from "../services";
 import { readTable } from "../tables";
 import type { Table } from "../tables";
+import { whileCampaignLasts } from "../while-campaign-lasts";
 import { blockNumbers } from "./edit-numbers";
 
 const PHONE_HEADING = /phone|cell|mobile|tel/i;
@@ -51,8 +52,9 @@ export async function loadNumbers(
       "No phone numbers were found in this file. Put one on each row, with its area code.",
     );
   const note = upload.name.slice(0, PHONE_LIMITS.doNotCallNoteLength);
+  const write = whileCampaignLasts(transact);
   let added = 0;
-  await inSlices(transact, [...phones], async (scope, slice) => {
+  await inSlices(write, [...phones], async (scope, slice) => {
     const fresh = await blockNumbers(scope, slice, {
       source: "file",
       note,
@@ -60,7 +62,7 @@ export async function loadNumbers(
     });
     scope.afterCommit(() => (added += fresh));
   });
-  await transact((scope) =>
+  await write((scope) =>
     recordAction(
       scope,
       memberId,

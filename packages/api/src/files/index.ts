@@ -1,3 +1,4 @@
+export { deleteUnownedFiles } from "./delete-unowned-files";
 export { csvDownload, fileDownload, type CsvCell } from "./downloads";
 export { receiveUpload, receiveWholeUpload } from "./receive-upload";
 export { deleteFile, readFile, storeFile } from "./stored-files";

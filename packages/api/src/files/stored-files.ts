@@ -5,6 +5,7 @@ import type { CampaignScope } from "@field/db";
 import { fileChunk } from "@field/db/schema/files";
 
 import type { Transact } from "../services";
+import { whileCampaignLasts } from "../while-campaign-lasts";
 
 /** Every chunk but the last has this size, so a reader can seek. */
 const CHUNK_BYTES = 1024 * 1024;
@@ -18,7 +19,7 @@ export async function storeFile(
   let position = 0;
   let size = 0;
   const save = (content: Buffer): Promise<unknown> =>
-    transact(({ db, campaignId, now }) =>
+    whileCampaignLasts(transact)(({ db, campaignId, now }) =>
       db.insert(fileChunk).values({
         campaignId,
         fileId,

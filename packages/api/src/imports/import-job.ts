@@ -2,6 +2,7 @@ import { TRPCError } from "@trpc/server";
 
 import { DAY_MS, HOUR_MS } from "@field/rules/durations";
 
+import { deleteUnownedFiles } from "../files";
 import type { Chore, Job } from "../jobs";
 import { importFile } from "./import-file";
 import { endImport, getImport } from "./import-record";
@@ -34,20 +35,12 @@ export const importJob: Job<{ id: string }> = {
 export const abandonedUploadsChore: Chore = {
   name: "abandoned-uploads",
   everyMs: HOUR_MS,
-  run: async ({ database, now }) => {
-    const abandoned = await database.sql<{
-      campaignId: string;
-      fileId: string;
-    }>(
-      `delete from voter_import where status = 'mapping' and created_at < $1
-       returning campaign_id as "campaignId", file_id as "fileId"`,
-      [new Date(now().getTime() - DAY_MS)],
+  async run(services) {
+    const dayAgo = new Date(services.now().getTime() - DAY_MS);
+    await services.database.sql(
+      "delete from voter_import where status = 'mapping' and created_at < $1",
+      [dayAgo],
     );
-    for (const { campaignId, fileId } of abandoned) {
-      await database.sql(
-        "delete from file_chunk where campaign_id = $1 and file_id = $2",
-        [campaignId, fileId],
-      );
-    }
+    await deleteUnownedFiles(services, dayAgo);
   },
 };

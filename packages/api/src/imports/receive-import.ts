@@ -13,6 +13,7 @@ import { TABLE_LIMITS } from "@field/validators/table-limits";
 import { deleteFile, receiveUpload } from "../files";
 import type { Transact } from "../services";
 import { readTable, unreadable } from "../tables";
+import { whileCampaignLasts } from "../while-campaign-lasts";
 import { proposeMapping } from "./layouts/propose-mapping";
 import { layoutById } from "./layouts/recognize-layout";
 import { REJECTION_COLUMNS } from "./rejected-rows";
@@ -30,45 +31,46 @@ export async function receiveImport(
     TABLE_LIMITS.fileBytes,
     (chunks) => storeUpload(transact, chunks),
   );
-  try {
-    const { outline, sample } = await readTable(
-      readUpload(transact, file.fileId),
-      (table) => outlineFile(table, now.getUTCFullYear()),
-    );
-    if (sample.length === 0)
-      throw unreadable("This file has a header but no rows below it.");
-    const id = randomUUID();
-    // A download of rejected rows is the same layout, with two columns more.
-    const fingerprint = hash(
-      "sha256",
-      JSON.stringify(
-        outline.columns.filter((column) => !REJECTION_COLUMNS.includes(column)),
-      ),
-    );
-    await transact(async (scope) =>
-      scope.db.insert(voterImport).values({
-        campaignId: scope.campaignId,
-        id,
-        name: name?.slice(0, 200) || "Voter file",
-        fileId: file.fileId,
-        fileBytes: file.size,
-        outline,
-        fingerprint,
-        sample,
-        mapping:
-          (await rememberedMapping(scope, fingerprint)) ??
-          (await proposedMapping(scope, outline)),
-        choices: {},
-        status: "mapping",
-        tally: EMPTY_TALLY,
-        createdAt: now,
-      }),
-    );
-    return id;
-  } catch (error) {
+  const { outline, sample } = await readTable(
+    readUpload(transact, file.fileId),
+    async (table) => {
+      const outlined = await outlineFile(table, now.getUTCFullYear());
+      if (outlined.sample.length === 0)
+        throw unreadable("This file has a header but no rows below it.");
+      return outlined;
+    },
+  ).catch(async (error: unknown) => {
     await transact((scope) => deleteFile(scope, file.fileId));
     throw error;
-  }
+  });
+  const id = randomUUID();
+  // A download of rejected rows is the same layout, with two columns more.
+  const fingerprint = hash(
+    "sha256",
+    JSON.stringify(
+      outline.columns.filter((column) => !REJECTION_COLUMNS.includes(column)),
+    ),
+  );
+  await whileCampaignLasts(transact)(async (scope) =>
+    scope.db.insert(voterImport).values({
+      campaignId: scope.campaignId,
+      id,
+      name: name?.slice(0, 200) || "Voter file",
+      fileId: file.fileId,
+      fileBytes: file.size,
+      outline,
+      fingerprint,
+      sample,
+      mapping:
+        (await rememberedMapping(scope, fingerprint)) ??
+        (await proposedMapping(scope, outline)),
+      choices: {},
+      status: "mapping",
+      tally: EMPTY_TALLY,
+      createdAt: now,
+    }),
+  );
+  return id;
 }
 
 async function rememberedMapping(

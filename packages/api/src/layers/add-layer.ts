@@ -1,9 +1,9 @@
 import { advanceCounter } from "@field/db";
 import { layer } from "@field/db/schema/layers";
-import type { Area, AreaTopology, NewLayer } from "@field/validators/layers";
+import type { Area, NewLayer } from "@field/validators/layers";
 
 import { recordAction } from "../audit";
-import { deleteFile, storeFile } from "../files";
+import { storeFile } from "../files";
 import { parseInWorker } from "../parsing";
 import type { Services } from "../services";
 import { transactIn } from "../services";
@@ -13,6 +13,7 @@ import {
   geometryCache,
   openIndex,
 } from "../voter-index";
+import { whileCampaignLasts } from "../while-campaign-lasts";
 import { checkLabelField, describeFields } from "./describe-fields";
 
 /** Adds a boundary file as a layer, and returns once every voter is placed in it. A bad file changes nothing. */
@@ -33,34 +34,31 @@ export async function addLayer(
     describeFields(await openIndex(services, campaignId), geometry.fields)[0]
       ?.name;
 
+  const topology = await parsing.summary;
   const transact = transactIn(services, campaignId);
   const { fileId } = await storeFile(transact, [file]);
-  const save = (topology: AreaTopology) =>
-    transact(async (scope) => {
-      const number = await advanceCounter(scope, "layer");
-      const [added] = await scope.db
-        .insert(layer)
-        .values({
-          ...given,
-          campaignId,
-          number,
-          labelField,
-          fileId,
-          topology,
-          createdAt: scope.now,
-        })
-        .returning({ id: layer.id });
-      await recordAction(
-        scope,
-        member.id,
-        "import",
-        `Added the map layer "${given.name}"`,
-      );
-      return added!.id;
-    });
-  const id = await parsing.summary.then(save).catch(async (error: unknown) => {
-    await transact((scope) => deleteFile(scope, fileId));
-    throw error;
+  // A commit that seems to fail may have been made, so the file is then left to `deleteUnownedFiles`.
+  const id = await whileCampaignLasts(transact)(async (scope) => {
+    const number = await advanceCounter(scope, "layer");
+    const [added] = await scope.db
+      .insert(layer)
+      .values({
+        ...given,
+        campaignId,
+        number,
+        labelField,
+        fileId,
+        topology,
+        createdAt: scope.now,
+      })
+      .returning({ id: layer.id });
+    await recordAction(
+      scope,
+      member.id,
+      "import",
+      `Added the map layer "${given.name}"`,
+    );
+    return added!.id;
   });
 
   geometryCache.set(fileId, geometry);

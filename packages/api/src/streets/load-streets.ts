@@ -11,6 +11,7 @@ import { boundsOfPoints } from "@field/rules/bounds";
 
 import { parseInWorker } from "../parsing";
 import type { Transact } from "../services";
+import { whileCampaignLasts } from "../while-campaign-lasts";
 import { placeZipVoters } from "./place-zip-voters";
 
 export interface LoadedStreets {
@@ -26,6 +27,7 @@ export async function loadStreets(
   zip: Uint8Array,
 ): Promise<LoadedStreets> {
   const { batches, summary } = parseInWorker("streets", zip);
+  const write = whileCampaignLasts(transact);
   const loadId = randomUUID();
   const drawn = new Set<string>();
   const toRow = (
@@ -53,7 +55,7 @@ export async function loadStreets(
   let edgeCount = 0;
   for await (const edges of batches) {
     const rows = edges.map((edge) => toRow(edge, edgeCount++));
-    await transact((scope) =>
+    await write((scope) =>
       insertRows(
         scope,
         streetEdge,
@@ -62,7 +64,7 @@ export async function loadStreets(
     );
   }
   const county = await summary;
-  await transact((scope) =>
+  await write((scope) =>
     switchTo(scope, { fips: county.fips, loadId, edgeCount }),
   );
   return {

@@ -7,6 +7,7 @@ import { receiveWholeUpload } from "../files";
 import { fetchStreetFile, MAX_STREET_FILE_BYTES } from "../providers/census";
 import type { Transact } from "../services";
 import { memberProcedure, rest, router } from "../trpc";
+import { whileCampaignLasts } from "../while-campaign-lasts";
 import { listCounties } from "./list-counties";
 import { loadStreets } from "./load-streets";
 
@@ -18,7 +19,7 @@ async function addStreets(
 ) {
   const loaded = await loadStreets(transact, zip);
   const { name, state } = loaded.county;
-  await transact((scope) =>
+  await whileCampaignLasts(transact)((scope) =>
     recordAction(
       scope,
       member.id,

@@ -7,6 +7,7 @@ import type { DonorImport } from "@field/validators/donors";
 import { recordAction } from "../../audit";
 import { inSlices } from "../../in-slices";
 import type { Transact } from "../../services";
+import { whileCampaignLasts } from "../../while-campaign-lasts";
 import { lockDonors } from "../ledger/lock-donors";
 import { matchDonors } from "../ledger/match-donors";
 import { recordInSlices } from "../ledger/record-in-slices";
@@ -27,12 +28,13 @@ export async function importDonors(
     );
   const before = await countDonors();
   const giftsAdded = await recordInSlices(transact, file.gifts);
-  await inSlices(transact, file.people, async (scope, slice) =>
+  const write = whileCampaignLasts(transact);
+  await inSlices(write, file.people, async (scope, slice) =>
     matchDonors(await lockDonors(scope), slice),
   );
   const donorsAdded = (await countDonors()) - before;
   const summary = `Imported ${counted(donorsAdded, "donor")} and ${counted(giftsAdded, "gift")} from ${fileName.slice(0, 200)}`;
-  await transact((scope) => recordAction(scope, memberId, "import", summary));
+  await write((scope) => recordAction(scope, memberId, "import", summary));
   return {
     donorsAdded,
     giftsAdded,
