@@ -12,9 +12,9 @@ const people = Array.from({ length: VOTERS }, (_, at) => ({
   supportScore: (at * 37) % 101,
 }));
 
-const dyingAt = (step) => ({
+const dyingIn = (batch) => ({
   NODE_OPTIONS: `--import=${new URL("../testing/die-mid-batch.mjs", import.meta.url).href}`,
-  DIE_AT_STEP: String(step),
+  DIE_IN_BATCH: String(batch),
 });
 
 /** The ordinals that are in the queue, and those that wait in its tail, each in calling order. */
@@ -53,8 +53,8 @@ for (const engine of ["embedded", "postgres"])
         .sort((a, b) => b.supportScore - a.supportScore);
       const inOrder = best.map(({ ordinal }) => ordinal);
 
-      // The bank opens after 8 of its 40 batches. This is the 20th, entered but not committed.
-      let server = await spawnServer({ ...environment, ...dyingAt(40) });
+      // The bank opens after 8 of its 40 batches.
+      let server = await spawnServer({ ...environment, ...dyingIn(20) });
       onTestFinished(() => server.stop().then(remove));
       const { id } = await callerFor(server, token).ok(
         "POST",
@@ -63,9 +63,8 @@ for (const engine of ["embedded", "postgres"])
       );
       expect(await server.exited).toBe("SIGKILL");
 
-      // The restart dies too, with its 6th batch taken from the tail and not yet entered.
       skipLockWait(environment);
-      server = await spawnServer({ ...environment, ...dyingAt(11) });
+      server = await spawnServer({ ...environment, ...dyingIn(6) });
       expect(await server.exited).toBe("SIGKILL");
 
       skipLockWait(environment);
