@@ -1,4 +1,5 @@
 import type { ReportName } from "@field/validators/assistant-options";
+import type { Channel } from "@field/validators/enums";
 
 export type AssistantRequest = ReportName | "script" | "message" | "change";
 
@@ -99,4 +100,15 @@ export function readRequest(question: string): AssistantRequest | undefined {
   const order = text.replace(TOPIC, "$1 ");
   if (ASKS_FOR_CHANGE.some((pattern) => pattern.test(order))) return "change";
   return SUBJECTS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+const ABOUT_DOORS = mentions("doors? knock\\w*");
+const ABOUT_CALLS = mentions("call\\w* dial\\w* phon\\w*");
+
+/** The way of reaching voters that a question is about, if it names just one. */
+export function channelAskedAbout(question: string): Channel | undefined {
+  const text = question.toLowerCase();
+  const isAboutDoors = ABOUT_DOORS.test(text);
+  if (isAboutDoors === ABOUT_CALLS.test(text)) return undefined;
+  return isAboutDoors ? "door" : "phone";
 }

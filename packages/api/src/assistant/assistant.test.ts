@@ -60,6 +60,19 @@ test("an admin is told the whole campaign's real numbers", async () => {
   );
 });
 
+test("the work that a question is about is reported first", async () => {
+  const { admin, wren } = await busyCampaign();
+  expect(await told(admin, "How many doors have we knocked?")).toMatch(
+    /^The team has logged 2 door results.*3 calls/s,
+  );
+  expect(await told(admin, "How many calls have we made?")).toMatch(
+    /^The team has logged 3 calls.*2 door results/s,
+  );
+  expect(await told(wren, "How many calls have I made?")).toMatch(
+    /^You have logged no calls yet.*2 door results/s,
+  );
+});
+
 test("a volunteer's assistant sees only their own work", async () => {
   const { wren, addMember } = await busyCampaign();
   const questions = [

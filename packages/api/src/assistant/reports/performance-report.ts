@@ -1,3 +1,4 @@
+import { channelAskedAbout } from "@field/rules/assistant-request";
 import { DAY_MS } from "@field/rules/durations";
 import { isContact } from "@field/rules/is-contact";
 import { sumOf } from "@field/rules/sum-of";
@@ -38,9 +39,13 @@ function channelFacts(
   channel: Channel,
   groups: Group[],
   recent: number,
+  isAskedAbout: boolean,
 ): string[] {
   const results = sumOf(groups, ({ results }) => results);
-  if (!results) return [];
+  if (!results)
+    return isAskedAbout
+      ? [`${who} logged no ${CHANNEL_WORDS[channel]}s yet.`]
+      : [];
   const contacts = sumOf(groups.filter(isContact), ({ results }) => results);
   return [
     `${who} logged ${counted(results, CHANNEL_WORDS[channel])}, ${formatCount(recent)} in the last 7 days. ${formatCount(contacts)} reached the voter (${percent(contacts, results)}), with ${counted(
@@ -80,14 +85,17 @@ export async function performanceReport(
   const leaders = own
     ? []
     : largest(groups.map(({ memberId, quality }) => [memberId, quality]));
+  const asked = channelAskedAbout(request.question);
+  const channels = [...new Set([asked ?? CHANNELS[0], ...CHANNELS])];
   return {
     facts: [
-      ...CHANNELS.flatMap((channel) =>
+      ...channels.flatMap((channel) =>
         channelFacts(
           who,
           channel,
           groups.filter((group) => group.channel === channel),
           lastWeek[0]![channel],
+          channel === asked,
         ),
       ),
       ...breakdown(
