@@ -20,10 +20,12 @@ import {
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
+import { useKeptDraft } from "~/lib/use-kept-draft";
 import { BlockProgress } from "./BlockProgress";
 import { BlockTotals } from "./BlockTotals";
 import { describeBlock } from "./describe-block";
 import { ProspectCard } from "./ProspectCard";
+import type { CallDrafts } from "./use-call-result";
 import { useCallResult } from "./use-call-result";
 
 /** The next prospect with no result, coming round to those who were skipped. */
@@ -38,7 +40,9 @@ export function BlockScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(trpc.callTime.get.queryOptions({ id }));
   const scroller = useRef<ScrollView>(null);
-  const [openedId, setOpenedId] = useState<string>();
+  const drafts = useKeptDraft<CallDrafts>(`call-block-draft ${id}`, {});
+  const draftedIds = Object.keys(drafts.draft);
+  const [openedId, setOpenedId] = useState(draftedIds.at(-1));
 
   const prospects = query.data?.prospects ?? [];
   const current =
@@ -48,13 +52,15 @@ export function BlockScreen(): ReactElement {
     setOpenedId(prospectId);
     scroller.current?.scrollTo({ y: 0, animated: false });
   };
-  const result = useCallResult(id, current, (savedId) =>
+  const result = useCallResult(id, current, drafts, (savedId) =>
     open(nextAfter(prospects, savedId)),
   );
   const nextId = nextAfter(prospects, current?.id);
-  const leave = async () =>
-    (await mayDiscard(result.outcome !== (current?.outcome ?? null))) &&
+  const leave = async () => {
+    if (!(await mayDiscard(draftedIds.length > 0))) return;
+    drafts.forget();
     goBack("/call-time");
+  };
 
   return (
     <Screen

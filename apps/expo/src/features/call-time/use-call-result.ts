@@ -1,14 +1,25 @@
-import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
 import type { Prospect } from "@field/validators/call-time";
 import type { CallTimeOutcome } from "@field/validators/donor-options";
 
 import { errorStatus, fieldFault, queryClient, trpc } from "~/lib/api";
+import type { KeptDraft } from "~/lib/use-kept-draft";
 
 interface Draft {
   outcome: CallTimeOutcome | null;
   pledge: string;
+  /** The prospect had no result when this was begun. */
+  isFirst: boolean;
+}
+
+/** By prospect, the one last changed coming last. */
+export type CallDrafts = Record<string, Draft>;
+
+function without(drafts: CallDrafts, donorId: string): CallDrafts {
+  return Object.fromEntries(
+    Object.entries(drafts).filter(([id]) => id !== donorId),
+  );
 }
 
 export interface CallResult extends Draft {
@@ -22,13 +33,14 @@ export interface CallResult extends Draft {
 export function useCallResult(
   blockId: string,
   prospect: Prospect | undefined,
+  { draft: drafts, setDraft: setDrafts }: KeptDraft<CallDrafts>,
   onSaved: (id: string) => void,
 ): CallResult {
-  const [drafts, setDrafts] = useState<Record<string, Draft>>({});
   const donorId = prospect?.id ?? "";
   const draft = drafts[donorId] ?? {
     outcome: prospect?.outcome ?? null,
     pledge: prospect?.pledge ?? "",
+    isFirst: !prospect?.outcome,
   };
   const log = useMutation(
     trpc.callTime.log.mutationOptions({
@@ -41,6 +53,7 @@ export function useCallResult(
         void queryClient.invalidateQueries(
           trpc.donors.get.queryFilter({ id: saved.donorId }),
         );
+        setDrafts(without(drafts, saved.donorId));
         onSaved(saved.donorId);
       },
     }),
@@ -49,7 +62,10 @@ export function useCallResult(
   return {
     ...draft,
     change: (changes) =>
-      setDrafts({ ...drafts, [donorId]: { ...draft, ...changes } }),
+      setDrafts({
+        ...without(drafts, donorId),
+        [donorId]: { ...draft, ...changes },
+      }),
     save: () =>
       draft.outcome &&
       log.mutate({
@@ -57,7 +73,7 @@ export function useCallResult(
         donorId,
         outcome: draft.outcome,
         pledge: draft.pledge,
-        isFirst: !prospect?.outcome && errorStatus(error) !== 409,
+        isFirst: draft.isFirst && errorStatus(error) !== 409,
       }),
     isSaving: log.isPending,
     fault: error && fieldFault(error),

@@ -18,13 +18,13 @@ import {
 } from "~/components/ui";
 import type { Capture } from "~/features/outbox";
 import { mayDiscard } from "~/lib/may-discard";
+import { useKeptDraft } from "~/lib/use-kept-draft";
 import { unitName, voterFacts } from "../door-words";
 import type { DoorEntry } from "../log-doors";
 import { logDoors } from "../log-doors";
 import { BLANK_DRAFT, correctionOf, readDraft } from "./door-draft";
 import { DoorForm } from "./DoorForm";
 import { DoorHistory } from "./DoorHistory";
-import { useDoorDraft } from "./use-door-draft";
 
 interface DoorSheetProps {
   turf: TurfPacket;
@@ -39,7 +39,10 @@ interface DoorSheetProps {
 
 export function DoorSheet(props: DoorSheetProps): ReactElement {
   const { turf, stop, door, refused, onSwitch, onSaved, onClose } = props;
-  const { draft, setDraft, forget } = useDoorDraft(turf.id, door.id);
+  const { draft, setDraft, forget } = useKeptDraft(
+    `door-draft ${turf.id} ${door.id}`,
+    BLANK_DRAFT,
+  );
   const [wasSent, setSent] = useState(false);
   const log = useMutation({
     mutationFn: (entry: DoorEntry) => logDoors(turf, [entry]),

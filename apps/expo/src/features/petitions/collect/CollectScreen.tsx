@@ -5,6 +5,7 @@ import type { ScrollView, View } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 import { Stack, useLocalSearchParams } from "expo-router";
 
+import { MINUTE_MS } from "@field/rules/durations";
 import { readTypedDate } from "@field/rules/typed-date";
 
 import { Banner, Button, goBack, Screen } from "~/components/ui";
@@ -12,6 +13,7 @@ import { saveCapture } from "~/features/outbox";
 import { errorMessage } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
 import { newId } from "~/lib/new-id";
+import { useKeptDraft } from "~/lib/use-kept-draft";
 import { drawingToPng } from "~/platform/drawing-to-png";
 import { NotAFiling } from "../NotAFiling";
 import { PetitionProgress } from "../PetitionProgress";
@@ -23,22 +25,32 @@ import { SignerFields } from "./SignerFields";
 import { useDrive } from "./use-drive";
 import { Verdict } from "./Verdict";
 
+/** The device passes from signer to signer, so an abandoned form does not come back after this long. */
+const SIGNER_KEPT_MS = 10 * MINUTE_MS;
+
 export function CollectScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { standing, refusal, captures } = useDrive(id);
-  const [draft, setDraft] = useState(BLANK_SIGNER);
+  const typed = useKeptDraft(
+    `signer-draft ${id}`,
+    BLANK_SIGNER,
+    SIGNER_KEPT_MS,
+  );
+  // The drawing is never kept, so that nobody else can submit it.
+  const [ink, setInk] = useState("");
+  const draft = { ...typed.draft, ink };
   const [wasTried, setTried] = useState(false);
   const [isDrawing, setDrawing] = useState(false);
   const page = useRef<ScrollView>(null);
   const paper = useRef<View>(null);
   const edit = (change: Partial<SignerDraft>) =>
-    setDraft((before) => ({ ...before, ...change }));
+    typed.setDraft({ ...typed.draft, ...change });
   const errors = wasTried ? signerErrors(draft) : {};
   const isStarted = Object.values(draft).some(Boolean);
   const latest = captures.at(-1);
 
   const save = useMutation({
-    mutationFn: async ({ name, address, dob, ink }: SignerDraft) =>
+    mutationFn: async ({ name, address, dob }: SignerDraft) =>
       saveCapture("signature", {
         id: newId(),
         petitionId: id,
@@ -52,7 +64,8 @@ export function CollectScreen(): ReactElement {
         capturedAt: new Date().toISOString(),
       }),
     onSuccess: () => {
-      setDraft(BLANK_SIGNER);
+      typed.forget();
+      setInk("");
       setTried(false);
       page.current?.scrollTo({ y: 0, animated: false });
     },
@@ -61,6 +74,11 @@ export function CollectScreen(): ReactElement {
     setTried(true);
     if (!Object.keys(signerErrors(draft)).length) save.mutate(draft);
   };
+  const leave = async () => {
+    if (!(await mayDiscard(isStarted))) return;
+    typed.forget();
+    goBack();
+  };
   const showsForm = !refusal || isStarted;
 
   return (
@@ -68,7 +86,7 @@ export function CollectScreen(): ReactElement {
       compact
       width="narrow"
       title={standing?.title ?? "Collect signatures"}
-      back={async () => (await mayDiscard(isStarted)) && goBack()}
+      back={leave}
       scrollRef={page}
       isHeldStill={isDrawing}
       footer={
@@ -99,12 +117,10 @@ export function CollectScreen(): ReactElement {
           <SignerFields draft={draft} errors={errors} onChange={edit} />
           <SignaturePad
             ref={paper}
-            ink={draft.ink}
+            ink={ink}
             error={errors.ink}
-            onInk={(added) =>
-              setDraft((before) => ({ ...before, ink: before.ink + added }))
-            }
-            onClear={() => edit({ ink: "" })}
+            onInk={(added) => setInk((before) => before + added)}
+            onClear={() => setInk("")}
             onTouching={setDrawing}
           />
         </>
