@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ErrorBoundaryProps } from "expo-router";
-import { Redirect, Stack } from "expo-router";
+import { Redirect, Stack, useSegments } from "expo-router";
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -13,6 +13,7 @@ import { Column, useIsWide } from "~/components/ui";
 import { useNoticeAlerts } from "~/features/notices";
 import { syncNow, UnsyncedBanner } from "~/features/outbox";
 import { useSession } from "~/lib/session";
+import { useLastingHistory } from "~/platform/use-lasting-history";
 import { onWake } from "~/platform/wake";
 import { palette } from "~/styles";
 import { AccountGate } from "./AccountGate";
@@ -29,6 +30,8 @@ function MemberFrame(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   useNoticeAlerts();
+  const segments: string[] = useSegments();
+  useLastingHistory(!segments.includes("(tabs)"));
   useEffect(() => {
     void syncNow();
     return onWake(() => void syncNow());

@@ -10,6 +10,7 @@ import {
 
 import { useIsWide } from "~/components/ui";
 import { useMember } from "~/lib/session";
+import { useLastingHistory } from "~/platform/use-lasting-history";
 import { palette } from "~/styles";
 import { isAt, mayOpen, tabsFor } from "./destinations";
 import { NavLink } from "./NavLink";
@@ -19,6 +20,7 @@ export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
   const pathname = usePathname();
   const { role } = useMember();
+  useLastingHistory(true);
   const isForbidden = !mayOpen(role, pathname);
   useEffect(() => {
     if (isForbidden) router.replace("/");
