@@ -13,7 +13,7 @@ import type { LngLat } from "@field/rules/bounds";
 import { googleMapStyle, MAP_THEMES } from "@field/rules/map-themes";
 
 import { corner, space, typeface } from "~/styles";
-import { CAMERA_MS, FOLLOW_CAMERA } from "./map-metrics";
+import { CAMERA_MS, CREDIT_ROOM, FOLLOW_CAMERA } from "./map-metrics";
 import {
   flatProjection,
   regionOf,
@@ -92,7 +92,9 @@ export function MapCanvas(props: MapCanvasProps) {
         initialRegion={regionOf(initialBounds)}
         mapPadding={{
           top: insets.top ?? 0,
-          bottom: insets.bottom ?? 0,
+          bottom:
+            (insets.bottom ?? 0) +
+            (insets.toolbar ? insets.toolbar + CREDIT_ROOM : 0),
           left: 0,
           right: 0,
         }}

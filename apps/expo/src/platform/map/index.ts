@@ -8,6 +8,7 @@ export type {
   AreaLook,
   MapArea,
   MapHandle,
+  MapInsets,
   MapPin,
   MapTap,
   MapView,

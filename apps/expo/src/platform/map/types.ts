@@ -57,6 +57,8 @@ export interface MapTap {
 export interface MapInsets {
   top?: number;
   bottom?: number;
+  /** The height of a toolbar that stands `CREDIT_ROOM` above `bottom`. */
+  toolbar?: number;
 }
 
 /** What is drawn. Memoize arrays and maps: a new one is uploaded again. */

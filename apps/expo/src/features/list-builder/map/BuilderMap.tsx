@@ -7,16 +7,10 @@ import { counted } from "@field/rules/wording";
 import type { LayerList } from "@field/validators/layers";
 import type { HouseholdDot } from "@field/validators/voters";
 
-import { BackButton, Column, Row, Sheet, useIsWide } from "~/components/ui";
+import { Sheet } from "~/components/ui";
 import { VoterList } from "~/features/voters";
 import type { MapArea, MapHandle, MapTap, MapView } from "~/platform/map";
-import {
-  CREDIT_ROOM,
-  DrawingBar,
-  FieldMap,
-  useShapeDrawing,
-} from "~/platform/map";
-import { space } from "~/styles";
+import { DrawingBar, FieldMap, useShapeDrawing } from "~/platform/map";
 import { select } from "../builder-store";
 import type { BuilderAreas } from "../use-areas";
 import type { Shading } from "../use-shading";
@@ -24,9 +18,11 @@ import { AreaPreview } from "./AreaPreview";
 import { areasInView } from "./areas-in-view";
 import { LayerSwitch } from "./LayerSwitch";
 import { Legend } from "./Legend";
+import { MapControls } from "./MapControls";
 import { MapNotice } from "./MapNotice";
 import { SelectionTools } from "./SelectionTools";
 import { useAreaLooks } from "./use-area-looks";
+import { useControlRoom } from "./use-control-room";
 import { useOutlines } from "./use-outlines";
 import { usePins } from "./use-pins";
 
@@ -38,9 +34,6 @@ interface BuilderMapProps {
   onFind: () => void;
 }
 
-const WIDE_INSETS = { top: 56, bottom: 0 };
-const PHONE_INSETS = { top: 104, bottom: space.md };
-
 /** The list builder's map, with the tools that float over it. */
 export function BuilderMap({
   ref,
@@ -49,8 +42,7 @@ export function BuilderMap({
   shading,
   onFind,
 }: BuilderMapProps): ReactElement {
-  const isWide = useIsWide();
-  const insets = isWide ? WIDE_INSETS : PHONE_INSETS;
+  const room = useControlRoom();
   const [view, setView] = useState<MapView>();
   const [previewed, setPreviewed] = useState<MapArea>();
   const [household, setHousehold] = useState<HouseholdDot>();
@@ -81,7 +73,7 @@ export function BuilderMap({
         ref={ref}
         label="Map of voters. The Areas tab lists the same areas."
         bounds={campaign.bounds}
-        insets={insets}
+        insets={room.insets}
         areas={outlines}
         areaLooks={looks}
         selected={selected}
@@ -95,43 +87,41 @@ export function BuilderMap({
           setPreviewed(undefined);
         }}
       />
-      <Column gap="sm" style={[styles.overlay, styles.top]}>
-        <Row spread style={styles.passThrough}>
-          {!isWide && <BackButton fallback="/lists" />}
-          <LayerSwitch areas={areas} />
-          {isWide && areas.layer && (
-            <Legend metric={shading?.metric} steps={steps} />
-          )}
-        </Row>
-        {!isWide && areas.layer && (
-          <Legend metric={shading?.metric} steps={steps} />
-        )}
-        <MapNotice
-          campaign={campaign}
-          areas={areas}
-          tooManyHouseholds={tooManyHouseholds}
-        />
-      </Column>
-      <Column
-        gap="sm"
-        style={[styles.overlay, { bottom: insets.bottom + CREDIT_ROOM }]}
-      >
-        {preview && (
-          <AreaPreview area={areas.byId.get(preview.id)} shading={shading} />
-        )}
-        {drawing.corners ? (
-          <DrawingBar
-            drawing={drawing}
-            onFinish={(shape) => select({ type: "draw", shape })}
+      <MapControls
+        room={room}
+        layerSwitch={<LayerSwitch areas={areas} />}
+        legend={
+          areas.layer && <Legend metric={shading?.metric} steps={steps} />
+        }
+        notice={
+          <MapNotice
+            campaign={campaign}
+            areas={areas}
+            tooManyHouseholds={tooManyHouseholds}
           />
-        ) : (
+        }
+        isNoticeUrgent={areas.shapes.isError}
+        preview={
+          preview && (
+            <AreaPreview area={areas.byId.get(preview.id)} shading={shading} />
+          )
+        }
+        toolbar={
           <SelectionTools
             onFind={onFind}
             onDraw={drawing.start}
             onSelectInView={selectInView}
           />
-        )}
-      </Column>
+        }
+        drawingBar={
+          drawing.corners && (
+            <DrawingBar
+              drawing={drawing}
+              onFinish={(shape) => select({ type: "draw", shape })}
+            />
+          )
+        }
+      />
       {household && (
         <Sheet
           title="At this address"
@@ -151,13 +141,4 @@ export function BuilderMap({
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  overlay: {
-    position: "absolute",
-    left: 12,
-    right: 12,
-    alignItems: "flex-start",
-    pointerEvents: "box-none",
-  },
-  top: { top: 12 },
-  passThrough: { alignSelf: "stretch", pointerEvents: "box-none" },
 });

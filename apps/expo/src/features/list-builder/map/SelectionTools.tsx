@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
+    paddingHorizontal: 4,
   },
 });

@@ -30,7 +30,10 @@ export function Overlay({ map, testID, paint }: OverlayProps) {
       brush.restore();
     };
     repaint();
-    const changes = [map.on("move", repaint), map.on("resize", repaint)];
+    // The labels that an outline avoids are in place only once the map is idle.
+    const changes = (["move", "resize", "idle"] as const).map((change) =>
+      map.on(change, repaint),
+    );
     document.fonts.addEventListener("loadingdone", repaint);
     return () => {
       changes.forEach((change) => change.unsubscribe());

@@ -9,11 +9,12 @@ const CLOSEST_ZOOM = 17;
 export function fitOptions({
   top = 0,
   bottom = 0,
+  toolbar = 0,
 }: MapInsets): FitBoundsOptions {
   return {
     padding: {
       top: top + MARGIN,
-      bottom: bottom + MARGIN,
+      bottom: bottom + toolbar + MARGIN,
       left: MARGIN,
       right: MARGIN,
     },

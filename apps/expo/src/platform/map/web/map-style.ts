@@ -7,6 +7,8 @@ import type {
 import { MAP_THEMES } from "@field/rules/map-themes";
 import type { MapThemeName } from "@field/validators/enums";
 
+import { AREA_LABEL } from "./area-label";
+
 const SOURCES = ["streets", "areas", "labels", "draft", "dots"] as const;
 export type SourceName = (typeof SOURCES)[number];
 
@@ -35,6 +37,7 @@ function smallerFromAfar(size: string): ExpressionSpecification {
 export function mapStyle(name: MapThemeName): StyleSpecification {
   const theme = MAP_THEMES[name];
   const font = ["Albert Sans SemiBold", "Albert Sans"];
+  const { far, near, captionScale } = AREA_LABEL;
   const halo = { "text-halo-color": theme.halo, "text-halo-width": 1.4 };
 
   const layers: LayerSpecification[] = [
@@ -128,7 +131,7 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
       },
     },
     {
-      id: "area-labels",
+      id: AREA_LABEL.layer,
       source: "labels",
       type: "symbol",
       layout: {
@@ -137,10 +140,10 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
           ["get", "label"],
           {},
           ["get", "caption"],
-          { "font-scale": 0.8 },
+          { "font-scale": captionScale },
         ],
         "text-font": font,
-        "text-size": byZoom(11.5, 12, 13, 15),
+        "text-size": byZoom(far.zoom, far.size, near.zoom, near.size),
         "text-padding": 4,
       },
       paint: { "text-color": theme.text, ...halo },

@@ -7,6 +7,7 @@ import type { MapTheme } from "@field/rules/map-themes";
 
 import type { MapScene } from "../types";
 import { boundsInView } from "./camera";
+import { spareLabels } from "./spare-labels";
 
 /** Paths are kept in pixels at this zoom, from their own corner, because a canvas holds only 32-bit numbers. */
 const PATH_ZOOM = 12;
@@ -101,6 +102,7 @@ export function paintHighlights(
     brush.globalCompositeOperation = "source-over";
     paint(inView, theme.selected, INSIDE_TINT);
   }
+  if (previewed || inView.length > 0) spareLabels(brush, map);
   if (previewed) paint([outlineOf(previewed.geometry)], theme.text, 1, 2);
   if (inView.length <= MANY) paint(inView, theme.halo, 1, 5.5);
   paint(inView, theme.selected, 1, inView.length <= MANY ? 3 : 1);
