@@ -29,13 +29,13 @@ export async function screenPointOf(
     .poll(
       () =>
         container.evaluate(async (frame) => {
-          const place = () => JSON.stringify(frame.getBoundingClientRect());
-          const before = place();
+          // No named function: in the benchmarks, tsx would wrap it in a helper that the page lacks.
+          const before = JSON.stringify(frame.getBoundingClientRect());
           await new Promise(requestAnimationFrame);
           await new Promise(requestAnimationFrame);
           const canvas = frame.querySelector("canvas");
           return (
-            place() === before &&
+            JSON.stringify(frame.getBoundingClientRect()) === before &&
             canvas?.clientWidth === frame.clientWidth &&
             canvas.clientHeight === frame.clientHeight
           );
