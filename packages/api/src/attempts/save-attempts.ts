@@ -3,7 +3,6 @@ import type { AttemptCapture } from "@field/validators/attempts";
 import { CHANNELS } from "@field/validators/enums";
 
 import type { Membership } from "../identify";
-import { addToTotals } from "../member-totals";
 import { attemptChannels } from "./channels";
 import { followDepartures } from "./follow-departures";
 import { placeCaptures } from "./place-captures";
@@ -36,8 +35,6 @@ export async function saveAttempts(
   if (!rows.length) return refusals;
 
   const changes = await storeAttempts(scope, member.id, rows);
-  await addToTotals(scope, changes.added);
-  await addToTotals(scope, changes.withdrawn, -1);
   const changed = [...changes.added, ...changes.withdrawn];
   await followDepartures(scope, changed);
   for (const channel of Object.values(attemptChannels))

@@ -1,9 +1,10 @@
 import type { CampaignScope } from "@field/db";
 
+import { addToTotals, totalling } from "../member-totals";
 import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
 import type { AttemptRow } from "./to-attempt-row";
 
-const STORED = `attempt.id, voter_ordinal as "voterOrdinal", assignment_id as "assignmentId", channel, outcome,
+const STORED = `id, voter_ordinal as "voterOrdinal", assignment_id as "assignmentId", channel, outcome,
   supersedes, phone_dialled as "phoneDialled"`;
 
 const INSERT = `
@@ -16,8 +17,9 @@ const INSERT = `
       outcome text, supersedes uuid, "phoneDialled" text, "scriptVersionId" uuid, answers jsonb, support smallint,
       quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, "capturedAt" timestamptz)
     on conflict do nothing
-    returning ${STORED})
-  select *, (select count(*) from attempt where campaign_id = $1 and supersedes = stored.id) > 0 as awaited
+    returning id, voter_ordinal, assignment_id, channel, outcome, supersedes, phone_dialled, campaign_id, member_id, quality, captured_at),
+  totalled as (${totalling("stored")})
+  select ${STORED}, (select count(*) from attempt where campaign_id = $1 and supersedes = stored.id) > 0 as awaited
   from stored`;
 
 // Of several that supersede one capture, the latest stands. Nothing stands again, so arrival order cannot matter.
@@ -37,7 +39,7 @@ const WITHDRAW = `
   where campaign_id = $1 and id = any (array(select id from replaced)) and stands and member_id = $2
   returning ${STORED}`;
 
-/** Inserts the rows, and withdraws whichever captures, old or new, are now superseded. */
+/** Inserts the rows, and withdraws whichever captures, old or new, are now superseded. The member's totals follow. */
 export async function storeAttempts(
   scope: CampaignScope,
   memberId: string,
@@ -60,5 +62,6 @@ export async function storeAttempts(
         [...superseded],
       ])
     : [];
+  await addToTotals(scope, withdrawn, -1);
   return { added, withdrawn };
 }

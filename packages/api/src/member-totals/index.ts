@@ -1,1 +1,1 @@
-export { addToTotals, moveTotals } from "./keep-totals";
+export { addToTotals, moveTotals, totalling } from "./keep-totals";

@@ -7,27 +7,32 @@ const adding = (rows: string): string => `
     results = member_total.results + excluded.results, quality = member_total.quality + excluded.quality,
     latest_at = greatest(member_total.latest_at, excluded.latest_at)`;
 
-const ADD = adding(`
-  select campaign_id, member_id, channel, outcome, $3::int * count(*), $3::int * count(*) filter (where quality), max(captured_at)
-  from attempt where campaign_id = $1 and id = any ($2::uuid[]) and outcome is not null group by 1, 2, 3, 4`);
+/** SQL that counts the attempts in `source`, for the statement that stores them. A `sign` of -1 takes them away. */
+export function totalling(source: string, sign: 1 | -1 = 1): string {
+  return adding(`
+    select campaign_id, member_id, channel, outcome, ${sign} * count(*), ${sign} * count(*) filter (where quality), max(captured_at)
+    from ${source} where outcome is not null group by 1, 2, 3, 4`);
+}
 
-const MOVE = adding(`
-  select campaign_id, $3, channel, outcome, results, quality, latest_at
-  from member_total where campaign_id = $1 and member_id = $2`);
+const LISTED =
+  "(select * from attempt where campaign_id = $1 and id = any ($2::uuid[])) listed";
 
-/** Counts newly stored attempts. A `sign` of -1 takes away those that stopped standing. */
+/** The same for attempts that are stored already. */
 export async function addToTotals(
   scope: CampaignScope,
   attempts: { id: string }[],
   sign: 1 | -1 = 1,
 ): Promise<void> {
   if (!attempts.length) return;
-  await scope.prepared(ADD, [
+  await scope.prepared(totalling(LISTED, sign), [
     scope.campaignId,
     attempts.map(({ id }) => id),
-    sign,
   ]);
 }
+
+const MOVE = adding(`
+  select campaign_id, $3, channel, outcome, results, quality, latest_at
+  from member_total where campaign_id = $1 and member_id = $2`);
 
 /** Gives one member's totals to another, who is taking over their attempts. */
 export async function moveTotals(
