@@ -13,6 +13,7 @@ import {
   isOnCall,
   wakeEntries,
 } from "../queue/calling-order";
+import { hasTail } from "../queue/has-tail";
 import type { AssignmentRow } from "./load-assignment";
 
 interface Entry {
@@ -37,9 +38,6 @@ const ENTRIES = `
   from (${firstReady({ zones: "$4", limit: "$5", where: `(${CALLING_ORDER}) > ($6::int, $7::int)` })}) next
   order by ${CALLING_ORDER}`;
 
-const TAIL =
-  "select from queue_tail where campaign_id = $1 and assignment_id = $2 limit 1";
-
 /** One page of the voters whom claims would hand out next, in that order. A call is never divided between pages. */
 export async function pagePriorityOrder(
   scope: CampaignScope,
@@ -48,10 +46,10 @@ export async function pagePriorityOrder(
 ): Promise<PriorityOrder> {
   if (!limit || assignment.status === "closed")
     return { priorityOrder: [], nextCursor: null };
-  const key = [scope.campaignId, assignment.id];
-  const moment = [...key, scope.now, zonesToCall(assignment, scope.now)];
+  const zones = zonesToCall(assignment, scope.now);
+  const moment = [scope.campaignId, assignment.id, scope.now, zones];
   const after = cursor ?? BEFORE_EVERYONE;
-  const isFilling = (await scope.prepared(TAIL, key)).length > 0;
+  const isFilling = await hasTail(scope, assignment.id);
   await scope.prepared(wakeEntries("$3", "$4"), moment);
   const entries = await scope.prepared<Entry>(ENTRIES, [
     ...moment,

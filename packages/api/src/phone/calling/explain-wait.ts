@@ -3,6 +3,7 @@ import { nextCallingTime } from "@field/rules/calling-hours";
 import type { Wait } from "@field/validators/calls";
 import type { WaitReason } from "@field/validators/phone-options";
 
+import { hasTail } from "../queue/has-tail";
 import type { Seat } from "./take-seat";
 
 interface ZoneOutlook {
@@ -27,9 +28,6 @@ const OUTLOOK = `
   from unnest($5::text[]) as zone left join lateral (
     select wakes_at, due_at from queue_entry where ${IN_ZONE} and wakes_at is not null order by wakes_at limit 1) first on true`;
 
-const TAIL =
-  "select from queue_tail where campaign_id = $1 and assignment_id = $2 limit 1";
-
 /** Why a caller got nothing: of all that they could be waiting for, the one that ends first. */
 export async function explainWait(
   scope: CampaignScope,
@@ -37,11 +35,8 @@ export async function explainWait(
 ): Promise<Wait> {
   if (seat.status !== "open") return { reason: seat.status, resumesAt: null };
   // Asked first, or a batch entered between the two questions would be in neither answer.
-  const [tail] = await scope.prepared(TAIL, [
-    scope.campaignId,
-    seat.assignment.id,
-  ]);
-  if (tail && seat.drawsLeft > 0)
+  const isFilling = await hasTail(scope, seat.assignment.id);
+  if (isFilling && seat.drawsLeft > 0)
     return { reason: "being_added", resumesAt: null };
   const zones = await scope.prepared<ZoneOutlook>(OUTLOOK, [
     scope.campaignId,
