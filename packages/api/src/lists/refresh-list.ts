@@ -46,7 +46,7 @@ export async function refreshList(
 
   // First, since once the list is saved a repeat finds no newcomers. Joining twice adds nobody.
   const joinedTurfs = await joinTurfs(reader.transact, id, came);
-  const refreshed = await reader.transact(async (scope) => {
+  return reader.transact(async (scope) => {
     await scope.db
       .update(savedList)
       .set({
@@ -63,9 +63,9 @@ export async function refreshList(
       count: members.count,
       came: await shown(came),
       went: await shown(went),
+      joinedTurfs,
     };
   });
-  return { ...refreshed, joinedTurfs };
 }
 
 /** Without this, deleting a layer or another list would quietly empty or swell this one. */
