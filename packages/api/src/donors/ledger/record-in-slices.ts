@@ -2,9 +2,9 @@ import { eq } from "drizzle-orm";
 
 import { actBlueConnection } from "@field/db/schema/integrations";
 
-import { readCampaign } from "../../campaigns";
 import { inSlices } from "../../in-slices";
 import type { Transact } from "../../services";
+import { whileCampaignLasts } from "../../while-campaign-lasts";
 import { lockDonors } from "./lock-donors";
 import type { IncomingGift } from "./record-gifts";
 import { recordGifts } from "./record-gifts";
@@ -19,10 +19,8 @@ export async function recordInSlices(
   { keepsOthers = false } = {},
 ): Promise<number> {
   let added = 0;
-  await inSlices(transact, gifts, async (scope, slice) => {
+  await inSlices(whileCampaignLasts(transact), gifts, async (scope, slice) => {
     const locked = await lockDonors(scope);
-    // A campaign that was erased during a long sync must not get its donors back.
-    await readCampaign(scope);
     const [connection] = await scope.db
       .select({ entityId: actBlueConnection.entityId })
       .from(actBlueConnection)

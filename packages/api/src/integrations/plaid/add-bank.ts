@@ -5,11 +5,11 @@ import type {
 
 import { bankConnection } from "@field/db/schema/integrations";
 
-import { readCampaign } from "../../campaigns";
 import { lockDonors } from "../../donors";
 import { refuse } from "../../errors";
 import type { Services } from "../../services";
 import { transactIn } from "../../services";
+import { whileCampaignLasts } from "../../while-campaign-lasts";
 import { seal } from "../sealed";
 import { readBanks } from "./banks";
 import { startBankSync } from "./sync-job";
@@ -32,9 +32,8 @@ export async function addBank(
     ...accounts.flatMap(({ mask }) => (mask ? `••${mask}` : [])),
   ].join(" ");
   try {
-    await transact(async (scope) => {
+    await whileCampaignLasts(transact)(async (scope) => {
       await lockDonors(scope);
-      await readCampaign(scope);
       const twin = (await readBanks(scope)).find((bank) =>
         bank.accountKeys.some((key) => accountKeys.includes(key)),
       );
