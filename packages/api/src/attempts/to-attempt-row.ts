@@ -5,7 +5,7 @@ import type { Permit, PlacedCapture } from "./attempt-channel";
 
 export type AttemptRow = Omit<
   typeof attempt.$inferSelect,
-  "campaignId" | "memberId" | "stands" | "syncedAt"
+  "campaignId" | "memberId" | "stands" | "voidIds" | "blockLifted" | "syncedAt"
 >;
 
 const FURTHEST_CALL_BACK_MS = 366 * DAY_MS;

@@ -13,9 +13,10 @@ import {
 import { CHANNELS, OUTCOMES, QUALITY_REASONS } from "@field/validators/enums";
 
 import { belongsTo, campaignRow, instant, keyedByCampaign } from "../columns";
+import { voidIds } from "./voids";
 import { voter } from "./voters";
 
-/** A capture from a call or a door. Its id comes from the device, and only `stands` ever changes. */
+/** A capture from a call or a door. Its id comes from the device, and what it says never changes. */
 export const attempt = pgTable(
   "attempt",
   {
@@ -29,9 +30,12 @@ export const attempt = pgTable(
     /** Null for an undo, which only supersedes. */
     outcome: text({ enum: OUTCOMES }),
     supersedes: uuid(),
-    /** False for an undo and for a superseded capture. Every count reads only those that stand. */
+    /** False for an undo and for a superseded or voided capture. Every count reads only those that stand. */
     stands: boolean().notNull().default(true),
+    voidIds: voidIds(),
     phoneDialled: text(),
+    /** For Do not call: an admin has since taken the number off the list. */
+    blockLifted: boolean().notNull().default(false),
     scriptVersionId: uuid(),
     answers: jsonb()
       .$type<Record<string, string | string[]>>()
@@ -64,6 +68,9 @@ export const attempt = pgTable(
     index("attempt_supersedes")
       .on(table.campaignId, table.supersedes)
       .where(sql`supersedes is not null`),
+    index("attempt_voided")
+      .on(table.campaignId, table.assignmentId)
+      .where(sql`void_ids <> '{}'`),
     index("attempt_assignment").on(
       table.campaignId,
       table.assignmentId,

@@ -19,6 +19,7 @@ import {
   keyedByCampaign,
 } from "../columns";
 import { member } from "./campaigns";
+import { voidIds } from "./voids";
 import { voter } from "./voters";
 
 export const petition = pgTable(
@@ -49,6 +50,9 @@ export const signature = pgTable(
     matchedVoterId: uuid(),
     matchedVoterOrdinal: integer(),
     status: text({ enum: SIGNATURE_VERDICTS }).notNull(),
+    /** How many of this voter's signatures had reached the petition before. The first that is not voided is the valid one. */
+    turn: integer().notNull().default(0),
+    voidIds: voidIds(),
     capturedBy: uuid().notNull(),
     capturedAt: instant().notNull(),
   },
@@ -59,12 +63,17 @@ export const signature = pgTable(
     belongsTo(table, table.capturedBy, member),
     uniqueIndex("signature_counts_once")
       .on(table.campaignId, table.petitionId, table.matchedVoterId)
-      .where(sql`status = 'valid'`),
+      .where(sql`status = 'valid' and void_ids = '{}'`),
     index("signature_in_order").on(
       table.campaignId,
       table.petitionId,
       table.capturedAt,
       table.id,
+    ),
+    index("signature_collector").on(
+      table.campaignId,
+      table.capturedBy,
+      table.capturedAt,
     ),
     index("signature_voter").on(table.campaignId, table.matchedVoterId),
   ],
