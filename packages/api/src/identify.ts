@@ -1,3 +1,4 @@
+import { secretHash } from "@field/auth";
 import type { Role } from "@field/validators/enums";
 
 import type { RequestContext } from "./context";
@@ -12,6 +13,7 @@ export interface Membership {
 export interface SignedInUser {
   id: string;
   token: string;
+  sessionId: string;
   memberships: Membership[];
 }
 
@@ -25,12 +27,12 @@ export async function identify({
   )?.[1];
   if (!token) return undefined;
   const rows = await services.database.prepared<
-    { userId: string } & (Membership | { id: null })
+    { userId: string; sessionId: string } & (Membership | { id: null })
   >(
-    `select s.user_id as "userId", m.member_id as id, m.campaign_id as "campaignId", m.role
+    `select s.id as "sessionId", s.user_id as "userId", m.member_id as id, m.campaign_id as "campaignId", m.role
      from auth_session s left join user_campaign m on m.user_id = s.user_id
-     where s.token = $1 and s.expires_at > $2`,
-    [token, services.now()],
+     where s.token_hash = $1 and s.expires_at > $2`,
+    [secretHash(token), services.now()],
   );
   if (!rows[0]) return undefined;
   const memberships = rows.flatMap((row) =>
@@ -38,7 +40,12 @@ export async function identify({
       ? []
       : [{ id: row.id, campaignId: row.campaignId, role: row.role }],
   );
-  return { id: rows[0].userId, token, memberships };
+  return {
+    id: rows[0].userId,
+    token,
+    sessionId: rows[0].sessionId,
+    memberships,
+  };
 }
 
 export function chooseMembership(

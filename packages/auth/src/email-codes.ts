@@ -2,6 +2,7 @@ import { betterAuth } from "better-auth";
 import { drizzleAdapter } from "better-auth/adapters/drizzle";
 import { isAPIError } from "better-auth/api";
 import { emailOTP } from "better-auth/plugins/email-otp";
+import { eq } from "drizzle-orm";
 
 import type { Queries } from "@field/db";
 import {
@@ -12,8 +13,6 @@ import {
 } from "@field/db/schema/accounts";
 
 import { keyedDigest } from "./secrets";
-import { SESSION_SECONDS } from "./sessions";
-import type { OpenedSession } from "./sessions";
 
 export const EMAIL_CODE_MINUTES = 10;
 
@@ -23,7 +22,7 @@ export interface EmailCodes {
   redeem: (
     email: string,
     code: string,
-  ) => Promise<OpenedSession | { refusal: "wrong" | "spent" }>;
+  ) => Promise<{ userId: string } | { refusal: "wrong" | "spent" }>;
 }
 
 /** Sign-in by email code. better-auth's own HTTP handler is never mounted, so the API's limits cannot be bypassed. */
@@ -39,7 +38,7 @@ export function emailCodes(
       provider: "pg",
       schema: { account, session, user, verification },
     }),
-    session: { expiresIn: SESSION_SECONDS },
+    session: { fields: { token: "tokenHash" } },
     logger: { disabled: true },
     telemetry: { enabled: false },
     plugins: [
@@ -62,7 +61,9 @@ export function emailCodes(
     redeem: async (email, otp) => {
       try {
         const signedIn = await api.signInEmailOTP({ body: { email, otp } });
-        return { userId: signedIn.user.id, token: signedIn.token };
+        // better-auth stores its token unhashed, so its session opens nothing. The caller makes one.
+        await db.delete(session).where(eq(session.tokenHash, signedIn.token));
+        return { userId: signedIn.user.id };
       } catch (error) {
         if (!isAPIError(error) || error.statusCode >= 500) throw error;
         return {

@@ -1,10 +1,10 @@
 export { emailCodes, EMAIL_CODE_MINUTES } from "./email-codes";
-export { keyedDigest, randomSecret, sameSecret } from "./secrets";
+export { keyedDigest, randomSecret, sameSecret, secretHash } from "./secrets";
 export {
   openCodeOnlyAccount,
   openSession,
   renewSession,
-  type OpenedSession,
+  repeatSession,
 } from "./sessions";
 export { appleProvider } from "./providers/apple";
 export { googleProvider } from "./providers/google";

@@ -1,7 +1,17 @@
-import { createHmac, randomBytes, timingSafeEqual } from "node:crypto";
+import {
+  createHash,
+  createHmac,
+  randomBytes,
+  timingSafeEqual,
+} from "node:crypto";
 
 export function randomSecret(): string {
   return randomBytes(24).toString("base64url");
+}
+
+/** How a secret that is too long to guess is stored. It needs no key, so it outlasts a change of key. */
+export function secretHash(secret: string): string {
+  return createHash("sha256").update(secret).digest("hex");
 }
 
 /** A digest that only the holder of the server's key can make. `purpose` keeps one kind from passing as another. */

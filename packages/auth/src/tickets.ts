@@ -1,15 +1,15 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Queries } from "@field/db";
 import { verification } from "@field/db/schema/accounts";
 
-import { randomSecret } from "./secrets";
+import { randomSecret, secretHash } from "./secrets";
 
 const TICKET_MS = 10 * 60_000;
 
 const identifierOf = (kind: string, ticket: string): string =>
-  `${kind}:${createHash("sha256").update(ticket).digest("hex")}`;
+  `${kind}:${secretHash(ticket)}`;
 
 /** A secret that can be exchanged for `content` once, within ten minutes. */
 export async function issueTicket(

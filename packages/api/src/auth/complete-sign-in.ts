@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import type { OpenedSession } from "@field/auth";
+import { openSession } from "@field/auth";
 import { user } from "@field/db/schema/accounts";
 
 import type { RequestContext } from "../context";
@@ -13,10 +13,13 @@ import { claimFirstAccount, passOnFirstAccount } from "./first-account";
 /** Ends every kind of sign-in. If the request also carries a code-only session, its memberships move to the account. */
 export async function completeSignIn(
   context: RequestContext,
-  { userId, token }: OpenedSession,
+  userId: string,
 ): Promise<{ token: string }> {
   const { services } = context;
   const { database } = services;
+  const { token } = await openSession(database, services.now(), userId, {
+    userAgent: context.request.headers["user-agent"],
+  });
   const earlier = await identify(context);
   if (!earlier || !(await describeAccount(database, earlier.id)).codeOnly) {
     await claimFirstAccount(database, userId);

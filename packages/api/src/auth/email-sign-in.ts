@@ -38,5 +38,5 @@ export async function signInWithEmailCode(
   if ("refusal" in result)
     throw refuse("BAD_REQUEST", REFUSALS[result.refusal]);
   await countSignInSuccess(context, email);
-  return completeSignIn(context, result);
+  return completeSignIn(context, result.userId);
 }

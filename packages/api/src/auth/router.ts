@@ -94,6 +94,6 @@ export const authRouter = router({
     .mutation(async ({ ctx }) => {
       await ctx.services.database.db
         .delete(session)
-        .where(eq(session.token, ctx.user.token));
+        .where(eq(session.id, ctx.user.sessionId));
     }),
 });

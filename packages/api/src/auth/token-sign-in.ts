@@ -1,11 +1,6 @@
 import type { z } from "zod";
 
-import {
-  accountForIdentity,
-  issueTicket,
-  openSession,
-  redeemTicket,
-} from "@field/auth";
+import { accountForIdentity, issueTicket, redeemTicket } from "@field/auth";
 import type { SignInProvider } from "@field/validators/account-options";
 import type { idTokenSchema } from "@field/validators/accounts";
 
@@ -70,7 +65,6 @@ export async function signInAs(
   context: RequestContext,
   userId: string,
 ): Promise<{ token: string }> {
-  const { database, now } = context.services;
   await countSignInSuccess(context);
-  return completeSignIn(context, await openSession(database, now(), userId));
+  return completeSignIn(context, userId);
 }

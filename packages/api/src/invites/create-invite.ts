@@ -1,9 +1,6 @@
-import { randomInt, randomUUID } from "node:crypto";
-
 import type { CampaignScope } from "@field/db";
-import { invite, inviteCode } from "@field/db/schema/invites";
+import { invite } from "@field/db/schema/invites";
 import { DAY_MS } from "@field/rules/durations";
-import { CODE_ALPHABET, CODE_LENGTH } from "@field/rules/invite-code";
 import { ROLE_WORDS } from "@field/rules/roles";
 import { INVITE_DAYS } from "@field/validators/account-options";
 import type { NewInvite } from "@field/validators/invites";
@@ -11,8 +8,9 @@ import type { NewInvite } from "@field/validators/invites";
 import { openWork } from "../assignments";
 import { recordAction } from "../audit";
 import { refuse } from "../errors";
+import { reserveCode } from "./invite-codes";
 
-export type Invite = typeof invite.$inferSelect;
+export type Invite = typeof invite.$inferSelect & { code: string };
 
 type Terms = Pick<
   typeof invite.$inferInsert,
@@ -26,6 +24,7 @@ type Terms = Pick<
 
 export async function createInvite(
   scope: CampaignScope,
+  secretKey: string,
   createdBy: string,
   { role, assignmentIds, maxUses }: NewInvite,
 ): Promise<Invite> {
@@ -38,45 +37,36 @@ export async function createInvite(
       );
   }
   const terms = { role, assignmentIds, maxUses, createdBy };
-  if (role === "volunteer") return storeInvite(scope, terms);
+  if (role === "volunteer") return storeInvite(scope, secretKey, terms);
   await recordAction(
     scope,
     createdBy,
     "role_change",
     `Made an invite for the ${ROLE_WORDS[role]} role`,
   );
-  return storeInvite(scope, { ...terms, maxUses: 1 });
+  return storeInvite(scope, secretKey, { ...terms, maxUses: 1 });
 }
 
 export async function storeInvite(
   scope: CampaignScope,
+  secretKey: string,
   terms: Terms,
 ): Promise<Invite> {
   const { db, campaignId, now } = scope;
-  const id = randomUUID();
-  const code = await reserveCode(scope, id);
+  const isPersonal =
+    terms.role !== "volunteer" || Boolean(terms.returningMemberId);
+  const { id, code } = await reserveCode(scope, secretKey, isPersonal);
   const expiresAt = new Date(now.getTime() + INVITE_DAYS * DAY_MS);
   const [row] = await db
     .insert(invite)
-    .values({ ...terms, campaignId, id, code, createdAt: now, expiresAt })
+    .values({
+      ...terms,
+      campaignId,
+      id,
+      code: isPersonal ? null : code,
+      createdAt: now,
+      expiresAt,
+    })
     .returning();
-  return row!;
-}
-
-async function reserveCode(
-  { db, campaignId }: CampaignScope,
-  inviteId: string,
-): Promise<string> {
-  for (;;) {
-    const code = Array.from(
-      { length: CODE_LENGTH },
-      () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-    ).join("");
-    const reserved = await db
-      .insert(inviteCode)
-      .values({ code, campaignId, inviteId })
-      .onConflictDoNothing()
-      .returning();
-    if (reserved.length) return code;
-  }
+  return { ...row!, code };
 }

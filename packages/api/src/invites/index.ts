@@ -1,4 +1,5 @@
 export type { Invite } from "./create-invite";
+export { storedForms } from "./invite-codes";
 export { isKeyOf, linkTo } from "./invite-link";
 export { revokePersonalCodes } from "./revoke-invites";
 export { needsReturnCode } from "./return-code";

@@ -9,6 +9,7 @@ import type { Role } from "@field/validators/enums";
 import { openWork } from "../assignments";
 import type { Services } from "../services";
 import type { Invite } from "./create-invite";
+import { personalCode } from "./invite-codes";
 import { linkTo } from "./invite-link";
 
 export interface SharedInvite {
@@ -67,7 +68,10 @@ export async function listInvites(
   const figures = await figuresByInvite(scope);
   const open = await openWork(scope);
   return invites.map((row) => ({
-    ...shareInvite(services, row),
+    ...shareInvite(services, {
+      ...row,
+      code: row.code ?? personalCode(services.secretKey, row.id),
+    }),
     status: inviteStatus(row, scope.now),
     joined: row.uses,
     started: figures.get(row.id)?.started ?? 0,

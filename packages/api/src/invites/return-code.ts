@@ -27,6 +27,7 @@ export async function needsReturnCode(
 /** A single-use code that moves one membership to another phone. It replaces any earlier one. */
 export async function issueReturnCode(
   scope: CampaignScope,
+  secretKey: string,
   createdBy: string,
   memberId: string,
 ): Promise<Invite> {
@@ -43,7 +44,7 @@ export async function issueReturnCode(
     "change",
     `Made a return code for ${member.displayName}`,
   );
-  return storeInvite(scope, {
+  return storeInvite(scope, secretKey, {
     role: "volunteer",
     assignmentIds: [],
     maxUses: 1,

@@ -3,6 +3,7 @@ import type { SQL } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { invite } from "@field/db/schema/invites";
+import { ROLE_WORDS } from "@field/rules/roles";
 
 import { recordAction } from "../audit";
 import { found } from "../errors";
@@ -18,10 +19,17 @@ export async function revokeInvite(
     eq(invite.id, id),
   );
   const [row] = await db.select().from(invite).where(isThisInvite);
-  const { code, revokedAt } = found(row, "invite");
+  const { code, role, revokedAt } = found(row, "invite");
   if (revokedAt) return;
   await db.update(invite).set({ revokedAt: now }).where(isThisInvite);
-  await recordAction(scope, actorId, "change", `Revoked invite ${code}`);
+  await recordAction(
+    scope,
+    actorId,
+    "change",
+    code
+      ? `Revoked invite ${code}`
+      : `Revoked an invite for the ${ROLE_WORDS[role]} role`,
+  );
 }
 
 /** Revokes every unused code that opens more than a new volunteer's place: admin and finance invites, and return codes. */

@@ -24,7 +24,7 @@ export const invitesRouter = router({
       shareInvite(
         ctx.services,
         await ctx.transact((scope) =>
-          createInvite(scope, ctx.member.id, input),
+          createInvite(scope, ctx.services.secretKey, ctx.member.id, input),
         ),
       ),
     ),
@@ -50,7 +50,12 @@ export const invitesRouter = router({
       shareInvite(
         ctx.services,
         await ctx.transact((scope) =>
-          issueReturnCode(scope, ctx.member.id, input.id),
+          issueReturnCode(
+            scope,
+            ctx.services.secretKey,
+            ctx.member.id,
+            input.id,
+          ),
         ),
       ),
     ),

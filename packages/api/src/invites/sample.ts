@@ -5,10 +5,15 @@ import type { SampleStep } from "../sample/sample-step";
 import { storeInvite } from "./create-invite";
 
 /** An open volunteer invite, which the invented volunteers came in on. */
-export const sampleInvite: SampleStep = ({ transact, admin, volunteers }) =>
+export const sampleInvite: SampleStep = ({
+  services,
+  transact,
+  admin,
+  volunteers,
+}) =>
   transact(async (scope) => {
     const { db, campaignId, now } = scope;
-    const { id } = await storeInvite(scope, {
+    const { id } = await storeInvite(scope, services.secretKey, {
       role: "volunteer",
       maxUses: DEFAULT_INVITE_USES,
       uses: volunteers.length,

@@ -2,7 +2,7 @@ import { readInvite } from "@field/rules/invite-code";
 
 import type { RequestContext } from "../context";
 import { refuse } from "../errors";
-import { isKeyOf } from "../invites";
+import { isKeyOf, storedForms } from "../invites";
 import { clientNetwork, countUse, usesSoFar } from "../limits";
 
 /** docs/team.md works out the odds that these leave. */
@@ -24,9 +24,9 @@ export async function findCode(
 ): Promise<FoundCode> {
   const { services } = context;
   const { code, key = entered.key } = readInvite(entered.code);
-  const [row] = await services.database.prepared<FoundCode>(
-    `select code, campaign_id as "campaignId", invite_id as "inviteId" from invite_code where code = $1`,
-    [code],
+  const [row] = await services.database.prepared<Omit<FoundCode, "code">>(
+    `select campaign_id as "campaignId", invite_id as "inviteId" from invite_code where code in ($1, $2)`,
+    storedForms(services.secretKey, code),
   );
   if (!key || !isKeyOf(services, code, key))
     await judgeGuess(context, Boolean(row));
@@ -35,7 +35,7 @@ export async function findCode(
       "NOT_FOUND",
       "That code was not found. Check it and try again.",
     );
-  return row;
+  return { ...row, code };
 }
 
 /**

@@ -29,7 +29,7 @@ export async function readFlyer(
     services,
     campaignId,
   )(async (scope) => {
-    const invite = await loadInvite(scope, inviteId);
+    const invite = await loadInvite(scope, inviteId, code);
     ensureOpen(scope, invite);
     if (invite.role !== "volunteer" || invite.returningMemberId)
       throw refuse(

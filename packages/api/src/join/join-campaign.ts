@@ -1,4 +1,4 @@
-import { keyedDigest, openCodeOnlyAccount } from "@field/auth";
+import { keyedDigest, openCodeOnlyAccount, repeatSession } from "@field/auth";
 import type { CampaignScope } from "@field/db";
 import type { Role } from "@field/validators/enums";
 import type { JoinRequest } from "@field/validators/invites";
@@ -37,7 +37,7 @@ export async function joinCampaign(
   const { services } = context;
   const { code, campaignId, inviteId } = await findCode(context, request);
   const user = await identify(context);
-  const digest =
+  const joinRequest =
     request.requestId &&
     keyedDigest(services.secretKey, "join", `${code} ${request.requestId}`);
   return transactIn(
@@ -45,10 +45,10 @@ export async function joinCampaign(
     campaignId,
   )(async (scope) => {
     await lockTeam(scope);
-    const repeated = digest && (await earlierReply(scope, digest));
+    const repeated = joinRequest && (await earlierReply(scope, joinRequest));
     if (repeated) return repeated;
 
-    const invite = await loadInvite(scope, inviteId);
+    const invite = await loadInvite(scope, inviteId, code);
     const existing = user && (await currentMember(scope, { userId: user.id }));
     if (existing && (await hasUsed(scope, invite, existing)))
       return {
@@ -64,7 +64,10 @@ export async function joinCampaign(
       (await returningMember(scope, invite.returningMemberId, existing));
     const { userId, token } = user
       ? { userId: user.id, token: user.token }
-      : await openCodeOnlyAccount(scope, scope.now, digest);
+      : await openCodeOnlyAccount(scope, scope.now, {
+          joinRequest,
+          userAgent: context.request.headers["user-agent"],
+        });
     const { id, role } = returning
       ? await readmitReturner(scope, invite, returning, userId)
       : existing
@@ -77,13 +80,22 @@ export async function joinCampaign(
 /** Only a session that a join opened is ever repeated, so a request id cannot open someone's whole account. */
 async function earlierReply(
   scope: CampaignScope,
-  digest: string,
+  joinRequest: string,
 ): Promise<Joined | undefined> {
-  const [joined] = await scope.prepared<Joined>(
-    `select s.token, m.campaign_id as "campaignId", m.member_id as "memberId", m.role
-     from auth_session s join user_campaign m on m.user_id = s.user_id
-     where s.join_request = $1 and s.created_at > $2 and m.campaign_id = $3`,
-    [digest, new Date(scope.now.getTime() - REPEAT_MS), scope.campaignId],
+  const { campaignId, now } = scope;
+  const session = await repeatSession(
+    scope,
+    new Date(now.getTime() - REPEAT_MS),
+    joinRequest,
   );
-  return joined;
+  if (!session) return undefined;
+  const member = await currentMember(scope, { userId: session.userId });
+  return (
+    member && {
+      token: session.token,
+      campaignId,
+      memberId: member.id,
+      role: member.role,
+    }
+  );
 }

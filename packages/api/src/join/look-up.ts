@@ -24,13 +24,13 @@ export async function lookUpInvite(
   context: RequestContext,
   entered: { code: string; key?: string },
 ): Promise<InvitePreview> {
-  const { campaignId, inviteId } = await findCode(context, entered);
+  const { code, campaignId, inviteId } = await findCode(context, entered);
   const user = await identify(context);
   return transactIn(
     context.services,
     campaignId,
   )(async (scope) => {
-    const invite = await loadInvite(scope, inviteId);
+    const invite = await loadInvite(scope, inviteId, code);
     let member = user && (await currentMember(scope, { userId: user.id }));
     if (!member || !(await hasUsed(scope, invite, member))) {
       ensureOpen(scope, invite);

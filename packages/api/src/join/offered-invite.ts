@@ -21,14 +21,15 @@ const REFUSALS = {
 export async function loadInvite(
   scope: CampaignScope,
   id: string,
+  code: string,
 ): Promise<OfferedInvite> {
-  const [invite] = await scope.prepared<OfferedInvite>(
-    `select id, code, role, uses, max_uses as "maxUses", assignment_ids as "assignmentIds",
+  const [invite] = await scope.prepared<Omit<OfferedInvite, "code">>(
+    `select id, role, uses, max_uses as "maxUses", assignment_ids as "assignmentIds",
             returning_member_id as "returningMemberId", expires_at as "expiresAt", revoked_at as "revokedAt"
      from invite where campaign_id = $1 and id = $2`,
     [scope.campaignId, id],
   );
-  return found(invite, "code");
+  return { ...found(invite, "code"), code };
 }
 
 export function ensureOpen(

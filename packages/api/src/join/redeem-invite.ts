@@ -82,13 +82,14 @@ export async function readmitReturner(
   return readmitted;
 }
 
+/** A personal code works once, so from here on it can be stored, for the roster to show. */
 async function spend(
   scope: CampaignScope,
   invite: OfferedInvite,
 ): Promise<void> {
   await scope.prepared(
-    "update invite set uses = uses + 1 where campaign_id = $1 and id = $2",
-    [scope.campaignId, invite.id],
+    "update invite set uses = uses + 1, code = $3 where campaign_id = $1 and id = $2",
+    [scope.campaignId, invite.id, invite.code],
   );
 }
 

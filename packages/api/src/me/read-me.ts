@@ -3,10 +3,10 @@ import type { CampaignScope } from "@field/db";
 import type { MapAppearance, Role } from "@field/validators/enums";
 
 import { describeAccount, mayCreateCampaigns } from "../auth";
+import type { RequestContext } from "../context";
 import type { SignedInUser } from "../identify";
 import { photoPath } from "../members";
 import { transactIn } from "../services";
-import type { Services } from "../services";
 
 const SEEN_EVERY_MS = 5 * 60_000;
 
@@ -35,10 +35,15 @@ export interface Me {
 
 /** The app asks this whenever it opens, so it also renews the session and notes the visit. */
 export async function readMe(
-  services: Services,
+  { services, request }: RequestContext,
   user: SignedInUser,
 ): Promise<Me> {
-  await renewSession(services.database, services.now(), user.token);
+  await renewSession(
+    services.database,
+    services.now(),
+    user.sessionId,
+    request.headers["user-agent"],
+  );
   const { email, codeOnly } = await describeAccount(services.database, user.id);
   const memberships: MyMembership[] = [];
   for (const { campaignId, id } of user.memberships)

@@ -26,7 +26,7 @@ import { readMe } from "./read-me";
 export const meRouter = router({
   get: userProcedure
     .meta(rest("GET", "/me"))
-    .query(({ ctx }) => readMe(ctx.services, ctx.user)),
+    .query(({ ctx }) => readMe(ctx, ctx.user)),
 
   update: memberProcedure()
     .meta(rest("PATCH", "/me"))

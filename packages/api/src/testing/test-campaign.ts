@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { secretHash } from "@field/auth";
 import { insertVoters } from "@field/db";
 import type { InsertedVoter, NewVoter } from "@field/db";
 import { session, user } from "@field/db/schema/accounts";
@@ -49,7 +50,7 @@ export async function newUser({
   await db.insert(session).values({
     id: randomUUID(),
     userId,
-    token,
+    tokenHash: secretHash(token),
     expiresAt: new Date("2100-01-01"),
   });
   return { userId, token };

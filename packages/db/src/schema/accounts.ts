@@ -38,7 +38,8 @@ export const session = pgTable(
   {
     id: text().primaryKey(),
     userId: userId(),
-    token: text().notNull().unique(),
+    /** Only the device holds the token, so that a copy of the database opens no session. */
+    tokenHash: text().notNull().unique(),
     expiresAt: instant().notNull(),
     ipAddress: text(),
     userAgent: text(),

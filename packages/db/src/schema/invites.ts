@@ -17,7 +17,8 @@ export const invite = pgTable(
   "invite",
   {
     ...campaignRow(),
-    code: char({ length: 6 }).notNull(),
+    /** Null while it would let a reader of the database in as staff, or as someone else. */
+    code: char({ length: 6 }),
     role: text({ enum: ROLES }).notNull(),
     /** Null for every open phone assignment, later ones too. */
     assignmentIds: uuid().array(),
@@ -52,7 +53,8 @@ export const inviteUse = pgTable(
 
 /** Global: leads from a code to its campaign. Spent codes stay, so that they can say why they stopped working. */
 export const inviteCode = pgTable("invite_code", {
-  code: char({ length: 6 }).primaryKey(),
+  /** The code, or a keyed digest of one that `invite` withholds. */
+  code: text().primaryKey(),
   campaignId: uuid().notNull(),
   inviteId: uuid().notNull(),
 });
