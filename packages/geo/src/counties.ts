@@ -6,16 +6,10 @@ import countyAtlas from "us-atlas/counties-10m.json" with { type: "json" };
 import type { Shape } from "@field/rules/bounds";
 import { areaFinder } from "@field/rules/point-in-polygon";
 import type { AreaFinder } from "@field/rules/point-in-polygon";
+import type { County } from "@field/validators/streets";
 
 import type { Point } from "./point";
 import { zipPoint } from "./zip-point";
-
-export interface County {
-  /** Two digits for the state, three for the county. */
-  fips: string;
-  name: string;
-  state: string;
-}
 
 type Atlas = Topology<
   Record<"counties" | "states", GeometryCollection<{ name: string }>>

@@ -1,4 +1,4 @@
-import type { ScriptContent } from "@field/validators/script-content";
+import type { ScriptContent } from "@field/validators/scripts";
 
 import type { StarterScript } from "./starter-scripts";
 import { STARTER_SCRIPTS } from "./starter-scripts";

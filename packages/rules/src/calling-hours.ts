@@ -1,4 +1,4 @@
-import type { CallingHours } from "@field/validators/phone-options";
+import type { CallingHours } from "@field/validators/phone";
 
 import { MINUTE_MS } from "./durations";
 

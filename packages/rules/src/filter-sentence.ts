@@ -1,5 +1,4 @@
-import type { Filters } from "@field/validators/filters";
-import type { Band } from "@field/validators/map-options";
+import type { Band, Filters } from "@field/validators/filters";
 
 import { counted, OUTCOME_WORDS, SUPPORT_WORDS } from "./wording";
 

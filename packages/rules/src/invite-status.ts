@@ -1,4 +1,4 @@
-export type InviteStatus = "open" | "revoked" | "expired" | "used_up";
+import type { InviteStatus } from "@field/validators/account-options";
 
 interface InviteTerms {
   revokedAt: Date | null;

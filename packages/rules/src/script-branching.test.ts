@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import type { Question } from "@field/validators/script-content";
+import type { Question } from "@field/validators/scripts";
 
 import {
   answersToSave,

@@ -1,4 +1,4 @@
-import type { Answers, Question } from "@field/validators/script-content";
+import type { Answers, Question } from "@field/validators/scripts";
 
 /** An answer as a list, whichever kind of question it belongs to. */
 export function chosenOptions(answers: Answers, key: string): string[] {

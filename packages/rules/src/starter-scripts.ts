@@ -1,4 +1,4 @@
-import type { Question, ScriptContent } from "@field/validators/script-content";
+import type { Question, ScriptContent } from "@field/validators/scripts";
 
 export interface StarterScript {
   id: "voter-id" | "persuasion" | "turnout";

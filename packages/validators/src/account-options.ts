@@ -69,3 +69,11 @@ export const US_STATES = {
   WI: "Wisconsin",
   WY: "Wyoming",
 } as const;
+
+export const INVITE_STATUSES = [
+  "open",
+  "revoked",
+  "expired",
+  "used_up",
+] as const;
+export type InviteStatus = (typeof INVITE_STATUSES)[number];

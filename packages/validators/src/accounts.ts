@@ -87,3 +87,72 @@ export const createCampaignSchema = z.object({
 export const memberIdSchema = z.object({ id: z.uuid() });
 
 export const changeRoleSchema = memberIdSchema.extend({ role: z.enum(ROLES) });
+
+export const myMembershipSchema = z.object({
+  campaignId: z.string(),
+  memberId: z.string(),
+  /** Members that were merged into this one, if any. Their captures are now this member's to upload. */
+  formerMemberIds: z.array(z.string()).nullable(),
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  campaignName: z.string(),
+  campaignState: z.string(),
+  isSample: z.boolean(),
+  /** A path on this server. */
+  photoUrl: z.string().nullable(),
+  mapAppearance: z.enum(MAP_APPEARANCES),
+});
+export type MyMembership = z.infer<typeof myMembershipSchema>;
+
+export const meSchema = z.object({
+  userId: z.string(),
+  email: z.string().nullable(),
+  codeOnly: z.boolean(),
+  mayCreateCampaigns: z.boolean(),
+  memberships: z.array(myMembershipSchema),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const rosterMemberSchema = z.object({
+  id: z.string(),
+  campaignId: z.string(),
+  userId: z.string(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  photoUrl: z.string().nullable(),
+  mapAppearance: z.enum(MAP_APPEARANCES),
+  email: z.string().nullable(),
+  codeOnly: z.boolean(),
+  /** The last invite that they used. */
+  invite: z.object({ id: z.string(), code: z.string() }).nullable(),
+  inviteCode: z.string().nullable(),
+  joinedAt: z.string(),
+  lastActiveAt: z.string(),
+  calls: z.number(),
+  doors: z.number(),
+  joinsEveryPhoneBank: z.boolean(),
+  /** The names of their open assignments. */
+  work: z.array(z.string()),
+});
+export type RosterMember = z.infer<typeof rosterMemberSchema>;
+
+export const signedInSchema = z.object({ token: z.string() });
+
+export const signInOptionsSchema = z.object({
+  codeDelivery: z.enum(["mail", "terminal"]),
+  providers: z.object({
+    apple: z.boolean(),
+    appleNative: z.boolean(),
+    google: z.boolean(),
+  }),
+  sentryDsn: z.string().nullable(),
+});
+
+export const campaignSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  level: z.enum(OFFICE_LEVELS),
+  state: z.string(),
+  isSample: z.boolean(),
+  createdAt: z.string(),
+});

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { ASSISTANT_LIMITS } from "./assistant-options";
-import type { ScriptContent } from "./script-content";
+import { scriptContentSchema } from "./scripts";
 
 const { messageLength } = ASSISTANT_LIMITS;
 
@@ -18,25 +18,29 @@ export const askAssistantSchema = z.object({
 });
 
 /** A draft on offer. The app saves it through `POST /scripts`, and only on a tap. */
-export interface AssistantAction {
-  kind: "save_script";
-  script: ScriptContent;
-}
+export const assistantActionSchema = z.object({
+  kind: z.literal("save_script"),
+  script: scriptContentSchema,
+});
+export type AssistantAction = z.infer<typeof assistantActionSchema>;
 
-export interface AssistantReply {
-  text: string;
-  actions: AssistantAction[];
-}
+export const assistantReplySchema = z.object({
+  text: z.string(),
+  actions: z.array(assistantActionSchema),
+});
+export type AssistantReply = z.infer<typeof assistantReplySchema>;
 
-export interface AssistantMessage extends AssistantReply {
-  id: string;
-  memberId: string;
-  role: "user" | "assistant";
-  createdAt: string;
-}
+export const assistantMessageSchema = assistantReplySchema.extend({
+  id: z.string(),
+  memberId: z.string(),
+  role: z.enum(["user", "assistant"]),
+  createdAt: z.string(),
+});
+export type AssistantMessage = z.infer<typeof assistantMessageSchema>;
 
-export interface AssistantConversation {
-  hasModel: boolean;
+export const assistantConversationSchema = z.object({
+  hasModel: z.boolean(),
   /** Oldest first. */
-  messages: AssistantMessage[];
-}
+  messages: z.array(assistantMessageSchema),
+});
+export type AssistantConversation = z.infer<typeof assistantConversationSchema>;

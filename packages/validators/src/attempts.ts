@@ -82,8 +82,9 @@ export const attemptBatchSchema = z.object({
     ),
 });
 
-export interface BatchReceipt {
+export const batchReceiptSchema = z.object({
   /** Repeats too. */
-  accepted: string[];
-  rejected: { id: string; reason: string }[];
-}
+  accepted: z.array(z.string()),
+  rejected: z.array(z.object({ id: z.string(), reason: z.string() })),
+});
+export type BatchReceipt = z.infer<typeof batchReceiptSchema>;

@@ -21,3 +21,8 @@ export const tileCreditSchema = z.object({
   zoom: z.int().min(0).max(22),
 });
 export type TileView = z.infer<typeof tileCreditSchema>;
+
+export const tileSourceSchema = z.object({
+  tileUrl: z.string().nullable(),
+  logoUrl: z.string().nullable(),
+});

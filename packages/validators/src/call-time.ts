@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import type { CallTimeOutcome } from "./donor-options";
 import { CALL_TIME_OUTCOMES, DONOR_LIMITS } from "./donor-options";
 import { amountSchema, donorFiltersSchema } from "./donors";
 
@@ -36,32 +35,35 @@ export const logCallSchema = z.object({
 });
 export type CallInput = z.infer<typeof logCallSchema>;
 
-export interface Prospect {
-  id: string;
-  name: string;
-  outcome: CallTimeOutcome | null;
-  pledge: string | null;
-}
+export const prospectSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  outcome: z.enum(CALL_TIME_OUTCOMES).nullable(),
+  pledge: z.string().nullable(),
+});
+export type Prospect = z.infer<typeof prospectSchema>;
 
-export interface CallBlock {
-  id: string;
+export const callBlockSchema = z.object({
+  id: z.string(),
   /** Where its prospects came from. */
-  title: string;
-  ownerId: string;
-  ownerName: string;
-  start: string;
-  end: string;
-  totals: {
-    prospects: number;
-    called: number;
-    pledged: string;
-    outcomes: Record<CallTimeOutcome, number>;
-  };
-}
+  title: z.string(),
+  ownerId: z.string(),
+  ownerName: z.string(),
+  start: z.string(),
+  end: z.string(),
+  totals: z.object({
+    prospects: z.number(),
+    called: z.number(),
+    pledged: z.string(),
+    outcomes: z.record(z.enum(CALL_TIME_OUTCOMES), z.number()),
+  }),
+});
+export type CallBlock = z.infer<typeof callBlockSchema>;
 
-export interface CallBlockDetail extends CallBlock {
-  campaignId: string;
+export const callBlockDetailSchema = callBlockSchema.extend({
+  campaignId: z.string(),
   /** In calling order. */
-  prospectIds: string[];
-  prospects: Prospect[];
-}
+  prospectIds: z.array(z.string()),
+  prospects: z.array(prospectSchema),
+});
+export type CallBlockDetail = z.infer<typeof callBlockDetailSchema>;

@@ -1,27 +1,24 @@
 // What a caller sends and sees.
 import { z } from "zod";
 
-import type { AttemptCapture } from "./attempts";
-import type { Channel, Outcome, PhoneOutcome, QualityReason } from "./enums";
-import type { PhoneProgress } from "./phone";
-import { phoneAssignmentIdSchema } from "./phone";
-import type {
-  CallingHours,
-  DialRefusal,
-  QueueOrder,
-  WaitReason,
-} from "./phone-options";
-import type { ScriptVersion } from "./script-content";
-import type { Voter } from "./voters";
+import { CHANNELS, OUTCOMES, PHONE_OUTCOMES, QUALITY_REASONS } from "./enums";
+import {
+  callingHoursSchema,
+  phoneAssignmentIdSchema,
+  phoneProgressSchema,
+} from "./phone";
+import { DIAL_REFUSALS, QUEUE_ORDERS, WAIT_REASONS } from "./phone-options";
+import { answersSchema, scriptVersionSchema } from "./scripts";
+import { voterSchema } from "./voters";
 
-export const claimSchema = phoneAssignmentIdSchema.extend({
+export const claimRequestSchema = phoneAssignmentIdSchema.extend({
   /** Calls whose results are still in the device's outbox. They stay held, but are not returned or counted among the three. */
   finished: z.array(z.uuid()).max(100).optional(),
   /** Asks for the script too, so that the first screen needs one round trip. */
   withScript: z.boolean().optional(),
 });
 
-export type ClaimRequest = z.infer<typeof claimSchema>;
+export type ClaimRequest = z.infer<typeof claimRequestSchema>;
 
 export const heldNumberSchema = phoneAssignmentIdSchema.extend({
   phone: z.string().regex(/^\+\d{6,15}$/, "Give the number in E.164."),
@@ -32,79 +29,102 @@ export const recentCallsSchema = phoneAssignmentIdSchema.extend({
   search: z.string().trim().max(100).optional(),
 });
 
-export interface EarlierContact {
-  id: string;
-  channel: Channel;
-  outcome: Outcome;
-  support: number | null;
-  quality: boolean;
-  qualityReasons: QualityReason[];
-  notes: string;
-  memberName: string;
-  capturedAt: string;
-}
+export const earlierContactSchema = z.object({
+  id: z.string(),
+  channel: z.enum(CHANNELS),
+  outcome: z.enum(OUTCOMES),
+  support: z.number().nullable(),
+  quality: z.boolean(),
+  qualityReasons: z.array(z.enum(QUALITY_REASONS)),
+  notes: z.string(),
+  memberName: z.string(),
+  capturedAt: z.string(),
+});
+export type EarlierContact = z.infer<typeof earlierContactSchema>;
 
-export interface CallVoter extends Voter {
+export const callVoterSchema = voterSchema.extend({
   /** The latest five, newest first, and any earlier quality conversation. */
-  history: EarlierContact[];
-}
+  history: z.array(earlierContactSchema),
+});
+export type CallVoter = z.infer<typeof callVoterSchema>;
 
-export interface Call {
+export const callSchema = z.object({
   /** Stays the same while the hold does. A number drawn again gets a new one. */
-  id: string;
-  phone: string;
+  id: z.string(),
+  phone: z.string(),
   /** Everyone still to be reached on this number, the one it was drawn for first. */
-  voters: CallVoter[];
-  timeZone: string;
+  voters: z.array(callVoterSchema),
+  timeZone: z.string(),
   /** Why this voter is next, ready to show. */
-  why: string;
-  callBackAt: string | null;
-  heldUntil: string;
+  why: z.string(),
+  callBackAt: z.string().nullable(),
+  heldUntil: z.string(),
   /** Null where the assignment allows any time. */
-  hoursEndAt: string | null;
-}
+  hoursEndAt: z.string().nullable(),
+});
+export type Call = z.infer<typeof callSchema>;
 
-export interface Wait {
-  reason: WaitReason;
-  resumesAt: string | null;
-}
+export const waitSchema = z.object({
+  reason: z.enum(WAIT_REASONS),
+  resumesAt: z.string().nullable(),
+});
+export type Wait = z.infer<typeof waitSchema>;
 
-export interface Claim {
-  calls: Call[];
+export const claimSchema = z.object({
+  calls: z.array(callSchema),
   /** Set exactly when `calls` is empty. */
-  wait: Wait | null;
-  assignment: {
-    id: string;
-    name: string;
-    order: QueueOrder;
-    callingHours: CallingHours | null;
-    scriptId: string;
-    scriptVersionId: string;
-  };
+  wait: waitSchema.nullable(),
+  assignment: z.object({
+    id: z.string(),
+    name: z.string(),
+    order: z.enum(QUEUE_ORDERS),
+    callingHours: callingHoursSchema.nullable(),
+    scriptId: z.string(),
+    scriptVersionId: z.string(),
+  }),
   /** Only where it was asked for. */
-  script?: ScriptVersion;
-  serverTime: string;
-}
+  script: scriptVersionSchema.optional(),
+  serverTime: z.string(),
+});
+export type Claim = z.infer<typeof claimSchema>;
 
-export type DialAnswer =
-  | { allowed: true; heldUntil: string; hoursEndAt: string | null }
-  | { allowed: false; reason: DialRefusal };
+export const dialAnswerSchema = z.discriminatedUnion("allowed", [
+  z.object({
+    allowed: z.literal(true),
+    heldUntil: z.string(),
+    hoursEndAt: z.string().nullable(),
+  }),
+  z.object({ allowed: z.literal(false), reason: z.enum(DIAL_REFUSALS) }),
+]);
+export type DialAnswer = z.infer<typeof dialAnswerSchema>;
 
-export interface RecentCall extends Pick<
-  EarlierContact,
-  "id" | "support" | "quality" | "qualityReasons" | "notes" | "capturedAt"
-> {
-  voter: Voter;
-  phone: string;
-  timeZone: string;
-  outcome: PhoneOutcome;
-  answers: NonNullable<AttemptCapture["answers"]>;
-  scriptVersionId: string | null;
-  callBackAt: string | null;
-}
+export const recentCallSchema = earlierContactSchema
+  .pick({
+    id: true,
+    support: true,
+    quality: true,
+    qualityReasons: true,
+    notes: true,
+    capturedAt: true,
+  })
+  .extend({
+    voter: voterSchema,
+    phone: z.string(),
+    timeZone: z.string(),
+    outcome: z.enum(PHONE_OUTCOMES),
+    answers: answersSchema,
+    scriptVersionId: z.string().nullable(),
+    callBackAt: z.string().nullable(),
+  });
+export type RecentCall = z.infer<typeof recentCallSchema>;
 
-export interface Tally {
+export const tallySchema = z.object({
   /** The caller's own results in this assignment. A conversation is a Talked. */
-  mine: { dials: number; conversations: number; qualityConversations: number };
-  team: PhoneProgress;
-}
+  mine: z.object({
+    dials: z.number(),
+    conversations: z.number(),
+    qualityConversations: z.number(),
+  }),
+  team: phoneProgressSchema,
+});
+export type Tally = z.infer<typeof tallySchema>;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { CHANNELS, OUTCOMES, QUALITY_REASONS } from "./enums";
 import { listNameSchema } from "./lists";
 import { FOLLOW_UP_REASONS } from "./report-options";
 
@@ -41,3 +42,47 @@ export const followUpSchema = z
 export type FollowUpChange = z.infer<typeof followUpSchema>;
 
 export const feedListSchema = feedQuerySchema.extend({ name: listNameSchema });
+
+export const conversationSchema = z.object({
+  id: z.string(),
+  capturedAt: z.date(),
+  channel: z.enum(CHANNELS),
+  outcome: z.enum(OUTCOMES),
+  support: z.number().nullable(),
+  reasons: z.array(z.enum(QUALITY_REASONS)),
+  notes: z.string(),
+  callerName: z.string(),
+  voterId: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  precinct: z.string().nullable(),
+  phone: z.string().nullable(),
+  ownerId: z.string().nullable(),
+  ownerName: z.string().nullable(),
+  done: z.boolean(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+
+export const feedCountsSchema = z.object({
+  open: z.number(),
+  done: z.number(),
+});
+export type FeedCounts = z.infer<typeof feedCountsSchema>;
+
+export const feedPersonSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+});
+export type FeedPerson = z.infer<typeof feedPersonSchema>;
+
+export const feedChoicesSchema = z.object({
+  callers: z.array(feedPersonSchema),
+  owners: z.array(feedPersonSchema),
+  precincts: z.array(z.string()),
+});
+export type FeedChoices = z.infer<typeof feedChoicesSchema>;
+
+export const conversationPageSchema = z.object({
+  conversations: z.array(conversationSchema),
+  nextCursor: z.string().nullable(),
+});

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import type { DoNotCallSource } from "./phone-options";
-import { PHONE_LIMITS } from "./phone-options";
+import { DO_NOT_CALL_SOURCES, PHONE_LIMITS } from "./phone-options";
 
 export const listDoNotCallSchema = z
   .object({
@@ -18,24 +17,27 @@ export const addDoNotCallSchema = doNotCallNumberSchema.extend({
   note: z.string().trim().max(PHONE_LIMITS.doNotCallNoteLength).optional(),
 });
 
-export interface DoNotCallEntry {
-  phone: string;
-  source: DoNotCallSource;
+export const doNotCallEntrySchema = z.object({
+  phone: z.string(),
+  source: z.enum(DO_NOT_CALL_SOURCES),
   /** The admin's note, or the name of the file. */
-  note: string;
-  memberName: string;
-  createdAt: string;
-}
+  note: z.string(),
+  memberName: z.string(),
+  createdAt: z.string(),
+});
+export type DoNotCallEntry = z.infer<typeof doNotCallEntrySchema>;
 
-export interface DoNotCallPage {
-  entries: DoNotCallEntry[];
-  total: number;
-  nextCursor: number | null;
-}
+export const doNotCallPageSchema = z.object({
+  entries: z.array(doNotCallEntrySchema),
+  total: z.number(),
+  nextCursor: z.number().nullable(),
+});
+export type DoNotCallPage = z.infer<typeof doNotCallPageSchema>;
 
-export interface DoNotCallLoad {
-  added: number;
-  alreadyListed: number;
+export const doNotCallLoadSchema = z.object({
+  added: z.number(),
+  alreadyListed: z.number(),
   /** Rows with no usable number; `rows` holds the first 100, numbered as a spreadsheet shows them. */
-  unreadable: { count: number; rows: number[] };
-}
+  unreadable: z.object({ count: z.number(), rows: z.array(z.number()) }),
+});
+export type DoNotCallLoad = z.infer<typeof doNotCallLoadSchema>;

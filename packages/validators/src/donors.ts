@@ -1,16 +1,12 @@
 // Amounts travel as dollars in a decimal string, such as "25.00".
 import { z } from "zod";
 
-import type {
-  CallTimeOutcome,
-  CapacityBand,
-  ContactPreference,
-  GiftSource,
-} from "./donor-options";
 import {
+  CALL_TIME_OUTCOMES,
   CAPACITY_BANDS,
   CONTACT_PREFERENCES,
   DONOR_LIMITS,
+  GIFT_SOURCES,
 } from "./donor-options";
 
 /** Dollars as people type them. */
@@ -38,7 +34,7 @@ export const emailSchema = z
   .max(254)
   .toLowerCase();
 
-export const donorSchema = z.object({
+export const donorFieldsSchema = z.object({
   name: z
     .string()
     .trim()
@@ -51,14 +47,14 @@ export const donorSchema = z.object({
   capacityBand: z.enum(CAPACITY_BANDS).nullish(),
   contactPreference: z.enum(CONTACT_PREFERENCES).optional(),
 });
-export type DonorInput = z.infer<typeof donorSchema>;
+export type DonorInput = z.infer<typeof donorFieldsSchema>;
 
-export const createDonorSchema = donorSchema.extend({
+export const createDonorSchema = donorFieldsSchema.extend({
   /** Chosen by the client, so that a retry replaces the donor's details instead of adding another. */
   requestId: z.uuid().optional(),
 });
 
-export const updateDonorSchema = donorSchema.extend({ id: z.uuid() });
+export const updateDonorSchema = donorFieldsSchema.extend({ id: z.uuid() });
 
 export const addGiftSchema = z.object({
   donorId: z.uuid(),
@@ -69,68 +65,83 @@ export const addGiftSchema = z.object({
 });
 export type GiftInput = z.infer<typeof addGiftSchema>;
 
-export interface Donor {
-  id: string;
-  name: string;
-  email: string | null;
-  phone: string | null;
-  capacityBand: CapacityBand;
-  bandSetByHand: boolean;
-  contactPreference: ContactPreference;
-  totalGiven: string;
-}
+export const donorSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  capacityBand: z.enum(CAPACITY_BANDS),
+  bandSetByHand: z.boolean(),
+  contactPreference: z.enum(CONTACT_PREFERENCES),
+  totalGiven: z.string(),
+});
+export type Donor = z.infer<typeof donorSchema>;
 
-export interface DonorPage {
-  donors: Donor[];
-  total: number;
-  nextCursor: number | null;
-}
+export const donorPageSchema = z.object({
+  donors: z.array(donorSchema),
+  total: z.number(),
+  nextCursor: z.number().nullable(),
+});
+export type DonorPage = z.infer<typeof donorPageSchema>;
 
-export interface Gift {
-  id: string;
-  donorId: string;
-  amount: string;
-  date: string;
-  source: GiftSource;
-  sourceRef: string;
+export const giftSchema = z.object({
+  id: z.string(),
+  donorId: z.string(),
+  amount: z.string(),
+  date: z.string(),
+  source: z.enum(GIFT_SOURCES),
+  sourceRef: z.string(),
   /** Why the gift is not in the donor's total, if it is not. */
-  uncounted: "refunded" | "other_committee" | null;
-}
+  uncounted: z.enum(["refunded", "other_committee"]).nullable(),
+});
+export type Gift = z.infer<typeof giftSchema>;
 
-export interface DonorDetail extends Donor {
-  campaignId: string;
-  doNotCall: boolean;
+export const donorDetailSchema = donorSchema.extend({
+  campaignId: z.string(),
+  doNotCall: z.boolean(),
   /** Newest first, like `calls`. */
-  gifts: Gift[];
-  calls: {
-    blockId: string;
-    donorId: string;
-    outcome: CallTimeOutcome;
-    pledge: string | null;
-    loggedAt: string;
-  }[];
-}
+  gifts: z.array(giftSchema),
+  calls: z.array(
+    z.object({
+      blockId: z.string(),
+      donorId: z.string(),
+      outcome: z.enum(CALL_TIME_OUTCOMES),
+      pledge: z.string().nullable(),
+      loggedAt: z.string(),
+    }),
+  ),
+});
+export type DonorDetail = z.infer<typeof donorDetailSchema>;
 
-export interface DonorImport {
-  donorsAdded: number;
-  giftsAdded: number;
-  giftsSkipped: number;
-  ignoredColumns: string[];
+export const donorImportSchema = z.object({
+  donorsAdded: z.number(),
+  giftsAdded: z.number(),
+  giftsSkipped: z.number(),
+  ignoredColumns: z.array(z.string()),
   /** `rows` holds the first 100, numbered as a spreadsheet shows them. */
-  rejected: { count: number; rows: { row: number; reason: string }[] };
-}
+  rejected: z.object({
+    count: z.number(),
+    rows: z.array(z.object({ row: z.number(), reason: z.string() })),
+  }),
+});
+export type DonorImport = z.infer<typeof donorImportSchema>;
 
-export interface FundraisingFigures {
+export const fundraisingFiguresSchema = z.object({
   /** Everyone on file, prospects too. */
-  donors: number;
-  donorsWhoGave: number;
-  gifts: number;
+  donors: z.number(),
+  donorsWhoGave: z.number(),
+  gifts: z.number(),
   /** Net of refunds, like every amount but `refunded`. */
-  raised: string;
-  raisedInLast30Days: string;
-  averageGift: string;
-  refunded: string;
-  raisedBySource: Record<GiftSource, string>;
-  donorsByBand: Record<CapacityBand, number>;
-  callTime: { calls: number; pledges: number; pledged: string };
-}
+  raised: z.string(),
+  raisedInLast30Days: z.string(),
+  averageGift: z.string(),
+  refunded: z.string(),
+  raisedBySource: z.record(z.enum(GIFT_SOURCES), z.string()),
+  donorsByBand: z.record(z.enum(CAPACITY_BANDS), z.number()),
+  callTime: z.object({
+    calls: z.number(),
+    pledges: z.number(),
+    pledged: z.string(),
+  }),
+});
+export type FundraisingFigures = z.infer<typeof fundraisingFiguresSchema>;

@@ -69,3 +69,11 @@ export type Placement = (typeof PLACEMENTS)[number];
 
 export const LAYER_KINDS = ["precinct", "district"] as const;
 export type LayerKind = (typeof LAYER_KINDS)[number];
+
+export const AUDIT_KINDS = [
+  "export",
+  "import",
+  "role_change",
+  "deletion",
+  "change",
+] as const;

@@ -24,10 +24,12 @@ export const drawnShapeSchema = z.object({
 });
 export type DrawnShape = z.infer<typeof drawnShapeSchema>;
 
-const rangeSchema = z.strictObject({
+export const bandSchema = z.strictObject({
   min: z.number().optional(),
   max: z.number().optional(),
 });
+export type Band = z.infer<typeof bandSchema>;
+
 const valuesSchema = z.array(z.string().max(200)).max(MAP_LIMITS.selectedAreas);
 const listIdsSchema = z.array(z.uuid()).max(20);
 
@@ -43,9 +45,9 @@ export const filtersSchema = z
     districts: valuesSchema,
     parties: valuesSchema,
     genders: valuesSchema,
-    age: rangeSchema,
-    voteHistoryCount: rangeSchema,
-    supportScore: rangeSchema,
+    age: bandSchema,
+    voteHistoryCount: bandSchema,
+    supportScore: bandSchema,
     hasPhone: z.boolean(),
     /** The latest level, 1 to 5, that the voter told us. */
     statedSupport: z.array(z.int().min(1).max(5)).max(5),

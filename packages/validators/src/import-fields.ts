@@ -61,16 +61,6 @@ export const SUPPORT_SCALES = [
 ] as const;
 export type SupportScale = (typeof SUPPORT_SCALES)[number];
 
-export interface ImportChoices {
-  dateOrder?: DateOrder;
-  supportScale?: SupportScale;
-  /** The elections that count towards vote history. Left out, the last four generals. */
-  elections?: string[];
-  /** For a list of people who have voted, which has no column that says so. */
-  everyoneVoted?: boolean;
-  keepOnly?: { column: string; values: string[] };
-}
-
 export const IMPORT_STATUSES = [
   "mapping",
   "running",
@@ -100,3 +90,11 @@ export const EMPTY_TALLY = {
   unusableCoordinates: 0,
 };
 export type ImportTally = typeof EMPTY_TALLY;
+export const TALLY_KEYS = Object.keys(EMPTY_TALLY) as (keyof ImportTally)[];
+
+/** A voter file may add people. An update file changes those we have, and a history file has a row for each vote. */
+export const FILE_KINDS = ["voters", "update", "history"] as const;
+export type FileKind = (typeof FILE_KINDS)[number];
+
+export const LEFT_OUT_REASONS = ["removed", "deceased", "protected"] as const;
+export type LeftOut = (typeof LEFT_OUT_REASONS)[number];

@@ -26,49 +26,56 @@ export const listDepositsSchema = z
 export const nameDepositSchema = z.object({ id: z.uuid(), donorId: z.uuid() });
 export const setAsideSchema = z.object({ id: z.uuid(), setAside: z.boolean() });
 
-export interface ActBlueWebhooks {
-  username: string;
-  password: string;
-  webhookUrls: Record<ActBlueHook, string>;
-}
+export const actBlueWebhooksSchema = z.object({
+  username: z.string(),
+  password: z.string(),
+  webhookUrls: z.record(z.enum(ACTBLUE_HOOKS), z.string()),
+});
+export type ActBlueWebhooks = z.infer<typeof actBlueWebhooksSchema>;
 
-export interface SyncState {
-  syncing: boolean;
-  lastSyncAt: string | null;
-  lastError: string | null;
-}
+export const syncStateSchema = z.object({
+  syncing: z.boolean(),
+  lastSyncAt: z.string().nullable(),
+  lastError: z.string().nullable(),
+});
+export type SyncState = z.infer<typeof syncStateSchema>;
 
-export interface ActBlueStatus extends SyncState {
-  hasWebhooks: boolean;
-  lastWebhookAt: string | null;
-  hasKeys: boolean;
-  entityId: string | null;
-}
+export const actBlueStatusSchema = syncStateSchema.extend({
+  hasWebhooks: z.boolean(),
+  lastWebhookAt: z.string().nullable(),
+  hasKeys: z.boolean(),
+  entityId: z.string().nullable(),
+});
+export type ActBlueStatus = z.infer<typeof actBlueStatusSchema>;
 
-export interface BankStatus extends SyncState {
-  id: string;
-  name: string;
-  needsReconnect: boolean;
-}
+export const bankStatusSchema = syncStateSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  needsReconnect: z.boolean(),
+});
+export type BankStatus = z.infer<typeof bankStatusSchema>;
 
-export interface Connections {
-  actBlue: ActBlueStatus | null;
+export const connectionsSchema = z.object({
+  actBlue: actBlueStatusSchema.nullable(),
   /** False where the server has no Plaid keys. */
-  canLinkBanks: boolean;
-  banks: BankStatus[];
-  depositsToReview: number;
-}
+  canLinkBanks: z.boolean(),
+  banks: z.array(bankStatusSchema),
+  depositsToReview: z.number(),
+});
+export type Connections = z.infer<typeof connectionsSchema>;
 
-export interface Deposit {
-  id: string;
-  amount: string;
-  date: string;
-  description: string;
+export const depositSchema = z.object({
+  id: z.string(),
+  amount: z.string(),
+  date: z.string(),
+  description: z.string(),
   /** Money that seems to be counted already. */
-  resembles: "actblue_payout" | "recorded_gift" | null;
-}
+  resembles: z.enum(["actblue_payout", "recorded_gift"]).nullable(),
+});
+export type Deposit = z.infer<typeof depositSchema>;
 
-export interface DepositPage {
-  deposits: Deposit[];
-  nextCursor: number | null;
-}
+export const depositPageSchema = z.object({
+  deposits: z.array(depositSchema),
+  nextCursor: z.number().nullable(),
+});
+export type DepositPage = z.infer<typeof depositPageSchema>;

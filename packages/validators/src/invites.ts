@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import {
   DEFAULT_INVITE_USES,
+  INVITE_STATUSES,
   INVITE_USES_MESSAGE,
   MAX_INVITE_USES,
 } from "./account-options";
@@ -36,3 +37,67 @@ export const joinSchema = inviteEntrySchema.extend({
   secondsTaken: z.number().min(0).max(86_400).optional().catch(undefined),
 });
 export type JoinRequest = z.output<typeof joinSchema>;
+
+export const sharedInviteSchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  url: z.string(),
+  role: z.enum(ROLES),
+  maxUses: z.number(),
+  expiresAt: z.string(),
+});
+export type SharedInvite = z.infer<typeof sharedInviteSchema>;
+
+export const inviteFiguresSchema = z.object({
+  /** How many of those who joined went on to a first call or door. */
+  started: z.number(),
+  /** From opening the link or form to joining. Null until someone has joined through the app. */
+  medianSeconds: z.number().nullable(),
+});
+export type InviteFigures = z.infer<typeof inviteFiguresSchema>;
+
+export const listedInviteSchema = sharedInviteSchema
+  .extend(inviteFiguresSchema.shape)
+  .extend({
+    status: z.enum(INVITE_STATUSES),
+    joined: z.number(),
+    everyPhoneBank: z.boolean(),
+    /** The names of the open assignments that a newcomer would get now. */
+    work: z.array(z.string()),
+  });
+export type ListedInvite = z.infer<typeof listedInviteSchema>;
+
+export const inviteListSchema = z.object({
+  invites: z.array(listedInviteSchema),
+  reach: z.enum(["this_machine", "plain_http", "https"]),
+});
+
+export const arrivalsSchema = z.object({
+  joined: z.number(),
+  newest: z.array(z.object({ id: z.string(), displayName: z.string() })),
+});
+export type Arrivals = z.infer<typeof arrivalsSchema>;
+
+export const invitePreviewSchema = z.object({
+  campaignName: z.string(),
+  role: z.enum(ROLES),
+  /** Set for a return code or a current member, who need not be asked their name. */
+  returningName: z.string().nullable(),
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+export const flyerWordsSchema = z.object({
+  campaignName: z.string(),
+  code: z.string(),
+  url: z.string(),
+  expiresAt: z.string(),
+});
+export type FlyerWords = z.infer<typeof flyerWordsSchema>;
+
+export const joinedSchema = z.object({
+  token: z.string(),
+  campaignId: z.string(),
+  memberId: z.string(),
+  role: z.enum(ROLES),
+});
+export type Joined = z.infer<typeof joinedSchema>;

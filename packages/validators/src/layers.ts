@@ -1,9 +1,9 @@
 import type { GeometryCollection, Topology } from "topojson-specification";
 import { z } from "zod";
 
-import type { LayerKind } from "./enums";
 import { LAYER_KINDS } from "./enums";
 import { MAP_LIMITS } from "./map-options";
+import { storedDocument } from "./replies";
 
 /** An uploaded layer's uuid, or `precinct`, `district` or `zip` for one drawn from the voters. */
 export const layerIdSchema = z.union([
@@ -39,72 +39,85 @@ export const updateLayerSchema = uploadedLayerSchema.extend({
 
 export type LayerChanges = z.infer<typeof updateLayerSchema>;
 
-export const layerShapesSchema = z.object({
+export const readLayerShapesSchema = z.object({
   id: layerIdSchema,
   /** Only these areas, in finer detail, for a map that is zoomed in. */
   areaIds: z.array(z.string()).max(MAP_LIMITS.detailAreas).optional(),
 });
 
-export interface Area {
-  id: string;
-  label: string;
-}
+export const areaSchema = z.object({
+  id: z.string(),
+  label: z.string(),
+});
+export type Area = z.infer<typeof areaSchema>;
 
-export interface Layer {
-  id: string;
-  name: string;
-  kind: LayerKind | "zip";
+export const layerSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  kind: z.enum([...LAYER_KINDS, "zip"]),
   /** Drawn from the voters' own values, so it cannot be changed or deleted. */
-  approximate: boolean;
-  labelField: string | null;
-  linkedTo: LayerKind | null;
-  areaCount: number;
+  approximate: z.boolean(),
+  labelField: z.string().nullable(),
+  linkedTo: z.enum(LAYER_KINDS).nullable(),
+  areaCount: z.number(),
   /** Every area id of this layer starts with this. */
-  areaPrefix: string;
+  areaPrefix: z.string(),
   /** Changes whenever the shapes or labels do. */
-  revision: string;
-}
+  revision: z.string(),
+});
+export type Layer = z.infer<typeof layerSchema>;
 
-export interface LayerList {
-  layers: Layer[];
-  voters: number;
+export const layerListSchema = z.object({
+  layers: z.array(layerSchema),
+  voters: z.number(),
   /** Placed only by ZIP area: adding streets would put them at their doors. */
-  zipOnlyVoters: number;
+  zipOnlyVoters: z.number(),
   /** West, south, east, north of the voters; null when there are none. */
-  bounds: [number, number, number, number] | null;
-}
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).nullable(),
+});
+export type LayerList = z.infer<typeof layerListSchema>;
 
-export interface LayerField {
-  name: string;
-  samples: string[];
-  distinct: number;
+export const layerFieldSchema = z.object({
+  name: z.string(),
+  samples: z.array(z.string()),
+  distinct: z.number(),
   /** Proposed when this field's values match a column of the voter file. */
-  link: { column: LayerKind; matched: number; values: number } | null;
-}
+  link: z
+    .object({
+      column: z.enum(LAYER_KINDS),
+      matched: z.number(),
+      values: z.number(),
+    })
+    .nullable(),
+});
+export type LayerField = z.infer<typeof layerFieldSchema>;
 
-export interface LayerPreview {
-  areaCount: number;
-  fields: LayerField[];
+export const layerPreviewSchema = z.object({
+  areaCount: z.number(),
+  fields: z.array(layerFieldSchema),
   /** The best guess; null when the shapes carry no fields. */
-  labelField: string | null;
-}
+  labelField: z.string().nullable(),
+});
+export type LayerPreview = z.infer<typeof layerPreviewSchema>;
 
-export interface LayerReport {
-  layer: Layer;
-  fields: LayerField[];
-  placed: number;
-  unplaced: number;
+export const layerReportSchema = z.object({
+  layer: layerSchema,
+  fields: z.array(layerFieldSchema),
+  placed: z.number(),
+  unplaced: z.number(),
   /** Placed by the file's value, while their pin lies elsewhere. */
-  disagreeing: number;
+  disagreeing: z.number(),
   /** Values of the linked column that name no shape; their voters are placed by position. */
-  unmatchedValues: { value: string; voters: number }[];
-}
+  unmatchedValues: z.array(z.object({ value: z.string(), voters: z.number() })),
+});
+export type LayerReport = z.infer<typeof layerReportSchema>;
 
 export type AreaTopology = Topology<{ areas: GeometryCollection }>;
 
 /** Unpack with `layerAreas` from `@field/rules/layer-areas`. */
-export interface LayerShapes {
-  areas: Area[];
+export const layerShapesSchema = z.object({
+  areas: z.array(areaSchema),
   /** One geometry for each of `areas`, in the same order. */
-  topology: AreaTopology;
-}
+  topology: storedDocument<AreaTopology>("A TopoJSON topology."),
+});
+export type LayerShapes = z.infer<typeof layerShapesSchema>;

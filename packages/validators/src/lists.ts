@@ -4,7 +4,8 @@ import type { Filters } from "./filters";
 import { filtersSchema } from "./filters";
 import { MAP_LIMITS } from "./map-options";
 import { idPageSchema } from "./pages";
-import type { Voter } from "./voters";
+import { storedDocument } from "./replies";
+import { voterSchema } from "./voters";
 
 export const listNameSchema = z
   .string()
@@ -23,33 +24,44 @@ export const createListSchema = z.object({
 
 export const renameListSchema = listIdSchema.extend({ name: listNameSchema });
 
-export interface SavedList {
-  id: string;
-  name: string;
-  count: number;
+export const savedListSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  count: z.number(),
   /** A member's id. */
-  createdBy: string;
-  createdAt: string;
-  refreshedAt: string | null;
-}
+  createdBy: z.string(),
+  createdAt: z.string(),
+  refreshedAt: z.string().nullable(),
+});
+export type SavedList = z.infer<typeof savedListSchema>;
 
-export interface SavedListDetail extends SavedList {
-  campaignId: string;
+export const savedListDetailSchema = savedListSchema.extend({
+  campaignId: z.string(),
   /** Null for a list made from chosen voters, which cannot be refreshed. */
-  filters: Filters | null;
-}
+  filters: storedDocument<Filters>(
+    "The filters as they were saved.",
+  ).nullable(),
+});
+export type SavedListDetail = z.infer<typeof savedListDetailSchema>;
 
-export interface ListVoterIds {
+export const listVoterIdsSchema = z.object({
   /** One page of them. */
-  voterIds: string[];
-  nextCursor: string | null;
-}
+  voterIds: z.array(z.string()),
+  nextCursor: z.string().nullable(),
+});
+export type ListVoterIds = z.infer<typeof listVoterIdsSchema>;
 
-export interface ListRefresh {
-  count: number;
+export const listRefreshSchema = z.object({
+  count: z.number(),
   /** `voters` holds the first 100. */
-  came: { count: number; voters: Voter[] };
-  went: { count: number; voters: Voter[] };
+  came: z.object({ count: z.number(), voters: z.array(voterSchema) }),
+  went: z.object({ count: z.number(), voters: z.array(voterSchema) }),
   /** Those who came and were put in one of the list's turfs, because it has their building. */
-  joinedTurfs: number;
-}
+  joinedTurfs: z.number(),
+});
+export type ListRefresh = z.infer<typeof listRefreshSchema>;
+
+export const createdListSchema = savedListSchema.pick({
+  id: true,
+  count: true,
+});

@@ -1,9 +1,6 @@
 // Free of zod, so that the app can use these without loading it.
 
-export interface Band {
-  min?: number;
-  max?: number;
-}
+import type { Band } from "./filters";
 
 /** The ranges offered as chip options and chart bars. A filter may still hold any range. */
 export const AGE_BANDS: readonly Band[] = [

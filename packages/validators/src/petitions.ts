@@ -1,12 +1,12 @@
 import { z } from "zod";
 
 import { assigneesSeenSchema } from "./assignees";
-import type { SignatureGroup, SignatureVerdict } from "./petition-options";
 import {
   PETITION_LIMITS as LIMITS,
   PETITION_MESSAGES as MESSAGES,
   PNG_DATA_URL,
   SIGNATURE_GROUPS,
+  SIGNATURE_VERDICTS,
 } from "./petition-options";
 
 /** The eight bytes that open every PNG, then the rest. */
@@ -61,53 +61,60 @@ export const signatureQuerySchema = petitionIdSchema.extend({
 export type SignatureQuery = z.infer<typeof signatureQuerySchema>;
 
 /** All that a collector is told. */
-export interface SignatureReply {
-  status: SignatureVerdict;
-  validCount: number;
-  threshold: number;
-}
+export const signatureReplySchema = z.object({
+  status: z.enum(SIGNATURE_VERDICTS),
+  validCount: z.number(),
+  threshold: z.number(),
+});
+export type SignatureReply = z.infer<typeof signatureReplySchema>;
 
-export interface Petition {
-  id: string;
-  title: string;
-  jurisdiction: string;
-  validCount: number;
-  threshold: number;
-}
+export const petitionSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  jurisdiction: z.string(),
+  validCount: z.number(),
+  threshold: z.number(),
+});
+export type Petition = z.infer<typeof petitionSchema>;
 
-export interface PetitionReview extends Petition {
-  campaignId: string;
-  assigneeIds: string[];
-  counts: Record<SignatureGroup, number>;
+export const petitionReviewSchema = petitionSchema.extend({
+  campaignId: z.string(),
+  assigneeIds: z.array(z.string()),
+  counts: z.record(z.enum(SIGNATURE_GROUPS), z.number()),
   /** Whether the jurisdiction is one of the campaign's districts. If not, nobody is flagged. */
-  isDistrict: boolean;
-}
+  isDistrict: z.boolean(),
+});
+export type PetitionReview = z.infer<typeof petitionReviewSchema>;
 
-export interface ReviewedSignature {
-  id: string;
-  name: string;
-  address: string;
-  dob: string;
-  status: SignatureVerdict;
-  isOutside: boolean;
+export const reviewedSignatureSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  address: z.string(),
+  dob: z.string(),
+  status: z.enum(SIGNATURE_VERDICTS),
+  isOutside: z.boolean(),
   /** A path on this server, which needs an admin's token. */
-  signatureImage: string;
-  petitionId: string;
-  matchedVoterId: string | null;
-  capturedBy: string;
+  signatureImage: z.string(),
+  petitionId: z.string(),
+  matchedVoterId: z.string().nullable(),
+  capturedBy: z.string(),
   /** The name of the member in `capturedBy`. */
-  collector: string;
-  capturedAt: string;
-  voter: {
-    id: string;
-    externalId: string | null;
-    firstName: string;
-    lastName: string;
-    address: string;
-  } | null;
-}
+  collector: z.string(),
+  capturedAt: z.string(),
+  voter: z
+    .object({
+      id: z.string(),
+      externalId: z.string().nullable(),
+      firstName: z.string(),
+      lastName: z.string(),
+      address: z.string(),
+    })
+    .nullable(),
+});
+export type ReviewedSignature = z.infer<typeof reviewedSignatureSchema>;
 
-export interface SignaturePage {
-  signatures: ReviewedSignature[];
-  nextCursor: string | null;
-}
+export const signaturePageSchema = z.object({
+  signatures: z.array(reviewedSignatureSchema),
+  nextCursor: z.string().nullable(),
+});
+export type SignaturePage = z.infer<typeof signaturePageSchema>;

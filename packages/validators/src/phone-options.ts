@@ -1,26 +1,12 @@
 // Free of zod, so that the app can use these without loading it.
 
+import type { QueueSettings } from "./phone";
+
 export const QUEUE_ORDERS = ["support", "persuasion", "turnout"] as const;
 export type QueueOrder = (typeof QUEUE_ORDERS)[number];
 
 export const PHONE_STATUSES = ["open", "paused", "closed"] as const;
 export type PhoneStatus = (typeof PHONE_STATUSES)[number];
-
-/** Times of day as "09:00", judged in the voter's own time zone. */
-export interface CallingHours {
-  from: string;
-  until: string;
-}
-
-export interface QueueSettings {
-  order: QueueOrder;
-  restHours: number;
-  maxTries: number;
-  /** Calls that one caller may draw in an hour, skips included. */
-  hourlyCap: number;
-  /** Null allows any time. */
-  callingHours: CallingHours | null;
-}
 
 export const DEFAULT_QUEUE_SETTINGS = {
   order: "support",
@@ -85,25 +71,29 @@ export type StandingReason<Group extends StandingGroup = StandingGroup> =
   (typeof STANDING_REASONS)[Group][number];
 
 /** Why a caller was given nothing. Only `finished` and `closed` mean that no more will come. */
-export type WaitReason =
-  | "resting"
-  | "outside_hours"
-  | "held_by_others"
-  | "being_added"
-  | "skipped"
-  | "hourly_cap"
-  | "paused"
-  | "closed"
-  | "finished";
+export const WAIT_REASONS = [
+  "resting",
+  "outside_hours",
+  "held_by_others",
+  "being_added",
+  "skipped",
+  "hourly_cap",
+  "paused",
+  "closed",
+  "finished",
+] as const;
+export type WaitReason = (typeof WAIT_REASONS)[number];
 
-export type DialRefusal =
-  | "taken"
-  | "outside_hours"
-  | "resting"
-  | "do_not_call"
-  | "left_queue"
-  | "paused"
-  | "closed";
+export const DIAL_REFUSALS = [
+  "taken",
+  "outside_hours",
+  "resting",
+  "do_not_call",
+  "left_queue",
+  "paused",
+  "closed",
+] as const;
+export type DialRefusal = (typeof DIAL_REFUSALS)[number];
 
 export const DO_NOT_CALL_SOURCES = ["call", "admin", "file"] as const;
 export type DoNotCallSource = (typeof DO_NOT_CALL_SOURCES)[number];

@@ -3,19 +3,19 @@ import { z } from "zod";
 
 import { assigneesSeenSchema } from "./assignees";
 import { BAD_CURSOR, idPageSchema } from "./pages";
-import type {
-  PhoneStatus,
-  QueueSettings,
-  StandingGroup,
-  StandingReason,
+import type { StandingGroup } from "./phone-options";
+import {
+  PHONE_LIMITS,
+  PHONE_STATUSES,
+  QUEUE_ORDERS,
+  STANDING_REASONS,
 } from "./phone-options";
-import { PHONE_LIMITS, PHONE_STATUSES, QUEUE_ORDERS } from "./phone-options";
 
 const timeOfDay = z
   .string()
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, "Enter a time such as 09:00.");
 
-const callingHoursSchema = z
+const newCallingHoursSchema = z
   .object({ from: timeOfDay, until: timeOfDay })
   .refine(
     ({ from, until }) => from < until,
@@ -34,7 +34,7 @@ const editable = z.object({
   restHours: z.number().min(0).max(PHONE_LIMITS.restHours).optional(),
   maxTries: z.int().min(1).max(PHONE_LIMITS.maxTries).optional(),
   hourlyCap: z.int().min(1).max(PHONE_LIMITS.hourlyCap).optional(),
-  callingHours: callingHoursSchema.nullable().optional(),
+  callingHours: newCallingHoursSchema.nullable().optional(),
 });
 
 export const phoneAssignmentIdSchema = z.object({ id: z.uuid() });
@@ -76,65 +76,102 @@ export const listPhoneAssignmentsSchema = z
 export const previewListSchema = z.object({ listId: z.uuid() });
 
 /** What a list offers a phone bank, before one is made from it. */
-export interface ListPreview {
-  total: number;
-  withPhone: number;
+export const listPreviewSchema = z.object({
+  total: z.number(),
+  withPhone: z.number(),
   /** False leaves the order's later rules in charge. */
-  hasScores: boolean;
-}
+  hasScores: z.boolean(),
+});
+export type ListPreview = z.infer<typeof listPreviewSchema>;
+
+/** Times of day as "09:00", judged in the voter's own time zone. */
+export const callingHoursSchema = z.object({
+  from: z.string(),
+  until: z.string(),
+});
+export type CallingHours = z.infer<typeof callingHoursSchema>;
+
+export const queueSettingsSchema = z.object({
+  order: z.enum(QUEUE_ORDERS),
+  restHours: z.number(),
+  maxTries: z.number(),
+  /** Calls that one caller may draw in an hour, skips included. */
+  hourlyCap: z.number(),
+  /** Null allows any time. */
+  callingHours: callingHoursSchema.nullable(),
+});
+export type QueueSettings = z.infer<typeof queueSettingsSchema>;
 
 /** Distinct voters. */
-export interface PhoneProgress {
-  contacted: number;
-  attempted: number;
-  total: number;
-}
+export const phoneProgressSchema = z.object({
+  contacted: z.number(),
+  attempted: z.number(),
+  total: z.number(),
+});
+export type PhoneProgress = z.infer<typeof phoneProgressSchema>;
 
-export interface PhoneAssignmentSummary extends PhoneProgress {
-  id: string;
-  name: string;
-  status: PhoneStatus;
-  listId: string;
-  callersNow: number;
-  createdAt: string;
-}
+export const phoneAssignmentSummarySchema = phoneProgressSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  status: z.enum(PHONE_STATUSES),
+  listId: z.string(),
+  callersNow: z.number(),
+  createdAt: z.string(),
+});
+export type PhoneAssignmentSummary = z.infer<
+  typeof phoneAssignmentSummarySchema
+>;
 
-export interface PhoneAssignmentDetail
-  extends PhoneAssignmentSummary, QueueSettings {
-  campaignId: string;
-  /** Null once the list is deleted. */
-  listName: string | null;
-  scriptId: string;
-  scriptTitle: string;
-  assigneeIds: string[];
-  hasScores: boolean;
-}
+export const phoneAssignmentDetailSchema = phoneAssignmentSummarySchema
+  .extend(queueSettingsSchema.shape)
+  .extend({
+    campaignId: z.string(),
+    /** Null once the list is deleted. */
+    listName: z.string().nullable(),
+    scriptId: z.string(),
+    scriptTitle: z.string(),
+    assigneeIds: z.array(z.string()),
+    hasScores: z.boolean(),
+  });
+export type PhoneAssignmentDetail = z.infer<typeof phoneAssignmentDetailSchema>;
 
-export interface PriorityOrder {
+export const priorityOrderSchema = z.object({
   /** One page of voters' ids. */
-  priorityOrder: string[];
-  nextCursor: string | null;
-}
+  priorityOrder: z.array(z.string()),
+  nextCursor: z.string().nullable(),
+});
+export type PriorityOrder = z.infer<typeof priorityOrderSchema>;
 
-export interface ActiveCaller {
-  memberId: string;
-  displayName: string;
-  lastSeenAt: string;
-  heldCalls: number;
+export const activeCallerSchema = z.object({
+  memberId: z.string(),
+  displayName: z.string(),
+  lastSeenAt: z.string(),
+  heldCalls: z.number(),
   /** They opened the dialer and have not logged that call yet. */
-  onCall: boolean;
-}
+  onCall: z.boolean(),
+});
+export type ActiveCaller = z.infer<typeof activeCallerSchema>;
 
-export interface StandingCount {
-  count: number;
+export const standingCountSchema = z.object({
+  count: z.number(),
   /** Only those above zero, largest first. */
-  reasons: { reason: StandingReason; count: number }[];
-}
+  reasons: z.array(
+    z.object({
+      reason: z.enum(Object.values(STANDING_REASONS).flat()),
+      count: z.number(),
+    }),
+  ),
+});
+export type StandingCount = z.infer<typeof standingCountSchema>;
 
-export interface Standings extends PhoneProgress {
-  status: PhoneStatus;
+export const standingsSchema = phoneProgressSchema.extend({
+  status: z.enum(PHONE_STATUSES),
   /** The counts add up to `total`. */
-  groups: Record<StandingGroup, StandingCount>;
-  callers: ActiveCaller[];
-  hasScores: boolean;
-}
+  groups: z.record(
+    z.enum(Object.keys(STANDING_REASONS) as StandingGroup[]),
+    standingCountSchema,
+  ),
+  callers: z.array(activeCallerSchema),
+  hasScores: z.boolean(),
+});
+export type Standings = z.infer<typeof standingsSchema>;

@@ -1,5 +1,5 @@
-import type { Question, ScriptContent } from "./script-content";
 import { SCRIPT_LIMITS } from "./script-content";
+import type { Question, ScriptContent } from "./scripts";
 
 export interface ScriptProblem {
   path: (string | number)[];

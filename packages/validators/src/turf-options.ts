@@ -15,4 +15,5 @@ export const DEFAULT_DOORS_PER_TURF = 50;
 
 export const DOORS_PER_TURF_MESSAGE = `Enter a whole number of doors from 1 to ${TURF_LIMITS.doorsPerTurf.toLocaleString("en-US")}.`;
 
-export type TurfStatus = "draft" | "dispatched" | "complete";
+export const TURF_STATUSES = ["draft", "dispatched", "complete"] as const;
+export type TurfStatus = (typeof TURF_STATUSES)[number];

@@ -1,11 +1,17 @@
 import { z } from "zod";
 
 import { assigneesSeenSchema } from "./assignees";
-import type { DoorOutcome } from "./enums";
+import { DOOR_OUTCOMES } from "./enums";
 import { drawnShapeSchema } from "./filters";
-import type { Answers, ScriptVersion } from "./script-content";
-import type { TurfStatus } from "./turf-options";
-import { DOORS_PER_TURF_MESSAGE, TURF_LIMITS } from "./turf-options";
+import { storedDocument } from "./replies";
+import { answersSchema, scriptVersionSchema } from "./scripts";
+import { drawnStreetSchema } from "./streets";
+import {
+  DOORS_PER_TURF_MESSAGE,
+  TURF_LIMITS,
+  TURF_STATUSES,
+} from "./turf-options";
+import { voterSchema } from "./voters";
 
 const name = z
   .string()
@@ -50,12 +56,13 @@ export const splitListSchema = turfListSchema.extend({
 });
 export type ListSplit = z.infer<typeof splitListSchema>;
 
-export interface SplitResult {
+export const splitResultSchema = z.object({
   /** The new drafts. */
-  ids: string[];
+  ids: z.array(z.string()),
   /** Voters who went to an earlier turf, because it has their building. */
-  joinedTurfs: number;
-}
+  joinedTurfs: z.number(),
+});
+export type SplitResult = z.infer<typeof splitResultSchema>;
 
 export const changeTurfSchema = turfIdSchema.extend({
   name: name.optional(),
@@ -65,90 +72,119 @@ export const changeTurfSchema = turfIdSchema.extend({
 });
 export type TurfChange = z.infer<typeof changeTurfSchema>;
 
-export interface TurfProgress {
-  voters: number;
-  contacted: number;
-  attempted: number;
-  doors: number;
+export const turfProgressSchema = z.object({
+  voters: z.number(),
+  contacted: z.number(),
+  attempted: z.number(),
+  doors: z.number(),
   /** With any result. */
-  doorsKnocked: number;
+  doorsKnocked: z.number(),
   /** With a result other than Not home. */
-  doorsDone: number;
-}
+  doorsDone: z.number(),
+});
+export type TurfProgress = z.infer<typeof turfProgressSchema>;
 
-export interface TurfSummary {
-  id: string;
-  name: string;
-  listId: string;
-  scriptId: string | null;
-  status: TurfStatus;
-  progress: TurfProgress;
-  assignees: { id: string; displayName: string; hasOpened: boolean }[];
-}
+export const turfSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  listId: z.string(),
+  scriptId: z.string().nullable(),
+  status: z.enum(TURF_STATUSES),
+  progress: turfProgressSchema,
+  assignees: z.array(
+    z.object({
+      id: z.string(),
+      displayName: z.string(),
+      hasOpened: z.boolean(),
+    }),
+  ),
+});
+export type TurfSummary = z.infer<typeof turfSummarySchema>;
 
-export interface ListCoverage {
-  name: string;
+export const listCoverageSchema = z.object({
+  name: z.string(),
   /** Voters with a door that none of this list's turfs holds. */
-  inNoTurf: number;
+  inNoTurf: z.number(),
   /** The doors of those voters, other than any at which a turf holds someone. */
-  doorsInNoTurf: number;
+  doorsInNoTurf: z.number(),
   /** Voters placed by ZIP area only. */
-  withoutDoor: number;
-}
+  withoutDoor: z.number(),
+});
+export type ListCoverage = z.infer<typeof listCoverageSchema>;
 
-export type BuildingDot = [
-  lng: number,
-  lat: number,
-  doors: number,
-  voters: number,
-  votersInTurfs: number,
-];
+/** Longitude, latitude, doors, voters, and voters who are in a turf. */
+export const buildingDotSchema = z.tuple([
+  z.number(),
+  z.number(),
+  z.number(),
+  z.number(),
+  z.number(),
+]);
+export type BuildingDot = z.infer<typeof buildingDotSchema>;
 
-export interface DoorVoter {
-  id: string;
-  firstName: string;
-  lastName: string;
-  age: number | null;
-  party: string | null;
-  city: string | null;
-  precinct: string | null;
-}
+export const doorVoterSchema = z.object({
+  id: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  age: z.number().nullable(),
+  party: z.string().nullable(),
+  city: z.string().nullable(),
+  precinct: z.string().nullable(),
+});
+export type DoorVoter = z.infer<typeof doorVoterSchema>;
 
 /** One household. */
-export interface Door {
-  id: string;
-  unit: string | null;
-  voters: DoorVoter[];
-}
+export const doorSchema = z.object({
+  id: z.string(),
+  unit: z.string().nullable(),
+  voters: z.array(doorVoterSchema),
+});
+export type Door = z.infer<typeof doorSchema>;
 
 /** One building, which is one pin. */
-export interface Stop {
-  id: string;
-  address: string;
-  at: [lng: number, lat: number];
-  doors: Door[];
-}
+export const stopSchema = z.object({
+  id: z.string(),
+  address: z.string(),
+  /** Longitude, latitude. */
+  at: z.tuple([z.number(), z.number()]),
+  doors: z.array(doorSchema),
+});
+export type Stop = z.infer<typeof stopSchema>;
 
-export interface DoorResult {
-  id: string;
-  voterId: string;
-  memberId: string;
-  outcome: DoorOutcome;
-  answers: Answers;
-  support: number | null;
-  notes: string;
-  capturedAt: string;
-}
+export const doorResultSchema = z.object({
+  id: z.string(),
+  voterId: z.string(),
+  memberId: z.string(),
+  outcome: z.enum(DOOR_OUTCOMES),
+  answers: answersSchema,
+  support: z.number().nullable(),
+  notes: z.string(),
+  capturedAt: z.string(),
+});
+export type DoorResult = z.infer<typeof doorResultSchema>;
+
+const storedPolygonSchema = storedDocument<TurfPolygon>(
+  "A GeoJSON Polygon or MultiPolygon.",
+);
 
 /** All that a canvasser needs, with or without a connection. */
-export interface TurfPacket extends TurfSummary {
-  polygon: TurfPolygon;
-  stops: Stop[];
+export const turfPacketSchema = turfSummarySchema.extend({
+  polygon: storedPolygonSchema,
+  stops: z.array(stopSchema),
   /** Those that stand, oldest first. */
-  results: DoorResult[];
-  script: ScriptVersion | null;
-  streets: { name: string; major: boolean; line: [number, number][] }[];
+  results: z.array(doorResultSchema),
+  script: scriptVersionSchema.nullable(),
+  streets: z.array(drawnStreetSchema),
   /** Opens the turf for anyone assigned to it. */
-  link: string;
-  weatherUrl: string;
-}
+  link: z.string(),
+  weatherUrl: z.string(),
+});
+export type TurfPacket = z.infer<typeof turfPacketSchema>;
+
+export const turfDetailSchema = turfSummarySchema.extend({
+  campaignId: z.string(),
+  polygon: storedPolygonSchema,
+  assigneeIds: z.array(z.string()),
+  voters: z.array(voterSchema),
+});
+export type TurfDetail = z.infer<typeof turfDetailSchema>;

@@ -1,74 +1,97 @@
 import { z } from "zod";
 
-import type { Channel, Outcome, Placement } from "./enums";
-import { filtersSchema, latitudeSchema, longitudeSchema } from "./filters";
+import { CHANNELS, OUTCOMES, PLACEMENTS } from "./enums";
+import {
+  bandSchema,
+  filtersSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from "./filters";
 import { layerIdSchema } from "./layers";
-import type { Band } from "./map-options";
 import {
   MAP_LIMITS,
   PLACEMENT_PROBLEMS,
   SHADING_METRICS,
   VOTER_SORTS,
 } from "./map-options";
-import { voterPageSchema } from "./pages";
+import { pageRequestSchema } from "./pages";
 
 const filtered = z.object({ filters: filtersSchema.default({}) });
 
 export const countVotersSchema = filtered.extend({
   layerId: layerIdSchema.optional(),
 });
-export interface VoterCount {
-  count: number;
+export const voterCountSchema = z.object({
+  count: z.number(),
   /** Every area of the layer, under the filters other than the selection. */
-  byArea?: Record<string, number>;
-}
+  byArea: z.record(z.string(), z.number()).optional(),
+});
+export type VoterCount = z.infer<typeof voterCountSchema>;
 
 export const summarizeVotersSchema = filtered.extend({
   /** Precincts run to thousands, so they are counted only while their chip is open. */
   withPrecincts: z.boolean().optional(),
 });
 
-export interface OptionCount<Value> {
-  value: Value;
-  count: number;
-}
-export interface YesNoCount {
-  yes: number;
-  no: number;
-}
+const optionCounts = <Value>(value: z.ZodType<Value, Value>) =>
+  z.array(z.object({ value, count: z.number() }));
+export type OptionCount<Value> = z.infer<
+  ReturnType<typeof optionCounts<Value>>
+>[number];
+
+export const yesNoCountSchema = z.object({
+  yes: z.number(),
+  no: z.number(),
+});
+export type YesNoCount = z.infer<typeof yesNoCountSchema>;
 
 /** What each option would give if it alone were chosen in its chip, with the other filters kept. */
-export interface FilterOptions {
-  precincts?: OptionCount<string>[];
-  districts: OptionCount<string>[];
-  parties: OptionCount<string>[];
-  genders: OptionCount<string>[];
-  age: OptionCount<Band>[];
-  voteHistoryCount: OptionCount<Band>[];
-  supportScore: OptionCount<Band>[];
-  hasPhone: YesNoCount;
-  statedSupport: OptionCount<number>[];
-  contact: YesNoCount;
-  lastOutcomes: OptionCount<Outcome>[];
-  answers: { key: string; text: string; options: OptionCount<string>[] }[];
-  quality: YesNoCount;
-  alreadyVoted: YesNoCount;
-  lists: { id: string; name: string; in: number; notIn: number }[];
-}
+export const filterOptionsSchema = z.object({
+  precincts: optionCounts(z.string()).optional(),
+  districts: optionCounts(z.string()),
+  parties: optionCounts(z.string()),
+  genders: optionCounts(z.string()),
+  age: optionCounts(bandSchema),
+  voteHistoryCount: optionCounts(bandSchema),
+  supportScore: optionCounts(bandSchema),
+  hasPhone: yesNoCountSchema,
+  statedSupport: optionCounts(z.number()),
+  contact: yesNoCountSchema,
+  lastOutcomes: optionCounts(z.enum(OUTCOMES)),
+  answers: z.array(
+    z.object({
+      key: z.string(),
+      text: z.string(),
+      options: optionCounts(z.string()),
+    }),
+  ),
+  quality: yesNoCountSchema,
+  alreadyVoted: yesNoCountSchema,
+  lists: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      in: z.number(),
+      notIn: z.number(),
+    }),
+  ),
+});
+export type FilterOptions = z.infer<typeof filterOptionsSchema>;
 
-export interface VoterSummary {
-  count: number;
-  doors: number;
-  callableNumbers: number;
+export const voterSummarySchema = z.object({
+  count: z.number(),
+  doors: z.number(),
+  callableNumbers: z.number(),
   /** Each chart adds up to `count`; a null value is "unknown". */
-  charts: {
-    parties: OptionCount<string | null>[];
-    age: OptionCount<Band | null>[];
-    supportScore: OptionCount<Band | null>[];
-    statedSupport: OptionCount<number | null>[];
-  };
-  options: FilterOptions;
-}
+  charts: z.object({
+    parties: optionCounts(z.string().nullable()),
+    age: optionCounts(bandSchema.nullable()),
+    supportScore: optionCounts(bandSchema.nullable()),
+    statedSupport: optionCounts(z.number().nullable()),
+  }),
+  options: filterOptionsSchema,
+});
+export type VoterSummary = z.infer<typeof voterSummarySchema>;
 
 export const shadeAreasSchema = filtered.extend({
   layerId: layerIdSchema,
@@ -76,12 +99,13 @@ export const shadeAreasSchema = filtered.extend({
 });
 
 /** By area id, under the filters other than the selection. */
-export interface AreaShading {
-  matching: Record<string, number>;
-  total: Record<string, number>;
+export const areaShadingSchema = z.object({
+  matching: z.record(z.string(), z.number()),
+  total: z.record(z.string(), z.number()),
   /** `share` and `coverage` run from 0 to 1, `support` (mean score) from 0 to 100; null is "no data". */
-  values: Record<string, number | null>;
-}
+  values: z.record(z.string(), z.number().nullable()),
+});
+export type AreaShading = z.infer<typeof areaShadingSchema>;
 
 export const searchVotersSchema = filtered.extend({
   /** Words of a name or address, or the last digits of a phone number. */
@@ -93,41 +117,43 @@ export const searchVotersSchema = filtered.extend({
   problem: z
     .object({ layerId: layerIdSchema, kind: z.enum(PLACEMENT_PROBLEMS) })
     .optional(),
-  ...voterPageSchema.shape,
+  ...pageRequestSchema.shape,
 });
 export type VoterSearch = z.infer<typeof searchVotersSchema>;
 
-export interface Voter {
-  id: string;
-  campaignId: string;
-  externalId: string | null;
-  firstName: string;
-  lastName: string;
-  dob: string | null;
-  age: number | null;
-  gender: string | null;
-  party: string | null;
-  address: string;
-  unit: string | null;
-  city: string | null;
-  state: string | null;
-  zip: string | null;
-  lat: number;
-  lng: number;
-  placement: Placement;
-  precinct: string | null;
-  district: string | null;
-  phone: string | null;
-  voteHistoryCount: number | null;
-  supportScore: number | null;
-  active: boolean;
-}
+export const voterSchema = z.object({
+  id: z.string(),
+  campaignId: z.string(),
+  externalId: z.string().nullable(),
+  firstName: z.string(),
+  lastName: z.string(),
+  dob: z.string().nullable(),
+  age: z.number().nullable(),
+  gender: z.string().nullable(),
+  party: z.string().nullable(),
+  address: z.string(),
+  unit: z.string().nullable(),
+  city: z.string().nullable(),
+  state: z.string().nullable(),
+  zip: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  placement: z.enum(PLACEMENTS),
+  precinct: z.string().nullable(),
+  district: z.string().nullable(),
+  phone: z.string().nullable(),
+  voteHistoryCount: z.number().nullable(),
+  supportScore: z.number().nullable(),
+  active: z.boolean(),
+});
+export type Voter = z.infer<typeof voterSchema>;
 
-export interface VoterPage {
-  voters: Voter[];
-  total: number;
-  nextCursor: string | null;
-}
+export const voterPageSchema = z.object({
+  voters: z.array(voterSchema),
+  total: z.number(),
+  nextCursor: z.string().nullable(),
+});
+export type VoterPage = z.infer<typeof voterPageSchema>;
 
 export const householdsSchema = filtered.extend({
   /** West, south, east, north. */
@@ -135,40 +161,46 @@ export const householdsSchema = filtered.extend({
   limit: z.int().min(1).max(MAP_LIMITS.households).default(1500),
 });
 
-export interface HouseholdDot {
-  lat: number;
-  lng: number;
-  doors: number;
+export const householdDotSchema = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  doors: z.number(),
   /** The matching voters here, to pass to the search. */
-  ordinals: number[];
-}
-export interface HouseholdDots {
-  households: HouseholdDot[];
+  ordinals: z.array(z.number()),
+});
+export type HouseholdDot = z.infer<typeof householdDotSchema>;
+
+export const householdDotsSchema = z.object({
+  households: z.array(householdDotSchema),
   /** More than the limit are in view, so none is given: zoom in. */
-  tooMany: boolean;
-}
+  tooMany: z.boolean(),
+});
+export type HouseholdDots = z.infer<typeof householdDotsSchema>;
 
 export const voterIdSchema = z.object({ id: z.uuid() });
 
-export interface VoterDetail {
-  voter: Voter;
+export const voterDetailSchema = z.object({
+  voter: voterSchema,
   /** Newest first. */
-  history: {
-    id: string;
-    campaignId: string;
-    voterId: string;
-    memberId: string;
-    channel: Channel;
-    outcome: Outcome;
-    support: number | null;
-    quality: boolean;
-    notes: string | null;
-    answers: { question: string; answer: string }[];
-    memberName: string;
-    capturedAt: string;
-    syncedAt: string;
-  }[];
-}
+  history: z.array(
+    z.object({
+      id: z.string(),
+      campaignId: z.string(),
+      voterId: z.string(),
+      memberId: z.string(),
+      channel: z.enum(CHANNELS),
+      outcome: z.enum(OUTCOMES),
+      support: z.number().nullable(),
+      quality: z.boolean(),
+      notes: z.string().nullable(),
+      answers: z.array(z.object({ question: z.string(), answer: z.string() })),
+      memberName: z.string(),
+      capturedAt: z.string(),
+      syncedAt: z.string(),
+    }),
+  ),
+});
+export type VoterDetail = z.infer<typeof voterDetailSchema>;
 
 export const movePinSchema = voterIdSchema.extend({
   lat: latitudeSchema,

@@ -1,6 +1,6 @@
 import { STARTER_SCRIPTS } from "@field/rules/starter-scripts";
 import type { Call, CallVoter, Claim } from "@field/validators/calls";
-import type { ScriptVersion } from "@field/validators/script-content";
+import type { ScriptVersion } from "@field/validators/scripts";
 
 export const SCRIPT: ScriptVersion = {
   ...STARTER_SCRIPTS[0].content,

@@ -1,3 +1,8 @@
+import {
+  androidAssetLinksSchema,
+  appleAssociationSchema,
+} from "@field/validators/app-links";
+
 import { refuse } from "../errors";
 import { publicProcedure, rest, router } from "../trpc";
 
@@ -8,6 +13,7 @@ const notSetUp = (): Error =>
 export const appLinksRouter = router({
   apple: publicProcedure
     .meta(rest("GET", "/.well-known/apple-app-site-association"))
+    .output(appleAssociationSchema)
     .query(({ ctx }) => {
       const { APPLE_TEAM_ID, APP_BUNDLE_ID } = ctx.services.settings;
       if (!APPLE_TEAM_ID || !APP_BUNDLE_ID) throw notSetUp();
@@ -25,6 +31,7 @@ export const appLinksRouter = router({
 
   android: publicProcedure
     .meta(rest("GET", "/.well-known/assetlinks.json"))
+    .output(androidAssetLinksSchema)
     .query(({ ctx }) => {
       const { ANDROID_CERT_FINGERPRINTS, APP_BUNDLE_ID } =
         ctx.services.settings;

@@ -2,19 +2,12 @@ import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { assignee } from "@field/db/schema/work";
-import type { WorkKind } from "@field/validators/enums";
+import type { Assignment, OpenWork } from "@field/validators/assignments";
 
 import type { Membership } from "../identify";
 import type { Services } from "../services";
 import { addAssignees } from "../work";
-import type { Assignment } from "../work";
 import { workProviders } from "./providers";
-
-export interface OpenWork {
-  id: string;
-  kind: WorkKind;
-  name: string;
-}
 
 export async function assignmentsOf(
   scope: CampaignScope,

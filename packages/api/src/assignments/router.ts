@@ -1,3 +1,11 @@
+import { z } from "zod";
+
+import {
+  assignmentSchema,
+  openWorkSchema,
+  setupProgressSchema,
+} from "@field/validators/assignments";
+
 import { memberProcedure, rest, router } from "../trpc";
 import { assignmentsOf, openWork } from "./member-work";
 import { setupProgress } from "./setup-progress";
@@ -5,6 +13,7 @@ import { setupProgress } from "./setup-progress";
 export const assignmentsRouter = router({
   list: memberProcedure()
     .meta(rest("GET", "/assignments"))
+    .output(z.object({ assignments: z.array(assignmentSchema) }))
     .query(async ({ ctx }) => ({
       assignments: await ctx.transact((scope) =>
         assignmentsOf(scope, ctx.member, ctx.services),
@@ -13,10 +22,12 @@ export const assignmentsRouter = router({
 
   open: memberProcedure("admin")
     .meta(rest("GET", "/assignments/open"))
+    .output(z.object({ assignments: z.array(openWorkSchema) }))
     .query(async ({ ctx }) => ({ assignments: await ctx.transact(openWork) })),
 
   setup: memberProcedure("admin")
     .meta(rest("GET", "/assignments/setup"))
+    .output(setupProgressSchema)
     .query(({ ctx }) =>
       ctx.transact(async (scope) =>
         setupProgress(scope, (await openWork(scope)).length > 0),

@@ -1,12 +1,5 @@
 import type { CampaignScope } from "@field/db";
-
-export interface SetupProgress {
-  hasVoters: boolean;
-  hasList: boolean;
-  hasScript: boolean;
-  hasAssignment: boolean;
-  hasVolunteers: boolean;
-}
+import type { SetupProgress } from "@field/validators/assignments";
 
 /** Which first steps a campaign has taken, for the checklist on an admin's Home. */
 export async function setupProgress(

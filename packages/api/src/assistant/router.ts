@@ -1,8 +1,15 @@
+import { z } from "zod";
+
 import type {
   AssistantConversation,
   AssistantReply,
 } from "@field/validators/assistant";
-import { askAssistantSchema } from "@field/validators/assistant";
+import {
+  askAssistantSchema,
+  assistantConversationSchema,
+  assistantReplySchema,
+} from "@field/validators/assistant";
+import { turfSummarySchema } from "@field/validators/turfs";
 
 import { memberProcedure, rest, router } from "../trpc";
 import { visibleTurfs } from "../turfs";
@@ -14,6 +21,7 @@ export const assistantRouter = router({
   ask: memberProcedure()
     .meta(rest("POST", "/assistant"))
     .input(askAssistantSchema)
+    .output(assistantReplySchema)
     .mutation(async ({ ctx, input }): Promise<AssistantReply> => {
       const reply = savableBy(
         ctx.member,
@@ -27,6 +35,7 @@ export const assistantRouter = router({
 
   conversation: memberProcedure()
     .meta(rest("GET", "/assistant"))
+    .output(assistantConversationSchema)
     .query(async ({ ctx }): Promise<AssistantConversation> => {
       const messages = await readerFor(ctx).read((scope) =>
         readHistory(scope, ctx.member.id),
@@ -39,6 +48,11 @@ export const assistantRouter = router({
 
   turfs: memberProcedure()
     .meta(rest("GET", "/assistant/turfs"))
+    .output(
+      z.object({
+        turfs: z.array(turfSummarySchema.pick({ id: true, name: true })),
+      }),
+    )
     .query(async ({ ctx }) => {
       const turfs = await readerFor(ctx).read((scope) =>
         visibleTurfs(scope, ctx.member),

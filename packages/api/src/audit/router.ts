@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { auditEntry } from "@field/db/schema/audit";
 import { member } from "@field/db/schema/campaigns";
+import { auditPageSchema } from "@field/validators/audit";
 
 import { memberProcedure, rest, router } from "../trpc";
 
@@ -12,6 +13,7 @@ export const auditRouter = router({
   list: memberProcedure("admin")
     .meta(rest("GET", "/activity"))
     .input(z.object({ cursor: z.int().min(0).nullish() }))
+    .output(auditPageSchema)
     .query(async ({ ctx, input }) => {
       const skipped = input.cursor ?? 0;
       const { id, kind, summary, createdAt } = auditEntry;

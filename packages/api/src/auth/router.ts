@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { z } from "zod";
 
 import { session } from "@field/db/schema/accounts";
 import type { SignInProvider } from "@field/validators/account-options";
@@ -8,6 +9,8 @@ import {
   browserStartSchema,
   emailCodeSchema,
   idTokenSchema,
+  signedInSchema,
+  signInOptionsSchema,
   verifyCodeSchema,
 } from "@field/validators/accounts";
 
@@ -26,12 +29,14 @@ const idTokenProcedure = (provider: SignInProvider) =>
   publicProcedure
     .meta(rest("POST", `/auth/${provider}`))
     .input(idTokenSchema)
+    .output(signedInSchema)
     .mutation(({ ctx, input }) => signInWithIdToken(ctx, provider, input));
 
 const callbackProcedure = (method: "GET" | "POST") =>
   publicProcedure
     .meta(rest(method, CALLBACK_PATH))
     .input(browserCallbackSchema)
+    .output(z.void())
     .mutation(async ({ ctx, input }) =>
       ctx.replyRaw(await receiveCallback(ctx.services, input)),
     );
@@ -39,6 +44,7 @@ const callbackProcedure = (method: "GET" | "POST") =>
 export const authRouter = router({
   options: publicProcedure
     .meta(rest("GET", "/auth/options"))
+    .output(signInOptionsSchema)
     .query(({ ctx: { services } }) => {
       const { apple, google } = providersOf(services);
       return {
@@ -57,17 +63,20 @@ export const authRouter = router({
   emailCode: publicProcedure
     .meta(rest("POST", "/auth/email-code"))
     .input(emailCodeSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) => sendEmailCode(ctx, input.email)),
 
   verify: publicProcedure
     .meta(rest("POST", "/auth/verify"))
     .input(verifyCodeSchema)
+    .output(signedInSchema)
     .mutation(({ ctx, input }) =>
       signInWithEmailCode(ctx, input.email, input.code),
     ),
 
   nonce: publicProcedure
     .meta(rest("POST", "/auth/nonce"))
+    .output(z.object({ nonce: z.string() }))
     .mutation(async ({ ctx }) => ({ nonce: await issueNonce(ctx) })),
 
   apple: idTokenProcedure("apple"),
@@ -76,6 +85,7 @@ export const authRouter = router({
   browserStart: publicProcedure
     .meta(rest("POST", "/auth/browser/start"))
     .input(browserStartSchema)
+    .output(z.object({ url: z.string(), secret: z.string() }))
     .mutation(({ ctx, input }) => startBrowserSignIn(ctx, input)),
 
   // Google redirects; Apple posts a form.
@@ -85,12 +95,14 @@ export const authRouter = router({
   browserFinish: publicProcedure
     .meta(rest("POST", "/auth/browser/finish"))
     .input(browserFinishSchema)
+    .output(signedInSchema)
     .mutation(({ ctx, input }) =>
       finishBrowserSignIn(ctx, input.handoff, input.secret),
     ),
 
   signOut: userProcedure
     .meta(rest("POST", "/auth/sign-out"))
+    .output(z.void())
     .mutation(async ({ ctx }) => {
       await ctx.services.database.db
         .delete(session)

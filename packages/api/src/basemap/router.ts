@@ -1,8 +1,12 @@
+import { z } from "zod";
+
 import {
   streetsInViewSchema,
   tileCreditSchema,
+  tileSourceSchema,
   tilesSchema,
 } from "@field/validators/basemap";
+import { drawnStreetSchema } from "@field/validators/streets";
 
 import { refuse } from "../errors";
 import type { GoogleTiles } from "../providers/google-tiles";
@@ -38,6 +42,7 @@ export const basemapRouter = router({
   streets: memberProcedure()
     .meta(rest("POST", "/basemap/streets"))
     .input(streetsInViewSchema)
+    .output(z.object({ streets: z.array(drawnStreetSchema) }))
     .query(async ({ ctx, input }) => ({
       streets: await ctx.transact(
         (scope) => streetsInView(scope, input.bounds),
@@ -48,6 +53,7 @@ export const basemapRouter = router({
   tiles: memberProcedure()
     .meta(rest("GET", "/basemap/tiles"))
     .input(tilesSchema)
+    .output(tileSourceSchema)
     .query(async ({ ctx, input }) => ({
       tileUrl: await askGoogle(ctx.services, (tiles) =>
         tiles.tileUrl(input.theme),
@@ -58,6 +64,7 @@ export const basemapRouter = router({
   credit: memberProcedure()
     .meta(rest("POST", "/basemap/credit"))
     .input(tileCreditSchema)
+    .output(z.object({ copyright: z.string().nullable() }))
     .query(async ({ ctx, input }) => ({
       copyright: await askGoogle(ctx.services, (tiles) =>
         tiles.copyright(input),

@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import type { Bounds } from "@field/rules/bounds";
+import type { DrawnStreet } from "@field/validators/streets";
 
-import type { DrawnStreet } from "../streets";
 import { streetsInBounds } from "../streets";
 
 export const MOST_STREETS = 6_000;

@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { createBlockSchema, logCallSchema } from "@field/validators/call-time";
+import {
+  callBlockDetailSchema,
+  callBlockSchema,
+  createBlockSchema,
+  logCallSchema,
+} from "@field/validators/call-time";
+import { createdSchema } from "@field/validators/replies";
 
 import { financeProcedure, rest, router } from "../trpc";
 import { createBlock } from "./create-block";
@@ -10,11 +16,13 @@ import { readBlock, readBlocks } from "./read-blocks";
 export const callTimeRouter = router({
   list: financeProcedure
     .meta(rest("GET", "/call-blocks"))
+    .output(z.object({ blocks: z.array(callBlockSchema) }))
     .query(async ({ ctx }) => ({ blocks: await ctx.transact(readBlocks) })),
 
   get: financeProcedure
     .meta(rest("GET", "/call-blocks/{id}"))
     .input(z.object({ id: z.uuid() }))
+    .output(callBlockDetailSchema)
     .query(({ ctx, input }) =>
       ctx.transact((scope) => readBlock(scope, input.id)),
     ),
@@ -22,11 +30,13 @@ export const callTimeRouter = router({
   create: financeProcedure
     .meta(rest("POST", "/call-blocks"))
     .input(createBlockSchema)
+    .output(createdSchema)
     .mutation(({ ctx, input }) => createBlock(ctx, input)),
 
   log: financeProcedure
     .meta(rest("PUT", "/call-blocks/{id}/calls/{donorId}"))
     .input(logCallSchema)
+    .output(callBlockDetailSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         await logCall(scope, input);

@@ -11,6 +11,7 @@ import { exportCampaign } from "./export-campaign";
 export const campaignDataRouter = router({
   export: memberProcedure("admin")
     .meta(rest("GET", "/campaign/export"))
+    .output(z.void())
     .query(async ({ ctx }) => {
       await ctx.transact((scope) =>
         recordAction(
@@ -32,6 +33,7 @@ export const campaignDataRouter = router({
   erase: memberProcedure("admin")
     .meta(rest("DELETE", "/campaign"))
     .input(z.object({ name: z.string().trim().max(200) }))
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         if ((await readCampaign(scope)).name !== input.name)

@@ -1,4 +1,8 @@
-import { createCampaignSchema } from "@field/validators/accounts";
+import {
+  campaignSchema,
+  createCampaignSchema,
+} from "@field/validators/accounts";
+import { createdSchema } from "@field/validators/replies";
 
 import { mayCreateCampaigns } from "../auth";
 import { refuse } from "../errors";
@@ -9,6 +13,7 @@ import { readCampaign } from "./read-campaign";
 export const campaignsRouter = router({
   get: memberProcedure("admin")
     .meta(rest("GET", "/campaign"))
+    .output(campaignSchema)
     .query(async ({ ctx }) => {
       const campaign = await ctx.transact(readCampaign);
       return { ...campaign, createdAt: campaign.createdAt.toISOString() };
@@ -17,6 +22,7 @@ export const campaignsRouter = router({
   create: userProcedure
     .meta(rest("POST", "/campaigns"))
     .input(createCampaignSchema)
+    .output(createdSchema)
     .mutation(async ({ ctx: { services, user }, input }) => {
       if (!(await mayCreateCampaigns(services, user.id)))
         throw refuse(

@@ -1,26 +1,16 @@
 import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/natural-order";
+import type { FeedChoices, FeedPerson } from "@field/validators/conversations";
 
 import { IN_FEED } from "./in-feed";
-
-interface Person {
-  id: string;
-  name: string;
-}
-
-interface FeedChoices {
-  callers: Person[];
-  owners: Person[];
-  precincts: string[];
-}
 
 /** The people and precincts that appear in the feed, removed members included. */
 export async function feedChoices(
   { sql, campaignId }: CampaignScope,
   precincts: Iterable<string | null>,
 ): Promise<FeedChoices> {
-  const peopleAmong = async (ids: string): Promise<Person[]> => {
-    const people = await sql<Person>(
+  const peopleAmong = async (ids: string): Promise<FeedPerson[]> => {
+    const people = await sql<FeedPerson>(
       `select id, display_name as name from member where campaign_id = $1 and id in (${ids})`,
       [campaignId],
     );

@@ -1,11 +1,7 @@
 import type { CampaignScope } from "@field/db";
+import type { FeedCounts } from "@field/validators/conversations";
 
 import type { FeedSource } from "./feed-source";
-
-interface FeedCounts {
-  open: number;
-  done: number;
-}
 
 export async function feedCounts(
   { sql }: CampaignScope,

@@ -1,28 +1,9 @@
 import type { CampaignScope } from "@field/db";
-import type { Channel, Outcome, QualityReason } from "@field/validators/enums";
+import type { Conversation } from "@field/validators/conversations";
 
 import type { FeedSource } from "./feed-source";
 
 const PAGE_SIZE = 30;
-
-export interface Conversation {
-  id: string;
-  capturedAt: Date;
-  channel: Channel;
-  outcome: Outcome;
-  support: number | null;
-  reasons: QualityReason[];
-  notes: string;
-  callerName: string;
-  voterId: string;
-  firstName: string;
-  lastName: string;
-  precinct: string | null;
-  phone: string | null;
-  ownerId: string | null;
-  ownerName: string | null;
-  done: boolean;
-}
 
 const nameOf = (memberId: string) =>
   `(select display_name from member where campaign_id = $1 and id = ${memberId})`;

@@ -1,9 +1,15 @@
+import { z } from "zod";
+
 import {
+  conversationPageSchema,
+  feedChoicesSchema,
+  feedCountsSchema,
   feedListSchema,
   feedPageSchema,
   feedQuerySchema,
   followUpSchema,
 } from "@field/validators/conversations";
+import { createdListSchema } from "@field/validators/lists";
 
 import { saveList } from "../lists";
 import { memberProcedure, rest, router } from "../trpc";
@@ -21,6 +27,7 @@ export const conversationsRouter = router({
   list: admin
     .meta(rest("POST", "/conversations/search"))
     .input(feedPageSchema)
+    .output(conversationPageSchema)
     .query(async ({ ctx, input }) => {
       const feed = await feedSource(ctx, input.filters);
       return ctx.transact((scope) => feedPage(scope, feed, input.cursor));
@@ -29,6 +36,7 @@ export const conversationsRouter = router({
   counts: admin
     .meta(rest("POST", "/conversations/count"))
     .input(feedQuerySchema)
+    .output(feedCountsSchema)
     .query(async ({ ctx, input }) => {
       const bothStatuses = await feedSource(ctx, {
         ...input.filters,
@@ -39,6 +47,7 @@ export const conversationsRouter = router({
 
   choices: admin
     .meta(rest("GET", "/conversations/choices"))
+    .output(feedChoicesSchema)
     .query(async ({ ctx }) => {
       const precincts = await feedPrecincts(ctx);
       return ctx.transact((scope) => feedChoices(scope, precincts.values()));
@@ -47,6 +56,7 @@ export const conversationsRouter = router({
   followUp: admin
     .meta(rest("PATCH", "/conversations/{id}"))
     .input(followUpSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => updateFollowUp(scope, input)),
     ),
@@ -54,6 +64,7 @@ export const conversationsRouter = router({
   saveList: admin
     .meta(rest("POST", "/conversations/list"))
     .input(feedListSchema)
+    .output(createdListSchema)
     .mutation(async ({ ctx, input }) => {
       const feed = await feedSource(ctx, input.filters);
       return ctx.transact(async (scope) =>

@@ -1,6 +1,10 @@
+import { z } from "zod";
+
 import {
   addDoNotCallSchema,
+  doNotCallLoadSchema,
   doNotCallNumberSchema,
+  doNotCallPageSchema,
   listDoNotCallSchema,
 } from "@field/validators/do-not-call";
 import { PHONE_LIMITS } from "@field/validators/phone-options";
@@ -18,6 +22,7 @@ export const doNotCallRouter = router({
   list: admin
     .meta(rest("GET", "/do-not-call"))
     .input(listDoNotCallSchema)
+    .output(doNotCallPageSchema)
     .query(({ ctx, input }) =>
       ctx.transact((scope) => listNumbers(scope, input ?? {})),
     ),
@@ -25,6 +30,7 @@ export const doNotCallRouter = router({
   add: admin
     .meta(rest("POST", "/do-not-call"))
     .input(addDoNotCallSchema)
+    .output(z.object({ phone: z.string() }))
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         addNumber(scope, ctx.member.id, input),
@@ -34,6 +40,7 @@ export const doNotCallRouter = router({
   remove: admin
     .meta(rest("POST", "/do-not-call/remove"))
     .input(doNotCallNumberSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         removeNumber(scope, ctx.member.id, input.phone),
@@ -42,6 +49,7 @@ export const doNotCallRouter = router({
 
   upload: admin
     .meta(rest("POST", "/do-not-call/upload"))
+    .output(doNotCallLoadSchema)
     .mutation(async ({ ctx }) =>
       loadNumbers(
         ctx.transact,

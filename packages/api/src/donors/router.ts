@@ -5,9 +5,14 @@ import type { DonorPage } from "@field/validators/donors";
 import {
   addGiftSchema,
   createDonorSchema,
+  donorDetailSchema,
+  donorImportSchema,
+  donorPageSchema,
+  fundraisingFiguresSchema,
   searchDonorsSchema,
   updateDonorSchema,
 } from "@field/validators/donors";
+import { createdSchema } from "@field/validators/replies";
 
 import { receiveWholeUpload } from "../files";
 import { financeProcedure, rest, router } from "../trpc";
@@ -25,6 +30,7 @@ export const donorsRouter = router({
   search: financeProcedure
     .meta(rest("GET", "/donors"))
     .input(searchDonorsSchema)
+    .output(donorPageSchema)
     .query(async ({ ctx, input }): Promise<DonorPage> => {
       const all = await findDonors(ctx.services, ctx.member.campaignId, input);
       const start = input.cursor ?? 0;
@@ -38,11 +44,13 @@ export const donorsRouter = router({
 
   figures: financeProcedure
     .meta(rest("GET", "/fundraising"))
+    .output(fundraisingFiguresSchema)
     .query(({ ctx }) => ctx.transact(fundraisingFigures)),
 
   get: financeProcedure
     .meta(rest("GET", "/donors/{id}"))
     .input(byId)
+    .output(donorDetailSchema)
     .query(({ ctx, input }) =>
       ctx.transact((scope) => readDonor(scope, input.id)),
     ),
@@ -50,6 +58,7 @@ export const donorsRouter = router({
   create: financeProcedure
     .meta(rest("POST", "/donors"))
     .input(createDonorSchema)
+    .output(createdSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => saveDonor(scope, input)),
     ),
@@ -57,6 +66,7 @@ export const donorsRouter = router({
   update: financeProcedure
     .meta(rest("PUT", "/donors/{id}"))
     .input(updateDonorSchema)
+    .output(createdSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => saveDonor(scope, input)),
     ),
@@ -64,6 +74,7 @@ export const donorsRouter = router({
   addGift: financeProcedure
     .meta(rest("POST", "/donors/{donorId}/gifts"))
     .input(addGiftSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => addGift(scope, input)),
     ),
@@ -71,12 +82,14 @@ export const donorsRouter = router({
   removeGift: financeProcedure
     .meta(rest("DELETE", "/gifts/{id}"))
     .input(byId)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => removeGift(scope, ctx.member.id, input.id)),
     ),
 
   upload: financeProcedure
     .meta(rest("POST", "/donors/import"))
+    .output(donorImportSchema)
     .mutation(async ({ ctx }) => {
       const { name, file } = await receiveWholeUpload(
         ctx.request,

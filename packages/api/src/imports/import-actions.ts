@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import { voterImport } from "@field/db/schema/imports";
+import type { Review } from "@field/validators/imports";
 
 import { recordAction } from "../audit";
 import { refuse } from "../errors";
@@ -8,7 +9,6 @@ import { enqueue } from "../jobs";
 import type { JobQueue } from "../jobs";
 import { importJob } from "./import-job";
 import { endImport, getImport, isImport, updateImport } from "./import-record";
-import type { Review } from "./review/review-import";
 
 export async function startImport(
   scope: CampaignScope,

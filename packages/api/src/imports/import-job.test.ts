@@ -4,6 +4,7 @@ import path from "node:path";
 import { describe, expect, it } from "vitest";
 
 import { emptySnapshot } from "@field/db/testing";
+import type { ImportReport } from "@field/validators/imports";
 
 import {
   callerFor,
@@ -16,7 +17,6 @@ import {
   votersOf,
 } from "../testing";
 import type { Caller } from "../testing";
-import type { ImportReport } from "./import-report";
 
 /** Every thousandth row has no address. */
 function voterFile(rows: number, withIds = true): string {

@@ -2,32 +2,10 @@ import { desc, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { importRejection, voterImport } from "@field/db/schema/imports";
-import type {
-  ImportStatus,
-  ImportTally,
-} from "@field/validators/import-fields";
+import type { ImportReport, ImportSummary } from "@field/validators/imports";
 
 import { found } from "../errors";
 import { isImport, isRejectionOf } from "./import-record";
-
-export interface ImportSummary {
-  id: string;
-  name: string;
-  status: ImportStatus;
-  /** Why a failed import stopped. */
-  message: string | null;
-  /** From 0 to 1. */
-  progress: number;
-  rowsRead: number;
-  tally: ImportTally;
-}
-
-export interface ImportReport extends ImportSummary {
-  created: number;
-  updated: number;
-  /** The first rejected rows. `tally.rejected` counts them all, and the download holds them. */
-  rejected: { row: number; reason: string }[];
-}
 
 const RECENT_IMPORTS = 20;
 const { id, name, status, message, progress, position, tally } = voterImport;

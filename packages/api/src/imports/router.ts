@@ -1,7 +1,12 @@
+import { z } from "zod";
+
 import {
   importIdSchema,
   importReportSchema,
   importSettingsSchema,
+  importSummarySchema,
+  readImportReportSchema,
+  reviewSchema,
 } from "@field/validators/imports";
 
 import { recordAction } from "../audit";
@@ -18,36 +23,42 @@ const admin = memberProcedure("admin");
 export const importsRouter = router({
   list: admin
     .meta(rest("GET", "/imports"))
+    .output(z.object({ imports: z.array(importSummarySchema) }))
     .query(async ({ ctx }) => ({ imports: await ctx.transact(recentImports) })),
 
-  upload: admin.meta(rest("POST", "/imports")).mutation(async ({ ctx }) => {
-    const id = await receiveImport(
-      ctx.transact,
-      ctx.request,
-      ctx.services.now(),
-    );
-    return reviewImport(ctx.transact, { id });
-  }),
+  upload: admin
+    .meta(rest("POST", "/imports"))
+    .output(reviewSchema)
+    .mutation(async ({ ctx }) => {
+      const id = await receiveImport(
+        ctx.transact,
+        ctx.request,
+        ctx.services.now(),
+      );
+      return reviewImport(ctx.transact, { id });
+    }),
 
   review: admin
     .meta(rest("POST", "/imports/{id}/review"))
     .input(importSettingsSchema)
+    .output(reviewSchema)
     .query(({ ctx, input }) => reviewImport(ctx.transact, input)),
 
   run: admin
     .meta(rest("POST", "/imports/{id}/run"))
     .input(importSettingsSchema)
+    .output(z.void())
     .mutation(async ({ ctx, input }) => {
       const review = await reviewImport(ctx.transact, input);
       await ctx.transact((scope) =>
         startImport(scope, ctx.services.jobs, ctx.member.id, review),
       );
-      return {};
     }),
 
   get: admin
     .meta(rest("GET", "/imports/{id}"))
-    .input(importReportSchema)
+    .input(readImportReportSchema)
+    .output(importReportSchema)
     .query(({ ctx, input }) =>
       ctx.transact((scope) =>
         importReport(scope, input.id, input.rejectedLimit),
@@ -57,24 +68,25 @@ export const importsRouter = router({
   cancel: admin
     .meta(rest("POST", "/imports/{id}/cancel"))
     .input(importIdSchema)
+    .output(z.void())
     .mutation(async ({ ctx, input }) => {
       await ctx.transact((scope) => cancelImport(scope, input.id));
-      return {};
     }),
 
   keepByZip: admin
     .meta(rest("POST", "/imports/{id}/keep-by-zip"))
     .input(importIdSchema)
+    .output(z.void())
     .mutation(async ({ ctx, input }) => {
       await ctx.transact((scope) =>
         startKeepingByZip(scope, ctx.services.jobs, ctx.member.id, input.id),
       );
-      return {};
     }),
 
   rejectedRows: admin
     .meta(rest("GET", "/imports/{id}/rejected"))
     .input(importIdSchema)
+    .output(z.void())
     .query(async ({ ctx, input }) => {
       const record = await ctx.transact(async (scope) => {
         const record = await getImport(scope, input.id);

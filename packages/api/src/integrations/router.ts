@@ -1,4 +1,8 @@
+import { z } from "zod";
+
 import {
+  connectionsSchema,
+  depositPageSchema,
   listDepositsSchema,
   nameDepositSchema,
   setAsideSchema,
@@ -12,6 +16,7 @@ import { readConnections } from "./read-connections";
 export const integrationsRouter = router({
   status: financeProcedure
     .meta(rest("GET", "/integrations"))
+    .output(connectionsSchema)
     .query(({ ctx }) =>
       ctx.transact((scope) => readConnections(scope, ctx.services.settings)),
     ),
@@ -19,6 +24,7 @@ export const integrationsRouter = router({
   deposits: financeProcedure
     .meta(rest("GET", "/deposits"))
     .input(listDepositsSchema)
+    .output(depositPageSchema)
     .query(({ ctx, input }) =>
       ctx.transact((scope) =>
         listDeposits(scope, input.setAside, input.cursor ?? 0),
@@ -28,6 +34,7 @@ export const integrationsRouter = router({
   nameDeposit: financeProcedure
     .meta(rest("POST", "/deposits/{id}/donor"))
     .input(nameDepositSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => nameDeposit(scope, input.id, input.donorId)),
     ),
@@ -35,6 +42,7 @@ export const integrationsRouter = router({
   setAside: financeProcedure
     .meta(rest("PATCH", "/deposits/{id}"))
     .input(setAsideSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => setDepositAside(scope, input.id, input.setAside)),
     ),

@@ -1,13 +1,9 @@
 import type { CampaignScope } from "@field/db";
+import type { Arrivals } from "@field/validators/invites";
 
 import { found } from "../errors";
 
 const NEWEST = 60;
-
-export interface Arrivals {
-  joined: number;
-  newest: { id: string; displayName: string }[];
-}
 
 /** Who came in on an invite. The room view asks every two seconds, so it reads no history. */
 export async function readArrivals(

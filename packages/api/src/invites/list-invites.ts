@@ -3,38 +3,17 @@ import { and, desc, eq, isNull } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { invite } from "@field/db/schema/invites";
 import { inviteStatus } from "@field/rules/invite-status";
-import type { InviteStatus } from "@field/rules/invite-status";
-import type { Role } from "@field/validators/enums";
+import type {
+  InviteFigures,
+  ListedInvite,
+  SharedInvite,
+} from "@field/validators/invites";
 
 import { openWork } from "../assignments";
 import type { Services } from "../services";
 import type { Invite } from "./create-invite";
 import { personalCode } from "./invite-codes";
 import { linkTo } from "./invite-link";
-
-export interface SharedInvite {
-  id: string;
-  code: string;
-  url: string;
-  role: Role;
-  maxUses: number;
-  expiresAt: string;
-}
-
-interface InviteFigures {
-  /** How many of those who joined went on to a first call or door. */
-  started: number;
-  /** From opening the link or form to joining. Null until someone has joined through the app. */
-  medianSeconds: number | null;
-}
-
-export interface ListedInvite extends SharedInvite, InviteFigures {
-  status: InviteStatus;
-  joined: number;
-  everyPhoneBank: boolean;
-  /** The names of the open assignments that a newcomer would get now. */
-  work: string[];
-}
 
 export function shareInvite(
   services: Services,

@@ -1,5 +1,13 @@
+import { z } from "zod";
+
 import { memberIdSchema } from "@field/validators/accounts";
-import { createInviteSchema, inviteIdSchema } from "@field/validators/invites";
+import {
+  arrivalsSchema,
+  createInviteSchema,
+  inviteIdSchema,
+  inviteListSchema,
+  sharedInviteSchema,
+} from "@field/validators/invites";
 
 import { memberProcedure, rest, router } from "../trpc";
 import { readArrivals } from "./arrivals";
@@ -12,14 +20,18 @@ import { revokeInvite } from "./revoke-invites";
 const admin = memberProcedure("admin");
 
 export const invitesRouter = router({
-  list: admin.meta(rest("GET", "/invites")).query(async ({ ctx }) => ({
-    invites: await ctx.transact((scope) => listInvites(ctx.services, scope)),
-    reach: linkReach(ctx.services.settings),
-  })),
+  list: admin
+    .meta(rest("GET", "/invites"))
+    .output(inviteListSchema)
+    .query(async ({ ctx }) => ({
+      invites: await ctx.transact((scope) => listInvites(ctx.services, scope)),
+      reach: linkReach(ctx.services.settings),
+    })),
 
   create: admin
     .meta(rest("POST", "/invites"))
     .input(createInviteSchema)
+    .output(sharedInviteSchema)
     .mutation(async ({ ctx, input }) =>
       shareInvite(
         ctx.services,
@@ -32,6 +44,7 @@ export const invitesRouter = router({
   revoke: admin
     .meta(rest("DELETE", "/invites/{id}"))
     .input(inviteIdSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => revokeInvite(scope, ctx.member.id, input.id)),
     ),
@@ -39,6 +52,7 @@ export const invitesRouter = router({
   arrivals: admin
     .meta(rest("GET", "/invites/{id}/arrivals"))
     .input(inviteIdSchema)
+    .output(arrivalsSchema)
     .query(({ ctx, input }) =>
       ctx.transact((scope) => readArrivals(scope, input.id)),
     ),
@@ -46,6 +60,7 @@ export const invitesRouter = router({
   returnCode: admin
     .meta(rest("POST", "/members/{id}/return-code"))
     .input(memberIdSchema)
+    .output(sharedInviteSchema)
     .mutation(async ({ ctx, input }) =>
       shareInvite(
         ctx.services,

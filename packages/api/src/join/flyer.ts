@@ -1,3 +1,5 @@
+import type { FlyerWords } from "@field/validators/invites";
+
 import { readCampaign } from "../campaigns";
 import type { RequestContext } from "../context";
 import { refuse } from "../errors";
@@ -5,13 +7,6 @@ import { isKeyOf, linkTo } from "../invites";
 import { transactIn } from "../services";
 import { findCode } from "./find-code";
 import { ensureOpen, loadInvite } from "./offered-invite";
-
-export interface FlyerWords {
-  campaignName: string;
-  code: string;
-  url: string;
-  expiresAt: string;
-}
 
 /** What the flyer prints. It needs the link's key, so the page is no way to guess codes. */
 export async function readFlyer(

@@ -1,7 +1,6 @@
 import { keyedDigest, openCodeOnlyAccount, repeatSession } from "@field/auth";
 import type { CampaignScope } from "@field/db";
-import type { Role } from "@field/validators/enums";
-import type { JoinRequest } from "@field/validators/invites";
+import type { Joined, JoinRequest } from "@field/validators/invites";
 
 import type { RequestContext } from "../context";
 import { identify } from "../identify";
@@ -21,13 +20,6 @@ import {
 } from "./redeem-invite";
 
 const REPEAT_MS = 10 * 60_000;
-
-export interface Joined {
-  token: string;
-  campaignId: string;
-  memberId: string;
-  role: Role;
-}
 
 /** The account, its session, the member and their work are made in one transaction, or not at all. */
 export async function joinCampaign(

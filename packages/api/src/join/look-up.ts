@@ -1,4 +1,4 @@
-import type { Role } from "@field/validators/enums";
+import type { InvitePreview } from "@field/validators/invites";
 
 import { readCampaign } from "../campaigns";
 import type { RequestContext } from "../context";
@@ -12,13 +12,6 @@ import {
   loadInvite,
   returningMember,
 } from "./offered-invite";
-
-export interface InvitePreview {
-  campaignName: string;
-  role: Role;
-  /** Set for a return code or a current member, who need not be asked their name. */
-  returningName: string | null;
-}
 
 export async function lookUpInvite(
   context: RequestContext,

@@ -1,4 +1,10 @@
-import { inviteEntrySchema, joinSchema } from "@field/validators/invites";
+import {
+  flyerWordsSchema,
+  inviteEntrySchema,
+  invitePreviewSchema,
+  joinedSchema,
+  joinSchema,
+} from "@field/validators/invites";
 
 import { publicProcedure, rest, router } from "../trpc";
 import { readFlyer } from "./flyer";
@@ -9,15 +15,18 @@ export const joinRouter = router({
   lookUp: publicProcedure
     .meta(rest("POST", "/join/look-up"))
     .input(inviteEntrySchema)
+    .output(invitePreviewSchema)
     .query(({ ctx, input }) => lookUpInvite(ctx, input)),
 
   flyer: publicProcedure
     .meta(rest("POST", "/join/flyer"))
     .input(inviteEntrySchema.required())
+    .output(flyerWordsSchema)
     .query(({ ctx, input }) => readFlyer(ctx, input)),
 
   accept: publicProcedure
     .meta(rest("POST", "/join"))
     .input(joinSchema)
+    .output(joinedSchema)
     .mutation(({ ctx, input }) => joinCampaign(ctx, input)),
 });

@@ -3,12 +3,18 @@ import { z } from "zod";
 import { BOUNDARY_LIMITS } from "@field/geo/boundaries/boundary";
 import type { LayerPreview } from "@field/validators/layers";
 import {
+  areaSchema,
   createLayerSchema,
   layerIdSchema,
+  layerListSchema,
+  layerPreviewSchema,
+  layerReportSchema,
   layerShapesSchema,
+  readLayerShapesSchema,
   updateLayerSchema,
   uploadedLayerSchema,
 } from "@field/validators/layers";
+import { createdSchema } from "@field/validators/replies";
 
 import { describeZodError, refuse } from "../errors";
 import { receiveWholeUpload } from "../files";
@@ -30,20 +36,24 @@ const indexOf = ({ services, member }: IndexReader) =>
 export const layersRouter = router({
   list: admin
     .meta(rest("GET", "/layers"))
+    .output(layerListSchema)
     .query(async ({ ctx }) => listLayers(await indexOf(ctx))),
 
   shapes: admin
     .meta(rest("POST", "/layers/{id}/shapes"))
-    .input(layerShapesSchema)
+    .input(readLayerShapesSchema)
+    .output(layerShapesSchema)
     .query(async ({ ctx, input }) => layerShapes(await indexOf(ctx), input)),
 
   report: admin
     .meta(rest("GET", "/layers/{id}"))
     .input(z.object({ id: layerIdSchema }))
+    .output(layerReportSchema)
     .query(async ({ ctx, input }) => reportLayer(await indexOf(ctx), input.id)),
 
   preview: admin
     .meta(rest("POST", "/layers/preview"))
+    .output(layerPreviewSchema)
     .mutation(async ({ ctx }): Promise<LayerPreview> => {
       const { file } = await receiveWholeUpload(
         ctx.request,
@@ -58,25 +68,29 @@ export const layersRouter = router({
       };
     }),
 
-  create: admin.meta(rest("POST", "/layers")).mutation(async ({ ctx }) => {
-    const { file, fields } = await receiveWholeUpload(
-      ctx.request,
-      BOUNDARY_LIMITS.fileBytes,
-    );
-    const given = createLayerSchema.safeParse({
-      ...fields,
-      // A form sends a field that was left out as empty text.
-      labelField: fields.labelField === "" ? undefined : fields.labelField,
-      linkedTo: fields.linkedTo === "" ? undefined : fields.linkedTo,
-    });
-    if (!given.success)
-      throw refuse("BAD_REQUEST", describeZodError(given.error));
-    return addLayer(ctx, file, given.data);
-  }),
+  create: admin
+    .meta(rest("POST", "/layers"))
+    .output(createdSchema.extend({ areas: z.array(areaSchema) }))
+    .mutation(async ({ ctx }) => {
+      const { file, fields } = await receiveWholeUpload(
+        ctx.request,
+        BOUNDARY_LIMITS.fileBytes,
+      );
+      const given = createLayerSchema.safeParse({
+        ...fields,
+        // A form sends a field that was left out as empty text.
+        labelField: fields.labelField === "" ? undefined : fields.labelField,
+        linkedTo: fields.linkedTo === "" ? undefined : fields.linkedTo,
+      });
+      if (!given.success)
+        throw refuse("BAD_REQUEST", describeZodError(given.error));
+      return addLayer(ctx, file, given.data);
+    }),
 
   update: admin
     .meta(rest("PATCH", "/layers/{id}"))
     .input(updateLayerSchema)
+    .output(layerReportSchema)
     .mutation(async ({ ctx, input }) => {
       await updateLayer(ctx.transact, input);
       return reportLayer(await indexOf(ctx), input.id);
@@ -85,6 +99,7 @@ export const layersRouter = router({
   remove: admin
     .meta(rest("DELETE", "/layers/{id}"))
     .input(uploadedLayerSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => removeLayer(scope, ctx.member.id, input.id)),
     ),

@@ -1,9 +1,16 @@
+import { z } from "zod";
+
 import { savedList } from "@field/db/schema/lists";
 import {
+  createdListSchema,
   createListSchema,
   listIdSchema,
+  listRefreshSchema,
+  listVoterIdsSchema,
   readListSchema,
   renameListSchema,
+  savedListDetailSchema,
+  savedListSchema,
 } from "@field/validators/lists";
 
 import { recordAction } from "../audit";
@@ -20,11 +27,13 @@ const admin = memberProcedure("admin");
 export const listsRouter = router({
   list: memberProcedure("admin", "finance")
     .meta(rest("GET", "/lists"))
+    .output(z.object({ lists: z.array(savedListSchema) }))
     .query(async ({ ctx }) => ({ lists: await ctx.transact(readLists) })),
 
   get: admin
     .meta(rest("GET", "/lists/{id}"))
     .input(readListSchema)
+    .output(savedListDetailSchema.extend(listVoterIdsSchema.shape))
     .query(({ ctx, input }) =>
       ctx.transact(
         async (scope) => ({
@@ -38,6 +47,7 @@ export const listsRouter = router({
   create: admin
     .meta(rest("POST", "/lists"))
     .input(createListSchema)
+    .output(createdListSchema)
     .mutation(async ({ ctx, input }) => {
       const ordinals = await matchingOrdinals(ctx, input.filters);
       return ctx.transact((scope) =>
@@ -48,6 +58,7 @@ export const listsRouter = router({
   rename: admin
     .meta(rest("PATCH", "/lists/{id}"))
     .input(renameListSchema)
+    .output(savedListDetailSchema)
     .mutation(({ ctx, input: { id, name } }) =>
       ctx.transact(async (scope) => {
         await scope.db.update(savedList).set({ name }).where(isList(scope, id));
@@ -58,11 +69,13 @@ export const listsRouter = router({
   refresh: admin
     .meta(rest("POST", "/lists/{id}/refresh"))
     .input(listIdSchema)
+    .output(listRefreshSchema)
     .mutation(({ ctx, input }) => refreshList(ctx, input.id)),
 
   export: admin
     .meta(rest("GET", "/lists/{id}/export"))
     .input(listIdSchema)
+    .output(z.void())
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await exportList(ctx.transact, ctx.member.id, input.id)),
     ),
@@ -70,6 +83,7 @@ export const listsRouter = router({
   remove: admin
     .meta(rest("DELETE", "/lists/{id}"))
     .input(listIdSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         const { name } = await readList(scope, input.id);

@@ -1,6 +1,6 @@
 import { renewSession } from "@field/auth";
 import type { CampaignScope } from "@field/db";
-import type { MapAppearance, Role } from "@field/validators/enums";
+import type { Me, MyMembership } from "@field/validators/accounts";
 
 import { describeAccount, mayCreateCampaigns } from "../auth";
 import type { RequestContext } from "../context";
@@ -9,29 +9,6 @@ import { photoPath } from "../members";
 import { transactIn } from "../services";
 
 const SEEN_EVERY_MS = 5 * 60_000;
-
-interface MyMembership {
-  campaignId: string;
-  memberId: string;
-  /** Members that were merged into this one, if any. Their captures are now this member's to upload. */
-  formerMemberIds: string[] | null;
-  role: Role;
-  displayName: string;
-  campaignName: string;
-  campaignState: string;
-  isSample: boolean;
-  /** A path on this server. */
-  photoUrl: string | null;
-  mapAppearance: MapAppearance;
-}
-
-export interface Me {
-  userId: string;
-  email: string | null;
-  codeOnly: boolean;
-  mayCreateCampaigns: boolean;
-  memberships: MyMembership[];
-}
 
 /** The app asks this whenever it opens, so it also renews the session and notes the visit. */
 export async function readMe(

@@ -2,7 +2,12 @@ import { z } from "zod";
 
 import { member } from "@field/db/schema/campaigns";
 import { PHOTO_MAX_BYTES } from "@field/validators/account-options";
-import { deleteAccountSchema, profileSchema } from "@field/validators/accounts";
+import {
+  deleteAccountSchema,
+  meSchema,
+  myMembershipSchema,
+  profileSchema,
+} from "@field/validators/accounts";
 
 import { receiveWholeUpload } from "../files";
 import {
@@ -26,11 +31,13 @@ import { readMe } from "./read-me";
 export const meRouter = router({
   get: userProcedure
     .meta(rest("GET", "/me"))
+    .output(meSchema)
     .query(({ ctx }) => readMe(ctx, ctx.user)),
 
   update: memberProcedure()
     .meta(rest("PATCH", "/me"))
     .input(profileSchema)
+    .output(z.void())
     .mutation(async ({ ctx, input }) => {
       await ctx.transact((scope) =>
         scope.db
@@ -42,6 +49,7 @@ export const meRouter = router({
 
   setPhoto: memberProcedure()
     .meta(rest("POST", "/me/photo"))
+    .output(myMembershipSchema.pick({ photoUrl: true }))
     .mutation(async ({ ctx }) => {
       const { file } = await receiveWholeUpload(ctx.request, PHOTO_MAX_BYTES);
       return {
@@ -54,6 +62,7 @@ export const meRouter = router({
 
   removePhoto: memberProcedure()
     .meta(rest("DELETE", "/me/photo"))
+    .output(z.void())
     .mutation(({ ctx }) =>
       ctx.transact((scope) => deletePhoto(scope, ctx.member.id)),
     ),
@@ -61,6 +70,7 @@ export const meRouter = router({
   photo: publicProcedure
     .meta(rest("GET", "/photos/{campaignId}/{id}"))
     .input(z.object({ campaignId: z.uuid(), id: z.uuid() }))
+    .output(z.void())
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(
         await transactIn(
@@ -73,6 +83,7 @@ export const meRouter = router({
   remove: userProcedure
     .meta(rest("DELETE", "/me"))
     .input(deleteAccountSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       deleteAccount(ctx.services, ctx.user, input?.eraseCampaigns ?? false),
     ),

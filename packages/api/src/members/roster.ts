@@ -2,32 +2,10 @@ import { uniq } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/natural-order";
-import type { MapAppearance, Role } from "@field/validators/enums";
+import type { RosterMember } from "@field/validators/accounts";
 
 import { openWork } from "../assignments";
 import { photoPath } from "./photos";
-
-export interface RosterMember {
-  id: string;
-  campaignId: string;
-  userId: string;
-  displayName: string;
-  role: Role;
-  photoUrl: string | null;
-  mapAppearance: MapAppearance;
-  email: string | null;
-  codeOnly: boolean;
-  /** The last invite that they used. */
-  invite: { id: string; code: string } | null;
-  inviteCode: string | null;
-  joinedAt: string;
-  lastActiveAt: string;
-  calls: number;
-  doors: number;
-  joinsEveryPhoneBank: boolean;
-  /** The names of their open assignments. */
-  work: string[];
-}
 
 type Row = Pick<
   RosterMember,

@@ -2,6 +2,7 @@ import { and, desc, eq } from "drizzle-orm";
 import { z } from "zod";
 
 import { notice } from "@field/db/schema/notices";
+import { noticeSchema } from "@field/validators/notices";
 
 import type { Membership } from "../identify";
 import { memberProcedure, rest, router } from "../trpc";
@@ -12,6 +13,7 @@ const sentTo = ({ campaignId, id }: Membership) =>
 export const noticesRouter = router({
   list: memberProcedure()
     .meta(rest("GET", "/notices"))
+    .output(z.object({ notices: z.array(noticeSchema) }))
     .query(async ({ ctx }) => ({
       notices: await ctx.transact(({ db }) =>
         db
@@ -31,6 +33,7 @@ export const noticesRouter = router({
   dismiss: memberProcedure()
     .meta(rest("DELETE", "/notices/{id}"))
     .input(z.object({ id: z.uuid() }))
+    .output(z.void())
     .mutation(async ({ ctx, input }) => {
       await ctx.transact(({ db }) =>
         db

@@ -1,8 +1,8 @@
 // The parsers that run in a worker thread. Each loads its libraries on first use, so that a thread starts quickly.
-import type { County } from "@field/geo/counties";
 import type { FileEdge } from "@field/geo/streets/read-street-file";
 import type { LngLat, Shape } from "@field/rules/bounds";
 import type { AreaTopology } from "@field/validators/layers";
+import type { County } from "@field/validators/streets";
 
 interface Parsed<Item, Summary = never> {
   /** They travel as JSON. */

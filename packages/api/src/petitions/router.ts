@@ -1,8 +1,13 @@
+import { z } from "zod";
+
 import {
   changePetitionSchema,
   newPetitionSchema,
   petitionIdSchema,
+  petitionReviewSchema,
+  petitionSchema,
 } from "@field/validators/petitions";
+import { createdSchema } from "@field/validators/replies";
 
 import { memberProcedure, rest, router } from "../trpc";
 import { openIndex } from "../voter-index";
@@ -19,12 +24,16 @@ import { changePetition, createPetition } from "./save-petition";
 const admin = memberProcedure("admin");
 
 export const petitionsRouter = router({
-  list: admin.meta(rest("GET", "/petitions")).query(async ({ ctx }) => ({
-    petitions: await ctx.transact((scope) => readPetitions(scope)),
-  })),
+  list: admin
+    .meta(rest("GET", "/petitions"))
+    .output(z.object({ petitions: z.array(petitionSchema) }))
+    .query(async ({ ctx }) => ({
+      petitions: await ctx.transact((scope) => readPetitions(scope)),
+    })),
 
   districts: admin
     .meta(rest("GET", "/petition-districts"))
+    .output(z.object({ districts: z.array(z.string()) }))
     .query(async ({ ctx }) => ({
       districts: districtNames(
         await openIndex(ctx.services, ctx.member.campaignId),
@@ -34,6 +43,7 @@ export const petitionsRouter = router({
   create: admin
     .meta(rest("POST", "/petitions"))
     .input(newPetitionSchema)
+    .output(createdSchema)
     .mutation(async ({ ctx, input }) => ({
       id: await ctx.transact((scope) => createPetition(scope, input)),
     })),
@@ -41,6 +51,7 @@ export const petitionsRouter = router({
   update: admin
     .meta(rest("PATCH", "/petitions/{id}"))
     .input(changePetitionSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => changePetition(scope, input)),
     ),
@@ -48,11 +59,13 @@ export const petitionsRouter = router({
   get: admin
     .meta(rest("GET", "/petitions/{id}"))
     .input(petitionIdSchema)
+    .output(petitionReviewSchema)
     .query(({ ctx, input }) => reviewPetition(ctx, input.id)),
 
   progress: memberProcedure()
     .meta(rest("GET", "/petitions/{id}/progress"))
     .input(petitionIdSchema)
+    .output(petitionSchema)
     .query(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         const petition = await readPetition(scope, input.id);
@@ -64,6 +77,7 @@ export const petitionsRouter = router({
   export: admin
     .meta(rest("GET", "/petitions/{id}/export"))
     .input(petitionIdSchema)
+    .output(z.void())
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(
         await exportSignatures(

@@ -1,7 +1,11 @@
+import { z } from "zod";
+
 import {
   signatureCaptureSchema,
   signatureIdSchema,
+  signaturePageSchema,
   signatureQuerySchema,
+  signatureReplySchema,
 } from "@field/validators/petitions";
 
 import { transactRacing } from "../transact-racing";
@@ -16,6 +20,7 @@ export const signaturesRouter = router({
   add: memberProcedure()
     .meta(rest("POST", "/signatures"))
     .input(signatureCaptureSchema)
+    .output(signatureReplySchema)
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         addSignature(scope, ctx.member, input),
@@ -25,6 +30,7 @@ export const signaturesRouter = router({
   list: admin
     .meta(rest("GET", "/petitions/{id}/signatures"))
     .input(signatureQuerySchema)
+    .output(signaturePageSchema)
     .query(async ({ ctx, input }) => {
       const opened = await openPetition(ctx, input.id);
       return ctx.transact((scope) => readSignatures(scope, opened, input));
@@ -33,6 +39,7 @@ export const signaturesRouter = router({
   image: admin
     .meta(rest("GET", "/signatures/{id}/image"))
     .input(signatureIdSchema)
+    .output(z.void())
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(
         await ctx.transact((scope) => readSignatureImage(scope, input.id)),

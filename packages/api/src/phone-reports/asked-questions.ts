@@ -1,5 +1,5 @@
 import type { CampaignScope } from "@field/db";
-import type { Question } from "@field/validators/script-content";
+import type { Question } from "@field/validators/scripts";
 
 import { loadScriptVersions } from "../scripts";
 import type { Tally } from "./tally-hours";

@@ -2,11 +2,9 @@ import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/natural-order";
 import { SUPPORT_LEVELS } from "@field/rules/wording";
 import { PHONE_OUTCOMES } from "@field/validators/enums";
-import type { PhoneOutcome } from "@field/validators/enums";
 import type {
-  CallCounts,
-  CallPeriod,
-  QuestionAnswers,
+  NamedCounts,
+  ReportDetail,
 } from "@field/validators/phone-reports";
 import type { ReportStep } from "@field/validators/report-options";
 
@@ -14,22 +12,6 @@ import { answersByQuestion } from "./answers-by-question";
 import { countsBy, totalCounts } from "./call-counts";
 import { callsOverTime } from "./calls-over-time";
 import type { Tally } from "./tally-hours";
-
-interface NamedCounts extends CallCounts {
-  name: string;
-}
-
-export interface ReportDetail {
-  totals: CallCounts;
-  step: ReportStep;
-  periods: CallPeriod[];
-  outcomes: { outcome: PhoneOutcome; count: number }[];
-  support: { level: number; count: number }[];
-  questions: QuestionAnswers[];
-  /** By name: the quality flag is self-reported, so nobody is ranked. */
-  callers: NamedCounts[];
-  precincts: NamedCounts[];
-}
 
 const byName = (a: NamedCounts, b: NamedCounts) =>
   naturalOrder.compare(a.name, b.name);

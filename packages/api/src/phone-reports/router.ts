@@ -1,8 +1,14 @@
+import { z } from "zod";
+
 import {
+  readReportDetailSchema,
   reportDetailSchema,
   reportIdSchema,
+  reportTotalsSchema,
   vanExportSchema,
+  vanStatusSchema,
 } from "@field/validators/phone-reports";
+import { createdSchema } from "@field/validators/replies";
 
 import { loadAssignment } from "../phone";
 import { memberProcedure, rest, router } from "../trpc";
@@ -19,6 +25,7 @@ export const phoneReportsRouter = router({
   totals: admin
     .meta(rest("GET", "/phone-assignments/{id}/report"))
     .input(reportIdSchema)
+    .output(reportTotalsSchema)
     .query(async ({ ctx, input }) => {
       const { tally } = await openReport(ctx, input.id);
       const { dials, conversations, quality } = totalCounts(tally);
@@ -27,7 +34,8 @@ export const phoneReportsRouter = router({
 
   detail: admin
     .meta(rest("GET", "/phone-assignments/{id}/report/detail"))
-    .input(reportDetailSchema)
+    .input(readReportDetailSchema)
+    .output(reportDetailSchema)
     .query(async ({ ctx, input }) => {
       const { tally } = await openReport(ctx, input.id);
       return ctx.transact((scope) => reportDetail(scope, tally, input));
@@ -36,6 +44,7 @@ export const phoneReportsRouter = router({
   export: admin
     .meta(rest("GET", "/phone-assignments/{id}/export"))
     .input(reportIdSchema)
+    .output(z.void())
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await plainDownload(ctx, input.id)),
     ),
@@ -43,11 +52,13 @@ export const phoneReportsRouter = router({
   vanStatus: admin
     .meta(rest("GET", "/phone-assignments/{id}/van-files"))
     .input(reportIdSchema)
+    .output(vanStatusSchema)
     .query(({ ctx, input }) => vanStatus(ctx, input.id)),
 
   makeVanFile: admin
     .meta(rest("POST", "/phone-assignments/{id}/van-files"))
     .input(vanExportSchema)
+    .output(createdSchema.extend({ count: z.number() }))
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         await loadAssignment(scope, input.id);
@@ -58,6 +69,7 @@ export const phoneReportsRouter = router({
   vanFile: admin
     .meta(rest("GET", "/van-files/{id}"))
     .input(reportIdSchema)
+    .output(z.void())
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await vanDownload(ctx, input.id)),
     ),
@@ -65,6 +77,7 @@ export const phoneReportsRouter = router({
   vanLeftOut: admin
     .meta(rest("GET", "/phone-assignments/{id}/van-left-out"))
     .input(reportIdSchema)
+    .output(z.void())
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await leftOutDownload(ctx, input.id)),
     ),

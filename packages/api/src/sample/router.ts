@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { signedInSchema } from "@field/validators/accounts";
+
 import { mayCreateCampaigns } from "../auth";
 import { refuse } from "../errors";
 import {
@@ -16,6 +18,7 @@ import { PRACTICE_FILES } from "./practice-files";
 export const sampleRouter = router({
   open: userProcedure
     .meta(rest("POST", "/sample"))
+    .output(z.object({ campaignId: z.string() }))
     .mutation(async ({ ctx: { services, user } }) => {
       if (!(await mayCreateCampaigns(services, user.id)))
         throw refuse(
@@ -28,10 +31,18 @@ export const sampleRouter = router({
   start: publicProcedure
     .meta(rest("POST", "/sample/start"))
     .input(z.object({ key: z.string().max(100) }))
+    .output(signedInSchema.extend({ campaignId: z.string() }))
     .mutation(({ ctx, input }) => startFirstRun(ctx.services, input.key)),
 
   files: memberProcedure("admin")
     .meta(rest("GET", "/sample/files"))
+    .output(
+      z.object({
+        files: z.array(
+          z.object({ label: z.string(), name: z.string(), path: z.string() }),
+        ),
+      }),
+    )
     .query(() => ({
       files: Object.entries(PRACTICE_FILES).map(([kind, { label, name }]) => ({
         label,
@@ -43,6 +54,7 @@ export const sampleRouter = router({
   file: memberProcedure("admin")
     .meta(rest("GET", "/sample/files/{kind}"))
     .input(z.object({ kind: z.enum(["voters", "streets", "precincts"]) }))
+    .output(z.void())
     .query(({ ctx, input }) =>
       ctx.replyRaw(PRACTICE_FILES[input.kind].download()),
     ),

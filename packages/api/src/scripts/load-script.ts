@@ -2,10 +2,7 @@ import { and, desc, eq, inArray, isNull, sql } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { script, scriptVersion } from "@field/db/schema/scripts";
-import type {
-  ScriptSummary,
-  ScriptVersion,
-} from "@field/validators/script-content";
+import type { ScriptSummary, ScriptVersion } from "@field/validators/scripts";
 
 import { found } from "../errors";
 

@@ -1,6 +1,10 @@
+import { z } from "zod";
+
 import {
   createScriptSchema,
   scriptIdSchema,
+  scriptSummarySchema,
+  scriptVersionSchema,
   updateScriptSchema,
 } from "@field/validators/scripts";
 
@@ -12,11 +16,13 @@ import { createScript, deleteScript, reviseScript } from "./save-script";
 export const scriptsRouter = router({
   list: memberProcedure("admin")
     .meta(rest("GET", "/scripts"))
+    .output(z.object({ scripts: z.array(scriptSummarySchema) }))
     .query(async ({ ctx }) => ({ scripts: await ctx.transact(listScripts) })),
 
   get: memberProcedure("admin")
     .meta(rest("GET", "/scripts/{id}"))
     .input(scriptIdSchema)
+    .output(scriptVersionSchema.extend({ campaignId: z.string() }))
     .query(({ ctx, input }) =>
       ctx.transact(async (scope) => ({
         ...(await loadScript(scope, input.id)),
@@ -27,6 +33,7 @@ export const scriptsRouter = router({
   version: memberProcedure()
     .meta(rest("GET", "/script-versions/{id}"))
     .input(scriptIdSchema)
+    .output(scriptVersionSchema)
     .query(async ({ ctx, input }) => {
       const [version] = await ctx.transact((scope) =>
         loadScriptVersions(scope, [input.id]),
@@ -37,6 +44,7 @@ export const scriptsRouter = router({
   create: memberProcedure("admin")
     .meta(rest("POST", "/scripts"))
     .input(createScriptSchema)
+    .output(scriptVersionSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => createScript(scope, input)),
     ),
@@ -44,6 +52,7 @@ export const scriptsRouter = router({
   update: memberProcedure("admin")
     .meta(rest("PUT", "/scripts/{id}"))
     .input(updateScriptSchema)
+    .output(scriptVersionSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => reviseScript(scope, input)),
     ),
@@ -51,6 +60,7 @@ export const scriptsRouter = router({
   remove: memberProcedure("admin")
     .meta(rest("DELETE", "/scripts/{id}"))
     .input(scriptIdSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => deleteScript(scope, ctx.member.id, input.id)),
     ),

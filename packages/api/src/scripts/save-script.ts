@@ -3,10 +3,7 @@ import { and, eq, isNull } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { script, scriptVersion } from "@field/db/schema/scripts";
-import type {
-  ScriptContent,
-  ScriptVersion,
-} from "@field/validators/script-content";
+import type { ScriptContent, ScriptVersion } from "@field/validators/scripts";
 
 import { recordAction } from "../audit";
 import { found, refuse } from "../errors";

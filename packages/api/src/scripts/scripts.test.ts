@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { STARTER_SCRIPTS } from "@field/rules/starter-scripts";
-import type { ScriptVersion } from "@field/validators/script-content";
+import type { ScriptVersion } from "@field/validators/scripts";
 
 import { newCampaign } from "../testing";
 

@@ -3,13 +3,7 @@ import { eq } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { streetCounty } from "@field/db/schema/streets";
 import { countyByFips, countyOfZip } from "@field/geo/counties";
-import type { County } from "@field/geo/counties";
-
-export interface CountyStreets extends County {
-  loaded: boolean;
-  /** Voters who are placed only by ZIP area. */
-  zipOnly: number;
-}
+import type { CountyStreets } from "@field/validators/streets";
 
 /** The counties whose streets are loaded or wanted, those with the most voters waiting first. */
 export async function listCounties({

@@ -4,22 +4,15 @@ import { and, eq } from "drizzle-orm";
 import { insertRows } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { streetCounty, streetEdge } from "@field/db/schema/streets";
-import type { County } from "@field/geo/counties";
 import type { FileEdge } from "@field/geo/streets/read-street-file";
 import { streetRoot } from "@field/geo/streets/street-sides";
 import { boundsOfPoints } from "@field/rules/bounds";
+import type { LoadedStreets } from "@field/validators/streets";
 
 import { parseInWorker } from "../parsing";
 import type { Transact } from "../services";
 import { whileCampaignLasts } from "../while-campaign-lasts";
 import { placeZipVoters } from "./place-zip-voters";
-
-export interface LoadedStreets {
-  county: County;
-  edges: number;
-  /** Voters who had only their ZIP area, and are now on a street. */
-  placed: number;
-}
 
 /** Adds or replaces one county's streets from a Census ADDRFEAT zip. */
 export async function loadStreets(

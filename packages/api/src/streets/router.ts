@@ -1,5 +1,11 @@
+import { z } from "zod";
+
 import { countyByFips } from "@field/geo/counties";
-import { countySchema } from "@field/validators/imports";
+import {
+  countyIdSchema,
+  countyStreetsSchema,
+  loadedStreetsSchema,
+} from "@field/validators/streets";
 
 import { recordAction } from "../audit";
 import { found } from "../errors";
@@ -33,19 +39,24 @@ async function addStreets(
 export const streetsRouter = router({
   list: admin
     .meta(rest("GET", "/streets"))
+    .output(z.object({ counties: z.array(countyStreetsSchema) }))
     .query(async ({ ctx }) => ({ counties: await ctx.transact(listCounties) })),
 
-  upload: admin.meta(rest("POST", "/streets")).mutation(async ({ ctx }) => {
-    const { file } = await receiveWholeUpload(
-      ctx.request,
-      MAX_STREET_FILE_BYTES,
-    );
-    return addStreets(ctx, file);
-  }),
+  upload: admin
+    .meta(rest("POST", "/streets"))
+    .output(loadedStreetsSchema)
+    .mutation(async ({ ctx }) => {
+      const { file } = await receiveWholeUpload(
+        ctx.request,
+        MAX_STREET_FILE_BYTES,
+      );
+      return addStreets(ctx, file);
+    }),
 
   fetch: admin
     .meta(rest("POST", "/streets/census"))
-    .input(countySchema)
+    .input(countyIdSchema)
+    .output(loadedStreetsSchema)
     .mutation(async ({ ctx, input }) => {
       const { fips } = found(countyByFips(input.fips), "county");
       return addStreets(

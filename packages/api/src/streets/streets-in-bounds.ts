@@ -3,15 +3,9 @@ import { and, desc, eq, gte, lte } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { streetCounty, streetEdge } from "@field/db/schema/streets";
 import type { Bounds } from "@field/rules/bounds";
+import type { DrawnStreet } from "@field/validators/streets";
 
 import { isLoaded } from "./street-book";
-
-export interface DrawnStreet {
-  name: string;
-  major: boolean;
-  /** Longitude, latitude pairs. */
-  line: [number, number][];
-}
 
 /** Each block that reaches into the bounds, once, with the major roads first. */
 export function streetsInBounds(

@@ -1,5 +1,6 @@
-import type { ImportReport } from "../imports/import-report";
-import type { ImportSettings, Review } from "../imports/review/review-import";
+import type { ImportReport, Review } from "@field/validators/imports";
+
+import type { ImportSettings } from "../imports/review/review-import";
 import type { Caller } from "./caller";
 import { eventually } from "./eventually";
 

@@ -1,9 +1,18 @@
+import { z } from "zod";
+
+import { createdSchema } from "@field/validators/replies";
 import {
+  buildingDotSchema,
   changeTurfSchema,
   drawTurfSchema,
+  listCoverageSchema,
   splitListSchema,
+  splitResultSchema,
+  turfDetailSchema,
   turfIdSchema,
   turfListSchema,
+  turfPacketSchema,
+  turfSummarySchema,
 } from "@field/validators/turfs";
 
 import { refuse } from "../errors";
@@ -25,18 +34,23 @@ import { listTurfs } from "./turf-board";
 const admin = memberProcedure("admin");
 
 export const turfsRouter = router({
-  list: admin.meta(rest("GET", "/turfs")).query(async ({ ctx }) => ({
-    turfs: await listTurfs(ctx.services, ctx.member.campaignId),
-  })),
+  list: admin
+    .meta(rest("GET", "/turfs"))
+    .output(z.object({ turfs: z.array(turfSummarySchema) }))
+    .query(async ({ ctx }) => ({
+      turfs: await listTurfs(ctx.services, ctx.member.campaignId),
+    })),
 
   coverage: admin
     .meta(rest("GET", "/lists/{listId}/turf-coverage"))
     .input(turfListSchema)
+    .output(listCoverageSchema)
     .query(({ ctx, input }) => listCoverage(ctx, input.listId)),
 
   buildings: admin
     .meta(rest("GET", "/lists/{listId}/buildings"))
     .input(turfListSchema)
+    .output(z.object({ dots: z.array(buildingDotSchema) }))
     .query(async ({ ctx, input }) => ({
       dots: await buildingDots(ctx.transact, input.listId),
     })),
@@ -44,6 +58,7 @@ export const turfsRouter = router({
   create: admin
     .meta(rest("POST", "/turfs"))
     .input(drawTurfSchema)
+    .output(createdSchema)
     .mutation(async ({ ctx, input }) => ({
       id: await drawTurf(ctx.transact, input),
     })),
@@ -51,11 +66,13 @@ export const turfsRouter = router({
   split: admin
     .meta(rest("POST", "/turfs/split"))
     .input(splitListSchema)
+    .output(splitResultSchema)
     .mutation(({ ctx, input }) => splitList(ctx.transact, input)),
 
   update: admin
     .meta(rest("PATCH", "/turfs/{id}"))
     .input(changeTurfSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => changeTurf(scope, input)),
     ),
@@ -63,6 +80,7 @@ export const turfsRouter = router({
   dispatch: admin
     .meta(rest("POST", "/turfs/{id}/dispatch"))
     .input(turfIdSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         await lockTurf(scope, input.id);
@@ -73,6 +91,7 @@ export const turfsRouter = router({
   dispatchAll: admin
     .meta(rest("POST", "/lists/{listId}/dispatch-turfs"))
     .input(turfListSchema)
+    .output(z.object({ dispatched: z.number() }))
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         const count = await dispatchDrafts(scope, "listId", input.listId);
@@ -84,6 +103,7 @@ export const turfsRouter = router({
   remove: admin
     .meta(rest("DELETE", "/turfs/{id}"))
     .input(turfIdSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => removeDraft(scope, input.id, ctx.member.id)),
     ),
@@ -91,6 +111,7 @@ export const turfsRouter = router({
   get: memberProcedure()
     .meta(rest("GET", "/turfs/{id}"))
     .input(turfIdSchema)
+    .output(turfDetailSchema)
     .query(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         const turf = await readableTurf(scope, ctx.member, input.id);
@@ -108,6 +129,7 @@ export const turfsRouter = router({
   packet: memberProcedure()
     .meta(rest("GET", "/turfs/{id}/packet"))
     .input(turfIdSchema)
+    .output(turfPacketSchema)
     .query(({ ctx, input }) =>
       ctx.transact(async (scope) =>
         packTurf(
@@ -121,6 +143,7 @@ export const turfsRouter = router({
   opened: memberProcedure()
     .meta(rest("POST", "/turfs/{id}/opened"))
     .input(turfIdSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         const { id, dispatchedAt } = await readableTurf(

@@ -1,13 +1,22 @@
+import { z } from "zod";
+
 import { correctVoterSchema } from "@field/validators/voter-correction";
 import type { VoterCount } from "@field/validators/voters";
 import {
+  areaShadingSchema,
   countVotersSchema,
+  householdDotsSchema,
   householdsSchema,
   movePinSchema,
   searchVotersSchema,
   shadeAreasSchema,
   summarizeVotersSchema,
+  voterCountSchema,
+  voterDetailSchema,
   voterIdSchema,
+  voterPageSchema,
+  voterSchema,
+  voterSummarySchema,
 } from "@field/validators/voters";
 
 import { memberProcedure, rest, router } from "../trpc";
@@ -30,6 +39,7 @@ export const votersRouter = router({
   count: admin
     .meta(rest("POST", "/voters/count"))
     .input(countVotersSchema)
+    .output(voterCountSchema)
     .query(({ ctx, input: { filters, layerId } }) =>
       withFilters(ctx, filters, ({ index, count, lifting }): VoterCount => ({
         count,
@@ -42,6 +52,7 @@ export const votersRouter = router({
   summary: admin
     .meta(rest("POST", "/voters/summary"))
     .input(summarizeVotersSchema)
+    .output(voterSummarySchema)
     .query(({ ctx, input: { filters, withPrecincts } }) =>
       profileVoters(ctx, filters, { withPrecincts }),
     ),
@@ -49,6 +60,7 @@ export const votersRouter = router({
   shading: admin
     .meta(rest("POST", "/voters/shading"))
     .input(shadeAreasSchema)
+    .output(areaShadingSchema)
     .query(({ ctx, input: { filters, layerId, metric } }) =>
       withFilters(ctx, filters, (evaluation) =>
         shadeAreas(evaluation, findLayer(evaluation.index, layerId), metric),
@@ -58,11 +70,13 @@ export const votersRouter = router({
   search: admin
     .meta(rest("POST", "/voters/search"))
     .input(searchVotersSchema)
+    .output(voterPageSchema)
     .query(({ ctx, input }) => searchVoters(ctx, input)),
 
   households: admin
     .meta(rest("POST", "/voters/households"))
     .input(householdsSchema)
+    .output(householdDotsSchema)
     .query(({ ctx, input: { filters, bounds, limit } }) =>
       withFilters(ctx, filters, (evaluation) =>
         householdDots(evaluation, bounds, limit),
@@ -72,6 +86,7 @@ export const votersRouter = router({
   get: admin
     .meta(rest("GET", "/voters/{id}"))
     .input(voterIdSchema)
+    .output(voterDetailSchema)
     .query(({ ctx, input }) =>
       ctx.transact((scope) => voterDetail(scope, input.id)),
     ),
@@ -79,6 +94,7 @@ export const votersRouter = router({
   correct: admin
     .meta(rest("PATCH", "/voters/{id}"))
     .input(correctVoterSchema)
+    .output(z.object({ voter: voterSchema }))
     .mutation(async ({ ctx, input }) => ({
       voter: await correctVoter(
         ctx.transact,
@@ -91,6 +107,7 @@ export const votersRouter = router({
   move: admin
     .meta(rest("POST", "/voters/{id}/move"))
     .input(movePinSchema)
+    .output(z.object({ voter: voterSchema }))
     .mutation(async ({ ctx, input }) => ({
       voter: await ctx.transact((scope) => movePin(scope, input)),
     })),
@@ -98,6 +115,7 @@ export const votersRouter = router({
   remove: admin
     .meta(rest("DELETE", "/voters/{id}"))
     .input(voterIdSchema)
+    .output(z.object({ result: z.enum(["inactive", "deleted"]) }))
     .mutation(async ({ ctx, input }) => ({
       result: await ctx.transact((scope) =>
         removeVoter(scope, ctx.member.id, input.id),

@@ -6,4 +6,4 @@ export {
   setAssignees,
   workOf,
 } from "./assignees";
-export type { Assignment, WorkProvider } from "./work-provider";
+export type { WorkProvider } from "./work-provider";

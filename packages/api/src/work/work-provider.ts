@@ -1,19 +1,9 @@
 import type { CampaignScope } from "@field/db";
+import type { Assignment } from "@field/validators/assignments";
 import type { WorkKind } from "@field/validators/enums";
 
 import type { Membership } from "../identify";
 import type { Services } from "../services";
-
-export interface Assignment {
-  id: string;
-  kind: WorkKind;
-  name: string;
-  /** Distinct voters contacted; for a petition, valid signatures. */
-  done: number;
-  /** Distinct voters with any result, shown as a lighter segment. */
-  attempted?: number;
-  total: number;
-}
 
 /** What phone banks, turfs and petitions each provide, so that Home, invites and the roster treat them alike. */
 export interface WorkProvider {

@@ -1,5 +1,7 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
+import { AUDIT_KINDS } from "@field/validators/enums";
+
 import { campaignRow, instant, keyedByCampaign } from "../columns";
 
 export const auditEntry = pgTable(
@@ -7,9 +9,7 @@ export const auditEntry = pgTable(
   {
     ...campaignRow(),
     memberId: uuid().notNull(),
-    kind: text({
-      enum: ["export", "import", "role_change", "deletion", "change"],
-    }).notNull(),
+    kind: text({ enum: AUDIT_KINDS }).notNull(),
     summary: text().notNull(),
     createdAt: instant().notNull(),
   },

@@ -9,11 +9,8 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { IMPORT_STATUSES } from "@field/validators/import-fields";
-import type {
-  ImportChoices,
-  ImportTally,
-  Mapping,
-} from "@field/validators/import-fields";
+import type { ImportTally, Mapping } from "@field/validators/import-fields";
+import type { ImportChoices } from "@field/validators/imports";
 
 import { belongsTo, campaignRow, instant, keyedByCampaign } from "../columns";
 

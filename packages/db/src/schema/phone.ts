@@ -11,10 +11,8 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import type {
-  CallingHours,
-  StandingReason,
-} from "@field/validators/phone-options";
+import type { CallingHours } from "@field/validators/phone";
+import type { StandingReason } from "@field/validators/phone-options";
 import {
   DO_NOT_CALL_SOURCES,
   PHONE_STATUSES,

@@ -1,6 +1,6 @@
 import { integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
-import type { Question } from "@field/validators/script-content";
+import type { Question } from "@field/validators/scripts";
 
 import { belongsTo, campaignRow, instant, keyedByCampaign } from "../columns";
 

@@ -1,7 +1,8 @@
 import type { Feature, Geometry } from "geojson";
 
+import type { County } from "@field/validators/streets";
+
 import { countyAt, countyByFips } from "../counties";
-import type { County } from "../counties";
 import { GeoFileError } from "../files/geo-file-error";
 import { readShapefiles } from "../files/read-shapefiles";
 import { isZip, unzipWithin } from "../files/unzip-within";

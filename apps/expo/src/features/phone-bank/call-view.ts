@@ -1,5 +1,5 @@
 import type { CallVoter } from "@field/validators/calls";
-import type { ScriptVersion } from "@field/validators/script-content";
+import type { ScriptVersion } from "@field/validators/scripts";
 
 import { editDraft } from "./session/edit-draft";
 import type { ShiftState, ShiftStore } from "./session/shift-store";

@@ -9,8 +9,8 @@ import {
   toggleOption,
   visibleQuestions,
 } from "@field/rules/script-branching";
-import type { Answers, Question } from "@field/validators/script-content";
 import { SCRIPT_LIMITS } from "@field/validators/script-content";
+import type { Answers, Question } from "@field/validators/scripts";
 
 import { Chip, ChipRow, Column, Field, Text } from "~/components/ui";
 import { palette, space } from "~/styles";

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 
 import type { MergeValues } from "@field/rules/merge-fields";
-import type { Answers, ScriptContent } from "@field/validators/script-content";
+import type { Answers, ScriptContent } from "@field/validators/scripts";
 
 import { Column } from "~/components/ui";
 import { QuestionsForm } from "./QuestionsForm";

@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { counted } from "@field/rules/wording";
-import type { ScriptSummary } from "@field/validators/script-content";
+import type { ScriptSummary } from "@field/validators/scripts";
 
 import { Card, EmptyState, QueryView, Screen, Text } from "~/components/ui";
 import { trpc } from "~/lib/api";

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 
 import type { MergeValues } from "@field/rules/merge-fields";
-import type { ScriptContent } from "@field/validators/script-content";
+import type { ScriptContent } from "@field/validators/scripts";
 
 import { Column, Text } from "~/components/ui";
 import { ScriptText } from "./ScriptText";

@@ -6,7 +6,7 @@ import { scriptAsText } from "@field/rules/assistant-drafts";
 import { redact } from "@field/rules/redact";
 import type { AssistantReply } from "@field/validators/assistant";
 import { ASSISTANT_UNAVAILABLE } from "@field/validators/assistant-options";
-import type { ScriptContent } from "@field/validators/script-content";
+import type { ScriptContent } from "@field/validators/scripts";
 
 import { logFailure, refuse } from "../../errors";
 import { readHistory } from "../history";

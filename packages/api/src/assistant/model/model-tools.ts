@@ -4,8 +4,8 @@ import { z } from "zod";
 
 import type { ReportName } from "@field/validators/assistant-options";
 import { reportsFor } from "@field/validators/assistant-options";
-import type { ScriptContent } from "@field/validators/script-content";
 import { createScriptSchema } from "@field/validators/scripts";
+import type { ScriptContent } from "@field/validators/scripts";
 
 import { describeZodError } from "../../errors";
 import type { ReportRequest } from "../reports";

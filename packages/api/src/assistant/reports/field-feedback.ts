@@ -1,6 +1,6 @@
 import { counted, QUALITY_REASON_WORDS } from "@field/rules/wording";
 import type { QualityReason } from "@field/validators/enums";
-import type { Answers } from "@field/validators/script-content";
+import type { Answers } from "@field/validators/scripts";
 
 import { readQuestions } from "../../voter-index";
 import { limitedTo } from "../reader";

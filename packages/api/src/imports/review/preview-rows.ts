@@ -1,32 +1,10 @@
-import type { LeftOut } from "../rows/person";
+import type { PreviewRow } from "@field/validators/imports";
+
 import { personReader } from "../rows/person-reader";
 import type { RowPlan } from "../rows/row-plan";
 import { keepOnlyTest } from "../rows/row-screen";
 
 const PREVIEW_ROWS = 5;
-
-export interface PreviewRow {
-  externalId: string | null;
-  firstName: string;
-  lastName: string;
-  address: string;
-  unit: string | null;
-  city: string | null;
-  zip: string | null;
-  /** A date, or only a year. */
-  born: string | null;
-  gender: string | null;
-  party: string | null;
-  phones: string[];
-  precinct: string | null;
-  district: string | null;
-  supportScore: number | null;
-  voteHistoryCount: number | null;
-  /** For a history file: the counted election that this row is a vote in. */
-  vote: string | null;
-  alreadyVoted: boolean;
-  leftOut: LeftOut | null;
-}
 
 /** The first five rows as the import will read them. */
 export function previewRows(plan: RowPlan, sample: string[][]): PreviewRow[] {

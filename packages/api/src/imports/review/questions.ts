@@ -1,21 +1,11 @@
-import type {
-  DateOrder,
-  ImportChoices,
-  SupportScale,
-} from "@field/validators/import-fields";
+import type { DateOrder, SupportScale } from "@field/validators/import-fields";
+import type { ImportQuestion } from "@field/validators/imports";
 
 import { readDate } from "../cells/read-date";
 import { scoreValue, TOP_OF_SHORT_SCALES } from "../cells/read-values";
 import type { RowPlan } from "../rows/row-plan";
 
-interface Asking<Key extends keyof ImportChoices> {
-  key: Key;
-  text: string;
-  options: { value: NonNullable<ImportChoices[Key]>; label: string }[];
-}
-
-/** Something that the file leaves open, and that would be wrong for everyone if guessed. */
-export type Question = Asking<"dateOrder"> | Asking<"supportScale">;
+type Asking<Key> = Extract<ImportQuestion, { key: Key }>;
 
 const longDate = (date: string): string =>
   new Date(date).toLocaleDateString("en-US", {

@@ -2,43 +2,22 @@ import { and, desc, eq, ne, sql } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { voterImport } from "@field/db/schema/imports";
-import type { ImportChoices, Mapping } from "@field/validators/import-fields";
+import type { Mapping } from "@field/validators/import-fields";
+import type { ImportChoices, Review } from "@field/validators/imports";
 
 import { refuse } from "../../errors";
 import type { Transact } from "../../services";
 import { getImport } from "../import-record";
 import { planRows, withoutEmptyFields } from "../rows/row-plan";
-import type { FileKind } from "../rows/row-plan";
 import { mappingProblem, mappingWarnings } from "./check-mapping";
 import { offerElections } from "./offer-elections";
 import { previewRows } from "./preview-rows";
-import type { PreviewRow } from "./preview-rows";
 import { settleDateOrder, settleSupportScale } from "./questions";
-import type { Question } from "./questions";
 
 export interface ImportSettings {
   id: string;
   mapping?: Mapping;
   choices?: ImportChoices;
-}
-
-export interface Review {
-  id: string;
-  name: string;
-  layout: string | null;
-  kind: FileKind;
-  columns: string[];
-  /** Some values of each column, in the order of `columns`. */
-  examples: string[][];
-  mapping: Mapping;
-  /** The admin's choices, with whatever the file itself settles filled in. */
-  choices: ImportChoices;
-  questions: Question[];
-  elections: string[];
-  preview: PreviewRow[];
-  warnings: string[];
-  /** What stops the import from starting, other than an unanswered question. */
-  problem: string | null;
 }
 
 const EXAMPLES = 3;

@@ -1,14 +1,12 @@
 import type { voter } from "@field/db/schema/voters";
 import type { ParsedAddress } from "@field/geo/address/parse-address";
 import type { Point } from "@field/geo/point";
-import type { ImportTally } from "@field/validators/import-fields";
+import type { ImportTally, LeftOut } from "@field/validators/import-fields";
 
 import type { Birth } from "../cells/read-birth";
 import type { Home } from "../cells/read-home";
 
 export type Voter = typeof voter.$inferSelect;
-
-export type LeftOut = "removed" | "deceased" | "protected";
 
 /** What one row says about someone. Null always means that it says nothing. */
 export interface Person {

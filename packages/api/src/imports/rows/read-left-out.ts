@@ -1,5 +1,6 @@
+import type { LeftOut } from "@field/validators/import-fields";
+
 import { readFlag } from "../cells/read-values";
-import type { LeftOut } from "./person";
 import type { RowPlan } from "./row-plan";
 
 const REMOVED =

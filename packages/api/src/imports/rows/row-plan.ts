@@ -1,16 +1,14 @@
 import type { FileOutline } from "@field/db/schema/imports";
 import type {
-  ImportChoices,
+  FileKind,
   ImportField,
   Mapping,
 } from "@field/validators/import-fields";
+import type { ImportChoices } from "@field/validators/imports";
 
 import { isBlank } from "../cells/read-values";
 import type { Layout } from "../layouts/layout";
 import { layoutById } from "../layouts/recognize-layout";
-
-/** A voter file may add people. An update file changes those we have, and a history file has a row for each vote. */
-export type FileKind = "voters" | "update" | "history";
 
 /** How to read the rows of one file. */
 export interface RowPlan {

@@ -5,6 +5,7 @@ import {
   ACTBLUE_HOOKS,
   actBlueEntitySchema,
   actBlueKeysSchema,
+  actBlueWebhooksSchema,
 } from "@field/validators/integrations";
 
 import { recordAction } from "../../audit";
@@ -19,6 +20,7 @@ import { issueWebhookLogin } from "./webhook-login";
 export const actBlueRouter = router({
   issueWebhooks: financeProcedure
     .meta(rest("POST", "/integrations/actblue"))
+    .output(actBlueWebhooksSchema)
     .mutation(({ ctx }) =>
       ctx.transact((scope) => issueWebhookLogin(scope, ctx.services.settings)),
     ),
@@ -26,6 +28,7 @@ export const actBlueRouter = router({
   setKeys: financeProcedure
     .meta(rest("PUT", "/integrations/actblue/keys"))
     .input(actBlueKeysSchema)
+    .output(z.void())
     .mutation(async ({ ctx, input }) => {
       const sealedKeys = await seal(
         ctx.services,
@@ -45,18 +48,21 @@ export const actBlueRouter = router({
   setEntity: financeProcedure
     .meta(rest("PUT", "/integrations/actblue/entity"))
     .input(actBlueEntitySchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) => setEntity(ctx.services, scope, input.entityId)),
     ),
 
   sync: financeProcedure
     .meta(rest("POST", "/integrations/actblue/sync"))
+    .output(z.void())
     .mutation(({ ctx }) =>
       ctx.transact((scope) => startActBlueSync(ctx.services, scope)),
     ),
 
   disconnect: financeProcedure
     .meta(rest("DELETE", "/integrations/actblue"))
+    .output(z.void())
     .mutation(({ ctx }) =>
       ctx.transact(async (scope) => {
         const removed = await scope.db
@@ -76,6 +82,7 @@ export const actBlueRouter = router({
   webhook: publicProcedure
     .meta(rest("POST", "/webhooks/actblue/{campaignId}/{hook}"))
     .input(z.object({ campaignId: z.uuid(), hook: z.enum(ACTBLUE_HOOKS) }))
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       receiveNotice(ctx, input.campaignId, input.hook),
     ),

@@ -14,12 +14,14 @@ export const plaidRouter = router({
   startLink: financeProcedure
     .meta(rest("POST", "/integrations/plaid/link"))
     .input(z.object({ bankId: z.uuid().optional() }).prefault({}))
+    .output(z.object({ url: z.string() }))
     .mutation(({ ctx, input }) =>
       startLink(ctx.services, ctx.member.campaignId, input.bankId),
     ),
 
   finishLink: financeProcedure
     .meta(rest("POST", "/integrations/plaid/finish"))
+    .output(z.object({ added: z.number() }))
     .mutation(async ({ ctx }) => ({
       added: await finishLinks(ctx.services, ctx.member.campaignId),
     })),
@@ -27,6 +29,7 @@ export const plaidRouter = router({
   sync: financeProcedure
     .meta(rest("POST", "/integrations/plaid/banks/{id}/sync"))
     .input(byId)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         if (!(await readBank(scope, input.id)).syncing)
@@ -37,6 +40,7 @@ export const plaidRouter = router({
   unlink: financeProcedure
     .meta(rest("DELETE", "/integrations/plaid/banks/{id}"))
     .input(byId)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact((scope) =>
         removeBank(ctx.services, scope, ctx.member.id, input.id),
@@ -46,5 +50,6 @@ export const plaidRouter = router({
   webhook: publicProcedure
     .meta(rest("POST", "/webhooks/plaid/{campaignId}"))
     .input(z.object({ campaignId: z.uuid() }))
+    .output(z.void())
     .mutation(({ ctx, input }) => receivePlaidWebhook(ctx, input.campaignId)),
 });

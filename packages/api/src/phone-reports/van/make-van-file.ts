@@ -3,11 +3,11 @@ import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { vanExport } from "@field/db/schema/van-exports";
+import type { ResultNames } from "@field/validators/phone-reports";
 
 import { refuse } from "../../errors";
 import { CALL_ID } from "../call-id";
 import { currentResultNames } from "./result-names";
-import type { ResultNames } from "./result-names";
 import { READY } from "./van-conditions";
 
 /** Keeps the transaction short. The rest go in the next file. */

@@ -2,9 +2,7 @@ import { desc, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { vanExport } from "@field/db/schema/van-exports";
-import type { PhoneOutcome } from "@field/validators/enums";
-
-export type ResultNames = Record<PhoneOutcome, string>;
+import type { ResultNames } from "@field/validators/phone-reports";
 
 const USUAL_NAMES: ResultNames = {
   talked: "Canvassed",

@@ -2,23 +2,13 @@ import { and, desc, eq } from "drizzle-orm";
 
 import { vanExport } from "@field/db/schema/van-exports";
 import { sumOf } from "@field/rules/sum-of";
+import type { VanStatus } from "@field/validators/phone-reports";
 
 import { countsBy } from "../call-counts";
 import { openReport } from "../open-report";
 import type { Reader } from "../open-report";
 import { currentResultNames } from "./result-names";
-import type { ResultNames } from "./result-names";
 import { CORRECTED, HAS_VAN_ID, WITHDRAWN } from "./van-conditions";
-
-interface VanStatus {
-  /** Calls that no file has held yet. */
-  ready: number;
-  withoutVanId: number;
-  /** Calls undone or corrected after they went into a file. */
-  changed: number;
-  resultNames: ResultNames;
-  files: { id: string; count: number; createdAt: Date }[];
-}
 
 // Only a capture that corrects another, or that was corrected, can have changed since it went into a file.
 const CORRECTIONS = `

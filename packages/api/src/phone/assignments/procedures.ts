@@ -1,12 +1,20 @@
+import { z } from "zod";
+
 import {
   createPhoneAssignmentSchema,
   listPhoneAssignmentsSchema,
+  listPreviewSchema,
+  phoneAssignmentDetailSchema,
   phoneAssignmentIdSchema,
+  phoneAssignmentSummarySchema,
   previewListSchema,
+  priorityOrderSchema,
   readPhoneAssignmentSchema,
   setPhoneStatusSchema,
+  standingsSchema,
   updatePhoneAssignmentSchema,
 } from "@field/validators/phone";
+import { createdSchema } from "@field/validators/replies";
 
 import { transactRacing } from "../../transact-racing";
 import { memberProcedure, rest } from "../../trpc";
@@ -26,6 +34,7 @@ export const assignmentProcedures = {
   list: admin
     .meta(rest("GET", "/phone-assignments"))
     .input(listPhoneAssignmentsSchema)
+    .output(z.object({ assignments: z.array(phoneAssignmentSummarySchema) }))
     .query(async ({ ctx, input }) => ({
       assignments: await ctx.transact((scope) =>
         listAssignments(scope, input?.listId),
@@ -35,6 +44,7 @@ export const assignmentProcedures = {
   get: admin
     .meta(rest("GET", "/phone-assignments/{id}"))
     .input(readPhoneAssignmentSchema)
+    .output(phoneAssignmentDetailSchema.extend(priorityOrderSchema.shape))
     .query(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) => describeAssignment(scope, input)),
     ),
@@ -42,6 +52,7 @@ export const assignmentProcedures = {
   standings: admin
     .meta(rest("GET", "/phone-assignments/{id}/standings"))
     .input(phoneAssignmentIdSchema)
+    .output(standingsSchema)
     .query(({ ctx, input }) =>
       countStandings(ctx.services, ctx.member.campaignId, input.id),
     ),
@@ -49,11 +60,13 @@ export const assignmentProcedures = {
   previewList: admin
     .meta(rest("GET", "/lists/{listId}/phone-preview"))
     .input(previewListSchema)
+    .output(listPreviewSchema)
     .query(({ ctx, input }) => previewList(ctx, input.listId)),
 
   create: admin
     .meta(rest("POST", "/phone-assignments"))
     .input(createPhoneAssignmentSchema)
+    .output(createdSchema)
     .mutation(async ({ ctx, input }) => ({
       id: await createAssignment(ctx.transact, input),
     })),
@@ -61,11 +74,13 @@ export const assignmentProcedures = {
   update: admin
     .meta(rest("PATCH", "/phone-assignments/{id}"))
     .input(updatePhoneAssignmentSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) => updateAssignment(ctx.transact, input)),
 
   setStatus: admin
     .meta(rest("POST", "/phone-assignments/{id}/status"))
     .input(setPhoneStatusSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) => setStatus(scope, input)),
     ),
@@ -73,6 +88,7 @@ export const assignmentProcedures = {
   startPass: admin
     .meta(rest("POST", "/phone-assignments/{id}/passes"))
     .input(phoneAssignmentIdSchema)
+    .output(z.object({ woken: z.number() }))
     .mutation(async ({ ctx, input }) => ({
       woken: await startPass(ctx.transact, input.id),
     })),
@@ -80,5 +96,12 @@ export const assignmentProcedures = {
   syncList: admin
     .meta(rest("POST", "/phone-assignments/{id}/sync-list"))
     .input(phoneAssignmentIdSchema)
+    .output(
+      z.object({
+        added: z.number(),
+        removed: z.number(),
+        keptForCallBack: z.number(),
+      }),
+    )
     .mutation(({ ctx, input }) => syncList(ctx.transact, input.id)),
 };

@@ -1,7 +1,13 @@
+import { z } from "zod";
+
 import {
+  claimRequestSchema,
   claimSchema,
+  dialAnswerSchema,
   heldNumberSchema,
+  recentCallSchema,
   recentCallsSchema,
+  tallySchema,
 } from "@field/validators/calls";
 import { phoneAssignmentIdSchema } from "@field/validators/phone";
 
@@ -17,7 +23,8 @@ const READ = { readOnly: true, keyed: true };
 export const callingProcedures = {
   claim: memberProcedure()
     .meta(rest("POST", "/phone-assignments/{id}/claim"))
-    .input(claimSchema)
+    .input(claimRequestSchema)
+    .output(claimSchema)
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         claimCalls(scope, ctx.member, input),
@@ -27,6 +34,7 @@ export const callingProcedures = {
   dial: memberProcedure()
     .meta(rest("POST", "/phone-assignments/{id}/dial"))
     .input(heldNumberSchema)
+    .output(dialAnswerSchema)
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         dialNumber(scope, ctx.member, input),
@@ -36,6 +44,7 @@ export const callingProcedures = {
   skip: memberProcedure()
     .meta(rest("POST", "/phone-assignments/{id}/skip"))
     .input(heldNumberSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         skipCall(scope, ctx.member, input),
@@ -45,6 +54,7 @@ export const callingProcedures = {
   leave: memberProcedure()
     .meta(rest("POST", "/phone-assignments/{id}/leave"))
     .input(phoneAssignmentIdSchema)
+    .output(z.void())
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         stopCalling(scope, {
@@ -58,6 +68,7 @@ export const callingProcedures = {
   tally: memberProcedure()
     .meta(rest("GET", "/phone-assignments/{id}/tally"))
     .input(phoneAssignmentIdSchema)
+    .output(tallySchema)
     .query(({ ctx, input }) =>
       ctx.transact(
         (scope) => callerTally(ctx.services, scope, ctx.member, input.id),
@@ -68,6 +79,7 @@ export const callingProcedures = {
   recent: memberProcedure()
     .meta(rest("GET", "/phone-assignments/{id}/recent"))
     .input(recentCallsSchema)
+    .output(z.object({ calls: z.array(recentCallSchema) }))
     .query(async ({ ctx, input }) => ({
       calls: await ctx.transact(
         (scope) => recentCalls(scope, ctx.member, input),

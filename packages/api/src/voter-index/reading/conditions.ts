@@ -1,6 +1,5 @@
 import { ageFromDigits, dateDigits } from "@field/rules/age";
-import type { Filters } from "@field/validators/filters";
-import type { Band } from "@field/validators/map-options";
+import type { Band, Filters } from "@field/validators/filters";
 
 import type { Bitset } from "../columns/bitset";
 import { either, emptyBitset, without } from "../columns/bitset";

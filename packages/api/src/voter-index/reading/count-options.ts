@@ -1,7 +1,7 @@
 import { naturalOrder } from "@field/rules/natural-order";
 import { SUPPORT_LEVELS } from "@field/rules/wording";
 import { OUTCOMES } from "@field/validators/enums";
-import type { Band } from "@field/validators/map-options";
+import type { Band } from "@field/validators/filters";
 import {
   AGE_BANDS,
   HISTORY_BANDS,

@@ -1,8 +1,8 @@
 // When voters may be called, on their own clocks.
 import type { ReactElement } from "react";
 
+import type { CallingHours } from "@field/validators/phone";
 import { DEFAULT_QUEUE_SETTINGS } from "@field/validators/phone-options";
-import type { CallingHours } from "@field/validators/phone-options";
 
 import { Column, Row, Select, Toggle } from "~/components/ui";
 import { clockTime } from "../clock-time";

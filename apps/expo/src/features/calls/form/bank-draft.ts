@@ -1,6 +1,6 @@
 import { formatCount } from "@field/rules/wording";
+import type { QueueSettings } from "@field/validators/phone";
 import { PHONE_LIMITS } from "@field/validators/phone-options";
-import type { QueueSettings } from "@field/validators/phone-options";
 
 type NumberField = "restHours" | "maxTries" | "hourlyCap";
 

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 
 import { ATTEMPT_LIMITS } from "@field/validators/phone-options";
-import type { ScriptVersion } from "@field/validators/script-content";
+import type { ScriptVersion } from "@field/validators/scripts";
 import type { Door } from "@field/validators/turfs";
 
 import { Field, FieldFrame } from "~/components/ui";

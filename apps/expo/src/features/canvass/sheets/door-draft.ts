@@ -1,6 +1,6 @@
 import { answersToSave } from "@field/rules/script-branching";
 import type { DoorOutcome } from "@field/validators/enums";
-import type { Answers, ScriptVersion } from "@field/validators/script-content";
+import type { Answers, ScriptVersion } from "@field/validators/scripts";
 import type { Door, DoorResult } from "@field/validators/turfs";
 
 import type { DoorEntry } from "../log-doors";

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
-import type { ImportChoices } from "@field/validators/import-fields";
+import type { ImportChoices } from "@field/validators/imports";
 
 import { Card, Field, Section, Select } from "~/components/ui";
 import type { Review } from "./use-review";

@@ -1,11 +1,8 @@
 import { useState } from "react";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
-import type {
-  ImportChoices,
-  ImportField,
-  Mapping,
-} from "@field/validators/import-fields";
+import type { ImportField, Mapping } from "@field/validators/import-fields";
+import type { ImportChoices } from "@field/validators/imports";
 
 import type { RouterOutputs } from "~/lib/api";
 import { trpc } from "~/lib/api";

@@ -1,7 +1,7 @@
 // Keeps the device's held calls and the server's in step. No tap on the screen waits for any of it.
 import pLimit from "p-limit";
 
-import type { ScriptVersion } from "@field/validators/script-content";
+import type { ScriptVersion } from "@field/validators/scripts";
 
 import { syncNow } from "~/features/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";

@@ -1,6 +1,6 @@
 import type { PhoneOutcome, QualityReason } from "@field/validators/enums";
 import { MISS_OUTCOMES } from "@field/validators/phone-options";
-import type { Answers } from "@field/validators/script-content";
+import type { Answers } from "@field/validators/scripts";
 
 import { newId } from "~/lib/new-id";
 

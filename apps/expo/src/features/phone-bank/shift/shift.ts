@@ -1,6 +1,6 @@
 import type { Call } from "@field/validators/calls";
-import type { CallingHours } from "@field/validators/phone-options";
-import type { ScriptVersion } from "@field/validators/script-content";
+import type { CallingHours } from "@field/validators/phone";
+import type { ScriptVersion } from "@field/validators/scripts";
 
 import type { Result } from "./result";
 

@@ -1,7 +1,7 @@
 import { isContact } from "@field/rules/is-contact";
 import { answersToSave } from "@field/rules/script-branching";
 import type { AttemptCapture } from "@field/validators/attempts";
-import type { Question } from "@field/validators/script-content";
+import type { Question } from "@field/validators/scripts";
 
 import { newId } from "~/lib/new-id";
 import { resultsToSave } from "./draft";

@@ -1,5 +1,5 @@
 import { isCallingTime } from "@field/rules/calling-hours";
-import type { CallingHours } from "@field/validators/phone-options";
+import type { CallingHours } from "@field/validators/phone";
 import { DEFAULT_QUEUE_SETTINGS } from "@field/validators/phone-options";
 
 const SLOT_MS = 30 * 60_000;

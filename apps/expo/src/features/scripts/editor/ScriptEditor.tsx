@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import type { ScriptVersion } from "@field/validators/script-content";
 import type { ScriptProblem } from "@field/validators/script-problems";
+import type { ScriptVersion } from "@field/validators/scripts";
 
 import {
   Banner,

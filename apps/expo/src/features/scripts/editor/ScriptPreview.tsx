@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
-import type { Answers, ScriptContent } from "@field/validators/script-content";
+import type { Answers, ScriptContent } from "@field/validators/scripts";
 
 import { Card, Column, SectionLabel, Text } from "~/components/ui";
 import { palette } from "~/styles";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { STARTER_SCRIPTS } from "@field/rules/starter-scripts";
 import { counted } from "@field/rules/wording";
-import type { ScriptContent } from "@field/validators/script-content";
+import type { ScriptContent } from "@field/validators/scripts";
 
 import { Button, Card, Screen, Text } from "~/components/ui";
 import { palette } from "~/styles";

@@ -1,8 +1,5 @@
-import type {
-  Question,
-  QuestionKind,
-  ScriptContent,
-} from "@field/validators/script-content";
+import type { QuestionKind } from "@field/validators/script-content";
+import type { Question, ScriptContent } from "@field/validators/scripts";
 
 import { newId } from "~/lib/new-id";
 

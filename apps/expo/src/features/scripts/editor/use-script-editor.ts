@@ -1,12 +1,9 @@
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
-import type {
-  ScriptContent,
-  ScriptVersion,
-} from "@field/validators/script-content";
 import type { ScriptProblem } from "@field/validators/script-problems";
 import { scriptProblems } from "@field/validators/script-problems";
+import type { ScriptContent, ScriptVersion } from "@field/validators/scripts";
 
 import { confirm, goBack, toast } from "~/components/ui";
 import { api, errorMessage, errorStatus, queryClient, trpc } from "~/lib/api";
