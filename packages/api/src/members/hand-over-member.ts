@@ -52,10 +52,11 @@ async function mergeMembers(
     "update member set merged_into = $3 where campaign_id = $1 and (id = $2 or merged_into = $2)",
     ids,
   );
-  await scope.sql(
-    "update attempt set member_id = $3 where campaign_id = $1 and member_id = $2",
+  const moved = await scope.sql<{ ordinal: number }>(
+    "update attempt set member_id = $3 where campaign_id = $1 and member_id = $2 returning voter_ordinal as ordinal",
     ids,
   );
+  scope.touchVoters(moved.map(({ ordinal }) => ordinal));
   await moveTotals(scope, twin.id, kept.id);
   await scope.sql(
     "update signature set captured_by = $3 where campaign_id = $1 and captured_by = $2",
