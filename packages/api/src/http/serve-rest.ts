@@ -68,7 +68,7 @@ export async function serveRest(
       signal: undefined,
       body: () => decodeBody(request.headers["content-type"] ?? "", rawBody),
     },
-    { context: { ...base, rawBody, replyRaw: (reply) => (raw = reply) } },
+    { context: { ...base, rawBody, replyRaw: (reply) => void (raw = reply) } },
   );
   if (!result.matched) return false;
   // What is left of a refused upload would otherwise stall the next request on this connection.
