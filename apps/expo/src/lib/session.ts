@@ -1,7 +1,13 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import type { RouterOutputs } from "@field/api";
+import { outranks } from "@field/rules/roles";
 
+import {
+  readChosenCampaign,
+  writeChosenCampaign,
+} from "~/platform/chosen-campaign";
 import { clearDownloads } from "~/platform/downloads-folder";
 import { readServer, writeServer } from "~/platform/server-address";
 import { storage } from "~/platform/storage";
@@ -19,9 +25,10 @@ interface Session {
   account: Account | null;
   campaignId: string | null;
   member: Member | null;
+  /** The membership that ended while its campaign was open. No other opens until one is chosen. */
+  ended: (Member & { wasDeleted?: boolean }) | null;
 }
 
-const CAMPAIGN_KEY = "field.campaign";
 const ACCOUNT_KEY = "field.account";
 const MEMBER_DATA = "field.data ";
 
@@ -47,11 +54,17 @@ function restore(): Session {
   const kept = readJson<{ mark: string; account: Account }>(ACCOUNT_KEY);
   const account =
     token && kept?.mark === tokenMark(token) ? kept.account : null;
+  const chosen = readChosenCampaign();
+  const open = membership(account, chosen);
+  if (open.campaignId !== chosen) writeChosenCampaign(open.campaignId);
+  // Another window saw this one's campaign end, so the picker comes first.
+  if (chosen && open.campaignId !== chosen) open.member = null;
   return {
     server: readServer(),
     token,
     account,
-    ...membership(account, storage.get(CAMPAIGN_KEY)),
+    ended: null,
+    ...open,
   };
 }
 
@@ -82,27 +95,74 @@ function eraseMemberData(except: Member[]): void {
   }
 }
 
-/** Makes this the session, and drops whatever the device holds for anyone else. */
+function endedMembership(
+  before: Session,
+  account: Account | null,
+  campaignId: string | null,
+): Session["ended"] {
+  const open = before.member ?? before.ended;
+  const hasEnded =
+    open?.campaignId === campaignId &&
+    account?.memberships.every((one) => one.campaignId !== campaignId);
+  return hasEnded ? open : null;
+}
+
+function wasDemoted({ memberId, role }: Member, { account }: Session): boolean {
+  const earlier = account?.memberships.find((one) => one.memberId === memberId);
+  return earlier !== undefined && outranks(earlier.role, role);
+}
+
+/** Names what screens may show. When it changes, they start afresh. */
+export function accessOf({ member }: Pick<Session, "member">): string | null {
+  return member && `${member.memberId} ${member.role}`;
+}
+
+function update(changes: Partial<Session>): void {
+  const before = useSession.getState();
+  const next = replaceEqualDeep(before, { ...before, ...changes });
+  if (next.campaignId !== before.campaignId)
+    writeChosenCampaign(next.campaignId);
+  if (before.member && accessOf(next) !== accessOf(before)) queryClient.clear();
+  useSession.setState(next, true);
+}
+
+/** Makes this the session, and drops whatever the device holds for anyone else, or from a higher role. */
 export function setSession(
   token: string | null,
   account: Account | null,
   campaignId: string | null,
 ): void {
   const before = useSession.getState();
-  const next = membership(account, campaignId);
   if (token !== before.token) writeToken(token);
   writeJson(ACCOUNT_KEY, token && { mark: tokenMark(token), account });
-  if (next.campaignId) storage.set(CAMPAIGN_KEY, next.campaignId);
-  else storage.remove(CAMPAIGN_KEY);
-  eraseMemberData(account?.memberships ?? []);
-  if (before.member && next.member?.memberId !== before.member.memberId)
-    queryClient.clear();
-  useSession.setState({ token, account, ...next });
+  eraseMemberData(
+    account?.memberships.filter((one) => !wasDemoted(one, before)) ?? [],
+  );
+  const ended = endedMembership(before, account, campaignId);
+  update({
+    token,
+    account,
+    ended,
+    ...(ended ? { campaignId, member: null } : membership(account, campaignId)),
+  });
 }
 
 export function chooseCampaign(campaignId: string): void {
+  update({
+    ended: null,
+    ...membership(useSession.getState().account, campaignId),
+  });
+}
+
+/** Leaves the open campaign, which this member has just deleted. */
+export function leaveDeletedCampaign(member: Member): void {
   const { token, account } = useSession.getState();
-  setSession(token, account, campaignId);
+  if (!account) return;
+  const memberships = account.memberships.filter(
+    (one) => one.memberId !== member.memberId,
+  );
+  setSession(token, { ...account, memberships }, member.campaignId);
+  update({ ended: { ...member, wasDeleted: true } });
 }
 
 /** Forgets the session and all voter data. Unsynced captures stay, for their owner alone. */

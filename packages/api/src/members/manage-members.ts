@@ -1,10 +1,12 @@
 import type { CampaignScope } from "@field/db";
-import { ROLE_WORDS } from "@field/rules/roles";
+import { outranks, ROLE_WORDS } from "@field/rules/roles";
 import type { Role } from "@field/validators/enums";
 
+import { forgetHistory } from "../assistant";
 import { recordAction } from "../audit";
 import { found, refuse } from "../errors";
 import { revokePersonalCodes } from "../invites";
+import { forgetNotices } from "../notices";
 import { dropUnusedAccount, retireMember } from "./retire-member";
 import { currentMember, lockTeam, setRole } from "./team";
 import type { Member } from "./team";
@@ -19,6 +21,10 @@ export async function changeRole(
   if (member.role === role) return;
   if (member.role === "admin") await stepDownAsAdmin(scope, member);
   await setRole(scope, memberId, role);
+  if (outranks(member.role, role)) {
+    await forgetHistory(scope, memberId);
+    await forgetNotices(scope, memberId);
+  }
   await recordAction(
     scope,
     actorId,

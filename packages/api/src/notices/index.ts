@@ -1,1 +1,1 @@
-export { notify, notifyAdmins } from "./notify";
+export { forgetNotices, notify, notifyAdmins } from "./notify";

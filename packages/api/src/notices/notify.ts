@@ -43,3 +43,14 @@ export async function notifyAdmins(
     content,
   );
 }
+
+export async function forgetNotices(
+  { db, campaignId }: CampaignScope,
+  memberId: string,
+): Promise<void> {
+  await db
+    .delete(notice)
+    .where(
+      and(eq(notice.campaignId, campaignId), eq(notice.memberId, memberId)),
+    );
+}

@@ -3,32 +3,15 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 
 import { DownloadButton } from "~/components/DownloadButton";
-import {
-  Button,
-  Card,
-  EmptyState,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from "~/components/ui";
+import { Button, Card, Row, Screen, Section, Text } from "~/components/ui";
 import { queryClient, trpc } from "~/lib/api";
 import { useMember } from "~/lib/session";
 import { ActivityLog } from "./ActivityLog";
 import { DeleteCampaignSheet } from "./DeleteCampaignSheet";
 
 export function CampaignDataScreen(): ReactElement {
-  const { campaignName, role } = useMember();
+  const { campaignName } = useMember();
   const [deleting, setDeleting] = useState(false);
-  if (role !== "admin")
-    return (
-      <Screen>
-        <EmptyState
-          icon="lock"
-          title="Only organizers manage the campaign's data"
-        />
-      </Screen>
-    );
   return (
     <Screen
       title="Your data"

@@ -4,19 +4,20 @@ import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
 import { Button, Field, Sheet, Text } from "~/components/ui";
-import { refreshAccount } from "~/lib/account";
 import { errorMessage, trpc } from "~/lib/api";
-import { useMember } from "~/lib/session";
+import { leaveDeletedCampaign, useMember } from "~/lib/session";
 
 export function DeleteCampaignSheet({
   onClose,
 }: {
   onClose: () => void;
 }): ReactElement {
-  const { campaignName } = useMember();
+  const member = useMember();
   const [name, setName] = useState("");
   const erase = useMutation(
-    trpc.campaignData.erase.mutationOptions({ onSuccess: refreshAccount }),
+    trpc.campaignData.erase.mutationOptions({
+      onSuccess: () => leaveDeletedCampaign(member),
+    }),
   );
   return (
     <Sheet
@@ -38,7 +39,7 @@ export function DeleteCampaignSheet({
       </Text>
       <Field
         label="Campaign name"
-        hint={`Type ${campaignName} to confirm.`}
+        hint={`Type ${member.campaignName} to confirm.`}
         error={erase.error ? errorMessage(erase.error) : undefined}
         value={name}
         onChangeText={setName}

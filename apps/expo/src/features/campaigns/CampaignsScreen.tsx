@@ -7,6 +7,7 @@ import { deleteAccount, signOut } from "~/features/profile";
 import { useSession } from "~/lib/session";
 import { CampaignChoices } from "./CampaignChoices";
 import { CreateCampaignForm } from "./CreateCampaignForm";
+import { Departures } from "./Departures";
 
 export function CampaignsScreen(): ReactElement {
   const { account, member } = useSession();
@@ -30,6 +31,7 @@ export function CampaignsScreen(): ReactElement {
           subtitle={account?.email ?? undefined}
           width="narrow"
         >
+          <Departures />
           {account && (
             <CampaignChoices
               account={account}

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
-import { EmptyState, QueryView, Screen } from "~/components/ui";
+import { QueryView, Screen } from "~/components/ui";
 import { queryClient, trpc } from "~/lib/api";
 import { ProgressView } from "./report/ProgressView";
 import { ReportView } from "./report/ReportView";
@@ -35,14 +35,7 @@ export function ImportDetailScreen(): ReactElement {
   if (!report) {
     return (
       <Screen back title="Import">
-        <QueryView
-          query={query}
-          forbidden={
-            <EmptyState icon="lock" title="Only organizers import voters" />
-          }
-        >
-          {() => null}
-        </QueryView>
+        <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );
   }

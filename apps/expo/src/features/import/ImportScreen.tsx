@@ -2,14 +2,7 @@
 import type { ReactElement } from "react";
 import { router } from "expo-router";
 
-import {
-  Card,
-  EmptyState,
-  Screen,
-  Section,
-  Text,
-  TwoPane,
-} from "~/components/ui";
+import { Card, Screen, Section, Text, TwoPane } from "~/components/ui";
 import type { RouterOutputs } from "~/lib/api";
 import { queryClient, trpc } from "~/lib/api";
 import { useMember } from "~/lib/session";
@@ -22,7 +15,7 @@ import { useUpload } from "./use-upload";
 const TABLE_FILES = [".csv", ".txt", ".tsv", ".tab", ".xlsx", ".xls", ".zip"];
 
 export function ImportScreen(): ReactElement {
-  const { role, isSample } = useMember();
+  const { isSample } = useMember();
   const upload = useUpload<RouterOutputs["imports"]["upload"]>({
     path: "/imports",
     extensions: TABLE_FILES,
@@ -34,37 +27,33 @@ export function ImportScreen(): ReactElement {
 
   return (
     <Screen title="Import voters" emphasis="voters" width="wide">
-      {role === "admin" ? (
-        <TwoPane
-          left={
-            <>
-              <Section label="Voter file">
-                <Card>
-                  <Text tone="muted">
-                    A file from your state, VAN or a vendor, just as it came:
-                    CSV, text, Excel or zip. You check the columns before
-                    anything is saved.
-                  </Text>
-                  <UploadControl upload={upload} label="Choose a voter file" />
-                  <Text variant="caption" tone="muted">
-                    To add phones, scores or vote history later, a file needs
-                    only the voter ID.
-                  </Text>
-                </Card>
-              </Section>
-              <RecentImports />
-            </>
-          }
-          right={
-            <>
-              <StreetsSection />
-              {isSample && <PracticeFiles />}
-            </>
-          }
-        />
-      ) : (
-        <EmptyState icon="lock" title="Only organizers import voters" />
-      )}
+      <TwoPane
+        left={
+          <>
+            <Section label="Voter file">
+              <Card>
+                <Text tone="muted">
+                  A file from your state, VAN or a vendor, just as it came: CSV,
+                  text, Excel or zip. You check the columns before anything is
+                  saved.
+                </Text>
+                <UploadControl upload={upload} label="Choose a voter file" />
+                <Text variant="caption" tone="muted">
+                  To add phones, scores or vote history later, a file needs only
+                  the voter ID.
+                </Text>
+              </Card>
+            </Section>
+            <RecentImports />
+          </>
+        }
+        right={
+          <>
+            <StreetsSection />
+            {isSample && <PracticeFiles />}
+          </>
+        }
+      />
     </Screen>
   );
 }

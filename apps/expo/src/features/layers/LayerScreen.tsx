@@ -73,12 +73,7 @@ export function LayerScreen(): ReactElement {
         )
       }
     >
-      <QueryView
-        query={query}
-        forbidden={
-          <Banner message="Only campaign admins can manage boundaries." />
-        }
-      >
+      <QueryView query={query}>
         {(report) => (
           <>
             {update.isPending ? (

@@ -7,7 +7,6 @@ import type { Layer } from "@field/validators/layers";
 
 import {
   Badge,
-  Banner,
   Card,
   Column,
   EmptyState,
@@ -42,12 +41,7 @@ export function LayersScreen(): ReactElement {
         onPress: () => router.push("/layers/new"),
       }}
     >
-      <QueryView
-        query={query}
-        forbidden={
-          <Banner message="Only campaign admins can manage boundaries." />
-        }
-      >
+      <QueryView query={query}>
         {({ layers }) => (
           <Column gap="sm">
             {layers.map((layer) => (

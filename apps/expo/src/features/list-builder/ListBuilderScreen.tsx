@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
-import { Banner, EmptyState, QueryView, Screen } from "~/components/ui";
+import { EmptyState, QueryView, Screen } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { showLayer } from "./builder-store";
 import { ListBuilder } from "./ListBuilder";
@@ -39,15 +39,12 @@ export function ListBuilderScreen(): ReactElement {
   if (layers.data && bounds && !reopening)
     return <ListBuilder campaign={{ ...layers.data, bounds }} />;
 
-  const forbidden = <Banner message="Only campaign admins can build lists." />;
   return (
     <Screen title="Build a list" emphasis="list" back="/lists">
       {reopening ? (
-        <QueryView query={reopening} forbidden={forbidden}>
-          {() => null}
-        </QueryView>
+        <QueryView query={reopening}>{() => null}</QueryView>
       ) : (
-        <QueryView query={layers} forbidden={forbidden}>
+        <QueryView query={layers}>
           {() => (
             <EmptyState
               icon="map"

@@ -7,7 +7,6 @@ import { useLocalSearchParams } from "expo-router";
 import { counted } from "@field/rules/wording";
 
 import {
-  Banner,
   Column,
   PillSwitch,
   QueryView,
@@ -42,10 +41,7 @@ export function ListScreen(): ReactElement {
       width="wide"
       scroll={false}
     >
-      <QueryView
-        query={query}
-        forbidden={<Banner message="Only campaign admins can see lists." />}
-      >
+      <QueryView query={query}>
         {(list) => (
           <Column fill>
             {!isWide && (

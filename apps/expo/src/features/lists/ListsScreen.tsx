@@ -5,7 +5,6 @@ import { router } from "expo-router";
 import { counted } from "@field/rules/wording";
 
 import {
-  Banner,
   Button,
   Card,
   Column,
@@ -49,10 +48,7 @@ export function ListsScreen(): ReactElement {
           onPress={() => router.push("/layers")}
         />
       </Row>
-      <QueryView
-        query={lists}
-        forbidden={<Banner message="Only campaign admins can see lists." />}
-      >
+      <QueryView query={lists}>
         {(data) => (
           <Column gap="sm">
             {data.lists.map((list) => (

@@ -12,14 +12,16 @@ import {
 import { Column, useIsWide } from "~/components/ui";
 import { useNoticeAlerts } from "~/features/notices";
 import { syncNow, UnsyncedBanner } from "~/features/outbox";
-import { useSession } from "~/lib/session";
+import { accessOf, useSession } from "~/lib/session";
 import { useLastingHistory } from "~/platform/use-lasting-history";
 import { onWake } from "~/platform/wake";
 import { palette } from "~/styles";
 import { AccountGate } from "./AccountGate";
 import { CrashScreen } from "./CrashScreen";
+import { GATED_BY_ROLE } from "./RoleGate";
 import { SideRail } from "./SideRail";
 import { STACK_OPTIONS } from "./stack-options";
+import { useRoleChanges } from "./use-role-changes";
 
 /** One screen's failure leaves the others, and the uploads, working. */
 function CrashInFrame(props: ErrorBoundaryProps): ReactElement {
@@ -43,6 +45,7 @@ function MemberFrame(): ReactElement {
         <UnsyncedBanner />
         <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
           <Stack
+            {...GATED_BY_ROLE}
             screenOptions={STACK_OPTIONS}
             unstable_screenErrorBoundary={CrashInFrame}
           />
@@ -53,14 +56,11 @@ function MemberFrame(): ReactElement {
 }
 
 export function MemberLayout(): ReactElement {
-  const memberId = useSession((session) => session.member?.memberId);
+  const access = useSession(accessOf);
+  useRoleChanges();
   return (
     <AccountGate>
-      {memberId ? (
-        <MemberFrame key={memberId} />
-      ) : (
-        <Redirect href="/campaigns" />
-      )}
+      {access ? <MemberFrame key={access} /> : <Redirect href="/campaigns" />}
     </AccountGate>
   );
 }

@@ -1,8 +1,7 @@
 // The tab screens, with the bottom tabs under them on a phone.
 import type { ReactElement } from "react";
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { router, Slot, usePathname } from "expo-router";
+import { Slot, usePathname } from "expo-router";
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -12,8 +11,9 @@ import { useIsWide } from "~/components/ui";
 import { useMember } from "~/lib/session";
 import { useLastingHistory } from "~/platform/use-lasting-history";
 import { palette } from "~/styles";
-import { isAt, mayOpen, tabsFor } from "./destinations";
+import { isAt, tabsFor } from "./destinations";
 import { NavLink } from "./NavLink";
+import { GATED_BY_ROLE } from "./RoleGate";
 
 export function TabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -21,16 +21,12 @@ export function TabsLayout(): ReactElement {
   const pathname = usePathname();
   const { role } = useMember();
   useLastingHistory(true);
-  const isForbidden = !mayOpen(role, pathname);
-  useEffect(() => {
-    if (isForbidden) router.replace("/");
-  }, [isForbidden]);
   const { tabs } = tabsFor(role);
   const current = tabs.find((tab) => isAt(tab, pathname)) ?? tabs.at(-1);
   return (
     <View style={styles.fill}>
       <SafeAreaInsetsContext value={isWide ? insets : { ...insets, bottom: 0 }}>
-        <Slot />
+        <Slot screenOptions={{}} {...GATED_BY_ROLE} />
       </SafeAreaInsetsContext>
       {!isWide && (
         <View

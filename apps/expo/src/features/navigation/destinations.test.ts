@@ -1,4 +1,4 @@
-import { destinationsFor, isAt, tabsFor } from "./destinations";
+import { destinationsFor, isAt, mayOpen, tabsFor } from "./destinations";
 
 test.each([
   ["admin", ["Home", "Lists", "Turfs", "Team", "More"]],
@@ -18,4 +18,17 @@ test.each([
   expect(
     destinationsFor("admin").filter((place) => isAt(place, pathname)),
   ).toMatchObject([{ label }]);
+});
+
+test.each([
+  ["/call/[id]", ["admin", "finance", "volunteer"]],
+  ["/call-time/new", ["admin", "finance"]],
+  ["/calls/new", ["admin"]],
+  ["/listed-nowhere", ["admin"]],
+])("%s opens for %j", (pathname, roles) => {
+  expect(
+    (["admin", "finance", "volunteer"] as const).filter((role) =>
+      mayOpen(role, pathname),
+    ),
+  ).toEqual(roles);
 });

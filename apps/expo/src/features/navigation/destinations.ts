@@ -89,10 +89,12 @@ export function isAt(
   );
 }
 
-/** False for a destination that this role does not have. */
+/** A screen has the roles of the destination that it is under. One under none is for admins. */
 export function mayOpen(role: Role, pathname: string): boolean {
   return (
-    DESTINATIONS.find(({ path }) => path === pathname)?.roles?.includes(role) ??
-    true
+    role === "admin" ||
+    [...destinationsFor(role), ...tabsFor(role).tabs].some((destination) =>
+      isAt(destination, pathname),
+    )
   );
 }

@@ -6,7 +6,6 @@ import { useIsFocused } from "expo-router";
 
 import {
   Button,
-  EmptyState,
   QueryView,
   Row,
   Screen,
@@ -63,12 +62,7 @@ export function TeamScreen(): ReactElement {
       actions={isWide && actions}
       footer={!isWide && actions}
     >
-      <QueryView
-        query={invites}
-        forbidden={
-          <EmptyState icon="lock" title="Only admins manage the team" />
-        }
-      >
+      <QueryView query={invites}>
         {(list) => (
           <>
             <TwoPane

@@ -11,7 +11,6 @@ import { DownloadButton } from "~/components/DownloadButton";
 import {
   Button,
   Card,
-  EmptyState,
   QueryView,
   Row,
   Screen,
@@ -47,16 +46,7 @@ export function PetitionScreen(): ReactElement {
         }
       }
     >
-      <QueryView
-        query={query}
-        forbidden={
-          <EmptyState
-            icon="lock"
-            title="For organizers"
-            message="Your own petitions are on Home."
-          />
-        }
-      >
+      <QueryView query={query}>
         {(petition) => (
           <TwoPane
             leftWidth={360}

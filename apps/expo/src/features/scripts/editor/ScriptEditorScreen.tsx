@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
-import { EmptyState, QueryView, Screen } from "~/components/ui";
+import { QueryView, Screen } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { ScriptEditor } from "./ScriptEditor";
 
@@ -17,14 +17,7 @@ export function ScriptEditorScreen(): ReactElement {
   if (isNew || saved.data) return <ScriptEditor key={id} saved={saved.data} />;
   return (
     <Screen back="/scripts" title="Edit script" emphasis="script">
-      <QueryView
-        query={saved}
-        forbidden={
-          <EmptyState icon="lock" title="Only organizers edit scripts" />
-        }
-      >
-        {() => null}
-      </QueryView>
+      <QueryView query={saved}>{() => null}</QueryView>
     </Screen>
   );
 }

@@ -63,12 +63,7 @@ export function VoterScreen(): ReactElement {
       back="/lists"
       width="wide"
     >
-      <QueryView
-        query={detail}
-        forbidden={
-          <Banner message="Only campaign admins can open a voter's record." />
-        }
-      >
+      <QueryView query={detail}>
         {({ voter, history }) => (
           <>
             {!voter.active && (
