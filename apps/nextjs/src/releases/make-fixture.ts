@@ -4,10 +4,17 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
-import { callerFor, newUser } from "@field/api/testing";
+import {
+  callerFor,
+  newUser,
+  startIdentityStandIn,
+  startPlaidStandIn,
+  workedCampaign,
+} from "@field/api/testing";
 
 import { runCommand, seedInstallation } from "../testing";
-import { storedFacts } from "./stored-facts";
+import { savedListCounts, storedFacts } from "./stored-facts";
+import { emptyTables, storedRows } from "./stored-rows";
 
 const folder = fileURLToPath(
   new URL(`../../releases/${process.argv[2]}`, import.meta.url),
@@ -15,15 +22,33 @@ const folder = fileURLToPath(
 // Fails if it exists: a released fixture is never made again.
 mkdirSync(folder);
 
+const plaid = await startPlaidStandIn();
+const identity = await startIdentityStandIn();
 const { seeded, environment, remove } = await seedInstallation(
   "embedded",
   async (server) => {
     const { token } = await newUser(server);
     const admin = callerFor(server, token);
     await admin.ok("POST", "/sample");
-    return { token, facts: await storedFacts(admin) };
+    const worked = await workedCampaign(server, { plaid, identity });
+    const empty = emptyTables(await storedRows(server.services.database));
+    if (empty.length)
+      throw new Error(`Have workedCampaign fill ${empty.join(", ")}.`);
+    return {
+      token,
+      facts: await storedFacts(admin),
+      worked: {
+        token: worked.admin.token,
+        listCounts: await savedListCounts(worked.admin),
+      },
+    };
+  },
+  {
+    environment: { ...plaid.environment, ...identity.environment },
+    runsChores: false,
   },
 );
+await Promise.all([plaid.stop(), identity.stop()]);
 runCommand(["backup", path.join(folder, "backup.gz")], environment);
 execFileSync("tar", [
   "-cJf",

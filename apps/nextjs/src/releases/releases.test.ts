@@ -2,49 +2,131 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { describe, expect, onTestFinished, test } from "vitest";
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from "vitest";
 
+import { readBackupFile } from "@field/api";
 import { callerFor } from "@field/api/testing";
+import { openDatabase } from "@field/db";
+import { scratchPostgres } from "@field/db/testing";
+import { readSettings } from "@field/env";
 import { sumOf } from "@field/rules/sum-of";
 
+import { withDatabase } from "../server/commands/data-commands";
 import { runCommand, spawnServer } from "../testing";
-import { storedFacts } from "./stored-facts";
+import { MIGRATION_MOVES } from "./migration-moves";
+import { savedListCounts, storedFacts } from "./stored-facts";
+import { emptyTables, storedRows } from "./stored-rows";
+
+const readJson = (file) => JSON.parse(readFileSync(file, "utf8"));
+const journal = readJson("../../packages/db/drizzle/meta/_journal.json");
+
+/** Each row as one line of these columns' values, whatever order its objects' keys are in. */
+function linesOf(rows, columns) {
+  const sortKeys = (_key, value) =>
+    value?.constructor === Object
+      ? Object.fromEntries(
+          Object.entries(value).sort(([a], [b]) => a.localeCompare(b)),
+        )
+      : value;
+  return rows
+    .map((row) =>
+      JSON.stringify(
+        Object.fromEntries(columns.map((name) => [name, row[name]])),
+        sortKeys,
+      ),
+    )
+    .sort();
+}
 
 describe.each(readdirSync("releases"))("what release %s stored", (release) => {
   const fixture = (name) => path.resolve("releases", release, name);
-  const { token, facts } = JSON.parse(
-    readFileSync(fixture("stored.json"), "utf8"),
-  );
+  const { token, facts, worked } = readJson(fixture("stored.json"));
+  let scratch, expected, empty;
 
-  test.each([
-    [
-      "data folder",
-      (DATA_DIR) =>
-        execFileSync("tar", [
-          "-xf",
-          fixture("data-folder.tar.xz"),
-          "-C",
-          DATA_DIR,
-        ]),
-    ],
-    [
-      "backup",
-      (DATA_DIR) =>
-        expect(
-          runCommand(["restore", fixture("backup.gz")], { DATA_DIR }).status,
-        ).toBe(0),
-    ],
-  ])("opens whole from its %s", async (_kind, unpack) => {
-    const DATA_DIR = mkdtempSync(path.join(tmpdir(), "campaign-field-"));
-    unpack(DATA_DIR);
-    const server = await spawnServer({ DATA_DIR });
-    onTestFinished(() =>
-      server.stop().then(() => rmSync(DATA_DIR, { recursive: true })),
+  beforeAll(async () => {
+    scratch = mkdtempSync(path.join(tmpdir(), "campaign-field-"));
+    execFileSync("tar", ["-xf", fixture("data-folder.tar.xz"), "-C", scratch]);
+    const parts = readBackupFile(fixture("backup.gz"));
+    const applied = (await parts.next()).value.migrations.length;
+    await parts.return(undefined);
+    const asReleased = await openDatabase(
+      { folder: path.join(scratch, "database") },
+      applied,
     );
+    expected = await storedRows(asReleased).finally(asReleased.close);
+    empty = emptyTables(expected);
+    for (const { tag } of journal.entries.slice(applied))
+      MIGRATION_MOVES[tag]?.(expected);
+  });
+  afterAll(() => rmSync(scratch, { recursive: true }));
+
+  async function expectEveryRow(environment) {
+    const found = await withDatabase(readSettings(environment), storedRows);
+    for (const [name, rows] of Object.entries(expected)) {
+      if (!rows.length) continue;
+      const columns = Object.keys(rows[0]);
+      const lines = linesOf(found[name] ?? [], columns);
+      expect(lines.length, `rows of ${name}`).toBe(rows.length);
+      linesOf(rows, columns).forEach((line, at) =>
+        expect(lines[at], `${name}, after MIGRATION_MOVES`).toBe(line),
+      );
+    }
+  }
+
+  async function expectItServed(environment) {
+    const server = await spawnServer(environment);
+    onTestFinished(() => server.stop());
     const admin = callerFor(server, token);
     expect(await storedFacts(admin)).toMatchObject(facts);
     // Each member's totals are worked out by a migration, where a release did not keep them.
     const { members } = await admin.ok("GET", "/members");
     expect(sumOf(members, ({ calls }) => calls)).toBe(facts.report.attempts);
+    if (!worked) return;
+
+    const organizer = callerFor(server, worked.token);
+    expect(await savedListCounts(organizer)).toEqual(worked.listCounts);
+    const { assignments } = await organizer.ok("GET", "/assignments/open");
+    const banks = assignments.filter(({ kind }) => kind === "phone");
+    expect(banks).toHaveLength(2);
+    for (const { id } of banks)
+      expect(
+        (await organizer.ok("POST", `/phone-assignments/${id}/claim`)).calls,
+      ).toHaveLength(3);
+  }
+
+  function restored(environment) {
+    expect(
+      runCommand(["restore", fixture("backup.gz")], environment),
+    ).toMatchObject({ status: 0, stderr: "" });
+    return environment;
+  }
+
+  if (worked) test("has rows in every table", () => expect(empty).toEqual([]));
+
+  test.each([
+    ["data folder", () => ({ DATA_DIR: scratch })],
+    ["backup", () => restored({ DATA_DIR: path.join(scratch, "restored") })],
+  ])("opens whole from its %s", async (_kind, unpack) => {
+    const environment = unpack();
+    await expectEveryRow(environment);
+    await expectItServed(environment);
   });
+
+  test.skipIf(!worked || !process.env.TEST_POSTGRES_URL)(
+    "opens whole on PostgreSQL",
+    async () => {
+      const { url, drop } = await scratchPostgres(
+        process.env.TEST_POSTGRES_URL,
+      );
+      onTestFinished(drop);
+      await expectEveryRow(restored({ DATA_DIR: scratch, POSTGRES_URL: url }));
+    },
+  );
 });

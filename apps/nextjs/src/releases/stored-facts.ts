@@ -36,3 +36,21 @@ export async function storedFacts(
       .map(({ name, totalGiven }) => ({ name, totalGiven })),
   };
 }
+
+/** How many voters the saved filters of each list match now, by the list's name. */
+export async function savedListCounts(
+  admin: Caller,
+): Promise<Record<string, number>> {
+  const counts: Record<string, number> = {};
+  for (const { id, name } of (await admin.trpc.lists.list.query()).lists) {
+    const { filters } = await admin.ok<{ filters: unknown }>(
+      "GET",
+      `/lists/${id}`,
+    );
+    if (filters)
+      counts[name] = (
+        await admin.ok<{ count: number }>("POST", "/voters/count", { filters })
+      ).count;
+  }
+  return counts;
+}

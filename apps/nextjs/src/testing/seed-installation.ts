@@ -18,6 +18,7 @@ export interface Installation<Seeded> {
 export async function seedInstallation<Seeded>(
   engine: "embedded" | "postgres",
   seed: (server: TestServer) => Promise<Seeded>,
+  options: Parameters<typeof startTestServer>[0] = {},
 ): Promise<Installation<Seeded>> {
   const serverUrl = process.env.TEST_POSTGRES_URL;
   if (engine === "postgres" && !serverUrl)
@@ -28,7 +29,8 @@ export async function seedInstallation<Seeded>(
   const scratch =
     engine === "postgres" ? await scratchPostgres(serverUrl!) : undefined;
   const server = await startTestServer({
-    environment: { DATA_DIR },
+    ...options,
+    environment: { ...options.environment, DATA_DIR },
     location: scratch
       ? { url: scratch.url }
       : {

@@ -58,3 +58,4 @@ export { startPlaidStandIn } from "./plaid-stand-in";
 export { donorTotals } from "./donor-totals";
 export { linkedBank } from "./linked-bank";
 export { workbook } from "./workbook";
+export { workedCampaign } from "./worked-campaign";

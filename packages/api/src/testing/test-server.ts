@@ -35,6 +35,8 @@ interface TestServerOptions {
   location?: DatabaseLocation;
   /** One server even on PostgreSQL, for a test of what each keeps for itself. */
   alone?: boolean;
+  /** False leaves all upkeep undone. */
+  runsChores?: boolean;
   /** Puts something in front of the API, such as the web app. */
   host?: (
     api: ApiHandler,
@@ -47,6 +49,7 @@ export async function startTestServer({
   environment,
   location,
   alone,
+  runsChores = true,
   host = apiAlone,
 }: TestServerOptions = {}): Promise<TestServer> {
   const scratch =
@@ -73,7 +76,7 @@ export async function startTestServer({
     print: (line) => printed.push(line),
     now: () => new Date(stoppedAt ?? Date.now()),
     // When a test's clock jumps, this one would race the next claim for the same rows. Its own test runs it.
-    chores: chores.filter((chore) => chore !== wakeQueuesChore),
+    chores: chores.filter((chore) => runsChores && chore !== wakeQueuesChore),
   };
   const api = await startApi(options);
   // On PostgreSQL two servers take turns, so every test also shows that they agree.
