@@ -32,6 +32,7 @@ import { scriptsRouter } from "./scripts/router";
 import { streetsRouter } from "./streets/router";
 import { router } from "./trpc";
 import { turfsRouter } from "./turfs/router";
+import { voidsRouter } from "./voids/router";
 import { votersRouter } from "./voters/router";
 
 export const fieldRouter = router({
@@ -68,6 +69,7 @@ export const fieldRouter = router({
   streets: streetsRouter,
   scripts: scriptsRouter,
   turfs: turfsRouter,
+  voids: voidsRouter,
   voters: votersRouter,
 });
 

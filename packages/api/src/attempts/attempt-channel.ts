@@ -33,8 +33,8 @@ export interface StoredAttempt {
 export interface AttemptChanges {
   /** New in this batch, undos included. */
   added: StoredAttempt[];
-  /** Those that stopped standing. A new one can be among them. */
-  withdrawn: StoredAttempt[];
+  /** Those that stopped standing, or stand again. A new one can be among them. */
+  rejudged: StoredAttempt[];
 }
 
 /** What phone banks and turfs each add to the one write path for captures. */
@@ -48,7 +48,7 @@ export interface AttemptChannel {
   /** Brings the channel's own state up to date. It sees every channel's changes: a move learnt at a door also ends calls. */
   settle?(
     scope: CampaignScope,
-    member: Membership,
+    memberId: string,
     changes: AttemptChanges,
   ): Promise<void>;
 }

@@ -5,3 +5,4 @@ export type {
   StoredAttempt,
 } from "./attempt-channel";
 export { saveAttempts } from "./save-attempts";
+export { voidAttempts } from "./void-attempts";

@@ -4,7 +4,7 @@ import { CHANNELS } from "@field/validators/enums";
 
 import type { Membership } from "../identify";
 import { attemptChannels } from "./channels";
-import { followDepartures } from "./follow-departures";
+import { followAttempts } from "./follow-attempts";
 import { placeCaptures } from "./place-captures";
 import { storeAttempts } from "./store-attempts";
 import { toAttemptRow } from "./to-attempt-row";
@@ -35,10 +35,6 @@ export async function saveAttempts(
   if (!rows.length) return refusals;
 
   const changes = await storeAttempts(scope, member.id, rows);
-  const changed = [...changes.added, ...changes.withdrawn];
-  await followDepartures(scope, changed);
-  for (const channel of Object.values(attemptChannels))
-    await channel.settle?.(scope, member, changes);
-  scope.touchVoters(changed.map(({ voterOrdinal }) => voterOrdinal));
+  await followAttempts(scope, member.id, changes);
   return refusals;
 }

@@ -1,6 +1,9 @@
+import { partition, uniq } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 
 import { addToTotals, totalling } from "../member-totals";
+import { countLateResult, voidsAwaiting } from "../void-reach";
 import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
 import type { AttemptRow } from "./to-attempt-row";
 
@@ -9,35 +12,46 @@ const STORED = `id, voter_ordinal as "voterOrdinal", assignment_id as "assignmen
 
 const INSERT = `
   with stored as (
-    insert into attempt (campaign_id, member_id, synced_at, stands, id, voter_id, voter_ordinal, assignment_id, channel,
+    insert into attempt (campaign_id, member_id, synced_at, stands, void_ids, id, voter_id, voter_ordinal, assignment_id, channel,
       outcome, supersedes, phone_dialled, script_version_id, answers, support, quality, quality_reasons, notes,
       call_back_at, captured_at)
-    select $1, $2, $3, outcome is not null, sent.*
+    select $1, $2, $3, outcome is not null and voids.ids = '{}', voids.ids, sent.*
     from jsonb_to_recordset($4) as sent (id uuid, "voterId" uuid, "voterOrdinal" int, "assignmentId" uuid, channel text,
       outcome text, supersedes uuid, "phoneDialled" text, "scriptVersionId" uuid, answers jsonb, support smallint,
-      quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, "capturedAt" timestamptz)
+      quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, "capturedAt" timestamptz),
+    lateral (select ${voidsAwaiting({ id: "sent.id", memberId: "$2", capturedAt: 'sent."capturedAt"' })} as ids offset 0) voids
     on conflict do nothing
-    returning id, voter_ordinal, assignment_id, channel, outcome, supersedes, phone_dialled, campaign_id, member_id, quality, captured_at),
-  totalled as (${totalling("stored")})
-  select ${STORED}, (select count(*) from attempt where campaign_id = $1 and supersedes = stored.id) > 0 as awaited
+    returning id, voter_ordinal, assignment_id, channel, outcome, supersedes, phone_dialled, campaign_id, member_id, quality,
+      captured_at, stands, void_ids),
+  totalled as (${totalling("(select * from stored where stands) standing")})
+  select ${STORED}, void_ids as "voidIds",
+    (select count(*) from attempt where campaign_id = $1 and supersedes = stored.id) > 0 as awaited
   from stored`;
 
-// Of several that supersede one capture, the latest stands. Nothing stands again, so arrival order cannot matter.
-const WITHDRAW = `
-  with links as (
-    select link.* from unnest($3::uuid[]) as target (id), lateral (
-      select id, member_id, supersedes, captured_at from attempt
-      where campaign_id = $1 and supersedes = target.id offset 0) link
-    where link.member_id = $2),
-  replaced as (
-    select supersedes as id from links
-    union
-    select id from links where exists (
-      select from links later
-      where later.supersedes = links.supersedes and (later.captured_at, later.id) > (links.captured_at, links.id)))
-  update attempt set stands = false
-  where campaign_id = $1 and id = any (array(select id from replaced)) and stands and member_id = $2
-  returning ${STORED}`;
+interface AddedAttempt extends StoredAttempt {
+  voidIds: string[];
+  /** A correction of it arrived first. */
+  awaited: boolean;
+}
+
+const correctionsOf = (id: string): string => `
+  select from (select * from attempt where campaign_id = $1 and supersedes = ${id} offset 0) other
+  where other.member_id = a.member_id and other.void_ids = '{}'`;
+
+// Of several that supersede one capture, the latest stands. A voided capture is as if it had never arrived.
+const SHOULD_STAND = `a.outcome is not null and a.void_ids = '{}'
+  and not exists (${correctionsOf("a.id")})
+  and not exists (${correctionsOf("a.supersedes")} and (other.captured_at, other.id) > (a.captured_at, a.id))`;
+
+const REJUDGE = `
+  update attempt set stands = not stands
+  where campaign_id = $1 and id = any (array(
+    select a.id from unnest($3::uuid[]) as target (id), lateral (
+      select * from attempt where campaign_id = $1 and id = target.id
+      union all
+      select * from attempt where campaign_id = $1 and supersedes = target.id offset 0) a
+    where a.member_id = $2 and a.stands <> (${SHOULD_STAND})))
+  returning ${STORED}, stands`;
 
 /** Inserts the rows, and withdraws whichever captures, old or new, are now superseded. The member's totals follow. */
 export async function storeAttempts(
@@ -45,23 +59,40 @@ export async function storeAttempts(
   memberId: string,
   rows: AttemptRow[],
 ): Promise<AttemptChanges> {
-  const added = await scope.prepared<StoredAttempt & { awaited: boolean }>(
-    INSERT,
-    [scope.campaignId, memberId, scope.now, JSON.stringify(rows)],
+  const added = await scope.prepared<AddedAttempt>(INSERT, [
+    scope.campaignId,
+    memberId,
+    scope.now,
+    JSON.stringify(rows),
+  ]);
+  for (const { supersedes, channel, voidIds } of added)
+    if (!supersedes) await countLateResult(scope, channel, voidIds);
+  const superseded = added.flatMap(({ id, supersedes, awaited }) => [
+    ...(supersedes ? [supersedes] : []),
+    ...(awaited ? [id] : []),
+  ]);
+  return {
+    added,
+    rejudged: await rejudgeAttempts(scope, memberId, superseded),
+  };
+}
+
+/**
+ * Works out afresh whether these attempts and their corrections stand, so that neither the order of uploads nor
+ * that of voids can matter. Returns those that changed. The member's totals follow.
+ */
+export async function rejudgeAttempts(
+  scope: CampaignScope,
+  memberId: string,
+  ids: string[],
+): Promise<StoredAttempt[]> {
+  if (!ids.length) return [];
+  const rejudged = await scope.prepared<StoredAttempt & { stands: boolean }>(
+    REJUDGE,
+    [scope.campaignId, memberId, uniq(ids)],
   );
-  const superseded = new Set(
-    added.flatMap(({ id, supersedes, awaited }) => [
-      ...(supersedes ? [supersedes] : []),
-      ...(awaited ? [id] : []),
-    ]),
-  );
-  const withdrawn = superseded.size
-    ? await scope.prepared<StoredAttempt>(WITHDRAW, [
-        scope.campaignId,
-        memberId,
-        [...superseded],
-      ])
-    : [];
+  const [restored, withdrawn] = partition(rejudged, ({ stands }) => stands);
+  await addToTotals(scope, restored);
   await addToTotals(scope, withdrawn, -1);
-  return { added, withdrawn };
+  return rejudged;
 }

@@ -59,6 +59,10 @@ export async function removeNumber(
     [scope.campaignId, toE164(typed) ?? typed],
   );
   const { phone } = found(removed, "number");
+  await scope.sql(
+    "update attempt set block_lifted = true where campaign_id = $1 and phone_dialled = $2 and outcome = 'do_not_call'",
+    [scope.campaignId, phone],
+  );
   scope.touchDoNotCall();
   await refreshEntries(scope, { phones: [phone] });
   await recordAction(

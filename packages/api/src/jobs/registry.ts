@@ -19,6 +19,7 @@ import {
 import { warmReportsChore } from "../phone-reports";
 import { unfinishedSamplesChore } from "../sample";
 import { warmTurfsChore } from "../turfs";
+import { settleVoidsChore } from "../voids";
 import { warmVotersChore } from "../voter-index";
 import type { Chore, Job } from "./job";
 import { pruneChore, vacuumChore } from "./upkeep";
@@ -42,6 +43,7 @@ export const chores: Chore[] = [
   fillQueuesChore,
   reworkQueuesChore,
   wakeQueuesChore,
+  settleVoidsChore,
   warmVotersChore,
   warmDonorsChore,
   warmOutlinesChore,

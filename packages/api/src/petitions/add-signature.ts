@@ -1,5 +1,4 @@
 import type { CampaignScope } from "@field/db";
-import { signature } from "@field/db/schema/petitions";
 import { PNG_DATA_URL } from "@field/validators/petition-options";
 import type { SignatureVerdict } from "@field/validators/petition-options";
 import type {
@@ -9,6 +8,7 @@ import type {
 
 import { refuse } from "../errors";
 import type { Membership } from "../identify";
+import { countLateResult, voidsAwaiting } from "../void-reach";
 import { findSigner } from "./find-signer";
 import { readPetition, requireCollector } from "./read-petitions";
 
@@ -53,36 +53,62 @@ async function readStored(
   return stored;
 }
 
+// Collectors share these locks, and a void waits for them.
+const HOLD_OFF_VOIDS = `
+  select from member, petition
+  where member.campaign_id = $1 and member.id = $2 and petition.campaign_id = $1 and petition.id = $3 for key share`;
+
+const INSERT = `
+  insert into signature (campaign_id, id, petition_id, captured_by, captured_at, name, address, dob, image,
+    matched_voter_id, matched_voter_ordinal, status, turn, void_ids)
+  select $1::uuid, $2::uuid, $3::uuid, $4::uuid, $5::timestamptz, $6::text, $7::text, $8::date, $9::bytea, $10::uuid, $11::int, $12::text,
+    (select count(*) filter (where petition_id = $3) from signature where campaign_id = $1 and matched_voter_id = $10),
+    ${voidsAwaiting({ id: "$2::uuid", memberId: "$4::uuid", capturedAt: "$5::timestamptz" })}
+  on conflict do nothing returning void_ids as "voidIds"`;
+
 async function storeSignature(
   scope: CampaignScope,
   capturedBy: string,
   capture: SignatureCapture,
 ): Promise<void> {
-  const { db, campaignId, now } = scope;
-  const { signatureImage, capturedAt, ...written } = capture;
+  const { prepared, campaignId, now } = scope;
+  const { id, petitionId, name, address, dob, signatureImage } = capture;
+  await prepared(HOLD_OFF_VOIDS, [campaignId, capturedBy, petitionId]);
   const voter = await findSigner(scope, capture);
-  const row = {
-    ...written,
-    campaignId,
-    capturedBy,
-    capturedAt: new Date(Math.min(Date.parse(capturedAt), now.getTime())),
-    image: Buffer.from(signatureImage.slice(PNG_DATA_URL.length), "base64"),
-    matchedVoterId: voter?.id,
-    matchedVoterOrdinal: voter?.ordinal,
+  const capturedAt = new Date(
+    Math.min(Date.parse(capture.capturedAt), now.getTime()),
+  );
+  const image = Buffer.from(
+    signatureImage.slice(PNG_DATA_URL.length),
+    "base64",
+  );
+  const insert = async (status: SignatureVerdict): Promise<boolean> => {
+    const [stored] = await prepared<{ voidIds: string[] }>(INSERT, [
+      campaignId,
+      id,
+      petitionId,
+      capturedBy,
+      capturedAt,
+      name,
+      address,
+      dob,
+      image,
+      voter?.id,
+      voter?.ordinal,
+      status,
+    ]);
+    if (!stored) return false;
+    if (stored.voidIds.length)
+      await countLateResult(scope, "signature", stored.voidIds);
+    else if (status === "valid")
+      await prepared(
+        "update petition set valid_count = valid_count + 1 where campaign_id = $1 and id = $2",
+        [campaignId, petitionId],
+      );
+    return true;
   };
-  const insert = (status: SignatureVerdict) =>
-    db
-      .insert(signature)
-      .values({ ...row, status })
-      .onConflictDoNothing()
-      .returning({ id: signature.id });
 
   if (!voter) await insert("invalid");
   // The unique index lets one signature a voter be valid. A rival's insert waits for that one, and then does nothing.
-  else if (!(await insert("valid")).length) await insert("duplicate");
-  else
-    await scope.prepared(
-      "update petition set valid_count = valid_count + 1 where campaign_id = $1 and id = $2",
-      [campaignId, capture.petitionId],
-    );
+  else if (!(await insert("valid"))) await insert("duplicate");
 }

@@ -1,1 +1,2 @@
 export { petitionWork } from "./petition-work";
+export { voidSignatures } from "./void-signatures";

@@ -25,7 +25,7 @@ const PAGE = `
     (select json_build_object('id', id, 'externalId', external_id, 'firstName', first_name, 'lastName', last_name, 'address', address)
      from voter where campaign_id = $1 and id = signed.matched_voter_id) as voter
   from signature signed
-  where campaign_id = $1 and petition_id = $2
+  where campaign_id = $1 and petition_id = $2 and void_ids = '{}'
     and ($3::text is null or status = $3) and ($4::int[] is null or matched_voter_ordinal = any ($4))
     and ($5::timestamptz is null or (captured_at, id) < ($5, $6::uuid))
   order by captured_at desc, id desc limit $7`;

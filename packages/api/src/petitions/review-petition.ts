@@ -34,7 +34,7 @@ export async function outsideSigners(
 ): Promise<number[]> {
   if (!isOutside) return [];
   const [row] = await scope.sql<{ ordinals: number[] | null }>(
-    "select json_agg(matched_voter_ordinal) as ordinals from signature where campaign_id = $1 and petition_id = $2 and status = 'valid'",
+    "select json_agg(matched_voter_ordinal) as ordinals from signature where campaign_id = $1 and petition_id = $2 and status = 'valid' and void_ids = '{}'",
     [scope.campaignId, petition.id],
   );
   return row?.ordinals?.filter(isOutside) ?? [];
@@ -56,7 +56,7 @@ export async function reviewPetition(
       status: SignatureVerdict;
       count: number;
     }>(
-      "select status, count(*) from signature where campaign_id = $1 and petition_id = $2 group by status",
+      "select status, count(*) from signature where campaign_id = $1 and petition_id = $2 and void_ids = '{}' group by status",
       [scope.campaignId, id],
     ))
       counts[status] = count;

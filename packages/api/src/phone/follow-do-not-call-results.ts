@@ -1,34 +1,38 @@
 import type { CampaignScope } from "@field/db";
 
-import type { AttemptChanges, StoredAttempt } from "../attempts";
+import type { StoredAttempt } from "../attempts";
 
-function requests(attempts: StoredAttempt[]): string[] {
-  return attempts.flatMap(({ outcome, phoneDialled }) =>
-    outcome === "do_not_call" && phoneDialled ? [phoneDialled] : [],
-  );
-}
+const REQUESTS =
+  "attempt where campaign_id = $1 and outcome = 'do_not_call' and stands and not block_lifted";
 
-/** A Do not call result blocks its number. An undo lifts that, unless an admin or another result also asked for it. */
+const BLOCK = `
+  insert into do_not_call (campaign_id, phone, source, member_id, created_at)
+  select distinct on (phone_dialled) campaign_id, phone_dialled, 'call', member_id, synced_at
+  from ${REQUESTS} and phone_dialled = any ($2) order by phone_dialled, synced_at
+  on conflict (campaign_id, phone) do update set member_id = excluded.member_id, created_at = excluded.created_at
+  where do_not_call.source = 'call'`;
+
+const UNBLOCK = `
+  delete from do_not_call blocked
+  where campaign_id = $1 and phone = any ($2) and source = 'call'
+    and not exists (select from ${REQUESTS} and phone_dialled = blocked.phone offset 0)`;
+
+/** A number is blocked, in the name of whoever first asked, for as long as a Do not call result about it stands. An admin's own block is left alone. */
 export async function followDoNotCallResults(
   scope: CampaignScope,
-  memberId: string,
-  { added, withdrawn }: AttemptChanges,
+  changed: StoredAttempt[],
 ): Promise<void> {
-  const [asked, takenBack] = [requests(added), requests(withdrawn)];
-  if (asked.length + takenBack.length > 0) scope.touchDoNotCall();
-  if (asked.length)
-    await scope.sql(
-      `insert into do_not_call (campaign_id, phone, source, member_id, created_at)
-       select $1, phone, 'call', $3, $4 from unnest($2::text[]) as phone on conflict do nothing`,
-      [scope.campaignId, asked, memberId, scope.now],
-    );
-  if (takenBack.length)
-    await scope.sql(
-      `delete from do_not_call blocked
-       where campaign_id = $1 and phone = any ($2) and source = 'call' and not exists (
-         select from attempt
-         where campaign_id = $1 and phone_dialled = blocked.phone and outcome = 'do_not_call' and stands
-           and synced_at >= blocked.created_at offset 0)`,
-      [scope.campaignId, takenBack],
-    );
+  const phones = changed.flatMap(({ outcome, phoneDialled }) =>
+    outcome === "do_not_call" && phoneDialled ? [phoneDialled] : [],
+  );
+  if (!phones.length) return;
+  const params = [scope.campaignId, phones];
+  // Locked first, so that an undo sees a request that someone else is saving.
+  await scope.sql(
+    "select from do_not_call where campaign_id = $1 and phone = any ($2) order by phone for update",
+    params,
+  );
+  await scope.sql(BLOCK, params);
+  await scope.sql(UNBLOCK, params);
+  scope.touchDoNotCall();
 }

@@ -41,17 +41,18 @@ export const phoneChannel: AttemptChannel = {
     );
   },
 
-  async settle(scope, member, changes) {
-    const changed = [...changes.added, ...changes.withdrawn];
+  async settle(scope, memberId, { added, rejudged }) {
+    const changed = [...added, ...rejudged];
     // A correction is about an earlier call, so it leaves a present hold alone.
-    const ended = numbersOf(changes.added.filter((each) => !each.supersedes));
-    await followDoNotCallResults(scope, member.id, changes);
+    const ended = numbersOf(added.filter((each) => !each.supersedes));
+    await followDoNotCallResults(scope, changed);
     await refreshEntries(scope, {
-      ending: { memberId: member.id, phones: ended },
+      ending: { memberId, phones: ended },
+      evenIfClosed: changed.map(({ assignmentId }) => assignmentId),
       phones: numbersOf(changed),
       ordinals: [
         ...changed.map(({ voterOrdinal }) => voterOrdinal),
-        ...(await reconnectedVoters(scope, changes.withdrawn)),
+        ...(await reconnectedVoters(scope, rejudged)),
       ],
     });
   },
@@ -64,10 +65,10 @@ function numbersOf(attempts: StoredAttempt[]): string[] {
 /** Everyone who lists a number whose Disconnected was taken back. Their entries have moved off it, so no index finds them. */
 async function reconnectedVoters(
   scope: CampaignScope,
-  withdrawn: StoredAttempt[],
+  rejudged: StoredAttempt[],
 ): Promise<number[]> {
   const phones = numbersOf(
-    withdrawn.filter(({ outcome }) => outcome === "disconnected"),
+    rejudged.filter(({ outcome }) => outcome === "disconnected"),
   );
   if (!phones.length) return [];
   const voters = await scope.sql<{ ordinal: number }>(

@@ -7,6 +7,8 @@ interface Affected {
   /** These voters, in `assignmentId` or else in every assignment that is not closed. With `assignmentId`, call `reviseQueue` too. */
   ordinals?: number[];
   assignmentId?: string;
+  /** Assignments whose own results changed, so that a closed one's figures still agree with its report. */
+  evenIfClosed?: string[];
   /** Everyone on these numbers, in every assignment. */
   phones?: string[];
   /** Holds to end first. It saves the busiest path, a saved result, a round trip. */
@@ -24,7 +26,7 @@ const LOCK = `
   with ended as (delete from phone_hold where campaign_id = $1 and phone = any ($5) and member_id = $6)
   select key.assignment_id as "assignmentId", key.ordinal from (
     select id as assignment_id, ordinal from phone_assignment, unnest($2::int[]) as ordinal
-    where campaign_id = $1 and coalesce(id = $3, status <> 'closed')
+    where campaign_id = $1 and coalesce(id = $3, status <> 'closed' or id = any ($7))
     union
     select entry.* from unnest($4::text[]) as given (phone), lateral (
       select assignment_id, voter_ordinal from queue_entry where campaign_id = $1 and phone = given.phone offset 0) entry
@@ -36,7 +38,13 @@ const LOCK = `
 /** Brings the entries that a change can have affected up to date, and returns them. */
 export async function refreshEntries(
   scope: CampaignScope,
-  { ordinals = [], assignmentId, phones = [], ending = NO_HOLDS }: Affected,
+  {
+    ordinals = [],
+    assignmentId,
+    evenIfClosed = [],
+    phones = [],
+    ending = NO_HOLDS,
+  }: Affected,
 ): Promise<EntryKey[]> {
   if (!ordinals.length && !phones.length) return [];
   const keys = await scope.prepared<EntryKey>(LOCK, [
@@ -46,6 +54,7 @@ export async function refreshEntries(
     phones,
     ending.phones,
     ending.memberId,
+    evenIfClosed,
   ]);
   await deriveEntries(scope, keys);
   if (!assignmentId) scope.touchVoters(keys.map(({ ordinal }) => ordinal));

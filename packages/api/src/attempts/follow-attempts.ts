@@ -1,9 +1,23 @@
 import type { CampaignScope } from "@field/db";
 
-import type { StoredAttempt } from "./attempt-channel";
+import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
+import { attemptChannels } from "./channels";
+
+/** Brings all that is derived from a member's attempts up to date, whether an upload or a void changed them. */
+export async function followAttempts(
+  scope: CampaignScope,
+  memberId: string,
+  changes: AttemptChanges,
+): Promise<void> {
+  const changed = [...changes.added, ...changes.rejudged];
+  await followDepartures(scope, changed);
+  for (const channel of Object.values(attemptChannels))
+    await channel.settle?.(scope, memberId, changes);
+  scope.touchVoters(changed.map(({ voterOrdinal }) => voterOrdinal));
+}
 
 /** Keeps `voter.departed` in step with the Moved and Deceased results that stand. */
-export async function followDepartures(
+async function followDepartures(
   scope: CampaignScope,
   changed: StoredAttempt[],
 ): Promise<void> {

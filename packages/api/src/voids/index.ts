@@ -1,0 +1,1 @@
+export { settleVoidsChore } from "./settle-void";
