@@ -16,7 +16,7 @@ import { LEFT_OUT_HEADER, leftOutCalls } from "./van/left-out-calls";
 import { vanColumns } from "./van/van-columns";
 
 const IN_FILE =
-  "exists (select from van_export_row where campaign_id = $1 and attempt_id = a.id and export_id = $3)";
+  "a.void_ids = '{}' and exists (select from van_export_row where campaign_id = $1 and attempt_id = a.id and export_id = $3)";
 
 function recordExport(
   { transact, member }: Reader,

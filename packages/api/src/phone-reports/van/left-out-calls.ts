@@ -6,7 +6,11 @@ import { CORRECTED, WITHDRAWN, WITHOUT_VAN_ID } from "./van-conditions";
 
 const REASONS = [
   {
-    where: WITHDRAWN,
+    where: `${WITHDRAWN} and a.void_ids <> '{}'`,
+    reason: "Voided after export: remove it in VAN",
+  },
+  {
+    where: `${WITHDRAWN} and a.void_ids = '{}'`,
     reason: "Undone or corrected after export: remove it in VAN",
   },
   { where: CORRECTED, reason: "Corrects an exported call: enter it in VAN" },

@@ -16,4 +16,4 @@ const WAS_EXPORTED =
 export const READY = `a.stands and ${NOT_EXPORTED} and ${HAS_VAN_ID}`;
 export const WITHOUT_VAN_ID = `a.stands and ${NOT_EXPORTED} and not ${HAS_VAN_ID}`;
 export const WITHDRAWN = `not a.stands and ${WAS_EXPORTED}`;
-export const CORRECTED = `a.stands and a.supersedes is not null and not ${WAS_EXPORTED} and not ${NOT_EXPORTED}`;
+export const CORRECTED = `a.stands and not ${WAS_EXPORTED} and not ${NOT_EXPORTED}`;

@@ -10,13 +10,15 @@ import type { Reader } from "../open-report";
 import { currentResultNames } from "./result-names";
 import { CORRECTED, HAS_VAN_ID, WITHDRAWN } from "./van-conditions";
 
-// Only a capture that corrects another, or that was corrected, can have changed since it went into a file.
+// Only a capture that corrects another, or that was corrected or voided, can have changed since it went into a file.
 const CORRECTIONS = `
   select count(*) filter (where ${WITHDRAWN}) as changed,
     count(*) filter (where ${CORRECTED} and ${HAS_VAN_ID}) as "correctedWith",
     count(*) filter (where ${CORRECTED} and not ${HAS_VAN_ID}) as "correctedWithout"
   from (
-    select distinct unnest(array[id, supersedes]) as id from attempt where campaign_id = $1 and supersedes is not null) involved,
+    select unnest(array[id, supersedes]) as id from attempt where campaign_id = $1 and supersedes is not null
+    union
+    select id from attempt where campaign_id = $1 and assignment_id = $2 and void_ids <> '{}') involved,
   lateral (select * from attempt where campaign_id = $1 and id = involved.id and assignment_id = $2 offset 0) a`;
 
 type Corrections = Record<
