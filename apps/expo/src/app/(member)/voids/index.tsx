@@ -1,0 +1,1 @@
+export { VoidsScreen as default } from "~/features/voids/VoidsScreen";

@@ -1,0 +1,1 @@
+export { NewVoidScreen as default } from "~/features/voids/NewVoidScreen";

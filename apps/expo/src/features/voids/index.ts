@@ -1,0 +1,1 @@
+export { voidResult } from "./void-actions";
