@@ -38,7 +38,8 @@ function inventEvents(random) {
   for (let minute = 1; minute < 200; minute += 4) {
     const amended = events.filter(({ channel }) => channel);
     const earlier = random.chance(0.3) ? random.pick(amended) : undefined;
-    const channel = earlier?.channel ?? random.pick(["phone", "phone", "door", null]);
+    const channel =
+      earlier?.channel ?? random.pick(["phone", "phone", "door", null]);
     const outcomes = channel === "phone" ? CALL_OUTCOMES : DOOR_OUTCOMES;
     events.push({
       kind: "upload",
@@ -59,24 +60,37 @@ function inventEvents(random) {
   for (let minute = 100.7; minute < 260; minute += 20) {
     const one = random.pick(uploads.filter((each) => each.minute < minute));
     const since = random.chance(0.2) ? null : minute - random.between(10, 80);
-    const order = { kind: "void", minute, member: one.member, ...(random.chance(0.4) ? { one } : { since }) };
+    const order = {
+      kind: "void",
+      minute,
+      member: one.member,
+      ...(random.chance(0.4) ? { one } : { since }),
+    };
     events.push(order);
     if (order.since === null || random.chance(0.4))
-      events.push({ kind: "undo", minute: minute + random.between(1, 90), order });
+      events.push({
+        kind: "undo",
+        minute: minute + random.between(1, 90),
+        order,
+      });
   }
   return events.sort((a, b) => a.minute - b.minute);
 }
 
 function withoutVoided(events) {
   const standing = events.filter(
-    (each) => each.kind === "void" && !events.some(({ order }) => order === each),
+    (each) =>
+      each.kind === "void" && !events.some(({ order }) => order === each),
   );
   const reaches = ({ one, member, since, minute }, upload) =>
     one
       ? one.call === upload.call && upload.captured <= minute
-      : member === upload.member && upload.captured >= since && upload.captured <= minute;
+      : member === upload.member &&
+        upload.captured >= since &&
+        upload.captured <= minute;
   return events.filter(
-    (each) => each.kind === "upload" && !standing.some((order) => reaches(order, each)),
+    (each) =>
+      each.kind === "upload" && !standing.some((order) => reaches(order, each)),
   );
 }
 
@@ -88,7 +102,12 @@ async function newWorld() {
   const members = [await bank.addCaller("Ana"), await bank.addCaller("Ben")];
   const assigneeIds = members.map(({ memberId }) => memberId);
   const drive = await newPetitionDrive(campaign, { assigneeIds });
-  const turf = await campaign.admin.ok("POST", "/turfs", { name: "Riverside", listId: bank.listId, polygon: LOWER_48, assigneeIds });
+  const turf = await campaign.admin.ok("POST", "/turfs", {
+    name: "Riverside",
+    listId: bank.listId,
+    polygon: LOWER_48,
+    assigneeIds,
+  });
   await campaign.admin.ok("POST", `/turfs/${turf.id}/dispatch`);
   await campaign.transact(({ sql, now }) =>
     sql(
@@ -105,27 +124,39 @@ async function play(events) {
   const world = await newWorld();
   const { server, campaign, bank, turf, drive, members } = world;
   const ids = new Map();
-  const idOf = (event) => ids.get(event) ?? ids.set(event, randomUUID()).get(event);
+  const idOf = (event) =>
+    ids.get(event) ?? ids.set(event, randomUUID()).get(event);
   const steps = {
     async upload(event) {
       const { channel, voter, earlier } = event;
       const member = members[event.member];
       const stamp = { id: idOf(event), capturedAt: at(event.captured) };
       if (!channel)
-        return member.ok("POST", "/signatures", { ...drive.capture(event.signer), ...stamp });
+        return member.ok("POST", "/signatures", {
+          ...drive.capture(event.signer),
+          ...stamp,
+        });
       await member.log(bank.voters[voter], event.outcome, {
         ...stamp,
         ...event.details,
         channel,
         assignmentId: channel === "door" ? turf.id : bank.id,
-        phone: event.isSpare ? PEOPLE[voter].sparePhones[0] : PEOPLE[voter].phone,
+        phone: event.isSpare
+          ? PEOPLE[voter].sparePhones[0]
+          : PEOPLE[voter].phone,
         supersedes: earlier && idOf(earlier),
       });
     },
     async void(event) {
       const { one, member, since } = event;
-      const path = one ? `/results/${idOf(one)}` : `/members/${members[member].memberId}`;
-      const { id } = await campaign.admin.ok("POST", `${path}/void`, since ? { since: at(since) } : {});
+      const path = one
+        ? `/results/${idOf(one)}`
+        : `/members/${members[member].memberId}`;
+      const { id } = await campaign.admin.ok(
+        "POST",
+        `${path}/void`,
+        since ? { since: at(since) } : {},
+      );
       ids.set(event, id);
     },
     undo: ({ order }) => campaign.admin.ok("DELETE", `/voids/${idOf(order)}`),
@@ -160,9 +191,13 @@ async function observe({ server, campaign, bank, turf, drive }) {
   }))
     seen[name] = await admin.ok("GET", path);
   for (const filters of FILTERS)
-    seen[JSON.stringify(filters)] = await admin.ok("POST", "/voters/search", { filters });
+    seen[JSON.stringify(filters)] = await admin.ok("POST", "/voters/search", {
+      filters,
+    });
   seen.conversations = await admin.ok("POST", "/conversations/search", {});
-  seen.totals = (await admin.ok("GET", "/members")).members.map(({ calls, doors }) => [calls, doors]);
+  seen.totals = (await admin.ok("GET", "/members")).members.map(
+    ({ calls, doors }) => [calls, doors],
+  );
   seen.queue = await campaign.transact(({ sql }) =>
     sql(
       `select voter_ordinal, priority, phone, finished, due_at, greatest(wakes_at, $2) as wakes_at, tries, attempted, contacted
@@ -170,7 +205,9 @@ async function observe({ server, campaign, bank, turf, drive }) {
       [campaign.id, server.services.now()],
     ),
   );
-  return JSON.parse(JSON.stringify(seen).replace(/[\da-f]{8}-[\da-f-]{27}/g, "id"));
+  return JSON.parse(
+    JSON.stringify(seen).replace(/[\da-f]{8}-[\da-f-]{27}/g, "id"),
+  );
 }
 
 test.each([1, 2, 3, 4])(

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { handOverMember } from "../members";
 import {
   newCampaign,
   newPetitionDrive,
@@ -7,7 +8,6 @@ import {
   passMinutes,
   SIGNERS,
 } from "../testing";
-import { handOverMember } from "../members";
 import { reportedBank } from "../testing/reported-bank";
 import { createVoid } from "./manage-voids";
 import { settleVoidsChore } from "./settle-void";
@@ -22,12 +22,15 @@ async function bankWithCaller(people = 3) {
     caller,
     admin,
     now: () => server.services.now().toISOString(),
-    voidAll: (body) => admin.ok("POST", `/members/${caller.memberId}/void`, body),
+    voidAll: (body) =>
+      admin.ok("POST", `/members/${caller.memberId}/void`, body),
   };
 }
 const blocked = async (admin) => (await admin.ok("GET", "/do-not-call")).total;
 const history = async (admin, voter) =>
-  (await admin.ok("GET", `/voters/${voter.id}`)).history.map(({ outcome }) => outcome);
+  (await admin.ok("GET", `/voters/${voter.id}`)).history.map(
+    ({ outcome }) => outcome,
+  );
 
 test("a removed member's results are counted, voided, listed and brought back", async () => {
   const { bank, caller, admin, voidAll } = await bankWithCaller();
@@ -35,7 +38,9 @@ test("a removed member's results are counted, voided, listed and brought back", 
   await caller.log(bank.voters[1], "do_not_call");
   await admin.ok("DELETE", `/members/${caller.memberId}`);
   const damaged = await bank.reasons();
-  expect(await admin.ok("GET", `/members/${caller.memberId}/result-counts`)).toEqual({ calls: 2, doors: 0, signatures: 0 });
+  expect(
+    await admin.ok("GET", `/members/${caller.memberId}/result-counts`),
+  ).toEqual({ calls: 2, doors: 0, signatures: 0 });
 
   const { id, voided } = await voidAll();
   expect(voided).toBe(2);
@@ -68,7 +73,11 @@ test("a void catches a result that was still on the phone, but none from before 
   expect((await voidAll({ since })).voided).toBe(0);
   passMinutes(bank, 1);
 
-  const { accepted } = await caller.send(early, late, caller.capture(voter, "talked"));
+  const { accepted } = await caller.send(
+    early,
+    late,
+    caller.capture(voter, "talked"),
+  );
   expect(accepted).toHaveLength(3);
   expect(await history(admin, voter)).toEqual(["talked", "busy"]);
   expect(await blocked(admin)).toBe(0);
@@ -76,19 +85,27 @@ test("a void catches a result that was still on the phone, but none from before 
 });
 
 test("voiding a correction by itself does not bring back the mistake that it corrected", async () => {
-  const { bank, caller, admin } = await bankWithCaller([{ firstName: "Ada", lastName: "Samplewood" }]);
+  const { bank, caller, admin } = await bankWithCaller([
+    { firstName: "Ada", lastName: "Samplewood" },
+  ]);
   const [voter] = bank.voters;
   const supersedes = await caller.log(voter, "deceased");
   const id = await caller.log(voter, "talked", { supersedes });
 
-  expect(await admin.ok("POST", `/results/${id}/void`)).toMatchObject({ voided: 1 });
+  expect(await admin.ok("POST", `/results/${id}/void`)).toMatchObject({
+    voided: 1,
+  });
   expect(await history(admin, voter)).toEqual([]);
-  expect((await admin.ok("GET", "/voids")).voids).toMatchObject([{ about: "Ada Samplewood" }]);
+  expect((await admin.ok("GET", "/voids")).voids).toMatchObject([
+    { about: "Ada Samplewood" },
+  ]);
 });
 
 test("what an admin decided about a number outlasts a void and its undoing", async () => {
   const phones = ["+18505550101", "+18505550102"];
-  const { bank, caller, admin, voidAll } = await bankWithCaller(phones.map((phone) => ({ phone })));
+  const { bank, caller, admin, voidAll } = await bankWithCaller(
+    phones.map((phone) => ({ phone })),
+  );
   for (const voter of bank.voters) await caller.log(voter, "do_not_call");
   await admin.ok("POST", "/do-not-call/remove", { phone: phones[0] });
   await admin.ok("POST", "/do-not-call", { phone: phones[1] });
@@ -103,7 +120,9 @@ test("what an admin decided about a number outlasts a void and its undoing", asy
 test("a closed phone bank's standings follow a void", async () => {
   const { bank, caller, admin, voidAll } = await bankWithCaller(1);
   await caller.log(bank.voters[0], "wrong_number");
-  await admin.ok("POST", `/phone-assignments/${bank.id}/status`, { status: "closed" });
+  await admin.ok("POST", `/phone-assignments/${bank.id}/status`, {
+    status: "closed",
+  });
   expect(await bank.reasons()).toHaveProperty("wrong_number");
   await voidAll();
   expect(await bank.reasons()).not.toHaveProperty("wrong_number");
@@ -112,7 +131,9 @@ test("a closed phone bank's standings follow a void", async () => {
 test("a merge neither widens a void nor stops it being undone", async () => {
   const { bank, caller, admin, voidAll } = await bankWithCaller(1);
   const [voter] = bank.voters;
-  await admin.ok("POST", "/attempts/batch", { attempts: [caller.capture(voter, "busy")] });
+  await admin.ok("POST", "/attempts/batch", {
+    attempts: [caller.capture(voter, "busy")],
+  });
   passMinutes(bank, 1);
   await caller.log(voter, "talked");
   const { id } = await voidAll();
@@ -123,7 +144,9 @@ test("a merge neither widens a void nor stops it being undone", async () => {
   expect(await history(admin, voter)).toEqual(["busy"]);
   await admin.ok("DELETE", `/voids/${id}`);
   expect(await history(admin, voter)).toEqual(["talked", "busy"]);
-  expect((await admin.ok("GET", "/members")).members).toMatchObject([{ calls: 2 }]);
+  expect((await admin.ok("GET", "/members")).members).toMatchObject([
+    { calls: 2 },
+  ]);
 });
 
 test("a void that a crash left unfinished is finished by itself, in as many steps as it takes", async () => {
@@ -142,7 +165,9 @@ test("a void that a crash left unfinished is finished by itself, in as many step
   expect(voided).toBe(voters.length);
 
   await settleVoidsChore.run(server.services);
-  expect(await admin.ok("GET", `/members/${admin.memberId}/result-counts`)).toMatchObject({ calls: 0 });
+  expect(
+    await admin.ok("GET", `/members/${admin.memberId}/result-counts`),
+  ).toMatchObject({ calls: 0 });
 });
 
 test("a true signature that arrives while the forged one is being voided ends up counted", async () => {
@@ -156,12 +181,18 @@ test("a true signature that arrives while the forged one is being voided ends up
     admin.ok("POST", `/members/${drive.collector.memberId}/void`),
     ...signers.map((signer) => drive.sign(signer, admin)),
   ]);
-  expect((await admin.ok("GET", `/petitions/${drive.id}`)).counts).toMatchObject({ valid: 3, duplicate: 0 });
-  expect(await admin.ok("GET", `/petitions/${drive.id}/progress`)).toMatchObject({ validCount: 3 });
+  expect(
+    (await admin.ok("GET", `/petitions/${drive.id}`)).counts,
+  ).toMatchObject({ valid: 3, duplicate: 0 });
+  expect(
+    await admin.ok("GET", `/petitions/${drive.id}/progress`),
+  ).toMatchObject({ validCount: 3 });
 });
 
 test("a call that is voided after going to VAN leaves its file, and is listed for removal there", async () => {
-  const bank = await reportedBank(["101", "102"].map((externalId) => ({ externalId, idKind: "van" })));
+  const bank = await reportedBank(
+    ["101", "102"].map((externalId) => ({ externalId, idKind: "van" })),
+  );
   const { admin } = bank.campaign;
   const files = `/phone-assignments/${bank.id}/van-files`;
   const exported = await bank.log(0);
@@ -171,7 +202,7 @@ test("a call that is voided after going to VAN leaves its file, and is listed fo
 
   expect(await admin.ok("GET", files)).toMatchObject({ ready: 1, changed: 1 });
   expect(await bank.download(`/van-files/${file.id}`)).toEqual([]);
-  expect(await bank.download(`/phone-assignments/${bank.id}/van-left-out`)).toMatchObject([
-    { Reason: expect.stringContaining("remove it in VAN") },
-  ]);
+  expect(
+    await bank.download(`/phone-assignments/${bank.id}/van-left-out`),
+  ).toMatchObject([{ Reason: expect.stringContaining("remove it in VAN") }]);
 });

@@ -8,5 +8,5 @@ export {
 export { retryCapture, saveCapture } from "./save-capture";
 export { syncNow } from "./sync";
 export { UnsyncedBanner } from "./UnsyncedBanner";
-export { countUnsynced } from "./outbox-state";
+export { countUnsynced, syncedCaptureIds } from "./outbox-state";
 export { SyncStatusCard } from "./SyncStatusCard";

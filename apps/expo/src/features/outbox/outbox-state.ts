@@ -52,6 +52,12 @@ export async function countUnsynced(): Promise<number> {
   return (await Promise.all(memberships.map(storedEntries))).flat().length;
 }
 
+export function syncedCaptureIds(): string[] {
+  return useOutboxState
+    .getState()
+    .captures.flatMap(({ id, state }) => (state === "synced" ? id : []));
+}
+
 function toCapture({ id, kind, payload, refusal }: OutboxEntry): Capture {
   const state = refusal === null ? "pending" : "refused";
   return { id, kind, payload, state, reason: refusal ?? undefined } as Capture;

@@ -6,7 +6,19 @@ import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { totalResults } from "@field/rules/result-counts";
 import { counted } from "@field/rules/wording";
 
-import { Button, Card, Column, QueryView, Row, Screen, Select, Stat, Text, toast, toastError } from "~/components/ui";
+import {
+  Button,
+  Card,
+  Column,
+  QueryView,
+  Row,
+  Screen,
+  Select,
+  Stat,
+  Text,
+  toast,
+  toastError,
+} from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { formatDateTime } from "~/lib/format";
 import { SinceChoice } from "./SinceChoice";
@@ -45,9 +57,14 @@ export function NewVoidScreen(): ReactElement {
       emphasis="results"
       subtitle="Take back what one member logged."
       footer={
-        results && total !== undefined && (
+        results &&
+        total !== undefined && (
           <Button
-            label={total ? `Void ${counted(total, "result")}` : "Void any not yet uploaded"}
+            label={
+              total
+                ? `Void ${counted(total, "result")}`
+                : "Void any not yet uploaded"
+            }
             variant="danger"
             busy={voiding.isPending}
             onPress={() => voiding.mutate(results)}
@@ -59,11 +76,13 @@ export function NewVoidScreen(): ReactElement {
         {({ members }) => (
           <Select
             label="Member"
-            options={members.map(({ id, displayName, joinedAt, removedAt }) => ({
-              value: id,
-              label: removedAt ? `${displayName} (removed)` : displayName,
-              detail: `Joined ${formatDateTime(joinedAt)}`,
-            }))}
+            options={members.map(
+              ({ id, displayName, joinedAt, removedAt }) => ({
+                value: id,
+                label: removedAt ? `${displayName} (removed)` : displayName,
+                detail: `Joined ${formatDateTime(joinedAt)}`,
+              }),
+            )}
             value={member?.id}
             onChange={(memberId) => router.setParams({ memberId })}
           />
@@ -89,11 +108,15 @@ export function NewVoidScreen(): ReactElement {
           </QueryView>
           <Column gap="sm">
             <Text>
-              These leave every queue, turf, filter, report and export. Voters that they marked moved, deceased or do not call come back.
+              These leave every queue, turf, filter, report and export. Voters
+              that they marked moved, deceased or do not call come back.
             </Text>
             <Text variant="small" tone="muted">
-              Results from this period that are still on their phone are voided when they arrive.
-              {member.removedAt ? " " : " What they log from now on counts, unless you remove them from the team. "}
+              Results from this period that are still on their phone are voided
+              when they arrive.
+              {member.removedAt
+                ? " "
+                : " What they log from now on counts, unless you remove them from the team. "}
               You can undo a void at any time.
             </Text>
           </Column>

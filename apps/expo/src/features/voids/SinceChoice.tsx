@@ -16,12 +16,17 @@ const PERIODS = [
 
 function midnight(time: number, daysOn = 0): number {
   const day = new Date(time);
-  return new Date(day.getFullYear(), day.getMonth(), day.getDate() + daysOn).getTime();
+  return new Date(
+    day.getFullYear(),
+    day.getMonth(),
+    day.getDate() + daysOn,
+  ).getTime();
 }
 
 function daysBack(from: number, to: number): number[] {
   const days: number[] = [];
-  for (let day = midnight(from); day >= midnight(to); day = midnight(day, -1)) days.push(day);
+  for (let day = midnight(from); day >= midnight(to); day = midnight(day, -1))
+    days.push(day);
   return days;
 }
 
@@ -29,7 +34,8 @@ function daysBack(from: number, to: number): number[] {
 function timesAround(chosen: number, now: number): number[] {
   const times = new Set([chosen]);
   const end = Math.min(midnight(chosen, 1), now);
-  for (let time = midnight(chosen); time < end; time += STEP_MS) times.add(time);
+  for (let time = midnight(chosen); time < end; time += STEP_MS)
+    times.add(time);
   return [...times].sort((a, b) => b - a);
 }
 
@@ -40,7 +46,11 @@ interface SinceChoiceProps {
   onChange: (since: number | null) => void;
 }
 
-export function SinceChoice({ since, joinedAt, onChange }: SinceChoiceProps): ReactElement {
+export function SinceChoice({
+  since,
+  joinedAt,
+  onChange,
+}: SinceChoiceProps): ReactElement {
   const [now] = useState(Date.now);
   return (
     <Column>
@@ -48,14 +58,18 @@ export function SinceChoice({ since, joinedAt, onChange }: SinceChoiceProps): Re
         label="Which results"
         options={PERIODS}
         value={since === null ? "all" : "since"}
-        onChange={(period) => onChange(period === "all" ? null : (since ?? midnight(now)))}
+        onChange={(period) =>
+          onChange(period === "all" ? null : (since ?? midnight(now)))
+        }
       />
       {since !== null && (
         <Row>
           <Column fill>
             <Select
               label="Day"
-              options={daysBack(now, Math.min(since, Date.parse(joinedAt))).map((value) => ({ value, label: formatDate(value) }))}
+              options={daysBack(now, Math.min(since, Date.parse(joinedAt))).map(
+                (value) => ({ value, label: formatDate(value) }),
+              )}
               value={midnight(since)}
               onChange={onChange}
             />
@@ -63,7 +77,10 @@ export function SinceChoice({ since, joinedAt, onChange }: SinceChoiceProps): Re
           <Column fill>
             <Select
               label="Time"
-              options={timesAround(since, now).map((value) => ({ value, label: formatTime(value) }))}
+              options={timesAround(since, now).map((value) => ({
+                value,
+                label: formatTime(value),
+              }))}
               value={since}
               onChange={onChange}
             />

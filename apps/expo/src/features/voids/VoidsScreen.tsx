@@ -5,7 +5,17 @@ import { router } from "expo-router";
 
 import { describeResults } from "@field/rules/result-counts";
 
-import { Badge, Button, Card, confirm, EmptyState, ListRow, QueryView, Screen, ShowMore } from "~/components/ui";
+import {
+  Badge,
+  Button,
+  Card,
+  confirm,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Screen,
+  ShowMore,
+} from "~/components/ui";
 import type { RouterOutputs } from "~/lib/api";
 import { trpc } from "~/lib/api";
 import { formatDateTime } from "~/lib/format";
@@ -16,8 +26,15 @@ type ListedVoid = RouterOutputs["voids"]["list"]["voids"][number];
 const titleOf = (listed: ListedVoid): string =>
   `${listed.memberName}: ${describeResults(listed)}`;
 
-function detailOf({ about, since, createdByName, createdAt }: ListedVoid): string {
-  const period = since ? `Since ${formatDateTime(since)}` : "Everything they logged";
+function detailOf({
+  about,
+  since,
+  createdByName,
+  createdAt,
+}: ListedVoid): string {
+  const period = since
+    ? `Since ${formatDateTime(since)}`
+    : "Everything they logged";
   return `${about ? `About ${about}` : period}\nVoided by ${createdByName}, ${formatDateTime(createdAt)}`;
 }
 
@@ -32,7 +49,10 @@ async function askToUndo(listed: ListedVoid): Promise<void> {
 
 export function VoidsScreen(): ReactElement {
   const query = useInfiniteQuery(
-    trpc.voids.list.infiniteQueryOptions({}, { getNextPageParam: (page) => page.nextCursor }),
+    trpc.voids.list.infiniteQueryOptions(
+      {},
+      { getNextPageParam: (page) => page.nextCursor },
+    ),
   );
   return (
     <Screen
@@ -70,7 +90,13 @@ export function VoidsScreen(): ReactElement {
                       listed.undoneAt ? (
                         <Badge label="Undone" />
                       ) : (
-                        <Button compact variant="link" label="Undo" aria-label={`Undo ${titleOf(listed)}`} onPress={() => askToUndo(listed)} />
+                        <Button
+                          compact
+                          variant="link"
+                          label="Undo"
+                          aria-label={`Undo ${titleOf(listed)}`}
+                          onPress={() => askToUndo(listed)}
+                        />
                       )
                     }
                   />

@@ -5,7 +5,7 @@ import { replaceEqualDeep, useQuery } from "@tanstack/react-query";
 import type { DoorResult, TurfPacket } from "@field/validators/turfs";
 
 import type { Capture } from "~/features/outbox";
-import { useCaptures } from "~/features/outbox";
+import { syncedCaptureIds, useCaptures } from "~/features/outbox";
 import { api, queryClient } from "~/lib/api";
 import { useMember } from "~/lib/session";
 import { useLive } from "~/lib/use-live";
@@ -15,11 +15,21 @@ import { withCaptures } from "./with-captures";
 const REFRESH_MS = 60_000;
 const keyOf = (id: string) => ["canvass", id];
 
+/** By turf, the captures that the server had before its last download. It has the last word on those: an admin may have voided them. */
+const downloadedAfter = new Map<string, Set<string>>();
+
+async function refreshTurf(id: string): Promise<TurfPacket> {
+  const synced = new Set(syncedCaptureIds());
+  const turf = await downloadTurf(id);
+  downloadedAfter.set(id, synced);
+  return turf;
+}
+
 /** The turf from the device at once, then from the server, which also brings a partner's doors. */
 export function useTurf(id: string): UseQueryResult<TurfPacket> {
   const query = useQuery({
     queryKey: keyOf(id),
-    queryFn: () => downloadTurf(id),
+    queryFn: () => refreshTurf(id),
     initialData: () => keptTurf(id) ?? undefined,
     initialDataUpdatedAt: 0,
     ...useLive(REFRESH_MS),
@@ -42,7 +52,9 @@ export function useResults(turf: TurfPacket): TurfResults {
   const captures = useCaptures("attempt");
   const { synced, ...shown } = useMemo(() => {
     const own = captures.filter(
-      ({ payload }) => payload.assignmentId === turf.id,
+      ({ id, payload }) =>
+        payload.assignmentId === turf.id &&
+        !downloadedAfter.get(turf.id)?.has(id),
     );
     const payloads = (...states: Capture["state"][]) =>
       own

@@ -6,7 +6,8 @@ import { router } from "expo-router";
 import { fullName } from "@field/rules/name-case";
 import type { ReviewedSignature } from "@field/validators/petitions";
 
-import { Banner, Column, ListRow, Row, Sheet } from "~/components/ui";
+import { Banner, Button, Column, ListRow, Row, Sheet } from "~/components/ui";
+import { voidResult } from "~/features/voids";
 import { formatDate, formatDateTime } from "~/lib/format";
 import { useImageUri } from "~/lib/use-image-uri";
 import { corner, palette } from "~/styles";
@@ -87,6 +88,14 @@ export function SignatureSheet({
           />
         )}
       </Column>
+      <Button
+        label="Void signature"
+        variant="danger"
+        compact
+        onPress={async () => {
+          if (await voidResult(id, "signature")) onClose();
+        }}
+      />
     </Sheet>
   );
 }

@@ -1,12 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
 
 import { spacedCode } from "@field/rules/invite-code";
+import { describeResults, totalResults } from "@field/rules/result-counts";
 import { ROLE_WORDS } from "@field/rules/roles";
 import type { Role } from "@field/validators/enums";
 
 import { confirm, toast } from "~/components/ui";
 import { ACCOUNT_QUERY } from "~/lib/account";
-import { queryClient, trpc } from "~/lib/api";
+import { api, queryClient, trpc } from "~/lib/api";
 import type { InviteList, RosterMember } from "../team-data";
 import { TEAM_CHANGE } from "../team-data";
 import { ROLE_POWERS } from "../team-words";
@@ -14,6 +16,7 @@ import { ROLE_POWERS } from "../team-words";
 interface MemberActions {
   changeRole: (role: Role) => Promise<void>;
   remove: () => Promise<void>;
+  openVoid: () => void;
   isRemoving: boolean;
 }
 
@@ -25,7 +28,7 @@ const refreshOwnAccount = () =>
 export function useMemberActions(
   member: RosterMember,
   { invites }: InviteList,
-  onRemoved: () => void,
+  onLeave: () => void,
 ): MemberActions {
   const { id, displayName } = member;
   const openInvite = invites.find(
@@ -51,10 +54,10 @@ export function useMemberActions(
     trpc.members.remove.mutationOptions({
       ...TEAM_CHANGE,
       onSuccess: () => {
-        onRemoved();
+        onLeave();
         refreshOwnAccount();
         toast(`${displayName} was removed`);
-        void offerToRevoke();
+        void offerToRevoke().then(offerToVoid);
       },
     }),
   );
@@ -71,7 +74,26 @@ export function useMemberActions(
     if (agreed) revoke.mutate({ id: openInvite.id });
   }
 
+  async function offerToVoid(): Promise<void> {
+    // An admin who removed themselves is refused, and has nothing to be offered.
+    const counts = await api.voids.count.query({ id }).catch(() => null);
+    if (!counts || totalResults(counts) === 0) return;
+    const agreed = await confirm({
+      title: `Also void what ${displayName} logged?`,
+      message: `They logged ${describeResults(counts)}. If you do not trust that work, void all of it or the latest part.`,
+      confirmLabel: "Review",
+      cancelLabel: "Keep results",
+    });
+    if (agreed) openVoid();
+  }
+
+  function openVoid(): void {
+    onLeave();
+    router.push(`/voids/new?memberId=${id}`);
+  }
+
   return {
+    openVoid,
     isRemoving: removal.isPending,
     changeRole: async (role) => {
       if (role === member.role) return;
@@ -83,7 +105,7 @@ export function useMemberActions(
       if (await confirm(question)) change.mutate({ id, role });
     },
     remove: async () => {
-      const message = `Their access ends at once and any calls they hold go back to the queue. What they logged stays.${codesLapse}`;
+      const message = `Their access ends at once and any calls they hold go back to the queue. What they logged stays, unless you void it next.${codesLapse}`;
       if (
         await confirm({
           title: `Remove ${displayName}?`,
