@@ -15,6 +15,8 @@ export interface ProcedureMeta {
   route?: { method: Method; path: `/${string}` };
   /** Who may call it. Set by the builders below; the access test and the OpenAPI document read it. */
   access?: "public" | "user" | readonly Role[];
+  /** Set by `creating`: it takes a `requestId`. */
+  creates?: boolean;
 }
 
 const t = initTRPC

@@ -34,7 +34,7 @@ export const emailSchema = z
   .max(254)
   .toLowerCase();
 
-export const donorFieldsSchema = z.object({
+export const createDonorSchema = z.object({
   name: z
     .string()
     .trim()
@@ -47,19 +47,12 @@ export const donorFieldsSchema = z.object({
   capacityBand: z.enum(CAPACITY_BANDS).nullish(),
   contactPreference: z.enum(CONTACT_PREFERENCES).optional(),
 });
-export type DonorInput = z.infer<typeof donorFieldsSchema>;
+export type DonorInput = z.infer<typeof createDonorSchema>;
 
-export const createDonorSchema = donorFieldsSchema.extend({
-  /** Chosen by the client, so that a retry replaces the donor's details instead of adding another. */
-  requestId: z.uuid().optional(),
-});
-
-export const updateDonorSchema = donorFieldsSchema.extend({ id: z.uuid() });
+export const updateDonorSchema = createDonorSchema.extend({ id: z.uuid() });
 
 export const addGiftSchema = z.object({
   donorId: z.uuid(),
-  /** Chosen by the client, so that a retry replaces the gift instead of adding another. */
-  requestId: z.uuid().optional(),
   amount: amountSchema,
   date: z.iso.date("Enter a date such as 3/14/2026."),
 });

@@ -1,8 +1,10 @@
 import axios, { isAxiosError } from "axios";
+import type { AxiosRequestConfig, AxiosResponse } from "axios";
 
 import type { FieldRouter } from "@field/api";
 
 import { queryClient } from "./query-client";
+import { isCreating, sendOnce } from "./send-once";
 import { endSession, useSession } from "./session";
 import {
   createTRPCClient,
@@ -16,6 +18,7 @@ export { queryClient };
 
 // Here a 401 is about what was offered, not about the session.
 const SIGN_IN_PATHS = "/auth/";
+const TRPC_PATH = "/api/trpc";
 
 /** For the spec's named calls, uploads and downloads. Paths start at the server's root. */
 export const rest = axios.create({
@@ -52,26 +55,39 @@ rest.interceptors.response.use(undefined, (error: unknown) => {
   throw error;
 });
 
+/** Posts JSON to a route that creates something. */
+export function postOnce<Reply>(
+  path: string,
+  body: object,
+  config?: AxiosRequestConfig,
+): Promise<AxiosResponse<Reply>> {
+  return sendOnce(path, (requestId) =>
+    rest.post<Reply>(path, { ...body, requestId }, config),
+  );
+}
+
 /** tRPC's transport. Its own error bodies go back to it; anything else is thrown as it is. */
 async function postOverAxios(
   url: unknown,
   init?: { body?: unknown; signal?: AbortSignal | null },
 ) {
-  const response = await rest
-    .post<unknown>(url as string, init?.body ?? "", {
-      headers: { "Content-Type": "application/json" },
-      transformRequest: [],
-      signal: init?.signal ?? undefined,
-      timeout: 60_000,
-    })
-    .catch((error: unknown) => {
-      if (
-        isAxiosError<{ error?: unknown } | null>(error) &&
-        error.response?.data?.error
-      )
-        return error.response;
-      throw error;
-    });
+  const [path, body] = [url as string, init?.body as string | undefined];
+  const config = { signal: init?.signal ?? undefined, timeout: 60_000 };
+  const sending = isCreating(path.slice(TRPC_PATH.length + 1))
+    ? postOnce(path, JSON.parse(body ?? "{}") as object, config)
+    : rest.post<unknown>(path, body ?? "", {
+        ...config,
+        headers: { "Content-Type": "application/json" },
+        transformRequest: [],
+      });
+  const response = await sending.catch((error: unknown) => {
+    if (
+      isAxiosError<{ error?: unknown } | null>(error) &&
+      error.response?.data?.error
+    )
+      return error.response;
+    throw error;
+  });
   return {
     ok: response.status === 200,
     json: () => Promise.resolve(response.data),
@@ -83,7 +99,7 @@ export const api = createTRPCClient<FieldRouter>({
   // Queries go by POST: filters can outgrow a URL, and searched names stay out of access logs.
   links: [
     httpLink({
-      url: "/api/trpc",
+      url: TRPC_PATH,
       methodOverride: "POST",
       fetch: postOverAxios,
     }),

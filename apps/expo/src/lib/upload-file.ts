@@ -1,5 +1,6 @@
 import type { PickedFile } from "~/platform/files";
 import { rest } from "./api";
+import { sendOnce } from "./send-once";
 
 interface UploadOptions {
   /** Other form fields. They are sent before the file, so that the server can stream it. */
@@ -15,16 +16,18 @@ export async function uploadFile<Reply>(
   file: PickedFile,
   { fields = {}, onProgress, signal }: UploadOptions = {},
 ): Promise<Reply> {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined) form.append(name, value);
-  }
-  form.append("file", file.part, file.name);
-  const { data } = await rest.post<Reply>(path, form, {
-    headers: { "Content-Type": "multipart/form-data" },
-    timeout: 0,
-    signal,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  const { data } = await sendOnce(`${path} ${file.name}`, (requestId) => {
+    const form = new FormData();
+    for (const [name, value] of Object.entries({ ...fields, requestId })) {
+      if (value !== undefined) form.append(name, value);
+    }
+    form.append("file", file.part, file.name);
+    return rest.post<Reply>(path, form, {
+      headers: { "Content-Type": "multipart/form-data" },
+      timeout: 0,
+      signal,
+      onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    });
   });
   return data;
 }

@@ -11,7 +11,8 @@ export interface SeenRequest {
 }
 
 /** A status and body; `"offline"` is no answer at all. */
-type Answer = [status: number, body: unknown] | "offline";
+type Answer =
+  [status: number, body: unknown, headers?: Record<string, string>] | "offline";
 
 /** Answers the app's requests in a test, below its real axios and tRPC clients. Gives the requests seen. */
 export function standInServer(
@@ -39,7 +40,7 @@ export function standInServer(
       status: reply[0],
       data: reply[1],
       statusText: "",
-      headers: {},
+      headers: reply[2] ?? {},
       config,
     };
     return response.status === 200

@@ -8,6 +8,8 @@ import { findDonors } from "../donors";
 import { refuse } from "../errors";
 import type { Membership } from "../identify";
 import { readList } from "../lists";
+import { everyTime } from "../repeats";
+import type { Once } from "../repeats";
 import type { Services, Transact } from "../services";
 import { prospectsFromList } from "./prospects-from-list";
 import { prospectsFromSearch } from "./prospects-from-search";
@@ -46,6 +48,7 @@ async function chooseProspects(
 export async function createBlock(
   asker: Asker,
   input: BlockInput,
+  once: Once = everyTime,
 ): Promise<{ id: string }> {
   const [startsAt, endsAt] = [new Date(input.start), new Date(input.end)];
   if (endsAt <= startsAt)
@@ -56,17 +59,19 @@ export async function createBlock(
       "BAD_REQUEST",
       "Nobody here can be called. People with no number, on the do-not-call list or who want no contact are left out.",
     );
-  const [block] = await asker.transact(({ db, campaignId }) =>
-    db
-      .insert(callBlock)
-      .values({
-        ...chosen,
-        campaignId,
-        ownerId: asker.member.id,
-        startsAt,
-        endsAt,
-      })
-      .returning({ id: callBlock.id }),
+  const [block] = await asker.transact(
+    once(({ db, campaignId }) =>
+      db
+        .insert(callBlock)
+        .values({
+          ...chosen,
+          campaignId,
+          ownerId: asker.member.id,
+          startsAt,
+          endsAt,
+        })
+        .returning({ id: callBlock.id }),
+    ),
   );
   return block!;
 }

@@ -8,6 +8,7 @@ import {
 } from "@field/validators/call-time";
 import { createdSchema } from "@field/validators/replies";
 
+import { creating } from "../repeats";
 import { financeProcedure, rest, router } from "../trpc";
 import { createBlock } from "./create-block";
 import { logCall } from "./log-call";
@@ -29,9 +30,9 @@ export const callTimeRouter = router({
 
   create: financeProcedure
     .meta(rest("POST", "/call-blocks"))
-    .input(createBlockSchema)
+    .concat(creating(createBlockSchema))
     .output(createdSchema)
-    .mutation(({ ctx, input }) => createBlock(ctx, input)),
+    .mutation(({ ctx, input }) => createBlock(ctx, input, ctx.once)),
 
   log: financeProcedure
     .meta(rest("PUT", "/call-blocks/{id}/calls/{donorId}"))

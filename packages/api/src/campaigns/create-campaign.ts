@@ -7,6 +7,8 @@ import { displayNameSchema } from "@field/validators/accounts";
 import { describeAccount } from "../auth";
 import type { Membership } from "../identify";
 import { addMember, admitMember } from "../members";
+import { everyTime } from "../repeats";
+import type { Once } from "../repeats";
 import { transactIn } from "../services";
 import type { Services } from "../services";
 
@@ -20,22 +22,25 @@ export async function createCampaign(
   services: Services,
   userId: string,
   { displayName, ...fields }: NewCampaign,
+  once: Once = everyTime,
 ): Promise<Membership> {
   const campaignId = randomUUID();
   const account = await describeAccount(services.database, userId);
   displayName ??= displayNameSchema
     .catch("Organizer")
     .parse(account.name || nameCase(account.email?.split("@")[0] ?? ""));
-  const id = await transactIn(
+  return transactIn(
     services,
     campaignId,
-  )(async (scope) => {
-    await scope.db
-      .insert(campaign)
-      .values({ ...fields, campaignId, createdAt: scope.now });
-    // A sample lets its admin in once it is built.
-    const admit = fields.isSample ? addMember : admitMember;
-    return admit(scope, { userId, role: "admin", displayName });
-  });
-  return { id, campaignId, role: "admin" };
+  )(
+    once(async (scope): Promise<Membership> => {
+      await scope.db
+        .insert(campaign)
+        .values({ ...fields, campaignId, createdAt: scope.now });
+      // A sample lets its admin in once it is built.
+      const admit = fields.isSample ? addMember : admitMember;
+      const id = await admit(scope, { userId, role: "admin", displayName });
+      return { id, campaignId, role: "admin" };
+    }),
+  );
 }

@@ -6,6 +6,7 @@ import { createdSchema } from "@field/validators/replies";
 
 import { mayCreateCampaigns } from "../auth";
 import { refuse } from "../errors";
+import { creating } from "../repeats";
 import { memberProcedure, rest, router, userProcedure } from "../trpc";
 import { createCampaign } from "./create-campaign";
 import { readCampaign } from "./read-campaign";
@@ -21,16 +22,16 @@ export const campaignsRouter = router({
 
   create: userProcedure
     .meta(rest("POST", "/campaigns"))
-    .input(createCampaignSchema)
+    .concat(creating(createCampaignSchema))
     .output(createdSchema)
-    .mutation(async ({ ctx: { services, user }, input }) => {
+    .mutation(async ({ ctx: { services, user, once }, input }) => {
       if (!(await mayCreateCampaigns(services, user.id)))
         throw refuse(
           "FORBIDDEN",
           "Only this server's organizers can create campaigns. Ask whoever runs it to add your email to ORGANIZER_EMAILS.",
         );
       return {
-        id: (await createCampaign(services, user.id, input)).campaignId,
+        id: (await createCampaign(services, user.id, input, once)).campaignId,
       };
     }),
 });

@@ -12,6 +12,7 @@ import {
 import { createdListSchema } from "@field/validators/lists";
 
 import { saveList } from "../lists";
+import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { feedChoices } from "./feed-choices";
 import { feedCounts } from "./feed-counts";
@@ -63,16 +64,18 @@ export const conversationsRouter = router({
 
   saveList: admin
     .meta(rest("POST", "/conversations/list"))
-    .input(feedListSchema)
+    .concat(creating(feedListSchema))
     .output(createdListSchema)
     .mutation(async ({ ctx, input }) => {
       const feed = await feedSource(ctx, input.filters);
-      return ctx.transact(async (scope) =>
-        saveList(scope, {
-          name: input.name,
-          createdBy: ctx.member.id,
-          ordinals: await feedVoters(scope, feed),
-        }),
+      return ctx.transact(
+        ctx.once(async (scope) =>
+          saveList(scope, {
+            name: input.name,
+            createdBy: ctx.member.id,
+            ordinals: await feedVoters(scope, feed),
+          }),
+        ),
       );
     }),
 });

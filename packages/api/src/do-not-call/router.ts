@@ -10,6 +10,7 @@ import {
 import { PHONE_LIMITS } from "@field/validators/phone-options";
 
 import { receiveWholeUpload } from "../files";
+import { creating, creatingFromUpload } from "../repeats";
 import { transactRacing } from "../transact-racing";
 import { memberProcedure, rest, router } from "../trpc";
 import { addNumber, removeNumber } from "./edit-numbers";
@@ -29,11 +30,12 @@ export const doNotCallRouter = router({
 
   add: admin
     .meta(rest("POST", "/do-not-call"))
-    .input(addDoNotCallSchema)
+    .concat(creating(addDoNotCallSchema))
     .output(z.object({ phone: z.string() }))
     .mutation(({ ctx, input }) =>
-      transactRacing(ctx.transact, (scope) =>
-        addNumber(scope, ctx.member.id, input),
+      transactRacing(
+        ctx.transact,
+        ctx.once((scope) => addNumber(scope, ctx.member.id, input)),
       ),
     ),
 
@@ -49,12 +51,15 @@ export const doNotCallRouter = router({
 
   upload: admin
     .meta(rest("POST", "/do-not-call/upload"))
+    .concat(creatingFromUpload)
     .output(doNotCallLoadSchema)
     .mutation(async ({ ctx }) =>
       loadNumbers(
         ctx.transact,
         ctx.member.id,
-        await receiveWholeUpload(ctx.request, PHONE_LIMITS.doNotCallFileBytes),
+        await ctx.unlessRepeated(
+          receiveWholeUpload(ctx.request, PHONE_LIMITS.doNotCallFileBytes),
+        ),
       ),
     ),
 });

@@ -14,16 +14,17 @@ import { recomputeTotals } from "./ledger/recompute-totals";
 import { readAmount } from "./read-amount";
 import { readDonorRow } from "./read-donor";
 
+/** Adds a gift by hand, or replaces the one with this `sourceRef`, which it returns. */
 export async function addGift(
   scope: CampaignScope,
-  { donorId, requestId, amount, date }: GiftInput,
-): Promise<void> {
+  { donorId, amount, date }: GiftInput,
+  sourceRef = `hand:${randomUUID()}`,
+): Promise<string> {
   const cents = readAmount("amount", amount);
   const problem = giftDateProblem(date, scope.now);
   if (problem) throw refuse("BAD_REQUEST", `date: ${problem}`);
   const locked = await lockDonors(scope);
   await readDonorRow(scope, donorId);
-  const sourceRef = `hand:${requestId ?? randomUUID()}`;
   await scope.db
     .insert(donation)
     .values({
@@ -37,9 +38,9 @@ export async function addGift(
     .onConflictDoUpdate({
       target: [donation.campaignId, donation.sourceRef],
       set: { cents, date },
-      setWhere: eq(donation.donorId, donorId),
     });
   await recomputeTotals(locked, [donorId]);
+  return sourceRef;
 }
 
 /** Takes back a mistake. A gift made from a deposit returns that deposit to review. */

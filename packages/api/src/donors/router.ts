@@ -15,6 +15,7 @@ import {
 import { createdSchema } from "@field/validators/replies";
 
 import { receiveWholeUpload } from "../files";
+import { creating, creatingFromUpload } from "../repeats";
 import { financeProcedure, rest, router } from "../trpc";
 import { addGift, removeGift } from "./edit-gifts";
 import { fundraisingFigures } from "./fundraising-figures";
@@ -57,10 +58,14 @@ export const donorsRouter = router({
 
   create: financeProcedure
     .meta(rest("POST", "/donors"))
-    .input(createDonorSchema)
+    .concat(creating(createDonorSchema, { correctable: true }))
     .output(createdSchema)
     .mutation(({ ctx, input }) =>
-      ctx.transact((scope) => saveDonor(scope, input)),
+      ctx.transact(
+        ctx.once<{ id: string }>((scope, earlier) =>
+          saveDonor(scope, { ...input, ...earlier }),
+        ),
+      ),
     ),
 
   update: financeProcedure
@@ -73,11 +78,13 @@ export const donorsRouter = router({
 
   addGift: financeProcedure
     .meta(rest("POST", "/donors/{donorId}/gifts"))
-    .input(addGiftSchema)
+    .concat(creating(addGiftSchema, { correctable: true }))
     .output(z.void())
-    .mutation(({ ctx, input }) =>
-      ctx.transact((scope) => addGift(scope, input)),
-    ),
+    .mutation(async ({ ctx, input }) => {
+      await ctx.transact(
+        ctx.once<string>((scope, earlier) => addGift(scope, input, earlier)),
+      );
+    }),
 
   removeGift: financeProcedure
     .meta(rest("DELETE", "/gifts/{id}"))
@@ -89,11 +96,11 @@ export const donorsRouter = router({
 
   upload: financeProcedure
     .meta(rest("POST", "/donors/import"))
+    .concat(creatingFromUpload)
     .output(donorImportSchema)
     .mutation(async ({ ctx }) => {
-      const { name, file } = await receiveWholeUpload(
-        ctx.request,
-        DONOR_LIMITS.fileBytes,
+      const { name, file } = await ctx.unlessRepeated(
+        receiveWholeUpload(ctx.request, DONOR_LIMITS.fileBytes),
       );
       return importDonors(
         ctx.transact,

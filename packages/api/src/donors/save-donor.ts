@@ -1,4 +1,3 @@
-import { hash } from "node:crypto";
 import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
@@ -11,25 +10,13 @@ import { lockDonors } from "./ledger/lock-donors";
 import { likelyPreference, nameKeyOf } from "./ledger/person";
 import { isDonor, readDonorRow } from "./read-donor";
 
-/** The same version 8 UUID for each repeat of a request, and never one that the client chose. */
-function idForRequest(campaignId: string, requestId: string): string {
-  return hash("sha256", campaignId + requestId).replace(
-    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
-    "$1-$2-8$3-8$4-$5",
-  );
-}
-
 /** Adds a donor, or with an id replaces that donor's details. */
 export async function saveDonor(
   scope: CampaignScope,
-  input: DonorInput & { id?: string; requestId?: string },
+  input: DonorInput & { id?: string },
 ): Promise<{ id: string }> {
   const { db, campaignId, version } = await lockDonors(scope);
-  const newId = input.requestId && idForRequest(campaignId, input.requestId);
-  const [repeated] = newId
-    ? await db.select().from(donor).where(isDonor(scope, newId))
-    : [];
-  const before = input.id ? await readDonorRow(scope, input.id) : repeated;
+  const before = input.id ? await readDonorRow(scope, input.id) : undefined;
   const details = {
     name: input.name,
     nameKey: nameKeyOf(input.name),
@@ -79,7 +66,7 @@ export async function saveDonor(
         .returning({ id: donor.id })
     : db
         .insert(donor)
-        .values({ ...values, campaignId, id: newId })
+        .values({ ...values, campaignId })
         .returning({ id: donor.id }));
   return saved!;
 }

@@ -11,6 +11,7 @@ import type { Mapping } from "@field/validators/import-fields";
 import { TABLE_LIMITS } from "@field/validators/table-limits";
 
 import { deleteFile, receiveUpload } from "../files";
+import type { Once, UnlessRepeated } from "../repeats";
 import type { Transact } from "../services";
 import { readTable, unreadable } from "../tables";
 import { whileCampaignLasts } from "../while-campaign-lasts";
@@ -20,29 +21,38 @@ import { REJECTION_COLUMNS } from "./rejected-rows";
 import { outlineFile } from "./review/outline-file";
 import { readUpload, storeUpload } from "./stored-upload";
 
+interface Uploader {
+  transact: Transact;
+  request: IncomingMessage;
+  once: Once;
+  unlessRepeated: UnlessRepeated;
+}
+
 /** Stores an uploaded voter file and proposes its mapping. Returns the import's id. */
 export async function receiveImport(
-  transact: Transact,
-  request: IncomingMessage,
+  { transact, request, once, unlessRepeated }: Uploader,
   now: Date,
 ): Promise<string> {
-  const { name, file } = await receiveUpload(
+  const upload = await receiveUpload(
     request,
     TABLE_LIMITS.fileBytes,
     (chunks) => storeUpload(transact, chunks),
   );
-  const { outline, sample } = await readTable(
-    readUpload(transact, file.fileId),
-    async (table) => {
-      const outlined = await outlineFile(table, now.getUTCFullYear());
-      if (outlined.sample.length === 0)
-        throw unreadable("This file has a header but no rows below it.");
-      return outlined;
-    },
-  ).catch(async (error: unknown) => {
-    await transact((scope) => deleteFile(scope, file.fileId));
-    throw error;
-  });
+  const { name, file } = upload;
+  const discardFile = () => transact((scope) => deleteFile(scope, file.fileId));
+  const { outline, sample } = await unlessRepeated(upload)
+    .then(() =>
+      readTable(readUpload(transact, file.fileId), async (table) => {
+        const outlined = await outlineFile(table, now.getUTCFullYear());
+        if (outlined.sample.length === 0)
+          throw unreadable("This file has a header but no rows below it.");
+        return outlined;
+      }),
+    )
+    .catch(async (error: unknown) => {
+      await discardFile();
+      throw error;
+    });
   const id = randomUUID();
   // A download of rejected rows is the same layout, with two columns more.
   const fingerprint = hash(
@@ -51,26 +61,30 @@ export async function receiveImport(
       outline.columns.filter((column) => !REJECTION_COLUMNS.includes(column)),
     ),
   );
-  await whileCampaignLasts(transact)(async (scope) =>
-    scope.db.insert(voterImport).values({
-      campaignId: scope.campaignId,
-      id,
-      name: name?.slice(0, 200) || "Voter file",
-      fileId: file.fileId,
-      fileBytes: file.size,
-      outline,
-      fingerprint,
-      sample,
-      mapping:
-        (await rememberedMapping(scope, fingerprint)) ??
-        (await proposedMapping(scope, outline)),
-      choices: {},
-      status: "mapping",
-      tally: EMPTY_TALLY,
-      createdAt: now,
+  const kept = await whileCampaignLasts(transact)(
+    once(async (scope) => {
+      await scope.db.insert(voterImport).values({
+        campaignId: scope.campaignId,
+        id,
+        name: name?.slice(0, 200) || "Voter file",
+        fileId: file.fileId,
+        fileBytes: file.size,
+        outline,
+        fingerprint,
+        sample,
+        mapping:
+          (await rememberedMapping(scope, fingerprint)) ??
+          (await proposedMapping(scope, outline)),
+        choices: {},
+        status: "mapping",
+        tally: EMPTY_TALLY,
+        createdAt: now,
+      });
+      return id;
     }),
   );
-  return id;
+  if (kept !== id) await discardFile();
+  return kept;
 }
 
 async function rememberedMapping(

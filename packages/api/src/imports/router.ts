@@ -10,6 +10,7 @@ import {
 } from "@field/validators/imports";
 
 import { recordAction } from "../audit";
+import { creating, creatingFromUpload } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { cancelImport, startImport, startKeepingByZip } from "./import-actions";
 import { getImport } from "./import-record";
@@ -28,13 +29,10 @@ export const importsRouter = router({
 
   upload: admin
     .meta(rest("POST", "/imports"))
+    .concat(creatingFromUpload)
     .output(reviewSchema)
     .mutation(async ({ ctx }) => {
-      const id = await receiveImport(
-        ctx.transact,
-        ctx.request,
-        ctx.services.now(),
-      );
+      const id = await receiveImport(ctx, ctx.services.now());
       return reviewImport(ctx.transact, { id });
     }),
 
@@ -46,12 +44,14 @@ export const importsRouter = router({
 
   run: admin
     .meta(rest("POST", "/imports/{id}/run"))
-    .input(importSettingsSchema)
+    .concat(creating(importSettingsSchema))
     .output(z.void())
     .mutation(async ({ ctx, input }) => {
       const review = await reviewImport(ctx.transact, input);
-      await ctx.transact((scope) =>
-        startImport(scope, ctx.services.jobs, ctx.member.id, review),
+      await ctx.transact(
+        ctx.once((scope) =>
+          startImport(scope, ctx.services.jobs, ctx.member.id, review),
+        ),
       );
     }),
 

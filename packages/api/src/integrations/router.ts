@@ -8,6 +8,7 @@ import {
   setAsideSchema,
 } from "@field/validators/integrations";
 
+import { creating } from "../repeats";
 import { financeProcedure, rest, router } from "../trpc";
 import { listDeposits } from "./deposits/list-deposits";
 import { nameDeposit, setDepositAside } from "./deposits/review-deposit";
@@ -33,10 +34,12 @@ export const integrationsRouter = router({
 
   nameDeposit: financeProcedure
     .meta(rest("POST", "/deposits/{id}/donor"))
-    .input(nameDepositSchema)
+    .concat(creating(nameDepositSchema))
     .output(z.void())
     .mutation(({ ctx, input }) =>
-      ctx.transact((scope) => nameDeposit(scope, input.id, input.donorId)),
+      ctx.transact(
+        ctx.once((scope) => nameDeposit(scope, input.id, input.donorId)),
+      ),
     ),
 
   setAside: financeProcedure

@@ -1,27 +1,21 @@
-import { compactDecrypt, CompactEncrypt } from "jose";
-
 import { keyedDigest } from "@field/auth";
 
 import { refuse } from "../errors";
+import { sealText, unsealText } from "../sealed-text";
 import type { Services } from "../services";
 
 /** Each campaign has its own key, so that sealed text copied to another is useless. */
-function keyOf({ secretKey }: Services, campaignId: string): Uint8Array {
-  return Buffer.from(
-    keyedDigest(secretKey, "connection credentials", campaignId),
-    "hex",
-  );
+function keyOf({ secretKey }: Services, campaignId: string): string {
+  return keyedDigest(secretKey, "connection credentials", campaignId);
 }
 
-/** Encrypts a credential with AES-256-GCM, for storage. */
+/** Encrypts a credential for storage. */
 export function seal(
   services: Services,
   campaignId: string,
   secret: string,
 ): Promise<string> {
-  return new CompactEncrypt(Buffer.from(secret))
-    .setProtectedHeader({ alg: "dir", enc: "A256GCM" })
-    .encrypt(keyOf(services, campaignId));
+  return sealText(keyOf(services, campaignId), secret);
 }
 
 export async function unseal(
@@ -30,9 +24,7 @@ export async function unseal(
   sealed: string,
 ): Promise<string> {
   try {
-    return Buffer.from(
-      (await compactDecrypt(sealed, keyOf(services, campaignId))).plaintext,
-    ).toString();
+    return await unsealText(keyOf(services, campaignId), sealed);
   } catch {
     throw refuse(
       "PRECONDITION_FAILED",

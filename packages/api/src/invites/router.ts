@@ -9,6 +9,7 @@ import {
   sharedInviteSchema,
 } from "@field/validators/invites";
 
+import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { readArrivals } from "./arrivals";
 import { createInvite } from "./create-invite";
@@ -30,13 +31,20 @@ export const invitesRouter = router({
 
   create: admin
     .meta(rest("POST", "/invites"))
-    .input(createInviteSchema)
+    .concat(creating(createInviteSchema))
     .output(sharedInviteSchema)
-    .mutation(async ({ ctx, input }) =>
-      shareInvite(
-        ctx.services,
-        await ctx.transact((scope) =>
-          createInvite(scope, ctx.services.secretKey, ctx.member.id, input),
+    .mutation(({ ctx, input }) =>
+      ctx.transact(
+        ctx.once(async (scope) =>
+          shareInvite(
+            ctx.services,
+            await createInvite(
+              scope,
+              ctx.services.secretKey,
+              ctx.member.id,
+              input,
+            ),
+          ),
         ),
       ),
     ),
@@ -59,17 +67,19 @@ export const invitesRouter = router({
 
   returnCode: admin
     .meta(rest("POST", "/members/{id}/return-code"))
-    .input(memberIdSchema)
+    .concat(creating(memberIdSchema))
     .output(sharedInviteSchema)
-    .mutation(async ({ ctx, input }) =>
-      shareInvite(
-        ctx.services,
-        await ctx.transact((scope) =>
-          issueReturnCode(
-            scope,
-            ctx.services.secretKey,
-            ctx.member.id,
-            input.id,
+    .mutation(({ ctx, input }) =>
+      ctx.transact(
+        ctx.once(async (scope) =>
+          shareInvite(
+            ctx.services,
+            await issueReturnCode(
+              scope,
+              ctx.services.secretKey,
+              ctx.member.id,
+              input.id,
+            ),
           ),
         ),
       ),

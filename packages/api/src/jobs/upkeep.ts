@@ -1,5 +1,6 @@
 import { vacuumEmbedded } from "@field/db";
 import { DAY_MS, HOUR_MS } from "@field/rules/durations";
+import { RECEIPT_DAYS } from "@field/validators/repeat-options";
 
 import type { Chore } from "./job";
 
@@ -26,6 +27,9 @@ export const pruneChore: Chore = {
     ]);
     await database.sql("delete from auth_verification where expires_at < $1", [
       now(),
+    ]);
+    await database.sql("delete from request_receipt where created_at < $1", [
+      new Date(now().getTime() - RECEIPT_DAYS * DAY_MS),
     ]);
     await database.sql("delete from voter_change where created_at < $1", [
       new Date(now().getTime() - DAY_MS),

@@ -5,6 +5,8 @@ import type { Area, NewLayer } from "@field/validators/layers";
 import { recordAction } from "../audit";
 import { storeFile } from "../files";
 import { parseInWorker } from "../parsing";
+import { everyTime } from "../repeats";
+import type { Once } from "../repeats";
 import type { Services } from "../services";
 import { transactIn } from "../services";
 import {
@@ -24,6 +26,7 @@ export async function addLayer(
   }: { services: Services; member: { id: string; campaignId: string } },
   file: Buffer,
   given: NewLayer,
+  once: Once = everyTime,
 ): Promise<{ id: string; areas: Area[] }> {
   const { campaignId } = member;
   const parsing = parseInWorker("boundariesAndTopology", file);
@@ -38,28 +41,30 @@ export async function addLayer(
   const transact = transactIn(services, campaignId);
   const { fileId } = await storeFile(transact, [file]);
   // A commit that seems to fail may have been made, so the file is then left to `deleteUnownedFiles`.
-  const id = await whileCampaignLasts(transact)(async (scope) => {
-    const number = await advanceCounter(scope, "layer");
-    const [added] = await scope.db
-      .insert(layer)
-      .values({
-        ...given,
-        campaignId,
-        number,
-        labelField,
-        fileId,
-        topology,
-        createdAt: scope.now,
-      })
-      .returning({ id: layer.id });
-    await recordAction(
-      scope,
-      member.id,
-      "import",
-      `Added the map layer "${given.name}"`,
-    );
-    return added!.id;
-  });
+  const id = await whileCampaignLasts(transact)(
+    once(async (scope) => {
+      const number = await advanceCounter(scope, "layer");
+      const [added] = await scope.db
+        .insert(layer)
+        .values({
+          ...given,
+          campaignId,
+          number,
+          labelField,
+          fileId,
+          topology,
+          createdAt: scope.now,
+        })
+        .returning({ id: layer.id });
+      await recordAction(
+        scope,
+        member.id,
+        "import",
+        `Added the map layer "${given.name}"`,
+      );
+      return added!.id;
+    }),
+  );
 
   geometryCache.set(fileId, geometry);
   return {

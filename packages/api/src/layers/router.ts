@@ -18,6 +18,7 @@ import { createdSchema } from "@field/validators/replies";
 
 import { describeZodError, refuse } from "../errors";
 import { receiveWholeUpload } from "../files";
+import { creatingFromUpload } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import type { IndexReader } from "../voter-index";
 import { openIndex, parseGeometry } from "../voter-index";
@@ -70,11 +71,11 @@ export const layersRouter = router({
 
   create: admin
     .meta(rest("POST", "/layers"))
+    .concat(creatingFromUpload)
     .output(createdSchema.extend({ areas: z.array(areaSchema) }))
     .mutation(async ({ ctx }) => {
-      const { file, fields } = await receiveWholeUpload(
-        ctx.request,
-        BOUNDARY_LIMITS.fileBytes,
+      const { file, fields } = await ctx.unlessRepeated(
+        receiveWholeUpload(ctx.request, BOUNDARY_LIMITS.fileBytes),
       );
       const given = createLayerSchema.safeParse({
         ...fields,
@@ -84,7 +85,7 @@ export const layersRouter = router({
       });
       if (!given.success)
         throw refuse("BAD_REQUEST", describeZodError(given.error));
-      return addLayer(ctx, file, given.data);
+      return addLayer(ctx, file, given.data, ctx.once);
     }),
 
   update: admin

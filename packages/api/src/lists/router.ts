@@ -14,6 +14,7 @@ import {
 } from "@field/validators/lists";
 
 import { recordAction } from "../audit";
+import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { matchingOrdinals } from "../voter-index";
 import { exportList } from "./export-list";
@@ -46,12 +47,14 @@ export const listsRouter = router({
 
   create: admin
     .meta(rest("POST", "/lists"))
-    .input(createListSchema)
+    .concat(creating(createListSchema))
     .output(createdListSchema)
     .mutation(async ({ ctx, input }) => {
       const ordinals = await matchingOrdinals(ctx, input.filters);
-      return ctx.transact((scope) =>
-        saveList(scope, { ...input, ordinals, createdBy: ctx.member.id }),
+      return ctx.transact(
+        ctx.once((scope) =>
+          saveList(scope, { ...input, ordinals, createdBy: ctx.member.id }),
+        ),
       );
     }),
 

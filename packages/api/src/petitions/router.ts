@@ -9,6 +9,7 @@ import {
 } from "@field/validators/petitions";
 import { createdSchema } from "@field/validators/replies";
 
+import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { openIndex } from "../voter-index";
 import { districtNames } from "./districts";
@@ -42,10 +43,10 @@ export const petitionsRouter = router({
 
   create: admin
     .meta(rest("POST", "/petitions"))
-    .input(newPetitionSchema)
+    .concat(creating(newPetitionSchema))
     .output(createdSchema)
     .mutation(async ({ ctx, input }) => ({
-      id: await ctx.transact((scope) => createPetition(scope, input)),
+      id: await ctx.transact(ctx.once((scope) => createPetition(scope, input))),
     })),
 
   update: admin

@@ -11,6 +11,7 @@ import {
 import { createdSchema } from "@field/validators/replies";
 
 import { loadAssignment } from "../phone";
+import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { totalCounts } from "./call-counts";
 import { leftOutDownload, plainDownload, vanDownload } from "./downloads";
@@ -57,13 +58,15 @@ export const phoneReportsRouter = router({
 
   makeVanFile: admin
     .meta(rest("POST", "/phone-assignments/{id}/van-files"))
-    .input(vanExportSchema)
+    .concat(creating(vanExportSchema))
     .output(createdSchema.extend({ count: z.number() }))
     .mutation(({ ctx, input }) =>
-      ctx.transact(async (scope) => {
-        await loadAssignment(scope, input.id);
-        return makeVanFile(scope, input.id, input.resultNames);
-      }),
+      ctx.transact(
+        ctx.once(async (scope) => {
+          await loadAssignment(scope, input.id);
+          return makeVanFile(scope, input.id, input.resultNames);
+        }),
+      ),
     ),
 
   vanFile: admin

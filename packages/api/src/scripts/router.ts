@@ -9,6 +9,7 @@ import {
 } from "@field/validators/scripts";
 
 import { found } from "../errors";
+import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { listScripts, loadScript, loadScriptVersions } from "./load-script";
 import { createScript, deleteScript, reviseScript } from "./save-script";
@@ -43,10 +44,10 @@ export const scriptsRouter = router({
 
   create: memberProcedure("admin")
     .meta(rest("POST", "/scripts"))
-    .input(createScriptSchema)
+    .concat(creating(createScriptSchema))
     .output(scriptVersionSchema)
     .mutation(({ ctx, input }) =>
-      ctx.transact((scope) => createScript(scope, input)),
+      ctx.transact(ctx.once((scope) => createScript(scope, input))),
     ),
 
   update: memberProcedure("admin")

@@ -11,6 +11,7 @@ import { recordAction } from "../audit";
 import { found } from "../errors";
 import { receiveWholeUpload } from "../files";
 import { fetchStreetFile, MAX_STREET_FILE_BYTES } from "../providers/census";
+import { creating, creatingFromUpload } from "../repeats";
 import type { Transact } from "../services";
 import { memberProcedure, rest, router } from "../trpc";
 import { whileCampaignLasts } from "../while-campaign-lasts";
@@ -44,18 +45,18 @@ export const streetsRouter = router({
 
   upload: admin
     .meta(rest("POST", "/streets"))
+    .concat(creatingFromUpload)
     .output(loadedStreetsSchema)
     .mutation(async ({ ctx }) => {
-      const { file } = await receiveWholeUpload(
-        ctx.request,
-        MAX_STREET_FILE_BYTES,
+      const { file } = await ctx.unlessRepeated(
+        receiveWholeUpload(ctx.request, MAX_STREET_FILE_BYTES),
       );
       return addStreets(ctx, file);
     }),
 
   fetch: admin
     .meta(rest("POST", "/streets/census"))
-    .input(countyIdSchema)
+    .concat(creating(countyIdSchema))
     .output(loadedStreetsSchema)
     .mutation(async ({ ctx, input }) => {
       const { fips } = found(countyByFips(input.fips), "county");

@@ -19,6 +19,8 @@ import type {
 } from "@field/validators/turfs";
 
 import { refuse } from "../errors";
+import { everyTime } from "../repeats";
+import type { Once } from "../repeats";
 import { loadScript } from "../scripts";
 import type { Transact } from "../services";
 import { addAssignees } from "../work";
@@ -38,6 +40,7 @@ interface Cut {
 export async function drawTurf(
   transact: Transact,
   drawn: DrawnTurf,
+  once: Once,
 ): Promise<string> {
   const isInside = shapeTest(drawn.polygon);
   const buildings = groupHouseholds(
@@ -48,17 +51,24 @@ export async function drawTurf(
       "BAD_REQUEST",
       "None of this list's doors is inside that shape.",
     );
-  return transact(async (scope) => {
-    const [id] = await saveDrafts(scope, drawn, [{ ...drawn, buildings }]);
-    await addAssignees(scope, { id: id!, kind: "canvass" }, drawn.assigneeIds);
-    return id!;
-  });
+  return transact(
+    once(async (scope) => {
+      const [id] = await saveDrafts(scope, drawn, [{ ...drawn, buildings }]);
+      await addAssignees(
+        scope,
+        { id: id!, kind: "canvass" },
+        drawn.assigneeIds,
+      );
+      return id!;
+    }),
+  );
 }
 
 /** Splits the list's buildings that are in no turf yet into drafts. Its other voters who are in none join the turf that has their building. */
 export async function splitList(
   transact: Transact,
   split: ListSplit,
+  once: Once = everyTime,
 ): Promise<SplitResult> {
   const residents = await listResidents(transact, split.listId);
   const earlier = await transact((scope) => turfsOfList(scope, split.listId));
@@ -69,27 +79,31 @@ export async function splitList(
       "BAD_REQUEST",
       `That would make more than ${counted(TURF_LIMITS.turfsPerSplit, "turf")}. Choose more doors per turf.`,
     );
-  return transact(async (scope) => {
-    if (!isDeepStrictEqual(await lockTurfsOfList(scope, split.listId), earlier))
-      throw refuse(
-        "CONFLICT",
-        "This list's turfs have just changed. Try again.",
-      );
-    const joinedTurfs = await addNewcomers(scope, earlier, newcomers);
-    if (!parts.length && !joinedTurfs)
-      throw refuse(
-        "BAD_REQUEST",
-        newcomers.size
-          ? "The voters left live in buildings whose turfs are full. Draw a shape around them."
-          : "This list has no doors left to split.",
-      );
-    const cuts = parts.map(({ buildings, bounds }, position) => ({
-      name: `${split.name} ${earlier.length + position + 1}`,
-      polygon: rectangle(bounds),
-      buildings,
-    }));
-    return { ids: await saveDrafts(scope, split, cuts), joinedTurfs };
-  });
+  return transact(
+    once(async (scope) => {
+      if (
+        !isDeepStrictEqual(await lockTurfsOfList(scope, split.listId), earlier)
+      )
+        throw refuse(
+          "CONFLICT",
+          "This list's turfs have just changed. Try again.",
+        );
+      const joinedTurfs = await addNewcomers(scope, earlier, newcomers);
+      if (!parts.length && !joinedTurfs)
+        throw refuse(
+          "BAD_REQUEST",
+          newcomers.size
+            ? "The voters left live in buildings whose turfs are full. Draw a shape around them."
+            : "This list has no doors left to split.",
+        );
+      const cuts = parts.map(({ buildings, bounds }, position) => ({
+        name: `${split.name} ${earlier.length + position + 1}`,
+        polygon: rectangle(bounds),
+        buildings,
+      }));
+      return { ids: await saveDrafts(scope, split, cuts), joinedTurfs };
+    }),
+  );
 }
 
 async function saveDrafts(

@@ -16,6 +16,7 @@ import {
 } from "@field/validators/turfs";
 
 import { refuse } from "../errors";
+import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
 import { drawTurf, splitList } from "./cut-turfs";
 import { lockTurf, readableTurf } from "./find-turfs";
@@ -57,17 +58,17 @@ export const turfsRouter = router({
 
   create: admin
     .meta(rest("POST", "/turfs"))
-    .input(drawTurfSchema)
+    .concat(creating(drawTurfSchema))
     .output(createdSchema)
     .mutation(async ({ ctx, input }) => ({
-      id: await drawTurf(ctx.transact, input),
+      id: await drawTurf(ctx.transact, input, ctx.once),
     })),
 
   split: admin
     .meta(rest("POST", "/turfs/split"))
-    .input(splitListSchema)
+    .concat(creating(splitListSchema))
     .output(splitResultSchema)
-    .mutation(({ ctx, input }) => splitList(ctx.transact, input)),
+    .mutation(({ ctx, input }) => splitList(ctx.transact, input, ctx.once)),
 
   update: admin
     .meta(rest("PATCH", "/turfs/{id}"))

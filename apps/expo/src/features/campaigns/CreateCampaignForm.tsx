@@ -13,7 +13,7 @@ import {
   PillSwitch,
   Select,
 } from "~/components/ui";
-import { fieldFault, rest } from "~/lib/api";
+import { fieldFault, postOnce } from "~/lib/api";
 import { openNewCampaign } from "./open-campaign";
 
 const LEVELS = [
@@ -33,7 +33,7 @@ export function CreateCampaignForm(): ReactElement {
   const [showsErrors, setShowsErrors] = useState(false);
   const create = useMutation({
     mutationFn: async () => {
-      const { data } = await rest.post<{ id: string }>("/campaigns", {
+      const { data } = await postOnce<{ id: string }>("/campaigns", {
         name,
         level,
         state,

@@ -9,6 +9,7 @@ import {
 } from "@field/validators/integrations";
 
 import { recordAction } from "../../audit";
+import { creating } from "../../repeats";
 import { financeProcedure, publicProcedure, rest, router } from "../../trpc";
 import { seal } from "../sealed";
 import { isOurs, saveActBlue } from "./connection";
@@ -20,9 +21,12 @@ import { issueWebhookLogin } from "./webhook-login";
 export const actBlueRouter = router({
   issueWebhooks: financeProcedure
     .meta(rest("POST", "/integrations/actblue"))
+    .concat(creating(z.object({})))
     .output(actBlueWebhooksSchema)
     .mutation(({ ctx }) =>
-      ctx.transact((scope) => issueWebhookLogin(scope, ctx.services.settings)),
+      ctx.transact(
+        ctx.once((scope) => issueWebhookLogin(scope, ctx.services.settings)),
+      ),
     ),
 
   setKeys: financeProcedure

@@ -5,6 +5,8 @@ import { phoneAssignment } from "@field/db/schema/phone";
 import type { NewPhoneAssignment } from "@field/validators/phone";
 import { DEFAULT_QUEUE_SETTINGS as DEFAULTS } from "@field/validators/phone-options";
 
+import { everyTime } from "../../repeats";
+import type { Once } from "../../repeats";
 import { loadScript } from "../../scripts";
 import type { Transact } from "../../services";
 import { requireMembers } from "../../work";
@@ -24,6 +26,7 @@ export async function createAssignment(
     callingHours = DEFAULTS.callingHours,
     ...given
   }: NewPhoneAssignment,
+  once: Once = everyTime,
 ): Promise<string> {
   const id = randomUUID();
   const ordinals = await transact(async (scope) => {
@@ -47,27 +50,36 @@ export async function createAssignment(
     return listed;
   });
   await startQueue(transact, id, ordinals);
-  await transact(async (scope) => {
-    await scope.db
-      .update(phoneAssignment)
-      .set({ status: "open" })
-      .where(isAssignment(scope, id));
-    await staffAssignment(scope, { id, name: given.name }, assigneeIds);
-  });
-  return id;
+  const opened = await transact(
+    once(async (scope) => {
+      await scope.db
+        .update(phoneAssignment)
+        .set({ status: "open" })
+        .where(isAssignment(scope, id));
+      await staffAssignment(scope, { id, name: given.name }, assigneeIds);
+      return id;
+    }),
+  );
+  // A repeat of this request opened its own first.
+  if (opened !== id) await transact((scope) => discard(scope, id));
+  return opened;
 }
 
 /** Clears away any assignment that a crash left half made. */
 async function discardAbandoned(scope: CampaignScope): Promise<void> {
   const abandoned = await scope.sql<{ id: string }>(
-    `delete from phone_assignment
-     where campaign_id = $1 and status = 'preparing' and created_at < $2::timestamptz - interval '1 hour' returning id`,
+    `select id from phone_assignment
+     where campaign_id = $1 and status = 'preparing' and created_at < $2::timestamptz - interval '1 hour' for update`,
     [scope.campaignId, scope.now],
   );
-  for (const { id } of abandoned)
-    for (const table of ["queue_tail", "queue_entry"])
-      await scope.sql(
-        `delete from ${table} where campaign_id = $1 and assignment_id = $2`,
-        [scope.campaignId, id],
-      );
+  for (const { id } of abandoned) await discard(scope, id);
+}
+
+async function discard(scope: CampaignScope, id: string): Promise<void> {
+  await scope.db.delete(phoneAssignment).where(isAssignment(scope, id));
+  for (const table of ["queue_tail", "queue_entry"])
+    await scope.sql(
+      `delete from ${table} where campaign_id = $1 and assignment_id = $2`,
+      [scope.campaignId, id],
+    );
 }

@@ -16,6 +16,7 @@ import {
 } from "@field/validators/phone";
 import { createdSchema } from "@field/validators/replies";
 
+import { creating } from "../../repeats";
 import { transactRacing } from "../../transact-racing";
 import { memberProcedure, rest } from "../../trpc";
 import { countStandings } from "../standings/count-standings";
@@ -65,10 +66,10 @@ export const assignmentProcedures = {
 
   create: admin
     .meta(rest("POST", "/phone-assignments"))
-    .input(createPhoneAssignmentSchema)
+    .concat(creating(createPhoneAssignmentSchema))
     .output(createdSchema)
     .mutation(async ({ ctx, input }) => ({
-      id: await createAssignment(ctx.transact, input),
+      id: await createAssignment(ctx.transact, input, ctx.once),
     })),
 
   update: admin
@@ -87,7 +88,7 @@ export const assignmentProcedures = {
 
   startPass: admin
     .meta(rest("POST", "/phone-assignments/{id}/passes"))
-    .input(phoneAssignmentIdSchema)
+    .concat(creating(phoneAssignmentIdSchema))
     .output(z.object({ woken: z.number() }))
     .mutation(async ({ ctx, input }) => ({
       woken: await startPass(ctx.transact, input.id),

@@ -1,6 +1,5 @@
 // Adds a donor, or edits one.
 import type { ReactElement } from "react";
-import { useState } from "react";
 
 import { BAND_WORDS, PREFERENCE_WORDS } from "@field/rules/donor-wording";
 import { formatPhone } from "@field/rules/format-phone";
@@ -12,7 +11,6 @@ import { DONOR_LIMITS } from "@field/validators/donor-options";
 import type { Donor } from "@field/validators/donors";
 
 import { api } from "~/lib/api";
-import { newId } from "~/lib/new-id";
 import { optionsOf } from "../options-of";
 import { FormSheet } from "./FormSheet";
 
@@ -27,7 +25,6 @@ export function DonorSheet({
   onAdded,
   onClose,
 }: DonorSheetProps): ReactElement {
-  const [requestId] = useState(newId);
   return (
     <FormSheet
       title={donor ? "Edit donor" : "Add a donor"}
@@ -72,10 +69,7 @@ export function DonorSheet({
         };
         if (donor)
           return api.donors.update.mutate({ ...details, id: donor.id });
-        const { id } = await api.donors.create.mutate({
-          ...details,
-          requestId,
-        });
+        const { id } = await api.donors.create.mutate(details);
         onAdded?.(id);
       }}
     />

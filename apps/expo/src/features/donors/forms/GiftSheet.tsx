@@ -5,7 +5,6 @@ import { useState } from "react";
 import { readTypedDate, withDateSlashes } from "@field/rules/typed-date";
 
 import { api } from "~/lib/api";
-import { newId } from "~/lib/new-id";
 import { FormSheet } from "./FormSheet";
 
 export function GiftSheet({
@@ -15,7 +14,6 @@ export function GiftSheet({
   donorId: string;
   onClose: () => void;
 }): ReactElement {
-  const [requestId] = useState(newId);
   const [today] = useState(() => new Date().toLocaleDateString("en-US"));
   return (
     <FormSheet
@@ -36,7 +34,6 @@ export function GiftSheet({
       save={({ amount, date }) =>
         api.donors.addGift.mutate({
           donorId,
-          requestId,
           amount,
           date: readTypedDate(date) ?? "",
         })

@@ -7,7 +7,7 @@ import { MAP_LIMITS } from "@field/validators/map-options";
 import type { VoterSummary } from "@field/validators/voters";
 
 import { Button, promptName, toast } from "~/components/ui";
-import { queryClient, rest, trpc } from "~/lib/api";
+import { postOnce, queryClient, trpc } from "~/lib/api";
 import { startFrom, useFilters } from "../builder-store";
 
 interface SaveListButtonProps {
@@ -22,7 +22,7 @@ export function SaveListButton({
   const filters = useFilters();
 
   async function save(name: string) {
-    const { data } = await rest.post<{ id: string; count: number }>("/lists", {
+    const { data } = await postOnce<{ id: string; count: number }>("/lists", {
       name,
       filters,
     });
