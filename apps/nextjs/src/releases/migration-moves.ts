@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import type { Tables } from "./stored-rows";
 
 /**
@@ -7,4 +9,13 @@ import type { Tables } from "./stored-rows";
  * Adding a table or a column needs no entry. Changing, moving or dropping anything does: change the rows in
  * place as the migration should, and leave out any column whose value is random.
  */
-export const MIGRATION_MOVES: Record<string, (tables: Tables) => void> = {};
+export const MIGRATION_MOVES: Record<string, (tables: Tables) => void> = {
+  "0007_store_no_live_secrets": ({ auth_session = [] }) => {
+    for (const session of auth_session) {
+      session.token_hash = createHash("sha256")
+        .update(String(session.token))
+        .digest("hex");
+      delete session.token;
+    }
+  },
+};
