@@ -2,11 +2,11 @@ import { fileURLToPath } from "node:url";
 import type { Page } from "@playwright/test";
 
 import { newCampaign, startStandIn, startTestServer } from "@field/api/testing";
-import type { TestServer } from "@field/api/testing";
 import { createSite } from "@field/server/testing";
 
 import { DESKTOP, expect, test } from "./support";
 import { storeSession } from "./support/browser";
+import { requestCodeOnScreen } from "./support/email-code";
 
 const PICTURE = fileURLToPath(
   new URL("../apps/expo/public/icon-192.png", import.meta.url),
@@ -14,21 +14,6 @@ const PICTURE = fileURLToPath(
 
 const button = (page: Page, name: string) =>
   page.getByRole("button", { name, exact: true });
-
-async function requestCodeOnScreen(
-  page: Page,
-  server: TestServer,
-  email: string,
-): Promise<string> {
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await button(page, "Send code").click();
-  await expect(
-    page.getByText(`The code for ${email} is in the server's terminal.`),
-  ).toBeVisible();
-  return server.printed
-    .findLast((line) => line.includes(email))!
-    .split(": ")[1]!;
-}
 
 test("an organizer signs in by email code, creates a campaign and sets up their profile", async ({
   open,

@@ -1,8 +1,12 @@
-import { seedInstallation, spawnServer } from "@field/server/testing";
+import {
+  runCommand,
+  seedInstallation,
+  spawnServer,
+} from "@field/server/testing";
 
 import { DESKTOP, expect, test } from "./support";
 
-test("the link printed at first start opens the sample's map with no form, once", async ({
+test("the link printed at first start opens the sample's map with no form, once, and a command prints the way back in", async ({
   open,
 }) => {
   const installation = await seedInstallation("embedded", () =>
@@ -23,6 +27,18 @@ test("the link printed at first start opens the sample's map with no form, once"
 
     const latecomer = await open(null, link);
     await expect(latecomer.getByText("This link has been used")).toBeVisible();
+
+    const { stdout } = runCommand(["sign-in-link"], {
+      ...installation.environment,
+      PUBLIC_URL: server.url,
+    });
+    await latecomer.goto(/http\S+/.exec(stdout)![0]);
+    await latecomer
+      .getByRole("button", { name: "Sign in on this device" })
+      .click();
+    await expect(
+      latecomer.getByRole("button", { name: "Start calling" }),
+    ).toBeVisible();
   } finally {
     await server.stop();
     await installation.remove();

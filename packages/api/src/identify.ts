@@ -3,6 +3,7 @@ import type { Role } from "@field/validators/enums";
 
 import type { RequestContext } from "./context";
 import { refuse } from "./errors";
+import type { Services } from "./services";
 
 export interface Membership {
   id: string;
@@ -25,7 +26,13 @@ export async function identify({
   const token = /^Bearer (\S+)$/i.exec(
     request.headers.authorization ?? "",
   )?.[1];
-  if (!token) return undefined;
+  return token ? userWithToken(services, token) : undefined;
+}
+
+export async function userWithToken(
+  services: Services,
+  token: string,
+): Promise<SignedInUser | undefined> {
   const rows = await services.database.prepared<
     { userId: string; sessionId: string } & (Membership | { id: null })
   >(

@@ -24,6 +24,7 @@ export type CreatingProcedure = {
 
 export type { Services } from "./services";
 export { startApi, type RunningApi } from "./start-api";
+export { operatorLink } from "./auth";
 export { logFailure } from "./errors";
 export { sendJson } from "./http/serve-rest";
 export {

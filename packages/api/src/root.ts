@@ -9,6 +9,7 @@ import { callTimeRouter } from "./call-time/router";
 import { campaignDataRouter } from "./campaign-data/router";
 import { campaignsRouter } from "./campaigns/router";
 import { conversationsRouter } from "./conversations/router";
+import { devicesRouter } from "./devices/router";
 import { doNotCallRouter } from "./do-not-call/router";
 import { donorsRouter } from "./donors/router";
 import { healthProcedure } from "./http/health";
@@ -48,6 +49,7 @@ export const fieldRouter = router({
   campaigns: campaignsRouter,
   basemap: basemapRouter,
   conversations: conversationsRouter,
+  devices: devicesRouter,
   doNotCall: doNotCallRouter,
   donors: donorsRouter,
   health: healthProcedure,

@@ -10,4 +10,11 @@ export { appleProvider } from "./providers/apple";
 export { googleProvider } from "./providers/google";
 export type { IdentityProvider } from "./providers/identity-provider";
 export { accountForIdentity, grantsOf } from "./provider-accounts";
-export { issueTicket, redeemTicket } from "./tickets";
+export { issueTicket, redeemTicket, TICKET_MS } from "./tickets";
+export { listDevices, signOutDevice, signOutOtherDevices } from "./devices";
+export {
+  OPERATOR_KEY_MINUTES,
+  readOperatorKey,
+  signOperatorKey,
+  type OperatorKey,
+} from "./operator-keys";

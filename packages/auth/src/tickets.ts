@@ -6,7 +6,7 @@ import { verification } from "@field/db/schema/accounts";
 
 import { randomSecret, secretHash } from "./secrets";
 
-const TICKET_MS = 10 * 60_000;
+export const TICKET_MS = 10 * 60_000;
 
 const identifierOf = (kind: string, ticket: string): string =>
   `${kind}:${secretHash(ticket)}`;

@@ -61,6 +61,10 @@ export const browserCallbackSchema = z.object({
 
 export const browserFinishSchema = z.object({ handoff: secret, secret });
 
+export const signInLinkSchema = z.object({ key: z.string().max(2_000) });
+
+export const mergeAccountsSchema = z.object({ token: secret });
+
 export const profileSchema = z.object({
   displayName: displayNameSchema.optional(),
   mapAppearance: z.enum(MAP_APPEARANCES).optional(),
@@ -136,7 +140,12 @@ export const rosterMemberSchema = z.object({
 });
 export type RosterMember = z.infer<typeof rosterMemberSchema>;
 
-export const signedInSchema = z.object({ token: z.string() });
+export const signedInSchema = z.object({
+  token: z.string(),
+  /** Whether the code-only session that came with the request gave its memberships to this account, and ended. */
+  merged: z.boolean(),
+});
+export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const signInOptionsSchema = z.object({
   codeDelivery: z.enum(["mail", "terminal"]),

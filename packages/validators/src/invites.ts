@@ -33,6 +33,8 @@ export const joinSchema = inviteEntrySchema.extend({
   /** Not needed with a return code, or by someone who is already a member. */
   name: displayNameSchema.optional(),
   requestId: z.uuid().optional(),
+  /** Needed with a return code when signed in: its member and this account are one person. */
+  samePerson: z.boolean().optional(),
   /** From opening the link or the form, by the device's clock. A bad figure never stops a join. */
   secondsTaken: z.number().min(0).max(86_400).optional().catch(undefined),
 });
@@ -83,6 +85,8 @@ export const invitePreviewSchema = z.object({
   role: z.enum(ROLES),
   /** Set for a return code or a current member, who need not be asked their name. */
   returningName: z.string().nullable(),
+  /** It reopens a membership other than that of whoever is signed in. */
+  isReturnCode: z.boolean(),
 });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 

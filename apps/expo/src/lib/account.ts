@@ -3,7 +3,7 @@ import { queryClient } from "./query-client";
 import type { Account } from "./session";
 import { setSession, useSession } from "./session";
 
-async function fetchAccount(token: string): Promise<Account> {
+export async function fetchAccount(token: string): Promise<Account> {
   const { data } = await rest.get<Account>("/me", {
     headers: { Authorization: `Bearer ${token}` },
   });

@@ -21,7 +21,7 @@ export function standInServer(
   const seen: SeenRequest[] = [];
   rest.defaults.adapter = (config: InternalAxiosRequestConfig) => {
     const header = (name: string) =>
-      config.headers.get(name) as string | undefined;
+      config.headers.toJSON()[name] as string | undefined;
     const request = {
       path: config.url ?? "",
       body: config.data

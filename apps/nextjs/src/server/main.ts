@@ -11,11 +11,14 @@ import {
   restore,
 } from "./commands/data-commands";
 import { doctor } from "./commands/doctor";
+import { printSignInLink } from "./commands/sign-in-link";
 import { start } from "./commands/start";
+import { lanSettings } from "./lan-settings";
 
 const USAGE = `Usage: campaign-field COMMAND
 
   start [--lan] [--demo]   Serve. --lan serves the room's Wi-Fi; --demo keeps everything in memory
+  sign-in-link [WHO]       Print a link that signs in an email, a staff member by name, or the first account
   backup FILE              Write the whole installation to a file
   restore FILE             Load a backup into an empty DATA_DIR or PostgreSQL database
   move POSTGRES_URL        Copy the embedded database to an empty PostgreSQL database
@@ -35,9 +38,13 @@ async function main(): Promise<void> {
   });
   if (values.help) return console.log(USAGE);
   if (existsSync(".env")) process.loadEnvFile();
-  const settings = readSettings(process.env);
+  const given = readSettings(process.env);
+  const settings = values.lan
+    ? { ...given, ...lanSettings(given.PORT) }
+    : given;
   const [command = "start", argument] = positionals;
   if (command === "start") return start(settings, values);
+  if (command === "sign-in-link") return printSignInLink(settings, argument);
   if (command === "doctor") return doctor(settings);
   if (command === "distribute") return distribute(settings);
   if (command === "backup" && argument) return backUp(settings, argument);

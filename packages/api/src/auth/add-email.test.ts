@@ -15,6 +15,12 @@ const rosterOf = async ({ admin }) =>
   (await admin.trpc.members.list.query()).members.filter(
     ({ id }) => id !== admin.memberId,
   );
+const signInAsOnePerson = async (server, email, from) => {
+  const { headers } = await signInByEmail(server, email, from);
+  await from.ok("POST", "/auth/merge", {
+    token: headers.authorization.replace("Bearer ", ""),
+  });
+};
 
 test("a volunteer who adds an email returns on another phone as the same member", async () => {
   const [{ id, campaign }, email] = [await newPhoneBank(5), newEmail()];
@@ -33,7 +39,7 @@ test("a volunteer who adds an email returns on another phone as the same member"
   expect((await volunteer.request("GET", "/me")).status).toBe(401);
 });
 
-test("an email that already has an account gains the campaign", async () => {
+test("an email that already has an account gains the campaign, once they say that both are them", async () => {
   const [campaign, email] = [await newCampaign(), newEmail()];
   const laptop = await signInByEmail(campaign.server, email);
   await laptop.ok("POST", "/campaigns", {
@@ -41,7 +47,7 @@ test("an email that already has an account gains the campaign", async () => {
     level: "local",
     state: "OH",
   });
-  await signInByEmail(campaign.server, email, await joinByCode(campaign));
+  await signInAsOnePerson(campaign.server, email, await joinByCode(campaign));
   expect((await laptop.ok("GET", "/me")).memberships).toMatchObject([
     { role: "admin" },
     { campaignId: campaign.id, role: "volunteer" },
@@ -63,7 +69,7 @@ test("if that account is in the same campaign, the two become one member with al
   });
   const second = await joinByCode(campaign, "Test Twin", code);
   await logACall(second, bank.id);
-  await signInByEmail(campaign.server, email, second);
+  await signInAsOnePerson(campaign.server, email, second);
   expect(await rosterOf(campaign)).toMatchObject([
     { id: first.memberId, role: "finance", calls: 2, work: ["Ward 4"] },
   ]);
@@ -94,4 +100,41 @@ test("signing in over a full account's session moves nothing", async () => {
   const other = await signInByEmail(server, newEmail(), admin);
   expect((await other.ok("GET", "/me")).memberships).toEqual([]);
   expect((await admin.ok("GET", "/me")).memberships).toHaveLength(1);
+});
+
+test("Ben signing in on Ana's phone takes neither her place nor her role", async () => {
+  const [campaign, email] = [await newCampaign(), newEmail()];
+  await signInByEmail(
+    campaign.server,
+    email,
+    await joinByCode(campaign, "Ben Example"),
+  );
+  const { code } = await campaign.admin.ok("POST", "/invites", {
+    role: "admin",
+  });
+  const ana = await joinByCode(campaign, "Ana Example", code);
+  const before = await rosterOf(campaign);
+  const ben = await signInByEmail(campaign.server, email, ana);
+  expect(await rosterOf(campaign)).toEqual(before);
+  expect((await ben.ok("GET", "/me")).memberships).toMatchObject([
+    { displayName: "Ben Example", role: "volunteer" },
+  ]);
+  expect((await ana.ok("GET", "/me")).memberships).toMatchObject([
+    { role: "admin" },
+  ]);
+});
+
+test("a merge needs the other account's token, and never deletes the only account or one with an email", async () => {
+  const campaign = await newCampaign();
+  const ana = await joinByCode(campaign);
+  const merge = async (from, token) =>
+    (await from.request("POST", "/auth/merge", { token })).status;
+  expect([
+    await merge(ana, "made-up"),
+    await merge(ana, ana.token),
+    await merge(campaign.admin, ana.token),
+  ]).toEqual([400, 200, 409]);
+  expect((await ana.ok("GET", "/me")).memberships).toMatchObject([
+    { role: "volunteer" },
+  ]);
 });

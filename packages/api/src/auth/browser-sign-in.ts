@@ -11,6 +11,7 @@ import {
 import type {
   browserCallbackSchema,
   browserStartSchema,
+  SignedIn,
 } from "@field/validators/accounts";
 
 import type { RawReply, RequestContext } from "../context";
@@ -137,7 +138,7 @@ export async function finishBrowserSignIn(
   context: RequestContext,
   handoff: string,
   secret: string,
-): Promise<{ token: string }> {
+): Promise<SignedIn> {
   const { services } = context;
   const done = await redeemTicket<{ userId: string; proof: string }>(
     services.database,

@@ -1,4 +1,5 @@
 import { emailCodes } from "@field/auth";
+import type { SignedIn } from "@field/validators/accounts";
 
 import type { RequestContext } from "../context";
 import { refuse } from "../errors";
@@ -32,7 +33,7 @@ export async function signInWithEmailCode(
   context: RequestContext,
   email: string,
   code: string,
-): Promise<{ token: string }> {
+): Promise<SignedIn> {
   const result = await codesOf(context.services).redeem(email, code);
   // Not 401, which would sign out a volunteer who mistypes while adding an email.
   if ("refusal" in result)

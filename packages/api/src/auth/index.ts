@@ -7,3 +7,4 @@ export {
   mayCreateCampaigns,
 } from "./first-account";
 export { revokeGrants } from "./providers";
+export { deviceLink, operatorLink } from "./sign-in-links";

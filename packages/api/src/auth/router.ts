@@ -1,7 +1,6 @@
-import { eq } from "drizzle-orm";
 import { z } from "zod";
 
-import { session } from "@field/db/schema/accounts";
+import { signOutDevice } from "@field/auth";
 import type { SignInProvider } from "@field/validators/account-options";
 import {
   browserCallbackSchema,
@@ -9,7 +8,9 @@ import {
   browserStartSchema,
   emailCodeSchema,
   idTokenSchema,
+  mergeAccountsSchema,
   signedInSchema,
+  signInLinkSchema,
   signInOptionsSchema,
   verifyCodeSchema,
 } from "@field/validators/accounts";
@@ -21,8 +22,10 @@ import {
   receiveCallback,
   startBrowserSignIn,
 } from "./browser-sign-in";
+import { mergeAccounts } from "./complete-sign-in";
 import { sendEmailCode, signInWithEmailCode } from "./email-sign-in";
 import { providersOf } from "./providers";
+import { signInWithLink } from "./sign-in-links";
 import { issueNonce, signInWithIdToken } from "./token-sign-in";
 
 const idTokenProcedure = (provider: SignInProvider) =>
@@ -100,12 +103,24 @@ export const authRouter = router({
       finishBrowserSignIn(ctx, input.handoff, input.secret),
     ),
 
+  link: publicProcedure
+    .meta(rest("POST", "/auth/link"))
+    .input(signInLinkSchema)
+    .output(signedInSchema.pick({ token: true }))
+    .mutation(({ ctx, input }) => signInWithLink(ctx, input.key)),
+
+  merge: userProcedure
+    .meta(rest("POST", "/auth/merge"))
+    .input(mergeAccountsSchema)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      mergeAccounts(ctx.services, ctx.user, input.token),
+    ),
+
   signOut: userProcedure
     .meta(rest("POST", "/auth/sign-out"))
     .output(z.void())
-    .mutation(async ({ ctx }) => {
-      await ctx.services.database.db
-        .delete(session)
-        .where(eq(session.id, ctx.user.sessionId));
-    }),
+    .mutation(({ ctx: { services, user } }) =>
+      signOutDevice(services.database, user, user.sessionId),
+    ),
 });

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import { accountForIdentity, issueTicket, redeemTicket } from "@field/auth";
 import type { SignInProvider } from "@field/validators/account-options";
-import type { idTokenSchema } from "@field/validators/accounts";
+import type { idTokenSchema, SignedIn } from "@field/validators/accounts";
 
 import type { RequestContext } from "../context";
 import { logFailure, refuse } from "../errors";
@@ -31,7 +31,7 @@ export async function signInWithIdToken(
   context: RequestContext,
   name: SignInProvider,
   given: z.output<typeof idTokenSchema>,
-): Promise<{ token: string }> {
+): Promise<SignedIn> {
   const { services } = context;
   const { database, secretKey, now } = services;
   const provider = providerNamed(services, name);
@@ -64,7 +64,7 @@ export async function signInWithIdToken(
 export async function signInAs(
   context: RequestContext,
   userId: string,
-): Promise<{ token: string }> {
+): Promise<SignedIn> {
   await countSignInSuccess(context);
   return completeSignIn(context, userId);
 }

@@ -1,5 +1,5 @@
 export type { Invite } from "./create-invite";
 export { storedForms } from "./invite-codes";
-export { isKeyOf, linkTo } from "./invite-link";
+export { isKeyOf, linkReach, linkTo } from "./invite-link";
 export { revokePersonalCodes } from "./revoke-invites";
 export { needsReturnCode } from "./return-code";

@@ -68,7 +68,7 @@ test("it opens that one membership and no other campaign", async () => {
 test("a volunteer who has already joined again ends up as their first member, whose captures the phone may hold", async () => {
   const { campaign, volunteer, redeem, volunteers } = await lostPhone();
   const again = await joinByCode(campaign, "Dana E");
-  const { body } = await redeem(again);
+  const { body } = await redeem(again, { samePerson: true });
   expect(await volunteers()).toMatchObject([
     { id: volunteer.memberId, calls: 1 },
   ]);
@@ -80,9 +80,10 @@ test("a volunteer who has already joined again ends up as their first member, wh
 
 test("an admin who tries the link takes nothing, and leaves it unspent", async () => {
   const { admin, redeem } = await lostPhone();
-  expect([(await redeem(admin)).status, (await redeem()).status]).toEqual([
-    409, 200,
-  ]);
+  expect([
+    (await redeem(admin, { samePerson: true })).status,
+    (await redeem()).status,
+  ]).toEqual([409, 200]);
 });
 
 test.each([
@@ -112,3 +113,38 @@ test("someone who can sign in by themselves gets none", async () => {
   const { addMember, issue } = await lostPhone();
   expect((await issue((await addMember()).memberId)).status).toBe(409);
 });
+
+test("on a phone where someone is signed in, of this campaign or another, it changes nothing unasked", async () => {
+  const { campaign, code, redeem, volunteers } = await lostPhone();
+  const holders = [
+    await joinByCode(campaign, "Ana Example"),
+    await joinByCode(await newCampaign()),
+  ];
+  const before = await volunteers();
+  for (const holder of holders) {
+    expect(await holder.ok("POST", "/join/look-up", { code })).toMatchObject({
+      isReturnCode: true,
+      returningName: "Dana Example",
+    });
+    expect(await redeem(holder)).toMatchObject({
+      status: 409,
+      body: { message: expect.stringContaining("one person") },
+    });
+  }
+  expect(await volunteers()).toEqual(before);
+  expect((await redeem()).status).toBe(200);
+});
+
+test.each(["admin", "finance"])(
+  "staff who joined by code come back with the %s role",
+  async (role) => {
+    const { campaign, admin, server, issue } = await lostPhone();
+    const invite = await admin.ok("POST", "/invites", { role });
+    const lost = await joinByCode(campaign, "Fay Example", invite.code);
+    const { code } = (await issue(lost.memberId)).body;
+    expect(await callerFor(server).ok("POST", "/join", { code })).toMatchObject(
+      { memberId: lost.memberId, role },
+    );
+    expect((await lost.request("GET", "/me")).status).toBe(401);
+  },
+);

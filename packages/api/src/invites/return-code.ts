@@ -15,13 +15,9 @@ import { revokeUnused } from "./revoke-invites";
 /** Anyone else can sign in by themselves, and a code would let an admin take their place. */
 export async function needsReturnCode(
   scope: CampaignScope,
-  { role, userId }: Member,
+  { userId }: Member,
 ): Promise<boolean> {
-  return (
-    role === "volunteer" &&
-    userId !== null &&
-    (await describeAccount(scope, userId)).codeOnly
-  );
+  return userId !== null && (await describeAccount(scope, userId)).codeOnly;
 }
 
 /** A single-use code that moves one membership to another phone. It replaces any earlier one. */
@@ -35,7 +31,7 @@ export async function issueReturnCode(
   if (!(await needsReturnCode(scope, member)))
     throw refuse(
       "CONFLICT",
-      "Return codes are only for volunteers who joined by code and have added no email.",
+      "Return codes are only for members who joined by code and have added no email.",
     );
   await revokeUnused(scope, eq(invite.returningMemberId, memberId));
   await recordAction(
@@ -45,7 +41,7 @@ export async function issueReturnCode(
     `Made a return code for ${member.displayName}`,
   );
   return storeInvite(scope, secretKey, {
-    role: "volunteer",
+    role: member.role,
     assignmentIds: [],
     maxUses: 1,
     createdBy,

@@ -9,6 +9,7 @@ import { transactIn } from "../services";
 import { findCode } from "./find-code";
 import {
   ensureOpen,
+  ensureSamePerson,
   hasUsed,
   loadInvite,
   returningMember,
@@ -51,9 +52,9 @@ export async function joinCampaign(
       };
 
     ensureOpen(scope, invite);
-    const returning =
-      invite.returningMemberId &&
-      (await returningMember(scope, invite.returningMemberId, existing));
+    const returning = await returningMember(scope, invite);
+    if (returning && user)
+      ensureSamePerson(returning, existing, request.samePerson);
     const { userId, token } = user
       ? { userId: user.id, token: user.token }
       : await openCodeOnlyAccount(scope, scope.now, {

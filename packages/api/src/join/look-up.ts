@@ -4,6 +4,7 @@ import { readCampaign } from "../campaigns";
 import type { RequestContext } from "../context";
 import { identify } from "../identify";
 import { currentMember } from "../members";
+import type { Member } from "../members";
 import { transactIn } from "../services";
 import { findCode } from "./find-code";
 import {
@@ -24,16 +25,17 @@ export async function lookUpInvite(
     campaignId,
   )(async (scope) => {
     const invite = await loadInvite(scope, inviteId, code);
-    let member = user && (await currentMember(scope, { userId: user.id }));
+    const member = user && (await currentMember(scope, { userId: user.id }));
+    let returning: Member | undefined;
     if (!member || !(await hasUsed(scope, invite, member))) {
       ensureOpen(scope, invite);
-      if (invite.returningMemberId)
-        member = await returningMember(scope, invite.returningMemberId, member);
+      returning = await returningMember(scope, invite);
     }
     return {
       campaignName: (await readCampaign(scope)).name,
       role: invite.role,
-      returningName: member?.displayName ?? null,
+      returningName: (returning ?? member)?.displayName ?? null,
+      isReturnCode: returning !== undefined,
     };
   });
 }

@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import { inviteStatus } from "@field/rules/invite-status";
+import { outranks } from "@field/rules/roles";
 
 import { found, refuse } from "../errors";
 import { needsReturnCode } from "../invites";
@@ -57,20 +58,37 @@ export async function hasUsed(
 /** Whom a return code reopens. It lapses if they have since been removed, promoted or added an email. */
 export async function returningMember(
   scope: CampaignScope,
-  id: string,
-  bearer: Member | undefined,
-): Promise<Member> {
-  // A volunteer who joined again is merged with their old self. An organizer trying the link must not be.
-  if (bearer && bearer.role !== "volunteer")
-    throw refuse(
-      "CONFLICT",
-      "That return code is for a volunteer's phone. Using it here would give you their history.",
-    );
+  { returningMemberId: id, role }: OfferedInvite,
+): Promise<Member | undefined> {
+  if (!id) return undefined;
   const member = await currentMember(scope, { id });
-  if (!member || !(await needsReturnCode(scope, member)))
+  if (
+    !member ||
+    outranks(member.role, role) ||
+    !(await needsReturnCode(scope, member))
+  )
     throw refuse(
       "CONFLICT",
       "That return code no longer applies. Sign in, or ask your organizer for an invite.",
     );
   return member;
+}
+
+/** A return code makes its member one with whoever is signed in, who must have said that both are them. */
+export function ensureSamePerson(
+  returning: Member,
+  bearer: Member | undefined,
+  saidSo = false,
+): void {
+  const name = returning.displayName;
+  if (bearer && outranks(bearer.role, returning.role))
+    throw refuse(
+      "CONFLICT",
+      `That return code is for ${name}, whose role is below yours, so the two cannot be merged.`,
+    );
+  if (!saidSo)
+    throw refuse(
+      "CONFLICT",
+      `That return code is for ${name}, and someone is already signed in here. Say whether these are one person.`,
+    );
 }

@@ -29,7 +29,7 @@ export async function startFirstRun(
   const { database } = services;
   const used = refuse(
     "CONFLICT",
-    "This link has been used. Sign in with your email instead.",
+    "This link has been used. Sign in with your email, or print a new link with the server's sign-in-link command.",
   );
   if (!sameSecret(key, firstRunKey(services)))
     throw refuse(

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { signedInSchema } from "@field/validators/accounts";
+import { joinedSchema } from "@field/validators/invites";
 
 import { mayCreateCampaigns } from "../auth";
 import { refuse } from "../errors";
@@ -31,7 +31,7 @@ export const sampleRouter = router({
   start: publicProcedure
     .meta(rest("POST", "/sample/start"))
     .input(z.object({ key: z.string().max(100) }))
-    .output(signedInSchema.extend({ campaignId: z.string() }))
+    .output(joinedSchema.pick({ token: true, campaignId: true }))
     .mutation(({ ctx, input }) => startFirstRun(ctx.services, input.key)),
 
   files: memberProcedure("admin")

@@ -3,7 +3,8 @@ import { useState } from "react";
 
 import { Button, Row, Screen } from "~/components/ui";
 import { AccountGate } from "~/features/navigation";
-import { deleteAccount, signOut } from "~/features/profile";
+import { deleteAccount } from "~/features/profile";
+import { signOut } from "~/features/sign-in";
 import { useSession } from "~/lib/session";
 import { CampaignChoices } from "./CampaignChoices";
 import { CreateCampaignForm } from "./CreateCampaignForm";

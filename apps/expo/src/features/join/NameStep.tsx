@@ -1,18 +1,21 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { NAME_MAX_LENGTH } from "@field/validators/account-options";
 
 import { Button, Field } from "~/components/ui";
+import { signedInName } from "~/features/sign-in";
+import { ACCOUNT_QUERY } from "~/lib/account";
 import { fieldFault } from "~/lib/api";
 import { useSession } from "~/lib/session";
-import { appLink, openAppLink } from "~/platform/app-link";
 import { InviteCard } from "./InviteCard";
 import type { Invite } from "./join-request";
 import { join, unansweredRequest } from "./join-request";
 import { JoinStep } from "./JoinStep";
+import { OpenInAppButton } from "./OpenInAppButton";
 import type { InviteDetails } from "./use-invite";
+import { signedInAs, whoJoins } from "./who-joins";
 
 interface NameStepProps {
   invite: Invite;
@@ -30,23 +33,33 @@ export function NameStep({
   onJoined,
 }: NameStepProps): ReactElement {
   const [typed, setTyped] = useState(
-    () =>
-      unansweredRequest(invite.code)?.name ??
-      useSession.getState().member?.displayName ??
-      "",
+    () => unansweredRequest(invite.code)?.name ?? signedInName() ?? "",
   );
-  const returningName = details?.returningName;
+  const hasToken = useSession((session) => session.token !== null);
+  // Whoever this device remembers may have been signed out since.
+  useQuery({ ...ACCOUNT_QUERY, enabled: hasToken });
+  const holder = useSession(signedInAs);
+  const [isSomeoneElse, setSomeoneElse] = useState(false);
+  const isReturnCode = details?.isReturnCode ?? false;
+  const returningName =
+    isSomeoneElse && !isReturnCode ? null : details?.returningName;
   const joining = useMutation({
     mutationFn: async () => {
       const name = returningName ?? typed.trim();
       if (!name) throw new Error("Enter your name.");
-      await join(invite, name, Math.round((Date.now() - startedAt) / 1000));
+      const joiner = await whoJoins(name, { isReturnCode, isSomeoneElse });
+      if (!joiner) return;
+      await join(
+        invite,
+        name,
+        joiner,
+        Math.round((Date.now() - startedAt) / 1000),
+      );
+      onJoined();
     },
-    onSuccess: onJoined,
   });
   const submit = () => !joining.isPending && joining.mutate();
   const error = joining.error && fieldFault(joining.error).message;
-  const installedApp = appLink("join", { ...invite });
   return (
     <JoinStep
       step={2}
@@ -61,6 +74,7 @@ export function NameStep({
     >
       <InviteCard code={invite.code} details={details} />
       <Field
+        key={String(isSomeoneElse)}
         label="Your name"
         value={returningName ?? typed}
         readOnly={Boolean(returningName)}
@@ -77,14 +91,17 @@ export function NameStep({
         onSubmitEditing={submit}
       />
       <Button label="Join" busy={joining.isPending} onPress={submit} />
-      {installedApp && (
+      {holder && !isReturnCode && (
         <Button
-          label="Open in the app instead"
-          variant="link"
-          compact
-          onPress={() => openAppLink(installedApp)}
+          label={isSomeoneElse ? `I am ${holder}` : `Not ${holder}?`}
+          variant="secondary"
+          onPress={() => {
+            setTyped(isSomeoneElse ? (signedInName() ?? "") : "");
+            setSomeoneElse(!isSomeoneElse);
+          }}
         />
       )}
+      <OpenInAppButton route="join" params={{ ...invite }} />
     </JoinStep>
   );
 }

@@ -12,7 +12,7 @@ export function TrustServerStep({ origin }: { origin: string }): ReactElement {
       step={1}
       title="Trust this server?"
       emphasis="server?"
-      message="Continue only if this invite came from a campaign that you know."
+      message="Continue only if this link came from a campaign that you know."
     >
       <Card>
         <Text variant="strong">{origin}</Text>

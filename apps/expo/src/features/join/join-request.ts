@@ -1,8 +1,9 @@
-import { signIn } from "~/lib/account";
+import { AS_NOBODY, switchSession } from "~/features/sign-in";
 import type { RouterOutputs } from "~/lib/api";
 import { rest } from "~/lib/api";
 import { newId } from "~/lib/new-id";
 import { readJson, writeJson } from "~/lib/stored-json";
+import type { Joiner } from "./who-joins";
 
 export interface Invite {
   code: string;
@@ -28,6 +29,7 @@ export function unansweredRequest(code: string): JoinRequest | null {
 export async function join(
   { code, key }: Invite,
   name: string,
+  joiner: Joiner,
   secondsTaken: number,
 ): Promise<void> {
   const request = {
@@ -36,11 +38,16 @@ export async function join(
     requestId: unansweredRequest(code)?.requestId ?? newId(),
   };
   writeJson(KEY, request);
-  const { data } = await rest.post<RouterOutputs["join"]["accept"]>("/join", {
-    ...request,
-    key,
-    secondsTaken,
-  });
-  await signIn(data.token, data.campaignId);
+  const { data } = await rest.post<RouterOutputs["join"]["accept"]>(
+    "/join",
+    {
+      ...request,
+      key,
+      secondsTaken,
+      samePerson: joiner === "merged",
+    },
+    joiner === "newcomer" ? AS_NOBODY : {},
+  );
+  await switchSession(data.token, data.campaignId);
   writeJson(KEY, null);
 }

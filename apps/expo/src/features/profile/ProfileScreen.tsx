@@ -6,12 +6,12 @@ import { router } from "expo-router";
 
 import { Button, Column, ListRow, Screen, Section } from "~/components/ui";
 import { SyncStatusCard } from "~/features/outbox";
-import { AddEmailSheet } from "~/features/sign-in";
+import { AddEmailSheet, signOut } from "~/features/sign-in";
 import { useSession } from "~/lib/session";
 import { deleteAccount } from "./delete-account";
+import { Devices } from "./Devices";
 import { IdentityCard } from "./IdentityCard";
 import { MapAppearanceChoice } from "./MapAppearanceChoice";
-import { signOut } from "./sign-out";
 
 export function ProfileScreen(): ReactElement {
   const account = useSession((session) => session.account);
@@ -30,7 +30,7 @@ export function ProfileScreen(): ReactElement {
             <ListRow
               icon="mail"
               title="Add an email"
-              subtitle="So that you can sign in on another device"
+              subtitle="So that you can get back in if you lose this device"
               divider
               onPress={() => setAddingEmail(true)}
             />
@@ -50,6 +50,7 @@ export function ProfileScreen(): ReactElement {
           />
         </View>
       </Section>
+      <Devices />
       <Column gap="sm">
         <Button
           label="Sign out"

@@ -1,2 +1,1 @@
 export { deleteAccount } from "./delete-account";
-export { signOut } from "./sign-out";

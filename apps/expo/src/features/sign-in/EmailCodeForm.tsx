@@ -3,18 +3,21 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import type { SignedIn } from "@field/validators/accounts";
+
 import { Banner, Button, Column, Field, Row, toast } from "~/components/ui";
 import { fieldFault, rest } from "~/lib/api";
 import { useServerOptions } from "~/lib/use-server-options";
+import { AS_NOBODY } from "./shared-device";
 
 interface EmailCodeFormProps {
-  submitLabel: string;
-  onToken: (token: string) => Promise<void>;
+  addsEmail?: boolean;
+  onSignedIn: (reply: SignedIn) => Promise<void>;
 }
 
 export function EmailCodeForm({
-  submitLabel,
-  onToken,
+  addsEmail,
+  onSignedIn,
 }: EmailCodeFormProps): ReactElement {
   const isInTerminal = useServerOptions().data?.codeDelivery === "terminal";
   const [email, setEmail] = useState("");
@@ -27,11 +30,15 @@ export function EmailCodeForm({
   });
   const verify = useMutation({
     mutationFn: async () => {
-      const { data } = await rest.post<{ token: string }>("/auth/verify", {
-        email: sentTo,
-        code: code.replace(/\s/g, ""),
-      });
-      await onToken(data.token);
+      const { data } = await rest.post<SignedIn>(
+        "/auth/verify",
+        {
+          email: sentTo,
+          code: code.replace(/\s/g, ""),
+        },
+        addsEmail ? {} : AS_NOBODY,
+      );
+      await onSignedIn(data);
     },
   });
   const sendCode = () => !send.isPending && send.mutate(email.trim());
@@ -84,7 +91,11 @@ export function EmailCodeForm({
         onChangeText={setCode}
         onSubmitEditing={checkCode}
       />
-      <Button label={submitLabel} busy={verify.isPending} onPress={checkCode} />
+      <Button
+        label={addsEmail ? "Add email" : "Sign in"}
+        busy={verify.isPending}
+        onPress={checkCode}
+      />
       <Row spread wrap>
         <Button
           label="Send a new code"

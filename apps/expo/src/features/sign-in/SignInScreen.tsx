@@ -2,15 +2,14 @@ import type { ReactElement } from "react";
 import { router } from "expo-router";
 
 import { Button, Column, Screen } from "~/components/ui";
-import { signIn } from "~/lib/account";
 import { useSession } from "~/lib/session";
 import { EmailCodeForm } from "./EmailCodeForm";
 import { ProviderButtons } from "./ProviderButtons";
 import { ServerChoice } from "./ServerChoice";
+import { enterAccount } from "./shared-device";
 
 async function enter(token: string): Promise<void> {
-  await signIn(token);
-  router.replace("/campaigns");
+  router.replace((await enterAccount(token)) ? "/campaigns" : "/");
 }
 
 export function SignInScreen(): ReactElement {
@@ -25,7 +24,7 @@ export function SignInScreen(): ReactElement {
     >
       {server !== "" && (
         <Column key={server}>
-          <EmailCodeForm submitLabel="Sign in" onToken={enter} />
+          <EmailCodeForm onSignedIn={({ token }) => enter(token)} />
           <ProviderButtons onToken={enter} />
         </Column>
       )}

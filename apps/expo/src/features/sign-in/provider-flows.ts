@@ -7,6 +7,7 @@ import {
   RETURN_TO,
 } from "~/platform/provider-sign-in";
 import { storage } from "~/platform/storage";
+import { AS_NOBODY } from "./shared-device";
 
 // Proves that the device which comes back from the provider is the one that left.
 const SECRET_KEY = "field.sign-in-secret";
@@ -33,10 +34,14 @@ export async function finishFromBrowser(
   if (!secret) return null;
   storage.remove(SECRET_KEY);
   return (
-    await rest.post<{ token: string }>("/auth/browser/finish", {
-      handoff,
-      secret,
-    })
+    await rest.post<{ token: string }>(
+      "/auth/browser/finish",
+      {
+        handoff,
+        secret,
+      },
+      AS_NOBODY,
+    )
   ).data.token;
 }
 
@@ -49,11 +54,15 @@ export async function signInWithAppleSheet(): Promise<string | null> {
   // Apple gives the name once only, so it is kept until the server has it.
   if (credential.name) storage.set(APPLE_NAME_KEY, credential.name);
   const name = storage.get(APPLE_NAME_KEY) ?? undefined;
-  const { data } = await rest.post<{ token: string }>("/auth/apple", {
-    ...credential,
-    nonce,
-    name,
-  });
+  const { data } = await rest.post<{ token: string }>(
+    "/auth/apple",
+    {
+      ...credential,
+      nonce,
+      name,
+    },
+    AS_NOBODY,
+  );
   storage.remove(APPLE_NAME_KEY);
   return data.token;
 }

@@ -11,19 +11,14 @@ import type { Database } from "@field/db";
 import { readSettings } from "@field/env";
 import type { Settings } from "@field/env";
 
-import { databaseLocation } from "../database-location";
+import { databaseLocation, existingDatabase } from "../database-location";
 
-/** Opens the installation's database for one piece of work. It never creates an empty one by mistake. */
+/** Opens the installation's database for one piece of work. */
 export async function withDatabase<Result>(
   settings: Settings,
   work: (database: Database) => Promise<Result>,
 ): Promise<Result> {
-  const location = databaseLocation(settings);
-  if ("folder" in location && !existsSync(location.folder))
-    throw new Error(
-      `There is no database in ${settings.DATA_DIR}. Check DATA_DIR.`,
-    );
-  const database = await openDatabase(location);
+  const database = await openDatabase(existingDatabase(settings));
   return work(database).finally(database.close);
 }
 

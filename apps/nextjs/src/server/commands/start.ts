@@ -1,21 +1,13 @@
 import { firstRunLink, logFailure } from "@field/api";
 import type { Settings } from "@field/env";
 
-import { lanSettings } from "../lan-settings";
 import { startServer } from "../start-server";
 
 /** Serves until the process is told to stop. */
 export async function start(
-  given: Settings,
-  {
-    lan,
-    demo,
-  }: {
-    lan?: boolean;
-    demo?: boolean;
-  },
+  settings: Settings,
+  { demo }: { demo?: boolean },
 ): Promise<void> {
-  const settings = lan ? { ...given, ...lanSettings(given.PORT) } : given;
   const server = await startServer(settings, { inMemory: demo ?? false });
   // Node would print the whole error, with a failed query's values.
   process.on("uncaughtException", (error, origin) => {

@@ -86,7 +86,7 @@ export function MemberSheet({
           onChange={actions.changeRole}
         />
       </FieldFrame>
-      {member.codeOnly && role === "volunteer" && (
+      {member.codeOnly && (
         <Button
           label="New phone? Make a return code"
           icon="smartphone"
