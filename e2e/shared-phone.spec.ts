@@ -20,7 +20,6 @@ const volunteersOf = async ({ admin }: TestCampaign) =>
 
 async function answer(page: Page, reply: string) {
   await expect(page.getByText("Are Ana and Ben one person?")).toBeVisible();
-  //SHOT question
   await button(page, reply).click();
   if (reply === "No, two people") await button(page, "Sign out anyway").click();
 }
@@ -33,12 +32,10 @@ test("Not Ana? starts a new member, and Ana is signed out only then", async ({
   const page = await open(ana, "/");
   await greets(page, "Ana");
   await page.goto(await inviteTo(campaign));
-  //SHOT notana
   await button(page, "Not Ana?").click();
   await page.getByLabel("Your name").fill("Ben");
   await button(page, "Join").click();
   await expect(page.getByText("Sign Ana out?")).toBeVisible();
-  //SHOT signout
   await button(page, "Cancel").click();
   expect(await volunteersOf(campaign)).toEqual(["Ana"]);
 
@@ -135,24 +132,19 @@ test("a volunteer adds a laptop by QR code, and from it signs a lost phone out",
   });
   await button(phone, "Add a device").click();
   await expect(phone.getByRole("img", { name: "QR code" })).toBeVisible();
-  //SHOT qr phone
   await button(phone, "Copy link").click();
   await expect(phone.getByText("Link copied")).toBeVisible();
   const link = await phone.evaluate(() => navigator.clipboard.readText());
   const laptop = await open(null, link, { viewport: DESKTOP });
-  //SHOT link laptop
   await button(laptop, "Sign in on this device").click();
   await greets(laptop, "Ana");
   await expect(phone.getByText(/ is signed in$/)).toBeVisible();
-  //SHOT added phone
   await button(phone, "Done").click();
   await phone.getByTestId("device").last().scrollIntoViewIfNeeded();
-  //SHOT devices phone
 
   await laptop.getByRole("link", { name: "Profile" }).click();
   await expect(laptop.getByTestId("device")).toHaveCount(2);
   await button(laptop, "Sign the others out").click();
-  //SHOT others laptop
   await button(laptop, "Sign them out").click();
   await expect(laptop.getByTestId("device")).toHaveCount(1);
   await phone.getByRole("link", { name: "Home" }).click();

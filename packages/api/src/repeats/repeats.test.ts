@@ -263,6 +263,7 @@ test("the only members' POST routes with no requestId are those that can make no
     [
       "/assistant",
       "/attempts/batch",
+      "/auth/merge",
       "/auth/sign-out",
       "/do-not-call/remove",
       "/imports/{id}/cancel",
@@ -274,6 +275,7 @@ test("the only members' POST routes with no requestId are those that can make no
       "/layers/preview",
       "/lists/{id}/refresh",
       "/lists/{listId}/dispatch-turfs",
+      "/me/devices/link",
       "/me/photo",
       "/phone-assignments/{id}/claim",
       "/phone-assignments/{id}/dial",
