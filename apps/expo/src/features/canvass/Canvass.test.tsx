@@ -248,3 +248,23 @@ test("a door's notes outlast the screen until they are saved or discarded", asyn
   tapPin("1 Oak St");
   expect(screen.queryByDisplayValue("Cross cat")).toBeNull();
 });
+
+test("a door that an admin voided is open again after the next download", async () => {
+  await openOffline();
+  tapPin("1 Oak St");
+  press("Refused", "Save");
+  await screen.findByLabelText("1 Oak St: Refused");
+  const accepted = (await queued()).map(({ id }) => id);
+  standInServer(({ path }) =>
+    path === "/attempts/batch"
+      ? [200, { accepted, rejected: [] }]
+      : [200, { result: { data: TURF } }],
+  );
+  await act(syncNow);
+  expect(await queued()).toEqual([]);
+  expect(screen.getByText("1 of 9 contacted")).toBeOnTheScreen();
+
+  await act(() => queryClient.invalidateQueries({ queryKey: ["canvass"] }));
+  expect(await screen.findByText("0 of 9 contacted")).toBeOnTheScreen();
+  expect(keptTurf("turf")?.results).toEqual([]);
+});

@@ -1,6 +1,7 @@
 // Everyone on the team, by name.
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { router } from "expo-router";
 
 import { spacedCode } from "@field/rules/invite-code";
 import { ROLE_WORDS } from "@field/rules/roles";
@@ -57,7 +58,17 @@ export function Roster({
   );
   const opened = members.find(({ id }) => id === openId);
   return (
-    <Section label={counted(members.length, "member")}>
+    <Section
+      label={counted(members.length, "member")}
+      action={
+        <Button
+          label="Voids"
+          variant="link"
+          compact
+          onPress={() => router.push("/voids")}
+        />
+      }
+    >
       {(members.length >= SEARCH_FROM || search !== "") && (
         <SearchField
           label="Search the team"

@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { fullName } from "@field/rules/name-case";
+import { OUTCOME_WORDS } from "@field/rules/wording";
 import type { Voter } from "@field/validators/voters";
 
 import {
@@ -22,6 +23,7 @@ import {
   TwoPane,
 } from "~/components/ui";
 import { ContactRow } from "~/features/contacts";
+import { voidResult } from "~/features/voids";
 import { api, trpc } from "~/lib/api";
 import { refetchVoters } from "../refetch-voters";
 import { CorrectionSheet } from "./CorrectionSheet";
@@ -93,7 +95,23 @@ export function VoterScreen(): ReactElement {
                     <Card>
                       <Column>
                         {history.map((contact) => (
-                          <ContactRow key={contact.id} contact={contact} />
+                          <Row key={contact.id}>
+                            <Column fill>
+                              <ContactRow contact={contact} />
+                            </Column>
+                            <Button
+                              label="Void"
+                              aria-label={`Void ${OUTCOME_WORDS[contact.outcome]} by ${contact.memberName}`}
+                              variant="link"
+                              compact
+                              onPress={() =>
+                                voidResult(
+                                  contact.id,
+                                  contact.channel === "phone" ? "call" : "door",
+                                )
+                              }
+                            />
+                          </Row>
                         ))}
                         {history.length === 0 && (
                           <Text tone="muted">
