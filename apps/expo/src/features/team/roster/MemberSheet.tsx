@@ -97,6 +97,13 @@ export function MemberSheet({
         />
       )}
       <Button
+        label="Void their results"
+        icon="slash"
+        variant="secondary"
+        compact
+        onPress={actions.openVoid}
+      />
+      <Button
         label="Remove from team"
         variant="danger"
         compact

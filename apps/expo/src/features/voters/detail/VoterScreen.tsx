@@ -15,6 +15,7 @@ import {
   confirm,
   goBack,
   QueryView,
+  Row,
   Screen,
   Section,
   Text,
