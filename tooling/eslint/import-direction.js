@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 const root = path.resolve(import.meta.dirname, "../..");
@@ -24,10 +25,24 @@ const FEATURE_MODULE =
 const ENTRY_POINTS = ["index", "sample"];
 const TEST = /\.test\.tsx?$|\/testing\//;
 
+/** What runs on the device, where zod would swell the bundle that Join loads. */
+const WITHOUT_ZOD = ["apps/expo", "packages/rules"];
+
+function loadsZod(source) {
+  const [, module] = /^@field\/validators\/(.+)/.exec(source) ?? [];
+  if (!module) return false;
+  const file = path.join(root, "packages/validators/src", `${module}.ts`);
+  return existsSync(file) && readFileSync(file, "utf8").includes('from "zod"');
+}
+
 function problemWith(file, source, { isType, isLazy }) {
   const workspace = file.split("/", 2).join("/");
   const allowed = mayImport[workspace];
   if (!allowed) return;
+
+  const isShipped = !isType && !TEST.test(file);
+  if (isShipped && WITHOUT_ZOD.includes(workspace) && loadsZod(source))
+    return `${workspace} takes only types from a module that loads zod.`;
 
   const [, name] = /^@field\/([^/]+)/.exec(source) ?? [];
   if (name) {

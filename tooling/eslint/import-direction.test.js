@@ -26,6 +26,7 @@ for (const [file, code, problem] of [
   [RULE, 'await import("@field/api")', /may import only/],
   [RULE, 'import { a } from "../../db/src"', /by its name/],
   [APP, 'import { a } from "@field/api"', /only types/],
+  [APP, 'import { a } from "@field/validators/voters"', /loads zod/],
   [APP, 'import type { A } from "@field/db"', /may import only/],
   [APP, 'import { a } from "~/features/donors/options"', /index file/],
   [APP, 'import { a } from "../donors/options"', /index file/],
@@ -37,6 +38,8 @@ for (const [file, code, problem] of [
 
 for (const [file, code] of [
   [APP, 'import type { A } from "@field/api"'],
+  [APP, 'import type { A } from "@field/validators/voters"'],
+  [APP, 'import { a } from "@field/validators/enums"'],
   [APP, 'import { a } from "~/features/donors"'],
   [API, 'import { a } from "../donors"'],
   [API, 'import { a } from "../providers/plaid"'],

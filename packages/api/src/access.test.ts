@@ -123,7 +123,7 @@ test.each(["volunteer", "finance"])(
       for (const id of ids)
         if (
           JSON.stringify((await call(member, procedure, id)).body).includes(
-            '"externalId"',
+            '"lastName"',
           )
         )
           leaks.push(procedure.name);

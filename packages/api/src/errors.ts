@@ -67,7 +67,12 @@ export function logFailure(
   let root = error;
   while (root instanceof Error && root.cause instanceof Error)
     root = root.cause;
-  const message = root instanceof Error ? root.message : "unknown failure";
+  const message =
+    root instanceof ZodError
+      ? describeZodError(root)
+      : root instanceof Error
+        ? root.message
+        : "unknown failure";
   const code = errorCode(root);
   // The database quotes a value only in class 22; otherwise it quotes tables and constraints.
   const quotesSchema = /^(?!22)\d/.test(code ?? "");

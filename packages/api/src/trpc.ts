@@ -1,11 +1,14 @@
 import { initTRPC } from "@trpc/server";
+import { z } from "zod";
 
 import { ROLES } from "@field/validators/enums";
 import type { Role } from "@field/validators/enums";
+import { unchecked } from "@field/validators/replies";
 
 import type { RequestContext } from "./context";
 import { explainError, refuse } from "./errors";
 import { chooseMembership, identify } from "./identify";
+import type { Membership } from "./identify";
 import { limitRequests } from "./limits";
 import { transactIn } from "./services";
 
@@ -71,3 +74,21 @@ export function memberProcedure(...roles: Role[]) {
 
 /** For those who may see donors and money. */
 export const financeProcedure = memberProcedure("admin", "finance");
+
+/** Takes the place of `.output()`, through `.concat()`, where an admin is told more than other members. */
+export function outputByRole<
+  Admin extends z.ZodType,
+  Others extends z.ZodType,
+>({ admin, others }: { admin: Admin; others: Others }) {
+  return initTRPC
+    .context<{ member: Membership }>()
+    .create()
+    .procedure.output(unchecked(z.union([admin, others])))
+    .use(async ({ ctx, next }) => {
+      const result = await next();
+      const schema = ctx.member.role === "admin" ? admin : others;
+      return result.ok
+        ? { ...result, data: schema.parse(result.data) }
+        : result;
+    });
+}

@@ -120,7 +120,8 @@ export type Me = z.infer<typeof meSchema>;
 export const rosterMemberSchema = z.object({
   id: z.string(),
   campaignId: z.string(),
-  userId: z.string(),
+  /** Null for the invented members of the sample. */
+  userId: z.string().nullable(),
   displayName: z.string(),
   role: z.enum(ROLES),
   photoUrl: z.string().nullable(),

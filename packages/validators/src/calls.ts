@@ -9,7 +9,7 @@ import {
 } from "./phone";
 import { DIAL_REFUSALS, QUEUE_ORDERS, WAIT_REASONS } from "./phone-options";
 import { answersSchema, scriptVersionSchema } from "./scripts";
-import { voterSchema } from "./voters";
+import { voterCardSchema, voterSchema } from "./voters";
 
 export const claimRequestSchema = phoneAssignmentIdSchema.extend({
   /** Calls whose results are still in the device's outbox. They stay held, but are not returned or counted among the three. */
@@ -42,7 +42,7 @@ export const earlierContactSchema = z.object({
 });
 export type EarlierContact = z.infer<typeof earlierContactSchema>;
 
-export const callVoterSchema = voterSchema.extend({
+export const callVoterSchema = voterCardSchema.extend({
   /** The latest five, newest first, and any earlier quality conversation. */
   history: z.array(earlierContactSchema),
 });
@@ -88,6 +88,15 @@ export const claimSchema = z.object({
 });
 export type Claim = z.infer<typeof claimSchema>;
 
+const adminCallSchema = callSchema.extend({
+  voters: z.array(callVoterSchema.extend(voterSchema.shape)),
+});
+export type AdminCall = z.infer<typeof adminCallSchema>;
+
+export const adminClaimSchema = claimSchema.extend({
+  calls: z.array(adminCallSchema),
+});
+
 export const dialAnswerSchema = z.discriminatedUnion("allowed", [
   z.object({
     allowed: z.literal(true),
@@ -108,7 +117,7 @@ export const recentCallSchema = earlierContactSchema
     capturedAt: true,
   })
   .extend({
-    voter: voterSchema,
+    voter: voterCardSchema,
     phone: z.string(),
     timeZone: z.string(),
     outcome: z.enum(PHONE_OUTCOMES),

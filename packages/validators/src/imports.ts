@@ -9,6 +9,7 @@ import {
   SUPPORT_SCALES,
   TALLY_KEYS,
 } from "./import-fields";
+import { unchecked } from "./replies";
 
 const column = z.string().max(500);
 
@@ -95,7 +96,7 @@ export const reviewSchema = z.object({
   examples: z.array(z.array(z.string())),
   mapping: z.partialRecord(z.enum(IMPORT_FIELDS), z.array(z.string())),
   /** The admin's choices, with whatever the file itself settles filled in. */
-  choices: importChoicesSchema,
+  choices: unchecked(importChoicesSchema),
   questions: z.array(importQuestionSchema),
   elections: z.array(z.string()),
   preview: z.array(previewRowSchema),

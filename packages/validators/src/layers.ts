@@ -3,7 +3,6 @@ import { z } from "zod";
 
 import { LAYER_KINDS } from "./enums";
 import { MAP_LIMITS } from "./map-options";
-import { storedDocument } from "./replies";
 
 /** An uploaded layer's uuid, or `precinct`, `district` or `zip` for one drawn from the voters. */
 export const layerIdSchema = z.union([
@@ -113,11 +112,17 @@ export const layerReportSchema = z.object({
 export type LayerReport = z.infer<typeof layerReportSchema>;
 
 export type AreaTopology = Topology<{ areas: GeometryCollection }>;
+const areaTopologySchema = z
+  .looseObject({})
+  .describe("A TopoJSON topology.") as z.ZodType as z.ZodType<
+  AreaTopology,
+  AreaTopology
+>;
 
 /** Unpack with `layerAreas` from `@field/rules/layer-areas`. */
 export const layerShapesSchema = z.object({
   areas: z.array(areaSchema),
   /** One geometry for each of `areas`, in the same order. */
-  topology: storedDocument<AreaTopology>("A TopoJSON topology."),
+  topology: areaTopologySchema,
 });
 export type LayerShapes = z.infer<typeof layerShapesSchema>;

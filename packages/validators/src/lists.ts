@@ -1,10 +1,9 @@
 import { z } from "zod";
 
-import type { Filters } from "./filters";
 import { filtersSchema } from "./filters";
 import { MAP_LIMITS } from "./map-options";
 import { idPageSchema } from "./pages";
-import { storedDocument } from "./replies";
+import { unchecked } from "./replies";
 import { voterSchema } from "./voters";
 
 export const listNameSchema = z
@@ -38,9 +37,7 @@ export type SavedList = z.infer<typeof savedListSchema>;
 export const savedListDetailSchema = savedListSchema.extend({
   campaignId: z.string(),
   /** Null for a list made from chosen voters, which cannot be refreshed. */
-  filters: storedDocument<Filters>(
-    "The filters as they were saved.",
-  ).nullable(),
+  filters: unchecked(filtersSchema).nullable(),
 });
 export type SavedListDetail = z.infer<typeof savedListDetailSchema>;
 

@@ -3,12 +3,15 @@ import { z } from "zod";
 
 export const createdSchema = z.object({ id: z.string() });
 
-/** A document that was checked when it came in, and goes out whole and unread. */
-export function storedDocument<Document extends object>(
-  description: string,
-): z.ZodType<Document, Document> {
-  return z.looseObject({}).describe(description) as z.ZodType as z.ZodType<
-    Document,
-    Document
-  >;
+/** For a procedure that sends a file with `replyRaw`. */
+export function fileReply(contentMediaType: string): z.ZodVoid {
+  return z.void().meta({ contentMediaType });
+}
+
+/**
+ * Described in OpenAPI, but sent as it is. Only for what has nothing to strip: numbers in bulk,
+ * which cost more to check than to send, and stored input, which met the limits of its day.
+ */
+export function unchecked<Schema extends z.ZodType>(schema: Schema): Schema {
+  return z.withParser(schema, (value) => value as z.output<Schema>);
 }

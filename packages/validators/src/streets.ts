@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { unchecked } from "./replies";
+
 export const countyIdSchema = z.object({
   fips: z.string().regex(/^\d{5}$/, "A county's FIPS code has five digits."),
 });
@@ -31,6 +33,6 @@ export const drawnStreetSchema = z.object({
   name: z.string(),
   major: z.boolean(),
   /** Longitude, latitude pairs. */
-  line: z.array(z.tuple([z.number(), z.number()])),
+  line: unchecked(z.array(z.tuple([z.number(), z.number()]))),
 });
 export type DrawnStreet = z.infer<typeof drawnStreetSchema>;

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { assigneesSeenSchema } from "./assignees";
 import { DOOR_OUTCOMES } from "./enums";
 import { drawnShapeSchema } from "./filters";
-import { storedDocument } from "./replies";
+import { unchecked } from "./replies";
 import { answersSchema, scriptVersionSchema } from "./scripts";
 import { drawnStreetSchema } from "./streets";
 import {
@@ -11,7 +11,7 @@ import {
   TURF_LIMITS,
   TURF_STATUSES,
 } from "./turf-options";
-import { voterSchema } from "./voters";
+import { voterCardSchema, voterSchema } from "./voters";
 
 const name = z
   .string()
@@ -122,22 +122,11 @@ export const buildingDotSchema = z.tuple([
 ]);
 export type BuildingDot = z.infer<typeof buildingDotSchema>;
 
-export const doorVoterSchema = z.object({
-  id: z.string(),
-  firstName: z.string(),
-  lastName: z.string(),
-  age: z.number().nullable(),
-  party: z.string().nullable(),
-  city: z.string().nullable(),
-  precinct: z.string().nullable(),
-});
-export type DoorVoter = z.infer<typeof doorVoterSchema>;
-
 /** One household. */
 export const doorSchema = z.object({
   id: z.string(),
   unit: z.string().nullable(),
-  voters: z.array(doorVoterSchema),
+  voters: z.array(voterCardSchema),
 });
 export type Door = z.infer<typeof doorSchema>;
 
@@ -146,7 +135,7 @@ export const stopSchema = z.object({
   id: z.string(),
   address: z.string(),
   /** Longitude, latitude. */
-  at: z.tuple([z.number(), z.number()]),
+  at: unchecked(z.tuple([z.number(), z.number()])),
   doors: z.array(doorSchema),
 });
 export type Stop = z.infer<typeof stopSchema>;
@@ -156,6 +145,7 @@ export const doorResultSchema = z.object({
   voterId: z.string(),
   memberId: z.string(),
   outcome: z.enum(DOOR_OUTCOMES),
+  /** Only of the reader's own results, which they may correct. */
   answers: answersSchema,
   support: z.number().nullable(),
   notes: z.string(),
@@ -163,13 +153,9 @@ export const doorResultSchema = z.object({
 });
 export type DoorResult = z.infer<typeof doorResultSchema>;
 
-const storedPolygonSchema = storedDocument<TurfPolygon>(
-  "A GeoJSON Polygon or MultiPolygon.",
-);
-
 /** All that a canvasser needs, with or without a connection. */
 export const turfPacketSchema = turfSummarySchema.extend({
-  polygon: storedPolygonSchema,
+  polygon: unchecked(polygonSchema),
   stops: z.array(stopSchema),
   /** Those that stand, oldest first. */
   results: z.array(doorResultSchema),
@@ -183,8 +169,16 @@ export type TurfPacket = z.infer<typeof turfPacketSchema>;
 
 export const turfDetailSchema = turfSummarySchema.extend({
   campaignId: z.string(),
-  polygon: storedPolygonSchema,
+  polygon: unchecked(polygonSchema),
   assigneeIds: z.array(z.string()),
+  voters: z.array(
+    voterSchema
+      .pick({ address: true, unit: true, lat: true, lng: true })
+      .extend(voterCardSchema.shape),
+  ),
+});
+
+export const adminTurfDetailSchema = turfDetailSchema.extend({
   voters: z.array(voterSchema),
 });
 export type TurfDetail = z.infer<typeof turfDetailSchema>;

@@ -15,16 +15,20 @@ import {
   VOTER_SORTS,
 } from "./map-options";
 import { pageRequestSchema } from "./pages";
+import { unchecked } from "./replies";
 
 const filtered = z.object({ filters: filtersSchema.default({}) });
 
 export const countVotersSchema = filtered.extend({
   layerId: layerIdSchema.optional(),
 });
+
+const countByAreaSchema = unchecked(z.record(z.string(), z.number()));
+
 export const voterCountSchema = z.object({
   count: z.number(),
   /** Every area of the layer, under the filters other than the selection. */
-  byArea: z.record(z.string(), z.number()).optional(),
+  byArea: countByAreaSchema.optional(),
 });
 export type VoterCount = z.infer<typeof voterCountSchema>;
 
@@ -100,10 +104,10 @@ export const shadeAreasSchema = filtered.extend({
 
 /** By area id, under the filters other than the selection. */
 export const areaShadingSchema = z.object({
-  matching: z.record(z.string(), z.number()),
-  total: z.record(z.string(), z.number()),
+  matching: countByAreaSchema,
+  total: countByAreaSchema,
   /** `share` and `coverage` run from 0 to 1, `support` (mean score) from 0 to 100; null is "no data". */
-  values: z.record(z.string(), z.number().nullable()),
+  values: unchecked(z.record(z.string(), z.number().nullable())),
 });
 export type AreaShading = z.infer<typeof areaShadingSchema>;
 
@@ -147,6 +151,18 @@ export const voterSchema = z.object({
   active: z.boolean(),
 });
 export type Voter = z.infer<typeof voterSchema>;
+
+/** All that a volunteer's device is told of a voter: what a card shows, and what a script may say. */
+export const voterCardSchema = voterSchema.pick({
+  id: true,
+  firstName: true,
+  lastName: true,
+  age: true,
+  party: true,
+  city: true,
+  precinct: true,
+});
+export type VoterCard = z.infer<typeof voterCardSchema>;
 
 export const voterPageSchema = z.object({
   voters: z.array(voterSchema),

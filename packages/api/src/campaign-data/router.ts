@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { fileReply } from "@field/validators/replies";
+
 import { recordAction } from "../audit";
 import { readCampaign } from "../campaigns";
 import { refuse } from "../errors";
@@ -11,7 +13,7 @@ import { exportCampaign } from "./export-campaign";
 export const campaignDataRouter = router({
   export: memberProcedure("admin")
     .meta(rest("GET", "/campaign/export"))
-    .output(z.void())
+    .output(fileReply("application/zip"))
     .query(async ({ ctx }) => {
       await ctx.transact((scope) =>
         recordAction(

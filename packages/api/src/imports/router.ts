@@ -8,6 +8,7 @@ import {
   readImportReportSchema,
   reviewSchema,
 } from "@field/validators/imports";
+import { fileReply } from "@field/validators/replies";
 
 import { recordAction } from "../audit";
 import { creating, creatingFromUpload } from "../repeats";
@@ -86,7 +87,7 @@ export const importsRouter = router({
   rejectedRows: admin
     .meta(rest("GET", "/imports/{id}/rejected"))
     .input(importIdSchema)
-    .output(z.void())
+    .output(fileReply("text/csv"))
     .query(async ({ ctx, input }) => {
       const record = await ctx.transact(async (scope) => {
         const record = await getImport(scope, input.id);

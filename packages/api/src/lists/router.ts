@@ -12,6 +12,7 @@ import {
   savedListDetailSchema,
   savedListSchema,
 } from "@field/validators/lists";
+import { fileReply } from "@field/validators/replies";
 
 import { recordAction } from "../audit";
 import { creating } from "../repeats";
@@ -78,7 +79,7 @@ export const listsRouter = router({
   export: admin
     .meta(rest("GET", "/lists/{id}/export"))
     .input(listIdSchema)
-    .output(z.void())
+    .output(fileReply("text/csv"))
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await exportList(ctx.transact, ctx.member.id, input.id)),
     ),

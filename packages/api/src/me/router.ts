@@ -8,6 +8,7 @@ import {
   myMembershipSchema,
   profileSchema,
 } from "@field/validators/accounts";
+import { fileReply } from "@field/validators/replies";
 
 import { receiveWholeUpload } from "../files";
 import {
@@ -70,7 +71,7 @@ export const meRouter = router({
   photo: publicProcedure
     .meta(rest("GET", "/photos/{campaignId}/{id}"))
     .input(z.object({ campaignId: z.uuid(), id: z.uuid() }))
-    .output(z.void())
+    .output(fileReply("image/*"))
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(
         await transactIn(

@@ -7,7 +7,7 @@ import {
   petitionReviewSchema,
   petitionSchema,
 } from "@field/validators/petitions";
-import { createdSchema } from "@field/validators/replies";
+import { createdSchema, fileReply } from "@field/validators/replies";
 
 import { creating } from "../repeats";
 import { memberProcedure, rest, router } from "../trpc";
@@ -78,7 +78,7 @@ export const petitionsRouter = router({
   export: admin
     .meta(rest("GET", "/petitions/{id}/export"))
     .input(petitionIdSchema)
-    .output(z.void())
+    .output(fileReply("text/csv"))
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(
         await exportSignatures(

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import {
   signatureCaptureSchema,
   signatureIdSchema,
@@ -7,6 +5,7 @@ import {
   signatureQuerySchema,
   signatureReplySchema,
 } from "@field/validators/petitions";
+import { fileReply } from "@field/validators/replies";
 
 import { transactRacing } from "../transact-racing";
 import { memberProcedure, rest, router } from "../trpc";
@@ -39,7 +38,7 @@ export const signaturesRouter = router({
   image: admin
     .meta(rest("GET", "/signatures/{id}/image"))
     .input(signatureIdSchema)
-    .output(z.void())
+    .output(fileReply("image/png"))
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(
         await ctx.transact((scope) => readSignatureImage(scope, input.id)),

@@ -8,7 +8,7 @@ import {
   vanExportSchema,
   vanStatusSchema,
 } from "@field/validators/phone-reports";
-import { createdSchema } from "@field/validators/replies";
+import { createdSchema, fileReply } from "@field/validators/replies";
 
 import { loadAssignment } from "../phone";
 import { creating } from "../repeats";
@@ -45,7 +45,7 @@ export const phoneReportsRouter = router({
   export: admin
     .meta(rest("GET", "/phone-assignments/{id}/export"))
     .input(reportIdSchema)
-    .output(z.void())
+    .output(fileReply("text/csv"))
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await plainDownload(ctx, input.id)),
     ),
@@ -72,7 +72,7 @@ export const phoneReportsRouter = router({
   vanFile: admin
     .meta(rest("GET", "/van-files/{id}"))
     .input(reportIdSchema)
-    .output(z.void())
+    .output(fileReply("text/csv"))
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await vanDownload(ctx, input.id)),
     ),
@@ -80,7 +80,7 @@ export const phoneReportsRouter = router({
   vanLeftOut: admin
     .meta(rest("GET", "/phone-assignments/{id}/van-left-out"))
     .input(reportIdSchema)
-    .output(z.void())
+    .output(fileReply("text/csv"))
     .query(async ({ ctx, input }) =>
       ctx.replyRaw(await leftOutDownload(ctx, input.id)),
     ),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { joinedSchema } from "@field/validators/invites";
+import { fileReply } from "@field/validators/replies";
 
 import { mayCreateCampaigns } from "../auth";
 import { refuse } from "../errors";
@@ -54,7 +55,7 @@ export const sampleRouter = router({
   file: memberProcedure("admin")
     .meta(rest("GET", "/sample/files/{kind}"))
     .input(z.object({ kind: z.enum(["voters", "streets", "precincts"]) }))
-    .output(z.void())
+    .output(fileReply("*/*"))
     .query(({ ctx, input }) =>
       ctx.replyRaw(PRACTICE_FILES[input.kind].download()),
     ),

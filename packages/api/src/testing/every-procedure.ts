@@ -13,6 +13,7 @@ export interface ProcedureFacts extends Required<ProcedureMeta> {
   name: string;
   type: "query" | "mutation";
   parser?: z.ZodType;
+  output?: z.ZodType;
 }
 
 type Input = Record<string, unknown>;
@@ -21,6 +22,7 @@ interface Definition {
   _def: {
     type: ProcedureFacts["type"];
     inputs: z.ZodType[];
+    output?: z.ZodType;
     meta: Required<ProcedureMeta>;
   };
 }
@@ -31,6 +33,7 @@ export const everyProcedure: ProcedureFacts[] = Object.entries(
   name,
   type: _def.type,
   parser: _def.inputs[0],
+  output: _def.output,
   ..._def.meta,
 }));
 

@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { attempt } from "@field/db/schema/attempts";
@@ -6,13 +6,9 @@ import type { Settings } from "@field/env";
 import { boundsOfPoints, padBounds } from "@field/rules/bounds";
 import { naturalOrder } from "@field/rules/natural-order";
 import type { DoorOutcome } from "@field/validators/enums";
+import type { Answers } from "@field/validators/scripts";
 import { TURF_LIMITS } from "@field/validators/turf-options";
-import type {
-  DoorResult,
-  DoorVoter,
-  Stop,
-  TurfPacket,
-} from "@field/validators/turfs";
+import type { DoorResult, Stop, TurfPacket } from "@field/validators/turfs";
 import type { Voter } from "@field/validators/voters";
 
 import { loadScript } from "../scripts";
@@ -25,9 +21,11 @@ import { surveyTurf } from "./survey-turfs";
 /** About 400 metres. */
 const STREET_MARGIN = 0.004;
 
+/** The reply's schema cuts each voter down to their card. */
 export async function packTurf(
   scope: CampaignScope,
   turf: TurfRow,
+  readerId: string,
   { PUBLIC_URL, WEATHER_URL }: Settings,
 ): Promise<TurfPacket> {
   const survey = await surveyTurf(scope, turf);
@@ -40,7 +38,7 @@ export async function packTurf(
     ...survey.summary,
     polygon: turf.polygon,
     stops,
-    results: await readResults(scope, turf.id),
+    results: await readResults(scope, turf.id, readerId),
     script: turf.scriptId ? await loadScript(scope, turf.scriptId) : null,
     streets: stops.length
       ? await streetsInBounds(scope, nearby, { limit: TURF_LIMITS.streets })
@@ -76,22 +74,17 @@ function toStops(
     const doors = units.map((people) => ({
       id: people[0]!.id,
       unit: people[0]!.unit,
-      voters: people.map(toDoorVoter),
+      voters: people,
     }));
     const first = units[0]?.[0];
     return first ? { id: first.id, address: first.address, at, doors } : [];
   });
 }
 
-/** What stays on a volunteer's phone holds no birth date, phone number or score. */
-function toDoorVoter(voter: Voter): DoorVoter {
-  const { id, firstName, lastName, age, party, city, precinct } = voter;
-  return { id, firstName, lastName, age, party, city, precinct };
-}
-
 async function readResults(
   { db, campaignId }: CampaignScope,
   turfId: string,
+  readerId: string,
 ): Promise<DoorResult[]> {
   const {
     id,
@@ -109,7 +102,7 @@ async function readResults(
       voterId,
       memberId,
       outcome,
-      answers,
+      answers: sql<Answers>`case when ${memberId} = ${readerId} then ${answers} else '{}' end`,
       support,
       notes,
       capturedAt,

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import { createdSchema } from "@field/validators/replies";
+import { createdSchema, unchecked } from "@field/validators/replies";
 import {
+  adminTurfDetailSchema,
   buildingDotSchema,
   changeTurfSchema,
   drawTurfSchema,
@@ -17,7 +18,7 @@ import {
 
 import { refuse } from "../errors";
 import { creating } from "../repeats";
-import { memberProcedure, rest, router } from "../trpc";
+import { memberProcedure, outputByRole, rest, router } from "../trpc";
 import { drawTurf, splitList } from "./cut-turfs";
 import { lockTurf, readableTurf } from "./find-turfs";
 import { listCoverage } from "./list-coverage";
@@ -51,7 +52,7 @@ export const turfsRouter = router({
   buildings: admin
     .meta(rest("GET", "/lists/{listId}/buildings"))
     .input(turfListSchema)
-    .output(z.object({ dots: z.array(buildingDotSchema) }))
+    .output(z.object({ dots: unchecked(z.array(buildingDotSchema)) }))
     .query(async ({ ctx, input }) => ({
       dots: await buildingDots(ctx.transact, input.listId),
     })),
@@ -112,7 +113,9 @@ export const turfsRouter = router({
   get: memberProcedure()
     .meta(rest("GET", "/turfs/{id}"))
     .input(turfIdSchema)
-    .output(turfDetailSchema)
+    .concat(
+      outputByRole({ admin: adminTurfDetailSchema, others: turfDetailSchema }),
+    )
     .query(({ ctx, input }) =>
       ctx.transact(async (scope) => {
         const turf = await readableTurf(scope, ctx.member, input.id);
@@ -136,6 +139,7 @@ export const turfsRouter = router({
         packTurf(
           scope,
           await readableTurf(scope, ctx.member, input.id),
+          ctx.member.id,
           ctx.services.settings,
         ),
       ),

@@ -105,6 +105,7 @@ function knockSome(
     const { stops } = await packTurf(
       scope,
       await lockTurf(scope, turfId),
+      volunteer.id,
       services.settings,
     );
     const start = scope.now.getTime() - DAY_MS;

@@ -1,7 +1,8 @@
 import type { MarkedStop } from "@field/rules/door-status";
 import { addressCase, fullName, nameCase } from "@field/rules/name-case";
 import { counted } from "@field/rules/wording";
-import type { Door, DoorVoter } from "@field/validators/turfs";
+import type { Door } from "@field/validators/turfs";
+import type { VoterCard } from "@field/validators/voters";
 
 import { statusWords } from "./stop-pin";
 
@@ -21,7 +22,7 @@ export function residentNames({ voters }: Door): string {
     .join(", ");
 }
 
-export function voterFacts({ age, party }: DoorVoter): string {
+export function voterFacts({ age, party }: VoterCard): string {
   return [age, party].filter(Boolean).join(" · ");
 }
 

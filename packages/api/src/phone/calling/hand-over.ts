@@ -3,7 +3,7 @@ import type { CampaignScope } from "@field/db";
 import { callingHoursEnd } from "@field/rules/calling-hours";
 import { isContact } from "@field/rules/is-contact";
 import { whyNext } from "@field/rules/why-next";
-import type { Call, EarlierContact } from "@field/validators/calls";
+import type { AdminCall, EarlierContact } from "@field/validators/calls";
 
 import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
@@ -55,7 +55,7 @@ export async function handOver(
   scope: CampaignScope,
   seat: Seat,
   holds: Hold[],
-): Promise<Call[]> {
+): Promise<AdminCall[]> {
   if (!holds.length) return [];
   const people = await scope.prepared<Person>(HAND_OVER, [
     scope.campaignId,
@@ -78,7 +78,12 @@ export async function handOver(
   );
 }
 
-function toCall(seat: Seat, hold: Hold, people: Person[], now: Date): Call {
+function toCall(
+  seat: Seat,
+  hold: Hold,
+  people: Person[],
+  now: Date,
+): AdminCall {
   const { voter, history, tries, callBackAt, timeZone } = people[0]!;
   return {
     id: hold.callId,

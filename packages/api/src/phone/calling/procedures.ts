@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import {
+  adminClaimSchema,
   claimRequestSchema,
   claimSchema,
   dialAnswerSchema,
@@ -12,7 +13,7 @@ import {
 import { phoneAssignmentIdSchema } from "@field/validators/phone";
 
 import { transactRacing } from "../../transact-racing";
-import { memberProcedure, rest } from "../../trpc";
+import { memberProcedure, outputByRole, rest } from "../../trpc";
 import { claimCalls } from "./claim-calls";
 import { dialNumber } from "./dial-number";
 import { skipCall, stopCalling } from "./give-back";
@@ -24,7 +25,7 @@ export const callingProcedures = {
   claim: memberProcedure()
     .meta(rest("POST", "/phone-assignments/{id}/claim"))
     .input(claimRequestSchema)
-    .output(claimSchema)
+    .concat(outputByRole({ admin: adminClaimSchema, others: claimSchema }))
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         claimCalls(scope, ctx.member, input),
