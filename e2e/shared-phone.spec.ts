@@ -60,7 +60,7 @@ test("a new name on another campaign's invite does not join on Ana's account una
   await expect(button(page, "Not Ana?")).toBeVisible();
   await page.getByLabel("Your name").fill("Ben");
   await button(page, "Join").click();
-  await button(page, "No, two people").click();
+  await answer(page, "No, two people");
   await button(page, "Not now").click();
   await greets(page, "Ben");
   const { members } = await other.admin.trpc.members.list.query();

@@ -26,7 +26,7 @@ async function signOutDevice(device?: Device): Promise<void> {
   const isSure = await confirm({
     title: `Sign out ${device?.name ?? "your other devices"}?`,
     message:
-      "Access ends at once. Results that have not been uploaded wait there until you sign in on it again.",
+      "Access ends at once. Results that have not been uploaded stay on their device until you sign in there again.",
     confirmLabel: device ? "Sign it out" : "Sign them out",
     danger: true,
   });

@@ -11,8 +11,9 @@ const WAIT_MS = 3000;
 
 function warning(isCodeOnly: boolean, unsynced: number, name?: string): string {
   return [
-    isCodeOnly &&
-      `${name ?? "You"} joined without an email. Getting back in takes another signed-in device, or a return code from an admin.`,
+    isCodeOnly
+      ? `${name ?? "You"} joined without an email. Getting back in takes another signed-in device, a return code from an admin, or for staff, a link from whoever runs the server.`
+      : name && `${name} can sign in again at any time.`,
     unsynced > 0 &&
       `${counted(unsynced, "result has", "results have")} not reached the server. They stay on this device, and upload when ${name ? `${name} signs` : "you sign"} in here again.`,
   ]
@@ -20,7 +21,7 @@ function warning(isCodeOnly: boolean, unsynced: number, name?: string): string {
     .join("\n\n");
 }
 
-/** Uploads what it can, and asks if anything would be stranded. `name` is for when someone else is holding the device. */
+/** Uploads what it can, and asks if anything would be stranded. With `name`, someone else is holding the device, and is always asked. */
 export async function confirmSignOut(name?: string): Promise<boolean> {
   await Promise.race([
     syncNow(),
