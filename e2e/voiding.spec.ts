@@ -22,20 +22,16 @@ test("removing a member offers to void their results, and the void can be undone
     page.getByRole("button", { name, exact: true });
 
   await button(/^Val Vandal/).click();
-  //SHOT member
   await button("Remove from team").click();
   await button("Remove").click();
   await expect(page.getByText("They logged 2 calls.")).toBeVisible();
-  //SHOT offer
   await button("Review").click();
   await page.getByRole("radio", { name: "Since a time" }).click();
   await expect(button(/^Time: /)).toBeVisible();
-  //SHOT new
   await page.getByRole("radio", { name: "Everything" }).click();
   await expect(button(/^Time: /)).toBeHidden();
   await button("Void 2 results").click();
   await expect(page.getByTestId("void")).toContainText("Val Vandal: 2 calls");
-  //SHOT list
   expect(await bank.reasons()).not.toHaveProperty("deceased");
 
   await button(/^Undo Val/).click();
@@ -64,7 +60,6 @@ test("a link that names a time counts only what was logged since", async ({
   await expect(
     page.getByRole("button", { name: "Void 1 result" }),
   ).toBeVisible();
-  //SHOT wide
   expect(await accessibilityFaults(page)).toEqual([]);
 });
 
@@ -78,7 +73,6 @@ test("one door is voided from its voter's page, and one signature from its petit
   const button = (name: string | RegExp) =>
     page.getByRole("button", { name, exact: true });
   await button(/^Void Moved/).scrollIntoViewIfNeeded();
-  //SHOT voter
   await button(/^Void Moved/).click();
   await button("Void").click();
   await expect(page.getByText("Nobody has called or knocked")).toBeVisible();

@@ -72,7 +72,7 @@ async function reconnectedVoters(
   );
   if (!phones.length) return [];
   const voters = await scope.sql<{ ordinal: number }>(
-    "select ordinal from voter where campaign_id = $1 and (phone = any ($2) or spare_phones && $2)",
+    "select ordinal from voter where campaign_id = $1 and (phone = any ($2) or spare_phones <> '{}' and spare_phones && $2)",
     [scope.campaignId, phones],
   );
   return voters.map(({ ordinal }) => ordinal);
