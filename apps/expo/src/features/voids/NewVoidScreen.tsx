@@ -99,9 +99,9 @@ export function NewVoidScreen(): ReactElement {
             {({ calls, doors, signatures }) => (
               <Card>
                 <Row wrap>
-                  <Stat value={calls} label="calls" />
-                  <Stat value={doors} label="doors" />
-                  <Stat value={signatures} label="signatures" />
+                  <Stat value={calls} label="Calls" />
+                  <Stat value={doors} label="Doors" />
+                  <Stat value={signatures} label="Signatures" />
                 </Row>
               </Card>
             )}
