@@ -1,6 +1,6 @@
 import { pino } from "pino";
 
-import { openDatabase } from "@field/db";
+import { openDatabase, usingDiskReserve } from "@field/db";
 import type { DatabaseLocation } from "@field/db";
 import type { Settings } from "@field/env";
 
@@ -39,7 +39,9 @@ export async function startApi({
 }: ApiOptions): Promise<RunningApi> {
   const database = await openDatabase(location);
   const log = pino({ level: settings.LOG_LEVEL }, process.stderr);
-  const queue = await openJobQueue(database, log);
+  const queue = await usingDiskReserve(database.pool, () =>
+    openJobQueue(database, log),
+  );
   const services: Services = {
     settings,
     secretKey,

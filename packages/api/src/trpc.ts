@@ -1,6 +1,7 @@
 import { initTRPC } from "@trpc/server";
 import { z } from "zod";
 
+import { usingDiskReserve } from "@field/db";
 import { ROLES } from "@field/validators/enums";
 import type { Role } from "@field/validators/enums";
 import { unchecked } from "@field/validators/replies";
@@ -34,11 +35,23 @@ export function rest(method: Method, path: `/${string}`): ProcedureMeta {
   return { route: { method, path } };
 }
 
+/** Reading, getting in and deleting: these may still write while the disk is nearly full. */
+function mayUseDiskReserve({ route }: ProcedureMeta = {}): boolean {
+  return (
+    !!route &&
+    (["GET", "DELETE"].includes(route.method) ||
+      /^\/(auth|join)\b/.test(route.path))
+  );
+}
+
 export const publicProcedure = t.procedure
   .meta({ access: "public" })
-  .use(async ({ ctx, next, path }) => {
+  .use(async ({ ctx, next, path, meta }) => {
     // The REST adapter passes the raw body as earlier input, and tRPC would merge its undeclared fields into the checked ones.
-    const result = await next({ input: undefined });
+    const run = () => next({ input: undefined });
+    const result = await (mayUseDiskReserve(meta)
+      ? usingDiskReserve(ctx.services.database.pool, run)
+      : run());
     if (!result.ok) throw explainError(result.error, ctx.services.log, path);
     return result;
   });

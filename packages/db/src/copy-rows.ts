@@ -1,7 +1,25 @@
 import { listTables } from "./list-tables";
+import { migrate } from "./migrate";
 import type { Database } from "./open-database";
 import { queriesOn } from "./queries";
 import type { Queries } from "./queries";
+import {
+  inPagesByBytes,
+  keyAsText,
+  mayBeLarge,
+  ROWS_PER_PAGE,
+  withLargeRows,
+} from "./row-sizes";
+import type { TextOrKey } from "./row-sizes";
+
+const AS_TEXT = "whole::text";
+
+/** What a server that was only started, with nobody signed in, may have written to. */
+const LEFT_BY_A_START = [
+  "rate_limit",
+  "auth_verification",
+  "installation_fact",
+];
 
 /** Rows in PostgreSQL's own text form, which keeps every value exactly and is the same on each engine. */
 export interface RowPage {
@@ -18,16 +36,21 @@ export async function* readAllRows(
   const queries = queriesOn(client);
   try {
     await queries.sql("begin isolation level repeatable read read only");
-    for (const { name, pageSize } of await listTables(queries)) {
+    for (const table of await listTables(queries)) {
+      const isLarge = mayBeLarge(table);
       await queries.sql(
-        `declare pages cursor for select whole::text as text from "${name}" as whole`,
+        `declare pages cursor for
+         select case when not ${isLarge} then ${AS_TEXT} end as text, case when ${isLarge} then ${keyAsText(table)} end as key
+         from "${table.name}" as whole`,
       );
       for (;;) {
-        const page = await queries.sql<{ text: string }>(
-          `fetch ${pageSize} from pages`,
+        const found = await queries.sql<TextOrKey>(
+          `fetch ${ROWS_PER_PAGE} from pages`,
         );
-        if (!page.length) break;
-        yield { table: name, rows: page.map(({ text }) => text) };
+        if (!found.length) break;
+        const texts = withLargeRows(queries.sql, table, AS_TEXT, found);
+        for await (const rows of inPagesByBytes(texts))
+          yield { table: table.name, rows };
       }
       await queries.sql("close pages");
     }
@@ -37,7 +60,31 @@ export async function* readAllRows(
   }
 }
 
-/** Loads pages into a database that holds no account or campaign yet: all of them, or none. */
+/** Readies a database that nobody has used for the rows of a backup, in the schema of the first so many migrations. */
+export async function clearForRestore(
+  database: Database,
+  migrationCount: number,
+): Promise<void> {
+  const names = (await listTables(database)).map(({ name }) => name);
+  for (const name of names)
+    if (
+      !LEFT_BY_A_START.includes(name) &&
+      (await database.sql(`select from "${name}" limit 1`)).length
+    )
+      throw new Error(
+        "That database already holds accounts or other data. Use an empty DATA_DIR or an empty PostgreSQL database.",
+      );
+  const tables = names.map((name) => `"${name}"`).join();
+  const applied = await database.sql(
+    "select from drizzle.__drizzle_migrations",
+  );
+  if (applied.length > migrationCount)
+    await database.sql(`drop table ${tables}, drizzle.__drizzle_migrations`);
+  else if (tables) await database.sql(`truncate ${tables}`);
+  await migrate(database.pool, migrationCount);
+}
+
+/** Loads pages into empty tables: all of them, or none. */
 export async function writeAllRows(
   database: Database,
   pages: AsyncIterable<RowPage>,
@@ -46,20 +93,15 @@ export async function writeAllRows(
   const queries = queriesOn(client);
   try {
     await queries.sql("begin");
-    if ((await queries.sql("select from auth_user limit 1")).length)
-      throw new Error(
-        "That database already holds accounts. Use an empty DATA_DIR or an empty PostgreSQL database.",
-      );
     const names = (await listTables(queries)).map(({ name }) => name);
-    // A server that has only been started may have left rate limits or a first-run key.
-    await queries.sql(`truncate ${names.map((name) => `"${name}"`).join()}`);
     for await (const { table, rows } of pages) {
       if (!names.includes(table))
         throw new Error(`The backup names an unknown table, ${table}.`);
-      await queries.sql(
-        `insert into "${table}" select * from unnest($1::"${table}"[])`,
-        [rows],
-      );
+      for await (const some of inPagesByBytes(rows))
+        await queries.sql(
+          `insert into "${table}" select * from unnest($1::"${table}"[])`,
+          [some],
+        );
     }
     await queries.sql("commit");
   } catch (error) {

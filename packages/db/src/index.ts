@@ -22,8 +22,29 @@ export {
   type DatabaseLocation,
 } from "./open-database";
 export type { Queries } from "./queries";
-export { readAllRows, writeAllRows, type RowPage } from "./copy-rows";
+export {
+  clearForRestore,
+  readAllRows,
+  writeAllRows,
+  type RowPage,
+} from "./copy-rows";
 export { distributeTables } from "./distribute";
 export { openCopy } from "./embedded/open-copy";
 export { listTables, type TableFacts } from "./list-tables";
 export { VOTER_COLUMNS } from "./voter-columns";
+export { isDiskNearlyFull, usingDiskReserve } from "./embedded/disk-guard";
+export {
+  FLOOR_MB,
+  freeMb,
+  requireFreeMb,
+  RESERVE_MB,
+} from "./embedded/disk-space";
+export { eraseRows } from "./erase-rows";
+export {
+  inPagesByBytes,
+  keyAsText,
+  mayBeLarge,
+  ROWS_PER_PAGE,
+  withLargeRows,
+  type TextOrKey,
+} from "./row-sizes";

@@ -6,8 +6,8 @@ export interface TableFacts {
   perCampaign: boolean;
   primaryKey: string[];
   columns: string[];
-  /** How many rows to read at once: few where one row can hold megabytes. */
-  pageSize: number;
+  /** Those whose values have no fixed size. */
+  unsizedColumns: string[];
 }
 
 const FACTS = `
@@ -15,8 +15,7 @@ const FACTS = `
     array(select a.attname::text from pg_constraint k, unnest(k.conkey) with ordinality as key (number, place), pg_attribute a
           where k.conrelid = c.oid and k.contype = 'p' and a.attrelid = c.oid and a.attnum = key.number order by place) as "primaryKey",
     array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0 and not attisdropped order by attnum) as columns,
-    case when exists (select from pg_attribute where attrelid = c.oid and atttypid in ('bytea'::regtype, 'int[]'::regtype))
-         then 16 else 2000 end as "pageSize",
+    array(select attname::text from pg_attribute where attrelid = c.oid and attlen = -1 and not attisdropped) as "unsizedColumns",
     array(select confrelid::regclass::text from pg_constraint where conrelid = c.oid and contype = 'f' and confrelid <> c.oid) as parents
   from pg_class c where c.relnamespace = 'public'::regnamespace and c.relkind = 'r' order by 1`;
 

@@ -1,6 +1,7 @@
 import pg from "pg";
 
 import { errorCode } from "./database-error";
+import { usingDiskReserve } from "./embedded/disk-guard";
 import { openEmbedded } from "./embedded/open-embedded";
 import type { EngineOptions } from "./embedded/start-engine";
 import { migrate } from "./migrate";
@@ -24,8 +25,13 @@ export async function openDatabase(
 ): Promise<Database> {
   const { pool, close } =
     "url" in location ? openServer(location.url) : await openEmbedded(location);
+  // A lost connection fails its next query; unheard, its event would end the process.
+  const ignore = (): void => undefined;
+  pool
+    .on("error", ignore)
+    .on("connect", (client) => client.on("error", ignore));
   try {
-    await migrate(pool, migrationCount);
+    await usingDiskReserve(pool, () => migrate(pool, migrationCount));
     const citus = await pool.query(
       "select from pg_extension where extname = 'citus'",
     );
@@ -55,10 +61,5 @@ function openServer(url: string): Pick<Database, "pool" | "close"> {
     // Compiling a plan costs more than any of our queries gains from it.
     options: "-c jit=off -c timezone=UTC",
   });
-  // A lost connection fails its next query; unheard, its event would end the process.
-  const ignore = (): void => undefined;
-  pool
-    .on("error", ignore)
-    .on("connect", (client) => client.on("error", ignore));
   return { pool, close: () => pool.end() };
 }

@@ -1,6 +1,13 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import {
+  cpSync,
+  mkdtempSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect, onTestFinished, test } from "vitest";
@@ -70,7 +77,14 @@ test.skipIf(!process.env.REQUIRE_ALL_TESTS)(
     );
     expect((await admin.ok("GET", "/lists")).lists).toHaveLength(1);
 
-    rmSync(path.join(disk, "filler"));
+    const filler = path.join(disk, "filler");
+    truncateSync(filler, statSync(filler).size - 64 * 2 ** 20);
+    await persist(admin, "GET", "/campaign/export");
+    expect(
+      await admin.request("POST", "/attempts/batch", { attempts: [attempt] }),
+    ).toMatchObject(full);
+
+    rmSync(filler);
     expect(
       (await persist(admin, "POST", "/attempts/batch", { attempts: [attempt] }))
         .accepted,

@@ -14,11 +14,12 @@ import {
 import { readBackupFile } from "@field/api";
 import { callerFor } from "@field/api/testing";
 import { openDatabase } from "@field/db";
-import { scratchPostgres } from "@field/db/testing";
+import { emptySnapshot, scratchPostgres } from "@field/db/testing";
 import { readSettings } from "@field/env";
 import { sumOf } from "@field/rules/sum-of";
 
 import { withDatabase } from "../server/commands/data-commands";
+import { databaseLocation } from "../server/database-location";
 import { runCommand, spawnServer } from "../testing";
 import { MIGRATION_MOVES } from "./migration-moves";
 import { savedListCounts, storedFacts } from "./stored-facts";
@@ -101,7 +102,13 @@ describe.each(readdirSync("releases"))("what release %s stored", (release) => {
       ).toHaveLength(3);
   }
 
-  function restored(environment) {
+  /** Into a database that this release has already started on, whose schema is therefore newer than the backup's. */
+  async function restored(environment) {
+    const started = await openDatabase({
+      ...databaseLocation(readSettings(environment)),
+      snapshot: await emptySnapshot(),
+    });
+    await started.close();
     expect(
       runCommand(["restore", fixture("backup.gz")], environment),
     ).toMatchObject({ status: 0, stderr: "" });
@@ -114,7 +121,7 @@ describe.each(readdirSync("releases"))("what release %s stored", (release) => {
     ["data folder", () => ({ DATA_DIR: scratch })],
     ["backup", () => restored({ DATA_DIR: path.join(scratch, "restored") })],
   ])("opens whole from its %s", async (_kind, unpack) => {
-    const environment = unpack();
+    const environment = await unpack();
     await expectEveryRow(environment);
     await expectItServed(environment);
   });
@@ -126,7 +133,9 @@ describe.each(readdirSync("releases"))("what release %s stored", (release) => {
         process.env.TEST_POSTGRES_URL,
       );
       onTestFinished(drop);
-      await expectEveryRow(restored({ DATA_DIR: scratch, POSTGRES_URL: url }));
+      await expectEveryRow(
+        await restored({ DATA_DIR: scratch, POSTGRES_URL: url }),
+      );
     },
   );
 });

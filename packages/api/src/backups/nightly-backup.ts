@@ -1,9 +1,14 @@
 import { mkdir, readdir, rm } from "node:fs/promises";
 import path from "node:path";
 
-import { openCopy } from "@field/db";
+import { errorCode, openCopy, RESERVE_MB, usingDiskReserve } from "@field/db";
+import { campaign } from "@field/db/schema/campaigns";
+import { DAY_MS } from "@field/rules/durations";
 
 import type { Chore } from "../jobs";
+import { countUse } from "../limits";
+import { notifyAdmins } from "../notices";
+import { transactIn } from "../services";
 import type { Services } from "../services";
 import { writeBackupFile } from "./backup-file";
 import { backupParts } from "./backup-parts";
@@ -16,29 +21,63 @@ function nightName(now: Date): string {
   return `nightly-${night.toLocaleDateString("en-CA")}.backup.gz`;
 }
 
-export async function backUpIfDue({
-  database,
-  settings,
-  now,
-  log,
-}: Services): Promise<void> {
-  const { location } = database;
+export async function backUpIfDue(services: Services): Promise<void> {
+  const { database, settings, now } = services;
+  const { location, pool } = database;
   if ("url" in location || !location.folder || !settings.BACKUPS_KEPT) return;
+  const name = nightName(now());
+  try {
+    await backUp(services, location.folder, name);
+  } catch (error) {
+    await usingDiskReserve(pool, () => tellAdmins(services, name, error));
+    throw error;
+  }
+}
+
+async function backUp(
+  { database, settings, log }: Services,
+  databaseFolder: string,
+  name: string,
+): Promise<void> {
   const folder = path.join(settings.DATA_DIR, "backups");
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const earlier = (await readdir(folder))
-    .filter((name) => /^nightly-.*\.gz$/.test(name))
-    .sort();
-  const name = nightName(now());
+  const files = await readdir(folder);
+  for (const cutShort of files.filter((file) =>
+    /^nightly-.*\.partial$/.test(file),
+  ))
+    await rm(path.join(folder, cutShort));
+  const earlier = files.filter((name) => /^nightly-.*\.gz$/.test(name)).sort();
   if (earlier.includes(name)) return;
 
-  const copy = await openCopy(database, location.folder);
-  await writeBackupFile(path.join(folder, name), backupParts(copy)).finally(
-    copy.close,
-  );
+  const copy = await openCopy(database, databaseFolder);
+  await writeBackupFile(
+    path.join(folder, name),
+    backupParts(copy),
+    RESERVE_MB,
+  ).finally(copy.close);
   for (const old of [...earlier, name].slice(0, -settings.BACKUPS_KEPT))
     await rm(path.join(folder, old));
   log.info({ file: name }, "nightly backup written");
+}
+
+/** Once a night, however often the backup is tried. */
+async function tellAdmins(
+  services: Services,
+  name: string,
+  error: unknown,
+): Promise<void> {
+  const { database, now } = services;
+  const failures = { key: `failed:${name}`, windowSeconds: DAY_MS / 1000 };
+  if ((await countUse(database, now(), failures)) > 1) return;
+  const text =
+    errorCode(error) === "ENOSPC"
+      ? "The nightly backup was skipped, because the server's disk is too full. Ask whoever runs the server to free some space."
+      : "The nightly backup failed. Ask whoever runs the server to read its log.";
+  for (const { campaignId } of await database.db.select().from(campaign))
+    await transactIn(
+      services,
+      campaignId,
+    )((scope) => notifyAdmins(scope, { text, path: "/data" }));
 }
 
 export const nightlyBackupChore: Chore = {

@@ -1,6 +1,7 @@
 import { pino } from "pino";
 
 import {
+  clearForRestore,
   migrate,
   migrationHashes,
   openDatabase,
@@ -21,7 +22,7 @@ export async function restoreParts(
     const { migrations } = checkHeader(
       (await parts.next()).value as Partial<BackupHeader> | undefined,
     );
-    const database = await openDatabase(location, migrations.length);
+    const database = await openDatabase(location, 0);
     let jobs: string[] | undefined;
     async function* tablePages(): AsyncGenerator<RowPage> {
       for await (const page of parts as AsyncGenerator<RowPage>) {
@@ -33,6 +34,7 @@ export async function restoreParts(
         throw new Error("The backup is incomplete. Nothing was restored.");
     }
     try {
+      await clearForRestore(database, migrations.length);
       await writeAllRows(database, tablePages());
       await migrate(database.pool);
       await requeueJobs(database, pino(process.stderr), jobs ?? []);

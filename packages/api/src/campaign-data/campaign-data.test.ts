@@ -4,7 +4,13 @@ import { expect, test } from "vitest";
 
 import { listTables } from "@field/db";
 
-import { callerFor, newCampaign, newUser, testServer } from "../testing";
+import {
+  addTestAttempts,
+  callerFor,
+  newCampaign,
+  newUser,
+  testServer,
+} from "../testing";
 import { exportCampaign } from "./export-campaign";
 
 async function exported({ server, admin }) {
@@ -35,6 +41,20 @@ test("an export holds every voter once, nothing of another campaign, and no invi
     kind: "export",
     memberName: "Test admin",
   });
+});
+
+test("an export holds rows of megabytes whole, among the small ones", async () => {
+  const campaign = await newCampaign();
+  const sizes = [3, 3_000_000, 5, 3_000_001];
+  const voters = await campaign.addVoters(sizes.length);
+  await addTestAttempts(
+    campaign,
+    voters.map((voter, at) => ({ voter, notes: "x".repeat(sizes[at]) })),
+  );
+  const lines = (await exported(campaign))["attempt.jsonl"].trim().split("\n");
+  expect(lines.map((line) => JSON.parse(line).notes.length).sort()).toEqual(
+    sizes.sort(),
+  );
 });
 
 test("an export that the database breaks off fails, rather than ending as a whole zip", async () => {

@@ -1,25 +1,69 @@
-import { listTables } from "@field/db";
+import { eraseRows, isDiskNearlyFull, listTables } from "@field/db";
 import type { CampaignScope } from "@field/db";
 
 import { unlinkEveryBank } from "../integrations";
-import type { JobQueue } from "../jobs";
+import { enqueue } from "../jobs";
+import type { Job, JobQueue } from "../jobs";
 import { lockTeam } from "../members";
+import { transactIn } from "../services";
+import type { Services } from "../services";
 
-/** Deletes every row of the campaign. The tables come from the catalog, so a new one cannot be forgotten. */
+/** A request erases for this long, and then leaves the rest to the job. */
+const REQUEST_SECONDS = 20;
+
+/** With the global tables, these hold every way in: the campaign itself, photos by address, and webhooks' credentials. */
+const ENTRANCES = /^(campaign|member_photo|.*_connection)$/;
+
+/** Finishes what a request left, or a crash cut short. */
+export const eraseCampaignJob: Job<null> = {
+  name: "erase-campaign",
+  async run({ services, campaignId, signal }) {
+    await eraseRows(services.database, campaignId, signal);
+    signal.throwIfAborted();
+  },
+};
+
+/**
+ * Shuts everyone out at one stroke, then deletes every row. The tables come from the catalog, so a new one cannot be forgotten.
+ * `isToGo` decides in the first transaction, while the team cannot change.
+ */
 export async function eraseCampaign(
+  services: Services,
+  campaignId: string,
+  isToGo?: (scope: CampaignScope) => Promise<boolean>,
+): Promise<void> {
+  const { database, jobs } = services;
+  const isShut = await transactIn(
+    services,
+    campaignId,
+  )(async (scope) => {
+    await lockTeam(scope);
+    if (isToGo && !(await isToGo(scope))) return false;
+    await shutCampaign(scope, jobs);
+    return true;
+  });
+  if (!isShut) return;
+  // No job runs while the disk is nearly full.
+  const deadline = isDiskNearlyFull(database.pool)
+    ? undefined
+    : AbortSignal.timeout(REQUEST_SECONDS * 1000);
+  await eraseRows(database, campaignId, deadline);
+}
+
+async function shutCampaign(
   scope: CampaignScope,
   jobs: JobQueue,
 ): Promise<void> {
-  await lockTeam(scope);
   // Waits for the loads that write `whileCampaignLasts`, and holds back their next transactions.
   await scope.sql("select from campaign where campaign_id = $1 for update", [
     scope.campaignId,
   ]);
   await unlinkEveryBank(jobs, scope);
   const childrenFirst = (await listTables(scope)).reverse();
-  for (const { name, columns } of childrenFirst)
-    if (columns.includes("campaign_id"))
+  for (const { name, columns, perCampaign } of childrenFirst)
+    if (perCampaign ? ENTRANCES.test(name) : columns.includes("campaign_id"))
       await scope.sql(`delete from "${name}" where campaign_id = $1`, [
         scope.campaignId,
       ]);
+  await enqueue(jobs, scope, eraseCampaignJob, null, REQUEST_SECONDS);
 }

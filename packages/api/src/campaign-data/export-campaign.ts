@@ -1,8 +1,15 @@
 import { Readable } from "node:stream";
 import { ZipFile } from "yazl";
 
-import { listTables } from "@field/db";
-import type { TableFacts } from "@field/db";
+import {
+  inPagesByBytes,
+  keyAsText,
+  listTables,
+  mayBeLarge,
+  ROWS_PER_PAGE,
+  withLargeRows,
+} from "@field/db";
+import type { Queries, TableFacts, TextOrKey } from "@field/db";
 
 import type { Transact } from "../services";
 
@@ -10,7 +17,7 @@ import type { Transact } from "../services";
 const LEFT_OUT_TABLES =
   /^(counter|voter_change|queue_tail|member_total|invite|.*_connection)$/;
 
-type Row = Record<string, unknown>;
+const AS_JSON = "to_json(whole)::text";
 
 /** A zip with one JSON Lines file for each of the campaign's tables, read a page at a time. Past 4 GB it is a ZIP64. */
 export async function* exportCampaign(
@@ -36,28 +43,34 @@ async function* readTable(
   transact: Transact,
   table: TableFacts,
 ): AsyncGenerator<string> {
+  const sql: Queries["sql"] = (text, params) =>
+    transact((scope) => scope.sql(text, params));
   for (
-    let lines = await readPage(transact, table);
-    lines.length;
-    lines = await readPage(transact, table, JSON.parse(lines.at(-1)!) as Row)
+    let rows = await readPage(transact, table);
+    rows.length;
+    rows = await readPage(transact, table, rows.at(-1)!.key)
   )
-    yield `${lines.join("\n")}\n`;
+    for await (const lines of inPagesByBytes(
+      withLargeRows(sql, table, AS_JSON, rows),
+    ))
+      yield `${lines.join("\n")}\n`;
 }
 
-async function readPage(
+function readPage(
   transact: Transact,
-  { name, primaryKey, pageSize }: TableFacts,
-  after?: Row,
-): Promise<string[]> {
-  const key = primaryKey.map((column) => `"${column}"`).join();
-  const past = after
-    ? `and (${key}) > (${primaryKey.map((_, at) => `$${at + 2}`).join()})`
+  table: TableFacts,
+  afterKey?: string[] | null,
+): Promise<TextOrKey[]> {
+  const key = table.primaryKey.map((column) => `"${column}"`).join();
+  const past = afterKey
+    ? `and (${key}) > (${afterKey.map((_, at) => `$${at + 2}`).join()})`
     : "";
-  const rows = await transact(({ sql, campaignId }) =>
-    sql<{ line: string }>(
-      `select to_json(whole)::text as line from "${name}" as whole where campaign_id = $1 ${past} order by ${key} limit ${pageSize}`,
-      [campaignId, ...(after ? primaryKey.map((column) => after[column]) : [])],
+  return transact(({ sql, campaignId }) =>
+    sql<TextOrKey>(
+      `select case when not ${mayBeLarge(table)} then ${AS_JSON} end as text, ${keyAsText(table)} as key
+       from (select * from "${table.name}" where campaign_id = $1 ${past} order by ${key} limit ${ROWS_PER_PAGE}) as whole
+       order by ${table.primaryKey.map((column) => `whole."${column}"`).join()}`,
+      [campaignId, ...(afterKey ?? [])],
     ),
   );
-  return rows.map(({ line }) => line);
 }

@@ -1,1 +1,1 @@
-export { eraseCampaign } from "./erase-campaign";
+export { eraseCampaign, eraseCampaignJob } from "./erase-campaign";

@@ -37,13 +37,13 @@ export const campaignDataRouter = router({
     .input(z.object({ name: z.string().trim().max(200) }))
     .output(z.void())
     .mutation(({ ctx, input }) =>
-      ctx.transact(async (scope) => {
+      eraseCampaign(ctx.services, ctx.member.campaignId, async (scope) => {
         if ((await readCampaign(scope)).name !== input.name)
           throw refuse(
             "BAD_REQUEST",
             "Type the campaign's name exactly, to confirm.",
           );
-        await eraseCampaign(scope, ctx.services.jobs);
+        return true;
       }),
     ),
 });

@@ -1,4 +1,5 @@
 import { nightlyBackupChore } from "../backups";
+import { eraseCampaignJob } from "../campaign-data";
 import { warmDonorsChore } from "../donors";
 import { abandonedUploadsChore, importJob } from "../imports";
 import {
@@ -26,6 +27,7 @@ import { pruneChore, vacuumChore } from "./upkeep";
 
 export const jobs: Job<unknown>[] = [
   importJob,
+  eraseCampaignJob,
   actBlueSyncJob,
   bankSyncJob,
   finishLinksJob,

@@ -10,7 +10,7 @@ import { eraseCampaign } from "../campaign-data";
 import { readCampaign } from "../campaigns";
 import { refuse } from "../errors";
 import type { SignedInUser } from "../identify";
-import { isThisMember, lockTeam, othersOnTeam, retireMember } from "../members";
+import { isThisMember, othersOnTeam, retireMember } from "../members";
 import { transactIn } from "../services";
 import type { Services } from "../services";
 
@@ -27,19 +27,15 @@ export async function deleteAccount(
       each.campaignId,
     )((scope) => isLastMember(scope, each.id, mayErase));
   for (const each of memberships)
-    await transactIn(
-      services,
-      each.campaignId,
-    )(async (scope) => {
-      await lockTeam(scope);
-      if (await isLastMember(scope, each.id, mayErase))
-        return eraseCampaign(scope, services.jobs);
+    await eraseCampaign(services, each.campaignId, async (scope) => {
+      if (await isLastMember(scope, each.id, mayErase)) return true;
       await retireMember(scope, each.id);
       await scope.db
         .update(member)
         .set({ displayName: "Former member" })
         .where(isThisMember(scope, each.id));
       await recordAction(scope, each.id, "deletion", "Deleted their account");
+      return false;
     });
   await revokeGrants(services, id);
   await services.database.db.delete(user).where(eq(user.id, id));

@@ -58,7 +58,7 @@ export async function buildSample(
       letIn(scope, { userId, memberId: admin.id, role: admin.role }),
     );
   } catch (error) {
-    await transact((scope) => eraseCampaign(scope, services.jobs));
+    await eraseCampaign(services, admin.campaignId);
     throw error;
   }
   return admin.campaignId;

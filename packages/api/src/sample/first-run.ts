@@ -7,7 +7,6 @@ import {
 } from "../auth";
 import { eraseCampaign } from "../campaign-data";
 import { refuse } from "../errors";
-import { transactIn } from "../services";
 import type { Services } from "../services";
 import { buildSample } from "./build-sample";
 
@@ -41,9 +40,6 @@ export async function startFirstRun(
   const campaignId = await buildSample(services, userId);
   // Claimed last, so that a build that fails does not use the link up.
   if (await claimFirstAccount(database, userId)) return { token, campaignId };
-  await transactIn(
-    services,
-    campaignId,
-  )((scope) => eraseCampaign(scope, services.jobs));
+  await eraseCampaign(services, campaignId);
   throw used;
 }

@@ -5,14 +5,13 @@ import { HOUR_MS } from "@field/rules/durations";
 
 import { eraseCampaign } from "../campaign-data";
 import type { Chore } from "../jobs";
-import { transactIn } from "../services";
 
 /** Erases the samples whose build a crash cut short, which nobody was ever let into. */
 export const unfinishedSamplesChore: Chore = {
   name: "unfinished-samples",
   everyMs: HOUR_MS,
   async run(services) {
-    const { database, jobs, now } = services;
+    const { database, now } = services;
     const samples = await database.sql<{ id: string }>(
       "select campaign_id as id from campaign where is_sample and created_at < $1",
       [new Date(now().getTime() - HOUR_MS)],
@@ -24,6 +23,6 @@ export const unfinishedSamplesChore: Chore = {
           eq(userCampaign.campaignId, id),
         ))
       )
-        await transactIn(services, id)((scope) => eraseCampaign(scope, jobs));
+        await eraseCampaign(services, id);
   },
 };

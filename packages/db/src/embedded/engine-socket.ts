@@ -1,12 +1,15 @@
 import { Duplex } from "node:stream";
 import type { Worker } from "node:worker_threads";
 
+import { hasStopped } from "./start-engine";
+
 const STARTUP = 0;
 const [QUERY, SYNC, FLUSH, TERMINATE] = Buffer.from("QSHX");
 
 /** What `pg` takes for a TCP socket, joined to the engine's thread instead. One is open at a time. */
 export class EngineSocket extends Duplex {
   #unsent: Buffer[] = [];
+  #hangUp = (): void => void this.destroy();
 
   constructor(private readonly engine: Worker) {
     super();
@@ -18,7 +21,11 @@ export class EngineSocket extends Duplex {
       if (reply instanceof Uint8Array)
         this.push(Buffer.from(reply.buffer, reply.byteOffset, reply.length));
     });
-    process.nextTick(() => this.emit("connect"));
+    this.engine.once("exit", this.#hangUp);
+    this.once("close", () => this.engine.off("exit", this.#hangUp));
+    process.nextTick(() =>
+      hasStopped(this.engine) ? this.destroy() : this.emit("connect"),
+    );
     return this;
   }
 

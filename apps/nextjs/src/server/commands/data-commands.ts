@@ -6,7 +6,7 @@ import {
   restoreParts,
   writeBackupFile,
 } from "@field/api";
-import { distributeTables, openDatabase } from "@field/db";
+import { distributeTables, openDatabase, usingDiskReserve } from "@field/db";
 import type { Database } from "@field/db";
 import { readSettings } from "@field/env";
 import type { Settings } from "@field/env";
@@ -19,7 +19,9 @@ export async function withDatabase<Result>(
   work: (database: Database) => Promise<Result>,
 ): Promise<Result> {
   const database = await openDatabase(existingDatabase(settings));
-  return work(database).finally(database.close);
+  return usingDiskReserve(database.pool, () => work(database)).finally(
+    database.close,
+  );
 }
 
 export async function backUp(settings: Settings, file: string): Promise<void> {

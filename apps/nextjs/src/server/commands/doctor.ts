@@ -1,6 +1,7 @@
-import { existsSync, readdirSync, statfsSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 
+import { freeMb } from "@field/db";
 import { isPrivateToThisMachine, settingsRegistry } from "@field/env";
 import type { Settings } from "@field/env";
 
@@ -69,8 +70,7 @@ function postgres(settings: Settings): Promise<Finding> {
 function dataFolder({ DATA_DIR }: Settings): Finding[] {
   if (!existsSync(DATA_DIR))
     return [["note", `The first start will create ${DATA_DIR}.`]];
-  const { bavail, bsize } = statfsSync(DATA_DIR);
-  const freeGb = Math.floor((bavail * bsize) / 2 ** 30);
+  const freeGb = Math.floor(freeMb(DATA_DIR) / 1024);
   const backups = path.join(DATA_DIR, "backups");
   const newest = existsSync(backups)
     ? readdirSync(backups).sort().at(-1)
