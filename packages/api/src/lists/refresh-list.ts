@@ -8,7 +8,14 @@ import { found, refuse } from "../errors";
 import type { Transact } from "../services";
 import { joinTurfs } from "../turfs";
 import type { IndexReader, VoterIndex } from "../voter-index";
-import { areaLayers, ordinalsOf, withFilters, without } from "../voter-index";
+import {
+  areaLayers,
+  bitsetOf,
+  ordinalsOf,
+  readListOrdinals,
+  withFilters,
+  without,
+} from "../voter-index";
 import { readVoters } from "../voters";
 import { isList, readList } from "./read-lists";
 import { listMembers } from "./save-list";
@@ -27,15 +34,17 @@ export async function refreshList(
       "This list was made from chosen voters, so it has no filters to run again.",
     );
   }
+  // As stored: the index's own copy still has the bits of deleted voters, which no filter can see.
+  const listed = found(
+    await reader.transact((scope) => readListOrdinals(scope, id)),
+    "list",
+  );
   const { members, came, went } = await withFilters(
     reader,
     filters,
     ({ index, matching }) => {
       checkSourcesRemain(index, filters);
-      const before = found(
-        index.lists.find((list) => list.id === id),
-        "list",
-      ).members.bits;
+      const before = bitsetOf(listed, index.capacity);
       return {
         members: listMembers(ordinalsOf(matching)),
         came: ordinalsOf(without(matching, before)),

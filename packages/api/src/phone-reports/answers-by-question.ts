@@ -2,7 +2,7 @@ import type { CampaignScope } from "@field/db";
 import type { QuestionAnswers } from "@field/validators/phone-reports";
 
 import { askedQuestions } from "./asked-questions";
-import type { Tally } from "./tally-hours";
+import type { Tally } from "./running-tally";
 
 export async function answersByQuestion(
   scope: CampaignScope,

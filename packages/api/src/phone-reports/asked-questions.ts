@@ -2,7 +2,7 @@ import type { CampaignScope } from "@field/db";
 import type { Question } from "@field/validators/scripts";
 
 import { loadScriptVersions } from "../scripts";
-import type { Tally } from "./tally-hours";
+import type { Tally } from "./running-tally";
 
 /** A question in one wording, with every script version that asked it so. */
 export interface AskedQuestion extends Question {

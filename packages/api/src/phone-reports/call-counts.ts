@@ -1,6 +1,6 @@
 import type { CallCounts } from "@field/validators/phone-reports";
 
-import type { Dimension, Tally } from "./tally-hours";
+import type { Dimension, Tally } from "./running-tally";
 
 export const NO_CALLS: CallCounts = {
   dials: 0,

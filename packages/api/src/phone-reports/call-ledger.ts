@@ -1,98 +1,75 @@
+import { inSlices } from "../in-slices";
 import type { CampaignIndex } from "../memory";
 import type { Transact } from "../services";
+import { changesSince } from "../voter-index";
+import { callsInSpan, callsToVoters } from "./read-calls";
+import type { ReportedCall } from "./read-calls";
 import { RunningTally } from "./running-tally";
-import { changedHours, everySpan } from "./spans";
-import { tallyHours } from "./tally-hours";
-import type { Span, Tally } from "./tally-hours";
+import type { CountedCall, Tally } from "./running-tally";
+import { everySpan } from "./spans";
 
-/** An upload is stamped when its transaction begins, so it can commit after a look that followed its stamp. */
-const SLOW_COMMIT_MS = 60_000;
-const SWEEP_AFTER_MS = 30 * 60_000;
 const CALLS_PER_SPAN = 2_000;
-const BYTES_PER_ROW = 150;
+const BYTES_PER_VOTER_CALLED = 450;
 
-// An import can give any voter a VANID or a new precinct.
-const IMPORTS_ENDED =
-  "select count(*) from voter_import where campaign_id = $1 and started_at is not null and status <> 'running'";
-
-/**
- * An assignment's counts, hour by hour. After the first look only the hours that new uploads touched
- * are counted again, so a live report costs little however many calls came before.
- */
+/** An assignment's counts. Only the calls to voters in the change log are read again, so a live report costs little however many came before. */
 export class CallLedger implements CampaignIndex {
-  readonly #hours = new Map<number, Tally>();
-  #lookedAt: number | null = null;
-  #sweptAt = 0;
-  #sweep: AsyncGenerator<Span, void> | null = null;
-  #importsEnded = 0;
-  readonly #sum = new RunningTally();
-  /** Every hour, as of the last catch-up. */
+  /** By voter's ordinal. */
+  readonly #counted = new Map<number, CountedCall[]>();
+  #sum = new RunningTally();
+  #version: number | null = null;
+  /** Every call, as of the last catch-up. */
   tally: Tally = this.#sum.snapshot();
 
   constructor(
     private readonly transact: Transact,
     private readonly assignmentId: string,
-    private readonly now: () => Date,
   ) {}
 
   get bytes(): number {
-    return [...this.#hours.values()].reduce(
-      (bytes, { rows, answers }) =>
-        bytes + (rows.length + answers.length) * BYTES_PER_ROW,
-      0,
-    );
+    return this.#counted.size * BYTES_PER_VOTER_CALLED;
   }
 
   async catchUp(): Promise<void> {
-    const now = this.now().getTime();
-    const [imports] = await this.transact(({ sql, campaignId }) =>
-      sql<{ count: number }>(IMPORTS_ENDED, [campaignId]),
+    const { version, changed } = await this.transact((scope) =>
+      changesSince(scope, this.#version),
     );
-    if (this.#lookedAt === null || imports!.count !== this.#importsEnded) {
-      for (const hour of this.#hours.keys()) this.#forget(hour);
-      for await (const span of this.#spans()) await this.#count(span);
-      this.#sweptAt = now;
-    } else {
-      const since = new Date(Math.min(this.#lookedAt, now) - SLOW_COMMIT_MS);
-      const changed = await this.transact((scope) =>
-        changedHours(scope, this.assignmentId, since),
-      );
-      for (const hour of changed) await this.#count(hour);
-      if (now - this.#sweptAt > SWEEP_AFTER_MS) await this.#sweepOn(now);
-    }
-    this.#lookedAt = now;
-    this.#importsEnded = imports!.count;
+    if (changed?.length === 0) return;
+    // After a large import, there are fewer calls to read than voters to look up.
+    const most = Math.max(CALLS_PER_SPAN, this.#counted.size);
+    if (changed && changed.length <= most) await this.#follow(changed);
+    else await this.#load();
+    this.#version = version;
     this.tally = this.#sum.snapshot();
   }
 
-  /** Voters change precinct without any new capture, so old hours are counted again too, one span a look. */
-  async #sweepOn(now: number): Promise<void> {
-    const next = await (this.#sweep ??= this.#spans()).next();
-    if (!next.done) return this.#count(next.value);
-    this.#sweep = null;
-    this.#sweptAt = now;
+  async #load(): Promise<void> {
+    const { transact, assignmentId } = this;
+    this.#version = null;
+    this.#counted.clear();
+    this.#sum = new RunningTally();
+    for await (const span of everySpan(transact, assignmentId, CALLS_PER_SPAN))
+      this.#count(
+        await transact((scope) => callsInSpan(scope, assignmentId, span)),
+      );
   }
 
-  #spans(): AsyncGenerator<Span, void> {
-    return everySpan(this.transact, this.assignmentId, CALLS_PER_SPAN);
+  async #follow(changed: number[]): Promise<void> {
+    await inSlices(this.transact, changed, async (scope, ordinals) => {
+      const calls = await callsToVoters(scope, this.assignmentId, ordinals);
+      for (const ordinal of ordinals) {
+        for (const call of this.#counted.get(ordinal) ?? [])
+          this.#sum.remove(call);
+        this.#counted.delete(ordinal);
+      }
+      this.#count(calls);
+    });
   }
 
-  async #count(span: Span): Promise<void> {
-    const tallies = await this.transact((scope) =>
-      tallyHours(scope, this.assignmentId, span),
-    );
-    // An hour whose only call was undone gives no tally to replace the old one.
-    this.#forget(span.start.getTime());
-    for (const [hour, tally] of tallies) {
-      this.#forget(hour);
-      this.#hours.set(hour, tally);
-      this.#sum.add(tally, 1);
+  #count(calls: ReportedCall[]): void {
+    for (const call of calls) {
+      const earlier = this.#counted.get(call.ordinal) ?? [];
+      // Unlike `push`, this leaves no spare room in each of many short lists.
+      this.#counted.set(call.ordinal, earlier.concat(this.#sum.add(call)));
     }
-  }
-
-  #forget(hour: number): void {
-    const tally = this.#hours.get(hour);
-    if (tally) this.#sum.add(tally, -1);
-    this.#hours.delete(hour);
   }
 }

@@ -3,7 +3,7 @@ import type { CallCounts, CallPeriod } from "@field/validators/phone-reports";
 import type { ReportStep } from "@field/validators/report-options";
 
 import { addCounts, countsBy, NO_CALLS } from "./call-counts";
-import type { Tally } from "./tally-hours";
+import type { Tally } from "./running-tally";
 import { wallClock } from "./wall-clock";
 
 const STEPS = {

@@ -5,12 +5,12 @@ import { largeOpenAssignments, loadAssignment } from "../phone";
 import { transactIn } from "../services";
 import type { Services, Transact } from "../services";
 import { CallLedger } from "./call-ledger";
-import type { Tally } from "./tally-hours";
+import type { Tally } from "./running-tally";
 
 const ledgers = inMemory(
   "calls",
   (services, campaignId, id) =>
-    new CallLedger(transactIn(services, campaignId), id, services.now),
+    new CallLedger(transactIn(services, campaignId), id),
 );
 
 export const warmReportsChore: Chore = keepWarm(

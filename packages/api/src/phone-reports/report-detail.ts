@@ -11,7 +11,7 @@ import type { ReportStep } from "@field/validators/report-options";
 import { answersByQuestion } from "./answers-by-question";
 import { countsBy, totalCounts } from "./call-counts";
 import { callsOverTime } from "./calls-over-time";
-import type { Tally } from "./tally-hours";
+import type { Tally } from "./running-tally";
 
 const byName = (a: NamedCounts, b: NamedCounts) =>
   naturalOrder.compare(a.name, b.name);

@@ -11,6 +11,9 @@ export { logACall } from "./log-a-call";
 export { losingCommit } from "./losing-commit";
 export { startModelStandIn } from "./model-stand-in";
 export { providersAt } from "./providers-at";
+export { changeSomething } from "./season/changes";
+export { openSeason, type Season } from "./season/open-season";
+export { seasonReadings } from "./season/readings";
 export { hasSharedFiles, sharedFile } from "./shared-files";
 export { askForCode, joinByCode, signInByEmail } from "./signing-in";
 export { startStandIn, type StandIn } from "./stand-in";
@@ -21,6 +24,7 @@ export {
   type TestMember,
 } from "./test-campaign";
 export {
+  startAfresh,
   startTestServer,
   TEST_SECRET_KEY,
   testServer,

@@ -7,6 +7,7 @@ import { attempt } from "@field/db/schema/attempts";
 import type { Area } from "@field/validators/layers";
 
 import { addToTotals } from "../member-totals";
+import type { Caller } from "./caller";
 import type { TestCampaign } from "./test-campaign";
 
 /** Squares of a tenth of a degree, side by side: the nth starts at longitude -87 + n / 10. */
@@ -32,7 +33,7 @@ export function inSquare(nth: number): { lng: number; lat: number } {
 
 /** Uploads a GeoJSON layer. An area without a `shape` takes the nth square. */
 export async function addTestLayer(
-  { admin }: TestCampaign,
+  { admin }: { admin: Caller },
   areas: { shape?: Polygon; name: string; city?: string }[],
   fields: Record<string, string> = {},
 ): Promise<{ id: string; areas: Area[] }> {

@@ -9,6 +9,7 @@ import {
 import { readSettings } from "@field/env";
 
 import type { ApiHandler } from "../http/api-handler";
+import { createApiHandler } from "../http/api-handler";
 import { chores } from "../jobs/registry";
 import { wakeQueuesChore } from "../phone";
 import type { Services } from "../services";
@@ -16,6 +17,7 @@ import { startApi } from "../start-api";
 import type { ApiOptions } from "../start-api";
 import { providersAt } from "./providers-at";
 import { startStandIn } from "./stand-in";
+import type { StandIn } from "./stand-in";
 
 export const TEST_SECRET_KEY = "a key for tests that protects nothing";
 
@@ -96,6 +98,11 @@ export async function startTestServer({
       await scratch?.drop();
     },
   };
+}
+
+/** Another door to the same database, with nothing held in memory, as after a restart. Stop it when done. */
+export function startAfresh({ services }: TestServer): Promise<StandIn> {
+  return startStandIn(apiAlone(createApiHandler({ ...services })));
 }
 
 function apiAlone(api: ApiHandler) {

@@ -75,12 +75,9 @@ export class ContactColumns {
     });
 
     for (const { key } of this.questions) {
-      const chosen = latest(({ answers }) => {
-        const options = Object.hasOwn(answers, key)
-          ? [answers[key]].flat()
-          : [];
-        return options.length > 0 ? JSON.stringify(options) : null;
-      });
+      const chosen = latest(({ choices }) =>
+        Object.hasOwn(choices, key) ? JSON.stringify(choices[key]) : null,
+      );
       // A question takes no memory until someone answers it.
       if (!this.answers.has(key) && chosen.some(Boolean)) {
         this.answers.set(key, new ValueColumn(this.#capacity));

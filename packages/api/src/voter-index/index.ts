@@ -33,9 +33,9 @@ export {
 export type { Evaluation } from "./reading/evaluate";
 export { householdDots } from "./reading/household-dots";
 export { matchText } from "./reading/match-text";
-export { pageOf } from "./reading/page-of";
+export { pageOf, type PageEnd } from "./reading/page-of";
 export { shadeAreas } from "./reading/shade-areas";
 export { changesSince } from "./read-changes";
 export { readListOrdinals } from "./read-list-ordinals";
-export { readQuestions } from "./read-questions";
+export { offeredChoices, readQuestions, type Choices } from "./read-questions";
 export type { VoterIndex } from "./voter-index";

@@ -1,12 +1,16 @@
 import type { CampaignScope } from "@field/db";
 import type { Outcome } from "@field/validators/enums";
 
+import type { SurveyQuestion } from "./contact-columns";
+import type { Choices } from "./read-questions";
+import { offeredChoices } from "./read-questions";
+
 export interface AttemptFacts {
   ordinal: number;
   outcome: Outcome;
   support: number | null;
   quality: boolean;
-  answers: Record<string, string | string[]>;
+  choices: Choices;
   day: string;
   phone: string | null;
 }
@@ -71,7 +75,8 @@ const ASKED_FOR = `v.campaign_id = $1 and v.active and v.ordinal between $2 and 
 const ATTEMPTS = `
   select json_agg(
     json_build_object('ordinal', v.ordinal, 'outcome', a.outcome, 'support', a.support, 'quality', a.quality,
-      'answers', a.answers, 'phone', a.phone_dialled, 'day', (a.captured_at at time zone v.time_zone)::date)
+      'choices', ${offeredChoices("a.answers", "$5::jsonb")},
+      'phone', a.phone_dialled, 'day', (a.captured_at at time zone v.time_zone)::date)
     order by a.captured_at desc, a.synced_at desc, a.id)
   from voter v, lateral (
     select id, outcome, support, quality, answers, phone_dialled, captured_at, synced_at
@@ -89,6 +94,7 @@ const FACTS = `
 export async function readVoterFacts(
   scope: CampaignScope,
   ordinals: number[],
+  questions: SurveyQuestion[],
 ): Promise<VoterFacts> {
   const [first, last] = [ordinals[0]!, ordinals.at(-1)!];
   const unbroken = last - first + 1 === ordinals.length;
@@ -97,6 +103,7 @@ export async function readVoterFacts(
     first,
     last,
     unbroken ? null : ordinals,
+    JSON.stringify(questions),
   ]);
   const attempts = new Map<number, AttemptFacts[]>();
   for (const attempt of row!.attempts) {

@@ -57,12 +57,12 @@ export class VoterColumns {
     );
   }
 
-  /** For voters who are deleted or inactive. Their sort keys stay, for a page that ended on them. */
+  /** For voters who are deleted or inactive. */
   remove(ordinals: number[]): void {
     for (const ordinal of ordinals) this.active.set(ordinal, false);
-    const { gender, party, precinct, district, zip } = this;
-    for (const column of [gender, party, precinct, district, zip])
-      column.clear(ordinals);
+    for (const column of Object.values(this) as (SharedColumn | FlagColumn)[]) {
+      if ("clear" in column) column.clear(ordinals);
+    }
   }
 
   /** One column at a time, so that its dictionary stays in the processor's cache. */

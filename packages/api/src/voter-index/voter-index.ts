@@ -10,15 +10,16 @@ import type { Services, Transact } from "../services";
 import { transactIn } from "../services";
 import { bitsetOf, hasBit } from "./columns/bitset";
 import { FlagColumn } from "./columns/flag-column";
+import type { SurveyQuestion } from "./contact-columns";
 import { ContactColumns } from "./contact-columns";
 import { layerGeometry } from "./layer-geometry";
 import { PlacedLayer } from "./placed-layer";
 import { readChanges } from "./read-changes";
 import { readDoNotCall } from "./read-do-not-call";
-import type { LayerHead, ListHead } from "./read-head";
+import type { Head, LayerHead, ListHead } from "./read-head";
 import { readHead } from "./read-head";
 import { readListOrdinals } from "./read-list-ordinals";
-import { readQuestions } from "./read-questions";
+import { readEarlyAnswerers, readQuestions } from "./read-questions";
 import type { VoterFacts } from "./read-voter-facts";
 import { readVoterFacts } from "./read-voter-facts";
 import { VoterColumns } from "./voter-columns";
@@ -53,6 +54,7 @@ export class VoterIndex implements CampaignIndex {
   #movedSince = 0;
   #version: number | null = null;
   #scriptVersions = 0;
+  #questionsFollowed: SurveyQuestion[] = [];
   #doNotCallVersion: number | null = null;
   readonly #database: Database;
 
@@ -68,10 +70,6 @@ export class VoterIndex implements CampaignIndex {
   async catchUp(): Promise<void> {
     const head = await this.#read(readHead);
     this.#reserve(head.ordinals);
-    if (head.scriptVersions !== this.#scriptVersions) {
-      this.contacts.questions = await this.#read(readQuestions);
-      this.#scriptVersions = head.scriptVersions;
-    }
     if (head.doNotCallVersion !== this.#doNotCallVersion) {
       this.doNotCall = await this.#read(readDoNotCall);
       this.#doNotCallVersion = head.doNotCallVersion;
@@ -85,6 +83,8 @@ export class VoterIndex implements CampaignIndex {
       newLayers.map(({ fileId }) => layerGeometry(this.transact, fileId)),
     );
 
+    if (head.scriptVersions !== this.#scriptVersions)
+      await this.#followQuestions(head);
     const after = this.#version;
     if (head.version !== after) {
       const logged =
@@ -122,13 +122,32 @@ export class VoterIndex implements CampaignIndex {
     }
   }
 
+  /** A text question can become a choice, and the answers that it already has then count. */
+  async #followQuestions(head: Head): Promise<void> {
+    const questions = await this.#read(readQuestions);
+    this.contacts.questions = questions;
+    if (this.#version !== null) {
+      const answerers = await this.#read((scope) =>
+        readEarlyAnswerers(scope, this.#questionsFollowed, questions),
+      );
+      await this.#reload(
+        answerers.filter((ordinal) => ordinal < head.ordinals),
+        head.version,
+      );
+    }
+    this.#questionsFollowed = questions;
+    this.#scriptVersions = head.scriptVersions;
+  }
+
   /** The database reads the next pages while this thread stores the last. */
   async #reload(ordinals: number[], version: number): Promise<void> {
     const pages = pMapIterable(
       chunk(ordinals, VOTERS_PER_READ),
       async (asked, turn) => {
         if (turn > 0) await giveWay(this.#database);
-        const facts = await this.#read((scope) => readVoterFacts(scope, asked));
+        const facts = await this.#read((scope) =>
+          readVoterFacts(scope, asked, this.contacts.questions),
+        );
         return { asked, facts };
       },
       {

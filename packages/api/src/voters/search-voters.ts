@@ -1,8 +1,10 @@
+import { z } from "zod";
+
 import { BAD_CURSOR } from "@field/validators/pages";
 import type { VoterPage, VoterSearch } from "@field/validators/voters";
 
 import { refuse } from "../errors";
-import type { Bitset, Evaluation, IndexReader } from "../voter-index";
+import type { Bitset, Evaluation, IndexReader, PageEnd } from "../voter-index";
 import {
   bitsetOf,
   both,
@@ -15,39 +17,53 @@ import {
 } from "../voter-index";
 import { readVoters } from "./read-voters";
 
+const pageEndSchema = z.object({
+  ordinal: z.int(),
+  sortedBy: z.number().or(z.array(z.string().nullable())).nullable(),
+});
+
+function toCursor(end: PageEnd): string {
+  return Buffer.from(JSON.stringify(end)).toString("base64url");
+}
+
+function fromCursor(cursor: string): PageEnd {
+  try {
+    return pageEndSchema.parse(
+      JSON.parse(Buffer.from(cursor, "base64url").toString()),
+    );
+  } catch {
+    throw refuse("BAD_REQUEST", BAD_CURSOR);
+  }
+}
+
 export async function searchVoters(
   reader: IndexReader,
   search: VoterSearch,
 ): Promise<VoterPage> {
   const { sort, descending, limit, cursor } = search;
-  const after = cursor ? Number(cursor) : undefined;
-  const { index, ordinals, total } = await withFilters(
+  const after = cursor ? fromCursor(cursor) : undefined;
+  const { index, ordinals, next, total } = await withFilters(
     reader,
     search.filters,
     (evaluation) => {
       const { index } = evaluation;
-      if (after !== undefined && after >= index.capacity) {
-        throw refuse("BAD_REQUEST", BAD_CURSOR);
-      }
       const set = narrowed(evaluation, search);
-      // One more than asked for shows whether another page follows.
-      const ordinals = pageOf(index.voters, set, {
+      const page = pageOf(index.voters, set, {
         sort,
         descending,
         after,
-        limit: limit + 1,
+        limit,
       });
-      return { index, ordinals, total: countBits(set) };
+      return { index, ...page, total: countBits(set) };
     },
   );
 
-  const page = ordinals.slice(0, limit);
   return {
-    voters: await index.transact((scope) => readVoters(scope, page), {
+    voters: await index.transact((scope) => readVoters(scope, ordinals), {
       readOnly: true,
     }),
     total,
-    nextCursor: ordinals.length > limit ? String(page.at(-1)) : null,
+    nextCursor: next && toCursor(next),
   };
 }
 

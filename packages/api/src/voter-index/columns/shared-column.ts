@@ -3,13 +3,16 @@ import { countBits, emptyBitset, lowestOrdinal, setBit } from "./bitset";
 import { resized } from "./resized";
 
 const MAX_LOAD = 0.8;
+/** Room for new keys, as a share of the voters. More would cost memory; less, more renumbering. */
+const SPARE = 1 / 16;
 
 /**
  * Something that a few voters share, such as a door or a phone number, known by a whole number under 2^53.
- * There are nearly as many as voters, so they are numbered in typed arrays rather than in a Map.
+ * There are nearly as many as voters, so they are numbered in typed arrays: with a Map, the index would miss
+ * its memory target in the `map` benchmark.
  */
 export class SharedColumn {
-  /** By voter; 0 is none. */
+  /** By voter; 0 is none. Any write may renumber them all. */
   ids = new Int32Array(0);
   #keys = new Float64Array(64);
   #slots = new Int32Array(128);
@@ -24,12 +27,21 @@ export class SharedColumn {
     return id ? this.#keys[id]! : null;
   }
 
+  /** How many keys it has room for. */
+  get room(): number {
+    return this.#keys.length;
+  }
+
   setEach(ordinals: number[], keys: (number | null)[]): void {
+    if (this.#nextId + keys.length > this.room) this.#renumber(keys.length);
     ordinals.forEach((ordinal, at) => {
       const key = keys[at] ?? null;
-      this.ids[ordinal] =
-        key === null ? 0 : this.#idOf(key) || this.#add(key, ordinal);
+      this.ids[ordinal] = key === null ? 0 : this.#idOf(key) || this.#add(key);
     });
+  }
+
+  clear(ordinals: number[]): void {
+    this.setEach(ordinals, []);
   }
 
   /** How many different ones the voters have, other than those left out. */
@@ -53,7 +65,7 @@ export class SharedColumn {
     return this.#slots[this.#slotOf(key)]!;
   }
 
-  /** The key's slot, or the free one where it belongs (linear probing). */
+  /** The key's slot, or the free one where it belongs (linear probing). There are more slots than room for keys, so one is free. */
   #slotOf(key: number): number {
     const slots = this.#slots;
     const mixed = Math.imul((key | 0) ^ (key / 2 ** 32), 0x9e3779b1) >>> 0;
@@ -64,22 +76,26 @@ export class SharedColumn {
     return slot;
   }
 
-  #add(key: number, ordinal: number): number {
+  #add(key: number): number {
     const id = this.#nextId++;
-    if (id === this.#keys.length) {
-      // Growing is slow and spare room is costly, so it expects the voters still to come to be like those so far.
-      const expected = (id * this.ids.length) / Math.max(id, ordinal + 1);
-      this.#keys = resized(
-        this.#keys,
-        Math.ceil(Math.min(id * 4, expected) * 1.03) + 1,
-      );
-      this.#slots = new Int32Array(Math.ceil(this.#keys.length / MAX_LOAD));
-      for (let old = 1; old < id; old++) {
-        this.#slots[this.#slotOf(this.#keys[old]!)] = old;
-      }
-    }
     this.#keys[id] = key;
     this.#slots[this.#slotOf(key)] = id;
     return id;
+  }
+
+  /** Forgets the keys that no voter has any longer, and makes room for those to come. */
+  #renumber(coming: number): void {
+    const [ids, oldKeys] = [this.ids, this.#keys];
+    const newIds = new Int32Array(this.#nextId);
+    const kept: number[] = [];
+    for (let ordinal = 0; ordinal < ids.length; ordinal++) {
+      const id = ids[ordinal]!;
+      if (id !== 0) ids[ordinal] = newIds[id] ||= kept.push(oldKeys[id]!);
+    }
+    const room = 1 + kept.length + coming + Math.ceil(ids.length * SPARE);
+    this.#keys = new Float64Array(room);
+    this.#slots = new Int32Array(Math.ceil(room / MAX_LOAD));
+    this.#nextId = 1;
+    for (const key of kept) this.#add(key);
   }
 }

@@ -18,10 +18,14 @@ const FEW_VALUES = 8;
 /** One value or none for each voter, held as a code into a dictionary. Code 0 is "unknown". */
 export class ValueColumn<Value extends string | number> {
   codes: Codes;
-  /** By code. */
+  /** By code. One that no voter has keeps its last value, which another code may have too. */
   readonly values: (Value | null)[] = [null];
+  /** How many times a value has been given a code. */
+  protected additions = 0;
   readonly #uses: number[] = [0];
   readonly #codeOf = new Map<Value, number>();
+  /** Codes that no voter has any longer. New values take these first, so the dictionary does not grow with age. */
+  readonly #unused: number[] = [];
   readonly #views = new LRUCache<string, View<Value>>({ max: MAX_VIEWS });
 
   constructor(capacity = 0) {
@@ -49,7 +53,7 @@ export class ValueColumn<Value extends string | number> {
       const old = this.codes[ordinal]!;
       if (code === old) continue;
       this.codes[ordinal] = code;
-      this.#uses[old]!--;
+      if (--this.#uses[old]! === 0 && old !== 0) this.#release(old);
       this.#uses[code]!++;
       for (const { bits, accepts } of views)
         setBit(bits, ordinal, value !== null && accepts(value));
@@ -62,7 +66,7 @@ export class ValueColumn<Value extends string | number> {
 
   /** The values that some voter has, with how many do. */
   inUse(): Map<Value, number> {
-    return this.#byValue(this.#uses);
+    return this.byValue(this.#uses);
   }
 
   /** The voters whose value is known and accepted. */
@@ -96,7 +100,7 @@ export class ValueColumn<Value extends string | number> {
   /** How many of the voters have each value that is in use. */
   tally(voters: Bitset): Map<Value, number> {
     if (this.values.length <= FEW_VALUES + 1) {
-      return this.#byValue(
+      return this.byValue(
         this.values.map((value) =>
           value === null ? 0 : countBoth(voters, this.oneOf([value])),
         ),
@@ -119,10 +123,11 @@ export class ValueColumn<Value extends string | number> {
         counts[codes[lowestOrdinal(at, word)]!]! += step;
       }
     }
-    return this.#byValue(counts);
+    return this.byValue(counts);
   }
 
-  #byValue(counts: ArrayLike<number>): Map<Value, number> {
+  /** Turns numbers by code into numbers by value, for the values in use. */
+  byValue(counts: ArrayLike<number>): Map<Value, number> {
     const byValue = new Map<Value, number>();
     for (let code = 1; code < this.values.length; code++) {
       if (this.#uses[code]! > 0) byValue.set(this.values[code]!, counts[code]!);
@@ -130,10 +135,21 @@ export class ValueColumn<Value extends string | number> {
     return byValue;
   }
 
+  #release(code: number): void {
+    this.#codeOf.delete(this.values[code]!);
+    this.#unused.push(code);
+  }
+
   #add(value: Value): number {
-    const code = this.values.push(value) - 1;
+    const code = this.#unused.pop() ?? this.#newCode();
+    this.values[code] = value;
     this.#codeOf.set(value, code);
-    this.#uses.push(0);
+    this.additions++;
+    return code;
+  }
+
+  #newCode(): number {
+    const code = this.#uses.push(0) - 1;
     if (code === 2 ** 8) this.codes = new Uint16Array(this.codes);
     if (code === 2 ** 16) this.codes = new Int32Array(this.codes);
     return code;

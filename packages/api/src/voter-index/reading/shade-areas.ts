@@ -57,7 +57,5 @@ function sumByArea(
   for (const ordinal of ordinalsOf(voters)) {
     sums[areas.codes[ordinal]!]! += amounts.get(ordinal) ?? 0;
   }
-  return new Map(
-    areas.values.slice(1).map((area, at) => [area!, sums[at + 1]!]),
-  );
+  return areas.byValue(sums);
 }
