@@ -53,7 +53,7 @@ test("an organizer invites a room, watches it arrive, and manages who came", asy
   await button("Revoke").click();
   await expect(page.getByText("No open invites")).toBeVisible();
   await expect(page.getByTestId("member")).toHaveCount(2);
-  expect((await dana.request("GET", "/assignments")).status).toBe(401);
+  expect((await dana.request("GET", "/assignments")).status).toBe(403);
   expect(
     (
       await callerFor(campaign.server).request("POST", "/join", {

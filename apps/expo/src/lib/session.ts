@@ -17,6 +17,8 @@ import { readJson, writeJson } from "./stored-json";
 
 export type Account = RouterOutputs["me"]["get"];
 export type Member = Account["memberships"][number];
+/** A present or removed member, as far as the outbox needs one. */
+export type Owner = Account["removals"][number];
 
 interface Session {
   server: string;
@@ -51,9 +53,9 @@ const tokenMark = (token: string) => token.slice(0, 6);
 
 function restore(): Session {
   const token = readToken();
-  const kept = readJson<{ mark: string; account: Account }>(ACCOUNT_KEY);
+  const kept = readJson<{ mark: string; account: Omit<Account, "removals"> | null }>(ACCOUNT_KEY);
   const account =
-    token && kept?.mark === tokenMark(token) ? kept.account : null;
+ token && kept?.mark === tokenMark(token) && kept.account ? { removals: [], ...kept.account } : null;
   const chosen = readChosenCampaign();
   const open = membership(account, chosen);
   if (open.campaignId !== chosen) writeChosenCampaign(open.campaignId);
@@ -78,7 +80,7 @@ export function useMember(): Member {
 }
 
 /** Names the server, campaign and member that something on this device belongs to. */
-export function ownerOf(member: Member): string {
+export function ownerOf(member: Owner): string {
   return `${useSession.getState().server} ${member.campaignId} ${member.memberId}`;
 }
 

@@ -8,6 +8,7 @@ export function accountOf(name: string, member: Partial<Member> = {}): Account {
     email: null,
     codeOnly: true,
     mayCreateCampaigns: false,
+    removals: [],
     memberships: [
       {
         campaignId: "campaign",

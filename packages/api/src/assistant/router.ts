@@ -11,6 +11,8 @@ import {
 } from "@field/validators/assistant";
 import { turfSummarySchema } from "@field/validators/turfs";
 
+import { refuse } from "../errors";
+import { currentMember, lockTeam } from "../members";
 import { memberProcedure, rest, router } from "../trpc";
 import { visibleTurfs } from "../turfs";
 import { answer, savableBy } from "./answer";
@@ -27,9 +29,12 @@ export const assistantRouter = router({
         ctx.member,
         await answer(readerFor(ctx), input.message),
       );
-      await ctx.transact((scope) =>
-        keepExchange(scope, ctx.member.id, input.message, reply),
-      );
+      await ctx.transact(async (scope) => {
+        await lockTeam(scope);
+        if ((await currentMember(scope, ctx.member))?.role !== ctx.member.role)
+          throw refuse("FORBIDDEN", "Your role has changed. Ask again.");
+        await keepExchange(scope, ctx.member.id, input.message, reply);
+      });
       return reply;
     }),
 

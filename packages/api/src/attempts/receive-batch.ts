@@ -1,8 +1,11 @@
+import { difference } from "es-toolkit";
+
 import { attemptSchema } from "@field/validators/attempts";
 import type { AttemptCapture, BatchReceipt } from "@field/validators/attempts";
 
 import { describeZodError } from "../errors";
-import type { Membership } from "../identify";
+import { AFTER_REMOVAL, announceIfLate, madeAsMember } from "../members";
+import type { Sender } from "../members";
 import type { Transact } from "../services";
 import { transactRacing } from "../transact-racing";
 import { saveAttempts } from "./save-attempts";
@@ -16,16 +19,21 @@ function sentId(item: unknown): string {
 /** Answers for each item by itself, so that a bad one never keeps the rest in the outbox. */
 export async function receiveBatch(
   transact: Transact,
-  member: Membership,
+  member: Sender,
   items: unknown[],
 ): Promise<BatchReceipt> {
   const parsed = items.map((item) => attemptSchema.safeParse(item));
   const captures = new Map<string, AttemptCapture>();
   for (const { data } of parsed)
     if (data && !captures.has(data.id)) captures.set(data.id, data);
-  const refusals = await transactRacing(transact, (scope) =>
-    saveAttempts(scope, member, [...captures.values()]),
-  );
+  const timely = madeAsMember(member, [...captures.values()]);
+  const refusals = await transactRacing(transact, async (scope) => {
+    const refused = await saveAttempts(scope, member, timely);
+    await announceIfLate(scope, member, timely.filter(({ id }) => !refused.has(id)));
+    return refused;
+  });
+  for (const { id } of difference([...captures.values()], timely))
+    refusals.set(id, AFTER_REMOVAL);
 
   const receipt: BatchReceipt = { accepted: [], rejected: [] };
   parsed.forEach(({ data, error }, position) => {

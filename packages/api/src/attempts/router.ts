@@ -3,11 +3,12 @@ import {
   batchReceiptSchema,
 } from "@field/validators/attempts";
 
-import { memberProcedure, rest, router } from "../trpc";
+import { captureProcedure } from "../members";
+import { rest, router } from "../trpc";
 import { receiveBatch } from "./receive-batch";
 
 export const attemptsRouter = router({
-  batch: memberProcedure()
+  batch: captureProcedure
     .meta(rest("POST", "/attempts/batch"))
     .input(attemptBatchSchema)
     .output(batchReceiptSchema)

@@ -5,7 +5,7 @@ import type { Me, MyMembership } from "@field/validators/accounts";
 import { describeAccount, mayCreateCampaigns } from "../auth";
 import type { RequestContext } from "../context";
 import type { SignedInUser } from "../identify";
-import { photoPath } from "../members";
+import { photoPath, removalsOf } from "../members";
 import { transactIn } from "../services";
 
 const SEEN_EVERY_MS = 5 * 60_000;
@@ -31,12 +31,16 @@ export async function readMe(
       )((scope) => visitMembership(scope, id))),
     );
   memberships.sort((a, b) => a.campaignName.localeCompare(b.campaignName));
+  const removals: Me["removals"] = [];
+  for (const { campaignId, memberId } of await removalsOf(services, user.id))
+    removals.push(...(await transactIn(services, campaignId)((scope) => readMembership(scope, memberId))));
   return {
     userId: user.id,
     email,
     codeOnly,
     mayCreateCampaigns: await mayCreateCampaigns(services, user.id),
     memberships,
+removals,
   };
 }
 
@@ -49,6 +53,11 @@ async function visitMembership(
     "update member set last_seen_at = $3 where campaign_id = $1 and id = $2 and (last_seen_at is null or last_seen_at < $4)",
     [campaignId, memberId, now, new Date(now.getTime() - SEEN_EVERY_MS)],
   );
+  return readMembership(scope, memberId);
+}
+
+async function readMembership(scope: CampaignScope, memberId: string): Promise<MyMembership[]> {
+  const { campaignId } = scope;
   const rows = await scope.prepared<
     Omit<MyMembership, "photoUrl"> & { photoId: string | null }
   >(

@@ -7,7 +7,8 @@ import { recordAction } from "../audit";
 import { found, refuse } from "../errors";
 import { revokePersonalCodes } from "../invites";
 import { forgetNotices } from "../notices";
-import { dropUnusedAccount, retireMember } from "./retire-member";
+import { recordRemoval } from "./removals";
+import { retireMember } from "./retire-member";
 import { currentMember, lockTeam, setRole } from "./team";
 import type { Member } from "./team";
 
@@ -40,6 +41,7 @@ export async function removeMember(
 ): Promise<void> {
   const member = await memberToChange(scope, actorId, memberId);
   if (member.role === "admin") await stepDownAsAdmin(scope, member);
+  await recordRemoval(scope, member);
   await retireMember(scope, memberId);
   await recordAction(
     scope,
@@ -47,7 +49,6 @@ export async function removeMember(
     "deletion",
     `Removed ${member.displayName} from the team`,
   );
-  await dropUnusedAccount(scope, member.userId);
 }
 
 async function memberToChange(

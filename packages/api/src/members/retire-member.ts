@@ -33,6 +33,7 @@ export async function dropUnusedAccount(
   await queries.sql(
     `delete from auth_user where id = $1 and is_anonymous
        and not exists (select from user_campaign where user_id = $1)
+       and not exists (select from removal where user_id = $1)
        and not exists (select from installation_fact where value = $1)`,
     [userId],
   );

@@ -5,7 +5,7 @@ import type { StandIn } from "./stand-in";
 
 /** Words, tool calls by name with their arguments, an HTTP status, or no answer at all. */
 type Turn =
-  | { say: string }
+  | { say: string; after?: () => Promise<unknown> }
   | { call: Record<string, object> }
   | { status: number }
   | "stall";
@@ -61,6 +61,7 @@ export async function startModelStandIn(): Promise<ModelStandIn> {
     });
     const turn = turns.shift() ?? { status: 500 };
     if (turn === "stall") return;
+    if ("say" in turn) await turn.after?.();
     response
       .writeHead("status" in turn ? turn.status : 200, {
         "content-type": "application/json",

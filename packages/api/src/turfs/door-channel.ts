@@ -11,7 +11,7 @@ const HELD_TURFS = `
   select id, dispatched_at as "dispatchedAt", to_json(voter_ordinals) as ordinals,
     (select current_version_id from script where campaign_id = $1 and id = turf.script_id) as "scriptVersionId"
   from turf
-  where campaign_id = $1 and id = any ($4::uuid[]) and dispatched_at is not null and ($3
+  where campaign_id = $1 and id = any ($4::uuid[]) and dispatched_at is not null and ($3 or id = any ($5::uuid[])
     or exists (select from assignee where campaign_id = $1 and member_id = $2 and assignment_id = turf.id)
     or exists (select from turf_holder where campaign_id = $1 and turf_id = turf.id and member_id = $2))`;
 
@@ -22,6 +22,7 @@ export const doorChannel: AttemptChannel = {
       member.id,
       member.role === "admin",
       [...new Set(captures.map(({ assignmentId }) => assignmentId))],
+member.removal?.assignmentIds ?? [],
     ]);
     return captures.map(({ assignmentId, voterOrdinal }) => {
       const turf = turfs.find(({ id }) => id === assignmentId);

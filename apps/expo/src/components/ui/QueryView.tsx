@@ -8,17 +8,14 @@ import { Loading } from "./Loading";
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   children: (data: Data) => ReactNode;
-  /** Shown in place of nothing on a 403, where the query is the whole screen. */
-  forbidden?: ReactNode;
 }
 
 export function QueryView<Data>({
   query,
   children,
-  forbidden,
-}: QueryViewProps<Data>): ReactElement {
+}: QueryViewProps<Data>): ReactElement | null {
   const status = errorStatus(query.error);
-  if (status === 403) return <>{forbidden}</>;
+  if (status === 403) return null;
   if (query.data !== undefined && status !== 404)
     return <>{children(query.data)}</>;
   if (!query.error) return <Loading />;

@@ -2,13 +2,20 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "~/components/ui";
+import { RemovalBanner } from "~/features/outbox";
+import type { Owner } from "~/lib/session";
 import { useSession } from "~/lib/session";
 
+const isAmong = ({ campaignId }: Owner, others: Owner[] = []) =>
+ others.some((other) => other.campaignId === campaignId);
+
 export function Departures(): ReactElement {
-  const { ended } = useSession();
+  const { account, ended } = useSession();
+ const removals = account?.removals.filter((removal) => !isAmong(removal, account.memberships));
   return (
     <>
-      {ended && (
+      {removals?.map((removal) => <RemovalBanner key={removal.memberId} removal={removal} />)}
+{ended && !isAmong(ended, removals) && (
         <Banner
           message={
             ended.wasDeleted

@@ -10,3 +10,4 @@ export { syncNow } from "./sync";
 export { UnsyncedBanner } from "./UnsyncedBanner";
 export { countUnsynced, syncedCaptureIds } from "./outbox-state";
 export { SyncStatusCard } from "./SyncStatusCard";
+export { RemovalBanner } from "./RemovalBanner";

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import type { Member } from "~/lib/session";
+import type { Owner } from "~/lib/session";
 import { ownerOf, useSession } from "~/lib/session";
 import type { OutboxEntry, OutboxStore } from "~/platform/outbox-entry";
 import { openOutboxStore } from "~/platform/outbox-store";
@@ -37,7 +37,7 @@ export function outboxStore(): Promise<OutboxStore> {
 }
 
 /** A member's entries and those of anyone merged into them, leaving alone any that a newer version of the app wrote. */
-export async function storedEntries(member: Member): Promise<OutboxEntry[]> {
+export async function storedEntries(member: Owner): Promise<OutboxEntry[]> {
   const owners = [...(member.formerMemberIds ?? []), member.memberId].map(
     (memberId) => ownerOf({ ...member, memberId }),
   );
@@ -48,8 +48,10 @@ export async function storedEntries(member: Member): Promise<OutboxEntry[]> {
 
 /** How many captures this account has on the device, across its campaigns. */
 export async function countUnsynced(): Promise<number> {
-  const memberships = useSession.getState().account?.memberships ?? [];
-  return (await Promise.all(memberships.map(storedEntries))).flat().length;
+  const { account } = useSession.getState();
+  const entriesOf = async (owners: Owner[] = []) => (await Promise.all(owners.map(storedEntries))).flat();
+  const toHandIn = (await entriesOf(account?.removals)).filter(({ refusal }) => refusal === null);
+  return (await entriesOf(account?.memberships)).length + toHandIn.length;
 }
 
 export function syncedCaptureIds(): string[] {

@@ -8,6 +8,8 @@ import type { CaptureKind } from "./captures";
 export interface Sender {
   token: string;
   campaignId: string;
+  /** Names a removed member, since their account may have joined again as another. */
+  removedMemberId?: string;
 }
 
 /** What the server said of one capture. One that it did not mention is sent again. */
@@ -28,11 +30,12 @@ const REFUSALS = new Set([400, 403, 404, 409, 410, 413, 422]);
 async function post<Reply>(
   path: string,
   body: unknown,
-  { token, campaignId }: Sender,
+  { token, campaignId, removedMemberId }: Sender,
 ): Promise<Reply> {
   const headers = {
     Authorization: `Bearer ${token}`,
     "X-Campaign-Id": campaignId,
+"X-Member-Id": removedMemberId,
   };
   return (await rest.post<Reply>(path, body, { headers })).data;
 }

@@ -43,7 +43,7 @@ async function uploadPending(): Promise<boolean> {
   const { token, account } = useSession.getState();
   if (!token || !account) return true;
   const sending: Promise<boolean>[] = [];
-  for (const member of account.memberships) {
+  for (const member of [...account.memberships, ...account.removals]) {
     const pending = (await storedEntries(member)).filter(
       (entry) => entry.refusal === null,
     );
@@ -53,7 +53,7 @@ async function uploadPending(): Promise<boolean> {
     ][]) {
       const entries = pending.filter((entry) => entry.kind === kind);
       while (entries.length > 0) {
-        const sender = { token, campaignId: member.campaignId };
+        const sender = { token, campaignId: member.campaignId, removedMemberId: account.removals.includes(member) ? member.memberId : undefined };
         sending.push(
           uploads(upload, kind, entries.splice(0, size), sender).catch(
             () => false,

@@ -44,9 +44,6 @@ export function ScriptsScreen(): ReactElement {
     >
       <QueryView
         query={list}
-        forbidden={
-          <EmptyState icon="lock" title="Only organizers edit scripts" />
-        }
       >
         {({ scripts }) =>
           scripts.length > 0 ? (

@@ -226,3 +226,14 @@ test("a turf's alias in a script is given its name again", async () => {
   const { body } = await ask(campaign.admin, "Write a script for my turf");
   expect(body.actions[0].script.title).toBe(`Doors in ${name}`);
 });
+
+test("an answer that is finished after its asker was demoted is neither given nor kept", async () => {
+  const { admin, addMember } = await newCampaign(server);
+  const member = await addMember("admin");
+  model.plan({
+    say: "You have raised $500.",
+    after: () => admin.ok("PATCH", `/members/${member.memberId}`, { role: "volunteer" }),
+  });
+  expect((await ask(member, "How is fundraising?")).status).toBe(403);
+  expect((await member.ok("GET", "/assistant")).messages).toEqual([]);
+});
