@@ -35,6 +35,8 @@ export const verifyCodeSchema = emailCodeSchema.extend({
     .string()
     .max(40)
     .overwrite((code) => code.replace(/[\s-]/g, "")),
+  /** As given when the code was asked for. A phone that has changed networks since needs it. */
+  asker: secret.optional(),
 });
 
 export const idTokenSchema = z.object({

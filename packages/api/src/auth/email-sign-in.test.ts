@@ -91,7 +91,7 @@ test("asking again replaces the code", async () => {
   expect(await verify(first)).toBe(400);
 });
 
-test("one email gets five unused codes in 15 minutes and twenty in a day", async () => {
+test("one network gets five unused codes for an email in 15 minutes and twenty in a day", async () => {
   const [server, email] = [await testServer(), newEmail()];
   const statuses = [];
   for (let quarter = 0; quarter < 5; quarter++) {

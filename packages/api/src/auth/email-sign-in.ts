@@ -6,7 +6,7 @@ import { refuse } from "../errors";
 import { perServer } from "../services";
 import { completeSignIn } from "./complete-sign-in";
 import { deliverCode } from "./deliver-code";
-import { countSignInStart, countSignInSuccess } from "./sign-in-limits";
+import { askerOf, countEmailCode, countEmailCodeUsed } from "./sign-in-limits";
 
 const REFUSALS = {
   wrong: "That code is not right. Check the newest code, or ask for another.",
@@ -20,24 +20,27 @@ const codesOf = perServer(({ database, secretKey, settings }) =>
 export async function sendEmailCode(
   context: RequestContext,
   email: string,
-): Promise<void> {
-  await countSignInStart(context, email);
+): Promise<{ asker: string }> {
+  const asker = askerOf(context, email);
+  const digits = await countEmailCode(context, email, asker);
   await deliverCode(
     context.services,
     email,
-    await codesOf(context.services).issue(email),
+    await codesOf(context.services).issue(email, asker, digits),
   );
+  return { asker };
 }
 
 export async function signInWithEmailCode(
   context: RequestContext,
   email: string,
   code: string,
+  asker: string = askerOf(context, email),
 ): Promise<SignedIn> {
-  const result = await codesOf(context.services).redeem(email, code);
+  const result = await codesOf(context.services).redeem(email, asker, code);
   // Not 401, which would sign out a volunteer who mistypes while adding an email.
   if ("refusal" in result)
     throw refuse("BAD_REQUEST", REFUSALS[result.refusal]);
-  await countSignInSuccess(context, email);
+  await countEmailCodeUsed(context, email, asker);
   return completeSignIn(context, result.userId);
 }

@@ -66,7 +66,7 @@ export const authRouter = router({
   emailCode: publicProcedure
     .meta(rest("POST", "/auth/email-code"))
     .input(emailCodeSchema)
-    .output(z.void())
+    .output(z.object({ asker: z.string() }))
     .mutation(({ ctx, input }) => sendEmailCode(ctx, input.email)),
 
   verify: publicProcedure
@@ -74,7 +74,7 @@ export const authRouter = router({
     .input(verifyCodeSchema)
     .output(signedInSchema)
     .mutation(({ ctx, input }) =>
-      signInWithEmailCode(ctx, input.email, input.code),
+      signInWithEmailCode(ctx, input.email, input.code, input.asker),
     ),
 
   nonce: publicProcedure

@@ -22,11 +22,15 @@ export function EmailCodeForm({
   const isInTerminal = useServerOptions().data?.codeDelivery === "terminal";
   const [email, setEmail] = useState("");
   const [sentTo, setSentTo] = useState<string>();
+  const [asker, setAsker] = useState<string>();
   const [code, setCode] = useState("");
   const send = useMutation({
     mutationFn: (address: string) =>
-      rest.post("/auth/email-code", { email: address }),
-    onSuccess: (_reply, address) => setSentTo(address),
+      rest.post<{ asker: string }>("/auth/email-code", { email: address }),
+    onSuccess: ({ data }, address) => {
+      setSentTo(address);
+      setAsker(data.asker);
+    },
   });
   const verify = useMutation({
     mutationFn: async () => {
@@ -34,6 +38,7 @@ export function EmailCodeForm({
         "/auth/verify",
         {
           email: sentTo,
+          asker,
           code: code.replace(/\s/g, ""),
         },
         addsEmail ? {} : AS_NOBODY,
