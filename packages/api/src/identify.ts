@@ -9,6 +9,8 @@ export interface Membership {
   id: string;
   campaignId: string;
   role: Role;
+  /** Only `captureProcedure` lets a removed member through. */
+  removal?: { removedAt: Date; assignmentIds: string[] };
 }
 
 export interface SignedInUser {

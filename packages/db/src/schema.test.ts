@@ -29,6 +29,7 @@ test("only the tables that are known to be global lack row-level security", () =
     "installation_fact",
     "invite_code",
     "rate_limit",
+    "removal",
     "request_receipt",
     "user_campaign",
   ]);

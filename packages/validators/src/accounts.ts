@@ -116,6 +116,15 @@ export const meSchema = z.object({
   codeOnly: z.boolean(),
   mayCreateCampaigns: z.boolean(),
   memberships: z.array(myMembershipSchema),
+  /** Memberships that an admin lately ended. Captures made before then are still taken. */
+  removals: z.array(
+    myMembershipSchema.pick({
+      campaignId: true,
+      campaignName: true,
+      memberId: true,
+      formerMemberIds: true,
+    }),
+  ),
 });
 export type Me = z.infer<typeof meSchema>;
 

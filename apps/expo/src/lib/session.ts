@@ -53,9 +53,14 @@ const tokenMark = (token: string) => token.slice(0, 6);
 
 function restore(): Session {
   const token = readToken();
-  const kept = readJson<{ mark: string; account: Omit<Account, "removals"> | null }>(ACCOUNT_KEY);
+  const kept = readJson<{
+    mark: string;
+    account: Omit<Account, "removals"> | null;
+  }>(ACCOUNT_KEY);
   const account =
- token && kept?.mark === tokenMark(token) && kept.account ? { removals: [], ...kept.account } : null;
+    token && kept?.mark === tokenMark(token) && kept.account
+      ? { removals: [], ...kept.account }
+      : null;
   const chosen = readChosenCampaign();
   const open = membership(account, chosen);
   if (open.campaignId !== chosen) writeChosenCampaign(open.campaignId);

@@ -4,8 +4,8 @@ import { attemptSchema } from "@field/validators/attempts";
 import type { AttemptCapture, BatchReceipt } from "@field/validators/attempts";
 
 import { describeZodError } from "../errors";
+import type { Membership } from "../identify";
 import { AFTER_REMOVAL, announceIfLate, madeAsMember } from "../members";
-import type { Sender } from "../members";
 import type { Transact } from "../services";
 import { transactRacing } from "../transact-racing";
 import { saveAttempts } from "./save-attempts";
@@ -19,7 +19,7 @@ function sentId(item: unknown): string {
 /** Answers for each item by itself, so that a bad one never keeps the rest in the outbox. */
 export async function receiveBatch(
   transact: Transact,
-  member: Sender,
+  member: Membership,
   items: unknown[],
 ): Promise<BatchReceipt> {
   const parsed = items.map((item) => attemptSchema.safeParse(item));
@@ -29,7 +29,11 @@ export async function receiveBatch(
   const timely = madeAsMember(member, [...captures.values()]);
   const refusals = await transactRacing(transact, async (scope) => {
     const refused = await saveAttempts(scope, member, timely);
-    await announceIfLate(scope, member, timely.filter(({ id }) => !refused.has(id)));
+    await announceIfLate(
+      scope,
+      member,
+      timely.filter(({ id }) => !refused.has(id)),
+    );
     return refused;
   });
   for (const { id } of difference([...captures.values()], timely))

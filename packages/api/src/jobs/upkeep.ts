@@ -2,6 +2,7 @@ import { vacuumEmbedded } from "@field/db";
 import { DAY_MS, HOUR_MS } from "@field/rules/durations";
 import { RECEIPT_DAYS } from "@field/validators/repeat-options";
 
+import { forgetLapsedRemovals } from "../members";
 import type { Chore } from "./job";
 
 export const vacuumChore: Chore = {
@@ -20,7 +21,9 @@ export const vacuumChore: Chore = {
 export const pruneChore: Chore = {
   name: "prune",
   everyMs: HOUR_MS,
-  run: async ({ database, now }) => {
+  run: async (services) => {
+    const { database, now } = services;
+    await forgetLapsedRemovals(services);
     await database.sql("delete from rate_limit where resets_at < $1", [now()]);
     await database.sql("delete from auth_session where expires_at < $1", [
       now(),

@@ -33,14 +33,19 @@ export async function readMe(
   memberships.sort((a, b) => a.campaignName.localeCompare(b.campaignName));
   const removals: Me["removals"] = [];
   for (const { campaignId, memberId } of await removalsOf(services, user.id))
-    removals.push(...(await transactIn(services, campaignId)((scope) => readMembership(scope, memberId))));
+    removals.push(
+      ...(await transactIn(
+        services,
+        campaignId,
+      )((scope) => readMembership(scope, memberId))),
+    );
   return {
     userId: user.id,
     email,
     codeOnly,
     mayCreateCampaigns: await mayCreateCampaigns(services, user.id),
     memberships,
-removals,
+    removals,
   };
 }
 
@@ -56,7 +61,10 @@ async function visitMembership(
   return readMembership(scope, memberId);
 }
 
-async function readMembership(scope: CampaignScope, memberId: string): Promise<MyMembership[]> {
+async function readMembership(
+  scope: CampaignScope,
+  memberId: string,
+): Promise<MyMembership[]> {
   const { campaignId } = scope;
   const rows = await scope.prepared<
     Omit<MyMembership, "photoUrl"> & { photoId: string | null }

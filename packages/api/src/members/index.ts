@@ -10,5 +10,10 @@ export { handOverMember } from "./hand-over-member";
 export { deletePhoto, photoPath, photoReply, savePhoto } from "./photos";
 export { dropUnusedAccount, retireMember } from "./retire-member";
 export { othersOnTeam } from "./manage-members";
-export { lapsedRemovalsChore, removalsOf } from "./removals";
-export { AFTER_REMOVAL, announceIfLate, captureProcedure, madeAsMember, type Sender } from "./late-captures";
+export { forgetLapsedRemovals, removalsOf } from "./removals";
+export {
+  AFTER_REMOVAL,
+  announceIfLate,
+  captureProcedure,
+  madeAsMember,
+} from "./late-captures";

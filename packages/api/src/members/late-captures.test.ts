@@ -2,11 +2,21 @@ import { expect, test } from "vitest";
 
 import { DAY_MS } from "@field/rules/durations";
 
-import { joinByCode, newCampaign, newCanvass, newPetitionDrive, newPhoneBank, passMinutes, SIGNERS } from "../testing";
-import { lapsedRemovalsChore } from "./removals";
+import {
+  joinByCode,
+  newCampaign,
+  newCanvass,
+  newPetitionDrive,
+  newPhoneBank,
+  passMinutes,
+  SIGNERS,
+} from "../testing";
+import { forgetLapsedRemovals } from "./removals";
 
-const remove = ({ admin }, { memberId }) => admin.ok("DELETE", `/members/${memberId}`);
-const noticesOf = async ({ admin }) => (await admin.ok("GET", "/notices")).notices;
+const remove = ({ admin }, { memberId }) =>
+  admin.ok("DELETE", `/members/${memberId}`);
+const noticesOf = async ({ admin }) =>
+  (await admin.ok("GET", "/notices")).notices;
 
 /** Dana uploaded one call, logged two more offline, and was then removed. */
 async function removedCaller() {
@@ -22,8 +32,10 @@ async function removedCaller() {
   await remove(bank.campaign, dana);
   passMinutes(bank, 1);
   const { admin } = bank.campaign;
-  const counted = async () => (await admin.ok("GET", `/phone-assignments/${bank.id}/report`)).attempts;
-  const voidSince = (since?) => admin.ok("POST", `/members/${dana.memberId}/void`, { since });
+  const counted = async () =>
+    (await admin.ok("GET", `/phone-assignments/${bank.id}/report`)).attempts;
+  const voidSince = (since?) =>
+    admin.ok("POST", `/members/${dana.memberId}/void`, { since });
   return { bank, dana, unsynced, counted, voidSince };
 }
 
@@ -47,9 +59,17 @@ test("a call logged after the removal is refused", async () => {
   const later = dana.capture(bank.voters[2], "deceased");
   expect(await dana.send(unsynced[0], later)).toEqual({
     accepted: [unsynced[0].id],
-    rejected: [{ id: later.id, reason: expect.stringContaining("after you were removed") }],
+    rejected: [
+      {
+        id: later.id,
+        reason: expect.stringContaining("after you were removed"),
+      },
+    ],
   });
-  expect((await dana.request("POST", "/attempts/batch", { attempts: [later] })).status).toBe(403);
+  expect(
+    (await dana.request("POST", "/attempts/batch", { attempts: [later] }))
+      .status,
+  ).toBe(403);
 });
 
 test("what arrives after all of a removed member's work was voided counts for nothing", async () => {
@@ -80,30 +100,49 @@ test("doors and signatures arrive too, only for the member's own work, and no ve
   await remove(campaign, drive.collector);
   const earlier = { capturedAt: signature.capturedAt };
 
-  expect((await canvass.knock(0, "talked", earlier, drive.collector)).accepted).toEqual([]);
-  await expect(canvass.volunteer.ok("POST", "/signatures", signature)).rejects.toThrow("403");
+  expect(
+    (await canvass.knock(0, "talked", earlier, drive.collector)).accepted,
+  ).toEqual([]);
+  await expect(
+    canvass.volunteer.ok("POST", "/signatures", signature),
+  ).rejects.toThrow("403");
   expect(await noticesOf(campaign)).toEqual([]);
 
   expect((await canvass.knock(0, "talked", earlier)).accepted).toHaveLength(1);
-  expect(await drive.collector.ok("POST", "/signatures", signature)).toEqual({ status: "pending" });
-  expect((await campaign.admin.ok("GET", `/petitions/${drive.id}/progress`)).validCount).toBe(1);
+  expect(await drive.collector.ok("POST", "/signatures", signature)).toEqual({
+    status: "pending",
+  });
+  expect(
+    (await campaign.admin.ok("GET", `/petitions/${drive.id}/progress`))
+      .validCount,
+  ).toBe(1);
   expect(await noticesOf(campaign)).toHaveLength(2);
 });
 
 test("a removed code-only volunteer is told for 30 days, and then signed out unless they have another campaign", async () => {
   const [ours, theirs] = [await newCampaign(), await newCampaign()];
   const [only, both] = [await joinByCode(ours), await joinByCode(ours, "Both")];
-  const { code } = await theirs.admin.ok("POST", "/invites", { role: "volunteer" });
+  const { code } = await theirs.admin.ok("POST", "/invites", {
+    role: "volunteer",
+  });
   await both.ok("POST", "/join", { code, name: "Both" });
   for (const member of [only, both]) await remove(ours, member);
   const { memberships, removals } = await only.ok("GET", "/me");
   expect(memberships).toEqual([]);
   expect(removals).toEqual([
-    { campaignId: ours.id, campaignName: "Example for Council", memberId: only.memberId, formerMemberIds: null },
+    {
+      campaignId: ours.id,
+      campaignName: "Example for Council",
+      memberId: only.memberId,
+      formerMemberIds: null,
+    },
   ]);
 
   ours.server.setClock(new Date(Date.now() + 30 * DAY_MS));
-  await lapsedRemovalsChore.run(ours.server.services);
+  await forgetLapsedRemovals(ours.server.services);
   expect((await only.request("GET", "/me")).status).toBe(401);
-  expect(await both.ok("GET", "/me")).toMatchObject({ memberships: [{ campaignId: theirs.id }], removals: [] });
+  expect(await both.ok("GET", "/me")).toMatchObject({
+    memberships: [{ campaignId: theirs.id }],
+    removals: [],
+  });
 });

@@ -15,30 +15,36 @@ import { notifyAdmins } from "../notices";
 import { transactIn } from "../services";
 import { userProcedure } from "../trpc";
 import { removalsOf } from "./removals";
-import type { Removal } from "./removals";
 import { isThisMember } from "./team";
-
-export interface Sender extends Membership {
-  removal?: Removal;
-}
 
 interface Dated {
   capturedAt: string;
 }
 
-export const AFTER_REMOVAL = "This was logged after you were removed from the team.";
+export const AFTER_REMOVAL =
+  "This was logged after you were removed from the team.";
 
-async function chooseSender({ request, services }: RequestContext, user: SignedInUser): Promise<Sender> {
-  const { "x-campaign-id": campaignId, "x-member-id": memberId } = request.headers;
-  const isNamed = (sender: Sender) =>
+async function chooseSender(
+  { request, services }: RequestContext,
+  user: SignedInUser,
+): Promise<Membership> {
+  const { "x-campaign-id": campaignId, "x-member-id": memberId } =
+    request.headers;
+  const isNamed = (sender: Membership) =>
     (!campaignId || sender.campaignId === campaignId) &&
     (!memberId || sender.id === memberId);
   if (user.memberships.some(isNamed)) return chooseMembership(user, campaignId);
   const removed = (await removalsOf(services, user.id)).map(
-    (each): Sender => ({ id: each.memberId, campaignId: each.campaignId, role: "volunteer", removal: each }),
+    (each): Membership => ({
+      id: each.memberId,
+      campaignId: each.campaignId,
+      role: "volunteer",
+      removal: each,
+    }),
   );
   const sender = removed.find(isNamed);
-  if (!sender) throw refuse("FORBIDDEN", "You are not a member of this campaign.");
+  if (!sender)
+    throw refuse("FORBIDDEN", "You are not a member of this campaign.");
   return sender;
 }
 
@@ -48,25 +54,42 @@ export const captureProcedure = userProcedure
   .use(async ({ ctx, next }) => {
     const sender = await chooseSender(ctx, ctx.user);
     return next({
-      ctx: { member: sender, transact: transactIn(ctx.services, sender.campaignId) },
+      ctx: {
+        member: sender,
+        transact: transactIn(ctx.services, sender.campaignId),
+      },
     });
   });
 
 /** The captures that were made while the sender was on the team. Refuses an upload that has none. */
-export function madeAsMember<Capture extends Dated>(sender: Sender, captures: Capture[]): Capture[] {
+export function madeAsMember<Capture extends Dated>(
+  sender: Membership,
+  captures: Capture[],
+): Capture[] {
   const until = sender.removal?.removedAt;
   if (!until) return captures;
-  const earlier = captures.filter(({ capturedAt }) => new Date(capturedAt) <= until);
+  const earlier = captures.filter(
+    ({ capturedAt }) => new Date(capturedAt) <= until,
+  );
   if (!earlier.length) throw refuse("FORBIDDEN", AFTER_REMOVAL);
   return earlier;
 }
 
 /** Tells the admins of a removed member's captures, in one notice that covers all that have come in. */
-export async function announceIfLate(scope: CampaignScope, sender: Sender, stored: Dated[]): Promise<void> {
+export async function announceIfLate(
+  scope: CampaignScope,
+  sender: Membership,
+  stored: Dated[],
+): Promise<void> {
   if (!sender.removal || !stored.length) return;
   const { db, campaignId } = scope;
-  const [removed] = await db.select().from(member).where(isThisMember(scope, sender.id));
-  const earliest = new Date(Math.min(...stored.map(({ capturedAt }) => Date.parse(capturedAt))));
+  const [removed] = await db
+    .select()
+    .from(member)
+    .where(isThisMember(scope, sender.id));
+  const earliest = new Date(
+    Math.min(...stored.map(({ capturedAt }) => Date.parse(capturedAt))),
+  );
   const [late] = await db
     .update(removal)
     .set({ lateSince: sql`least(${removal.lateSince}, ${earliest})` })
@@ -76,6 +99,15 @@ export async function announceIfLate(scope: CampaignScope, sender: Sender, store
   const start = `/voids/new?memberId=${sender.id}&since=`;
   await db
     .delete(notice)
-    .where(and(eq(notice.campaignId, campaignId), eq(notice.text, text), like(notice.path, `${start}%`)));
-  await notifyAdmins(scope, { text, path: start + (late?.since ?? earliest).toISOString() });
+    .where(
+      and(
+        eq(notice.campaignId, campaignId),
+        eq(notice.text, text),
+        like(notice.path, `${start}%`),
+      ),
+    );
+  await notifyAdmins(scope, {
+    text,
+    path: start + (late?.since ?? earliest).toISOString(),
+  });
 }

@@ -102,7 +102,9 @@ test("a lower role loses the assistant's history and the notices, and a higher o
   const { admin, addMember, transact } = await newCampaign();
   const member = await addMember("finance");
   await member.ok("POST", "/assistant", { message: "How is fundraising?" });
-  await transact((scope) => notify(scope, [member.memberId], { text: "A deposit", path: "/donors" }));
+  await transact((scope) =>
+    notify(scope, [member.memberId], { text: "A deposit", path: "/donors" }),
+  );
   const keptAs = async (role) => {
     await admin.ok("PATCH", `/members/${member.memberId}`, { role });
     return [

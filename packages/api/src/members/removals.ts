@@ -2,20 +2,22 @@ import { desc, eq, lte } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { removal } from "@field/db/schema/removals";
-import { DAY_MS, HOUR_MS } from "@field/rules/durations";
+import { DAY_MS } from "@field/rules/durations";
 
 import { openWork } from "../assignments";
-import type { Chore } from "../jobs";
 import type { Services } from "../services";
 import { dropUnusedAccount } from "./retire-member";
 import type { Member } from "./team";
 
-export type Removal = typeof removal.$inferSelect;
+type Removal = typeof removal.$inferSelect;
 
 const lapsedBy = (now: Date): Date => new Date(now.getTime() - 30 * DAY_MS);
 
 /** Call it while the member still has their work. */
-export async function recordRemoval(scope: CampaignScope, { id, userId, role }: Member): Promise<void> {
+export async function recordRemoval(
+  scope: CampaignScope,
+  { id, userId, role }: Member,
+): Promise<void> {
   if (!userId) return;
   const { db, campaignId, now } = scope;
   const work =
@@ -35,7 +37,10 @@ export async function recordRemoval(scope: CampaignScope, { id, userId, role }: 
 }
 
 /** Newest first. */
-export async function removalsOf({ database, now }: Services, userId: string): Promise<Removal[]> {
+export async function removalsOf(
+  { database, now }: Services,
+  userId: string,
+): Promise<Removal[]> {
   const removals = await database.db
     .select()
     .from(removal)
@@ -44,14 +49,13 @@ export async function removalsOf({ database, now }: Services, userId: string): P
   return removals.filter(({ removedAt }) => removedAt > lapsedBy(now()));
 }
 
-export const lapsedRemovalsChore: Chore = {
-  name: "lapsed-removals",
-  everyMs: HOUR_MS,
-  run: async ({ database, now }) => {
-    const lapsed = await database.db
-      .delete(removal)
-      .where(lte(removal.removedAt, lapsedBy(now())))
-      .returning();
-    for (const { userId } of lapsed) await dropUnusedAccount(database, userId);
-  },
-};
+export async function forgetLapsedRemovals({
+  database,
+  now,
+}: Services): Promise<void> {
+  const lapsed = await database.db
+    .delete(removal)
+    .where(lte(removal.removedAt, lapsedBy(now())))
+    .returning();
+  for (const { userId } of lapsed) await dropUnusedAccount(database, userId);
+}

@@ -39,6 +39,7 @@ export async function requireCollector(
 ): Promise<void> {
   if (
     member.role !== "admin" &&
+    !member.removal?.assignmentIds.includes(petitionId) &&
     !(await isAssigned(scope, petitionId, member.id))
   )
     throw refuse(

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import {
   signatureCaptureSchema,
   signatureIdSchema,
@@ -7,6 +9,7 @@ import {
 } from "@field/validators/petitions";
 import { fileReply } from "@field/validators/replies";
 
+import { announceIfLate, captureProcedure, madeAsMember } from "../members";
 import { transactRacing } from "../transact-racing";
 import { memberProcedure, rest, router } from "../trpc";
 import { addSignature } from "./add-signature";
@@ -16,14 +19,18 @@ import { openPetition } from "./review-petition";
 const admin = memberProcedure("admin");
 
 export const signaturesRouter = router({
-  add: memberProcedure()
+  add: captureProcedure
     .meta(rest("POST", "/signatures"))
     .input(signatureCaptureSchema)
-    .output(signatureReplySchema)
-    .mutation(({ ctx, input }) =>
-      transactRacing(ctx.transact, (scope) =>
-        addSignature(scope, ctx.member, input),
-      ),
+    .output(signatureReplySchema.or(z.object({ status: z.literal("pending") })))
+    .mutation(({ ctx: { transact, member }, input }) =>
+      transactRacing(transact, async (scope) => {
+        const timely = madeAsMember(member, [input]);
+        const reply = await addSignature(scope, member, input);
+        await announceIfLate(scope, member, timely);
+        // A verdict says who is in the voter file.
+        return member.removal ? { status: "pending" as const } : reply;
+      }),
     ),
 
   list: admin

@@ -22,7 +22,7 @@ export const doorChannel: AttemptChannel = {
       member.id,
       member.role === "admin",
       [...new Set(captures.map(({ assignmentId }) => assignmentId))],
-member.removal?.assignmentIds ?? [],
+      member.removal?.assignmentIds ?? [],
     ]);
     return captures.map(({ assignmentId, voterOrdinal }) => {
       const turf = turfs.find(({ id }) => id === assignmentId);

@@ -7,15 +7,19 @@ import type { Owner } from "~/lib/session";
 import { useSession } from "~/lib/session";
 
 const isAmong = ({ campaignId }: Owner, others: Owner[] = []) =>
- others.some((other) => other.campaignId === campaignId);
+  others.some((other) => other.campaignId === campaignId);
 
 export function Departures(): ReactElement {
   const { account, ended } = useSession();
- const removals = account?.removals.filter((removal) => !isAmong(removal, account.memberships));
+  const removals = account?.removals.filter(
+    (removal) => !isAmong(removal, account.memberships),
+  );
   return (
     <>
-      {removals?.map((removal) => <RemovalBanner key={removal.memberId} removal={removal} />)}
-{ended && !isAmong(ended, removals) && (
+      {removals?.map((removal) => (
+        <RemovalBanner key={removal.memberId} removal={removal} />
+      ))}
+      {ended && !isAmong(ended, removals) && (
         <Banner
           message={
             ended.wasDeleted

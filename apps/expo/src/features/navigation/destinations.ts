@@ -28,7 +28,13 @@ const DESTINATIONS: Destination[] = [
     alsoAt: ["/map", "/layers", "/voters"],
   },
   { label: "Turfs", path: "/turfs", icon: "map", roles: ["admin"] },
-  { label: "Team", path: "/team", icon: "users", roles: ["admin"], alsoAt: ["/voids"] },
+  {
+    label: "Team",
+    path: "/team",
+    icon: "users",
+    roles: ["admin"],
+    alsoAt: ["/voids"],
+  },
   {
     label: "Calls",
     path: "/calls",

@@ -33,7 +33,11 @@ export function RemovalBanner({ removal }: { removal: Owner }): ReactElement {
       tone="caution"
       title={`You were removed from ${removal.campaignName}`}
       message={left ? describe(left) : "Handing in your work…"}
-      action={left?.some(isPending) ? { label: "Sync now", onPress: () => refetch() } : undefined}
+      action={
+        left?.some(isPending)
+          ? { label: "Sync now", onPress: () => refetch() }
+          : undefined
+      }
     />
   );
 }

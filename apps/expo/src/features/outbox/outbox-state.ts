@@ -49,8 +49,11 @@ export async function storedEntries(member: Owner): Promise<OutboxEntry[]> {
 /** How many captures this account has on the device, across its campaigns. */
 export async function countUnsynced(): Promise<number> {
   const { account } = useSession.getState();
-  const entriesOf = async (owners: Owner[] = []) => (await Promise.all(owners.map(storedEntries))).flat();
-  const toHandIn = (await entriesOf(account?.removals)).filter(({ refusal }) => refusal === null);
+  const entriesOf = async (owners: Owner[] = []) =>
+    (await Promise.all(owners.map(storedEntries))).flat();
+  const toHandIn = (await entriesOf(account?.removals)).filter(
+    ({ refusal }) => refusal === null,
+  );
   return (await entriesOf(account?.memberships)).length + toHandIn.length;
 }
 

@@ -35,7 +35,7 @@ async function post<Reply>(
   const headers = {
     Authorization: `Bearer ${token}`,
     "X-Campaign-Id": campaignId,
-"X-Member-Id": removedMemberId,
+    "X-Member-Id": removedMemberId,
   };
   return (await rest.post<Reply>(path, body, { headers })).data;
 }

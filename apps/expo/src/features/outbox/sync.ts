@@ -53,7 +53,13 @@ async function uploadPending(): Promise<boolean> {
     ][]) {
       const entries = pending.filter((entry) => entry.kind === kind);
       while (entries.length > 0) {
-        const sender = { token, campaignId: member.campaignId, removedMemberId: account.removals.includes(member) ? member.memberId : undefined };
+        const sender = {
+          token,
+          campaignId: member.campaignId,
+          removedMemberId: account.removals.includes(member)
+            ? member.memberId
+            : undefined,
+        };
         sending.push(
           uploads(upload, kind, entries.splice(0, size), sender).catch(
             () => false,

@@ -42,9 +42,7 @@ export function ScriptsScreen(): ReactElement {
         Boolean(list.data?.scripts.length) && { ...NEW_SCRIPT, icon: "plus" }
       }
     >
-      <QueryView
-        query={list}
-      >
+      <QueryView query={list}>
         {({ scripts }) =>
           scripts.length > 0 ? (
             scripts.map((script) => (

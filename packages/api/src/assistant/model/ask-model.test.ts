@@ -232,7 +232,8 @@ test("an answer that is finished after its asker was demoted is neither given no
   const member = await addMember("admin");
   model.plan({
     say: "You have raised $500.",
-    after: () => admin.ok("PATCH", `/members/${member.memberId}`, { role: "volunteer" }),
+    after: () =>
+      admin.ok("PATCH", `/members/${member.memberId}`, { role: "volunteer" }),
   });
   expect((await ask(member, "How is fundraising?")).status).toBe(403);
   expect((await member.ok("GET", "/assistant")).messages).toEqual([]);
