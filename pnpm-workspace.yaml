@@ -26,7 +26,6 @@ catalog:
   maplibre-gl: 6.24.0
   p-limit: 7.3.3
   pg: 8.23.1
-  piscina: ^5.4.0
   react: 19.2.3
   react-dom: 19.2.3
   tailwindcss: ^4.3.5

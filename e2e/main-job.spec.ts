@@ -164,7 +164,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
       await admin.evaluate(() => localStorage.getItem("field.token")),
     );
     const filters = { parties: ["Democratic"], age: { min: 30, max: 64 } };
-    const inside = shapes.map(shapeTest);
+    const inside = shapes.map((shape) => shapeTest(shape));
     listed = [];
     for (let cursor; cursor !== null;) {
       const page = await api.ok("POST", "/voters/search", {

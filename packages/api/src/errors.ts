@@ -80,6 +80,6 @@ export function logFailure(
     { ...where, code, frames },
     quotesSchema
       ? message
-      : message.replace(/".*"/s, '"…"').replace(/\S+@\S+/g, "…@…"),
+      : message.replace(/".*"/s, '"…"').replace(/(?<!\S)\S+@\S+/g, "…@…"),
   );
 }

@@ -97,3 +97,34 @@ test("the finder gives the first of overlapping shapes, and -1 outside them all"
   ]);
   expect(areaFinder([])(0, 0)).toBe(-1);
 });
+
+test("bands, cells and grids never change the answer, however tangled the shapes", () => {
+  const plainlyHolds = (corners, [x, y]) =>
+    corners.filter((from, at) => {
+      const [low, high] = [from, corners.at(at - 1)].sort(
+        (a, b) => a[1] - b[1],
+      );
+      const slope = (high[0] - low[0]) / (high[1] - low[1]);
+      return y >= low[1] && y < high[1] && x < low[0] + (y - low[1]) * slope;
+    }).length %
+      2 ===
+    1;
+  const some = (item, minLength, maxLength) =>
+    fc.array(item, { minLength, maxLength, size: "max" });
+  const point = fc.tuple(fc.nat(200), fc.nat(200));
+  const rings = fc.oneof(
+    some(some(point, 3, 150), 1, 3),
+    some(some(point, 3, 4), 1, 120),
+  );
+  fc.assert(
+    fc.property(rings, some(point, 50, 50), (all, points) => {
+      const find = areaFinder(all.map((corners) => polygon(corners)));
+      expect(points.map(([x, y]) => find(x, y))).toEqual(
+        points.map((at) =>
+          all.findIndex((corners) => plainlyHolds(corners, at)),
+        ),
+      );
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});

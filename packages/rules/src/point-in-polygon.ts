@@ -3,7 +3,6 @@ import type { Position } from "geojson";
 import type { Bounds, Shape } from "./bounds";
 import {
   boundsContain,
-  boundsOf,
   boundsOfPoints,
   joinBounds,
   polygonsOf,
@@ -14,7 +13,15 @@ export type PointTest = (lng: number, lat: number) => boolean;
 /** Gives the position of the shape that holds a point, or -1. */
 export type AreaFinder = (lng: number, lat: number) => number;
 
-const MAX_BANDS = 512;
+/** Counts the edges and boxes that tests have met, so that a caller can give up on a tangle. */
+export interface Effort {
+  edges: number;
+}
+
+const USUAL_BANDS = 512;
+/** How often an edge may be listed in bands, or a box in the grid, on average. These bound the memory of any shape. */
+const BANDS_PER_EDGE = 8;
+const CELLS_PER_BOX = 64;
 const MAX_GRID_SIDE = 512;
 const MANY_CORNERS = 64;
 const CELLS_PER_SIDE = 64;
@@ -30,11 +37,27 @@ function slotFinder(
   return (value) => Math.min(slots - 1, Math.floor((value - from) * scale));
 }
 
+/** Fewer where edges are tall, as in a zigzag, since each is listed in every band that it crosses. */
+function countBands(rings: Position[][], [, south, , north]: Bounds): number {
+  let [edges, climb] = [0, 0];
+  for (const ring of rings) {
+    edges += ring.length;
+    for (let at = 1; at < ring.length; at++)
+      climb += Math.abs(ring[at]![1]! - ring[at - 1]![1]!);
+  }
+  const wanted = Math.max(
+    Math.min(USUAL_BANDS, edges / 2),
+    edges / MANY_CORNERS,
+  );
+  const affordable = (BANDS_PER_EDGE * edges * (north - south)) / climb;
+  return Math.ceil(Math.min(wanted, affordable || 1));
+}
+
 /** Edges are sorted into horizontal bands, so that a point meets only the few at its latitude. */
-function polygonTest(rings: Position[][]): PointTest {
+function polygonTest(rings: Position[][], effort: Effort): PointTest {
   const points = rings.flat();
   const bounds = boundsOfPoints(points);
-  const bandCount = Math.min(MAX_BANDS, Math.ceil(points.length / 2));
+  const bandCount = countBands(rings, bounds);
   const bandOf = slotFinder(bounds[1], bounds[3], bandCount);
   const bands = Array.from({ length: bandCount }, (): number[] => []);
 
@@ -53,6 +76,7 @@ function polygonTest(rings: Position[][]): PointTest {
 
   const crossesOddly: PointTest = (lng, lat) => {
     const edges = bands[bandOf(lat)]!;
+    effort.edges += edges.length >> 2;
     let inside = false;
     for (let at = 0; at < edges.length; at += 4) {
       const south = edges[at]!;
@@ -63,7 +87,7 @@ function polygonTest(rings: Position[][]): PointTest {
     return inside;
   };
   const test =
-    points.length < MANY_CORNERS
+    bandCount < MANY_CORNERS / 2
       ? crossesOddly
       : rememberByCell(rings, bounds, crossesOddly);
   return (lng, lat) => boundsContain(bounds, lng, lat) && test(lng, lat);
@@ -102,38 +126,61 @@ function rememberByCell(
  * Prepares a shape, with its holes and islands, for testing many points. A shape owns its west and
  * south edges only, so a point on an edge that neighbours share is in exactly one of them.
  */
-export function shapeTest(shape: Shape): PointTest {
-  const parts = polygonsOf(shape).map(polygonTest);
-  if (parts.length === 1) return parts[0]!;
-  return (lng, lat) => parts.some((part) => part(lng, lat));
+export function shapeTest(
+  shape: Shape,
+  effort: Effort = { edges: 0 },
+): PointTest {
+  const polygons = polygonsOf(shape);
+  if (polygons.length === 1) return polygonTest(polygons[0]!, effort);
+  const find = areaFinder([shape], effort);
+  return (lng, lat) => find(lng, lat) === 0;
 }
 
 /** Finds which of many shapes holds a point. Where shapes overlap, the first wins. */
-export function areaFinder(shapes: readonly Shape[]): AreaFinder {
-  const boxes: Bounds[] = shapes.map(boundsOf);
+export function areaFinder(
+  shapes: readonly Shape[],
+  effort: Effort = { edges: 0 },
+): AreaFinder {
+  const parts = shapes.flatMap((shape, area) =>
+    polygonsOf(shape).map((rings) => ({ area, rings })),
+  );
+  const boxes = parts.map(({ rings }) => joinBounds(rings.map(boundsOfPoints)));
+  const boxesNear = boxGrid(boxes);
+  // Prepared on first use: a tap needs one or two of thousands.
+  const tests = parts.map((): PointTest | undefined => undefined);
+  return (lng, lat) => {
+    for (const part of boxesNear(lng, lat) ?? []) {
+      effort.edges++;
+      if (!boundsContain(boxes[part]!, lng, lat)) continue;
+      const { area, rings } = parts[part]!;
+      if ((tests[part] ??= polygonTest(rings, effort))(lng, lat)) return area;
+    }
+    return -1;
+  };
+}
+
+/** Gives the positions, in order, of the boxes that may hold a point. The grid is coarser where many boxes are large. */
+function boxGrid(
+  boxes: Bounds[],
+  side = Math.min(MAX_GRID_SIDE, Math.ceil(Math.sqrt(boxes.length) * 3)),
+): (lng: number, lat: number) => number[] | undefined {
   const whole = joinBounds(boxes);
-  const side = Math.min(MAX_GRID_SIDE, Math.ceil(Math.sqrt(shapes.length) * 3));
   const columnOf = slotFinder(whole[0], whole[2], side);
   const rowOf = slotFinder(whole[1], whole[3], side);
   const cells = new Array<number[] | undefined>(side * side).fill(undefined);
 
-  boxes.forEach(([west, south, east, north], area) => {
-    if (west > east) return;
+  let room = side * side + CELLS_PER_BOX * boxes.length;
+  for (const [at, [west, south, east, north]] of boxes.entries()) {
+    if (west > east) continue;
     for (let row = rowOf(south); row <= rowOf(north); row++) {
       for (let column = columnOf(west); column <= columnOf(east); column++) {
-        (cells[row * side + column] ??= []).push(area);
+        if (room-- === 0) return boxGrid(boxes, Math.ceil(side / 4));
+        (cells[row * side + column] ??= []).push(at);
       }
     }
-  });
-
-  // Prepared on first use: a tap needs one or two of thousands.
-  const tests = shapes.map((): PointTest | undefined => undefined);
-  return (lng, lat) => {
-    if (!boundsContain(whole, lng, lat)) return -1;
-    for (const area of cells[rowOf(lat) * side + columnOf(lng)] ?? []) {
-      if (!boundsContain(boxes[area]!, lng, lat)) continue;
-      if ((tests[area] ??= shapeTest(shapes[area]!))(lng, lat)) return area;
-    }
-    return -1;
-  };
+  }
+  return (lng, lat) =>
+    boundsContain(whole, lng, lat)
+      ? cells[rowOf(lat) * side + columnOf(lng)]
+      : undefined;
 }

@@ -7,6 +7,8 @@ export function splitPrecinctName(name: string): {
   code: string;
   within: string;
 } {
-  const [, code = name, within = ""] = /^(.+) \((.+)\)$/.exec(name) ?? [];
-  return { code, within };
+  const at = name.endsWith(")") ? name.lastIndexOf(" (", name.length - 4) : -1;
+  return at > 0
+    ? { code: name.slice(0, at), within: name.slice(at + 2, -1) }
+    : { code: name, within: "" };
 }

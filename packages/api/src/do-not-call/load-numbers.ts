@@ -1,6 +1,4 @@
-import { setImmediate as otherRequests } from "node:timers/promises";
-
-import { counted } from "@field/rules/wording";
+import { counted, cutText } from "@field/rules/wording";
 import type { DoNotCallLoad } from "@field/validators/do-not-call";
 import { PHONE_LIMITS } from "@field/validators/phone-options";
 
@@ -9,13 +7,15 @@ import { refuse } from "../errors";
 import { inSlices } from "../in-slices";
 import { readPhones } from "../phones";
 import type { Transact } from "../services";
-import { readTable } from "../tables";
+import { readTable, unreadable } from "../tables";
 import type { Table } from "../tables";
 import { whileCampaignLasts } from "../while-campaign-lasts";
 import { blockNumbers } from "./edit-numbers";
 
 const PHONE_HEADING = /phone|cell|mobile|tel/i;
 const LISTED_ROWS = 100;
+/** They are held in memory, and a zip can hold any number. */
+const MAX_ENTRIES = 5e6;
 
 /** Reads the columns that are headed as phones, or every column where none is. */
 async function readNumbers(
@@ -34,7 +34,10 @@ async function readNumbers(
       if (!inRow.length) unreadableRows.push(number);
       for (const phone of inRow) phones.add(phone);
     }
-    await otherRequests();
+    if (phones.size + unreadableRows.length > MAX_ENTRIES)
+      throw unreadable(
+        `This file has over ${MAX_ENTRIES / 1e6} million entries. Split it and try again.`,
+      );
   }
   return { phones, unreadableRows };
 }
@@ -51,7 +54,7 @@ export async function loadNumbers(
       "BAD_REQUEST",
       "No phone numbers were found in this file. Put one on each row, with its area code.",
     );
-  const note = upload.name.slice(0, PHONE_LIMITS.doNotCallNoteLength);
+  const note = cutText(upload.name, PHONE_LIMITS.doNotCallNoteLength);
   const write = whileCampaignLasts(transact);
   let added = 0;
   await inSlices(write, [...phones], async (scope, slice) => {

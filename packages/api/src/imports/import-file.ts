@@ -1,5 +1,3 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
-
 import { giveWay } from "@field/db";
 import type { ImportTally } from "@field/validators/import-fields";
 
@@ -54,7 +52,7 @@ export async function importFile(
       return true;
     });
 
-  return readTable(readUpload(transact, record.fileId!), async (table) => {
+  const saveAll = async (table: Table): Promise<boolean> => {
     let saving = Promise.resolve(true);
     try {
       for await (const rows of batchesAfter(table, record.position)) {
@@ -76,6 +74,10 @@ export async function importFile(
       await saving;
     }
     return saving;
+  };
+  // A state's file takes long, but shows its progress and can be cancelled.
+  return readTable(readUpload(transact, record.fileId!), saveAll, {
+    seconds: Infinity,
   });
 }
 
@@ -86,7 +88,6 @@ async function* batchesAfter(
   let position = 0;
   let batch: FileRow[] = [];
   for await (const rows of table.batches) {
-    await letOthersRun();
     for (const { number, cells, part } of rows) {
       if (++position <= done) continue;
       if (batch.push({ number, cells, part, position }) < BATCH_ROWS) continue;

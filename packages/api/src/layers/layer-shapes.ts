@@ -1,10 +1,19 @@
+import { buffer } from "node:stream/consumers";
+import { sumBy } from "es-toolkit";
+
 import { packShapes } from "@field/geo/boundaries/pack-shapes";
+import { polygonsOf } from "@field/rules/bounds";
 import type { LayerShapes } from "@field/validators/layers";
 
+import { readFile } from "../files";
+import { parseInWorker } from "../parsing";
 import type { VoterIndex } from "../voter-index";
 import { findLayer, layerGeometry } from "../voter-index";
 import { approximateShapes } from "./approximate-shapes";
 import { readTopology } from "./stored-layer";
+
+/** Packing more would hold up other requests, so a worker reads them from the file again. */
+const CORNERS_AT_ONCE = 150_000;
 
 /** A layer's shapes for drawing. Given `areaIds`, an uploaded layer spends its whole vertex budget on those. */
 export async function layerShapes(
@@ -15,17 +24,28 @@ export async function layerShapes(
   if (!layer.uploaded) return approximateShapes(index, layer);
   const { areas, head } = layer.uploaded;
   if (!areaIds) {
-    return {
-      areas,
-      topology: await index.transact((scope) => readTopology(scope, id)),
-    };
+    const topology = await index.transact((scope) => readTopology(scope, id));
+    // One stored by 0.2.0 may lack its specks, which would shift the labels.
+    if (topology.objects.areas.geometries?.length === areas.length)
+      return { areas, topology };
   }
 
   const { boundaries } = await layerGeometry(index.transact, head.fileId);
-  const ids = new Set(areaIds);
-  const isWanted = (_: unknown, at: number): boolean => ids.has(areas[at]!.id);
+  const ids = new Set(areaIds ?? areas.map((area) => area.id));
+  const positions = areas.flatMap((area, at) => (ids.has(area.id) ? at : []));
+  const shapes = positions.map((at) => boundaries[at]!.shape);
+  const corners = sumBy(
+    shapes.flatMap(polygonsOf).flat(),
+    (ring) => ring.length,
+  );
   return {
-    areas: areas.filter(isWanted),
-    topology: packShapes(boundaries.filter(isWanted).map(({ shape }) => shape)),
+    areas: positions.map((at) => areas[at]!),
+    topology:
+      corners <= CORNERS_AT_ONCE
+        ? packShapes(shapes)
+        : await parseInWorker("topologyOfSome", {
+            file: await buffer(readFile(index.transact, head.fileId)),
+            positions,
+          }).summary,
   };
 }

@@ -1,10 +1,10 @@
 import { zipSync } from "fflate";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { townStreetFile } from "@field/geo/sample-town/town-street-file";
 import { readStreetFile } from "@field/geo/streets/read-street-file";
 
-import { parseInWorker } from ".";
+import { PARSE_LIMITS, parseInWorker } from ".";
 import { readTable } from "../tables";
 import { workbook } from "../testing";
 
@@ -17,7 +17,7 @@ async function collect(batches) {
 const ROWS = Array.from({ length: 20_000 }, (_, n) => [`Tést "${n}"`, n]);
 const LARGE = workbook([["Name", "Number"], ...ROWS]);
 
-test("a worker gives exactly what the reader gives on this thread", async () => {
+test("a worker gives exactly what the reader gives in this process", async () => {
   const { county, edges } = readStreetFile(townStreetFile());
   const { batches, summary } = parseInWorker("streets", townStreetFile());
   expect((await collect(batches)).flat()).toEqual(edges);
@@ -48,9 +48,32 @@ test("a fault in the file is a plain refusal, whichever part is awaited", async 
   });
 });
 
-test("more files than threads all finish, though some readers stop early", async () => {
+test("more files than workers all finish, though some readers stop early", async () => {
   const columns = await Promise.all(
     [1, 2, 3, 4, 5].map(() => readTable(LARGE, async (table) => table.columns)),
   );
   expect(columns).toEqual(Array(5).fill(["Name", "Number"]));
 });
+
+test.each([
+  [{ memoryBytes: 1 }, "of memory to read"],
+  [{ seconds: 0 }, "minutes to read"],
+])(
+  "a worker that passes %o is ended, and the next file is read",
+  async (lowered, words) => {
+    const read = () => parseInWorker("streets", townStreetFile()).summary;
+    const county = await read();
+    const usual = { ...PARSE_LIMITS };
+    onTestFinished(() => void Object.assign(PARSE_LIMITS, usual));
+    Object.assign(PARSE_LIMITS, lowered);
+    const slow = Buffer.from(`<kml>${"<Placemark/>".repeat(2e6)}</kml>`);
+    await expect(
+      collect(parseInWorker("boundaries", slow).batches),
+    ).rejects.toMatchObject({
+      code: "BAD_REQUEST",
+      message: expect.stringContaining(words),
+    });
+    Object.assign(PARSE_LIMITS, usual);
+    expect(await read()).toEqual(county);
+  },
+);

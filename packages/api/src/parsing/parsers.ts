@@ -1,4 +1,4 @@
-// The parsers that run in a worker thread. Each loads its libraries on first use, so that a thread starts quickly.
+// The parsers that run in a worker process. Each loads its libraries on first use, so that a worker starts quickly.
 import type { FileEdge } from "@field/geo/streets/read-street-file";
 import type { LngLat, Shape } from "@field/rules/bounds";
 import type { AreaTopology } from "@field/validators/layers";
@@ -36,10 +36,30 @@ async function boundariesAndTopology(
   file: Uint8Array,
 ): Promise<Parsed<PlainBoundary, AreaTopology>> {
   const { packShapes } = await import("@field/geo/boundaries/pack-shapes");
+  const { refuseTangle } = await import("@field/geo/boundaries/refuse-tangle");
   const { items } = await boundaries(file);
+  const shapes = items.map(({ shape }) => shape);
   return {
     items,
-    summarize: () => packShapes(items.map(({ shape }) => shape)),
+    summarize() {
+      refuseTangle(shapes);
+      return packShapes(shapes);
+    },
+  };
+}
+
+async function topologyOfSome({
+  file,
+  positions,
+}: {
+  file: Uint8Array;
+  positions: number[];
+}): Promise<Parsed<never, AreaTopology>> {
+  const { packShapes } = await import("@field/geo/boundaries/pack-shapes");
+  const { items } = await boundaries(file);
+  return {
+    items: [],
+    summarize: () => packShapes(positions.map((at) => items[at]!.shape)),
   };
 }
 
@@ -64,6 +84,7 @@ export const PARSERS = {
   workbook,
   boundaries,
   boundariesAndTopology,
+  topologyOfSome,
   streets,
   outlines,
 };

@@ -9,9 +9,8 @@ import type { Entry, ZipFile } from "yauzl";
 
 import { sumOf } from "@field/rules/sum-of";
 
-import { parseInWorker } from "../parsing";
+import { checkLimit, parseInWorker, unreadable } from "../parsing";
 import { lengthAtLeast, peek } from "./peek";
-import { checkLimit, unreadable } from "./table-limits";
 import { textRecords } from "./text-records";
 
 export type Bytes = Uint8Array | AsyncIterable<Uint8Array>;
@@ -41,6 +40,8 @@ const OTHER_KINDS: [signature: string, advice: string][] = [
   ],
 ];
 const PIECE_BYTES = 8 * 1024;
+/** Whatever a zip of this size may hold is read in moments. */
+const SMALL_ZIP_BYTES = 100_000;
 const TABLE_NAME =
   /^(?!__MACOSX)(.*\/)?[^./][^/]*\.(csv|tsv|tab|txt|psv|dat|xls|xlsx)$/i;
 
@@ -80,6 +81,7 @@ export async function withFileParts<Result>(
 }
 
 async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
+  checkLimit("zipMembers", zip.entryCount);
   const entries: Entry[] = [];
   for await (const entry of zip.eachEntry()) entries.push(entry);
   // yauzl holds each member to its declared size.
@@ -100,6 +102,7 @@ async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
     ];
   }
 
+  checkLimit("zipRatio", size / Math.max(zip.fileSize, SMALL_ZIP_BYTES));
   const tables = entries.filter(({ fileName }) => TABLE_NAME.test(fileName));
   if (tables.length === 0)
     throw unreadable("This zip holds no CSV, text or .xlsx file.");

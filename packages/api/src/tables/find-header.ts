@@ -1,3 +1,5 @@
+import { cutText } from "@field/rules/wording";
+
 export interface TableRow {
   /** As a spreadsheet shows it. */
   number: number;
@@ -77,12 +79,9 @@ export function findHeader(head: TableRow[]): TableStart {
 function distinctNames(header: string[]): string[] {
   const taken = new Set<string>();
   return header.map((written, at) => {
-    const cell = written.slice(0, MAX_NAME_LENGTH);
-    const name = !cell
-      ? `Column ${at + 1}`
-      : taken.has(cell)
-        ? `${cell} (column ${at + 1})`
-        : cell;
+    const cell = cutText(written, MAX_NAME_LENGTH);
+    let name = cell || `Column ${at + 1}`;
+    while (taken.has(name)) name += ` (column ${at + 1})`;
     taken.add(name);
     return name;
   });

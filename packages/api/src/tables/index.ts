@@ -1,3 +1,3 @@
 export type { TableRow } from "./find-header";
 export { readTable, type Table } from "./read-table";
-export { unreadable } from "./table-limits";
+export { unreadable } from "../parsing";

@@ -1,11 +1,15 @@
-import { sumOf } from "@field/rules/sum-of";
+import { setImmediate as letOthersRun } from "node:timers/promises";
 
+import { sumOf } from "@field/rules/sum-of";
+import { cutText } from "@field/rules/wording";
+import { TABLE_LIMITS } from "@field/validators/table-limits";
+
+import { checkLimit, PARSE_LIMITS, TOO_SLOW, unreadable } from "../parsing";
 import { withFileParts } from "./file-parts";
 import type { Bytes, FilePart } from "./file-parts";
 import { findHeader } from "./find-header";
 import type { TableRow, TableStart } from "./find-header";
 import { peek } from "./peek";
-import { checkLimit, unreadable } from "./table-limits";
 
 export interface Table {
   columns: string[];
@@ -21,19 +25,24 @@ export interface Table {
 }
 
 const HEAD_ROWS = 40;
+/** Line ends that were converted twice leave a gap after every row. */
+const EMPTY_ROWS_PER_ROW = 2;
 /** Spaces of any kind, control characters, and the marks that keep a spreadsheet from reading a formula. */
 const NEEDS_CLEANING = /[^!-~ ]| {2}|^[ '=]| $/;
 
 /**
  * Streams a CSV in any separator and encoding, a workbook, or a zip of either, to `use`. Of a
  * zip it reads the largest table and every other with the same columns, in name order.
- * A fault in the file is a BAD_REQUEST error that says what to do.
+ * Other requests are served between batches. A fault in the file is a BAD_REQUEST error that says what to do.
  */
 export async function readTable<Result>(
   bytes: Bytes,
   use: (table: Table) => Promise<Result>,
+  { seconds = PARSE_LIMITS.seconds } = {},
 ): Promise<Result> {
-  return withFileParts(bytes, async (parts) => {
+  return withFileParts(bytes, async (found) => {
+    const deadline = performance.now() + seconds * 1000;
+    const parts = found.map((part) => paced(part, deadline));
     const chosen =
       parts.length === 1 ? parts : await partsLikeTheLargest(parts);
     const progress = {
@@ -71,6 +80,19 @@ export async function readTable<Result>(
         ),
     });
   });
+}
+
+function paced(part: FilePart, deadline: number): FilePart {
+  return {
+    ...part,
+    async *records(onBytes) {
+      for await (const records of part.records(onBytes)) {
+        if (performance.now() > deadline) throw unreadable(TOO_SLOW);
+        yield records;
+        await letOthersRun();
+      }
+    },
+  };
 }
 
 async function partsLikeTheLargest(parts: FilePart[]): Promise<FilePart[]> {
@@ -121,24 +143,27 @@ async function* numberedRows(
   part?: string,
 ): AsyncGenerator<TableRow[]> {
   let number = 0;
-  let lastFilled = 0;
+  let filled = 0;
   for await (const records of batches) {
     const rows: TableRow[] = [];
     for (const record of records) {
       number++;
       checkLimit("columns", record.length);
-      const cells = record.map((cell) =>
-        NEEDS_CLEANING.test(cell) ? cleanCell(cell) : cell,
-      );
+      const cells = record.map(cleanCell);
       if (cells.some(Boolean)) rows.push({ number, cells, part });
     }
-    lastFilled = rows.at(-1)?.number ?? lastFilled;
-    checkLimit("emptyRows", number - lastFilled);
+    filled += rows.length;
+    checkLimit("emptyRows", number - filled * (1 + EMPTY_ROWS_PER_ROW));
     if (rows.length > 0) yield rows;
   }
 }
 
-function cleanCell(cell: string): string {
+function cleanCell(written: string): string {
+  const cell =
+    written.length > TABLE_LIMITS.cellLength
+      ? `${cutText(written, TABLE_LIMITS.cellLength)}...`
+      : written;
+  if (!NEEDS_CLEANING.test(cell)) return cell;
   return cell
     .replace(/ ?½/g, " 1/2")
     .normalize("NFKC")

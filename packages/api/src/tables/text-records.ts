@@ -1,15 +1,15 @@
 import { CsvError, parse } from "csv-parse";
-import type { Options } from "csv-parse";
+import type { Options, Parser } from "csv-parse";
 import { parse as parseAtOnce } from "csv-parse/sync";
 
+import { TABLE_LIMITS } from "@field/validators/table-limits";
+
+import { unreadable } from "../parsing";
 import { lengthAtLeast, peek } from "./peek";
-import { unreadable } from "./table-limits";
 import { toUtf8 } from "./to-utf8";
 
 const SEPARATORS = [",", "\t", "|", ";"];
 const SAMPLE = { bytes: 64 * 1024, records: 30 };
-/** The widest vendor file has about a twentieth of this in a row. */
-const MAX_ROW_BYTES = 128 * 1024;
 const SEPARATOR_LINE = /^\uFEFF?"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
 
 /** A cell whose unclosed quotation mark ran on through later rows, until one that opens another cell. */
@@ -35,6 +35,7 @@ export async function* textRecords(
     delimiter: declared ?? likeliestSeparator(sample),
     from: declared ? 2 : 1,
   });
+  expectAnyWidth(parser);
   parser.on("data", (record: string[]) => records.push(record));
   let taken = 0;
   const take = (): string[][] => {
@@ -53,7 +54,7 @@ export async function* textRecords(
   for await (const piece of all) {
     if (await new Promise((written) => parser.write(piece, written))) break;
     unfinishedBytes = records.length > 0 ? 0 : unfinishedBytes + piece.length;
-    if (unfinishedBytes > MAX_ROW_BYTES)
+    if (unfinishedBytes > TABLE_LIMITS.rowLength)
       throw brokenAt(parser.info.records + 1);
     yield take();
   }
@@ -64,6 +65,15 @@ export async function* textRecords(
       ? brokenAt(parser.info.records + 1, fault)
       : fault;
   yield take();
+}
+
+/** Even when told to allow it, csv-parse builds an Error for each row unlike the first, at 100 times a blank row's cost. */
+function expectAnyWidth(parser: Parser): void {
+  const { state } = parser as Parser & { state: { record: string[] } };
+  Object.defineProperty(state, "expectedRecordLength", {
+    get: () => state.record.length,
+    set: () => undefined,
+  });
 }
 
 function brokenAt(row: number, cause?: CsvError): Error {
@@ -80,6 +90,7 @@ function likeliestSeparator(sample: string): string {
       ...LENIENT,
       delimiter,
       to: SAMPLE.records,
+      skip_empty_lines: true,
       skip_records_with_error: true,
     }).filter((cells: string[]) => cells.length > 1);
     return split.length * SAMPLE.bytes + split.flat().length;

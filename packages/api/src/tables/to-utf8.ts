@@ -4,6 +4,7 @@ import iconv from "iconv-lite";
 import { lengthAtLeast, peek } from "./peek";
 
 const SNIFF_BYTES = 512;
+const MAX_CARRIED_BYTES = 64 * 1024;
 
 /** UTF-8, UTF-16 or Windows-1252 as UTF-8. */
 export async function* toUtf8(
@@ -25,7 +26,8 @@ export async function* toUtf8(
       continue;
     }
     // Cut after an ASCII byte, so that no character is split.
-    const end = piece.findLastIndex((byte) => byte < 0x80) + 1 || piece.length;
+    const whole = piece.findLastIndex((byte) => byte < 0x80) + 1;
+    const end = piece.length - whole > MAX_CARRIED_BYTES ? piece.length : whole;
     carried = piece.subarray(end);
     yield narrowToUtf8(piece.subarray(0, end));
   }

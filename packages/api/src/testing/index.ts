@@ -61,5 +61,5 @@ export { startActBlueStandIn } from "./actblue-stand-in";
 export { startPlaidStandIn } from "./plaid-stand-in";
 export { donorTotals } from "./donor-totals";
 export { linkedBank } from "./linked-bank";
-export { workbook } from "./workbook";
 export { workedCampaign } from "./worked-campaign";
+export { workbook, workbookOfXml } from "./workbook";

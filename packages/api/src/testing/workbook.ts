@@ -10,6 +10,11 @@ export function workbook(rows: (string | number)[][]): Uint8Array {
     (row, y) =>
       `<row r="${y + 1}">${row.map((value, x) => cell(value, `${String.fromCharCode(65 + x)}${y + 1}`)).join("")}</row>`,
   );
+  return workbookOfXml(data.join(""));
+}
+
+/** From a sheet's `<row>` elements, and the texts that its cells may share. */
+export function workbookOfXml(rows: string, shared: string[] = []): Uint8Array {
   const relations =
     "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
   return zipSync({
@@ -17,10 +22,13 @@ export function workbook(rows: (string | number)[][]): Uint8Array {
       `<workbook xmlns:r="${relations}"><sheets><sheet name="Voters" sheetId="1" r:id="r1"/></sheets></workbook>`,
     ),
     "xl/_rels/workbook.xml.rels": Buffer.from(
-      `<Relationships><Relationship Id="r1" Type="${relations}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
+      `<Relationships><Relationship Id="r1" Type="${relations}/worksheet" Target="worksheets/sheet1.xml"/><Relationship Id="r2" Type="${relations}/sharedStrings" Target="sharedStrings.xml"/></Relationships>`,
+    ),
+    "xl/sharedStrings.xml": Buffer.from(
+      `<sst>${shared.map((text) => `<si><t>${text}</t></si>`).join("")}</sst>`,
     ),
     "xl/worksheets/sheet1.xml": Buffer.from(
-      `<worksheet><sheetData>${data.join("")}</sheetData></worksheet>`,
+      `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
     ),
   });
 }

@@ -7,7 +7,6 @@ import { turf } from "@field/db/schema/turfs";
 import type { Bounds } from "@field/rules/bounds";
 import type { Building } from "@field/rules/households";
 import { groupHouseholds } from "@field/rules/households";
-import { shapeTest } from "@field/rules/point-in-polygon";
 import { splitTurfs } from "@field/rules/split-turfs";
 import { counted } from "@field/rules/wording";
 import { TURF_LIMITS } from "@field/validators/turf-options";
@@ -19,6 +18,7 @@ import type {
 } from "@field/validators/turfs";
 
 import { refuse } from "../errors";
+import { drawnShapeTests } from "../parsing";
 import { everyTime } from "../repeats";
 import type { Once } from "../repeats";
 import { loadScript } from "../scripts";
@@ -42,7 +42,7 @@ export async function drawTurf(
   drawn: DrawnTurf,
   once: Once,
 ): Promise<string> {
-  const isInside = shapeTest(drawn.polygon);
+  const isInside = drawnShapeTests([drawn.polygon])[0]!;
   const buildings = groupHouseholds(
     await listResidents(transact, drawn.listId),
   ).filter(({ at }) => isInside(...at));

@@ -2,9 +2,9 @@ import { standardWord, STREET_TYPES } from "./street-words";
 
 const DESIGNATOR =
   "apartment|apt|unit|suite|ste|lot|building|bldg|floor|fl|room|rm|space|spc|trailer|trlr";
-/** A designator must be followed by something like "4B" or "C", so "Old Lot Rd" keeps its name. */
+/** A designator must be followed by something like "4B" or "C", so "Old Lot Road" keeps its name. */
 const UNIT_AT_END = new RegExp(
-  `(?:[\\s,]+(?:${DESIGNATOR})(?:[\\s.#]+(?=\\S*\\d|[a-z]{1,2}\\b)|(?=\\d))|[\\s,]*#|[\\s,]+(?=(?:rear|bsmt|basement|uppr|lowr|frnt)$))`,
+  `(?<![\\s,])(?:[\\s,]+(?:${DESIGNATOR})(?:[\\s.#]{1,9}(?=\\S{0,20}\\d|[a-z]{1,2}\\b)|(?=\\d))|[\\s,]*#|[\\s,]+(?=(?:rear|bsmt|basement|uppr|lowr|frnt)$))`,
   "gi",
 );
 const DESIGNATORS = new RegExp(`\\b(?:${DESIGNATOR}|no)(?![a-z])`, "gi");
@@ -21,13 +21,24 @@ export function splitUnit(address: string): {
     // "100 FL 87" is a highway, not a floor: a unit comes after a number and a street.
     if (!line.includes(" ")) continue;
     const unit = address.slice(index).replace(/^[\s,]+/, "");
+    if (isEndOfStreet(line, unit)) continue;
     // North Carolina's file has strays such as "#RD" that are street types, not units.
-    const stray = /^#\s*([a-z]{2,})$/i.exec(unit)?.[1]?.toUpperCase();
-    if (stray && STREET_TYPES.has(standardWord(stray)))
+    if (isStreetType(/^#\s*([a-z]{2,})$/i.exec(unit)?.[1]))
       return { line, unit: null };
     return { line, unit: normalizeUnit(unit) ? unit : null };
   }
   return { line: address.trim(), unit: null };
+}
+
+const isStreetType = (word?: string): boolean =>
+  !!word && STREET_TYPES.has(standardWord(word.toUpperCase()));
+
+/** "Lot Rd" ends the street in "12 Old Lot Rd", but is a unit in "12 Oak St Lot RD". */
+function isEndOfStreet(line: string, unit: string): boolean {
+  return (
+    isStreetType(/^[a-z]+ ([a-z]{2})\b/i.exec(unit)?.[1]) &&
+    !line.split(/\W+/).slice(2).some(isStreetType)
+  );
 }
 
 /** One spelling for a unit: "Apt. 4-b", "#4B" and "Unit 04 B" are all "4B". No unit is "". */

@@ -11,4 +11,6 @@ export const BOUNDARY_LIMITS = {
   unzippedBytes: 200e6,
   areas: 30_000,
   vertices: 3_000_000,
+  /** Met in placing one voter, on average. */
+  edgesPerPoint: 1_000,
 } as const;

@@ -16,7 +16,7 @@ const unpacked = (shapes) =>
 
 function expectEachPointInOne(shapes, [west, south, east, north]) {
   const random = seededRandom(3);
-  const tests = shapes.map(shapeTest);
+  const tests = shapes.map((shape) => shapeTest(shape));
   const holders = Array.from({ length: 5_000 }, () => {
     const [lng, lat] = [
       west + random.next() * (east - west),
@@ -110,3 +110,20 @@ test.each([1, 2, 3, 6])(
     expect(outlines.at(-1)).toBeNull();
   },
 );
+
+test("an area with nothing to draw keeps its place, so that later ones keep their labels", () => {
+  const triangle = (west, height) => ({
+    type: "Polygon" as const,
+    coordinates: [
+      [
+        [west, 0],
+        [west + 1, 0],
+        [west + 1, height],
+        [west, 0],
+      ],
+    ],
+  });
+  const { geometries } = packShapes([null, triangle(0, 1e-9), triangle(2, 1)])
+    .objects.areas;
+  expect(geometries.map(({ type }) => !!type)).toEqual([false, false, true]);
+});

@@ -41,8 +41,22 @@ export function packShapes(shapes: (Geometry | null)[]): AreaTopology {
   const simplified = simplify(weighted, Number.MIN_VALUE);
   const corners = (ring: number[]): number =>
     sumOf(ring, (arc) => arcAt(simplified.arcs, arc).length - 1);
-  const kept = filter(simplified, (ring) => corners(ring.flat()) >= 3);
-  return quantize(kept as AreaTopology, GRID);
+  // Each area as an object of its own: a collection would drop those that vanish, and the rest would get the wrong labels.
+  const each = Object.fromEntries(
+    simplified.objects.areas.geometries.entries(),
+  );
+  const kept = filter(
+    { ...simplified, objects: each },
+    (ring) => corners(ring.flat()) >= 3,
+  );
+  const geometries = Object.values(kept.objects);
+  return quantize(
+    {
+      ...kept,
+      objects: { areas: { type: "GeometryCollection", geometries } },
+    },
+    GRID,
+  );
 }
 
 function arcAt(arcs: Position[][], arc: number): Position[] {

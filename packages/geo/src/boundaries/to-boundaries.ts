@@ -15,13 +15,26 @@ export interface RawFeature {
 
 const MAX_VALUE_LENGTH = 120;
 
-function polygonsIn(geometry: RawFeature["geometry"]): Position[][][] {
-  if (geometry?.type === "GeometryCollection") {
-    return checkedList(geometry.geometries).flatMap(polygonsIn);
+/** The polygons and multipolygons of GeoJSON or TopoJSON, in order. Collections may nest deeper than calls can. */
+export function shapesIn<Member extends { type: string | null }>(
+  geometry: Member | null | undefined,
+): Extract<Member, { type: "Polygon" | "MultiPolygon" }>[] {
+  const shapes: Member[] = [];
+  const waiting = [geometry];
+  while (waiting.length > 0) {
+    const next: (Member & { geometries?: Member[] }) | null | undefined =
+      waiting.pop();
+    if (next?.type === "Polygon" || next?.type === "MultiPolygon")
+      shapes.push(next);
+    if (next?.type !== "GeometryCollection") continue;
+    for (const member of checkedList(next.geometries).toReversed())
+      waiting.push(member);
   }
-  const isShape =
-    geometry?.type === "Polygon" || geometry?.type === "MultiPolygon";
-  return isShape ? checkedList(polygonsOf(geometry)) : [];
+  return shapes as ReturnType<typeof shapesIn<Member>>;
+}
+
+function polygonsIn(geometry: RawFeature["geometry"]): Position[][][] {
+  return shapesIn(geometry).flatMap((shape) => checkedList(polygonsOf(shape)));
 }
 
 export function hasArea(feature: RawFeature): boolean {
@@ -47,19 +60,21 @@ export function toBoundaries(features: RawFeature[]): Boundary[] {
       "This file holds no areas. Points and lines, such as polling places or streets, cannot be a layer.",
     );
   }
-  checkLimit(boundaries.length, BOUNDARY_LIMITS.areas, "areas");
-  checkLimit(vertices, BOUNDARY_LIMITS.vertices, "corner points");
+  checkLimit("areas", boundaries.length);
+  checkLimit("vertices", vertices);
   return boundaries;
 }
 
-function checkLimit(count: number, limit: number, what: string): void {
+export function checkLimit(name: "areas" | "vertices", count: number): void {
+  const limit = BOUNDARY_LIMITS[name];
+  const what = name === "areas" ? name : "corner points";
   if (count <= limit) return;
   throw new GeoFileError(
     `This file has more than ${limit.toLocaleString("en-US")} ${what}. Export only your own county or district.`,
   );
 }
 
-function checkedList<Item>(list: Item[]): Item[] {
+function checkedList<Item>(list: Item[] | undefined): Item[] {
   if (Array.isArray(list)) return list;
   throw new GeoFileError("A shape in this file has damaged coordinates.");
 }
@@ -87,7 +102,9 @@ function checkedPoint(point: Position): Position {
 
 function textFields({ id, properties }: RawFeature): Map<string, string> {
   const fields = new Map<string, string>();
-  const given: [string, unknown][] = Object.entries(properties ?? {});
+  const given: [string, unknown][] = Object.entries(
+    typeof properties === "object" ? (properties ?? {}) : {},
+  );
   for (const [name, value] of given.length > 0
     ? given
     : [["id", id] as const]) {

@@ -15,13 +15,15 @@ export function readShapefiles(
     const part = (ending: string) => files.get(path.slice(0, -3) + ending);
     const dbf = part("dbf");
     try {
+      const shapes = parseShp(shp, part("prj"));
+      // The reader makes as many rows as the header claims, even billions.
+      if (dbf && claimedRows(dbf) > shapes.length) throw new Error("Cut short");
       const rows = dbf ? parseDbf(dbf, part("cpg")) : [];
-      const features = parseShp(shp, part("prj")).map((geometry, at) => ({
+      const features = shapes.map((geometry, at) => ({
         type: "Feature" as const,
         geometry,
         properties: rows[at] ?? {},
       }));
-      if (features.length < rows.length) throw new Error("Cut short");
       read.set(path, features);
     } catch {
       throw new GeoFileError(
@@ -30,4 +32,8 @@ export function readShapefiles(
     }
   }
   return read;
+}
+
+function claimedRows({ buffer, byteOffset, length }: Uint8Array): number {
+  return new DataView(buffer, byteOffset, length).getUint32(4, true);
 }

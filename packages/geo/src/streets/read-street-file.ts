@@ -19,6 +19,7 @@ export interface FileEdge extends StreetEdge {
   major: boolean;
 }
 
+const NOT_IN_A_COUNTY = "These streets are not in any US county.";
 const NOT_STREETS =
   "This is not a Census address range file. Its name should look like tl_2024_12113_addrfeat.zip.";
 
@@ -48,8 +49,7 @@ export function readStreetFile(zip: Uint8Array): {
     couldBeInUs(point) &&
     (countyByFips(/_(\d{5})_addrfeat/.exec(name)?.[1] ?? "") ??
       countyAt(point));
-  if (!county)
-    throw new GeoFileError("These streets are not in any US county.");
+  if (!county) throw new GeoFileError(NOT_IN_A_COUNTY);
   return { county, edges };
 }
 
@@ -59,7 +59,10 @@ function toEdge(
 ): FileEdge | null {
   if (shape?.type !== "LineString" && shape?.type !== "MultiLineString")
     return null;
-  const text = (key: string): string => String(properties?.[key] ?? "").trim();
+  const text = (key: string): string =>
+    String(properties?.[key] ?? "")
+      .replaceAll("\0", "")
+      .trim();
   const range = (side: "L" | "R"): HouseRange | null => {
     const [from, to] = [text(`${side}FROMHN`), text(`${side}TOHN`)];
     return from && to ? { from, to, zip: text(`ZIP${side}`) } : null;
@@ -68,6 +71,11 @@ function toEdge(
   if (!text("FULLNAME") || !(left ?? right)) return null;
   const points =
     shape.type === "LineString" ? shape.coordinates : shape.coordinates.flat();
+  if (points.length < 2) return null;
+  if (
+    !points.every(([lng, lat]) => Math.abs(lng!) <= 180 && Math.abs(lat!) <= 90)
+  )
+    throw new GeoFileError(NOT_IN_A_COUNTY);
   return {
     name: text("FULLNAME"),
     line: points.map(([lng, lat]) => [sixPlaces(lng!), sixPlaces(lat!)]),

@@ -72,7 +72,6 @@ export function readDonorFile(
         if (!gift || person.contactPreference || person.bandByHand)
           file.people.push(person);
       }
-      await otherRequests();
     }
     for (const [at, gift] of file.gifts.entries()) {
       if (gift.source === "manual") gift.earlierRefs = references.earlier(gift);

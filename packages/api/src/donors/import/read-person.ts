@@ -1,4 +1,5 @@
 import { nameCase } from "@field/rules/name-case";
+import { cutText } from "@field/rules/wording";
 import { DONOR_LIMITS } from "@field/validators/donor-options";
 import { emailSchema } from "@field/validators/donors";
 
@@ -14,10 +15,10 @@ export function readPerson(
   return {
     name:
       nameCase(
-        name
-          .replace(/[\s\p{Cc}]+/gu, " ")
-          .trim()
-          .slice(0, DONOR_LIMITS.nameLength),
+        cutText(
+          name.replace(/[\s\p{Cc}]+/gu, " ").trim(),
+          DONOR_LIMITS.nameLength,
+        ),
       ) || "Unnamed donor",
     email: emailSchema.safeParse(email?.trim()).data ?? null,
     phone: toE164(phone),

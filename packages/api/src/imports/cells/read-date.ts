@@ -5,6 +5,8 @@ import type { DateOrder } from "@field/validators/import-fields";
 
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const TIME_OF_DAY = /[T ]+\d{1,2}:\d\d.*$/i;
+/** With a weekday, a time and the name of its zone. */
+const LONGEST_DATE = 80;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 /**
@@ -16,6 +18,7 @@ export function readDate(
   order: DateOrder,
   latestYear: number,
 ): string | null {
+  if (cell.length > LONGEST_DATE) return null;
   const text = cell.replace(TIME_OF_DAY, "").toLowerCase();
   if (/^\d{5}(\.\d+)?$/.test(text)) {
     return new Date(SPREADSHEET_EPOCH + parseInt(text) * DAY_MS)
@@ -29,7 +32,7 @@ export function readDate(
     parts[0].length === 4
       ? written
       : latestYear - ((latestYear - written) % 100);
-  if (!isExists(year, month - 1, day)) return null;
+  if (year < 1000 || !isExists(year, month - 1, day)) return null;
   return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 

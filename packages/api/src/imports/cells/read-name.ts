@@ -2,7 +2,7 @@ import { nameCase } from "@field/rules/name-case";
 
 const SUFFIX = /,? (jr|sr|ii|iii|iv)\.?$/i;
 const FIRST_AND_LAST =
-  /^(\S+) (?:.*? )??((?:(?:de|del|la|van|von|der|di|st\.?) )*\S+)$/i;
+  /^(\S+) (?:.*? )??((?:(?:de|del|la|van|von|der|di|st\.?) ){0,4}\S+)$/i;
 
 /** From two columns, or else from "Ana M Ruiz" or "RUIZ, ANA M". */
 export function readName(

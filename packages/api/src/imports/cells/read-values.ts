@@ -1,6 +1,7 @@
 import type { SupportScale } from "@field/validators/import-fields";
 
 const PLACEHOLDER = /^(n\/a|#n\/a|null|none|nan|unknown|-+|\?+|\*+)$/i;
+const DECIMAL = /^[\d.e+-]+ ?$/i;
 const NO = /^(n|no|f|false|0|0\.0+)$/i;
 
 /** Blank, or a word that stands in for a blank. */
@@ -14,14 +15,20 @@ export const readFlag = (cell: string): boolean | null =>
 /** For numbers too small to have thousands, so that a comma can only be a decimal point. */
 export function readNumber(cell: string): number | null {
   if (!cell) return null;
-  const plain = Number(cell);
-  if (Number.isFinite(plain)) return plain;
-  const value = Number(
-    cell
-      .replace(",", ".")
-      .replace(/^\((.+)\)$|^(.+)-$/, "-$1$2")
-      .replace(/ ?[%°]$/, ""),
+  return (
+    decimal(cell) ??
+    decimal(
+      cell
+        .replace(",", ".")
+        .replace(/^\((.+)\)$|^(.+)-$/, "-$1$2")
+        .replace(/ ?[%°]$/, ""),
+    )
   );
+}
+
+/** `Number` alone takes "" for 0 and "0x10" for 16. */
+function decimal(text: string): number | null {
+  const value = DECIMAL.test(text) ? Number(text) : NaN;
   return Number.isFinite(value) ? value : null;
 }
 

@@ -12,6 +12,7 @@ const TYPES: [type: string, pattern: RegExp][] = [
   ["other", /\b(oth|other)\b/],
 ];
 
+const LONGEST_NAME = 200;
 const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
 const WRITTEN_DATE = new RegExp(
   `\\d{8}|\\d+[-/. ](\\d+|${MONTH})[-/. ]\\d+|${MONTH} \\d+,? \\d+`,
@@ -26,6 +27,7 @@ export function electionKey(
   thisYear: number,
   order: DateOrder = "month_first",
 ): string | null {
+  if (text.length > LONGEST_NAME) return null;
   const words = text
     .toLowerCase()
     .replace(/\(.\)|[t ]\d\d?:\d\d\S*( [ap]m)?/g, "")

@@ -2,6 +2,7 @@ import pRetry from "p-retry";
 import type { Transaction } from "plaid";
 
 import type { Settings } from "@field/env";
+import { cutText } from "@field/rules/wording";
 
 import { refuse } from "../../errors";
 import { askPlaid, plaidCodeOf } from "../../providers/plaid";
@@ -52,7 +53,7 @@ async function readPages(
           ? {
               cents: Math.round(-row.amount * 100),
               date: row.date,
-              description: row.name.slice(0, 200),
+              description: cutText(row.name, 200),
             }
           : null,
       );

@@ -1,9 +1,9 @@
 import type { Bounds } from "@field/rules/bounds";
 import { boundsOf } from "@field/rules/bounds";
 import type { PointTest } from "@field/rules/point-in-polygon";
-import { shapeTest } from "@field/rules/point-in-polygon";
 import type { Filters } from "@field/validators/filters";
 
+import { drawnShapeTests } from "../../parsing";
 import type { Bitset } from "../columns/bitset";
 import { either, emptyBitset, lowestOrdinal, without } from "../columns/bitset";
 import type { VoterIndex } from "../voter-index";
@@ -23,8 +23,8 @@ export function selectAreas(
         ids.has(idStart + value),
       ),
     );
-  const drawn = shapes.map((shape) =>
-    inBounds(index, boundsOf(shape), shapeTest(shape)),
+  const drawn = drawnShapeTests(shapes).map((contains, at) =>
+    inBounds(index, boundsOf(shapes[at]!), contains),
   );
   const parts = [...tapped, ...drawn];
   return parts.length > 0 ? parts.reduce(either) : emptyBitset(index.capacity);
