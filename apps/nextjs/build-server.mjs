@@ -13,6 +13,7 @@ rmSync(here("dist"), { recursive: true, force: true });
 await build({
   entryPoints: {
     main: "src/server/main.ts",
+    "watchdog-worker": "src/server/watchdog-worker.mjs",
     "engine-worker": "../../packages/db/src/embedded/engine-worker.mjs",
     "parse-worker": "../../packages/api/src/parsing/run-parser.ts",
   },

@@ -1,7 +1,10 @@
+import inspector from "node:inspector";
+
 import { firstRunLink, logFailure } from "@field/api";
 import type { Settings } from "@field/env";
 
 import { startServer } from "../start-server";
+import { startWatchdog } from "../watchdog";
 
 /** Serves until the process is told to stop. */
 export async function start(
@@ -14,6 +17,8 @@ export async function start(
     logFailure(server.services.log, error, { origin });
     process.exit(1);
   });
+  // A debugger's breakpoint would look like a freeze.
+  if (!inspector.url()) startWatchdog();
   const link = await firstRunLink(server.services);
   console.log(`Campaign Field is ready at ${settings.PUBLIC_URL}/app/`);
   if (link)
