@@ -15,7 +15,7 @@ await build({
     main: "src/server/main.ts",
     "watchdog-worker": "src/server/watchdog-worker.mjs",
     "engine-worker": "../../packages/db/src/embedded/engine-worker.mjs",
-    "parse-worker": "../../packages/api/src/parsing/run-parser.ts",
+    "parse-worker": "../../packages/api/src/platform/parsing/run-parser.ts",
   },
   outdir: "dist/server",
   outExtension: { ".js": ".mjs" },

@@ -1,5 +1,5 @@
 import { newCanvass } from "@field/api/testing";
-import { MAP_THEMES } from "@field/rules/map-themes";
+import { MAP_THEMES } from "@field/rules/platform/map-themes";
 
 import { expect, mapLook, test } from "../support";
 import { addSmallTown } from "../support/small-town";

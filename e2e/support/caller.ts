@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import type { TestCampaign, TestMember } from "@field/api/testing";
-import { STARTER_SCRIPTS } from "@field/rules/starter-scripts";
+import { STARTER_SCRIPTS } from "@field/rules/contacts/starter-scripts";
 
 type Voters = Exclude<Parameters<TestCampaign["addVoters"]>[0], number>;
 

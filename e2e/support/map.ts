@@ -2,7 +2,7 @@ import type { JSHandle, Page } from "@playwright/test";
 import { expect } from "@playwright/test";
 import type { Map as LibreMap } from "maplibre-gl";
 
-import type { LngLat } from "@field/rules/bounds";
+import type { LngLat } from "@field/rules/platform/bounds";
 
 /** The map in view, once it has loaded, stopped moving and drawn everything that it was given. */
 export async function mapSettled(page: Page): Promise<JSHandle<LibreMap>> {

@@ -1,5 +1,5 @@
 import type { TestCampaign } from "@field/api/testing";
-import type { LngLat } from "@field/rules/bounds";
+import type { LngLat } from "@field/rules/platform/bounds";
 
 /** A point of the town's grid, whose cells are about a kilometer across. */
 export const townPoint = (x: number, y: number): LngLat => [

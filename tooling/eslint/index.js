@@ -4,8 +4,6 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
 
-import { importDirection } from "./import-direction.js";
-
 const testFiles = ["**/*.{test,spec}.{ts,tsx}", "**/__mocks__/**"];
 const untypedFiles = [...testFiles, "**/*.{js,mjs,cjs}", "**/*.config.ts"];
 
@@ -40,10 +38,6 @@ export default defineConfig(
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error",
     },
-  },
-  {
-    plugins: { field: { rules: { "import-direction": importDirection } } },
-    rules: { "field/import-direction": "error" },
   },
   {
     files: untypedFiles,

@@ -7,7 +7,7 @@ import "~/app/(member)/(tabs)/index";
 import "~/app/join";
 import "~/app/welcome";
 
-import { checkNotices } from "~/features/notices/check-notices";
+import { checkNotices } from "~/features/team/notices/check-notices";
 import { defineBackgroundCheck } from "~/platform/notifications";
 
 // Here, because the system starts a background task without loading any route.

@@ -1,10 +1,10 @@
 // Walks every procedure in the router, so that a new one cannot be missed.
 import { beforeAll, expect, test } from "vitest";
 
-import { ROLES } from "@field/validators/enums";
+import { ROLES } from "@field/validators/platform/enums";
 
-import { admitMember } from "./members";
-import { transactIn } from "./services";
+import { transactIn } from "./platform/services";
+import { admitMember } from "./team/members/admit-member";
 import {
   anIdOfEachKind,
   callerFor,

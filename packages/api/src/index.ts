@@ -22,15 +22,15 @@ export type CreatingProcedure = {
   }[keyof Inputs[Feature] & string];
 }[keyof Inputs];
 
-export type { Services } from "./services";
-export { startApi, type RunningApi } from "./start-api";
-export { operatorLink } from "./auth";
-export { logFailure } from "./errors";
-export { sendJson } from "./http/serve-rest";
+export type { Services } from "./platform/services";
+export { type RunningApi, startApi } from "./start-api";
+export { operatorLink } from "./team/auth/sign-in-links";
+export { logFailure } from "./platform/errors";
+export { sendJson } from "./platform/http/serve-rest";
+export { backupParts } from "./platform/backups/backup-parts";
 export {
-  backupParts,
   readBackupFile,
-  restoreParts,
   writeBackupFile,
-} from "./backups";
+} from "./platform/backups/backup-file";
+export { restoreParts } from "./platform/backups/restore-parts";
 export { firstRunLink } from "./sample/first-run";

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test, vi } from "vitest";
 import { z } from "zod";
 
+import { publicProcedure, router } from "./platform/trpc";
 import {
   anIdOfEachKind,
   callerFor,
@@ -16,7 +17,6 @@ import {
   SIGNERS,
   testServer,
 } from "./testing";
-import { publicProcedure, router } from "./trpc";
 
 const CARD = [
   "id",

@@ -1,40 +1,41 @@
-import { appLinksRouter } from "./app-links/router";
-import { assignmentsRouter } from "./assignments/router";
 import { assistantRouter } from "./assistant/router";
-import { attemptsRouter } from "./attempts/router";
-import { auditRouter } from "./audit/router";
-import { authRouter } from "./auth/router";
-import { basemapRouter } from "./basemap/router";
-import { callTimeRouter } from "./call-time/router";
-import { campaignDataRouter } from "./campaign-data/router";
-import { campaignsRouter } from "./campaigns/router";
-import { conversationsRouter } from "./conversations/router";
-import { devicesRouter } from "./devices/router";
-import { doNotCallRouter } from "./do-not-call/router";
-import { donorsRouter } from "./donors/router";
-import { healthProcedure } from "./http/health";
-import { importsRouter } from "./imports/router";
-import { actBlueRouter } from "./integrations/actblue/router";
-import { plaidRouter } from "./integrations/plaid/router";
-import { integrationsRouter } from "./integrations/router";
-import { invitesRouter } from "./invites/router";
-import { joinRouter } from "./join/router";
-import { layersRouter } from "./layers/router";
-import { listsRouter } from "./lists/router";
-import { meRouter } from "./me/router";
-import { membersRouter } from "./members/router";
-import { noticesRouter } from "./notices/router";
+import { attemptsRouter } from "./contacts/attempts/router";
+import { conversationsRouter } from "./contacts/conversations/router";
+import { doNotCallRouter } from "./contacts/do-not-call/router";
+import { scriptsRouter } from "./contacts/scripts/router";
+import { turfsRouter } from "./doors/router";
+import { callTimeRouter } from "./fundraising/call-time/router";
+import { donorsRouter } from "./fundraising/donors/router";
+import { actBlueRouter } from "./fundraising/integrations/actblue/router";
+import { plaidRouter } from "./fundraising/integrations/plaid/router";
+import { integrationsRouter } from "./fundraising/integrations/router";
+import { basemapRouter } from "./map/basemap/router";
+import { layersRouter } from "./map/layers/router";
+import { listsRouter } from "./map/lists/router";
+import { voterSearchProcedures } from "./map/search/procedures";
+import { appLinksRouter } from "./onboarding/app-links/router";
+import { joinRouter } from "./onboarding/join/router";
+import { assignmentsRouter } from "./overview/home/router";
+import { voidsRouter } from "./overview/voids/router";
 import { petitionsRouter } from "./petitions/router";
 import { signaturesRouter } from "./petitions/signatures-router";
-import { phoneReportsRouter } from "./phone-reports/router";
+import { phoneReportsRouter } from "./phone/reports/router";
 import { phoneRouter } from "./phone/router";
+import { healthProcedure } from "./platform/http/health";
+import { router } from "./platform/trpc";
 import { sampleRouter } from "./sample/router";
-import { scriptsRouter } from "./scripts/router";
-import { streetsRouter } from "./streets/router";
-import { router } from "./trpc";
-import { turfsRouter } from "./turfs/router";
-import { voidsRouter } from "./voids/router";
-import { votersRouter } from "./voters/router";
+import { auditRouter } from "./team/audit/router";
+import { authRouter } from "./team/auth/router";
+import { campaignDataRouter } from "./team/campaign-data/router";
+import { campaignsRouter } from "./team/campaigns/router";
+import { devicesRouter } from "./team/devices/router";
+import { invitesRouter } from "./team/invites/router";
+import { meRouter } from "./team/me/router";
+import { membersRouter } from "./team/members/router";
+import { noticesRouter } from "./team/notices/router";
+import { importsRouter } from "./voters/imports/router";
+import { voterRecordProcedures } from "./voters/records/procedures";
+import { streetsRouter } from "./voters/streets/router";
 
 export const fieldRouter = router({
   actBlue: actBlueRouter,
@@ -72,7 +73,7 @@ export const fieldRouter = router({
   scripts: scriptsRouter,
   turfs: turfsRouter,
   voids: voidsRouter,
-  voters: votersRouter,
+  voters: router({ ...voterSearchProcedures, ...voterRecordProcedures }),
 });
 
 export type FieldRouter = typeof fieldRouter;

@@ -4,14 +4,15 @@ import { openDatabase, usingDiskReserve } from "@field/db";
 import type { DatabaseLocation } from "@field/db";
 import type { Settings } from "@field/env";
 
-import { createApiHandler } from "./http/api-handler";
-import type { ApiHandler } from "./http/api-handler";
-import type { Chore } from "./jobs";
-import { openJobQueue } from "./jobs/job-queue";
-import { chores as allChores, jobs } from "./jobs/registry";
-import { startChores } from "./jobs/start-chores";
-import { startJobWorker } from "./jobs/start-job-worker";
-import type { Services } from "./services";
+import { createApiHandler } from "./platform/http/api-handler";
+import type { ApiHandler } from "./platform/http/api-handler";
+import type { Chore } from "./platform/jobs/job";
+import { openJobQueue } from "./platform/jobs/job-queue";
+import { startChores } from "./platform/jobs/start-chores";
+import { startJobWorker } from "./platform/jobs/start-job-worker";
+import type { Services } from "./platform/services";
+import { chores as allChores, jobs } from "./register";
+import { fieldRouter } from "./root";
 
 export interface ApiOptions {
   settings: Settings;
@@ -55,7 +56,7 @@ export async function startApi({
   const stopChores = startChores(services, chores);
   return {
     services,
-    handle: createApiHandler(services),
+    handle: createApiHandler(services, fieldRouter),
     stop: async () => {
       await Promise.all([stopJobs(), stopChores()]);
       await queue.boss.stop({ graceful: false, close: false });

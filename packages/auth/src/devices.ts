@@ -3,8 +3,8 @@ import Bowser from "bowser";
 import { and, desc, eq, gt, ne } from "drizzle-orm";
 
 import type { Queries } from "@field/db";
-import { session } from "@field/db/schema/accounts";
-import type { Device } from "@field/validators/devices";
+import { session } from "@field/db/schema/team/accounts";
+import type { Device } from "@field/validators/team/devices";
 
 interface DeviceOwner {
   id: string;

@@ -12,7 +12,7 @@ import {
   session,
   user,
   verification,
-} from "@field/db/schema/accounts";
+} from "@field/db/schema/team/accounts";
 
 import { keyedDigest } from "./secrets";
 

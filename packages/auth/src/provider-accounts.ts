@@ -3,8 +3,8 @@ import { symmetricDecrypt, symmetricEncrypt } from "better-auth/crypto";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Queries } from "@field/db";
-import { account, user } from "@field/db/schema/accounts";
-import type { SignInProvider } from "@field/validators/account-options";
+import { account, user } from "@field/db/schema/team/accounts";
+import type { SignInProvider } from "@field/validators/team/account-options";
 
 import type { Grant, Identity } from "./providers/identity-provider";
 import { placeholderEmail } from "./sessions";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Queries } from "@field/db";
-import { verification } from "@field/db/schema/accounts";
+import { verification } from "@field/db/schema/team/accounts";
 
 import { randomSecret, secretHash } from "./secrets";
 

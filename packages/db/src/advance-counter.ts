@@ -1,5 +1,5 @@
 import type { CampaignScope } from "./in-campaign";
-import type { counter } from "./schema/voters";
+import type { counter } from "./schema/voters/voters";
 
 /** Adds to one of the campaign's counters, which start at 0, and returns its new value. */
 export async function advanceCounter(

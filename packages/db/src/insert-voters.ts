@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { advanceCounter } from "./advance-counter";
 import type { CampaignScope } from "./in-campaign";
 import { insertRows } from "./insert-rows";
-import { voter } from "./schema/voters";
+import { voter } from "./schema/voters/voters";
 
 export type NewVoter = Omit<
   typeof voter.$inferInsert,

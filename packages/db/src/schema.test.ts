@@ -75,7 +75,7 @@ test("the migrations are up to date with the schema", () => {
   mkdirSync(out, { recursive: true });
   cpSync("drizzle", out, { recursive: true });
   const printed = execSync(
-    `drizzle-kit generate --dialect=postgresql --casing=snake_case --schema=./src/schema --out=${out}`,
+    `drizzle-kit generate --dialect=postgresql --casing=snake_case --schema="./src/schema/*/*.ts" --out=${out}`,
   );
   expect(String(printed)).toContain("No schema changes");
   expect(readdirSync(out)).toEqual(readdirSync("drizzle"));

@@ -3,10 +3,10 @@ import { feature } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
 import countyAtlas from "us-atlas/counties-10m.json" with { type: "json" };
 
-import type { Shape } from "@field/rules/bounds";
-import { areaFinder } from "@field/rules/point-in-polygon";
-import type { AreaFinder } from "@field/rules/point-in-polygon";
-import type { County } from "@field/validators/streets";
+import type { Shape } from "@field/rules/platform/bounds";
+import { areaFinder } from "@field/rules/platform/point-in-polygon";
+import type { AreaFinder } from "@field/rules/platform/point-in-polygon";
+import type { County } from "@field/validators/voters/streets";
 
 import type { Point } from "./point";
 import { zipPoint } from "./zip-point";

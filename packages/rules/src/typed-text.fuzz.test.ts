@@ -1,23 +1,23 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { readRequest } from "./assistant-request";
+import { readRequest } from "./assistant/assistant-request";
+import { redact } from "./assistant/redact";
+import { mergeParts, mergeText, unknownFields } from "./contacts/merge-fields";
+import { formatMoney, readCents, toDollars } from "./fundraising/money";
+import { readSignedName } from "./petitions/signed-name";
+import { nameCase } from "./platform/name-case";
+import { readTypedDate, withDateSlashes } from "./platform/typed-date";
+import { cutText } from "./platform/wording";
 import {
   CODE_ALPHABET,
   inviteLink,
   normalizeCode,
   readInvite,
-} from "./invite-code";
-import { mergeParts, mergeText, unknownFields } from "./merge-fields";
-import { formatMoney, readCents, toDollars } from "./money";
-import { nameCase } from "./name-case";
-import { normalizeGender, normalizeParty } from "./party-and-gender";
-import { precinctName, splitPrecinctName } from "./precinct-name";
-import { redact } from "./redact";
-import { readSignedName } from "./signed-name";
+} from "./team/invite-code";
 import { awkwardText, longRuns, runs } from "./testing/fuzz";
-import { readTypedDate, withDateSlashes } from "./typed-date";
-import { cutText } from "./wording";
+import { normalizeGender, normalizeParty } from "./voters/party-and-gender";
+import { precinctName, splitPrecinctName } from "./voters/precinct-name";
 
 const forAll = (...parts) => fc.assert(fc.property(...parts), runs(1_000));
 

@@ -1,4 +1,4 @@
-import { routeForLink } from "~/features/join/route-for-link";
+import { routeForLink } from "~/features/onboarding/join/route-for-link";
 
 export function redirectSystemPath({ path }: { path: string }): string {
   return routeForLink(path);

@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from "~/features/navigation/CrashScreen";
-export { RootLayout as default } from "~/features/navigation/RootLayout";
+export { CrashScreen as ErrorBoundary } from "~/features/overview/navigation/CrashScreen";
+export { RootLayout as default } from "~/features/overview/navigation/RootLayout";

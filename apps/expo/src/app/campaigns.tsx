@@ -1,1 +1,1 @@
-export { CampaignsScreen as default } from "~/features/campaigns/CampaignsScreen";
+export { CampaignsScreen as default } from "~/features/team/campaigns/CampaignsScreen";

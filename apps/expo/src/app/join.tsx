@@ -1,1 +1,1 @@
-export { JoinScreen as default } from "~/features/join/JoinScreen";
+export { JoinScreen as default } from "~/features/onboarding/join/JoinScreen";

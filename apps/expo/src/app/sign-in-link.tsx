@@ -1,1 +1,1 @@
-export { SignInLinkScreen as default } from "~/features/join/SignInLinkScreen";
+export { SignInLinkScreen as default } from "~/features/onboarding/join/SignInLinkScreen";

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from "~/features/sign-in/SignInScreen";
+export { SignInScreen as default } from "~/features/team/auth/SignInScreen";

@@ -1,1 +1,1 @@
-export { FirstRunScreen as default } from "~/features/campaigns/FirstRunScreen";
+export { FirstRunScreen as default } from "~/features/team/campaigns/FirstRunScreen";

@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from "~/features/welcome/WelcomeScreen";
+export { WelcomeScreen as default } from "~/features/onboarding/welcome/WelcomeScreen";

@@ -1,7 +1,7 @@
 // Counts, dates and times in the device's own time zone.
-import { MINUTE_MS } from "@field/rules/durations";
+import { MINUTE_MS } from "@field/rules/platform/durations";
 
-export { formatCount } from "@field/rules/wording";
+export { formatCount } from "@field/rules/platform/wording";
 
 type Instant = string | number | Date;
 

@@ -1,8 +1,8 @@
 import type { AxiosResponse } from "axios";
 
 import type { CreatingProcedure } from "@field/api";
-import { HOUR_MS } from "@field/rules/durations";
-import { CHANGES_IGNORED_HEADER } from "@field/validators/repeat-options";
+import { HOUR_MS } from "@field/rules/platform/durations";
+import { CHANGES_IGNORED_HEADER } from "@field/validators/platform/repeat-options";
 
 import { newId } from "./new-id";
 import { queryClient } from "./query-client";

@@ -2,7 +2,7 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import type { RouterOutputs } from "@field/api";
-import { outranks } from "@field/rules/roles";
+import { outranks } from "@field/rules/team/roles";
 
 import {
   readChosenCampaign,

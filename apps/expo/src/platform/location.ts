@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 
-import type { LngLat } from "@field/rules/bounds";
+import type { LngLat } from "@field/rules/platform/bounds";
 
 export interface Fix {
   at: LngLat;

@@ -1,6 +1,6 @@
-import { STARTER_SCRIPTS } from "@field/rules/starter-scripts";
-import type { Call, CallVoter, Claim } from "@field/validators/calls";
-import type { ScriptVersion } from "@field/validators/scripts";
+import { STARTER_SCRIPTS } from "@field/rules/contacts/starter-scripts";
+import type { ScriptVersion } from "@field/validators/contacts/scripts";
+import type { Call, CallVoter, Claim } from "@field/validators/phone/calling";
 
 export const SCRIPT: ScriptVersion = {
   ...STARTER_SCRIPTS[0].content,

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
 
 import { callerFor, eventually } from "@field/api/testing";
-import { seededRandom } from "@field/rules/seeded-random";
+import { seededRandom } from "@field/rules/platform/seeded-random";
 
 import { freePort, seedInstallation, spawnServer } from "../testing";
 import { expectStoredOnce } from "../testing/expect-stored-once";

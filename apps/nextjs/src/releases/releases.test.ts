@@ -16,7 +16,7 @@ import { callerFor } from "@field/api/testing";
 import { openDatabase } from "@field/db";
 import { emptySnapshot, scratchPostgres } from "@field/db/testing";
 import { readSettings } from "@field/env";
-import { sumOf } from "@field/rules/sum-of";
+import { sumOf } from "@field/rules/platform/sum-of";
 
 import { withDatabase } from "../server/commands/data-commands";
 import { databaseLocation } from "../server/database-location";

@@ -2,8 +2,8 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { callerFor, newPhoneBank } from "@field/api/testing";
 import type { TestCaller } from "@field/api/testing";
-import type { BatchReceipt } from "@field/validators/attempts";
-import type { Claim } from "@field/validators/calls";
+import type { BatchReceipt } from "@field/validators/contacts/attempts";
+import type { Claim } from "@field/validators/phone/calling";
 
 import { seedInstallation, spawnServer } from "../testing";
 

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { startStandIn } from "@field/api/testing";
 import type { StandIn } from "@field/api/testing";
-import { seededRandom } from "@field/rules/seeded-random";
+import { seededRandom } from "@field/rules/platform/seeded-random";
 
 /** A relay to a test's own server that drops, delays and repeats requests, and loses replies. Stopping it waits for the repeats. */
 export async function startBadNetwork(

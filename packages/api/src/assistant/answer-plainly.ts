@@ -2,10 +2,10 @@ import {
   scriptAsText,
   templateMessage,
   templateScript,
-} from "@field/rules/assistant-drafts";
-import type { AssistantRequest } from "@field/rules/assistant-request";
-import type { AssistantReply } from "@field/validators/assistant";
-import { reportsFor } from "@field/validators/assistant-options";
+} from "@field/rules/assistant/assistant-drafts";
+import type { AssistantRequest } from "@field/rules/assistant/assistant-request";
+import type { AssistantReply } from "@field/validators/assistant/assistant";
+import { reportsFor } from "@field/validators/assistant/assistant-options";
 
 import type { Reader } from "./reader";
 import { readCampaignName } from "./reader";

@@ -1,10 +1,10 @@
-import { readRequest } from "@field/rules/assistant-request";
-import type { AssistantReply } from "@field/validators/assistant";
-import { ASSISTANT_LIMITS } from "@field/validators/assistant-options";
+import { readRequest } from "@field/rules/assistant/assistant-request";
+import type { AssistantReply } from "@field/validators/assistant/assistant";
+import { ASSISTANT_LIMITS } from "@field/validators/assistant/assistant-options";
 
-import { refuse } from "../errors";
-import type { Membership } from "../identify";
-import { countUse } from "../limits";
+import { refuse } from "../platform/errors";
+import type { Membership } from "../platform/identify";
+import { countUse } from "../platform/limits/count-use";
 import { answerPlainly } from "./answer-plainly";
 import type { Reader } from "./reader";
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { donation, donor } from "@field/db/schema/donors";
+import { donation, donor } from "@field/db/schema/fundraising/donors";
 
 import {
   addTestAttempts,

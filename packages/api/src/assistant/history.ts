@@ -2,12 +2,12 @@ import type { SQL } from "drizzle-orm";
 import { and, eq, lte, max } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
-import { assistantMessage } from "@field/db/schema/assistant";
+import { assistantMessage } from "@field/db/schema/assistant/assistant";
 import type {
   AssistantMessage,
   AssistantReply,
-} from "@field/validators/assistant";
-import { ASSISTANT_LIMITS } from "@field/validators/assistant-options";
+} from "@field/validators/assistant/assistant";
+import { ASSISTANT_LIMITS } from "@field/validators/assistant/assistant-options";
 
 function ownedBy(
   { campaignId }: CampaignScope,

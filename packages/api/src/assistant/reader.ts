@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
 
-import type { Membership } from "../identify";
-import type { Services, Transact } from "../services";
+import type { Membership } from "../platform/identify";
+import type { Services, Transact } from "../platform/services";
 
 /** Who is asking, and the assistant's way into the database, which refuses every write. */
 export interface Reader {

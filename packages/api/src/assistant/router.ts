@@ -3,18 +3,18 @@ import { z } from "zod";
 import type {
   AssistantConversation,
   AssistantReply,
-} from "@field/validators/assistant";
+} from "@field/validators/assistant/assistant";
 import {
   askAssistantSchema,
   assistantConversationSchema,
   assistantReplySchema,
-} from "@field/validators/assistant";
-import { turfSummarySchema } from "@field/validators/turfs";
+} from "@field/validators/assistant/assistant";
+import { turfSummarySchema } from "@field/validators/doors/turfs";
 
-import { refuse } from "../errors";
-import { currentMember, lockTeam } from "../members";
-import { memberProcedure, rest, router } from "../trpc";
-import { visibleTurfs } from "../turfs";
+import { visibleTurfs } from "../doors";
+import { refuse } from "../platform/errors";
+import { memberProcedure, rest, router } from "../platform/trpc";
+import { currentMember, lockTeam } from "../team";
 import { answer, savableBy } from "./answer";
 import { keepExchange, readHistory } from "./history";
 import { readerFor } from "./reader";

@@ -1,14 +1,14 @@
 import type { CampaignScope } from "@field/db";
-import { PNG_DATA_URL } from "@field/validators/petition-options";
-import type { SignatureVerdict } from "@field/validators/petition-options";
+import { PNG_DATA_URL } from "@field/validators/petitions/petition-options";
+import type { SignatureVerdict } from "@field/validators/petitions/petition-options";
 import type {
   SignatureCapture,
   SignatureReply,
-} from "@field/validators/petitions";
+} from "@field/validators/petitions/petitions";
 
-import { refuse } from "../errors";
-import type { Membership } from "../identify";
-import { countLateResult, voidsAwaiting } from "../void-reach";
+import { countLateResult, voidsAwaiting } from "../contacts";
+import { refuse } from "../platform/errors";
+import type { Membership } from "../platform/identify";
 import { findSigner } from "./find-signer";
 import { readPetition, requireCollector } from "./read-petitions";
 

@@ -1,5 +1,5 @@
-import type { AreaLayer, VoterIndex } from "../voter-index";
-import { areaLayers } from "../voter-index";
+import type { AreaLayer, VoterIndex } from "../map";
+import { areaLayers } from "../map";
 
 /** "District 05" and "5" are one district. */
 function spelled(district: string): string {

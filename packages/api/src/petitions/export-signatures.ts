@@ -1,12 +1,12 @@
-import { fullName } from "@field/rules/name-case";
-import { SIGNATURE_WORDS } from "@field/rules/petition-progress";
-import type { ReviewedSignature } from "@field/validators/petitions";
+import { SIGNATURE_WORDS } from "@field/rules/petitions/petition-progress";
+import { fullName } from "@field/rules/platform/name-case";
+import type { ReviewedSignature } from "@field/validators/petitions/petitions";
 
-import { recordAction } from "../audit";
-import type { RawReply } from "../context";
-import { csvDownload } from "../files";
-import type { CsvCell } from "../files";
-import type { Transact } from "../services";
+import type { RawReply } from "../platform/context";
+import { csvDownload } from "../platform/files/downloads";
+import type { CsvCell } from "../platform/files/downloads";
+import type { Transact } from "../platform/services";
+import { recordAction } from "../team";
 import { readSignatures } from "./read-signatures";
 import type { OpenPetition } from "./review-petition";
 

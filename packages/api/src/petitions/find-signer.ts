@@ -1,8 +1,8 @@
 import type { CampaignScope } from "@field/db";
 import { parseAddress } from "@field/geo/address/parse-address";
 import { nameLooseness, splitStreetName } from "@field/geo/streets/street-name";
-import { matchSigner } from "@field/rules/match-signer";
-import type { Candidate, Signer } from "@field/rules/match-signer";
+import { matchSigner } from "@field/rules/petitions/match-signer";
+import type { Candidate, Signer } from "@field/rules/petitions/match-signer";
 
 interface Neighbour extends Omit<Candidate, "isOnSameStreet"> {
   id: string;

@@ -1,2 +1,3 @@
-export { petitionWork } from "./petition-work";
+export { addSignature } from "./add-signature";
+export { createPetition } from "./save-petition";
 export { voidSignatures } from "./void-signatures";

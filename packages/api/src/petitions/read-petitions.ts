@@ -2,12 +2,12 @@ import { and, desc, eq } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
-import { petition } from "@field/db/schema/petitions";
-import type { Petition } from "@field/validators/petitions";
+import { petition } from "@field/db/schema/petitions/petitions";
+import type { Petition } from "@field/validators/petitions/petitions";
 
-import { found, refuse } from "../errors";
-import type { Membership } from "../identify";
-import { isAssigned } from "../work";
+import { found, refuse } from "../platform/errors";
+import type { Membership } from "../platform/identify";
+import { isAssigned } from "../team";
 
 const { id, title, jurisdiction, validCount, threshold } = petition;
 

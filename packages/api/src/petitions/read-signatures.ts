@@ -3,10 +3,10 @@ import type {
   ReviewedSignature,
   SignaturePage,
   SignatureQuery,
-} from "@field/validators/petitions";
+} from "@field/validators/petitions/petitions";
 
-import type { RawReply } from "../context";
-import { found } from "../errors";
+import type { RawReply } from "../platform/context";
+import { found } from "../platform/errors";
 import { outsideSigners } from "./review-petition";
 import type { OpenPetition } from "./review-petition";
 

@@ -1,11 +1,14 @@
 import type { CampaignScope } from "@field/db";
-import type { SignatureVerdict } from "@field/validators/petition-options";
-import type { Petition, PetitionReview } from "@field/validators/petitions";
+import type { SignatureVerdict } from "@field/validators/petitions/petition-options";
+import type {
+  Petition,
+  PetitionReview,
+} from "@field/validators/petitions/petitions";
 
-import type { Transact } from "../services";
-import type { IndexReader } from "../voter-index";
-import { openIndex } from "../voter-index";
-import { assigneesOf } from "../work";
+import type { IndexReader } from "../map";
+import { openIndex } from "../map";
+import type { Transact } from "../platform/services";
+import { assigneesOf } from "../team";
 import { outsideTest } from "./districts";
 import { readPetition } from "./read-petitions";
 

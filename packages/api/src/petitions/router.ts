@@ -6,12 +6,12 @@ import {
   petitionIdSchema,
   petitionReviewSchema,
   petitionSchema,
-} from "@field/validators/petitions";
-import { createdSchema, fileReply } from "@field/validators/replies";
+} from "@field/validators/petitions/petitions";
+import { createdSchema, fileReply } from "@field/validators/platform/replies";
 
-import { creating } from "../repeats";
-import { memberProcedure, rest, router } from "../trpc";
-import { openIndex } from "../voter-index";
+import { openIndex } from "../map";
+import { creating } from "../platform/repeats/creating";
+import { memberProcedure, rest, router } from "../platform/trpc";
 import { districtNames } from "./districts";
 import { exportSignatures } from "./export-signatures";
 import {

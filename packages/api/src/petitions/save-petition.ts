@@ -2,11 +2,13 @@ import { randomUUID } from "node:crypto";
 import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
-import { petition } from "@field/db/schema/petitions";
-import type { NewPetition, PetitionChange } from "@field/validators/petitions";
+import { petition } from "@field/db/schema/petitions/petitions";
+import type {
+  NewPetition,
+  PetitionChange,
+} from "@field/validators/petitions/petitions";
 
-import { notify } from "../notices";
-import { setAssignees } from "../work";
+import { notify, setAssignees } from "../team";
 import { readPetition } from "./read-petitions";
 
 export async function createPetition(

@@ -6,12 +6,12 @@ import {
   signaturePageSchema,
   signatureQuerySchema,
   signatureReplySchema,
-} from "@field/validators/petitions";
-import { fileReply } from "@field/validators/replies";
+} from "@field/validators/petitions/petitions";
+import { fileReply } from "@field/validators/platform/replies";
 
-import { announceIfLate, captureProcedure, madeAsMember } from "../members";
-import { transactRacing } from "../transact-racing";
-import { memberProcedure, rest, router } from "../trpc";
+import { transactRacing } from "../platform/transact-racing";
+import { memberProcedure, rest, router } from "../platform/trpc";
+import { announceIfLate, captureProcedure, madeAsMember } from "../team";
 import { addSignature } from "./add-signature";
 import { readSignatureImage, readSignatures } from "./read-signatures";
 import { openPetition } from "./review-petition";

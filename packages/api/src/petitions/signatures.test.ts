@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 
-import { handOverMember } from "../members/hand-over-member";
+import { handOverMember } from "../team/members/hand-over-member";
 import {
   importVoterFile,
   joinByCode,

@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
 
-import type { VoidStep } from "../void-reach";
-import { capturesBehind, TOGGLE_VOID } from "../void-reach";
+import type { VoidStep } from "../contacts";
+import { capturesBehind, TOGGLE_VOID } from "../contacts";
 
 // Waits for the signatures that are being judged, and holds back new ones.
 const LOCK_PETITIONS = `

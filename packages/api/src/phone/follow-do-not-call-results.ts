@@ -1,6 +1,6 @@
 import type { CampaignScope } from "@field/db";
 
-import type { StoredAttempt } from "../attempts";
+import type { StoredAttempt } from "../contacts";
 
 const REQUESTS =
   "attempt where campaign_id = $1 and outcome = 'do_not_call' and stands and not block_lifted";

@@ -1,6 +1,6 @@
 import type { CampaignScope } from "@field/db";
 
-import type { AttemptChannel, Permit, StoredAttempt } from "../attempts";
+import type { AttemptChannel, Permit, StoredAttempt } from "../contacts";
 import { followDoNotCallResults } from "./follow-do-not-call-results";
 import { refreshEntries } from "./queue/refresh-entries";
 

@@ -1,5 +1,5 @@
-import { router } from "../trpc";
-import { assignmentProcedures } from "./assignments/procedures";
+import { router } from "../platform/trpc";
+import { assignmentProcedures } from "./banks/procedures";
 import { callingProcedures } from "./calling/procedures";
 
 export const phoneRouter = router({

@@ -1,4 +1,4 @@
-import type { Chore } from "../jobs";
+import type { Chore } from "../platform/jobs/job";
 
 const CALLING_TABLES = [
   "assignee",

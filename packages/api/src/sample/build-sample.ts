@@ -2,20 +2,18 @@ import { randomUUID } from "node:crypto";
 
 import { insertRows, insertVoters } from "@field/db";
 import type { CampaignScope, InsertedVoter } from "@field/db";
-import { member } from "@field/db/schema/campaigns";
+import { member } from "@field/db/schema/team/campaigns";
 import { TOWN } from "@field/geo/sample-town/town-grid";
-import { DAY_MS } from "@field/rules/durations";
-import { seededRandom } from "@field/rules/seeded-random";
-import type { SeededRandom } from "@field/rules/seeded-random";
+import { DAY_MS } from "@field/rules/platform/durations";
+import { seededRandom } from "@field/rules/platform/seeded-random";
+import type { SeededRandom } from "@field/rules/platform/seeded-random";
 
-import { eraseCampaign } from "../campaign-data";
-import { createCampaign } from "../campaigns";
-import type { Membership } from "../identify";
-import { letIn } from "../members";
-import { transactIn } from "../services";
-import type { Services } from "../services";
+import type { Membership } from "../platform/identify";
+import { transactIn } from "../platform/services";
+import type { Services } from "../platform/services";
+import { createCampaign, eraseCampaign, letIn } from "../team";
 import { inventFirstName, inventLastName } from "./invented-people";
-import { sampleSteps } from "./steps";
+import { sampleSteps } from "./sample-steps";
 import { townVoters } from "./town-voters";
 
 const VOLUNTEERS = 6;

@@ -1,13 +1,8 @@
-import { keyedDigest, sameSecret } from "@field/auth";
+import { keyedDigest, openCodeOnlyAccount, sameSecret } from "@field/auth";
 
-import {
-  claimFirstAccount,
-  firstAccountId,
-  openCodeOnlyAccount,
-} from "../auth";
-import { eraseCampaign } from "../campaign-data";
-import { refuse } from "../errors";
-import type { Services } from "../services";
+import { refuse } from "../platform/errors";
+import type { Services } from "../platform/services";
+import { claimFirstAccount, eraseCampaign, firstAccountId } from "../team";
 import { buildSample } from "./build-sample";
 
 const firstRunKey = ({ secretKey }: Services): string =>

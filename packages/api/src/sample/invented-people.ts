@@ -1,6 +1,6 @@
-import type { SeededRandom } from "@field/rules/seeded-random";
+import type { SeededRandom } from "@field/rules/platform/seeded-random";
 
-import { toE164 } from "../phones";
+import { toE164 } from "../voters";
 
 const WOMEN =
   "Ada Alma Ana Bea Carmen Clara Dalia Edith Elena Fay Grace Hana Imani Iris Jo Keisha Lena Lucia Mabel Mei Nadia Nora Opal Priya Rosa Ruth Sofia Tess Vera Wanda Yara Zoe".split(

@@ -1,13 +1,13 @@
 import { eq } from "drizzle-orm";
 
-import { userCampaign } from "@field/db/schema/accounts";
-import { rateLimit } from "@field/db/schema/installation";
+import { rateLimit } from "@field/db/schema/platform/installation";
+import { userCampaign } from "@field/db/schema/team/accounts";
 
-import { readCampaign } from "../campaigns";
-import { refuse } from "../errors";
-import { countUse } from "../limits";
-import { transactIn } from "../services";
-import type { Services } from "../services";
+import { refuse } from "../platform/errors";
+import { countUse } from "../platform/limits/count-use";
+import { transactIn } from "../platform/services";
+import type { Services } from "../platform/services";
+import { readCampaign } from "../team";
 import { buildSample } from "./build-sample";
 
 /** The id of the user's sample campaign, which is made the first time that they ask. */

@@ -1,9 +1,9 @@
 import { townBoundaries } from "@field/geo/sample-town/town-areas";
 import { townStreetFile } from "@field/geo/sample-town/town-street-file";
-import { formatPhone } from "@field/rules/format-phone";
+import { formatPhone } from "@field/rules/platform/format-phone";
 
-import type { RawReply } from "../context";
-import { csvDownload, fileDownload } from "../files";
+import type { RawReply } from "../platform/context";
+import { csvDownload, fileDownload } from "../platform/files/downloads";
 import { townVoters } from "./town-voters";
 
 const HEADER =

@@ -1,17 +1,17 @@
 import { z } from "zod";
 
-import { joinedSchema } from "@field/validators/invites";
-import { fileReply } from "@field/validators/replies";
+import { fileReply } from "@field/validators/platform/replies";
+import { joinedSchema } from "@field/validators/team/invites";
 
-import { mayCreateCampaigns } from "../auth";
-import { refuse } from "../errors";
+import { refuse } from "../platform/errors";
 import {
   memberProcedure,
   publicProcedure,
   rest,
   router,
   userProcedure,
-} from "../trpc";
+} from "../platform/trpc";
+import { mayCreateCampaigns } from "../team";
 import { startFirstRun } from "./first-run";
 import { openSample } from "./open-sample";
 import { PRACTICE_FILES } from "./practice-files";

@@ -1,8 +1,8 @@
 import type { InsertedVoter } from "@field/db";
-import type { SeededRandom } from "@field/rules/seeded-random";
+import type { SeededRandom } from "@field/rules/platform/seeded-random";
 
-import type { Membership } from "../identify";
-import type { Services, Transact } from "../services";
+import type { Membership } from "../platform/identify";
+import type { Services, Transact } from "../platform/services";
 
 /** The sample campaign so far. Later steps build on the ids that earlier ones leave in `made`. */
 export interface SampleBuild {

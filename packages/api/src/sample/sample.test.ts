@@ -1,8 +1,7 @@
 import { expect, test } from "vitest";
 
-import { DAY_MS } from "@field/rules/durations";
+import { DAY_MS } from "@field/rules/platform/durations";
 
-import { unfinishedSamplesChore } from ".";
 import {
   callerFor,
   eventually,
@@ -14,6 +13,7 @@ import {
 } from "../testing";
 import { firstRunLink } from "./first-run";
 import { openSample } from "./open-sample";
+import { unfinishedSamplesChore } from "./unfinished-samples-chore";
 
 test("the sample is made once, with a town, a list, a script, an open phone bank and an invite", async () => {
   const server = await testServer();

@@ -3,8 +3,8 @@ import { buildingKey } from "@field/geo/address/parse-address";
 import { TOWN } from "@field/geo/sample-town/town-grid";
 import { townLots } from "@field/geo/sample-town/town-streets";
 import type { TownLot } from "@field/geo/sample-town/town-streets";
-import { seededRandom } from "@field/rules/seeded-random";
-import type { SeededRandom } from "@field/rules/seeded-random";
+import { seededRandom } from "@field/rules/platform/seeded-random";
+import type { SeededRandom } from "@field/rules/platform/seeded-random";
 
 import {
   fictionalPhones,

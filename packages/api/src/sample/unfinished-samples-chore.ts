@@ -1,10 +1,10 @@
 import { eq } from "drizzle-orm";
 
-import { userCampaign } from "@field/db/schema/accounts";
-import { HOUR_MS } from "@field/rules/durations";
+import { userCampaign } from "@field/db/schema/team/accounts";
+import { HOUR_MS } from "@field/rules/platform/durations";
 
-import { eraseCampaign } from "../campaign-data";
-import type { Chore } from "../jobs";
+import type { Chore } from "../platform/jobs/job";
+import { eraseCampaign } from "../team";
 
 /** Erases the samples whose build a crash cut short, which nobody was ever let into. */
 export const unfinishedSamplesChore: Chore = {

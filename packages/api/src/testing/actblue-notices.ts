@@ -1,7 +1,7 @@
 import type {
   ActBlueHook,
   ActBlueWebhooks,
-} from "@field/validators/integrations";
+} from "@field/validators/fundraising/integrations";
 
 import type { Caller } from "./caller";
 

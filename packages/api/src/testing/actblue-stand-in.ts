@@ -1,7 +1,7 @@
 import { json } from "node:stream/consumers";
 import { stringify } from "csv-stringify/sync";
 
-import { DAY_MS } from "@field/rules/durations";
+import { DAY_MS } from "@field/rules/platform/durations";
 
 import type { StandIn } from "./stand-in";
 import { startStandIn } from "./stand-in";

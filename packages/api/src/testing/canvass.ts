@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import type { InsertedVoter, NewVoter } from "@field/db";
-import type { AttemptCapture, BatchReceipt } from "@field/validators/attempts";
-import type { DoorOutcome } from "@field/validators/enums";
-import type { TurfPolygon } from "@field/validators/turfs";
+import type {
+  AttemptCapture,
+  BatchReceipt,
+} from "@field/validators/contacts/attempts";
+import type { TurfPolygon } from "@field/validators/doors/turfs";
+import type { DoorOutcome } from "@field/validators/platform/enums";
 
 import type { TestCampaign, TestMember } from "./test-campaign";
 

@@ -1,4 +1,4 @@
-import type { DonorPage } from "@field/validators/donors";
+import type { DonorPage } from "@field/validators/fundraising/donors";
 
 import type { Caller } from "./caller";
 

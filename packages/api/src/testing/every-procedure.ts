@@ -3,8 +3,8 @@ import type { z } from "zod";
 import { listTables } from "@field/db";
 import type { Queries } from "@field/db";
 
+import type { ProcedureMeta } from "../platform/trpc";
 import { fieldRouter } from "../root";
-import type { ProcedureMeta } from "../trpc";
 import type { Caller, Reply } from "./caller";
 import { exampleInput } from "./example-input";
 import { TEST_SIGNATURE } from "./petition-drive";

@@ -1,4 +1,5 @@
-import type { Band, Filters } from "@field/validators/filters";
+import type { Filters } from "@field/validators/map/filters";
+import type { Band } from "@field/validators/map/map-options";
 
 const quoted = (values: (string | number)[]): string =>
   values.map((value) => `'${value}'`).join();

@@ -1,6 +1,6 @@
-import type { ImportReport, Review } from "@field/validators/imports";
+import type { ImportReport, Review } from "@field/validators/voters/imports";
 
-import type { ImportSettings } from "../imports/review/review-import";
+import type { ImportSettings } from "../voters/imports/review/review-import";
 import type { Caller } from "./caller";
 import { eventually } from "./eventually";
 

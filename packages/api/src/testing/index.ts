@@ -1,10 +1,10 @@
-export { callerFor, type Caller } from "./caller";
+export { type Caller, callerFor } from "./caller";
 export { eventually } from "./eventually";
 export { filledQueue } from "./filled-queue";
 export {
   CLIENTS,
-  startIdentityStandIn,
   type IdentityStandIn,
+  startIdentityStandIn,
 } from "./identity-stand-in";
 export { inventVoter } from "./invent-voter";
 export { logACall } from "./log-a-call";
@@ -16,7 +16,7 @@ export { openSeason, type Season } from "./season/open-season";
 export { seasonReadings } from "./season/readings";
 export { hasSharedFiles, sharedFile } from "./shared-files";
 export { askForCode, joinByCode, signInByEmail } from "./signing-in";
-export { startStandIn, type StandIn } from "./stand-in";
+export { type StandIn, startStandIn } from "./stand-in";
 export {
   newCampaign,
   newUser,
@@ -30,9 +30,9 @@ export {
   testServer,
   type TestServer,
 } from "./test-server";
-export { addToTotals } from "../member-totals";
-export { followVoters } from "../phone";
-export { geometryCache } from "../voter-index";
+export { addToTotals } from "../contacts/member-totals/keep-totals";
+export { followVoters } from "../phone/queue/follow-voters";
+export { geometryCache } from "../map/voter-index/layer-geometry";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";
 export { tableDigests } from "./table-digests";
 export {
@@ -48,7 +48,7 @@ export {
   type PhoneBank,
   type TestCaller,
 } from "./phone-bank";
-export { newCanvass, LOWER_48 } from "./canvass";
+export { LOWER_48, newCanvass } from "./canvass";
 export { newPetitionDrive, SIGNERS, TEST_SIGNATURE } from "./petition-drive";
 export {
   anIdOfEachKind,

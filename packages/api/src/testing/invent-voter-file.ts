@@ -1,6 +1,6 @@
 import { pointBeside } from "@field/geo/streets/point-beside";
 import { readStreetFile } from "@field/geo/streets/read-street-file";
-import { seededRandom } from "@field/rules/seeded-random";
+import { seededRandom } from "@field/rules/platform/seeded-random";
 
 import {
   fictionalPhones,

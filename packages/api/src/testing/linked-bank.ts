@@ -3,7 +3,7 @@ import type {
   Connections,
   Deposit,
   DepositPage,
-} from "@field/validators/integrations";
+} from "@field/validators/fundraising/integrations";
 
 import { eventually } from "./eventually";
 import type { PlaidStandIn, TestItem } from "./plaid-stand-in";

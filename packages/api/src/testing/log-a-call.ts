@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { Claim } from "@field/validators/calls";
+import type { Claim } from "@field/validators/phone/calling";
 
 import type { Caller } from "./caller";
 

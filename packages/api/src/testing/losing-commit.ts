@@ -1,4 +1,4 @@
-import type { Services } from "../services";
+import type { Services } from "../platform/services";
 
 /**
  * The same services, except that the first transaction to run `statement` commits and then loses its

@@ -3,10 +3,10 @@ import type { Polygon } from "geojson";
 
 import type { InsertedVoter } from "@field/db";
 import { insertRows } from "@field/db";
-import { attempt } from "@field/db/schema/attempts";
-import type { Area } from "@field/validators/layers";
+import { attempt } from "@field/db/schema/contacts/attempts";
+import type { Area } from "@field/validators/map/layers";
 
-import { addToTotals } from "../member-totals";
+import { addToTotals } from "../contacts/member-totals/keep-totals";
 import type { Caller } from "./caller";
 import type { TestCampaign } from "./test-campaign";
 

@@ -2,14 +2,14 @@ import { randomUUID } from "node:crypto";
 
 import type { InsertedVoter, NewVoter } from "@field/db";
 import { buildingKey } from "@field/geo/address/parse-address";
-import { seededRandom } from "@field/rules/seeded-random";
+import { seededRandom } from "@field/rules/platform/seeded-random";
 import type {
   NewPetition,
   SignatureCapture,
   SignatureReply,
-} from "@field/validators/petitions";
+} from "@field/validators/petitions/petitions";
 
-import { scribble } from "../petitions/scribble";
+import { scribble } from "../sample/steps/scribble";
 import type { Caller } from "./caller";
 import type { TestCampaign, TestMember } from "./test-campaign";
 

@@ -1,12 +1,15 @@
 import { randomUUID } from "node:crypto";
 
 import type { InsertedVoter, NewVoter } from "@field/db";
-import type { AttemptCapture, BatchReceipt } from "@field/validators/attempts";
-import type { Claim } from "@field/validators/calls";
-import type { PhoneOutcome } from "@field/validators/enums";
-import type { NewPhoneAssignment } from "@field/validators/phone";
+import type {
+  AttemptCapture,
+  BatchReceipt,
+} from "@field/validators/contacts/attempts";
+import type { NewPhoneAssignment } from "@field/validators/phone/banks";
+import type { Claim } from "@field/validators/phone/calling";
+import type { PhoneOutcome } from "@field/validators/platform/enums";
 
-import { assigneesOf } from "../work";
+import { assigneesOf } from "../team/assignments/assignees";
 import { newCampaign } from "./test-campaign";
 import type { TestCampaign, TestMember } from "./test-campaign";
 import type { TestServer } from "./test-server";

@@ -2,10 +2,13 @@ import { randomUUID } from "node:crypto";
 import { parse } from "csv-parse/sync";
 
 import type { InsertedVoter, NewVoter } from "@field/db";
-import type { AttemptCapture, BatchReceipt } from "@field/validators/attempts";
+import type {
+  AttemptCapture,
+  BatchReceipt,
+} from "@field/validators/contacts/attempts";
 
-import { newCampaign } from "../testing";
-import type { TestCampaign, TestMember } from "../testing";
+import { newCampaign } from ".";
+import type { TestCampaign, TestMember } from ".";
 
 export const SCRIPT = {
   title: "Voter ID",

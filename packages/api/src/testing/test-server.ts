@@ -8,11 +8,12 @@ import {
 } from "@field/db/testing";
 import { readSettings } from "@field/env";
 
-import type { ApiHandler } from "../http/api-handler";
-import { createApiHandler } from "../http/api-handler";
-import { chores } from "../jobs/registry";
-import { wakeQueuesChore } from "../phone";
-import type { Services } from "../services";
+import { wakeQueuesChore } from "../phone/queue/queue-chores";
+import type { ApiHandler } from "../platform/http/api-handler";
+import { createApiHandler } from "../platform/http/api-handler";
+import type { Services } from "../platform/services";
+import { chores } from "../register";
+import { fieldRouter } from "../root";
 import { startApi } from "../start-api";
 import type { ApiOptions } from "../start-api";
 import { providersAt } from "./providers-at";
@@ -102,7 +103,7 @@ export async function startTestServer({
 
 /** Another door to the same database, with nothing held in memory, as after a restart. Stop it when done. */
 export function startAfresh({ services }: TestServer): Promise<StandIn> {
-  return startStandIn(apiAlone(createApiHandler({ ...services })));
+  return startStandIn(apiAlone(createApiHandler({ ...services }, fieldRouter)));
 }
 
 function apiAlone(api: ApiHandler) {

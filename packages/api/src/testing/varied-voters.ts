@@ -1,6 +1,6 @@
 import type { InsertedVoter, NewVoter } from "@field/db";
-import type { SeededRandom } from "@field/rules/seeded-random";
-import type { Outcome } from "@field/validators/enums";
+import type { SeededRandom } from "@field/rules/platform/seeded-random";
+import type { Outcome } from "@field/validators/platform/enums";
 
 import type { addTestAttempts } from "./map-kit";
 

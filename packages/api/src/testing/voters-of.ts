@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import { voter } from "@field/db/schema/voters";
+import { voter } from "@field/db/schema/voters/voters";
 
 import type { TestCampaign } from "./test-campaign";
 

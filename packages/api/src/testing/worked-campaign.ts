@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { stringify } from "csv-stringify/sync";
 
-import type { BatchReceipt } from "@field/validators/attempts";
-import type { Claim } from "@field/validators/calls";
+import type { BatchReceipt } from "@field/validators/contacts/attempts";
+import type { Claim } from "@field/validators/phone/calling";
 
-import { updateAssignment } from "../phone/assignments/change-assignment";
-import { transactIn } from "../services";
+import { updateAssignment } from "../phone/banks/change-assignment";
+import { transactIn } from "../platform/services";
 import { actBlueNotice, connectWebhooks } from "./actblue-notices";
 import { callerFor } from "./caller";
 import type { Caller } from "./caller";

@@ -1,2 +1,7 @@
-export { readVoters, readVotersByOrdinal } from "./read-voters";
-export { toVoter, type VoterRow } from "./to-voter";
+export { readDate } from "./imports/cells/read-date";
+export { readPhones } from "./phone-numbers/read-phones";
+export { toE164 } from "./phone-numbers/to-e164";
+export { readVoters, readVotersByOrdinal } from "./records/read-voters";
+export { toVoter, type VoterRow } from "./records/to-voter";
+export { loadStreets } from "./streets/load-streets";
+export { streetsInBounds } from "./streets/streets-in-bounds";

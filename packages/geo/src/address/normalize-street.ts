@@ -1,4 +1,4 @@
-import { remember } from "@field/rules/remember";
+import { remember } from "@field/rules/platform/remember";
 
 import { standardWord } from "./street-words";
 

@@ -1,7 +1,7 @@
 import { Delaunay } from "d3-delaunay";
 import type { MultiPolygon } from "geojson";
 
-import { boundsOfPoints } from "@field/rules/bounds";
+import { boundsOfPoints } from "@field/rules/platform/bounds";
 
 import { mergeCells } from "./merge-cells";
 import type { Site } from "./merge-cells";

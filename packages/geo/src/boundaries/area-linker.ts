@@ -1,4 +1,4 @@
-import { splitPrecinctName } from "@field/rules/precinct-name";
+import { splitPrecinctName } from "@field/rules/voters/precinct-name";
 
 import type { LabelField } from "./label-fields";
 

@@ -1,4 +1,4 @@
-import type { Shape } from "@field/rules/bounds";
+import type { Shape } from "@field/rules/platform/bounds";
 
 /** One shape of a boundary file, with its attributes as text. Blank attributes are left out. */
 export interface Boundary {

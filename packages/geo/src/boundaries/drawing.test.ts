@@ -1,9 +1,9 @@
 import { expect, test } from "vitest";
 
-import { polygonsOf } from "@field/rules/bounds";
-import { layerAreas } from "@field/rules/layer-areas";
-import { shapeTest } from "@field/rules/point-in-polygon";
-import { seededRandom } from "@field/rules/seeded-random";
+import { layerAreas } from "@field/rules/map/layer-areas";
+import { polygonsOf } from "@field/rules/platform/bounds";
+import { shapeTest } from "@field/rules/platform/point-in-polygon";
+import { seededRandom } from "@field/rules/platform/seeded-random";
 
 import { approximateOutlines } from "./approximate-outlines";
 import { packShapes } from "./pack-shapes";

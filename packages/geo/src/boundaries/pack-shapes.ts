@@ -4,8 +4,8 @@ import { topology } from "topojson-server";
 import { filter, presimplify, simplify } from "topojson-simplify";
 import type { GeometryObject } from "topojson-specification";
 
-import { sumOf } from "@field/rules/sum-of";
-import type { AreaTopology } from "@field/validators/layers";
+import { sumOf } from "@field/rules/platform/sum-of";
+import type { AreaTopology } from "@field/validators/map/layers";
 
 /** With this many corners, and this grid, a city's or a state's precincts compress to under 500 kB. */
 const VERTEX_BUDGET = 80_000;

@@ -1,7 +1,7 @@
-import type { Shape } from "@field/rules/bounds";
-import { boundsOf } from "@field/rules/bounds";
-import { areaFinder } from "@field/rules/point-in-polygon";
-import { seededRandom } from "@field/rules/seeded-random";
+import type { Shape } from "@field/rules/platform/bounds";
+import { boundsOf } from "@field/rules/platform/bounds";
+import { areaFinder } from "@field/rules/platform/point-in-polygon";
+import { seededRandom } from "@field/rules/platform/seeded-random";
 
 import { GeoFileError } from "../files/geo-file-error";
 import { BOUNDARY_LIMITS } from "./boundary";

@@ -1,6 +1,6 @@
 import type { GeoJsonProperties, Geometry, Position } from "geojson";
 
-import { polygonsOf } from "@field/rules/bounds";
+import { polygonsOf } from "@field/rules/platform/bounds";
 
 import { GeoFileError } from "../files/geo-file-error";
 import type { Boundary } from "./boundary";

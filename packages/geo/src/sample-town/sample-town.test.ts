@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { areaFinder } from "@field/rules/point-in-polygon";
+import { areaFinder } from "@field/rules/platform/point-in-polygon";
 
 import { readStreetFile } from "../streets/read-street-file";
 import { townBoundaries } from "./town-areas";

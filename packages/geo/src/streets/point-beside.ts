@@ -1,4 +1,4 @@
-import { sumOf } from "@field/rules/sum-of";
+import { sumOf } from "@field/rules/platform/sum-of";
 
 import type { Point } from "../point";
 import { METRES_PER_DEGREE } from "../point";

@@ -1,6 +1,6 @@
 import type { Feature, Geometry } from "geojson";
 
-import type { County } from "@field/validators/streets";
+import type { County } from "@field/validators/voters/streets";
 
 import { countyAt, countyByFips } from "../counties";
 import { GeoFileError } from "../files/geo-file-error";

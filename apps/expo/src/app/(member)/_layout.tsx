@@ -1,1 +1,1 @@
-export { MemberLayout as default } from "~/features/navigation/MemberLayout";
+export { MemberLayout as default } from "~/features/overview/navigation/MemberLayout";

@@ -1,1 +1,1 @@
-export { ConversationsScreen as default } from "~/features/conversations/ConversationsScreen";
+export { ConversationsScreen as default } from "~/features/contacts/conversations/ConversationsScreen";

@@ -1,1 +1,1 @@
-export { DoNotCallScreen as default } from "~/features/do-not-call/DoNotCallScreen";
+export { DoNotCallScreen as default } from "~/features/contacts/do-not-call/DoNotCallScreen";

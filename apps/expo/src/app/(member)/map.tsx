@@ -1,1 +1,1 @@
-export { ListBuilderScreen as default } from "~/features/list-builder/ListBuilderScreen";
+export { ListBuilderScreen as default } from "~/features/map/list-builder/ListBuilderScreen";

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
-import { initials } from "@field/rules/initials";
+import { initials } from "@field/rules/team/initials";
 
 import { useImageUri } from "~/lib/use-image-uri";
 import { corner, palette } from "~/styles";

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { ScrollView } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 
-import { turfQuestion } from "@field/rules/assistant-request";
+import { turfQuestion } from "@field/rules/assistant/assistant-request";
 
 import { Column, QueryView, Screen, Text, useIsWide } from "~/components/ui";
 import { trpc } from "~/lib/api";

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { ASSISTANT_LIMITS } from "@field/validators/assistant-options";
+import { ASSISTANT_LIMITS } from "@field/validators/assistant/assistant-options";
 
 import { Banner, Button, Column, Field, Row } from "~/components/ui";
 import type { Asking } from "./use-asking";

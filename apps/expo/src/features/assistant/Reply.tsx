@@ -6,7 +6,7 @@ import { router } from "expo-router";
 import type {
   AssistantAction,
   AssistantReply,
-} from "@field/validators/assistant";
+} from "@field/validators/assistant/assistant";
 
 import { Banner, Button, Card, Row, Text, toast } from "~/components/ui";
 import { errorMessage, queryClient, trpc } from "~/lib/api";

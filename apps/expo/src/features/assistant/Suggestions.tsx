@@ -1,8 +1,8 @@
 // The reports and drafts that the member's role may ask for, a tap each.
 import type { ReactElement } from "react";
 
-import { SUGGESTIONS } from "@field/rules/assistant-request";
-import { reportsFor } from "@field/validators/assistant-options";
+import { SUGGESTIONS } from "@field/rules/assistant/assistant-request";
+import { reportsFor } from "@field/validators/assistant/assistant-options";
 
 import { Chip, ChipRow } from "~/components/ui";
 import { useMember } from "~/lib/session";

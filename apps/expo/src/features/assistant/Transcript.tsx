@@ -4,7 +4,7 @@ import { useRef } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import type { AssistantMessage } from "@field/validators/assistant";
+import type { AssistantMessage } from "@field/validators/assistant/assistant";
 
 import { Loading } from "~/components/ui";
 import { space } from "~/styles";

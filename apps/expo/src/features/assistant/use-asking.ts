@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
-import { ASSISTANT_UNAVAILABLE } from "@field/validators/assistant-options";
+import { ASSISTANT_UNAVAILABLE } from "@field/validators/assistant/assistant-options";
 
 import { errorMessage, errorStatus, queryClient, trpc } from "~/lib/api";
 

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 
-import { PETITION_LIMITS } from "@field/validators/petition-options";
+import { PETITION_LIMITS } from "@field/validators/petitions/petition-options";
 
 import { Chip, ChipRow, Field } from "~/components/ui";
 import { trpc } from "~/lib/api";

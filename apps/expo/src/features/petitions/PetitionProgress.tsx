@@ -1,8 +1,8 @@
 // Valid signatures against the threshold.
 import type { ReactElement } from "react";
 
-import { petitionProgress } from "@field/rules/petition-progress";
-import type { Petition } from "@field/validators/petitions";
+import { petitionProgress } from "@field/rules/petitions/petition-progress";
+import type { Petition } from "@field/validators/petitions/petitions";
 
 import { Column, ProgressBar, Row, Text } from "~/components/ui";
 import { palette } from "~/styles";

@@ -7,11 +7,14 @@ import { router } from "expo-router";
 import {
   PETITION_LIMITS,
   PETITION_MESSAGES,
-} from "@field/validators/petition-options";
-import type { NewPetition, PetitionReview } from "@field/validators/petitions";
+} from "@field/validators/petitions/petition-options";
+import type {
+  NewPetition,
+  PetitionReview,
+} from "@field/validators/petitions/petitions";
 
 import { Banner, Button, Field, Section, Sheet, toast } from "~/components/ui";
-import { MemberPicker, useAssigneeEdit } from "~/features/member-picker";
+import { MemberPicker, useAssigneeEdit } from "~/features/team/assignments";
 import { api, errorMessage, queryClient, trpc } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
 import { JurisdictionField } from "./JurisdictionField";

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
-import type { Petition } from "@field/validators/petitions";
+import type { Petition } from "@field/validators/petitions/petitions";
 
 import {
   Card,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { SIGNATURE_WORDS } from "@field/rules/petition-progress";
+import { SIGNATURE_WORDS } from "@field/rules/petitions/petition-progress";
 
 import { Badge } from "~/components/ui";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { DrawnShape } from "@field/validators/filters";
+import type { DrawnShape } from "@field/validators/map/filters";
 
 import { Button, IconButton, Row, Text } from "~/components/ui";
 import { MapPanel } from "./MapPanel";

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
-import { googleMapStyle, MAP_THEMES } from "@field/rules/map-themes";
+import { googleMapStyle, MAP_THEMES } from "@field/rules/platform/map-themes";
 
 import { signInAs } from "~/testing/sign-in-as";
 import type { FieldMapProps } from "./FieldMap";

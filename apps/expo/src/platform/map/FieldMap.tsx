@@ -2,8 +2,8 @@ import type { ReactElement, Ref } from "react";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Bounds } from "@field/rules/bounds";
-import { MAP_THEMES } from "@field/rules/map-themes";
+import type { Bounds } from "@field/rules/platform/bounds";
+import { MAP_THEMES } from "@field/rules/platform/map-themes";
 
 import { Column, IconButton, useIsWide } from "~/components/ui";
 import { space } from "~/styles";

@@ -9,8 +9,8 @@ import {
 import Constants from "expo-constants";
 import NativeMap, { PROVIDER_GOOGLE } from "react-native-maps";
 
-import type { LngLat } from "@field/rules/bounds";
-import { googleMapStyle, MAP_THEMES } from "@field/rules/map-themes";
+import type { LngLat } from "@field/rules/platform/bounds";
+import { googleMapStyle, MAP_THEMES } from "@field/rules/platform/map-themes";
 
 import { corner, space, typeface } from "~/styles";
 import { CAMERA_MS, CREDIT_ROOM, FOLLOW_CAMERA } from "./map-metrics";

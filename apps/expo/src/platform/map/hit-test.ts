@@ -1,6 +1,6 @@
-import type { LngLat } from "@field/rules/bounds";
-import type { AreaFinder } from "@field/rules/point-in-polygon";
-import { areaFinder } from "@field/rules/point-in-polygon";
+import type { LngLat } from "@field/rules/platform/bounds";
+import type { AreaFinder } from "@field/rules/platform/point-in-polygon";
+import { areaFinder } from "@field/rules/platform/point-in-polygon";
 
 import { pinRadius } from "./map-metrics";
 import type { MapArea, MapPin, MapScene, MapTap, ToScreen } from "./types";

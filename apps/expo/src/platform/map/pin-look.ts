@@ -1,4 +1,4 @@
-import type { MapTheme } from "@field/rules/map-themes";
+import type { MapTheme } from "@field/rules/platform/map-themes";
 
 import { pinRadius } from "./map-metrics";
 import type { MapPin } from "./types";

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 
-import type { Bounds, LngLat, Shape } from "@field/rules/bounds";
-import type { MapThemeName } from "@field/validators/enums";
+import type { Bounds, LngLat, Shape } from "@field/rules/platform/bounds";
+import type { MapThemeName } from "@field/validators/platform/enums";
 
 export interface MapArea {
   id: string;

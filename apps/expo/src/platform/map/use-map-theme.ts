@@ -1,7 +1,7 @@
 import { useColorScheme } from "react-native";
 
-import { mapThemeName } from "@field/rules/map-themes";
-import type { MapThemeName } from "@field/validators/enums";
+import { mapThemeName } from "@field/rules/platform/map-themes";
+import type { MapThemeName } from "@field/validators/platform/enums";
 
 import { useMember } from "~/lib/session";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import type { LngLat } from "@field/rules/bounds";
-import type { DrawnShape } from "@field/validators/filters";
+import type { LngLat } from "@field/rules/platform/bounds";
+import type { DrawnShape } from "@field/validators/map/filters";
 
 export interface ShapeDrawing {
   /** Pass to FieldMap's `draft`. Undefined unless a shape is being drawn. */

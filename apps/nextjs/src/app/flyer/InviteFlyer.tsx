@@ -2,7 +2,7 @@
 import type { ReactNode } from "react";
 import { renderSVG } from "uqr";
 
-import { spacedCode, typedAddress } from "@field/rules/invite-code";
+import { spacedCode, typedAddress } from "@field/rules/team/invite-code";
 
 import type { FlyerContent } from "./fetch-flyer";
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-import { donor } from "@field/db/schema/donors";
+import { donor } from "@field/db/schema/fundraising/donors";
 
 import {
   addTestAttempts,

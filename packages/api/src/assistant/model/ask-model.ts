@@ -2,13 +2,13 @@
 import { createOpenAICompatible } from "@ai-sdk/openai-compatible";
 import { APICallError, generateText, stepCountIs } from "ai";
 
-import { scriptAsText } from "@field/rules/assistant-drafts";
-import { redact } from "@field/rules/redact";
-import type { AssistantReply } from "@field/validators/assistant";
-import { ASSISTANT_UNAVAILABLE } from "@field/validators/assistant-options";
-import type { ScriptContent } from "@field/validators/scripts";
+import { scriptAsText } from "@field/rules/assistant/assistant-drafts";
+import { redact } from "@field/rules/assistant/redact";
+import type { AssistantReply } from "@field/validators/assistant/assistant";
+import { ASSISTANT_UNAVAILABLE } from "@field/validators/assistant/assistant-options";
+import type { ScriptContent } from "@field/validators/contacts/scripts";
 
-import { logFailure, refuse } from "../../errors";
+import { logFailure, refuse } from "../../platform/errors";
 import { readHistory } from "../history";
 import type { Reader } from "../reader";
 import { newAliases } from "./aliases";

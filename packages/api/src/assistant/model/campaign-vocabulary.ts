@@ -1,7 +1,7 @@
-import type { Vocabulary } from "@field/rules/redact";
-import { wordsOf } from "@field/rules/redact";
+import type { Vocabulary } from "@field/rules/assistant/redact";
+import { wordsOf } from "@field/rules/assistant/redact";
 
-import { openIndex } from "../../voter-index";
+import { openIndex } from "../../map";
 import type { Reader } from "../reader";
 import { ENGLISH_WORDS } from "./english-words";
 

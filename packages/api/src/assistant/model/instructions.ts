@@ -1,4 +1,4 @@
-import { REDACTED } from "@field/rules/redact";
+import { REDACTED } from "@field/rules/assistant/redact";
 
 export const INSTRUCTIONS = `You are the assistant in a field-organizing app for a US political campaign.
 Answer briefly, in plain text without Markdown.

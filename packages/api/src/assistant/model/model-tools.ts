@@ -2,12 +2,12 @@ import type { Tool, ToolSet } from "ai";
 import { tool } from "ai";
 import { z } from "zod";
 
-import type { ReportName } from "@field/validators/assistant-options";
-import { reportsFor } from "@field/validators/assistant-options";
-import { createScriptSchema } from "@field/validators/scripts";
-import type { ScriptContent } from "@field/validators/scripts";
+import type { ReportName } from "@field/validators/assistant/assistant-options";
+import { reportsFor } from "@field/validators/assistant/assistant-options";
+import { createScriptSchema } from "@field/validators/contacts/script-requests";
+import type { ScriptContent } from "@field/validators/contacts/scripts";
 
-import { describeZodError } from "../../errors";
+import { describeZodError } from "../../platform/errors";
 import type { ReportRequest } from "../reports";
 import { REPORTS } from "../reports";
 

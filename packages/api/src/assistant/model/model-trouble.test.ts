@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-import { countUse } from "../../limits";
+import { countUse } from "../../platform/limits/count-use";
 import { newCampaign, startModelStandIn, startTestServer } from "../../testing";
 
 let model, server;

@@ -1,10 +1,10 @@
 import type { CampaignScope } from "@field/db";
-import { filterCharts } from "@field/rules/filter-charts";
-import { counted } from "@field/rules/wording";
+import { filterCharts } from "@field/rules/map/filter-charts";
+import { counted } from "@field/rules/platform/wording";
 
-import type { Membership } from "../../identify";
-import { dispatchedTo } from "../../turfs";
-import { profileVoters } from "../../voter-index";
+import { dispatchedTo } from "../../doors";
+import { profileVoters } from "../../map";
+import type { Membership } from "../../platform/identify";
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
 import { breakdown } from "./sentences";

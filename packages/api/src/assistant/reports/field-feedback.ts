@@ -1,8 +1,8 @@
-import { counted, QUALITY_REASON_WORDS } from "@field/rules/wording";
-import type { QualityReason } from "@field/validators/enums";
-import type { Answers } from "@field/validators/scripts";
+import { counted, QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
+import type { Answers } from "@field/validators/contacts/scripts";
+import type { QualityReason } from "@field/validators/platform/enums";
 
-import { readQuestions } from "../../voter-index";
+import { readQuestions } from "../../map";
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
 import type { Tally } from "./sentences";

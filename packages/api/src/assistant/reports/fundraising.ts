@@ -1,9 +1,15 @@
-import { BAND_WORDS, GIFT_SOURCE_WORDS } from "@field/rules/donor-wording";
-import { formatMoney } from "@field/rules/money";
-import { counted } from "@field/rules/wording";
-import { CAPACITY_BANDS, GIFT_SOURCES } from "@field/validators/donor-options";
+import {
+  BAND_WORDS,
+  GIFT_SOURCE_WORDS,
+} from "@field/rules/fundraising/donor-wording";
+import { formatMoney } from "@field/rules/fundraising/money";
+import { counted } from "@field/rules/platform/wording";
+import {
+  CAPACITY_BANDS,
+  GIFT_SOURCES,
+} from "@field/validators/fundraising/donor-options";
 
-import { fundraisingFigures } from "../../donors";
+import { fundraisingFigures } from "../../fundraising";
 import type { Report, ReportRequest } from "./report";
 import { breakdown } from "./sentences";
 

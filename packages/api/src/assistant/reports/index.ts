@@ -1,4 +1,4 @@
-import type { ReportName } from "@field/validators/assistant-options";
+import type { ReportName } from "@field/validators/assistant/assistant-options";
 
 import { districtProfile } from "./district-profile";
 import { fieldFeedback } from "./field-feedback";

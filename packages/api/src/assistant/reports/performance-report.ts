@@ -1,10 +1,14 @@
-import { channelAskedAbout } from "@field/rules/assistant-request";
-import { DAY_MS } from "@field/rules/durations";
-import { isContact } from "@field/rules/is-contact";
-import { sumOf } from "@field/rules/sum-of";
-import { counted, formatCount, OUTCOME_WORDS } from "@field/rules/wording";
-import type { Channel, Outcome } from "@field/validators/enums";
-import { CHANNELS } from "@field/validators/enums";
+import { channelAskedAbout } from "@field/rules/assistant/assistant-request";
+import { isContact } from "@field/rules/contacts/is-contact";
+import { DAY_MS } from "@field/rules/platform/durations";
+import { sumOf } from "@field/rules/platform/sum-of";
+import {
+  counted,
+  formatCount,
+  OUTCOME_WORDS,
+} from "@field/rules/platform/wording";
+import type { Channel, Outcome } from "@field/validators/platform/enums";
+import { CHANNELS } from "@field/validators/platform/enums";
 
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";

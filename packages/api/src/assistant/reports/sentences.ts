@@ -1,9 +1,9 @@
-import { sumOf } from "@field/rules/sum-of";
+import { sumOf } from "@field/rules/platform/sum-of";
 import {
   formatCount,
   SUPPORT_LEVELS,
   SUPPORT_WORDS,
-} from "@field/rules/wording";
+} from "@field/rules/platform/wording";
 
 export type Tally = [label: string, count: number][];
 

@@ -1,9 +1,13 @@
-import { wordsOf } from "@field/rules/redact";
-import { counted, formatCount, OUTCOME_WORDS } from "@field/rules/wording";
-import { DOOR_OUTCOMES } from "@field/validators/enums";
+import { wordsOf } from "@field/rules/assistant/redact";
+import {
+  counted,
+  formatCount,
+  OUTCOME_WORDS,
+} from "@field/rules/platform/wording";
+import { DOOR_OUTCOMES } from "@field/validators/platform/enums";
 
-import type { TurfFigures } from "../../turfs";
-import { turfFigures } from "../../turfs";
+import type { TurfFigures } from "../../doors";
+import { turfFigures } from "../../doors";
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
 import { breakdown, largest, percent, supportBreakdown } from "./sentences";

@@ -1,9 +1,13 @@
 import type { CampaignScope } from "@field/db";
-import type { Call, Claim, ClaimRequest } from "@field/validators/calls";
-import { PHONE_LIMITS } from "@field/validators/phone-options";
+import type {
+  Call,
+  Claim,
+  ClaimRequest,
+} from "@field/validators/phone/calling";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
-import type { Membership } from "../../identify";
-import { loadScript } from "../../scripts";
+import { loadScript } from "../../contacts";
+import type { Membership } from "../../platform/identify";
 import { releaseHolds } from "../queue/release-holds";
 import { drawCalls } from "./draw-calls";
 import { explainWait } from "./explain-wait";

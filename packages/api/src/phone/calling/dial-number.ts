@@ -1,10 +1,10 @@
 import type { CampaignScope } from "@field/db";
-import { callingHoursEnd } from "@field/rules/calling-hours";
-import type { DialAnswer } from "@field/validators/calls";
-import { PHONE_LIMITS } from "@field/validators/phone-options";
-import type { DialRefusal } from "@field/validators/phone-options";
+import { callingHoursEnd } from "@field/rules/phone/calling-hours";
+import type { DialAnswer } from "@field/validators/phone/calling";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
+import type { DialRefusal } from "@field/validators/phone/phone-options";
 
-import type { Membership } from "../../identify";
+import type { Membership } from "../../platform/identify";
 import { minutesAfter, takeSeat } from "./take-seat";
 
 interface Person {

@@ -1,5 +1,5 @@
 import type { CampaignScope } from "@field/db";
-import { PHONE_LIMITS } from "@field/validators/phone-options";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
 import { firstReady } from "../queue/calling-order";
 import { HOLD_COLUMNS } from "./renew-holds";

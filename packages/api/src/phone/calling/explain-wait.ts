@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
-import { nextCallingTime } from "@field/rules/calling-hours";
-import type { Wait } from "@field/validators/calls";
-import type { WaitReason } from "@field/validators/phone-options";
+import { nextCallingTime } from "@field/rules/phone/calling-hours";
+import type { Wait } from "@field/validators/phone/calling";
+import type { WaitReason } from "@field/validators/phone/phone-options";
 
 import { hasTail } from "../queue/has-tail";
 import type { Seat } from "./take-seat";

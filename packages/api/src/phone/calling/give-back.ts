@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
-import { PHONE_LIMITS } from "@field/validators/phone-options";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
-import type { Membership } from "../../identify";
+import type { Membership } from "../../platform/identify";
 import { releaseHolds } from "../queue/release-holds";
 import type { Holds } from "../queue/release-holds";
 import { minutesAfter, takeSeat } from "./take-seat";

@@ -1,9 +1,12 @@
 import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { callingHoursEnd } from "@field/rules/calling-hours";
-import { isContact } from "@field/rules/is-contact";
-import { whyNext } from "@field/rules/why-next";
-import type { AdminCall, EarlierContact } from "@field/validators/calls";
+import { isContact } from "@field/rules/contacts/is-contact";
+import { callingHoursEnd } from "@field/rules/phone/calling-hours";
+import { whyNext } from "@field/rules/phone/why-next";
+import type {
+  AdminCall,
+  EarlierContact,
+} from "@field/validators/phone/calling";
 
 import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";

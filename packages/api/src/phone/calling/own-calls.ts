@@ -1,9 +1,9 @@
 import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import type { RecentCall, Tally } from "@field/validators/calls";
+import type { RecentCall, Tally } from "@field/validators/phone/calling";
 
-import type { Membership } from "../../identify";
-import type { Services } from "../../services";
+import type { Membership } from "../../platform/identify";
+import type { Services } from "../../platform/services";
 import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
 import { mayCall, permitted } from "./take-seat";

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { phoneAssignmentIdSchema } from "@field/validators/phone/banks";
 import {
   adminClaimSchema,
   claimRequestSchema,
@@ -9,11 +10,10 @@ import {
   recentCallSchema,
   recentCallsSchema,
   tallySchema,
-} from "@field/validators/calls";
-import { phoneAssignmentIdSchema } from "@field/validators/phone";
+} from "@field/validators/phone/calling";
 
-import { transactRacing } from "../../transact-racing";
-import { memberProcedure, outputByRole, rest } from "../../trpc";
+import { transactRacing } from "../../platform/transact-racing";
+import { memberProcedure, outputByRole, rest } from "../../platform/trpc";
 import { claimCalls } from "./claim-calls";
 import { dialNumber } from "./dial-number";
 import { skipCall, stopCalling } from "./give-back";

@@ -1,5 +1,5 @@
 import type { CampaignScope } from "@field/db";
-import { PHONE_LIMITS } from "@field/validators/phone-options";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
 import { wakeEntries } from "../queue/calling-order";
 import { minutesAfter } from "./take-seat";

@@ -1,11 +1,11 @@
 import type { CampaignScope } from "@field/db";
-import { isCallingTime } from "@field/rules/calling-hours";
-import type { Claim } from "@field/validators/calls";
-import { PHONE_LIMITS } from "@field/validators/phone-options";
-import type { PhoneStatus } from "@field/validators/phone-options";
+import { isCallingTime } from "@field/rules/phone/calling-hours";
+import type { Claim } from "@field/validators/phone/calling";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
+import type { PhoneStatus } from "@field/validators/phone/phone-options";
 
-import { found, refuse } from "../../errors";
-import type { Membership } from "../../identify";
+import { found, refuse } from "../../platform/errors";
+import type { Membership } from "../../platform/identify";
 
 /** One caller in one assignment, for the length of a request. */
 export interface Seat {

@@ -1,10 +1,10 @@
 import { LRUCache } from "lru-cache";
 
 import type { CampaignScope } from "@field/db";
-import type { PhoneProgress } from "@field/validators/phone";
+import type { PhoneProgress } from "@field/validators/phone/banks";
 
-import { perServer } from "../../services";
-import type { Services } from "../../services";
+import { perServer } from "../../platform/services";
+import type { Services } from "../../platform/services";
 import { queueProgress } from "../queue/queue-progress";
 
 const ATTEMPTED_PER_SECOND_KEPT = 5_000;

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { insertRows } from "@field/db";
-import { doNotCall } from "@field/db/schema/phone";
+import { doNotCall } from "@field/db/schema/phone/banks";
 
 import { inventVoter, newPhoneBank } from "../../testing";
 import { addEntries } from "./add-entries";

@@ -1,9 +1,9 @@
 import type { CampaignScope } from "@field/db";
-import { CONTACT_OUTCOMES } from "@field/validators/enums";
 import {
   FINISHING_OUTCOMES,
   MISS_OUTCOMES,
-} from "@field/validators/phone-options";
+} from "@field/validators/phone/phone-options";
+import { CONTACT_OUTCOMES } from "@field/validators/platform/enums";
 
 import { JOIN_VOTER, PRIORITY, sqlList, VOTER_EXCLUSION } from "./entry-rules";
 

@@ -1,5 +1,5 @@
-import type { Transact } from "../../services";
-import { transactRacing } from "../../transact-racing";
+import type { Transact } from "../../platform/services";
+import { transactRacing } from "../../platform/transact-racing";
 import { addEntries } from "./add-entries";
 import { refreshEntries } from "./refresh-entries";
 

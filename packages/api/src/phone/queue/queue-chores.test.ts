@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { reworkQueuesChore, wakeQueuesChore } from "..";
 import { newPhoneBank, passMinutes } from "../../testing";
-import { updateAssignment } from "../assignments/change-assignment";
+import { updateAssignment } from "../banks/change-assignment";
+import { reworkQueuesChore, wakeQueuesChore } from "./queue-chores";
 
 const SIZE = 1_300;
 

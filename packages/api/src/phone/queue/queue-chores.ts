@@ -1,8 +1,8 @@
 import { giveWay } from "@field/db";
 
-import type { Chore } from "../../jobs";
-import { transactIn } from "../../services";
-import type { Services, Transact } from "../../services";
+import type { Chore } from "../../platform/jobs/job";
+import { transactIn } from "../../platform/services";
+import type { Services, Transact } from "../../platform/services";
 import { enterBatch } from "./enter-batch";
 import { reworkBatch } from "./rework-batch";
 import { wakeBatch } from "./wake-batch";

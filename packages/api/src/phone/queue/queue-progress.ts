@@ -1,5 +1,5 @@
 import type { CampaignScope } from "@field/db";
-import type { PhoneProgress } from "@field/validators/phone";
+import type { PhoneProgress } from "@field/validators/phone/banks";
 
 export async function queueProgress(
   scope: CampaignScope,

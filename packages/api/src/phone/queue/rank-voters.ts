@@ -1,7 +1,7 @@
 import { chunk, difference } from "es-toolkit";
 import { pMapIterable } from "p-map";
 
-import type { Transact } from "../../services";
+import type { Transact } from "../../platform/services";
 import { OWN_RESULTS } from "./derive-entries";
 import {
   ASSIGNMENT_ORDER,

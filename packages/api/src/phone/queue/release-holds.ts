@@ -1,7 +1,7 @@
 import { and, eq, inArray, not } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
-import { phoneHold } from "@field/db/schema/phone";
+import { phoneHold } from "@field/db/schema/phone/banks";
 
 import { refreshEntries } from "./refresh-entries";
 

@@ -1,5 +1,5 @@
-import type { Transact } from "../../services";
-import { transactRacing } from "../../transact-racing";
+import type { Transact } from "../../platform/services";
+import { transactRacing } from "../../platform/transact-racing";
 import { refreshEntries, reviseQueue } from "./refresh-entries";
 
 const BATCH_SIZE = 500;

@@ -2,7 +2,6 @@ import { expect, onTestFinished, test, vi } from "vitest";
 
 import type { NewVoter } from "@field/db";
 
-import { fillQueuesChore } from "..";
 import {
   addTestAttempts,
   filledQueue,
@@ -11,6 +10,7 @@ import {
   testServer,
 } from "../../testing";
 import type { PhoneBank } from "../../testing";
+import { fillQueuesChore } from "./queue-chores";
 import { refreshEntries } from "./refresh-entries";
 
 const SIZE = 2_600;

@@ -1,7 +1,7 @@
 import { insertRows } from "@field/db";
-import { queueTail } from "@field/db/schema/phone";
+import { queueTail } from "@field/db/schema/phone/banks";
 
-import type { Transact } from "../../services";
+import type { Transact } from "../../platform/services";
 import { enterBatch } from "./enter-batch";
 import { rankVoters } from "./rank-voters";
 

@@ -1,18 +1,16 @@
-import { isCallingTime } from "@field/rules/calling-hours";
-import { sumOf } from "@field/rules/sum-of";
-import type { StandingCount, Standings } from "@field/validators/phone";
-import { STANDING_REASONS } from "@field/validators/phone-options";
-import type { StandingReason } from "@field/validators/phone-options";
+import { isCallingTime } from "@field/rules/phone/calling-hours";
+import { sumOf } from "@field/rules/platform/sum-of";
+import type { StandingCount, Standings } from "@field/validators/phone/banks";
+import { STANDING_REASONS } from "@field/validators/phone/phone-options";
+import type { StandingReason } from "@field/validators/phone/phone-options";
 
-import type { Chore } from "../../jobs";
-import { inMemory, keepWarm } from "../../memory";
-import { transactIn } from "../../services";
-import type { Services } from "../../services";
-import { activeCallers } from "../assignments/active-callers";
-import {
-  largeOpenAssignments,
-  loadAssignment,
-} from "../assignments/load-assignment";
+import type { Chore } from "../../platform/jobs/job";
+import { inMemory } from "../../platform/memory/in-memory";
+import { keepWarm } from "../../platform/memory/keep-warm";
+import { transactIn } from "../../platform/services";
+import type { Services } from "../../platform/services";
+import { activeCallers } from "../banks/active-callers";
+import { largeOpenAssignments, loadAssignment } from "../banks/load-assignment";
 import { queueProgress } from "../queue/queue-progress";
 import { EntryStates } from "./entry-states";
 import type { EntryState } from "./entry-states";

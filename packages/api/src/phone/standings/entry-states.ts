@@ -2,12 +2,12 @@ import { isDeepStrictEqual } from "node:util";
 import { partition } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
-import type { StandingReason } from "@field/validators/phone-options";
+import type { StandingReason } from "@field/validators/phone/phone-options";
 
-import { inSlices } from "../../in-slices";
-import type { CampaignIndex } from "../../memory";
-import type { Transact } from "../../services";
-import { changesSince } from "../../voter-index";
+import { changesSince } from "../../map";
+import { inSlices } from "../../platform/in-slices";
+import type { CampaignIndex } from "../../platform/memory/in-memory";
+import type { Transact } from "../../platform/services";
 
 /** What decides an entry's standing, apart from holds and the time. A queue has few that differ. */
 export interface EntryState {

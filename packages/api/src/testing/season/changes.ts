@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { range, uniq } from "es-toolkit";
 
-import type { AttemptCapture } from "@field/validators/attempts";
-import { CONTACT_PREFERENCES } from "@field/validators/donor-options";
-import { DOOR_OUTCOMES, PHONE_OUTCOMES } from "@field/validators/enums";
+import type { AttemptCapture } from "@field/validators/contacts/attempts";
+import { CONTACT_PREFERENCES } from "@field/validators/fundraising/donor-options";
+import {
+  DOOR_OUTCOMES,
+  PHONE_OUTCOMES,
+} from "@field/validators/platform/enums";
 
 import { inventLastName } from "../../sample/invented-people";
 import type { Caller } from "../caller";

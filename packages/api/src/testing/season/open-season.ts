@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 
-import { seededRandom } from "@field/rules/seeded-random";
-import type { SeededRandom } from "@field/rules/seeded-random";
+import { seededRandom } from "@field/rules/platform/seeded-random";
+import type { SeededRandom } from "@field/rules/platform/seeded-random";
 
 import {
   fictionalPhones,

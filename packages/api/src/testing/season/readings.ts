@@ -1,6 +1,9 @@
-import { CAPACITY_BANDS } from "@field/validators/donor-options";
-import type { Filters } from "@field/validators/filters";
-import { SHADING_METRICS, VOTER_SORTS } from "@field/validators/map-options";
+import { CAPACITY_BANDS } from "@field/validators/fundraising/donor-options";
+import type { Filters } from "@field/validators/map/filters";
+import {
+  SHADING_METRICS,
+  VOTER_SORTS,
+} from "@field/validators/map/map-options";
 
 import { inventLastName } from "../../sample/invented-people";
 import type { Caller } from "../caller";

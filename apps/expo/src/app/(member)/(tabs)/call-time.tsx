@@ -1,1 +1,1 @@
-export { CallTimeScreen as default } from "~/features/call-time/CallTimeScreen";
+export { CallTimeScreen as default } from "~/features/fundraising/call-time/CallTimeScreen";

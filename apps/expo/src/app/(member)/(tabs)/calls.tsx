@@ -1,1 +1,1 @@
-export { CallsScreen as default } from "~/features/calls/CallsScreen";
+export { CallsScreen as default } from "~/features/phone/banks/CallsScreen";

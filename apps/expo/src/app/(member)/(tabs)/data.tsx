@@ -1,1 +1,1 @@
-export { CampaignDataScreen as default } from "~/features/campaign-data";
+export { CampaignDataScreen as default } from "~/features/team/campaign-data";

@@ -1,1 +1,1 @@
-export { DonorsScreen as default } from "~/features/donors/DonorsScreen";
+export { DonorsScreen as default } from "~/features/fundraising/donors/DonorsScreen";

@@ -1,1 +1,1 @@
-export { ListsScreen as default } from "~/features/lists/ListsScreen";
+export { ListsScreen as default } from "~/features/map/lists/ListsScreen";

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "~/features/navigation/MoreScreen";
+export { MoreScreen as default } from "~/features/overview/navigation/MoreScreen";

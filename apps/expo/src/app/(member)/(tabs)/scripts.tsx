@@ -1,1 +1,1 @@
-export { ScriptsScreen as default } from "~/features/scripts/ScriptsScreen";
+export { ScriptsScreen as default } from "~/features/contacts/scripts/ScriptsScreen";

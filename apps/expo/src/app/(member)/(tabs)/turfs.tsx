@@ -1,1 +1,1 @@
-export { TurfsScreen as default } from "~/features/turfs/TurfsScreen";
+export { TurfsScreen as default } from "~/features/doors/turfs/TurfsScreen";

@@ -1,1 +1,1 @@
-export { BlockScreen as default } from "~/features/call-time/BlockScreen";
+export { BlockScreen as default } from "~/features/fundraising/call-time/BlockScreen";

@@ -1,1 +1,1 @@
-export { NewBlockScreen as default } from "~/features/call-time/NewBlockScreen";
+export { NewBlockScreen as default } from "~/features/fundraising/call-time/NewBlockScreen";

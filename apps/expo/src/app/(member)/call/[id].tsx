@@ -1,1 +1,1 @@
-export { CallerScreen as default } from "~/features/phone-bank/CallerScreen";
+export { CallerScreen as default } from "~/features/phone/calling/CallerScreen";

@@ -1,1 +1,1 @@
-export { PhoneBankScreen as default } from "~/features/calls/live/PhoneBankScreen";
+export { PhoneBankScreen as default } from "~/features/phone/banks/live/PhoneBankScreen";

@@ -1,1 +1,1 @@
-export { NewPhoneBankScreen as default } from "~/features/calls/form/NewPhoneBankScreen";
+export { NewPhoneBankScreen as default } from "~/features/phone/banks/form/NewPhoneBankScreen";

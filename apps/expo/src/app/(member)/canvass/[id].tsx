@@ -1,1 +1,1 @@
-export { CanvassScreen as default } from "~/features/canvass/CanvassScreen";
+export { CanvassScreen as default } from "~/features/doors/canvass/CanvassScreen";

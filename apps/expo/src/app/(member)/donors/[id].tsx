@@ -1,1 +1,1 @@
-export { DonorScreen as default } from "~/features/donors/detail/DonorScreen";
+export { DonorScreen as default } from "~/features/fundraising/donors/detail/DonorScreen";

@@ -1,1 +1,1 @@
-export { ConnectionsScreen as default } from "~/features/donors/connections/ConnectionsScreen";
+export { ConnectionsScreen as default } from "~/features/fundraising/integrations/ConnectionsScreen";

@@ -1,1 +1,1 @@
-export { DepositsScreen as default } from "~/features/donors/deposits/DepositsScreen";
+export { DepositsScreen as default } from "~/features/fundraising/integrations/deposits/DepositsScreen";

@@ -1,1 +1,1 @@
-export { ImportDetailScreen as default } from "~/features/import/ImportDetailScreen";
+export { ImportDetailScreen as default } from "~/features/voters/imports/ImportDetailScreen";

@@ -1,1 +1,1 @@
-export { LayerScreen as default } from "~/features/layers/LayerScreen";
+export { LayerScreen as default } from "~/features/map/layers/LayerScreen";

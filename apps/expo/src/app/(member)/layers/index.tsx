@@ -1,1 +1,1 @@
-export { LayersScreen as default } from "~/features/layers/LayersScreen";
+export { LayersScreen as default } from "~/features/map/layers/LayersScreen";

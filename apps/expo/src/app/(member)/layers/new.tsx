@@ -1,1 +1,1 @@
-export { NewLayerScreen as default } from "~/features/layers/NewLayerScreen";
+export { NewLayerScreen as default } from "~/features/map/layers/NewLayerScreen";

@@ -1,1 +1,1 @@
-export { ListScreen as default } from "~/features/lists/ListScreen";
+export { ListScreen as default } from "~/features/map/lists/ListScreen";

@@ -1,1 +1,1 @@
-export { ScriptEditorScreen as default } from "~/features/scripts/editor/ScriptEditorScreen";
+export { ScriptEditorScreen as default } from "~/features/contacts/scripts/editor/ScriptEditorScreen";

@@ -1,1 +1,1 @@
-export { TurfScreen as default } from "~/features/turfs/detail/TurfScreen";
+export { TurfScreen as default } from "~/features/doors/turfs/detail/TurfScreen";

@@ -1,1 +1,1 @@
-export { NewTurfScreen as default } from "~/features/turfs/editor/NewTurfScreen";
+export { NewTurfScreen as default } from "~/features/doors/turfs/editor/NewTurfScreen";

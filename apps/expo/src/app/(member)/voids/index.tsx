@@ -1,1 +1,1 @@
-export { VoidsScreen as default } from "~/features/voids/VoidsScreen";
+export { VoidsScreen as default } from "~/features/contacts/voids/VoidsScreen";

@@ -1,1 +1,1 @@
-export { NewVoidScreen as default } from "~/features/voids/NewVoidScreen";
+export { NewVoidScreen as default } from "~/features/contacts/voids/NewVoidScreen";

@@ -1,1 +1,1 @@
-export { VoterScreen as default } from "~/features/voters/detail/VoterScreen";
+export { VoterScreen as default } from "~/features/overview/voter/VoterScreen";

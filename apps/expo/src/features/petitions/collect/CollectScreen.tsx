@@ -5,11 +5,11 @@ import type { ScrollView, View } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 import { Stack, useLocalSearchParams } from "expo-router";
 
-import { MINUTE_MS } from "@field/rules/durations";
-import { readTypedDate } from "@field/rules/typed-date";
+import { MINUTE_MS } from "@field/rules/platform/durations";
+import { readTypedDate } from "@field/rules/platform/typed-date";
 
 import { Banner, Button, goBack, Screen } from "~/components/ui";
-import { saveCapture } from "~/features/outbox";
+import { saveCapture } from "~/features/platform/outbox";
 import { errorMessage } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
 import { newId } from "~/lib/new-id";

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 
 import { Badge, Column, ListRow, Section } from "~/components/ui";
-import type { Capture } from "~/features/outbox";
+import type { Capture } from "~/features/platform/outbox";
 import { formatTime } from "~/lib/format";
 import { StatusBadge } from "../StatusBadge";
 

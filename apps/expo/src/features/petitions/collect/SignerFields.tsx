@@ -1,8 +1,8 @@
 // Who is signing. Autofill is off, or the phone would offer the collector's own details and learn each signer's.
 import type { ReactElement } from "react";
 
-import { withDateSlashes } from "@field/rules/typed-date";
-import { PETITION_LIMITS } from "@field/validators/petition-options";
+import { withDateSlashes } from "@field/rules/platform/typed-date";
+import { PETITION_LIMITS } from "@field/validators/petitions/petition-options";
 
 import { Field } from "~/components/ui";
 import type { SignerDraft, SignerErrors } from "./signer-draft";

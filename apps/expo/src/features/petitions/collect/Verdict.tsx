@@ -1,11 +1,11 @@
 // What became of the signature just added.
 import type { ReactElement } from "react";
 
-import { SIGNATURE_WORDS } from "@field/rules/petition-progress";
+import { SIGNATURE_WORDS } from "@field/rules/petitions/petition-progress";
 
 import { Banner } from "~/components/ui";
-import { retryCapture, useSyncStatus } from "~/features/outbox";
-import type { Capture } from "~/features/outbox";
+import { retryCapture, useSyncStatus } from "~/features/platform/outbox";
+import type { Capture } from "~/features/platform/outbox";
 
 const VERDICTS = {
   valid: { tone: "good", message: "Matches the voter file, and counts." },

@@ -1,8 +1,8 @@
-import { readTypedDate } from "@field/rules/typed-date";
+import { readTypedDate } from "@field/rules/platform/typed-date";
 import {
   PETITION_LIMITS,
   PETITION_MESSAGES,
-} from "@field/validators/petition-options";
+} from "@field/validators/petitions/petition-options";
 
 export interface SignerDraft {
   name: string;

@@ -1,13 +1,13 @@
 import { useMemo } from "react";
 import { useQuery } from "@tanstack/react-query";
 
-import type { Petition } from "@field/validators/petitions";
+import type { Petition } from "@field/validators/petitions/petitions";
 
-import { keptAssignment } from "~/features/home";
-import { useCaptures } from "~/features/outbox";
-import type { Capture } from "~/features/outbox";
+import { useCaptures } from "~/features/platform/outbox";
+import type { Capture } from "~/features/platform/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";
 import { deviceStore } from "~/lib/device-store";
+import { keptAssignment } from "~/lib/kept-assignments";
 import { useLive } from "~/lib/use-live";
 
 const REFRESH_MS = 20_000;

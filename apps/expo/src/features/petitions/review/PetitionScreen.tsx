@@ -4,8 +4,8 @@ import { useState } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
-import { counted } from "@field/rules/wording";
-import type { PetitionReview } from "@field/validators/petitions";
+import { counted } from "@field/rules/platform/wording";
+import type { PetitionReview } from "@field/validators/petitions/petitions";
 
 import { DownloadButton } from "~/components/DownloadButton";
 import {

@@ -3,16 +3,16 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useInfiniteQuery } from "@tanstack/react-query";
 
-import { SIGNATURE_WORDS } from "@field/rules/petition-progress";
+import { SIGNATURE_WORDS } from "@field/rules/petitions/petition-progress";
 import {
   SIGNATURE_GROUPS,
   SIGNATURE_VERDICTS,
-} from "@field/validators/petition-options";
-import type { SignatureGroup } from "@field/validators/petition-options";
+} from "@field/validators/petitions/petition-options";
+import type { SignatureGroup } from "@field/validators/petitions/petition-options";
 import type {
   PetitionReview,
   ReviewedSignature,
-} from "@field/validators/petitions";
+} from "@field/validators/petitions/petitions";
 
 import {
   Chip,

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { router } from "expo-router";
 
-import { fullName } from "@field/rules/name-case";
-import type { ReviewedSignature } from "@field/validators/petitions";
+import { fullName } from "@field/rules/platform/name-case";
+import type { ReviewedSignature } from "@field/validators/petitions/petitions";
 
 import { Banner, Button, Column, ListRow, Row, Sheet } from "~/components/ui";
-import { voidResult } from "~/features/voids";
+import { voidResult } from "~/features/contacts/voids";
 import { formatDate, formatDateTime } from "~/lib/format";
 import { useImageUri } from "~/lib/use-image-uri";
 import { corner, palette } from "~/styles";

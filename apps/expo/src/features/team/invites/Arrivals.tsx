@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 
-import { counted } from "@field/rules/wording";
+import { counted } from "@field/rules/platform/wording";
 
 import { Avatar, Banner, QueryView, Row, Text } from "~/components/ui";
 import { trpc } from "~/lib/api";

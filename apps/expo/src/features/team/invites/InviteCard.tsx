@@ -1,14 +1,18 @@
 // An invite's code, what it grants, and how well it has worked.
 import type { ReactElement } from "react";
 
-import { spacedCode } from "@field/rules/invite-code";
-import { ROLE_WORDS } from "@field/rules/roles";
+import { spacedCode } from "@field/rules/team/invite-code";
+import { ROLE_WORDS } from "@field/rules/team/roles";
 
 import { Badge, Card, Column, Icon, Row, Stat, Text } from "~/components/ui";
 import { formatCount, formatDate } from "~/lib/format";
 import { palette } from "~/styles";
-import type { ListedInvite } from "../team-data";
-import { describeWork, formatSeconds, STATUS_WORDS } from "../team-words";
+import type { ListedInvite } from "../members/team-data";
+import {
+  describeWork,
+  formatSeconds,
+  STATUS_WORDS,
+} from "../members/team-words";
 
 export function InviteCard({
   invite,

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import type { Role } from "@field/validators/platform/enums";
 import {
   DEFAULT_INVITE_USES,
   INVITE_USES_MESSAGE,
   MAX_INVITE_USES,
-} from "@field/validators/account-options";
-import type { Role } from "@field/validators/enums";
+} from "@field/validators/team/account-options";
 
 import {
   Button,
@@ -19,9 +19,9 @@ import {
   Text,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import type { SharedInvite } from "../team-data";
-import { TEAM_CHANGE } from "../team-data";
-import { ROLE_OPTIONS, ROLE_POWERS } from "../team-words";
+import type { SharedInvite } from "../members/team-data";
+import { TEAM_CHANGE } from "../members/team-data";
+import { ROLE_OPTIONS, ROLE_POWERS } from "../members/team-words";
 import { WorkChoice } from "./WorkChoice";
 
 interface InviteOptionsProps {

@@ -4,16 +4,16 @@ import { useState } from "react";
 import { Linking } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 
-import { flyerLink, spacedCode } from "@field/rules/invite-code";
-import { ROLE_WORDS } from "@field/rules/roles";
-import { counted } from "@field/rules/wording";
+import { counted } from "@field/rules/platform/wording";
+import { flyerLink, spacedCode } from "@field/rules/team/invite-code";
+import { ROLE_WORDS } from "@field/rules/team/roles";
 
 import { Button, confirm, Sheet, toast } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { formatDate } from "~/lib/format";
-import { halfWidth, ShareCode } from "../ShareCode";
-import type { InviteList, SharedInvite } from "../team-data";
-import { refreshTeam, TEAM_CHANGE } from "../team-data";
+import { halfWidth, ShareCode } from "../members/ShareCode";
+import type { InviteList, SharedInvite } from "../members/team-data";
+import { refreshTeam, TEAM_CHANGE } from "../members/team-data";
 import { RoomView } from "./RoomView";
 
 interface InviteSheetProps {

@@ -2,10 +2,10 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
-import { counted } from "@field/rules/wording";
+import { counted } from "@field/rules/platform/wording";
 
 import { Button, Card, EmptyState, Section } from "~/components/ui";
-import type { ListedInvite } from "../team-data";
+import type { ListedInvite } from "../members/team-data";
 import { InviteCard } from "./InviteCard";
 
 interface InvitesProps {

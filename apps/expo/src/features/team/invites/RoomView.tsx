@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { spacedCode, typedAddress } from "@field/rules/invite-code";
+import { spacedCode, typedAddress } from "@field/rules/team/invite-code";
 
 import {
   Column,
@@ -15,7 +15,7 @@ import {
 } from "~/components/ui";
 import { useMember } from "~/lib/session";
 import { space, typeface } from "~/styles";
-import type { SharedInvite } from "../team-data";
+import type { SharedInvite } from "../members/team-data";
 import { Arrivals } from "./Arrivals";
 
 export function RoomView({

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 
-import type { WorkKind } from "@field/validators/enums";
+import type { WorkKind } from "@field/validators/platform/enums";
 
 import {
   CheckRow,

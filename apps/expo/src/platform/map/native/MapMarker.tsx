@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useEffect, useState } from "react";
 import { Marker } from "react-native-maps";
 
-import type { LngLat } from "@field/rules/bounds";
+import type { LngLat } from "@field/rules/platform/bounds";
 
 import { toLatLng } from "./regions";
 

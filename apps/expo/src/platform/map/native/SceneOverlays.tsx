@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from "react-native";
 import { Polyline } from "react-native-maps";
 
-import type { LngLat } from "@field/rules/bounds";
-import { innerPointOf } from "@field/rules/inner-point";
-import type { MapTheme } from "@field/rules/map-themes";
+import type { LngLat } from "@field/rules/platform/bounds";
+import { innerPointOf } from "@field/rules/platform/inner-point";
+import type { MapTheme } from "@field/rules/platform/map-themes";
 
 import { corner, typeface } from "~/styles";
 import { inkOn } from "../map-metrics";

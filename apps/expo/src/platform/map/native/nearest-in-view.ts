@@ -1,5 +1,5 @@
-import type { Bounds } from "@field/rules/bounds";
-import { boundsOverlap, centreOf } from "@field/rules/bounds";
+import type { Bounds } from "@field/rules/platform/bounds";
+import { boundsOverlap, centreOf } from "@field/rules/platform/bounds";
 
 /** Each polygon and marker is a native view, so a phone draws only those in view, nearest the middle first. */
 export function nearestInView<Item>(

@@ -1,8 +1,8 @@
 import type { Position } from "geojson";
 import type { LatLng, Region } from "react-native-maps";
 
-import type { Bounds, LngLat } from "@field/rules/bounds";
-import { centreOf } from "@field/rules/bounds";
+import type { Bounds, LngLat } from "@field/rules/platform/bounds";
+import { centreOf } from "@field/rules/platform/bounds";
 
 import type { MapView, ToScreen } from "../types";
 

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import type { Position } from "geojson";
 
-import type { Bounds } from "@field/rules/bounds";
-import { boundsOfPoints, polygonsOf } from "@field/rules/bounds";
+import type { Bounds } from "@field/rules/platform/bounds";
+import { boundsOfPoints, polygonsOf } from "@field/rules/platform/bounds";
 
 import type { MapArea, MapPin, MapScene, MapStreet } from "../types";
 import { nearestInView } from "./nearest-in-view";

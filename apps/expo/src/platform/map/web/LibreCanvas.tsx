@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAP_THEMES } from "@field/rules/map-themes";
+import { MAP_THEMES } from "@field/rules/platform/map-themes";
 
 import { CAMERA_MS, FOLLOW_CAMERA } from "../map-metrics";
 import type { MapCanvasProps } from "../types";

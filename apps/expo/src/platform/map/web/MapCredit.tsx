@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
-import type { MapTheme } from "@field/rules/map-themes";
+import type { MapTheme } from "@field/rules/platform/map-themes";
 
 import { space, typeface } from "~/styles";
 import type { BaseMapSource } from "./use-base-map";

@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from "react-native";
 
-import { MAP_THEMES } from "@field/rules/map-themes";
-import type { MapThemeName } from "@field/validators/enums";
+import { MAP_THEMES } from "@field/rules/platform/map-themes";
+import type { MapThemeName } from "@field/validators/platform/enums";
 
 import { space, typeface } from "~/styles";
 

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import type { Map as LibreMap } from "maplibre-gl";
 
-import type { MapTheme } from "@field/rules/map-themes";
+import type { MapTheme } from "@field/rules/platform/map-themes";
 
 import type { MapScene } from "../types";
 import { Overlay } from "./Overlay";

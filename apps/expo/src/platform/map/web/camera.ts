@@ -1,6 +1,6 @@
 import type { Map as LibreMap } from "maplibre-gl";
 
-import type { Bounds } from "@field/rules/bounds";
+import type { Bounds } from "@field/rules/platform/bounds";
 
 export function boundsInView(map: LibreMap): Bounds {
   return map.getBounds().toArray().flat() as Bounds;

@@ -1,4 +1,4 @@
-import type { Bounds, LngLat } from "@field/rules/bounds";
+import type { Bounds, LngLat } from "@field/rules/platform/bounds";
 
 import { dotsAlong } from "./dots-along";
 

@@ -1,5 +1,5 @@
-import type { Bounds, LngLat } from "@field/rules/bounds";
-import { longitudeScale } from "@field/rules/bounds";
+import type { Bounds, LngLat } from "@field/rules/platform/bounds";
+import { longitudeScale } from "@field/rules/platform/bounds";
 
 /** The shares of the way, from 0 to 1, at which a leg enters and leaves the view. */
 function partInView(from: LngLat, to: LngLat, view: Bounds): [number, number] {

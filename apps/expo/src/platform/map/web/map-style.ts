@@ -4,8 +4,8 @@ import type {
   StyleSpecification,
 } from "maplibre-gl";
 
-import { MAP_THEMES } from "@field/rules/map-themes";
-import type { MapThemeName } from "@field/validators/enums";
+import { MAP_THEMES } from "@field/rules/platform/map-themes";
+import type { MapThemeName } from "@field/validators/platform/enums";
 
 import { AREA_LABEL } from "./area-label";
 

@@ -1,9 +1,13 @@
 import type { Map as LibreMap } from "maplibre-gl";
 import { MercatorCoordinate } from "maplibre-gl";
 
-import type { Bounds, LngLat, Shape } from "@field/rules/bounds";
-import { boundsOf, boundsOverlap, polygonsOf } from "@field/rules/bounds";
-import type { MapTheme } from "@field/rules/map-themes";
+import type { Bounds, LngLat, Shape } from "@field/rules/platform/bounds";
+import {
+  boundsOf,
+  boundsOverlap,
+  polygonsOf,
+} from "@field/rules/platform/bounds";
+import type { MapTheme } from "@field/rules/platform/map-themes";
 
 import type { MapScene } from "../types";
 import { boundsInView } from "./camera";

@@ -1,6 +1,6 @@
 import type { Map as LibreMap } from "maplibre-gl";
 
-import type { MapTheme } from "@field/rules/map-themes";
+import type { MapTheme } from "@field/rules/platform/map-themes";
 
 import { typeface } from "~/styles";
 import { inkOn } from "../map-metrics";

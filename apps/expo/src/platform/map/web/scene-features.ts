@@ -1,9 +1,9 @@
 import type { Feature, Geometry } from "geojson";
 
-import type { LngLat } from "@field/rules/bounds";
-import { boundsOf } from "@field/rules/bounds";
-import { innerPointOf } from "@field/rules/inner-point";
-import type { MapTheme } from "@field/rules/map-themes";
+import type { LngLat } from "@field/rules/platform/bounds";
+import { boundsOf } from "@field/rules/platform/bounds";
+import { innerPointOf } from "@field/rules/platform/inner-point";
+import type { MapTheme } from "@field/rules/platform/map-themes";
 
 import type { RouterOutputs } from "~/lib/api";
 import { pinLook } from "../pin-look";

@@ -1,7 +1,7 @@
 import type { Point } from "geojson";
 import type { Map as LibreMap } from "maplibre-gl";
 
-import type { LngLat } from "@field/rules/bounds";
+import type { LngLat } from "@field/rules/platform/bounds";
 
 import { AREA_LABEL } from "./area-label";
 

@@ -1,6 +1,6 @@
 import type { Map as LibreMap } from "maplibre-gl";
 
-import type { LngLat } from "@field/rules/bounds";
+import type { LngLat } from "@field/rules/platform/bounds";
 
 export interface Spot {
   x: number;

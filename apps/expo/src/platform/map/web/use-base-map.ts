@@ -2,8 +2,8 @@ import { useEffect } from "react";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import type { Map as LibreMap } from "maplibre-gl";
 
-import { snapOutward } from "@field/rules/bounds";
-import type { MapThemeName } from "@field/validators/enums";
+import { snapOutward } from "@field/rules/platform/bounds";
+import type { MapThemeName } from "@field/validators/platform/enums";
 
 import { trpc } from "~/lib/api";
 import type { MapStreet, MapView } from "../types";

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from "react";
 import type { Feature } from "geojson";
 import type { GeoJSONSource, Map as LibreMap } from "maplibre-gl";
 
-import { MAP_THEMES } from "@field/rules/map-themes";
+import { MAP_THEMES } from "@field/rules/platform/map-themes";
 
 import type { MapCanvasProps } from "../types";
 import type { SourceName } from "./map-style";

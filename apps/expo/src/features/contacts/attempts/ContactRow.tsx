@@ -1,0 +1,85 @@
+// One earlier call or knock in a voter's history. A quality conversation stands out.
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import {
+  OUTCOME_WORDS,
+  QUALITY_REASON_WORDS,
+  SUPPORT_WORDS,
+} from "@field/rules/platform/wording";
+import type {
+  Channel,
+  Outcome,
+  QualityReason,
+} from "@field/validators/platform/enums";
+
+import { Icon, Row, Text } from "~/components/ui";
+import { formatAgo } from "~/lib/format";
+import { corner, palette, space } from "~/styles";
+import { QualityBadge } from "./QualityBadge";
+
+export interface Contact {
+  channel: Channel;
+  outcome: Outcome;
+  capturedAt: string;
+  memberName?: string | null;
+  support?: number | null;
+  quality?: boolean;
+  qualityReasons?: QualityReason[];
+  notes?: string | null;
+  answers?: { question: string; answer: string }[];
+}
+
+const joined = (...parts: (string | null | undefined)[]) =>
+  parts.filter(Boolean).join(" · ");
+
+export function ContactRow({ contact }: { contact: Contact }): ReactElement {
+  const { channel, outcome, support, quality, notes } = contact;
+  const reasons = contact.qualityReasons?.map(
+    (reason) => QUALITY_REASON_WORDS[reason],
+  );
+  return (
+    <View style={[styles.row, quality && styles.quality]}>
+      {quality && <QualityBadge />}
+      <Row wrap gap="xs">
+        <Icon
+          name={channel === "phone" ? "phone" : "home"}
+          size={14}
+          color={palette.muted}
+        />
+        <Text variant="smallStrong" style={styles.summary}>
+          {joined(OUTCOME_WORDS[outcome], SUPPORT_WORDS[support ?? 0])}
+        </Text>
+        <Text variant="small" tone="muted">
+          {joined(
+            channel === "phone" ? "By phone" : "At the door",
+            formatAgo(contact.capturedAt),
+            contact.memberName,
+          )}
+        </Text>
+      </Row>
+      {notes ? <Text variant="small">“{notes}”</Text> : null}
+      {reasons?.length ? (
+        <Text variant="small" tone="good">
+          {joined(...reasons)}
+        </Text>
+      ) : null}
+      {contact.answers?.map(({ question, answer }) => (
+        <Text key={question} variant="small" tone="muted">
+          {question} <Text variant="smallStrong">{answer}</Text>
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs },
+  summary: { marginHorizontal: space.xs },
+  quality: {
+    padding: 12,
+    borderRadius: corner.input,
+    borderWidth: 1,
+    borderColor: palette.good,
+  },
+});

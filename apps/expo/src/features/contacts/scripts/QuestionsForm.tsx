@@ -1,0 +1,91 @@
+// A script's questions, with each follow-up appearing under the answer that leads to it.
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { MergeValues } from "@field/rules/contacts/merge-fields";
+import { mergeText } from "@field/rules/contacts/merge-fields";
+import {
+  chosenOptions,
+  toggleOption,
+  visibleQuestions,
+} from "@field/rules/contacts/script-branching";
+import { SCRIPT_LIMITS } from "@field/validators/contacts/script-content";
+import type { Answers, Question } from "@field/validators/contacts/scripts";
+
+import { Chip, ChipRow, Column, Field, Text } from "~/components/ui";
+import { palette, space } from "~/styles";
+
+interface AnswerProps {
+  values: MergeValues;
+  /** May hold answers to follow-ups that are now hidden. Pass it through `answersToSave` before saving. */
+  answers: Answers;
+  onChange: (answers: Answers) => void;
+}
+
+function QuestionInput({
+  question,
+  values,
+  answers,
+  onChange,
+}: AnswerProps & { question: Question }): ReactElement {
+  const label = mergeText(question.text, values);
+  const chosen = chosenOptions(answers, question.key);
+  if (question.kind === "text")
+    return (
+      <Field
+        label={label}
+        labelVariant="strong"
+        value={chosen[0] ?? ""}
+        onChangeText={(text) => onChange({ ...answers, [question.key]: text })}
+        maxLength={SCRIPT_LIMITS.answer}
+        placeholder="In their words"
+      />
+    );
+  const isMultiple = question.kind === "multiple";
+  return (
+    <Column gap="sm">
+      <Text variant="strong">
+        {label}
+        {isMultiple && (
+          <Text variant="small" tone="muted">
+            {"  Choose\u00A0any"}
+          </Text>
+        )}
+      </Text>
+      <ChipRow label={label}>
+        {question.options.map((option) => (
+          <Chip
+            key={option}
+            label={option}
+            role={isMultiple ? "checkbox" : "radio"}
+            selected={chosen.includes(option)}
+            onPress={() => onChange(toggleOption(question, answers, option))}
+          />
+        ))}
+      </ChipRow>
+    </Column>
+  );
+}
+
+export function QuestionsForm({
+  questions,
+  ...props
+}: AnswerProps & { questions: Question[] }): ReactElement {
+  return (
+    <>
+      {visibleQuestions(questions, props.answers).map((question) => (
+        <View key={question.key} style={question.showIf && styles.followUp}>
+          <QuestionInput question={question} {...props} />
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  followUp: {
+    paddingLeft: space.md,
+    borderLeftWidth: 2,
+    borderColor: palette.lineStrong,
+  },
+});

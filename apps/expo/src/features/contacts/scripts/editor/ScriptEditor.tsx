@@ -1,0 +1,125 @@
+// The editor beside its live preview; on a phone, one or the other.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import type { ScriptProblem } from "@field/validators/contacts/script-problems";
+import type { ScriptVersion } from "@field/validators/contacts/scripts";
+
+import {
+  Banner,
+  IconButton,
+  PillSwitch,
+  Screen,
+  Text,
+  TwoPane,
+  useIsWide,
+} from "~/components/ui";
+import { space } from "~/styles";
+import { toContent, toDraft } from "./script-draft";
+import { ScriptFields } from "./ScriptFields";
+import { ScriptPreview } from "./ScriptPreview";
+import { StarterPicker } from "./StarterPicker";
+import { useScriptEditor } from "./use-script-editor";
+
+const PANES = [
+  { value: "fields", label: "Edit" },
+  { value: "preview", label: "Preview" },
+] as const;
+
+const describe = ({ path: [, position], message }: ScriptProblem) =>
+  typeof position === "number"
+    ? `Question ${position + 1}: ${message}`
+    : message;
+
+export function ScriptEditor({
+  saved,
+}: {
+  saved?: ScriptVersion;
+}): ReactElement {
+  const editor = useScriptEditor(saved);
+  const isWide = useIsWide();
+  const [pane, setPane] = useState<"fields" | "preview">("fields");
+  const { draft, problems } = editor;
+  if (!draft)
+    return (
+      <StarterPicker onPick={(content) => editor.change(toDraft(content))} />
+    );
+
+  const error = problems[0] ? describe(problems[0]) : editor.failure;
+  const fields = (
+    <ScrollView
+      key="fields"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.pane}
+    >
+      {editor.isRestored && (
+        <Banner
+          message="These are your unsaved changes from earlier."
+          action={{ label: "Discard them", onPress: editor.discard }}
+        />
+      )}
+      <ScriptFields
+        draft={draft}
+        problems={problems}
+        onChange={(changes) => editor.change({ ...draft, ...changes })}
+      />
+      {saved && (
+        <Text variant="small" tone="muted">
+          Saving makes version {saved.version + 1}. Calls under way, and past
+          answers, keep the version that they used.
+        </Text>
+      )}
+    </ScrollView>
+  );
+  const preview = (
+    <ScrollView
+      key="preview"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.pane}
+    >
+      <ScriptPreview script={toContent(draft)} />
+    </ScrollView>
+  );
+  return (
+    <Screen
+      back="/scripts"
+      compactOnPhone
+      title={saved ? "Edit script" : "New script"}
+      emphasis="script"
+      width="wide"
+      scroll={false}
+      actions={
+        saved && (
+          <IconButton
+            icon="trash-2"
+            label="Delete script"
+            onPress={editor.remove}
+          />
+        )
+      }
+      mainAction={{
+        label: "Save script",
+        busy: editor.isSaving,
+        onPress: editor.save,
+      }}
+    >
+      {error && <Banner tone="error" message={error} />}
+      {isWide ? (
+        <TwoPane fill left={fields} right={preview} rightWidth={420} />
+      ) : (
+        <>
+          <PillSwitch
+            label="View"
+            options={PANES}
+            value={pane}
+            onChange={setPane}
+          />
+          {pane === "fields" ? fields : preview}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ pane: { gap: space.md, padding: 2 } });

@@ -1,0 +1,81 @@
+// The outcome and, for a talk, the script with its answers and support.
+import type { ReactElement } from "react";
+
+import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
+import type { ScriptVersion } from "@field/validators/contacts/scripts";
+import type { Door } from "@field/validators/doors/turfs";
+
+import { Field, FieldFrame } from "~/components/ui";
+import { SupportPicker } from "~/features/contacts/attempts";
+import {
+  ScriptForm,
+  ScriptText,
+  useMergeValues,
+} from "~/features/contacts/scripts";
+import type { DoorDraft } from "./door-draft";
+import { OutcomeChoice } from "./OutcomeChoice";
+import { WhoChoice } from "./WhoChoice";
+
+interface DoorFormProps {
+  door: Door;
+  script: ScriptVersion | null;
+  draft: DoorDraft;
+  missing: "outcome" | "voter" | undefined;
+  onChange: (change: Partial<DoorDraft>) => void;
+}
+
+export function DoorForm({
+  door,
+  script,
+  draft,
+  missing,
+  onChange,
+}: DoorFormProps): ReactElement {
+  const { outcome, voterId, answers, support, notes } = draft;
+  const values = useMergeValues(
+    door.voters.find(({ id }) => id === voterId) ?? door.voters[0]!,
+  );
+  return (
+    <>
+      <FieldFrame
+        label="What happened?"
+        error={missing === "outcome" ? "Choose an outcome." : undefined}
+      >
+        <OutcomeChoice
+          label="Outcome"
+          value={outcome}
+          onChange={(chosen) => onChange({ outcome: chosen })}
+        />
+      </FieldFrame>
+      <WhoChoice
+        door={door}
+        outcome={outcome}
+        value={voterId}
+        error={missing === "voter" ? "Choose a name." : undefined}
+        onChange={(chosen) => onChange({ voterId: chosen })}
+      />
+      {script && !outcome && <ScriptText text={script.body} values={values} />}
+      {script && outcome === "talked" && (
+        <ScriptForm
+          script={script}
+          values={values}
+          answers={answers}
+          onChange={(given) => onChange({ answers: given })}
+        />
+      )}
+      {outcome === "talked" && (
+        <SupportPicker
+          value={support}
+          onChange={(level) => onChange({ support: level })}
+        />
+      )}
+      <Field
+        label="Notes"
+        multiline
+        maxLength={ATTEMPT_LIMITS.notesLength}
+        value={notes}
+        onChangeText={(text) => onChange({ notes: text })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+// Which of a household's voters a result is about. It is absent where there is nothing to ask.
+import type { ReactElement } from "react";
+
+import { fullName } from "@field/rules/platform/name-case";
+import type { Door } from "@field/validators/doors/turfs";
+import type { DoorOutcome } from "@field/validators/platform/enums";
+
+import { Chip, ChipRow, FieldFrame } from "~/components/ui";
+import { WHO_QUESTIONS } from "./door-draft";
+
+interface WhoChoiceProps {
+  door: Door;
+  outcome: DoorOutcome | undefined;
+  value: string | undefined;
+  error?: string;
+  onChange: (voterId: string) => void;
+}
+
+export function WhoChoice({
+  door,
+  outcome,
+  value,
+  error,
+  onChange,
+}: WhoChoiceProps): ReactElement | null {
+  const question = outcome && WHO_QUESTIONS[outcome];
+  if (!question || door.voters.length === 1) return null;
+  return (
+    <FieldFrame label={question} error={error}>
+      <ChipRow label={question}>
+        {door.voters.map((voter) => (
+          <Chip
+            key={voter.id}
+            role="radio"
+            label={fullName(voter)}
+            selected={voter.id === value}
+            onPress={() => onChange(voter.id)}
+          />
+        ))}
+      </ChipRow>
+    </FieldFrame>
+  );
+}

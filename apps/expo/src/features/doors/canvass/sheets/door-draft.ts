@@ -1,0 +1,58 @@
+import { answersToSave } from "@field/rules/contacts/script-branching";
+import type {
+  Answers,
+  ScriptVersion,
+} from "@field/validators/contacts/scripts";
+import type { Door, DoorResult } from "@field/validators/doors/turfs";
+import type { DoorOutcome } from "@field/validators/platform/enums";
+
+import type { DoorEntry } from "../log-doors";
+
+export interface DoorDraft {
+  outcome?: DoorOutcome;
+  voterId?: string;
+  answers: Answers;
+  support: number | null;
+  notes: string;
+  /** The result that is being corrected. */
+  supersedes?: string;
+}
+
+export const BLANK_DRAFT: DoorDraft = { answers: {}, support: null, notes: "" };
+
+/** The outcomes that are about one person. The others are about the door, and are logged once, on its first voter. */
+export const WHO_QUESTIONS: Partial<Record<DoorOutcome, string>> = {
+  talked: "Who answered?",
+  refused: "Who answered?",
+  moved: "Who moved?",
+};
+
+export function correctionOf({
+  id,
+  voterId,
+  outcome,
+  answers,
+  support,
+  notes,
+}: DoorResult): DoorDraft {
+  return { supersedes: id, voterId, outcome, answers, support, notes };
+}
+
+/** What to save, or what the draft still lacks. Only a talk keeps its answers and support. */
+export function readDraft(
+  { outcome, voterId, answers, support, notes, supersedes }: DoorDraft,
+  { voters }: Door,
+  script: ScriptVersion | null,
+): DoorEntry | "outcome" | "voter" {
+  if (!outcome) return "outcome";
+  const about =
+    WHO_QUESTIONS[outcome] && voters.length > 1 ? voterId : voters[0]!.id;
+  if (!about) return "voter";
+  const entry = { voterId: about, outcome, notes, supersedes };
+  if (outcome !== "talked") return entry;
+  return {
+    ...entry,
+    support,
+    answers: answersToSave(script?.questions ?? [], answers),
+  };
+}

@@ -1,0 +1,69 @@
+import { useEffect, useState } from "react";
+
+import type { LngLat } from "@field/rules/platform/bounds";
+
+import type { Fix } from "~/platform/location";
+import {
+  askForLocation,
+  canAskForLocation,
+  locationPermission,
+  watchLocation,
+} from "~/platform/location";
+import { onWake } from "~/platform/wake";
+
+export interface DeviceLocation {
+  isAllowed: boolean;
+  fix: Fix | undefined;
+  /** Where the member was when this screen first found them. */
+  firstAt: LngLat | undefined;
+  /** Location is allowed, but the device cannot find a position. */
+  isLost: boolean;
+  /** Shows the system's prompt where it still can, and says whether location is allowed. */
+  ask: () => Promise<boolean>;
+}
+
+/** Follows the member while that is allowed. It never prompts by itself. */
+export function useLocation(): DeviceLocation {
+  const [isAllowed, setAllowed] = useState(false);
+  const [seen, setSeen] = useState<{
+    fix?: Fix;
+    firstAt?: LngLat;
+    isLost?: boolean;
+  }>({});
+
+  useEffect(() => {
+    const check = () =>
+      void locationPermission().then(
+        (state) => setAllowed(state === "granted"),
+        () => setAllowed(false),
+      );
+    check();
+    return onWake(check);
+  }, []);
+
+  useEffect(() => {
+    if (!isAllowed) return;
+    return watchLocation((fix) =>
+      setSeen((before) =>
+        fix
+          ? {
+              fix: { at: fix.at, heading: fix.heading ?? before.fix?.heading },
+              firstAt: before.firstAt ?? fix.at,
+            }
+          : { ...before, isLost: true },
+      ),
+    );
+  }, [isAllowed]);
+
+  return {
+    isAllowed,
+    fix: isAllowed ? seen.fix : undefined,
+    firstAt: seen.firstAt,
+    isLost: !!seen.isLost,
+    ask: async () => {
+      const granted = canAskForLocation && (await askForLocation());
+      setAllowed(granted);
+      return granted;
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { Shape } from "@field/rules/platform/bounds";
+import { shapeTest } from "@field/rules/platform/point-in-polygon";
+import { sumOf } from "@field/rules/platform/sum-of";
+import type { BuildingDot } from "@field/validators/doors/turfs";
+
+export interface DotCount {
+  doors: number;
+  voters: number;
+  votersInTurfs: number;
+}
+
+/** By the server's own rule, so that the count while drawing is the count that is saved. */
+export function countInside(
+  dots: BuildingDot[],
+  shape: Shape | undefined,
+): DotCount {
+  const isInside = shape && shapeTest(shape);
+  const inside = isInside
+    ? dots.filter(([lng, lat]) => isInside(lng, lat))
+    : [];
+  const sum = (column: 2 | 3 | 4) => sumOf(inside, (dot) => dot[column]);
+  return { doors: sum(2), voters: sum(3), votersInTurfs: sum(4) };
+}

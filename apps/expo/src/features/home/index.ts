@@ -1,1 +1,0 @@
-export { keptAssignment } from "./use-assignments";

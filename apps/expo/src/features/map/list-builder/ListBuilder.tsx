@@ -1,0 +1,183 @@
+import type { ReactElement } from "react";
+import { useCallback, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { filterChips } from "@field/rules/map/filter-chips";
+import type { Bounds } from "@field/rules/platform/bounds";
+import { boundsOf } from "@field/rules/platform/bounds";
+import type { Filters } from "@field/validators/map/filters";
+import type { LayerList } from "@field/validators/map/layers";
+
+import {
+  BackButton,
+  Column,
+  Row,
+  Screen,
+  Text,
+  useIsWide,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+import type { MapHandle } from "~/platform/map";
+import { palette, space } from "~/styles";
+import { useFilters } from "./builder-store";
+import { ChipOptions } from "./filters/ChipOptions";
+import { FilterChips } from "./filters/FilterChips";
+import { BuilderMap } from "./map/BuilderMap";
+import type { PaneTab } from "./pane/PaneTabs";
+import { PaneTabs } from "./pane/PaneTabs";
+import { PullUpSheet } from "./pane/PullUpSheet";
+import { SaveListButton } from "./pane/SaveListButton";
+import { Totals } from "./pane/Totals";
+import type { NamedArea } from "./use-areas";
+import { useAreas } from "./use-areas";
+import { useShading } from "./use-shading";
+
+const PANE_WIDTH = 372;
+/** A found area is shown with this much of its own size around it, so that its neighbours can be tapped. */
+const SURROUNDINGS = 0.75;
+
+function withSurroundings([west, south, east, north]: Bounds): Bounds {
+  const margin = Math.max(east - west, north - south, 0.004) * SURROUNDINGS;
+  return [west - margin, south - margin, east + margin, north + margin];
+}
+
+/** The map, the chips and the pane of figures, arranged for a wide screen or a phone. */
+export function ListBuilder({
+  campaign,
+}: {
+  campaign: LayerList & { bounds: Bounds };
+}): ReactElement {
+  const isWide = useIsWide();
+  const map = useRef<MapHandle>(null);
+  const [openChipId, setOpenChipId] = useState<keyof Filters>();
+  const [tab, setTab] = useState<PaneTab>("charts");
+  const [raised, setRaised] = useState(false);
+
+  const filters = useFilters();
+  const areas = useAreas(campaign.layers);
+  const shading = useShading(areas.layer);
+  // Each set of filters has its own cache entry, so a slow reply can never replace a newer one.
+  const summary = useQuery(
+    trpc.voters.summary.queryOptions(
+      { filters, withPrecincts: openChipId === "precincts" },
+      { placeholderData: keepPreviousData },
+    ),
+  );
+  const chips = summary.data ? filterChips(filters, summary.data.options) : [];
+  const openChip = chips.find(({ id }) => id === openChipId);
+
+  const openPane = (chipId: keyof Filters | undefined, nextTab = tab) => {
+    setOpenChipId(chipId);
+    setTab(nextTab);
+    setRaised(chipId !== undefined || nextTab === "areas");
+  };
+  // Stable, so that a reply arriving during a drag does not restart the gesture.
+  const raise = useCallback((next: boolean) => {
+    setRaised(next);
+    if (!next) setOpenChipId(undefined);
+  }, []);
+  const showArea = ({ geometry }: NamedArea) => {
+    if (geometry) map.current?.fitTo(withSurroundings(boundsOf(geometry)));
+  };
+
+  const mapView = (
+    <BuilderMap
+      ref={map}
+      campaign={campaign}
+      areas={areas}
+      shading={shading}
+      onFind={() => openPane(undefined, "areas")}
+    />
+  );
+  const chipRow = (
+    <FilterChips chips={chips} openId={openChipId} onOpen={openPane} />
+  );
+  const save = <SaveListButton summary={summary} compact={!isWide} />;
+  const totals = (
+    <Totals
+      summary={summary}
+      areas={areas}
+      action={!isWide && save}
+      brief={!isWide && !raised}
+    />
+  );
+  const details = openChip ? (
+    <ChipOptions
+      key={openChip.id}
+      chip={openChip}
+      onClose={() => openPane(undefined)}
+    />
+  ) : (
+    <PaneTabs
+      tab={tab}
+      onTab={setTab}
+      summary={summary.data}
+      areas={areas}
+      shading={shading}
+      onShowArea={showArea}
+    />
+  );
+
+  if (!isWide) {
+    const header = (
+      <Column gap="sm">
+        {totals}
+        {chipRow}
+      </Column>
+    );
+    return (
+      <Screen width="full" scroll={false}>
+        <Text level={1} style={styles.unseen}>
+          Build a list
+        </Text>
+        <PullUpSheet
+          behind={mapView}
+          header={header}
+          raised={raised}
+          onRaise={raise}
+        >
+          {details}
+        </PullUpSheet>
+      </Screen>
+    );
+  }
+  return (
+    <Screen width="full" scroll={false}>
+      <Row gap="md" style={styles.bar}>
+        <BackButton fallback="/lists" />
+        <Text variant="heading" level={1} style={styles.title}>
+          Build a list
+        </Text>
+        <Column fill>{chipRow}</Column>
+      </Row>
+      <View style={styles.panes}>
+        <Column style={styles.pane}>
+          {totals}
+          {details}
+          {save}
+        </Column>
+        {mapView}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: "flex-start",
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
+  title: { paddingTop: space.sm },
+  unseen: { position: "absolute", opacity: 0 },
+  panes: { flex: 1, flexDirection: "row" },
+  pane: {
+    width: PANE_WIDTH,
+    padding: space.md,
+    borderRightWidth: 1,
+    borderColor: palette.line,
+  },
+});

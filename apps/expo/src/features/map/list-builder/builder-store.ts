@@ -1,0 +1,109 @@
+import { create } from "zustand";
+
+import type {
+  SelectionHistory,
+  SelectionStep,
+} from "@field/rules/map/map-selection";
+import {
+  historyFrom,
+  NOTHING_SELECTED,
+  selectionSize,
+  stepSelection,
+} from "@field/rules/map/map-selection";
+import type { Filters } from "@field/validators/map/filters";
+import type { ShadingMetric } from "@field/validators/map/map-options";
+
+import { deviceStore } from "~/lib/device-store";
+import { useSession } from "~/lib/session";
+
+interface BuilderState {
+  history: SelectionHistory;
+  /** What the chips hold: every filter but the selection. */
+  chips: Filters;
+  /** The selection or the chips have changed since a list was saved or opened. */
+  isEdited: boolean;
+  /** Null until the admin chooses one. */
+  layerId: string | null;
+  metric: ShadingMetric | null;
+}
+
+const STORAGE_KEY = "list-builder";
+const EMPTY: BuilderState = {
+  history: historyFrom(NOTHING_SELECTED),
+  chips: {},
+  isEdited: false,
+  layerId: null,
+  metric: "matching",
+};
+
+const restore = () => deviceStore.get<BuilderState>(STORAGE_KEY) ?? EMPTY;
+
+/** The list being built. It survives a reload, and belongs to one member of one campaign. */
+export const useBuilder = create<BuilderState>(restore);
+
+function update(change: Partial<BuilderState>): void {
+  useBuilder.setState(change);
+  const state = useBuilder.getState();
+  deviceStore.set(STORAGE_KEY, {
+    ...state,
+    history: historyFrom(state.history.present),
+  });
+}
+
+useSession.subscribe((now, before) => {
+  if (now.member?.memberId !== before.member?.memberId)
+    useBuilder.setState(restore());
+});
+
+export function select(step: SelectionStep): void {
+  update({
+    history: stepSelection(useBuilder.getState().history, step),
+    isEdited: true,
+  });
+}
+
+/** An undefined value removes that filter. */
+export function changeFilters(change: Filters): void {
+  const merged = Object.entries({ ...useBuilder.getState().chips, ...change });
+  update({
+    isEdited: true,
+    chips: Object.fromEntries(
+      merged.filter(([, value]) => value !== undefined),
+    ),
+  });
+}
+
+export function clearFilters(): void {
+  update({ chips: {}, isEdited: true });
+}
+
+/** Replaces the selection and the chips, as when a saved list is reopened. */
+export function startFrom({
+  areaIds = [],
+  shapes = [],
+  ...chips
+}: Filters): void {
+  update({ chips, history: historyFrom({ areaIds, shapes }), isEdited: false });
+}
+
+export function hasUnsavedFilters(): boolean {
+  const { isEdited, chips, history } = useBuilder.getState();
+  return (
+    isEdited && Object.keys(chips).length + selectionSize(history.present) > 0
+  );
+}
+
+export function showLayer(layerId: string): void {
+  update({ layerId });
+}
+
+export function shadeBy(metric: ShadingMetric | null): void {
+  update({ metric });
+}
+
+/** The chips and the selection together, as the server takes them. */
+export function useFilters(): Filters {
+  const chips = useBuilder((state) => state.chips);
+  const selection = useBuilder((state) => state.history.present);
+  return { ...chips, ...selection };
+}

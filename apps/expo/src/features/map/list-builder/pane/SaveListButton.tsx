@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { counted } from "@field/rules/platform/wording";
+import { MAP_LIMITS } from "@field/validators/map/map-options";
+import type { VoterSummary } from "@field/validators/map/search";
+
+import { Button, promptName, toast } from "~/components/ui";
+import { postOnce, queryClient, trpc } from "~/lib/api";
+import { startFrom, useFilters } from "../builder-store";
+
+interface SaveListButtonProps {
+  summary: UseQueryResult<VoterSummary, unknown>;
+  compact: boolean;
+}
+
+export function SaveListButton({
+  summary,
+  compact,
+}: SaveListButtonProps): ReactElement {
+  const filters = useFilters();
+
+  async function save(name: string) {
+    const { data } = await postOnce<{ id: string; count: number }>("/lists", {
+      name,
+      filters,
+    });
+    void queryClient.invalidateQueries(trpc.lists.pathFilter());
+    toast(`Saved ${counted(data.count, "voter")} as “${name}”.`);
+    router.replace(`/lists/${data.id}`);
+    startFrom({});
+  }
+  const askForName = () =>
+    promptName({
+      title: "Name this list",
+      label: "List name",
+      maxLength: MAP_LIMITS.nameLength,
+      save,
+    });
+
+  return (
+    <Button
+      label="Save list"
+      compact={compact}
+      disabled={!summary.data?.count}
+      onPress={askForName}
+    />
+  );
+}

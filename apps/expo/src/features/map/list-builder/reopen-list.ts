@@ -1,0 +1,14 @@
+import type { SavedListDetail } from "@field/validators/map/lists";
+
+import { mayDiscard } from "~/lib/may-discard";
+import { hasUnsavedFilters, startFrom } from "./builder-store";
+
+/** Loads a saved list into the builder, unless the admin would rather keep their unsaved filters. */
+export async function reopenList({
+  id,
+  filters,
+}: Pick<SavedListDetail, "id" | "filters">): Promise<void> {
+  const message = "Opening this list replaces the unsaved filters on the map.";
+  if (await mayDiscard(hasUnsavedFilters(), message))
+    startFrom(filters ?? { inLists: [id] });
+}

@@ -1,0 +1,138 @@
+import type { ReactElement } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import type { SavedListDetail } from "@field/validators/map/lists";
+import { MAP_LIMITS } from "@field/validators/map/map-options";
+
+import {
+  Card,
+  Column,
+  confirm,
+  goBack,
+  ListRow,
+  Loading,
+  promptName,
+  Section,
+  toast,
+  toastError,
+} from "~/components/ui";
+import { refetchVoters } from "~/features/voters/records";
+import { api, queryClient, trpc } from "~/lib/api";
+import { saveDownload } from "~/platform/files";
+import { space } from "~/styles";
+import { ListSentence } from "./ListSentence";
+import { RefreshSheet } from "./RefreshSheet";
+
+const WORK = [
+  { title: "Start a phone bank", icon: "phone", path: "/calls/new" },
+  { title: "Cut turfs for canvassing", icon: "map-pin", path: "/turfs/new" },
+  { title: "Make a donor call list", icon: "heart", path: "/call-time/new" },
+] as const;
+
+function rename({ id, name }: SavedListDetail) {
+  return promptName({
+    title: "Rename list",
+    label: "List name",
+    initial: name,
+    maxLength: MAP_LIMITS.nameLength,
+    save: (next) =>
+      api.lists.rename.mutate({ id, name: next }).then(refetchVoters),
+  });
+}
+
+async function remove({ id, name }: SavedListDetail) {
+  const agreed = await confirm({
+    title: `Delete “${name}”?`,
+    message:
+      "Phone banks, turfs and call lists made from it carry on. No voter is deleted.",
+    confirmLabel: "Delete",
+    danger: true,
+  });
+  if (!agreed) return;
+  await api.lists.remove.mutate({ id });
+  await queryClient.invalidateQueries(trpc.lists.list.pathFilter());
+  goBack("/lists");
+  toast("List deleted.");
+}
+
+export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
+  const { id, name } = list;
+  const refresh = useMutation(
+    trpc.lists.refresh.mutationOptions({
+      onSuccess: refetchVoters,
+      onError: toastError,
+    }),
+  );
+  const download = useMutation({
+    mutationFn: () =>
+      saveDownload(
+        `/lists/${id}/export`,
+        `${name.replace(/[^\p{L}\d -]/gu, "").trim() || "list"}.csv`,
+      ),
+    onError: toastError,
+  });
+  const rows = { paddingVertical: space.xs, gap: 0 };
+  return (
+    <Column>
+      {list.filters && <ListSentence filters={list.filters} />}
+      <Section label="Put it to work">
+        <Card style={rows}>
+          {WORK.map(({ path, ...row }, at) => (
+            <ListRow
+              key={path}
+              {...row}
+              divider={at < WORK.length - 1}
+              onPress={() => router.push(`${path}?listId=${id}`)}
+            />
+          ))}
+        </Card>
+      </Section>
+      <Section label="Manage">
+        <Card style={rows}>
+          <ListRow
+            title="Open on the map"
+            icon="map"
+            divider
+            onPress={() => router.push(`/map?listId=${id}`)}
+          />
+          {list.filters && (
+            <ListRow
+              title="Refresh"
+              subtitle="Run its filters again on today's voters"
+              icon="refresh-cw"
+              divider
+              trailing={refresh.isPending && <Loading />}
+              onPress={() => refresh.isPending || refresh.mutate({ id })}
+            />
+          )}
+          <ListRow
+            title="Export CSV"
+            icon="download"
+            divider
+            trailing={download.isPending && <Loading />}
+            onPress={() => download.isPending || download.mutate()}
+          />
+          <ListRow
+            title="Rename"
+            icon="edit-2"
+            divider
+            onPress={() => rename(list)}
+          />
+          <ListRow
+            title="Delete"
+            icon="trash-2"
+            onPress={() => remove(list).catch(toastError)}
+          />
+        </Card>
+      </Section>
+      {refresh.data && (
+        <RefreshSheet
+          listId={id}
+          refresh={refresh.data}
+          onClose={refresh.reset}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { router } from "expo-router";
+
+import { initials } from "@field/rules/team/initials";
+
+import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
+import { useResumeInterruptedCall } from "~/features/phone/calling";
+import { NoticeList } from "~/features/team/notices";
+import { useMember } from "~/lib/session";
+import { enableNotifications } from "~/platform/notifications";
+import { corner, TOUCH_SIZE } from "~/styles";
+import { AddEmailOffer } from "./AddEmailOffer";
+import { AssignmentList } from "./AssignmentList";
+import { SetupChecklist } from "./SetupChecklist";
+import { Shortcuts } from "./Shortcuts";
+
+export function HomeScreen(): ReactElement {
+  const { displayName, campaignName, photoUrl, role } = useMember();
+  const [firstName] = displayName.split(" ");
+  // Asked here, so that the prompt never interrupts joining.
+  useEffect(() => void enableNotifications(), []);
+  useResumeInterruptedCall();
+  return (
+    <Screen
+      title={`Hello, ${firstName}`}
+      emphasis={firstName}
+      subtitle={campaignName}
+      width="wide"
+      actions={
+        <Touchable
+          aria-label={`${initials(displayName)}, your account`}
+          onPress={() => router.navigate("/profile")}
+          style={styles.avatar}
+        >
+          <Avatar name={displayName} photoUrl={photoUrl} size={TOUCH_SIZE} />
+        </Touchable>
+      }
+    >
+      <AddEmailOffer />
+      <TwoPane
+        rightWidth={360}
+        left={
+          <>
+            {role === "admin" && <SetupChecklist />}
+            <AssignmentList />
+          </>
+        }
+        right={
+          <>
+            <NoticeList />
+            <Shortcuts />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ avatar: { borderRadius: corner.pill } });

@@ -1,0 +1,49 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import { useOnSynced } from "~/features/platform/outbox";
+import { queryClient, rest, trpc } from "~/lib/api";
+import type { Assignments } from "~/lib/kept-assignments";
+import { keepAssignments, keptAssignments } from "~/lib/kept-assignments";
+
+export type Assignment = Assignments["assignments"][number];
+
+const WHILE_WAITING_MS = 10_000;
+const WHILE_WORKING_MS = 60_000;
+
+const turfsOf = (work: Assignments | null) =>
+  work?.assignments.filter(({ kind }) => kind === "canvass") ?? [];
+
+/** Stores the member's turfs for use offline. Someone who only makes calls never loads this code. */
+function keepTurfs(work: Assignments, before: Assignments | null): void {
+  if (turfsOf(work).length + turfsOf(before).length === 0) return;
+  import("~/features/doors/canvass/offline/keep-assigned-turfs")
+    .then(({ keepAssignedTurfs }) => keepAssignedTurfs(turfsOf(work)))
+    // Home's next refresh tries again.
+    .catch(() => undefined);
+}
+
+/** The member's work, shown from the device at once and refreshed whenever Home is in view. */
+export function useAssignments(): UseQueryResult<Assignments> {
+  const queryKey = trpc.assignments.list.queryKey() as readonly unknown[];
+  useOnSynced(() => queryClient.invalidateQueries({ queryKey }));
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => {
+      const { data } = await rest.get<Assignments>("/assignments", { signal });
+      if (!Array.isArray(data.assignments))
+        throw new Error(
+          "Your assignments could not be read. Check your connection.",
+        );
+      keepTurfs(data, keptAssignments());
+      keepAssignments(data);
+      return data;
+    },
+    initialData: () => keptAssignments() ?? undefined,
+    initialDataUpdatedAt: 0,
+    enabled: useIsFocused(),
+    refetchInterval: ({ state }) =>
+      state.data?.assignments.length ? WHILE_WORKING_MS : WHILE_WAITING_MS,
+  });
+}

@@ -1,0 +1,119 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import type { TextInputProps } from "react-native";
+import { useMutation } from "@tanstack/react-query";
+
+import type { VoterChanges } from "@field/validators/voters/voter-correction";
+import type { Voter } from "@field/validators/voters/voters";
+
+import { Banner, Button, confirm, Field, Sheet, toast } from "~/components/ui";
+import { refetchVoters } from "~/features/voters/records";
+import { fieldFault, trpc } from "~/lib/api";
+
+type FieldName = keyof VoterChanges;
+
+const FIELDS: Record<FieldName, TextInputProps & { label: string }> = {
+  firstName: { label: "First name" },
+  lastName: { label: "Last name" },
+  phone: { label: "Phone", inputMode: "tel" },
+  address: { label: "Street address" },
+  unit: { label: "Unit" },
+  city: { label: "City" },
+  zip: { label: "ZIP code", inputMode: "numeric" },
+  dob: {
+    label: "Date of birth",
+    placeholder: "YYYY-MM-DD",
+    keyboardType: "numbers-and-punctuation",
+  },
+  party: { label: "Party" },
+  gender: { label: "Gender" },
+  precinct: { label: "Precinct" },
+  district: { label: "District" },
+  voteHistoryCount: { label: "Elections voted in", inputMode: "numeric" },
+  supportScore: { label: "Support score (0 to 100)", inputMode: "numeric" },
+};
+const NAMES = Object.keys(FIELDS) as FieldName[];
+
+function valueOf(name: FieldName, typed: string) {
+  const text = typed.trim();
+  if (["firstName", "lastName", "address"].includes(name)) return text;
+  if (text === "") return null;
+  const isNumber =
+    ["voteHistoryCount", "supportScore"].includes(name) && /^\d+$/.test(text);
+  return isNumber ? Number(text) : text;
+}
+
+export function CorrectionSheet({
+  voter,
+  onClose,
+}: {
+  voter: Voter;
+  onClose: () => void;
+}): ReactElement {
+  const [typed, setTyped] = useState<Partial<Record<FieldName, string>>>({});
+  const correct = useMutation(
+    trpc.voters.correct.mutationOptions({
+      onSuccess: async () => {
+        await refetchVoters();
+        onClose();
+        toast("Corrections saved.");
+      },
+    }),
+  );
+  const textOf = (name: FieldName) => typed[name] ?? String(voter[name] ?? "");
+  const changed = NAMES.filter(
+    (name) => textOf(name) !== String(voter[name] ?? ""),
+  );
+  const changes = Object.fromEntries(
+    changed.map((name) => [name, valueOf(name, textOf(name))]),
+  );
+  const fault = correct.error && fieldFault(correct.error);
+
+  async function close() {
+    const discard = {
+      title: "Discard your changes?",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      danger: true,
+    };
+    if (changed.length === 0 || (await confirm(discard))) onClose();
+  }
+  return (
+    <Sheet
+      title="Correct this voter"
+      subtitle="Later imports keep what you change here."
+      onClose={close}
+      footer={
+        <>
+          {fault && (
+            <Banner
+              tone="error"
+              message={
+                fault.field
+                  ? `Check “${FIELDS[fault.field as FieldName].label}”.`
+                  : fault.message
+              }
+            />
+          )}
+          <Button
+            label="Save corrections"
+            disabled={changed.length === 0}
+            busy={correct.isPending}
+            onPress={() => correct.mutate({ id: voter.id, changes })}
+          />
+        </>
+      }
+    >
+      {NAMES.map((name) => (
+        <Field
+          key={name}
+          {...FIELDS[name]}
+          autoComplete="off"
+          value={textOf(name)}
+          error={fault?.field === name ? fault.message : undefined}
+          onChangeText={(text) => setTyped({ ...typed, [name]: text })}
+        />
+      ))}
+    </Sheet>
+  );
+}

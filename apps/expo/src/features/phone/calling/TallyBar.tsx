@@ -1,0 +1,52 @@
+// The caller's own figures over the team's progress. It keeps its height while they load.
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { counted } from "@field/rules/platform/wording";
+import type { Tally } from "@field/validators/phone/calling";
+
+import { Column, Icon, ProgressBar, Row, Text } from "~/components/ui";
+import { formatCount } from "~/lib/format";
+import { TONE_COLORS } from "~/styles";
+
+export function TallyBar({ tally }: { tally: Tally | null }): ReactElement {
+  const { contacted = 0, attempted = 0, total = 0 } = tally?.team ?? {};
+  const quality = tally?.mine.qualityConversations ?? 0;
+  const qualityTone = quality > 0 ? "good" : "muted";
+  return (
+    <Column
+      gap="xs"
+      role="group"
+      aria-label="Tally"
+      style={!tally && styles.hidden}
+      aria-hidden={!tally}
+    >
+      <Row wrap spread gap="xs">
+        <Text variant="smallStrong">
+          You: {counted(tally?.mine.dials ?? 0, "dial")} ·{" "}
+          {counted(tally?.mine.conversations ?? 0, "conversation")}
+        </Text>
+        <Row gap="xs">
+          <Icon name="star" size={14} color={TONE_COLORS[qualityTone]} />
+          <Text variant="smallStrong" tone={qualityTone}>
+            {formatCount(quality)} quality
+          </Text>
+        </Row>
+      </Row>
+      <ProgressBar
+        label="Voters that the team has contacted"
+        value={contacted}
+        secondary={attempted}
+        total={total}
+      />
+      <Text variant="caption" tone="muted">
+        Team: {formatCount(contacted)} of {formatCount(total)} contacted ·{" "}
+        {formatCount(attempted)} attempted
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+});

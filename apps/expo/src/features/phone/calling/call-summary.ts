@@ -1,0 +1,14 @@
+import { fullName } from "@field/rules/platform/name-case";
+import { OUTCOME_WORDS } from "@field/rules/platform/wording";
+
+import type { LoggedCall } from "./shift/shift";
+
+/** "Ana Ruiz: Talked, Ben Ruiz: Refused". */
+export function callSummary({ voters, draft }: LoggedCall): string {
+  return draft.results
+    .map(
+      ({ voterId, outcome }) =>
+        `${fullName(voters.find(({ id }) => id === voterId)!)}: ${OUTCOME_WORDS[outcome!]}`,
+    )
+    .join(", ");
+}

@@ -1,0 +1,44 @@
+import type { ScriptVersion } from "@field/validators/contacts/scripts";
+import type { CallVoter } from "@field/validators/phone/calling";
+
+import { editDraft } from "./session/edit-draft";
+import type { ShiftState, ShiftStore } from "./session/shift-store";
+import { draftOf, editResult, shownResult } from "./shift/draft";
+import type { Result } from "./shift/result";
+import type { Draft, OpenCall } from "./shift/shift";
+
+/** The call on screen, as its parts need it. */
+export interface CallView {
+  store: ShiftStore;
+  state: ShiftState;
+  now: number;
+  call: OpenCall;
+  draft: Draft;
+  script: ScriptVersion;
+  voter: CallVoter;
+  result: Result;
+  edit: (changes: Partial<Result>) => void;
+}
+
+export function callView(
+  store: ShiftStore,
+  state: ShiftState,
+  now: number,
+): CallView | null {
+  const { calls, scripts, scriptVersionId } = state.shift;
+  const [call] = calls;
+  if (!call) return null;
+  const draft = draftOf(call, scriptVersionId);
+  return {
+    store,
+    state,
+    now,
+    call,
+    draft,
+    script: scripts[draft.scriptVersionId]!,
+    voter: call.voters.find(({ id }) => id === draft.voterId)!,
+    result: shownResult(draft),
+    edit: (changes) =>
+      editDraft(store, (latest) => editResult(latest, changes)),
+  };
+}

@@ -1,0 +1,50 @@
+// The latest contact and every quality conversation, with the rest a tap away.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { counted } from "@field/rules/platform/wording";
+import type { EarlierContact } from "@field/validators/phone/calling";
+
+import { Button, Column, Row } from "~/components/ui";
+import { ContactRow } from "~/features/contacts/attempts";
+import { palette } from "~/styles";
+
+export function EarlierContacts({
+  history,
+}: {
+  history: EarlierContact[];
+}): ReactElement | null {
+  const [showsAll, setShowsAll] = useState(false);
+  if (history.length === 0) return null;
+  const shown = history.filter(
+    ({ quality }, position) => showsAll || quality || position === 0,
+  );
+  const hidden = history.length - shown.length;
+  return (
+    <Column
+      gap="sm"
+      role="group"
+      aria-label="Earlier contacts"
+      style={styles.list}
+    >
+      {shown.map((contact) => (
+        <ContactRow key={contact.id} contact={contact} />
+      ))}
+      {hidden > 0 && (
+        <Row>
+          <Button
+            variant="link"
+            compact
+            label={`Show ${counted(hidden, "more contact")}`}
+            onPress={() => setShowsAll(true)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 12, borderTopWidth: 1, borderColor: palette.line },
+});

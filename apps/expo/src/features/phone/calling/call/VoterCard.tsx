@@ -1,0 +1,112 @@
+// Who is being called, why they are next, and what the campaign has heard from them.
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { formatPhone } from "@field/rules/platform/format-phone";
+import { fullName, nameCase } from "@field/rules/platform/name-case";
+
+import type { IconName } from "~/components/ui";
+import { Badge, Button, Card, Column, Icon, Row, Text } from "~/components/ui";
+import { palette, space, textSize } from "~/styles";
+import type { CallView } from "../call-view";
+import { placeCall } from "../session/place-call";
+import { voterTime } from "../shift/voter-time";
+import { EarlierContacts } from "./EarlierContacts";
+import { WhoAnswered } from "./WhoAnswered";
+
+const REOPENED_WORDS = {
+  correction: "Correcting a result",
+  ring_back: "They called you back",
+};
+
+function Fact({
+  icon,
+  children,
+}: {
+  icon: IconName;
+  children: string;
+}): ReactElement {
+  return (
+    <Row style={styles.fact}>
+      <Icon name={icon} size={14} color={palette.link} />
+      <Text variant="small" selectable style={styles.shrink}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+/** `withRedial` is for layouts where Call gives way to the result form. */
+export function VoterCard({
+  view,
+  withRedial,
+}: {
+  view: CallView;
+  withRedial?: boolean;
+}): ReactElement {
+  const { call, voter, now, state, store } = view;
+  const status = call.reopened
+    ? REOPENED_WORDS[call.reopened.as]
+    : call.draft?.wasUndone && "Undone. Choose a new outcome, or skip";
+  const about = [
+    voter.age !== null && `Age ${voter.age}`,
+    voter.party,
+    voter.city && nameCase(voter.city),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <Card accent={palette.phone} aria-label="Voter">
+      {status && <Badge tone="caution" icon="edit-3" label={status} />}
+      <Row wrap>
+        <Column gap="none" style={styles.name}>
+          <Text
+            variant="title"
+            level={2}
+            aria-live="polite"
+            testID="voter-name"
+            style={styles.title}
+          >
+            {fullName(voter)}
+          </Text>
+          {about ? (
+            <Text variant="small" tone="muted">
+              {about}
+            </Text>
+          ) : null}
+        </Column>
+        {withRedial && call.draft && !call.reopened && (
+          <Button
+            variant="secondary"
+            compact
+            icon="phone"
+            label="Call"
+            aria-label={`Call ${formatPhone(call.phone)}`}
+            busy={state.isChecking}
+            onPress={() => placeCall(store)}
+          />
+        )}
+      </Row>
+      <Column gap="sm">
+        <Row wrap gap="xs">
+          <Fact icon="phone">{formatPhone(call.phone)}</Fact>
+          <Fact icon="clock">{`${voterTime(now, call.timeZone)} their time`}</Fact>
+        </Row>
+        {!call.reopened && call.why ? (
+          <Text variant="caption" tone={call.callBackAt ? "caution" : "muted"}>
+            Why next: {call.why}
+          </Text>
+        ) : null}
+      </Column>
+      {call.voters.length > 1 && <WhoAnswered view={view} />}
+      <EarlierContacts key={voter.id} history={voter.history} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  title: textSize(28, 34),
+  fact: { flexShrink: 1, gap: 6, marginRight: space.sm },
+  shrink: { flexShrink: 1 },
+});

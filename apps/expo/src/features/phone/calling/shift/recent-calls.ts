@@ -1,0 +1,57 @@
+import { fullName } from "@field/rules/platform/name-case";
+import type { AttemptCapture } from "@field/validators/contacts/attempts";
+import type { RecentCall } from "@field/validators/phone/calling";
+
+import { LAPSED } from "./holds";
+import type { LoggedCall, Shift } from "./shift";
+
+function toLogged(recent: RecentCall, currentVersionId: string): LoggedCall {
+  const { voter, phone, timeZone, scriptVersionId, capturedAt, ...result } =
+    recent;
+  return {
+    id: recent.id,
+    phone,
+    timeZone,
+    voters: [{ ...voter, history: [] }],
+    why: "",
+    callBackAt: null,
+    heldUntil: LAPSED,
+    hoursEndAt: null,
+    loggedAt: capturedAt,
+    draft: {
+      scriptVersionId: scriptVersionId ?? currentVersionId,
+      voterId: voter.id,
+      results: [{ ...result, voterId: voter.id }],
+    },
+  };
+}
+
+function matches({ phone, voters }: LoggedCall, search: string): boolean {
+  if (/^[\d\s()+.-]+$/.test(search))
+    return phone.includes(search.replace(/\D/g, ""));
+  return voters.some((voter) =>
+    fullName(voter).toLowerCase().includes(search.toLowerCase()),
+  );
+}
+
+/**
+ * The calls that this device remembers, which it can search offline, with the server's older ones.
+ * Those that an unsynced capture has replaced are left out.
+ */
+export function recentCalls(
+  shift: Shift,
+  fromServer: RecentCall[],
+  captures: AttemptCapture[],
+  search: string,
+): LoggedCall[] {
+  const accountedFor = new Set([
+    ...shift.log.flatMap(({ draft }) => draft.results.map(({ id }) => id)),
+    ...captures.map(({ supersedes }) => supersedes),
+  ]);
+  return [
+    ...shift.log.filter((call) => matches(call, search.trim())),
+    ...fromServer
+      .filter(({ id }) => !accountedFor.has(id))
+      .map((recent) => toLogged(recent, shift.scriptVersionId)),
+  ].sort((a, b) => b.loggedAt.localeCompare(a.loggedAt));
+}

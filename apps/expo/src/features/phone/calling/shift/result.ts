@@ -1,0 +1,50 @@
+import type { Answers } from "@field/validators/contacts/scripts";
+import { MISS_OUTCOMES } from "@field/validators/phone/phone-options";
+import type {
+  PhoneOutcome,
+  QualityReason,
+} from "@field/validators/platform/enums";
+
+import { newId } from "~/lib/new-id";
+
+export interface Result {
+  /** Becomes the attempt's id, so that saving again after a crash counts once. */
+  id: string;
+  voterId: string;
+  outcome: PhoneOutcome | null;
+  answers: Answers;
+  support: number | null;
+  quality: boolean;
+  qualityReasons: QualityReason[];
+  notes: string;
+  callBackAt: string | null;
+}
+
+export function blankResult(voterId: string): Result {
+  return {
+    id: newId(),
+    voterId,
+    outcome: null,
+    answers: {},
+    support: null,
+    quality: false,
+    qualityReasons: [],
+    notes: "",
+    callBackAt: null,
+  };
+}
+
+export function isMiss({ outcome }: Result): boolean {
+  return MISS_OUTCOMES.some((miss) => miss === outcome);
+}
+
+export function isQuality({ outcome, quality }: Result): boolean {
+  return quality && outcome === "talked";
+}
+
+/** Whether there are words here that the caller would be sorry to lose. */
+export function hasWriting({ notes, answers }: Result): boolean {
+  return [notes.trim(), ...Object.values(answers)].some(
+    (each) => each.length > 0,
+  );
+}

@@ -1,0 +1,76 @@
+import type { ScriptVersion } from "@field/validators/contacts/scripts";
+import type { CallingHours } from "@field/validators/phone/banks";
+import type { Call } from "@field/validators/phone/calling";
+
+import type { Result } from "./result";
+
+/** What the caller has entered for one call. It exists from the first tap on Call or on the form. */
+export interface Draft {
+  /** Fixed at that first tap, so that an edit to the script never changes a call under way. */
+  scriptVersionId: string;
+  /** One for each person logged. */
+  results: Result[];
+  /** Whose result is on screen. */
+  voterId: string;
+  /** Its first result was taken back. */
+  wasUndone?: boolean;
+}
+
+export interface OpenCall extends Call {
+  draft?: Draft;
+  /** Set where the call came from the caller's own recent calls, not from the queue. */
+  reopened?: { as: "correction" | "ring_back"; replaces: Result[] };
+}
+
+export interface LoggedCall extends Call {
+  draft: Draft;
+  loggedAt: string;
+}
+
+/** All that the caller's screen keeps on the device for one assignment. */
+export interface Shift {
+  name: string;
+  callingHours: CallingHours | null;
+  scriptVersionId: string;
+  scripts: Record<string, ScriptVersion>;
+  /** The first is on screen. */
+  calls: OpenCall[];
+  /** Newest first. */
+  log: LoggedCall[];
+  /** Calls logged or skipped here, which a reply that was already on its way may still offer. */
+  finishedIds: string[];
+  /** Numbers skipped that the server has not heard about yet. */
+  unsentSkips: string[];
+  /** The server's clock minus this device's. */
+  clockOffsetMs: number;
+}
+
+export const NEW_SHIFT: Shift = {
+  name: "",
+  callingHours: null,
+  scriptVersionId: "",
+  scripts: {},
+  calls: [],
+  log: [],
+  finishedIds: [],
+  unsentSkips: [],
+  clockOffsetMs: 0,
+};
+
+export function serverNow(shift: Shift): number {
+  return Date.now() + shift.clockOffsetMs;
+}
+
+export function changeCall(
+  shift: Shift,
+  phone: string,
+  changes: Partial<OpenCall>,
+): Shift {
+  const changed = shift.calls.find((call) => call.phone === phone);
+  return {
+    ...shift,
+    calls: shift.calls.map((call) =>
+      call === changed ? { ...call, ...changes } : call,
+    ),
+  };
+}

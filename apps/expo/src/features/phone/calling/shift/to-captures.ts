@@ -1,0 +1,74 @@
+import { isContact } from "@field/rules/contacts/is-contact";
+import { answersToSave } from "@field/rules/contacts/script-branching";
+import type { AttemptCapture } from "@field/validators/contacts/attempts";
+import type { Question } from "@field/validators/contacts/scripts";
+
+import { newId } from "~/lib/new-id";
+import { resultsToSave } from "./draft";
+import type { Result } from "./result";
+import { isQuality } from "./result";
+import type { Draft } from "./shift";
+
+export interface CaptureContext {
+  assignmentId: string;
+  phone: string;
+  capturedAt: string;
+}
+
+export function undoCapture(
+  { id, voterId }: Result,
+  context: CaptureContext,
+): AttemptCapture {
+  return {
+    ...context,
+    id: newId(),
+    voterId,
+    channel: "phone",
+    outcome: null,
+    supersedes: id,
+  };
+}
+
+/** Only what fits the outcome is saved: the form keeps the rest in case the caller changes their mind. */
+function fieldsOf(result: Result, questions: Question[]) {
+  const { id, voterId, outcome } = result;
+  return {
+    id,
+    voterId,
+    outcome,
+    notes: result.notes.trim(),
+    ...(isContact(result) && {
+      answers: answersToSave(questions, result.answers),
+      support: result.support,
+    }),
+    ...(isQuality(result) && {
+      quality: true,
+      qualityReasons: result.qualityReasons,
+    }),
+    ...(outcome === "call_back" && { callBackAt: result.callBackAt }),
+  };
+}
+
+/** A call's captures. Each result that it `replaces` is superseded, or undone if that person is no longer logged. */
+export function toCaptures(
+  draft: Draft,
+  questions: Question[],
+  replaces: Result[],
+  context: CaptureContext,
+): AttemptCapture[] {
+  const results = resultsToSave(draft);
+  const sameVoter = (among: Result[], { voterId }: Result) =>
+    among.find((other) => other.voterId === voterId);
+  return [
+    ...replaces
+      .filter((old) => !sameVoter(results, old))
+      .map((old) => undoCapture(old, context)),
+    ...results.map((result) => ({
+      ...context,
+      ...fieldsOf(result, questions),
+      channel: "phone" as const,
+      scriptVersionId: draft.scriptVersionId,
+      supersedes: sameVoter(replaces, result)?.id,
+    })),
+  ];
+}

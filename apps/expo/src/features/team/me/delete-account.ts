@@ -1,0 +1,39 @@
+import { confirm, toast, toastError } from "~/components/ui";
+import { syncNow } from "~/features/platform/outbox";
+import { api, errorMessage, errorStatus } from "~/lib/api";
+import { endSession } from "~/lib/session";
+
+// The account is the only member of a campaign, which would go with it.
+const WOULD_ERASE_CAMPAIGNS = 412;
+
+async function remove(eraseCampaigns: boolean): Promise<void> {
+  try {
+    await api.me.remove.mutate({ eraseCampaigns });
+    endSession();
+    toast("Your account is deleted.");
+  } catch (error) {
+    if (errorStatus(error) !== WOULD_ERASE_CAMPAIGNS) return toastError(error);
+    if (
+      await confirm({
+        title: "Erase your campaign too?",
+        message: errorMessage(error),
+        confirmLabel: "Erase everything",
+        danger: true,
+      })
+    )
+      await remove(true);
+  }
+}
+
+export async function deleteAccount(): Promise<void> {
+  const isSure = await confirm({
+    title: "Delete your account?",
+    message:
+      "Your name, photo and sign-in are removed from every campaign. The calls and doors that you logged stay with the campaign. This cannot be undone.",
+    confirmLabel: "Delete account",
+    danger: true,
+  });
+  if (!isSure) return;
+  await syncNow();
+  await remove(false);
+}

@@ -1,0 +1,88 @@
+// The Team tab: invites and the roster.
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import {
+  Button,
+  QueryView,
+  Row,
+  Screen,
+  TwoPane,
+  useIsWide,
+} from "~/components/ui";
+import { trpc } from "~/lib/api";
+import { InviteOptionsSheet } from "../invites/InviteOptionsSheet";
+import { Invites } from "../invites/Invites";
+import { InviteSheet } from "../invites/InviteSheet";
+import { Roster } from "./Roster";
+import type { SharedInvite } from "./team-data";
+import { TEAM_CHANGE } from "./team-data";
+
+// The roster counts every call and door, so it is asked for sparingly.
+const REFRESH_MS = 60_000;
+
+export function TeamScreen(): ReactElement {
+  const isWide = useIsWide();
+  const live = { refetchInterval: REFRESH_MS, subscribed: useIsFocused() };
+  const invites = useQuery({ ...trpc.invites.list.queryOptions(), ...live });
+  const roster = useQuery({ ...trpc.members.list.queryOptions(), ...live });
+  const [sheet, setSheet] = useState<SharedInvite | "options" | null>(null);
+  const create = useMutation(
+    trpc.invites.create.mutationOptions({
+      ...TEAM_CHANGE,
+      onSuccess: setSheet,
+    }),
+  );
+  const close = () => setSheet(null);
+
+  const actions = invites.data && (
+    <Row wrap>
+      <Button
+        label="Invite volunteers"
+        icon="user-plus"
+        busy={create.isPending}
+        onPress={() => create.mutate({ role: "volunteer" })}
+        style={{ flexGrow: 1 }}
+      />
+      <Button
+        label="Options"
+        aria-label="Invite with options"
+        variant="secondary"
+        onPress={() => setSheet("options")}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      title="Your team"
+      emphasis="team"
+      width="wide"
+      actions={isWide && actions}
+      footer={!isWide && actions}
+    >
+      <QueryView query={invites}>
+        {(list) => (
+          <>
+            <TwoPane
+              leftWidth={400}
+              left={<Invites invites={list.invites} onOpen={setSheet} />}
+              right={
+                <QueryView query={roster}>
+                  {({ members }) => <Roster members={members} invites={list} />}
+                </QueryView>
+              }
+            />
+            {sheet === "options" && (
+              <InviteOptionsSheet onCreated={setSheet} onClose={close} />
+            )}
+            {sheet && sheet !== "options" && (
+              <InviteSheet invite={sheet} reach={list.reach} onClose={close} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

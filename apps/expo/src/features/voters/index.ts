@@ -1,3 +1,0 @@
-export { refetchVoters } from "./refetch-voters";
-export { VoterList } from "./VoterList";
-export { VoterRow } from "./VoterRow";

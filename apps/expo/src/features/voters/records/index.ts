@@ -1,0 +1,4 @@
+export { refetchVoters } from "./refetch-voters";
+export { VoterList } from "./VoterList";
+export { VoterRow } from "./VoterRow";
+export { streetLine } from "./street-line";

@@ -1,1 +1,0 @@
-export { giveWork, openWork, withdrawWork } from "./member-work";

@@ -1,1 +1,0 @@
-export { forgetHistory } from "./history";

@@ -1,1 +1,0 @@
-export { eraseCampaign, eraseCampaignJob } from "./erase-campaign";

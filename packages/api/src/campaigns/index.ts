@@ -1,2 +1,0 @@
-export { createCampaign } from "./create-campaign";
-export { readCampaign } from "./read-campaign";

@@ -1,0 +1,36 @@
+import type { CampaignScope } from "@field/db";
+
+import { attemptChannels } from "./attempt-channel";
+import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
+
+/** Brings all that is derived from a member's attempts up to date, whether an upload or a void changed them. */
+export async function followAttempts(
+  scope: CampaignScope,
+  memberId: string,
+  changes: AttemptChanges,
+): Promise<void> {
+  const changed = [...changes.added, ...changes.rejudged];
+  await followDepartures(scope, changed);
+  for (const channel of Object.values(attemptChannels))
+    await channel.settle?.(scope, memberId, changes);
+  scope.touchVoters(changed.map(({ voterOrdinal }) => voterOrdinal));
+}
+
+/** Keeps `voter.departed` in step with the Moved and Deceased results that stand. */
+async function followDepartures(
+  scope: CampaignScope,
+  changed: StoredAttempt[],
+): Promise<void> {
+  const ordinals = changed
+    .filter(({ outcome }) => outcome === "moved" || outcome === "deceased")
+    .map(({ voterOrdinal }) => voterOrdinal);
+  if (!ordinals.length) return;
+  await scope.prepared(
+    `update voter set departed = (
+       select outcome from attempt
+       where campaign_id = $1 and voter_id = voter.id and stands and outcome in ('moved', 'deceased')
+       order by outcome = 'deceased' desc limit 1)
+     where campaign_id = $1 and ordinal = any ($2)`,
+    [scope.campaignId, ordinals],
+  );
+}

@@ -1,0 +1,40 @@
+import type { CampaignScope } from "@field/db";
+import type { AttemptCapture } from "@field/validators/contacts/attempts";
+import { CHANNELS } from "@field/validators/platform/enums";
+
+import type { Membership } from "../../platform/identify";
+import { attemptChannels } from "./attempt-channel";
+import { followAttempts } from "./follow-attempts";
+import { placeCaptures } from "./place-captures";
+import { storeAttempts } from "./store-attempts";
+import { toAttemptRow } from "./to-attempt-row";
+import type { AttemptRow } from "./to-attempt-row";
+
+/** Stores the captures that are new and allowed, with all that follows from them. Returns the reasons for refusals, by id. */
+export async function saveAttempts(
+  scope: CampaignScope,
+  member: Membership,
+  captures: AttemptCapture[],
+): Promise<Map<string, string>> {
+  const { placed, refusals } = await placeCaptures(scope, member, captures);
+  const rows: AttemptRow[] = [];
+  for (const channel of CHANNELS) {
+    const own = placed.filter((capture) => capture.channel === channel);
+    if (!own.length) continue;
+    const answers = await attemptChannels[channel].authorize(
+      scope,
+      member,
+      own,
+    );
+    own.forEach((capture, position) => {
+      const answer = answers[position]!;
+      if ("reason" in answer) refusals.set(capture.id, answer.reason);
+      else rows.push(toAttemptRow(capture, answer, scope.now));
+    });
+  }
+  if (!rows.length) return refusals;
+
+  const changes = await storeAttempts(scope, member.id, rows);
+  await followAttempts(scope, member.id, changes);
+  return refusals;
+}

@@ -1,0 +1,18 @@
+export type {
+  AttemptChannel,
+  Permit,
+  StoredAttempt,
+} from "./attempts/attempt-channel";
+export { CALL_ID } from "./attempts/call-id";
+export { saveAttempts } from "./attempts/save-attempts";
+export { voidAttempts } from "./attempts/void-attempts";
+export {
+  capturesBehind,
+  countLateResult,
+  reaches,
+  TOGGLE_VOID,
+  voidsAwaiting,
+  type VoidStep,
+} from "./attempts/void-reach";
+export { loadScript, loadScriptVersions } from "./scripts/load-script";
+export { createScript } from "./scripts/save-script";

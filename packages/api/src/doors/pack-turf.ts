@@ -1,0 +1,127 @@
+import { and, eq, sql } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { attempt } from "@field/db/schema/contacts/attempts";
+import type { Settings } from "@field/env";
+import { boundsOfPoints, padBounds } from "@field/rules/platform/bounds";
+import { naturalOrder } from "@field/rules/platform/natural-order";
+import type { Answers } from "@field/validators/contacts/scripts";
+import { TURF_LIMITS } from "@field/validators/doors/turf-options";
+import type {
+  DoorResult,
+  Stop,
+  TurfPacket,
+} from "@field/validators/doors/turfs";
+import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { Voter } from "@field/validators/voters/voters";
+
+import { loadScript } from "../contacts";
+import { readVotersByOrdinal, streetsInBounds } from "../voters";
+import type { TurfRow } from "./find-turfs";
+import type { TurfSurvey } from "./survey-turfs";
+import { surveyTurf } from "./survey-turfs";
+
+/** About 400 metres. */
+const STREET_MARGIN = 0.004;
+
+/** The reply's schema cuts each voter down to their card. */
+export async function packTurf(
+  scope: CampaignScope,
+  turf: TurfRow,
+  readerId: string,
+  { PUBLIC_URL, WEATHER_URL }: Settings,
+): Promise<TurfPacket> {
+  const survey = await surveyTurf(scope, turf);
+  const stops = toStops(survey, await votersOf(scope, survey));
+  const nearby = padBounds(
+    boundsOfPoints(stops.map(({ at }) => at)),
+    STREET_MARGIN,
+  );
+  return {
+    ...survey.summary,
+    polygon: turf.polygon,
+    stops,
+    results: await readResults(scope, turf.id, readerId),
+    script: turf.scriptId ? await loadScript(scope, turf.scriptId) : null,
+    streets: stops.length
+      ? await streetsInBounds(scope, nearby, { limit: TURF_LIMITS.streets })
+      : [],
+    link: `${PUBLIC_URL}/app/canvass/${turf.id}`,
+    weatherUrl: WEATHER_URL,
+  };
+}
+
+/** By ordinal. One who was deleted since the survey is left out. */
+export async function votersOf(
+  scope: CampaignScope,
+  { buildings }: TurfSurvey,
+): Promise<Map<number, Voter>> {
+  const residents = buildings.flatMap(({ households }) => households.flat());
+  return readVotersByOrdinal(
+    scope,
+    residents.map(({ ordinal }) => ordinal),
+  );
+}
+
+function toStops(
+  { buildings }: TurfSurvey,
+  voters: Map<number, Voter>,
+): Stop[] {
+  return buildings.flatMap(({ at, households }) => {
+    const units = households
+      .sort((a, b) => naturalOrder.compare(a[0]!.unitKey, b[0]!.unitKey))
+      .map((household) =>
+        household.flatMap(({ ordinal }) => voters.get(ordinal) ?? []),
+      )
+      .filter((people) => people.length > 0);
+    const doors = units.map((people) => ({
+      id: people[0]!.id,
+      unit: people[0]!.unit,
+      voters: people,
+    }));
+    const first = units[0]?.[0];
+    return first ? { id: first.id, address: first.address, at, doors } : [];
+  });
+}
+
+async function readResults(
+  { db, campaignId }: CampaignScope,
+  turfId: string,
+  readerId: string,
+): Promise<DoorResult[]> {
+  const {
+    id,
+    voterId,
+    memberId,
+    outcome,
+    answers,
+    support,
+    notes,
+    capturedAt,
+  } = attempt;
+  const rows = await db
+    .select({
+      id,
+      voterId,
+      memberId,
+      outcome,
+      answers: sql<Answers>`case when ${memberId} = ${readerId} then ${answers} else '{}' end`,
+      support,
+      notes,
+      capturedAt,
+    })
+    .from(attempt)
+    .where(
+      and(
+        eq(attempt.campaignId, campaignId),
+        eq(attempt.assignmentId, turfId),
+        eq(attempt.stands, true),
+      ),
+    )
+    .orderBy(capturedAt, id);
+  return rows.map((row) => ({
+    ...row,
+    outcome: row.outcome as DoorOutcome,
+    capturedAt: row.capturedAt.toISOString(),
+  }));
+}

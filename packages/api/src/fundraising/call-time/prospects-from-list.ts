@@ -1,0 +1,104 @@
+import type { CampaignScope } from "@field/db";
+import { fullName } from "@field/rules/platform/name-case";
+
+import { readListOrdinals } from "../../map";
+import { lockDonors } from "../donors/ledger/lock-donors";
+import { matchDonors } from "../donors/ledger/match-donors";
+import { nameKeyOf } from "../donors/ledger/person";
+import { IS_CALLABLE, isDialable, WAS_CALLED } from "./callable";
+
+interface ListedVoter {
+  id: string;
+  firstName: string;
+  lastName: string;
+  phone: string | null;
+  dialable: boolean;
+}
+
+interface KnownDonor {
+  id: string;
+  voterId: string | null;
+  nameKey: string;
+  phone: string | null;
+  totalCents: number;
+  callable: boolean;
+  wasCalled: boolean;
+}
+
+const VOTERS = `
+  select v.id, v.first_name as "firstName", v.last_name as "lastName", v.phone, ${isDialable("v.phone")} as dialable
+  from voter v where v.campaign_id = $1 and v.ordinal = any($2) and v.active and v.departed is null
+  order by v.support_score desc nulls last, v.ordinal`;
+
+const DONORS = `
+  select d.id, d.voter_id as "voterId", d.name_key as "nameKey", d.phone, d.total_cents as "totalCents",
+    ${IS_CALLABLE} as callable, ${WAS_CALLED} as "wasCalled"
+  from donor d where d.campaign_id = $1 and (d.voter_id = any($2) or d.phone = any($3)) order by callable desc, d.id`;
+
+/**
+ * Up to `size` donors for a list's voters: never called first, then by giving, then by support score.
+ * A voter is the donor linked to them before, or the one with their name and number, or else a new prospect.
+ */
+export async function prospectsFromList(
+  scope: CampaignScope,
+  listId: string,
+  size: number,
+): Promise<string[]> {
+  const { sql, campaignId } = scope;
+  const locked = await lockDonors(scope);
+  const voters = await sql<ListedVoter>(VOTERS, [
+    campaignId,
+    await readListOrdinals(scope, listId),
+  ]);
+  const donors = await sql<KnownDonor>(DONORS, [
+    campaignId,
+    voters.map(({ id }) => id),
+    voters.map(({ phone }) => phone),
+  ]);
+  // Of two donors with one name and number, the one who may not be called comes last and so decides.
+  const byVoter = new Map(donors.map((donor) => [donor.voterId, donor]));
+  const byNameAndPhone = new Map(
+    donors
+      .filter(({ phone }) => phone)
+      .map((donor) => [`${donor.nameKey}\n${donor.phone}`, donor]),
+  );
+
+  // The voter file may spell their name another way.
+  const barred = new Set(
+    donors.filter(({ callable }) => !callable).map(({ phone }) => phone),
+  );
+  const chosen = voters
+    .map((voter) => ({
+      voter,
+      donor:
+        byVoter.get(voter.id) ??
+        byNameAndPhone.get(`${nameKeyOf(fullName(voter))}\n${voter.phone}`),
+    }))
+    .filter(
+      ({ voter, donor }) =>
+        donor?.callable ?? (voter.dialable && !barred.has(voter.phone)),
+    )
+    .sort(
+      (a, b) =>
+        Number(a.donor?.wasCalled ?? false) -
+          Number(b.donor?.wasCalled ?? false) ||
+        (b.donor?.totalCents ?? 0) - (a.donor?.totalCents ?? 0),
+    )
+    .slice(0, size);
+
+  const unlinked = chosen.filter(({ donor }) => !donor?.voterId);
+  const ids = await matchDonors(
+    locked,
+    unlinked.map(({ voter }) => ({
+      name: fullName(voter),
+      email: null,
+      phone: voter.phone,
+      voterId: voter.id,
+    })),
+  );
+  return [
+    ...new Set(
+      chosen.map((each) => ids[unlinked.indexOf(each)] ?? each.donor!.id),
+    ),
+  ];
+}

@@ -1,0 +1,92 @@
+import type { CampaignScope } from "@field/db";
+import { toDollars } from "@field/rules/fundraising/money";
+import { sumOf } from "@field/rules/platform/sum-of";
+import type {
+  CallBlock,
+  CallBlockDetail,
+} from "@field/validators/fundraising/call-time";
+import type { CallTimeOutcome } from "@field/validators/fundraising/donor-options";
+
+import { found } from "../../platform/errors";
+import { IS_CALLABLE } from "./callable";
+
+const BLOCKS = `
+  select k.id, k.title, k.owner_id as "ownerId", m.display_name as "ownerName", k.starts_at as start, k.ends_at as end
+  from call_block k join member m on m.campaign_id = $1 and m.id = k.owner_id
+  where k.campaign_id = $1 and ($2::uuid is null or k.id = $2) order by k.starts_at desc, k.id limit 100`;
+
+// Someone who has since asked not to be called drops out, unless their call is already logged.
+const PROSPECTS = `
+  select k.id as "blockId", d.id, d.name, l.outcome, l.pledge_cents as "pledgeCents"
+  from call_block k cross join unnest(k.prospect_ids) with ordinality as p (id, place)
+  join donor d on d.campaign_id = $1 and d.id = p.id
+  left join call_log l on l.campaign_id = $1 and l.block_id = k.id and l.donor_id = d.id
+  where k.campaign_id = $1 and k.id = any($2) and (l.outcome is not null or ${IS_CALLABLE}) order by p.place`;
+
+type BlockRow = Pick<CallBlock, "id" | "title" | "ownerId" | "ownerName"> & {
+  start: Date;
+  end: Date;
+};
+
+interface ProspectRow {
+  blockId: string;
+  id: string;
+  name: string;
+  outcome: CallTimeOutcome | null;
+  pledgeCents: number | null;
+}
+
+function toBlock(block: BlockRow, rows: ProspectRow[]): CallBlock {
+  const outcomes = { no_answer: 0, pledged: 0, declined: 0, callback: 0 };
+  const called = rows.flatMap(({ outcome }) => outcome ?? []);
+  for (const outcome of called) outcomes[outcome]++;
+  const pledged = toDollars(sumOf(rows, ({ pledgeCents }) => pledgeCents ?? 0));
+  return {
+    ...block,
+    start: block.start.toISOString(),
+    end: block.end.toISOString(),
+    totals: {
+      prospects: rows.length,
+      called: called.length,
+      pledged,
+      outcomes,
+    },
+  };
+}
+
+/** The latest 100. */
+export async function readBlocks({
+  sql,
+  campaignId,
+}: CampaignScope): Promise<CallBlock[]> {
+  const blocks = await sql<BlockRow>(BLOCKS, [campaignId, null]);
+  const rows = await sql<ProspectRow>(PROSPECTS, [
+    campaignId,
+    blocks.map(({ id }) => id),
+  ]);
+  return blocks.map((block) =>
+    toBlock(
+      block,
+      rows.filter(({ blockId }) => blockId === block.id),
+    ),
+  );
+}
+
+export async function readBlock(
+  { sql, campaignId }: CampaignScope,
+  blockId: string,
+): Promise<CallBlockDetail> {
+  const [block] = await sql<BlockRow>(BLOCKS, [campaignId, blockId]);
+  const rows = await sql<ProspectRow>(PROSPECTS, [campaignId, [blockId]]);
+  return {
+    ...toBlock(found(block, "call block"), rows),
+    campaignId,
+    prospectIds: rows.map(({ id }) => id),
+    prospects: rows.map(({ id, name, outcome, pledgeCents }) => ({
+      id,
+      name,
+      outcome,
+      pledge: pledgeCents === null ? null : toDollars(pledgeCents),
+    })),
+  };
+}

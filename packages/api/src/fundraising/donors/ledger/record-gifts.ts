@@ -1,0 +1,100 @@
+import { insertRows } from "@field/db";
+import { donation } from "@field/db/schema/fundraising/donors";
+
+import type { DonorScope } from "./lock-donors";
+import { matchDonors } from "./match-donors";
+import type { Person } from "./person";
+import { recomputeTotals } from "./recompute-totals";
+
+export interface IncomingGift extends Omit<
+  typeof donation.$inferInsert,
+  "campaignId" | "donorId"
+> {
+  person: Person;
+  /** References under which it may have been stored when less was known of its donor. */
+  earlierRefs?: string[];
+}
+
+/** Adds the gifts whose `sourceRef` is new, and returns how many. A repeat can only bring news of a refund or a payout. */
+export async function recordGifts(
+  scope: DonorScope,
+  gifts: IncomingGift[],
+  keepsOthers: boolean,
+): Promise<number> {
+  const { sql, campaignId } = scope;
+  const stored = await sql<{ ref: string; donorId: string }>(
+    `select source_ref as ref, donor_id as "donorId" from donation where campaign_id = $1 and source_ref = any($2)`,
+    [
+      campaignId,
+      gifts.flatMap(({ sourceRef, earlierRefs = [] }) => [
+        sourceRef,
+        ...earlierRefs,
+      ]),
+    ],
+  );
+  const donorOf = new Map(stored.map(({ ref, donorId }) => [ref, donorId]));
+  const seen = new Set(donorOf.keys());
+  const [fresh, repeats]: [IncomingGift[], IncomingGift[]] = [[], []];
+  const betterKnown: Person[] = [];
+  for (const gift of gifts) {
+    const known = [gift.sourceRef, ...(gift.earlierRefs ?? [])].find((ref) =>
+      seen.has(ref),
+    );
+    if (known) repeats.push({ ...gift, sourceRef: known });
+    else if (keepsOthers || !gift.otherCommittee) fresh.push(gift);
+    if (known && known !== gift.sourceRef)
+      betterKnown.push({ ...gift.person, formerId: donorOf.get(known) });
+    seen.add(gift.sourceRef);
+  }
+
+  await matchDonors(scope, betterKnown);
+  const donorIds = await matchDonors(
+    scope,
+    fresh.map(({ person }) => person),
+  );
+  await insertRows(
+    scope,
+    donation,
+    fresh.map((gift, at) => ({
+      ...gift,
+      campaignId,
+      donorId: donorIds[at]!,
+      refunded: gift.refunded ?? false,
+    })),
+  );
+  await notePayouts(
+    scope,
+    repeats.filter(({ payoutId }) => payoutId),
+  );
+  const refunded = await sql<{ donorId: string }>(
+    `update donation set refunded = true where campaign_id = $1 and source_ref = any($2) and not refunded
+     returning donor_id as "donorId"`,
+    [
+      campaignId,
+      repeats.filter((gift) => gift.refunded).map(({ sourceRef }) => sourceRef),
+    ],
+  );
+  await recomputeTotals(scope, [
+    ...donorIds,
+    ...refunded.map(({ donorId }) => donorId),
+  ]);
+  return fresh.length;
+}
+
+async function notePayouts(
+  { sql, campaignId }: DonorScope,
+  gifts: IncomingGift[],
+): Promise<void> {
+  if (!gifts.length) return;
+  await sql(
+    `update donation set payout_id = given.id, payout_cents = given.cents
+     from unnest($2::text[], $3::text[], $4::bigint[]) as given (ref, id, cents)
+     where campaign_id = $1 and source_ref = given.ref and payout_id is null`,
+    [
+      campaignId,
+      gifts.map(({ sourceRef }) => sourceRef),
+      gifts.map(({ payoutId }) => payoutId),
+      gifts.map(({ payoutCents }) => payoutCents),
+    ],
+  );
+}

@@ -1,0 +1,100 @@
+import type { SQL } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { callLog, donation, donor } from "@field/db/schema/fundraising/donors";
+import { doNotCall } from "@field/db/schema/phone/banks";
+import { capacityBand } from "@field/rules/fundraising/capacity-band";
+import { toDollars } from "@field/rules/fundraising/money";
+import type { Donor, DonorDetail } from "@field/validators/fundraising/donors";
+
+import { found } from "../../platform/errors";
+
+export type DonorRow = typeof donor.$inferSelect;
+
+export function isDonor(
+  { campaignId }: CampaignScope,
+  id: string,
+): SQL | undefined {
+  return and(eq(donor.campaignId, campaignId), eq(donor.id, id));
+}
+
+export function toDonor({
+  id,
+  name,
+  email,
+  phone,
+  contactPreference,
+  totalCents,
+  bandByHand,
+}: Omit<DonorRow, "campaignId" | "voterId">): Donor {
+  return {
+    id,
+    name,
+    email,
+    phone,
+    contactPreference,
+    capacityBand: capacityBand(totalCents, bandByHand),
+    bandSetByHand: bandByHand !== null,
+    totalGiven: toDollars(totalCents),
+  };
+}
+
+/** The donor, or a 404. */
+export async function readDonorRow(
+  scope: CampaignScope,
+  id: string,
+): Promise<DonorRow> {
+  const [row] = await scope.db.select().from(donor).where(isDonor(scope, id));
+  return found(row, "donor");
+}
+
+export async function readDonor(
+  scope: CampaignScope,
+  id: string,
+): Promise<DonorDetail> {
+  const { db, campaignId } = scope;
+  const row = await readDonorRow(scope, id);
+  const gifts = await db
+    .select()
+    .from(donation)
+    .where(and(eq(donation.campaignId, campaignId), eq(donation.donorId, id)))
+    .orderBy(desc(donation.date), donation.sourceRef);
+  const calls = await db
+    .select()
+    .from(callLog)
+    .where(and(eq(callLog.campaignId, campaignId), eq(callLog.donorId, id)))
+    .orderBy(desc(callLog.loggedAt));
+  const blocks = await db.$count(
+    doNotCall,
+    and(
+      eq(doNotCall.campaignId, campaignId),
+      eq(doNotCall.phone, row.phone ?? ""),
+    ),
+  );
+  return {
+    ...toDonor(row),
+    campaignId,
+    doNotCall: blocks > 0,
+    gifts: gifts.map((gift) => ({
+      id: gift.id,
+      donorId: id,
+      amount: toDollars(gift.cents),
+      date: gift.date,
+      source: gift.source,
+      sourceRef: gift.sourceRef,
+      uncounted: gift.otherCommittee
+        ? "other_committee"
+        : gift.refunded
+          ? "refunded"
+          : null,
+    })),
+    calls: calls.map(({ blockId, outcome, pledgeCents, loggedAt }) => ({
+      blockId,
+      donorId: id,
+      outcome,
+      pledge: pledgeCents === null ? null : toDollars(pledgeCents),
+      loggedAt: loggedAt.toISOString(),
+    })),
+  };
+}

@@ -1,2 +1,0 @@
-export { abandonedUploadsChore, importJob } from "./import-job";
-export { readDate } from "./cells/read-date";

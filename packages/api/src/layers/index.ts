@@ -1,2 +1,0 @@
-export { addLayer } from "./add-layer";
-export { warmOutlinesChore } from "./approximate-shapes";

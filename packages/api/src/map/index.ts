@@ -1,0 +1,28 @@
+export { addLayer } from "./layers/add-layer";
+export { readList } from "./lists/read-lists";
+export { saveList } from "./lists/save-list";
+export {
+  both,
+  countBits,
+  either,
+  emptyBitset,
+  hasBit,
+  setBit,
+  without,
+} from "./voter-index/columns/bitset";
+export {
+  type IndexReader,
+  matchingOrdinals,
+  profileVoters,
+  withFilters,
+} from "./voter-index/evaluate-filters";
+export { openIndex } from "./voter-index/open-index";
+export { changesSince } from "./voter-index/read-changes";
+export { readListOrdinals } from "./voter-index/read-list-ordinals";
+export {
+  type Choices,
+  offeredChoices,
+  readQuestions,
+} from "./voter-index/read-questions";
+export { type AreaLayer, areaLayers } from "./voter-index/reading/area-layers";
+export type { VoterIndex } from "./voter-index/voter-index";

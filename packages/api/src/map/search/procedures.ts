@@ -1,0 +1,71 @@
+import {
+  areaShadingSchema,
+  countVotersSchema,
+  householdDotsSchema,
+  householdsSchema,
+  searchVotersSchema,
+  shadeAreasSchema,
+  summarizeVotersSchema,
+  voterCountSchema,
+  voterPageSchema,
+  voterSummarySchema,
+} from "@field/validators/map/search";
+import type { VoterCount } from "@field/validators/map/search";
+
+import { memberProcedure, rest } from "../../platform/trpc";
+import { profileVoters, withFilters } from "../voter-index/evaluate-filters";
+import { countByArea, findLayer } from "../voter-index/reading/area-layers";
+import { householdDots } from "../voter-index/reading/household-dots";
+import { shadeAreas } from "../voter-index/reading/shade-areas";
+import { searchVoters } from "./search-voters";
+
+const admin = memberProcedure("admin");
+
+export const voterSearchProcedures = {
+  count: admin
+    .meta(rest("POST", "/voters/count"))
+    .input(countVotersSchema)
+    .output(voterCountSchema)
+    .query(({ ctx, input: { filters, layerId } }) =>
+      withFilters(ctx, filters, ({ index, count, lifting }): VoterCount => ({
+        count,
+        byArea: layerId
+          ? countByArea(findLayer(index, layerId), lifting("selection"))
+          : undefined,
+      })),
+    ),
+
+  summary: admin
+    .meta(rest("POST", "/voters/summary"))
+    .input(summarizeVotersSchema)
+    .output(voterSummarySchema)
+    .query(({ ctx, input: { filters, withPrecincts } }) =>
+      profileVoters(ctx, filters, { withPrecincts }),
+    ),
+
+  shading: admin
+    .meta(rest("POST", "/voters/shading"))
+    .input(shadeAreasSchema)
+    .output(areaShadingSchema)
+    .query(({ ctx, input: { filters, layerId, metric } }) =>
+      withFilters(ctx, filters, (evaluation) =>
+        shadeAreas(evaluation, findLayer(evaluation.index, layerId), metric),
+      ),
+    ),
+
+  search: admin
+    .meta(rest("POST", "/voters/search"))
+    .input(searchVotersSchema)
+    .output(voterPageSchema)
+    .query(({ ctx, input }) => searchVoters(ctx, input)),
+
+  households: admin
+    .meta(rest("POST", "/voters/households"))
+    .input(householdsSchema)
+    .output(householdDotsSchema)
+    .query(({ ctx, input: { filters, bounds, limit } }) =>
+      withFilters(ctx, filters, (evaluation) =>
+        householdDots(evaluation, bounds, limit),
+      ),
+    ),
+};

@@ -1,0 +1,241 @@
+import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { seededRandom } from "@field/rules/platform/seeded-random";
+
+import { addTestAttempts, addTestLayer, newCampaign } from "../../testing";
+import { filtersAsSql } from "../../testing/filters-as-sql";
+import {
+  inventAttempts,
+  inventVoters,
+  ISSUES,
+  OUTCOMES,
+  PARTIES,
+  PRECINCTS,
+  star,
+} from "../../testing/varied-voters";
+
+const TODAY = "2030-06-15";
+
+const ORDERS = {
+  name: (way) => `last_name ${way}, first_name ${way}`,
+  supportScore: (way) => `support_score ${way} nulls last`,
+};
+
+function arbitraryFilters(areaIds, shapes, listIds) {
+  const range = (min, max) =>
+    fc.record(
+      {
+        min: fc.integer({ min, max: (min + max) >> 1 }),
+        max: fc.integer({ min, max }),
+      },
+      { requiredKeys: [] },
+    );
+  const each = {
+    areaIds: fc.subarray(areaIds),
+    shapes: fc.subarray(shapes),
+    parties: fc.subarray([...PARTIES, "Unheard-of"]),
+    genders: fc.subarray(["Female", "Male"]),
+    precincts: fc.subarray(PRECINCTS),
+    districts: fc.subarray(["1", "2"]),
+    age: range(18, 80),
+    voteHistoryCount: range(0, 4),
+    supportScore: range(0, 100),
+    hasPhone: fc.boolean(),
+    alreadyVoted: fc.boolean(),
+    statedSupport: fc.subarray([1, 2, 3, 4, 5]),
+    lastOutcomes: fc.subarray(OUTCOMES),
+    quality: fc.boolean(),
+    contact: fc.record({
+      contacted: fc.boolean(),
+      since: fc.constantFrom(undefined, "2030-06-04", "2030-06-08"),
+    }),
+    answers: fc.record({ issue: fc.subarray(ISSUES) }),
+    inLists: fc.subarray(listIds),
+    notInLists: fc.subarray(listIds),
+  };
+  // A few filters at a time, or nearly every answer would be "nobody".
+  return fc
+    .subarray(Object.keys(each), { maxLength: 4 })
+    .chain((names) =>
+      fc.record(Object.fromEntries(names.map((name) => [name, each[name]]))),
+    );
+}
+
+test("counts, options, pages and saved lists equal plain SQL and Turf, while voters keep changing", async () => {
+  const random = seededRandom(11);
+  const campaign = await newCampaign();
+  const { admin, transact, server } = campaign;
+  server.setClock(`${TODAY}T18:00Z`);
+  await admin.ok("POST", "/scripts", {
+    title: "Issues",
+    body: "Hello",
+    questions: [{ key: "issue", text: "Which issue?", options: ISSUES }],
+  });
+  const voters = await campaign.addVoters(inventVoters(random, 500));
+  await addTestAttempts(campaign, inventAttempts(random, voters));
+  const listIds = [
+    await campaign.addList(voters.slice(0, 300)),
+    await campaign.addList(voters.slice(250, 400)),
+  ];
+  const polygons = [-86.9, -86.7].map((lng) => ({
+    type: "Polygon",
+    coordinates: [star(random, lng, 30.6, 0.1), star(random, lng, 30.6, 0.03)],
+  }));
+  const layer = await addTestLayer(
+    campaign,
+    polygons.map((shape, at) => ({ name: String(at), shape })),
+  );
+  const shapes = [-86.85, -86.75].map((lng) => ({
+    type: "Polygon",
+    coordinates: [star(random, lng, 30.62, 0.09)],
+  }));
+  const areaIds = layer.areas.map(({ id }) => id);
+
+  async function expected(
+    { areaIds: tapped = [], shapes: drawn = [], ...chips },
+    order = "",
+  ) {
+    const rows = await transact(({ sql }) =>
+      sql(
+        `select * from voter where ${filtersAsSql(chips, TODAY)} order by ${order} ordinal`,
+        [campaign.id],
+      ),
+    );
+    const chosen = [
+      ...tapped.map((id) => polygons[areaIds.indexOf(id)]),
+      ...drawn,
+    ];
+    const isInside = ({ lng, lat, placement }) =>
+      placement !== "zip" &&
+      chosen.some((shape) => booleanPointInPolygon([lng, lat], shape));
+    return chosen.length ? rows.filter(isInside) : rows;
+  }
+
+  async function changeSomething() {
+    const added = await campaign.addVoters(inventVoters(random, 2));
+    await addTestAttempts(
+      campaign,
+      inventAttempts(random, [added[0], voters[random.between(200, 499)]]),
+    );
+    const { id } = voters[random.between(0, 199)];
+    const [method, path, body] = random.pick([
+      ["DELETE", ""],
+      ["POST", "/move", { lng: -86.9 + random.next() * 0.2, lat: 30.65 }],
+      [
+        "PATCH",
+        "",
+        { changes: { party: random.pick(PARTIES), supportScore: null } },
+      ],
+    ]);
+    expect([200, 404]).toContain(
+      (await admin.request(method, `/voters/${id}${path}`, body)).status,
+    );
+  }
+
+  const check = async (filters, sort, descending) => {
+    await changeSomething();
+    const rows = await expected(
+      filters,
+      `${ORDERS[sort](descending ? "desc" : "asc")},`,
+    );
+    const { count, byArea } = await admin.ok("POST", "/voters/count", {
+      filters,
+      layerId: layer.id,
+    });
+    expect(count).toBe(rows.length);
+    for (const id of areaIds)
+      expect(byArea[id]).toBe(
+        (await expected({ ...filters, areaIds: [id], shapes: [] })).length,
+      );
+
+    const { options, callableNumbers } = await admin.ok(
+      "POST",
+      "/voters/summary",
+      { filters, withPrecincts: true },
+    );
+    expect(callableNumbers).toBe(
+      new Set(
+        rows.flatMap(({ phone, already_voted }) =>
+          phone && !already_voted ? phone : [],
+        ),
+      ).size,
+    );
+    const optionOf = (
+      name,
+      wrap = (value) => [value],
+      { value, count } = random.pick(options[name]),
+    ) => [{ [name]: wrap(value) }, count];
+    const list = options.lists.find(({ id }) => id === listIds[0]);
+    for (const [choice, shown] of [
+      optionOf(
+        random.pick([
+          "parties",
+          "genders",
+          "precincts",
+          "districts",
+          "statedSupport",
+          "lastOutcomes",
+        ]),
+      ),
+      optionOf(
+        random.pick(["age", "supportScore", "voteHistoryCount"]),
+        (band) => band,
+      ),
+      random.pick([
+        optionOf(
+          "answers",
+          (value) => ({ issue: [value] }),
+          random.pick(options.answers[0].options),
+        ),
+        [
+          { contact: { ...filters.contact, contacted: false } },
+          options.contact.no,
+        ],
+        [{ inLists: [list.id] }, list.in],
+        [{ notInLists: [list.id] }, list.notIn],
+        ...["hasPhone", "quality", "alreadyVoted"].map((name) => [
+          { [name]: true },
+          options[name].yes,
+        ]),
+      ]),
+    ]) {
+      expect([choice, shown]).toEqual([
+        choice,
+        (await expected({ ...filters, ...choice })).length,
+      ]);
+    }
+
+    const paged = [];
+    let cursor;
+    do {
+      const page = await admin.ok("POST", "/voters/search", {
+        filters,
+        sort,
+        descending,
+        limit: 97,
+        cursor,
+      });
+      paged.push(...page.voters.map(({ id }) => id));
+      cursor = page.nextCursor;
+    } while (cursor);
+    expect(paged).toEqual(rows.map(({ id }) => id));
+
+    const saved = await admin.ok("POST", "/lists", { name: "Saved", filters });
+    expect([saved.count, await expected({ inLists: [saved.id] })]).toEqual([
+      count,
+      await expected(filters),
+    ]);
+  };
+
+  await fc.assert(
+    fc.asyncProperty(
+      arbitraryFilters(areaIds, shapes, listIds),
+      fc.constantFrom("name", "supportScore"),
+      fc.boolean(),
+      check,
+    ),
+    { seed: 4, numRuns: 80, endOnFailure: true },
+  );
+});

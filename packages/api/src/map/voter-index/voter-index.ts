@@ -1,0 +1,235 @@
+import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { chunk, range } from "es-toolkit";
+import { pMapIterable } from "p-map";
+
+import type { CampaignScope, Database } from "@field/db";
+import { giveWay } from "@field/db";
+
+import type { CampaignIndex } from "../../platform/memory/in-memory";
+import type { Services, Transact } from "../../platform/services";
+import { transactIn } from "../../platform/services";
+import { bitsetOf, hasBit } from "./columns/bitset";
+import { FlagColumn } from "./columns/flag-column";
+import { ContactColumns } from "./contact-columns";
+import { layerGeometry } from "./layer-geometry";
+import { PlacedLayer } from "./placed-layer";
+import { readChanges } from "./read-changes";
+import { readDoNotCall } from "./read-do-not-call";
+import type { Head, LayerHead, ListHead } from "./read-head";
+import { readHead } from "./read-head";
+import { readListOrdinals } from "./read-list-ordinals";
+import type { SurveyQuestion } from "./read-questions";
+import { readEarlyAnswerers, readQuestions } from "./read-questions";
+import type { VoterFacts } from "./read-voter-facts";
+import { readVoterFacts } from "./read-voter-facts";
+import { VoterColumns } from "./voter-columns";
+
+/** Small enough that neither the one embedded connection nor the event loop is held for long. */
+const VOTERS_PER_READ = 2_500;
+const VOTERS_PER_TURN = 5_000;
+const READS_AT_ONCE = 3;
+const BYTES_PER_VOTER = 100;
+
+/** The share of voters who may move before approximate outlines are drawn again. Counts always follow at once. */
+const UNSEEN_MOVES = 0.001;
+
+export interface IndexedList extends ListHead {
+  members: FlagColumn;
+}
+
+/**
+ * One campaign's voters as columns in memory. It changes only inside `catchUp`, and only by whole
+ * voters between awaits, so a reader that does not await sees a consistent state.
+ */
+export class VoterIndex implements CampaignIndex {
+  readonly transact: Transact;
+  readonly voters = new VoterColumns();
+  readonly contacts = new ContactColumns();
+  layers: PlacedLayer[] = [];
+  lists: IndexedList[] = [];
+  doNotCall: number[] = [];
+  capacity = 0;
+  /** The change-log version at which enough voters had come, gone or moved to show in an outline. */
+  movedAt = 0;
+  #movedSince = 0;
+  #version: number | null = null;
+  #scriptVersions = 0;
+  #questionsFollowed: SurveyQuestion[] = [];
+  #doNotCallVersion: number | null = null;
+  readonly #database: Database;
+
+  constructor(services: Services, campaignId: string) {
+    this.transact = transactIn(services, campaignId);
+    this.#database = services.database;
+  }
+
+  get bytes(): number {
+    return this.capacity * BYTES_PER_VOTER;
+  }
+
+  async catchUp(): Promise<void> {
+    const head = await this.#read(readHead);
+    this.#reserve(head.ordinals);
+    if (head.doNotCallVersion !== this.#doNotCallVersion) {
+      this.doNotCall = await this.#read(readDoNotCall);
+      this.#doNotCallVersion = head.doNotCallVersion;
+    }
+    this.#keepLayers(head.layers);
+    const newLayers = head.layers.filter(({ id }) =>
+      this.layers.every((layer) => layer.head.id !== id),
+    );
+    // Their files are parsed in another thread while the voters load. A failure is met again in placing.
+    void Promise.allSettled(
+      newLayers.map(({ fileId }) => layerGeometry(this.transact, fileId)),
+    );
+
+    if (head.scriptVersions !== this.#scriptVersions)
+      await this.#followQuestions(head);
+    const after = this.#version;
+    if (head.version !== after) {
+      const logged =
+        after === null
+          ? null
+          : await this.#read((scope) =>
+              readChanges(scope, after, head.version),
+            );
+      await this.#reload(logged ?? range(head.ordinals), head.version);
+      this.#version = head.version;
+    }
+
+    for (const layer of newLayers) await this.#addLayer(layer);
+    await this.#followLists(head.lists);
+  }
+
+  #read<Result>(
+    work: (scope: CampaignScope) => Promise<Result>,
+  ): Promise<Result> {
+    return this.transact(work, { readOnly: true });
+  }
+
+  #reserve(ordinals: number): void {
+    if (ordinals <= this.capacity) return;
+    this.capacity =
+      Math.ceil(Math.max(ordinals, this.capacity * 1.1) / 32) * 32;
+    const members = this.lists.map((list) => list.members);
+    for (const part of [
+      this.voters,
+      this.contacts,
+      ...this.layers,
+      ...members,
+    ]) {
+      part.grow(this.capacity);
+    }
+  }
+
+  /** A text question can become a choice, and the answers that it already has then count. */
+  async #followQuestions(head: Head): Promise<void> {
+    const questions = await this.#read(readQuestions);
+    this.contacts.questions = questions;
+    if (this.#version !== null) {
+      const answerers = await this.#read((scope) =>
+        readEarlyAnswerers(scope, this.#questionsFollowed, questions),
+      );
+      await this.#reload(
+        answerers.filter((ordinal) => ordinal < head.ordinals),
+        head.version,
+      );
+    }
+    this.#questionsFollowed = questions;
+    this.#scriptVersions = head.scriptVersions;
+  }
+
+  /** The database reads the next pages while this thread stores the last. */
+  async #reload(ordinals: number[], version: number): Promise<void> {
+    const pages = pMapIterable(
+      chunk(ordinals, VOTERS_PER_READ),
+      async (asked, turn) => {
+        if (turn > 0) await giveWay(this.#database);
+        const facts = await this.#read((scope) =>
+          readVoterFacts(scope, asked, this.contacts.questions),
+        );
+        return { asked, facts };
+      },
+      {
+        concurrency: this.#database.engine === "embedded" ? 1 : READS_AT_ONCE,
+        backpressure: READS_AT_ONCE,
+      },
+    );
+    for await (const { asked, facts } of pages) {
+      await this.#store(asked, facts, version);
+      await yieldToOthers();
+    }
+  }
+
+  async #store(
+    asked: number[],
+    facts: VoterFacts,
+    version: number,
+  ): Promise<void> {
+    const found = new Set(facts.ordinal);
+    const gone = asked.filter(
+      (ordinal) =>
+        hasBit(this.voters.active.bits, ordinal) && !found.has(ordinal),
+    );
+    const moved = [...gone, ...this.voters.wouldMove(facts)];
+    const geometries = await Promise.all(
+      (moved.length > 0 ? this.layers : []).map(({ head }) =>
+        layerGeometry(this.transact, head.fileId),
+      ),
+    );
+
+    this.voters.remove(gone);
+    this.voters.set(facts);
+    this.contacts.set(asked, facts.attempts);
+    geometries.forEach((geometry, at) =>
+      this.layers[at]!.place(moved, geometry),
+    );
+    this.#movedSince += moved.length;
+    if (this.#movedSince <= this.capacity * UNSEEN_MOVES) return;
+    this.movedAt = version;
+    this.#movedSince = 0;
+  }
+
+  /** Drops the layers that were deleted, relabelled or relinked. */
+  #keepLayers(heads: LayerHead[]): void {
+    this.layers = this.layers.filter((layer) => {
+      const { id, labelField, linkedTo } = layer.head;
+      const head = heads.find((other) => other.id === id);
+      if (head?.labelField !== labelField || head.linkedTo !== linkedTo)
+        return false;
+      layer.head = head;
+      return true;
+    });
+  }
+
+  async #addLayer(head: LayerHead): Promise<void> {
+    const geometry = await layerGeometry(this.transact, head.fileId);
+    const layer = new PlacedLayer(head, geometry, this.voters);
+    layer.grow(this.capacity);
+    for (const ordinals of chunk(range(this.capacity), VOTERS_PER_TURN)) {
+      await yieldToOthers();
+      layer.place(ordinals, geometry);
+    }
+    this.layers = [...this.layers, layer].sort(
+      (a, b) => a.head.number - b.head.number,
+    );
+  }
+
+  async #followLists(heads: ListHead[]): Promise<void> {
+    const held = new Map(this.lists.map((list) => [list.id, list]));
+    const lists: IndexedList[] = [];
+    for (const head of heads) {
+      const old = held.get(head.id);
+      if (old?.revision === head.revision) {
+        lists.push({ ...head, members: old.members });
+        continue;
+      }
+      const ordinals = await this.#read((scope) =>
+        readListOrdinals(scope, head.id),
+      );
+      const members = new FlagColumn(bitsetOf(ordinals ?? [], this.capacity));
+      lists.push({ ...head, members });
+    }
+    this.lists = lists;
+  }
+}

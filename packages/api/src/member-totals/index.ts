@@ -1,1 +1,0 @@
-export { addToTotals, moveTotals, totalling } from "./keep-totals";

@@ -1,2 +1,0 @@
-export { inMemory, type CampaignIndex } from "./in-memory";
-export { keepWarm } from "./keep-warm";

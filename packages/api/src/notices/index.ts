@@ -1,1 +1,0 @@
-export { forgetNotices, notify, notifyAdmins } from "./notify";

@@ -1,2 +1,0 @@
-export { CALL_ID } from "./call-id";
-export { warmReportsChore } from "./open-report";

@@ -1,0 +1,99 @@
+import { and, eq, ne } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { phoneAssignment } from "@field/db/schema/phone/banks";
+import type {
+  ListPreview,
+  PhoneAssignmentDetail,
+  PhoneAssignmentSummary,
+  PriorityOrder,
+  PriorityOrderRequest,
+} from "@field/validators/phone/banks";
+
+import { both, countBits, readList, withFilters } from "../../map";
+import type { IndexReader } from "../../map";
+import type { Transact } from "../../platform/services";
+import { assigneesOf } from "../../team";
+import { queueProgress } from "../queue/queue-progress";
+import { activeCallers } from "./active-callers";
+import { findAssignments, loadAssignment } from "./load-assignment";
+import type { AssignmentRow } from "./load-assignment";
+import { pagePriorityOrder } from "./page-priority-order";
+
+async function summarize(
+  scope: CampaignScope,
+  row: AssignmentRow,
+): Promise<PhoneAssignmentSummary> {
+  const { id, name, status, listId } = row;
+  return {
+    id,
+    name,
+    status,
+    listId,
+    ...(await queueProgress(scope, row)),
+    callersNow: (await activeCallers(scope, row)).length,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function listAssignments(
+  scope: CampaignScope,
+  listId?: string,
+): Promise<PhoneAssignmentSummary[]> {
+  const liveFromList = listId
+    ? and(
+        eq(phoneAssignment.listId, listId),
+        ne(phoneAssignment.status, "closed"),
+      )
+    : undefined;
+  const summaries = [];
+  for (const row of await findAssignments(scope, liveFromList))
+    summaries.push(await summarize(scope, row));
+  return summaries;
+}
+
+export async function describeAssignment(
+  scope: CampaignScope,
+  request: PriorityOrderRequest,
+): Promise<PhoneAssignmentDetail & PriorityOrder> {
+  const { id } = request;
+  const row = await loadAssignment(scope, id);
+  const { scriptId, restHours, maxTries, hourlyCap, callingHours } = row;
+  const [related] = await scope.sql<
+    Pick<PhoneAssignmentDetail, "listName" | "scriptTitle" | "hasScores">
+  >(
+    `select (select name from saved_list where campaign_id = $1 and id = $3) as "listName",
+            (select title from script_version where campaign_id = $1 and id = (
+               select current_version_id from script where campaign_id = $1 and id = $4)) as "scriptTitle",
+            exists (select from queue_entry where campaign_id = $1 and assignment_id = $2 and scored) as "hasScores"`,
+    [scope.campaignId, id, row.listId, scriptId],
+  );
+  return {
+    ...(await summarize(scope, row)),
+    ...related!,
+    campaignId: scope.campaignId,
+    scriptId,
+    order: row.queueOrder,
+    restHours,
+    maxTries,
+    hourlyCap,
+    callingHours,
+    assigneeIds: await assigneesOf(scope, id),
+    ...(await pagePriorityOrder(scope, row, request)),
+  };
+}
+
+export async function previewList(
+  reader: IndexReader & { transact: Transact },
+  listId: string,
+): Promise<ListPreview> {
+  const { count } = await reader.transact((scope) => readList(scope, listId));
+  return withFilters(reader, { inLists: [listId] }, ({ index, matching }) => {
+    const { hasPhone, supportScore } = index.voters;
+    return {
+      total: count,
+      withPhone: countBits(both(matching, hasPhone.bits)),
+      hasScores: countBits(both(matching, supportScore.known())) > 0,
+    };
+  });
+}

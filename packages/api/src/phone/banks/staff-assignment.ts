@@ -1,0 +1,31 @@
+import type { CampaignScope } from "@field/db";
+
+import { notify, setAssignees } from "../../team";
+import { stopCalling } from "../calling/give-back";
+import { mayCall } from "../calling/take-seat";
+
+/** Sets the assignees: newcomers are told, and anyone who lost access gives up their holds. */
+export async function staffAssignment(
+  scope: CampaignScope,
+  { id, name }: { id: string; name: string },
+  memberIds: string[],
+  seen?: string[],
+): Promise<void> {
+  const added = await setAssignees(
+    scope,
+    { id, kind: "phone" },
+    memberIds,
+    seen,
+  );
+  await notify(scope, added, {
+    text: `You have calls to make: ${name}`,
+    path: `/call/${id}`,
+  });
+  const dropped = await scope.sql<{ memberId: string }>(
+    `select seat.member_id as "memberId" from phone_caller seat, (select $2::uuid as id) a
+     where seat.campaign_id = $1 and seat.assignment_id = $2 and not ${mayCall("seat.member_id")}`,
+    [scope.campaignId, id],
+  );
+  for (const { memberId } of dropped)
+    await stopCalling(scope, { memberId, assignmentId: id });
+}

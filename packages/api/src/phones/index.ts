@@ -1,2 +1,0 @@
-export { readPhones } from "./read-phones";
-export { toE164 } from "./to-e164";

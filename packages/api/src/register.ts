@@ -1,0 +1,97 @@
+// The one place where a higher domain plugs into a lower one, which may not import it.
+
+import { forgetHistory } from "./assistant/history";
+import { attemptChannels } from "./contacts/attempts/attempt-channel";
+import { blocksChanged } from "./contacts/do-not-call/edit-numbers";
+import { moveTotals } from "./contacts/member-totals/keep-totals";
+import { doorChannel } from "./doors/door-channel";
+import { joinTurfs } from "./doors/join-turfs";
+import { warmTurfsChore } from "./doors/turf-board";
+import { turfProvider } from "./doors/turf-provider";
+import { warmDonorsChore } from "./fundraising/donors/search/find-donors";
+import { actBlueSyncJob } from "./fundraising/integrations/actblue/sync-job";
+import { dailySyncChore } from "./fundraising/integrations/daily-sync";
+import { finishLinksJob } from "./fundraising/integrations/plaid/receive-webhook";
+import { bankSyncJob } from "./fundraising/integrations/plaid/sync-job";
+import {
+  unlinkBankJob,
+  unlinkEveryBank,
+} from "./fundraising/integrations/plaid/unlink-job";
+import { warmOutlinesChore } from "./map/layers/approximate-shapes";
+import { dropFromLists } from "./map/lists/drop-from-lists";
+import { listGrew } from "./map/lists/refresh-list";
+import { warmVotersChore } from "./map/voter-index/open-index";
+import { settleVoidsChore } from "./overview/voids/settle-void";
+import { petitionProvider } from "./petitions/petition-provider";
+import { phoneBankProvider } from "./phone/phone-bank-provider";
+import { phoneChannel } from "./phone/phone-channel";
+import { followVoters } from "./phone/queue/follow-voters";
+import {
+  fillQueuesChore,
+  reworkQueuesChore,
+  wakeQueuesChore,
+} from "./phone/queue/queue-chores";
+import { refreshEntries } from "./phone/queue/refresh-entries";
+import { warmReportsChore } from "./phone/reports/open-report";
+import { warmStandingsChore } from "./phone/standings/count-standings";
+import { statisticsChore } from "./phone/statistics-chore";
+import {
+  backupMissed,
+  nightlyBackupChore,
+} from "./platform/backups/nightly-backup";
+import type { Chore, Job } from "./platform/jobs/job";
+import { pruneChore, vacuumChore } from "./platform/jobs/upkeep";
+import { unfinishedSamplesChore } from "./sample/unfinished-samples-chore";
+import { assignmentProviders } from "./team/assignments/assignment-provider";
+import { eraseCampaignJob } from "./team/campaign-data/erase-campaign";
+import { campaignEnding, memberLostAccess, membersMerged } from "./team/events";
+import { lapsedRemovalsChore } from "./team/members/removals";
+import { notifyAdmins } from "./team/notices/notify";
+import { voterDeleted, votersChanged } from "./voters/events";
+import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
+
+backupMissed.listen(notifyAdmins);
+memberLostAccess.listen(forgetHistory);
+membersMerged.listen(moveTotals);
+campaignEnding.listen(unlinkEveryBank);
+votersChanged.listen(followVoters);
+voterDeleted.listen(dropFromLists);
+listGrew.listen(joinTurfs);
+blocksChanged.listen((scope, phones) => refreshEntries(scope, { phones }));
+
+assignmentProviders.push(phoneBankProvider, turfProvider, petitionProvider);
+
+Object.assign(attemptChannels, {
+  phone: phoneChannel,
+  door: doorChannel,
+} satisfies typeof attemptChannels);
+
+export const jobs: Job<unknown>[] = [
+  importJob,
+  eraseCampaignJob,
+  actBlueSyncJob,
+  bankSyncJob,
+  finishLinksJob,
+  unlinkBankJob,
+];
+
+export const chores: Chore[] = [
+  abandonedUploadsChore,
+  unfinishedSamplesChore,
+  dailySyncChore,
+  nightlyBackupChore,
+  pruneChore,
+  lapsedRemovalsChore,
+  vacuumChore,
+  statisticsChore,
+  fillQueuesChore,
+  reworkQueuesChore,
+  wakeQueuesChore,
+  settleVoidsChore,
+  warmVotersChore,
+  warmDonorsChore,
+  warmOutlinesChore,
+  warmStandingsChore,
+  warmReportsChore,
+  warmTurfsChore,
+];

@@ -1,2 +1,0 @@
-export { creating, creatingFromUpload, type UnlessRepeated } from "./creating";
-export { everyTime, type Once } from "./once";

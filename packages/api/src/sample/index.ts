@@ -1,1 +1,0 @@
-export { unfinishedSamplesChore } from "./unfinished-samples-chore";

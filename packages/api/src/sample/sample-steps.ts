@@ -1,0 +1,21 @@
+import type { SampleStep } from "./sample-step";
+import { sampleCallBlock } from "./steps/call-time";
+import { sampleDonors } from "./steps/donors";
+import { sampleInvite } from "./steps/invite";
+import { samplePetition } from "./steps/petition";
+import { samplePhoneBank } from "./steps/phone-bank";
+import { sampleScripts } from "./steps/scripts";
+import { sampleTownMap } from "./steps/town-map";
+import { sampleTurfs } from "./steps/turfs";
+
+/** In order: streets and boundaries, list, script, phone assignment and its history, invite, then the rest. */
+export const sampleSteps: SampleStep[] = [
+  sampleTownMap,
+  sampleScripts,
+  samplePhoneBank,
+  sampleInvite,
+  sampleTurfs,
+  samplePetition,
+  sampleDonors,
+  sampleCallBlock,
+];

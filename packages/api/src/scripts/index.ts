@@ -1,1 +1,0 @@
-export { loadScript, loadScriptVersions } from "./load-script";

@@ -1,3 +1,0 @@
-export type { TableRow } from "./find-header";
-export { readTable, type Table } from "./read-table";
-export { unreadable } from "../parsing";

@@ -1,0 +1,76 @@
+import { Readable } from "node:stream";
+import { ZipFile } from "yazl";
+
+import {
+  inPagesByBytes,
+  keyAsText,
+  listTables,
+  mayBeLarge,
+  ROWS_PER_PAGE,
+  withLargeRows,
+} from "@field/db";
+import type { Queries, TableFacts, TextOrKey } from "@field/db";
+
+import type { Transact } from "../../platform/services";
+
+/** Bookkeeping, and whatever would let the reader of an export get in. */
+const LEFT_OUT_TABLES =
+  /^(counter|voter_change|queue_tail|member_total|invite|.*_connection)$/;
+
+const AS_JSON = "to_json(whole)::text";
+
+/** A zip with one JSON Lines file for each of the campaign's tables, read a page at a time. Past 4 GB it is a ZIP64. */
+export async function* exportCampaign(
+  transact: Transact,
+): AsyncGenerator<Uint8Array> {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  for (const table of await transact(listTables))
+    if (table.perCampaign && !LEFT_OUT_TABLES.test(table.name))
+      zip.addReadStream(
+        Readable.from(readTable(transact, table), { objectMode: false }).on(
+          "error",
+          (error) => output.destroy(error),
+        ),
+        `${table.name}.jsonl`,
+        { compressionLevel: 1 },
+      );
+  zip.end();
+  yield* output;
+}
+
+async function* readTable(
+  transact: Transact,
+  table: TableFacts,
+): AsyncGenerator<string> {
+  const sql: Queries["sql"] = (text, params) =>
+    transact((scope) => scope.sql(text, params));
+  for (
+    let rows = await readPage(transact, table);
+    rows.length;
+    rows = await readPage(transact, table, rows.at(-1)!.key)
+  )
+    for await (const lines of inPagesByBytes(
+      withLargeRows(sql, table, AS_JSON, rows),
+    ))
+      yield `${lines.join("\n")}\n`;
+}
+
+function readPage(
+  transact: Transact,
+  table: TableFacts,
+  afterKey?: string[] | null,
+): Promise<TextOrKey[]> {
+  const key = table.primaryKey.map((column) => `"${column}"`).join();
+  const past = afterKey
+    ? `and (${key}) > (${afterKey.map((_, at) => `$${at + 2}`).join()})`
+    : "";
+  return transact(({ sql, campaignId }) =>
+    sql<TextOrKey>(
+      `select case when not ${mayBeLarge(table)} then ${AS_JSON} end as text, ${keyAsText(table)} as key
+       from (select * from "${table.name}" where campaign_id = $1 ${past} order by ${key} limit ${ROWS_PER_PAGE}) as whole
+       order by ${table.primaryKey.map((column) => `whole."${column}"`).join()}`,
+      [campaignId, ...(afterKey ?? [])],
+    ),
+  );
+}

@@ -1,0 +1,79 @@
+import { and, desc, eq, isNull } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { invite } from "@field/db/schema/team/invites";
+import { inviteStatus } from "@field/rules/team/invite-status";
+import type {
+  InviteFigures,
+  ListedInvite,
+  SharedInvite,
+} from "@field/validators/team/invites";
+
+import type { Services } from "../../platform/services";
+import { openWork } from "../assignments/member-assignments";
+import type { Invite } from "./create-invite";
+import { personalCode } from "./invite-codes";
+import { linkTo } from "./invite-link";
+
+export function shareInvite(
+  services: Services,
+  { id, code, role, maxUses, expiresAt }: Invite,
+): SharedInvite {
+  return {
+    id,
+    code,
+    url: linkTo(services, code),
+    role,
+    maxUses,
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
+/** Every invite, newest first. Return codes are not among them. */
+export async function listInvites(
+  services: Services,
+  scope: CampaignScope,
+): Promise<ListedInvite[]> {
+  const invites = await scope.db
+    .select()
+    .from(invite)
+    .where(
+      and(
+        eq(invite.campaignId, scope.campaignId),
+        isNull(invite.returningMemberId),
+      ),
+    )
+    .orderBy(desc(invite.createdAt), invite.id);
+  const figures = await figuresByInvite(scope);
+  const open = await openWork(scope);
+  return invites.map((row) => ({
+    ...shareInvite(services, {
+      ...row,
+      code: row.code ?? personalCode(services.secretKey, row.id),
+    }),
+    status: inviteStatus(row, scope.now),
+    joined: row.uses,
+    started: figures.get(row.id)?.started ?? 0,
+    medianSeconds: figures.get(row.id)?.medianSeconds ?? null,
+    everyPhoneBank: row.assignmentIds === null,
+    work: open
+      .filter(
+        ({ id, kind }) => row.assignmentIds?.includes(id) ?? kind === "phone",
+      )
+      .map(({ name }) => name),
+  }));
+}
+
+async function figuresByInvite(
+  scope: CampaignScope,
+): Promise<Map<string, InviteFigures>> {
+  const rows = await scope.sql<InviteFigures & { id: string }>(
+    `select u.invite_id as id,
+            count(*) filter (where exists (
+              select from attempt a where a.campaign_id = $1 and a.member_id = u.member_id and a.stands)) as started,
+            percentile_cont(0.5) within group (order by u.seconds_taken) as "medianSeconds"
+     from invite_use u where u.campaign_id = $1 group by u.campaign_id, u.invite_id`,
+    [scope.campaignId],
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}

@@ -1,0 +1,89 @@
+import { uniq } from "es-toolkit";
+
+import type { CampaignScope } from "@field/db";
+import { naturalOrder } from "@field/rules/platform/natural-order";
+import type { RosterMember } from "@field/validators/team/accounts";
+
+import { openWork } from "../assignments/member-assignments";
+import { photoPath } from "./photos";
+
+type Row = Pick<
+  RosterMember,
+  | "id"
+  | "userId"
+  | "displayName"
+  | "role"
+  | "mapAppearance"
+  | "invite"
+  | "calls"
+  | "doors"
+> & {
+  photoId: string | null;
+  joinedAt: Date;
+  lastActiveAt: Date;
+  joinsEveryPhoneBank: boolean;
+  assignmentIds: string[];
+};
+
+/** Current members, by name. */
+export async function readRoster(
+  scope: CampaignScope,
+): Promise<RosterMember[]> {
+  const rows = await scope.sql<Row>(
+    `select m.id, m.display_name as "displayName", m.role, p.id as "photoId", m.created_at as "joinedAt",
+            m.user_id as "userId", m.map_appearance as "mapAppearance",
+            m.joins_every_phone_bank as "joinsEveryPhoneBank",
+            greatest(m.created_at, m.last_seen_at, done.latest) as "lastActiveAt",
+            coalesce(done.calls, 0) as calls, coalesce(done.doors, 0) as doors,
+            array(select assignment_id from assignee a where a.campaign_id = $1 and a.member_id = m.id) as "assignmentIds",
+            (select json_build_object('id', i.id, 'code', i.code)
+             from invite_use u join invite i on i.campaign_id = $1 and i.id = u.invite_id
+             where u.campaign_id = $1 and u.member_id = m.id order by u.created_at desc limit 1) as invite
+     from member m
+     left join member_photo p on p.campaign_id = $1 and p.member_id = m.id
+     left join (select campaign_id, member_id, max(latest_at) as latest,
+                       sum(results) filter (where channel = 'phone') as calls, sum(results) filter (where channel = 'door') as doors
+                from member_total where campaign_id = $1 group by 1, 2) done
+       on done.campaign_id = m.campaign_id and done.member_id = m.id
+     where m.campaign_id = $1 and m.removed_at is null`,
+    [scope.campaignId],
+  );
+  const accounts = await accountsByMember(
+    scope,
+    rows.map(({ id }) => id),
+  );
+  const open = await openWork(scope);
+  const places = new Map(open.map(({ id }, place) => [id, place]));
+  const phoneBanks = open.flatMap(({ kind }, place) =>
+    kind === "phone" ? place : [],
+  );
+  return rows
+    .map(({ photoId, assignmentIds, joinsEveryPhoneBank, ...row }) => ({
+      ...row,
+      campaignId: scope.campaignId,
+      inviteCode: row.invite?.code ?? null,
+      joinsEveryPhoneBank,
+      email: accounts.get(row.id)?.email ?? null,
+      codeOnly: accounts.get(row.id)?.codeOnly ?? false,
+      photoUrl: photoPath(scope.campaignId, photoId),
+      joinedAt: row.joinedAt.toISOString(),
+      lastActiveAt: row.lastActiveAt.toISOString(),
+      work: uniq([
+        ...(joinsEveryPhoneBank ? phoneBanks : []),
+        ...assignmentIds.flatMap((id) => places.get(id) ?? []),
+      ])
+        .sort((a, b) => a - b)
+        .map((place) => open[place]!.name),
+    }))
+    .sort((a, b) => naturalOrder.compare(a.displayName, b.displayName));
+}
+
+// Its own query, because a sharded database cannot join global tables to a campaign's.
+async function accountsByMember(scope: CampaignScope, memberIds: string[]) {
+  const rows = await scope.sql<Pick<RosterMember, "id" | "email" | "codeOnly">>(
+    `select m.member_id as id, case when u.email_verified then u.email end as email, u.is_anonymous as "codeOnly"
+     from user_campaign m join auth_user u on u.id = m.user_id where m.member_id = any($1)`,
+    [memberIds],
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}

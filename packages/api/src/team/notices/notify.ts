@@ -1,0 +1,56 @@
+import { and, eq, isNull } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { member } from "@field/db/schema/team/campaigns";
+import { notice } from "@field/db/schema/team/notices";
+
+/** The text may show on a lock screen, so it names no voter or donor. */
+type Notice = Pick<typeof notice.$inferInsert, "text" | "path">;
+
+export async function notify(
+  { db, campaignId, now }: CampaignScope,
+  memberIds: string[],
+  content: Notice,
+): Promise<void> {
+  if (!memberIds.length) return;
+  await db.insert(notice).values(
+    memberIds.map((memberId) => ({
+      ...content,
+      campaignId,
+      memberId,
+      createdAt: now,
+    })),
+  );
+}
+
+export async function notifyAdmins(
+  scope: CampaignScope,
+  content: Notice,
+): Promise<void> {
+  const admins = await scope.db
+    .select({ id: member.id })
+    .from(member)
+    .where(
+      and(
+        eq(member.campaignId, scope.campaignId),
+        eq(member.role, "admin"),
+        isNull(member.removedAt),
+      ),
+    );
+  await notify(
+    scope,
+    admins.map(({ id }) => id),
+    content,
+  );
+}
+
+export async function forgetNotices(
+  { db, campaignId }: CampaignScope,
+  memberId: string,
+): Promise<void> {
+  await db
+    .delete(notice)
+    .where(
+      and(eq(notice.campaignId, campaignId), eq(notice.memberId, memberId)),
+    );
+}

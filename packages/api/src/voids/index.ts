@@ -1,1 +1,0 @@
-export { settleVoidsChore } from "./settle-void";

@@ -1,0 +1,58 @@
+import { and, eq } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { importRejection, voterImport } from "@field/db/schema/voters/imports";
+
+import { found } from "../../platform/errors";
+import { deleteFile } from "../../platform/files/stored-files";
+
+export type ImportRecord = typeof voterImport.$inferSelect;
+
+export const isImport = (
+  { campaignId }: CampaignScope,
+  id: string,
+): SQL | undefined =>
+  and(eq(voterImport.campaignId, campaignId), eq(voterImport.id, id));
+
+export const isRejectionOf = (
+  { campaignId }: CampaignScope,
+  id: string,
+): SQL | undefined =>
+  and(
+    eq(importRejection.campaignId, campaignId),
+    eq(importRejection.importId, id),
+  );
+
+export async function getImport(
+  scope: CampaignScope,
+  id: string,
+  { lock = false } = {},
+): Promise<ImportRecord> {
+  const query = scope.db.select().from(voterImport).where(isImport(scope, id));
+  const [record] = await (lock ? query.for("no key update") : query);
+  return found(record, "import");
+}
+
+export async function updateImport(
+  scope: CampaignScope,
+  id: string,
+  changes: Partial<ImportRecord>,
+): Promise<void> {
+  await scope.db.update(voterImport).set(changes).where(isImport(scope, id));
+}
+
+/** Ends a running import, as done or with the reason why it failed, and lets go of its upload. */
+export async function endImport(
+  scope: CampaignScope,
+  id: string,
+  failure?: string,
+): Promise<void> {
+  const { status, fileId } = await getImport(scope, id, { lock: true });
+  if (status !== "running") return;
+  const ending = failure
+    ? { status: "failed" as const, message: failure }
+    : { status: "done" as const, progress: 1 };
+  await updateImport(scope, id, { ...ending, fileId: null });
+  if (fileId) await deleteFile(scope, fileId);
+}

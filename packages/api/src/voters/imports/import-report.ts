@@ -1,0 +1,59 @@
+import { desc, eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { importRejection, voterImport } from "@field/db/schema/voters/imports";
+import type {
+  ImportReport,
+  ImportSummary,
+} from "@field/validators/voters/imports";
+
+import { found } from "../../platform/errors";
+import { isImport, isRejectionOf } from "./import-record";
+
+const RECENT_IMPORTS = 20;
+const { id, name, status, message, progress, position, tally } = voterImport;
+const SUMMARY = {
+  id,
+  name,
+  status,
+  message,
+  progress,
+  rowsRead: position,
+  tally,
+};
+
+export function recentImports({
+  db,
+  campaignId,
+}: CampaignScope): Promise<ImportSummary[]> {
+  return db
+    .select(SUMMARY)
+    .from(voterImport)
+    .where(eq(voterImport.campaignId, campaignId))
+    .orderBy(desc(voterImport.createdAt))
+    .limit(RECENT_IMPORTS);
+}
+
+export async function importReport(
+  scope: CampaignScope,
+  importId: string,
+  rejectedLimit: number,
+): Promise<ImportReport> {
+  const [row] = await scope.db
+    .select(SUMMARY)
+    .from(voterImport)
+    .where(isImport(scope, importId));
+  const summary = found(row, "import");
+  const rejected = await scope.db
+    .select({ row: importRejection.row, reason: importRejection.reason })
+    .from(importRejection)
+    .where(isRejectionOf(scope, importId))
+    .orderBy(importRejection.position)
+    .limit(rejectedLimit);
+  return {
+    ...summary,
+    created: summary.tally.created,
+    updated: summary.tally.updated,
+    rejected,
+  };
+}

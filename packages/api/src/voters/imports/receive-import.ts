@@ -1,0 +1,121 @@
+import { hash, randomUUID } from "node:crypto";
+import type { IncomingMessage } from "node:http";
+import { and, desc, eq, inArray } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { campaign } from "@field/db/schema/team/campaigns";
+import { voterImport } from "@field/db/schema/voters/imports";
+import type { FileOutline } from "@field/db/schema/voters/imports";
+import { TABLE_LIMITS } from "@field/validators/platform/table-limits";
+import { EMPTY_TALLY } from "@field/validators/voters/import-fields";
+import type { Mapping } from "@field/validators/voters/import-fields";
+
+import { receiveUpload } from "../../platform/files/receive-upload";
+import { deleteFile } from "../../platform/files/stored-files";
+import { unreadable } from "../../platform/parsing/table-limits";
+import type { UnlessRepeated } from "../../platform/repeats/creating";
+import type { Once } from "../../platform/repeats/once";
+import type { Transact } from "../../platform/services";
+import { readTable } from "../../platform/tables/read-table";
+import { whileCampaignLasts } from "../../platform/while-campaign-lasts";
+import { proposeMapping } from "./layouts/propose-mapping";
+import { layoutById } from "./layouts/recognize-layout";
+import { REJECTION_COLUMNS } from "./rejected-rows";
+import { outlineFile } from "./review/outline-file";
+import { readUpload, storeUpload } from "./stored-upload";
+
+interface Uploader {
+  transact: Transact;
+  request: IncomingMessage;
+  once: Once;
+  unlessRepeated: UnlessRepeated;
+}
+
+/** Stores an uploaded voter file and proposes its mapping. Returns the import's id. */
+export async function receiveImport(
+  { transact, request, once, unlessRepeated }: Uploader,
+  now: Date,
+): Promise<string> {
+  const upload = await receiveUpload(
+    request,
+    TABLE_LIMITS.fileBytes,
+    (chunks) => storeUpload(transact, chunks),
+  );
+  const { name, file } = upload;
+  const discardFile = () => transact((scope) => deleteFile(scope, file.fileId));
+  const { outline, sample } = await unlessRepeated(upload)
+    .then(() =>
+      readTable(readUpload(transact, file.fileId), async (table) => {
+        const outlined = await outlineFile(table, now.getUTCFullYear());
+        if (outlined.sample.length === 0)
+          throw unreadable("This file has a header but no rows below it.");
+        return outlined;
+      }),
+    )
+    .catch(async (error: unknown) => {
+      await discardFile();
+      throw error;
+    });
+  const id = randomUUID();
+  // A download of rejected rows is the same layout, with two columns more.
+  const fingerprint = hash(
+    "sha256",
+    JSON.stringify(
+      outline.columns.filter((column) => !REJECTION_COLUMNS.includes(column)),
+    ),
+  );
+  const kept = await whileCampaignLasts(transact)(
+    once(async (scope) => {
+      await scope.db.insert(voterImport).values({
+        campaignId: scope.campaignId,
+        id,
+        name: name?.slice(0, 200) || "Voter file",
+        fileId: file.fileId,
+        fileBytes: file.size,
+        outline,
+        fingerprint,
+        sample,
+        mapping:
+          (await rememberedMapping(scope, fingerprint)) ??
+          (await proposedMapping(scope, outline)),
+        choices: {},
+        status: "mapping",
+        tally: EMPTY_TALLY,
+        createdAt: now,
+      });
+      return id;
+    }),
+  );
+  if (kept !== id) await discardFile();
+  return kept;
+}
+
+async function rememberedMapping(
+  { db, campaignId }: CampaignScope,
+  fingerprint: string,
+): Promise<Mapping | undefined> {
+  const [last] = await db
+    .select({ mapping: voterImport.mapping })
+    .from(voterImport)
+    .where(
+      and(
+        eq(voterImport.campaignId, campaignId),
+        eq(voterImport.fingerprint, fingerprint),
+        inArray(voterImport.status, ["running", "done"]),
+      ),
+    )
+    .orderBy(desc(voterImport.startedAt))
+    .limit(1);
+  return last?.mapping;
+}
+
+async function proposedMapping(
+  { db, campaignId }: CampaignScope,
+  { columns, layoutId }: FileOutline,
+): Promise<Mapping> {
+  const [office] = await db
+    .select({ level: campaign.level })
+    .from(campaign)
+    .where(eq(campaign.campaignId, campaignId));
+  return proposeMapping(columns, layoutById(layoutId), office!.level);
+}

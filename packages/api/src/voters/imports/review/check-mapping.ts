@@ -1,0 +1,66 @@
+import {
+  IMPORT_FIELD_LABELS,
+  IMPORT_FIELDS,
+  MANY_COLUMN_FIELDS,
+} from "@field/validators/voters/import-fields";
+
+import { isMailingColumn } from "../layouts/propose-mapping";
+import type { RowPlan } from "../rows/row-plan";
+
+/** What stops an import from starting, or null. */
+export function mappingProblem({
+  mapping,
+  choices,
+  outline,
+  kind,
+}: RowPlan): string | null {
+  const named = [
+    ...Object.values(mapping).flat(),
+    ...(choices.keepOnly ? [choices.keepOnly.column] : []),
+  ];
+  const missing = named.find((name) => !outline.columns.includes(name));
+  if (missing !== undefined)
+    return `This file has no column named "${missing}".`;
+  const crowded = IMPORT_FIELDS.find(
+    (field) =>
+      !MANY_COLUMN_FIELDS.includes(field) && mapping[field]?.[1] !== undefined,
+  );
+  if (crowded) return `Choose one column for ${IMPORT_FIELD_LABELS[crowded]}.`;
+  if (choices.keepOnly?.values.length === 0)
+    return `Say which values of "${choices.keepOnly.column}" to keep.`;
+  if (!mapping.lat !== !mapping.lng)
+    return "Choose columns for both latitude and longitude, or for neither.";
+  if (kind === "history" && !mapping.externalId)
+    return "Choose the voter id column, which joins each vote to its voter.";
+  if (kind === "history" && !choices.elections?.length)
+    return "Choose at least one election to count.";
+  if (kind === "update" && !mapping.externalId) {
+    return "Choose the columns for name and home address. To update voters that you already have, choose the voter id instead.";
+  }
+  return null;
+}
+
+export function mappingWarnings({ mapping, outline, kind }: RowPlan): string[] {
+  const warnings: string[] = [];
+  if (mapping.address?.some(isMailingColumn)) {
+    warnings.push(
+      "The home address comes from a mailing column. Mail often goes somewhere other than the voter's door.",
+    );
+  } else if (!mapping.address && outline.columns.some(isMailingColumn)) {
+    warnings.push(
+      "This file's only address is a mailing address, which may not be the voter's door. Export it again with the home address.",
+    );
+  }
+  if (kind === "voters" && !mapping.zip && !mapping.lat) {
+    warnings.push(
+      "With no ZIP column and no coordinates, an address must include its ZIP code or be on a street that you have added.",
+    );
+  }
+  if (outline.otherParts.length > 0) {
+    const names = outline.otherParts.slice(0, 3).join(", ");
+    warnings.push(
+      `Other files in this zip have different columns and are not read: ${names}${outline.otherParts.length > 3 ? " and more" : ""}.`,
+    );
+  }
+  return warnings;
+}

@@ -1,0 +1,32 @@
+import type { PreviewRow } from "@field/validators/voters/imports";
+
+import { personReader } from "../rows/person-reader";
+import type { RowPlan } from "../rows/row-plan";
+import { keepOnlyTest } from "../rows/row-screen";
+
+const PREVIEW_ROWS = 5;
+
+/** The first five rows as the import will read them. */
+export function previewRows(plan: RowPlan, sample: string[][]): PreviewRow[] {
+  const kept = sample.filter(keepOnlyTest(plan));
+  return (kept.length > 0 ? kept : sample)
+    .slice(0, PREVIEW_ROWS)
+    .map(personReader(plan))
+    .map(
+      ({
+        plain: { idKind: _kind, matchKey: _key, ...plain },
+        home: { state: _state, ...home },
+        ...person
+      }) => ({
+        ...plain,
+        ...home,
+        firstName: person.firstName,
+        lastName: person.lastName,
+        born: person.birth && (person.birth.dob ?? `${person.birth.birthYear}`),
+        phones: person.phones,
+        vote: person.votes?.[0] ?? null,
+        alreadyVoted: person.alreadyVoted ?? false,
+        leftOut: person.leftOut,
+      }),
+    );
+}

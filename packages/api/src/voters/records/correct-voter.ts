@@ -1,0 +1,125 @@
+import type { CampaignScope } from "@field/db";
+import { voter } from "@field/db/schema/voters/voters";
+import { timeZoneAt } from "@field/geo/time-zone";
+import {
+  normalizeGender,
+  normalizeParty,
+} from "@field/rules/voters/party-and-gender";
+import type { VoterChanges } from "@field/validators/voters/voter-correction";
+import type { Voter } from "@field/validators/voters/voters";
+
+import { refuse } from "../../platform/errors";
+import type { Transact } from "../../platform/services";
+import { recordAction } from "../../team";
+import { votersChanged } from "../events";
+import { toE164 } from "../phone-numbers/to-e164";
+import type { Location } from "../streets/locate";
+import { isVoter, lockVoter } from "./read-voters";
+import { relocate } from "./relocate";
+import type { VoterRow } from "./to-voter";
+import { toVoter } from "./to-voter";
+
+const EARLIEST_BIRTH = "1900-01-01";
+
+/** Applies an admin's corrections, and notes each field so that a later import leaves it alone. */
+export async function correctVoter(
+  transact: Transact,
+  memberId: string,
+  id: string,
+  changes: VoterChanges,
+): Promise<Voter> {
+  const location = await relocate(transact, id, changes);
+  return transact((scope) =>
+    applyChanges(scope, memberId, id, changes, location),
+  );
+}
+
+async function applyChanges(
+  scope: CampaignScope,
+  memberId: string,
+  id: string,
+  given: VoterChanges,
+  location: Location | undefined,
+): Promise<Voter> {
+  const row = await lockVoter(scope, id);
+  const changes: VoterChanges = Object.fromEntries(
+    Object.entries(tidied(given, scope.now)).filter(
+      ([field, value]) =>
+        value !== undefined && value !== row[field as keyof VoterChanges],
+    ),
+  );
+  const fields = Object.keys(changes);
+  if (fields.length === 0) return toVoter(row, scope.now);
+
+  const { dob } = changes;
+  await recordAction(
+    scope,
+    memberId,
+    "change",
+    `Corrected a voter's ${fields.join(", ")}`,
+  );
+  return save(scope, row, {
+    ...changes,
+    ...("dob" in changes && {
+      birthYear: dob ? Number(dob.slice(0, 4)) : null,
+    }),
+    // Otherwise callers would go on ringing a voter who shows no phone.
+    ...(changes.phone === null && { sparePhones: [] }),
+    ...location,
+    correctedFields: [...new Set([...row.correctedFields, ...fields])],
+  });
+}
+
+/** The `admin` placement keeps the pin where it was put, through later imports. */
+export async function movePin(
+  scope: CampaignScope,
+  { id, lat, lng }: { id: string; lat: number; lng: number },
+): Promise<Voter> {
+  const row = await lockVoter(scope, id);
+  return save(scope, row, {
+    lat,
+    lng,
+    placement: "admin",
+    timeZone: timeZoneAt(lat, lng),
+  });
+}
+
+async function save(
+  scope: CampaignScope,
+  row: VoterRow,
+  changes: Partial<VoterRow>,
+): Promise<Voter> {
+  await scope.db.update(voter).set(changes).where(isVoter(scope, row.id));
+  scope.touchVoters([row.ordinal]);
+  await votersChanged.announce(scope, [row.ordinal]);
+  return toVoter({ ...row, ...changes }, scope.now);
+}
+
+/** Spells values as an import would, so that they fall under the same chips. */
+function tidied(changes: VoterChanges, now: Date): VoterChanges {
+  const { dob, party, gender, phone } = changes;
+  if (dob && (dob < EARLIEST_BIRTH || dob > now.toISOString())) {
+    throw refuse(
+      "BAD_REQUEST",
+      "The birth date must be between 1900 and today.",
+    );
+  }
+  const tidy = {
+    party: party && normalizeParty(party),
+    gender: gender && normalizeGender(gender),
+    phone: phone && toE164(phone),
+  };
+  if (phone && !tidy.phone) {
+    throw refuse(
+      "BAD_REQUEST",
+      "That phone number cannot be dialed. Include the area code.",
+    );
+  }
+  if (gender && !tidy.gender) {
+    throw refuse(
+      "BAD_REQUEST",
+      "Enter Female, Male or Nonbinary, or leave the gender empty.",
+    );
+  }
+  return { ...changes, ...tidy };
+}

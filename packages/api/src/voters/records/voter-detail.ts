@@ -1,0 +1,78 @@
+import { and, desc, eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { attempt } from "@field/db/schema/contacts/attempts";
+import { scriptVersion } from "@field/db/schema/contacts/scripts";
+import { member } from "@field/db/schema/team/campaigns";
+import { voter } from "@field/db/schema/voters/voters";
+import type { VoterDetail } from "@field/validators/voters/voters";
+
+import { found } from "../../platform/errors";
+import { isVoter } from "./read-voters";
+import { toVoter } from "./to-voter";
+
+const HISTORY_LIMIT = 200;
+
+export async function voterDetail(
+  scope: CampaignScope,
+  id: string,
+): Promise<VoterDetail> {
+  const { db, campaignId, now } = scope;
+  const [row] = await db.select().from(voter).where(isVoter(scope, id));
+  const shown = toVoter(found(row, "voter"), now);
+  const attempts = await db
+    .select({
+      attempt,
+      memberName: member.displayName,
+      questions: scriptVersion.questions,
+    })
+    .from(attempt)
+    .leftJoin(
+      member,
+      and(
+        eq(member.campaignId, attempt.campaignId),
+        eq(member.id, attempt.memberId),
+      ),
+    )
+    .leftJoin(
+      scriptVersion,
+      and(
+        eq(scriptVersion.campaignId, attempt.campaignId),
+        eq(scriptVersion.id, attempt.scriptVersionId),
+      ),
+    )
+    .where(
+      and(
+        eq(attempt.campaignId, campaignId),
+        eq(attempt.voterId, id),
+        attempt.stands,
+      ),
+    )
+    .orderBy(desc(attempt.capturedAt))
+    .limit(HISTORY_LIMIT);
+
+  return {
+    voter: shown,
+    history: attempts.map(({ attempt, memberName, questions }) => ({
+      id: attempt.id,
+      campaignId,
+      voterId: attempt.voterId,
+      memberId: attempt.memberId,
+      channel: attempt.channel,
+      outcome: attempt.outcome!,
+      support: attempt.support,
+      quality: attempt.quality,
+      notes: attempt.notes || null,
+      answers: Object.entries(attempt.answers).map(([key, answer]) => ({
+        question:
+          (questions as { key: string; text: string }[] | null)?.find(
+            (asked) => asked.key === key,
+          )?.text ?? key,
+        answer: [answer].flat().join(", "),
+      })),
+      memberName: memberName ?? "",
+      capturedAt: attempt.capturedAt.toISOString(),
+      syncedAt: attempt.syncedAt.toISOString(),
+    })),
+  };
+}

@@ -1,0 +1,120 @@
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+
+import { townStreetFile } from "@field/geo/sample-town/town-street-file";
+import { readStreetFile } from "@field/geo/streets/read-street-file";
+
+import {
+  finishedImport,
+  importVoterFile,
+  inventVoterFile,
+  newCampaign,
+  startStandIn,
+  startTestServer,
+  votersOf,
+} from "../../testing";
+import type { StandIn, TestServer } from "../../testing";
+import { streetsInBounds } from "./streets-in-bounds";
+
+const streets = { name: "streets.zip", content: townStreetFile() };
+const { county, edges } = readStreetFile(streets.content);
+const voterFile = (rows: number) =>
+  [...inventVoterFile(streets.content, { rows })].join("");
+
+describe("a county's streets", () => {
+  it("place a file's voters, and reject a street that the county lacks until it is kept by ZIP area", async () => {
+    const campaign = await newCampaign();
+    expect(await campaign.admin.upload("/streets", streets)).toMatchObject({
+      status: 200,
+      body: { county },
+    });
+    const zip = (edges[0]!.left ?? edges[0]!.right)!.zip;
+    const report = await importVoterFile(
+      campaign.admin,
+      `${voterFile(20)}X1,Ada,Mockwell,,,,5 Nowhere Ln,,,${zip}`,
+    );
+    expect(report).toMatchObject({
+      created: 20,
+      rejected: [
+        { row: 22, reason: expect.stringContaining("not on a known street") },
+      ],
+    });
+    expect(
+      new Set((await votersOf(campaign)).map(({ placement }) => placement)),
+    ).toEqual(new Set(["street"]));
+
+    await campaign.admin.ok("POST", `/imports/${report.id}/keep-by-zip`, {});
+    expect(await finishedImport(campaign.admin, report.id)).toMatchObject({
+      status: "done",
+      created: 21,
+      rejected: [],
+      tally: { rejected: 0, placedByZip: 1 },
+    });
+  });
+
+  it("are replaced when loaded again, and belong to one campaign", async () => {
+    const [ours, theirs] = [await newCampaign(), await newCampaign()];
+    for (let load = 0; load < 2; load++)
+      await ours.admin.upload("/streets", streets);
+    const drawn = ({ transact }: typeof ours) =>
+      transact((scope) =>
+        streetsInBounds(scope, [-180, 0, 0, 90], { limit: 1e6 }),
+      );
+    expect(await drawn(ours)).toHaveLength(
+      new Set(edges.map(({ blockId }) => blockId)).size,
+    );
+    expect(await drawn(theirs)).toEqual([]);
+  });
+
+  it("are refused when the file is something else", async () => {
+    const { admin } = await newCampaign();
+    expect(
+      await admin.upload("/streets", { name: "voters.csv", content: "a,b" }),
+    ).toMatchObject({
+      status: 400,
+      body: { message: expect.stringContaining("addrfeat") },
+    });
+  });
+});
+
+describe("fetching streets from a stand-in for the Census Bureau", () => {
+  let census: StandIn;
+  let server: TestServer;
+  beforeAll(async () => {
+    const path = `/TIGER2025/ADDRFEAT/tl_2025_${county.fips}_addrfeat.zip`;
+    census = await startStandIn((request, response) =>
+      request.url === path
+        ? response.end(streets.content)
+        : response.writeHead(404).end(),
+    );
+    server = await startTestServer({ environment: { CENSUS_URL: census.url } });
+  });
+  afterAll(async () => {
+    await server.stop();
+    await census.stop();
+  });
+
+  it("moves voters from their ZIP area to their street", async () => {
+    const campaign = await newCampaign(server);
+    await importVoterFile(campaign.admin, voterFile(20));
+    expect(await campaign.admin.trpc.streets.list.query()).toEqual({
+      counties: [{ ...county, loaded: false, zipOnly: 20 }],
+    });
+
+    expect(
+      await campaign.admin.trpc.streets.fetch.mutate({ fips: county.fips }),
+    ).toMatchObject({ placed: 20 });
+    expect(await campaign.admin.trpc.streets.list.query()).toEqual({
+      counties: [{ ...county, loaded: true, zipOnly: 0 }],
+    });
+    expect(
+      new Set((await votersOf(campaign)).map(({ lat }) => lat)).size,
+    ).toBeGreaterThan(5);
+  });
+
+  it("says where to download the file when the Bureau does not send it", async () => {
+    const { admin } = await newCampaign(server);
+    await expect(
+      admin.trpc.streets.fetch.mutate({ fips: "01001" }),
+    ).rejects.toThrow("tl_2025_01001_addrfeat.zip yourself");
+  });
+});

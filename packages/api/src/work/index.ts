@@ -1,9 +1,0 @@
-export {
-  addAssignees,
-  assigneesOf,
-  isAssigned,
-  requireMembers,
-  setAssignees,
-  workOf,
-} from "./assignees";
-export type { WorkProvider } from "./work-provider";

@@ -1,0 +1,177 @@
+import type {
+  Question,
+  ScriptContent,
+} from "@field/validators/contacts/scripts";
+
+export interface StarterScript {
+  id: "voter-id" | "persuasion" | "turnout";
+  purpose: string;
+  content: ScriptContent;
+}
+
+const GREETING =
+  "Hi, is this {firstName}? My name is {callerName}, and I'm a volunteer with {campaignName}.";
+const MESSAGE =
+  "Hi {firstName}, this is {callerName}, a volunteer with {campaignName}.";
+const PAID_FOR_BY = "Paid for by {campaignName}.";
+
+const ask = (key: string, text: string, ...options: string[]): Question => ({
+  key,
+  text,
+  options,
+  kind: options.length > 0 ? "single" : "text",
+});
+
+const after = (
+  key: string,
+  options: string[],
+  question: Question,
+): Question => ({
+  ...question,
+  showIf: { key, options },
+});
+
+const anyOf = (question: Question): Question => ({
+  ...question,
+  kind: "multiple",
+});
+
+const ISSUES = [
+  "Cost of living",
+  "Schools",
+  "Roads",
+  "Public safety",
+  "Health care",
+];
+
+const voterId: ScriptContent = {
+  title: "Voter ID",
+  body: `${GREETING}\n\nWe're asking neighbors in {city} what matters to them this election. Do you have a minute?`,
+  questions: [
+    ask("vote", "Can we count on your vote?", "Yes", "Not sure", "No"),
+    after(
+      "vote",
+      ["Yes"],
+      anyOf(
+        ask(
+          "help",
+          "Wonderful! Would you like to help?",
+          "Volunteer",
+          "Yard sign",
+          "Donate",
+        ),
+      ),
+    ),
+    after("vote", ["Not sure"], ask("decide", "What would help you decide?")),
+    anyOf(ask("issues", "Which issues matter most to you?", ...ISSUES)),
+  ],
+  closing: "Thank you for your time, {firstName}. Have a good day!",
+  voicemail: `${MESSAGE} I'm calling to hear what matters to you this election. Sorry I missed you. We'll try again soon.`,
+  paidForBy: PAID_FOR_BY,
+};
+
+const persuasion: ScriptContent = {
+  title: "Persuasion",
+  body: `${GREETING}\n\nI'm not calling for money. I'd like to hear what you want to see change in {city}. Do you have a few minutes?`,
+  questions: [
+    ask(
+      "issue",
+      "What is the biggest issue for you this year?",
+      ...ISSUES,
+      "Something else",
+    ),
+    ask("story", "How has that affected you, or someone close to you?"),
+    ask(
+      "moved",
+      "May I tell you why I volunteer? … Having heard that, could you see yourself voting with us?",
+      "Yes",
+      "Maybe",
+      "No",
+    ),
+    after(
+      "moved",
+      ["Maybe", "No"],
+      ask("concern", "That's fair. What is holding you back?"),
+    ),
+  ],
+  closing:
+    "Thank you for being so open, {firstName}. I'll pass on what you told me.",
+  voicemail: `${MESSAGE} I'd like to hear what you want to see change in {city}. We'll try you again soon.`,
+  paidForBy: PAID_FOR_BY,
+};
+
+const turnout: ScriptContent = {
+  title: "Turnout: make a plan",
+  body: `${GREETING}\n\nA lot of your neighbors are voting in this election, and I'm calling to help you make your plan.`,
+  questions: [
+    ask(
+      "method",
+      "How do you plan to vote?",
+      "On election day",
+      "Early, in person",
+      "By mail",
+      "Already voted",
+      "Not voting",
+    ),
+    after(
+      "method",
+      ["On election day", "Early, in person"],
+      ask(
+        "time",
+        "What time of day will you go?",
+        "Morning",
+        "Midday",
+        "After work",
+      ),
+    ),
+    after(
+      "method",
+      ["On election day", "Early, in person"],
+      ask(
+        "travel",
+        "How will you get there?",
+        "Drive",
+        "Walk or transit",
+        "Needs a ride",
+      ),
+    ),
+    after(
+      "method",
+      ["By mail"],
+      ask(
+        "mail",
+        "When will you send your ballot back?",
+        "Today",
+        "This week",
+        "Has no ballot yet",
+      ),
+    ),
+    after(
+      "method",
+      ["Not voting"],
+      ask("barrier", "May I ask what is in the way?"),
+    ),
+  ],
+  closing:
+    "Thank you for being a voter, {firstName}. Could you remind three friends to make their plans too?",
+  voicemail: `${MESSAGE} The election is almost here. Please take a minute today to plan when and how you'll vote. Thank you for being a voter.`,
+  paidForBy: PAID_FOR_BY,
+};
+
+export const STARTER_SCRIPTS: [StarterScript, ...StarterScript[]] = [
+  {
+    id: "voter-id",
+    purpose: "Find out who is with you and what they care about.",
+    content: voterId,
+  },
+  {
+    id: "persuasion",
+    purpose: "Listen to undecided voters, then share a story.",
+    content: persuasion,
+  },
+  {
+    id: "turnout",
+    purpose: "Walk supporters through when and how they will vote.",
+    content: turnout,
+  },
+];

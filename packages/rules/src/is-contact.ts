@@ -1,8 +1,0 @@
-import { CONTACT_OUTCOMES } from "@field/validators/enums";
-
-const contacts = new Set<unknown>(CONTACT_OUTCOMES);
-
-/** Whether a result reached the voter. */
-export function isContact({ outcome }: { outcome?: string | null }): boolean {
-  return contacts.has(outcome);
-}

@@ -1,0 +1,96 @@
+import { expect, test } from "vitest";
+
+import type { Filters } from "@field/validators/map/filters";
+import type { FilterOptions } from "@field/validators/map/search";
+
+import { filterCharts } from "./filter-charts";
+import { filterChips } from "./filter-chips";
+
+const counts = <Value>(...values: Value[]) =>
+  values.map((value, at) => ({ value, count: 10 * (at + 1) }));
+const yesNo = { yes: 7, no: 3 };
+const options: FilterOptions = {
+  parties: counts("Green", "Unaffiliated"),
+  age: counts({ max: 24 }, { min: 65 }),
+  answers: [{ key: "sign", text: "Yard sign?", options: counts("Yes", "No") }],
+  lists: [{ id: "one", name: "Week 1", in: 4, notIn: 6 }],
+  ...{
+    districts: [],
+    genders: [],
+    voteHistoryCount: [],
+    supportScore: [],
+    statedSupport: [],
+    lastOutcomes: [],
+  },
+  ...{ hasPhone: yesNo, contact: yesNo, quality: yesNo, alreadyVoted: yesNo },
+};
+
+const chip = (filters: Filters, id: keyof Filters) =>
+  filterChips(filters, options).find((each) => each.id === id)!;
+const option = (filters: Filters, id: keyof Filters, label: string) =>
+  chip(filters, id)
+    .groups.flatMap((group) => group.options)
+    .find((each) => each.label === label)!;
+
+test.each<[keyof Filters, string, number, Filters]>([
+  ["parties", "Unaffiliated", 20, { parties: ["Unaffiliated"] }],
+  ["age", "65 or older", 20, { age: { min: 65 } }],
+  ["hasPhone", "No phone", 3, { hasPhone: false }],
+  ["contact", "Not contacted", 3, { contact: { contacted: false } }],
+  ["answers", "Yes", 10, { answers: { sign: ["Yes"] } }],
+  ["notInLists", "Week 1", 6, { notInLists: ["one"] }],
+])(
+  "%s: “%s” shows its count, filters on a tap and is cleared by a second",
+  (id, label, count, filters) => {
+    expect(option({}, id, label)).toEqual({
+      label,
+      count,
+      chosen: false,
+      change: filters,
+    });
+    expect(chip(filters, id).value).toBe(label);
+    expect(option(filters, id, label).change).toStrictEqual({
+      [id]: undefined,
+    });
+  },
+);
+
+test("a chip reads back several values, or a range of one's own", () => {
+  expect(chip({ parties: ["Green", "Unaffiliated"] }, "parties").value).toBe(
+    "Green +1",
+  );
+  expect(chip({ age: { min: 30, max: 41 } }, "age").value).toBe("30 to 41");
+});
+
+test("switching between contacted and not keeps the date", () => {
+  const since = "2026-10-01";
+  expect(
+    option({ contact: { contacted: true, since } }, "contact", "Not contacted")
+      .change,
+  ).toEqual({
+    contact: { contacted: false, since },
+  });
+});
+
+test("a chosen list that has been deleted can still be unticked", () => {
+  expect(
+    option({ inLists: ["gone"] }, "inLists", "A deleted list"),
+  ).toMatchObject({ chosen: true, count: 0 });
+});
+
+test("a chart's bars and the rest add up to the count, and a chart with no data is left out", () => {
+  const parties = counts(null, "A", "B", "C", "D", "E", "F");
+  const [chart, ...others] = filterCharts(
+    {},
+    { parties, age: counts(null), supportScore: [], statedSupport: [] },
+  );
+  expect(chart.bars.map(({ label }) => label)).toEqual([
+    "F",
+    "E",
+    "D",
+    "C",
+    "B",
+  ]);
+  expect(chart.rest).toBe(30);
+  expect(others).toEqual([]);
+});

@@ -1,0 +1,52 @@
+import { expect, test } from "vitest";
+
+import type { Filters } from "@field/validators/map/filters";
+
+import { filterSentence } from "./filter-sentence";
+
+const names = {
+  areas: new Map([
+    ["a", { name: "Oak Hill" }],
+    ["b", { name: "Riverside" }],
+  ]),
+  lists: [{ id: "one", name: "Week 1" }],
+  answers: [{ key: "sign", text: "Yard sign?" }],
+};
+const shape = { type: "Polygon" as const, coordinates: [] };
+
+test.each<[Filters, string]>([
+  [{}, "All voters."],
+  [{ parties: [], age: {}, answers: { sign: [] } }, "All voters."],
+  [{ areaIds: ["a", "b"] }, "All voters in Oak Hill and Riverside."],
+  [
+    { areaIds: ["a", "b", "c", "d"], shapes: [shape] },
+    "All voters in 4 selected areas and a drawn shape.",
+  ],
+  [
+    {
+      areaIds: ["a"],
+      parties: ["DEM", "NPA"],
+      genders: ["Female"],
+      age: { min: 65 },
+    },
+    "Voters in Oak Hill who are registered DEM or NPA, are female, and are aged 65 or older.",
+  ],
+  [
+    { voteHistoryCount: { min: 0, max: 0 }, hasPhone: false },
+    "Voters who voted in 0 of the elections on file and have no phone.",
+  ],
+  [
+    { contact: { contacted: false, since: "2026-10-01" } },
+    "Voters who have not been contacted since Oct 1, 2026.",
+  ],
+  [
+    { statedSupport: [5], answers: { sign: ["Yes"] } },
+    "Voters who told us “Strong support” and answered “Yes” to “Yard sign?”.",
+  ],
+  [
+    { inLists: ["one"], notInLists: ["gone"] },
+    "Voters who are in “Week 1” and are not in a deleted list.",
+  ],
+])("%j reads as %s", (filters, sentence) => {
+  expect(filterSentence(filters, names)).toBe(sentence);
+});

@@ -1,0 +1,57 @@
+import type { Outcome, QualityReason } from "@field/validators/platform/enums";
+
+/** The words for each result, the same on every screen and in every export. */
+export const OUTCOME_WORDS: Record<Outcome, string> = {
+  talked: "Talked",
+  no_answer: "No answer",
+  left_message: "Left message",
+  busy: "Busy",
+  call_back: "Call back",
+  refused: "Refused",
+  wrong_number: "Wrong number",
+  disconnected: "Disconnected",
+  do_not_call: "Do not call",
+  moved: "Moved",
+  deceased: "Deceased",
+  other_language: "Other language",
+  not_home: "Not home",
+  inaccessible: "Inaccessible",
+};
+
+/** Stated support is always shown in words, because tools disagree on whether 1 or 5 is best. */
+export const SUPPORT_WORDS: Record<number, string> = {
+  5: "Strong support",
+  4: "Leans support",
+  3: "Undecided",
+  2: "Leans against",
+  1: "Strongly against",
+};
+
+/** In the order shown. */
+export const SUPPORT_LEVELS = [5, 4, 3, 2, 1];
+
+export const QUALITY_REASON_WORDS: Record<QualityReason, string> = {
+  shared_story: "Shared a story",
+  moved_view: "Moved their view",
+  made_plan: "Made a voting plan",
+  wants_to_volunteer: "Wants to volunteer",
+  wants_to_give: "Wants to give",
+  has_question: "Has a question",
+};
+
+const COUNTS = new Intl.NumberFormat("en-US");
+
+/** "1,204". */
+export function formatCount(count: number): string {
+  return COUNTS.format(count);
+}
+
+/** "1 voter", "1,204 voters". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
+
+/** The start of a text, never ending in half an emoji, which the database refuses. */
+export function cutText(text: string, length: number): string {
+  return text.slice(0, length).replace(/[\uD800-\uDBFF]$/, "");
+}

@@ -1,5 +1,0 @@
-import { counted } from "./wording";
-
-export function joinedTurfsWords(voters: number): string {
-  return `${counted(voters, "voter")} joined the turf that has their building`;
-}

@@ -1,0 +1,25 @@
+// Free of zod, so that the app can use these without loading it.
+import type { Role } from "../platform/enums";
+
+export const ASSISTANT_LIMITS = {
+  messageLength: 2_000,
+  messagesKept: 200,
+  modelQuestionsPerHour: 60,
+} as const;
+
+export const ASSISTANT_UNAVAILABLE = "Assistant unavailable, try later";
+
+const REPORT_NAMES = [
+  "district",
+  "turf",
+  "performance",
+  "feedback",
+  "fundraising",
+] as const;
+export type ReportName = (typeof REPORT_NAMES)[number];
+
+export function reportsFor(role: Role): ReportName[] {
+  return REPORT_NAMES.filter(
+    (name) => name !== "fundraising" || role !== "volunteer",
+  );
+}

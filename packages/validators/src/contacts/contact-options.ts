@@ -1,0 +1,22 @@
+// Free of zod, so that the app can use these without loading it.
+import { QUALITY_REASONS } from "../platform/enums";
+
+export const ATTEMPT_LIMITS = {
+  batch: 500,
+  notesLength: 5_000,
+  answers: 100,
+  answerLength: 2_000,
+} as const;
+
+export const FOLLOW_UP_REASONS = [
+  ...QUALITY_REASONS,
+  "other_language",
+] as const;
+
+export const DO_NOT_CALL_LIMITS = {
+  noteLength: 200,
+  fileBytes: 20 * 2 ** 20,
+} as const;
+
+export const DO_NOT_CALL_SOURCES = ["call", "admin", "file"] as const;
+export type DoNotCallSource = (typeof DO_NOT_CALL_SOURCES)[number];

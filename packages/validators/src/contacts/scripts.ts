@@ -1,0 +1,50 @@
+import { z } from "zod";
+
+import { QUESTION_KINDS } from "./script-content";
+
+export const questionSchema = z.object({
+  key: z.string(),
+  text: z.string(),
+  kind: z.enum(QUESTION_KINDS),
+  /** Empty for a free-text question. */
+  options: z.array(z.string()),
+  /** A follow-up is asked only when an earlier question got one of these answers. */
+  showIf: z
+    .object({ key: z.string(), options: z.array(z.string()) })
+    .optional(),
+});
+export type Question = z.infer<typeof questionSchema>;
+
+export const scriptContentSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  questions: z.array(questionSchema),
+  closing: z.string(),
+  voicemail: z.string(),
+  paidForBy: z.string(),
+});
+export type ScriptContent = z.infer<typeof scriptContentSchema>;
+
+/** One version of a script. `id` is the script's; the content under a `versionId` never changes. */
+export const scriptVersionSchema = scriptContentSchema.extend({
+  id: z.string(),
+  versionId: z.string(),
+  version: z.number(),
+});
+export type ScriptVersion = z.infer<typeof scriptVersionSchema>;
+
+export const scriptSummarySchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  version: z.number(),
+  questionCount: z.number(),
+  updatedAt: z.string(),
+});
+export type ScriptSummary = z.infer<typeof scriptSummarySchema>;
+
+/** By question key. Answers hold the option's own words, so they read the same after any edit. */
+export const answersSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.array(z.string())]),
+);
+export type Answers = z.infer<typeof answersSchema>;

@@ -1,0 +1,55 @@
+// Free of zod, so that the app can use these without loading it.
+
+export interface Band {
+  min?: number;
+  max?: number;
+}
+
+/** The ranges offered as chip options and chart bars. A filter may still hold any range. */
+export const AGE_BANDS: readonly Band[] = [
+  { max: 24 },
+  { min: 25, max: 34 },
+  { min: 35, max: 49 },
+  { min: 50, max: 64 },
+  { min: 65 },
+];
+
+export const SCORE_BANDS: readonly Band[] = [
+  { min: 0, max: 19 },
+  { min: 20, max: 39 },
+  { min: 40, max: 59 },
+  { min: 60, max: 79 },
+  { min: 80, max: 100 },
+];
+
+export const HISTORY_BANDS: readonly Band[] = [
+  { min: 0, max: 0 },
+  { min: 1, max: 1 },
+  { min: 2, max: 2 },
+  { min: 3, max: 3 },
+  { min: 4 },
+];
+
+export const SHADING_METRICS = [
+  "matching",
+  "share",
+  "support",
+  "coverage",
+  "quality",
+] as const;
+export type ShadingMetric = (typeof SHADING_METRICS)[number];
+
+export const VOTER_SORTS = ["name", "address", "age", "supportScore"] as const;
+export type VoterSort = (typeof VOTER_SORTS)[number];
+
+export const PLACEMENT_PROBLEMS = ["unplaced", "disagreeing"] as const;
+export type PlacementProblem = (typeof PLACEMENT_PROBLEMS)[number];
+
+export const MAP_LIMITS = {
+  selectedAreas: 30_000,
+  drawnShapes: 20,
+  drawnVertices: 2_000,
+  detailAreas: 400,
+  households: 3_000,
+  nameLength: 120,
+} as const;

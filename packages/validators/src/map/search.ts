@@ -1,0 +1,151 @@
+import { z } from "zod";
+
+import { OUTCOMES } from "../platform/enums";
+import { pageRequestSchema } from "../platform/pages";
+import { unchecked } from "../platform/replies";
+import { voterSchema } from "../voters/voters";
+import { bandSchema, filtersSchema } from "./filters";
+import { layerIdSchema } from "./layers";
+import {
+  MAP_LIMITS,
+  PLACEMENT_PROBLEMS,
+  SHADING_METRICS,
+  VOTER_SORTS,
+} from "./map-options";
+
+const filtered = z.object({ filters: filtersSchema.default({}) });
+
+export const countVotersSchema = filtered.extend({
+  layerId: layerIdSchema.optional(),
+});
+
+const countByAreaSchema = unchecked(z.record(z.string(), z.number()));
+
+export const voterCountSchema = z.object({
+  count: z.number(),
+  /** Every area of the layer, under the filters other than the selection. */
+  byArea: countByAreaSchema.optional(),
+});
+export type VoterCount = z.infer<typeof voterCountSchema>;
+
+export const summarizeVotersSchema = filtered.extend({
+  /** Precincts run to thousands, so they are counted only while their chip is open. */
+  withPrecincts: z.boolean().optional(),
+});
+
+const optionCounts = <Value>(value: z.ZodType<Value, Value>) =>
+  z.array(z.object({ value, count: z.number() }));
+export type OptionCount<Value> = z.infer<
+  ReturnType<typeof optionCounts<Value>>
+>[number];
+
+export const yesNoCountSchema = z.object({
+  yes: z.number(),
+  no: z.number(),
+});
+export type YesNoCount = z.infer<typeof yesNoCountSchema>;
+
+/** What each option would give if it alone were chosen in its chip, with the other filters kept. */
+export const filterOptionsSchema = z.object({
+  precincts: optionCounts(z.string()).optional(),
+  districts: optionCounts(z.string()),
+  parties: optionCounts(z.string()),
+  genders: optionCounts(z.string()),
+  age: optionCounts(bandSchema),
+  voteHistoryCount: optionCounts(bandSchema),
+  supportScore: optionCounts(bandSchema),
+  hasPhone: yesNoCountSchema,
+  statedSupport: optionCounts(z.number()),
+  contact: yesNoCountSchema,
+  lastOutcomes: optionCounts(z.enum(OUTCOMES)),
+  answers: z.array(
+    z.object({
+      key: z.string(),
+      text: z.string(),
+      options: optionCounts(z.string()),
+    }),
+  ),
+  quality: yesNoCountSchema,
+  alreadyVoted: yesNoCountSchema,
+  lists: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      in: z.number(),
+      notIn: z.number(),
+    }),
+  ),
+});
+export type FilterOptions = z.infer<typeof filterOptionsSchema>;
+
+export const voterSummarySchema = z.object({
+  count: z.number(),
+  doors: z.number(),
+  callableNumbers: z.number(),
+  /** Each chart adds up to `count`; a null value is "unknown". */
+  charts: z.object({
+    parties: optionCounts(z.string().nullable()),
+    age: optionCounts(bandSchema.nullable()),
+    supportScore: optionCounts(bandSchema.nullable()),
+    statedSupport: optionCounts(z.number().nullable()),
+  }),
+  options: filterOptionsSchema,
+});
+export type VoterSummary = z.infer<typeof voterSummarySchema>;
+
+export const shadeAreasSchema = filtered.extend({
+  layerId: layerIdSchema,
+  metric: z.enum(SHADING_METRICS).default("matching"),
+});
+
+/** By area id, under the filters other than the selection. */
+export const areaShadingSchema = z.object({
+  matching: countByAreaSchema,
+  total: countByAreaSchema,
+  /** `share` and `coverage` run from 0 to 1, `support` (mean score) from 0 to 100; null is "no data". */
+  values: unchecked(z.record(z.string(), z.number().nullable())),
+});
+export type AreaShading = z.infer<typeof areaShadingSchema>;
+
+export const searchVotersSchema = filtered.extend({
+  /** Words of a name or address, or the last digits of a phone number. */
+  text: z.string().trim().max(200).optional(),
+  sort: z.enum(VOTER_SORTS).default("name"),
+  descending: z.boolean().optional(),
+  /** Only the people of one household dot. */
+  ordinals: z.array(z.int().min(0)).max(10_000).optional(),
+  problem: z
+    .object({ layerId: layerIdSchema, kind: z.enum(PLACEMENT_PROBLEMS) })
+    .optional(),
+  ...pageRequestSchema.shape,
+});
+export type VoterSearch = z.infer<typeof searchVotersSchema>;
+
+export const voterPageSchema = z.object({
+  voters: z.array(voterSchema),
+  total: z.number(),
+  nextCursor: z.string().nullable(),
+});
+export type VoterPage = z.infer<typeof voterPageSchema>;
+
+export const householdsSchema = filtered.extend({
+  /** West, south, east, north. */
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  limit: z.int().min(1).max(MAP_LIMITS.households).default(1500),
+});
+
+export const householdDotSchema = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  doors: z.number(),
+  /** The matching voters here, to pass to the search. */
+  ordinals: z.array(z.number()),
+});
+export type HouseholdDot = z.infer<typeof householdDotSchema>;
+
+export const householdDotsSchema = z.object({
+  households: z.array(householdDotSchema),
+  /** More than the limit are in view, so none is given: zoom in. */
+  tooMany: z.boolean(),
+});
+export type HouseholdDots = z.infer<typeof householdDotsSchema>;

@@ -1,0 +1,85 @@
+// Free of zod, so that the app can use these without loading it.
+
+export const QUEUE_ORDERS = ["support", "persuasion", "turnout"] as const;
+export type QueueOrder = (typeof QUEUE_ORDERS)[number];
+
+export const PHONE_STATUSES = ["open", "paused", "closed"] as const;
+export type PhoneStatus = (typeof PHONE_STATUSES)[number];
+
+export const DEFAULT_QUEUE_SETTINGS = {
+  order: "support",
+  restHours: 24,
+  maxTries: 3,
+  hourlyCap: 200,
+  callingHours: { from: "09:00", until: "21:00" },
+} as const;
+
+export const PHONE_LIMITS = {
+  nameLength: 120,
+  restHours: 720,
+  maxTries: 10,
+  hourlyCap: 100_000,
+  assignees: 10_000,
+  heldCalls: 3,
+  holdMinutes: 15,
+  dialledHoldMinutes: 60,
+  skipHours: 12,
+} as const;
+
+/** The results after which a voter comes back by themselves. Each uses up one try. */
+export const MISS_OUTCOMES = ["no_answer", "left_message", "busy"] as const;
+
+/** The results that finish a voter for one assignment. */
+export const FINISHING_OUTCOMES = [
+  "talked",
+  "refused",
+  "wrong_number",
+  "other_language",
+] as const;
+
+/** Every voter of an assignment has exactly one of these reasons, so the groups add up to the list. */
+export const STANDING_REASONS = {
+  ready: ["first_try", "retry", "call_back_due", "being_added"],
+  held: ["held_here", "held_elsewhere"],
+  resting: ["recently_dialled", "call_back_later"],
+  outsideHours: ["outside_hours"],
+  done: [...FINISHING_OUTCOMES, "out_of_tries"],
+  excluded: [
+    "no_phone",
+    "bad_number",
+    "do_not_call",
+    "moved",
+    "deceased",
+    "already_voted",
+    "inactive",
+    "deleted",
+  ],
+} as const;
+export type StandingGroup = keyof typeof STANDING_REASONS;
+export type StandingReason<Group extends StandingGroup = StandingGroup> =
+  (typeof STANDING_REASONS)[Group][number];
+
+/** Why a caller was given nothing. Only `finished` and `closed` mean that no more will come. */
+export const WAIT_REASONS = [
+  "resting",
+  "outside_hours",
+  "held_by_others",
+  "being_added",
+  "skipped",
+  "hourly_cap",
+  "paused",
+  "closed",
+  "finished",
+] as const;
+export type WaitReason = (typeof WAIT_REASONS)[number];
+
+export const DIAL_REFUSALS = [
+  "taken",
+  "outside_hours",
+  "resting",
+  "do_not_call",
+  "left_queue",
+  "paused",
+  "closed",
+] as const;
+export type DialRefusal = (typeof DIAL_REFUSALS)[number];

@@ -1,0 +1,128 @@
+import { z } from "zod";
+
+import { unchecked } from "../platform/replies";
+import {
+  DATE_ORDERS,
+  FILE_KINDS,
+  IMPORT_FIELDS,
+  IMPORT_STATUSES,
+  LEFT_OUT_REASONS,
+  SUPPORT_SCALES,
+  TALLY_KEYS,
+} from "./import-fields";
+
+const column = z.string().max(500);
+
+const mappingSchema = z.partialRecord(
+  z.enum(IMPORT_FIELDS),
+  z.union([z.array(column).max(12), column.transform((one) => [one])]),
+);
+
+const importChoicesSchema = z.strictObject({
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  supportScale: z.enum(SUPPORT_SCALES).optional(),
+  /** The elections that count towards vote history. Left out, the last four generals. */
+  elections: z.array(z.string().max(100)).max(200).optional(),
+  /** For a list of people who have voted, which has no column that says so. */
+  everyoneVoted: z.boolean().optional(),
+  keepOnly: z
+    .object({
+      column,
+      values: z.array(z.string().trim().min(1).max(200)).max(200),
+    })
+    .optional(),
+});
+export type ImportChoices = z.infer<typeof importChoicesSchema>;
+
+export const importIdSchema = z.object({ id: z.uuid() });
+
+export const importSettingsSchema = importIdSchema.extend({
+  mapping: mappingSchema.optional(),
+  choices: importChoicesSchema.optional(),
+});
+
+export const readImportReportSchema = importIdSchema.extend({
+  rejectedLimit: z.int().min(0).max(10_000).default(10_000),
+});
+
+export const previewRowSchema = z.object({
+  externalId: z.string().nullable(),
+  firstName: z.string(),
+  lastName: z.string(),
+  address: z.string(),
+  unit: z.string().nullable(),
+  city: z.string().nullable(),
+  zip: z.string().nullable(),
+  /** A date, or only a year. */
+  born: z.string().nullable(),
+  gender: z.string().nullable(),
+  party: z.string().nullable(),
+  phones: z.array(z.string()),
+  precinct: z.string().nullable(),
+  district: z.string().nullable(),
+  supportScore: z.number().nullable(),
+  voteHistoryCount: z.number().nullable(),
+  /** For a history file: the counted election that this row is a vote in. */
+  vote: z.string().nullable(),
+  alreadyVoted: z.boolean(),
+  leftOut: z.enum(LEFT_OUT_REASONS).nullable(),
+});
+export type PreviewRow = z.infer<typeof previewRowSchema>;
+
+const asking = <Key extends keyof ImportChoices, Value extends string>(
+  key: Key,
+  values: readonly Value[],
+) =>
+  z.object({
+    key: z.literal(key),
+    text: z.string(),
+    options: z.array(z.object({ value: z.enum(values), label: z.string() })),
+  });
+
+/** Something that the file leaves open, and that would be wrong for everyone if guessed. */
+const importQuestionSchema = z.discriminatedUnion("key", [
+  asking("dateOrder", DATE_ORDERS),
+  asking("supportScale", SUPPORT_SCALES),
+]);
+export type ImportQuestion = z.infer<typeof importQuestionSchema>;
+
+export const reviewSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  layout: z.string().nullable(),
+  kind: z.enum(FILE_KINDS),
+  columns: z.array(z.string()),
+  /** Some values of each column, in the order of `columns`. */
+  examples: z.array(z.array(z.string())),
+  mapping: z.partialRecord(z.enum(IMPORT_FIELDS), z.array(z.string())),
+  /** The admin's choices, with whatever the file itself settles filled in. */
+  choices: unchecked(importChoicesSchema),
+  questions: z.array(importQuestionSchema),
+  elections: z.array(z.string()),
+  preview: z.array(previewRowSchema),
+  warnings: z.array(z.string()),
+  /** What stops the import from starting, other than an unanswered question. */
+  problem: z.string().nullable(),
+});
+export type Review = z.infer<typeof reviewSchema>;
+
+export const importSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  status: z.enum(IMPORT_STATUSES),
+  /** Why a failed import stopped. */
+  message: z.string().nullable(),
+  /** From 0 to 1. */
+  progress: z.number(),
+  rowsRead: z.number(),
+  tally: z.record(z.enum(TALLY_KEYS), z.number()),
+});
+export type ImportSummary = z.infer<typeof importSummarySchema>;
+
+export const importReportSchema = importSummarySchema.extend({
+  created: z.number(),
+  updated: z.number(),
+  /** The first rejected rows. `tally.rejected` counts them all, and the download holds them. */
+  rejected: z.array(z.object({ row: z.number(), reason: z.string() })),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;

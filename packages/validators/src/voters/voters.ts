@@ -1,0 +1,75 @@
+import { z } from "zod";
+
+import { CHANNELS, OUTCOMES, PLACEMENTS } from "../platform/enums";
+
+export const longitudeSchema = z.number().min(-180).max(180);
+export const latitudeSchema = z.number().min(-90).max(90);
+
+export const voterSchema = z.object({
+  id: z.string(),
+  campaignId: z.string(),
+  externalId: z.string().nullable(),
+  firstName: z.string(),
+  lastName: z.string(),
+  dob: z.string().nullable(),
+  age: z.number().nullable(),
+  gender: z.string().nullable(),
+  party: z.string().nullable(),
+  address: z.string(),
+  unit: z.string().nullable(),
+  city: z.string().nullable(),
+  state: z.string().nullable(),
+  zip: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  placement: z.enum(PLACEMENTS),
+  precinct: z.string().nullable(),
+  district: z.string().nullable(),
+  phone: z.string().nullable(),
+  voteHistoryCount: z.number().nullable(),
+  supportScore: z.number().nullable(),
+  active: z.boolean(),
+});
+export type Voter = z.infer<typeof voterSchema>;
+
+/** All that a volunteer's device is told of a voter: what a card shows, and what a script may say. */
+export const voterCardSchema = voterSchema.pick({
+  id: true,
+  firstName: true,
+  lastName: true,
+  age: true,
+  party: true,
+  city: true,
+  precinct: true,
+});
+export type VoterCard = z.infer<typeof voterCardSchema>;
+
+export const voterIdSchema = z.object({ id: z.uuid() });
+
+export const voterDetailSchema = z.object({
+  voter: voterSchema,
+  /** Newest first. */
+  history: z.array(
+    z.object({
+      id: z.string(),
+      campaignId: z.string(),
+      voterId: z.string(),
+      memberId: z.string(),
+      channel: z.enum(CHANNELS),
+      outcome: z.enum(OUTCOMES),
+      support: z.number().nullable(),
+      quality: z.boolean(),
+      notes: z.string().nullable(),
+      answers: z.array(z.object({ question: z.string(), answer: z.string() })),
+      memberName: z.string(),
+      capturedAt: z.string(),
+      syncedAt: z.string(),
+    }),
+  ),
+});
+export type VoterDetail = z.infer<typeof voterDetailSchema>;
+
+export const movePinSchema = voterIdSchema.extend({
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+});
