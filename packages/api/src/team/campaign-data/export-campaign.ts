@@ -45,32 +45,33 @@ async function* readTable(
 ): AsyncGenerator<string> {
   const sql: Queries["sql"] = (text, params) =>
     transact((scope) => scope.sql(text, params));
-  for (
-    let rows = await readPage(transact, table);
-    rows.length;
-    rows = await readPage(transact, table, rows.at(-1)!.key)
-  )
-    for await (const lines of inPagesByBytes(
-      withLargeRows(sql, table, AS_JSON, rows),
-    ))
+  for (let last: TextOrKey | undefined; ;) {
+    const rows = await readPage(transact, table, last);
+    const texts = withLargeRows(sql, table, AS_JSON, rows);
+    for await (const lines of inPagesByBytes(texts))
       yield `${lines.join("\n")}\n`;
+    if (rows.length < ROWS_PER_PAGE) return;
+    last = rows.at(-1);
+  }
 }
 
 function readPage(
   transact: Transact,
   table: TableFacts,
-  afterKey?: string[] | null,
+  after?: TextOrKey,
 ): Promise<TextOrKey[]> {
-  const key = table.primaryKey.map((column) => `"${column}"`).join();
-  const past = afterKey
-    ? `and (${key}) > (${afterKey.map((_, at) => `$${at + 2}`).join()})`
+  const key = table.primaryKey.map((column) => `"${column}"`);
+  // Compared without the campaign's id, or each page would scan the index from the campaign's first row.
+  const start = after?.key?.slice(1) ?? [];
+  const past = after
+    ? `and (${key.slice(1).join()}) > (${start.map((_, at) => `$${at + 2}`).join()})`
     : "";
   return transact(({ sql, campaignId }) =>
     sql<TextOrKey>(
       `select case when not ${mayBeLarge(table)} then ${AS_JSON} end as text, ${keyAsText(table)} as key
-       from (select * from "${table.name}" where campaign_id = $1 ${past} order by ${key} limit ${ROWS_PER_PAGE}) as whole
-       order by ${table.primaryKey.map((column) => `whole."${column}"`).join()}`,
-      [campaignId, ...(afterKey ?? [])],
+       from (select * from "${table.name}" where campaign_id = $1 ${past} order by ${key.join()} limit ${ROWS_PER_PAGE}) as whole
+       order by ${key.map((column) => `whole.${column}`).join()}`,
+      [campaignId, ...start],
     ),
   );
 }
