@@ -175,6 +175,16 @@ const blockNumber: Change = async ({ admin, random, phones }) => {
   if (random.chance(0.5)) await admin.trpc.doNotCall.remove.mutate({ phone });
 };
 
+/** Voids a volunteer's work, or brings back what was last voided. */
+const voidOrUndo: Change = async (season) => {
+  const { admin, random, volunteers, voidIds } = season;
+  const { voids } = admin.trpc;
+  const standing = voidIds.pop();
+  if (standing) return voids.undo.mutate({ id: standing });
+  const { id } = await voids.voidMember.mutate({ id: random.pick(volunteers).memberId });
+  voidIds.push(id);
+};
+
 const EVERYDAY = [call, call, call, knock, knock, editVoter, editDonor];
 const OCCASIONAL = [
   importAgain,
@@ -183,6 +193,7 @@ const OCCASIONAL = [
   editScript,
   changeRules,
   blockNumber,
+  voidOrUndo,
 ];
 /** This many come in as many changes as there are voters. */
 const OCCASIONS = 10;

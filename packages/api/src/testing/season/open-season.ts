@@ -40,6 +40,7 @@ export interface Season extends Town {
   bankIds: string[];
   turfIds: string[];
   donorIds: string[];
+  voidIds: string[];
   /** The key of the script's question that takes free text for now. */
   openQuestion: string;
 }
@@ -166,6 +167,7 @@ export async function openSeason(
     bankIds: [await openBank(work)],
     turfIds,
     donorIds,
+    voidIds: [],
     openQuestion,
   };
 }
