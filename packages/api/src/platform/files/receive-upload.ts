@@ -2,10 +2,14 @@ import type { IncomingMessage } from "node:http";
 import { buffer } from "node:stream/consumers";
 import { Busboy } from "@fastify/busboy";
 import type { BusboyFileStream, BusboyHeaders } from "@fastify/busboy";
+import { attempt } from "es-toolkit";
+
+import { cutText } from "@field/rules/wording";
 
 import { refuse } from "../errors";
 
 export interface Upload<File> {
+  /** Fit to store; empty where none was sent. */
   name: string;
   file: File;
   /** The form's other fields. */
@@ -13,6 +17,7 @@ export interface Upload<File> {
 }
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+const MAX_NAME_LENGTH = 200;
 
 /** Streams the `file` field of a multipart request into `consume`, which must read it to its end. */
 export async function receiveUpload<File>(
@@ -37,22 +42,21 @@ export async function receiveUpload<File>(
     maxBytes + FORM_OVERHEAD_BYTES
   )
     throw tooLarge;
-  if (
-    !/^multipart\/form-data.*boundary=/i.test(
-      request.headers["content-type"] ?? "",
-    )
-  )
+  // Busboy throws where the boundary is missing or too long.
+  const [, form] = attempt(() =>
+    Busboy({
+      headers: request.headers as BusboyHeaders,
+      limits: {
+        files: 1,
+        fileSize: maxBytes,
+        fields: 50,
+        fieldSize: FORM_OVERHEAD_BYTES,
+      },
+    }),
+  );
+  if (!form || !/^multipart/i.test(request.headers["content-type"] ?? ""))
     throw noFile;
 
-  const form = Busboy({
-    headers: request.headers as BusboyHeaders,
-    limits: {
-      files: 1,
-      fileSize: maxBytes,
-      fields: 50,
-      fieldSize: FORM_OVERHEAD_BYTES,
-    },
-  });
   const fields: Record<string, string> = {};
   return new Promise((resolve, reject) => {
     let open: BusboyFileStream | undefined;
@@ -62,11 +66,12 @@ export async function receiveUpload<File>(
       reject(error);
     };
     form.on("field", (name, value) => (fields[name] = value));
-    form.on("file", (field, stream, name) => {
+    form.on("file", (field, stream, sentName = "") => {
       // Its cause is reported by the form or by `consume`, whichever failed.
       stream.on("error", () => undefined);
       if (field !== "file") return void stream.resume();
       open = stream.on("limit", () => fail(tooLarge));
+      const name = cutText(sentName.replace(/\p{Cc}/gu, ""), MAX_NAME_LENGTH);
       received = consume(stream).then((file) => ({ name, file }));
       received.catch(reject);
     });

@@ -75,3 +75,32 @@ test("no cell fails a donor import: each row is saved or reported", async () => 
   expect([status, body.message]).toEqual([200, undefined]);
   expect(body.donorsAdded + body.rejected.count).toBe(count);
 });
+
+test.each([
+  ["no file name", "x", "", 200],
+  ["a NUL in its file name", "x", "; filename*=utf-8''a%00.csv", 200],
+  ["too long a boundary", "x".repeat(400), "", 400],
+])(
+  "a form with %s is no fault of the server",
+  async (_, boundary, naming, status) => {
+    const { admin, server } = await newCampaign();
+    for (const path of ["/donors/import", "/do-not-call/upload"]) {
+      const reply = await fetch(server.url + path, {
+        method: "POST",
+        headers: {
+          ...admin.headers,
+          "content-type": `multipart/form-data; boundary=${boundary}`,
+        },
+        body: [
+          `--${boundary}`,
+          `content-disposition: form-data; name="file"${naming}`,
+          "content-type: application/octet-stream",
+          "",
+          "name,phone\nAna Testa,850-555-0101",
+          `--${boundary}--`,
+        ].join("\r\n"),
+      });
+      expect(reply.status).toBe(status);
+    }
+  },
+);

@@ -69,7 +69,7 @@ export async function receiveImport(
       await scope.db.insert(voterImport).values({
         campaignId: scope.campaignId,
         id,
-        name: name?.slice(0, 200) || "Voter file",
+        name: name || "Voter file",
         fileId: file.fileId,
         fileBytes: file.size,
         outline,

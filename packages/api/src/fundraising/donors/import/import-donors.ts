@@ -33,7 +33,7 @@ export async function importDonors(
     matchDonors(await lockDonors(scope), slice),
   );
   const donorsAdded = (await countDonors()) - before;
-  const summary = `Imported ${counted(donorsAdded, "donor")} and ${counted(giftsAdded, "gift")} from ${fileName.slice(0, 200)}`;
+  const summary = `Imported ${counted(donorsAdded, "donor")} and ${counted(giftsAdded, "gift")} from ${fileName}`;
   await write((scope) => recordAction(scope, memberId, "import", summary));
   return {
     donorsAdded,
