@@ -4,6 +4,8 @@ import { forgetHistory } from "./assistant/history";
 import { attemptChannels } from "./contacts/attempts/attempt-channel";
 import { blocksChanged } from "./contacts/do-not-call/edit-numbers";
 import { moveTotals } from "./contacts/member-totals/keep-totals";
+import { watchInvitesChore } from "./contacts/warnings/watch-invites";
+import { watchMembersChore } from "./contacts/warnings/watch-members";
 import { doorChannel } from "./doors/door-channel";
 import { joinTurfs } from "./doors/join-turfs";
 import { warmTurfsChore } from "./doors/turf-board";
@@ -88,6 +90,8 @@ export const chores: Chore[] = [
   reworkQueuesChore,
   wakeQueuesChore,
   settleVoidsChore,
+  watchMembersChore,
+  watchInvitesChore,
   warmVotersChore,
   warmDonorsChore,
   warmOutlinesChore,

@@ -30,6 +30,8 @@ const CREATING: Record<CreatingProcedure, 1> = {
   "streets.fetch": 1,
   "turfs.create": 1,
   "turfs.split": 1,
+  "voids.voidMember": 1,
+  "voids.voidResult": 1,
 };
 
 export function isCreating(procedure: string): boolean {

@@ -16,3 +16,4 @@ export {
 } from "./attempts/void-reach";
 export { loadScript, loadScriptVersions } from "./scripts/load-script";
 export { createScript } from "./scripts/save-script";
+export { watchMember } from "./warnings/watch-members";

@@ -1,23 +1,15 @@
-import { and, eq, sql } from "drizzle-orm";
-
 import type { CampaignScope } from "@field/db";
-import { attempt } from "@field/db/schema/contacts/attempts";
 import type { Settings } from "@field/env";
 import { boundsOfPoints, padBounds } from "@field/rules/platform/bounds";
 import { naturalOrder } from "@field/rules/platform/natural-order";
-import type { Answers } from "@field/validators/contacts/scripts";
 import { TURF_LIMITS } from "@field/validators/doors/turf-options";
-import type {
-  DoorResult,
-  Stop,
-  TurfPacket,
-} from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { Stop, TurfPacket } from "@field/validators/doors/turfs";
 import type { Voter } from "@field/validators/voters/voters";
 
 import { loadScript } from "../contacts";
 import { readVotersByOrdinal, streetsInBounds } from "../voters";
 import type { TurfRow } from "./find-turfs";
+import { readDoorResults } from "./read-door-results";
 import type { TurfSurvey } from "./survey-turfs";
 import { surveyTurf } from "./survey-turfs";
 
@@ -41,7 +33,7 @@ export async function packTurf(
     ...survey.summary,
     polygon: turf.polygon,
     stops,
-    results: await readResults(scope, turf.id, readerId),
+    results: await readDoorResults(scope, turf.id, readerId),
     script: turf.scriptId ? await loadScript(scope, turf.scriptId) : null,
     streets: stops.length
       ? await streetsInBounds(scope, nearby, { limit: TURF_LIMITS.streets })
@@ -82,46 +74,4 @@ function toStops(
     const first = units[0]?.[0];
     return first ? { id: first.id, address: first.address, at, doors } : [];
   });
-}
-
-async function readResults(
-  { db, campaignId }: CampaignScope,
-  turfId: string,
-  readerId: string,
-): Promise<DoorResult[]> {
-  const {
-    id,
-    voterId,
-    memberId,
-    outcome,
-    answers,
-    support,
-    notes,
-    capturedAt,
-  } = attempt;
-  const rows = await db
-    .select({
-      id,
-      voterId,
-      memberId,
-      outcome,
-      answers: sql<Answers>`case when ${memberId} = ${readerId} then ${answers} else '{}' end`,
-      support,
-      notes,
-      capturedAt,
-    })
-    .from(attempt)
-    .where(
-      and(
-        eq(attempt.campaignId, campaignId),
-        eq(attempt.assignmentId, turfId),
-        eq(attempt.stands, true),
-      ),
-    )
-    .orderBy(capturedAt, id);
-  return rows.map((row) => ({
-    ...row,
-    outcome: row.outcome as DoorOutcome,
-    capturedAt: row.capturedAt.toISOString(),
-  }));
 }

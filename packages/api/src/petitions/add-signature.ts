@@ -9,6 +9,7 @@ import type {
 import { countLateResult, voidsAwaiting } from "../contacts";
 import { refuse } from "../platform/errors";
 import type { Membership } from "../platform/identify";
+import { limitCaptures } from "../platform/limits/limit-captures";
 import { findSigner } from "./find-signer";
 import { readPetition, requireCollector } from "./read-petitions";
 
@@ -74,6 +75,8 @@ async function storeSignature(
   const { prepared, campaignId, now } = scope;
   const { id, petitionId, name, address, dob, signatureImage } = capture;
   await prepared(HOLD_OFF_VOIDS, [campaignId, capturedBy, petitionId]);
+  await limitCaptures(scope, capturedBy, "signatures", 1);
+  await limitCaptures(scope, capturedBy, "bytes", signatureImage.length);
   const voter = await findSigner(scope, capture);
   const capturedAt = new Date(
     Math.min(Date.parse(capture.capturedAt), now.getTime()),

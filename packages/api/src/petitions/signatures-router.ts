@@ -9,6 +9,7 @@ import {
 } from "@field/validators/petitions/petitions";
 import { fileReply } from "@field/validators/platform/replies";
 
+import { watchMember } from "../contacts";
 import { transactRacing } from "../platform/transact-racing";
 import { memberProcedure, rest, router } from "../platform/trpc";
 import { announceIfLate, captureProcedure, madeAsMember } from "../team";

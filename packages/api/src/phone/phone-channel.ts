@@ -1,13 +1,15 @@
 import type { CampaignScope } from "@field/db";
 
 import type { AttemptChannel, Permit, StoredAttempt } from "../contacts";
+import { loggedSince } from "../team";
 import { followDoNotCallResults } from "./follow-do-not-call-results";
 import { refreshEntries } from "./queue/refresh-entries";
 
 // An admin reads every voter anyway, so may log for anyone in the assignment.
 const PERMITS = `
-  select permit.* from unnest($4::uuid[], $5::int[], $6::text[])
-    with ordinality as sent (assignment_id, ordinal, phone, position)
+  select permit.*, ${loggedSince({ voterId: "sent.voter_id", assignmentId: "sent.assignment_id", handedAt: 'permit."notBefore"' })} as logged
+  from unnest($4::uuid[], $5::int[], $6::text[], $7::uuid[])
+    with ordinality as sent (assignment_id, ordinal, phone, voter_id, position)
   left join lateral (
     (select handed_at as "notBefore", phone as "phoneDialled", script_version_id as "scriptVersionId" from handout
      where campaign_id = $1 and assignment_id = sent.assignment_id and member_id = $2 and voter_ordinal = sent.ordinal
@@ -32,6 +34,7 @@ export const phoneChannel: AttemptChannel = {
         captures.map(({ assignmentId }) => assignmentId),
         captures.map(({ voterOrdinal }) => voterOrdinal),
         captures.map(({ phone }) => phone),
+        captures.map(({ voterId }) => voterId),
       ],
     );
     return permits.map((permit) =>

@@ -42,3 +42,4 @@ export {
   setRole,
 } from "./members/team";
 export { notify, notifyAdmins } from "./notices/notify";
+export { loggedSince } from "./assignments/logged-since";

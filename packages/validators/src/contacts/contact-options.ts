@@ -6,6 +6,10 @@ export const ATTEMPT_LIMITS = {
   notesLength: 5_000,
   answers: 100,
   answerLength: 2_000,
+  /** All of one result's answers, as JSON. */
+  answersBytes: 30_000,
+  /** Results and corrections about one voter, from one member, since a claim or a dispatch handed the voter over. */
+  perHandOut: 20,
 } as const;
 
 export const FOLLOW_UP_REASONS = [

@@ -3,6 +3,7 @@ import type { Answers } from "@field/validators/contacts/scripts";
 import type { QualityReason } from "@field/validators/platform/enums";
 
 import { readQuestions } from "../../map";
+import { storedAnswers } from "../../voters";
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
 import type { Tally } from "./sentences";
@@ -18,7 +19,7 @@ interface Talk {
 }
 
 const LATEST_TALKS = `
-  select support, quality_reasons as reasons, answers, notes from attempt
+  select support, quality_reasons as reasons, ${storedAnswers("answers")} as answers, notes from attempt
   where campaign_id = $1 and stands and outcome = 'talked' and ($2::uuid is null or member_id = $2)
   order by captured_at desc limit ${MOST.conversations}`;
 

@@ -11,6 +11,8 @@ export interface PlacedCapture extends AttemptCapture {
 export interface Permit {
   /** The earliest that the capture can have been made, whatever the device's clock says. */
   notBefore: Date;
+  /** How many captures about the voter the sender has uploaded since then. */
+  logged: number;
   phoneDialled: string | null;
   /** Used where the capture names none. */
   scriptVersionId: string | null;

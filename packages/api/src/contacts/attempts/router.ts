@@ -5,6 +5,7 @@ import {
 
 import { rest, router } from "../../platform/trpc";
 import { captureProcedure } from "../../team";
+import { watchMember } from "../warnings/watch-members";
 import { receiveBatch } from "./receive-batch";
 
 export const attemptsRouter = router({
@@ -12,7 +13,13 @@ export const attemptsRouter = router({
     .meta(rest("POST", "/attempts/batch"))
     .input(attemptBatchSchema)
     .output(batchReceiptSchema)
-    .mutation(({ ctx, input }) =>
-      receiveBatch(ctx.transact, ctx.member, input.attempts),
-    ),
+    .mutation(async ({ ctx, input }) => {
+      const reply = await receiveBatch(
+        ctx.transact,
+        ctx.member,
+        input.attempts,
+      );
+      watchMember(ctx.services, ctx.member);
+      return reply;
+    }),
 });

@@ -3,7 +3,13 @@ import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import { CHANNELS } from "@field/validators/platform/enums";
 
 import type { Membership } from "../../platform/identify";
+import { limitCaptures } from "../../platform/limits/limit-captures";
 import { attemptChannels } from "./attempt-channel";
+import {
+  answersProblem,
+  handOutProblem,
+  longTextBytes,
+} from "./bound-attempts";
 import { followAttempts } from "./follow-attempts";
 import { placeCaptures } from "./place-captures";
 import { storeAttempts } from "./store-attempts";
@@ -21,19 +27,27 @@ export async function saveAttempts(
   for (const channel of CHANNELS) {
     const own = placed.filter((capture) => capture.channel === channel);
     if (!own.length) continue;
-    const answers = await attemptChannels[channel].authorize(
+    const permits = await attemptChannels[channel].authorize(
       scope,
       member,
       own,
     );
-    own.forEach((capture, position) => {
-      const answer = answers[position]!;
-      if ("reason" in answer) refusals.set(capture.id, answer.reason);
-      else rows.push(toAttemptRow(capture, answer, scope.now));
-    });
+    for (const [position, capture] of own.entries()) {
+      const permit = permits[position]!;
+      if ("reason" in permit) {
+        refusals.set(capture.id, permit.reason);
+        continue;
+      }
+      const problem =
+        handOutProblem(capture, permit, rows) ??
+        (await answersProblem(scope, capture, permit));
+      if (problem) refusals.set(capture.id, problem);
+      else rows.push(toAttemptRow(capture, permit, scope.now));
+    }
   }
   if (!rows.length) return refusals;
 
+  await limitCaptures(scope, member.id, "bytes", longTextBytes(rows));
   const changes = await storeAttempts(scope, member.id, rows);
   await followAttempts(scope, member.id, changes);
   return refusals;

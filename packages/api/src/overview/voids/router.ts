@@ -11,6 +11,7 @@ import {
   voidQuerySchema,
 } from "@field/validators/contacts/voids";
 
+import { creating } from "../../platform/repeats/creating";
 import { memberProcedure, rest, router } from "../../platform/trpc";
 import { countResults } from "./count-results";
 import { listVoids } from "./list-voids";
@@ -52,11 +53,13 @@ export const voidsRouter = router({
 
   voidMember: admin
     .meta(rest("POST", "/members/{id}/void"))
-    .input(memberResultsSchema)
+    .concat(creating(memberResultsSchema))
     .output(madeVoidSchema)
     .mutation(async ({ ctx, input: { id, since } }) => {
-      const made = await ctx.transact((scope) =>
-        createVoid(scope, ctx.member.id, { memberId: id, since }),
+      const made = await ctx.transact(
+        ctx.once((scope) =>
+          createVoid(scope, ctx.member.id, { memberId: id, since }),
+        ),
       );
       await settleVoid(ctx.services, ctx.member.campaignId, made.id);
       return made;
@@ -64,11 +67,17 @@ export const voidsRouter = router({
 
   voidResult: admin
     .meta(rest("POST", "/results/{id}/void"))
-    .input(resultIdSchema)
+    .concat(creating(resultIdSchema))
     .output(madeVoidSchema)
     .mutation(async ({ ctx, input }) => {
-      const made = await ctx.transact(async (scope) =>
-        createVoid(scope, ctx.member.id, await reachOfResult(scope, input.id)),
+      const made = await ctx.transact(
+        ctx.once(async (scope) =>
+          createVoid(
+            scope,
+            ctx.member.id,
+            await reachOfResult(scope, input.id),
+          ),
+        ),
       );
       await settleVoid(ctx.services, ctx.member.campaignId, made.id);
       return made;

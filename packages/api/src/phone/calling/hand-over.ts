@@ -25,6 +25,8 @@ interface Person {
 }
 
 const RECENT_CONTACTS = 5;
+/** More than any voter gets in a race. It keeps a claim small when someone has flooded one. */
+const CONTACTS_READ = 100;
 
 const HISTORY = `
   select json_agg(json_build_object(
@@ -32,7 +34,8 @@ const HISTORY = `
     'qualityReasons', quality_reasons, 'notes', notes, 'capturedAt', captured_at,
     'memberName', (select display_name from member where campaign_id = $1 and id = attempt.member_id))
     order by captured_at desc, id)
-  from attempt where campaign_id = $1 and voter_id = v.id and stands`;
+  from (select * from (select * from attempt where campaign_id = $1 and voter_id = v.id and stands offset 0) standing
+        order by captured_at desc, id limit ${CONTACTS_READ}) attempt`;
 
 const HAND_OVER = `
   with people as (

@@ -4,7 +4,7 @@ import type { RecentCall, Tally } from "@field/validators/phone/calling";
 
 import type { Membership } from "../../platform/identify";
 import type { Services } from "../../platform/services";
-import { toVoter } from "../../voters";
+import { storedAnswers, toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
 import { mayCall, permitted } from "./take-seat";
 import { teamProgress } from "./team-progress";
@@ -45,7 +45,7 @@ export async function callerTally(
 
 const RECENT = `
   select row_to_json(v) as voter, json_build_object(
-    'id', own.id, 'phone', phone_dialled, 'outcome', outcome, 'answers', answers, 'support', support,
+    'id', own.id, 'phone', phone_dialled, 'outcome', outcome, 'answers', ${storedAnswers("answers")}, 'support', support,
     'quality', quality, 'qualityReasons', quality_reasons, 'notes', notes, 'scriptVersionId', script_version_id,
     'timeZone', v."timeZone", 'callBackAt', call_back_at, 'capturedAt', captured_at) as call
   from (select * from ${OWN_RESULTS} order by captured_at desc, id offset 0) own,

@@ -5,6 +5,7 @@ import type {
 
 import type { CsvCell } from "../../platform/files/downloads";
 import type { Transact } from "../../platform/services";
+import { storedAnswers } from "../../voters";
 import type { AskedQuestion } from "./asked-questions";
 import { everySpan } from "./spans";
 
@@ -56,7 +57,8 @@ export async function* exportedCalls(
   const text = `
     select a.id, a.captured_at as "capturedAt", a.phone_dialled as phone, a.outcome, a.support, a.quality,
       a.quality_reasons as "qualityReasons", a.notes, a.call_back_at as "callBackAt", a.script_version_id as "versionId",
-      a.answers, (select display_name from member where campaign_id = $1 and id = a.member_id) as caller, v.*
+      ${storedAnswers("a.answers")} as answers,
+      (select display_name from member where campaign_id = $1 and id = a.member_id) as caller, v.*
     from (
       select * from attempt a
       where a.campaign_id = $1 and a.assignment_id = $2 and (${where})

@@ -4,7 +4,7 @@ import { Busboy } from "@fastify/busboy";
 import type { BusboyFileStream, BusboyHeaders } from "@fastify/busboy";
 import { attempt } from "es-toolkit";
 
-import { cutText } from "@field/rules/wording";
+import { cutText } from "@field/rules/platform/wording";
 
 import { refuse } from "../errors";
 

@@ -181,7 +181,9 @@ const voidOrUndo: Change = async (season) => {
   const { voids } = admin.trpc;
   const standing = voidIds.pop();
   if (standing) return voids.undo.mutate({ id: standing });
-  const { id } = await voids.voidMember.mutate({ id: random.pick(volunteers).memberId });
+  const { id } = await voids.voidMember.mutate({
+    id: random.pick(volunteers).memberId,
+  });
   voidIds.push(id);
 };
 

@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, getTableColumns } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { attempt } from "@field/db/schema/contacts/attempts";
@@ -9,6 +9,7 @@ import type { VoterDetail } from "@field/validators/voters/voters";
 
 import { found } from "../../platform/errors";
 import { isVoter } from "./read-voters";
+import { STORED_ANSWERS } from "./stored-answers";
 import { toVoter } from "./to-voter";
 
 const HISTORY_LIMIT = 200;
@@ -22,7 +23,7 @@ export async function voterDetail(
   const shown = toVoter(found(row, "voter"), now);
   const attempts = await db
     .select({
-      attempt,
+      attempt: { ...getTableColumns(attempt), answers: STORED_ANSWERS },
       memberName: member.displayName,
       questions: scriptVersion.questions,
     })
