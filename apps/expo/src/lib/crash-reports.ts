@@ -30,7 +30,7 @@ export async function startCrashReports(
       dsn,
       sendDefaultPii: false,
       maxBreadcrumbs: 0,
-      enableAutoSessionTracking: false,
+      ...sdk.NO_SESSIONS,
       beforeSend: userIdOnly,
     });
     return sdk;

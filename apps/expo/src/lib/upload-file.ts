@@ -1,4 +1,4 @@
-import type { PickedFile } from "~/platform/files";
+import type { PickedFile } from "~/platform/twin-types";
 import { rest } from "./api";
 import { sendOnce } from "./send-once";
 

@@ -1,1 +1,4 @@
-export { default as Glyph } from "@expo/vector-icons/Feather";
+import Feather from "@expo/vector-icons/Feather";
+
+export type GlyphName = keyof typeof Feather.glyphMap;
+export const Glyph = Feather;

@@ -4,8 +4,10 @@ import type { TextStyle } from "react-native";
 import { Text } from "react-native";
 import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json";
 
+export type GlyphName = keyof typeof glyphs;
+
 interface GlyphProps {
-  name: keyof typeof glyphs;
+  name: GlyphName;
   size: number;
   color: string;
   style: TextStyle;

@@ -1,4 +1,6 @@
 // A canvas needs no library, where view-shot would bring html2canvas and copy the whole page for each picture.
+import type { View, ViewStyle } from "react-native";
+
 import type { Drawing } from "./drawing";
 
 const SHARPNESS = 2;
@@ -8,14 +10,12 @@ export const drawingSurface = {
   touchAction: "none",
   userSelect: "none",
   cursor: "crosshair",
-};
+} as unknown as ViewStyle;
 
-export function drawingToPng({
-  path,
-  width,
-  height,
-  strokeWidth,
-}: Drawing): Promise<string> {
+export function drawingToPng(
+  { path, width, height, strokeWidth }: Drawing,
+  _view: View,
+): Promise<string> {
   const canvas = document.createElement("canvas");
   canvas.width = width * SHARPNESS;
   canvas.height = height * SHARPNESS;

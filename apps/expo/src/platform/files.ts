@@ -4,13 +4,7 @@ import { shareAsync } from "expo-sharing";
 
 import { fetchFile } from "~/lib/fetch-file";
 import { downloadsFolder } from "./downloads-folder";
-
-export interface PickedFile {
-  name: string;
-  size?: number;
-  /** What goes into a multipart form: a reference to the file, never its contents. */
-  part: Blob;
-}
+import type { PickedFile } from "./twin-types";
 
 /** React Native's FormData streams a `{uri, name, type}` part from disk. */
 export function fileAt(

@@ -1,5 +1,5 @@
 import { fetchFile } from "~/lib/fetch-file";
-import type { PickedFile } from "./files";
+import type { PickedFile } from "./twin-types";
 
 // A plain input hands over the File without reading it.
 export function pickFile(

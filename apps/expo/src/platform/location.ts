@@ -1,14 +1,6 @@
 import * as Location from "expo-location";
 
-import type { LngLat } from "@field/rules/platform/bounds";
-
-export interface Fix {
-  at: LngLat;
-  /** Degrees from north, while walking. */
-  heading?: number;
-}
-
-export type LocationPermission = "granted" | "denied" | "unasked";
+import type { Fix, LocationPermission } from "./twin-types";
 
 /** False where asking could only fail: a browser on plain HTTP. */
 export const canAskForLocation = true;

@@ -1,4 +1,4 @@
-import type { Fix, LocationPermission } from "./location";
+import type { Fix, LocationPermission } from "./twin-types";
 
 export const canAskForLocation = isSecureContext;
 

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from "react";
 import { lazy, Suspense } from "react";
+import type { ScrollViewProps } from "react-native";
 import type { LegendListProps } from "@legendapp/list/react-native";
 
 const LoadedList = lazy(async () => ({
@@ -7,7 +8,10 @@ const LoadedList = lazy(async () => ({
 }));
 
 /** Legend List, loaded on first use. Several routes need it, so a static import would add it to every page. */
-export function LongList<Item>(props: LegendListProps<Item>): ReactElement {
+export function LongList<Item>(
+  props: LegendListProps<Item> &
+    Pick<ScrollViewProps, "keyboardShouldPersistTaps">,
+): ReactElement {
   const List = LoadedList as ComponentType<LegendListProps<Item>>;
   return (
     <Suspense>

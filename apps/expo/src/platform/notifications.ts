@@ -2,13 +2,10 @@ import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 
+import type { NoticeTarget } from "./twin-types";
+
 const CHANNEL = "assignments";
 const TASK = "check-notices";
-
-export interface NoticeTarget {
-  campaignId: string;
-  path: string;
-}
 
 export function defineBackgroundCheck(check: () => Promise<void>): void {
   defineTask(TASK, () =>

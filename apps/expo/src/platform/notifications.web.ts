@@ -1,8 +1,17 @@
 // A browser shows notices on Home only.
+import type { NoticeTarget } from "./twin-types";
+
 const nothing = (): void => undefined;
 const done = (): Promise<void> => Promise.resolve();
 
-export const defineBackgroundCheck = nothing;
+export const defineBackgroundCheck: (check: () => Promise<void>) => void =
+  nothing;
 export const enableNotifications = done;
-export const raiseNotification = done;
-export const onNotificationTap = (): (() => void) => nothing;
+export const raiseNotification: (
+  title: string,
+  body: string,
+  target: NoticeTarget,
+) => Promise<void> = done;
+export const onNotificationTap = (
+  _listener: (target: NoticeTarget) => void,
+): (() => void) => nothing;

@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-import type { PickedFile } from "./files";
 import { fileAt } from "./files";
+import type { PickedFile } from "./twin-types";
 
 /** A square photo from the library, or `null` if the user cancels. */
 export async function chooseAvatarPhoto(): Promise<PickedFile | null> {

@@ -1,5 +1,5 @@
-import type { PickedFile } from "./files";
 import { pickFile } from "./files";
+import type { PickedFile } from "./twin-types";
 
 const SIZE = 320;
 

@@ -5,11 +5,7 @@ import {
 } from "expo-apple-authentication";
 import { openAuthSessionAsync } from "expo-web-browser";
 
-export interface AppleCredential {
-  idToken: string | null;
-  authorizationCode?: string;
-  name?: string;
-}
+import type { AppleCredential } from "./twin-types";
 
 export const RETURN_TO: "app" | "web" = "app";
 export const hasAppleSheet = Platform.OS === "ios";

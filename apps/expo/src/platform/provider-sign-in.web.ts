@@ -1,3 +1,5 @@
+import type { AppleCredential } from "./twin-types";
+
 export const RETURN_TO = "web";
 export const hasAppleSheet = false;
 
@@ -7,6 +9,8 @@ export function openProviderPage(url: string): Promise<null> {
   return Promise.resolve(null);
 }
 
-export function openAppleSheet(): Promise<null> {
+export function openAppleSheet(
+  _nonce: string,
+): Promise<AppleCredential | null> {
   return Promise.resolve(null);
 }

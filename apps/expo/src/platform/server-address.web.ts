@@ -4,6 +4,6 @@ export function readServer(): string {
   return location.origin;
 }
 
-export function writeServer(): never {
+export function writeServer(_origin: string): never {
   throw new Error("A browser cannot change its server.");
 }

@@ -2,10 +2,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { GlyphName } from "~/platform/Glyph";
 import { Glyph } from "~/platform/Glyph";
 import { palette } from "~/styles";
 
-export type IconName = keyof typeof Glyph.glyphMap;
+export type IconName = GlyphName;
 
 interface IconProps {
   name: IconName;

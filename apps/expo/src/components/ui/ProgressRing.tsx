@@ -31,7 +31,7 @@ export function ProgressRing({
         stroke={color}
         strokeOpacity={opacity}
         strokeLinecap="round"
-        strokeDasharray={[(length * percentOf(count, total)) / 100, length]}
+        strokeDasharray={`${(length * percentOf(count, total)) / 100},${length}`}
       />
     );
   return (

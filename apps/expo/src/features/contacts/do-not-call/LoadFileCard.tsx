@@ -9,8 +9,8 @@ import { Banner, Button, Card, Text } from "~/components/ui";
 import { errorMessage } from "~/lib/api";
 import { formatCount } from "~/lib/format";
 import { uploadFile } from "~/lib/upload-file";
-import type { PickedFile } from "~/platform/files";
 import { pickFile } from "~/platform/files";
+import type { PickedFile } from "~/platform/twin-types";
 import { refreshBlocked } from "./refresh-blocked";
 
 const ROWS_NAMED = 10;

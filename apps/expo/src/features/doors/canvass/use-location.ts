@@ -2,13 +2,13 @@ import { useEffect, useState } from "react";
 
 import type { LngLat } from "@field/rules/platform/bounds";
 
-import type { Fix } from "~/platform/location";
 import {
   askForLocation,
   canAskForLocation,
   locationPermission,
   watchLocation,
 } from "~/platform/location";
+import type { Fix } from "~/platform/twin-types";
 import { onWake } from "~/platform/wake";
 
 export interface DeviceLocation {

@@ -21,7 +21,7 @@ import {
 import { refetchVoters } from "~/features/voters/records";
 import { errorMessage } from "~/lib/api";
 import { uploadFile } from "~/lib/upload-file";
-import type { PickedFile } from "~/platform/files";
+import type { PickedFile } from "~/platform/twin-types";
 import { LayerChoices, proposedChoice } from "./LayerChoices";
 
 interface NewLayerFormProps {

@@ -6,8 +6,8 @@ import type { LayerPreview } from "@field/validators/map/layers";
 import { Banner, Button, EmptyState, Loading, Screen } from "~/components/ui";
 import { errorMessage } from "~/lib/api";
 import { uploadFile } from "~/lib/upload-file";
-import type { PickedFile } from "~/platform/files";
 import { pickFile } from "~/platform/files";
+import type { PickedFile } from "~/platform/twin-types";
 import { NewLayerForm } from "./NewLayerForm";
 
 const BOUNDARY_FILES = [

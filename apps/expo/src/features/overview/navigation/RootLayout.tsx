@@ -16,6 +16,9 @@ import { STACK_OPTIONS } from "./stack-options";
 import { useCancelOnLeaving } from "./use-cancel-on-leaving";
 import { useCrashReports } from "./use-crash-reports";
 
+// Spread, because on the web the library declares a status bar with no props.
+const LIGHT_TEXT = { style: "light" } as object;
+
 /** A guarded route leaves the history when its guard fails, so Back cannot undo a sign-out. */
 function Routes(): ReactElement {
   const isSignedIn = useSession((session) => session.token !== null);
@@ -40,7 +43,7 @@ export function RootLayout(): ReactElement | null {
   if (!useTypefaces()) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <StatusBar style="light" />
+      <StatusBar {...LIGHT_TEXT} />
       <GestureRoot>
         <Routes />
         <Overlays />

@@ -3,8 +3,8 @@ import { useMutation } from "@tanstack/react-query";
 
 import { errorMessage } from "~/lib/api";
 import { uploadFile } from "~/lib/upload-file";
-import type { PickedFile } from "~/platform/files";
 import { pickFile } from "~/platform/files";
+import type { PickedFile } from "~/platform/twin-types";
 
 export interface Upload {
   pick: () => Promise<void>;

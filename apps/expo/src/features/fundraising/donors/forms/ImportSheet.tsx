@@ -8,8 +8,8 @@ import type { DonorImport } from "@field/validators/fundraising/donors";
 import { Banner, Button, ListRow, Section, Sheet, Text } from "~/components/ui";
 import { errorMessage } from "~/lib/api";
 import { uploadFile } from "~/lib/upload-file";
-import type { PickedFile } from "~/platform/files";
 import { pickFile } from "~/platform/files";
+import type { PickedFile } from "~/platform/twin-types";
 import { refreshDonors } from "../refresh-donors";
 
 function describe({
