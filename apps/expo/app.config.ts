@@ -2,7 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 const { env } = process;
 const APP_ID = env.APP_BUNDLE_ID ?? "org.campaignfield.app";
-// Invite links to this server open the app, once it serves the association files (docs/team.md).
+// Invite links to this server open the app, once it serves the association files (docs/operate/phone-app.md).
 const linkHosts = env.APP_SERVER_URL?.startsWith("https:")
   ? [new URL(env.APP_SERVER_URL).hostname]
   : [];

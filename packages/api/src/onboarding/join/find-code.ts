@@ -6,7 +6,7 @@ import { clientNetwork } from "../../platform/limits/client-network";
 import { countUse, usesSoFar } from "../../platform/limits/count-use";
 import { isKeyOf, storedForms } from "../../team";
 
-/** docs/team.md works out the odds that these leave. */
+/** docs/operate/sign-in.md works out the odds that these leave. */
 export const WRONG_CODES = {
   fromOneAddress: { allowed: 200, windowSeconds: 6 * 3_600 },
   overall: { allowed: 3_000, windowSeconds: 86_400 },
