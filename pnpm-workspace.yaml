@@ -20,6 +20,7 @@ catalog:
   axios: 1.23.0
   better-auth: 1.7.32
   drizzle-orm: 0.45.4
+  es-toolkit: ^1.54.0
   fast-check: ^4.3.0
   fflate: ^0.8.2
   jose: ^6.3.3

@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { sumBy } from "es-toolkit";
 import {
   afterAll,
   beforeAll,
@@ -16,7 +17,6 @@ import { callerFor } from "@field/api/testing";
 import { openDatabase } from "@field/db";
 import { emptySnapshot, scratchPostgres } from "@field/db/testing";
 import { readSettings } from "@field/env";
-import { sumOf } from "@field/rules/platform/sum-of";
 
 import { withDatabase } from "../server/commands/data-commands";
 import { databaseLocation } from "../server/database-location";
@@ -88,7 +88,7 @@ describe.each(readdirSync("releases"))("what release %s stored", (release) => {
     expect(await storedFacts(admin)).toMatchObject(facts);
     // Each member's totals are worked out by a migration, where a release did not keep them.
     const { members } = await admin.ok("GET", "/members");
-    expect(sumOf(members, ({ calls }) => calls)).toBe(facts.report.attempts);
+    expect(sumBy(members, ({ calls }) => calls)).toBe(facts.report.attempts);
     if (!worked) return;
 
     const organizer = callerFor(server, worked.token);

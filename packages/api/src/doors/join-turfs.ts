@@ -1,8 +1,7 @@
-import { difference } from "es-toolkit";
+import { difference, sumBy } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { boundsContain } from "@field/rules/platform/bounds";
-import { sumOf } from "@field/rules/platform/sum-of";
 import { TURF_LIMITS } from "@field/validators/doors/turf-options";
 
 import type { Transact } from "../platform/services";
@@ -39,7 +38,7 @@ export async function addNewcomers(
   ]);
   // A turf board reads a turf again when the log names a voter that it knows to be there.
   scope.touchVoters(grown.map(({ first }) => first));
-  return sumOf(grown, ({ added }) => added.length);
+  return sumBy(grown, ({ added }) => added.length);
 }
 
 /** Puts voters who are new to a list in those of its turfs that have their buildings. Returns how many joined. */

@@ -1,10 +1,10 @@
+import { sumBy } from "es-toolkit";
 import type { Geometry, GeometryCollection, Position } from "geojson";
 import { quantize } from "topojson-client";
 import { topology } from "topojson-server";
 import { filter, presimplify, simplify } from "topojson-simplify";
 import type { GeometryObject } from "topojson-specification";
 
-import { sumOf } from "@field/rules/platform/sum-of";
 import type { AreaTopology } from "@field/validators/map/layers";
 
 /** With this many corners, and this grid, a city's or a state's precincts compress to under 500 kB. */
@@ -40,7 +40,7 @@ export function packShapes(shapes: (Geometry | null)[]): AreaTopology {
   );
   const simplified = simplify(weighted, Number.MIN_VALUE);
   const corners = (ring: number[]): number =>
-    sumOf(ring, (arc) => arcAt(simplified.arcs, arc).length - 1);
+    sumBy(ring, (arc) => arcAt(simplified.arcs, arc).length - 1);
   // Each area as an object of its own: a collection would drop those that vanish, and the rest would get the wrong labels.
   const each = Object.fromEntries(
     simplified.objects.areas.geometries.entries(),

@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit";
 import type {
   Feature,
   FeatureCollection,
@@ -35,9 +36,7 @@ export function areasOf({ column, row }: Block): {
 } {
   const distance = ({ x, y }: { x: number; y: number }): number =>
     Math.hypot(x - column - 0.37, y - row - 0.61);
-  const { precinct, district } = POLLING_PLACES.reduce((best, place) =>
-    distance(place) < distance(best) ? place : best,
-  );
+  const { precinct, district } = minBy(POLLING_PLACES, distance)!;
   return { precinct, district };
 }
 

@@ -1,4 +1,4 @@
-import { sumOf } from "@field/rules/platform/sum-of";
+import { sumBy } from "es-toolkit";
 
 import type { Point } from "../point";
 import { METRES_PER_DEGREE } from "../point";
@@ -26,7 +26,7 @@ export function pointBeside(
       length: Math.sqrt(east * east + north * north),
     };
   });
-  const total = sumOf(steps, (step) => step.length);
+  const total = sumBy(steps, (step) => step.length);
   const corner = Math.min(CORNER_METRES, total / 4);
   let remaining = corner + fraction * (total - 2 * corner);
   for (const { start, east, north, length } of steps) {

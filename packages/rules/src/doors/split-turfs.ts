@@ -1,6 +1,7 @@
+import { sumBy } from "es-toolkit/math/sumBy";
+
 import type { Bounds, LngLat } from "../platform/bounds";
 import { boundsOfPoints, longitudeScale, padBounds } from "../platform/bounds";
-import { sumOf } from "../platform/sum-of";
 
 interface Splittable {
   at: LngLat;
@@ -17,7 +18,7 @@ export interface TurfPart<Building> {
 const MARGIN = 0.0003;
 
 export function countDoors(buildings: readonly Splittable[]): number {
-  return sumOf(buildings, ({ households }) => households.length);
+  return sumBy(buildings, ({ households }) => households.length);
 }
 
 export function turfsFor(doors: number, doorsPerTurf: number): number {

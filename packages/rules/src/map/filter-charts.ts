@@ -1,8 +1,9 @@
+import { sumBy } from "es-toolkit/math/sumBy";
+
 import type { Filters } from "@field/validators/map/filters";
 import type { Band } from "@field/validators/map/map-options";
 import type { OptionCount, VoterSummary } from "@field/validators/map/search";
 
-import { sumOf } from "../platform/sum-of";
 import { SUPPORT_WORDS } from "../platform/wording";
 import type { ChipOption } from "./filter-chips";
 import { bandOptions, valueOptions } from "./filter-chips";
@@ -28,7 +29,7 @@ function chartOf<Value>(
   counts: OptionCount<Value | null>[],
   barsOf: (known: OptionCount<Value>[]) => ChipOption[],
 ): FilterChart {
-  const sum = (all: { count: number }[]) => sumOf(all, ({ count }) => count);
+  const sum = (all: { count: number }[]) => sumBy(all, ({ count }) => count);
   const known = counts.filter(
     (each): each is OptionCount<Value> => each.value !== null,
   );

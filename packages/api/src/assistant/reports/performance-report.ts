@@ -1,7 +1,8 @@
+import { sumBy } from "es-toolkit";
+
 import { channelAskedAbout } from "@field/rules/assistant/assistant-request";
 import { isContact } from "@field/rules/contacts/is-contact";
 import { DAY_MS } from "@field/rules/platform/durations";
-import { sumOf } from "@field/rules/platform/sum-of";
 import {
   counted,
   formatCount,
@@ -45,15 +46,15 @@ function channelFacts(
   recent: number,
   isAskedAbout: boolean,
 ): string[] {
-  const results = sumOf(groups, ({ results }) => results);
+  const results = sumBy(groups, ({ results }) => results);
   if (!results)
     return isAskedAbout
       ? [`${who} logged no ${CHANNEL_WORDS[channel]}s yet.`]
       : [];
-  const contacts = sumOf(groups.filter(isContact), ({ results }) => results);
+  const contacts = sumBy(groups.filter(isContact), ({ results }) => results);
   return [
     `${who} logged ${counted(results, CHANNEL_WORDS[channel])}, ${formatCount(recent)} in the last 7 days. ${formatCount(contacts)} reached the voter (${percent(contacts, results)}), with ${counted(
-      sumOf(groups, ({ quality }) => quality),
+      sumBy(groups, ({ quality }) => quality),
       "quality conversation",
     )}.`,
     ...breakdown(

@@ -1,4 +1,5 @@
-import { sumOf } from "@field/rules/platform/sum-of";
+import { sumBy } from "es-toolkit";
+
 import {
   formatCount,
   SUPPORT_LEVELS,
@@ -46,6 +47,6 @@ export function supportBreakdown(
   return breakdown(
     "Support, among those who said",
     tally,
-    sumOf(tally, ([, count]) => count),
+    sumBy(tally, ([, count]) => count),
   );
 }

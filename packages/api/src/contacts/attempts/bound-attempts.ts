@@ -1,8 +1,8 @@
+import { sumBy } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 
 import type { CampaignScope } from "@field/db";
 import { misfitAnswer } from "@field/rules/contacts/fit-answers";
-import { sumOf } from "@field/rules/platform/sum-of";
 import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
 import type { Question } from "@field/validators/contacts/scripts";
 
@@ -79,7 +79,7 @@ export function handOutProblem(
 
 /** The notes and answers that count against the sender's hour. Short ones do not, so that an ordinary save writes no count. */
 export function longTextBytes(rows: AttemptRow[]): number {
-  return sumOf(rows, ({ notes, answers }) =>
+  return sumBy(rows, ({ notes, answers }) =>
     Math.max(
       0,
       Buffer.byteLength(notes + JSON.stringify(answers)) - SHORT_TEXT_BYTES,

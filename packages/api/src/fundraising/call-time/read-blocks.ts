@@ -1,6 +1,7 @@
+import { sumBy } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 import { toDollars } from "@field/rules/fundraising/money";
-import { sumOf } from "@field/rules/platform/sum-of";
 import type {
   CallBlock,
   CallBlockDetail,
@@ -40,7 +41,7 @@ function toBlock(block: BlockRow, rows: ProspectRow[]): CallBlock {
   const outcomes = { no_answer: 0, pledged: 0, declined: 0, callback: 0 };
   const called = rows.flatMap(({ outcome }) => outcome ?? []);
   for (const outcome of called) outcomes[outcome]++;
-  const pledged = toDollars(sumOf(rows, ({ pledgeCents }) => pledgeCents ?? 0));
+  const pledged = toDollars(sumBy(rows, ({ pledgeCents }) => pledgeCents ?? 0));
   return {
     ...block,
     start: block.start.toISOString(),

@@ -1,7 +1,8 @@
+import { sumBy } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 import { BAND_FLOORS } from "@field/rules/fundraising/capacity-band";
 import { toDollars } from "@field/rules/fundraising/money";
-import { sumOf } from "@field/rules/platform/sum-of";
 import {
   CAPACITY_BANDS,
   GIFT_SOURCES,
@@ -54,17 +55,17 @@ export async function fundraisingFigures({
     campaignId,
   ]);
   const [gifts, raised] = [
-    sumOf(giving, (row) => row.gifts),
-    sumOf(giving, (row) => row.raised),
+    sumBy(giving, (row) => row.gifts),
+    sumBy(giving, (row) => row.raised),
   ];
   return {
-    donors: sumOf(bands, (row) => row.donors),
-    donorsWhoGave: sumOf(bands, (row) => row.gave),
+    donors: sumBy(bands, (row) => row.donors),
+    donorsWhoGave: sumBy(bands, (row) => row.gave),
     gifts,
     raised: toDollars(raised),
-    raisedInLast30Days: toDollars(sumOf(giving, (row) => row.recent)),
+    raisedInLast30Days: toDollars(sumBy(giving, (row) => row.recent)),
     averageGift: toDollars(gifts && Math.round(raised / gifts)),
-    refunded: toDollars(sumOf(giving, (row) => row.refunded)),
+    refunded: toDollars(sumBy(giving, (row) => row.refunded)),
     raisedBySource: byKey(GIFT_SOURCES, (key) =>
       toDollars(giving.find(({ source }) => source === key)?.raised ?? 0),
     ),

@@ -1,3 +1,5 @@
+import { minBy } from "es-toolkit";
+
 import type { AreaLink, AreaLinker } from "@field/geo/boundaries/area-linker";
 import { areaLinker } from "@field/geo/boundaries/area-linker";
 import { labelAreas } from "@field/geo/boundaries/label-areas";
@@ -99,6 +101,6 @@ export class PlacedLayer {
       const [west, south, east, north] = this.#bounds[area]!;
       return Math.hypot((west + east) / 2 - lng, (south + north) / 2 - lat);
     };
-    return areas.reduce((a, b) => (distance(b) < distance(a) ? b : a));
+    return minBy(areas, distance)!;
   }
 }

@@ -1,5 +1,6 @@
+import { sumBy } from "es-toolkit";
+
 import { isCallingTime } from "@field/rules/phone/calling-hours";
-import { sumOf } from "@field/rules/platform/sum-of";
 import type { StandingCount, Standings } from "@field/validators/phone/banks";
 import { STANDING_REASONS } from "@field/validators/phone/phone-options";
 import type { StandingReason } from "@field/validators/phone/phone-options";
@@ -90,7 +91,7 @@ function groupOf(
 }
 
 function sum(counts: { count: number }[]): number {
-  return sumOf(counts, ({ count }) => count);
+  return sumBy(counts, ({ count }) => count);
 }
 
 /** Where every voter of the assignment stands now. Each has one reason, so the groups always add up. */

@@ -4,10 +4,9 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { TRPCError } from "@trpc/server";
+import { sumBy } from "es-toolkit";
 import { openPromise } from "yauzl";
 import type { Entry, ZipFile } from "yauzl";
-
-import { sumOf } from "@field/rules/platform/sum-of";
 
 import { parseInWorker } from "../parsing/parse-in-worker";
 import { checkLimit, unreadable } from "../parsing/table-limits";
@@ -86,7 +85,7 @@ async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
   const entries: Entry[] = [];
   for await (const entry of zip.eachEntry()) entries.push(entry);
   // yauzl holds each member to its declared size.
-  const size = sumOf(entries, (entry) => entry.uncompressedSize);
+  const size = sumBy(entries, (entry) => entry.uncompressedSize);
   checkLimit("unzippedBytes", size);
   if (entries.some((entry) => entry.isEncrypted()))
     throw unreadable(

@@ -1,4 +1,4 @@
-import { sumOf } from "@field/rules/platform/sum-of";
+import { sumBy } from "es-toolkit";
 
 /** Reads the start of a stream until `enough` says so, and gives a stream that still has all of it. */
 export async function peek<Item>(
@@ -29,5 +29,5 @@ export async function peek<Item>(
 export function lengthAtLeast(
   length: number,
 ): (head: { length: number }[]) => boolean {
-  return (head) => sumOf(head, (piece) => piece.length) >= length;
+  return (head) => sumBy(head, (piece) => piece.length) >= length;
 }

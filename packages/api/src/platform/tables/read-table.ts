@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
+import { maxBy, sumBy } from "es-toolkit";
 
-import { sumOf } from "@field/rules/platform/sum-of";
 import { cutText } from "@field/rules/platform/wording";
 import { TABLE_LIMITS } from "@field/validators/platform/table-limits";
 
@@ -48,7 +48,7 @@ export async function readTable<Result>(
       parts.length === 1 ? parts : await partsLikeTheLargest(parts);
     const progress = {
       read: 0,
-      total: sumOf(chosen, ({ size }) => size),
+      total: sumBy(chosen, ({ size }) => size),
     };
     const open = (part: FilePart) =>
       openPart(part, chosen.length > 1, (count) => (progress.read += count));
@@ -105,9 +105,7 @@ async function partsLikeTheLargest(parts: FilePart[]): Promise<FilePart[]> {
       head.length > 0 ? findHeader(head).columns.join("\t") : "",
     );
   }
-  const largest = parts.reduce((most, part) =>
-    part.size > most.size ? part : most,
-  );
+  const largest = maxBy(parts, ({ size }) => size)!;
   return parts
     .filter((part) => columns.get(part) === columns.get(largest))
     .toSorted((a, b) => a.name.localeCompare(b.name, "en", { numeric: true }));

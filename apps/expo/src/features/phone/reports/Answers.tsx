@@ -1,7 +1,7 @@
 // What voters said, question by question, beside how the dials ended.
 import type { ReactElement } from "react";
+import { sumBy } from "es-toolkit/math/sumBy";
 
-import { sumOf } from "@field/rules/platform/sum-of";
 import {
   counted,
   OUTCOME_WORDS,
@@ -27,7 +27,7 @@ export function Answers({
 }: {
   report: Report;
 }): ReactElement {
-  const stated = sumOf(support, ({ count }) => count);
+  const stated = sumBy(support, ({ count }) => count);
   return (
     <TwoPane
       left={

@@ -1,7 +1,7 @@
 import { and, desc, eq } from "drizzle-orm";
+import { sumBy } from "es-toolkit";
 
 import { vanExport } from "@field/db/schema/phone/van-exports";
-import { sumOf } from "@field/rules/platform/sum-of";
 import type { VanStatus } from "@field/validators/phone/reports";
 
 import { openReport } from "../open-report";
@@ -54,7 +54,7 @@ export async function vanStatus(
   const { changed, correctedWith, correctedWithout } = corrections[0]!;
   const { tally } = await openReport(reader, assignmentId);
   const calls = countsBy(tally, "hasVanId");
-  const filed = sumOf(files, (file) => file.count) - changed;
+  const filed = sumBy(files, (file) => file.count) - changed;
   // A call may be undone between the two readings.
   const left = (key: string, taken: number): number =>
     Math.max(0, (calls.get(key)?.dials ?? 0) - taken);

@@ -1,6 +1,7 @@
+import { sumBy } from "es-toolkit/math/sumBy";
+
 import type { Shape } from "@field/rules/platform/bounds";
 import { shapeTest } from "@field/rules/platform/point-in-polygon";
-import { sumOf } from "@field/rules/platform/sum-of";
 import type { BuildingDot } from "@field/validators/doors/turfs";
 
 export interface DotCount {
@@ -18,6 +19,6 @@ export function countInside(
   const inside = isInside
     ? dots.filter(([lng, lat]) => isInside(lng, lat))
     : [];
-  const sum = (column: 2 | 3 | 4) => sumOf(inside, (dot) => dot[column]);
+  const sum = (column: 2 | 3 | 4) => sumBy(inside, (dot) => dot[column]);
   return { doors: sum(2), voters: sum(3), votersInTurfs: sum(4) };
 }
