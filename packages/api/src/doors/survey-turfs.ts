@@ -5,7 +5,8 @@ import type { Building } from "@field/rules/doors/households";
 import { groupHouseholds } from "@field/rules/doors/households";
 import { isComplete, turfProgress } from "@field/rules/doors/turf-progress";
 import type { TurfProgress, TurfSummary } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { TurfHead, TurfRow } from "./find-turfs";
 import type { TurfResident } from "./read-residents";
@@ -99,7 +100,7 @@ export async function surveyTurfs(
     const knocks = allKnocks.get(row.id) ?? [];
     const settled = new Set(
       knocks
-        .filter(({ outcome }) => outcome !== "not_home")
+        .filter(({ outcome }) => hasTrait(outcome, "closesDoor"))
         .map(({ voterId }) => voterId),
     );
     const given = row.voterOrdinals.flatMap(

@@ -4,7 +4,7 @@ import type { CampaignScope } from "@field/db";
 import { turf } from "@field/db/schema/doors/turfs";
 import type { TurfStatus } from "@field/validators/doors/turf-options";
 import type { TurfProgress } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
 
 import type { Membership } from "../platform/identify";
 import type { TurfHead } from "./find-turfs";

@@ -1,9 +1,9 @@
 import type { CampaignScope } from "@field/db";
+import { hasTrait, traitSql } from "@field/validators/platform/outcomes";
 
 import type { StoredAttempt } from "../contacts";
 
-const REQUESTS =
-  "attempt where campaign_id = $1 and outcome = 'do_not_call' and stands and not block_lifted";
+const REQUESTS = `attempt where campaign_id = $1 and ${traitSql("blocks")} and stands and not block_lifted`;
 
 const BLOCK = `
   insert into do_not_call (campaign_id, phone, source, member_id, created_at)
@@ -23,7 +23,7 @@ export async function followDoNotCallResults(
   changed: StoredAttempt[],
 ): Promise<void> {
   const phones = changed.flatMap(({ outcome, phoneDialled }) =>
-    outcome === "do_not_call" && phoneDialled ? [phoneDialled] : [],
+    hasTrait(outcome, "blocks") && phoneDialled ? [phoneDialled] : [],
   );
   if (!phones.length) return;
   const params = [scope.campaignId, phones];

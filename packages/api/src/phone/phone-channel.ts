@@ -1,4 +1,5 @@
 import type { CampaignScope } from "@field/db";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { AttemptChannel, Permit, StoredAttempt } from "../contacts";
 import { loggedSince } from "../team";
@@ -71,7 +72,7 @@ async function reconnectedVoters(
   rejudged: StoredAttempt[],
 ): Promise<number[]> {
   const phones = numbersOf(
-    rejudged.filter(({ outcome }) => outcome === "disconnected"),
+    rejudged.filter(({ outcome }) => hasTrait(outcome, "dropsNumberForAll")),
   );
   if (!phones.length) return [];
   const voters = await scope.sql<{ ordinal: number }>(

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { PHONE_OUTCOMES } from "@field/validators/platform/enums";
+import { PHONE_OUTCOMES } from "@field/validators/platform/outcomes";
 
 import { newPhoneBank, testServer } from "../testing";
 import type { PhoneBank, TestCaller } from "../testing";

@@ -6,7 +6,7 @@ import type {
   BatchReceipt,
 } from "@field/validators/contacts/attempts";
 import type { TurfPolygon } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
 
 import type { TestCampaign, TestMember } from "./test-campaign";
 

@@ -7,7 +7,7 @@ import type {
 } from "@field/validators/contacts/attempts";
 import type { NewPhoneAssignment } from "@field/validators/phone/banks";
 import type { Claim } from "@field/validators/phone/calling";
-import type { PhoneOutcome } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 import { assigneesOf } from "../team/assignments/assignees";
 import { newCampaign } from "./test-campaign";

@@ -1,5 +1,5 @@
 // The queue's rules as plainly as they can be put, with no index and nothing cached. The property test's oracle.
-import type { PhoneOutcome } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;

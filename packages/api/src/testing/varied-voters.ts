@@ -1,6 +1,6 @@
 import type { InsertedVoter, NewVoter } from "@field/db";
 import type { SeededRandom } from "@field/rules/platform/seeded-random";
-import type { Outcome } from "@field/validators/platform/enums";
+import type { Outcome } from "@field/validators/platform/outcomes";
 
 import type { addTestAttempts } from "./map-kit";
 

@@ -1,6 +1,6 @@
-import { CONTACT_OUTCOMES } from "@field/validators/platform/enums";
+import { outcomesWith } from "@field/validators/platform/outcomes";
 
-const contacts = new Set<unknown>(CONTACT_OUTCOMES);
+const contacts = new Set<unknown>(outcomesWith("contact"));
 
 /** Whether a result reached the voter. */
 export function isContact({ outcome }: { outcome?: string | null }): boolean {

@@ -1,4 +1,5 @@
-import type { Outcome } from "@field/validators/platform/enums";
+import type { Outcome } from "@field/validators/platform/outcomes";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { MINUTE_MS } from "../platform/durations";
 
@@ -11,15 +12,6 @@ export const SUSPECT = {
   inviteDraws: 100,
   drawsPerResult: 5,
 } as const;
-
-const REMOVING: readonly (Outcome | null)[] = [
-  "refused",
-  "wrong_number",
-  "disconnected",
-  "do_not_call",
-  "moved",
-  "deceased",
-];
 
 export interface Logged {
   capturedAt: Date;
@@ -58,7 +50,7 @@ export function findRemovals(logged: Logged[]): Suspicion | undefined {
   let found: Suspicion | undefined;
   let [count, bestLead] = [0, 0];
   for (const [position, { outcome, capturedAt }] of households.entries()) {
-    if (!REMOVING.includes(outcome)) continue;
+    if (!hasTrait(outcome, "suspectInBulk")) continue;
     const seen = position + 1;
     // Where removals lead by the most is where they began. Going further back would take in honest work.
     const lead = 2 * ++count - seen;

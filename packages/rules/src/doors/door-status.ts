@@ -1,5 +1,9 @@
 import type { Door, DoorResult, Stop } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
+import {
+  DOOR_OUTCOMES,
+  outcomesWith,
+} from "@field/validators/platform/outcomes";
 
 export type DoorStatus = DoorOutcome | "unknocked";
 
@@ -15,10 +19,16 @@ export interface MarkedStop extends Stop {
 }
 
 /** Of several results at one door, the first of these that is present is shown, so a later Not home never hides a talk. */
-const SETTLED: DoorStatus[] = ["talked", "refused", "moved", "inaccessible"];
-const DOOR_ORDER: DoorStatus[] = [...SETTLED, "not_home"];
+const SETTLED: DoorStatus[] = outcomesWith("closesDoor");
+const UNSETTLED = DOOR_OUTCOMES.filter((outcome) => !isSettled(outcome));
+const DOOR_ORDER: DoorStatus[] = [...SETTLED, ...UNSETTLED];
 /** A building shows the work that is left before the work that is done. */
-const BUILDING_ORDER: DoorStatus[] = ["unknocked", "not_home", ...SETTLED];
+const BUILDING_ORDER: DoorStatus[] = ["unknocked", ...UNSETTLED, ...SETTLED];
+
+/** Whether the door needs no further knock. */
+export function isSettled(status: DoorStatus): boolean {
+  return SETTLED.includes(status);
+}
 
 function firstOf(order: DoorStatus[], present: DoorStatus[]): DoorStatus {
   return order.find((status) => present.includes(status)) ?? "unknocked";

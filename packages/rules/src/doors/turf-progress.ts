@@ -1,5 +1,6 @@
 import type { TurfProgress } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { isContact } from "../contacts/is-contact";
 
@@ -22,7 +23,7 @@ export function turfProgress<Key>(
     return (voter: Key) => found.has(voter);
   };
   const isAttempted = having(() => true);
-  const isSettled = having((outcome) => outcome !== "not_home");
+  const isSettled = having((outcome) => hasTrait(outcome, "closesDoor"));
   const isContacted = having((outcome) => isContact({ outcome }));
   const voters = doors.flat();
   return {

@@ -5,8 +5,9 @@ import type {
   OptionCount,
   YesNoCount,
 } from "@field/validators/map/search";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
-import { OUTCOME_WORDS, SUPPORT_WORDS } from "../platform/wording";
+import { SUPPORT_WORDS } from "../platform/wording";
 import { ageText, bandText } from "./filter-sentence";
 
 export interface ChipOption {

@@ -1,7 +1,8 @@
 import type { Filters } from "@field/validators/map/filters";
 import type { Band } from "@field/validators/map/map-options";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
-import { counted, OUTCOME_WORDS, SUPPORT_WORDS } from "../platform/wording";
+import { counted, SUPPORT_WORDS } from "../platform/wording";
 
 /** The names of what a filter holds only by id or key. */
 export interface FilterNames {

@@ -3,8 +3,9 @@ import type {
   StandingGroup,
   StandingReason,
 } from "@field/validators/phone/phone-options";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
-import { counted, OUTCOME_WORDS } from "../platform/wording";
+import { counted } from "../platform/wording";
 
 export const QUEUE_ORDER_WORDS: Record<
   QueueOrder,

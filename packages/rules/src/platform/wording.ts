@@ -1,22 +1,4 @@
-import type { Outcome, QualityReason } from "@field/validators/platform/enums";
-
-/** The words for each result, the same on every screen and in every export. */
-export const OUTCOME_WORDS: Record<Outcome, string> = {
-  talked: "Talked",
-  no_answer: "No answer",
-  left_message: "Left message",
-  busy: "Busy",
-  call_back: "Call back",
-  refused: "Refused",
-  wrong_number: "Wrong number",
-  disconnected: "Disconnected",
-  do_not_call: "Do not call",
-  moved: "Moved",
-  deceased: "Deceased",
-  other_language: "Other language",
-  not_home: "Not home",
-  inaccessible: "Inaccessible",
-};
+import type { QualityReason } from "@field/validators/platform/enums";
 
 /** Stated support is always shown in words, because tools disagree on whether 1 or 5 is best. */
 export const SUPPORT_WORDS: Record<number, string> = {

@@ -1,19 +1,8 @@
 import { z } from "zod";
 
-import type { Channel } from "../platform/enums";
-import {
-  CHANNELS,
-  DOOR_OUTCOMES,
-  OUTCOMES,
-  PHONE_OUTCOMES,
-  QUALITY_REASONS,
-} from "../platform/enums";
+import { CHANNELS, QUALITY_REASONS } from "../platform/enums";
+import { OUTCOME_TABLE, OUTCOMES } from "../platform/outcomes";
 import { ATTEMPT_LIMITS } from "./contact-options";
-
-const CHANNEL_OUTCOMES: Record<Channel, readonly string[]> = {
-  phone: PHONE_OUTCOMES,
-  door: DOOR_OUTCOMES,
-};
 
 const id = z.guid().toLowerCase();
 const instant = z.iso.datetime({ offset: true });
@@ -63,7 +52,7 @@ export const attemptSchema = z
   })
   .refine(
     ({ channel, outcome, supersedes }) =>
-      outcome ? CHANNEL_OUTCOMES[channel].includes(outcome) : !!supersedes,
+      outcome ? channel in OUTCOME_TABLE[outcome] : !!supersedes,
     { path: ["outcome"], error: "Choose an outcome that fits this channel." },
   )
   .refine(({ id, supersedes }) => id !== supersedes, {

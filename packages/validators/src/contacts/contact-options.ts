@@ -1,5 +1,6 @@
 // Free of zod, so that the app can use these without loading it.
 import { QUALITY_REASONS } from "../platform/enums";
+import { outcomesWith } from "../platform/outcomes";
 
 export const ATTEMPT_LIMITS = {
   batch: 500,
@@ -14,7 +15,7 @@ export const ATTEMPT_LIMITS = {
 
 export const FOLLOW_UP_REASONS = [
   ...QUALITY_REASONS,
-  "other_language",
+  ...outcomesWith("opensFollowUp"),
 ] as const;
 
 export const DO_NOT_CALL_LIMITS = {

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { listNameSchema } from "../map/lists";
-import { CHANNELS, OUTCOMES, QUALITY_REASONS } from "../platform/enums";
+import { CHANNELS, QUALITY_REASONS } from "../platform/enums";
+import { OUTCOMES } from "../platform/outcomes";
 import { FOLLOW_UP_REASONS } from "./contact-options";
 
 const instant = z.iso.datetime({ offset: true });

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { answersSchema, scriptVersionSchema } from "../contacts/scripts";
 import { drawnShapeSchema } from "../map/filters";
-import { DOOR_OUTCOMES } from "../platform/enums";
+import { DOOR_OUTCOMES } from "../platform/outcomes";
 import { unchecked } from "../platform/replies";
 import { assigneesSeenSchema } from "../team/assignees";
 import { drawnStreetSchema } from "../voters/streets";

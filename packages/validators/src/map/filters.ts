@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { OUTCOMES } from "../platform/enums";
+import { OUTCOMES } from "../platform/outcomes";
 import { latitudeSchema, longitudeSchema } from "../voters/voters";
 import { MAP_LIMITS } from "./map-options";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { OUTCOMES } from "../platform/enums";
+import { OUTCOMES } from "../platform/outcomes";
 import { pageRequestSchema } from "../platform/pages";
 import { unchecked } from "../platform/replies";
 import { voterSchema } from "../voters/voters";

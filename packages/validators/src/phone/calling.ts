@@ -2,12 +2,8 @@
 import { z } from "zod";
 
 import { answersSchema, scriptVersionSchema } from "../contacts/scripts";
-import {
-  CHANNELS,
-  OUTCOMES,
-  PHONE_OUTCOMES,
-  QUALITY_REASONS,
-} from "../platform/enums";
+import { CHANNELS, QUALITY_REASONS } from "../platform/enums";
+import { OUTCOMES, PHONE_OUTCOMES } from "../platform/outcomes";
 import { voterCardSchema, voterSchema } from "../voters/voters";
 import {
   callingHoursSchema,

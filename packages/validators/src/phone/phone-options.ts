@@ -1,4 +1,5 @@
 // Free of zod, so that the app can use these without loading it.
+import { outcomesWith } from "../platform/outcomes";
 
 export const QUEUE_ORDERS = ["support", "persuasion", "turnout"] as const;
 export type QueueOrder = (typeof QUEUE_ORDERS)[number];
@@ -26,30 +27,18 @@ export const PHONE_LIMITS = {
   skipHours: 12,
 } as const;
 
-/** The results after which a voter comes back by themselves. Each uses up one try. */
-export const MISS_OUTCOMES = ["no_answer", "left_message", "busy"] as const;
-
-/** The results that finish a voter for one assignment. */
-export const FINISHING_OUTCOMES = [
-  "talked",
-  "refused",
-  "wrong_number",
-  "other_language",
-] as const;
-
 /** Every voter of an assignment has exactly one of these reasons, so the groups add up to the list. */
 export const STANDING_REASONS = {
   ready: ["first_try", "retry", "call_back_due", "being_added"],
   held: ["held_here", "held_elsewhere"],
   resting: ["recently_dialled", "call_back_later"],
   outsideHours: ["outside_hours"],
-  done: [...FINISHING_OUTCOMES, "out_of_tries"],
+  done: [...outcomesWith("finishes"), "out_of_tries"],
   excluded: [
     "no_phone",
     "bad_number",
     "do_not_call",
-    "moved",
-    "deceased",
+    ...outcomesWith("removesVoter"),
     "already_voted",
     "inactive",
     "deleted",

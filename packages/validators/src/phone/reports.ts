@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { PHONE_OUTCOMES } from "../platform/enums";
+import { PHONE_OUTCOMES } from "../platform/outcomes";
 import { REPORT_STEPS, VAN_RESULT_NAME_LENGTH } from "./report-options";
 
 function isTimeZone(timeZone: string): boolean {

@@ -18,41 +18,6 @@ export type WorkKind = (typeof WORK_KINDS)[number];
 export const CHANNELS = ["phone", "door"] as const;
 export type Channel = (typeof CHANNELS)[number];
 
-export const PHONE_OUTCOMES = [
-  "talked",
-  "no_answer",
-  "left_message",
-  "busy",
-  "call_back",
-  "refused",
-  "wrong_number",
-  "disconnected",
-  "do_not_call",
-  "moved",
-  "deceased",
-  "other_language",
-] as const;
-export type PhoneOutcome = (typeof PHONE_OUTCOMES)[number];
-
-export const DOOR_OUTCOMES = [
-  "not_home",
-  "refused",
-  "talked",
-  "moved",
-  "inaccessible",
-] as const;
-export type DoorOutcome = (typeof DOOR_OUTCOMES)[number];
-
-export const OUTCOMES = [
-  ...PHONE_OUTCOMES,
-  "not_home",
-  "inaccessible",
-] as const;
-export type Outcome = (typeof OUTCOMES)[number];
-
-/** The outcomes that count a voter as contacted, on every screen. */
-export const CONTACT_OUTCOMES = ["talked", "refused", "call_back"] as const;
-
 export const QUALITY_REASONS = [
   "shared_story",
   "moved_view",

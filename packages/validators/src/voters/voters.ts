@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { CHANNELS, OUTCOMES, PLACEMENTS } from "../platform/enums";
+import { CHANNELS, PLACEMENTS } from "../platform/enums";
+import { OUTCOMES } from "../platform/outcomes";
 
 export const longitudeSchema = z.number().min(-180).max(180);
 export const latitudeSchema = z.number().min(-90).max(90);

@@ -1,6 +1,7 @@
 import { counted, QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
 import type { Answers } from "@field/validators/contacts/scripts";
 import type { QualityReason } from "@field/validators/platform/enums";
+import { traitSql } from "@field/validators/platform/outcomes";
 
 import { readQuestions } from "../../map";
 import { storedAnswers } from "../../voters";
@@ -20,7 +21,7 @@ interface Talk {
 
 const LATEST_TALKS = `
   select support, quality_reasons as reasons, ${storedAnswers("answers")} as answers, notes from attempt
-  where campaign_id = $1 and stands and outcome = 'talked' and ($2::uuid is null or member_id = $2)
+  where campaign_id = $1 and stands and ${traitSql("conversation")} and ($2::uuid is null or member_id = $2)
   order by captured_at desc limit ${MOST.conversations}`;
 
 const tallyOf = (labels: string[]): Tally =>

@@ -3,13 +3,11 @@ import { sumBy } from "es-toolkit";
 import { channelAskedAbout } from "@field/rules/assistant/assistant-request";
 import { isContact } from "@field/rules/contacts/is-contact";
 import { DAY_MS } from "@field/rules/platform/durations";
-import {
-  counted,
-  formatCount,
-  OUTCOME_WORDS,
-} from "@field/rules/platform/wording";
-import type { Channel, Outcome } from "@field/validators/platform/enums";
+import { counted, formatCount } from "@field/rules/platform/wording";
+import type { Channel } from "@field/validators/platform/enums";
 import { CHANNELS } from "@field/validators/platform/enums";
+import type { Outcome } from "@field/validators/platform/outcomes";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";

@@ -1,10 +1,9 @@
 import { wordsOf } from "@field/rules/assistant/redact";
+import { counted, formatCount } from "@field/rules/platform/wording";
 import {
-  counted,
-  formatCount,
+  DOOR_OUTCOMES,
   OUTCOME_WORDS,
-} from "@field/rules/platform/wording";
-import { DOOR_OUTCOMES } from "@field/validators/platform/enums";
+} from "@field/validators/platform/outcomes";
 
 import type { TurfFigures } from "../../doors";
 import { turfFigures } from "../../doors";

@@ -1,6 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
-import type { Channel, Outcome } from "@field/validators/platform/enums";
+import type { Channel } from "@field/validators/platform/enums";
+import type { Outcome } from "@field/validators/platform/outcomes";
 
 import type { Membership } from "../../platform/identify";
 

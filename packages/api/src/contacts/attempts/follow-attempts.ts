@@ -1,4 +1,5 @@
 import type { CampaignScope } from "@field/db";
+import { hasTrait, outcomesWith } from "@field/validators/platform/outcomes";
 
 import { attemptChannels } from "./attempt-channel";
 import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
@@ -22,15 +23,15 @@ async function followDepartures(
   changed: StoredAttempt[],
 ): Promise<void> {
   const ordinals = changed
-    .filter(({ outcome }) => outcome === "moved" || outcome === "deceased")
+    .filter(({ outcome }) => hasTrait(outcome, "removesVoter"))
     .map(({ voterOrdinal }) => voterOrdinal);
   if (!ordinals.length) return;
   await scope.prepared(
     `update voter set departed = (
        select outcome from attempt
-       where campaign_id = $1 and voter_id = voter.id and stands and outcome in ('moved', 'deceased')
-       order by outcome = 'deceased' desc limit 1)
+       where campaign_id = $1 and voter_id = voter.id and stands and outcome = any ($3::text[])
+       order by array_position($3, outcome) desc limit 1)
      where campaign_id = $1 and ordinal = any ($2)`,
-    [scope.campaignId, ordinals],
+    [scope.campaignId, ordinals, outcomesWith("removesVoter")],
   );
 }

@@ -1,5 +1,6 @@
 import type { attempt } from "@field/db/schema/contacts/attempts";
 import { DAY_MS } from "@field/rules/platform/durations";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { Permit, PlacedCapture } from "./attempt-channel";
 
@@ -30,7 +31,7 @@ export function toAttemptRow(
   const callBack = capture.callBackAt
     ? Date.parse(capture.callBackAt)
     : captured + DAY_MS;
-  const quality = outcome === "talked" && !!capture.quality;
+  const quality = hasTrait(outcome, "conversation") && !!capture.quality;
   return {
     id,
     voterId,
@@ -46,10 +47,9 @@ export function toAttemptRow(
     quality,
     qualityReasons: quality ? [...new Set(capture.qualityReasons)] : [],
     notes: capture.notes?.trim() ?? "",
-    callBackAt:
-      outcome === "call_back"
-        ? within(callBack, captured, captured + FURTHEST_CALL_BACK_MS)
-        : null,
+    callBackAt: hasTrait(outcome, "callsBack")
+      ? within(callBack, captured, captured + FURTHEST_CALL_BACK_MS)
+      : null,
     capturedAt,
   };
 }

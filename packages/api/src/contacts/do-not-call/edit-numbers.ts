@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { traitSql } from "@field/validators/platform/outcomes";
 
 import { domainEvent } from "../../platform/domain-event";
 import { found, refuse } from "../../platform/errors";
@@ -64,7 +65,7 @@ export async function removeNumber(
   );
   const { phone } = found(removed, "number");
   await scope.sql(
-    "update attempt set block_lifted = true where campaign_id = $1 and phone_dialled = $2 and outcome = 'do_not_call'",
+    `update attempt set block_lifted = true where campaign_id = $1 and phone_dialled = $2 and ${traitSql("blocks")}`,
     [scope.campaignId, phone],
   );
   scope.touchDoNotCall();

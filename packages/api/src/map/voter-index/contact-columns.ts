@@ -1,5 +1,6 @@
 import { isContact } from "@field/rules/contacts/is-contact";
-import type { Outcome } from "@field/validators/platform/enums";
+import type { Outcome } from "@field/validators/platform/outcomes";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { FlagColumn } from "./columns/flag-column";
 import { ValueColumn } from "./columns/value-column";
@@ -63,7 +64,7 @@ export class ContactColumns {
         attempts.some(({ quality }) => quality),
       );
       const dead = attempts
-        .filter(({ outcome }) => outcome === "disconnected")
+        .filter(({ outcome }) => hasTrait(outcome, "dropsNumberForAll"))
         .map(({ phone }) => Number(phone));
       if (dead.length === 0) this.disconnected.delete(ordinal);
       else this.disconnected.set(ordinal, dead);

@@ -1,5 +1,5 @@
 import type { CampaignScope } from "@field/db";
-import type { Outcome } from "@field/validators/platform/enums";
+import type { Outcome } from "@field/validators/platform/outcomes";
 
 import type { Choices, SurveyQuestion } from "./read-questions";
 import { offeredChoices } from "./read-questions";

@@ -1,4 +1,5 @@
 import { normalizeUnit } from "@field/geo/address/units";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { hasBit } from "./columns/bitset";
 import { FlagColumn } from "./columns/flag-column";
@@ -115,7 +116,8 @@ function numbersToCall(facts: VoterFacts): (number | null)[] {
     const bad = attempts
       .filter(
         ({ outcome }) =>
-          outcome === "wrong_number" || outcome === "disconnected",
+          hasTrait(outcome, "dropsNumberForVoter") ||
+          hasTrait(outcome, "dropsNumberForAll"),
       )
       .map(({ phone }) => Number(phone));
     const spares = facts.sparePhones[at]?.map(Number) ?? [];

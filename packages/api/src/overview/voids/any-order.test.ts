@@ -7,7 +7,7 @@ import { seededRandom } from "@field/rules/platform/seeded-random";
 import {
   DOOR_OUTCOMES,
   PHONE_OUTCOMES,
-} from "@field/validators/platform/enums";
+} from "@field/validators/platform/outcomes";
 
 import {
   LOWER_48,

@@ -1,6 +1,7 @@
 import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import type { RecentCall, Tally } from "@field/validators/phone/calling";
+import { traitSql } from "@field/validators/platform/outcomes";
 
 import type { Membership } from "../../platform/identify";
 import type { Services } from "../../platform/services";
@@ -35,7 +36,7 @@ export async function callerTally(
 ): Promise<Tally> {
   const assignment = await readableAssignment(scope, member, id);
   const [mine] = await scope.prepared<Tally["mine"]>(
-    `select count(*) as dials, count(*) filter (where outcome = 'talked') as conversations,
+    `select count(*) as dials, count(*) filter (where ${traitSql("conversation")}) as conversations,
             count(*) filter (where quality) as "qualityConversations"
      from ${OWN_RESULTS}`,
     [scope.campaignId, id, member.id],

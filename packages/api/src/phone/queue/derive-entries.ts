@@ -1,9 +1,5 @@
 import type { CampaignScope } from "@field/db";
-import {
-  FINISHING_OUTCOMES,
-  MISS_OUTCOMES,
-} from "@field/validators/phone/phone-options";
-import { CONTACT_OUTCOMES } from "@field/validators/platform/enums";
+import { outcomesWith, traitSql } from "@field/validators/platform/outcomes";
 
 import { JOIN_VOTER, PRIORITY, sqlList, VOTER_EXCLUSION } from "./entry-rules";
 
@@ -13,9 +9,10 @@ export interface EntryKey {
 }
 
 const HERE = "assignment_id = a.id";
-const IS_MISS = `${HERE} and outcome in (${sqlList(MISS_OUTCOMES)})`;
-const IS_CONTACT = `outcome in (${sqlList(CONTACT_OUTCOMES)})`;
-const IS_CALL_BACK = `${HERE} and outcome = 'call_back'`;
+const IS_MISS = `${HERE} and ${traitSql("usesTry")}`;
+const IS_CONTACT = traitSql("contact");
+const FINISHING = `array[${sqlList(outcomesWith("finishes"))}]`;
+const IS_CALL_BACK = `${HERE} and ${traitSql("callsBack")}`;
 const latest = (column: string, filter: string): string =>
   `(array_agg(${column} order by captured_at desc, id) filter (where ${filter}))[1]`;
 
@@ -24,13 +21,13 @@ export const OWN_RESULTS = `
          coalesce(bool_or(${HERE} and ${IS_CONTACT}), false) as contacted,
          coalesce(bool_or(${IS_CONTACT}), false) as contacted_anywhere,
          (count(*) filter (where ${IS_MISS}))::int as misses,
-         (array[${sqlList(FINISHING_OUTCOMES)}])[
-           min(array_position(array[${sqlList(FINISHING_OUTCOMES)}], outcome)) filter (where ${HERE})] as ended,
+         (${FINISHING})[
+           min(array_position(${FINISHING}, outcome)) filter (where ${HERE})] as ended,
          ${latest("support", "support is not null")} as stated,
          ${latest("call_back_at", IS_CALL_BACK)} as call_back_at,
          ${latest("member_id", IS_CALL_BACK)} as call_back_by,
          max(captured_at) filter (where ${IS_CALL_BACK}) as promised_at,
-         coalesce(array_agg(phone_dialled) filter (where outcome = 'wrong_number'), '{}') as wrong_numbers
+         coalesce(array_agg(phone_dialled) filter (where ${traitSql("dropsNumberForVoter")}), '{}') as wrong_numbers
   from attempt where campaign_id = $1 and voter_id = v.id and stands`;
 
 // A miss logged at one instant for several people on the number is one dial.
@@ -41,7 +38,7 @@ const FIRST_GOOD_NUMBER = `
            max(captured_at) filter (where not ${HERE} or a.pass_started_at is null or captured_at > a.pass_started_at)
              + a.rest_hours * interval '1 hour' as rests_until,
            (count(distinct captured_at) filter (where ${IS_MISS}))::int as misses,
-           bool_or(outcome = 'disconnected') as disconnected
+           bool_or(${traitSql("dropsNumberForAll")}) as disconnected
     from attempt where campaign_id = $1 and phone_dialled = listed.phone and stands) dials
   where listed.phone is not null and listed.phone <> all (own.wrong_numbers) and dials.disconnected is not true
   order by position limit 1`;

@@ -1,7 +1,5 @@
-import type {
-  PhoneOutcome,
-  QualityReason,
-} from "@field/validators/platform/enums";
+import type { QualityReason } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 import type { CsvCell } from "../../platform/files/downloads";
 import type { Transact } from "../../platform/services";

@@ -1,9 +1,9 @@
 import { formatPhone } from "@field/rules/platform/format-phone";
 import {
-  OUTCOME_WORDS,
   QUALITY_REASON_WORDS,
   SUPPORT_WORDS,
 } from "@field/rules/platform/wording";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import type { AskedQuestion } from "./asked-questions";
 import { answersTo } from "./exported-calls";

@@ -6,7 +6,7 @@ import type {
   NamedCounts,
   ReportDetail,
 } from "@field/validators/phone/reports";
-import { PHONE_OUTCOMES } from "@field/validators/platform/enums";
+import { PHONE_OUTCOMES } from "@field/validators/platform/outcomes";
 
 import { answersByQuestion } from "./answers-by-question";
 import { callsOverTime } from "./calls-over-time";

@@ -1,5 +1,6 @@
 import { isContact } from "@field/rules/contacts/is-contact";
 import type { CallCounts } from "@field/validators/phone/reports";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { addCounts, NO_CALLS } from "./call-counts";
 import type { ReportedCall } from "./read-calls";
@@ -64,7 +65,7 @@ export class RunningTally {
     const counts = {
       dials: 1,
       contacts: Number(isContact(call)),
-      conversations: Number(call.outcome === "talked"),
+      conversations: Number(hasTrait(call.outcome, "conversation")),
       quality: Number(call.quality),
     };
     const lines = subjectsOf(call).map((subject) => this.#lineFor(subject));

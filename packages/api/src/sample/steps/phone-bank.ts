@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { DAY_MS, HOUR_MS } from "@field/rules/platform/durations";
 import type { SeededRandom } from "@field/rules/platform/seeded-random";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
-import type { PhoneOutcome } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 import { saveAttempts } from "../../contacts";
 import { createAssignment, finishQueue } from "../../phone";

@@ -4,7 +4,7 @@ import { walkingRoute } from "@field/rules/doors/walking-route";
 import { boundsOfPoints, centreOf } from "@field/rules/platform/bounds";
 import { DAY_MS } from "@field/rules/platform/durations";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
 
 import { saveAttempts } from "../../contacts";
 import {

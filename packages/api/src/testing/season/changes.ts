@@ -6,7 +6,7 @@ import { CONTACT_PREFERENCES } from "@field/validators/fundraising/donor-options
 import {
   DOOR_OUTCOMES,
   PHONE_OUTCOMES,
-} from "@field/validators/platform/enums";
+} from "@field/validators/platform/outcomes";
 
 import { inventLastName } from "../../sample/invented-people";
 import type { Caller } from "../caller";

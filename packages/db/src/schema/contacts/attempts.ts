@@ -10,11 +10,8 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import {
-  CHANNELS,
-  OUTCOMES,
-  QUALITY_REASONS,
-} from "@field/validators/platform/enums";
+import { CHANNELS, QUALITY_REASONS } from "@field/validators/platform/enums";
+import { OUTCOMES } from "@field/validators/platform/outcomes";
 
 import {
   belongsTo,

@@ -1,6 +1,6 @@
 import { index, integer, jsonb, pgTable, uuid } from "drizzle-orm/pg-core";
 
-import type { PhoneOutcome } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 import {
   belongsTo,

@@ -14,6 +14,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { PLACEMENTS } from "@field/validators/platform/enums";
+import { outcomesWith } from "@field/validators/platform/outcomes";
 
 import { campaignRow, instant, keyedByCampaign } from "../../columns";
 
@@ -66,7 +67,7 @@ export const voter = pgTable(
     alreadyVoted: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
     /** Follows the attempts that stand. A departed voter leaves every queue and turf. */
-    departed: text({ enum: ["moved", "deceased"] }),
+    departed: text({ enum: outcomesWith("removesVoter") }),
     /** Fields that an admin corrected, which a re-import leaves alone. */
     correctedFields: textList(),
   },

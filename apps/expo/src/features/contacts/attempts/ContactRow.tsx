@@ -3,15 +3,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
-  OUTCOME_WORDS,
   QUALITY_REASON_WORDS,
   SUPPORT_WORDS,
 } from "@field/rules/platform/wording";
-import type {
-  Channel,
-  Outcome,
-  QualityReason,
-} from "@field/validators/platform/enums";
+import type { Channel, QualityReason } from "@field/validators/platform/enums";
+import type { Outcome } from "@field/validators/platform/outcomes";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Icon, Row, Text } from "~/components/ui";
 import { formatAgo } from "~/lib/format";

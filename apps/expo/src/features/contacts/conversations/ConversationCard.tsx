@@ -6,10 +6,10 @@ import { router } from "expo-router";
 import { formatPhone } from "@field/rules/platform/format-phone";
 import { fullName } from "@field/rules/platform/name-case";
 import {
-  OUTCOME_WORDS,
   QUALITY_REASON_WORDS,
   SUPPORT_WORDS,
 } from "@field/rules/platform/wording";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import {
   Badge,

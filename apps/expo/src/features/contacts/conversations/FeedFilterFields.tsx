@@ -3,12 +3,10 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useQuery } from "@tanstack/react-query";
 
-import {
-  OUTCOME_WORDS,
-  QUALITY_REASON_WORDS,
-} from "@field/rules/platform/wording";
+import { QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
 import type { FeedFilters } from "@field/validators/contacts/conversations";
 import { QUALITY_REASONS } from "@field/validators/platform/enums";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Column, Select } from "~/components/ui";
 import type { Option } from "~/components/ui";

@@ -6,7 +6,7 @@ import type { DoorStatus } from "@field/rules/doors/door-status";
 
 import { Text } from "~/components/ui";
 import { corner } from "~/styles";
-import { STATUS_LOOKS } from "./stop-pin";
+import { statusLook } from "./stop-pin";
 
 interface StatusMarkProps {
   status: DoorStatus;
@@ -15,7 +15,7 @@ interface StatusMarkProps {
 }
 
 export function StatusMark({ status, place }: StatusMarkProps): ReactElement {
-  const { color, symbol } = STATUS_LOOKS[status];
+  const { color, symbol } = statusLook(status);
   return (
     <View aria-hidden style={[styles.mark, { backgroundColor: color }]}>
       <Text

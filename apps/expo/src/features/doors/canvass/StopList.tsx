@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { isSettled } from "@field/rules/doors/door-status";
 import { addressCase } from "@field/rules/platform/name-case";
 
 import { ListRow } from "~/components/ui";
@@ -25,8 +26,8 @@ export function StopList({
     const knocked = walk.stops.filter(({ status }) => status !== "unknocked");
     return [
       ...walk.route,
-      ...knocked.filter(({ status }) => status === "not_home"),
-      ...knocked.filter(({ status }) => status !== "not_home"),
+      ...knocked.filter(({ status }) => !isSettled(status)),
+      ...knocked.filter(({ status }) => isSettled(status)),
     ].map((stop, position) => ({
       stop,
       place: position < walk.route.length ? position + 1 : undefined,

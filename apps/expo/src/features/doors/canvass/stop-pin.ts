@@ -2,23 +2,23 @@ import type { DoorStatus, MarkedStop } from "@field/rules/doors/door-status";
 import type { Bounds } from "@field/rules/platform/bounds";
 import { boundsOf, boundsOfPoints } from "@field/rules/platform/bounds";
 import { addressCase } from "@field/rules/platform/name-case";
-import { OUTCOME_WORDS } from "@field/rules/platform/wording";
 import type { TurfPacket } from "@field/validators/doors/turfs";
+import {
+  OUTCOME_TABLE,
+  OUTCOME_WORDS,
+} from "@field/validators/platform/outcomes";
 
 import type { MapPin } from "~/platform/map";
 import { palette } from "~/styles";
 
-export const STATUS_LOOKS: Record<
-  DoorStatus,
-  { color: string; symbol: string }
-> = {
-  unknocked: { color: "#4F46E5", symbol: "•" },
-  not_home: { color: palette.caution, symbol: "?" },
-  talked: { color: palette.good, symbol: "✓" },
-  refused: { color: palette.error, symbol: "×" },
-  moved: { color: palette.muted, symbol: "»" },
-  inaccessible: { color: palette.muted, symbol: "!" },
-};
+export function statusLook(status: DoorStatus): {
+  color: string;
+  symbol: string;
+} {
+  if (status === "unknocked") return { color: "#4F46E5", symbol: "•" };
+  const { tone, symbol } = OUTCOME_TABLE[status].door;
+  return { color: palette[tone], symbol };
+}
 
 export function statusWords(status: DoorStatus): string {
   return status === "unknocked" ? "Not knocked" : OUTCOME_WORDS[status];
@@ -27,7 +27,7 @@ export function statusWords(status: DoorStatus): string {
 /** A building's pin also carries its number of doors. */
 export function stopPin(stop: MarkedStop, active = false): MapPin {
   const { id, at, address, doors, status } = stop;
-  const { color, symbol } = STATUS_LOOKS[status];
+  const { color, symbol } = statusLook(status);
   const ofBuilding = `${doors.length}${status === "unknocked" ? "" : symbol}`;
   return {
     id,

@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { fullName } from "@field/rules/platform/name-case";
-import { OUTCOME_WORDS } from "@field/rules/platform/wording";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 import type { Voter } from "@field/validators/voters/voters";
 
 import {

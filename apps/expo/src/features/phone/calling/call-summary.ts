@@ -1,5 +1,5 @@
 import { fullName } from "@field/rules/platform/name-case";
-import { OUTCOME_WORDS } from "@field/rules/platform/wording";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import type { LoggedCall } from "./shift/shift";
 

@@ -2,12 +2,9 @@
 import type { ReactElement } from "react";
 import { sumBy } from "es-toolkit/math/sumBy";
 
-import {
-  counted,
-  OUTCOME_WORDS,
-  SUPPORT_WORDS,
-} from "@field/rules/platform/wording";
+import { counted, SUPPORT_WORDS } from "@field/rules/platform/wording";
 import type { QuestionAnswers } from "@field/validators/phone/reports";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Section, Text, TwoPane } from "~/components/ui";
 import type { Report } from "./report-types";

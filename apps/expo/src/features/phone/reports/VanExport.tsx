@@ -3,10 +3,13 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useMutation, useQuery } from "@tanstack/react-query";
 
-import { counted, OUTCOME_WORDS } from "@field/rules/platform/wording";
+import { counted } from "@field/rules/platform/wording";
 import { VAN_RESULT_NAME_LENGTH } from "@field/validators/phone/report-options";
-import { PHONE_OUTCOMES } from "@field/validators/platform/enums";
-import type { PhoneOutcome } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
+import {
+  OUTCOME_WORDS,
+  PHONE_OUTCOMES,
+} from "@field/validators/platform/outcomes";
 
 import { DownloadButton } from "~/components/DownloadButton";
 import {

@@ -1,7 +1,8 @@
 // What is still on this device, and why the server refused anything that it did.
 import type { ReactElement } from "react";
 
-import { counted, OUTCOME_WORDS } from "@field/rules/platform/wording";
+import { counted } from "@field/rules/platform/wording";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Button, Card, ListRow } from "~/components/ui";
 import { formatDateTime } from "~/lib/format";

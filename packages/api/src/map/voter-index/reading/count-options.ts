@@ -11,7 +11,7 @@ import type {
   OptionCount,
   YesNoCount,
 } from "@field/validators/map/search";
-import { OUTCOMES } from "@field/validators/platform/enums";
+import { OUTCOMES } from "@field/validators/platform/outcomes";
 
 import type { Bitset } from "../columns/bitset";
 import { countBits, countBoth } from "../columns/bitset";

@@ -3,21 +3,17 @@ import { desc, eq } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { vanExport } from "@field/db/schema/phone/van-exports";
 import type { ResultNames } from "@field/validators/phone/reports";
+import {
+  OUTCOME_TABLE,
+  PHONE_OUTCOMES,
+} from "@field/validators/platform/outcomes";
 
-const USUAL_NAMES: ResultNames = {
-  talked: "Canvassed",
-  no_answer: "Not Home",
-  left_message: "Left Message",
-  busy: "Busy",
-  call_back: "Call Back",
-  refused: "Refused",
-  wrong_number: "Wrong Number",
-  disconnected: "Disconnected",
-  do_not_call: "Do Not Call",
-  moved: "Moved",
-  deceased: "Deceased",
-  other_language: "Other Language",
-};
+const USUAL_NAMES = Object.fromEntries(
+  PHONE_OUTCOMES.map((outcome) => [
+    outcome,
+    OUTCOME_TABLE[outcome].phone.vanName,
+  ]),
+) as ResultNames;
 
 /** Result names differ between VAN committees, so a campaign keeps those of its last file. */
 export async function currentResultNames({

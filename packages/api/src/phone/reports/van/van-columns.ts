@@ -1,4 +1,4 @@
-import type { PhoneOutcome } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 import type { AskedQuestion } from "../asked-questions";
 import { answersTo } from "../exported-calls";

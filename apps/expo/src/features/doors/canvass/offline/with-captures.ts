@@ -1,6 +1,6 @@
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import type { DoorResult } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
 
 /** The results that stand once this device's captures, corrections and undos are laid over the server's. */
 export function withCaptures(

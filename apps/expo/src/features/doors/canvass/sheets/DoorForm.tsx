@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
 import type { ScriptVersion } from "@field/validators/contacts/scripts";
 import type { Door } from "@field/validators/doors/turfs";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { Field, FieldFrame } from "~/components/ui";
 import { SupportPicker } from "~/features/contacts/attempts";
@@ -55,7 +56,7 @@ export function DoorForm({
         onChange={(chosen) => onChange({ voterId: chosen })}
       />
       {script && !outcome && <ScriptText text={script.body} values={values} />}
-      {script && outcome === "talked" && (
+      {script && hasTrait(outcome, "conversation") && (
         <ScriptForm
           script={script}
           values={values}
@@ -63,7 +64,7 @@ export function DoorForm({
           onChange={(given) => onChange({ answers: given })}
         />
       )}
-      {outcome === "talked" && (
+      {hasTrait(outcome, "conversation") && (
         <SupportPicker
           value={support}
           onChange={(level) => onChange({ support: level })}

@@ -1,18 +1,13 @@
-// The five door outcomes.
+// The door outcomes, commonest first.
 import type { ReactElement } from "react";
 
-import { OUTCOME_WORDS } from "@field/rules/platform/wording";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
+import {
+  DOOR_OUTCOMES,
+  OUTCOME_WORDS,
+} from "@field/validators/platform/outcomes";
 
 import { Chip, ChipRow } from "~/components/ui";
-
-const COMMONEST_FIRST: DoorOutcome[] = [
-  "not_home",
-  "talked",
-  "refused",
-  "moved",
-  "inaccessible",
-];
 
 interface OutcomeChoiceProps {
   label: string;
@@ -27,7 +22,7 @@ export function OutcomeChoice({
 }: OutcomeChoiceProps): ReactElement {
   return (
     <ChipRow label={label}>
-      {COMMONEST_FIRST.map((outcome) => (
+      {DOOR_OUTCOMES.map((outcome) => (
         <Chip
           key={outcome}
           role="radio"

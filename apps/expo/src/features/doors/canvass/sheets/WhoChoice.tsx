@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { fullName } from "@field/rules/platform/name-case";
 import type { Door } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
 
 import { Chip, ChipRow, FieldFrame } from "~/components/ui";
 import { WHO_QUESTIONS } from "./door-draft";

@@ -4,7 +4,8 @@ import type {
   ScriptVersion,
 } from "@field/validators/contacts/scripts";
 import type { Door, DoorResult } from "@field/validators/doors/turfs";
-import type { DoorOutcome } from "@field/validators/platform/enums";
+import type { DoorOutcome } from "@field/validators/platform/outcomes";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { DoorEntry } from "../log-doors";
 
@@ -49,7 +50,7 @@ export function readDraft(
     WHO_QUESTIONS[outcome] && voters.length > 1 ? voterId : voters[0]!.id;
   if (!about) return "voter";
   const entry = { voterId: about, outcome, notes, supersedes };
-  if (outcome !== "talked") return entry;
+  if (!hasTrait(outcome, "conversation")) return entry;
   return {
     ...entry,
     support,

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 
 import { fullName } from "@field/rules/platform/name-case";
-import { OUTCOME_WORDS } from "@field/rules/platform/wording";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Chip, ChipRow, Column, Text } from "~/components/ui";
 import type { CallView } from "../call-view";

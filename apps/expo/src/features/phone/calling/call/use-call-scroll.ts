@@ -2,6 +2,8 @@ import type { RefObject } from "react";
 import { useEffect, useRef } from "react";
 import type { ScrollView } from "react-native";
 
+import { hasTrait } from "@field/validators/platform/outcomes";
+
 import type { CallView } from "../call-view";
 
 /** Starts each call, and each further person on it, at the top. The pane that holds the call-back time, near its end, goes there when one is needed. */
@@ -11,7 +13,7 @@ export function useCallScroll(
 ): RefObject<ScrollView | null> {
   const scroller = useRef<ScrollView>(null);
   const needsTime =
-    holdsResult && result.outcome === "call_back" && !result.callBackAt;
+    holdsResult && hasTrait(result.outcome, "callsBack") && !result.callBackAt;
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [call.phone, call.reopened, draft.results.length]);

@@ -1,3 +1,5 @@
+import { hasTrait } from "@field/validators/platform/outcomes";
+
 import type { CallView } from "../call-view";
 import { COMMON_OUTCOMES } from "../result/common-outcomes";
 import { saveAndNext, skip } from "../session/finish-call";
@@ -20,7 +22,8 @@ export function useCallShortcuts({
     ),
     c: () => placeCall(store),
     q:
-      result.outcome === "talked" && (() => edit({ quality: !result.quality })),
+      hasTrait(result.outcome, "conversation") &&
+      (() => edit({ quality: !result.quality })),
     s: () => skip(store),
     n: () => saveAndNext(store),
     "mod+enter": () => saveAndNext(store),

@@ -3,35 +3,16 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { OUTCOME_WORDS } from "@field/rules/platform/wording";
-import type { PhoneOutcome } from "@field/validators/platform/enums";
+import {
+  OUTCOME_WORDS,
+  PHONE_CHOICES,
+} from "@field/validators/platform/outcomes";
 
 import { Button, CheckRow, Sheet } from "~/components/ui";
 import type { CallView } from "../call-view";
 import { useShortcuts } from "../use-shortcuts";
 
-const OUTCOMES: { outcome: PhoneOutcome; effect: string }[] = [
-  { outcome: "call_back", effect: "Choose a time that suits them." },
-  { outcome: "busy", effect: "The line was busy. They will be tried again." },
-  {
-    outcome: "wrong_number",
-    effect: "This number is not offered for them again.",
-  },
-  {
-    outcome: "disconnected",
-    effect: "This number is not offered for anyone again.",
-  },
-  {
-    outcome: "do_not_call",
-    effect: "They asked us to stop. The number is blocked.",
-  },
-  {
-    outcome: "other_language",
-    effect: "An organizer follows up. Note the language.",
-  },
-  { outcome: "moved", effect: "They leave every call list and turf." },
-  { outcome: "deceased", effect: "They leave every call list and turf." },
-];
+const LESS_COMMON = PHONE_CHOICES.filter((choice) => "hint" in choice);
 
 export function MoreOutcomes({
   view: { result, state, edit },
@@ -39,7 +20,7 @@ export function MoreOutcomes({
   view: CallView;
 }): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const chosen = OUTCOMES.find(({ outcome }) => outcome === result.outcome);
+  const chosen = LESS_COMMON.find(({ outcome }) => outcome === result.outcome);
   const words = chosen && OUTCOME_WORDS[chosen.outcome];
   useShortcuts(state.isOpen, { m: () => setOpen(true) });
   return (
@@ -54,12 +35,12 @@ export function MoreOutcomes({
       />
       <Sheet open={isOpen} title="More outcomes" onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label="More outcomes">
-          {OUTCOMES.map(({ outcome, effect }) => (
+          {LESS_COMMON.map(({ outcome, hint }) => (
             <CheckRow
               key={outcome}
               role="radio"
               label={OUTCOME_WORDS[outcome]}
-              hint={effect}
+              hint={hint}
               checked={outcome === result.outcome}
               onChange={() => {
                 edit({ outcome });

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { OUTCOME_WORDS } from "@field/rules/platform/wording";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Icon, Row, Text, Touchable, useIsWide } from "~/components/ui";
 import { isComputer } from "~/platform/shortcuts";

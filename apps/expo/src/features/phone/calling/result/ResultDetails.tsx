@@ -6,6 +6,7 @@ import type { TextInput } from "react-native";
 import { isContact } from "@field/rules/contacts/is-contact";
 import { fullName } from "@field/rules/platform/name-case";
 import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { Button, Column, Field } from "~/components/ui";
 import { SupportPicker } from "~/features/contacts/attempts";
@@ -26,14 +27,16 @@ export function ResultDetails({ view }: { view: CallView }): ReactElement {
   );
   return (
     <Column>
-      {result.outcome === "talked" && <QualityToggle view={view} />}
+      {hasTrait(result.outcome, "conversation") && (
+        <QualityToggle view={view} />
+      )}
       {isContact(result) && (
         <SupportPicker
           value={result.support}
           onChange={(support) => edit({ support })}
         />
       )}
-      {result.outcome === "call_back" && (
+      {hasTrait(result.outcome, "callsBack") && (
         <CallBackPicker key={result.id} view={view} />
       )}
       <Field

@@ -1,3 +1,5 @@
+import { hasTrait } from "@field/validators/platform/outcomes";
+
 import type { Result } from "./result";
 import { blankResult, hasWriting, isMiss } from "./result";
 import type { Draft, OpenCall } from "./shift";
@@ -64,7 +66,7 @@ export function draftProblem(draft: Draft): DraftProblem | null {
   for (const result of draft.results) {
     const { voterId, outcome, callBackAt } = result;
     if (!outcome && hasWriting(result)) return { voterId, field: "outcome" };
-    if (outcome === "call_back" && !callBackAt)
+    if (hasTrait(outcome, "callsBack") && !callBackAt)
       return { voterId, field: "callBackAt" };
   }
   return null;

@@ -1,5 +1,6 @@
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import type { Tally } from "@field/validators/phone/calling";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 type OwnTally = Tally["mine"];
 
@@ -13,8 +14,9 @@ function count(captures: AttemptCapture[]): OwnTally {
   );
   return {
     dials: standing.length,
-    conversations: standing.filter(({ outcome }) => outcome === "talked")
-      .length,
+    conversations: standing.filter(({ outcome }) =>
+      hasTrait(outcome, "conversation"),
+    ).length,
     qualityConversations: standing.filter(({ quality }) => quality).length,
   };
 }

@@ -1,9 +1,7 @@
 import type { Answers } from "@field/validators/contacts/scripts";
-import { MISS_OUTCOMES } from "@field/validators/phone/phone-options";
-import type {
-  PhoneOutcome,
-  QualityReason,
-} from "@field/validators/platform/enums";
+import type { QualityReason } from "@field/validators/platform/enums";
+import type { PhoneOutcome } from "@field/validators/platform/outcomes";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { newId } from "~/lib/new-id";
 
@@ -35,11 +33,11 @@ export function blankResult(voterId: string): Result {
 }
 
 export function isMiss({ outcome }: Result): boolean {
-  return MISS_OUTCOMES.some((miss) => miss === outcome);
+  return hasTrait(outcome, "usesTry");
 }
 
 export function isQuality({ outcome, quality }: Result): boolean {
-  return quality && outcome === "talked";
+  return quality && hasTrait(outcome, "conversation");
 }
 
 /** Whether there are words here that the caller would be sorry to lose. */

@@ -2,6 +2,7 @@ import { isContact } from "@field/rules/contacts/is-contact";
 import { answersToSave } from "@field/rules/contacts/script-branching";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import type { Question } from "@field/validators/contacts/scripts";
+import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { newId } from "~/lib/new-id";
 import { resultsToSave } from "./draft";
@@ -45,7 +46,7 @@ function fieldsOf(result: Result, questions: Question[]) {
       quality: true,
       qualityReasons: result.qualityReasons,
     }),
-    ...(outcome === "call_back" && { callBackAt: result.callBackAt }),
+    ...(hasTrait(outcome, "callsBack") && { callBackAt: result.callBackAt }),
   };
 }
 
