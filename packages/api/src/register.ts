@@ -49,6 +49,7 @@ import { eraseCampaignJob } from "./team/campaign-data/erase-campaign";
 import { campaignEnding, memberLostAccess, membersMerged } from "./team/events";
 import { lapsedRemovalsChore } from "./team/members/removals";
 import { notifyAdmins } from "./team/notices/notify";
+import { currentElectionChore } from "./voters/elections/already-voted";
 import { voterDeleted, votersChanged } from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
 
@@ -80,6 +81,7 @@ export const jobs: Job<unknown>[] = [
 export const chores: Chore[] = [
   abandonedUploadsChore,
   unfinishedSamplesChore,
+  currentElectionChore,
   dailySyncChore,
   nightlyBackupChore,
   pruneChore,

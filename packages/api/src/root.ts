@@ -33,6 +33,7 @@ import { invitesRouter } from "./team/invites/router";
 import { meRouter } from "./team/me/router";
 import { membersRouter } from "./team/members/router";
 import { noticesRouter } from "./team/notices/router";
+import { electionsRouter } from "./voters/elections/router";
 import { importsRouter } from "./voters/imports/router";
 import { voterRecordProcedures } from "./voters/records/procedures";
 import { streetsRouter } from "./voters/streets/router";
@@ -53,6 +54,7 @@ export const fieldRouter = router({
   devices: devicesRouter,
   doNotCall: doNotCallRouter,
   donors: donorsRouter,
+  elections: electionsRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,

@@ -17,6 +17,7 @@ const CREATING: Record<CreatingProcedure, 1> = {
   "doNotCall.add": 1,
   "donors.addGift": 1,
   "donors.create": 1,
+  "elections.create": 1,
   "imports.run": 1,
   "integrations.nameDeposit": 1,
   "invites.create": 1,

@@ -6,3 +6,10 @@ export { toVoter, type VoterRow } from "./records/to-voter";
 export { loadStreets } from "./streets/load-streets";
 export { streetsInBounds } from "./streets/streets-in-bounds";
 export { storedAnswers } from "./records/stored-answers";
+export { currentElection, listElections } from "./elections/read-elections";
+export {
+  ballotCodeSql,
+  currentBallots,
+  readBallotCodes,
+} from "./elections/read-ballots";
+export { setBallots } from "./elections/write-ballots";

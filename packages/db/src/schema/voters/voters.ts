@@ -64,6 +64,7 @@ export const voter = pgTable(
     /** The elections read from vote history files, which may come in parts. */
     votedIn: text().array(),
     supportScore: smallint(),
+    /** Follows the ballots: accepted in the current election. */
     alreadyVoted: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
     /** Follows the attempts that stand. A departed voter leaves every queue and turf. */

@@ -1,0 +1,59 @@
+import { eq } from "drizzle-orm";
+
+import type { CampaignScope } from "@field/db";
+import { election } from "@field/db/schema/voters/elections";
+import { HOUR_MS } from "@field/rules/platform/durations";
+
+export type ElectionRow = typeof election.$inferSelect;
+
+/** Election day lasts until it is over in Hawaii. */
+const LAST_ZONE_MS = 10 * HOUR_MS;
+
+/**
+ * Of elections in order of date: the admin's choice, or the next. With none ahead it stays the last
+ * that the campaign worked on, since ballots are cured after the day.
+ */
+export function pickCurrent(
+  elections: ElectionRow[],
+  now: Date,
+): ElectionRow | undefined {
+  const today = new Date(now.getTime() - LAST_ZONE_MS)
+    .toISOString()
+    .slice(0, 10);
+  const workedOn = elections.filter(({ origin }) => origin !== "history");
+  return (
+    elections.find(({ isChosen }) => isChosen) ??
+    elections.find(({ date, isDateExact }) => isDateExact && date >= today) ??
+    workedOn.findLast(({ isDateExact, isMarked }) => isDateExact || isMarked) ??
+    workedOn.at(-1)
+  );
+}
+
+/** Earliest first. */
+export function readElections({
+  db,
+  campaignId,
+}: CampaignScope): Promise<ElectionRow[]> {
+  return db
+    .select()
+    .from(election)
+    .where(eq(election.campaignId, campaignId))
+    .orderBy(election.date, election.name);
+}
+
+export async function currentElection(
+  scope: CampaignScope,
+): Promise<ElectionRow | undefined> {
+  return pickCurrent(await readElections(scope), scope.now);
+}
+
+/** Latest first. */
+export async function listElections(
+  scope: CampaignScope,
+): Promise<(ElectionRow & { current: boolean })[]> {
+  const elections = await readElections(scope);
+  const current = pickCurrent(elections, scope.now);
+  return elections
+    .map((one) => ({ ...one, current: one === current }))
+    .reverse();
+}
