@@ -20,6 +20,7 @@ export function accountOf(name: string, member: Partial<Member> = {}): Account {
         role: "volunteer",
         displayName: name,
         mapAppearance: "auto",
+        languages: null,
         photoUrl: null,
         ...member,
       },

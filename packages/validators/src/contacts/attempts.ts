@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { CHANNELS, QUALITY_REASONS } from "../platform/enums";
+import { languageTagSchema } from "../platform/language-tag";
 import { OUTCOME_TABLE, OUTCOMES } from "../platform/outcomes";
 import { ATTEMPT_LIMITS } from "./contact-options";
 
@@ -48,6 +49,8 @@ export const attemptSchema = z
     notes: typedText(ATTEMPT_LIMITS.notesLength).nullish(),
     /** For `call_back`. Left out: the same time tomorrow. */
     callBackAt: instant.nullish(),
+    /** For `other_language`: the voter waits for a caller who speaks it. Left out, they leave the queue. */
+    language: languageTagSchema.nullish(),
     capturedAt: instant,
   })
   .refine(

@@ -22,6 +22,13 @@ const newCallingHoursSchema = z
     "Calling hours must end after they start.",
   );
 
+/** A number column from `GET /fields`, which then weighs more than the order's own rules. */
+const orderBySchema = z.object({
+  field: z.string().max(200),
+  direction: z.enum(["asc", "desc"]),
+});
+export type OrderBy = z.infer<typeof orderBySchema>;
+
 const editable = z.object({
   name: z
     .string()

@@ -4,6 +4,11 @@ import { outcomesWith } from "../platform/outcomes";
 export const QUEUE_ORDERS = ["support", "persuasion", "turnout"] as const;
 export type QueueOrder = (typeof QUEUE_ORDERS)[number];
 
+/** Voters on a list whom a new phone bank can leave out. */
+export const LEAVE_OUT_GROUPS = ["reached", "refused", "in_open_bank"] as const;
+export type LeaveOutGroup = (typeof LEAVE_OUT_GROUPS)[number];
+export const DEFAULT_LEAVE_OUT: LeaveOutGroup[] = ["refused"];
+
 export const PHONE_STATUSES = ["open", "paused", "closed"] as const;
 export type PhoneStatus = (typeof PHONE_STATUSES)[number];
 

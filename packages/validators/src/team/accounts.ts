@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MAP_APPEARANCES, OFFICE_LEVELS, ROLES } from "../platform/enums";
+import { languageTagSchema } from "../platform/language-tag";
 import {
   NAME_MAX_LENGTH,
   SIGN_IN_PROVIDERS,
@@ -70,6 +71,8 @@ export const mergeAccountsSchema = z.object({ token: secret });
 export const profileSchema = z.object({
   displayName: displayNameSchema.optional(),
   mapAppearance: z.enum(MAP_APPEARANCES).optional(),
+  /** Those that the member speaks. */
+  languages: z.array(languageTagSchema).max(30).optional(),
 });
 
 export const deleteAccountSchema = z
@@ -107,6 +110,8 @@ export const myMembershipSchema = z.object({
   /** A path on this server. */
   photoUrl: z.string().nullable(),
   mapAppearance: z.enum(MAP_APPEARANCES),
+  /** Null until they have said, when the app's language stands in. */
+  languages: z.array(z.string()).nullable(),
 });
 export type MyMembership = z.infer<typeof myMembershipSchema>;
 

@@ -14,11 +14,11 @@ const INSERT = `
   with stored as (
     insert into attempt (campaign_id, member_id, synced_at, stands, void_ids, id, voter_id, voter_ordinal, assignment_id, channel,
       outcome, supersedes, phone_dialled, script_version_id, answers, support, quality, quality_reasons, notes,
-      call_back_at, captured_at)
+      call_back_at, language, captured_at)
     select $1, $2, $3, outcome is not null and voids.ids = '{}', voids.ids, sent.*
     from jsonb_to_recordset($4) as sent (id uuid, "voterId" uuid, "voterOrdinal" int, "assignmentId" uuid, channel text,
       outcome text, supersedes uuid, "phoneDialled" text, "scriptVersionId" uuid, answers jsonb, support smallint,
-      quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, "capturedAt" timestamptz),
+      quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, language text, "capturedAt" timestamptz),
     lateral (select ${voidsAwaiting({ id: "sent.id", memberId: "$2", capturedAt: 'sent."capturedAt"' })} as ids offset 0) voids
     on conflict do nothing
     returning id, voter_ordinal, assignment_id, channel, outcome, supersedes, phone_dialled, campaign_id, member_id, quality,

@@ -50,6 +50,7 @@ export function toAttemptRow(
     callBackAt: hasTrait(outcome, "callsBack")
       ? within(callBack, captured, captured + FURTHEST_CALL_BACK_MS)
       : null,
+    language: outcome === "other_language" ? (capture.language ?? null) : null,
     capturedAt,
   };
 }

@@ -73,7 +73,7 @@ async function readMembership(
   >(
     `select m.campaign_id as "campaignId", m.id as "memberId", m.role, m.display_name as "displayName",
             c.name as "campaignName", c.state as "campaignState", c.is_sample as "isSample",
-            p.id as "photoId", m.map_appearance as "mapAppearance",
+            p.id as "photoId", m.map_appearance as "mapAppearance", m.languages,
             (select json_agg(id order by created_at) from member
              where campaign_id = $1 and merged_into = $2) as "formerMemberIds"
      from member m join campaign c on c.campaign_id = m.campaign_id

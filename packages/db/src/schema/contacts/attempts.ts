@@ -55,6 +55,8 @@ export const attempt = pgTable(
       .default(sql`'{}'`),
     notes: text().notNull().default(""),
     callBackAt: instant(),
+    /** For Other language: which one, as a BCP 47 tag. */
+    language: text(),
     /** The device's time, kept within what the server knows to be possible. */
     capturedAt: instant().notNull(),
     syncedAt: instant().notNull(),

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   doublePrecision,
   index,
@@ -12,9 +13,10 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { DO_NOT_CALL_SOURCES } from "@field/validators/contacts/contact-options";
-import type { CallingHours } from "@field/validators/phone/banks";
+import type { CallingHours, OrderBy } from "@field/validators/phone/banks";
 import type { StandingReason } from "@field/validators/phone/phone-options";
 import {
+  LEAVE_OUT_GROUPS,
   PHONE_STATUSES,
   QUEUE_ORDERS,
 } from "@field/validators/phone/phone-options";
@@ -38,6 +40,25 @@ export const phoneAssignment = pgTable(
     /** Nobody sees it while it is `preparing`, which lasts until its queue is filled. */
     status: text({ enum: ["preparing", ...PHONE_STATUSES] }).notNull(),
     queueOrder: text({ enum: QUEUE_ORDERS }).notNull(),
+    orderBy: jsonb().$type<OrderBy>(),
+    /** Where that column is among a voter's kept cells. */
+    orderSlot: integer(),
+    /** Its voters are called before the others. */
+    firstListId: uuid(),
+    /** Rises each time that the queue is put in order. */
+    orderVersion: integer().notNull().default(0),
+    /** Judged as each voter is added. */
+    leaveOut: text({ enum: LEAVE_OUT_GROUPS })
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    /** Keeps out those who are merely invited to every phone bank. */
+    onlyAssignees: boolean().notNull().default(false),
+    followList: boolean().notNull().default(false),
+    /** The list's filters are not run again before then. */
+    followAfter: instant(),
+    /** The change log's version plus the list's revision, when they were last run. */
+    followedVersion: bigint({ mode: "number" }),
     restHours: doublePrecision().notNull(),
     maxTries: smallint().notNull(),
     hourlyCap: integer().notNull(),
@@ -45,6 +66,8 @@ export const phoneAssignment = pgTable(
     /** This assignment's own dials up to then no longer rest a number. */
     passStartedAt: instant(),
     voterCount: integer().notNull().default(0),
+    /** Those of them with a phone, whom progress is out of. */
+    phoneCount: integer().notNull().default(0),
     /** Rises when entries change in bulk, which the change log does not hear of. */
     revision: integer().notNull().default(0),
     /** After a change of settings, the entries from this voter's ordinal on are still to be derived again. */
@@ -54,6 +77,11 @@ export const phoneAssignment = pgTable(
       .array()
       .notNull()
       .default(sql`'{}'`),
+    /** Likewise, every language. */
+    languages: text()
+      .array()
+      .notNull()
+      .default(sql`'{en}'`),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -73,11 +101,19 @@ export const queueEntry = pgTable(
   {
     ...inAssignment(),
     voterOrdinal: integer().notNull(),
-    /** The lowest is called first. Call-backs are negative. */
+    /** The one thing that is given and not derived. */
+    onFirstList: boolean().notNull().default(false),
+    /** The lowest tier is called first; within it the lowest sort value, and then the lowest priority. */
+    tier: integer().notNull().default(0),
+    sortValue: doublePrecision().notNull().default(0),
     priority: integer().notNull(),
     /** The voter's first number that has not proved bad. */
     phone: text(),
     timeZone: text().notNull(),
+    /** Without a region: "es". */
+    language: text().notNull().default("en"),
+    /** A call has shown that only a caller who speaks it will do. */
+    needsSpeaker: boolean().notNull().default(false),
     /** Why the voter has left the queue; null while they are in it. */
     finished: text().$type<StandingReason<"done" | "excluded">>(),
     /** When the number's rest ends, or the call-back falls due. */
@@ -88,6 +124,8 @@ export const queueEntry = pgTable(
     callBackBy: uuid(),
     tries: smallint().notNull().default(0),
     scored: boolean().notNull(),
+    /** Or had one when they were called. */
+    hasPhone: boolean().notNull().default(true),
     attempted: boolean().notNull().default(false),
     contacted: boolean().notNull().default(false),
   },
@@ -100,7 +138,16 @@ export const queueEntry = pgTable(
         .on(table.phone, campaignId, assignmentId)
         .where(sql`phone is not null`),
       index("queue_entry_ready")
-        .on(assignmentId, timeZone, table.priority, voterOrdinal)
+        .on(
+          assignmentId,
+          timeZone,
+          table.language,
+          table.needsSpeaker,
+          table.tier,
+          table.sortValue,
+          table.priority,
+          voterOrdinal,
+        )
         .where(sql`finished is null and wakes_at is null`),
       index("queue_entry_waiting")
         .on(campaignId, assignmentId, timeZone, table.wakesAt)
@@ -133,6 +180,9 @@ export const phoneHold = pgTable(
     memberId: uuid().notNull(),
     heldUntil: instant().notNull(),
     dialled: boolean().notNull().default(false),
+    /** The assignment's, when the number was drawn. */
+    orderVersion: integer().notNull().default(0),
+    drawnAt: instant(),
   },
   (table) => [
     ...keyedByCampaign(table, table.phone),
@@ -154,8 +204,18 @@ export const phoneCaller = pgTable(
     activeUntil: instant().notNull(),
     hourEndsAt: instant().notNull(),
     drawnThisHour: integer().notNull().default(0),
+    /** What the member speaks besides English, so that a claim finds a speaker without reading every caller. */
+    languages: text()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
   },
-  (table) => keyedByCampaign(table, table.assignmentId, table.memberId),
+  (table) => [
+    ...keyedByCampaign(table, table.assignmentId, table.memberId),
+    index("phone_caller_speaker")
+      .on(table.campaignId, table.assignmentId)
+      .where(sql`languages <> '{}'`),
+  ],
 );
 
 /** A voter and number that a caller was shown. It outlasts the hold, so that a late result is kept. */

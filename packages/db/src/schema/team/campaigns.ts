@@ -44,6 +44,8 @@ export const member = pgTable(
     role: text({ enum: ROLES }).notNull(),
     displayName: text().notNull(),
     mapAppearance: text({ enum: MAP_APPEARANCES }).notNull().default("auto"),
+    /** Spoken, as BCP 47 tags. Null until they have said. */
+    languages: text().array(),
     /** Set by an invite that carries every open phone assignment, later ones too. */
     joinsEveryPhoneBank: boolean().notNull().default(false),
     createdAt: instant().notNull(),
