@@ -50,7 +50,7 @@ import { campaignEnding, memberLostAccess, membersMerged } from "./team/events";
 import { lapsedRemovalsChore } from "./team/members/removals";
 import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
-import { voterDeleted, votersChanged } from "./voters/events";
+import { votersChanged, votersDeleted } from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
 
 backupMissed.listen(notifyAdmins);
@@ -58,7 +58,7 @@ memberLostAccess.listen(forgetHistory);
 membersMerged.listen(moveTotals);
 campaignEnding.listen(unlinkEveryBank);
 votersChanged.listen(followVoters);
-voterDeleted.listen(dropFromLists);
+votersDeleted.listen(dropFromLists);
 listGrew.listen(joinTurfs);
 blocksChanged.listen((scope, phones) => refreshEntries(scope, { phones }));
 

@@ -35,6 +35,7 @@ import { membersRouter } from "./team/members/router";
 import { noticesRouter } from "./team/notices/router";
 import { electionsRouter } from "./voters/elections/router";
 import { importsRouter } from "./voters/imports/router";
+import { fieldsRouter } from "./voters/kept/router";
 import { voterRecordProcedures } from "./voters/records/procedures";
 import { streetsRouter } from "./voters/streets/router";
 
@@ -55,6 +56,7 @@ export const fieldRouter = router({
   doNotCall: doNotCallRouter,
   donors: donorsRouter,
   elections: electionsRouter,
+  fields: fieldsRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,

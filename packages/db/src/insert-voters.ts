@@ -30,6 +30,7 @@ export async function insertVoters(
     active: true,
     sparePhones: [],
     correctedFields: [],
+    [given.idKind ? "vanId" : "otherId"]: given.externalId,
     ...given,
     campaignId: scope.campaignId,
     id: randomUUID(),

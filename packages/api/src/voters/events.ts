@@ -6,5 +6,5 @@ import { domainEvent } from "../platform/domain-event";
 export const votersChanged =
   domainEvent<[scope: CampaignScope, ordinals: number[]]>();
 
-export const voterDeleted =
-  domainEvent<[scope: CampaignScope, ordinal: number]>();
+export const votersDeleted =
+  domainEvent<[scope: CampaignScope, ordinals: number[]]>();

@@ -13,3 +13,5 @@ export {
   readBallotCodes,
 } from "./elections/read-ballots";
 export { setBallots } from "./elections/write-ballots";
+export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";
+export { keptCellSql, readKeptValues } from "./kept/kept-rows";

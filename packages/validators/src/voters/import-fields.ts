@@ -3,8 +3,13 @@
 /** What a column of a voter file can be, with its name on the mapping screen. */
 export const IMPORT_FIELD_LABELS = {
   externalId: "Voter ID",
+  stateId: "State ID",
+  countyId: "County ID",
+  vanId: "VANID",
+  vendorId: "Vendor ID",
   firstName: "First name",
   lastName: "Last name",
+  suffix: "Suffix",
   fullName: "Full name",
   address: "Home address",
   unit: "Unit",
@@ -17,6 +22,7 @@ export const IMPORT_FIELD_LABELS = {
   age: "Age",
   gender: "Gender",
   party: "Party",
+  language: "Language",
   phone: "Phones",
   precinct: "Precinct",
   county: "County or town of the precinct",
@@ -50,6 +56,25 @@ export const MANY_COLUMN_FIELDS: readonly ImportField[] = [
 /** The columns, by name, that feed each field. */
 export type Mapping = Partial<Record<ImportField, string[]>>;
 
+/** Whose numbering an id is of. `otherId` is one whose source nobody named: a mapping's `externalId`. */
+export const ID_SOURCES = [
+  "stateId",
+  "otherId",
+  "vanId",
+  "countyId",
+  "vendorId",
+] as const;
+export type IdSource = (typeof ID_SOURCES)[number];
+
+export const idField = (source: IdSource): ImportField =>
+  source === "otherId" ? "externalId" : source;
+
+export const hasIdColumn = (mapping: Mapping): boolean =>
+  ID_SOURCES.some((source) => mapping[idField(source)]?.length);
+
+export const KEPT_KINDS = ["choice", "number", "date", "text"] as const;
+export type KeptKind = (typeof KEPT_KINDS)[number];
+
 export const DATE_ORDERS = ["month_first", "day_first"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
@@ -66,13 +91,18 @@ export const IMPORT_STATUSES = [
   "running",
   "done",
   "failed",
+  "undoing",
+  "undone",
 ] as const;
 export type ImportStatus = (typeof IMPORT_STATUSES)[number];
 
 export const EMPTY_TALLY = {
   created: 0,
   updated: 0,
+  unchanged: 0,
   rejected: 0,
+  /** Of the rejected: set aside for review, since their id is another person's. */
+  conflicts: 0,
   /** Of the rejected: on a street that the loaded county lacks. */
   unknownStreet: 0,
   placedByZip: 0,
@@ -82,6 +112,12 @@ export const EMPTY_TALLY = {
   /** Of those three: voters that the campaign already had. */
   madeInactive: 0,
   filteredOut: 0,
+  /** Left out because an admin had deleted them. */
+  deleted: 0,
+  /** Voters that the last file from this source listed, and this one does not. */
+  missing: 0,
+  /** Voters that it added, and that its undo kept. */
+  spared: 0,
   /** Vote history rows for people that the campaign does not have. */
   otherVoters: 0,
   unusablePhone: 0,

@@ -6,10 +6,12 @@ import {
   FILE_KINDS,
   IMPORT_FIELDS,
   IMPORT_STATUSES,
+  KEPT_KINDS,
   LEFT_OUT_REASONS,
   SUPPORT_SCALES,
   TALLY_KEYS,
 } from "./import-fields";
+import { voterSchema } from "./voters";
 
 const column = z.string().max(500);
 
@@ -18,6 +20,9 @@ const mappingSchema = z.partialRecord(
   z.union([z.array(column).max(12), column.transform((one) => [one])]),
 );
 
+const keptColumnSchema = z.object({ column, kind: z.enum(KEPT_KINDS) });
+export type KeptColumn = z.infer<typeof keptColumnSchema>;
+
 const importChoicesSchema = z.strictObject({
   dateOrder: z.enum(DATE_ORDERS).optional(),
   supportScale: z.enum(SUPPORT_SCALES).optional(),
@@ -25,6 +30,10 @@ const importChoicesSchema = z.strictObject({
   elections: z.array(z.string().max(100)).max(200).optional(),
   /** For a list of people who have voted, which has no column that says so. */
   everyoneVoted: z.boolean().optional(),
+  /** The columns to keep besides those that are mapped. */
+  kept: z.array(keptColumnSchema).max(2_000).optional(),
+  /** Adds voters again whom an admin had deleted. */
+  addDeleted: z.boolean().optional(),
   keepOnly: z
     .object({
       column,
@@ -45,23 +54,10 @@ export const readImportReportSchema = importIdSchema.extend({
   rejectedLimit: z.int().min(0).max(10_000).default(10_000),
 });
 
-export const previewRowSchema = z.object({
-  externalId: z.string().nullable(),
-  firstName: z.string(),
-  lastName: z.string(),
-  address: z.string(),
-  unit: z.string().nullable(),
-  city: z.string().nullable(),
-  zip: z.string().nullable(),
+export const previewRowSchema = voterSchema.partial().extend({
   /** A date, or only a year. */
   born: z.string().nullable(),
-  gender: z.string().nullable(),
-  party: z.string().nullable(),
   phones: z.array(z.string()),
-  precinct: z.string().nullable(),
-  district: z.string().nullable(),
-  supportScore: z.number().nullable(),
-  voteHistoryCount: z.number().nullable(),
   /** For a history file: the counted election that this row is a vote in. */
   vote: z.string().nullable(),
   alreadyVoted: z.boolean(),

@@ -8,9 +8,11 @@ const voterChangesSchema = z
   .strictObject({
     firstName: text,
     lastName: text.min(1, "Enter a last name."),
+    suffix: clearable,
     dob: z.iso.date("Enter the date as YYYY-MM-DD.").nullable(),
     gender: clearable,
     party: clearable,
+    language: clearable,
     address: text.min(1, "Enter an address."),
     unit: clearable,
     city: clearable,

@@ -1,13 +1,14 @@
 import type { CampaignScope } from "@field/db";
 
-/** Takes a deleted voter out of every saved list, and out of its count. No index need read the lists again, since a deleted voter matches nothing there. */
+/** Takes deleted voters out of every saved list, and out of its count. No index need read the lists again, since a deleted voter matches nothing there. */
 export async function dropFromLists(
   scope: CampaignScope,
-  ordinal: number,
+  ordinals: number[],
 ): Promise<void> {
   await scope.sql(
-    `update saved_list set voter_ordinals = array_remove(voter_ordinals, $2), count = count - 1
-     where campaign_id = $1 and $2::int = any (voter_ordinals)`,
-    [scope.campaignId, ordinal],
+    `update saved_list set (voter_ordinals, count) = (
+       select coalesce(array_agg(ordinal), '{}'), count(*) from unnest(voter_ordinals) as ordinal where ordinal <> all ($2))
+     where campaign_id = $1 and exists (select from unnest(voter_ordinals) as ordinal where ordinal = any ($2))`,
+    [scope.campaignId, ordinals],
   );
 }

@@ -1,7 +1,10 @@
 import { chunk } from "es-toolkit";
 import { pMapIterable } from "p-map";
 
-import { formatPhone } from "@field/rules/platform/format-phone";
+import {
+  VOTER_FIELD_NAMES,
+  voterField,
+} from "@field/rules/voters/voter-fields";
 import type { Voter } from "@field/validators/voters/voters";
 
 import type { RawReply } from "../../platform/context";
@@ -15,39 +18,11 @@ import { readList } from "./read-lists";
 
 const VOTERS_PER_PAGE = 500;
 
-/** The API's field names, so that the file maps itself when it is imported again. */
-const COLUMNS = [
-  "externalId",
-  "firstName",
-  "lastName",
-  "dob",
-  "age",
-  "gender",
-  "party",
-  "address",
-  "unit",
-  "city",
-  "state",
-  "zip",
-  "lat",
-  "lng",
-  "precinct",
-  "district",
-  "phone",
-  "voteHistoryCount",
-  "supportScore",
-] as const satisfies (keyof Voter)[];
-
-function cellsOf(voter: Voter): CsvCell[] {
-  const shown = {
-    ...voter,
-    // A spreadsheet would read a leading plus sign as a formula.
-    phone: voter.phone && formatPhone(voter.phone),
-    // A ZIP area's point is not where the voter lives.
-    ...(voter.placement === "zip" && { lat: null, lng: null }),
-  };
-  return COLUMNS.map((column) => shown[column]);
-}
+const cellsOf = (voter: Voter): CsvCell[] =>
+  VOTER_FIELD_NAMES.map((name) => {
+    const { exported } = voterField(name);
+    return exported ? exported(voter) : voter[name];
+  });
 
 export async function exportList(
   transact: Transact,
@@ -72,5 +47,6 @@ export async function exportList(
     },
     { concurrency: 2 },
   );
-  return csvDownload(name, [...COLUMNS], pages);
+  // Under the API's field names, the file maps itself when it is imported again.
+  return csvDownload(name, VOTER_FIELD_NAMES, pages);
 }

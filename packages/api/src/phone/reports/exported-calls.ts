@@ -15,6 +15,7 @@ export interface ExportedCall {
   capturedAt: Date;
   caller: string;
   externalId: string | null;
+  vanId: string | null;
   firstName: string;
   lastName: string;
   precinct: string | null;
@@ -64,7 +65,7 @@ export async function* exportedCalls(
         and (${last}::uuid is null or a.captured_at > ${lastTime} or a.id > ${last})
       order by a.captured_at, a.id limit ${PAGE_SIZE}) a,
     lateral (
-      select external_id as "externalId", first_name as "firstName", last_name as "lastName", precinct, time_zone as "timeZone"
+      select external_id as "externalId", van_id as "vanId", first_name as "firstName", last_name as "lastName", precinct, time_zone as "timeZone"
       from voter where campaign_id = $1 and id = a.voter_id limit 1) v
     order by a.captured_at, a.id`;
   for await (const span of everySpan(transact, assignmentId, CALLS_SEARCHED)) {

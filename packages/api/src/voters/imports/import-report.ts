@@ -1,7 +1,9 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { importRejection, voterImport } from "@field/db/schema/voters/imports";
+import { EMPTY_TALLY } from "@field/validators/voters/import-fields";
+import type { ImportTally } from "@field/validators/voters/import-fields";
 import type {
   ImportReport,
   ImportSummary,
@@ -11,7 +13,7 @@ import { found } from "../../platform/errors";
 import { isImport, isRejectionOf } from "./import-record";
 
 const RECENT_IMPORTS = 20;
-const { id, name, status, message, progress, position, tally } = voterImport;
+const { id, name, status, message, progress, position } = voterImport;
 const SUMMARY = {
   id,
   name,
@@ -19,7 +21,8 @@ const SUMMARY = {
   message,
   progress,
   rowsRead: position,
-  tally,
+  // An earlier release kept fewer counts.
+  tally: sql<ImportTally>`${JSON.stringify(EMPTY_TALLY)}::jsonb || ${voterImport.tally}`,
 };
 
 export function recentImports({

@@ -1,10 +1,9 @@
+import { mapValues } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 import { voter } from "@field/db/schema/voters/voters";
 import { timeZoneAt } from "@field/geo/time-zone";
-import {
-  normalizeGender,
-  normalizeParty,
-} from "@field/rules/voters/party-and-gender";
+import { voterField } from "@field/rules/voters/voter-fields";
 import type { VoterChanges } from "@field/validators/voters/voter-correction";
 import type { Voter } from "@field/validators/voters/voters";
 
@@ -97,29 +96,25 @@ async function save(
 
 /** Spells values as an import would, so that they fall under the same chips. */
 function tidied(changes: VoterChanges, now: Date): VoterChanges {
-  const { dob, party, gender, phone } = changes;
+  const { dob, phone } = changes;
   if (dob && (dob < EARLIEST_BIRTH || dob > now.toISOString())) {
     throw refuse(
       "BAD_REQUEST",
       "The birth date must be between 1900 and today.",
     );
   }
-  const tidy = {
-    party: party && normalizeParty(party),
-    gender: gender && normalizeGender(gender),
-    phone: phone && toE164(phone),
-  };
-  if (phone && !tidy.phone) {
+  const dialed = phone && toE164(phone);
+  if (phone && !dialed) {
     throw refuse(
       "BAD_REQUEST",
       "That phone number cannot be dialed. Include the area code.",
     );
   }
-  if (gender && !tidy.gender) {
-    throw refuse(
-      "BAD_REQUEST",
-      "Enter Female, Male or Nonbinary, or leave the gender empty.",
-    );
-  }
-  return { ...changes, ...tidy };
+  const tidy = mapValues(changes, (value, name) => {
+    const { read, hint } = voterField(name);
+    if (!read || typeof value !== "string") return value;
+    if (hint && !read(value)) throw refuse("BAD_REQUEST", hint);
+    return read(value);
+  }) as VoterChanges;
+  return { ...tidy, phone: dialed };
 }

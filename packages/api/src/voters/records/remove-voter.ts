@@ -6,7 +6,8 @@ import { signature } from "@field/db/schema/petitions/petitions";
 import { voter } from "@field/db/schema/voters/voters";
 
 import { recordAction } from "../../team";
-import { voterDeleted, votersChanged } from "../events";
+import { votersChanged } from "../events";
+import { retireVoter } from "./delete-voters";
 import { isVoter, lockVoter } from "./read-voters";
 
 /** Deletes a voter, unless attempts or signatures name them: history is kept, so they become inactive instead. */
@@ -16,7 +17,8 @@ export async function removeVoter(
   id: string,
 ): Promise<"deleted" | "inactive"> {
   const { db, campaignId } = scope;
-  const { ordinal, correctedFields } = await lockVoter(scope, id);
+  const row = await lockVoter(scope, id);
+  const { ordinal, correctedFields } = row;
   const attempts = await db.$count(
     attempt,
     and(eq(attempt.campaignId, campaignId), eq(attempt.voterId, id)),
@@ -28,10 +30,8 @@ export async function removeVoter(
   scope.touchVoters([ordinal]);
 
   if (attempts + signatures === 0) {
-    await db.delete(voter).where(isVoter(scope, id));
-    await voterDeleted.announce(scope, ordinal);
+    await retireVoter(scope, row);
     await recordAction(scope, memberId, "deletion", "Deleted a voter");
-    await votersChanged.announce(scope, [ordinal]);
     return "deleted";
   }
   await db

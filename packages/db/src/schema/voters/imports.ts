@@ -1,5 +1,6 @@
 import {
   bigint,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -17,6 +18,7 @@ import type { ImportChoices } from "@field/validators/voters/imports";
 
 import {
   belongsTo,
+  bytes,
   campaignRow,
   instant,
   keyedByCampaign,
@@ -32,6 +34,8 @@ export interface FileOutline {
   electionColumns: Record<string, string>;
   /** Members of a zip that were not read, having other columns. */
   otherParts: string[];
+  /** Columns that are never stored, such as Social Security numbers. */
+  withheld?: string[];
   /** The sample holds every row. */
   sampleIsWhole: boolean;
 }
@@ -60,6 +64,10 @@ export const voterImport = pgTable(
     tally: jsonb().$type<ImportTally>().notNull(),
     createdAt: instant().notNull(),
     startedAt: instant(),
+    /** Orders the campaign's runs. Null for one that has no undo record. */
+    sequence: integer(),
+    /** Equal for files that come from one place, such as a state's weekly file. */
+    source: text(),
   },
   (table) => keyedByCampaign(table, table.id),
 );
@@ -73,12 +81,52 @@ export const importRejection = pgTable(
     position: integer().notNull(),
     /** As a spreadsheet shows it. */
     row: integer().notNull(),
-    kind: text({ enum: ["unknown_street", "other"] }).notNull(),
+    kind: text({ enum: ["unknown_street", "conflict", "other"] }).notNull(),
+    /** In a conflict, the voter who has the row's id. */
+    ordinal: integer(),
     reason: text().notNull(),
     cells: jsonb().$type<string[]>().notNull(),
   },
   (table) => [
     ...keyedByCampaign(table, table.importId, table.position),
     belongsTo(table, table.importId, voterImport).onDelete("cascade"),
+  ],
+);
+
+/** Whom a batch of rows named, by ordinal. */
+export const importBatch = pgTable(
+  "import_batch",
+  {
+    ...campaignRow(),
+    importId: uuid().notNull(),
+    /** For each row that found or added a voter: who, the row's hash, and which fields it stated. */
+    listings: bytes().notNull(),
+    added: integer().array().notNull(),
+    /** Named as no longer registered. They become inactive at the end, unless another row lists them. */
+    removed: integer().array().notNull(),
+    missing: integer().array().notNull(),
+  },
+  (table) => [
+    ...keyedByCampaign(table, table.importId, table.id),
+    belongsTo(table, table.importId, voterImport).onDelete("cascade"),
+  ],
+);
+
+/** Some of a voter's values: a column's under its name, and a kept field's under its slot. */
+export type VoterValues = Record<string, unknown>;
+
+/** What an import changed about a voter, for its undo. */
+export const importChange = pgTable(
+  "import_change",
+  {
+    campaignId: uuid().notNull(),
+    importId: uuid().notNull(),
+    ordinal: integer().notNull(),
+    before: jsonb().$type<VoterValues>().notNull(),
+    after: jsonb().$type<VoterValues>().notNull(),
+  },
+  (table) => [
+    ...keyedByCampaign(table, table.importId, table.ordinal),
+    index("import_change_voter").on(table.campaignId, table.ordinal),
   ],
 );

@@ -1,4 +1,5 @@
 import { sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import {
   bigint,
   boolean,
@@ -15,6 +16,7 @@ import {
 
 import { PLACEMENTS } from "@field/validators/platform/enums";
 import { outcomesWith } from "@field/validators/platform/outcomes";
+import { ID_SOURCES } from "@field/validators/voters/import-fields";
 
 import { campaignRow, instant, keyedByCampaign } from "../../columns";
 
@@ -30,13 +32,21 @@ export const voter = pgTable(
     ...campaignRow(),
     /** Dense within the campaign and never reused: the voter's place in lists and in the index. */
     ordinal: integer().notNull(),
+    /** The id that is shown: the first that the voter had. Files find them by those below. */
     externalId: text(),
-    /** Set where `externalId` is a VANID. A column named only VANID may be of either VAN database. */
+    stateId: text(),
+    countyId: text(),
+    vanId: text(),
+    vendorId: text(),
+    /** An id whose source nobody named. */
+    otherId: text(),
+    /** Set with `vanId`. A column named only VANID may be of either VAN database. */
     idKind: text({ enum: ["van_my_voters", "van"] }),
     /** A hash of name and address as the file had them, by which a row without an id finds its voter. */
     matchKey: uuid(),
     firstName: text().notNull(),
     lastName: text().notNull(),
+    suffix: text(),
     dob: date(),
     /** Set whenever the year is known, with or without a full date. */
     birthYear: smallint(),
@@ -44,6 +54,8 @@ export const voter = pgTable(
     isYearFromAge: boolean().notNull().default(false),
     gender: text(),
     party: text(),
+    /** A BCP 47 tag. */
+    language: text(),
     address: text().notNull(),
     unit: text(),
     city: text(),
@@ -67,6 +79,8 @@ export const voter = pgTable(
     /** Follows the ballots: accepted in the current election. */
     alreadyVoted: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
+    /** The source whose file no longer listed them, so that they were made inactive. They return if it does again. */
+    missingFrom: text(),
     /** Follows the attempts that stand. A departed voter leaves every queue and turf. */
     departed: text({ enum: outcomesWith("removesVoter") }),
     /** Fields that an admin corrected, which a re-import leaves alone. */
@@ -75,7 +89,14 @@ export const voter = pgTable(
   (table) => [
     ...keyedByCampaign(table, table.id),
     unique("voter_ordinal").on(table.campaignId, table.ordinal),
-    unique("voter_external_id").on(table.campaignId, table.externalId),
+    ...ID_SOURCES.map((source) =>
+      index(`voter_${toSnakeCase(source)}`)
+        .on(table.campaignId, table[source])
+        .where(sql.raw(`${toSnakeCase(source)} is not null`)),
+    ),
+    index("voter_born")
+      .on(table.campaignId, table.dob, table.lastName)
+      .where(sql`dob is not null`),
     index("voter_match_key").on(table.campaignId, table.matchKey),
     // A range over the key's opening street number. Row-level security rules out an index on an expression.
     index("voter_signer").on(
@@ -92,13 +113,36 @@ export const voter = pgTable(
   ],
 );
 
+/** What lets a file's row be known as a voter who was deleted, or merged into another. */
+export const formerVoter = pgTable(
+  "former_voter",
+  {
+    campaignId: uuid().notNull(),
+    /** A hash of one of their ids, or of their name with their address or birth date. */
+    key: text().notNull(),
+    ordinal: integer().notNull(),
+    mergedInto: integer(),
+    birthYear: smallint(),
+    idSources: textList(),
+  },
+  (table) => keyedByCampaign(table, table.key, table.ordinal),
+);
+
 /** Per-campaign sequences. The row stays locked until commit, so values appear in order and without gaps. */
 export const counter = pgTable(
   "counter",
   {
     campaignId: uuid().notNull(),
     name: text({
-      enum: ["voter_ordinal", "voter_change", "layer", "do_not_call", "donor"],
+      enum: [
+        "voter_ordinal",
+        "voter_change",
+        "layer",
+        "do_not_call",
+        "donor",
+        "import",
+        "kept_slot",
+      ],
     }).notNull(),
     value: bigint({ mode: "number" }).notNull(),
   },

@@ -3,6 +3,12 @@ import { useState } from "react";
 import type { TextInputProps } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 
+import {
+  VOTER_FIELD_NAMES,
+  VOTER_FIELDS,
+  voterField,
+} from "@field/rules/voters/voter-fields";
+import type { VoterField } from "@field/rules/voters/voter-fields";
 import type { VoterChanges } from "@field/validators/voters/voter-correction";
 import type { Voter } from "@field/validators/voters/voters";
 
@@ -12,34 +18,29 @@ import { fieldFault, trpc } from "~/lib/api";
 
 type FieldName = keyof VoterChanges;
 
-const FIELDS: Record<FieldName, TextInputProps & { label: string }> = {
-  firstName: { label: "First name" },
-  lastName: { label: "Last name" },
-  phone: { label: "Phone", inputMode: "tel" },
-  address: { label: "Street address" },
-  unit: { label: "Unit" },
-  city: { label: "City" },
-  zip: { label: "ZIP code", inputMode: "numeric" },
-  dob: {
-    label: "Date of birth",
-    placeholder: "YYYY-MM-DD",
-    keyboardType: "numbers-and-punctuation",
-  },
-  party: { label: "Party" },
-  gender: { label: "Gender" },
-  precinct: { label: "Precinct" },
-  district: { label: "District" },
-  voteHistoryCount: { label: "Elections voted in", inputMode: "numeric" },
-  supportScore: { label: "Support score (0 to 100)", inputMode: "numeric" },
+const NAMES = VOTER_FIELD_NAMES.filter(
+  (name): name is FieldName =>
+    VOTER_FIELDS[name].stored !== "id" &&
+    !["age", "state", "lat", "lng"].includes(name),
+);
+
+const KEYBOARDS: Record<VoterField["kind"], TextInputProps> = {
+  text: {},
+  choice: {},
+  number: { inputMode: "numeric" },
+  zip: { inputMode: "numeric" },
+  phone: { inputMode: "tel" },
+  date: { placeholder: "YYYY-MM-DD", keyboardType: "numbers-and-punctuation" },
 };
-const NAMES = Object.keys(FIELDS) as FieldName[];
+
+const labelOf = (name: FieldName): string =>
+  voterField(name).asked ?? voterField(name).label;
 
 function valueOf(name: FieldName, typed: string) {
   const text = typed.trim();
   if (["firstName", "lastName", "address"].includes(name)) return text;
   if (text === "") return null;
-  const isNumber =
-    ["voteHistoryCount", "supportScore"].includes(name) && /^\d+$/.test(text);
+  const isNumber = VOTER_FIELDS[name].kind === "number" && /^\d+$/.test(text);
   return isNumber ? Number(text) : text;
 }
 
@@ -90,7 +91,7 @@ export function CorrectionSheet({
               tone="error"
               message={
                 fault.field
-                  ? `Check “${FIELDS[fault.field as FieldName].label}”.`
+                  ? `Check “${labelOf(fault.field as FieldName)}”.`
                   : fault.message
               }
             />
@@ -107,7 +108,8 @@ export function CorrectionSheet({
       {NAMES.map((name) => (
         <Field
           key={name}
-          {...FIELDS[name]}
+          label={labelOf(name)}
+          {...KEYBOARDS[VOTER_FIELDS[name].kind]}
           autoComplete="off"
           value={textOf(name)}
           error={fault?.field === name ? fault.message : undefined}

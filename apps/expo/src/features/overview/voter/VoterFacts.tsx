@@ -1,30 +1,31 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { formatPhone } from "@field/rules/platform/format-phone";
 import { nameCase } from "@field/rules/platform/name-case";
-import { counted } from "@field/rules/platform/wording";
+import {
+  VOTER_FIELD_NAMES,
+  voterField,
+} from "@field/rules/voters/voter-fields";
 import type { Voter } from "@field/validators/voters/voters";
 
 import { Card, Column, Row, Text } from "~/components/ui";
 import { streetLine } from "~/features/voters/records";
 
 export function VoterFacts({ voter }: { voter: Voter }): ReactElement {
-  const { city, zip, phone, voteHistoryCount, supportScore } = voter;
+  const { city, zip } = voter;
   const town = [city && nameCase(city), zip].filter(Boolean).join(" ");
-  const facts = {
+  const facts: Record<string, string | number | null> = {
     Address: `${streetLine(voter)}\n${town}`.trim(),
-    Phone: phone && formatPhone(phone),
-    Party: voter.party,
-    Age: voter.age,
-    Gender: voter.gender,
-    "Voter ID": voter.externalId,
-    Precinct: voter.precinct,
-    District: voter.district,
-    "Vote history":
-      voteHistoryCount === null ? null : counted(voteHistoryCount, "election"),
-    "Support score": supportScore === null ? null : `${supportScore} of 100`,
   };
+  for (const name of VOTER_FIELD_NAMES) {
+    const { label, stored, shown } = voterField(name);
+    const isSpareId =
+      stored === "id" &&
+      name !== "externalId" &&
+      [null, voter.externalId].includes(voter[name] as string | null);
+    if (shown !== false && !isSpareId)
+      facts[label] = shown ? shown(voter) : voter[name];
+  }
   return (
     <Card>
       <Row wrap gap="md" style={styles.grid}>

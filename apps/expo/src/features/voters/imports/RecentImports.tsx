@@ -16,11 +16,15 @@ const ICONS = {
   running: "loader",
   done: "check-circle",
   failed: "alert-circle",
+  undoing: "loader",
+  undone: "rotate-ccw",
 } as const;
 
 function standing({ status, progress, tally }: Summary): string {
   if (status === "mapping") return "Waiting for you to check its columns";
   if (status === "running") return `Importing · ${Math.round(progress * 100)}%`;
+  if (status === "undoing") return "Being undone";
+  if (status === "undone") return "Undone";
   const counts = `${formatCount(tally.created)} added · ${formatCount(tally.updated)} updated · ${formatCount(tally.rejected)} rejected`;
   return status === "failed" ? `Stopped · ${counts}` : counts;
 }

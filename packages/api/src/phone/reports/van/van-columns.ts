@@ -12,7 +12,7 @@ export function vanColumns(
   questions: AskedQuestion[],
 ): CallColumn[] {
   return [
-    { title: "VANID", cell: (call) => call.externalId },
+    { title: "VANID", cell: (call) => call.vanId },
     {
       title: "Date Canvassed",
       cell: (call) =>

@@ -2,7 +2,7 @@
 import { CALL_ID } from "../../../contacts";
 
 /** A condition on `voter`. */
-export const IS_VAN_ID = "external_id is not null and id_kind is not null";
+export const IS_VAN_ID = "van_id is not null";
 
 export const HAS_VAN_ID = `exists (
   select from voter where campaign_id = $1 and id = a.voter_id and ${IS_VAN_ID})`;

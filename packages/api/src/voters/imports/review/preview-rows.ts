@@ -1,5 +1,6 @@
 import type { PreviewRow } from "@field/validators/voters/imports";
 
+import { shownId } from "../rows/person";
 import { personReader } from "../rows/person-reader";
 import type { RowPlan } from "../rows/row-plan";
 import { keepOnlyTest } from "../rows/row-screen";
@@ -12,21 +13,16 @@ export function previewRows(plan: RowPlan, sample: string[][]): PreviewRow[] {
   return (kept.length > 0 ? kept : sample)
     .slice(0, PREVIEW_ROWS)
     .map(personReader(plan))
-    .map(
-      ({
-        plain: { idKind: _kind, matchKey: _key, ...plain },
-        home: { state: _state, ...home },
-        ...person
-      }) => ({
-        ...plain,
-        ...home,
-        firstName: person.firstName,
-        lastName: person.lastName,
-        born: person.birth && (person.birth.dob ?? `${person.birth.birthYear}`),
-        phones: person.phones,
-        vote: person.votes?.[0] ?? null,
-        alreadyVoted: person.alreadyVoted ?? false,
-        leftOut: person.leftOut,
-      }),
-    );
+    .map(({ plain, home: { state: _state, ...home }, ...person }) => ({
+      ...plain,
+      ...home,
+      externalId: shownId(person.ids),
+      firstName: person.firstName,
+      lastName: person.lastName,
+      born: person.birth && (person.birth.dob ?? `${person.birth.birthYear}`),
+      phones: person.phones,
+      vote: person.votes?.[0] ?? null,
+      alreadyVoted: person.alreadyVoted ?? false,
+      leftOut: person.leftOut,
+    }));
 }

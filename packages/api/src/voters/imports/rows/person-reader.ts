@@ -6,11 +6,10 @@ import { normalizeUnit } from "@field/geo/address/units";
 import { couldBeInUs } from "@field/geo/point";
 import { nameCase } from "@field/rules/platform/name-case";
 import { remember } from "@field/rules/platform/remember";
-import {
-  normalizeGender,
-  normalizeParty,
-} from "@field/rules/voters/party-and-gender";
+import { normalizeParty } from "@field/rules/voters/party-and-gender";
 import { precinctName } from "@field/rules/voters/precinct-name";
+import { voterField } from "@field/rules/voters/voter-fields";
+import type { PlainField } from "@field/rules/voters/voter-fields";
 import type { ImportField } from "@field/validators/voters/import-fields";
 
 import { readPhones } from "../../phone-numbers/read-phones";
@@ -44,8 +43,10 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
     elections,
     everyoneVoted,
   } = plan.choices;
-  const idKind =
-    ID_KINDS[headerKey(plan.mapping.externalId?.[0] ?? "")] ?? null;
+  const { vanId, externalId } = plan.mapping;
+  const vanKind = ID_KINDS[headerKey((vanId ?? externalId)?.[0] ?? "")];
+  // A column that is headed VANID is one, whichever id it was mapped as.
+  const vanField = vanKind && !vanId ? "externalId" : "vanId";
   const birthOn = remember((cell) => readBirth(cell, dateOrder, thisYear));
   const partyOf = (cell: string, state: string | null): string | null => {
     // A vendor passes on New York's own codes, where IND is a party.
@@ -86,7 +87,20 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
       .filter(({ election, counted }) => counted && chosen.has(election))
       .map(({ election }) => election);
     const isHistory = plan.kind === "history";
-    const externalId = readId(cell("externalId"), layout?.idDigits);
+    const ids = {
+      stateId: readId(cell("stateId"), layout?.idDigits),
+      countyId: readId(cell("countyId")),
+      vanId: readId(cell(vanField)),
+      vendorId: readId(cell("vendorId")),
+      otherId:
+        vanField === "vanId"
+          ? readId(cell("externalId"), layout?.idDigits)
+          : null,
+    };
+    const spelled = (field: PlainField): string | null => {
+      const [text, { read }] = [cell(field), voterField(field)];
+      return text && read ? read(text) : text || null;
+    };
     const within = plan
       .cellsOf(row, "county")
       .filter(Boolean)
@@ -103,14 +117,16 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
       faults.push("unusableCoordinates");
 
     return {
+      ids,
+      idKind: ids.vanId ? (vanKind ?? "van") : null,
+      matchKey:
+        plan.kind === "voters"
+          ? matchKey(name, address, home.unit, point)
+          : null,
       plain: {
-        externalId,
-        idKind: externalId ? idKind : null,
-        matchKey:
-          plan.kind === "voters"
-            ? matchKey(name, address, home.unit, point)
-            : null,
-        gender: normalizeGender(cell("gender")),
+        suffix: spelled("suffix"),
+        gender: spelled("gender"),
+        language: spelled("language"),
         party: plan.mapping.party ? partyOf(cell("party"), home.state) : null,
         precinct: cell("precinct")
           ? precinctName(readCode(cell("precinct")), within)

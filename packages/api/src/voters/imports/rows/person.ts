@@ -1,7 +1,10 @@
 import type { voter } from "@field/db/schema/voters/voters";
 import type { ParsedAddress } from "@field/geo/address/parse-address";
 import type { Point } from "@field/geo/point";
+import type { PlainField } from "@field/rules/voters/voter-fields";
+import { ID_SOURCES } from "@field/validators/voters/import-fields";
 import type {
+  IdSource,
   ImportTally,
   LeftOut,
 } from "@field/validators/voters/import-fields";
@@ -13,18 +16,10 @@ export type Voter = typeof voter.$inferSelect;
 
 /** What one row says about someone. Null always means that it says nothing. */
 export interface Person {
-  plain: Pick<
-    Voter,
-    | "externalId"
-    | "idKind"
-    | "matchKey"
-    | "gender"
-    | "party"
-    | "precinct"
-    | "district"
-    | "supportScore"
-    | "voteHistoryCount"
-  >;
+  ids: Pick<Voter, IdSource>;
+  idKind: Voter["idKind"];
+  matchKey: string | null;
+  plain: Pick<Voter, PlainField>;
   firstName: string;
   lastName: string;
   birth: Birth | null;
@@ -42,4 +37,10 @@ export interface Person {
   isRegistered: boolean;
   /** Cells that could not be used, which never reject a row. */
   faults: (keyof ImportTally)[];
+}
+
+/** The id that a voter with these is shown under. */
+export function shownId(ids: Person["ids"]): string | null {
+  for (const source of ID_SOURCES) if (ids[source]) return ids[source];
+  return null;
 }

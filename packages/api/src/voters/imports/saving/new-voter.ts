@@ -1,4 +1,5 @@
 import type { Location } from "../../streets/locate";
+import { shownId } from "../rows/person";
 import type { Person, Voter } from "../rows/person";
 
 export type VoterKeys = Pick<Voter, "campaignId" | "id" | "ordinal">;
@@ -8,22 +9,29 @@ export function newVoter(
   location: Location,
   keys: VoterKeys,
 ): Voter {
-  const { plain, home, birth, phones } = person;
+  const { ids, plain, home, birth, phones } = person;
   // Written out, because spreading objects this wide costs more than the rest of the row.
   return {
     campaignId: keys.campaignId,
     id: keys.id,
     ordinal: keys.ordinal,
-    externalId: plain.externalId,
-    idKind: plain.idKind,
-    matchKey: plain.matchKey,
+    externalId: shownId(ids),
+    stateId: ids.stateId,
+    countyId: ids.countyId,
+    vanId: ids.vanId,
+    vendorId: ids.vendorId,
+    otherId: ids.otherId,
+    idKind: person.idKind,
+    matchKey: person.matchKey,
     firstName: person.firstName,
     lastName: person.lastName,
+    suffix: plain.suffix,
     dob: birth?.dob ?? null,
     birthYear: birth?.birthYear ?? null,
     isYearFromAge: birth?.fromAge ?? false,
     gender: plain.gender,
     party: plain.party,
+    language: plain.language,
     address: home.address,
     unit: home.unit,
     city: home.city,
@@ -44,6 +52,7 @@ export function newVoter(
     supportScore: plain.supportScore,
     alreadyVoted: person.alreadyVoted ?? false,
     active: true,
+    missingFrom: null,
     departed: null,
     correctedFields: [],
   };

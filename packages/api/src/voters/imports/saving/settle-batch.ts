@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { EMPTY_TALLY } from "@field/validators/voters/import-fields";
 import type { ImportTally } from "@field/validators/voters/import-fields";
 
+import { shownId } from "../rows/person";
 import type { Voter } from "../rows/person";
 import type { FileRow, PersonRow, PreparedBatch } from "../rows/prepare-batch";
 import { placingReason } from "../rows/rejection-reason";
@@ -89,7 +90,7 @@ export function settleBatch(
     } else if (plan.kind === "history") {
       tally.otherVoters++;
     } else if (plan.kind === "update") {
-      const id = person.plain.externalId;
+      const id = shownId(person.ids);
       reject(
         row,
         id ? `No voter has the id ${id}.` : "This row has no voter id.",

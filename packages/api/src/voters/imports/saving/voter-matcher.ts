@@ -1,6 +1,10 @@
+import { toSnakeCase } from "drizzle-orm/casing";
+
 import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { ID_SOURCES } from "@field/validators/voters/import-fields";
 
+import { shownId } from "../rows/person";
 import type { Person, Voter } from "../rows/person";
 
 export interface VoterMatcher {
@@ -19,7 +23,6 @@ const lookUpBy = (column: string, type: string): string => `
     where campaign_id = $1 and ${column} >= wanted.key and ${column} <= wanted.key
     order by ${column} for no key update) as found`;
 
-const BY_ID = lookUpBy("external_id", "text");
 const BY_MATCH_KEY = lookUpBy("match_key", "uuid");
 /** Only those with a match key can be found. A plain `is not null` could make the planner walk that whole index. */
 const ANY_WITHOUT_ID = `
@@ -54,38 +57,39 @@ export async function lockMatches(
     }
   };
 
-  await lookUp(
-    BY_ID,
-    people.map(({ plain }) => plain.externalId),
-  );
+  for (const source of ID_SOURCES)
+    await lookUp(
+      lookUpBy(toSnakeCase(source), "text"),
+      people.map(({ ids }) => ids[source]),
+    );
   const unmatched = people.filter(
-    ({ plain }) => plain.matchKey && !byId.has(plain.externalId ?? ""),
+    ({ ids, matchKey }) => matchKey && !byId.has(shownId(ids) ?? ""),
   );
   const anyLacksId =
     unmatched.length > 0 &&
     (await sql(ANY_WITHOUT_ID, [campaignId])).length > 0;
   await lookUp(
     BY_MATCH_KEY,
-    unmatched.map(({ plain }) =>
-      anyLacksId || !plain.externalId ? plain.matchKey : null,
+    unmatched.map(({ ids, matchKey }) =>
+      anyLacksId || !shownId(ids) ? matchKey : null,
     ),
   );
 
   return {
     add,
     find: (person) =>
-      byId.get(person.plain.externalId ?? "") ??
+      byId.get(shownId(person.ids) ?? "") ??
       byMatchKey
-        .get(person.plain.matchKey ?? "")
+        .get(person.matchKey ?? "")
         ?.find((known) => couldBe(known, person)),
   };
 }
 
 /** Two ids are two people, however alike. So are a parent and child of one name. */
-function couldBe(known: Voter, { plain, birth, home }: Person): boolean {
+function couldBe(known: Voter, { ids, birth, home }: Person): boolean {
   const corrected = (field: string): boolean =>
     known.correctedFields.includes(field);
-  if (plain.externalId && known.externalId) return false;
+  if (shownId(ids) && known.externalId) return false;
   if (home.zip && known.zip && home.zip !== known.zip && !corrected("zip"))
     return false;
   if (!birth || known.birthYear === null || corrected("dob")) return true;

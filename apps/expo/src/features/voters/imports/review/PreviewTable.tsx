@@ -2,13 +2,14 @@
 import type { ReactElement } from "react";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { PLAIN_FIELDS, VOTER_FIELDS } from "@field/rules/voters/voter-fields";
 
 import { Card, DataTable, Section, Text } from "~/components/ui";
 import type { Review } from "./use-review";
 
 type Row = Review["preview"][number];
 
-const joined = (...parts: (string | null)[]): string =>
+const joined = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(" ");
 
 const COLUMNS: {
@@ -29,19 +30,17 @@ const COLUMNS: {
   },
   { title: "Town, ZIP", cell: (row) => joined(row.city, row.zip) },
   { title: "Born", cell: (row) => row.born },
-  { title: "Party", cell: (row) => row.party },
   {
     title: "Phone",
     width: 130,
     cell: (row) => row.phones.map(formatPhone).join("\n"),
   },
-  { title: "Gender", width: 90, cell: (row) => row.gender },
-  { title: "Precinct", cell: (row) => row.precinct },
-  { title: "District", width: 80, cell: (row) => row.district },
-  { title: "Support", width: 80, cell: (row) => row.supportScore },
-  { title: "Votes", width: 70, cell: (row) => row.voteHistoryCount },
+  ...PLAIN_FIELDS.map((name) => ({
+    title: VOTER_FIELDS[name].label,
+    cell: (row: Row) => row[name] ?? null,
+  })),
   { title: "Already voted", cell: (row) => (row.alreadyVoted ? "Yes" : null) },
-  { title: "Voter ID", width: 130, cell: (row) => row.externalId },
+  { title: "Voter ID", width: 130, cell: (row) => row.externalId ?? null },
   { title: "Counted vote", width: 150, cell: (row) => row.vote },
 ];
 
