@@ -1,5 +1,5 @@
 import type { Filters } from "@field/validators/map/filters";
-import type { Band } from "@field/validators/map/map-options";
+import type { Bands } from "@field/validators/map/map-options";
 
 const quoted = (values: (string | number)[]): string =>
   values.map((value) => `'${value}'`).join();
@@ -7,13 +7,32 @@ const quoted = (values: (string | number)[]): string =>
 const latest = (what: string, where = "true"): string =>
   `(select ${what} from attempt where campaign_id = $1 and voter_id = voter.id and stands and ${where} order by captured_at desc limit 1)`;
 
-const anyOf = (column: string, values: (string | number)[] = []): string[] =>
-  values.length > 0 ? [`${column} in (${quoted(values)})`] : [];
+/** Null among the values chooses the voters who have none. */
+const any = <Value>(
+  column: string,
+  values: (Value | null)[],
+  test: (value: Value) => string,
+): string[] =>
+  values.length > 0
+    ? [
+        `(${values.map((value) => (value === null ? `${column} is null` : test(value))).join(" or ")})`,
+      ]
+    : [];
 
-const within = (column: string, { min, max }: Band = {}): string[] => [
-  ...(min === undefined ? [] : [`${column} >= ${min}`]),
-  ...(max === undefined ? [] : [`${column} <= ${max}`]),
-];
+const anyOf = (
+  column: string,
+  values: (string | number | null)[] = [],
+): string[] => any(column, values, (value) => `${column} = '${value}'`);
+
+const within = (column: string, bands: Bands<number | string> = []): string[] =>
+  any(
+    column,
+    [bands]
+      .flat()
+      .filter((band) => band === null || Object.keys(band).length > 0),
+    ({ min = "-infinity", max = "infinity" }) =>
+      `${column} between '${min}' and '${max}'`,
+  );
 
 const is = (condition: string, wanted: boolean | undefined): string[] =>
   wanted === undefined ? [] : [`(${condition}) = ${wanted}`];
@@ -41,19 +60,17 @@ export function filtersAsSql(filters: Filters, today: string): string {
     ...anyOf(latest("support", "support is not null"), filters.statedSupport),
     ...anyOf(latest("outcome"), filters.lastOutcomes),
     ...within(age, filters.age),
-    ...within("vote_history_count", filters.voteHistoryCount),
-    ...within("support_score", filters.supportScore),
+    ...within("vote_history_count::float8", filters.voteHistoryCount),
+    ...within("support_score::float8", filters.supportScore),
     ...is("phone is not null", filters.hasPhone),
     ...is("already_voted", filters.alreadyVoted),
     ...is(`exists ${latest("1", "quality")}`, filters.quality),
     ...is(`exists ${latest("1", contacted)}`, contact?.contacted),
     ...listed(true, filters.inLists),
     ...listed(false, filters.notInLists),
-    ...Object.entries(answers)
-      .filter(([, options]) => options.length > 0)
-      .map(
-        ([key, options]) =>
-          `${latest(`answers -> '${key}'`, `answers ? '${key}'`)} ?| array[${quoted(options)}]`,
-      ),
+    ...Object.entries(answers).flatMap(([key, options]) => {
+      const answer = latest(`answers -> '${key}'`, `answers ? '${key}'`);
+      return any(answer, options, (option) => `${answer} ? '${option}'`);
+    }),
   ].join(" and ");
 }

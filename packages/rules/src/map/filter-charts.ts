@@ -1,12 +1,9 @@
-import { sumBy } from "es-toolkit/math/sumBy";
-
 import type { Filters } from "@field/validators/map/filters";
 import type { Band } from "@field/validators/map/map-options";
-import type { OptionCount, VoterSummary } from "@field/validators/map/search";
+import type { VoterSummary } from "@field/validators/map/search";
 
-import { SUPPORT_WORDS } from "../platform/wording";
-import type { ChipOption } from "./filter-chips";
-import { bandOptions, valueOptions } from "./filter-chips";
+import { chipsOf } from "./filter-chips";
+import type { ChipOption } from "./filter-kinds";
 
 export interface FilterChart {
   title: string;
@@ -23,46 +20,37 @@ function shortBand({ min, max }: Band): string {
   return max === undefined ? `${min}+` : `${min}–${max}`;
 }
 
-function chartOf<Value>(
-  title: string,
-  restLabel: string,
-  counts: OptionCount<Value | null>[],
-  barsOf: (known: OptionCount<Value>[]) => ChipOption[],
-): FilterChart {
-  const sum = (all: { count: number }[]) => sumBy(all, ({ count }) => count);
-  const known = counts.filter(
-    (each): each is OptionCount<Value> => each.value !== null,
-  );
-  const bars = barsOf(known).slice(0, MOST_BARS);
-  return { title, bars, restLabel, rest: sum(counts) - sum(bars) };
-}
-
-/** The selection's small charts. One with nothing to show, as when a file has no scores, is left out. */
+/** The selection's small charts, whose bars act as their chips' options. One with nothing to show, as when a file has no scores, is left out. */
 export function filterCharts(
   filters: Filters,
-  charts: VoterSummary["charts"],
+  { count, charts, options }: VoterSummary,
 ): FilterChart[] {
+  const counts = {
+    ...options,
+    ...charts,
+    parties: [...charts.parties].sort((a, b) => b.count - a.count),
+  };
+  const chartOf = (
+    name: keyof typeof charts,
+    restLabel: string,
+  ): FilterChart => {
+    const { title, groups } = chipsOf(name, filters, counts)[0]!;
+    const bars = counts[name]
+      .flatMap(({ value }, at) => {
+        const bar = groups[0]!.options[at]!;
+        if (value === null) return [];
+        return typeof value === "object"
+          ? { ...bar, label: shortBand(value) }
+          : bar;
+      })
+      .slice(0, MOST_BARS);
+    const rest = bars.reduce((left, bar) => left - bar.count, count);
+    return { title, bars, restLabel, rest };
+  };
   return [
-    chartOf("Party", "other or unknown", charts.parties, (known) =>
-      valueOptions(
-        known.sort((a, b) => b.count - a.count),
-        filters.parties,
-        (parties) => ({ parties }),
-      ),
-    ),
-    chartOf("Age", "unknown", charts.age, (known) =>
-      bandOptions(filters, "age", known, shortBand),
-    ),
-    chartOf("Support score", "unscored", charts.supportScore, (known) =>
-      bandOptions(filters, "supportScore", known, shortBand),
-    ),
-    chartOf("Stated support", "have not said", charts.statedSupport, (known) =>
-      valueOptions(
-        known,
-        filters.statedSupport,
-        (statedSupport) => ({ statedSupport }),
-        (level) => SUPPORT_WORDS[level]!,
-      ),
-    ),
-  ].filter(({ bars }) => bars.some(({ count }) => count > 0));
+    chartOf("parties", "other or unknown"),
+    chartOf("age", "unknown"),
+    chartOf("supportScore", "unscored"),
+    chartOf("statedSupport", "have not said"),
+  ].filter(({ bars }) => bars.some((bar) => bar.count > 0));
 }

@@ -10,8 +10,8 @@ const counts = <Value>(...values: Value[]) =>
   values.map((value, at) => ({ value, count: 10 * (at + 1) }));
 const yesNo = { yes: 7, no: 3 };
 const options: FilterOptions = {
-  parties: counts("Green", "Unaffiliated"),
-  age: counts({ max: 24 }, { min: 65 }),
+  parties: counts("Green", "Unaffiliated", null),
+  age: counts({ max: 24 }, { min: 65 }, null),
   answers: [{ key: "sign", text: "Yard sign?", options: counts("Yes", "No") }],
   lists: [{ id: "one", name: "Week 1", in: 4, notIn: 6 }],
   ...{
@@ -35,6 +35,8 @@ const option = (filters: Filters, id: keyof Filters, label: string) =>
 test.each<[keyof Filters, string, number, Filters]>([
   ["parties", "Unaffiliated", 20, { parties: ["Unaffiliated"] }],
   ["age", "65 or older", 20, { age: { min: 65 } }],
+  ["parties", "Unknown", 30, { parties: [null] }],
+  ["age", "Unknown", 30, { age: [null] }],
   ["hasPhone", "No phone", 3, { hasPhone: false }],
   ["contact", "Not contacted", 3, { contact: { contacted: false } }],
   ["answers", "Yes", 10, { answers: { sign: ["Yes"] } }],
@@ -62,6 +64,17 @@ test("a chip reads back several values, or a range of one's own", () => {
   expect(chip({ age: { min: 30, max: 41 } }, "age").value).toBe("30 to 41");
 });
 
+test("a second band adds to the first, and a typed range replaces both but keeps Unknown", () => {
+  const age = [{ max: 24 }, { min: 65 }];
+  expect(option({ age: age[0] }, "age", "65 or older").change).toEqual({ age });
+  expect(option({ age }, "age", "24 or younger").change).toEqual({
+    age: age[1],
+  });
+  expect(
+    chip({ age: [...age, null] }, "age").range.change({ min: "0" }),
+  ).toEqual({ age: [{ min: 0 }, null] });
+});
+
 test("switching between contacted and not keeps the date", () => {
   const since = "2026-10-01";
   expect(
@@ -82,7 +95,16 @@ test("a chart's bars and the rest add up to the count, and a chart with no data 
   const parties = counts(null, "A", "B", "C", "D", "E", "F");
   const [chart, ...others] = filterCharts(
     {},
-    { parties, age: counts(null), supportScore: [], statedSupport: [] },
+    {
+      count: 280,
+      options,
+      charts: {
+        parties,
+        age: counts(null),
+        supportScore: [],
+        statedSupport: [],
+      },
+    },
   );
   expect(chart.bars.map(({ label }) => label)).toEqual([
     "F",

@@ -27,36 +27,43 @@ export const bandSchema = z.strictObject({
   max: z.number().optional(),
 });
 
-const valuesSchema = z.array(z.string().max(200)).max(MAP_LIMITS.selectedAreas);
+const anyOf = <Value extends z.ZodType>(value: Value, most: number) =>
+  z.array(value.nullable()).max(most + 1);
+
+const valuesSchema = anyOf(z.string().max(200), MAP_LIMITS.selectedAreas);
+const bandsSchema = z.union([bandSchema, anyOf(bandSchema, 20)], {
+  error: "A range is {min, max} in numbers, or a list of such ranges.",
+});
 const listIdsSchema = z.array(z.uuid()).max(20);
 
 /**
  * Values in one list are ORed and filters are ANDed; `areaIds` and `shapes` add up to one selection.
+ * A null in a list stands for the voters who have no value.
  * Strict, because a misspelt filter that limited nothing would put the wrong people in a list.
  */
 export const filtersSchema = z
   .strictObject({
-    areaIds: valuesSchema,
+    areaIds: z.array(z.string().max(200)).max(MAP_LIMITS.selectedAreas),
     shapes: z.array(drawnShapeSchema).max(MAP_LIMITS.drawnShapes),
     precincts: valuesSchema,
     districts: valuesSchema,
     parties: valuesSchema,
     genders: valuesSchema,
-    age: bandSchema,
-    voteHistoryCount: bandSchema,
-    supportScore: bandSchema,
+    age: bandsSchema,
+    voteHistoryCount: bandsSchema,
+    supportScore: bandsSchema,
     hasPhone: z.boolean(),
     /** The latest level, 1 to 5, that the voter told us. */
-    statedSupport: z.array(z.int().min(1).max(5)).max(5),
+    statedSupport: anyOf(z.int().min(1).max(5), 5),
     /** Contacted or not, on or after `since` in the voter's time zone; without it, ever. */
     contact: z.strictObject({
       contacted: z.boolean(),
       since: z.iso.date().optional(),
     }),
-    lastOutcomes: z.array(z.enum(OUTCOMES)).max(OUTCOMES.length),
+    lastOutcomes: anyOf(z.enum(OUTCOMES), OUTCOMES.length),
     /** By question key: the voter's latest answer is one of these. */
     answers: z
-      .record(z.string().max(200), z.array(z.string().max(500)).max(100))
+      .record(z.string().max(200), anyOf(z.string().max(500), 100))
       .refine((keys) => Object.keys(keys).length <= 20, "Too many questions."),
     quality: z.boolean(),
     alreadyVoted: z.boolean(),
@@ -67,3 +74,10 @@ export const filtersSchema = z
   })
   .partial();
 export type Filters = z.infer<typeof filtersSchema>;
+
+/** Every filter but the map's selection. The tables in `rules` and `api` need an entry for each. */
+export type FilterName = Exclude<keyof Filters, "areaIds" | "shapes">;
+export type Chosen = Required<Filters>;
+
+/** A filter, or its part for one question, kept column or election. */
+export type ChipId = FilterName | `${FilterName}:${string}`;

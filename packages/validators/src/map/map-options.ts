@@ -1,8 +1,18 @@
 // Free of zod, so that the app can use these without loading it.
 
-export interface Band {
-  min?: number;
-  max?: number;
+export interface Band<End = number> {
+  min?: End;
+  max?: End;
+}
+
+/** One range, or any of several, where null is "unknown". */
+export type Bands<End = number> = Band<End> | (Band<End> | null)[];
+
+/** A range with neither end limits nothing, and is left out. */
+export function listBands<End>(bands: Bands<End> = []): (Band<End> | null)[] {
+  return (Array.isArray(bands) ? bands : [bands]).filter(
+    (band) => band === null || (band.min ?? band.max) !== undefined,
+  );
 }
 
 /** The ranges offered as chip options and chart bars. A filter may still hold any range. */

@@ -33,11 +33,13 @@ export const summarizeVotersSchema = filtered.extend({
   withPrecincts: z.boolean().optional(),
 });
 
+/** A null value is "unknown". */
 const optionCounts = <Value>(value: z.ZodType<Value, Value>) =>
-  z.array(z.object({ value, count: z.number() }));
-export type OptionCount<Value> = z.infer<
-  ReturnType<typeof optionCounts<Value>>
->[number];
+  z.array(z.object({ value: value.nullable(), count: z.number() }));
+export interface OptionCount<Value> {
+  value: Value | null;
+  count: number;
+}
 
 export const yesNoCountSchema = z.object({
   yes: z.number(),
@@ -82,12 +84,12 @@ export const voterSummarySchema = z.object({
   count: z.number(),
   doors: z.number(),
   callableNumbers: z.number(),
-  /** Each chart adds up to `count`; a null value is "unknown". */
+  /** Each chart adds up to `count`. */
   charts: z.object({
-    parties: optionCounts(z.string().nullable()),
-    age: optionCounts(bandSchema.nullable()),
-    supportScore: optionCounts(bandSchema.nullable()),
-    statedSupport: optionCounts(z.number().nullable()),
+    parties: optionCounts(z.string()),
+    age: optionCounts(bandSchema),
+    supportScore: optionCounts(bandSchema),
+    statedSupport: optionCounts(z.number()),
   }),
   options: filterOptionsSchema,
 });

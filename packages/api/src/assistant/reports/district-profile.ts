@@ -29,11 +29,8 @@ export async function districtProfile(request: ReportRequest): Promise<Report> {
   const among = limitedTo(request)
     ? await read((scope) => ownVoters(scope, member))
     : undefined;
-  const { count, doors, callableNumbers, charts } = await profileVoters(
-    request,
-    {},
-    { among },
-  );
+  const profile = await profileVoters(request, {}, { among });
+  const { count, doors, callableNumbers, charts } = profile;
   if (!count)
     return {
       facts: [
@@ -56,15 +53,16 @@ export async function districtProfile(request: ReportRequest): Promise<Report> {
   return {
     facts: [
       `${among ? "Your turfs and calls cover" : "The district has"} ${counted(count, "voter")}, with ${counted(doors, "door")} to knock and ${counted(callableNumbers, "phone number")} that can be called.`,
-      ...filterCharts({}, shown).flatMap(({ title, bars, rest, restLabel }) =>
-        breakdown(
-          title,
-          [
-            ...bars.map((bar): [string, number] => [bar.label, bar.count]),
-            [restLabel.replace(/^./, (first) => first.toUpperCase()), rest],
-          ],
-          count,
-        ),
+      ...filterCharts({}, { ...profile, charts: shown }).flatMap(
+        ({ title, bars, rest, restLabel }) =>
+          breakdown(
+            title,
+            [
+              ...bars.map((bar): [string, number] => [bar.label, bar.count]),
+              [restLabel.replace(/^./, (first) => first.toUpperCase()), rest],
+            ],
+            count,
+          ),
       ),
     ],
   };

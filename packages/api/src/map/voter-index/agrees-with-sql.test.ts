@@ -24,7 +24,7 @@ const ORDERS = {
 };
 
 function arbitraryFilters(areaIds, shapes, listIds) {
-  const range = (min, max) =>
+  const band = (min, max) =>
     fc.record(
       {
         min: fc.integer({ min, max: (min + max) >> 1 }),
@@ -32,26 +32,32 @@ function arbitraryFilters(areaIds, shapes, listIds) {
       },
       { requiredKeys: [] },
     );
+  const range = (min, max) =>
+    fc.oneof(
+      band(min, max),
+      fc.array(fc.option(band(min, max), { freq: 3 }), { maxLength: 3 }),
+    );
+  const some = (values) => fc.subarray([...values, null]);
   const each = {
     areaIds: fc.subarray(areaIds),
     shapes: fc.subarray(shapes),
-    parties: fc.subarray([...PARTIES, "Unheard-of"]),
-    genders: fc.subarray(["Female", "Male"]),
-    precincts: fc.subarray(PRECINCTS),
-    districts: fc.subarray(["1", "2"]),
+    parties: some([...PARTIES, "Unheard-of"]),
+    genders: some(["Female", "Male"]),
+    precincts: some(PRECINCTS),
+    districts: some(["1", "2"]),
     age: range(18, 80),
     voteHistoryCount: range(0, 4),
     supportScore: range(0, 100),
     hasPhone: fc.boolean(),
     alreadyVoted: fc.boolean(),
-    statedSupport: fc.subarray([1, 2, 3, 4, 5]),
-    lastOutcomes: fc.subarray(OUTCOMES),
+    statedSupport: some([1, 2, 3, 4, 5]),
+    lastOutcomes: some(OUTCOMES),
     quality: fc.boolean(),
     contact: fc.record({
       contacted: fc.boolean(),
       since: fc.constantFrom(undefined, "2030-06-04", "2030-06-08"),
     }),
-    answers: fc.record({ issue: fc.subarray(ISSUES) }),
+    answers: fc.record({ issue: some(ISSUES) }),
     inLists: fc.subarray(listIds),
     notInLists: fc.subarray(listIds),
   };
@@ -179,10 +185,7 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
           "lastOutcomes",
         ]),
       ),
-      optionOf(
-        random.pick(["age", "supportScore", "voteHistoryCount"]),
-        (band) => band,
-      ),
+      optionOf(random.pick(["age", "supportScore", "voteHistoryCount"])),
       random.pick([
         optionOf(
           "answers",

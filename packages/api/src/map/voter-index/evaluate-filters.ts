@@ -44,6 +44,6 @@ export async function profileVoters(
   const index = await openIndex(services, member.campaignId);
   return summarize(
     evaluate(index, filters, services.now(), among),
-    withPrecincts,
+    withPrecincts ? "precincts" : undefined,
   );
 }

@@ -21,6 +21,7 @@ test("a correction is spelled as an import would, reaches the counts, and is mar
   expect(voter).toMatchObject({ party: "Democratic", phone: "+18505550142" });
   expect((await voters.summary.query({})).options.parties).toEqual([
     { value: "Democratic", count: 1 },
+    { value: null, count: 0 },
   ]);
   const [row] = await campaign.transact(({ sql }) =>
     sql("select corrected_fields, birth_year from voter"),

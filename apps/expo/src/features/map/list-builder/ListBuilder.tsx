@@ -6,7 +6,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { filterChips } from "@field/rules/map/filter-chips";
 import type { Bounds } from "@field/rules/platform/bounds";
 import { boundsOf } from "@field/rules/platform/bounds";
-import type { Filters } from "@field/validators/map/filters";
+import type { ChipId } from "@field/validators/map/filters";
 import type { LayerList } from "@field/validators/map/layers";
 
 import {
@@ -50,7 +50,7 @@ export function ListBuilder({
 }): ReactElement {
   const isWide = useIsWide();
   const map = useRef<MapHandle>(null);
-  const [openChipId, setOpenChipId] = useState<keyof Filters>();
+  const [openChipId, setOpenChipId] = useState<ChipId>();
   const [tab, setTab] = useState<PaneTab>("charts");
   const [raised, setRaised] = useState(false);
 
@@ -67,7 +67,7 @@ export function ListBuilder({
   const chips = summary.data ? filterChips(filters, summary.data.options) : [];
   const openChip = chips.find(({ id }) => id === openChipId);
 
-  const openPane = (chipId: keyof Filters | undefined, nextTab = tab) => {
+  const openPane = (chipId: ChipId | undefined, nextTab = tab) => {
     setOpenChipId(chipId);
     setTab(nextTab);
     setRaised(chipId !== undefined || nextTab === "areas");

@@ -1,10 +1,21 @@
-import type { Filters } from "@field/validators/map/filters";
+import { chipId } from "@field/rules/map/filter-chips";
+import { FILTER_NAMES } from "@field/rules/map/shown-filters";
+import type {
+  ChipId,
+  Chosen,
+  FilterName,
+  Filters,
+} from "@field/validators/map/filters";
 
 import type { Bitset } from "../columns/bitset";
 import { bitsetOf, both, countBits } from "../columns/bitset";
 import type { VoterIndex } from "../voter-index";
-import type { ConditionName } from "./conditions";
-import { conditionsOf } from "./conditions";
+import type { Reading } from "./filter-kinds";
+import { INDEXED_FILTERS } from "./indexed-filters";
+import { selectAreas } from "./select-areas";
+
+/** A chip, one survey question, or the areas and shapes together. */
+type ConditionName = ChipId | "selection";
 
 /** Valid until the next await. Its bitsets may be the index's own, so never change them. */
 export interface Evaluation {
@@ -28,7 +39,7 @@ export function evaluate(
   const everyone = among
     ? both(active, bitsetOf(among, index.capacity))
     : active;
-  const conditions = conditionsOf(index, filters, now);
+  const conditions = conditionsOf(filters, { index, now });
   const [names, sets] = [[...conditions.keys()], [...conditions.values()]];
   // Running intersections from each end, so that lifting any one filter is a single step.
   const before = [everyone];
@@ -53,4 +64,27 @@ export function evaluate(
     count: countBits(matching),
     lifting,
   };
+}
+
+/** The voters who pass each filter that limits anything, taken on its own. */
+function conditionsOf(
+  filters: Filters,
+  reading: Reading,
+): Map<ConditionName, Bitset> {
+  const conditions = new Map<ConditionName, Bitset>();
+  const limit = (name: ConditionName, voters?: Bitset): void => {
+    const earlier = conditions.get(name);
+    if (voters) conditions.set(name, earlier ? both(earlier, voters) : voters);
+  };
+  const partsOf = <Name extends FilterName>(
+    name: Name,
+    chosen?: Chosen[Name],
+  ) =>
+    chosen === undefined ? [] : INDEXED_FILTERS[name].select(chosen, reading);
+
+  limit("selection", selectAreas(reading.index, filters));
+  for (const name of FILTER_NAMES)
+    for (const { part, voters } of partsOf(name, filters[name]))
+      limit(chipId(name, part), voters);
+  return conditions;
 }

@@ -6,8 +6,8 @@ import { both, ordinalsOf } from "../columns/bitset";
 import type { ValueColumn } from "../columns/value-column";
 import type { AreaLayer } from "./area-layers";
 import { byAreaId } from "./area-layers";
-import { contactedSince } from "./conditions";
 import type { Evaluation } from "./evaluate";
+import { contactedSince } from "./indexed-filters";
 
 type PerArea = Map<string, number>;
 

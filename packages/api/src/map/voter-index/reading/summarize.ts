@@ -1,37 +1,45 @@
+import { mapValues } from "es-toolkit";
+
+import { chipId } from "@field/rules/map/filter-chips";
+import type { ChipId, Chosen, FilterName } from "@field/validators/map/filters";
 import type { OptionCount, VoterSummary } from "@field/validators/map/search";
 
 import { both, without } from "../columns/bitset";
-import {
-  countBands,
-  countOptions,
-  countSupport,
-  countValues,
-} from "./count-options";
 import type { Evaluation } from "./evaluate";
+import type { Counts } from "./indexed-filters";
+import { INDEXED_FILTERS } from "./indexed-filters";
 
 export function summarize(
   evaluation: Evaluation,
-  withPrecincts = false,
+  openChip?: ChipId,
 ): VoterSummary {
-  const { index, filters, matching, count } = evaluation;
+  const { index, now, filters, matching, count, lifting } = evaluation;
   const { voters, contacts } = index;
-  const options = countOptions(evaluation, withPrecincts);
+  const countOptions = <Name extends FilterName>(
+    name: Name,
+    chosen: Partial<Pick<Chosen, Name>>,
+    among = lifting,
+  ): Counts[Name] =>
+    INDEXED_FILTERS[name].count(
+      {
+        index,
+        now,
+        among: (part) => among(chipId(name, part)),
+        isOpen: (part) => chipId(name, part) === openChip,
+      },
+      chosen[name],
+    );
+  const counts = mapValues(INDEXED_FILTERS, (_, name) =>
+    countOptions(name, filters),
+  ) as Counts;
+  const { inLists, notInLists, ...options } = counts;
+  // A chip that filters nothing has already counted its chart.
+  const bars = <Name extends keyof VoterSummary["charts"]>(name: Name) =>
+    filters[name] ? countOptions(name, {}, () => matching) : counts[name];
   const toReach = without(
     without(matching, voters.departed.bits),
     voters.alreadyVoted.bits,
   );
-  const withUnknown = <Value>(
-    bars: OptionCount<Value>[],
-  ): OptionCount<Value | null>[] => {
-    const unknown = bars.reduce((left, bar) => left - bar.count, count);
-    return unknown > 0 ? [...bars, { value: null, count: unknown }] : bars;
-  };
-  const bandChart = (filter: "age" | "supportScore") =>
-    withUnknown(
-      filters[filter]
-        ? countBands(evaluation, filter, matching)
-        : options[filter],
-    );
 
   return {
     count,
@@ -40,19 +48,24 @@ export function summarize(
       both(toReach, voters.hasPhone.bits),
       [index.doNotCall, ...contacts.disconnected.values()],
     ),
-    // A chip that filters nothing has already counted its chart.
     charts: {
-      parties: withUnknown(
-        filters.parties ? countValues(voters.party, matching) : options.parties,
-      ),
-      age: bandChart("age"),
-      supportScore: bandChart("supportScore"),
-      statedSupport: withUnknown(
-        filters.statedSupport
-          ? countSupport(evaluation, matching)
-          : options.statedSupport,
-      ),
+      parties: bars("parties").filter(isCharted),
+      age: bars("age").filter(isCharted),
+      supportScore: bars("supportScore").filter(isCharted),
+      statedSupport: bars("statedSupport").filter(isCharted),
     },
-    options,
+    options: {
+      ...options,
+      lists: index.lists.map(({ id, name }, at) => ({
+        id,
+        name,
+        in: inLists[at]!,
+        notIn: notInLists[at]!,
+      })),
+    },
   };
+}
+
+function isCharted({ value, count }: OptionCount<unknown>): boolean {
+  return value !== null || count > 0;
 }

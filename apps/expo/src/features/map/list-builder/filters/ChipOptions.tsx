@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { ScrollView } from "react-native";
 
-import type { FilterChip } from "@field/rules/map/filter-chips";
-import { RANGE_FILTERS } from "@field/rules/map/filter-chips";
+import type { FilterChip } from "@field/rules/map/filter-kinds";
 
 import {
   Button,
@@ -21,12 +20,6 @@ import { SinceField } from "./SinceField";
 const SEARCH_FROM = 12;
 const MOST_ROWS = 100;
 
-const NO_OPTIONS: Partial<Record<FilterChip["id"], string>> = {
-  answers: "Write a script with a question, and its answers will appear here.",
-  inLists: "Save a list first.",
-  notInLists: "Save a list first.",
-};
-
 /** An open chip: its options, each with the number of voters that it would give. */
 export function ChipOptions({
   chip,
@@ -37,7 +30,6 @@ export function ChipOptions({
 }): ReactElement {
   const [search, setSearch] = useState("");
   const total = chip.groups.flatMap(({ options }) => options).length;
-  const range = RANGE_FILTERS.find((id) => id === chip.id);
   const wanted = search.trim().toLowerCase();
 
   return (
@@ -95,12 +87,8 @@ export function ChipOptions({
             </Column>
           );
         })}
-        {total === 0 && (
-          <Text tone="muted">
-            {NO_OPTIONS[chip.id] ?? "No voter has a value for this yet."}
-          </Text>
-        )}
-        {range && <RangeFields filter={range} />}
+        {chip.hint && <Text tone="muted">{chip.hint}</Text>}
+        {chip.range && <RangeFields range={chip.range} />}
         {chip.id === "contact" && <SinceField />}
       </ScrollView>
     </Column>

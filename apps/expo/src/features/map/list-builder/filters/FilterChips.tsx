@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LinearGradient } from "expo-linear-gradient";
 
-import type { FilterChip } from "@field/rules/map/filter-chips";
+import type { FilterChip } from "@field/rules/map/filter-kinds";
 
 import { Button, Chip, ChipRow, useIsWide } from "~/components/ui";
 import { palette, space } from "~/styles";

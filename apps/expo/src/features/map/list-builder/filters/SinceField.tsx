@@ -13,7 +13,7 @@ const DATE_LENGTH = "YYYY-MM-DD".length;
 const daysAgo = (days: number) =>
   new Date(Date.now() - days * DAY_MS).toLocaleDateString("en-CA");
 
-const isDate = (text: string) =>
+export const isDate = (text: string): boolean =>
   text.length === DATE_LENGTH && new Date(text).toJSON()?.startsWith(text);
 
 /** The date from which "contacted" and "not contacted" count. */

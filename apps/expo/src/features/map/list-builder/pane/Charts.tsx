@@ -27,7 +27,7 @@ export const Charts = memo(function Charts({
         />
       ) : (
         <Column style={{ paddingVertical: space.sm }}>
-          {filterCharts(chips, summary.charts).map((chart) => (
+          {filterCharts(chips, summary).map((chart) => (
             <ColumnChart
               key={chart.title}
               chart={chart}
