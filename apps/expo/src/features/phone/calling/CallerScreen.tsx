@@ -1,10 +1,10 @@
-// The route's screen: one shift for each assignment.
+// The route's screen: one sitting for each assignment.
 import type { ReactElement } from "react";
 import { useLocalSearchParams } from "expo-router";
 
-import { ShiftScreen } from "./ShiftScreen";
+import { SittingScreen } from "./SittingScreen";
 
 export function CallerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ShiftScreen key={id} assignmentId={id} />;
+  return <SittingScreen key={id} assignmentId={id} />;
 }

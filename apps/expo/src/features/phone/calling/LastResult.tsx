@@ -7,23 +7,23 @@ import { corner, palette, space, TONE_COLORS } from "~/styles";
 import { callSummary } from "./call-summary";
 import { undoLast } from "./session/finish-call";
 import { correct } from "./session/reopen-call";
-import type { ShiftStore } from "./session/shift-store";
-import { isQuality } from "./shift/result";
-import type { Shift } from "./shift/shift";
-import { lastCall } from "./shift/steps";
+import type { SittingStore } from "./session/sitting-store";
+import { isQuality } from "./sitting/result";
+import type { Sitting } from "./sitting/sitting";
+import { lastCall } from "./sitting/steps";
 
 interface LastResultProps {
-  store: ShiftStore;
-  shift: Shift;
+  store: SittingStore;
+  sitting: Sitting;
   now: number;
 }
 
 export function LastResult({
   store,
-  shift,
+  sitting,
   now,
 }: LastResultProps): ReactElement | null {
-  const last = lastCall(shift, now);
+  const last = lastCall(sitting, now);
   if (!last) return null;
   return (
     <Row wrap style={styles.strip}>

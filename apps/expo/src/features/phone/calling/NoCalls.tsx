@@ -5,8 +5,8 @@ import { useState } from "react";
 import { Badge, Button, EmptyState, goBack, Loading } from "~/components/ui";
 import { formatDate, formatTime } from "~/lib/format";
 import { refreshCalls } from "./session/server-link";
-import type { ShiftState, ShiftStore } from "./session/shift-store";
-import { WAIT_WORDS } from "./shift/wording";
+import type { SittingState, SittingStore } from "./session/sitting-store";
+import { WAIT_WORDS } from "./sitting/wording";
 
 const GO_HOME = { label: "Back to Home", onPress: () => goBack("/") };
 
@@ -17,8 +17,8 @@ function resumeWords(resumesAt: string, now: number): string {
 }
 
 interface NoCallsProps {
-  store: ShiftStore;
-  state: ShiftState;
+  store: SittingStore;
+  state: SittingState;
   now: number;
 }
 

@@ -9,8 +9,8 @@ import { QualityBadge } from "~/features/contacts/attempts";
 import { formatAgo } from "~/lib/format";
 import { palette, space } from "~/styles";
 import { callSummary } from "./call-summary";
-import { isQuality } from "./shift/result";
-import type { LoggedCall } from "./shift/shift";
+import { isQuality } from "./sitting/result";
+import type { LoggedCall } from "./sitting/sitting";
 
 interface RecentCallRowProps {
   call: LoggedCall;

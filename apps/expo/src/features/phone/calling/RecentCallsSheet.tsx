@@ -11,21 +11,21 @@ import { useSettled } from "~/lib/use-settled";
 import { space } from "~/styles";
 import { RecentCallRow } from "./RecentCallRow";
 import { correct, logRingBack } from "./session/reopen-call";
-import type { ShiftState, ShiftStore } from "./session/shift-store";
-import { recentCalls } from "./shift/recent-calls";
-import type { LoggedCall } from "./shift/shift";
+import type { SittingState, SittingStore } from "./session/sitting-store";
+import { recentCalls } from "./sitting/recent-calls";
+import type { LoggedCall } from "./sitting/sitting";
 
 const SEARCH_LENGTH = 100;
 
 interface RecentCallsSheetProps {
-  store: ShiftStore;
-  state: ShiftState;
+  store: SittingStore;
+  state: SittingState;
   onClose: () => void;
 }
 
 export function RecentCallsSheet({
   store,
-  state: { assignmentId, shift },
+  state: { assignmentId, sitting },
   onClose,
 }: RecentCallsSheetProps): ReactElement {
   const [search, setSearch] = useState("");
@@ -36,7 +36,7 @@ export function RecentCallsSheet({
     ),
   );
   const captures = useCaptures("attempt").map(({ payload }) => payload);
-  const calls = recentCalls(shift, older.data?.calls ?? [], captures, search);
+  const calls = recentCalls(sitting, older.data?.calls ?? [], captures, search);
   const reopen =
     (action: typeof correct | typeof logRingBack, call: LoggedCall) => () => {
       onClose();

@@ -2,15 +2,15 @@ import type { ScriptVersion } from "@field/validators/contacts/scripts";
 import type { CallVoter } from "@field/validators/phone/calling";
 
 import { editDraft } from "./session/edit-draft";
-import type { ShiftState, ShiftStore } from "./session/shift-store";
-import { draftOf, editResult, shownResult } from "./shift/draft";
-import type { Result } from "./shift/result";
-import type { Draft, OpenCall } from "./shift/shift";
+import type { SittingState, SittingStore } from "./session/sitting-store";
+import { draftOf, editResult, shownResult } from "./sitting/draft";
+import type { Result } from "./sitting/result";
+import type { Draft, OpenCall } from "./sitting/sitting";
 
 /** The call on screen, as its parts need it. */
 export interface CallView {
-  store: ShiftStore;
-  state: ShiftState;
+  store: SittingStore;
+  state: SittingState;
   now: number;
   call: OpenCall;
   draft: Draft;
@@ -21,11 +21,11 @@ export interface CallView {
 }
 
 export function callView(
-  store: ShiftStore,
-  state: ShiftState,
+  store: SittingStore,
+  state: SittingState,
   now: number,
 ): CallView | null {
-  const { calls, scripts, scriptVersionId } = state.shift;
+  const { calls, scripts, scriptVersionId } = state.sitting;
   const [call] = calls;
   if (!call) return null;
   const draft = draftOf(call, scriptVersionId);

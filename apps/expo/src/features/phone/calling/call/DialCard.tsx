@@ -6,7 +6,7 @@ import { formatPhone } from "@field/rules/platform/format-phone";
 
 import { Card, Column, QrCode, Row, Text } from "~/components/ui";
 import type { CallView } from "../call-view";
-import { isClearToDial } from "../shift/holds";
+import { isClearToDial } from "../sitting/holds";
 import { CallButton } from "./CallButton";
 
 const QR_SIZE = 112;

@@ -10,7 +10,7 @@ import { Badge, Button, Card, Column, Icon, Row, Text } from "~/components/ui";
 import { palette, space, textSize } from "~/styles";
 import type { CallView } from "../call-view";
 import { placeCall } from "../session/place-call";
-import { voterTime } from "../shift/voter-time";
+import { voterTime } from "../sitting/voter-time";
 import { EarlierContacts } from "./EarlierContacts";
 import { WhoAnswered } from "./WhoAnswered";
 

@@ -7,7 +7,7 @@ import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 import { Chip, ChipRow, Column, Text } from "~/components/ui";
 import type { CallView } from "../call-view";
 import { editDraft } from "../session/edit-draft";
-import { chooseVoter } from "../shift/draft";
+import { chooseVoter } from "../sitting/draft";
 
 export function WhoAnswered({
   view: { call, draft, store },

@@ -4,14 +4,14 @@ import { useMemo, useState } from "react";
 
 import { Column, Select } from "~/components/ui";
 import type { CallView } from "../call-view";
-import { callBackSlots, voterTime } from "../shift/voter-time";
+import { callBackSlots, voterTime } from "../sitting/voter-time";
 
 export function CallBackPicker({
   view: { call, result, state, now, edit },
 }: {
   view: CallView;
 }): ReactElement {
-  const { callingHours } = state.shift;
+  const { callingHours } = state.sitting;
   const [openedAt] = useState(now);
   const slots = useMemo(
     () => callBackSlots(callingHours, call.timeZone, openedAt),

@@ -1,19 +1,19 @@
-import { draftOf } from "../shift/draft";
-import type { Draft } from "../shift/shift";
-import { changeCall } from "../shift/shift";
-import type { ShiftStore } from "./shift-store";
+import { draftOf } from "../sitting/draft";
+import type { Draft } from "../sitting/sitting";
+import { changeCall } from "../sitting/sitting";
+import type { SittingStore } from "./sitting-store";
 
 /** Changes the draft of the call on screen. With no change given, it only opens the result form. */
 export function editDraft(
-  store: ShiftStore,
+  store: SittingStore,
   change = (draft: Draft) => draft,
 ): void {
-  const { shift } = store.getState();
-  const [call] = shift.calls;
+  const { sitting } = store.getState();
+  const [call] = sitting.calls;
   if (!call) return;
-  const draft = change(draftOf(call, shift.scriptVersionId));
+  const draft = change(draftOf(call, sitting.scriptVersionId));
   store.setState({
-    shift: changeCall(shift, call.phone, { draft }),
+    sitting: changeCall(sitting, call.phone, { draft }),
     problem: null,
   });
 }

@@ -3,46 +3,46 @@ import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import { confirm } from "~/components/ui";
 import { saveCapture } from "~/features/platform/outbox";
 import { errorMessage } from "~/lib/api";
-import { draftOf, draftProblem } from "../shift/draft";
-import { hasWriting } from "../shift/result";
-import type { Shift } from "../shift/shift";
-import { changeCall, serverNow } from "../shift/shift";
+import { draftOf, draftProblem } from "../sitting/draft";
+import { hasWriting } from "../sitting/result";
+import type { Sitting } from "../sitting/sitting";
+import { changeCall, serverNow } from "../sitting/sitting";
 import {
   dropCall,
   lastCall,
   logCall,
   skipCall,
   undoCall,
-} from "../shift/steps";
-import type { CaptureContext } from "../shift/to-captures";
-import { toCaptures, undoCapture } from "../shift/to-captures";
+} from "../sitting/steps";
+import type { CaptureContext } from "../sitting/to-captures";
+import { toCaptures, undoCapture } from "../sitting/to-captures";
 import { refreshCalls } from "./server-link";
-import type { ShiftStore } from "./shift-store";
+import type { SittingStore } from "./sitting-store";
 
 /** Guards against a double tap. It is kept out of the store, where it would cost Next a render. */
-const saving = new WeakSet<ShiftStore>();
+const saving = new WeakSet<SittingStore>();
 
-function contextFor(store: ShiftStore, phone: string): CaptureContext {
-  const { assignmentId, shift } = store.getState();
+function contextFor(store: SittingStore, phone: string): CaptureContext {
+  const { assignmentId, sitting } = store.getState();
   return {
     assignmentId,
     phone,
-    capturedAt: new Date(serverNow(shift)).toISOString(),
+    capturedAt: new Date(serverNow(sitting)).toISOString(),
   };
 }
 
 /** Moves on once the captures are on the device. If it cannot keep them, the form stays as it is. */
 async function advance(
-  store: ShiftStore,
+  store: SittingStore,
   captures: AttemptCapture[],
-  step: (shift: Shift) => Shift,
+  step: (sitting: Sitting) => Sitting,
 ): Promise<void> {
   if (saving.has(store)) return;
   saving.add(store);
   try {
     for (const capture of captures) await saveCapture("attempt", capture);
-    store.setState(({ shift }) => ({
-      shift: step(shift),
+    store.setState(({ sitting }) => ({
+      sitting: step(sitting),
 
       wait: null,
       notice: null,
@@ -62,21 +62,21 @@ async function advance(
   }
 }
 
-export async function saveAndNext(store: ShiftStore): Promise<void> {
-  const { shift } = store.getState();
-  const [call] = shift.calls;
+export async function saveAndNext(store: SittingStore): Promise<void> {
+  const { sitting } = store.getState();
+  const [call] = sitting.calls;
   if (!call) return;
-  const draft = draftOf(call, shift.scriptVersionId);
+  const draft = draftOf(call, sitting.scriptVersionId);
   const problem = draftProblem(draft);
   if (problem)
     return store.setState({
       problem,
-      shift: changeCall(shift, call.phone, {
+      sitting: changeCall(sitting, call.phone, {
         draft: { ...draft, voterId: problem.voterId },
       }),
     });
   const context = contextFor(store, call.phone);
-  const questions = shift.scripts[draft.scriptVersionId]?.questions ?? [];
+  const questions = sitting.scripts[draft.scriptVersionId]?.questions ?? [];
   const captures = toCaptures(
     draft,
     questions,
@@ -89,8 +89,8 @@ export async function saveAndNext(store: ShiftStore): Promise<void> {
 }
 
 /** Records nothing. A call from the queue goes to someone else; a reopened one is only closed. */
-export async function skip(store: ShiftStore): Promise<void> {
-  const [call] = store.getState().shift.calls;
+export async function skip(store: SittingStore): Promise<void> {
+  const [call] = store.getState().sitting.calls;
   if (!call) return;
   const wouldLoseWords =
     call.reopened?.as !== "correction" && call.draft?.results.some(hasWriting);
@@ -105,14 +105,14 @@ export async function skip(store: ShiftStore): Promise<void> {
     }))
   )
     return;
-  await advance(store, [], (shift) =>
-    (call.reopened ? dropCall : skipCall)(shift, call),
+  await advance(store, [], (sitting) =>
+    (call.reopened ? dropCall : skipCall)(sitting, call),
   );
 }
 
-export async function undoLast(store: ShiftStore): Promise<void> {
-  const { shift } = store.getState();
-  const last = lastCall(shift, serverNow(shift));
+export async function undoLast(store: SittingStore): Promise<void> {
+  const { sitting } = store.getState();
+  const last = lastCall(sitting, serverNow(sitting));
   if (!last) return;
   const context = contextFor(store, last.phone);
   const captures = last.draft.results.map((result) =>

@@ -4,19 +4,19 @@ import type { DialAnswer } from "@field/validators/phone/calling";
 import { syncNow } from "~/features/platform/outbox";
 import { api, errorMessage } from "~/lib/api";
 import { dial } from "~/platform/dialer";
-import { isClearToDial, LAPSED } from "../shift/holds";
-import type { OpenCall } from "../shift/shift";
-import { changeCall, serverNow } from "../shift/shift";
-import { dropCall } from "../shift/steps";
-import { REFUSAL_WORDS } from "../shift/wording";
+import { isClearToDial, LAPSED } from "../sitting/holds";
+import type { OpenCall } from "../sitting/sitting";
+import { changeCall, serverNow } from "../sitting/sitting";
+import { dropCall } from "../sitting/steps";
+import { REFUSAL_WORDS } from "../sitting/wording";
 import { editDraft } from "./edit-draft";
 import { refreshCalls, withDeadline } from "./server-link";
-import type { ShiftStore } from "./shift-store";
-import { changeShift } from "./shift-store";
+import type { SittingStore } from "./sitting-store";
+import { changeSitting } from "./sitting-store";
 
 /** Asks the server to hold the number for the length of a call, and shows a refusal. */
 async function askToDial(
-  store: ShiftStore,
+  store: SittingStore,
   { phone, voters }: OpenCall,
 ): Promise<DialAnswer> {
   const answer = await api.phone.dial.mutate(
@@ -26,9 +26,9 @@ async function askToDial(
   const hold = answer.allowed
     ? { heldUntil: answer.heldUntil, hoursEndAt: answer.hoursEndAt }
     : { heldUntil: LAPSED };
-  changeShift(store, (shift) => changeCall(shift, phone, hold));
+  changeSitting(store, (sitting) => changeCall(sitting, phone, hold));
   // A slow request can be overtaken by the result of its own call, and then its refusal means nothing.
-  if (!answer.allowed && store.getState().shift.calls[0]?.phone === phone)
+  if (!answer.allowed && store.getState().sitting.calls[0]?.phone === phone)
     store.setState({
       notice: {
         tone: "caution",
@@ -39,7 +39,7 @@ async function askToDial(
   return answer;
 }
 
-async function openDialer(store: ShiftStore, phone: string): Promise<void> {
+async function openDialer(store: SittingStore, phone: string): Promise<void> {
   // The form is up, and on disk, before the dialer takes the screen.
   editDraft(store);
   if (!(await dial(phone)))
@@ -52,16 +52,20 @@ async function openDialer(store: ShiftStore, phone: string): Promise<void> {
     });
 }
 
-async function checkThenDial(store: ShiftStore, call: OpenCall): Promise<void> {
+async function checkThenDial(
+  store: SittingStore,
+  call: OpenCall,
+): Promise<void> {
   store.setState({ isChecking: true });
   try {
     // An undo must reach the server before the number can be held again.
     await syncNow();
     const { allowed } = await askToDial(store, call);
-    const { shift, isOpen } = store.getState();
-    if (!isOpen || shift.calls[0]?.phone !== call.phone) return;
+    const { sitting, isOpen } = store.getState();
+    if (!isOpen || sitting.calls[0]?.phone !== call.phone) return;
     if (allowed) return await openDialer(store, call.phone);
-    if (!shift.calls[0].draft) changeShift(store, (now) => dropCall(now, call));
+    if (!sitting.calls[0].draft)
+      changeSitting(store, (now) => dropCall(now, call));
     void refreshCalls(store);
   } catch (error) {
     store.setState({
@@ -77,12 +81,13 @@ async function checkThenDial(store: ShiftStore, call: OpenCall): Promise<void> {
 }
 
 /** Dials at once while the hold and the calling hours last, and after that only on the server's word. */
-export async function placeCall(store: ShiftStore): Promise<void> {
-  const { shift, isChecking } = store.getState();
-  const [call] = shift.calls;
+export async function placeCall(store: SittingStore): Promise<void> {
+  const { sitting, isChecking } = store.getState();
+  const [call] = sitting.calls;
   if (!call || isChecking) return;
   store.setState({ notice: null });
-  if (!isClearToDial(call, serverNow(shift))) return checkThenDial(store, call);
+  if (!isClearToDial(call, serverNow(sitting)))
+    return checkThenDial(store, call);
   askToDial(store, call).catch(() => {
     // Offline, the hold keeps the time that it had.
   });

@@ -1,18 +1,18 @@
 import { errorMessage } from "~/lib/api";
-import type { LoggedCall } from "../shift/shift";
-import { reopenForRingBack, reopenToCorrect } from "../shift/steps";
+import type { LoggedCall } from "../sitting/sitting";
+import { reopenForRingBack, reopenToCorrect } from "../sitting/steps";
 import { keepScript } from "./server-link";
-import type { ShiftStore } from "./shift-store";
-import { changeShift } from "./shift-store";
+import type { SittingStore } from "./sitting-store";
+import { changeSitting } from "./sitting-store";
 
 /** Brings a logged call back with the version of the script that its answers belong to. */
 export async function correct(
-  store: ShiftStore,
+  store: SittingStore,
   logged: LoggedCall,
 ): Promise<void> {
   try {
     await keepScript(store, logged.draft.scriptVersionId);
-    changeShift(store, (shift) => reopenToCorrect(shift, logged));
+    changeSitting(store, (sitting) => reopenToCorrect(sitting, logged));
   } catch (error) {
     store.setState({
       notice: {
@@ -24,6 +24,6 @@ export async function correct(
   }
 }
 
-export function logRingBack(store: ShiftStore, logged: LoggedCall): void {
-  changeShift(store, (shift) => reopenForRingBack(shift, logged));
+export function logRingBack(store: SittingStore, logged: LoggedCall): void {
+  changeSitting(store, (sitting) => reopenForRingBack(sitting, logged));
 }

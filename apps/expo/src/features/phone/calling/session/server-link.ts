@@ -6,15 +6,15 @@ import type { ScriptVersion } from "@field/validators/contacts/scripts";
 import { syncNow } from "~/features/platform/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";
 import { useSession } from "~/lib/session";
-import { receiveClaim, releaseHolds } from "../shift/holds";
-import type { ShiftStore } from "./shift-store";
-import { changeShift } from "./shift-store";
+import { receiveClaim, releaseHolds } from "../sitting/holds";
+import type { SittingStore } from "./sitting-store";
+import { changeSitting } from "./sitting-store";
 
 const PATIENCE_MS = 15_000;
 
 /** Claims and leaves go in single file, so that no reply is overtaken by an older one. */
 const inTurn = pLimit(1);
-const awaitingTurn = new WeakSet<ShiftStore>();
+const awaitingTurn = new WeakSet<SittingStore>();
 
 export function withDeadline(): { signal: AbortSignal } {
   const deadline = new AbortController();
@@ -24,54 +24,54 @@ export function withDeadline(): { signal: AbortSignal } {
 
 /** Makes sure that this version of the script is on the device. */
 export async function keepScript(
-  store: ShiftStore,
+  store: SittingStore,
   id: string,
   atHand?: ScriptVersion,
 ): Promise<void> {
-  if (store.getState().shift.scripts[id]) return;
+  if (store.getState().sitting.scripts[id]) return;
   const script =
     atHand ?? (await api.scripts.version.query({ id }, withDeadline()));
-  changeShift(store, (shift) => ({
-    ...shift,
-    scripts: { ...shift.scripts, [id]: script },
+  changeSitting(store, (sitting) => ({
+    ...sitting,
+    scripts: { ...sitting.scripts, [id]: script },
   }));
 }
 
-async function sendSkips(store: ShiftStore): Promise<void> {
-  const { assignmentId: id, shift } = store.getState();
-  for (const phone of shift.unsentSkips) {
+async function sendSkips(store: SittingStore): Promise<void> {
+  const { assignmentId: id, sitting } = store.getState();
+  for (const phone of sitting.unsentSkips) {
     await api.phone.skip.mutate({ id, phone }, withDeadline());
-    changeShift(store, (now) => ({
+    changeSitting(store, (now) => ({
       ...now,
       unsentSkips: now.unsentSkips.filter((other) => other !== phone),
     }));
   }
 }
 
-async function claim(store: ShiftStore): Promise<void> {
+async function claim(store: SittingStore): Promise<void> {
   // With nothing left to show, the server needs the last result before it can say why.
   if (
-    store.getState().shift.calls.length === 0 &&
-    store.getState().shift.log.length > 0
+    store.getState().sitting.calls.length === 0 &&
+    store.getState().sitting.log.length > 0
   )
     await syncNow();
   await sendSkips(store);
-  const { assignmentId: id, shift } = store.getState();
+  const { assignmentId: id, sitting } = store.getState();
   const reply = await api.phone.claim.mutate(
-    { id, finished: shift.finishedIds, withScript: !shift.scriptVersionId },
+    { id, finished: sitting.finishedIds, withScript: !sitting.scriptVersionId },
     withDeadline(),
   );
   const receivedAt = Date.now();
   await keepScript(store, reply.assignment.scriptVersionId, reply.script);
   store.setState((state) => ({
-    shift: receiveClaim(state.shift, reply, receivedAt),
+    sitting: receiveClaim(state.sitting, reply, receivedAt),
     wait: reply.wait,
     failure: null,
   }));
 }
 
 /** Renews the holds and tops them up to three. It never rejects: a failure goes on screen. */
-export async function refreshCalls(store: ShiftStore): Promise<void> {
+export async function refreshCalls(store: SittingStore): Promise<void> {
   if (awaitingTurn.has(store)) return;
   awaitingTurn.add(store);
   await inTurn(async () => {
@@ -87,15 +87,18 @@ export async function refreshCalls(store: ShiftStore): Promise<void> {
       });
       // Voters leave the device with the access, except a call under way, whose result is still wanted.
       if (isFinal)
-        changeShift(store, (shift) => ({ ...releaseHolds(shift), log: [] }));
+        changeSitting(store, (sitting) => ({
+          ...releaseHolds(sitting),
+          log: [],
+        }));
     }
   });
 }
 
 /** Gives the calls back to the team. Offline they stay here, to be finished before their holds lapse. */
-export function leave(store: ShiftStore): void {
+export function leave(store: SittingStore): void {
   const { assignmentId: id, failure } = store.getState();
-  if (!failure) changeShift(store, releaseHolds);
+  if (!failure) changeSitting(store, releaseHolds);
   store.setState({ isOpen: false, wait: null });
   if (failure || !useSession.getState().token) return;
   inTurn(async () => {

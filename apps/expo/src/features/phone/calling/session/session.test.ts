@@ -5,12 +5,12 @@ import { outboxStore } from "~/features/platform/outbox/outbox-state";
 import { inventCall, inventClaim } from "~/testing/invent-calls";
 import { signInAs } from "~/testing/sign-in-as";
 import { standInServer } from "~/testing/stand-in-server";
-import { editResult } from "../shift/draft";
+import { editResult } from "../sitting/draft";
 import { editDraft } from "./edit-draft";
 import { saveAndNext } from "./finish-call";
 import { placeCall } from "./place-call";
 import { refreshCalls } from "./server-link";
-import { createShiftStore } from "./shift-store";
+import { createSittingStore } from "./sitting-store";
 
 jest.mock("expo-linking", () => ({
   canOpenURL: jest.fn(() => Promise.resolve(false)),
@@ -19,15 +19,15 @@ jest.mock("expo-linking", () => ({
 
 const [ana, ben] = [inventCall(1, "Ana"), inventCall(2, "Ben")];
 
-/** Opens a shift as a new member, on a server that answers claims and nothing else. */
-async function openShift(member: string) {
+/** Opens a sitting as a new member, on a server that answers claims and nothing else. */
+async function openSitting(member: string) {
   signInAs(member);
   const seen = standInServer(({ path }) =>
     path.includes("phone.claim")
       ? [200, { result: { data: inventClaim([ana, ben]) } }]
       : "offline",
   );
-  const store = createShiftStore("bank");
+  const store = createSittingStore("bank");
   store.setState({ isOpen: true });
   await refreshCalls(store);
   return { store, seen };
@@ -37,7 +37,7 @@ beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.clearAllTimers());
 
 test("Call tries the dialer though canOpenURL would say no, and logs nothing by itself", async () => {
-  const { store, seen } = await openShift("dials");
+  const { store, seen } = await openSitting("dials");
   await placeCall(store);
   await syncNow();
   expect(openURL).toHaveBeenCalledWith(`tel:${ana.phone}`);
@@ -46,25 +46,25 @@ test("Call tries the dialer though canOpenURL would say no, and logs nothing by 
 });
 
 test("with no dialer the caller is told to dial by hand, and the form is up", async () => {
-  const { store } = await openShift("tablet");
+  const { store } = await openSitting("tablet");
   jest.mocked(openURL).mockRejectedValueOnce(new Error("No activity found"));
   await placeCall(store);
   expect(store.getState().notice?.message).toMatch(/by hand/);
-  expect(store.getState().shift.calls[0]?.draft).toBeDefined();
+  expect(store.getState().sitting.calls[0]?.draft).toBeDefined();
 });
 
 test("an app killed during the call reopens on the same voter with the draft intact", async () => {
-  const { store } = await openShift("killed");
+  const { store } = await openSitting("killed");
   await placeCall(store);
   editDraft(store, (draft) => editResult(draft, { notes: "Half a thought" }));
-  expect(createShiftStore("bank").getState().shift.calls[0]).toMatchObject({
+  expect(createSittingStore("bank").getState().sitting.calls[0]).toMatchObject({
     phone: ana.phone,
     draft: { results: [{ notes: "Half a thought" }] },
   });
 });
 
 test("a result that the device cannot keep stays on screen, and a double tap saves it once", async () => {
-  const { store } = await openShift("full");
+  const { store } = await openSitting("full");
   const add = jest
     .spyOn(await outboxStore(), "add")
     .mockRejectedValueOnce(new Error("Disk full"));
@@ -72,10 +72,10 @@ test("a result that the device cannot keep stays on screen, and a double tap sav
   await saveAndNext(store);
   expect(store.getState()).toMatchObject({
     notice: { title: "Not saved" },
-    shift: { log: [] },
+    sitting: { log: [] },
   });
 
   await Promise.all([saveAndNext(store), saveAndNext(store)]);
   expect(add).toHaveBeenCalledTimes(2);
-  expect(store.getState().shift.calls[0]?.phone).toBe(ben.phone);
+  expect(store.getState().sitting.calls[0]?.phone).toBe(ben.phone);
 });

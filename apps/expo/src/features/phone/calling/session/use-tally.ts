@@ -4,7 +4,7 @@ import type { Tally } from "@field/validators/phone/calling";
 
 import { useCaptures } from "~/features/platform/outbox";
 import { api } from "~/lib/api";
-import { ownTally } from "../shift/own-tally";
+import { ownTally } from "../sitting/own-tally";
 
 const TEAM_REFRESH_MS = 60_000;
 

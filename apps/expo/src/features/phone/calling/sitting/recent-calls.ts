@@ -3,7 +3,7 @@ import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import type { RecentCall } from "@field/validators/phone/calling";
 
 import { LAPSED } from "./holds";
-import type { LoggedCall, Shift } from "./shift";
+import type { LoggedCall, Sitting } from "./sitting";
 
 function toLogged(recent: RecentCall, currentVersionId: string): LoggedCall {
   const { voter, phone, timeZone, scriptVersionId, capturedAt, ...result } =
@@ -39,19 +39,19 @@ function matches({ phone, voters }: LoggedCall, search: string): boolean {
  * Those that an unsynced capture has replaced are left out.
  */
 export function recentCalls(
-  shift: Shift,
+  sitting: Sitting,
   fromServer: RecentCall[],
   captures: AttemptCapture[],
   search: string,
 ): LoggedCall[] {
   const accountedFor = new Set([
-    ...shift.log.flatMap(({ draft }) => draft.results.map(({ id }) => id)),
+    ...sitting.log.flatMap(({ draft }) => draft.results.map(({ id }) => id)),
     ...captures.map(({ supersedes }) => supersedes),
   ]);
   return [
-    ...shift.log.filter((call) => matches(call, search.trim())),
+    ...sitting.log.filter((call) => matches(call, search.trim())),
     ...fromServer
       .filter(({ id }) => !accountedFor.has(id))
-      .map((recent) => toLogged(recent, shift.scriptVersionId)),
+      .map((recent) => toLogged(recent, sitting.scriptVersionId)),
   ].sort((a, b) => b.loggedAt.localeCompare(a.loggedAt));
 }

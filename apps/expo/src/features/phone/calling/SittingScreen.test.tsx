@@ -7,7 +7,7 @@ import { queryClient } from "~/lib/api";
 import { inventCall, inventClaim } from "~/testing/invent-calls";
 import { signInAs } from "~/testing/sign-in-as";
 import { standInServer } from "~/testing/stand-in-server";
-import { ShiftScreen } from "./ShiftScreen";
+import { SittingScreen } from "./SittingScreen";
 
 jest.mock("expo-linking", () => ({ openURL: () => Promise.resolve(true) }));
 jest.mock("~/platform/wake", () => ({ onWake: () => () => undefined }));
@@ -29,7 +29,7 @@ async function show(member: string) {
   );
   render(
     <QueryClientProvider client={queryClient}>
-      <ShiftScreen assignmentId="bank" />
+      <SittingScreen assignmentId="bank" />
     </QueryClientProvider>,
   );
   await screen.findByText("Ana Example");

@@ -7,7 +7,7 @@ import {
   editResult,
 } from "./draft";
 import type { Result } from "./result";
-import type { Draft } from "./shift";
+import type { Draft } from "./sitting";
 import { toCaptures } from "./to-captures";
 
 const call = inventCall(1, "Ana", "Ben");

@@ -7,15 +7,15 @@ import { useOnSynced } from "~/features/platform/outbox";
 import { onWake } from "~/platform/wake";
 import { noteCallUnderWay } from "./interrupted-call";
 import { leave, refreshCalls } from "./server-link";
-import type { ShiftState, ShiftStore } from "./shift-store";
-import { createShiftStore, rereadShift } from "./shift-store";
+import type { SittingState, SittingStore } from "./sitting-store";
+import { createSittingStore, rereadSitting } from "./sitting-store";
 
 const RENEW_MS = 4 * 60_000;
 const LOOK_AGAIN_MS = 20_000;
 
-/** Runs a shift while its screen is in front. Going to the dialer hides the app but not the screen, so it frees nothing. */
-export function useShift(assignmentId: string): [ShiftState, ShiftStore] {
-  const [store] = useState(() => createShiftStore(assignmentId));
+/** Runs a sitting while its screen is in front. Going to the dialer hides the app but not the screen, so it frees nothing. */
+export function useSitting(assignmentId: string): [SittingState, SittingStore] {
+  const [store] = useState(() => createSittingStore(assignmentId));
   const state = useStore(store);
 
   useFocusEffect(
@@ -23,7 +23,7 @@ export function useShift(assignmentId: string): [ShiftState, ShiftStore] {
       store.setState({ isOpen: true });
       void refreshCalls(store);
       const stopWaking = onWake(() => {
-        rereadShift(store);
+        rereadSitting(store);
         void refreshCalls(store);
       });
       return () => {
@@ -33,7 +33,7 @@ export function useShift(assignmentId: string): [ShiftState, ShiftStore] {
     }, [store]),
   );
 
-  const isUnderWay = state.shift.calls[0]?.draft !== undefined;
+  const isUnderWay = state.sitting.calls[0]?.draft !== undefined;
   useFocusEffect(
     useCallback(() => {
       noteCallUnderWay(isUnderWay ? assignmentId : null);
@@ -41,7 +41,7 @@ export function useShift(assignmentId: string): [ShiftState, ShiftStore] {
     }, [assignmentId, isUnderWay]),
   );
 
-  const isWaiting = state.shift.calls.length === 0 || state.failure !== null;
+  const isWaiting = state.sitting.calls.length === 0 || state.failure !== null;
   useEffect(() => {
     const timer = setInterval(
       () => AppState.currentState !== "background" && void refreshCalls(store),

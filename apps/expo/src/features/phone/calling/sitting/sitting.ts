@@ -28,7 +28,7 @@ export interface LoggedCall extends Call {
 }
 
 /** All that the caller's screen keeps on the device for one assignment. */
-export interface Shift {
+export interface Sitting {
   name: string;
   callingHours: CallingHours | null;
   scriptVersionId: string;
@@ -45,7 +45,7 @@ export interface Shift {
   clockOffsetMs: number;
 }
 
-export const NEW_SHIFT: Shift = {
+export const NEW_SITTING: Sitting = {
   name: "",
   callingHours: null,
   scriptVersionId: "",
@@ -57,19 +57,19 @@ export const NEW_SHIFT: Shift = {
   clockOffsetMs: 0,
 };
 
-export function serverNow(shift: Shift): number {
-  return Date.now() + shift.clockOffsetMs;
+export function serverNow(sitting: Sitting): number {
+  return Date.now() + sitting.clockOffsetMs;
 }
 
 export function changeCall(
-  shift: Shift,
+  sitting: Sitting,
   phone: string,
   changes: Partial<OpenCall>,
-): Shift {
-  const changed = shift.calls.find((call) => call.phone === phone);
+): Sitting {
+  const changed = sitting.calls.find((call) => call.phone === phone);
   return {
-    ...shift,
-    calls: shift.calls.map((call) =>
+    ...sitting,
+    calls: sitting.calls.map((call) =>
       call === changed ? { ...call, ...changes } : call,
     ),
   };

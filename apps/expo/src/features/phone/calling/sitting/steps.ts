@@ -3,14 +3,14 @@ import { newId } from "~/lib/new-id";
 import { resultsToSave } from "./draft";
 import { LAPSED } from "./holds";
 import { blankResult } from "./result";
-import type { Draft, LoggedCall, OpenCall, Shift } from "./shift";
+import type { Draft, LoggedCall, OpenCall, Sitting } from "./sitting";
 
 const CALLS_REMEMBERED = 30;
 const LAST_FOR_MS = 2 * 3_600_000;
 
-/** The call that Undo takes back. An earlier shift's is corrected from the recent calls instead. */
+/** The call that Undo takes back. An earlier sitting's is corrected from the recent calls instead. */
 export function lastCall(
-  { log: [last], calls: [shown] }: Shift,
+  { log: [last], calls: [shown] }: Sitting,
   now: number,
 ): LoggedCall | undefined {
   // While one is being redone, a second tap must not take back the one before it.
@@ -21,47 +21,50 @@ export function lastCall(
 }
 
 /** Takes a call off the screen. */
-export function dropCall(shift: Shift, { phone }: OpenCall): Shift {
-  const dropped = shift.calls.find((call) => call.phone === phone);
-  return { ...shift, calls: shift.calls.filter((call) => call !== dropped) };
+export function dropCall(sitting: Sitting, { phone }: OpenCall): Sitting {
+  const dropped = sitting.calls.find((call) => call.phone === phone);
+  return {
+    ...sitting,
+    calls: sitting.calls.filter((call) => call !== dropped),
+  };
 }
 
-function finish(shift: Shift, phone: string): Shift {
-  const ids = shift.calls
+function finish(sitting: Sitting, phone: string): Sitting {
+  const ids = sitting.calls
     .filter((call) => call.phone === phone)
     .map(({ id }) => id);
   return {
-    ...shift,
-    calls: shift.calls.filter((call) => call.phone !== phone),
-    finishedIds: [...ids, ...shift.finishedIds].slice(0, CALLS_REMEMBERED),
+    ...sitting,
+    calls: sitting.calls.filter((call) => call.phone !== phone),
+    finishedIds: [...ids, ...sitting.finishedIds].slice(0, CALLS_REMEMBERED),
   };
 }
 
 export function logCall(
-  shift: Shift,
+  sitting: Sitting,
   { reopened, ...call }: OpenCall,
   draft: Draft,
   loggedAt: string,
-): Shift {
+): Sitting {
   const results = resultsToSave(draft);
   const logged = {
     ...call,
     loggedAt,
     draft: { ...draft, results, voterId: results[0]!.voterId },
   };
-  const others = shift.log.filter(
+  const others = sitting.log.filter(
     (old) => old.draft.results[0]?.id !== reopened?.replaces[0]?.id,
   );
   return {
-    ...finish(shift, call.phone),
+    ...finish(sitting, call.phone),
     log: [logged, ...others].slice(0, CALLS_REMEMBERED),
   };
 }
 
-export function skipCall(shift: Shift, { phone }: OpenCall): Shift {
+export function skipCall(sitting: Sitting, { phone }: OpenCall): Sitting {
   return {
-    ...finish(shift, phone),
-    unsentSkips: [...shift.unsentSkips, phone],
+    ...finish(sitting, phone),
+    unsentSkips: [...sitting.unsentSkips, phone],
   };
 }
 
@@ -72,27 +75,30 @@ const withNewIds = (draft: Draft): Draft => ({
 });
 
 /** Saving gave up the hold, so Call must ask the server again. */
-function bringBack(shift: Shift, call: OpenCall): Shift {
-  return { ...shift, calls: [{ ...call, heldUntil: LAPSED }, ...shift.calls] };
+function bringBack(sitting: Sitting, call: OpenCall): Sitting {
+  return {
+    ...sitting,
+    calls: [{ ...call, heldUntil: LAPSED }, ...sitting.calls],
+  };
 }
 
 /** Puts the last call back on screen with its notes and answers, waiting for a new outcome. */
-export function undoCall(shift: Shift, logged: LoggedCall): Shift {
+export function undoCall(sitting: Sitting, logged: LoggedCall): Sitting {
   const draft = withNewIds(logged.draft);
   const results = draft.results.map((result) => ({ ...result, outcome: null }));
   return bringBack(
     {
-      ...shift,
-      calls: shift.calls.filter(({ phone }) => phone !== logged.phone),
-      log: shift.log.filter((other) => other !== logged),
-      finishedIds: shift.finishedIds.filter((id) => id !== logged.id),
+      ...sitting,
+      calls: sitting.calls.filter(({ phone }) => phone !== logged.phone),
+      log: sitting.log.filter((other) => other !== logged),
+      finishedIds: sitting.finishedIds.filter((id) => id !== logged.id),
     },
     { ...logged, draft: { ...draft, results, wasUndone: true } },
   );
 }
 
-export function reopenToCorrect(shift: Shift, logged: LoggedCall): Shift {
-  return bringBack(shift, {
+export function reopenToCorrect(sitting: Sitting, logged: LoggedCall): Sitting {
+  return bringBack(sitting, {
     ...logged,
     draft: withNewIds(logged.draft),
     reopened: { as: "correction", replaces: logged.draft.results },
@@ -100,13 +106,16 @@ export function reopenToCorrect(shift: Shift, logged: LoggedCall): Shift {
 }
 
 /** The earlier miss stands, and the talk is logged after it. */
-export function reopenForRingBack(shift: Shift, logged: LoggedCall): Shift {
+export function reopenForRingBack(
+  sitting: Sitting,
+  logged: LoggedCall,
+): Sitting {
   const { voterId } = logged.draft;
-  return bringBack(shift, {
+  return bringBack(sitting, {
     ...logged,
     id: newId(),
     draft: {
-      scriptVersionId: shift.scriptVersionId,
+      scriptVersionId: sitting.scriptVersionId,
       voterId,
       results: [blankResult(voterId)],
     },

@@ -23,7 +23,7 @@ for (const [size, viewport] of Object.entries({
   phone: PHONE,
   desktop: DESKTOP,
 }))
-  test(`a whole shift at ${size} size`, async ({ campaign, open }) => {
+  test(`a whole sitting at ${size} size`, async ({ campaign, open }) => {
     const bank = await phoneBank(campaign, [
       { firstName: "Ida", phone: "+18505550177" },
       { firstName: "JO ELLEN", city: null },
@@ -117,7 +117,7 @@ for (const [size, viewport] of Object.entries({
       await press(page, "Save");
     });
 
-    await test.step("the shift ends by saying why", async () => {
+    await test.step("the sitting ends by saying why", async () => {
       await expect(voter).toHaveText("Ed Example");
       await logMiss(page);
       await expect(

@@ -8,7 +8,7 @@ import { newId } from "~/lib/new-id";
 import { resultsToSave } from "./draft";
 import type { Result } from "./result";
 import { isQuality } from "./result";
-import type { Draft } from "./shift";
+import type { Draft } from "./sitting";
 
 export interface CaptureContext {
   assignmentId: string;

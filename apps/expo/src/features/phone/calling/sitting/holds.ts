@@ -1,6 +1,6 @@
 import type { Call, Claim } from "@field/validators/phone/calling";
 
-import type { OpenCall, Shift } from "./shift";
+import type { OpenCall, Sitting } from "./sitting";
 
 export const LAPSED = new Date(0).toISOString();
 
@@ -22,14 +22,14 @@ function renewed(call: OpenCall, offer: Call | undefined): OpenCall[] {
 
 /** Takes the server's list of held calls, without moving the one on screen or losing a draft. */
 export function receiveClaim(
-  shift: Shift,
+  sitting: Sitting,
   claim: Claim,
   deviceNow: number,
-): Shift {
+): Sitting {
   const offers = claim.calls.filter(
-    ({ id }) => !shift.finishedIds.includes(id),
+    ({ id }) => !sitting.finishedIds.includes(id),
   );
-  const kept = shift.calls
+  const kept = sitting.calls
     .filter((call, position) => position === 0 || call.draft)
     .flatMap((call) =>
       renewed(
@@ -39,7 +39,7 @@ export function receiveClaim(
     );
   const { name, callingHours, scriptVersionId } = claim.assignment;
   return {
-    ...shift,
+    ...sitting,
     name,
     callingHours,
     scriptVersionId,
@@ -54,9 +54,9 @@ export function receiveClaim(
 }
 
 /** After leaving, only calls under way remain, and each needs the server's word to be dialled again. */
-export function releaseHolds(shift: Shift): Shift {
+export function releaseHolds(sitting: Sitting): Sitting {
   return {
-    ...shift,
-    calls: shift.calls.flatMap((call) => renewed(call, undefined)),
+    ...sitting,
+    calls: sitting.calls.flatMap((call) => renewed(call, undefined)),
   };
 }

@@ -2,7 +2,7 @@ import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { Result } from "./result";
 import { blankResult, hasWriting, isMiss } from "./result";
-import type { Draft, OpenCall } from "./shift";
+import type { Draft, OpenCall } from "./sitting";
 
 /** The call's draft, or a blank one for the person that it was drawn for. */
 export function draftOf(call: OpenCall, scriptVersionId: string): Draft {

@@ -1,4 +1,4 @@
-// A calling shift: the tally, the last result, and the call on screen or why there is none.
+// A calling sitting: the tally, the last result, and the call on screen or why there is none.
 import type { ReactElement } from "react";
 import { useState } from "react";
 
@@ -12,20 +12,20 @@ import { NoCalls } from "./NoCalls";
 import { RecentCallsSheet } from "./RecentCallsSheet";
 import { undoLast } from "./session/finish-call";
 import { useNow } from "./session/use-now";
-import { useShift } from "./session/use-shift";
+import { useSitting } from "./session/use-sitting";
 import { useTally } from "./session/use-tally";
 import { ShortcutsSheet } from "./ShortcutsSheet";
 import { TallyBar } from "./TallyBar";
 import { useShortcuts } from "./use-shortcuts";
 
-export function ShiftScreen({
+export function SittingScreen({
   assignmentId,
 }: {
   assignmentId: string;
 }): ReactElement {
-  const [state, store] = useShift(assignmentId);
-  const { shift, notice, failure } = state;
-  const now = useNow(shift.clockOffsetMs);
+  const [state, store] = useSitting(assignmentId);
+  const { sitting, notice, failure } = state;
+  const now = useNow(sitting.clockOffsetMs);
   const tally = useTally(assignmentId);
   const isWide = useIsWide();
   const [sheet, setSheet] = useState<"recent" | "shortcuts" | null>(null);
@@ -39,7 +39,7 @@ export function ShiftScreen({
   const header = {
     back: true,
     compact: true,
-    title: shift.name || "Phone bank",
+    title: sitting.name || "Phone bank",
     actions: !failure?.isFinal && (
       <>
         {isWide && isComputer() && (
@@ -60,7 +60,7 @@ export function ShiftScreen({
   const top = !failure?.isFinal && (
     <>
       <TallyBar tally={tally} />
-      <LastResult store={store} shift={shift} now={now} />
+      <LastResult store={store} sitting={sitting} now={now} />
     </>
   );
   const alert = notice && (

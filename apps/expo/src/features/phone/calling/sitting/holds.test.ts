@@ -3,8 +3,8 @@ import type { Call } from "@field/validators/phone/calling";
 import { inventCall, inventClaim } from "~/testing/invent-calls";
 import { draftOf, editResult } from "./draft";
 import { isClearToDial, receiveClaim, releaseHolds } from "./holds";
-import type { Shift } from "./shift";
-import { changeCall, NEW_SHIFT, serverNow } from "./shift";
+import type { Sitting } from "./sitting";
+import { changeCall, NEW_SITTING, serverNow } from "./sitting";
 import { lastCall, logCall, skipCall, undoCall } from "./steps";
 
 const [ana, ben, cy] = [
@@ -12,11 +12,12 @@ const [ana, ben, cy] = [
   inventCall(2, "Ben"),
   inventCall(3, "Cy"),
 ];
-const receive = (shift: Shift, ...calls: Call[]) =>
-  receiveClaim(shift, inventClaim(calls), Date.now());
-const order = (shift: Shift) => shift.calls.map(({ voters }) => voters[0]?.id);
+const receive = (sitting: Sitting, ...calls: Call[]) =>
+  receiveClaim(sitting, inventClaim(calls), Date.now());
+const order = (sitting: Sitting) =>
+  sitting.calls.map(({ voters }) => voters[0]?.id);
 
-const holding = receive(NEW_SHIFT, ana, ben, cy);
+const holding = receive(NEW_SITTING, ana, ben, cy);
 const draft = editResult(draftOf(ana, "v1"), {
   outcome: "talked",
   notes: "Hello",
@@ -41,15 +42,17 @@ test("a lost hold takes away an untouched call, but never a draft", () => {
 
 test("an undone call that the server draws again is still one call, with its notes", () => {
   const logged = logCall(underWay, ana, draft, "");
-  const shift = receive(undoCall(logged, logged.log[0]!), ben, {
+  const sitting = receive(undoCall(logged, logged.log[0]!), ben, {
     ...ana,
     id: "drawn again",
   });
-  expect(order(shift)).toEqual(["Ana", "Ben"]);
-  expect(shift.calls[0]?.draft?.results).toMatchObject([
+  expect(order(sitting)).toEqual(["Ana", "Ben"]);
+  expect(sitting.calls[0]?.draft?.results).toMatchObject([
     { outcome: null, notes: "Hello" },
   ]);
-  expect(shift.calls[0]?.draft?.results[0]?.id).not.toBe(draft.results[0]?.id);
+  expect(sitting.calls[0]?.draft?.results[0]?.id).not.toBe(
+    draft.results[0]?.id,
+  );
 });
 
 test("a second Undo does not take back the call before", () => {
@@ -60,14 +63,14 @@ test("a second Undo does not take back the call before", () => {
 });
 
 test("an edited script reaches the next call and not the one under way", () => {
-  const shift = receiveClaim(
+  const sitting = receiveClaim(
     underWay,
     inventClaim([ana, ben], "v2"),
     Date.now(),
   );
   expect(
-    shift.calls.map(
-      (call) => draftOf(call, shift.scriptVersionId).scriptVersionId,
+    sitting.calls.map(
+      (call) => draftOf(call, sitting.scriptVersionId).scriptVersionId,
     ),
   ).toEqual(["v1", "v2"]);
 });
@@ -86,10 +89,10 @@ test("the end of calling hours stops a dial that the hold would allow", () => {
 
 test("holds are judged by the server's clock when the device's is a day behind", () => {
   const serverTime = new Date(Date.now() + 86_400_000).toISOString();
-  const shift = receiveClaim(
-    NEW_SHIFT,
+  const sitting = receiveClaim(
+    NEW_SITTING,
     { ...inventClaim([ana]), serverTime },
     Date.now(),
   );
-  expect(isClearToDial(ana, serverNow(shift))).toBe(false);
+  expect(isClearToDial(ana, serverNow(sitting))).toBe(false);
 });
