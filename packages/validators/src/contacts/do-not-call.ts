@@ -37,6 +37,8 @@ export type DoNotCallPage = z.infer<typeof doNotCallPageSchema>;
 export const doNotCallLoadSchema = z.object({
   added: z.number(),
   alreadyListed: z.number(),
+  /** The headings under which numbers were found. */
+  columns: z.array(z.string()),
   /** Rows with no usable number; `rows` holds the first 100, numbered as a spreadsheet shows them. */
   unreadable: z.object({ count: z.number(), rows: z.array(z.number()) }),
 });

@@ -20,6 +20,7 @@ test("a loaded list blocks held numbers, and one that is imported only later", a
   expect(body).toEqual({
     added: 2,
     alreadyListed: 0,
+    columns: ["Phone"],
     unreadable: { count: 1, rows: [3] },
   });
   expect(
@@ -86,3 +87,20 @@ test.each([
     unreadable: { count: 0 },
   });
 });
+
+test.each([
+  [
+    "Home,Cell,Work\n850-555-0141,850-555-0142,850-555-0143",
+    ["Home", "Cell", "Work"],
+  ],
+  ["Number,Hotel\n850-555-0141,Example Inn", ["Number"]],
+  ["VoterID,Home,Notes\n8505550143,850-555-0141,Use 850-555-0142", ["Home"]],
+])(
+  "every phone column, and no other, is read from %j",
+  async (file, columns) => {
+    expect((await load(await newPhoneBank(1), file)).body).toMatchObject({
+      added: columns.length,
+      columns,
+    });
+  },
+);

@@ -18,12 +18,14 @@ const ROWS_NAMED = 10;
 function describe({
   added,
   alreadyListed,
+  columns,
   unreadable: { count, rows },
 }: DoNotCallLoad): string {
   const named = `${rows.slice(0, ROWS_NAMED).join(", ")}${count > ROWS_NAMED ? " and more" : ""}`;
   const facts = [
     `Blocked ${counted(added, "number")}.`,
     alreadyListed > 0 && `${formatCount(alreadyListed)} already listed.`,
+    columns.length > 0 && `Read from ${columns.join(", ")}.`,
     count > 0 &&
       `No usable number in ${count === 1 ? "row" : "rows"} ${named}.`,
   ];
