@@ -11,14 +11,15 @@ export const phoneBankProvider: AssignmentProvider = {
       id: string;
       name: string;
       voterCount: number;
+      isPaused: boolean;
     }>(
-      `select id, name, voter_count as "voterCount" from phone_assignment a
+      `select id, name, voter_count as "voterCount", status = 'paused' as "isPaused" from phone_assignment a
        where campaign_id = $1 and status in ('open', 'paused') and ${mayCall("$2")}
        order by status, created_at desc, id`,
       [scope.campaignId, member.id],
     );
     const assignments = [];
-    for (const { name, ...row } of rows) {
+    for (const { name, isPaused, ...row } of rows) {
       const { contacted, attempted, total } = await teamProgress(
         services,
         scope,
@@ -31,6 +32,7 @@ export const phoneBankProvider: AssignmentProvider = {
         done: contacted,
         attempted,
         total,
+        isPaused,
       });
     }
     return assignments;

@@ -15,6 +15,8 @@ export const assignmentSchema = openWorkSchema.extend({
   /** Distinct voters with any result, shown as a lighter segment. */
   attempted: z.number().optional(),
   total: z.number(),
+  /** Only a phone bank can be. */
+  isPaused: z.boolean().optional(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
