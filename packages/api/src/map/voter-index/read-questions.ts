@@ -1,6 +1,7 @@
 import { difference } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
+import { questionLabel } from "@field/rules/contacts/question-label";
 
 export interface SurveyQuestion {
   key: string;
@@ -24,7 +25,7 @@ export async function readQuestions(
     const newer = byKey.get(key);
     byKey.set(key, {
       key,
-      text: newer?.text ?? text ?? key,
+      text: newer?.text ?? questionLabel(text ?? key),
       options: [...new Set([...(newer?.options ?? []), ...options])],
     });
   }

@@ -1,4 +1,5 @@
 import type { CampaignScope } from "@field/db";
+import { questionLabel } from "@field/rules/contacts/question-label";
 import type { Question } from "@field/validators/contacts/scripts";
 
 import { loadScriptVersions } from "../../contacts";
@@ -41,5 +42,8 @@ export async function askedQuestions(
         });
       }
     }
-  return asked;
+  return asked.map((question) => ({
+    ...question,
+    text: questionLabel(question.text),
+  }));
 }

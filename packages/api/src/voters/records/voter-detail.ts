@@ -5,6 +5,7 @@ import { attempt } from "@field/db/schema/contacts/attempts";
 import { scriptVersion } from "@field/db/schema/contacts/scripts";
 import { member } from "@field/db/schema/team/campaigns";
 import { voter } from "@field/db/schema/voters/voters";
+import { questionLabel } from "@field/rules/contacts/question-label";
 import type { VoterDetail } from "@field/validators/voters/voters";
 
 import { found } from "../../platform/errors";
@@ -65,10 +66,11 @@ export async function voterDetail(
       quality: attempt.quality,
       notes: attempt.notes || null,
       answers: Object.entries(attempt.answers).map(([key, answer]) => ({
-        question:
+        question: questionLabel(
           (questions as { key: string; text: string }[] | null)?.find(
             (asked) => asked.key === key,
           )?.text ?? key,
+        ),
         answer: [answer].flat().join(", "),
       })),
       memberName: memberName ?? "",
