@@ -63,6 +63,8 @@ export const phoneAssignment = pgTable(
     maxTries: smallint().notNull(),
     hourlyCap: integer().notNull(),
     callingHours: jsonb().$type<CallingHours>(),
+    /** Why we are calling, and who to ask for help. */
+    briefing: text().notNull().default(""),
     /** This assignment's own dials up to then no longer rest a number. */
     passStartedAt: instant(),
     voterCount: integer().notNull().default(0),

@@ -1,0 +1,1 @@
+ALTER TABLE "phone_assignment" ADD COLUMN "briefing" text DEFAULT '' NOT NULL;
