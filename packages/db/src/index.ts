@@ -1,4 +1,5 @@
 export { advanceCounter } from "./advance-counter";
+export { isAnyOf, ofCampaign } from "./conditions";
 export { errorCode, isOutage } from "./database-error";
 export { giveWay } from "./embedded/give-way";
 export { vacuumEmbedded } from "./embedded/vacuum";

@@ -1,4 +1,6 @@
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { campaign } from "@field/db/schema/team/campaigns";
 
 import type { Membership } from "../platform/identify";
 import type { Services, Transact } from "../platform/services";
@@ -30,10 +32,11 @@ export function limitedTo({ member }: Reader): string | null {
 }
 
 export async function readCampaignName({ read }: Reader): Promise<string> {
-  const [row] = await read(({ sql, campaignId }) =>
-    sql<{ name: string }>("select name from campaign where campaign_id = $1", [
-      campaignId,
-    ]),
+  const [row] = await read((scope) =>
+    scope.db
+      .select({ name: campaign.name })
+      .from(campaign)
+      .where(ofCampaign(scope, campaign)),
   );
   return row!.name;
 }

@@ -1,5 +1,6 @@
 import { inArray } from "drizzle-orm";
 
+import { ofCampaign } from "@field/db";
 import { turf } from "@field/db/schema/doors/turfs";
 import type { TurfProgress, TurfSummary } from "@field/validators/doors/turfs";
 
@@ -39,10 +40,10 @@ class TurfBoard implements CampaignIndex {
   async catchUp(): Promise<void> {
     const { version, changed, rows } = await this.transact(async (scope) => ({
       ...(await changesSince(scope, this.#version)),
-      rows: await scope.sql<{ id: string }>(
-        "select id from turf where campaign_id = $1",
-        [scope.campaignId],
-      ),
+      rows: await scope.db
+        .select({ id: turf.id })
+        .from(turf)
+        .where(ofCampaign(scope, turf)),
     }));
     const present = new Set(rows.map(({ id }) => id));
     for (const id of this.turfs.keys())

@@ -1,13 +1,13 @@
+import { eq, isNull, sql } from "drizzle-orm";
+
+import { isAnyOf, ofCampaign } from "@field/db";
+import { turf } from "@field/db/schema/doors/turfs";
+import { assignee } from "@field/db/schema/team/assignments";
 import { naturalOrder } from "@field/rules/platform/natural-order";
 
 import type { AssignmentProvider } from "../team";
 import { dispatchedTo, lockTurf } from "./find-turfs";
 import { surveyTurf, surveyTurfs } from "./survey-turfs";
-
-const LEAST_STAFFED_FIRST = `
-  select id from turf where campaign_id = $1 and id = any ($2::uuid[])
-  order by dispatched_at is null,
-    (select count(*) from assignee where campaign_id = $1 and assignment_id = turf.id), length(name), name, id`;
 
 export const turfProvider: AssignmentProvider = {
   kind: "canvass",
@@ -28,26 +28,38 @@ export const turfProvider: AssignmentProvider = {
   },
 
   async open(scope) {
-    const turfs = await scope.sql<{ id: string; name: string }>(
-      `select id, name || case when dispatched_at is null then ' (draft)' else '' end as name
-       from turf where campaign_id = $1`,
-      [scope.campaignId],
-    );
-    return turfs.sort((a, b) => naturalOrder.compare(a.name, b.name));
+    const turfs = await scope.db
+      .select({ id: turf.id, name: turf.name, dispatchedAt: turf.dispatchedAt })
+      .from(turf)
+      .where(ofCampaign(scope, turf));
+    return turfs
+      .map(({ id, name, dispatchedAt }) => ({
+        id,
+        name: dispatchedAt ? name : `${name} (draft)`,
+      }))
+      .sort((a, b) => naturalOrder.compare(a.name, b.name));
   },
 
   /** One unfinished turf each, spread evenly over the pool. */
   async pickForNewcomer(scope, ids) {
-    const pool = [scope.campaignId, ids];
+    const pool = () =>
+      scope.db
+        .select({ id: turf.id })
+        .from(turf)
+        .where(ofCampaign(scope, turf, isAnyOf(turf.id, ids)));
     // People who join at the same instant take turns, or they would all get the same turf.
-    await scope.sql(
-      "select from turf where campaign_id = $1 and id = any ($2::uuid[]) order by id for no key update",
-      pool,
+    await pool().orderBy(turf.id).for("no key update");
+    const leastStaffedFirst = await pool().orderBy(
+      isNull(turf.dispatchedAt),
+      scope.db.$count(
+        assignee,
+        ofCampaign(scope, assignee, eq(assignee.assignmentId, turf.id)),
+      ),
+      sql`length(${turf.name})`,
+      turf.name,
+      turf.id,
     );
-    for (const { id } of await scope.sql<{ id: string }>(
-      LEAST_STAFFED_FIRST,
-      pool,
-    )) {
+    for (const { id } of leastStaffedFirst) {
       const { summary } = await surveyTurf(scope, await lockTurf(scope, id));
       if (summary.status !== "complete") return [id];
     }

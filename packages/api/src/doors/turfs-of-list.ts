@@ -1,4 +1,8 @@
+import { eq } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { savedList } from "@field/db/schema/map/lists";
 import type { Bounds } from "@field/rules/platform/bounds";
 import type { TurfPolygon } from "@field/validators/doors/turfs";
 
@@ -33,9 +37,10 @@ export async function lockTurfsOfList(
   scope: CampaignScope,
   listId: string,
 ): Promise<ListTurf[]> {
-  await scope.sql(
-    "select from saved_list where campaign_id = $1 and id = $2 for no key update",
-    [scope.campaignId, listId],
-  );
+  await scope.db
+    .select({ id: savedList.id })
+    .from(savedList)
+    .where(ofCampaign(scope, savedList, eq(savedList.id, listId)))
+    .for("no key update");
   return turfsOfList(scope, listId);
 }

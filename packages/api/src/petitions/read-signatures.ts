@@ -1,4 +1,8 @@
+import { eq } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { signature } from "@field/db/schema/petitions/petitions";
 import type {
   ReviewedSignature,
   SignaturePage,
@@ -67,10 +71,10 @@ export async function readSignatureImage(
   scope: CampaignScope,
   id: string,
 ): Promise<RawReply> {
-  const [row] = await scope.sql<{ image: Buffer }>(
-    "select image from signature where campaign_id = $1 and id = $2",
-    [scope.campaignId, id],
-  );
+  const [row] = await scope.db
+    .select({ image: signature.image })
+    .from(signature)
+    .where(ofCampaign(scope, signature, eq(signature.id, id)));
   return {
     headers: { "content-type": "image/png" },
     body: [found(row, "signature").image],

@@ -1,5 +1,8 @@
+import { count, eq } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import type { SignatureVerdict } from "@field/validators/petitions/petition-options";
+import { signature } from "@field/db/schema/petitions/petitions";
 import type {
   Petition,
   PetitionReview,
@@ -55,14 +58,19 @@ export async function reviewPetition(
       invalid: 0,
       outside: (await outsideSigners(scope, opened)).length,
     };
-    for (const { status, count } of await scope.sql<{
-      status: SignatureVerdict;
-      count: number;
-    }>(
-      "select status, count(*) from signature where campaign_id = $1 and petition_id = $2 and void_ids = '{}' group by status",
-      [scope.campaignId, id],
-    ))
-      counts[status] = count;
+    for (const { status, signatures } of await scope.db
+      .select({ status: signature.status, signatures: count() })
+      .from(signature)
+      .where(
+        ofCampaign(
+          scope,
+          signature,
+          eq(signature.petitionId, id),
+          eq(signature.voidIds, []),
+        ),
+      )
+      .groupBy(signature.status))
+      counts[status] = signatures;
     return {
       ...opened.petition,
       campaignId: scope.campaignId,

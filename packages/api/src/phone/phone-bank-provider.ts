@@ -1,3 +1,8 @@
+import { desc, inArray } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
+import { phoneAssignment } from "@field/db/schema/phone/banks";
+
 import type { AssignmentProvider } from "../team";
 import { stopCalling } from "./calling/give-back";
 import { mayCall } from "./calling/take-seat";
@@ -39,11 +44,17 @@ export const phoneBankProvider: AssignmentProvider = {
   },
 
   open: (scope) =>
-    scope.sql(
-      `select id, name from phone_assignment
-       where campaign_id = $1 and status in ('open', 'paused') order by created_at desc, id`,
-      [scope.campaignId],
-    ),
+    scope.db
+      .select({ id: phoneAssignment.id, name: phoneAssignment.name })
+      .from(phoneAssignment)
+      .where(
+        ofCampaign(
+          scope,
+          phoneAssignment,
+          inArray(phoneAssignment.status, ["open", "paused"]),
+        ),
+      )
+      .orderBy(desc(phoneAssignment.createdAt), phoneAssignment.id),
 
   release: (scope, memberId) => stopCalling(scope, { memberId }),
 };

@@ -1,6 +1,7 @@
-import { eq } from "drizzle-orm";
+import { and, eq, lt } from "drizzle-orm";
 
 import { userCampaign } from "@field/db/schema/team/accounts";
+import { campaign } from "@field/db/schema/team/campaigns";
 import { HOUR_MS } from "@field/rules/platform/durations";
 
 import type { Chore } from "../platform/jobs/job";
@@ -12,10 +13,15 @@ export const unfinishedSamplesChore: Chore = {
   everyMs: HOUR_MS,
   async run(services) {
     const { database, now } = services;
-    const samples = await database.sql<{ id: string }>(
-      "select campaign_id as id from campaign where is_sample and created_at < $1",
-      [new Date(now().getTime() - HOUR_MS)],
-    );
+    const samples = await database.db
+      .select({ id: campaign.campaignId })
+      .from(campaign)
+      .where(
+        and(
+          campaign.isSample,
+          lt(campaign.createdAt, new Date(now().getTime() - HOUR_MS)),
+        ),
+      );
     for (const { id } of samples)
       if (
         !(await database.db.$count(

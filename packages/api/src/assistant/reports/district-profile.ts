@@ -1,4 +1,8 @@
+import { eq } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { attempt } from "@field/db/schema/contacts/attempts";
 import { filterCharts } from "@field/rules/map/filter-charts";
 import { counted } from "@field/rules/platform/wording";
 
@@ -13,10 +17,17 @@ async function ownVoters(
   scope: CampaignScope,
   member: Membership,
 ): Promise<number[]> {
-  const tried = await scope.sql<{ ordinal: number }>(
-    "select distinct voter_ordinal as ordinal from attempt where campaign_id = $1 and member_id = $2 and stands",
-    [scope.campaignId, member.id],
-  );
+  const tried = await scope.db
+    .selectDistinct({ ordinal: attempt.voterOrdinal })
+    .from(attempt)
+    .where(
+      ofCampaign(
+        scope,
+        attempt,
+        eq(attempt.memberId, member.id),
+        attempt.stands,
+      ),
+    );
   const turfs = await dispatchedTo(scope, member.id);
   return [
     ...tried.map(({ ordinal }) => ordinal),

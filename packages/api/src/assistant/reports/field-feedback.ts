@@ -1,6 +1,9 @@
+import { desc, eq, sql } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
+import { attempt } from "@field/db/schema/contacts/attempts";
 import { counted, QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
 import type { Answers } from "@field/validators/contacts/scripts";
-import type { QualityReason } from "@field/validators/platform/enums";
 import { traitSql } from "@field/validators/platform/outcomes";
 
 import { readQuestions } from "../../map";
@@ -12,18 +15,6 @@ import { breakdown, largest, supportBreakdown } from "./sentences";
 
 const MOST = { conversations: 2_000, questions: 4, notes: 40, noteLength: 400 };
 
-interface Talk {
-  support: number | null;
-  reasons: QualityReason[];
-  answers: Answers;
-  notes: string;
-}
-
-const LATEST_TALKS = `
-  select support, quality_reasons as reasons, ${storedAnswers("answers")} as answers, notes from attempt
-  where campaign_id = $1 and stands and ${traitSql("conversation")} and ($2::uuid is null or member_id = $2)
-  order by captured_at desc limit ${MOST.conversations}`;
-
 const tallyOf = (labels: string[]): Tally =>
   largest(labels.map((label) => [label, 1]));
 
@@ -31,7 +22,25 @@ export async function fieldFeedback(request: ReportRequest): Promise<Report> {
   const { read, quote } = request;
   const own = limitedTo(request);
   const { talks, questions } = await read(async (scope) => ({
-    talks: await scope.sql<Talk>(LATEST_TALKS, [scope.campaignId, own]),
+    talks: await scope.db
+      .select({
+        support: attempt.support,
+        reasons: attempt.qualityReasons,
+        answers: sql<Answers>`${sql.raw(storedAnswers("answers"))}`,
+        notes: attempt.notes,
+      })
+      .from(attempt)
+      .where(
+        ofCampaign(
+          scope,
+          attempt,
+          attempt.stands,
+          sql.raw(traitSql("conversation")),
+          own ? eq(attempt.memberId, own) : undefined,
+        ),
+      )
+      .orderBy(desc(attempt.capturedAt))
+      .limit(MOST.conversations),
     questions: await readQuestions(scope),
   }));
   if (!talks.length)

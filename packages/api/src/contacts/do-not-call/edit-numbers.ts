@@ -1,6 +1,11 @@
+import { eq, inArray } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { attempt } from "@field/db/schema/contacts/attempts";
+import { doNotCall } from "@field/db/schema/phone/banks";
 import { formatPhone } from "@field/rules/platform/format-phone";
-import { traitSql } from "@field/validators/platform/outcomes";
+import { outcomesWith } from "@field/validators/platform/outcomes";
 
 import { domainEvent } from "../../platform/domain-event";
 import { found, refuse } from "../../platform/errors";
@@ -59,15 +64,24 @@ export async function removeNumber(
   memberId: string,
   typed: string,
 ): Promise<void> {
-  const [removed] = await scope.sql<{ phone: string }>(
-    "delete from do_not_call where campaign_id = $1 and phone = $2 returning phone",
-    [scope.campaignId, toE164(typed) ?? typed],
-  );
+  const [removed] = await scope.db
+    .delete(doNotCall)
+    .where(
+      ofCampaign(scope, doNotCall, eq(doNotCall.phone, toE164(typed) ?? typed)),
+    )
+    .returning({ phone: doNotCall.phone });
   const { phone } = found(removed, "number");
-  await scope.sql(
-    `update attempt set block_lifted = true where campaign_id = $1 and phone_dialled = $2 and ${traitSql("blocks")}`,
-    [scope.campaignId, phone],
-  );
+  await scope.db
+    .update(attempt)
+    .set({ blockLifted: true })
+    .where(
+      ofCampaign(
+        scope,
+        attempt,
+        eq(attempt.phoneDialled, phone),
+        inArray(attempt.outcome, outcomesWith("blocks")),
+      ),
+    );
   scope.touchDoNotCall();
   await blocksChanged.announce(scope, [phone]);
   await recordAction(

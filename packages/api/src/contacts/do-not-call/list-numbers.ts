@@ -1,34 +1,43 @@
+import { desc, eq, sql } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import type {
-  DoNotCallEntry,
-  DoNotCallPage,
-} from "@field/validators/contacts/do-not-call";
+import { doNotCall } from "@field/db/schema/phone/banks";
+import { member } from "@field/db/schema/team/campaigns";
+import type { DoNotCallPage } from "@field/validators/contacts/do-not-call";
 
 const PAGE_SIZE = 100;
-
-const MATCHING = "do_not_call where campaign_id = $1 and strpos(phone, $2) > 0";
 
 /** Newest first. */
 export async function listNumbers(
   scope: CampaignScope,
   { search = "", cursor }: { search?: string; cursor?: number | null },
 ): Promise<DoNotCallPage> {
-  const params = [scope.campaignId, search.replace(/[\s()+.-]/g, "")];
+  const digits = search.replace(/[\s()+.-]/g, "");
+  const matching = ofCampaign(
+    scope,
+    doNotCall,
+    sql`strpos(${doNotCall.phone}, ${digits}) > 0`,
+  );
   const skipped = cursor ?? 0;
-  const rows = await scope.sql<
-    Omit<DoNotCallEntry, "createdAt"> & { createdAt: Date }
-  >(
-    `select phone, source, note, created_at as "createdAt",
-            (select display_name from member where campaign_id = $1 and id = page.member_id) as "memberName"
-     from (select * from ${MATCHING} order by created_at desc, phone limit ${PAGE_SIZE} offset $3) page
-     order by created_at desc, phone`,
-    [...params, skipped],
-  );
-  const [counted] = await scope.sql<{ total: number }>(
-    `select count(*) as total from ${MATCHING}`,
-    params,
-  );
-  const { total } = counted!;
+  const rows = await scope.db
+    .select({
+      phone: doNotCall.phone,
+      source: doNotCall.source,
+      note: doNotCall.note,
+      createdAt: doNotCall.createdAt,
+      memberName: member.displayName,
+    })
+    .from(doNotCall)
+    .innerJoin(
+      member,
+      ofCampaign(scope, member, eq(member.id, doNotCall.memberId)),
+    )
+    .where(matching)
+    .orderBy(desc(doNotCall.createdAt), doNotCall.phone)
+    .limit(PAGE_SIZE)
+    .offset(skipped);
+  const total = await scope.db.$count(doNotCall, matching);
   return {
     entries: rows.map((row) => ({
       ...row,

@@ -1,4 +1,8 @@
+import { eq } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { member } from "@field/db/schema/team/campaigns";
 
 import { countUse } from "../../platform/limits/count-use";
 import { notifyAdmins } from "../../team";
@@ -15,14 +19,14 @@ export async function warnAdmins(
   scope: CampaignScope,
   { kind, memberId, since, text }: Warning,
 ): Promise<void> {
-  const [member] = await scope.sql<{ name: string }>(
-    "select display_name as name from member where campaign_id = $1 and id = $2",
-    [scope.campaignId, memberId],
-  );
+  const [suspect] = await scope.db
+    .select({ name: member.displayName })
+    .from(member)
+    .where(ofCampaign(scope, member, eq(member.id, memberId)));
   const hourly = { key: `warning:${kind}:${memberId}`, windowSeconds: 3_600 };
-  if (!member || (await countUse(scope, scope.now, hourly)) > 1) return;
+  if (!suspect || (await countUse(scope, scope.now, hourly)) > 1) return;
   await notifyAdmins(scope, {
-    text: text(member.name),
+    text: text(suspect.name),
     path: `/voids/new?memberId=${memberId}&since=${since.toISOString()}`,
   });
 }

@@ -1,7 +1,8 @@
-import { eq, isNull, or } from "drizzle-orm";
+import { arrayContains, eq, isNull, or } from "drizzle-orm";
 
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { callLog } from "@field/db/schema/fundraising/donors";
+import { callBlock, callLog } from "@field/db/schema/fundraising/donors";
 import type { CallInput } from "@field/validators/fundraising/call-time";
 
 import { found, refuse } from "../../platform/errors";
@@ -9,13 +10,20 @@ import { readAmount } from "../donors/read-amount";
 
 /** Sets a prospect's result in a block. Logging again replaces it, so a retry or a correction counts once. */
 export async function logCall(
-  { db, sql, campaignId, now }: CampaignScope,
+  { db, campaignId, now }: CampaignScope,
   { id, donorId, outcome, pledge, isFirst }: CallInput,
 ): Promise<void> {
-  const [block] = await sql(
-    "select from call_block where campaign_id = $1 and id = $2 and $3 = any(prospect_ids)",
-    [campaignId, id, donorId],
-  );
+  const [block] = await db
+    .select({ id: callBlock.id })
+    .from(callBlock)
+    .where(
+      ofCampaign(
+        { campaignId },
+        callBlock,
+        eq(callBlock.id, id),
+        arrayContains(callBlock.prospectIds, [donorId]),
+      ),
+    );
   found(block, "prospect");
   const result = {
     outcome,

@@ -1,6 +1,10 @@
+import { desc, eq } from "drizzle-orm";
 import { sumBy } from "es-toolkit";
 
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { callBlock } from "@field/db/schema/fundraising/donors";
+import { member } from "@field/db/schema/team/campaigns";
 import { toDollars } from "@field/rules/fundraising/money";
 import type {
   CallBlock,
@@ -10,11 +14,6 @@ import type { CallTimeOutcome } from "@field/validators/fundraising/donor-option
 
 import { found } from "../../platform/errors";
 import { IS_CALLABLE } from "./callable";
-
-const BLOCKS = `
-  select k.id, k.title, k.owner_id as "ownerId", m.display_name as "ownerName", k.starts_at as start, k.ends_at as end
-  from call_block k join member m on m.campaign_id = $1 and m.id = k.owner_id
-  where k.campaign_id = $1 and ($2::uuid is null or k.id = $2) order by k.starts_at desc, k.id limit 100`;
 
 // Someone who has since asked not to be called drops out, unless their call is already logged.
 const PROSPECTS = `
@@ -37,6 +36,35 @@ interface ProspectRow {
   pledgeCents: number | null;
 }
 
+function latestBlocks(
+  scope: CampaignScope,
+  onlyId?: string,
+): Promise<BlockRow[]> {
+  return scope.db
+    .select({
+      id: callBlock.id,
+      title: callBlock.title,
+      ownerId: callBlock.ownerId,
+      ownerName: member.displayName,
+      start: callBlock.startsAt,
+      end: callBlock.endsAt,
+    })
+    .from(callBlock)
+    .innerJoin(
+      member,
+      ofCampaign(scope, member, eq(member.id, callBlock.ownerId)),
+    )
+    .where(
+      ofCampaign(
+        scope,
+        callBlock,
+        onlyId ? eq(callBlock.id, onlyId) : undefined,
+      ),
+    )
+    .orderBy(desc(callBlock.startsAt), callBlock.id)
+    .limit(100);
+}
+
 function toBlock(block: BlockRow, rows: ProspectRow[]): CallBlock {
   const outcomes = { no_answer: 0, pledged: 0, declined: 0, callback: 0 };
   const called = rows.flatMap(({ outcome }) => outcome ?? []);
@@ -56,11 +84,9 @@ function toBlock(block: BlockRow, rows: ProspectRow[]): CallBlock {
 }
 
 /** The latest 100. */
-export async function readBlocks({
-  sql,
-  campaignId,
-}: CampaignScope): Promise<CallBlock[]> {
-  const blocks = await sql<BlockRow>(BLOCKS, [campaignId, null]);
+export async function readBlocks(scope: CampaignScope): Promise<CallBlock[]> {
+  const { sql, campaignId } = scope;
+  const blocks = await latestBlocks(scope);
   const rows = await sql<ProspectRow>(PROSPECTS, [
     campaignId,
     blocks.map(({ id }) => id),
@@ -74,10 +100,11 @@ export async function readBlocks({
 }
 
 export async function readBlock(
-  { sql, campaignId }: CampaignScope,
+  scope: CampaignScope,
   blockId: string,
 ): Promise<CallBlockDetail> {
-  const [block] = await sql<BlockRow>(BLOCKS, [campaignId, blockId]);
+  const { sql, campaignId } = scope;
+  const [block] = await latestBlocks(scope, blockId);
   const rows = await sql<ProspectRow>(PROSPECTS, [campaignId, [blockId]]);
   return {
     ...toBlock(found(block, "call block"), rows),

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { eq, isNull } from "drizzle-orm";
 
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { resultVoid } from "@field/db/schema/contacts/voids";
 import { describeResults, totalResults } from "@field/rules/team/result-counts";
-import type { MadeVoid, ResultCounts } from "@field/validators/contacts/voids";
+import type { MadeVoid } from "@field/validators/contacts/voids";
 
 import { recordAction } from "../../team";
 import { countResults } from "./count-results";
@@ -46,11 +48,22 @@ export async function undoVoid(
   id: string,
 ): Promise<void> {
   const { displayName } = await lockVoid(scope, id);
-  const [counts] = await scope.sql<ResultCounts>(
-    `update result_void set undone_at = $3, settled = false
-     where campaign_id = $1 and id = $2 and undone_at is null returning calls, doors, signatures`,
-    [scope.campaignId, id, scope.now],
-  );
+  const [counts] = await scope.db
+    .update(resultVoid)
+    .set({ undoneAt: scope.now, settled: false })
+    .where(
+      ofCampaign(
+        scope,
+        resultVoid,
+        eq(resultVoid.id, id),
+        isNull(resultVoid.undoneAt),
+      ),
+    )
+    .returning({
+      calls: resultVoid.calls,
+      doors: resultVoid.doors,
+      signatures: resultVoid.signatures,
+    });
   if (counts)
     await recordAction(
       scope,

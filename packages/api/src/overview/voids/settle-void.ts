@@ -1,5 +1,8 @@
-import { giveWay } from "@field/db";
+import { eq, not } from "drizzle-orm";
+
+import { giveWay, ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { resultVoid } from "@field/db/schema/contacts/voids";
 
 import { voidAttempts } from "../../contacts";
 import { voidSignatures } from "../../petitions";
@@ -26,10 +29,10 @@ export async function lockVoid(
   scope: CampaignScope,
   voidId: string,
 ): ReturnType<typeof lockMember> {
-  const [row] = await scope.sql<{ memberId: string }>(
-    `select member_id as "memberId" from result_void where campaign_id = $1 and id = $2`,
-    [scope.campaignId, voidId],
-  );
+  const [row] = await scope.db
+    .select({ memberId: resultVoid.memberId })
+    .from(resultVoid)
+    .where(ofCampaign(scope, resultVoid, eq(resultVoid.id, voidId)));
   return lockMember(scope, found(row, "void").memberId);
 }
 
@@ -40,10 +43,10 @@ async function takeStep(
   const step = { voidId, memberId: (await lockVoid(scope, voidId)).id };
   if ((await voidAttempts(scope, step)) || (await voidSignatures(scope, step)))
     return true;
-  await scope.sql(
-    "update result_void set settled = true where campaign_id = $1 and id = $2",
-    [scope.campaignId, voidId],
-  );
+  await scope.db
+    .update(resultVoid)
+    .set({ settled: true })
+    .where(ofCampaign(scope, resultVoid, eq(resultVoid.id, voidId)));
   return false;
 }
 
@@ -53,12 +56,10 @@ export const settleVoidsChore: Chore = {
   everyMs: 60_000,
   atStart: true,
   async run(services) {
-    const waiting = await services.database.sql<{
-      campaignId: string;
-      id: string;
-    }>(
-      `select campaign_id as "campaignId", id from result_void where not settled`,
-    );
+    const waiting = await services.database.db
+      .select({ campaignId: resultVoid.campaignId, id: resultVoid.id })
+      .from(resultVoid)
+      .where(not(resultVoid.settled));
     for (const { campaignId, id } of waiting)
       await settleVoid(services, campaignId, id);
   },

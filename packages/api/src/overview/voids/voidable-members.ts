@@ -1,20 +1,34 @@
+import { eq, isNull } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { member } from "@field/db/schema/team/campaigns";
 import { naturalOrder } from "@field/rules/platform/natural-order";
 import type { VoidableMember } from "@field/validators/contacts/voids";
 
 import { found } from "../../platform/errors";
 
-const MEMBERS = `
-  select id, display_name as "displayName", created_at as "joinedAt", removed_at as "removedAt"
-  from member where campaign_id = $1 and merged_into is null`;
-
-const AFTER_MERGES = `${MEMBERS} and id = (select coalesce(merged_into, id) from member where campaign_id = $1 and id = $2)`;
+function unmerged(
+  scope: CampaignScope,
+  condition?: SQL,
+): Promise<VoidableMember[]> {
+  return scope.db
+    .select({
+      id: member.id,
+      displayName: member.displayName,
+      joinedAt: member.createdAt,
+      removedAt: member.removedAt,
+    })
+    .from(member)
+    .where(ofCampaign(scope, member, isNull(member.mergedInto), condition));
+}
 
 /** Everyone who can have results, by name. Removed members are among them. */
 export async function voidableMembers(
   scope: CampaignScope,
 ): Promise<VoidableMember[]> {
-  const members = await scope.sql<VoidableMember>(MEMBERS, [scope.campaignId]);
+  const members = await unmerged(scope);
   return members.sort((a, b) =>
     naturalOrder.compare(a.displayName, b.displayName),
   );
@@ -25,11 +39,16 @@ export async function findMember(
   scope: CampaignScope,
   id: string,
 ): Promise<VoidableMember> {
-  const [member] = await scope.sql<VoidableMember>(AFTER_MERGES, [
-    scope.campaignId,
-    id,
-  ]);
-  return found(member, "member");
+  const [row] = await scope.db
+    .select({ mergedInto: member.mergedInto })
+    .from(member)
+    .where(ofCampaign(scope, member, eq(member.id, id)));
+  const asked = found(row, "member");
+  const [voidable] = await unmerged(
+    scope,
+    eq(member.id, asked.mergedInto ?? id),
+  );
+  return found(voidable, "member");
 }
 
 /** Every upload locks this row too, so a void either finds a capture stored or is there to catch it. */
@@ -37,10 +56,11 @@ export async function lockMember(
   scope: CampaignScope,
   id: string,
 ): Promise<VoidableMember> {
-  const member = await findMember(scope, id);
-  await scope.sql(
-    "select from member where campaign_id = $1 and id = $2 for update",
-    [scope.campaignId, member.id],
-  );
-  return member;
+  const voidable = await findMember(scope, id);
+  await scope.db
+    .select({ id: member.id })
+    .from(member)
+    .where(ofCampaign(scope, member, eq(member.id, voidable.id)))
+    .for("update");
+  return voidable;
 }

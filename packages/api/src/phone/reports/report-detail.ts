@@ -1,4 +1,6 @@
+import { isAnyOf, ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { member } from "@field/db/schema/team/campaigns";
 import { naturalOrder } from "@field/rules/platform/natural-order";
 import { SUPPORT_LEVELS } from "@field/rules/platform/wording";
 import type { ReportStep } from "@field/validators/phone/report-options";
@@ -24,10 +26,10 @@ export async function reportDetail(
   const callers = countsBy(tally, "caller");
   const outcomes = countsBy(tally, "outcome");
   const support = countsBy(tally, "support");
-  const members = await scope.sql<{ id: string; name: string }>(
-    "select id, display_name as name from member where campaign_id = $1 and id = any($2)",
-    [scope.campaignId, [...callers.keys()]],
-  );
+  const members = await scope.db
+    .select({ id: member.id, name: member.displayName })
+    .from(member)
+    .where(ofCampaign(scope, member, isAnyOf(member.id, [...callers.keys()])));
   return {
     totals: totalCounts(tally),
     ...callsOverTime(tally, view.timeZone, view.step),

@@ -1,30 +1,38 @@
+import { eq, lt, max } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
+import { layer } from "@field/db/schema/map/layers";
+import { fileChunk } from "@field/db/schema/platform/files";
+import { voterImport } from "@field/db/schema/voters/imports";
+
 import { transactIn } from "../services";
 import type { Services } from "../services";
 import { deleteFile } from "./stored-files";
-
-const OWNERS = `
-  select 1 from layer where campaign_id = $1 and file_id = $2
-  union all select 1 from voter_import where campaign_id = $1 and file_id = $2`;
 
 /** Deletes the files stored before a time that no layer or import holds, such as an upload that a crash cut short. */
 export async function deleteUnownedFiles(
   services: Services,
   storedBefore: Date,
 ): Promise<void> {
-  const files = await services.database.sql<{
-    campaignId: string;
-    fileId: string;
-  }>(
-    `select campaign_id as "campaignId", file_id as "fileId" from file_chunk
-     group by campaign_id, file_id having max(created_at) < $1`,
-    [storedBefore],
-  );
+  const files = await services.database.db
+    .select({ campaignId: fileChunk.campaignId, fileId: fileChunk.fileId })
+    .from(fileChunk)
+    .groupBy(fileChunk.campaignId, fileChunk.fileId)
+    .having(lt(max(fileChunk.createdAt), storedBefore));
   for (const { campaignId, fileId } of files)
     await transactIn(
       services,
       campaignId,
     )(async (scope) => {
-      const owners = await scope.sql(OWNERS, [campaignId, fileId]);
-      if (!owners.length) await deleteFile(scope, fileId);
+      const owners =
+        (await scope.db.$count(
+          layer,
+          ofCampaign(scope, layer, eq(layer.fileId, fileId)),
+        )) +
+        (await scope.db.$count(
+          voterImport,
+          ofCampaign(scope, voterImport, eq(voterImport.fileId, fileId)),
+        ));
+      if (owners === 0) await deleteFile(scope, fileId);
     });
 }

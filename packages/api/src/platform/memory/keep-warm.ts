@@ -1,19 +1,54 @@
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  max,
+  notExists,
+} from "drizzle-orm";
+
+import { member } from "@field/db/schema/team/campaigns";
+import { voterImport } from "@field/db/schema/voters/imports";
 import { DAY_MS } from "@field/rules/platform/durations";
 import type { Role } from "@field/validators/platform/enums";
 
 import type { Chore } from "../jobs/job";
 import { transactIn } from "../services";
-import type { Transact } from "../services";
+import type { Services, Transact } from "../services";
 import type { IndexKind } from "./in-memory";
 
 const ACTIVE_MS = 14 * DAY_MS;
 
 // An import would have every voter read as it is written, and slow it down. They are read once it is over.
-const ACTIVE_CAMPAIGNS = `
-  select campaign_id as id from member
-  where role = any ($1) and last_seen_at > $2 and removed_at is null and not exists (
-    select from voter_import where voter_import.campaign_id = member.campaign_id and status = 'running')
-  group by campaign_id order by max(last_seen_at) desc`;
+function activeCampaigns(
+  { database: { db }, now }: Services,
+  readers: Role[],
+): Promise<{ id: string }[]> {
+  const importing = db
+    .select({ id: voterImport.id })
+    .from(voterImport)
+    .where(
+      and(
+        eq(voterImport.campaignId, member.campaignId),
+        eq(voterImport.status, "running"),
+      ),
+    );
+  return db
+    .select({ id: member.campaignId })
+    .from(member)
+    .where(
+      and(
+        inArray(member.role, readers),
+        gt(member.lastSeenAt, new Date(now().getTime() - ACTIVE_MS)),
+        isNull(member.removedAt),
+        notExists(importing),
+      ),
+    )
+    .groupBy(member.campaignId)
+    .orderBy(desc(max(member.lastSeenAt)));
+}
 
 interface Warming<Index> {
   /** Works out what its first reader would otherwise wait for. */
@@ -38,10 +73,7 @@ export function keepWarm<Index>(
     everyMs,
     atStart: true,
     async run(services, stopping) {
-      const campaigns = await services.database.sql<{ id: string }>(
-        ACTIVE_CAMPAIGNS,
-        [readers, new Date(services.now().getTime() - ACTIVE_MS)],
-      );
+      const campaigns = await activeCampaigns(services, readers);
       for (const { id } of campaigns)
         for (const partId of await partsOf(transactIn(services, id))) {
           if (stopping?.aborted || !kind.hasRoom(services, id, partId))

@@ -1,7 +1,9 @@
 import { hash } from "node:crypto";
+import { eq, sql } from "drizzle-orm";
 
 import { keyedDigest } from "@field/auth";
 import type { CampaignScope, Queries } from "@field/db";
+import { requestReceipt } from "@field/db/schema/platform/receipts";
 
 import { sealText, unsealText } from "../sealed-text";
 import type { Services } from "../services";
@@ -37,10 +39,10 @@ export class Receipt {
   }
 
   async read(queries: Queries, part: Part): Promise<Kept | undefined> {
-    const [row] = await queries.sql<{ sealed: string | null }>(
-      `select ${part} as sealed from request_receipt where digest = $1`,
-      [this.#digest],
-    );
+    const [row] = await queries.db
+      .select({ sealed: requestReceipt[part] })
+      .from(requestReceipt)
+      .where(eq(requestReceipt.digest, this.#digest));
     return row?.sealed ? this.#open(row.sealed) : undefined;
   }
 
@@ -52,18 +54,21 @@ export class Receipt {
     campaignId: string | undefined,
   ): Promise<Kept> {
     const text = JSON.stringify({ details: this.#details, value });
-    const [row] = await queries.sql<{ sealed: string }>(
-      `insert into request_receipt as r (digest, campaign_id, created_at, ${part}) values ($1, $2, $3, $4)
-       on conflict (digest) do update set ${part} = coalesce(r.${part}, excluded.${part})
-       returning ${part} as sealed`,
-      [
-        this.#digest,
+    const sealed = await sealText(this.#key, text);
+    const [row] = await queries.db
+      .insert(requestReceipt)
+      .values({
+        digest: this.#digest,
         campaignId,
-        this.#services.now(),
-        await sealText(this.#key, text),
-      ],
-    );
-    return this.#open(row!.sealed);
+        createdAt: this.#services.now(),
+        [part]: sealed,
+      })
+      .onConflictDoUpdate({
+        target: requestReceipt.digest,
+        set: { [part]: sql`coalesce(${requestReceipt[part]}, ${sealed})` },
+      })
+      .returning({ sealed: requestReceipt[part] });
+    return this.#open(row!.sealed!);
   }
 
   async #open(sealed: string): Promise<Kept> {

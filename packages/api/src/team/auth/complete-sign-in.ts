@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 
 import { openSession } from "@field/auth";
 import type { Queries } from "@field/db";
-import { user } from "@field/db/schema/team/accounts";
+import { session, user, userCampaign } from "@field/db/schema/team/accounts";
 import type { SignedIn } from "@field/validators/team/accounts";
 
 import type { RequestContext } from "../../platform/context";
@@ -55,12 +55,11 @@ export async function mergeAccounts(
   await moveAccount(services, from, into.id);
 }
 
-async function isInUse(queries: Queries, userId: string): Promise<boolean> {
-  const signs = await queries.sql(
-    "select from user_campaign where user_id = $1 union all select from auth_session where user_id = $1 limit 1",
-    [userId],
-  );
-  return signs.length > 0;
+async function isInUse({ db }: Queries, userId: string): Promise<boolean> {
+  const signs =
+    (await db.$count(userCampaign, eq(userCampaign.userId, userId))) +
+    (await db.$count(session, eq(session.userId, userId)));
+  return signs > 0;
 }
 
 async function moveAccount(

@@ -1,3 +1,9 @@
+import { eq, isNotNull, ne, sql } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
+import { user, userCampaign } from "@field/db/schema/team/accounts";
+import { campaign, member } from "@field/db/schema/team/campaigns";
+
 import { refuse } from "../../platform/errors";
 import { transactIn } from "../../platform/services";
 import type { Services } from "../../platform/services";
@@ -16,10 +22,14 @@ export async function findAccount(
   who?: string,
 ): Promise<string> {
   const { database } = services;
-  const [account] = await database.sql<{ id: string }>(
-    `select id from auth_user where ${who ? "email = lower($1)" : "id = $1"}`,
-    [who ?? (await firstAccountId(database))],
-  );
+  const [account] = await database.db
+    .select({ id: user.id })
+    .from(user)
+    .where(
+      who
+        ? eq(user.email, sql`lower(${who})`)
+        : eq(user.id, (await firstAccountId(database)) ?? ""),
+    );
   if (account) return account.id;
   const staff = who ? await staffKnownAs(services, who) : [];
   const [first] = staff;
@@ -44,9 +54,9 @@ async function staffKnownAs(
   services: Services,
   who: string,
 ): Promise<StaffMember[]> {
-  const campaigns = await services.database.sql<{ id: string }>(
-    "select distinct campaign_id as id from user_campaign",
-  );
+  const campaigns = await services.database.db
+    .selectDistinct({ id: userCampaign.campaignId })
+    .from(userCampaign);
   const staff: StaffMember[] = [];
   for (const { id } of campaigns)
     staff.push(
@@ -54,13 +64,24 @@ async function staffKnownAs(
         services,
         id,
       )((scope) =>
-        scope.sql<StaffMember>(
-          `select m.id, m.user_id as "userId", c.name as "campaignName", m.created_at as "joinedAt"
-           from member m join campaign c on c.campaign_id = m.campaign_id
-           where m.campaign_id = $1 and m.role <> 'volunteer' and m.user_id is not null
-             and lower($2) in (lower(m.display_name), m.id::text)`,
-          [id, who],
-        ),
+        scope.db
+          .select({
+            id: member.id,
+            userId: sql<string>`${member.userId}`,
+            campaignName: campaign.name,
+            joinedAt: member.createdAt,
+          })
+          .from(member)
+          .innerJoin(campaign, ofCampaign(scope, campaign))
+          .where(
+            ofCampaign(
+              scope,
+              member,
+              ne(member.role, "volunteer"),
+              isNotNull(member.userId),
+              sql`lower(${who}) in (lower(${member.displayName}), ${member.id}::text)`,
+            ),
+          ),
       )),
     );
   return staff;

@@ -1,3 +1,5 @@
+import { eq } from "drizzle-orm";
+
 // Single-use links that sign a device in. A signed-in device makes one for its own account, and the operator for any.
 import {
   issueTicket,
@@ -9,6 +11,7 @@ import {
   TICKET_MS,
 } from "@field/auth";
 import type { OperatorKey } from "@field/auth";
+import { session } from "@field/db/schema/team/accounts";
 
 import type { RequestContext } from "../../platform/context";
 import { refuse } from "../../platform/errors";
@@ -89,9 +92,9 @@ async function spendDeviceKey(
     key,
   );
   if (!ticket) return undefined;
-  const [maker] = await database.sql<{ userId: string }>(
-    `select user_id as "userId" from auth_session where id = $1`,
-    [ticket.sessionId],
-  );
+  const [maker] = await database.db
+    .select({ userId: session.userId })
+    .from(session)
+    .where(eq(session.id, ticket.sessionId));
   return maker?.userId;
 }

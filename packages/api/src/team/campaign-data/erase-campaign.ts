@@ -1,5 +1,6 @@
-import { eraseRows, isDiskNearlyFull, listTables } from "@field/db";
+import { eraseRows, isDiskNearlyFull, listTables, ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { campaign } from "@field/db/schema/team/campaigns";
 
 import { enqueue } from "../../platform/jobs/job";
 import type { Job } from "../../platform/jobs/job";
@@ -56,9 +57,11 @@ async function shutCampaign(
   jobs: JobQueue,
 ): Promise<void> {
   // Waits for the loads that write `whileCampaignLasts`, and holds back their next transactions.
-  await scope.sql("select from campaign where campaign_id = $1 for update", [
-    scope.campaignId,
-  ]);
+  await scope.db
+    .select({ campaignId: campaign.campaignId })
+    .from(campaign)
+    .where(ofCampaign(scope, campaign))
+    .for("update");
   await campaignEnding.announce(jobs, scope);
   const childrenFirst = (await listTables(scope)).reverse();
   for (const { name, columns, perCampaign } of childrenFirst)

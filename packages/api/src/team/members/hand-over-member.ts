@@ -1,8 +1,16 @@
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns, notInArray, or, sql } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { attempt } from "@field/db/schema/contacts/attempts";
+import { turfHolder } from "@field/db/schema/doors/turfs";
+import { signature } from "@field/db/schema/petitions/petitions";
+import { handout } from "@field/db/schema/phone/banks";
 import { userCampaign } from "@field/db/schema/team/accounts";
+import { assignee } from "@field/db/schema/team/assignments";
 import { member } from "@field/db/schema/team/campaigns";
+import { inviteUse } from "@field/db/schema/team/invites";
 import { outranks, ROLE_WORDS } from "@field/rules/team/roles";
 
 import { found } from "../../platform/errors";
@@ -46,47 +54,66 @@ async function mergeMembers(
   twin: Member,
   kept: Member,
 ): Promise<Member> {
-  const ids = [scope.campaignId, twin.id, kept.id];
+  const copyToKept = (
+    table: PgTable & Record<"campaignId" | "memberId", PgColumn>,
+  ): Promise<unknown> =>
+    scope.db
+      .insert<PgTable>(table)
+      .select(
+        scope.db
+          .select({
+            ...getTableColumns<PgTable>(table),
+            memberId: sql`${kept.id}::uuid`.as("member_id"),
+          })
+          .from(table)
+          .where(ofCampaign(scope, table, eq(table.memberId, twin.id))),
+      )
+      .onConflictDoNothing();
   // First, because the twin's row lock waits out an upload that is under way.
-  await scope.sql(
-    "update member set merged_into = $3 where campaign_id = $1 and (id = $2 or merged_into = $2)",
-    ids,
-  );
-  const moved = await scope.sql<{ ordinal: number }>(
-    "update attempt set member_id = $3 where campaign_id = $1 and member_id = $2 returning voter_ordinal as ordinal",
-    ids,
-  );
+  await scope.db
+    .update(member)
+    .set({ mergedInto: kept.id })
+    .where(
+      ofCampaign(
+        scope,
+        member,
+        or(eq(member.id, twin.id), eq(member.mergedInto, twin.id)),
+      ),
+    );
+  const moved = await scope.db
+    .update(attempt)
+    .set({ memberId: kept.id })
+    .where(ofCampaign(scope, attempt, eq(attempt.memberId, twin.id)))
+    .returning({ ordinal: attempt.voterOrdinal });
   scope.touchVoters(moved.map(({ ordinal }) => ordinal));
   await membersMerged.announce(scope, twin.id, kept.id);
-  await scope.sql(
-    "update signature set captured_by = $3 where campaign_id = $1 and captured_by = $2",
-    ids,
-  );
-  await scope.sql(
-    `insert into assignee (campaign_id, member_id, assignment_id, kind)
-     select campaign_id, $3, assignment_id, kind from assignee where campaign_id = $1 and member_id = $2
-     on conflict do nothing`,
-    ids,
-  );
-  await scope.sql(
-    `update invite_use set member_id = $3 where campaign_id = $1 and member_id = $2
-       and invite_id not in (select invite_id from invite_use where campaign_id = $1 and member_id = $3)`,
-    ids,
-  );
+  await scope.db
+    .update(signature)
+    .set({ capturedBy: kept.id })
+    .where(ofCampaign(scope, signature, eq(signature.capturedBy, twin.id)));
+  await copyToKept(assignee);
+  await scope.db
+    .update(inviteUse)
+    .set({ memberId: kept.id })
+    .where(
+      ofCampaign(
+        scope,
+        inviteUse,
+        eq(inviteUse.memberId, twin.id),
+        notInArray(
+          inviteUse.inviteId,
+          scope.db
+            .select({ inviteId: inviteUse.inviteId })
+            .from(inviteUse)
+            .where(
+              ofCampaign(scope, inviteUse, eq(inviteUse.memberId, kept.id)),
+            ),
+        ),
+      ),
+    );
   // A result is taken only from someone who was handed its voter, or has held its turf.
-  await scope.sql(
-    `insert into handout (campaign_id, assignment_id, member_id, voter_ordinal, phone, call_id, script_version_id, handed_at)
-     select campaign_id, assignment_id, $3, voter_ordinal, phone, call_id, script_version_id, handed_at
-     from handout where campaign_id = $1 and member_id = $2
-     on conflict do nothing`,
-    ids,
-  );
-  await scope.sql(
-    `insert into turf_holder (campaign_id, turf_id, member_id, opened_at)
-     select campaign_id, turf_id, $3, opened_at from turf_holder where campaign_id = $1 and member_id = $2
-     on conflict do nothing`,
-    ids,
-  );
+  await copyToKept(handout);
+  await copyToKept(turfHolder);
   await retireMember(scope, twin.id);
   const role = outranks(twin.role, kept.role) ? twin.role : kept.role;
   const joinsEveryPhoneBank =

@@ -1,4 +1,8 @@
+import { count, isNotNull, ne, sql } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { member } from "@field/db/schema/team/campaigns";
 import { outranks, ROLE_WORDS } from "@field/rules/team/roles";
 import type { Role } from "@field/validators/platform/enums";
 
@@ -81,10 +85,19 @@ export async function othersOnTeam(
   scope: CampaignScope,
   memberId: string,
 ): Promise<{ members: number; admins: number }> {
-  const [others] = await scope.sql<{ members: number; admins: number }>(
-    `select count(*) as members, count(*) filter (where role = 'admin') as admins
-     from member where campaign_id = $1 and id <> $2 and user_id is not null`,
-    [scope.campaignId, memberId],
-  );
+  const [others] = await scope.db
+    .select({
+      members: count(),
+      admins: sql<number>`count(*) filter (where ${member.role} = 'admin')`,
+    })
+    .from(member)
+    .where(
+      ofCampaign(
+        scope,
+        member,
+        ne(member.id, memberId),
+        isNotNull(member.userId),
+      ),
+    );
   return others!;
 }

@@ -1,7 +1,9 @@
 import { desc, eq, lte } from "drizzle-orm";
 
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { removal } from "@field/db/schema/removals";
+import { assignee } from "@field/db/schema/team/assignments";
 import { DAY_MS, HOUR_MS } from "@field/rules/platform/durations";
 
 import type { Chore } from "../../platform/jobs/job";
@@ -24,10 +26,10 @@ export async function recordRemoval(
   const work =
     role === "admin"
       ? await openWork(scope)
-      : await scope.sql<{ id: string }>(
-          "select assignment_id as id from assignee where campaign_id = $1 and member_id = $2",
-          [campaignId, id],
-        );
+      : await scope.db
+          .select({ id: assignee.assignmentId })
+          .from(assignee)
+          .where(ofCampaign(scope, assignee, eq(assignee.memberId, id)));
   await db.insert(removal).values({
     memberId: id,
     userId,

@@ -1,7 +1,9 @@
-import { eq } from "drizzle-orm";
+import { and, eq, notExists } from "drizzle-orm";
 
 import type { CampaignScope, Queries } from "@field/db";
-import { userCampaign } from "@field/db/schema/team/accounts";
+import { installationFact } from "@field/db/schema/platform/installation";
+import { removal } from "@field/db/schema/removals";
+import { user, userCampaign } from "@field/db/schema/team/accounts";
 import { member } from "@field/db/schema/team/campaigns";
 
 import { withdrawWork } from "../assignments/member-assignments";
@@ -27,14 +29,26 @@ export async function retireMember(
 
 /** Deletes a code-only account that has no campaign left, which returns its phone to Welcome. */
 export async function dropUnusedAccount(
-  queries: Queries,
+  { db }: Queries,
   userId: string | null,
 ): Promise<void> {
-  await queries.sql(
-    `delete from auth_user where id = $1 and is_anonymous
-       and not exists (select from user_campaign where user_id = $1)
-       and not exists (select from removal where user_id = $1)
-       and not exists (select from installation_fact where value = $1)`,
-    [userId],
-  );
+  if (!userId) return;
+  await db
+    .delete(user)
+    .where(
+      and(
+        eq(user.id, userId),
+        user.isAnonymous,
+        notExists(
+          db.select().from(userCampaign).where(eq(userCampaign.userId, userId)),
+        ),
+        notExists(db.select().from(removal).where(eq(removal.userId, userId))),
+        notExists(
+          db
+            .select()
+            .from(installationFact)
+            .where(eq(installationFact.value, userId)),
+        ),
+      ),
+    );
 }

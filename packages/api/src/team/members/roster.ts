@@ -1,6 +1,9 @@
+import { eq, sql } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 
+import { isAnyOf } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { user, userCampaign } from "@field/db/schema/team/accounts";
 import { naturalOrder } from "@field/rules/platform/natural-order";
 import type { RosterMember } from "@field/validators/team/accounts";
 
@@ -80,10 +83,16 @@ export async function readRoster(
 
 // Its own query, because a sharded database cannot join global tables to a campaign's.
 async function accountsByMember(scope: CampaignScope, memberIds: string[]) {
-  const rows = await scope.sql<Pick<RosterMember, "id" | "email" | "codeOnly">>(
-    `select m.member_id as id, case when u.email_verified then u.email end as email, u.is_anonymous as "codeOnly"
-     from user_campaign m join auth_user u on u.id = m.user_id where m.member_id = any($1)`,
-    [memberIds],
-  );
+  const rows = await scope.db
+    .select({
+      id: userCampaign.memberId,
+      email: sql<
+        string | null
+      >`case when ${user.emailVerified} then ${user.email} end`,
+      codeOnly: user.isAnonymous,
+    })
+    .from(userCampaign)
+    .innerJoin(user, eq(user.id, userCampaign.userId))
+    .where(isAnyOf(userCampaign.memberId, memberIds));
   return new Map(rows.map((row) => [row.id, row]));
 }

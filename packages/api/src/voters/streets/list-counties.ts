@@ -1,24 +1,33 @@
-import { eq } from "drizzle-orm";
+import { count, eq } from "drizzle-orm";
 
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { streetCounty } from "@field/db/schema/voters/streets";
+import { voter } from "@field/db/schema/voters/voters";
 import { countyByFips, countyOfZip } from "@field/geo/counties";
 import type { CountyStreets } from "@field/validators/voters/streets";
 
 /** The counties whose streets are loaded or wanted, those with the most voters waiting first. */
 export async function listCounties({
   db,
-  sql,
   campaignId,
 }: CampaignScope): Promise<CountyStreets[]> {
   const loaded = await db
     .select()
     .from(streetCounty)
     .where(eq(streetCounty.campaignId, campaignId));
-  const zips = await sql<{ zip: string; voters: number }>(
-    "select zip, count(*) as voters from voter where campaign_id = $1 and placement = 'zip' and active group by zip",
-    [campaignId],
-  );
+  const zips = await db
+    .select({ zip: voter.zip, voters: count() })
+    .from(voter)
+    .where(
+      ofCampaign(
+        { campaignId },
+        voter,
+        eq(voter.placement, "zip"),
+        voter.active,
+      ),
+    )
+    .groupBy(voter.zip);
   const counties = new Map(
     loaded.map(({ fips }) => [
       fips,
@@ -26,7 +35,7 @@ export async function listCounties({
     ]),
   );
   for (const { zip, voters } of zips) {
-    const county = countyOfZip(zip);
+    const county = countyOfZip(zip!);
     if (!county) continue;
     const entry = counties.get(county.fips) ?? {
       ...county,

@@ -1,4 +1,6 @@
-import { insertRows } from "@field/db";
+import { not } from "drizzle-orm";
+
+import { insertRows, isAnyOf, ofCampaign } from "@field/db";
 import { donation } from "@field/db/schema/fundraising/donors";
 
 import type { DonorScope } from "./lock-donors";
@@ -21,17 +23,23 @@ export async function recordGifts(
   gifts: IncomingGift[],
   keepsOthers: boolean,
 ): Promise<number> {
-  const { sql, campaignId } = scope;
-  const stored = await sql<{ ref: string; donorId: string }>(
-    `select source_ref as ref, donor_id as "donorId" from donation where campaign_id = $1 and source_ref = any($2)`,
-    [
-      campaignId,
-      gifts.flatMap(({ sourceRef, earlierRefs = [] }) => [
-        sourceRef,
-        ...earlierRefs,
-      ]),
-    ],
-  );
+  const { campaignId } = scope;
+  const stored = await scope.db
+    .select({ ref: donation.sourceRef, donorId: donation.donorId })
+    .from(donation)
+    .where(
+      ofCampaign(
+        scope,
+        donation,
+        isAnyOf(
+          donation.sourceRef,
+          gifts.flatMap(({ sourceRef, earlierRefs = [] }) => [
+            sourceRef,
+            ...earlierRefs,
+          ]),
+        ),
+      ),
+    );
   const donorOf = new Map(stored.map(({ ref, donorId }) => [ref, donorId]));
   const seen = new Set(donorOf.keys());
   const [fresh, repeats]: [IncomingGift[], IncomingGift[]] = [[], []];
@@ -66,14 +74,23 @@ export async function recordGifts(
     scope,
     repeats.filter(({ payoutId }) => payoutId),
   );
-  const refunded = await sql<{ donorId: string }>(
-    `update donation set refunded = true where campaign_id = $1 and source_ref = any($2) and not refunded
-     returning donor_id as "donorId"`,
-    [
-      campaignId,
-      repeats.filter((gift) => gift.refunded).map(({ sourceRef }) => sourceRef),
-    ],
-  );
+  const refunded = await scope.db
+    .update(donation)
+    .set({ refunded: true })
+    .where(
+      ofCampaign(
+        scope,
+        donation,
+        isAnyOf(
+          donation.sourceRef,
+          repeats
+            .filter((gift) => gift.refunded)
+            .map(({ sourceRef }) => sourceRef),
+        ),
+        not(donation.refunded),
+      ),
+    )
+    .returning({ donorId: donation.donorId });
   await recomputeTotals(scope, [
     ...donorIds,
     ...refunded.map(({ donorId }) => donorId),

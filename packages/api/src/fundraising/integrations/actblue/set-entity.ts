@@ -1,4 +1,8 @@
+import { ne, not, sql } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { donation } from "@field/db/schema/fundraising/donors";
 
 import type { Services } from "../../../platform/services";
 import { lockDonors } from "../../donors/ledger/lock-donors";
@@ -14,11 +18,20 @@ export async function setEntity(
 ): Promise<void> {
   const locked = await lockDonors(scope);
   await saveActBlue(scope, { entityId, hasHistory: false, syncId: null });
-  const changed = await scope.sql<{ donorId: string }>(
-    `update donation set other_committee = not other_committee
-     where campaign_id = $1 and other_committee <> coalesce(recipient_id <> $2, false) returning donor_id as "donorId"`,
-    [scope.campaignId, entityId],
-  );
+  const changed = await scope.db
+    .update(donation)
+    .set({ otherCommittee: not(donation.otherCommittee) })
+    .where(
+      ofCampaign(
+        scope,
+        donation,
+        ne(
+          donation.otherCommittee,
+          sql`coalesce(${donation.recipientId} <> ${entityId}, false)`,
+        ),
+      ),
+    )
+    .returning({ donorId: donation.donorId });
   await recomputeTotals(
     locked,
     changed.map(({ donorId }) => donorId),

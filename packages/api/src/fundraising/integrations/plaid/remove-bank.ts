@@ -1,5 +1,11 @@
+import { eq } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { bankConnection } from "@field/db/schema/fundraising/integrations";
+import {
+  bankConnection,
+  bankDeposit,
+} from "@field/db/schema/fundraising/integrations";
 
 import type { Services } from "../../../platform/services";
 import { recordAction } from "../../../team";
@@ -16,10 +22,9 @@ export async function removeBank(
 ): Promise<void> {
   await lockDonors(scope);
   const { name, sealedToken } = await readBank(scope, id);
-  await scope.sql(
-    "delete from bank_deposit where campaign_id = $1 and connection_id = $2",
-    [scope.campaignId, id],
-  );
+  await scope.db
+    .delete(bankDeposit)
+    .where(ofCampaign(scope, bankDeposit, eq(bankDeposit.connectionId, id)));
   await scope.db.delete(bankConnection).where(isBank(scope, id));
   await unlinkLater(jobs, scope, sealedToken);
   await recordAction(scope, memberId, "deletion", `Unlinked ${name}`);

@@ -1,5 +1,8 @@
+import { eq } from "drizzle-orm";
+
 import type { CampaignScope } from "@field/db";
-import { insertRows } from "@field/db";
+import { insertRows, isAnyOf, ofCampaign } from "@field/db";
+import { donation } from "@field/db/schema/fundraising/donors";
 import { bankDeposit } from "@field/db/schema/fundraising/integrations";
 
 import type { Job } from "../../../platform/jobs/job";
@@ -21,34 +24,49 @@ async function saveChanges(
   connectionId: string,
   { deposits }: BankChanges,
 ): Promise<void> {
-  const { sql, campaignId } = scope;
+  const { campaignId } = scope;
   const kept = [...deposits].flatMap(([sourceRef, deposit]) =>
     deposit ? { ...deposit, campaignId, connectionId, sourceRef } : [],
   );
-  const gone = [
-    campaignId,
-    [...deposits].flatMap(([sourceRef, deposit]) => (deposit ? [] : sourceRef)),
-  ];
+  const gone = [...deposits].flatMap(([sourceRef, deposit]) =>
+    deposit ? [] : sourceRef,
+  );
   await insertRows(scope, bankDeposit, kept, {
     key: ["campaignId", "sourceRef"],
     replace: true,
   });
-  await sql(
-    "delete from bank_deposit where campaign_id = $1 and source_ref = any($2)",
-    gone,
-  );
-  const reversed = await sql<{ donor_id: string }>(
-    "delete from donation where campaign_id = $1 and source_ref = any($2) returning donor_id",
-    gone,
-  );
-  const corrected = await sql<{ donor_id: string }>(
-    `update donation g set cents = d.cents, date = d.date from bank_deposit d
-     where g.campaign_id = $1 and d.campaign_id = $1 and d.source_ref = any($2) and g.source_ref = d.source_ref returning g.donor_id`,
-    [campaignId, kept.map(({ sourceRef }) => sourceRef)],
-  );
+  await scope.db
+    .delete(bankDeposit)
+    .where(
+      ofCampaign(scope, bankDeposit, isAnyOf(bankDeposit.sourceRef, gone)),
+    );
+  const reversed = await scope.db
+    .delete(donation)
+    .where(ofCampaign(scope, donation, isAnyOf(donation.sourceRef, gone)))
+    .returning({ donorId: donation.donorId });
+  const corrected = await scope.db
+    .update(donation)
+    .set({ cents: bankDeposit.cents, date: bankDeposit.date })
+    .from(bankDeposit)
+    .where(
+      ofCampaign(
+        scope,
+        donation,
+        ofCampaign(
+          scope,
+          bankDeposit,
+          isAnyOf(
+            bankDeposit.sourceRef,
+            kept.map(({ sourceRef }) => sourceRef),
+          ),
+        ),
+        eq(donation.sourceRef, bankDeposit.sourceRef),
+      ),
+    )
+    .returning({ donorId: donation.donorId });
   await recomputeTotals(
     scope,
-    [...reversed, ...corrected].map((row) => row.donor_id),
+    [...reversed, ...corrected].map((row) => row.donorId),
   );
 }
 
