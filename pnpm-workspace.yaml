@@ -17,12 +17,14 @@ catalog:
   "@types/node": ^20.19.43
   "@types/pg": ^8.23.1
   "@types/react": ~19.2.18
+  "@types/yauzl": ^3.4.0
   axios: 1.23.0
   better-auth: 1.7.32
   drizzle-orm: 0.45.4
   es-toolkit: ^1.54.0
   fast-check: ^4.3.0
   fflate: ^0.8.2
+  file-type: ^21.3.4
   jose: ^6.3.3
   maplibre-gl: 6.24.0
   p-limit: 7.3.3
@@ -33,6 +35,7 @@ catalog:
   tsx: ^4.23.18
   uqr: ^0.1.3
   vitest: ^4.1.12
+  yauzl: ^3.4.0
   zod: 4.7.3
 
 onlyBuiltDependencies:

@@ -5,6 +5,7 @@ import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { TRPCError } from "@trpc/server";
 import { sumBy } from "es-toolkit";
+import { fileTypeFromBuffer } from "file-type";
 import { openPromise } from "yauzl";
 import type { Entry, ZipFile } from "yauzl";
 
@@ -23,22 +24,18 @@ export interface FilePart {
   records: (onBytes?: (count: number) => void) => AsyncIterable<string[][]>;
 }
 
-const OTHER_KINDS: [signature: string, advice: string][] = [
-  [
-    "\xD0\xCF\x11\xE0",
-    "This is an old or password-protected Excel file. Save it as .xlsx or CSV.",
-  ],
-  ["%PDF", "This is a PDF. Ask for the same data as CSV or .xlsx."],
-  ["\x1F\x8B", "This is a .gz file. Unpack it, or zip it instead."],
-  [
-    "\x89PNG",
-    "This is a picture, not a table. Choose a CSV, .xlsx or zip file.",
-  ],
-  [
-    "\xFF\xD8\xFF",
-    "This is a picture, not a table. Choose a CSV, .xlsx or zip file.",
-  ],
-];
+const PICTURE =
+  "This is a picture, not a table. Choose a CSV, .xlsx or zip file.";
+/** No other type is refused, since some signatures are two letters that a header may start with. */
+const ADVICE: Record<string, string> = {
+  cfb: "This is an old or password-protected Excel file. Save it as .xlsx or CSV.",
+  pdf: "This is a PDF. Ask for the same data as CSV or .xlsx.",
+  gz: "This is a .gz file. Unpack it, or zip it instead.",
+  png: PICTURE,
+  jpg: PICTURE,
+};
+/** Too few for the detector to start unpacking an archive, which is done here within limits. */
+const SIGNATURE_BYTES = 16;
 const PIECE_BYTES = 8 * 1024;
 /** Whatever a zip of this size may hold is read in moments. */
 const SMALL_ZIP_BYTES = 100_000;
@@ -52,12 +49,14 @@ export async function withFileParts<Result>(
 ): Promise<Result> {
   const { head, all } = await peek(
     bytes instanceof Uint8Array ? [bytes] : bytes,
-    lengthAtLeast(4),
+    lengthAtLeast(SIGNATURE_BYTES),
   );
-  const signature = Buffer.concat(head, 4).toString("latin1");
-  const otherKind = OTHER_KINDS.find(([start]) => signature.startsWith(start));
-  if (otherKind) throw unreadable(otherKind[1]);
-  if (signature !== "PK\x03\x04") {
+  const type = await fileTypeFromBuffer(
+    Buffer.concat(head).subarray(0, SIGNATURE_BYTES),
+  );
+  const advice = type && ADVICE[type.ext];
+  if (advice) throw unreadable(advice);
+  if (type?.ext !== "zip") {
     return use([
       {
         name: "",

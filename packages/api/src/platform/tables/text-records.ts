@@ -1,6 +1,6 @@
 import { CsvError, parse } from "csv-parse";
-import type { Options, Parser } from "csv-parse";
-import { parse as parseAtOnce } from "csv-parse/sync";
+import type { Parser } from "csv-parse";
+import Papa from "papaparse";
 
 import { TABLE_LIMITS } from "@field/validators/platform/table-limits";
 
@@ -8,31 +8,34 @@ import { unreadable } from "../parsing/table-limits";
 import { lengthAtLeast, peek } from "./peek";
 import { toUtf8 } from "./to-utf8";
 
-const SEPARATORS = [",", "\t", "|", ";"];
-const SAMPLE = { bytes: 64 * 1024, records: 30 };
+const SAMPLE_BYTES = 64 * 1024;
+const TITLE_LINES = /^[^,\t|;]*[\r\n]/;
 const SEPARATOR_LINE = /^\uFEFF?"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
 
 /** A cell whose unclosed quotation mark ran on through later rows, until one that opens another cell. */
 const RUNAWAY_CELL = /^"[^"\r\n]*(?=[\r\n]).*[,\t|;\r\n]"\S/s;
-const LENIENT: Options = {
-  bom: true,
-  record_delimiter: ["\r\n", "\n", "\r"],
-  relax_column_count: true,
-  relax_quotes: true,
-};
 
 /** Every record of delimited text, empty ones too. A `SEP=` line is left out, as a spreadsheet does. */
 export async function* textRecords(
   source: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<string[][]> {
-  const { head, all } = await peek(toUtf8(source), lengthAtLeast(SAMPLE.bytes));
+  const { head, all } = await peek(toUtf8(source), lengthAtLeast(SAMPLE_BYTES));
   const sample = Buffer.concat(head).toString();
   const declared = SEPARATOR_LINE.exec(sample)?.[1];
 
   const records: string[][] = [];
   const parser = parse({
-    ...LENIENT,
-    delimiter: declared ?? likeliestSeparator(sample),
+    bom: true,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    relax_column_count: true,
+    relax_quotes: true,
+    // csv-parse's own guess fails on any accent.
+    delimiter:
+      declared ??
+      Papa.parse(sample.replace(TITLE_LINES, ""), {
+        preview: 1,
+        skipEmptyLines: "greedy",
+      }).meta.delimiter,
     from: declared ? 2 : 1,
   });
   expectAnyWidth(parser);
@@ -81,19 +84,4 @@ function brokenAt(row: number, cause?: CsvError): Error {
     `Row ${row} never ends: it opens a quotation mark that is not closed, or this is not a table. Fix that row and try again.`,
     cause,
   );
-}
-
-/** The one that splits the most rows, and among equals into the most cells. */
-function likeliestSeparator(sample: string): string {
-  const scores = SEPARATORS.map((delimiter) => {
-    const split = parseAtOnce(sample, {
-      ...LENIENT,
-      delimiter,
-      to: SAMPLE.records,
-      skip_empty_lines: true,
-      skip_records_with_error: true,
-    }).filter((cells: string[]) => cells.length > 1);
-    return split.length * SAMPLE.bytes + split.flat().length;
-  });
-  return SEPARATORS[scores.indexOf(Math.max(...scores))]!;
 }

@@ -1,4 +1,5 @@
 import { isUtf8 } from "node:buffer";
+import { detect } from "chardet";
 import iconv from "iconv-lite";
 
 import { lengthAtLeast, peek } from "./peek";
@@ -11,12 +12,8 @@ export async function* toUtf8(
   source: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<Buffer> {
   const { head, all } = await peek(source, lengthAtLeast(SNIFF_BYTES));
-  const start = Buffer.concat(head).subarray(0, SNIFF_BYTES);
-  const isWide = start.filter((byte) => byte === 0).length > start.length / 4;
-  const isBigEndian = start[0] === 0xfe || start[0] === 0;
-  const wide = isWide
-    ? iconv.getDecoder(isBigEndian ? "utf-16be" : "utf-16le")
-    : null;
+  const found = detect(Buffer.concat(head).subarray(0, SNIFF_BYTES));
+  const wide = found?.startsWith("UTF-16") ? iconv.getDecoder(found) : null;
   let carried: Buffer = Buffer.alloc(0);
 
   for await (const chunk of all) {
