@@ -43,7 +43,7 @@ test("a county's shapefile is added as published, and its real precincts can be 
   const file = readFileSync(
     sharedFile("geo/santa-rosa-fl/SAN20121106v5_PctMap.zip"),
   );
-  const middles = readBoundaries(file)
+  const middles = (await readBoundaries(file))
     .map(({ shape }) => innerPointOf(shape))
     .sort((a, b) => b[1] - a[1]);
   // The nth precinct from the north has n voters.

@@ -13,6 +13,7 @@ import {
   sharedFile,
 } from "@field/api/testing";
 import { readBoundaries } from "@field/geo/boundaries/read-boundaries";
+import { readStreetFile } from "@field/geo/streets/read-street-file";
 import { innerPointOf } from "@field/rules/platform/inner-point";
 import { shapeTest } from "@field/rules/platform/point-in-polygon";
 import { spawnServer } from "@field/server/testing";
@@ -112,7 +113,10 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
       timeout: 60_000,
     });
     const content = [
-      ...inventVoterFile(streets, { rows: 100_000, rejectEvery: 25_000 }),
+      ...inventVoterFile((await readStreetFile(streets)).edges, {
+        rows: 100_000,
+        rejectEvery: 25_000,
+      }),
     ].join("");
     await chooseFile(admin, "Choose a voter file", {
       name: "voters.csv",
@@ -146,7 +150,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
   });
 
   await test.step("3. tap precincts, filter by party and age, and save the list", async () => {
-    const shapes = readBoundaries(precincts)
+    const shapes = (await readBoundaries(precincts))
       .map(({ shape }) => shape)
       .sort((a, b) => innerPointOf(b)[1] - innerPointOf(a)[1])
       .slice(3, 6);

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { inventVoterFile, votersOf } from "@field/api/testing";
 import { townStreetFile } from "@field/geo/sample-town/town-street-file";
+import { readStreetFile } from "@field/geo/streets/read-street-file";
 
 import {
   accessibilityFaults,
@@ -55,9 +56,12 @@ test("an admin downloads the rejected rows, and uploads streets that place the r
   const page = await open(campaign.admin, "/import", { viewport: DESKTOP });
   await chooseFile(page, "Choose a voter file", {
     name: "voters.csv",
-    content: [...inventVoterFile(streets, { rows: 100, rejectEvery: 50 })].join(
-      "",
-    ),
+    content: [
+      ...inventVoterFile((await readStreetFile(streets)).edges, {
+        rows: 100,
+        rejectEvery: 50,
+      }),
+    ].join(""),
   });
   await page.getByRole("button", { name: "Import", exact: true }).click();
   await expect(

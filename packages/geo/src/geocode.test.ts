@@ -123,13 +123,16 @@ const county = new URL(
   import.meta.url,
 );
 
-it("puts at least 115 of 119 real shops on their street, and 100 within 1 km", ({
+it("puts at least 115 of 119 real shops on their street, and 100 within 1 km", async ({
   skip,
 }) => {
   skip(!existsSync(county), "needs the Census test data in ../shared/geo");
   const place = geocoderOn(
-    readStreetFile(readFileSync(new URL("tl_2019_12113_addrfeat.zip", county)))
-      .edges,
+    (
+      await readStreetFile(
+        readFileSync(new URL("tl_2019_12113_addrfeat.zip", county)),
+      )
+    ).edges,
   );
   const shops = readFileSync(new URL("address-checkpoints.csv", county), "utf8")
     .trim()

@@ -1,5 +1,5 @@
 import { pointBeside } from "@field/geo/streets/point-beside";
-import { readStreetFile } from "@field/geo/streets/read-street-file";
+import type { FileEdge } from "@field/geo/streets/read-street-file";
 import { seededRandom } from "@field/rules/platform/seeded-random";
 
 import {
@@ -23,28 +23,27 @@ const ROWS_PER_PIECE = 1_000;
 
 /** A CSV of invented voters on the real streets of a Census ADDRFEAT zip, in pieces of whole lines. */
 export function* inventVoterFile(
-  streetFile: Uint8Array,
+  edges: FileEdge[],
   { rows, seed = 1, coordinates, rejectEvery = Infinity }: VoterFileOptions,
 ): Generator<string> {
   const random = seededRandom(seed);
   // There are too few fictional numbers to go round, so a large file reuses them.
   const phones = [...fictionalPhones(random)].map((phone) => phone.slice(2));
-  const sides = readStreetFile(streetFile).edges.flatMap(
-    ({ name, line, left, right }) =>
-      [left, right].flatMap((range) =>
-        range &&
-        /^\d+,\d+,\d{5}$/.test(`${range.from},${range.to},${range.zip}`) &&
-        !name.includes(",")
-          ? {
-              name,
-              line,
-              onLeft: range === left,
-              from: Number(range.from),
-              to: Number(range.to),
-              zip: range.zip,
-            }
-          : [],
-      ),
+  const sides = edges.flatMap(({ name, line, left, right }) =>
+    [left, right].flatMap((range) =>
+      range &&
+      /^\d+,\d+,\d{5}$/.test(`${range.from},${range.to},${range.zip}`) &&
+      !name.includes(",")
+        ? {
+            name,
+            line,
+            onLeft: range === left,
+            from: Number(range.from),
+            to: Number(range.to),
+            zip: range.zip,
+          }
+        : [],
+    ),
   );
 
   function inventHome() {

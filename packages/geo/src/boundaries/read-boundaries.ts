@@ -1,30 +1,53 @@
 import { decodeBuffer } from "encoding-sniffer";
+import { fileTypeFromBuffer } from "file-type";
 
 import { GeoFileError } from "../files/geo-file-error";
 import { readShapefiles } from "../files/read-shapefiles";
-import { isZip, unzipWithin } from "../files/unzip-within";
+import { unzipWithin } from "../files/unzip-within";
 import type { Boundary } from "./boundary";
 import { BOUNDARY_LIMITS } from "./boundary";
+import { readGeoPackage } from "./read-geopackage";
 import { readJsonFeatures } from "./read-json-features";
 import { readKmlFeatures } from "./read-kml-features";
 import type { RawFeature } from "./to-boundaries";
 import { hasArea, toBoundaries } from "./to-boundaries";
 
-const FORMATS = "a zipped shapefile, GeoJSON, TopoJSON, KML or KMZ";
-const TEXT_FORMATS = /\.(kml|geojson|topojson|json)$/;
-const SHP_FILE_CODE = "0,0,39,10";
+const FORMATS =
+  "a zipped shapefile, GeoPackage, GeoJSON, Esri JSON, TopoJSON, KML or KMZ";
+const WHOLE_FILES = /\.(gpkg|kml|geojson|topojson|json)$/;
+/** Too few for the detector to start unpacking an archive, which is done here within limits. */
+const SIGNATURE_BYTES = 16;
+
+/** By the name of a zip's member or a GeoPackage's table. */
+type FeatureSets = Map<string, RawFeature[]>;
 
 /** Reads a boundary file, judging its format by its content. Throws a `GeoFileError` that names the cause. */
-export function readBoundaries(bytes: Uint8Array): Boundary[] {
-  return toBoundaries(isZip(bytes) ? readZip(bytes) : readText(bytes));
+export async function readBoundaries(bytes: Uint8Array): Promise<Boundary[]> {
+  const type = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES));
+  const sets = await (type?.ext === "zip" ? readZip(bytes) : readFile(bytes));
+  const withAreas = [...sets].filter(([, features]) => features.some(hasArea));
+  if (withAreas.length > 1) {
+    const names = withAreas.slice(0, 5).map(([name]) => name);
+    throw new GeoFileError(
+      `This file holds several sets of boundaries (${names.join(", ")}). Upload one at a time.`,
+    );
+  }
+  return toBoundaries(withAreas[0]?.[1] ?? []);
 }
 
-function readText(bytes: Uint8Array): RawFeature[] {
-  if (bytes.subarray(0, 4).join() === SHP_FILE_CODE) {
+async function readFile(bytes: Uint8Array, name = ""): Promise<FeatureSets> {
+  const type = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES));
+  if (type?.ext === "shp") {
     throw new GeoFileError(
       "This is one part of a shapefile. Zip it together with its .dbf and .prj files, and upload the zip.",
     );
   }
+  return type?.ext === "sqlite"
+    ? readGeoPackage(bytes)
+    : new Map([[name, await readText(bytes)]]);
+}
+
+async function readText(bytes: Uint8Array): Promise<RawFeature[]> {
   const text = decodeBuffer(Buffer.from(bytes), {
     defaultEncoding: "utf-8",
   }).trim();
@@ -34,28 +57,22 @@ function readText(bytes: Uint8Array): RawFeature[] {
   throw new GeoFileError(`This is not a boundary file. Upload ${FORMATS}.`);
 }
 
-function readZip(bytes: Uint8Array): RawFeature[] {
-  const files = unzipWithin(bytes, {
+async function readZip(bytes: Uint8Array): Promise<FeatureSets> {
+  const files = await unzipWithin(bytes, {
     maxBytes: BOUNDARY_LIMITS.unzippedBytes,
-    wanted: /\.(shp|dbf|prj|cpg|kml|geojson|topojson|json)$/,
+    wanted: /\.(shp|dbf|prj|cpg|gpkg|kml|geojson|topojson|json)$/,
   });
-  const sets = new Map<string, RawFeature[]>(readShapefiles(files));
+  const sets: FeatureSets = readShapefiles(files);
   if (sets.size === 0) {
     for (const [path, file] of files) {
-      if (TEXT_FORMATS.test(path)) sets.set(path, readText(file));
+      if (!WHOLE_FILES.test(path)) continue;
+      for (const set of await readFile(file, path)) sets.set(...set);
     }
   }
   if (sets.size === 0) {
     throw new GeoFileError(
-      "This zip holds no .shp, .geojson, .topojson or .kml file.",
+      "This zip holds no .shp, .gpkg, .geojson, .topojson or .kml file.",
     );
   }
-  const withAreas = [...sets].filter(([, features]) => features.some(hasArea));
-  if (withAreas.length > 1) {
-    const paths = withAreas.slice(0, 5).map(([path]) => path);
-    throw new GeoFileError(
-      `This zip holds several sets of boundaries (${paths.join(", ")}). Upload one at a time.`,
-    );
-  }
-  return withAreas[0]?.[1] ?? [];
+  return sets;
 }

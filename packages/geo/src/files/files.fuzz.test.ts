@@ -55,12 +55,12 @@ function damagedShapefile(row, type, points) {
   );
 }
 
-function expectReadOrRefused(files, check) {
+async function expectReadOrRefused(files, check) {
   const outcomes = new Set();
-  fc.assert(
-    fc.property(files, (file) => {
+  await fc.assert(
+    fc.asyncProperty(files, async (file) => {
       try {
-        check(file);
+        await check(file);
         outcomes.add("read");
       } catch (error) {
         if (!(error instanceof GeoFileError)) throw error;
@@ -77,14 +77,23 @@ const isPlace = ([lng, lat]) => Math.abs(lng) <= 200 && Math.abs(lat) <= 90;
 test.each([
   ["GeoJSON", damagedJson(AREAS).map(strToU8)],
   ["TopoJSON", damagedJson(topology({ AREAS }, 1e4)).map(strToU8)],
+  [
+    "Esri JSON",
+    damagedJson({
+      spatialReference: { wkid: 4267 },
+      features: [
+        { attributes: { name: "North" }, geometry: { rings: [RING] } },
+      ],
+    }).map(strToU8),
+  ],
   ["KML", damagedBytes(KML)],
   ["KMZ", damagedBytes(zipSync({ "doc.kml": KML }, { mtime: "2026-01-01" }))],
   ["shapefile", damagedShapefile({ name: "North" }, "POLYGON", RING)],
 ])(
   "a damaged %s gives shapes that can be drawn, or says what is wrong",
-  (_, files) => {
-    expectReadOrRefused(files, (file) => {
-      const boundaries = readBoundaries(file);
+  async (_, files) => {
+    await expectReadOrRefused(files, async (file) => {
+      const boundaries = await readBoundaries(file);
       const shapes = boundaries.map(({ shape }) => shape);
       expect(
         shapes.flatMap(({ coordinates }) => coordinates.flat(2)).every(isPlace),
@@ -98,12 +107,12 @@ test.each([
   },
 );
 
-test("a damaged street file gives streets that can be stored, or says what is wrong", () => {
+test("a damaged street file gives streets that can be stored, or says what is wrong", async () => {
   const street = { FULLNAME: "Oak St", LFROMHN: "1", LTOHN: "99" };
-  expectReadOrRefused(
+  await expectReadOrRefused(
     damagedShapefile(street, "POLYLINE", RING.slice(0, 2)),
-    (file) => {
-      const { edges } = readStreetFile(file);
+    async (file) => {
+      const { edges } = await readStreetFile(file);
       for (const edge of edges) {
         expect(edge.line.length).toBeGreaterThan(1);
         expect(edge.line.every(isPlace)).toBe(true);

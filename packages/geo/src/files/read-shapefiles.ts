@@ -1,11 +1,12 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- packages that import this file need the declaration too
-/// <reference path="./shpjs.d.ts" />
+/// <reference path="./libraries.d.ts" />
 import type { Feature, Geometry } from "geojson";
 import { parseDbf, parseShp } from "shpjs";
 
 import { GeoFileError } from "./geo-file-error";
+import { toLngLat } from "./to-lng-lat";
 
-/** The features of each shapefile among a zip's files, by path, in longitude and latitude if it has a .prj. */
+/** The features of each shapefile among a zip's files, by path, with polygons in longitude and latitude if it has a .prj. */
 export function readShapefiles(
   files: Map<string, Uint8Array>,
 ): Map<string, Feature<Geometry | null>[]> {
@@ -15,7 +16,8 @@ export function readShapefiles(
     const part = (ending: string) => files.get(path.slice(0, -3) + ending);
     const dbf = part("dbf");
     try {
-      const shapes = parseShp(shp, part("prj"));
+      const shapes = parseShp(shp);
+      toLngLat(shapes, new TextDecoder().decode(part("prj")));
       // The reader makes as many rows as the header claims, even billions.
       if (dbf && claimedRows(dbf) > shapes.length) throw new Error("Cut short");
       const rows = dbf ? parseDbf(dbf, part("cpg")) : [];

@@ -1,32 +1,34 @@
-import { unzipSync } from "fflate";
+import { buffer } from "node:stream/consumers";
+import { sumBy } from "es-toolkit";
+import { fromBufferPromise } from "yauzl";
+import type { Entry } from "yauzl";
 
 import { GeoFileError } from "./geo-file-error";
 
-export function isZip(bytes: Uint8Array): boolean {
-  return bytes[0] === 0x50 && bytes[1] === 0x4b;
-}
+const HIDDEN = /(^|\/)(__macosx\/|\._)/;
 
 /** The wanted files of a zip, by lower-cased path. None grows past the size that the zip declares for it. */
-export function unzipWithin(
+export async function unzipWithin(
   bytes: Uint8Array,
   { maxBytes, wanted }: { maxBytes: number; wanted: RegExp },
-): Map<string, Uint8Array> {
-  let total = 0;
+): Promise<Map<string, Uint8Array>> {
   try {
-    const files = unzipSync(bytes, {
-      filter: ({ name, originalSize, size }) => {
-        const hidden = /(^|\/)(__MACOSX\/|\._)/.test(name);
-        if (hidden || !wanted.test(name.toLowerCase())) return false;
-        total += Math.max(originalSize, size);
-        if (total <= maxBytes) return true;
-        throw new GeoFileError(
-          `This zip unpacks to more than ${maxBytes / 1e6} MB, which is the limit.`,
-        );
-      },
-    });
-    return new Map(
-      Object.entries(files).map(([path, file]) => [path.toLowerCase(), file]),
-    );
+    const zip = await fromBufferPromise(Buffer.from(bytes));
+    const entries = new Map<string, Entry>();
+    for await (const entry of zip.eachEntry()) {
+      const path = entry.fileName.toLowerCase();
+      if (wanted.test(path) && !HIDDEN.test(path)) entries.set(path, entry);
+    }
+    if (
+      sumBy([...entries.values()], (entry) => entry.uncompressedSize) > maxBytes
+    )
+      throw new GeoFileError(
+        `This zip unpacks to more than ${maxBytes / 1e6} MB, which is the limit.`,
+      );
+    const files = new Map<string, Uint8Array>();
+    for (const [path, entry] of entries)
+      files.set(path, await buffer(await zip.openReadStreamPromise(entry)));
+    return files;
   } catch (error) {
     if (error instanceof GeoFileError) throw error;
     throw new GeoFileError(

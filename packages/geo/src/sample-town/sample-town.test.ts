@@ -22,8 +22,8 @@ test("every lot has its own address, and lies in the precinct and ward that it n
   }
 });
 
-test("the town's street file reads as a Census file does", () => {
-  const { edges } = readStreetFile(townStreetFile());
+test("the town's street file reads as a Census file does", async () => {
+  const { edges } = await readStreetFile(townStreetFile());
   expect(edges.map(({ name, line }) => ({ name, line }))).toEqual(
     townStreets().map(({ name, line }) => ({ name, line })),
   );

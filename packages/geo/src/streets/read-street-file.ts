@@ -1,3 +1,4 @@
+import { fileTypeFromBuffer } from "file-type";
 import type { Feature, Geometry } from "geojson";
 
 import type { County } from "@field/validators/voters/streets";
@@ -5,7 +6,7 @@ import type { County } from "@field/validators/voters/streets";
 import { countyAt, countyByFips } from "../counties";
 import { GeoFileError } from "../files/geo-file-error";
 import { readShapefiles } from "../files/read-shapefiles";
-import { isZip, unzipWithin } from "../files/unzip-within";
+import { unzipWithin } from "../files/unzip-within";
 import { couldBeInUs } from "../point";
 import type { HouseRange, StreetEdge } from "./street-edge";
 
@@ -24,14 +25,15 @@ const NOT_STREETS =
   "This is not a Census address range file. Its name should look like tl_2024_12113_addrfeat.zip.";
 
 /** Reads one county's zipped Census ADDRFEAT shapefile. */
-export function readStreetFile(zip: Uint8Array): {
+export async function readStreetFile(zip: Uint8Array): Promise<{
   county: County;
   edges: FileEdge[];
-} {
-  if (!isZip(zip)) throw new GeoFileError(NOT_STREETS);
+}> {
+  const type = await fileTypeFromBuffer(zip.subarray(0, 4));
+  if (type?.ext !== "zip") throw new GeoFileError(NOT_STREETS);
   // Census coordinates are already longitude and latitude, so the .prj is not needed.
   const shapefiles = readShapefiles(
-    unzipWithin(zip, {
+    await unzipWithin(zip, {
       maxBytes: MAX_UNZIPPED_BYTES,
       wanted: /\.(shp|dbf|cpg)$/,
     }),

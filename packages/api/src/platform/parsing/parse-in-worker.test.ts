@@ -19,7 +19,7 @@ const ROWS = Array.from({ length: 20_000 }, (_, n) => [`Tést "${n}"`, n]);
 const LARGE = workbook([["Name", "Number"], ...ROWS]);
 
 test("a worker gives exactly what the reader gives in this process", async () => {
-  const { county, edges } = readStreetFile(townStreetFile());
+  const { county, edges } = await readStreetFile(townStreetFile());
   const { batches, summary } = parseInWorker("streets", townStreetFile());
   expect((await collect(batches)).flat()).toEqual(edges);
   expect(await summary).toEqual(county);

@@ -25,7 +25,7 @@ async function boundaries(file: Uint8Array): Promise<Parsed<PlainBoundary>> {
   const { readBoundaries } =
     await import("@field/geo/boundaries/read-boundaries");
   return {
-    items: readBoundaries(file).map(({ shape, fields }) => ({
+    items: (await readBoundaries(file)).map(({ shape, fields }) => ({
       shape,
       fields: [...fields],
     })),
@@ -66,7 +66,7 @@ async function topologyOfSome({
 async function streets(zip: Uint8Array): Promise<Parsed<FileEdge, County>> {
   const { readStreetFile } =
     await import("@field/geo/streets/read-street-file");
-  const { county, edges } = readStreetFile(zip);
+  const { county, edges } = await readStreetFile(zip);
   return { items: edges, summarize: () => county };
 }
 

@@ -16,9 +16,9 @@ import type { StandIn, TestServer } from "../../testing";
 import { streetsInBounds } from "./streets-in-bounds";
 
 const streets = { name: "streets.zip", content: townStreetFile() };
-const { county, edges } = readStreetFile(streets.content);
+const { county, edges } = await readStreetFile(streets.content);
 const voterFile = (rows: number) =>
-  [...inventVoterFile(streets.content, { rows })].join("");
+  [...inventVoterFile(edges, { rows })].join("");
 
 describe("a county's streets", () => {
   it("place a file's voters, and reject a street that the county lacks until it is kept by ZIP area", async () => {

@@ -17,6 +17,7 @@ const BOUNDARY_FILES = [
   ".json",
   ".kml",
   ".kmz",
+  ".gpkg",
 ];
 
 export function NewLayerScreen(): ReactElement {
@@ -64,7 +65,7 @@ export function NewLayerScreen(): ReactElement {
         <EmptyState
           icon="layers"
           title="Use the file as it was published"
-          message="A zipped shapefile in any projection, GeoJSON, TopoJSON, KML or KMZ. Election offices and county GIS departments offer these."
+          message="A zipped shapefile in any projection, GeoPackage, GeoJSON, Esri JSON, TopoJSON, KML or KMZ. Election offices and county GIS departments offer these."
         />
       )}
     </Screen>
