@@ -8,9 +8,13 @@ const manifest = JSON.parse(
   readFileSync(path.join(root, "package.json"), "utf8"),
 );
 
-/** Runs the pinned pnpm through npx, so that users need only Node and npm. @param {string[]} args */
+// The pinned pnpm runs through npx, so that users need only Node and npm.
+const NPX_ARGS = ["--yes", "--loglevel=error", manifest.packageManager];
+export const PNPM = `npx ${NPX_ARGS.join(" ")}`;
+
+/** @param {string[]} args */
 export function pnpm(args) {
-  run("npx", ["--yes", "--loglevel=error", manifest.packageManager, ...args]);
+  run("npx", [...NPX_ARGS, ...args]);
 }
 
 export function install() {

@@ -4,6 +4,11 @@ import { fileURLToPath } from "node:url";
 
 export const root = path.resolve(fileURLToPath(import.meta.url), "../../..");
 
+export const quietTools = {
+  NEXT_TELEMETRY_DISABLED: "1",
+  TURBO_TELEMETRY_DISABLED: "1",
+};
+
 /**
  * Runs a command with the terminal attached, and exits with its status if it fails.
  * @param {string} command
@@ -18,11 +23,7 @@ export function run(command, args, folder = ".", { quiet = false } = {}) {
     maxBuffer: Infinity,
     // npx is a batch file on Windows.
     shell: process.platform === "win32" && command === "npx",
-    env: {
-      ...process.env,
-      NEXT_TELEMETRY_DISABLED: "1",
-      TURBO_TELEMETRY_DISABLED: "1",
-    },
+    env: { ...process.env, ...quietTools },
   });
   if (status === 0) return;
   if (quiet) console.error(`${stdout ?? ""}${stderr ?? ""}`);

@@ -8,8 +8,8 @@ import {
   expect,
   mapSettled,
   test,
-} from "./support";
-import { logNextDoor } from "./support/canvasser";
+} from "../support";
+import { logNextDoor } from "../support/canvasser";
 
 const heading = (page, name) => page.getByRole("heading", { name });
 const button = (page, name) => page.getByRole("button", { name });

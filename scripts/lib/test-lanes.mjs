@@ -1,0 +1,62 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import { findChromium } from "./find-chromium.mjs";
+import { root } from "./run.mjs";
+
+/** @import { Lane } from "./run-lanes.mjs" */
+
+const hasBrowser = Boolean(findChromium());
+/** @param {string} folder */
+const hasShared = (folder) => existsSync(path.join(root, "../shared", folder));
+
+/** The tests that this machine cannot run, each with what to do about it. */
+export const skippedTests = [
+  !hasBrowser && "browser tests. Install Chromium, or set CHROMIUM_PATH.",
+  !hasShared("geo") &&
+    "tests on real streets and boundaries. Put those files in ../shared/geo (see CONTRIBUTING.md).",
+  !hasShared("cases") &&
+    "tests on states' file layouts. Put those files in ../shared/cases (see CONTRIBUTING.md).",
+  !process.env.TEST_POSTGRES_URL &&
+    "tests that need a PostgreSQL server. Set TEST_POSTGRES_URL.",
+].filter(Boolean);
+
+export const VITEST = "vitest run --maxWorkers=1";
+
+/** @type {Lane} */
+export const buildLane = {
+  name: "Build",
+  command: `node scripts/build.mjs ${hasBrowser ? "" : "server pages"}`,
+};
+
+const browserLane = {
+  name: "Browser tests",
+  folder: "e2e",
+  command: "playwright test",
+  after: buildLane,
+  shards: 3,
+};
+
+/** @type {Lane[]} */
+export const testLanes = [
+  ...(hasBrowser ? [browserLane] : []),
+  { name: "API tests", folder: "packages/api", command: VITEST, shards: 2 },
+  {
+    name: "Process tests",
+    folder: "apps/nextjs",
+    command: VITEST,
+    after: buildLane,
+    shards: 2,
+  },
+  { name: "App tests", folder: "apps/expo", command: "jest --runInBand" },
+  ...["db", "geo", "rules", "env"].map((name) => ({
+    name: `Tests of ${name}`,
+    folder: `packages/${name}`,
+    command: VITEST,
+  })),
+  {
+    name: "Tests of the import rules",
+    folder: "tooling/imports",
+    command: "node --test",
+  },
+].map((lane) => ({ ...lane, env: { TEST_ON_EMBEDDED: "1" } }));
