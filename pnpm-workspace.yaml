@@ -22,6 +22,7 @@ catalog:
   better-auth: 1.7.32
   drizzle-orm: 0.45.4
   es-toolkit: ^1.54.0
+  eventsource-parser: ^3.1.2
   fast-check: ^4.3.0
   fflate: ^0.8.2
   file-type: ^21.3.4

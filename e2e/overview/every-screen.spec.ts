@@ -71,6 +71,10 @@ for (const [size, viewport] of Object.entries({
   }) => {
     test.setTimeout(900_000);
     const page = await open({ token }, "/", browser);
+    // An open stream would keep the network from ever being idle.
+    await page.route("**/live.events*", (route) =>
+      route.fulfill({ status: 204 }),
+    );
     const inspect = inspector(page, size);
     for (const { name, route } of screens) {
       const address = `${server.url}/app${route}`;

@@ -34,3 +34,4 @@ export {
 } from "./platform/backups/backup-file";
 export { restoreParts } from "./platform/backups/restore-parts";
 export { firstRunLink } from "./sample/first-run";
+export { endEveryWindow } from "./platform/live/windows";

@@ -25,6 +25,11 @@ import { listGrew } from "./map/lists/refresh-list";
 import { warmVotersChore } from "./map/voter-index/open-index";
 import { settleVoidsChore } from "./overview/voids/settle-void";
 import { petitionProvider } from "./petitions/petition-provider";
+import {
+  greetCaller,
+  withdrawNumbers,
+  withdrawVoters,
+} from "./phone/live/tell-callers";
 import { phoneBankProvider } from "./phone/phone-bank-provider";
 import { phoneChannel } from "./phone/phone-channel";
 import { followVoters } from "./phone/queue/follow-voters";
@@ -46,7 +51,12 @@ import { pruneChore, vacuumChore } from "./platform/jobs/upkeep";
 import { unfinishedSamplesChore } from "./sample/unfinished-samples-chore";
 import { assignmentProviders } from "./team/assignments/assignment-provider";
 import { eraseCampaignJob } from "./team/campaign-data/erase-campaign";
-import { campaignEnding, memberLostAccess, membersMerged } from "./team/events";
+import {
+  campaignEnding,
+  memberLostAccess,
+  membersMerged,
+  windowArrived,
+} from "./team/events";
 import { lapsedRemovalsChore } from "./team/members/removals";
 import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
@@ -61,6 +71,10 @@ votersChanged.listen(followVoters);
 votersDeleted.listen(dropFromLists);
 listGrew.listen(joinTurfs);
 blocksChanged.listen((scope, phones) => refreshEntries(scope, { phones }));
+// After the queue has followed the change.
+votersChanged.listen(withdrawVoters);
+blocksChanged.listen(withdrawNumbers);
+windowArrived.listen(greetCaller);
 
 assignmentProviders.push(phoneBankProvider, turfProvider, petitionProvider);
 

@@ -30,6 +30,7 @@ import { campaignDataRouter } from "./team/campaign-data/router";
 import { campaignsRouter } from "./team/campaigns/router";
 import { devicesRouter } from "./team/devices/router";
 import { invitesRouter } from "./team/invites/router";
+import { liveRouter } from "./team/live/router";
 import { meRouter } from "./team/me/router";
 import { membersRouter } from "./team/members/router";
 import { noticesRouter } from "./team/notices/router";
@@ -60,6 +61,7 @@ export const fieldRouter = router({
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,
+  live: liveRouter,
   imports: importsRouter,
   plaid: plaidRouter,
   integrations: integrationsRouter,

@@ -2,6 +2,7 @@ import { CAMPAIGN_ROLE } from "./migrate";
 import type { Database } from "./open-database";
 import { queriesOn } from "./queries";
 import type { Queries } from "./queries";
+import type { Signals } from "./signals";
 
 /** One transaction that sees one campaign. Still name `campaign_id` in each query: it picks the index and the shard. */
 export interface CampaignScope extends Queries {
@@ -12,6 +13,7 @@ export interface CampaignScope extends Queries {
   /** Notes that the do-not-call list changed, so that the map reads it again. */
   touchDoNotCall: () => void;
   afterCommit: (callback: () => void) => void;
+  signals: Signals;
 }
 
 export interface TransactionOptions {
@@ -70,6 +72,7 @@ export async function inCampaign<Result>(
         touchedDoNotCall = true;
       },
       afterCommit: (callback) => callbacks.push(callback),
+      signals: database.signals,
     });
     // After a swallowed error, a bare commit would roll back and report success; any other statement fails.
     await run(

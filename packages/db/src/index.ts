@@ -49,3 +49,4 @@ export {
   withLargeRows,
   type TextOrKey,
 } from "./row-sizes";
+export type { Signals } from "./signals";

@@ -7,6 +7,8 @@ import type { EngineOptions } from "./embedded/start-engine";
 import { migrate } from "./migrate";
 import { queriesOn } from "./queries";
 import type { Queries } from "./queries";
+import { localSignals, PostgresSignals } from "./signals";
+import type { Signals } from "./signals";
 
 export type DatabaseLocation = { url: string } | EngineOptions;
 
@@ -15,6 +17,7 @@ export interface Database extends Queries {
   engine: "embedded" | "postgres" | "citus";
   location: DatabaseLocation;
   pool: pg.Pool;
+  signals: Signals;
   close: () => Promise<void>;
 }
 
@@ -36,12 +39,15 @@ export async function openDatabase(
       "select from pg_extension where extname = 'citus'",
     );
     const server = citus.rowCount ? "citus" : "postgres";
+    const signals =
+      "url" in location ? new PostgresSignals(pool) : localSignals();
     return {
       ...queriesOn(pool),
       engine: "url" in location ? server : "embedded",
       location,
       pool,
-      close,
+      signals,
+      close: () => signals.close().then(close),
     };
   } catch (error) {
     await close();

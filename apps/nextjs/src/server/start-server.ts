@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import type { RequestListener, Server } from "node:http";
 
-import { sendJson, startApi } from "@field/api";
+import { endEveryWindow, sendJson, startApi } from "@field/api";
 import type { Services } from "@field/api";
 import { loadSecretKey } from "@field/env";
 import type { Settings } from "@field/env";
@@ -43,6 +43,7 @@ export async function startServer(
     services: api.services,
     stop: async () => {
       const closed = once(server.close(), "close");
+      endEveryWindow(api.services);
       const idle = setInterval(() => server.closeIdleConnections(), 50);
       setTimeout(() => server.closeAllConnections(), LAST_REQUESTS_MS).unref();
       await closed;

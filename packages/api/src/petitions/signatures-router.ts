@@ -10,6 +10,7 @@ import {
 import { fileReply } from "@field/validators/platform/replies";
 
 import { watchMember } from "../contacts";
+import { progressed } from "../platform/live";
 import { transactRacing } from "../platform/transact-racing";
 import { memberProcedure, rest, router } from "../platform/trpc";
 import { announceIfLate, captureProcedure, madeAsMember } from "../team";
@@ -29,6 +30,7 @@ export const signaturesRouter = router({
         const timely = madeAsMember(member, [input]);
         const reply = await addSignature(scope, member, input);
         await announceIfLate(scope, member, timely);
+        progressed(scope, input.petitionId, "signatures");
         // A verdict says who is in the voter file.
         return member.removal ? { status: "pending" as const } : reply;
       }),

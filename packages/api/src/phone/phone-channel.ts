@@ -4,6 +4,7 @@ import { hasTrait } from "@field/validators/platform/outcomes";
 import type { AttemptChannel, Permit, StoredAttempt } from "../contacts";
 import { loggedSince } from "../team";
 import { followDoNotCallResults } from "./follow-do-not-call-results";
+import { withdrawVoters } from "./live/tell-callers";
 import { refreshEntries } from "./queue/refresh-entries";
 
 // An admin reads every voter anyway, so may log for anyone in the assignment.
@@ -59,8 +60,26 @@ export const phoneChannel: AttemptChannel = {
         ...(await reconnectedVoters(scope, rejudged)),
       ],
     });
+    await withdrawElsewhere(scope, added);
   },
 };
+
+/** These results reach into every phone bank, where another caller may have the voter on screen. */
+async function withdrawElsewhere(
+  scope: CampaignScope,
+  added: StoredAttempt[],
+): Promise<void> {
+  const final = added.filter(
+    ({ outcome }) =>
+      outcome === "do_not_call" ||
+      outcome === "moved" ||
+      outcome === "deceased",
+  );
+  await withdrawVoters(
+    scope,
+    final.map(({ voterOrdinal }) => voterOrdinal),
+  );
+}
 
 function numbersOf(attempts: StoredAttempt[]): string[] {
   return attempts.flatMap(({ phoneDialled }) => phoneDialled ?? []);

@@ -11,6 +11,7 @@ import { explainError, refuse } from "./errors";
 import { chooseMembership, identify } from "./identify";
 import type { Membership } from "./identify";
 import { limitRequests } from "./limits/limit-requests";
+import { announceMutation } from "./live/publish";
 import { transactIn } from "./services";
 
 type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -69,20 +70,30 @@ export const userProcedure = publicProcedure
 /** For members of the request's campaign with one of these roles; with none given, for every member. */
 export function memberProcedure(...roles: Role[]) {
   const allowed = roles.length ? roles : ROLES;
-  return userProcedure.meta({ access: allowed }).use(({ ctx, next }) => {
-    const member = chooseMembership(
-      ctx.user,
-      ctx.request.headers["x-campaign-id"],
-    );
-    if (!allowed.includes(member.role))
-      throw refuse(
-        "FORBIDDEN",
-        "Your role in this campaign does not allow that.",
+  return userProcedure
+    .meta({ access: allowed })
+    .use(async ({ ctx, next, type, path }) => {
+      const member = chooseMembership(
+        ctx.user,
+        ctx.request.headers["x-campaign-id"],
       );
-    return next({
-      ctx: { member, transact: transactIn(ctx.services, member.campaignId) },
+      if (!allowed.includes(member.role))
+        throw refuse(
+          "FORBIDDEN",
+          "Your role in this campaign does not allow that.",
+        );
+      const result = await next({
+        ctx: { member, transact: transactIn(ctx.services, member.campaignId) },
+      });
+      if (result.ok && type === "mutation")
+        announceMutation(
+          ctx.services.database,
+          member.campaignId,
+          path,
+          allowed.every((role) => role === "admin"),
+        );
+      return result;
     });
-  });
 }
 
 /** For those who may see donors and money. */

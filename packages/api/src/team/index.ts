@@ -43,3 +43,4 @@ export {
 } from "./members/team";
 export { notify, notifyAdmins } from "./notices/notify";
 export { loggedSince } from "./assignments/logged-since";
+export type { Arrival } from "./events";

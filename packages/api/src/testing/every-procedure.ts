@@ -11,7 +11,7 @@ import { TEST_SIGNATURE } from "./petition-drive";
 
 export interface ProcedureFacts extends Required<ProcedureMeta> {
   name: string;
-  type: "query" | "mutation";
+  type: "query" | "mutation" | "subscription";
   parser?: z.ZodType;
   output?: z.ZodType;
 }
@@ -27,15 +27,18 @@ interface Definition {
   };
 }
 
+/** All but the subscriptions, which never finish answering and have tests of their own. */
 export const everyProcedure: ProcedureFacts[] = Object.entries(
   fieldRouter._def.procedures as unknown as Record<string, Definition>,
-).map(([name, { _def }]) => ({
-  name,
-  type: _def.type,
-  parser: _def.inputs[0],
-  output: _def.output,
-  ..._def.meta,
-}));
+)
+  .filter(([, { _def }]) => _def.type !== "subscription")
+  .map(([name, { _def }]) => ({
+    name,
+    type: _def.type,
+    parser: _def.inputs[0],
+    output: _def.output,
+    ..._def.meta,
+  }));
 
 /** Fields whose rules a JSON schema cannot express, so that a walk gets past validation. */
 const NEEDED_FIELDS: Record<string, (id: string) => Input> = {

@@ -63,3 +63,4 @@ export { donorTotals } from "./donor-totals";
 export { linkedBank } from "./linked-bank";
 export { workedCampaign } from "./worked-campaign";
 export { workbook, workbookOfXml } from "./workbook";
+export { listenLive, type LiveListener } from "./listen-live";

@@ -21,11 +21,12 @@ import { LazyPetitionSheet } from "./LazyPetitionSheet";
 import { NotAFiling } from "./NotAFiling";
 import { PetitionProgress } from "./PetitionProgress";
 
-const REFRESH_MS = 10_000;
-
 export function PetitionsScreen(): ReactElement {
   const query = useQuery(
-    trpc.petitions.list.queryOptions(undefined, useLive(REFRESH_MS)),
+    trpc.petitions.list.queryOptions(
+      undefined,
+      useLive("signatures", "petitions", "voids", "voters"),
+    ),
   );
   const [isCreating, setCreating] = useState(false);
   return (

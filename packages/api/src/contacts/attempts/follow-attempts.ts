@@ -1,6 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import { hasTrait, outcomesWith } from "@field/validators/platform/outcomes";
 
+import { progressed } from "../../platform/live";
 import { attemptChannels } from "./attempt-channel";
 import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
 
@@ -15,6 +16,8 @@ export async function followAttempts(
   for (const channel of Object.values(attemptChannels))
     await channel.settle?.(scope, memberId, changes);
   scope.touchVoters(changed.map(({ voterOrdinal }) => voterOrdinal));
+  for (const id of new Set(changed.map(({ assignmentId }) => assignmentId)))
+    progressed(scope, id, "attempts");
 }
 
 /** Keeps `voter.departed` in step with the Moved and Deceased results that stand. */

@@ -6,6 +6,7 @@ import type { PhoneStatus } from "@field/validators/phone/phone-options";
 import { loadScript } from "../../contacts";
 import { inSlices } from "../../platform/in-slices";
 import type { Transact } from "../../platform/services";
+import { announceBank } from "../live/tell-callers";
 import { refreshEntries, reviseQueue } from "../queue/refresh-entries";
 import { releaseHolds } from "../queue/release-holds";
 import { reworkBatch } from "../queue/rework-batch";
@@ -35,6 +36,7 @@ export async function updateAssignment(
       .set({ ...changes, queueOrder: order ?? before.queueOrder })
       .where(isAssignment(scope, id))
       .returning();
+    await announceBank(scope, id);
     if (assigneeIds)
       await staffAssignment(scope, after!, assigneeIds, assigneesSeen);
     if (QUEUE_SHAPING.every((key) => before[key] === after![key])) return false;
@@ -57,6 +59,7 @@ export async function setStatus(
     .update(phoneAssignment)
     .set({ status })
     .where(isAssignment(scope, id));
+  await announceBank(scope, id);
   if (status !== "open") await releaseHolds(scope, { assignmentId: id });
 }
 

@@ -4,6 +4,8 @@ import type { AnyRouter } from "@orpc/server";
 import { ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
 import { z } from "zod";
 
+import { hasRestPath } from "./serve-rest";
+
 /** A procedure that returns nothing sends a file, or else `{}`. */
 const voidConverter: ConditionalSchemaConverter = {
   condition: (schema) => schema instanceof z.ZodVoid,
@@ -20,6 +22,7 @@ export const openApiDocument = (
   new OpenAPIGenerator({
     schemaConverters: [voidConverter, new ZodToJsonSchemaConverter()],
   }).generate(restRouter, {
+    filter: hasRestPath,
     info: { title: "Campaign Field", version: "1" },
     servers: [{ url: publicUrl }],
     security: [{ bearer: [] }],

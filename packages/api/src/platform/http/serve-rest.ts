@@ -2,7 +2,10 @@ import type { ServerResponse } from "node:http";
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { StandardOpenAPIHandler } from "@orpc/openapi/standard";
-import type { AnyRouter } from "@orpc/server";
+import type {
+  AnyRouter,
+  TraverseContractProcedureCallbackOptions,
+} from "@orpc/server";
 import { ORPCError } from "@orpc/server";
 import { experimental_ZodSmartCoercionPlugin as ZodCoercionPlugin } from "@orpc/zod/zod4";
 
@@ -20,8 +23,15 @@ class Verbatim {
   }
 }
 
+/** Subscriptions have no path, and are served through tRPC alone. */
+export const hasRestPath = ({
+  contract,
+}: TraverseContractProcedureCallbackOptions): boolean =>
+  contract["~orpc"].route.path !== undefined;
+
 export const createRestHandler = (restRouter: AnyRouter): RestHandler =>
   new StandardOpenAPIHandler<RequestContext>(restRouter, {
+    filter: hasRestPath,
     plugins: [new ZodCoercionPlugin()],
     customJsonSerializers: [
       {

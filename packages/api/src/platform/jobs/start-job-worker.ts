@@ -3,8 +3,9 @@ import { TRPCError } from "@trpc/server";
 import { isOutage } from "@field/db";
 
 import { logFailure } from "../errors";
+import { changedIn, rooms } from "../live";
 import { transactIn } from "../services";
-import type { Services } from "../services";
+import type { Services, Transact } from "../services";
 import type { Job } from "./job";
 import { QUEUE } from "./job-queue";
 import type { QueuedJob } from "./job-queue";
@@ -37,11 +38,15 @@ export function startJobWorker(
     { name, campaignId, data }: QueuedJob,
   ): Promise<void> {
     const job = jobs.find((each) => each.name === name);
+    const tellStaff = (): void =>
+      changedIn(services.database, rooms.staff(campaignId), "jobs");
+    const transact: Transact = (work, options) =>
+      transactIn(services, campaignId)(work, options).finally(tellStaff);
     const run = {
       services,
       campaignId,
       data,
-      transact: transactIn(services, campaignId),
+      transact,
       signal: stopping.signal,
     };
     try {
@@ -56,6 +61,7 @@ export function startJobWorker(
       await job?.giveUp?.(run, error);
     }
     await boss.deleteJob(QUEUE, id);
+    tellStaff();
   }
 
   async function poll(): Promise<void> {

@@ -8,6 +8,7 @@ import { member } from "@field/db/schema/team/campaigns";
 import type { WorkKind } from "@field/validators/platform/enums";
 
 import { refuse } from "../../platform/errors";
+import { changedIn, endWindows, rooms } from "../../platform/live";
 
 interface Work {
   id: string;
@@ -99,6 +100,7 @@ export async function addAssignees(
     )
     .onConflictDoNothing()
     .returning({ id: assignee.memberId });
+  for (const { id } of added) changedIn(scope, rooms.member(id), "assignments");
   return added.map(({ id }) => id);
 }
 
@@ -110,13 +112,15 @@ export async function setAssignees(
   seen?: string[],
 ): Promise<string[]> {
   const before = seen ?? (await assigneesOf(scope, work.id));
-  await scope.db
+  const dropped = await scope.db
     .delete(assignee)
     .where(
       and(
         ofAssignment(scope, work.id),
         inArray(assignee.memberId, difference(before, memberIds)),
       ),
-    );
+    )
+    .returning({ id: assignee.memberId });
+  for (const { id } of dropped) endWindows(scope, rooms.member(id));
   return addAssignees(scope, work, difference(memberIds, before));
 }

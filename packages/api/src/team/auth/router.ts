@@ -15,6 +15,7 @@ import {
   verifyCodeSchema,
 } from "@field/validators/team/accounts";
 
+import { endWindows, rooms } from "../../platform/live";
 import {
   publicProcedure,
   rest,
@@ -125,7 +126,8 @@ export const authRouter = router({
   signOut: userProcedure
     .meta(rest("POST", "/auth/sign-out"))
     .output(z.void())
-    .mutation(({ ctx: { services, user } }) =>
-      signOutDevice(services.database, user, user.sessionId),
-    ),
+    .mutation(async ({ ctx: { services, user } }) => {
+      await signOutDevice(services.database, user, user.sessionId);
+      endWindows(services.database, rooms.user(user.id));
+    }),
 });

@@ -16,6 +16,7 @@ import { session } from "@field/db/schema/team/accounts";
 import type { RequestContext } from "../../platform/context";
 import { refuse } from "../../platform/errors";
 import { countUse } from "../../platform/limits/count-use";
+import { changedIn, rooms } from "../../platform/live";
 import type { Services } from "../../platform/services";
 import { findAccount } from "./find-account";
 
@@ -65,6 +66,7 @@ export async function signInWithLink(
   const { token } = await openSession(database, now(), userId, {
     userAgent: request.headers["user-agent"],
   });
+  changedIn(database, rooms.user(userId), "devices");
   return { token };
 }
 

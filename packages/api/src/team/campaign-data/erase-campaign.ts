@@ -5,6 +5,7 @@ import { campaign } from "@field/db/schema/team/campaigns";
 import { enqueue } from "../../platform/jobs/job";
 import type { Job } from "../../platform/jobs/job";
 import type { JobQueue } from "../../platform/jobs/job-queue";
+import { endWindows, rooms } from "../../platform/live";
 import { transactIn } from "../../platform/services";
 import type { Services } from "../../platform/services";
 import { campaignEnding } from "../events";
@@ -69,5 +70,6 @@ async function shutCampaign(
       await scope.sql(`delete from "${name}" where campaign_id = $1`, [
         scope.campaignId,
       ]);
+  endWindows(scope, rooms.everyone(scope.campaignId));
   await enqueue(jobs, scope, eraseCampaignJob, null, REQUEST_SECONDS);
 }

@@ -7,6 +7,7 @@ import {
   deviceSchema,
 } from "@field/validators/team/devices";
 
+import { endWindows, rooms } from "../../platform/live";
 import { rest, router, userProcedure } from "../../platform/trpc";
 import { deviceLink } from "../auth/sign-in-links";
 import { linkReach } from "../invites/invite-link";
@@ -23,16 +24,18 @@ export const devicesRouter = router({
     .meta(rest("DELETE", "/me/devices/{id}"))
     .input(deviceIdSchema)
     .output(z.void())
-    .mutation(({ ctx, input }) =>
-      signOutDevice(ctx.services.database, ctx.user, input.id),
-    ),
+    .mutation(async ({ ctx: { services, user }, input }) => {
+      await signOutDevice(services.database, user, input.id);
+      endWindows(services.database, rooms.user(user.id));
+    }),
 
   signOutOthers: userProcedure
     .meta(rest("DELETE", "/me/devices"))
     .output(z.void())
-    .mutation(({ ctx }) =>
-      signOutOtherDevices(ctx.services.database, ctx.user),
-    ),
+    .mutation(async ({ ctx: { services, user } }) => {
+      await signOutOtherDevices(services.database, user);
+      endWindows(services.database, rooms.user(user.id));
+    }),
 
   link: userProcedure
     .meta(rest("POST", "/me/devices/link"))

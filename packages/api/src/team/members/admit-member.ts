@@ -2,6 +2,8 @@ import type { CampaignScope } from "@field/db";
 import { userCampaign } from "@field/db/schema/team/accounts";
 import { member } from "@field/db/schema/team/campaigns";
 
+import { changed } from "../../platform/live";
+
 type Newcomer = Omit<
   typeof member.$inferInsert,
   "campaignId" | "createdAt" | "userId"
@@ -18,6 +20,7 @@ export async function admitMember(
     userId: newcomer.userId,
     role: newcomer.role,
   });
+  changed(scope, "members");
   return memberId;
 }
 

@@ -14,6 +14,7 @@ import { inviteUse } from "@field/db/schema/team/invites";
 import { outranks, ROLE_WORDS } from "@field/rules/team/roles";
 
 import { found } from "../../platform/errors";
+import { endWindows, rooms } from "../../platform/live";
 import { recordAction } from "../audit/record-action";
 import { membersMerged } from "../events";
 import { retireMember } from "./retire-member";
@@ -45,6 +46,7 @@ export async function handOverMember(
     .update(userCampaign)
     .set({ userId })
     .where(eq(userCampaign.memberId, memberId));
+  endWindows(scope, rooms.member(memberId));
   return { ...moving, userId };
 }
 

@@ -6,6 +6,7 @@ import { removal } from "@field/db/schema/removals";
 import { user, userCampaign } from "@field/db/schema/team/accounts";
 import { member } from "@field/db/schema/team/campaigns";
 
+import { endWindows, rooms } from "../../platform/live";
 import { withdrawWork } from "../assignments/member-assignments";
 import { memberLostAccess } from "../events";
 import { deletePhoto } from "./photos";
@@ -19,6 +20,7 @@ export async function retireMember(
   const { db, now } = scope;
   await withdrawWork(scope, memberId);
   await db.delete(userCampaign).where(eq(userCampaign.memberId, memberId));
+  endWindows(scope, rooms.member(memberId));
   await deletePhoto(scope, memberId);
   await memberLostAccess.announce(scope, memberId);
   await db

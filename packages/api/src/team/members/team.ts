@@ -6,6 +6,8 @@ import { userCampaign } from "@field/db/schema/team/accounts";
 import { member } from "@field/db/schema/team/campaigns";
 import type { Role } from "@field/validators/platform/enums";
 
+import { endWindows, rooms } from "../../platform/live";
+
 export type Member = typeof member.$inferSelect;
 
 /** Makes the campaign's joins, role changes and removals take turns, so that each sees the last one's result. */
@@ -55,4 +57,5 @@ export async function setRole(
     .update(userCampaign)
     .set({ role })
     .where(eq(userCampaign.memberId, memberId));
+  endWindows(scope, rooms.member(memberId));
 }

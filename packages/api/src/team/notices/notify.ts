@@ -4,15 +4,19 @@ import type { CampaignScope } from "@field/db";
 import { member } from "@field/db/schema/team/campaigns";
 import { notice } from "@field/db/schema/team/notices";
 
+import { changedIn, rooms } from "../../platform/live";
+
 /** The text may show on a lock screen, so it names no voter or donor. */
 type Notice = Pick<typeof notice.$inferInsert, "text" | "path">;
 
 export async function notify(
-  { db, campaignId, now }: CampaignScope,
+  scope: CampaignScope,
   memberIds: string[],
   content: Notice,
 ): Promise<void> {
   if (!memberIds.length) return;
+  const { db, campaignId, now } = scope;
+  for (const id of memberIds) changedIn(scope, rooms.member(id), "notices");
   await db.insert(notice).values(
     memberIds.map((memberId) => ({
       ...content,

@@ -6,10 +6,11 @@ import type { FeedFilters } from "@field/validators/contacts/conversations";
 
 import { Column, QueryView, ShowMore } from "~/components/ui";
 import { trpc } from "~/lib/api";
+import { following } from "~/lib/use-live";
 import { ConversationCard } from "./ConversationCard";
 
 export const FEED_REFRESH = {
-  refetchInterval: 20_000,
+  ...following("conversations", "attempts"),
   placeholderData: keepPreviousData,
 };
 

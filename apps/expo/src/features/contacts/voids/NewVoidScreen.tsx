@@ -1,7 +1,7 @@
 // Voids what one member logged, with the count shown first. A notice opens it with `memberId` and `since`.
 import type { ReactElement } from "react";
 import { skipToken, useMutation, useQuery } from "@tanstack/react-query";
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 
 import { counted } from "@field/rules/platform/wording";
 import { totalResults } from "@field/rules/team/result-counts";
@@ -21,11 +21,9 @@ import {
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { formatDateTime } from "~/lib/format";
+import { useLive } from "~/lib/use-live";
 import { SinceChoice } from "./SinceChoice";
 import { refetchAfterVoid } from "./void-actions";
-
-// The member may still be logging.
-const RECOUNT_MS = 5_000;
 
 export function NewVoidScreen(): ReactElement {
   const params = useLocalSearchParams<{ memberId?: string; since?: string }>();
@@ -35,8 +33,7 @@ export function NewVoidScreen(): ReactElement {
   const results = member && { id: member.id, since: toInstant(since) };
   const counts = useQuery({
     ...trpc.voids.count.queryOptions(results ?? skipToken),
-    refetchInterval: RECOUNT_MS,
-    subscribed: useIsFocused(),
+    ...useLive("attempts", "signatures"),
   });
   const voiding = useMutation(
     trpc.voids.voidMember.mutationOptions({

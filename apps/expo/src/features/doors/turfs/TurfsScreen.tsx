@@ -8,11 +8,12 @@ import { trpc } from "~/lib/api";
 import { useLive } from "~/lib/use-live";
 import { ListTurfs } from "./ListTurfs";
 
-const REFRESH_MS = 20_000;
-
 export function TurfsScreen(): ReactElement {
   const query = useQuery(
-    trpc.turfs.list.queryOptions(undefined, useLive(REFRESH_MS)),
+    trpc.turfs.list.queryOptions(
+      undefined,
+      useLive("turfs", "attempts", "voters", "members"),
+    ),
   );
   return (
     <Screen

@@ -4,8 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { Connections } from "@field/validators/fundraising/integrations";
 
 import { queryClient, trpc } from "~/lib/api";
-
-const WHILE_SYNCING_MS = 2_000;
+import { following } from "~/lib/use-live";
 
 function isSyncing(connections?: Connections): boolean {
   return [connections?.actBlue, ...(connections?.banks ?? [])].some(
@@ -20,9 +19,7 @@ export function useConnections(): {
   refetch: () => unknown;
 } {
   const query = useQuery(
-    trpc.integrations.status.queryOptions(undefined, {
-      refetchInterval: ({ state }) => isSyncing(state.data) && WHILE_SYNCING_MS,
-    }),
+    trpc.integrations.status.queryOptions(undefined, following("jobs")),
   );
   const syncing = isSyncing(query.data);
   useEffect(() => {

@@ -6,11 +6,9 @@ import { useOnSynced } from "~/features/platform/outbox";
 import { queryClient, rest, trpc } from "~/lib/api";
 import type { Assignments } from "~/lib/kept-assignments";
 import { keepAssignments, keptAssignments } from "~/lib/kept-assignments";
+import { following } from "~/lib/use-live";
 
 export type Assignment = Assignments["assignments"][number];
-
-const WHILE_WAITING_MS = 10_000;
-const WHILE_WORKING_MS = 60_000;
 
 const turfsOf = (work: Assignments | null) =>
   work?.assignments.filter(({ kind }) => kind === "canvass") ?? [];
@@ -43,7 +41,6 @@ export function useAssignments(): UseQueryResult<Assignments> {
     initialData: () => keptAssignments() ?? undefined,
     initialDataUpdatedAt: 0,
     enabled: useIsFocused(),
-    refetchInterval: ({ state }) =>
-      state.data?.assignments.length ? WHILE_WORKING_MS : WHILE_WAITING_MS,
+    ...following("assignments", "progress"),
   });
 }

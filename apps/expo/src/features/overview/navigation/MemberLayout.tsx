@@ -1,6 +1,6 @@
 // Lets only a member through, and frames their screens with the side rail and the sync banner.
 import type { ReactElement } from "react";
-import { useEffect } from "react";
+import { useEffect, useReducer } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ErrorBoundaryProps } from "expo-router";
 import { Redirect, Stack, useSegments } from "expo-router";
@@ -28,10 +28,23 @@ function CrashInFrame(props: ErrorBoundaryProps): ReactElement {
   return <CrashScreen {...props} back />;
 }
 
+function useLiveConnection(): void {
+  const [loads, loadAgain] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const connection = import("~/lib/live-connection").then(
+      ({ stayLive }) => stayLive(),
+      // Offline before its code had loaded: it is tried again when the connection returns.
+      () => onWake(loadAgain),
+    );
+    return () => void connection.then((stop) => stop());
+  }, [loads]);
+}
+
 function MemberFrame(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   useNoticeAlerts();
+  useLiveConnection();
   const segments: string[] = useSegments();
   useLastingHistory(!segments.includes("(tabs)"));
   useEffect(() => {

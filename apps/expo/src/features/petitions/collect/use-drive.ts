@@ -8,9 +8,8 @@ import type { Capture } from "~/features/platform/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";
 import { deviceStore } from "~/lib/device-store";
 import { keptAssignment } from "~/lib/kept-assignments";
-import { useLive } from "~/lib/use-live";
+import { useLive, useLiveAssignment } from "~/lib/use-live";
 
-const REFRESH_MS = 20_000;
 const REFUSALS = new Set([400, 403, 404]);
 
 type Standing = Pick<Petition, "title" | "validCount" | "threshold">;
@@ -34,6 +33,7 @@ function seenOnHome(id: string): Standing | undefined {
 /** A petition as its collector sees it, with or without a connection. */
 export function useDrive(id: string): Drive {
   const key = `petition:${id}`;
+  useLiveAssignment(id, "worker");
   const { data, error } = useQuery({
     queryKey: [key],
     queryFn: async (): Promise<Standing> => {
@@ -43,7 +43,7 @@ export function useDrive(id: string): Drive {
     },
     initialData: () => deviceStore.get<Standing>(key) ?? seenOnHome(id),
     initialDataUpdatedAt: 0,
-    ...useLive(REFRESH_MS),
+    ...useLive("signatures", "assignments"),
   });
   const all = useCaptures("signature");
   const captures = useMemo(

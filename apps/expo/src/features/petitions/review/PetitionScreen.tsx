@@ -25,12 +25,13 @@ import { NotAFiling } from "../NotAFiling";
 import { PetitionProgress } from "../PetitionProgress";
 import { SignatureList } from "./SignatureList";
 
-const REFRESH_MS = 10_000;
-
 export function PetitionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(
-    trpc.petitions.get.queryOptions({ id }, useLive(REFRESH_MS)),
+    trpc.petitions.get.queryOptions(
+      { id },
+      useLive("signatures", "petitions", "voids", "voters"),
+    ),
   );
   return (
     <Screen

@@ -30,8 +30,6 @@ import { useLive } from "~/lib/use-live";
 import { StatusBadge } from "../StatusBadge";
 import { SignatureSheet } from "./SignatureSheet";
 
-const REFRESH_MS = 10_000;
-
 export function SignatureList({
   petition,
 }: {
@@ -43,7 +41,10 @@ export function SignatureList({
   const query = useInfiniteQuery(
     trpc.signatures.list.infiniteQueryOptions(
       { id, group },
-      { ...useLive(REFRESH_MS), getNextPageParam: (page) => page.nextCursor },
+      {
+        ...useLive("signatures", "petitions", "voids", "voters"),
+        getNextPageParam: (page) => page.nextCursor,
+      },
     ),
   );
   const total = counts.valid + counts.duplicate + counts.invalid;

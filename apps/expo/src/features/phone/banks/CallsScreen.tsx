@@ -26,10 +26,10 @@ import { palette } from "~/styles";
 import { BankStatus } from "./BankStatus";
 import { ConversationsLink } from "./ConversationsLink";
 
-const REFRESH_MS = 10_000;
-
 export function CallsScreen(): ReactElement {
-  const query = useQuery(trpc.phone.list.queryOptions({}, useLive(REFRESH_MS)));
+  const query = useQuery(
+    trpc.phone.list.queryOptions({}, useLive("phone", "attempts", "voters")),
+  );
   return (
     <Screen
       width="wide"

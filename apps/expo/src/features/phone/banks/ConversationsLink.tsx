@@ -8,8 +8,6 @@ import { trpc } from "~/lib/api";
 import { formatCount } from "~/lib/format";
 import { useLive } from "~/lib/use-live";
 
-const REFRESH_MS = 15_000;
-
 export function ConversationsLink({
   assignmentId,
   divider,
@@ -20,7 +18,7 @@ export function ConversationsLink({
   const { data } = useQuery(
     trpc.conversations.counts.queryOptions(
       { filters: { assignmentId } },
-      useLive(REFRESH_MS),
+      useLive("conversations", "attempts"),
     ),
   );
   return (

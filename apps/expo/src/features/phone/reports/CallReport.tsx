@@ -19,7 +19,7 @@ export function CallReport({ id }: { id: string }): ReactElement {
   const query = useQuery(
     trpc.phoneReports.detail.queryOptions(
       { id, timeZone, step },
-      { ...useLive(), placeholderData: keepPreviousData },
+      { ...useLive("attempts", "voters"), placeholderData: keepPreviousData },
     ),
   );
   return (

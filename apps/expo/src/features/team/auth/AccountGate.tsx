@@ -5,9 +5,7 @@ import { useQuery } from "@tanstack/react-query";
 import { QueryView, Screen } from "~/components/ui";
 import { ACCOUNT_QUERY } from "~/lib/account";
 import { useSession } from "~/lib/session";
-
-// Staff screens show donors and voters, which must go when the role does, touched or not.
-const STAFF_CHECK_MS = 3000;
+import { following } from "~/lib/use-live";
 
 export function AccountGate({
   children,
@@ -16,13 +14,10 @@ export function AccountGate({
 }): ReactElement | null {
   const isSignedIn = useSession((session) => session.token !== null);
   const isKnown = useSession((session) => session.account !== null);
-  const isStaff = useSession(
-    ({ member }) => member !== null && member.role !== "volunteer",
-  );
   const { error, refetch } = useQuery({
     ...ACCOUNT_QUERY,
     enabled: isSignedIn,
-    refetchInterval: isStaff && STAFF_CHECK_MS,
+    ...following("me", "campaigns"),
   });
   if (!isSignedIn) return null;
   if (isKnown) return <>{children}</>;

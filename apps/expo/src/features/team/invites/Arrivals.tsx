@@ -7,16 +7,12 @@ import { counted } from "@field/rules/platform/wording";
 
 import { Avatar, Banner, QueryView, Row, Text } from "~/components/ui";
 import { trpc } from "~/lib/api";
+import { following } from "~/lib/use-live";
 import { corner, palette, space, tint } from "~/styles";
-
-const POLL_MS = 2_000;
 
 export function Arrivals({ inviteId }: { inviteId: string }): ReactElement {
   const arrivals = useQuery(
-    trpc.invites.arrivals.queryOptions(
-      { id: inviteId },
-      { refetchInterval: POLL_MS },
-    ),
+    trpc.invites.arrivals.queryOptions({ id: inviteId }, following("members")),
   );
   return (
     <QueryView query={arrivals}>

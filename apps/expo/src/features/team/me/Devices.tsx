@@ -19,6 +19,7 @@ import {
 } from "~/components/ui";
 import { api, trpc } from "~/lib/api";
 import { formatAgo, formatDate } from "~/lib/format";
+import { following } from "~/lib/use-live";
 import { AddDeviceSheet } from "./AddDeviceSheet";
 
 /** Signs out one device, or with none given, all but this one. */
@@ -46,9 +47,7 @@ function whenUsed({ isCurrent, signedInAt, lastSeenAt }: Device): string {
 export function Devices(): ReactElement {
   const [isAdding, setAdding] = useState(false);
   const query = useQuery(
-    trpc.devices.list.queryOptions(undefined, {
-      refetchInterval: isAdding && 2_000,
-    }),
+    trpc.devices.list.queryOptions(undefined, following("devices")),
   );
   const signingOut = useMutation({
     mutationFn: signOutDevice,

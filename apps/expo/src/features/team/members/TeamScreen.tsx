@@ -2,7 +2,6 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import {
   Button,
@@ -13,6 +12,7 @@ import {
   useIsWide,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
+import { useLive } from "~/lib/use-live";
 import { InviteOptionsSheet } from "../invites/InviteOptionsSheet";
 import { Invites } from "../invites/Invites";
 import { InviteSheet } from "../invites/InviteSheet";
@@ -20,12 +20,9 @@ import { Roster } from "./Roster";
 import type { SharedInvite } from "./team-data";
 import { TEAM_CHANGE } from "./team-data";
 
-// The roster counts every call and door, so it is asked for sparingly.
-const REFRESH_MS = 60_000;
-
 export function TeamScreen(): ReactElement {
   const isWide = useIsWide();
-  const live = { refetchInterval: REFRESH_MS, subscribed: useIsFocused() };
+  const live = useLive("members", "invites", "attempts", "signatures", "voids");
   const invites = useQuery({ ...trpc.invites.list.queryOptions(), ...live });
   const roster = useQuery({ ...trpc.members.list.queryOptions(), ...live });
   const [sheet, setSheet] = useState<SharedInvite | "options" | null>(null);

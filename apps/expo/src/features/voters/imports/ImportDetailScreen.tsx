@@ -6,11 +6,11 @@ import { useLocalSearchParams } from "expo-router";
 
 import { QueryView, Screen } from "~/components/ui";
 import { queryClient, trpc } from "~/lib/api";
+import { following } from "~/lib/use-live";
 import { ProgressView } from "./report/ProgressView";
 import { ReportView } from "./report/ReportView";
 import { ReviewView } from "./review/ReviewView";
 
-const POLL_MS = 700;
 const REJECTED_SHOWN = 100;
 
 export function ImportDetailScreen(): ReactElement {
@@ -18,10 +18,7 @@ export function ImportDetailScreen(): ReactElement {
   const query = useQuery(
     trpc.imports.get.queryOptions(
       { id, rejectedLimit: REJECTED_SHOWN },
-      {
-        refetchInterval: ({ state }) =>
-          state.data?.status === "running" ? POLL_MS : false,
-      },
+      following("imports", "jobs"),
     ),
   );
   const report = query.data;

@@ -7,10 +7,10 @@ import { Card, ListRow, QueryView, Section, Text } from "~/components/ui";
 import type { RouterOutputs } from "~/lib/api";
 import { trpc } from "~/lib/api";
 import { formatCount } from "~/lib/format";
+import { following } from "~/lib/use-live";
 
 type Summary = RouterOutputs["imports"]["list"]["imports"][number];
 
-const POLL_MS = 2_000;
 const ICONS = {
   mapping: "columns",
   running: "loader",
@@ -31,12 +31,7 @@ function standing({ status, progress, tally }: Summary): string {
 
 export function RecentImports(): ReactElement {
   const list = useQuery(
-    trpc.imports.list.queryOptions(undefined, {
-      refetchInterval: ({ state }) =>
-        state.data?.imports.some(({ status }) => status === "running")
-          ? POLL_MS
-          : false,
-    }),
+    trpc.imports.list.queryOptions(undefined, following("imports", "jobs")),
   );
   return (
     <Section label="Recent imports">

@@ -8,11 +8,10 @@ import type { Capture } from "~/features/platform/outbox";
 import { syncedCaptureIds, useCaptures } from "~/features/platform/outbox";
 import { api, queryClient } from "~/lib/api";
 import { useMember } from "~/lib/session";
-import { useLive } from "~/lib/use-live";
+import { useLive, useLiveAssignment } from "~/lib/use-live";
 import { downloadTurf, keepTurf, keptTurf } from "./kept-turfs";
 import { withCaptures } from "./with-captures";
 
-const REFRESH_MS = 60_000;
 const keyOf = (id: string) => ["canvass", id];
 
 /** By turf, the captures that the server had before its last download. It has the last word on those: an admin may have voided them. */
@@ -27,12 +26,13 @@ async function refreshTurf(id: string): Promise<TurfPacket> {
 
 /** The turf from the device at once, then from the server, which also brings a partner's doors. */
 export function useTurf(id: string): UseQueryResult<TurfPacket> {
+  useLiveAssignment(id, "worker");
   const query = useQuery({
     queryKey: keyOf(id),
     queryFn: () => refreshTurf(id),
     initialData: () => keptTurf(id) ?? undefined,
     initialDataUpdatedAt: 0,
-    ...useLive(REFRESH_MS),
+    ...useLive("assignments", "attempts"),
   });
   const isReached = query.isSuccess && query.isFetchedAfterMount;
   useEffect(() => {

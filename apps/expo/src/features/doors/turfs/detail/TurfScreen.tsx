@@ -32,12 +32,13 @@ import { TurfStatusBadge } from "../TurfStatusBadge";
 import { Crew } from "./Crew";
 import { TurfMap } from "./TurfMap";
 
-const REFRESH_MS = 15_000;
-
 export function TurfScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(
-    trpc.turfs.packet.queryOptions({ id }, useLive(REFRESH_MS)),
+    trpc.turfs.packet.queryOptions(
+      { id },
+      useLive("turfs", "attempts", "voters"),
+    ),
   );
   if (query.data) return <TurfDetail turf={query.data} />;
   return (

@@ -43,7 +43,10 @@ export function Overview({
   onAssign: () => void;
 }): ReactElement {
   const query = useQuery(
-    trpc.phone.standings.queryOptions({ id: bank.id }, useLive()),
+    trpc.phone.standings.queryOptions(
+      { id: bank.id },
+      useLive("phone", "attempts", "voters", "doNotCall"),
+    ),
   );
   return (
     <QueryView query={query}>

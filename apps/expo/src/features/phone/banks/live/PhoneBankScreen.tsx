@@ -20,12 +20,13 @@ import { SettingsSheet } from "../form/SettingsSheet";
 import { ManageSheet } from "./ManageSheet";
 import { Overview } from "./Overview";
 
-const SETTINGS_REFRESH_MS = 15_000;
-
 export function PhoneBankScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(
-    trpc.phone.get.queryOptions({ id, limit: 0 }, useLive(SETTINGS_REFRESH_MS)),
+    trpc.phone.get.queryOptions(
+      { id, limit: 0 },
+      useLive("assignments", "members"),
+    ),
   );
   const [sheet, setSheet] = useState<
     "manage" | "settings" | "callers" | "export" | null

@@ -1,0 +1,9 @@
+export {
+  changed,
+  changedIn,
+  endWindows,
+  progressed,
+  publish,
+  rooms,
+} from "./publish";
+export { type LiveWindow, openWindow } from "./windows";
