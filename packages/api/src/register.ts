@@ -25,6 +25,8 @@ import { listGrew } from "./map/lists/refresh-list";
 import { warmVotersChore } from "./map/voter-index/open-index";
 import { settleVoidsChore } from "./overview/voids/settle-void";
 import { petitionProvider } from "./petitions/petition-provider";
+import { followListsChore } from "./phone/banks/follow-lists";
+import { followBlocks } from "./phone/follow-do-not-call-results";
 import {
   greetCaller,
   withdrawNumbers,
@@ -32,13 +34,8 @@ import {
 } from "./phone/live/tell-callers";
 import { phoneBankProvider } from "./phone/phone-bank-provider";
 import { phoneChannel } from "./phone/phone-channel";
-import { followVoters } from "./phone/queue/follow-voters";
-import {
-  fillQueuesChore,
-  reworkQueuesChore,
-  wakeQueuesChore,
-} from "./phone/queue/queue-chores";
-import { refreshEntries } from "./phone/queue/refresh-entries";
+import { fillQueuesChore, wakeQueuesChore } from "./phone/queue/queue-chores";
+import { followVoters } from "./phone/queue/refresh-entries";
 import { warmReportsChore } from "./phone/reports/open-report";
 import { warmStandingsChore } from "./phone/standings/count-standings";
 import { statisticsChore } from "./phone/statistics-chore";
@@ -70,7 +67,7 @@ campaignEnding.listen(unlinkEveryBank);
 votersChanged.listen(followVoters);
 votersDeleted.listen(dropFromLists);
 listGrew.listen(joinTurfs);
-blocksChanged.listen((scope, phones) => refreshEntries(scope, { phones }));
+blocksChanged.listen(followBlocks);
 // After the queue has followed the change.
 votersChanged.listen(withdrawVoters);
 blocksChanged.listen(withdrawNumbers);
@@ -103,7 +100,7 @@ export const chores: Chore[] = [
   vacuumChore,
   statisticsChore,
   fillQueuesChore,
-  reworkQueuesChore,
+  followListsChore,
   wakeQueuesChore,
   settleVoidsChore,
   watchMembersChore,

@@ -25,6 +25,7 @@ export function inventCall(lastDigit: number, ...firstNames: string[]): Call {
         }) as unknown as CallVoter,
     ),
     timeZone: "America/Chicago",
+    language: "en",
     why: "Not yet contacted",
     callBackAt: null,
     heldUntil: new Date(Date.now() + 15 * 60_000).toISOString(),
@@ -42,6 +43,7 @@ export function inventClaim(
     assignment: {
       id: "bank",
       name: "Tuesday calls",
+      briefing: "",
       order: "support",
       callingHours: null,
       scriptId: SCRIPT.id,

@@ -10,6 +10,25 @@ import type { Tables } from "./stored-rows";
  * place as the migration should, and leave out any column whose value is random.
  */
 export const MIGRATION_MOVES: Record<string, (tables: Tables) => void> = {
+  "0014_rework_queues_through_the_tail": (tables) => {
+    const { phone_assignment = [], queue_entry = [], queue_tail = [] } = tables;
+    for (const bank of phone_assignment) {
+      const ordinals = queue_entry
+        .filter((entry) => entry.assignment_id === bank.id)
+        .map((entry) => Number(entry.voter_ordinal))
+        .filter((ordinal) => ordinal >= Number(bank.rework_from ?? Infinity))
+        .sort((a, b) => a - b);
+      const positionOf = (ordinal: number) => 1e6 + Math.floor(ordinal / 250);
+      for (const position of new Set(ordinals.map(positionOf)))
+        queue_tail.push({
+          campaign_id: bank.campaign_id,
+          assignment_id: bank.id,
+          position,
+          voter_ordinals: ordinals.filter((at) => positionOf(at) === position),
+        });
+      delete bank.rework_from;
+    }
+  },
   "0007_store_no_live_secrets": ({ auth_session = [] }) => {
     for (const session of auth_session) {
       session.token_hash = createHash("sha256")

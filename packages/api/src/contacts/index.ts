@@ -4,6 +4,7 @@ export type {
   StoredAttempt,
 } from "./attempts/attempt-channel";
 export { CALL_ID } from "./attempts/call-id";
+export { receiveBatch } from "./attempts/receive-batch";
 export { saveAttempts } from "./attempts/save-attempts";
 export { voidAttempts } from "./attempts/void-attempts";
 export {

@@ -2,6 +2,7 @@ import type { CampaignScope } from "@field/db";
 import { hasTrait, traitSql } from "@field/validators/platform/outcomes";
 
 import type { StoredAttempt } from "../contacts";
+import { refreshEntries } from "./queue/refresh-entries";
 
 const REQUESTS = `attempt where campaign_id = $1 and ${traitSql("blocks")} and stands and not block_lifted`;
 
@@ -35,4 +36,20 @@ export async function followDoNotCallResults(
   await scope.sql(BLOCK, params);
   await scope.sql(UNBLOCK, params);
   scope.touchDoNotCall();
+}
+
+/** A block reaches everyone on the number, and whoever asked for it on any number that they have since. */
+export async function followBlocks(
+  scope: CampaignScope,
+  phones: string[],
+): Promise<void> {
+  const askers = await scope.prepared<{ ordinal: number }>(
+    `select voter_ordinal as ordinal from attempt
+     where campaign_id = $1 and phone_dialled = any ($2) and ${traitSql("blocks")}`,
+    [scope.campaignId, phones],
+  );
+  await refreshEntries(scope, {
+    phones,
+    ordinals: askers.map(({ ordinal }) => ordinal),
+  });
 }

@@ -1,2 +1,2 @@
 export { createAssignment } from "./banks/create-assignment";
-export { finishQueue } from "./queue/enter-batch";
+export { finishQueue } from "./queue/tail";

@@ -6,7 +6,7 @@ import { phoneAssignment } from "@field/db/schema/phone/banks";
 import type { AssignmentProvider } from "../team";
 import { stopCalling } from "./calling/give-back";
 import { mayCall } from "./calling/take-seat";
-import { teamProgress } from "./calling/team-progress";
+import { teamProgress } from "./queue/queue-progress";
 
 export const phoneBankProvider: AssignmentProvider = {
   kind: "phone",
@@ -15,10 +15,10 @@ export const phoneBankProvider: AssignmentProvider = {
     const rows = await scope.prepared<{
       id: string;
       name: string;
-      voterCount: number;
+      phoneCount: number;
       isPaused: boolean;
     }>(
-      `select id, name, voter_count as "voterCount", status = 'paused' as "isPaused" from phone_assignment a
+      `select id, name, phone_count as "phoneCount", status = 'paused' as "isPaused" from phone_assignment a
        where campaign_id = $1 and status in ('open', 'paused') and ${mayCall("$2")}
        order by status, created_at desc, id`,
       [scope.campaignId, member.id],
@@ -45,7 +45,11 @@ export const phoneBankProvider: AssignmentProvider = {
 
   open: (scope) =>
     scope.db
-      .select({ id: phoneAssignment.id, name: phoneAssignment.name })
+      .select({
+        id: phoneAssignment.id,
+        name: phoneAssignment.name,
+        onlyAssignees: phoneAssignment.onlyAssignees,
+      })
       .from(phoneAssignment)
       .where(
         ofCampaign(

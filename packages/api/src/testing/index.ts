@@ -31,7 +31,7 @@ export {
   type TestServer,
 } from "./test-server";
 export { addToTotals } from "../contacts/member-totals/keep-totals";
-export { followVoters } from "../phone/queue/follow-voters";
+export { followVoters } from "../phone/queue/refresh-entries";
 export { geometryCache } from "../map/voter-index/layer-geometry";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";
 export { tableDigests } from "./table-digests";

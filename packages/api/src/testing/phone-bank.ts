@@ -6,7 +6,7 @@ import type {
   BatchReceipt,
 } from "@field/validators/contacts/attempts";
 import type { NewPhoneAssignment } from "@field/validators/phone/banks";
-import type { Claim } from "@field/validators/phone/calling";
+import type { Claim, Next, NextRequest } from "@field/validators/phone/calling";
 import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 import { assigneesOf } from "../team/assignments/assignees";
@@ -24,6 +24,7 @@ type Result = [
 
 export interface TestCaller extends TestMember {
   claim: () => Promise<Claim>;
+  next: (request?: Omit<NextRequest, "id">) => Promise<Next>;
   /** Claims, and gives each call as its voters' first names: "Ana+Ben". */
   names: () => Promise<string[]>;
   capture: (...result: Result) => AttemptCapture;
@@ -118,6 +119,8 @@ function asCaller(
   return {
     ...member,
     claim,
+    next: (request) =>
+      member.ok("POST", `/phone-assignments/${assignmentId}/next`, request),
     names: async () =>
       (await claim()).calls.map(({ voters }) =>
         voters.map(({ firstName }) => firstName).join("+"),

@@ -4,8 +4,6 @@ import { stringify } from "csv-stringify/sync";
 import type { BatchReceipt } from "@field/validators/contacts/attempts";
 import type { Claim } from "@field/validators/phone/calling";
 
-import { updateAssignment } from "../phone/banks/change-assignment";
-import { transactIn } from "../platform/services";
 import { actBlueNotice, connectWebhooks } from "./actblue-notices";
 import { callerFor } from "./caller";
 import type { Caller } from "./caller";
@@ -15,7 +13,6 @@ import type { IdentityStandIn } from "./identity-stand-in";
 import { importVoterFile, uploadVoterFile } from "./import-voter-file";
 import { inventVoter } from "./invent-voter";
 import { linkedBank } from "./linked-bank";
-import { losingCommit } from "./losing-commit";
 import { TEST_SIGNATURE } from "./petition-drive";
 import type { PlaidStandIn } from "./plaid-stand-in";
 import { askForCode, joinByCode } from "./signing-in";
@@ -142,7 +139,7 @@ async function loadVoters(admin: Caller): Promise<void> {
 }
 
 async function workTheLists(campaign: TestCampaign): Promise<void> {
-  const { admin, server } = campaign;
+  const { admin } = campaign;
   const create = async (path: string, body: object): Promise<string> =>
     (await admin.ok<{ id: string }>("POST", path, body)).id;
   const listIds: string[] = [];
@@ -164,7 +161,7 @@ async function workTheLists(campaign: TestCampaign): Promise<void> {
       callingHours: null,
     });
   const assignmentId = await newBank("Still filling");
-  const reworked = await newBank("Being reworked");
+  await newBank("A second bank");
   await admin.ok("POST", "/do-not-call", {
     phone: inventVoter(11).phone,
     note: "Asked at the fair",
@@ -191,12 +188,6 @@ async function workTheLists(campaign: TestCampaign): Promise<void> {
   await admin.ok("POST", `/turfs/${turfId}/dispatch`);
   await caller.ok("POST", `/turfs/${turfId}/opened`);
   await create(`/members/${caller.memberId}/return-code`, {});
-
-  const crashing = losingCommit(server.services, /set rework_from = \$3/);
-  await updateAssignment(transactIn(crashing, campaign.id), {
-    id: reworked,
-    maxTries: 1,
-  }).catch(() => undefined);
 }
 
 /** Logs each of `RESULTS`, corrects the second, and leaves more calls held. Returns the results' ids. */

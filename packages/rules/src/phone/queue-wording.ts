@@ -1,4 +1,5 @@
 import type {
+  LeaveOutGroup,
   QueueOrder,
   StandingGroup,
   StandingReason,
@@ -31,6 +32,12 @@ export const QUEUE_ORDER_WORDS: Record<
   },
 };
 
+export const LEAVE_OUT_WORDS: Record<LeaveOutGroup, string> = {
+  reached: "already reached",
+  refused: "who refused",
+  in_open_bank: "in another open phone bank",
+};
+
 export const STANDING_GROUP_WORDS: Record<StandingGroup, string> = {
   ready: "Ready",
   held: "Held",
@@ -49,6 +56,7 @@ export const STANDING_REASON_WORDS: Record<StandingReason, string> = {
   held_elsewhere: "With a caller in another assignment",
   recently_dialled: "Dialed recently",
   call_back_later: "Call-back set for later",
+  needs_speaker: "Waiting for a caller who speaks their language",
   outside_hours: "Too early or late where they live",
   talked: OUTCOME_WORDS.talked,
   refused: OUTCOME_WORDS.refused,

@@ -11,6 +11,7 @@ export interface PriorityFacts {
   /** Misses in this assignment. */
   tries: number;
   isCallBack: boolean;
+  onFirstList: boolean;
 }
 
 /** The facts that put a voter next, in the order that the queue weighs them. */
@@ -31,7 +32,11 @@ export function whyNext(order: QueueOrder, facts: PriorityFacts): string {
     persuasion: [score && `${score}, closest to undecided`, contact, stated],
     turnout: [stated ?? score, votes, contact],
   }[order];
-  return [...reasons, tries > 0 && `Try ${tries + 1}`]
+  return [
+    facts.onFirstList && "On the priority list",
+    ...reasons,
+    tries > 0 && `Try ${tries + 1}`,
+  ]
     .filter(Boolean)
     .join(" · ");
 }

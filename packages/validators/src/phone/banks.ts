@@ -1,10 +1,11 @@
-// What an organizer sends and sees. The caller's side is in calls.ts.
+// What an organizer sends and sees. The caller's side is in calling.ts.
 import { z } from "zod";
 
 import { BAD_CURSOR, idPageSchema } from "../platform/pages";
 import { assigneesSeenSchema } from "../team/assignees";
 import type { StandingGroup } from "./phone-options";
 import {
+  LEAVE_OUT_GROUPS,
   PHONE_LIMITS,
   PHONE_STATUSES,
   QUEUE_ORDERS,
@@ -36,8 +37,16 @@ const editable = z.object({
     .min(1, "Enter a name for the assignment.")
     .max(PHONE_LIMITS.nameLength),
   scriptId: z.uuid(),
+  briefing: z.string().trim().max(PHONE_LIMITS.briefingLength).optional(),
   assigneeIds: z.array(z.uuid()).max(PHONE_LIMITS.assignees).optional(),
+  /** Keeps out those who are merely invited to every phone bank. Admins can always call. */
+  onlyAssignees: z.boolean().optional(),
+  /** Keeps the queue to whoever matches the list's filters. The saved list stays as it is. */
+  followList: z.boolean().optional(),
   order: z.enum(QUEUE_ORDERS).optional(),
+  orderBy: orderBySchema.nullish(),
+  /** A list whose voters are called before the others. */
+  firstListId: z.uuid().nullish(),
   restHours: z.number().min(0).max(PHONE_LIMITS.restHours).optional(),
   maxTries: z.int().min(1).max(PHONE_LIMITS.maxTries).optional(),
   hourlyCap: z.int().min(1).max(PHONE_LIMITS.hourlyCap).optional(),
@@ -50,14 +59,29 @@ export const readPhoneAssignmentSchema = phoneAssignmentIdSchema.extend({
   limit: idPageSchema.shape.limit,
   cursor: z
     .string()
-    .regex(/^-?\d{1,10}_\d{1,9}$/, BAD_CURSOR)
-    .refine((text) => z.int32().safeParse(parseInt(text)).success, BAD_CURSOR)
+    // Tier, sort value, priority and ordinal.
+    .regex(
+      /^-?\d{1,10}_-?\d{1,20}(\.\d{1,25})?(e-?\d\d)?_-?\d{1,10}_\d{1,9}$/,
+      BAD_CURSOR,
+    )
+    .refine(
+      (text) =>
+        [0, 2].every(
+          (at) => z.int32().safeParse(Number(text.split("_")[at])).success,
+        ),
+      BAD_CURSOR,
+    )
     .nullish(),
 });
 export type PriorityOrderRequest = z.infer<typeof readPhoneAssignmentSchema>;
 
 export const createPhoneAssignmentSchema = editable.extend({
   listId: z.uuid(),
+  /** Left out: those who refused. */
+  leaveOut: z
+    .array(z.enum(LEAVE_OUT_GROUPS))
+    .max(LEAVE_OUT_GROUPS.length)
+    .optional(),
 });
 export type NewPhoneAssignment = z.infer<typeof createPhoneAssignmentSchema>;
 
@@ -88,6 +112,8 @@ export const listPreviewSchema = z.object({
   withPhone: z.number(),
   /** False leaves the order's later rules in charge. */
   hasScores: z.boolean(),
+  /** A voter can be in more than one. */
+  groups: z.record(z.enum(LEAVE_OUT_GROUPS), z.number()),
 });
 export type ListPreview = z.infer<typeof listPreviewSchema>;
 
@@ -100,6 +126,9 @@ export type CallingHours = z.infer<typeof callingHoursSchema>;
 
 export const queueSettingsSchema = z.object({
   order: z.enum(QUEUE_ORDERS),
+  orderBy: orderBySchema.nullable(),
+  firstListId: z.string().nullable(),
+  followList: z.boolean(),
   restHours: z.number(),
   maxTries: z.number(),
   /** Calls that one caller may draw in an hour, skips included. */
@@ -113,6 +142,7 @@ export type QueueSettings = z.infer<typeof queueSettingsSchema>;
 export const phoneProgressSchema = z.object({
   contacted: z.number(),
   attempted: z.number(),
+  /** Those who have a phone. */
   total: z.number(),
 });
 export type PhoneProgress = z.infer<typeof phoneProgressSchema>;
@@ -137,7 +167,12 @@ export const phoneAssignmentDetailSchema = phoneAssignmentSummarySchema
     listName: z.string().nullable(),
     scriptId: z.string(),
     scriptTitle: z.string(),
+    briefing: z.string(),
     assigneeIds: z.array(z.string()),
+    onlyAssignees: z.boolean(),
+    leaveOut: z.array(z.enum(LEAVE_OUT_GROUPS)),
+    firstListName: z.string().nullable(),
+    orderByLabel: z.string().nullable(),
     hasScores: z.boolean(),
   });
 export type PhoneAssignmentDetail = z.infer<typeof phoneAssignmentDetailSchema>;
@@ -173,10 +208,20 @@ export type StandingCount = z.infer<typeof standingCountSchema>;
 
 export const standingsSchema = phoneProgressSchema.extend({
   status: z.enum(PHONE_STATUSES),
-  /** The counts add up to `total`. */
+  voters: z.number(),
+  /** The counts add up to `voters`. */
   groups: z.record(
     z.enum(Object.keys(STANDING_REASONS) as StandingGroup[]),
     standingCountSchema,
+  ),
+  /** Those still to be called whose language is not English, most first. */
+  languages: z.array(
+    z.object({
+      language: z.string(),
+      waiting: z.number(),
+      /** Of those, the ones whom only a speaker can be given. */
+      needSpeaker: z.number(),
+    }),
   ),
   callers: z.array(activeCallerSchema),
   hasScores: z.boolean(),

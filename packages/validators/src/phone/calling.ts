@@ -1,6 +1,7 @@
 // What a caller sends and sees.
 import { z } from "zod";
 
+import { attemptBatchSchema, batchReceiptSchema } from "../contacts/attempts";
 import { answersSchema, scriptVersionSchema } from "../contacts/scripts";
 import { CHANNELS, QUALITY_REASONS } from "../platform/enums";
 import { OUTCOMES, PHONE_OUTCOMES } from "../platform/outcomes";
@@ -12,6 +13,8 @@ import {
 } from "./banks";
 import { DIAL_REFUSALS, QUEUE_ORDERS, WAIT_REASONS } from "./phone-options";
 
+const e164 = z.string().regex(/^\+\d{6,15}$/, "Give the number in E.164.");
+
 export const claimRequestSchema = phoneAssignmentIdSchema.extend({
   /** Calls whose results are still in the device's outbox. They stay held, but are not returned or counted among the three. */
   finished: z.array(z.uuid()).max(100).optional(),
@@ -19,10 +22,19 @@ export const claimRequestSchema = phoneAssignmentIdSchema.extend({
   withScript: z.boolean().optional(),
 });
 
-export type ClaimRequest = z.infer<typeof claimRequestSchema>;
+export const nextRequestSchema = claimRequestSchema.extend({
+  /** Results to save first. */
+  attempts: attemptBatchSchema.shape.attempts.optional(),
+  /** The number of the call on the caller's screen, which they may have begun. */
+  onScreen: e164.optional(),
+});
+export type NextRequest = z.infer<typeof nextRequestSchema>;
 
-export const heldNumberSchema = phoneAssignmentIdSchema.extend({
-  phone: z.string().regex(/^\+\d{6,15}$/, "Give the number in E.164."),
+export const heldNumberSchema = phoneAssignmentIdSchema.extend({ phone: e164 });
+
+export const leaveRequestSchema = phoneAssignmentIdSchema.extend({
+  /** The numbers of calls that have begun and have no result yet. */
+  keep: z.array(e164).max(100).optional(),
 });
 
 export const recentCallsSchema = phoneAssignmentIdSchema.extend({
@@ -56,6 +68,8 @@ export const callSchema = z.object({
   /** Everyone still to be reached on this number, the one it was drawn for first. */
   voters: z.array(callVoterSchema),
   timeZone: z.string(),
+  /** The first voter's, without a region: "es". */
+  language: z.string(),
   /** Why this voter is next, ready to show. */
   why: z.string(),
   callBackAt: z.string().nullable(),
@@ -78,6 +92,7 @@ export const claimSchema = z.object({
   assignment: z.object({
     id: z.string(),
     name: z.string(),
+    briefing: z.string(),
     order: z.enum(QUEUE_ORDERS),
     callingHours: callingHoursSchema.nullable(),
     scriptId: z.string(),
@@ -138,3 +153,8 @@ export const tallySchema = z.object({
   team: phoneProgressSchema,
 });
 export type Tally = z.infer<typeof tallySchema>;
+
+const nextAdds = { receipt: batchReceiptSchema, tally: tallySchema };
+export const nextSchema = claimSchema.extend(nextAdds);
+export const adminNextSchema = adminClaimSchema.extend(nextAdds);
+export type Next = z.infer<typeof nextSchema>;

@@ -14,6 +14,9 @@ export type PhoneStatus = (typeof PHONE_STATUSES)[number];
 
 export const DEFAULT_QUEUE_SETTINGS = {
   order: "support",
+  orderBy: null,
+  firstListId: null,
+  followList: false,
   restHours: 24,
   maxTries: 3,
   hourlyCap: 200,
@@ -22,6 +25,7 @@ export const DEFAULT_QUEUE_SETTINGS = {
 
 export const PHONE_LIMITS = {
   nameLength: 120,
+  briefingLength: 1_000,
   restHours: 720,
   maxTries: 10,
   hourlyCap: 100_000,
@@ -30,13 +34,15 @@ export const PHONE_LIMITS = {
   holdMinutes: 15,
   dialledHoldMinutes: 60,
   skipHours: 12,
+  /** How long a new spare is safe from a caller who has run out. */
+  spareSeconds: 10,
 } as const;
 
 /** Every voter of an assignment has exactly one of these reasons, so the groups add up to the list. */
 export const STANDING_REASONS = {
   ready: ["first_try", "retry", "call_back_due", "being_added"],
   held: ["held_here", "held_elsewhere"],
-  resting: ["recently_dialled", "call_back_later"],
+  resting: ["recently_dialled", "call_back_later", "needs_speaker"],
   outsideHours: ["outside_hours"],
   done: [...outcomesWith("finishes"), "out_of_tries"],
   excluded: [
@@ -61,6 +67,7 @@ export const WAIT_REASONS = [
   "being_added",
   "skipped",
   "hourly_cap",
+  "needs_speaker",
   "paused",
   "closed",
   "finished",

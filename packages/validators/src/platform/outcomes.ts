@@ -22,6 +22,8 @@ export type OutcomeTrait =
   /** The door needs no further knock. */
   | "closesDoor"
   | "opensFollowUp"
+  /** It can name the voter's language. If it does, they wait for a speaker and are not finished. */
+  | "namesLanguage"
   /** A long run of these is reported to admins. */
   | "suspectInBulk";
 
@@ -126,11 +128,11 @@ export const OUTCOME_TABLE = {
   },
   other_language: {
     label: "Other language",
-    does: ["finishes", "opensFollowUp"],
+    does: ["finishes", "opensFollowUp", "namesLanguage"],
     phone: {
       place: 10,
       vanName: "Other Language",
-      hint: "An organizer follows up. Note the language.",
+      hint: "They wait for a caller who speaks it.",
     },
   },
   not_home: {

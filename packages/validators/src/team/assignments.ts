@@ -6,6 +6,8 @@ export const openWorkSchema = z.object({
   id: z.string(),
   kind: z.enum(WORK_KINDS),
   name: z.string(),
+  /** A phone bank that an invite to every phone bank does not open. */
+  onlyAssignees: z.boolean().optional(),
 });
 export type OpenWork = z.infer<typeof openWorkSchema>;
 

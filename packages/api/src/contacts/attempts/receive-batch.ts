@@ -1,5 +1,6 @@
 import { difference } from "es-toolkit";
 
+import type { CampaignScope } from "@field/db";
 import { attemptSchema } from "@field/validators/contacts/attempts";
 import type {
   AttemptCapture,
@@ -8,8 +9,6 @@ import type {
 
 import { describeZodError } from "../../platform/errors";
 import type { Membership } from "../../platform/identify";
-import type { Transact } from "../../platform/services";
-import { transactRacing } from "../../platform/transact-racing";
 import { AFTER_REMOVAL, announceIfLate, madeAsMember } from "../../team";
 import { saveAttempts } from "./save-attempts";
 
@@ -21,7 +20,7 @@ function sentId(item: unknown): string {
 
 /** Answers for each item by itself, so that a bad one never keeps the rest in the outbox. */
 export async function receiveBatch(
-  transact: Transact,
+  scope: CampaignScope,
   member: Membership,
   items: unknown[],
 ): Promise<BatchReceipt> {
@@ -30,15 +29,12 @@ export async function receiveBatch(
   for (const { data } of parsed)
     if (data && !captures.has(data.id)) captures.set(data.id, data);
   const timely = madeAsMember(member, [...captures.values()]);
-  const refusals = await transactRacing(transact, async (scope) => {
-    const refused = await saveAttempts(scope, member, timely);
-    await announceIfLate(
-      scope,
-      member,
-      timely.filter(({ id }) => !refused.has(id)),
-    );
-    return refused;
-  });
+  const refusals = await saveAttempts(scope, member, timely);
+  await announceIfLate(
+    scope,
+    member,
+    timely.filter(({ id }) => !refusals.has(id)),
+  );
   for (const { id } of difference([...captures.values()], timely))
     refusals.set(id, AFTER_REMOVAL);
 

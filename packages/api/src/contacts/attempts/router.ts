@@ -3,6 +3,7 @@ import {
   batchReceiptSchema,
 } from "@field/validators/contacts/attempts";
 
+import { transactRacing } from "../../platform/transact-racing";
 import { rest, router } from "../../platform/trpc";
 import { captureProcedure } from "../../team";
 import { watchMember } from "../warnings/watch-members";
@@ -14,10 +15,8 @@ export const attemptsRouter = router({
     .input(attemptBatchSchema)
     .output(batchReceiptSchema)
     .mutation(async ({ ctx, input }) => {
-      const reply = await receiveBatch(
-        ctx.transact,
-        ctx.member,
-        input.attempts,
+      const reply = await transactRacing(ctx.transact, (scope) =>
+        receiveBatch(scope, ctx.member, input.attempts),
       );
       watchMember(ctx.services, ctx.member);
       return reply;

@@ -50,7 +50,9 @@ export function toAttemptRow(
     callBackAt: hasTrait(outcome, "callsBack")
       ? within(callBack, captured, captured + FURTHEST_CALL_BACK_MS)
       : null,
-    language: outcome === "other_language" ? (capture.language ?? null) : null,
+    language: hasTrait(outcome, "namesLanguage")
+      ? (capture.language ?? null)
+      : null,
     capturedAt,
   };
 }

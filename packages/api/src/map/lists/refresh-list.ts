@@ -30,13 +30,7 @@ export async function refreshList(
   reader: IndexReader & { transact: Transact },
   id: string,
 ): Promise<ListRefresh> {
-  const { filters } = await reader.transact((scope) => readList(scope, id));
-  if (!filters) {
-    throw refuse(
-      "BAD_REQUEST",
-      "This list was made from chosen voters, so it has no filters to run again.",
-    );
-  }
+  const filters = await filtersOf(reader.transact, id);
   // As stored: the index's own copy still has the bits of deleted voters, which no filter can see.
   const listed = found(
     await reader.transact((scope) => readListOrdinals(scope, id)),
@@ -78,6 +72,27 @@ export async function refreshList(
       joinedTurfs,
     };
   });
+}
+
+/** Whom a refresh would put on the list, in ascending order. The list stays as it is. */
+export async function matchListFilters(
+  reader: IndexReader & { transact: Transact },
+  id: string,
+): Promise<number[]> {
+  const filters = await filtersOf(reader.transact, id);
+  return withFilters(reader, filters, ({ index, matching }) => {
+    checkSourcesRemain(index, filters);
+    return Array.from(ordinalsOf(matching));
+  });
+}
+
+async function filtersOf(transact: Transact, id: string): Promise<Filters> {
+  const { filters } = await transact((scope) => readList(scope, id));
+  if (filters) return filters;
+  throw refuse(
+    "BAD_REQUEST",
+    "This list was made from chosen voters, so it has no filters to run again.",
+  );
 }
 
 /** Without this, deleting a layer or another list would quietly empty or swell this one. */

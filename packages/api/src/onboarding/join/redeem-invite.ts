@@ -127,7 +127,9 @@ async function hasWork(
   memberId: string,
 ): Promise<boolean> {
   if (invite.assignmentIds === null)
-    return (await openWork(scope)).some(({ kind }) => kind === "phone");
+    return (await openWork(scope)).some(
+      ({ kind, onlyAssignees }) => kind === "phone" && !onlyAssignees,
+    );
   const given = await scope.prepared(
     "select from assignee where campaign_id = $1 and member_id = $2 limit 1",
     [scope.campaignId, memberId],

@@ -1,55 +1,115 @@
+import { and, eq, gt, isNull } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+import { isEqual, pickBy } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
-import { phoneAssignment } from "@field/db/schema/phone/banks";
+import { phoneAssignment, queueEntry } from "@field/db/schema/phone/banks";
 import type { PhoneAssignmentChanges } from "@field/validators/phone/banks";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 import type { PhoneStatus } from "@field/validators/phone/phone-options";
 
-import { loadScript } from "../../contacts";
 import { inSlices } from "../../platform/in-slices";
 import type { Transact } from "../../platform/services";
 import { announceBank } from "../live/tell-callers";
-import { refreshEntries, reviseQueue } from "../queue/refresh-entries";
+import { transactRacing } from "../../platform/transact-racing";
+import { minutesAfter } from "../calling/take-seat";
+import { reviseQueue } from "../queue/note-entries";
+import { rankVoters } from "../queue/rank-voters";
+import { refreshEntries } from "../queue/refresh-entries";
 import { releaseHolds } from "../queue/release-holds";
-import { reworkBatch } from "../queue/rework-batch";
+import { finishQueue, recheckHeld, startTail } from "../queue/tail";
+import { checkSettings, orderSlotOf } from "./check-settings";
+import type { AssignmentRow } from "./load-assignment";
 import {
+  enteredOrdinals,
   isAssignment,
   LARGE_VOTER_COUNT,
   loadAssignment,
   loadChangeable,
   queuedOrdinals,
 } from "./load-assignment";
-import { staffAssignment } from "./staff-assignment";
+import { dropBarredCallers, staffAssignment } from "./staff-assignment";
 
 /** The settings that queue entries are derived from. */
-const QUEUE_SHAPING = ["queueOrder", "restHours", "maxTries"] as const;
+const QUEUE_SHAPING = [
+  "queueOrder",
+  "orderBy",
+  "firstListId",
+  "restHours",
+  "maxTries",
+];
 
-/** A large queue takes new settings in the background; any other has them on return. */
+/** New settings govern the next claim. A large queue's other entries take them in the background; any other has them on return. */
 export async function updateAssignment(
   transact: Transact,
-  { id, assigneeIds, assigneesSeen, order, ...changes }: PhoneAssignmentChanges,
+  request: PhoneAssignmentChanges,
 ): Promise<void> {
-  const waitsForRework = await transact(async (scope) => {
-    const before = await loadChangeable(scope, id);
-    if (changes.scriptId && changes.scriptId !== before.scriptId)
-      await loadScript(scope, changes.scriptId);
+  const { id, assigneeIds, assigneesSeen, order, ...given } = request;
+  const { before, changes } = await transact(async (scope) => {
+    const row = await loadChangeable(scope, id);
+    return {
+      before: row,
+      changes: await realChanges(scope, row, { ...given, queueOrder: order }),
+    };
+  });
+  /** False if the assignment no longer meets `condition`. */
+  const save = async (scope: CampaignScope, condition?: SQL) => {
     const [after] = await scope.db
       .update(phoneAssignment)
-      .set({ ...changes, queueOrder: order ?? before.queueOrder })
-      .where(isAssignment(scope, id))
+      .set({ listId: before.listId, ...changes })
+      .where(and(isAssignment(scope, id), condition))
       .returning();
+    if (!after) return false;
     await announceBank(scope, id);
     if (assigneeIds)
-      await staffAssignment(scope, after!, assigneeIds, assigneesSeen);
-    if (QUEUE_SHAPING.every((key) => before[key] === after![key])) return false;
-    await scope.db
-      .update(phoneAssignment)
-      .set({ reworkFrom: 0 })
-      .where(isAssignment(scope, id));
-    return before.voterCount < LARGE_VOTER_COUNT;
-  });
-  if (waitsForRework) while (await reworkBatch(transact, id));
+      await staffAssignment(scope, after, assigneeIds, assigneesSeen);
+    if (assigneeIds ?? changes.onlyAssignees)
+      await dropBarredCallers(scope, id);
+    return true;
+  };
+  if (!QUEUE_SHAPING.some((key) => key in changes))
+    return void (await transact(save));
+
+  // The voters are ranked first, so that the settings and the front of their queue commit together.
+  const ordinals = await transact((scope) => queuedOrdinals(scope, id));
+  const { batches } = await rankVoters(
+    transact,
+    { ...before, ...changes },
+    ordinals,
+  );
+  changes.orderVersion = before.orderVersion + 1;
+  const held = await transactRacing(transact, async (scope) =>
+    (await save(scope, eq(phoneAssignment.revision, before.revision)))
+      ? startTail(scope, id, batches)
+      : null,
+  );
+  // Its voters or settings changed during the ranking.
+  if (!held) return updateAssignment(transact, request);
+  await recheckHeld(transact, held);
+  if (ordinals.length < LARGE_VOTER_COUNT) await finishQueue(transact, id);
 }
 
-/** Pausing and closing free every hold. Results for calls already handed out are still kept. */
+/** Only what differs is checked, so a form that still names a deleted script or list can be saved. */
+async function realChanges(
+  scope: CampaignScope,
+  before: AssignmentRow,
+  given: Partial<AssignmentRow>,
+): Promise<Partial<AssignmentRow>> {
+  const changes = pickBy(
+    given,
+    (value, key) => value !== undefined && !isEqual(value, before[key]),
+  );
+  await checkSettings(scope, before.listId, changes);
+  if (changes.orderBy !== undefined)
+    changes.orderSlot = await orderSlotOf(scope, changes.orderBy);
+  if (changes.followList) changes.followAfter = null;
+  return changes;
+}
+
+/**
+ * A pause frees no hold, since its call may still be on a screen when calling resumes; a caller's next claim does.
+ * Closing frees all but the calls that may have begun. Results for calls already handed out are still kept.
+ */
 export async function setStatus(
   scope: CampaignScope,
   { id, status }: { id: string; status: PhoneStatus },
@@ -60,7 +120,12 @@ export async function setStatus(
     .set({ status })
     .where(isAssignment(scope, id));
   await announceBank(scope, id);
-  if (status !== "open") await releaseHolds(scope, { assignmentId: id });
+  if (status === "closed")
+    await releaseHolds(scope, {
+      assignmentId: id,
+      keepDialled: true,
+      endingBy: minutesAfter(scope.now, PHONE_LIMITS.holdMinutes),
+    });
 }
 
 /** Ends the rests that this assignment's own dials began. Returns how many voters that made due. */
@@ -68,6 +133,8 @@ export async function startPass(
   transact: Transact,
   id: string,
 ): Promise<number> {
+  const restingAfter = (time: Date) =>
+    and(isNull(queueEntry.finished), gt(queueEntry.dueAt, time));
   const { resting, now } = await transact(async (scope) => {
     await loadChangeable(scope, id);
     await scope.db
@@ -75,7 +142,7 @@ export async function startPass(
       .set({ passStartedAt: scope.now })
       .where(isAssignment(scope, id));
     return {
-      resting: await queuedOrdinals(scope, id, scope.now),
+      resting: await enteredOrdinals(scope, id, restingAfter(scope.now)),
       now: scope.now,
     };
   });
@@ -84,7 +151,7 @@ export async function startPass(
     await reviseQueue(scope, id);
   });
   const still = new Set(
-    await transact((scope) => queuedOrdinals(scope, id, now)),
+    await transact((scope) => enteredOrdinals(scope, id, restingAfter(now))),
   );
   return resting.filter((ordinal) => !still.has(ordinal)).length;
 }

@@ -1,4 +1,5 @@
 import { and, eq, ne } from "drizzle-orm";
+import { mapValues } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { phoneAssignment } from "@field/db/schema/phone/banks";
@@ -10,12 +11,13 @@ import type {
   PriorityOrderRequest,
 } from "@field/validators/phone/banks";
 
-import { both, countBits, readList, withFilters } from "../../map";
+import { both, countBits, hasBit, readList, withFilters } from "../../map";
 import type { IndexReader } from "../../map";
 import type { Transact } from "../../platform/services";
 import { assigneesOf } from "../../team";
 import { queueProgress } from "../queue/queue-progress";
 import { activeCallers } from "./active-callers";
+import { GROUP_MEMBERS } from "./leave-out";
 import { findAssignments, loadAssignment } from "./load-assignment";
 import type { AssignmentRow } from "./load-assignment";
 import { pagePriorityOrder } from "./page-priority-order";
@@ -58,26 +60,36 @@ export async function describeAssignment(
 ): Promise<PhoneAssignmentDetail & PriorityOrder> {
   const { id } = request;
   const row = await loadAssignment(scope, id);
-  const { scriptId, restHours, maxTries, hourlyCap, callingHours } = row;
   const [related] = await scope.sql<
-    Pick<PhoneAssignmentDetail, "listName" | "scriptTitle" | "hasScores">
+    Pick<
+      PhoneAssignmentDetail,
+      | "listName"
+      | "firstListName"
+      | "orderByLabel"
+      | "scriptTitle"
+      | "hasScores"
+    >
   >(
     `select (select name from saved_list where campaign_id = $1 and id = $3) as "listName",
+            (select name from saved_list where campaign_id = $1 and id = $5) as "firstListName",
+            (select label from kept_field where campaign_id = $1 and slot = $6) as "orderByLabel",
             (select title from script_version where campaign_id = $1 and id = (
                select current_version_id from script where campaign_id = $1 and id = $4)) as "scriptTitle",
             exists (select from queue_entry where campaign_id = $1 and assignment_id = $2 and scored) as "hasScores"`,
-    [scope.campaignId, id, row.listId, scriptId],
+    [
+      scope.campaignId,
+      id,
+      row.listId,
+      row.scriptId,
+      row.firstListId,
+      row.orderSlot,
+    ],
   );
   return {
+    ...row,
     ...(await summarize(scope, row)),
     ...related!,
-    campaignId: scope.campaignId,
-    scriptId,
     order: row.queueOrder,
-    restHours,
-    maxTries,
-    hourlyCap,
-    callingHours,
     assigneeIds: await assigneesOf(scope, id),
     ...(await pagePriorityOrder(scope, row, request)),
   };
@@ -88,12 +100,21 @@ export async function previewList(
   listId: string,
 ): Promise<ListPreview> {
   const { count } = await reader.transact((scope) => readList(scope, listId));
+  const members = new Map<string, number[]>();
+  for (const [group, read] of Object.entries(GROUP_MEMBERS))
+    members.set(group, await reader.transact(read));
   return withFilters(reader, { inLists: [listId] }, ({ index, matching }) => {
     const { hasPhone, supportScore } = index.voters;
     return {
       total: count,
       withPhone: countBits(both(matching, hasPhone.bits)),
       hasScores: countBits(both(matching, supportScore.known())) > 0,
+      groups: mapValues(
+        GROUP_MEMBERS,
+        (_, group) =>
+          members.get(group)!.filter((ordinal) => hasBit(matching, ordinal))
+            .length,
+      ),
     };
   });
 }

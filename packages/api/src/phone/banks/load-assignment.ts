@@ -1,9 +1,8 @@
-import { and, eq, gte, ne } from "drizzle-orm";
+import { and, eq, gte, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
-import { phoneAssignment } from "@field/db/schema/phone/banks";
-import type { PhoneStatus } from "@field/validators/phone/phone-options";
+import { phoneAssignment, queueEntry } from "@field/db/schema/phone/banks";
 
 import { readListOrdinals } from "../../map";
 import { found, refuse } from "../../platform/errors";
@@ -12,9 +11,7 @@ import type { Transact } from "../../platform/services";
 /** From this size on, what goes through the whole queue is done in the background. */
 export const LARGE_VOTER_COUNT = 20_000;
 
-export type AssignmentRow = typeof phoneAssignment.$inferSelect & {
-  status: PhoneStatus;
-};
+export type AssignmentRow = typeof phoneAssignment.$inferSelect;
 
 export function isAssignment(
   { campaignId }: CampaignScope,
@@ -26,7 +23,7 @@ export function isAssignment(
   );
 }
 
-/** Newest first, without any that is still being prepared. */
+/** Newest first. */
 export async function findAssignments(
   { db, campaignId }: CampaignScope,
   condition?: SQL,
@@ -34,15 +31,9 @@ export async function findAssignments(
   const rows = await db
     .select()
     .from(phoneAssignment)
-    .where(
-      and(
-        eq(phoneAssignment.campaignId, campaignId),
-        ne(phoneAssignment.status, "preparing"),
-        condition,
-      ),
-    )
+    .where(and(eq(phoneAssignment.campaignId, campaignId), condition))
     .orderBy(phoneAssignment.createdAt, phoneAssignment.id);
-  return rows.reverse() as AssignmentRow[];
+  return rows.reverse();
 }
 
 /** Those that take long enough to count for it to be done ahead of an organizer's visit. */
@@ -87,18 +78,43 @@ export async function listOrdinals(
   return found(await readListOrdinals(scope, listId), "list");
 }
 
-/** The voters in an assignment's queue; with `restingAfter`, only those not due by then. */
+/** The voters who have an entry that meets this condition. */
+export async function enteredOrdinals(
+  { db, campaignId }: CampaignScope,
+  id: string,
+  condition?: SQL,
+): Promise<number[]> {
+  // JSON is parsed several times faster than the driver parses an array.
+  const [entries] = await db
+    .select({
+      ordinals: sql<
+        number[]
+      >`coalesce(json_agg(${queueEntry.voterOrdinal}), '[]')`,
+    })
+    .from(queueEntry)
+    .where(
+      and(
+        eq(queueEntry.campaignId, campaignId),
+        eq(queueEntry.assignmentId, id),
+        condition,
+      ),
+    );
+  return entries!.ordinals;
+}
+
+/** Everyone in an assignment, its tail included, in ascending order. */
 export async function queuedOrdinals(
   scope: CampaignScope,
   id: string,
-  restingAfter?: Date,
 ): Promise<number[]> {
-  const [queue] = await scope.sql<{ ordinals: number[] }>(
-    `select array(
-       select voter_ordinal from queue_entry
-       where campaign_id = $1 and assignment_id = $2 and ($3::timestamptz is null or finished is null and due_at > $3)
-       order by 1) as ordinals`,
-    [scope.campaignId, id, restingAfter],
+  // First, or a batch that is entered between the two reads would be in neither.
+  const tail = await scope.sql<{ ordinals: number[] }>(
+    "select to_json(voter_ordinals) as ordinals from queue_tail where campaign_id = $1 and assignment_id = $2",
+    [scope.campaignId, id],
   );
-  return queue!.ordinals;
+  const entered = await enteredOrdinals(scope, id);
+  const sorted = new Int32Array(
+    entered.concat(...tail.map(({ ordinals }) => ordinals)),
+  ).sort();
+  return Array.from(sorted).filter((ordinal, at) => ordinal !== sorted[at - 1]);
 }

@@ -10,8 +10,8 @@ import {
   testServer,
 } from "../../testing";
 import type { PhoneBank, TestCaller } from "../../testing";
-import { finishQueue } from "../queue/enter-batch";
 import { fillQueuesChore } from "../queue/queue-chores";
+import { finishQueue } from "../queue/tail";
 
 /** Scores in no order, a few voters with no phone, two time zones, and most numbers shared. */
 const MIXED = Array.from({ length: 30 }, (_, at): Partial<NewVoter> => ({

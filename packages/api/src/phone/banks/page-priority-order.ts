@@ -11,9 +11,11 @@ import {
   IS_READY,
   isDue,
   isOnCall,
+  laneParams,
+  lanesOf,
   wakeEntries,
 } from "../queue/calling-order";
-import { hasTail } from "../queue/has-tail";
+import { hasTail } from "../queue/tail";
 import type { AssignmentRow } from "./load-assignment";
 
 interface Entry {
@@ -22,20 +24,28 @@ interface Entry {
   voterIds: string[] | null;
 }
 
-const BEFORE_EVERYONE = `${-(2 ** 31)}_0`;
+const BEFORE_EVERYONE = `${-(2 ** 31)}_0_0_0`;
 
 const ON_NUMBER = `(
   select * from queue_entry where campaign_id = $1 and phone = next.phone and assignment_id = $2 offset 0) person`;
 
+// Entries in a later tier than `$12` still wait for the present order.
+const NEXT = firstReady({
+  zones: "$4",
+  limit: "$5",
+  lanes: ["$10", "$11"],
+  where: `(${CALLING_ORDER}) > ($6::int, $7::float8, $8::int, $9::int) and tier <= $12`,
+});
+
 const ENTRIES = `
-  select priority || '_' || voter_ordinal as cursor, case when not exists (
+  select replace(concat_ws('_', ${CALLING_ORDER}), '+', '') as cursor, case when not exists (
       select from ${ON_NUMBER}
-      where ${IS_READY} and time_zone = any ($4) and (${CALLING_ORDER}) < (next.priority, next.voter_ordinal))
+      where ${IS_READY} and time_zone = any ($4) and (${CALLING_ORDER}) < (next.tier, next.sort_value, next.priority, next.voter_ordinal))
     then (
       select json_agg(v.id order by ${isDue("$3")} desc, ${CALLING_ORDER})
       from ${ON_NUMBER}, lateral (select id from voter where campaign_id = $1 and ordinal = person.voter_ordinal offset 0) v
       where ${isOnCall("next.phone", "$4")}) end as "voterIds"
-  from (${firstReady({ zones: "$4", limit: "$5", where: `(${CALLING_ORDER}) > ($6::int, $7::int)` })}) next
+  from (${NEXT}) next
   order by ${CALLING_ORDER}`;
 
 /** One page of the voters whom claims would hand out next, in that order. A call is never divided between pages. */
@@ -55,6 +65,8 @@ export async function pagePriorityOrder(
     ...moment,
     limit + 1,
     ...after.split("_"),
+    ...laneParams(lanesOf(assignment.languages)),
+    isFilling ? -2 * assignment.orderVersion : 0,
   ]);
 
   const priorityOrder: string[] = [];

@@ -104,5 +104,5 @@ export const assignmentProcedures = {
         keptForCallBack: z.number(),
       }),
     )
-    .mutation(({ ctx, input }) => syncList(ctx.transact, input.id)),
+    .mutation(({ ctx, input }) => syncList(ctx, input.id)),
 };

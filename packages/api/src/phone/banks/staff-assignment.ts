@@ -4,7 +4,7 @@ import { notify, setAssignees } from "../../team";
 import { stopCalling } from "../calling/give-back";
 import { mayCall } from "../calling/take-seat";
 
-/** Sets the assignees: newcomers are told, and anyone who lost access gives up their holds. */
+/** Sets the assignees, and tells the newcomers. */
 export async function staffAssignment(
   scope: CampaignScope,
   { id, name }: { id: string; name: string },
@@ -21,9 +21,17 @@ export async function staffAssignment(
     text: `You have calls to make: ${name}`,
     path: `/call/${id}`,
   });
+}
+
+/** Anyone who has lost access gives up their holds. */
+export async function dropBarredCallers(
+  scope: CampaignScope,
+  id: string,
+): Promise<void> {
   const dropped = await scope.sql<{ memberId: string }>(
-    `select seat.member_id as "memberId" from phone_caller seat, (select $2::uuid as id) a
-     where seat.campaign_id = $1 and seat.assignment_id = $2 and not ${mayCall("seat.member_id")}`,
+    `select seat.member_id as "memberId" from phone_caller seat, phone_assignment a
+     where seat.campaign_id = $1 and seat.assignment_id = $2 and a.campaign_id = $1 and a.id = $2
+       and not ${mayCall("seat.member_id")}`,
     [scope.campaignId, id],
   );
   for (const { memberId } of dropped)

@@ -1,67 +1,99 @@
-import type { CampaignScope } from "@field/db";
+import { eq } from "drizzle-orm";
+import { difference, intersection, xor } from "es-toolkit";
 
+import { queueEntry } from "@field/db/schema/phone/banks";
+
+import { matchListFilters } from "../../map";
+import type { IndexReader } from "../../map";
 import { inSlices } from "../../platform/in-slices";
 import type { Transact } from "../../platform/services";
-import { deriveEntries } from "../queue/derive-entries";
-import { finishQueue } from "../queue/enter-batch";
-import { noteTimeZones } from "../queue/follow-voters";
-import { reviseQueue } from "../queue/refresh-entries";
+import { recountEntries, reviseQueue } from "../queue/note-entries";
+import { firstListOrdinals, rankVoters } from "../queue/rank-voters";
+import { extendTail, finishQueue } from "../queue/tail";
+import { withoutLeftOut } from "./leave-out";
 import {
+  enteredOrdinals,
   listOrdinals,
   loadChangeable,
-  queuedOrdinals,
 } from "./load-assignment";
+import type { AssignmentRow } from "./load-assignment";
 
-function missingFrom(others: number[], ordinals: number[]): number[] {
-  const present = new Set(others);
-  return ordinals.filter((ordinal) => !present.has(ordinal));
-}
+// A phone bank that follows "not yet contacted" would show no progress if it dropped those whom it has finished with.
+const REMOVE = `
+  delete from queue_entry where campaign_id = $1 and assignment_id = $2 and voter_ordinal = any ($3)
+    and case when finished is null then call_back_by is null else not (attempted and $4) end
+  returning voter_ordinal`;
 
-/** Makes the queue hold the list's voters as they are now, and anyone still owed a call-back. Results already logged stay. */
+const COUNT_OWED = `
+  select count(*) from queue_entry
+  where campaign_id = $1 and assignment_id = $2 and voter_ordinal = any ($3) and finished is null`;
+
+/**
+ * Makes the queue hold the list's voters as they are now, or those who match its filters if the assignment follows
+ * them, and anyone still owed a call-back. Results already logged stay.
+ */
 export async function syncList(
-  transact: Transact,
+  reader: IndexReader & { transact: Transact },
   id: string,
 ): Promise<{ added: number; removed: number; keptForCallBack: number }> {
+  const { transact } = reader;
   await finishQueue(transact, id);
-  const { listed, queued } = await transact(async (scope) => {
-    const { listId } = await loadChangeable(scope, id);
-    return {
-      listed: await listOrdinals(scope, listId),
-      queued: await queuedOrdinals(scope, id),
-    };
-  });
-  const came = missingFrom(queued, listed);
-  const went = missingFrom(listed, queued);
-  let removed = 0;
-  await inSlices(transact, went, async (scope, ordinals) => {
-    const deleted = await scope.sql(
-      `delete from queue_entry where campaign_id = $1 and assignment_id = $2 and voter_ordinal = any ($3)
-         and (call_back_by is null or finished is not null)
-       returning voter_ordinal`,
-      [scope.campaignId, id, ordinals],
-    );
-    await reviseQueue(scope, id);
-    removed += deleted.length;
-  });
-  await inSlices(transact, came, async (scope, ordinals) => {
-    const keys = ordinals.map((ordinal) => ({ assignmentId: id, ordinal }));
-    await deriveEntries(scope, keys);
-    await noteTimeZones(scope, keys);
-    await reviseQueue(scope, id);
-  });
-  await transact((scope) => recount(scope, id));
-  return {
-    added: came.length,
-    removed,
-    keptForCallBack: went.length - removed,
-  };
+  const assignment = await transact((scope) => loadChangeable(scope, id));
+  const listed = assignment.followList
+    ? await matchListFilters(reader, assignment.listId)
+    : await transact((scope) => listOrdinals(scope, assignment.listId));
+  const queued = await transact((scope) => enteredOrdinals(scope, id));
+
+  const went = await removeVoters(
+    transact,
+    assignment,
+    difference(queued, listed),
+  );
+  const came = await withoutLeftOut(
+    transact,
+    assignment,
+    difference(listed, queued),
+  );
+  const toWrite = came
+    .concat(await movedOnFirstList(transact, assignment))
+    .sort((a, b) => a - b);
+  if (toWrite.length) {
+    const { batches } = await rankVoters(transact, assignment, toWrite);
+    await transact((scope) => extendTail(scope, id, batches));
+    await finishQueue(transact, id);
+  }
+  return { added: came.length, ...went };
 }
 
-async function recount(scope: CampaignScope, id: string): Promise<void> {
-  await scope.sql(
-    `update phone_assignment
-     set voter_count = (select count(*) from queue_entry where campaign_id = $1 and assignment_id = $2)
-     where campaign_id = $1 and id = $2`,
-    [scope.campaignId, id],
+async function removeVoters(
+  transact: Transact,
+  { id, followList }: AssignmentRow,
+  went: number[],
+): Promise<{ removed: number; keptForCallBack: number }> {
+  const counts = { removed: 0, keptForCallBack: 0 };
+  await inSlices(transact, went, async (scope, ordinals) => {
+    const voters = [scope.campaignId, id, ordinals];
+    const deleted = await scope.sql(REMOVE, [...voters, followList]);
+    if (deleted.length) await reviseQueue(scope, id);
+    const [owed] = await scope.sql<{ count: number }>(COUNT_OWED, voters);
+    counts.removed += deleted.length;
+    counts.keptForCallBack += owed!.count;
+  });
+  if (counts.removed) await transact((scope) => recountEntries(scope, id));
+  return counts;
+}
+
+/** Those in the queue who have joined or left the list that goes first. */
+async function movedOnFirstList(
+  transact: Transact,
+  { id, firstListId }: AssignmentRow,
+): Promise<number[]> {
+  if (!firstListId) return [];
+  const first = await firstListOrdinals(transact, firstListId);
+  return transact(async (scope) =>
+    xor(
+      intersection(first, await enteredOrdinals(scope, id)),
+      await enteredOrdinals(scope, id, eq(queueEntry.onFirstList, true)),
+    ),
   );
 }

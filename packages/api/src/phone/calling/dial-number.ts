@@ -5,6 +5,7 @@ import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 import type { DialRefusal } from "@field/validators/phone/phone-options";
 
 import type { Membership } from "../../platform/identify";
+import { CALLING_ORDER } from "../queue/calling-order";
 import { minutesAfter, takeSeat } from "./take-seat";
 
 interface Person {
@@ -20,7 +21,7 @@ const IS_OWN = "hold.member_id = $3 and hold.assignment_id = $2";
 // Entries are left as they are: a claim that wakes or draws one finds the hold, and sets it aside again.
 const DIAL = `
   with people as (
-    select finished, time_zone, priority, due, finished is null and due and time_zone = any ($7) as callable
+    select finished, time_zone, ${CALLING_ORDER}, due, finished is null and due and time_zone = any ($7) as callable
     from queue_entry entry, coalesce(due_at <= $5, true) as due
     where campaign_id = $1 and phone = $4 and assignment_id = $2 and exists (
       select from handout
@@ -35,7 +36,7 @@ const DIAL = `
     where ${IS_OWN} or hold.held_until <= $5
     returning phone)
   select finished, time_zone as "timeZone", due, callable, exists (select from held) as held
-  from people order by priority`;
+  from people order by ${CALLING_ORDER}`;
 
 /** The server's word on a tap of Call. Yes keeps the number for an hour, also where the hold had lapsed. */
 export async function dialNumber(

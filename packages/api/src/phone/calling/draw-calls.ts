@@ -1,7 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
-import { firstReady } from "../queue/calling-order";
+import { firstReady, laneParams } from "../queue/calling-order";
 import { HOLD_COLUMNS } from "./renew-holds";
 import type { Hold } from "./renew-holds";
 import { minutesAfter } from "./take-seat";
@@ -16,10 +16,14 @@ const KEPT_FOR_ANOTHER = `call_back_by is not null and call_back_by <> $3 and no
   select from phone_caller
   where campaign_id = $1 and assignment_id = $2 and member_id = call_back_by and active_until > $4 offset 0)`;
 
+/** Whether `entry` may go to member `$3` at time `$4`. */
+export const IS_OFFERED = `not ${skippedBy("$3")} and not (${KEPT_FOR_ANOTHER})`;
+
 const PICK = firstReady({
   zones: "$6",
   limit: "$7",
-  where: `not ${skippedBy("$3")} and not (${KEPT_FOR_ANOTHER})`,
+  lanes: ["$10", "$11"],
+  where: IS_OFFERED,
   lock: "for update skip locked",
 });
 
@@ -29,6 +33,8 @@ const TAKE_IF_LAPSED = [
   "member_id",
   "held_until",
   "dialled",
+  "order_version",
+  "drawn_at",
 ]
   .map(
     (column) =>
@@ -41,10 +47,11 @@ const TAKE_IF_LAPSED = [
 const DRAW = `
   with picked as (${PICK}),
   holds as (
-    insert into phone_hold as hold (campaign_id, assignment_id, member_id, phone, held_until)
-    select distinct $1::uuid, $2::uuid, $3::uuid, phone, $5::timestamptz from picked order by phone
+    insert into phone_hold as hold (campaign_id, assignment_id, member_id, phone, held_until, order_version, drawn_at)
+    select distinct $1::uuid, $2::uuid, $3::uuid, phone, $5::timestamptz, $9::int, $4::timestamptz from picked order by phone
     on conflict (campaign_id, phone) do update set ${TAKE_IF_LAPSED}
-    returning call_id, phone, held_until, member_id = $3 and assignment_id = $2 and phone <> all ($8) as won),
+    returning call_id, phone, held_until, dialled, order_version,
+      member_id = $3 and assignment_id = $2 and phone <> all ($8) as won),
   set_aside as (
     update queue_entry entry set wakes_at = greatest(wakes_at, (select held_until from holds where phone = entry.phone))
     where campaign_id = $1 and phone = any (array(select phone from holds)) and exists (
@@ -74,6 +81,8 @@ export async function drawCalls(
       seat.openZones,
       wanted - drawn.length,
       [...alreadyHeld, ...drawn].map(({ phone }) => phone),
+      seat.orderVersion,
+      ...laneParams(seat.lanes),
     ]);
     if (!tried.length) break;
     drawn.push(...tried.filter(({ won }) => won));

@@ -3,12 +3,15 @@ import { nextCallingTime } from "@field/rules/phone/calling-hours";
 import type { Wait } from "@field/validators/phone/calling";
 import type { WaitReason } from "@field/validators/phone/phone-options";
 
-import { hasTail } from "../queue/has-tail";
+import { laneParams } from "../queue/calling-order";
+import { hasTail } from "../queue/tail";
 import type { Seat } from "./take-seat";
 
 interface ZoneOutlook {
   zone: string;
   anyReady: boolean;
+  /** Ready, and in a language that this caller is offered. */
+  anyOffered: boolean;
   wakesAt: Date | null;
   isResting: boolean | null;
   /** When the first of the caller's own skips of a ready voter ends. */
@@ -20,6 +23,9 @@ const IN_ZONE =
 
 const OUTLOOK = `
   select zone, exists (select from queue_entry where ${IN_ZONE} and wakes_at is null offset 0) as "anyReady",
+         exists (select from unnest($6::text[], $7::boolean[]) as lane (language, needs_speaker), lateral (
+           select from queue_entry where ${IN_ZONE} and wakes_at is null
+             and language = lane.language and needs_speaker = lane.needs_speaker limit 1) entry) as "anyOffered",
          first.wakes_at as "wakesAt", first.due_at >= first.wakes_at as "isResting",
          (select min(skipped_until) from handout
           where campaign_id = $1 and assignment_id = $2 and member_id = $3 and skipped_until > $4 and (
@@ -44,11 +50,15 @@ export async function explainWait(
     seat.memberId,
     scope.now,
     seat.timeZones,
+    ...laneParams(seat.lanes),
   ]);
   const [first] = zones
     .flatMap((zone) => waitsIn(zone, seat, scope.now))
     .sort((a, b) => a.until.getTime() - b.until.getTime());
-  if (!first) return { reason: "finished", resumesAt: null };
+  if (!first) {
+    const anyLeft = zones.some(({ anyReady }) => anyReady);
+    return { reason: anyLeft ? "needs_speaker" : "finished", resumesAt: null };
+  }
   if (seat.drawsLeft <= 0)
     return { reason: "hourly_cap", resumesAt: seat.hourEndsAt.toISOString() };
   return {
@@ -58,7 +68,7 @@ export async function explainWait(
 }
 
 function waitsIn(
-  { zone, anyReady, wakesAt, isResting, skippedUntil }: ZoneOutlook,
+  { zone, anyOffered, wakesAt, isResting, skippedUntil }: ZoneOutlook,
   seat: Seat,
   now: Date,
 ): { reason: WaitReason; until: Date }[] {
@@ -76,7 +86,7 @@ function waitsIn(
     ? wait("skipped", skippedUntil)
     : wait("held_by_others", now);
   return [
-    ...(anyReady ? [ready] : []),
+    ...(anyOffered ? [ready] : []),
     ...(wakesAt
       ? [wait(isResting ? "resting" : "held_by_others", wakesAt)]
       : []),

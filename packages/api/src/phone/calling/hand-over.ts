@@ -1,3 +1,5 @@
+import { uniqBy } from "es-toolkit";
+
 import { VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { isContact } from "@field/rules/contacts/is-contact";
@@ -11,10 +13,12 @@ import type {
 import { toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
 import { CALLING_ORDER, isDue, isOnCall } from "../queue/calling-order";
+import type { Lane } from "../queue/calling-order";
 import type { Hold } from "./renew-holds";
 import type { Seat } from "./take-seat";
 
-interface Person {
+interface Person extends Lane {
+  onFirstList: boolean;
   number: string;
   timeZone: string;
   due: boolean;
@@ -40,7 +44,8 @@ const HISTORY = `
 const HAND_OVER = `
   with people as (
     select held.call_id, entry.* from unnest($5::text[], $6::uuid[]) as held (phone, call_id), lateral (
-      select phone, voter_ordinal, time_zone, priority, tries, due_at, call_back_by, finished from queue_entry
+      select phone, ${CALLING_ORDER}, on_first_list, time_zone, language, needs_speaker, tries, due_at, call_back_by, finished
+      from queue_entry
       where campaign_id = $1 and phone = held.phone and assignment_id = $2 offset 0) entry
     where ${isOnCall("held.phone", "$7")}),
   handed as (
@@ -50,6 +55,7 @@ const HAND_OVER = `
     set call_id = excluded.call_id, script_version_id = $8, handed_at = $4, skipped_until = null
     where handout.call_id <> excluded.call_id)
   select people.phone as number, time_zone as "timeZone", ${isDue("$4")} as due, tries,
+         people.language, needs_speaker as "needsSpeaker", on_first_list as "onFirstList",
          case when call_back_by is not null then due_at end as "callBackAt",
          row_to_json(v) as voter, (${HISTORY}) as history
   from people, lateral (
@@ -61,6 +67,7 @@ export async function handOver(
   scope: CampaignScope,
   seat: Seat,
   holds: Hold[],
+  mayHaveBegun: (hold: Hold) => boolean,
 ): Promise<AdminCall[]> {
   if (!holds.length) return [];
   const people = await scope.prepared<Person>(HAND_OVER, [
@@ -73,15 +80,23 @@ export async function handOver(
     seat.openZones,
     seat.assignment.scriptVersionId,
   ]);
-  const numbers = new Set(people.flatMap((p) => (p.due ? [p.number] : [])));
-  return [...numbers].map((number) =>
-    toCall(
-      seat,
-      holds.find(({ phone }) => phone === number)!,
-      people.filter((person) => person.number === number),
-      scope.now,
-    ),
+  const holdOf = ({ number }: Person) =>
+    holds.find(({ phone }) => phone === number)!;
+  const isOffered = ({ language, needsSpeaker }: Person) =>
+    seat.lanes.some(
+      (lane) =>
+        lane.language === language && lane.needsSpeaker === needsSpeaker,
+    );
+  const leads = people.filter(
+    (person) =>
+      person.due && (isOffered(person) || mayHaveBegun(holdOf(person))),
   );
+  return uniqBy(leads, ({ number }) => number).map((lead) => {
+    const others = people.filter(
+      (person) => person !== lead && person.number === lead.number,
+    );
+    return toCall(seat, holdOf(lead), [lead, ...others], scope.now);
+  });
 }
 
 function toCall(
@@ -90,7 +105,8 @@ function toCall(
   people: Person[],
   now: Date,
 ): AdminCall {
-  const { voter, history, tries, callBackAt, timeZone } = people[0]!;
+  const { voter, history, tries, callBackAt, timeZone, language, onFirstList } =
+    people[0]!;
   return {
     id: hold.callId,
     phone: hold.phone,
@@ -101,12 +117,14 @@ function toCall(
       ),
     })),
     timeZone,
+    language,
     why: whyNext(seat.assignment.order, {
       supportScore: voter.supportScore,
       voteHistoryCount: voter.voteHistoryCount,
       statedSupport: history?.find(({ support }) => support)?.support ?? null,
       contactedBefore: !!history?.some(isContact),
       tries,
+      onFirstList,
       isCallBack: callBackAt !== null,
     }),
     callBackAt: callBackAt?.toISOString() ?? null,

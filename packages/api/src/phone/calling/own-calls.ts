@@ -7,8 +7,8 @@ import type { Membership } from "../../platform/identify";
 import type { Services } from "../../platform/services";
 import { storedAnswers, toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
+import { teamProgress } from "../queue/queue-progress";
 import { mayCall, permitted } from "./take-seat";
-import { teamProgress } from "./team-progress";
 
 const RECENT_CALLS = 50;
 
@@ -19,13 +19,13 @@ async function readableAssignment(
   scope: CampaignScope,
   member: Membership,
   id: string,
-): Promise<{ id: string; voterCount: number }> {
-  const [row] = await scope.prepared<{ voterCount: number; allowed: boolean }>(
-    `select voter_count as "voterCount", ${mayCall("$3")} as allowed
+): Promise<{ id: string; phoneCount: number }> {
+  const [row] = await scope.prepared<{ phoneCount: number; allowed: boolean }>(
+    `select phone_count as "phoneCount", ${mayCall("$3")} as allowed
      from phone_assignment a where campaign_id = $1 and id = $2`,
     [scope.campaignId, id, member.id],
   );
-  return { id, voterCount: permitted(row).voterCount };
+  return { id, phoneCount: permitted(row).phoneCount };
 }
 
 export async function callerTally(
@@ -35,11 +35,20 @@ export async function callerTally(
   id: string,
 ): Promise<Tally> {
   const assignment = await readableAssignment(scope, member, id);
+  return countTally(services, scope, member, assignment);
+}
+
+export async function countTally(
+  services: Services,
+  scope: CampaignScope,
+  member: Membership,
+  assignment: { id: string; phoneCount: number },
+): Promise<Tally> {
   const [mine] = await scope.prepared<Tally["mine"]>(
     `select count(*) as dials, count(*) filter (where ${traitSql("conversation")}) as conversations,
             count(*) filter (where quality) as "qualityConversations"
      from ${OWN_RESULTS}`,
-    [scope.campaignId, id, member.id],
+    [scope.campaignId, assignment.id, member.id],
   );
   return { mine: mine!, team: await teamProgress(services, scope, assignment) };
 }

@@ -3,21 +3,27 @@ import { z } from "zod";
 import { phoneAssignmentIdSchema } from "@field/validators/phone/banks";
 import {
   adminClaimSchema,
+  adminNextSchema,
   claimRequestSchema,
   claimSchema,
   dialAnswerSchema,
   heldNumberSchema,
+  leaveRequestSchema,
+  nextRequestSchema,
+  nextSchema,
   recentCallSchema,
   recentCallsSchema,
   tallySchema,
 } from "@field/validators/phone/calling";
 
+import { watchMember } from "../../contacts";
 import { transactRacing } from "../../platform/transact-racing";
 import { memberProcedure, outputByRole, rest } from "../../platform/trpc";
-import { claimCalls } from "./claim-calls";
+import { claimCalls, nextCall } from "./claim-calls";
 import { dialNumber } from "./dial-number";
 import { skipCall, stopCalling } from "./give-back";
 import { callerTally, recentCalls } from "./own-calls";
+import { takeSeat } from "./take-seat";
 
 const READ = { readOnly: true, keyed: true };
 
@@ -27,10 +33,22 @@ export const callingProcedures = {
     .input(claimRequestSchema)
     .concat(outputByRole({ admin: adminClaimSchema, others: claimSchema }))
     .mutation(({ ctx, input }) =>
-      transactRacing(ctx.transact, (scope) =>
-        claimCalls(scope, ctx.member, input),
+      transactRacing(ctx.transact, async (scope) =>
+        claimCalls(scope, await takeSeat(scope, ctx.member, input.id), input),
       ),
     ),
+
+  next: memberProcedure()
+    .meta(rest("POST", "/phone-assignments/{id}/next"))
+    .input(nextRequestSchema)
+    .concat(outputByRole({ admin: adminNextSchema, others: nextSchema }))
+    .mutation(async ({ ctx, input }) => {
+      const reply = await transactRacing(ctx.transact, (scope) =>
+        nextCall(ctx.services, scope, ctx.member, input),
+      );
+      if (input.attempts?.length) watchMember(ctx.services, ctx.member);
+      return reply;
+    }),
 
   dial: memberProcedure()
     .meta(rest("POST", "/phone-assignments/{id}/dial"))
@@ -54,13 +72,14 @@ export const callingProcedures = {
 
   leave: memberProcedure()
     .meta(rest("POST", "/phone-assignments/{id}/leave"))
-    .input(phoneAssignmentIdSchema)
+    .input(leaveRequestSchema)
     .output(z.void())
     .mutation(({ ctx, input }) =>
       transactRacing(ctx.transact, (scope) =>
         stopCalling(scope, {
           memberId: ctx.member.id,
           assignmentId: input.id,
+          except: input.keep,
           keepDialled: true,
         }),
       ),

@@ -1,4 +1,5 @@
 import type { CampaignScope } from "@field/db";
+import type { NextRequest } from "@field/validators/phone/calling";
 import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
 import { wakeEntries } from "../queue/calling-order";
@@ -9,21 +10,29 @@ export interface Hold {
   callId: string;
   phone: string;
   heldUntil: Date;
+  dialled: boolean;
+  orderVersion: number;
 }
 
-export const HOLD_COLUMNS = `call_id as "callId", phone, held_until as "heldUntil"`;
+export const HOLD_COLUMNS = `call_id as "callId", phone, held_until as "heldUntil", dialled, order_version as "orderVersion"`;
 
 const RENEW = `
   with woken as (${wakeEntries("$4", "$6")})
-  update phone_hold set held_until = greatest(held_until, $5), dialled = dialled and held_until > $4
+  update phone_hold set dialled = dialled and held_until > $4 or call_id = any ($9),
+    held_until = case when phone = $7 then $8 when dialled then greatest(held_until, $5) else $5 end
   where campaign_id = $1 and assignment_id = $2 and member_id = $3
   returning ${HOLD_COLUMNS}`;
 
 /**
- * Renews what the caller holds, a lapsed hold too if nobody has taken it. The same round trip wakes
- * the voters whose wait is over, which is how they return with no timer and no admin.
+ * Renews what the caller holds, a lapsed hold too if nobody has taken it. The call on screen is held as long as
+ * a dialled one, since Call sends no request. The same round trip wakes the voters whose wait is over, which is
+ * how they return with no timer and no admin.
  */
-export function renewHolds(scope: CampaignScope, seat: Seat): Promise<Hold[]> {
+export function renewHolds(
+  scope: CampaignScope,
+  seat: Seat,
+  { onScreen, finished = [] }: Pick<NextRequest, "onScreen" | "finished">,
+): Promise<Hold[]> {
   return scope.prepared<Hold>(RENEW, [
     scope.campaignId,
     seat.assignment.id,
@@ -31,5 +40,8 @@ export function renewHolds(scope: CampaignScope, seat: Seat): Promise<Hold[]> {
     scope.now,
     minutesAfter(scope.now, PHONE_LIMITS.holdMinutes),
     seat.openZones,
+    onScreen,
+    minutesAfter(scope.now, PHONE_LIMITS.dialledHoldMinutes),
+    finished,
   ]);
 }

@@ -1,23 +1,55 @@
 // SQL for who is called next, which a claim and an assignment's `priorityOrder` share. $1 is the campaign and $2 the assignment.
 
-export const CALLING_ORDER = "priority, voter_ordinal";
+import { ORDER_COLUMNS } from "./entry-rules";
+
+export const CALLING_ORDER = `${ORDER_COLUMNS.join(", ")}, voter_ordinal`;
 
 export const IS_READY = "finished is null and wakes_at is null";
 
+/** A part of the queue that a caller is either offered or not. */
+export interface Lane {
+  language: string;
+  needsSpeaker: boolean;
+}
+
+/** The two parameters that `lanes` names. */
+export function laneParams(lanes: Lane[]): [string[], boolean[]] {
+  return [
+    lanes.map(({ language }) => language),
+    lanes.map(({ needsSpeaker }) => needsSpeaker),
+  ];
+}
+
+/** Both lanes of each language. */
+export function lanesOf(languages: string[]): Lane[] {
+  return languages.flatMap((language) =>
+    [false, true].map((needsSpeaker) => ({ language, needsSpeaker })),
+  );
+}
+
 interface Choice {
   zones: string;
+  lanes: [languages: string, needsSpeaker: string];
   limit: string;
   /** A further condition on `entry`. */
   where: string;
   lock?: string;
 }
 
-/** The first ready entries in these time zones. Each zone is one short read of the index. */
-export function firstReady({ zones, limit, where, lock = "" }: Choice): string {
+/** The first ready entries in these time zones and lanes. Each pair of those is one short read of the index. */
+export function firstReady({
+  zones,
+  lanes,
+  limit,
+  where,
+  lock = "",
+}: Choice): string {
   return `
-    select best.* from unnest(${zones}::text[]) as zone, lateral (
-      select phone, priority, voter_ordinal from queue_entry entry
-      where campaign_id = $1 and assignment_id = $2 and time_zone = zone and ${IS_READY} and ${where}
+    select best.* from unnest(${zones}::text[]) as zone,
+      unnest(${lanes[0]}::text[], ${lanes[1]}::boolean[]) as lane (language, needs_speaker), lateral (
+      select phone, ${CALLING_ORDER} from queue_entry entry
+      where campaign_id = $1 and assignment_id = $2 and time_zone = zone and ${IS_READY}
+        and language = lane.language and needs_speaker = lane.needs_speaker and ${where}
       order by ${CALLING_ORDER} limit ${limit} ${lock}) best
     order by ${CALLING_ORDER} limit ${limit}`;
 }

@@ -1,6 +1,8 @@
 // SQL that both ways of writing a queue entry share. It reads `a` (the assignment), `v` (the voter, all null
 // once deleted) and `own` (the voter's results).
 
+import { keptCellSql } from "../../voters";
+
 /** Under the turnout order, the score from which someone who has not told us counts as a supporter. */
 const SUPPORTER_SCORE = 60;
 
@@ -23,30 +25,56 @@ export const PRIORITY = `(
   + (case when a.queue_order = 'turnout' then ${SCORE_FALLING} ${UNKNOWN_VOTES} else 254 - ${VOTES} end << 8)
   + least(own.misses, 255))`;
 
+/** Each new order has two tiers ahead of all earlier ones, so entries that it has not reached yet wait behind those that it has. */
+export const TIER = "(-2 * a.order_version - key.on_first_list::int)";
+
+export const CALL_BACK_TIER = -(2 ** 30);
+
+/** The voter's number in the column that the assignment is ordered by. An unknown one comes last. */
+export const SORT_VALUE = `case when a.order_slot is null then 0 else coalesce((
+    select case when cell ~ '^-?[0-9]{1,30}([.][0-9]{1,30})?$' then cell::float8 end
+    from kept_row, ${keptCellSql("a.order_slot")} as cell where campaign_id = $1 and ordinal = v.ordinal)
+  * case a.order_by ->> 'direction' when 'desc' then -1 else 1 end, 1e99) end`;
+
+/** The columns that place an entry in the calling order, weightiest first. */
+export const ORDER_COLUMNS = ["tier", "sort_value", "priority"];
+
+export const baseLanguage = (tag: string): string =>
+  `lower(split_part(${tag}, '-', 1))`;
+
+/** What a caller heard counts for more than what the file says. */
+export const LANGUAGE = baseLanguage(
+  "coalesce(own.language, v.language, 'en')",
+);
+
+export const HAS_PHONE = "(coalesce(v.phone, v.spare_phones[1]) is not null)";
+
 /** Why the voter's own record keeps them out of every queue; null where it does not. */
 export const VOTER_EXCLUSION = `case
   when v.id is null then 'deleted'
   when v.departed is not null then v.departed
   when not v.active then 'inactive'
   when v.already_voted then 'already_voted'
-  when v.phone is null and cardinality(v.spare_phones) = 0 then 'no_phone' end`;
-
-export const ASSIGNMENT_ORDER = `select $2::uuid as id,
-  (select queue_order from phone_assignment where campaign_id = $1 and id = $2) as queue_order`;
+  when not ${HAS_PHONE} then 'no_phone' end`;
 
 export const HAS_RESULTS =
   "exists (select from attempt where campaign_id = $1 and voter_id = v.id offset 0)";
 
 /** Stands for `own` where the voter has none. */
 export const NO_RESULTS =
-  "select null::int as stated, false as contacted_anywhere, 0 as misses";
+  "select null::int as stated, false as contacted_anywhere, 0 as misses, null::text as language";
 
 /** Joins `v` to `key`. `offset 0` keeps it a lookup by key, whatever the statistics suggest. */
 export const JOIN_VOTER = `left join lateral (
-  select id, phone, spare_phones, time_zone, support_score, vote_history_count, departed, active, already_voted
+  select id, ordinal, language, phone, spare_phones, time_zone, support_score, vote_history_count, departed, active, already_voted
   from voter where campaign_id = $1 and ordinal = key.ordinal offset 0) v on true`;
 
 /** A list of the code's own constants, for `in (…)`. Never for a user's text. */
 export function sqlList(constants: readonly string[]): string {
   return constants.map((constant) => `'${constant}'`).join(", ");
+}
+
+/** For `on conflict … do update set`. */
+export function replacing(columns: string[]): string {
+  return columns.map((column) => `${column} = excluded.${column}`).join(", ");
 }

@@ -1,8 +1,10 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
+import { transactIn } from "../../platform/services";
 import { newPhoneBank, passMinutes } from "../../testing";
+import { losingCommit } from "../../testing/losing-commit";
 import { updateAssignment } from "../banks/change-assignment";
-import { reworkQueuesChore, wakeQueuesChore } from "./queue-chores";
+import { fillQueuesChore, wakeQueuesChore } from "./queue-chores";
 
 const SIZE = 1_300;
 
@@ -14,21 +16,30 @@ const countEntries = ({ campaign }, condition) =>
 
 test("a new order that a crash cuts short is finished without being asked for again", async () => {
   const bank = await newPhoneBank(
-    Array.from({ length: SIZE }, (_, at) => ({
-      supportScore: at === SIZE - 1 ? 50 : 90,
+    Array.from({ length: 2 * SIZE }, (_, at) => ({
+      supportScore: at === 2 * SIZE - 1 ? 50 : 90,
     })),
   );
-  let transactions = 0;
-  const crashing = (...work) =>
-    ++transactions > 2
-      ? Promise.reject(new Error("The server stopped."))
-      : bank.campaign.transact(...work);
-  await expect(
-    updateAssignment(crashing, { id: bank.id, order: "persuasion" }),
-  ).rejects.toThrow("stopped");
+  const { services } = bank.campaign.server;
+  const fill = fillQueuesChore.run;
+  const stopped = vi.spyOn(fillQueuesChore, "run").mockResolvedValue(undefined);
+  onTestFinished(() => stopped.mockRestore());
+  await fill(services);
+  const caller = await bank.addCaller();
+  expect(await caller.names()).toEqual(["Test0", "Test1", "Test2"]);
 
-  await reworkQueuesChore.run(bank.campaign.server.services);
-  expect((await (await bank.addCaller()).names())[0]).toBe(`Test${SIZE - 1}`);
+  const crashing = losingCommit(services, /synchronous_commit/);
+  await expect(
+    updateAssignment(transactIn(crashing, bank.campaign.id), {
+      id: bank.id,
+      order: "persuasion",
+    }),
+  ).rejects.toThrow();
+  expect(await countEntries(bank, "tier = 0")).toBeGreaterThan(0);
+  expect((await caller.names())[0]).toBe(`Test${2 * SIZE - 1}`);
+
+  await fill(services);
+  expect(await countEntries(bank, "tier = 0")).toBe(0);
 });
 
 test("rests that end while nobody calls are woken before the next claim, and no others", async () => {

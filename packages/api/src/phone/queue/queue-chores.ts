@@ -3,11 +3,12 @@ import { giveWay } from "@field/db";
 import type { Chore } from "../../platform/jobs/job";
 import { transactIn } from "../../platform/services";
 import type { Services, Transact } from "../../platform/services";
-import { enterBatch } from "./enter-batch";
-import { reworkBatch } from "./rework-batch";
-import { wakeBatch } from "./wake-batch";
+import { transactRacing } from "../../platform/transact-racing";
+import { wakeEntries } from "./calling-order";
+import { enterBatch } from "./tail";
 
 const BATCHES_PER_TURN = 20;
+const WOKEN_PER_BATCH = 500;
 
 const ASSIGNMENTS = `select campaign_id as "campaignId", id from phone_assignment a`;
 
@@ -37,29 +38,34 @@ function inTurns(
   };
 }
 
-/** Enters every open tail. It also resumes after a crash. */
+/** Enters every tail. It also resumes after a crash. */
 export const fillQueuesChore: Chore = {
   name: "fill phone queues",
   everyMs: 1_000,
   run: inTurns(
     ({ database }) =>
       database.sql(
-        `${ASSIGNMENTS} where (campaign_id, id) in (select campaign_id, assignment_id from queue_tail) and status <> 'preparing'`,
+        `${ASSIGNMENTS} where (campaign_id, id) in (select campaign_id, assignment_id from queue_tail)`,
       ),
     enterBatch,
   ),
 };
 
-/** Applies new settings to large queues, and to any that a crash left part-way. */
-export const reworkQueuesChore: Chore = {
-  name: "rework phone queues",
-  everyMs: 1_000,
-  run: inTurns(
-    ({ database }) =>
-      database.sql(`${ASSIGNMENTS} where rework_from is not null`),
-    reworkBatch,
-  ),
-};
+const ZONES =
+  "(select time_zones from phone_assignment where campaign_id = $1 and id = $2)";
+
+const WAKE = `${wakeEntries("$3", ZONES, WOKEN_PER_BATCH)} returning voter_ordinal`;
+
+/** Wakes some of the entries whose wait is over, as a claim would. False once none is left. */
+async function wakeBatch(
+  transact: Transact,
+  assignmentId: string,
+): Promise<boolean> {
+  const woken = await transactRacing(transact, (scope) =>
+    scope.prepared(WAKE, [scope.campaignId, assignmentId, scope.now]),
+  );
+  return woken.length >= WOKEN_PER_BATCH;
+}
 
 /** While nobody calls, rests end by the thousand. Without this, the next claim would have to wake them all. */
 export const wakeQueuesChore: Chore = {

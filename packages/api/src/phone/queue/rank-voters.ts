@@ -1,93 +1,164 @@
-import { chunk, difference } from "es-toolkit";
-import { pMapIterable } from "p-map";
+import { chunk } from "es-toolkit";
+import pMap from "p-map";
 
+import type { phoneAssignment } from "@field/db/schema/phone/banks";
+
+import { readListOrdinals } from "../../map";
 import type { Transact } from "../../platform/services";
 import { OWN_RESULTS } from "./derive-entries";
 import {
-  ASSIGNMENT_ORDER,
   HAS_RESULTS,
   NO_RESULTS,
   PRIORITY,
+  SORT_VALUE,
   VOTER_EXCLUSION,
 } from "./entry-rules";
+import type { Batch } from "./write-entries";
 
+const VOTERS_PER_BATCH = 250;
 const VOTERS_PER_READ = 4_000;
-const READS_AT_ONCE = 2;
-const LAST = 2 ** 31 - 1;
+const READS_AT_ONCE = 3;
 
-/** Everyone on one number. */
-type Household = number[];
+const [FIRST, ORDINARY, EXCLUDED] = [0, 1, 2];
 
+type Ordering = Pick<
+  typeof phoneAssignment.$inferSelect,
+  "id" | "queueOrder" | "orderBy" | "orderSlot" | "firstListId"
+>;
+
+/** By ordinal. */
 interface Ranks {
+  onFirstList: Uint8Array;
+  tier: Uint8Array;
+  sortValue: Float64Array;
+  priority: Int32Array;
+  /** Zero for none. */
+  phone: Float64Array;
+}
+
+interface RanksPage {
   ordinals: number[];
   phones: (number | null)[];
-  priorities: number[];
+  sortValues: number[] | null;
+  /** Null for a voter who is not to be called. */
+  priorities: (number | null)[];
 }
 
 const RANKS = `
   select coalesce(json_agg(ordinal), '[]') as ordinals,
     json_agg(coalesce(phone, spare_phones[1])::bigint) as phones,
+    json_agg(${SORT_VALUE}) filter (where a.order_slot is not null) as "sortValues",
     json_agg(case
-      when ${VOTER_EXCLUSION} is not null then ${LAST}
+      when ${VOTER_EXCLUSION} is not null then null
       when ${HAS_RESULTS} then (select ${PRIORITY} from (${OWN_RESULTS}) own)
       else ${PRIORITY} end) as priorities
-  from (${ASSIGNMENT_ORDER}) a, (${NO_RESULTS}) own, (
-    select * from voter where campaign_id = $1 and ordinal = any ($3) order by ordinal) v`;
+  from (select $2::uuid as id, $3::text as queue_order, $4::jsonb as order_by, $5::int as order_slot) a,
+    (${NO_RESULTS}) own, voter v
+  where campaign_id = $1 and ordinal = any ($6)`;
 
-/** The voters in calling order, in batches of about this size. Those who share a number are one call, so they stay together. */
-export async function* rankVoters(
+/** Cuts these voters, given in ascending order, into batches in calling order. Those who share a number are one call, so they stay together. */
+export async function rankVoters(
   transact: Transact,
-  assignmentId: string,
-  listed: number[],
-  batchSize: number,
-): AsyncGenerator<number[]> {
-  let batch: number[] = [];
-  for (const households of await byPriority(transact, assignmentId, listed)) {
-    for (const household of households) {
-      // A household is listed once for each member, and goes with the best placed.
-      for (const ordinal of household.splice(0)) batch.push(ordinal);
-      if (batch.length < batchSize) continue;
-      yield batch;
-      batch = [];
+  ordering: Ordering,
+  ordinals: number[],
+): Promise<{ batches: Batch[]; phoneCount: number }> {
+  const { onFirstList, tier, sortValue, priority, phone } = await readRanks(
+    transact,
+    ordering,
+    ordinals,
+  );
+  const ranked = [...ordinals].sort(
+    (a, b) =>
+      tier[a]! - tier[b]! ||
+      sortValue[a]! - sortValue[b]! ||
+      priority[a]! - priority[b]!,
+  );
+  const housemate = linkHousemates(ordinals, phone);
+  const isPlaced = new Uint8Array(phone.length);
+  const batches: Batch[] = [];
+  for (const best of ranked) {
+    if (isPlaced[best]) continue;
+    if ((batches.at(-1)?.voterOrdinals.length ?? Infinity) >= VOTERS_PER_BATCH)
+      batches.push({ voterOrdinals: [], firstOrdinals: [] });
+    const { voterOrdinals, firstOrdinals } = batches.at(-1)!;
+    for (
+      let ordinal = best;
+      !isPlaced[ordinal];
+      ordinal = housemate[ordinal]!
+    ) {
+      isPlaced[ordinal] = 1;
+      voterOrdinals.push(ordinal);
+      if (onFirstList[ordinal]) firstOrdinals.push(ordinal);
     }
   }
-  if (batch.length > 0) yield batch;
+  return { batches, phoneCount: phone.filter(Boolean).length };
 }
 
-async function byPriority(
+async function readRanks(
   transact: Transact,
-  assignmentId: string,
-  listed: number[],
-): Promise<Household[][]> {
-  const byNumber = new Map<number, Household>();
-  const groups = new Map<number, Household[]>();
-  const add = (ordinal: number, phone: number | null, priority: number) => {
-    const known = phone === null ? undefined : byNumber.get(phone);
-    const household = known ?? [ordinal];
-    if (known) known.push(ordinal);
-    else if (phone !== null) byNumber.set(phone, household);
-    if (!groups.has(priority)) groups.set(priority, []);
-    groups.get(priority)!.push(household);
+  { id, queueOrder, orderBy, orderSlot, firstListId }: Ordering,
+  ordinals: number[],
+): Promise<Ranks> {
+  const size = (ordinals.at(-1) ?? -1) + 1;
+  const ranks: Ranks = {
+    onFirstList: new Uint8Array(size),
+    tier: new Uint8Array(size).fill(EXCLUDED),
+    sortValue: new Float64Array(size),
+    priority: new Int32Array(size),
+    phone: new Float64Array(size),
   };
+  for (const ordinal of await firstListOrdinals(transact, firstListId))
+    ranks.onFirstList[ordinal] = 1;
 
-  const pages = pMapIterable(
-    chunk(listed, VOTERS_PER_READ),
-    async (asked) => {
-      const [ranks] = await transact(
-        (scope) =>
-          scope.prepared<Ranks>(RANKS, [scope.campaignId, assignmentId, asked]),
-        { readOnly: true, keyed: true },
-      );
-      return { asked, ...ranks! };
-    },
-    { concurrency: READS_AT_ONCE },
-  );
-  for await (const { asked, ordinals, phones, priorities } of pages) {
-    ordinals.forEach((ordinal, at) =>
-      add(ordinal, phones[at] ?? null, priorities[at]!),
+  const readPage = async (asked: number[]) => {
+    const [page] = await transact(
+      (scope) =>
+        scope.prepared<RanksPage>(RANKS, [
+          scope.campaignId,
+          id,
+          queueOrder,
+          orderBy,
+          orderSlot,
+          `{${asked.join()}}`,
+        ]),
+      { readOnly: true, keyed: true },
     );
-    if (ordinals.length === asked.length) continue;
-    for (const deleted of difference(asked, ordinals)) add(deleted, null, LAST);
+    const { phones, sortValues, priorities } = page!;
+    page!.ordinals.forEach((ordinal, at) => {
+      ranks.phone[ordinal] = phones[at] ?? 0;
+      if (priorities[at] === null) return;
+      ranks.tier[ordinal] = ranks.onFirstList[ordinal] ? FIRST : ORDINARY;
+      ranks.sortValue[ordinal] = sortValues?.[at] ?? 0;
+      ranks.priority[ordinal] = priorities[at]!;
+    });
+  };
+  await pMap(chunk(ordinals, VOTERS_PER_READ), readPage, {
+    concurrency: READS_AT_ONCE,
+  });
+  return ranks;
+}
+
+/** Nobody goes first once the list is deleted. */
+export async function firstListOrdinals(
+  transact: Transact,
+  firstListId: string | null,
+): Promise<number[]> {
+  if (!firstListId) return [];
+  return (
+    (await transact((scope) => readListOrdinals(scope, firstListId))) ?? []
+  );
+}
+
+/** By ordinal, the next voter in a ring of everyone on the same number. */
+function linkHousemates(ordinals: number[], phone: Float64Array): Int32Array {
+  const next = new Int32Array(phone.length);
+  const firstOn = new Map<number, number>();
+  for (const ordinal of ordinals) {
+    const first = firstOn.get(phone[ordinal]!) ?? ordinal;
+    if (first === ordinal && phone[ordinal])
+      firstOn.set(phone[ordinal], ordinal);
+    next[ordinal] = next[first]!;
+    next[first] = ordinal;
   }
-  return [...groups].sort(([a], [b]) => a - b).map(([, group]) => group);
+  return next;
 }

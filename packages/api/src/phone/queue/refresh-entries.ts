@@ -1,7 +1,10 @@
+import { groupBy, sumBy } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 
 import { deriveEntries } from "./derive-entries";
-import type { EntryKey } from "./derive-entries";
+import type { EntryFacts, EntryKey } from "./derive-entries";
+import { noteEntries } from "./note-entries";
 
 interface Affected {
   /** These voters, in `assignmentId` or else in every assignment that is not closed. With `assignmentId`, call `reviseQueue` too. */
@@ -24,7 +27,7 @@ const NO_HOLDS = {
 // Always in the same order, so that two transactions seldom wait on each other in a circle.
 const LOCK = `
   with ended as (delete from phone_hold where campaign_id = $1 and phone = any ($5) and member_id = $6)
-  select key.assignment_id as "assignmentId", key.ordinal from (
+  select key.assignment_id as "assignmentId", key.ordinal, locked.* from (
     select id as assignment_id, ordinal from phone_assignment, unnest($2::int[]) as ordinal
     where campaign_id = $1 and coalesce(id = $3, status <> 'closed' or id = any ($7))
     union
@@ -32,7 +35,7 @@ const LOCK = `
       select assignment_id, voter_ordinal from queue_entry where campaign_id = $1 and phone = given.phone offset 0) entry
     order by 1, 2) key,
   lateral (
-    select from queue_entry
+    select on_first_list as "onFirstList", time_zone as "timeZone", language, has_phone as "hasPhone" from queue_entry
     where campaign_id = $1 and assignment_id = key.assignment_id and voter_ordinal = key.ordinal for update) locked`;
 
 /** Brings the entries that a change can have affected up to date, and returns them. */
@@ -47,7 +50,7 @@ export async function refreshEntries(
   }: Affected,
 ): Promise<EntryKey[]> {
   if (!ordinals.length && !phones.length) return [];
-  const keys = await scope.prepared<EntryKey>(LOCK, [
+  const keys = await scope.prepared<EntryKey & EntryFacts>(LOCK, [
     scope.campaignId,
     ordinals,
     assignmentId,
@@ -56,18 +59,36 @@ export async function refreshEntries(
     ending.memberId,
     evenIfClosed,
   ]);
-  await deriveEntries(scope, keys);
+  await noteChanges(scope, keys, await deriveEntries(scope, keys));
   if (!assignmentId) scope.touchVoters(keys.map(({ ordinal }) => ordinal));
   return keys;
 }
 
-/** Tells the standings of every server process to read the whole queue again. */
-export async function reviseQueue(
+/** Call after changing or deleting voters, in the same transaction, so that every phone queue follows. */
+export async function followVoters(
   scope: CampaignScope,
-  assignmentId: string,
+  ordinals: number[],
 ): Promise<void> {
-  await scope.prepared(
-    "update phone_assignment set revision = revision + 1 where campaign_id = $1 and id = $2",
-    [scope.campaignId, assignmentId],
-  );
+  await refreshEntries(scope, { ordinals });
+}
+
+/** Seldom has anything to note, and then costs no round trip. */
+async function noteChanges(
+  scope: CampaignScope,
+  before: EntryFacts[],
+  after: EntryFacts[],
+): Promise<void> {
+  const byAssignment = (entries: EntryFacts[]) =>
+    groupBy(entries, ({ assignmentId }) => assignmentId);
+  const phones = (entries: EntryFacts[]) =>
+    sumBy(entries, ({ hasPhone }) => Number(hasPhone));
+  const place = ({ timeZone, language }: EntryFacts) =>
+    `${timeZone} ${language}`;
+  const earlier = byAssignment(before);
+  for (const [id, entries] of Object.entries(byAssignment(after))) {
+    const known = new Set(earlier[id]!.map(place));
+    const gained = phones(entries) - phones(earlier[id]!);
+    if (gained || entries.some((entry) => !known.has(place(entry))))
+      await noteEntries(scope, id, entries, gained);
+  }
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, not } from "drizzle-orm";
+import { and, eq, inArray, lte, not, notInArray } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { phoneHold } from "@field/db/schema/phone/banks";
@@ -9,14 +9,17 @@ export interface Holds {
   assignmentId?: string;
   memberId?: string;
   phones?: string[];
-  /** Spares a number that was dialled and has no result yet. */
+  except?: string[];
+  /** Leaves the holds that last beyond this. */
+  endingBy?: Date;
+  /** Leaves a number that was dialled and has no result yet. */
   keepDialled?: boolean;
 }
 
 /** Frees the holds that match all that is given, and puts their voters back in every queue. */
 export async function releaseHolds(
   scope: CampaignScope,
-  { assignmentId, memberId, phones, keepDialled }: Holds,
+  { assignmentId, memberId, phones, except, endingBy, keepDialled }: Holds,
 ): Promise<void> {
   const freed = await scope.db
     .delete(phoneHold)
@@ -26,6 +29,8 @@ export async function releaseHolds(
         assignmentId ? eq(phoneHold.assignmentId, assignmentId) : undefined,
         memberId ? eq(phoneHold.memberId, memberId) : undefined,
         phones && inArray(phoneHold.phone, phones),
+        except && notInArray(phoneHold.phone, except),
+        endingBy && lte(phoneHold.heldUntil, endingBy),
         keepDialled ? not(phoneHold.dialled) : undefined,
       ),
     )

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { groupBy, sumBy } from "es-toolkit";
 
 import { isCallingTime } from "@field/rules/phone/calling-hours";
 import type { StandingCount, Standings } from "@field/validators/phone/banks";
@@ -30,6 +30,12 @@ const HELD_ENTRIES = `
 /** What time and holds add to an entry's state. */
 const WAITS = ["none", "not_due", "held_here", "held_elsewhere"] as const;
 
+interface StateCount {
+  state: EntryState;
+  wait: (typeof WAITS)[number];
+  count: number;
+}
+
 const queues = inMemory(
   "standings",
   (services, campaignId, id) =>
@@ -44,7 +50,7 @@ export const warmStandingsChore: Chore = keepWarm(
 );
 
 function reasonFor(
-  { finished, isCallBack, tried }: EntryState,
+  { finished, isCallBack, needsSpeaker, tried }: EntryState,
   wait: (typeof WAITS)[number],
   isOpenHours: boolean,
 ): StandingReason {
@@ -52,6 +58,7 @@ function reasonFor(
   if (wait === "not_due")
     return isCallBack ? "call_back_later" : "recently_dialled";
   if (wait !== "none") return wait;
+  if (needsSpeaker) return "needs_speaker";
   if (!isOpenHours) return "outside_hours";
   if (isCallBack) return "call_back_due";
   return tried ? "retry" : "first_try";
@@ -62,7 +69,7 @@ function countStates(
   { states, stateOf, dueAt }: EntryStates,
   held: HeldEntry[],
   now: number,
-): { state: EntryState; wait: (typeof WAITS)[number]; count: number }[] {
+): StateCount[] {
   const waitOf = new Uint8Array(stateOf.length);
   for (const { ordinal, isHere } of held)
     waitOf[ordinal] = WAITS.indexOf(isHere ? "held_here" : "held_elsewhere");
@@ -88,6 +95,22 @@ function groupOf(
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count || a.reason.localeCompare(b.reason));
   return { count: sum(reasons), reasons };
+}
+
+function byLanguage(counted: StateCount[]): Standings["languages"] {
+  const waiting = counted.filter(
+    ({ state, wait }) =>
+      !state.finished && state.language !== "en" && wait !== "held_here",
+  );
+  return Object.entries(groupBy(waiting, ({ state }) => state.language))
+    .map(([language, counts]) => ({
+      language,
+      waiting: sum(counts),
+      needSpeaker: sum(counts.filter(({ state }) => state.needsSpeaker)),
+    }))
+    .sort(
+      (a, b) => b.waiting - a.waiting || a.language.localeCompare(b.language),
+    );
 }
 
 function sum(counts: { count: number }[]): number {
@@ -118,7 +141,9 @@ export async function countStandings(
       byReason.set(reason, (byReason.get(reason) ?? 0) + count);
     }
     return {
-      ...(await queueProgress(scope, { id, voterCount: sum(counted) })),
+      ...(await queueProgress(scope, assignment)),
+      voters: sum(counted),
+      languages: byLanguage(counted),
       status: assignment.status,
       groups: Object.fromEntries(
         Object.entries(STANDING_REASONS).map(([group, members]) => [

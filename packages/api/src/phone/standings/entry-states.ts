@@ -13,6 +13,8 @@ import type { Transact } from "../../platform/services";
 export interface EntryState {
   finished: StandingReason | null;
   timeZone: string;
+  language: string;
+  needsSpeaker: boolean;
   isCallBack: boolean;
   tried: boolean;
   scored: boolean;
@@ -31,6 +33,8 @@ interface TailBatch {
 const IN_TAIL: EntryState = {
   finished: "being_added",
   timeZone: "UTC",
+  language: "en",
+  needsSpeaker: false,
   isCallBack: false,
   tried: false,
   scored: false,
@@ -48,8 +52,9 @@ const TAIL =
 
 const groupsWhere = (condition: string): string => `
   select finished, time_zone as "timeZone", call_back_by is not null as "isCallBack", tries > 0 or attempted as tried, scored,
+    language, needs_speaker as "needsSpeaker",
     json_agg(voter_ordinal) as ordinals, json_agg(date_part('epoch', due_at) * 1000) as "dueAt"
-  from queue_entry where campaign_id = $1 and assignment_id = $2 and ${condition} group by 1, 2, 3, 4, 5`;
+  from queue_entry where campaign_id = $1 and assignment_id = $2 and ${condition} group by 1, 2, 3, 4, 5, 6, 7`;
 
 /** One assignment's queue in memory, by ordinal, so that counting its standings reads only what changed. */
 export class EntryStates implements CampaignIndex {
@@ -60,7 +65,7 @@ export class EntryStates implements CampaignIndex {
   dueAt = new Float64Array(0);
   #revision: number | null = null;
   #version: number | null = null;
-  /** The batches that had no entries at the last read. */
+  /** The batches still to be written at the last read. */
   #tail: TailBatch[] = [];
 
   constructor(

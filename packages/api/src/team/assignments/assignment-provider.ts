@@ -1,6 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import type { WorkKind } from "@field/validators/platform/enums";
-import type { Assignment } from "@field/validators/team/assignments";
+import type { Assignment, OpenWork } from "@field/validators/team/assignments";
 
 import type { Membership } from "../../platform/identify";
 import type { Services } from "../../platform/services";
@@ -15,7 +15,7 @@ export interface AssignmentProvider {
     services: Services,
   ): Promise<Assignment[]>;
   /** What an invite can carry. */
-  open(scope: CampaignScope): Promise<{ id: string; name: string }[]>;
+  open(scope: CampaignScope): Promise<Omit<OpenWork, "kind">[]>;
   /** Which of an invite's open assignments of this kind a newcomer gets. Left out: all of them. */
   pickForNewcomer?(scope: CampaignScope, ids: string[]): Promise<string[]>;
   /** Frees whatever a member who is being removed holds. */

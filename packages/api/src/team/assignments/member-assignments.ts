@@ -23,8 +23,8 @@ export async function assignmentsOf(
 export async function openWork(scope: CampaignScope): Promise<OpenWork[]> {
   const work: OpenWork[] = [];
   for (const provider of assignmentProviders)
-    for (const { id, name } of await provider.open(scope))
-      work.push({ id, name, kind: provider.kind });
+    for (const open of await provider.open(scope))
+      work.push({ ...open, kind: provider.kind });
   return work;
 }
 

@@ -57,8 +57,8 @@ export async function readRoster(
   );
   const open = await openWork(scope);
   const places = new Map(open.map(({ id }, place) => [id, place]));
-  const phoneBanks = open.flatMap(({ kind }, place) =>
-    kind === "phone" ? place : [],
+  const phoneBanks = open.flatMap(({ kind, onlyAssignees }, place) =>
+    kind === "phone" && !onlyAssignees ? place : [],
   );
   return rows
     .map(({ photoId, assignmentIds, joinsEveryPhoneBank, ...row }) => ({

@@ -7,7 +7,7 @@ import type { KeptFieldRow } from "./kept-fields";
 export const CELL_SEPARATOR = "\x7f";
 
 /** SQL for one field's value in a `kept_row`, which is '' where the voter has none. */
-export const keptCellSql = (slot: number): string =>
+export const keptCellSql = (slot: number | string): string =>
   `split_part(cells, chr(127), ${slot})`;
 
 /** A field's value is at its slot less one. */

@@ -37,8 +37,7 @@ export const phoneAssignment = pgTable(
     /** No foreign key: an assignment outlives its list. */
     listId: uuid().notNull(),
     scriptId: uuid().notNull(),
-    /** Nobody sees it while it is `preparing`, which lasts until its queue is filled. */
-    status: text({ enum: ["preparing", ...PHONE_STATUSES] }).notNull(),
+    status: text({ enum: PHONE_STATUSES }).notNull(),
     queueOrder: text({ enum: QUEUE_ORDERS }).notNull(),
     orderBy: jsonb().$type<OrderBy>(),
     /** Where that column is among a voter's kept cells. */
@@ -72,8 +71,6 @@ export const phoneAssignment = pgTable(
     phoneCount: integer().notNull().default(0),
     /** Rises when entries change in bulk, which the change log does not hear of. */
     revision: integer().notNull().default(0),
-    /** After a change of settings, the entries from this voter's ordinal on are still to be derived again. */
-    reworkFrom: integer(),
     /** Every zone that its voters are or were in. A claim looks only in those where it is calling time. */
     timeZones: text()
       .array()
@@ -161,13 +158,18 @@ export const queueEntry = pgTable(
   },
 );
 
-/** A new assignment's voters who have no entry yet, in batches in calling order. */
+/** The voters whose entries are still to be written, for the first time or under new settings, in batches in calling order. */
 export const queueTail = pgTable(
   "queue_tail",
   {
     ...inAssignment(),
     position: integer().notNull(),
     voterOrdinals: integer().array().notNull(),
+    /** Those of them who are on the list that goes first. */
+    firstOrdinals: integer()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
   },
   (table) => keyedByCampaign(table, table.assignmentId, table.position),
 );

@@ -41,7 +41,7 @@ const FIGURES: TableColumn<Line>[] = [
     title: "Conversations",
     width: 96,
     numeric: true,
-    cell: (line) => line.conversations,
+    cell: (line) => countWithRate(line.conversations, line.dials),
   },
   {
     title: "Quality",

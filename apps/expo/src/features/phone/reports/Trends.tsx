@@ -1,4 +1,4 @@
-// Dials, contact rate and quality share: each as a total, with its course over time.
+// Dials, the contact and conversation rates, and quality share: each as a total, with its course over time.
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -35,7 +35,15 @@ const MEASURES: Measure[] = [
     part: "contacts",
     whole: "dials",
     detail: (totals) =>
-      `${formatCount(totals.contacts)} of ${counted(totals.dials, "dial")}`,
+      `${formatCount(totals.contacts)} of ${counted(totals.dials, "dial")}, with refusals`,
+  },
+  {
+    title: "Conversation rate",
+    color: palette.petitions,
+    part: "conversations",
+    whole: "dials",
+    detail: (totals) =>
+      `${formatCount(totals.conversations)} of ${counted(totals.dials, "dial")}`,
   },
   {
     title: "Quality share",

@@ -12,6 +12,7 @@ import { deleteAccount } from "./delete-account";
 import { Devices } from "./Devices";
 import { IdentityCard } from "./IdentityCard";
 import { MapAppearanceChoice } from "./MapAppearanceChoice";
+import { SpokenLanguages } from "./SpokenLanguages";
 
 export function ProfileScreen(): ReactElement {
   const account = useSession((session) => session.account);
@@ -20,6 +21,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen title="Your profile" emphasis="profile">
       <IdentityCard />
+      <SpokenLanguages />
       <MapAppearanceChoice />
       <Section label="Sync">
         <SyncStatusCard />

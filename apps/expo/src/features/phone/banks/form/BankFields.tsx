@@ -1,31 +1,14 @@
-// A phone bank's name, script and order.
+// A phone bank's name, script and briefing.
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
-import { QUEUE_ORDER_WORDS } from "@field/rules/phone/queue-wording";
 import { counted } from "@field/rules/platform/wording";
-import {
-  PHONE_LIMITS,
-  QUEUE_ORDERS,
-} from "@field/validators/phone/phone-options";
+import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
-import {
-  Banner,
-  Column,
-  Field,
-  FieldFrame,
-  PillSwitch,
-  QueryView,
-  Select,
-} from "~/components/ui";
+import { Banner, Column, Field, QueryView, Select } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import type { BankDraft, DraftErrors } from "./bank-draft";
-
-const ORDERS = QUEUE_ORDERS.map((value) => ({
-  value,
-  label: QUEUE_ORDER_WORDS[value].name,
-}));
 
 export interface DraftProps {
   draft: BankDraft;
@@ -34,7 +17,6 @@ export interface DraftProps {
 }
 
 interface BankFieldsProps extends DraftProps {
-  hasScores?: boolean;
   /** Shown for a script that has been deleted since it was chosen. */
   scriptTitle?: string;
 }
@@ -43,11 +25,9 @@ export function BankFields({
   draft,
   errors,
   onChange,
-  hasScores,
   scriptTitle,
 }: BankFieldsProps): ReactElement {
   const query = useQuery(trpc.scripts.list.queryOptions());
-  const order = QUEUE_ORDER_WORDS[draft.order];
   return (
     <Column>
       <Field
@@ -85,18 +65,14 @@ export function BankFields({
           )
         }
       </QueryView>
-      <FieldFrame
-        label="Who is called first"
-        hint={hasScores === false ? undefined : order.rule}
-      >
-        <PillSwitch
-          label="Who is called first"
-          options={ORDERS}
-          value={draft.order}
-          onChange={(chosen) => onChange({ order: chosen })}
-        />
-      </FieldFrame>
-      {hasScores === false && <Banner message={order.withoutScores} />}
+      <Field
+        label="Briefing"
+        hint="Optional. Why you are calling, and who to ask for help."
+        multiline
+        value={draft.briefing}
+        maxLength={PHONE_LIMITS.briefingLength}
+        onChangeText={(briefing) => onChange({ briefing })}
+      />
     </Column>
   );
 }

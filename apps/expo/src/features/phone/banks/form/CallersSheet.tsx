@@ -1,5 +1,6 @@
 // Changes who is assigned to a phone bank.
 import type { ReactElement } from "react";
+import { useState } from "react";
 
 import type { PhoneAssignmentDetail } from "@field/validators/phone/banks";
 
@@ -15,14 +16,20 @@ export function CallersSheet({
   onClose: () => void;
 }): ReactElement {
   const { picker, change } = useAssigneeEdit(bank.assigneeIds);
+  const [onlyAssignees, setOnlyAssignees] = useState(bank.onlyAssignees);
+  const isChanged = !!change || onlyAssignees !== bank.onlyAssignees;
   return (
     <EditSheet
       title="Assign callers"
-      changes={change ? { id: bank.id, ...change } : null}
-      isChanged={change !== undefined}
+      changes={isChanged ? { id: bank.id, onlyAssignees, ...change } : null}
+      isChanged={isChanged}
       onClose={onClose}
     >
-      <CallerPicker {...picker} />
+      <CallerPicker
+        {...picker}
+        onlyAssignees={onlyAssignees}
+        onLimit={setOnlyAssignees}
+      />
     </EditSheet>
   );
 }

@@ -6,7 +6,10 @@ import { router, useLocalSearchParams } from "expo-router";
 
 import { counted } from "@field/rules/platform/wording";
 import type { SavedList } from "@field/validators/map/lists";
-import { DEFAULT_QUEUE_SETTINGS } from "@field/validators/phone/phone-options";
+import {
+  DEFAULT_LEAVE_OUT,
+  DEFAULT_QUEUE_SETTINGS,
+} from "@field/validators/phone/phone-options";
 
 import {
   Banner,
@@ -29,7 +32,9 @@ import { readDraft, toDraft } from "./bank-draft";
 import type { BankDraft } from "./bank-draft";
 import { BankFields } from "./BankFields";
 import { CallerPicker } from "./CallerPicker";
+import { OrderFields } from "./OrderFields";
 import { PaceFields } from "./PaceFields";
+import { FollowToggle, LeaveOutChoices } from "./VoterFields";
 
 const HEADER = {
   title: "New phone bank",
@@ -65,6 +70,8 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
   );
   const [edits, setEdits] = useState<Partial<BankDraft>>({});
   const [assigneeIds, setAssigneeIds] = useState<string[]>([]);
+  const [onlyAssignees, setOnlyAssignees] = useState(false);
+  const [leaveOut, setLeaveOut] = useState(DEFAULT_LEAVE_OUT);
   const [wasSent, setSent] = useState(false);
   const list = lists.find(({ id }) => id === listId);
   const newestScript = useQuery(trpc.scripts.list.queryOptions()).data
@@ -86,6 +93,7 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
       ...DEFAULT_QUEUE_SETTINGS,
       name: list?.name ?? "",
       scriptId: newestScript?.id ?? "",
+      briefing: "",
     }),
     ...edits,
   };
@@ -98,7 +106,13 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
   const submit = () => {
     setSent(true);
     if (list && settings)
-      create.mutate({ ...settings, listId: list.id, assigneeIds });
+      create.mutate({
+        ...settings,
+        listId: list.id,
+        leaveOut,
+        assigneeIds,
+        onlyAssignees,
+      });
   };
   const leave = async () => {
     if (await mayDiscard(Object.keys(edits).length + assigneeIds.length > 0))
@@ -141,7 +155,10 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
                   detail: counted(count, "voter"),
                 }))}
                 value={listId}
-                onChange={setListId}
+                onChange={(id) => {
+                  setListId(id);
+                  if (draft.followList) fields.onChange({ followList: false });
+                }}
               />
               {preview?.withPhone === 0 && (
                 <Banner
@@ -149,7 +166,20 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
                   message="Nobody on this list has a phone number, so there would be nobody to call."
                 />
               )}
-              <BankFields {...fields} hasScores={preview?.hasScores} />
+              {preview && (
+                <LeaveOutChoices
+                  counts={preview.groups}
+                  value={leaveOut}
+                  onChange={setLeaveOut}
+                />
+              )}
+              {list && <FollowToggle {...fields} listId={list.id} />}
+              <BankFields {...fields} />
+              <OrderFields
+                {...fields}
+                listId={listId}
+                hasScores={preview?.hasScores}
+              />
             </Card>
           </Section>
         }
@@ -162,7 +192,12 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
             </Section>
             <Section label="Callers">
               <Card>
-                <CallerPicker value={assigneeIds} onChange={setAssigneeIds} />
+                <CallerPicker
+                  value={assigneeIds}
+                  onChange={setAssigneeIds}
+                  onlyAssignees={onlyAssignees}
+                  onLimit={setOnlyAssignees}
+                />
               </Card>
             </Section>
           </>

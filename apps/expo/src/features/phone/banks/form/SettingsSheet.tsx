@@ -8,7 +8,9 @@ import { readDraft, toDraft } from "./bank-draft";
 import type { BankDraft } from "./bank-draft";
 import { BankFields } from "./BankFields";
 import { EditSheet } from "./EditSheet";
+import { OrderFields } from "./OrderFields";
 import { PaceFields } from "./PaceFields";
+import { FollowToggle } from "./VoterFields";
 
 export function SettingsSheet({
   bank,
@@ -32,10 +34,14 @@ export function SettingsSheet({
       isChanged={Object.keys(edits).length > 0}
       onClose={onClose}
     >
-      <BankFields
+      <BankFields {...fields} scriptTitle={bank.scriptTitle} />
+      {bank.listName !== null && (
+        <FollowToggle {...fields} listId={bank.listId} />
+      )}
+      <OrderFields
         {...fields}
+        listId={bank.listId}
         hasScores={bank.hasScores}
-        scriptTitle={bank.scriptTitle}
       />
       <PaceFields {...fields} />
     </EditSheet>

@@ -6,6 +6,7 @@ const settings = {
   ...DEFAULT_QUEUE_SETTINGS,
   name: "Weeknights",
   scriptId: "script",
+  briefing: "",
 };
 
 it("gives back the settings that it was made from", () => {

@@ -7,6 +7,7 @@ type NumberField = "restHours" | "maxTries" | "hourlyCap";
 export interface BankSettings extends QueueSettings {
   name: string;
   scriptId: string;
+  briefing: string;
 }
 
 /** A phone bank's settings while they are edited, with numbers as they were typed. */
@@ -18,7 +19,11 @@ export type DraftErrors = Partial<Record<keyof BankDraft, string>>;
 export function toDraft({
   name,
   scriptId,
+  briefing,
   order,
+  orderBy,
+  firstListId,
+  followList,
   callingHours,
   restHours,
   maxTries,
@@ -27,7 +32,11 @@ export function toDraft({
   return {
     name,
     scriptId,
+    briefing,
     order,
+    orderBy,
+    firstListId,
+    followList,
     callingHours,
     restHours: String(restHours),
     maxTries: String(maxTries),

@@ -22,12 +22,16 @@ function describe({
   listName,
   scriptTitle,
   order,
+  orderByLabel,
+  firstListName,
+  followList,
   callingHours: hours,
 }: PhoneAssignmentDetail): string {
   const facts = [
-    listName && `List: ${listName}`,
+    listName && `${followList ? "Follows" : "List"}: ${listName}`,
     `Script: ${scriptTitle}`,
-    `${QUEUE_ORDER_WORDS[order].name} order`,
+    firstListName && `${firstListName} first`,
+    `${orderByLabel ?? QUEUE_ORDER_WORDS[order].name} order`,
     hours
       ? `${clockTime(hours.from)} to ${clockTime(hours.until)}`
       : "Any hour",

@@ -6,6 +6,7 @@ import {
   STANDING_GROUP_WORDS,
   STANDING_REASON_WORDS,
 } from "@field/rules/phone/queue-wording";
+import { languageName } from "@field/rules/platform/spoken-languages";
 import { counted } from "@field/rules/platform/wording";
 import type { Standings } from "@field/validators/phone/banks";
 import type { StandingGroup } from "@field/validators/phone/phone-options";
@@ -26,7 +27,7 @@ const COLORS: Record<StandingGroup, string> = {
 const GROUPS = Object.keys(COLORS) as StandingGroup[];
 
 export function StandingsCard({
-  standings: { groups, total },
+  standings: { groups, voters, languages },
 }: {
   standings: Standings;
 }): ReactElement {
@@ -37,7 +38,7 @@ export function StandingsCard({
           The queue
         </Text>
         <Text variant="small" tone="muted">
-          {counted(total, "voter")}
+          {counted(voters, "voter")}
         </Text>
       </Row>
       <View aria-hidden style={styles.bar}>
@@ -80,6 +81,21 @@ export function StandingsCard({
           </View>
         ))}
       </View>
+      {languages.length > 0 && (
+        <View role="group" aria-label="Waiting, by language">
+          <Text variant="smallStrong">Waiting, by language</Text>
+          {languages.map(({ language, waiting, needSpeaker }) => (
+            <Row key={language} spread style={styles.reason}>
+              <Text variant="small" tone="muted" style={styles.words}>
+                {languageName(language)}
+                {needSpeaker > 0 &&
+                  ` (${formatCount(needSpeaker)} only for a speaker)`}
+              </Text>
+              <Text variant="small">{formatCount(waiting)}</Text>
+            </Row>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

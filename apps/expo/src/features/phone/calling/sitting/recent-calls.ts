@@ -13,6 +13,7 @@ function toLogged(recent: RecentCall, currentVersionId: string): LoggedCall {
     phone,
     timeZone,
     voters: [{ ...voter, history: [] }],
+    language: "en",
     why: "",
     callBackAt: null,
     heldUntil: LAPSED,

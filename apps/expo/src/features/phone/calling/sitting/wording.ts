@@ -28,7 +28,7 @@ export const WAIT_WORDS: Record<
   being_added: {
     icon: "clock",
     title: "More calls are on their way",
-    message: "This phone bank is new, and its voters are still being added.",
+    message: "This phone bank's voters are still being put in order.",
   },
   skipped: {
     icon: "skip-forward",
@@ -39,6 +39,11 @@ export const WAIT_WORDS: Record<
     icon: "coffee",
     title: "You've reached this hour's limit",
     message: "Take a break, or ask your organizer to raise it.",
+  },
+  needs_speaker: {
+    icon: "globe",
+    title: "The rest speak another language",
+    message: "If you speak one besides English, add it in your profile.",
   },
   paused: {
     icon: "pause",

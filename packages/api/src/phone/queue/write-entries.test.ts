@@ -4,7 +4,7 @@ import { insertRows } from "@field/db";
 import { doNotCall } from "@field/db/schema/phone/banks";
 
 import { inventVoter, newPhoneBank } from "../../testing";
-import { addEntries } from "./add-entries";
+import { writeEntries } from "./write-entries";
 
 const ROWS_READ =
   "select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables where relname = 'do_not_call'";
@@ -28,11 +28,10 @@ test("adding voters looks their numbers up, and does not read through everyone e
   const rowsRead = await campaign.transact(
     async (scope) => {
       const [before] = await scope.sql<{ count: number }>(ROWS_READ);
-      await addEntries(
-        scope,
-        id,
-        voters.map(({ ordinal }) => ordinal),
-      );
+      await writeEntries(scope, id, {
+        voterOrdinals: voters.map(({ ordinal }) => ordinal),
+        firstOrdinals: [],
+      });
       const [after] = await scope.sql<{ count: number }>(ROWS_READ);
       return after!.count - before!.count;
     },

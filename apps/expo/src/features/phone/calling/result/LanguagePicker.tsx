@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import {
+  languageName,
+  SPOKEN_LANGUAGES,
+} from "@field/rules/platform/spoken-languages";
+
+import { Select } from "~/components/ui";
+
+/** Asks which language the voter speaks. Null is a caller who cannot say. */
+export function LanguagePicker({
+  value,
+  onChange,
+}: {
+  value: string | null | undefined;
+  onChange: (language: string | null) => void;
+}): ReactElement {
+  const languages = SPOKEN_LANGUAGES.filter((tag) => tag !== "en");
+  return (
+    <Select
+      label="Which language?"
+      hint={
+        value
+          ? "They wait for a caller who speaks it."
+          : "Without one, they leave the queue and an organizer follows up."
+      }
+      options={[
+        ...languages.map((tag) => ({ value: tag, label: languageName(tag) })),
+        { value: "", label: "Another, or not sure" },
+      ]}
+      value={value === null ? "" : value}
+      onChange={(tag) => onChange(tag || null)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { CampaignScope } from "@field/db";
+import type { OrderBy } from "@field/validators/phone/banks";
+
+import { loadScript } from "../../contacts";
+import { readList } from "../../map";
+import { refuse } from "../../platform/errors";
+import { listKeptFields } from "../../voters";
+import type { AssignmentRow } from "./load-assignment";
+
+/** Refuses settings that name something missing or unfit. */
+export async function checkSettings(
+  scope: CampaignScope,
+  listId: string,
+  { scriptId, firstListId, followList }: Partial<AssignmentRow>,
+): Promise<void> {
+  if (scriptId) await loadScript(scope, scriptId);
+  if (firstListId) await readList(scope, firstListId);
+  if (followList && !(await readList(scope, listId)).filters)
+    throw refuse(
+      "BAD_REQUEST",
+      "This list was made from chosen voters, so it has no filters to follow.",
+    );
+}
+
+export async function orderSlotOf(
+  scope: CampaignScope,
+  orderBy: OrderBy | null,
+): Promise<number | null> {
+  if (!orderBy) return null;
+  const field = (await listKeptFields(scope)).find(
+    ({ key }) => key === orderBy.field,
+  );
+  if (field?.kind !== "number")
+    throw refuse(
+      "BAD_REQUEST",
+      `There is no number column "${orderBy.field}" to order by.`,
+    );
+  return field.slot;
+}

@@ -1,0 +1,87 @@
+import { expect, test } from "vitest";
+
+import { newPhoneBank, passMinutes } from "../../testing";
+
+const phonesOf = ({ calls }) => calls.map(({ phone }) => phone);
+
+test("one request saves, claims and tallies, and a repeat counts once", async () => {
+  const bank = await newPhoneBank([{}, {}, {}, {}, { phone: null }]);
+  const caller = await bank.addCaller();
+  const [first, second, third] = (await caller.next()).calls;
+  const result = caller.capture(first.voters[0], "talked", { quality: true });
+  const request = { attempts: [result, { id: "bad" }], onScreen: third.phone };
+
+  for (const reply of [
+    await caller.next(request),
+    await caller.next(request),
+  ]) {
+    expect(reply.receipt).toMatchObject({
+      accepted: [result.id],
+      rejected: [{ id: "bad" }],
+    });
+    expect(phonesOf(reply)).toEqual([
+      third.phone,
+      second.phone,
+      expect.any(String),
+    ]);
+    expect(reply.tally).toEqual({
+      mine: { dials: 1, conversations: 1, qualityConversations: 1 },
+      team: { attempted: 1, contacted: 1, total: 4 },
+    });
+  }
+});
+
+test("the call on screen is held through a long talk with no word from the caller", async () => {
+  const bank = await newPhoneBank(3);
+  const [talker, other] = [await bank.addCaller(), await bank.addCaller()];
+  const [phone] = phonesOf(await talker.next());
+  passMinutes(bank, 40);
+  expect(await other.names()).toEqual(["Test1", "Test2"]);
+
+  await talker.trpc.phone.leave.mutate({ id: bank.id, keep: [phone] });
+  expect(await other.names()).toEqual(["Test1", "Test2"]);
+  await talker.trpc.phone.leave.mutate({ id: bank.id });
+  expect(await other.names()).toEqual(["Test0", "Test1", "Test2"]);
+});
+
+test("after a pause and a resume, the voter still on a screen goes to nobody else", async () => {
+  const { id, campaign, addCaller } = await newPhoneBank(6);
+  const [first, second] = [await addCaller(), await addCaller()];
+  const [phone] = phonesOf(await first.claim());
+  for (const status of ["paused", "open"])
+    await campaign.admin.trpc.phone.setStatus.mutate({ id, status });
+  expect(await second.names()).toEqual(["Test3", "Test4", "Test5"]);
+  expect(await first.trpc.phone.dial.mutate({ id, phone })).toMatchObject({
+    allowed: true,
+  });
+});
+
+test("twenty callers on twenty voters get one each, and keep the first that they were shown", async () => {
+  const bank = await newPhoneBank(20);
+  const callers = [];
+  const shown = [];
+  while (callers.length < 20) {
+    const caller = await bank.addCaller();
+    const reply = await (callers.push(caller) % 2
+      ? caller.claim()
+      : caller.next());
+    shown.push(phonesOf(reply).slice(0, 1));
+  }
+  expect(new Set(shown.flat()).size).toBe(20);
+  const again = await Promise.all(callers.map((caller) => caller.claim()));
+  expect(again.map(phonesOf)).toEqual(shown);
+});
+
+test("a caller who runs out gets a spare, but never a call that was dialled or finished", async () => {
+  const bank = await newPhoneBank(4);
+  const [slow, quick] = [await bank.addCaller(), await bank.addCaller()];
+  const [finished, , dialled] = (await slow.claim()).calls;
+  await quick.claim();
+  await slow.trpc.phone.claim.mutate({ id: bank.id, finished: [finished.id] });
+  await slow.trpc.phone.dial.mutate({ id: bank.id, phone: dialled.phone });
+  passMinutes(bank, 1);
+  await quick.log(bank.voters[3], "talked");
+  expect(await quick.names()).toEqual(["Test1"]);
+  await quick.log(bank.voters[1], "talked");
+  expect((await quick.claim()).wait?.reason).toBe("held_by_others");
+});
