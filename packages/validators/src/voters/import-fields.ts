@@ -1,5 +1,19 @@
 // Free of zod, so that the app can use these without loading it.
 
+/** A file with any of these columns is a ballot file. */
+const BALLOT_FIELD_LABELS = {
+ballotStatus: "Ballot status",
+ballotRequested: "Ballot requested",
+ballotRequestStatus: "Status of the request",
+ballotSent: "Ballot sent",
+ballotReturned: "Ballot returned",
+ballotCast: "Voted early",
+ballotProblem: "Ballot rejected",
+ballotCanceled: "Ballot canceled",
+} as const;
+export type BallotField = keyof typeof BALLOT_FIELD_LABELS;
+export const BALLOT_FIELDS = Object.keys(BALLOT_FIELD_LABELS) as BallotField[];
+
 /** What a column of a voter file can be, with its name on the mapping screen. */
 export const IMPORT_FIELD_LABELS = {
   externalId: "Voter ID",
@@ -37,6 +51,7 @@ export const IMPORT_FIELD_LABELS = {
   electionDate: "Election date",
   electionType: "Election type",
   voteMethod: "How they voted",
+...BALLOT_FIELD_LABELS,
 } as const;
 
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
@@ -118,8 +133,10 @@ export const EMPTY_TALLY = {
   missing: 0,
   /** Voters that it added, and that its undo kept. */
   spared: 0,
-  /** Vote history rows for people that the campaign does not have. */
+  /** Vote history or ballot rows for people that the campaign does not have. */
   otherVoters: 0,
+/** The voters that a ballot file lists, by their status. */
+ballotsRequested: 0, ballotsSent: 0, ballotsAccepted: 0, ballotsRejected: 0,
   unusablePhone: 0,
   unusableBirth: 0,
   unusableScore: 0,
@@ -128,8 +145,8 @@ export const EMPTY_TALLY = {
 export type ImportTally = typeof EMPTY_TALLY;
 export const TALLY_KEYS = Object.keys(EMPTY_TALLY) as (keyof ImportTally)[];
 
-/** A voter file may add people. An update file changes those we have, and a history file has a row for each vote. */
-export const FILE_KINDS = ["voters", "update", "history"] as const;
+/** A voter file may add people. An update file changes those we have, a history file has a row for each vote, and a ballot file changes only ballots. */
+export const FILE_KINDS = ["voters", "update", "history", "ballots"] as const;
 export type FileKind = (typeof FILE_KINDS)[number];
 
 export const LEFT_OUT_REASONS = ["removed", "deceased", "protected"] as const;

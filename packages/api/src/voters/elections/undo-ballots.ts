@@ -11,7 +11,7 @@ import {
 
 import type { Transact } from "../../platform/services";
 import { followCurrentElection } from "./already-voted";
-import { eachBlock } from "./blocks";
+import { eachBlock, lockBlocks } from "./blocks";
 import { forgetEmptyElections } from "./save-elections";
 import { storeBlocks } from "./write-ballots";
 
@@ -22,6 +22,8 @@ export async function undoBallots(
   transact: Transact,
   importId: string,
 ): Promise<void> {
+// Waits out the last writes of an import that was just canceled.
+await transact((scope) => lockBlocks(scope));
   const changed = await transact(({ db, campaignId }) =>
     db
       .select({

@@ -1,3 +1,5 @@
+import { answerTo } from "@field/rules/voters/import-answers";
+import { ensureElections } from "../elections/save-elections";
 import type { CampaignScope } from "@field/db";
 import { voterImport } from "@field/db/schema/voters/imports";
 import type { Review } from "@field/validators/voters/imports";
@@ -16,9 +18,9 @@ export async function startImport(
   memberId: string,
   review: Review,
 ): Promise<void> {
-  const { id, mapping, choices } = review;
+  const { id, mapping, choices, election } = review;
   if (review.problem) throw refuse("BAD_REQUEST", review.problem);
-  const open = review.questions.find(({ key }) => !choices[key]);
+  const open = review.questions.find((question) => !answerTo(question, choices));
   if (open) {
     const answers = open.options.map(({ value }) => value).join(", ");
     throw refuse(
@@ -29,9 +31,10 @@ export async function startImport(
   const { status } = await getImport(scope, id, { lock: true });
   if (status !== "mapping")
     throw refuse("CONFLICT", "This import has already started.");
+const [electionId] = election ? await ensureElections(scope, [election], "ballots") : [];
   await updateImport(scope, id, {
     mapping,
-    choices,
+    choices: { ...choices, electionId },
     sample: [],
     status: "running",
     startedAt: scope.now,

@@ -1,3 +1,6 @@
+import { withBallotColumns } from "./ballots/recognize-ballots";
+import { rowsToAskAbout } from "./ballots/review-ballots";
+import { planRows } from "./rows/row-plan";
 import { hash, randomUUID } from "node:crypto";
 import type { IncomingMessage } from "node:http";
 import { and, desc, eq, inArray } from "drizzle-orm";
@@ -64,6 +67,8 @@ export async function receiveImport(
       outline.columns.filter((column) => !REJECTION_COLUMNS.includes(column)),
     ),
   );
+const mapping = await whileCampaignLasts(transact)(async (scope) => (await rememberedMapping(scope, fingerprint)) ?? withBallotColumns(await proposedMapping(scope, outline), outline.columns, sample));
+const rareRows = await rowsToAskAbout(transact, file.fileId, planRows({ outline, mapping, choices: {} }, now));
   const kept = await whileCampaignLasts(transact)(
     once(async (scope) => {
       await scope.db.insert(voterImport).values({
@@ -74,10 +79,7 @@ export async function receiveImport(
         fileBytes: file.size,
         outline,
         fingerprint,
-        sample,
-        mapping:
-          (await rememberedMapping(scope, fingerprint)) ??
-          (await proposedMapping(scope, outline)),
+sample: [...sample, ...rareRows], mapping,
         choices: {},
         status: "mapping",
         tally: EMPTY_TALLY,

@@ -1,10 +1,11 @@
+import { BALLOT_FILES } from "../ballots/ballot-layouts";
 import { HISTORY_FILES } from "./history-files";
 import type { Layout } from "./layout";
 import { STATES_WITH_HEADERS } from "./states-with-headers";
 import { STATES_WITHOUT_HEADERS } from "./states-without-headers";
 import { VENDORS } from "./vendors";
 
-const LAYOUTS = [
+const LAYOUTS = [...BALLOT_FILES,
   ...STATES_WITH_HEADERS,
   ...STATES_WITHOUT_HEADERS,
   ...HISTORY_FILES,

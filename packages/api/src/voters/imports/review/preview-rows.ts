@@ -1,3 +1,4 @@
+import { ballotReader } from "../ballots/ballot-reader";
 import type { PreviewRow } from "@field/validators/voters/imports";
 
 import { shownId } from "../rows/person";
@@ -9,10 +10,11 @@ const PREVIEW_ROWS = 5;
 
 /** The first five rows as the import will read them. */
 export function previewRows(plan: RowPlan, sample: string[][]): PreviewRow[] {
+const [readPerson, ballotOf] = [personReader(plan), ballotReader(plan)];
   const kept = sample.filter(keepOnlyTest(plan));
   return (kept.length > 0 ? kept : sample)
     .slice(0, PREVIEW_ROWS)
-    .map(personReader(plan))
+    .map((row) => ({ ...readPerson(row), ballot: ballotOf(row) }))
     .map(({ plain, home: { state: _state, ...home }, ...person }) => ({
       ...plain,
       ...home,
@@ -23,6 +25,7 @@ export function previewRows(plan: RowPlan, sample: string[][]): PreviewRow[] {
       phones: person.phones,
       vote: person.votes?.[0] ?? null,
       alreadyVoted: person.alreadyVoted ?? false,
+ballot: person.ballot,
       leftOut: person.leftOut,
     }));
 }

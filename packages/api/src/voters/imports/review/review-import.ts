@@ -1,3 +1,4 @@
+import { reviewBallots } from "../ballots/review-ballots";
 import { and, desc, eq, ne, sql } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
@@ -18,6 +19,7 @@ export interface ImportSettings {
   id: string;
   mapping?: Mapping;
   choices?: ImportChoices;
+electionId?: string;
 }
 
 const EXAMPLES = 3;
@@ -35,7 +37,7 @@ export async function reviewImport(
     throw refuse("CONFLICT", "This import has already started.");
   const { outline, sample, createdAt } = record;
   const mapping = withoutEmptyFields(given.mapping ?? record.mapping);
-  const choices = { ...given.choices };
+  const choices = { electionId: given.electionId, ...given.choices };
   const plan = planRows({ outline, mapping, choices }, createdAt);
 
   const [dateOrder, supportScale] = [
@@ -68,6 +70,7 @@ export async function reviewImport(
     preview: previewRows(plan, sample),
     warnings: mappingWarnings(plan),
     problem: mappingProblem(plan),
+...(plan.kind === "ballots" && (await transact((scope) => reviewBallots(scope, record, plan)))),
   };
 }
 

@@ -1,4 +1,5 @@
 // The first five rows as the import will read them, without the fields that none of them has.
+import { BALLOT_LABELS } from "@field/validators/voters/ballot-options";
 import type { ReactElement } from "react";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
@@ -22,6 +23,7 @@ const COLUMNS: {
     width: 140,
     cell: (row) => joined(row.firstName, row.lastName),
   },
+{ title: "Ballot", cell: ({ ballot }) => ballot && (ballot === "unknown" ? "Unknown" : BALLOT_LABELS[ballot]) },
   { title: "Left out", cell: (row) => row.leftOut },
   {
     title: "Address",

@@ -1,4 +1,6 @@
 // The proposed mapping, the file's questions and five rows as they will be read, for the admin to confirm.
+import { answering, answerTo } from "@field/rules/voters/import-answers";
+import { BallotElection } from "./BallotElection";
 import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -21,6 +23,7 @@ import { QuestionCard } from "./QuestionCard";
 import { useReview } from "./use-review";
 
 const KIND_NOTES = {
+ballots: "This is a ballot file. It changes only the ballots of voters that you already have.",
   update:
     "This file updates voters that you already have, by their id. It adds nobody.",
   history:
@@ -53,7 +56,7 @@ export function ReviewView({
     }),
   );
   const isUnanswered = review?.questions.some(
-    ({ key }) => !review.choices[key],
+    (question) => !answerTo(question, review.choices),
   );
   const obstacle =
     review?.problem ??
@@ -108,12 +111,13 @@ export function ReviewView({
                 onChange={(everyoneVoted) => choose({ everyoneVoted })}
               />
             )}
+{review.election && <BallotElection election={review.election} onChoose={(electionId) => choose({ electionId })} />}
             {review.questions.map((question) => (
               <QuestionCard
                 key={question.key}
                 question={question}
-                answer={review.choices[question.key]}
-                onAnswer={(answer) => choose({ [question.key]: answer })}
+                answer={answerTo(question, review.choices)}
+                onAnswer={(answer) => choose(answering(question, answer, review.choices))}
               />
             ))}
             <PreviewTable rows={review.preview} />
