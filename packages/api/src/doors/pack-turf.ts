@@ -7,7 +7,11 @@ import type { Stop, TurfPacket } from "@field/validators/doors/turfs";
 import type { Voter } from "@field/validators/voters/voters";
 
 import { loadScript } from "../contacts";
-import { readVotersByOrdinal, streetsInBounds } from "../voters";
+import {
+  currentBallots,
+  readVotersByOrdinal,
+  streetsInBounds,
+} from "../voters";
 import type { TurfRow } from "./find-turfs";
 import { readDoorResults } from "./read-door-results";
 import type { TurfSurvey } from "./survey-turfs";
@@ -24,7 +28,17 @@ export async function packTurf(
   { PUBLIC_URL, WEATHER_URL }: Settings,
 ): Promise<TurfPacket> {
   const survey = await surveyTurf(scope, turf);
-  const stops = toStops(survey, await votersOf(scope, survey));
+  const voters = await votersOf(scope, survey);
+  const ballotOf = await currentBallots(scope, [...voters.keys()]);
+  const stops = toStops(
+    survey,
+    new Map(
+      Array.from(voters, ([ordinal, voter]) => [
+        ordinal,
+        { ...voter, ballot: ballotOf(ordinal) },
+      ]),
+    ),
+  );
   const nearby = padBounds(
     boundsOfPoints(stops.map(({ at }) => at)),
     STREET_MARGIN,

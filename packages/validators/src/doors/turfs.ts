@@ -6,7 +6,11 @@ import { DOOR_OUTCOMES } from "../platform/outcomes";
 import { unchecked } from "../platform/replies";
 import { assigneesSeenSchema } from "../team/assignees";
 import { drawnStreetSchema } from "../voters/streets";
-import { voterCardSchema, voterSchema } from "../voters/voters";
+import {
+  cardBallotSchema,
+  voterCardSchema,
+  voterSchema,
+} from "../voters/voters";
 import {
   DOORS_PER_TURF_MESSAGE,
   TURF_LIMITS,
@@ -126,7 +130,7 @@ export type BuildingDot = z.infer<typeof buildingDotSchema>;
 export const doorSchema = z.object({
   id: z.string(),
   unit: z.string().nullable(),
-  voters: z.array(voterCardSchema),
+  voters: z.array(voterCardSchema.extend({ ballot: cardBallotSchema })),
 });
 export type Door = z.infer<typeof doorSchema>;
 

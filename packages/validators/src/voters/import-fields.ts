@@ -2,14 +2,14 @@
 
 /** A file with any of these columns is a ballot file. */
 const BALLOT_FIELD_LABELS = {
-ballotStatus: "Ballot status",
-ballotRequested: "Ballot requested",
-ballotRequestStatus: "Status of the request",
-ballotSent: "Ballot sent",
-ballotReturned: "Ballot returned",
-ballotCast: "Voted early",
-ballotProblem: "Ballot rejected",
-ballotCanceled: "Ballot canceled",
+  ballotStatus: "Ballot status",
+  ballotRequested: "Ballot requested",
+  ballotRequestStatus: "Status of the request",
+  ballotSent: "Ballot sent",
+  ballotReturned: "Ballot returned",
+  ballotCast: "Voted early",
+  ballotProblem: "Ballot rejected",
+  ballotCanceled: "Ballot canceled",
 } as const;
 export type BallotField = keyof typeof BALLOT_FIELD_LABELS;
 export const BALLOT_FIELDS = Object.keys(BALLOT_FIELD_LABELS) as BallotField[];
@@ -51,7 +51,7 @@ export const IMPORT_FIELD_LABELS = {
   electionDate: "Election date",
   electionType: "Election type",
   voteMethod: "How they voted",
-...BALLOT_FIELD_LABELS,
+  ...BALLOT_FIELD_LABELS,
 } as const;
 
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
@@ -135,8 +135,11 @@ export const EMPTY_TALLY = {
   spared: 0,
   /** Vote history or ballot rows for people that the campaign does not have. */
   otherVoters: 0,
-/** The voters that a ballot file lists, by their status. */
-ballotsRequested: 0, ballotsSent: 0, ballotsAccepted: 0, ballotsRejected: 0,
+  /** The voters that a ballot file lists, by their status. */
+  ballotsRequested: 0,
+  ballotsSent: 0,
+  ballotsAccepted: 0,
+  ballotsRejected: 0,
   unusablePhone: 0,
   unusableBirth: 0,
   unusableScore: 0,

@@ -1,7 +1,7 @@
-import { BALLOT_STATUSES } from "./ballot-options";
 import { z } from "zod";
 
 import { unchecked } from "../platform/replies";
+import { BALLOT_STATUSES } from "./ballot-options";
 import {
   DATE_ORDERS,
   FILE_KINDS,
@@ -35,10 +35,12 @@ const importChoicesSchema = z.strictObject({
   kept: z.array(keptColumnSchema).max(2_000).optional(),
   /** Adds voters again whom an admin had deleted. */
   addDeleted: z.boolean().optional(),
-/** For a ballot file. Left out, the election that it names, or the current one. */
-electionId: z.uuid().optional(),
-/** What each of a ballot file's unknown statuses means. */
-ballotStatuses: z.record(z.string().max(2_000), z.enum(BALLOT_STATUSES)).optional(),
+  /** For a ballot file. Left out, the election that it names, or the current one. */
+  electionId: z.uuid().optional(),
+  /** What each of a ballot file's unknown statuses means. */
+  ballotStatuses: z
+    .record(z.string().max(2_000), z.enum(BALLOT_STATUSES))
+    .optional(),
   keepOnly: z
     .object({
       column,
@@ -53,8 +55,8 @@ export const importIdSchema = z.object({ id: z.uuid() });
 export const importSettingsSchema = importIdSchema.extend({
   mapping: mappingSchema.optional(),
   choices: importChoicesSchema.optional(),
-/** Short for `choices.electionId`. */
-electionId: z.uuid().optional(),
+  /** Short for `choices.electionId`. */
+  electionId: z.uuid().optional(),
 });
 
 export const readImportReportSchema = importIdSchema.extend({
@@ -68,7 +70,7 @@ export const previewRowSchema = voterSchema.partial().extend({
   /** For a history file: the counted election that this row is a vote in. */
   vote: z.string().nullable(),
   alreadyVoted: z.boolean(),
-ballot: z.enum([...BALLOT_STATUSES, "unknown"]).nullable(),
+  ballot: z.enum([...BALLOT_STATUSES, "unknown"]).nullable(),
   leftOut: z.enum(LEFT_OUT_REASONS).nullable(),
 });
 export type PreviewRow = z.infer<typeof previewRowSchema>;
@@ -87,7 +89,7 @@ const asking = <Key extends keyof ImportChoices, Value extends string>(
 const importQuestionSchema = z.discriminatedUnion("key", [
   asking("dateOrder", DATE_ORDERS),
   asking("supportScale", SUPPORT_SCALES),
-asking("ballotStatuses", BALLOT_STATUSES).extend({ status: z.string() }),
+  asking("ballotStatuses", BALLOT_STATUSES).extend({ status: z.string() }),
 ]);
 export type ImportQuestion = z.infer<typeof importQuestionSchema>;
 
@@ -104,8 +106,15 @@ export const reviewSchema = z.object({
   choices: unchecked(importChoicesSchema),
   questions: z.array(importQuestionSchema),
   elections: z.array(z.string()),
-/** Where a ballot file's ballots will go. One with no id will be added. */
-election: z.object({ id: z.string().optional(), name: z.string(), date: z.string(), isDateExact: z.boolean() }).optional(),
+  /** Where a ballot file's ballots will go. One with no id will be added. */
+  election: z
+    .object({
+      id: z.string().optional(),
+      name: z.string(),
+      date: z.string(),
+      isDateExact: z.boolean(),
+    })
+    .optional(),
   preview: z.array(previewRowSchema),
   warnings: z.array(z.string()),
   /** What stops the import from starting, other than an unanswered question. */

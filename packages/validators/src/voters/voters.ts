@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { CHANNELS, PLACEMENTS } from "../platform/enums";
 import { OUTCOMES } from "../platform/outcomes";
+import { BALLOT_STATUSES } from "./ballot-options";
 
 export const longitudeSchema = z.number().min(-180).max(180);
 export const latitudeSchema = z.number().min(-90).max(90);
@@ -52,10 +53,21 @@ export const voterCardSchema = voterSchema.pick({
 });
 export type VoterCard = z.infer<typeof voterCardSchema>;
 
+/** In the current election. A device may hold cards from before ballots were tracked. */
+export const cardBallotSchema = z.enum(BALLOT_STATUSES).optional();
+
 export const voterIdSchema = z.object({ id: z.uuid() });
 
 export const voterDetailSchema = z.object({
   voter: voterSchema,
+  /** Latest election first, without those in which they have none. */
+  ballots: z.array(
+    z.object({
+      electionId: z.string(),
+      name: z.string(),
+      status: z.enum(BALLOT_STATUSES),
+    }),
+  ),
   /** Newest first. */
   history: z.array(
     z.object({

@@ -22,8 +22,8 @@ export async function undoBallots(
   transact: Transact,
   importId: string,
 ): Promise<void> {
-// Waits out the last writes of an import that was just canceled.
-await transact((scope) => lockBlocks(scope));
+  // Waits out the last writes of an import that was just canceled.
+  await transact((scope) => lockBlocks(scope));
   const changed = await transact(({ db, campaignId }) =>
     db
       .select({

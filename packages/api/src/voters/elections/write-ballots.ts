@@ -72,7 +72,7 @@ export async function writeBallots(
     Record<"statuses" | "replaced", Buffer | null>
   >(READ, [...keysOf(scope, wanted), importId]);
 
-const touched: number[] = [];
+  const touched: number[] = [];
   const blocks = wanted.map(({ stated, ...key }, place) => {
     const before = stored[place]!.statuses ?? Buffer.alloc(BALLOTS_PER_BLOCK);
     const replaced = stored[place]!.replaced ?? Buffer.alloc(BALLOTS_PER_BLOCK);
@@ -84,7 +84,7 @@ const touched: number[] = [];
       statuses[at] =
         status === "not_accepted" ? 0 : BALLOT_STATUSES.indexOf(status);
       if (statuses[at] !== before[at]) touched.push(ordinal);
-if (statuses[at] !== replaced[at] - 1) changedVoters.add(ordinal);
+      if (statuses[at] !== replaced[at] - 1) changedVoters.add(ordinal);
     }
     return { ...key, statuses, replaced, isChanged: !statuses.equals(before) };
   });

@@ -1,7 +1,6 @@
-import { answerTo } from "@field/rules/voters/import-answers";
-import { ensureElections } from "../elections/save-elections";
 import type { CampaignScope } from "@field/db";
 import { voterImport } from "@field/db/schema/voters/imports";
+import { answerTo } from "@field/rules/voters/import-answers";
 import type { Review } from "@field/validators/voters/imports";
 
 import { refuse } from "../../platform/errors";
@@ -9,6 +8,7 @@ import { deleteFile } from "../../platform/files/stored-files";
 import { enqueue } from "../../platform/jobs/job";
 import type { JobQueue } from "../../platform/jobs/job-queue";
 import { recordAction } from "../../team";
+import { ensureElections } from "../elections/save-elections";
 import { importJob } from "./import-job";
 import { endImport, getImport, isImport, updateImport } from "./import-record";
 
@@ -20,7 +20,9 @@ export async function startImport(
 ): Promise<void> {
   const { id, mapping, choices, election } = review;
   if (review.problem) throw refuse("BAD_REQUEST", review.problem);
-  const open = review.questions.find((question) => !answerTo(question, choices));
+  const open = review.questions.find(
+    (question) => !answerTo(question, choices),
+  );
   if (open) {
     const answers = open.options.map(({ value }) => value).join(", ");
     throw refuse(
@@ -31,7 +33,9 @@ export async function startImport(
   const { status } = await getImport(scope, id, { lock: true });
   if (status !== "mapping")
     throw refuse("CONFLICT", "This import has already started.");
-const [electionId] = election ? await ensureElections(scope, [election], "ballots") : [];
+  const [electionId] = election
+    ? await ensureElections(scope, [election], "ballots")
+    : [];
   await updateImport(scope, id, {
     mapping,
     choices: { ...choices, electionId },

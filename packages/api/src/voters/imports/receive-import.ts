@@ -1,6 +1,3 @@
-import { withBallotColumns } from "./ballots/recognize-ballots";
-import { rowsToAskAbout } from "./ballots/review-ballots";
-import { planRows } from "./rows/row-plan";
 import { hash, randomUUID } from "node:crypto";
 import type { IncomingMessage } from "node:http";
 import { and, desc, eq, inArray } from "drizzle-orm";
@@ -21,10 +18,13 @@ import type { Once } from "../../platform/repeats/once";
 import type { Transact } from "../../platform/services";
 import { readTable } from "../../platform/tables/read-table";
 import { whileCampaignLasts } from "../../platform/while-campaign-lasts";
+import { withBallotColumns } from "./ballots/recognize-ballots";
+import { rowsToAskAbout } from "./ballots/review-ballots";
 import { proposeMapping } from "./layouts/propose-mapping";
 import { layoutById } from "./layouts/recognize-layout";
 import { REJECTION_COLUMNS } from "./rejected-rows";
 import { outlineFile } from "./review/outline-file";
+import { planRows } from "./rows/row-plan";
 import { readUpload, storeUpload } from "./stored-upload";
 
 interface Uploader {
@@ -67,8 +67,20 @@ export async function receiveImport(
       outline.columns.filter((column) => !REJECTION_COLUMNS.includes(column)),
     ),
   );
-const mapping = await whileCampaignLasts(transact)(async (scope) => (await rememberedMapping(scope, fingerprint)) ?? withBallotColumns(await proposedMapping(scope, outline), outline.columns, sample));
-const rareRows = await rowsToAskAbout(transact, file.fileId, planRows({ outline, mapping, choices: {} }, now));
+  const mapping = await whileCampaignLasts(transact)(
+    async (scope) =>
+      (await rememberedMapping(scope, fingerprint)) ??
+      withBallotColumns(
+        await proposedMapping(scope, outline),
+        outline.columns,
+        sample,
+      ),
+  );
+  const rareRows = await rowsToAskAbout(
+    transact,
+    file.fileId,
+    planRows({ outline, mapping, choices: {} }, now),
+  );
   const kept = await whileCampaignLasts(transact)(
     once(async (scope) => {
       await scope.db.insert(voterImport).values({
@@ -79,7 +91,8 @@ const rareRows = await rowsToAskAbout(transact, file.fileId, planRows({ outline,
         fileBytes: file.size,
         outline,
         fingerprint,
-sample: [...sample, ...rareRows], mapping,
+        sample: [...sample, ...rareRows],
+        mapping,
         choices: {},
         status: "mapping",
         tally: EMPTY_TALLY,

@@ -9,6 +9,7 @@ import { questionLabel } from "@field/rules/contacts/question-label";
 import type { VoterDetail } from "@field/validators/voters/voters";
 
 import { found } from "../../platform/errors";
+import { ballotsOfVoter } from "../elections/read-ballots";
 import { isVoter } from "./read-voters";
 import { STORED_ANSWERS } from "./stored-answers";
 import { toVoter } from "./to-voter";
@@ -55,6 +56,7 @@ export async function voterDetail(
 
   return {
     voter: shown,
+    ballots: await ballotsOfVoter(scope, row!.ordinal),
     history: attempts.map(({ attempt, memberName, questions }) => ({
       id: attempt.id,
       campaignId,

@@ -1,12 +1,14 @@
 // The two things that ActBlue's dashboard gives a campaign to enter here.
 import type { ReactElement } from "react";
 
+import { FormSheet } from "~/components/FormSheet";
 import { api } from "~/lib/api";
-import { FormSheet } from "../donors/forms/FormSheet";
+import { refreshDonors } from "../donors/refresh-donors";
 
 export function KeysSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <FormSheet
+      onSaved={refreshDonors}
       title="ActBlue API keys"
       subtitle="Make them under API Credentials in ActBlue's dashboard. They are stored encrypted and never shown again."
       saveLabel="Save and sync"
@@ -33,6 +35,7 @@ export function EntitySheet({
 }): ReactElement {
   return (
     <FormSheet
+      onSaved={refreshDonors}
       title="ActBlue entity ID"
       subtitle="With it, the parts of a split gift that went to other committees are not counted."
       saveLabel="Save"

@@ -25,6 +25,7 @@ import {
 } from "~/components/ui";
 import { ContactRow } from "~/features/contacts/attempts";
 import { voidResult } from "~/features/contacts/voids";
+import { VoterBallots } from "~/features/voters/elections";
 import { refetchVoters } from "~/features/voters/records";
 import { api, trpc } from "~/lib/api";
 import { CorrectionSheet } from "./CorrectionSheet";
@@ -67,7 +68,7 @@ export function VoterScreen(): ReactElement {
       width="wide"
     >
       <QueryView query={detail}>
-        {({ voter, history }) => (
+        {({ voter, history, ballots }) => (
           <>
             {!voter.active && (
               <Banner
@@ -92,6 +93,7 @@ export function VoterScreen(): ReactElement {
                   >
                     <VoterFacts voter={voter} />
                   </Section>
+                  <VoterBallots ballots={ballots} />
                   <Section label="Contact history">
                     <Card>
                       <Column>

@@ -6,6 +6,7 @@ import { Card, Screen, Section, Text, TwoPane } from "~/components/ui";
 import type { RouterOutputs } from "~/lib/api";
 import { queryClient, trpc } from "~/lib/api";
 import { useMember } from "~/lib/session";
+import { CurrentElectionSection } from "../elections/CurrentElectionSection";
 import { PracticeFiles } from "./PracticeFiles";
 import { RecentImports } from "./RecentImports";
 import { StreetsSection } from "./StreetsSection";
@@ -40,7 +41,7 @@ export function ImportScreen(): ReactElement {
                 <UploadControl upload={upload} label="Choose a voter file" />
                 <Text variant="caption" tone="muted">
                   To add phones, scores or vote history later, a file needs only
-                  the voter ID.
+                  the voter ID. Absentee and early-vote files go here too.
                 </Text>
               </Card>
             </Section>
@@ -49,6 +50,7 @@ export function ImportScreen(): ReactElement {
         }
         right={
           <>
+            <CurrentElectionSection />
             <StreetsSection />
             {isSample && <PracticeFiles />}
           </>

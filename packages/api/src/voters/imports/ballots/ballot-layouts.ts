@@ -12,7 +12,8 @@ export const BALLOT_FILES: Layout[] = [
     signature: "Record Type + Election Number + Ballot Status",
     headerless: [
       {
-        names: names(`Record Type, County Code, Voter ID, Election Number, Election Date, Election Name, Record Date,
+        names:
+          names(`Record Type, County Code, Voter ID, Election Number, Election Date, Election Name, Record Date,
           Ballot Status, Date Requested, Date Sent, Date Returned, Date Canceled, Military, Overseas, Military Dependent,
           ${FLORIDA_DISTRICTS}, Voter Name, Mailing Address 1, Mailing Address 2, Mailing Address 3, Mailing City,
           Mailing State, Mailing ZIP, Mailing Country, Email, Fax`),
@@ -20,7 +21,14 @@ export const BALLOT_FILES: Layout[] = [
       },
     ],
     fields: { stateId: "Voter ID" },
-    ballotCodes: { R: "requested", P: "sent", V: "accepted", N: "rejected", E: "rejected", C: "none" },
+    ballotCodes: {
+      R: "requested",
+      P: "sent",
+      V: "accepted",
+      N: "rejected",
+      E: "rejected",
+      C: "none",
+    },
   },
   {
     id: "fl-early-voting",
@@ -28,7 +36,8 @@ export const BALLOT_FILES: Layout[] = [
     signature: "Record Type + Election Number + Date Voted",
     headerless: [
       {
-        names: names(`Record Type, County Code, Election Number, Election Date, Election Name, Voter ID, Voter Name,
+        names:
+          names(`Record Type, County Code, Election Number, Election Date, Election Name, Voter ID, Voter Name,
           ${FLORIDA_DISTRICTS}, Voting Site, Date Voted`),
         tell: [1, /^EVtrs$/i],
       },
@@ -38,9 +47,16 @@ export const BALLOT_FILES: Layout[] = [
   {
     id: "ga-absentee",
     name: "Georgia absentee",
-    signature: "Application Status + Ballot Status + Status Reason + Ballot Style",
+    signature:
+      "Application Status + Ballot Status + Status Reason + Ballot Style",
     fields: { stateId: "Voter Registration # | Voter Registration Number" },
-    ballotCodes: { I: "sent", A: "accepted", R: "rejected", C: "none", S: "none" },
+    ballotCodes: {
+      I: "sent",
+      A: "accepted",
+      R: "rejected",
+      C: "none",
+      S: "none",
+    },
     idDigits: 8,
   },
 ];

@@ -19,25 +19,35 @@ const STEPS: [BallotField, BallotStatus][] = [
 ];
 
 /** What some systems write for a date that has not come. */
-const NO_DATE = /^([0\s/:.-]+$|0?1\/0?1\/(1900|0001)|(1900|0001)-01-01|12\/30\/1899|1899-12-30)/;
+const NO_DATE =
+  /^([0\s/:.-]+$|0?1\/0?1\/(1900|0001)|(1900|0001)-01-01|12\/30\/1899|1899-12-30)/;
 const OLDEST_REQUEST_YEARS = 30;
 
 /** Reads a status cell by the admin's answers, the state's codes or its words. Undefined if none of them knows it. */
-function meaningReader({ choices, layout }: RowPlan): (cell: string) => BallotStatus | undefined {
+function meaningReader({
+  choices,
+  layout,
+}: RowPlan): (cell: string) => BallotStatus | undefined {
   const codes = new Map(
     Object.entries({ ...layout?.ballotCodes, ...choices.ballotStatuses }).map(
       ([code, status]) => [code.toUpperCase(), status],
     ),
   );
-  return remember((cell) => codes.get(cell.toUpperCase()) ?? statusInWords(cell));
+  return remember(
+    (cell) => codes.get(cell.toUpperCase()) ?? statusInWords(cell),
+  );
 }
 
 /** Where a row says that a ballot stands: null if it says nothing, and "unknown" if its status must be asked about. */
-export function ballotReader(plan: RowPlan): (row: string[]) => BallotStatus | "unknown" | null {
+export function ballotReader(
+  plan: RowPlan,
+): (row: string[]) => BallotStatus | "unknown" | null {
   const meaningOf = meaningReader(plan);
   // An office that gives statuses has not accepted a ballot that lacks one.
   const steps = STEPS.filter(
-    ([field]) => plan.mapping[field] && !(field === "ballotReturned" && plan.mapping.ballotStatus),
+    ([field]) =>
+      plan.mapping[field] &&
+      !(field === "ballotReturned" && plan.mapping.ballotStatus),
   );
   return (row) => {
     const has = (field: BallotField): boolean => {
@@ -67,15 +77,28 @@ export function rowWeigher(
 ): (row: string[], status: BallotStatus) => number {
   const dayOf = remember((cell) => {
     if (NO_DATE.test(cell)) return 0;
-    const mended = cell.replace(/\b0\d{3}\b|(?<=\/)(\d{3}|\d{5})\b/, `${electionYear}`);
-    const date = readDate(mended, plan.choices.dateOrder ?? "month_first", electionYear);
+    const mended = cell.replace(
+      /\b0\d{3}\b|(?<=\/)(\d{3}|\d{5})\b/,
+      `${electionYear}`,
+    );
+    const date = readDate(
+      mended,
+      plan.choices.dateOrder ?? "month_first",
+      electionYear,
+    );
     if (!date) return 0;
     const age = electionYear - parseInt(date);
-    return Date.parse(age < 0 || age > OLDEST_REQUEST_YEARS ? `${electionYear}${date.slice(4)}` : date);
+    return Date.parse(
+      age < 0 || age > OLDEST_REQUEST_YEARS
+        ? `${electionYear}${date.slice(4)}`
+        : date,
+    );
   });
   return (row, status) => {
     if (status === "accepted") return Infinity;
-    const latest = Math.max(...STEPS.map(([field]) => dayOf(plan.cellOf(row, field))));
+    const latest = Math.max(
+      ...STEPS.map(([field]) => dayOf(plan.cellOf(row, field))),
+    );
     return latest && latest + BALLOT_STATUSES.indexOf(status);
   };
 }

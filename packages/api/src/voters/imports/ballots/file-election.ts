@@ -17,21 +17,33 @@ import type { RowPlan } from "../rows/row-plan";
 /** An election further off than this is a slip of the keys. */
 const YEARS_OFF = 10;
 
-function electionReader(plan: RowPlan): (row: string[]) => NamedElection | null {
+function electionReader(
+  plan: RowPlan,
+): (row: string[]) => NamedElection | null {
   const latestYear = plan.thisYear + 1;
   const read = remember((text) => {
     const named = namedElection(electionKey(text, latestYear) ?? "");
-    if (!named || Math.abs(parseInt(named.date) - plan.thisYear) > YEARS_OFF) return null;
+    if (!named || Math.abs(parseInt(named.date) - plan.thisYear) > YEARS_OFF)
+      return null;
     const date = readDate(text.split(" ; ")[0]!, "month_first", latestYear);
     return date ? { ...named, date, isDateExact: true } : named;
   });
-  return (row) => read(`${plan.cellOf(row, "electionDate")} ; ${plan.cellOf(row, "electionType")}`);
+  return (row) =>
+    read(
+      `${plan.cellOf(row, "electionDate")} ; ${plan.cellOf(row, "electionType")}`,
+    );
 }
 
 /** The election that most of these rows name. */
-export function electionNamedBy(plan: RowPlan, rows: string[][]): NamedElection | undefined {
+export function electionNamedBy(
+  plan: RowPlan,
+  rows: string[][],
+): NamedElection | undefined {
   const named = rows.map(electionReader(plan)).filter((one) => one !== null);
-  return maxBy(Object.values(groupBy(named, ({ date }) => date)), ({ length }) => length)?.[0];
+  return maxBy(
+    Object.values(groupBy(named, ({ date }) => date)),
+    ({ length }) => length,
+  )?.[0];
 }
 
 /** Gives the name of a row's election, where that is not the file's. One whose day or year alone differs was mistyped. */
@@ -45,7 +57,9 @@ export function strayElectionFinder(
     const named = electionOf(row);
     if (!named || named.date === own.date) return null;
     const [itsYear, itsMonth, itsDay] = named.date.split("-");
-    return itsMonth === month && (itsYear === year || itsDay === day) ? null : named.name;
+    return itsMonth === month && (itsYear === year || itsDay === day)
+      ? null
+      : named.name;
   };
 }
 
@@ -56,7 +70,11 @@ export async function fileElection(
   named: NamedElection | undefined,
 ): Promise<NamedElection & { id?: string }> {
   const elections = await readElections(scope);
-  if (electionId) return found(elections.find(({ id }) => id === electionId), "election");
+  if (electionId)
+    return found(
+      elections.find(({ id }) => id === electionId),
+      "election",
+    );
   const current = pickCurrent(elections, scope.now);
   if (!named) return current ?? unnamedElection(thisYear);
   // "2026 primary" is the election in hand, if that is before November 2026.
@@ -65,5 +83,7 @@ export async function fileElection(
     current &&
     current.date >= named.date &&
     current.date < `${parseInt(named.date)}-11`;
-  return mayBeCurrent ? current : (elections.find((one) => isSameElection(one, named)) ?? named);
+  return mayBeCurrent
+    ? current
+    : (elections.find((one) => isSameElection(one, named)) ?? named);
 }

@@ -1,4 +1,3 @@
-import { unreadParts } from "../review/check-mapping";
 import { desc, eq } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 
@@ -6,7 +5,10 @@ import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { voterImport } from "@field/db/schema/voters/imports";
 import { DAY_MS } from "@field/rules/platform/durations";
-import { BALLOT_LABELS, BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
+import {
+  BALLOT_LABELS,
+  BALLOT_STATUSES,
+} from "@field/validators/voters/ballot-options";
 import type { ImportChoices, Review } from "@field/validators/voters/imports";
 
 import type { Transact } from "../../../platform/services";
@@ -15,6 +17,7 @@ import { currentElection } from "../../elections/read-elections";
 import { isSameElection } from "../../elections/save-elections";
 import type { NamedElection } from "../../elections/save-elections";
 import type { ImportRecord } from "../import-record";
+import { unreadParts } from "../review/check-mapping";
 import { planRows } from "../rows/row-plan";
 import type { RowPlan } from "../rows/row-plan";
 import { readUpload } from "../stored-upload";
@@ -44,7 +47,10 @@ export async function rowsToAskAbout(
     for await (const rows of batches) {
       for (const { cells } of rows)
         if (ballotOf(cells) === "unknown")
-          examples.set(writtenStatus(plan, cells), cells.map((cell, place) => (place === at ? cell : "")));
+          examples.set(
+            writtenStatus(plan, cells),
+            cells.map((cell, place) => (place === at ? cell : "")),
+          );
       searched += rows.length;
       if (searched > ROWS_SEARCHED || examples.size > MOST_QUESTIONS) return;
     }
@@ -61,9 +67,14 @@ export async function reviewBallots(
   const { electionId, keepOnly, dateOrder } = given.choices;
   const ballotOf = ballotReader(planRows({ ...given, choices: {} }, scope.now));
   const unknown = uniq(
-    sample.filter((row) => ballotOf(row) === "unknown").map((row) => writtenStatus(given, row)),
+    sample
+      .filter((row) => ballotOf(row) === "unknown")
+      .map((row) => writtenStatus(given, row)),
   );
-  const answers = { ...(await earlierAnswers(scope, fingerprint)), ...given.choices.ballotStatuses };
+  const answers = {
+    ...(await earlierAnswers(scope, fingerprint)),
+    ...given.choices.ballotStatuses,
+  };
   const named = electionNamedBy(given, sample);
   const election = await fileElection(scope, given, named);
   return {
@@ -72,17 +83,26 @@ export async function reviewBallots(
       keepOnly,
       dateOrder,
       ballotStatuses: Object.fromEntries(
-        Object.entries(answers).map(([status, meaning]) => [status.toUpperCase(), meaning]),
+        Object.entries(answers).map(([status, meaning]) => [
+          status.toUpperCase(),
+          meaning,
+        ]),
       ),
     },
     questions: unknown.slice(0, MOST_QUESTIONS).map((status) => ({
       key: "ballotStatuses",
       status,
       text: `In "${given.mapping.ballotStatus![0]}", what does "${status}" mean?`,
-      options: BALLOT_STATUSES.map((value) => ({ value, label: BALLOT_LABELS[value] })),
+      options: BALLOT_STATUSES.map((value) => ({
+        value,
+        label: BALLOT_LABELS[value],
+      })),
     })),
     election,
-    warnings: [...(await electionWarnings(scope, election, named)), ...unreadParts(given)],
+    warnings: [
+      ...(await electionWarnings(scope, election, named)),
+      ...unreadParts(given),
+    ],
   };
 }
 
@@ -113,7 +133,14 @@ async function earlierAnswers(
   const [last] = await scope.db
     .select({ choices: voterImport.choices })
     .from(voterImport)
-    .where(ofCampaign(scope, voterImport, eq(voterImport.fingerprint, fingerprint), eq(voterImport.status, "done")))
+    .where(
+      ofCampaign(
+        scope,
+        voterImport,
+        eq(voterImport.fingerprint, fingerprint),
+        eq(voterImport.status, "done"),
+      ),
+    )
     .orderBy(desc(voterImport.startedAt))
     .limit(1);
   return last?.choices.ballotStatuses;

@@ -17,7 +17,11 @@ export function namedElection(key: string): NamedElection | null {
   const when =
     written === year
       ? year
-      : new Date(date).toLocaleDateString("en-US", { month: "long", year: "numeric", timeZone: "UTC" });
+      : new Date(date).toLocaleDateString("en-US", {
+          month: "long",
+          year: "numeric",
+          timeZone: "UTC",
+        });
   return {
     name: `${when} ${type === "other" ? "election" : type}`,
     date,

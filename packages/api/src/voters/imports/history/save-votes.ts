@@ -45,7 +45,11 @@ async function pastVotes(
     const named = namedElection(key);
     return named ? { named, votes } : [];
   });
-  const ids = await ensureElections(scope, dated.map(({ named }) => named), "history");
+  const ids = await ensureElections(
+    scope,
+    dated.map(({ named }) => named),
+    "history",
+  );
   return dated.map(({ votes }, at) => [ids[at]!, votes]);
 }
 
@@ -56,11 +60,16 @@ async function currentVotes(
   rows: ListedRow[],
 ): Promise<[string, StatedBallot[]][]> {
   const ballots = rows.flatMap(({ ordinal, cells }): StatedBallot[] => {
-    const hasVoted = plan.choices.everyoneVoted ? true : readFlag(plan.cellOf(cells, "alreadyVoted"));
-    return hasVoted === null ? [] : [[ordinal, hasVoted ? "accepted" : "not_accepted"]];
+    const hasVoted = plan.choices.everyoneVoted
+      ? true
+      : readFlag(plan.cellOf(cells, "alreadyVoted"));
+    return hasVoted === null
+      ? []
+      : [[ordinal, hasVoted ? "accepted" : "not_accepted"]];
   });
   if (ballots.length === 0) return [];
-  const current = (await currentElection(scope)) ?? unnamedElection(plan.thisYear);
+  const current =
+    (await currentElection(scope)) ?? unnamedElection(plan.thisYear);
   const [id] = await ensureElections(scope, [current], "ballots");
   return [[id!, ballots]];
 }

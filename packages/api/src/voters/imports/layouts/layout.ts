@@ -1,5 +1,5 @@
-import type { BallotStatus } from "@field/validators/voters/ballot-options";
 import type { OfficeLevel } from "@field/validators/platform/enums";
+import type { BallotStatus } from "@field/validators/voters/ballot-options";
 import type {
   DateOrder,
   ImportField,
@@ -35,8 +35,8 @@ export interface Layout {
   parties?: Record<string, string>;
   /** Vote history codes that are not a counted vote. */
   notVoted?: string[];
-/** What this office's ballot status codes mean. */
-ballotCodes?: Record<string, BallotStatus>;
+  /** What this office's ballot status codes mean. */
+  ballotCodes?: Record<string, BallotStatus>;
   /** Leading zeros that one of this source's files drops from ids. */
   idDigits?: number;
   /** A zip member that says which election each numbered vote column is. */

@@ -5,7 +5,8 @@ import { STATES_WITH_HEADERS } from "./states-with-headers";
 import { STATES_WITHOUT_HEADERS } from "./states-without-headers";
 import { VENDORS } from "./vendors";
 
-const LAYOUTS = [...BALLOT_FILES,
+const LAYOUTS = [
+  ...BALLOT_FILES,
   ...STATES_WITH_HEADERS,
   ...STATES_WITHOUT_HEADERS,
   ...HISTORY_FILES,

@@ -1,5 +1,5 @@
-import { hasIdColumn } from "@field/validators/voters/import-fields";
 import {
+  hasIdColumn,
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
   MANY_COLUMN_FIELDS,
@@ -33,7 +33,14 @@ export function mappingProblem({
     return "Choose columns for both latitude and longitude, or for neither.";
   if (kind === "history" && !mapping.externalId)
     return "Choose the voter id column, which joins each vote to its voter.";
-  if (kind === "ballots" && !hasIdColumn(mapping) && !((mapping.lastName ?? mapping.fullName) && (mapping.address ?? mapping.dob)))
+  if (
+    kind === "ballots" &&
+    !hasIdColumn(mapping) &&
+    !(
+      (mapping.lastName ?? mapping.fullName) &&
+      (mapping.address ?? mapping.dob)
+    )
+  )
     return "Choose the voter id column, or those for name and address, to join each ballot to its voter.";
   if (kind === "update" && !mapping.externalId) {
     return "Choose the columns for name and home address. To update voters that you already have, choose the voter id instead.";
@@ -57,11 +64,15 @@ export function mappingWarnings({ mapping, outline, kind }: RowPlan): string[] {
       "With no ZIP column and no coordinates, an address must include its ZIP code or be on a street that you have added.",
     );
   }
-return [...warnings, ...unreadParts({ outline })];
+  return [...warnings, ...unreadParts({ outline })];
 }
 
-export function unreadParts({ outline: { otherParts } }: Pick<RowPlan, "outline">): string[] {
-if (otherParts.length === 0) return [];
-const names = otherParts.slice(0, 3).join(", ");
-return [`Other files in this zip have different columns and are not read: ${names}${otherParts.length > 3 ? " and more" : ""}.`];
+export function unreadParts({
+  outline: { otherParts },
+}: Pick<RowPlan, "outline">): string[] {
+  if (otherParts.length === 0) return [];
+  const names = otherParts.slice(0, 3).join(", ");
+  return [
+    `Other files in this zip have different columns and are not read: ${names}${otherParts.length > 3 ? " and more" : ""}.`,
+  ];
 }

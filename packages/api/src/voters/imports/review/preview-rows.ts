@@ -1,6 +1,6 @@
-import { ballotReader } from "../ballots/ballot-reader";
 import type { PreviewRow } from "@field/validators/voters/imports";
 
+import { ballotReader } from "../ballots/ballot-reader";
 import { shownId } from "../rows/person";
 import { personReader } from "../rows/person-reader";
 import type { RowPlan } from "../rows/row-plan";
@@ -10,7 +10,7 @@ const PREVIEW_ROWS = 5;
 
 /** The first five rows as the import will read them. */
 export function previewRows(plan: RowPlan, sample: string[][]): PreviewRow[] {
-const [readPerson, ballotOf] = [personReader(plan), ballotReader(plan)];
+  const [readPerson, ballotOf] = [personReader(plan), ballotReader(plan)];
   const kept = sample.filter(keepOnlyTest(plan));
   return (kept.length > 0 ? kept : sample)
     .slice(0, PREVIEW_ROWS)
@@ -25,7 +25,7 @@ const [readPerson, ballotOf] = [personReader(plan), ballotReader(plan)];
       phones: person.phones,
       vote: person.votes?.[0] ?? null,
       alreadyVoted: person.alreadyVoted ?? false,
-ballot: person.ballot,
+      ballot: person.ballot,
       leftOut: person.leftOut,
     }));
 }

@@ -1,4 +1,3 @@
-import { reviewBallots } from "../ballots/review-ballots";
 import { and, desc, eq, ne, sql } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
@@ -8,6 +7,7 @@ import type { ImportChoices, Review } from "@field/validators/voters/imports";
 
 import { refuse } from "../../../platform/errors";
 import type { Transact } from "../../../platform/services";
+import { reviewBallots } from "../ballots/review-ballots";
 import { getImport } from "../import-record";
 import { planRows, withoutEmptyFields } from "../rows/row-plan";
 import { mappingProblem, mappingWarnings } from "./check-mapping";
@@ -19,7 +19,7 @@ export interface ImportSettings {
   id: string;
   mapping?: Mapping;
   choices?: ImportChoices;
-electionId?: string;
+  electionId?: string;
 }
 
 const EXAMPLES = 3;
@@ -70,7 +70,8 @@ export async function reviewImport(
     preview: previewRows(plan, sample),
     warnings: mappingWarnings(plan),
     problem: mappingProblem(plan),
-...(plan.kind === "ballots" && (await transact((scope) => reviewBallots(scope, record, plan)))),
+    ...(plan.kind === "ballots" &&
+      (await transact((scope) => reviewBallots(scope, record, plan)))),
   };
 }
 

@@ -1,5 +1,5 @@
-import { BALLOT_FIELDS } from "@field/validators/voters/import-fields";
 import type { FileOutline } from "@field/db/schema/voters/imports";
+import { BALLOT_FIELDS } from "@field/validators/voters/import-fields";
 import type {
   FileKind,
   ImportField,
@@ -46,7 +46,9 @@ export function planRows(
     layout: layoutById(outline.layoutId),
     mapping,
     choices,
-    kind: BALLOT_FIELDS.some((field) => mapping[field]) ? "ballots" : kindOf(mapping),
+    kind: BALLOT_FIELDS.some((field) => mapping[field])
+      ? "ballots"
+      : kindOf(mapping),
     dateField: mapping.electionDate ? "electionDate" : "dob",
     thisYear: now.getUTCFullYear(),
     cellsOf: (row, field) => positions[field]?.map((at) => row[at] ?? "") ?? [],

@@ -17,6 +17,7 @@ import {
   Text,
 } from "~/components/ui";
 import type { Capture } from "~/features/platform/outbox";
+import { BallotBadge } from "~/features/voters/elections";
 import { mayDiscard } from "~/lib/may-discard";
 import { useKeptDraft } from "~/lib/use-kept-draft";
 import { unitName, voterFacts } from "../door-words";
@@ -105,6 +106,7 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
         {door.voters.map((voter) => (
           <Row key={voter.id} spread wrap>
             <Text>{fullName(voter)}</Text>
+            <BallotBadge ballot={voter.ballot} />
             <Text variant="small" tone="muted">
               {voterFacts(voter)}
             </Text>

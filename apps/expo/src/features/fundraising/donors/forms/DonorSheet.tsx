@@ -13,9 +13,10 @@ import type {
 import { DONOR_LIMITS } from "@field/validators/fundraising/donor-options";
 import type { Donor } from "@field/validators/fundraising/donors";
 
+import { FormSheet } from "~/components/FormSheet";
 import { api } from "~/lib/api";
 import { optionsOf } from "../options-of";
-import { FormSheet } from "./FormSheet";
+import { refreshDonors } from "../refresh-donors";
 
 interface DonorSheetProps {
   donor?: Donor;
@@ -30,6 +31,7 @@ export function DonorSheet({
 }: DonorSheetProps): ReactElement {
   return (
     <FormSheet
+      onSaved={refreshDonors}
       title={donor ? "Edit donor" : "Add a donor"}
       saveLabel="Save donor"
       onClose={onClose}

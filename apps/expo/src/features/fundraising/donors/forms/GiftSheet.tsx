@@ -7,8 +7,9 @@ import {
   withDateSlashes,
 } from "@field/rules/platform/typed-date";
 
+import { FormSheet } from "~/components/FormSheet";
 import { api } from "~/lib/api";
-import { FormSheet } from "./FormSheet";
+import { refreshDonors } from "../refresh-donors";
 
 export function GiftSheet({
   donorId,
@@ -20,6 +21,7 @@ export function GiftSheet({
   const [today] = useState(() => new Date().toLocaleDateString("en-US"));
   return (
     <FormSheet
+      onSaved={refreshDonors}
       title="Enter a gift"
       subtitle="For cash and checks. ActBlue gifts arrive by themselves."
       saveLabel="Save gift"

@@ -12,12 +12,25 @@ interface BallotElectionProps {
   onChoose: (id: string | undefined) => void;
 }
 
-export function BallotElection({ election, onChoose }: BallotElectionProps): ReactElement {
+export function BallotElection({
+  election,
+  onChoose,
+}: BallotElectionProps): ReactElement {
   const { data } = useQuery(trpc.elections.list.queryOptions());
   const [proposed] = useState(election);
   const options = [
     ...(proposed.id ? [] : [{ value: "", label: `${proposed.name} (new)` }]),
-    ...(data?.elections ?? []).map(({ id, name }) => ({ value: id, label: name })),
+    ...(data?.elections ?? []).map(({ id, name }) => ({
+      value: id,
+      label: name,
+    })),
   ];
-  return <Select label="Election" options={options} value={election.id ?? ""} onChange={(id) => onChoose(id || undefined)} />;
+  return (
+    <Select
+      label="Election"
+      options={options}
+      value={election.id ?? ""}
+      onChange={(id) => onChoose(id || undefined)}
+    />
+  );
 }

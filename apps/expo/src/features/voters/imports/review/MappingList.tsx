@@ -5,6 +5,9 @@ import { View } from "react-native";
 
 import type { ImportField } from "@field/validators/voters/import-fields";
 import {
+  BALLOT_FIELDS,
+  ID_SOURCES,
+  idField,
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
 } from "@field/validators/voters/import-fields";
@@ -27,14 +30,27 @@ const ALWAYS_SHOWN: ImportField[] = [
   "phone",
 ];
 
+const READ_FOR_BALLOTS: ImportField[] = [
+  ...ID_SOURCES.map(idField),
+  "firstName",
+  "lastName",
+  "fullName",
+  "electionDate",
+  ...BALLOT_FIELDS,
+];
+
 export function MappingList({ review, onMap }: MappingListProps): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   const [open, setOpen] = useState<ImportField | null>(null);
+  const isBallots = review.kind === "ballots";
   const shown = IMPORT_FIELDS.filter(
     (field) =>
       showsAll ||
-      review.mapping[field] !== undefined ||
-      (review.kind !== "history" && ALWAYS_SHOWN.includes(field)),
+      (isBallots
+        ? review.mapping[field] !== undefined &&
+          READ_FOR_BALLOTS.includes(field)
+        : review.mapping[field] !== undefined ||
+          (review.kind !== "history" && ALWAYS_SHOWN.includes(field))),
   );
 
   return (

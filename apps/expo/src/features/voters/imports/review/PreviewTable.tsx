@@ -1,9 +1,9 @@
 // The first five rows as the import will read them, without the fields that none of them has.
-import { BALLOT_LABELS } from "@field/validators/voters/ballot-options";
 import type { ReactElement } from "react";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
 import { PLAIN_FIELDS, VOTER_FIELDS } from "@field/rules/voters/voter-fields";
+import { BALLOT_LABELS } from "@field/validators/voters/ballot-options";
 
 import { Card, DataTable, Section, Text } from "~/components/ui";
 import type { Review } from "./use-review";
@@ -23,7 +23,11 @@ const COLUMNS: {
     width: 140,
     cell: (row) => joined(row.firstName, row.lastName),
   },
-{ title: "Ballot", cell: ({ ballot }) => ballot && (ballot === "unknown" ? "Unknown" : BALLOT_LABELS[ballot]) },
+  {
+    title: "Ballot",
+    cell: ({ ballot }) =>
+      ballot && (ballot === "unknown" ? "Unknown" : BALLOT_LABELS[ballot]),
+  },
   { title: "Left out", cell: (row) => row.leftOut },
   {
     title: "Address",

@@ -1,9 +1,9 @@
 // The proposed mapping, the file's questions and five rows as they will be read, for the admin to confirm.
-import { answering, answerTo } from "@field/rules/voters/import-answers";
-import { BallotElection } from "./BallotElection";
 import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
+
+import { answering, answerTo } from "@field/rules/voters/import-answers";
 
 import {
   Banner,
@@ -15,6 +15,7 @@ import {
   TwoPane,
 } from "~/components/ui";
 import { errorMessage, queryClient, trpc } from "~/lib/api";
+import { BallotElection } from "./BallotElection";
 import { ElectionChoice } from "./ElectionChoice";
 import { KeepOnlyChoice } from "./KeepOnlyChoice";
 import { MappingList } from "./MappingList";
@@ -23,7 +24,8 @@ import { QuestionCard } from "./QuestionCard";
 import { useReview } from "./use-review";
 
 const KIND_NOTES = {
-ballots: "This is a ballot file. It changes only the ballots of voters that you already have.",
+  ballots:
+    "This is a ballot file. It changes only the ballots of voters that you already have.",
   update:
     "This file updates voters that you already have, by their id. It adds nobody.",
   history:
@@ -111,13 +113,20 @@ export function ReviewView({
                 onChange={(everyoneVoted) => choose({ everyoneVoted })}
               />
             )}
-{review.election && <BallotElection election={review.election} onChoose={(electionId) => choose({ electionId })} />}
+            {review.election && (
+              <BallotElection
+                election={review.election}
+                onChoose={(electionId) => choose({ electionId })}
+              />
+            )}
             {review.questions.map((question) => (
               <QuestionCard
-                key={question.key}
+                key={question.text}
                 question={question}
                 answer={answerTo(question, review.choices)}
-                onAnswer={(answer) => choose(answering(question, answer, review.choices))}
+                onAnswer={(answer) =>
+                  choose(answering(question, answer, review.choices))
+                }
               />
             ))}
             <PreviewTable rows={review.preview} />

@@ -8,7 +8,6 @@ import type { Option } from "~/components/ui";
 import { Banner, Button, Field, Select, Sheet } from "~/components/ui";
 import { fieldFault } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
-import { refreshDonors } from "../refresh-donors";
 
 interface FormField extends TextInputProps {
   label: string;
@@ -26,6 +25,7 @@ interface FormSheetProps<Name extends string> {
   fields: Record<Name, FormField>;
   saveLabel: string;
   save: (values: Record<Name, string>) => Promise<unknown>;
+  onSaved: () => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -33,6 +33,7 @@ export function FormSheet<Name extends string>({
   fields,
   saveLabel,
   save,
+  onSaved,
   onClose,
   ...heading
 }: FormSheetProps<Name>): ReactElement {
@@ -47,7 +48,7 @@ export function FormSheet<Name extends string>({
   const saving = useMutation({
     mutationFn: save,
     onSuccess: async () => {
-      await refreshDonors();
+      await onSaved();
       onClose();
     },
   });

@@ -1,0 +1,2 @@
+export { BallotBadge } from "./BallotBadge";
+export { VoterBallots } from "./VoterBallots";
