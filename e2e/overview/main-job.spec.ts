@@ -287,7 +287,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
 
   await test.step("6. the admin sees that conversation", async () => {
     await goTo("Calls");
-    await press(admin, /Conversations/);
+    await press(admin, /Follow-ups/);
     // By its card: the list's page, hidden beneath this one, may name the same voter.
     const card = admin.getByRole("group", { name: voterName, exact: true });
     await expect(card.getByText(NOTE)).toBeVisible();

@@ -87,9 +87,9 @@ test("an organizer opens a phone bank, watches it live, exports it and follows u
   await button("Close").click();
 
   await page.setViewportSize({ width: 360, height: 640 });
-  await expect(button("Conversations")).toBeVisible();
+  await expect(button("Follow-ups")).toBeVisible();
   expect(await scrollsSideways(page)).toBe(false);
-  await button("Conversations").click();
+  await button("Follow-ups").click();
   await expect(page.getByText(NOTE)).toBeVisible();
   await button("Save as a list").click();
   await page.getByRole("button", { name: "Save", exact: true }).click();

@@ -16,7 +16,7 @@ export const SHEETS: Way[] = [
   ["/calls/[id]", "Manage"],
   ["/calls/[id]", "Manage", /settings/i],
   ["/canvass/[id]", "Log door"],
-  ["/conversations", "Assign"],
+  ["/follow-ups", "Assign"],
   ["/data", "Delete campaign"],
   ["/donors", "Add donor"],
   ["/donors", /^Import$/],

@@ -2,7 +2,13 @@
 
 import { forgetHistory } from "./assistant/history";
 import { attemptChannels } from "./contacts/attempts/attempt-channel";
+import { remarkSaysVoted } from "./contacts/attempts/mark-voters";
 import { blocksChanged } from "./contacts/do-not-call/edit-numbers";
+import { prospectReferred } from "./contacts/follow-ups/grant-wishes";
+import {
+  moveFollowUps,
+  releaseFollowUps,
+} from "./contacts/follow-ups/update-follow-up";
 import { moveTotals } from "./contacts/member-totals/keep-totals";
 import { watchInvitesChore } from "./contacts/warnings/watch-invites";
 import { watchMembersChore } from "./contacts/warnings/watch-members";
@@ -10,6 +16,7 @@ import { doorChannel } from "./doors/door-channel";
 import { joinTurfs } from "./doors/join-turfs";
 import { warmTurfsChore } from "./doors/turf-board";
 import { turfProvider } from "./doors/turf-provider";
+import { addProspect } from "./fundraising/donors/add-prospect";
 import { warmDonorsChore } from "./fundraising/donors/search/find-donors";
 import { actBlueSyncJob } from "./fundraising/integrations/actblue/sync-job";
 import { dailySyncChore } from "./fundraising/integrations/daily-sync";
@@ -51,21 +58,26 @@ import { eraseCampaignJob } from "./team/campaign-data/erase-campaign";
 import {
   campaignEnding,
   memberLostAccess,
+  memberRetired,
   membersMerged,
   windowArrived,
 } from "./team/events";
 import { lapsedRemovalsChore } from "./team/members/removals";
 import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
-import { votersChanged, votersDeleted } from "./voters/events";
+import { electionChanged, votersChanged, votersDeleted } from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
 
 backupMissed.listen(notifyAdmins);
 memberLostAccess.listen(forgetHistory);
 membersMerged.listen(moveTotals);
+membersMerged.listen(moveFollowUps);
+memberRetired.listen(releaseFollowUps);
+prospectReferred.listen(addProspect);
 campaignEnding.listen(unlinkEveryBank);
 votersChanged.listen(followVoters);
 votersDeleted.listen(dropFromLists);
+electionChanged.listen(remarkSaysVoted);
 listGrew.listen(joinTurfs);
 blocksChanged.listen(followBlocks);
 // After the queue has followed the change.

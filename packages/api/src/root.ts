@@ -1,7 +1,7 @@
 import { assistantRouter } from "./assistant/router";
 import { attemptsRouter } from "./contacts/attempts/router";
-import { conversationsRouter } from "./contacts/conversations/router";
 import { doNotCallRouter } from "./contacts/do-not-call/router";
+import { followUpsRouter } from "./contacts/follow-ups/router";
 import { scriptsRouter } from "./contacts/scripts/router";
 import { turfsRouter } from "./doors/router";
 import { callTimeRouter } from "./fundraising/call-time/router";
@@ -52,12 +52,12 @@ export const fieldRouter = router({
   campaignData: campaignDataRouter,
   campaigns: campaignsRouter,
   basemap: basemapRouter,
-  conversations: conversationsRouter,
   devices: devicesRouter,
   doNotCall: doNotCallRouter,
   donors: donorsRouter,
   elections: electionsRouter,
   fields: fieldsRouter,
+  followUps: followUpsRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,

@@ -37,4 +37,18 @@ export const MIGRATION_MOVES: Record<string, (tables: Tables) => void> = {
       delete session.token;
     }
   },
+  "0016_let_answers_act": ({ attempt = [], follow_up = [] }) => {
+    const callOf = (id: unknown): unknown => {
+      const earlier = attempt.find((each) => each.id === id)?.supersedes;
+      return earlier ? callOf(earlier) : id;
+    };
+    for (const { campaign_id, id, stands, quality, outcome } of attempt) {
+      if (!stands || !(quality || outcome === "other_language")) continue;
+      const call_id = callOf(id);
+      if (!follow_up.some((each) => each.call_id === call_id))
+        follow_up.push({ campaign_id, call_id, owner_id: null, done_at: null });
+      follow_up.find((each) => each.call_id === call_id)!.attempt_id = id;
+    }
+    for (const row of follow_up) row.attempt_id ??= null;
+  },
 };

@@ -11,6 +11,7 @@ export {
   capturesBehind,
   countLateResult,
   reaches,
+  STORED_CAPTURES,
   TOGGLE_VOID,
   voidsAwaiting,
   type VoidStep,

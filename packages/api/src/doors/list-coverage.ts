@@ -35,8 +35,11 @@ export async function listCoverage(
       for (const ordinal of turf.ordinals)
         if (!away.has(ordinal)) setBit(held, ordinal, true);
     }
-    const { active, departed, door, zip } = index.voters;
-    const left = without(without(matching, departed.bits), held);
+    const { active, departed, saysVoted, door, zip } = index.voters;
+    const left = without(
+      without(without(matching, departed.bits), saysVoted.bits),
+      held,
+    );
     const withoutDoor = countBits(both(left, zip.known()));
     const neighbours = both(held, active.bits);
     return {

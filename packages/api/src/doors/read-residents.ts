@@ -20,7 +20,8 @@ export interface TurfResident extends Resident {
 const HAS_DOOR = "placement <> 'zip'";
 
 /** An SQL condition on `voter`: inactive, moved, deceased or already voted. */
-const NEEDS_NO_KNOCK = "(not active or departed is not null or already_voted)";
+const NEEDS_NO_KNOCK =
+  "(not active or departed is not null or already_voted or says_voted)";
 
 type Row = [number, string, string | null, number, number, boolean, boolean];
 

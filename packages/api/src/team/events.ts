@@ -14,6 +14,9 @@ import type { Services } from "../platform/services";
 export const memberLostAccess =
   domainEvent<[scope: CampaignScope, memberId: string]>();
 
+export const memberRetired =
+  domainEvent<[scope: CampaignScope, memberId: string]>();
+
 export const membersMerged =
   domainEvent<[scope: CampaignScope, twinId: string, keptId: string]>();
 

@@ -25,6 +25,7 @@ export { type Invite, storeInvite } from "./invites/create-invite";
 export { storedForms } from "./invites/invite-codes";
 export { isKeyOf, linkTo } from "./invites/invite-link";
 export { needsReturnCode } from "./invites/return-code";
+export { revokeUnused } from "./invites/revoke-invites";
 export { admitMember, letIn } from "./members/admit-member";
 export { handOverMember } from "./members/hand-over-member";
 export {
@@ -41,6 +42,6 @@ export {
   type Member,
   setRole,
 } from "./members/team";
-export { notify, notifyAdmins } from "./notices/notify";
+export { notify, notifyAdmins, notifyRole } from "./notices/notify";
 export { loggedSince } from "./assignments/logged-since";
 export type { Arrival } from "./events";

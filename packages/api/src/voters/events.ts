@@ -1,6 +1,7 @@
 import type { CampaignScope } from "@field/db";
 
 import { domainEvent } from "../platform/domain-event";
+import type { Transact } from "../platform/services";
 
 /** These voters were edited, made inactive or deleted. */
 export const votersChanged =
@@ -8,3 +9,6 @@ export const votersChanged =
 
 export const votersDeleted =
   domainEvent<[scope: CampaignScope, ordinals: number[]]>();
+
+/** Another election is current. It is announced again if a crash cuts the move short. */
+export const electionChanged = domainEvent<[transact: Transact]>();

@@ -6,7 +6,11 @@ export { toVoter, type VoterRow } from "./records/to-voter";
 export { loadStreets } from "./streets/load-streets";
 export { streetsInBounds } from "./streets/streets-in-bounds";
 export { storedAnswers } from "./records/stored-answers";
-export { currentElection, listElections } from "./elections/read-elections";
+export {
+  currentElection,
+  currentElectionStart,
+  listElections,
+} from "./elections/read-elections";
 export {
   ballotCodeSql,
   currentBallots,
@@ -15,3 +19,4 @@ export {
 export { setBallots } from "./elections/write-ballots";
 export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";
 export { keptCellSql, readKeptValues } from "./kept/kept-rows";
+export { votersChanged } from "./events";

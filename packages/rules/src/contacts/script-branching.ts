@@ -5,7 +5,7 @@ export function chosenOptions(answers: Answers, key: string): string[] {
   return [answers[key] ?? []].flat();
 }
 
-/** The questions to ask, given the answers so far. A follow-up to a hidden question is hidden too. */
+/** The questions to ask, given the answers so far. A branch from a hidden question is hidden too. */
 export function visibleQuestions(
   questions: Question[],
   answers: Answers,
@@ -23,7 +23,7 @@ export function visibleQuestions(
   });
 }
 
-/** What to save: no blanks, and nothing for a follow-up that a changed answer has hidden. */
+/** What to save: no blanks, and nothing for a branch that a changed answer has hidden. */
 export function answersToSave(
   questions: Question[],
   answers: Answers,

@@ -3,6 +3,8 @@ import type {
   ScriptContent,
 } from "@field/validators/contacts/scripts";
 
+import { QUALITY_REASON_WORDS } from "../platform/wording";
+
 export interface StarterScript {
   id: "voter-id" | "persuasion" | "turnout";
   purpose: string;
@@ -14,6 +16,7 @@ const GREETING =
 const MESSAGE =
   "Hi {firstName}, this is {callerName}, a volunteer with {campaignName}.";
 const PAID_FOR_BY = "Paid for by {campaignName}.";
+const THANKS = `${MESSAGE} Thank you for your time today. Reply here with any question. ${PAID_FOR_BY}`;
 
 const ask = (key: string, text: string, ...options: string[]): Question => ({
   key,
@@ -36,6 +39,22 @@ const anyOf = (question: Question): Question => ({
   kind: "multiple",
 });
 
+const acting = (
+  question: Question,
+  effects: Question["effects"],
+): Question => ({ ...question, effects });
+
+const TALKING_POINTS = [
+  {
+    title: "How did you get my number?",
+    text: "Campaigns work from the list of registered voters. If you'd rather not hear from us, I can take you off our list right now.",
+  },
+  {
+    title: "A question that you can't answer",
+    text: "That's a good question, and I don't want to guess. May I have someone from {campaignName} get back to you?",
+  },
+];
+
 const ISSUES = [
   "Cost of living",
   "Schools",
@@ -48,17 +67,28 @@ const voterId: ScriptContent = {
   title: "Voter ID",
   body: `${GREETING}\n\nWe're asking neighbors in {city} what matters to them this election. Do you have a minute?`,
   questions: [
-    ask("vote", "Can we count on your vote?", "Yes", "Not sure", "No"),
+    acting(ask("vote", "Can we count on your vote?", "Yes", "Not sure", "No"), {
+      Yes: { support: 5 },
+      "Not sure": { support: 3 },
+      No: { support: 1 },
+    }),
     after(
       "vote",
       ["Yes"],
       anyOf(
-        ask(
-          "help",
-          "Wonderful! Would you like to help?",
-          "Volunteer",
-          "Yard sign",
-          "Donate",
+        acting(
+          ask(
+            "help",
+            "Wonderful! Would you like to help?",
+            "Volunteer",
+            "Yard sign",
+            "Donate",
+          ),
+          {
+            Volunteer: { followUp: QUALITY_REASON_WORDS.wants_to_volunteer },
+            "Yard sign": { tag: "Yard sign", followUp: "Yard sign" },
+            Donate: { followUp: QUALITY_REASON_WORDS.wants_to_give },
+          },
         ),
       ),
     ),
@@ -68,6 +98,8 @@ const voterId: ScriptContent = {
   closing: "Thank you for your time, {firstName}. Have a good day!",
   voicemail: `${MESSAGE} I'm calling to hear what matters to you this election. Sorry I missed you. We'll try again soon.`,
   paidForBy: PAID_FOR_BY,
+  talkingPoints: TALKING_POINTS,
+  textMessage: THANKS,
 };
 
 const persuasion: ScriptContent = {
@@ -81,12 +113,19 @@ const persuasion: ScriptContent = {
       "Something else",
     ),
     ask("story", "How has that affected you, or someone close to you?"),
-    ask(
-      "moved",
-      "May I tell you why I volunteer? … Having heard that, could you see yourself voting with us?",
-      "Yes",
-      "Maybe",
-      "No",
+    acting(
+      ask(
+        "moved",
+        "May I tell you why I volunteer? … Having heard that, could you see yourself voting with us?",
+        "Yes",
+        "Maybe",
+        "No",
+      ),
+      {
+        Yes: { support: 4, tag: "Persuaded" },
+        Maybe: { support: 3 },
+        No: { support: 2 },
+      },
     ),
     after(
       "moved",
@@ -98,20 +137,25 @@ const persuasion: ScriptContent = {
     "Thank you for being so open, {firstName}. I'll pass on what you told me.",
   voicemail: `${MESSAGE} I'd like to hear what you want to see change in {city}. We'll try you again soon.`,
   paidForBy: PAID_FOR_BY,
+  talkingPoints: TALKING_POINTS,
+  textMessage: THANKS,
 };
 
 const turnout: ScriptContent = {
   title: "Turnout: make a plan",
   body: `${GREETING}\n\nA lot of your neighbors are voting in this election, and I'm calling to help you make your plan.`,
   questions: [
-    ask(
-      "method",
-      "How do you plan to vote?",
-      "On election day",
-      "Early, in person",
-      "By mail",
-      "Already voted",
-      "Not voting",
+    acting(
+      ask(
+        "method",
+        "How do you plan to vote?",
+        "On election day",
+        "Early, in person",
+        "By mail",
+        "Already voted",
+        "Not voting",
+      ),
+      { "Already voted": { saysVoted: true } },
     ),
     after(
       "method",
@@ -127,23 +171,29 @@ const turnout: ScriptContent = {
     after(
       "method",
       ["On election day", "Early, in person"],
-      ask(
-        "travel",
-        "How will you get there?",
-        "Drive",
-        "Walk or transit",
-        "Needs a ride",
+      acting(
+        ask(
+          "travel",
+          "How will you get there?",
+          "Drive",
+          "Walk or transit",
+          "Needs a ride",
+        ),
+        { "Needs a ride": { followUp: "Ride to the polls" } },
       ),
     ),
     after(
       "method",
       ["By mail"],
-      ask(
-        "mail",
-        "When will you send your ballot back?",
-        "Today",
-        "This week",
-        "Has no ballot yet",
+      acting(
+        ask(
+          "mail",
+          "When will you send your ballot back?",
+          "Today",
+          "This week",
+          "Has no ballot yet",
+        ),
+        { "Has no ballot yet": { followUp: "Missing ballot" } },
       ),
     ),
     after(
@@ -156,6 +206,8 @@ const turnout: ScriptContent = {
     "Thank you for being a voter, {firstName}. Could you remind three friends to make their plans too?",
   voicemail: `${MESSAGE} The election is almost here. Please take a minute today to plan when and how you'll vote. Thank you for being a voter.`,
   paidForBy: PAID_FOR_BY,
+  talkingPoints: TALKING_POINTS,
+  textMessage: THANKS,
 };
 
 export const STARTER_SCRIPTS: [StarterScript, ...StarterScript[]] = [

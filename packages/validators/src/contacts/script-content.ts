@@ -13,4 +13,9 @@ export const SCRIPT_LIMITS = {
   options: 30,
   option: 200,
   answer: 1_000,
+  /** Of a tag or a follow-up. */
+  effectName: 60,
+  talkingPoints: 50,
+  talkingPoint: 2_000,
+  textMessage: 600,
 } as const;

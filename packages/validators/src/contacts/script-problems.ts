@@ -1,5 +1,5 @@
 import { SCRIPT_LIMITS } from "./script-content";
-import type { Question, ScriptContent } from "./scripts";
+import type { Question, ScriptContent, TalkingPoint } from "./scripts";
 
 export interface ScriptProblem {
   path: (string | number)[];
@@ -20,6 +20,7 @@ const failed = (checks: Check[], ...parent: (string | number)[]) =>
 /** Everything that stops a script from being saved. The editor and the server both ask this. */
 export function scriptProblems(script: ScriptContent): ScriptProblem[] {
   const { title, body, closing, voicemail, paidForBy, questions } = script;
+  const { talkingPoints = [], textMessage = "" } = script;
   if (questions.length > SCRIPT_LIMITS.questions)
     return failed([
       ["questions", `Ask at most ${SCRIPT_LIMITS.questions} questions.`],
@@ -32,6 +33,12 @@ export function scriptProblems(script: ScriptContent): ScriptProblem[] {
       ["closing", tooLong(closing, SCRIPT_LIMITS.passage)],
       ["voicemail", tooLong(voicemail, SCRIPT_LIMITS.passage)],
       ["paidForBy", tooLong(paidForBy, SCRIPT_LIMITS.paidForBy)],
+      ["textMessage", tooLong(textMessage, SCRIPT_LIMITS.textMessage)],
+      [
+        "talkingPoints",
+        talkingPoints.length > SCRIPT_LIMITS.talkingPoints &&
+          `Keep to ${SCRIPT_LIMITS.talkingPoints} talking points.`,
+      ],
     ]),
     ...questions.flatMap((question, position) =>
       failed(
@@ -40,6 +47,20 @@ export function scriptProblems(script: ScriptContent): ScriptProblem[] {
         position,
       ),
     ),
+    ...talkingPoints
+      .slice(0, SCRIPT_LIMITS.talkingPoints)
+      .flatMap((point, position) =>
+        failed(talkingPointChecks(point), "talkingPoints", position),
+      ),
+  ];
+}
+
+function talkingPointChecks({ title, text }: TalkingPoint): Check[] {
+  return [
+    ["title", !title && "Enter the topic."],
+    ["title", tooLong(title, SCRIPT_LIMITS.title)],
+    ["text", !text && "Enter what to say."],
+    ["text", tooLong(text, SCRIPT_LIMITS.talkingPoint)],
   ];
 }
 
@@ -58,7 +79,8 @@ function questionChecks(question: Question, earlier: Question[]): Check[] {
     ["text", !text && "Enter the question."],
     ["text", tooLong(text, SCRIPT_LIMITS.question)],
     ["options", optionsProblem(question)],
-    ["showIf", followUpProblem(question, earlier)],
+    ["effects", effectsProblem(question)],
+    ["showIf", branchProblem(question, earlier)],
   ];
 }
 
@@ -77,13 +99,25 @@ function optionsProblem({ kind, options }: Question): string | false {
   );
 }
 
-function followUpProblem(
+function effectsProblem({ options, effects = {} }: Question): string | false {
+  if (Object.keys(effects).some((option) => !options.includes(option)))
+    return "Give effects only to this question's own answers.";
+  return (
+    Object.values(effects).some(
+      ({ tag = "", followUp = "" }) =>
+        Math.max(tag.length, followUp.length) > SCRIPT_LIMITS.effectName,
+    ) &&
+    `Keep each tag and follow-up to ${SCRIPT_LIMITS.effectName} characters.`
+  );
+}
+
+function branchProblem(
   { showIf }: Question,
   earlier: Question[],
 ): string | false {
   if (!showIf) return false;
   const parent = earlier.find(({ key }) => key === showIf.key);
-  if (!parent) return "A follow-up must come after the question it follows.";
+  if (!parent) return "A branch must come after the question it follows.";
   const isOffered = (option: string) => parent.options.includes(option);
   return (
     !(showIf.options.length > 0 && showIf.options.every(isOffered)) &&

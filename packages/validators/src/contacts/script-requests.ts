@@ -6,6 +6,13 @@ import type { Question, ScriptContent } from "./scripts";
 
 const words = z.string().trim();
 
+const newEffectSchema = z.strictObject({
+  support: z.int().min(1).max(5).optional(),
+  tag: words.min(1, "Name the tag.").optional(),
+  followUp: words.min(1, "Name the follow-up.").optional(),
+  saysVoted: z.boolean().optional(),
+});
+
 const newQuestionSchema = z
   .object({
     key: words,
@@ -13,6 +20,7 @@ const newQuestionSchema = z
     options: z.array(words).default([]),
     kind: z.enum(QUESTION_KINDS).optional(),
     showIf: z.object({ key: words, options: z.array(words) }).optional(),
+    effects: z.record(words, newEffectSchema).optional(),
   })
   .transform(({ kind, ...question }): Question => ({
     ...question,
@@ -26,6 +34,8 @@ const content = {
   closing: words.default(""),
   voicemail: words.default(""),
   paidForBy: words.default(""),
+  talkingPoints: z.array(z.object({ title: words, text: words })).default([]),
+  textMessage: words.default(""),
 };
 
 function reportProblems(script: ScriptContent, context: z.RefinementCtx): void {

@@ -2,16 +2,37 @@ import { z } from "zod";
 
 import { QUESTION_KINDS } from "./script-content";
 
+const answerEffectSchema = z.object({
+  support: z.number().optional(),
+  tag: z.string().optional(),
+  /** The title of the follow-up to open. */
+  followUp: z.string().optional(),
+  saysVoted: z.boolean().optional(),
+});
+export type AnswerEffect = z.infer<typeof answerEffectSchema>;
+
+/** What one result's answers do, besides setting its support. */
+export interface ResultEffects {
+  tags: string[];
+  followUps: string[];
+  saysVoted: boolean;
+}
+
+const talkingPointSchema = z.object({ title: z.string(), text: z.string() });
+export type TalkingPoint = z.infer<typeof talkingPointSchema>;
+
 export const questionSchema = z.object({
   key: z.string(),
   text: z.string(),
   kind: z.enum(QUESTION_KINDS),
   /** Empty for a free-text question. */
   options: z.array(z.string()),
-  /** A follow-up is asked only when an earlier question got one of these answers. */
+  /** A branch is asked only when an earlier question got one of these answers. */
   showIf: z
     .object({ key: z.string(), options: z.array(z.string()) })
     .optional(),
+  /** By option. */
+  effects: z.record(z.string(), answerEffectSchema).optional(),
 });
 export type Question = z.infer<typeof questionSchema>;
 
@@ -22,6 +43,9 @@ export const scriptContentSchema = z.object({
   closing: z.string(),
   voicemail: z.string(),
   paidForBy: z.string(),
+  // A script that a device stored with 0.2.0 has neither.
+  talkingPoints: z.array(talkingPointSchema).optional(),
+  textMessage: z.string().optional(),
 });
 export type ScriptContent = z.infer<typeof scriptContentSchema>;
 

@@ -144,16 +144,21 @@ export const stopSchema = z.object({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
-export const doorResultSchema = z.object({
-  id: z.string(),
+const loggedSchema = z.object({
   voterId: z.string(),
-  memberId: z.string(),
   outcome: z.enum(DOOR_OUTCOMES),
   /** Only of the reader's own results, which they may correct. */
   answers: answersSchema,
   support: z.number().nullable(),
   notes: z.string(),
+});
+
+export const doorResultSchema = loggedSchema.extend({
+  id: z.string(),
+  memberId: z.string(),
   capturedAt: z.string(),
+  /** For the reader's own corrections: what Undo returns to. */
+  firstLogged: loggedSchema.nullish(),
 });
 export type DoorResult = z.infer<typeof doorResultSchema>;
 

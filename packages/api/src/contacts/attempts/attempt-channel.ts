@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
+import type { ResultEffects } from "@field/validators/contacts/scripts";
 import type { Channel } from "@field/validators/platform/enums";
 import type { Outcome } from "@field/validators/platform/outcomes";
 
@@ -30,13 +31,15 @@ export interface StoredAttempt {
   channel: Channel;
   outcome: Outcome | null;
   supersedes: string | null;
+  quality: boolean;
+  effects: ResultEffects | null;
   phoneDialled: string | null;
 }
 
 export interface AttemptChanges {
   /** New in this batch, undos included. */
   added: StoredAttempt[];
-  /** Those that stopped standing, or stand again. A new one can be among them. */
+  /** Those that stopped standing, stand again, or may have a new date. A new one can be among them. */
   rejudged: StoredAttempt[];
 }
 

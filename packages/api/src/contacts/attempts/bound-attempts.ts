@@ -32,6 +32,17 @@ async function readQuestions(
   return versions.flatMap(({ questions }) => questions);
 }
 
+export async function questionsOf(
+  scope: CampaignScope,
+  versionId: string,
+): Promise<Question[]> {
+  const questions =
+    versionQuestions.get(versionId) ??
+    (await readQuestions(scope, OF_VERSION, versionId));
+  versionQuestions.set(versionId, questions);
+  return questions;
+}
+
 /** Why the capture's answers do not fit its script, if they do not. */
 export async function answersProblem(
   scope: CampaignScope,
@@ -43,11 +54,7 @@ export async function answersProblem(
     return `answers: They may come to ${ATTEMPT_LIMITS.answersBytes / 1_000} kB at most.`;
   const versionId = scriptVersionId ?? permit.scriptVersionId;
   if (!versionId) return "answers: This turf has no script.";
-  const questions =
-    versionQuestions.get(versionId) ??
-    (await readQuestions(scope, OF_VERSION, versionId));
-  versionQuestions.set(versionId, questions);
-  let misfit = misfitAnswer(questions, answers);
+  let misfit = misfitAnswer(await questionsOf(scope, versionId), answers);
   // The script may have been edited since these were asked.
   if (misfit !== undefined && (supersedes ?? !scriptVersionId))
     misfit = misfitAnswer(

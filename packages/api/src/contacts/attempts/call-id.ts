@@ -1,4 +1,4 @@
-const MOST_CORRECTIONS = 100;
+export const MOST_CORRECTIONS = 100;
 
 /** SQL for the first capture in the line of corrections that ends at attempt `a`: the call's lasting identity. `$1` is the campaign. */
 export const CALL_ID = `

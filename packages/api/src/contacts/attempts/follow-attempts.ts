@@ -2,8 +2,10 @@ import type { CampaignScope } from "@field/db";
 import { hasTrait, outcomesWith } from "@field/validators/platform/outcomes";
 
 import { progressed } from "../../platform/live";
+import { openFollowUps } from "../follow-ups/open-follow-ups";
 import { attemptChannels } from "./attempt-channel";
 import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
+import { markVoters } from "./mark-voters";
 
 /** Brings all that is derived from a member's attempts up to date, whether an upload or a void changed them. */
 export async function followAttempts(
@@ -13,6 +15,8 @@ export async function followAttempts(
 ): Promise<void> {
   const changed = [...changes.added, ...changes.rejudged];
   await followDepartures(scope, changed);
+  await markVoters(scope, changed);
+  await openFollowUps(scope, changed);
   for (const channel of Object.values(attemptChannels))
     await channel.settle?.(scope, memberId, changes);
   scope.touchVoters(changed.map(({ voterOrdinal }) => voterOrdinal));

@@ -1,4 +1,8 @@
 import type { CampaignScope } from "@field/db";
+import {
+  effectsOfAnswers,
+  supportFromAnswers,
+} from "@field/rules/contacts/answer-effects";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import { CHANNELS } from "@field/validators/platform/enums";
 
@@ -9,6 +13,7 @@ import {
   answersProblem,
   handOutProblem,
   longTextBytes,
+  questionsOf,
 } from "./bound-attempts";
 import { followAttempts } from "./follow-attempts";
 import { placeCaptures } from "./place-captures";
@@ -42,7 +47,10 @@ export async function saveAttempts(
         handOutProblem(capture, permit, rows) ??
         (await answersProblem(scope, capture, permit));
       if (problem) refusals.set(capture.id, problem);
-      else rows.push(toAttemptRow(capture, permit, scope.now));
+      else
+        rows.push(
+          await withEffects(scope, toAttemptRow(capture, permit, scope.now)),
+        );
     }
   }
   if (!rows.length) return refusals;
@@ -51,4 +59,18 @@ export async function saveAttempts(
   const changes = await storeAttempts(scope, member.id, rows);
   await followAttempts(scope, member.id, changes);
   return refusals;
+}
+
+async function withEffects(
+  scope: CampaignScope,
+  row: AttemptRow,
+): Promise<AttemptRow> {
+  const { answers, scriptVersionId } = row;
+  if (!scriptVersionId || !Object.keys(answers).length) return row;
+  const questions = await questionsOf(scope, scriptVersionId);
+  return {
+    ...row,
+    support: supportFromAnswers(questions, answers) ?? row.support,
+    effects: effectsOfAnswers(questions, answers),
+  };
 }

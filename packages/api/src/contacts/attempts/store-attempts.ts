@@ -1,28 +1,30 @@
-import { partition, uniq } from "es-toolkit";
+import { partition, uniq, uniqBy } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 
 import { addToTotals, totalling } from "../member-totals/keep-totals";
 import type { AttemptChanges, StoredAttempt } from "./attempt-channel";
+import { MOST_CORRECTIONS } from "./call-id";
 import type { AttemptRow } from "./to-attempt-row";
-import { countLateResult, voidsAwaiting } from "./void-reach";
+import { countLateResult, madeAt, voidsAwaiting } from "./void-reach";
 
 const STORED = `id, voter_ordinal as "voterOrdinal", assignment_id as "assignmentId", channel, outcome,
-  supersedes, phone_dialled as "phoneDialled"`;
+  supersedes, quality, effects, phone_dialled as "phoneDialled"`;
 
 const INSERT = `
   with stored as (
     insert into attempt (campaign_id, member_id, synced_at, stands, void_ids, id, voter_id, voter_ordinal, assignment_id, channel,
       outcome, supersedes, phone_dialled, script_version_id, answers, support, quality, quality_reasons, notes,
-      call_back_at, language, captured_at)
+      call_back_at, language, captured_at, corrected_at, effects)
     select $1, $2, $3, outcome is not null and voids.ids = '{}', voids.ids, sent.*
     from jsonb_to_recordset($4) as sent (id uuid, "voterId" uuid, "voterOrdinal" int, "assignmentId" uuid, channel text,
       outcome text, supersedes uuid, "phoneDialled" text, "scriptVersionId" uuid, answers jsonb, support smallint,
-      quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, language text, "capturedAt" timestamptz),
+      quality boolean, "qualityReasons" text[], notes text, "callBackAt" timestamptz, language text, "capturedAt" timestamptz,
+      "correctedAt" timestamptz, effects jsonb),
     lateral (select ${voidsAwaiting({ id: "sent.id", memberId: "$2", capturedAt: 'sent."capturedAt"' })} as ids offset 0) voids
     on conflict do nothing
     returning id, voter_ordinal, assignment_id, channel, outcome, supersedes, phone_dialled, campaign_id, member_id, quality,
-      captured_at, stands, void_ids),
+      effects, captured_at, stands, void_ids),
   totalled as (${totalling("(select * from stored where stands) standing")})
   select ${STORED}, void_ids as "voidIds",
     (select count(*) from attempt where campaign_id = $1 and supersedes = stored.id) > 0 as awaited
@@ -41,7 +43,7 @@ const correctionsOf = (id: string): string => `
 // Of several that supersede one capture, the latest stands. A voided capture is as if it had never arrived.
 const SHOULD_STAND = `a.outcome is not null and a.void_ids = '{}'
   and not exists (${correctionsOf("a.id")})
-  and not exists (${correctionsOf("a.supersedes")} and (other.captured_at, other.id) > (a.captured_at, a.id))`;
+  and not exists (${correctionsOf("a.supersedes")} and (${madeAt("other")}, other.id) > (${madeAt("a")}, a.id))`;
 
 const REJUDGE = `
   update attempt set stands = not stands
@@ -52,6 +54,15 @@ const REJUDGE = `
       select * from attempt where campaign_id = $1 and supersedes = target.id offset 0) a
     where a.member_id = $2 and a.stands <> (${SHOULD_STAND})))
   returning ${STORED}, stands`;
+
+const REDATE = `
+  update attempt a set captured_at = coalesce((
+      select captured_at from (select * from attempt where campaign_id = $1 and id = a.supersedes offset 0) corrected
+      where member_id = $2 and assignment_id = a.assignment_id and void_ids = '{}'), corrected_at)
+  where campaign_id = $1 and id = any (array(
+    select id from (select * from attempt where campaign_id = $1 and supersedes = any ($3::uuid[]) offset 0) correction
+    where member_id = $2 and corrected_at is not null))
+  returning ${STORED}`;
 
 /** Inserts the rows, and withdraws whichever captures, old or new, are now superseded. The member's totals follow. */
 export async function storeAttempts(
@@ -94,5 +105,26 @@ export async function rejudgeAttempts(
   const [restored, withdrawn] = partition(rejudged, ({ stands }) => stands);
   await addToTotals(scope, restored);
   await addToTotals(scope, withdrawn, -1);
-  return rejudged;
+  const redated = await redateCorrections(scope, memberId, ids);
+  return uniqBy([...rejudged, ...redated], ({ id }) => id);
+}
+
+/** Hands each of these attempts' date down its line of corrections, so that fixing an old call never makes it the latest. */
+async function redateCorrections(
+  scope: CampaignScope,
+  memberId: string,
+  ids: string[],
+): Promise<StoredAttempt[]> {
+  const redated: StoredAttempt[] = [];
+  let corrected = ids;
+  for (let depth = 0; corrected.length && depth < MOST_CORRECTIONS; depth++) {
+    const corrections = await scope.prepared<StoredAttempt>(REDATE, [
+      scope.campaignId,
+      memberId,
+      corrected,
+    ]);
+    redated.push(...corrections);
+    corrected = corrections.map(({ id }) => id);
+  }
+  return redated;
 }

@@ -9,6 +9,11 @@ interface CaptureSql {
   capturedAt: string;
 }
 
+/** SQL for when an attempt itself was made, which for a correction is later than its call. */
+export function madeAt(attempt: string): string {
+  return `coalesce(${attempt}.corrected_at, ${attempt}.captured_at)`;
+}
+
 /** A condition: void `v` reaches the capture. */
 export function reaches({ id, memberId, capturedAt }: CaptureSql): string {
   return `v.member_id = ${memberId} and coalesce(${id} = any (v.capture_ids),
@@ -49,23 +54,28 @@ export interface VoidStep {
 /** Keeps each transaction short. */
 const CAPTURES_PER_STEP = 250;
 
-const MEMBER_COLUMNS = {
-  attempt: "member_id",
-  signature: "captured_by",
-} as const;
+/** A stored capture `c`, by its table. */
+export const STORED_CAPTURES = {
+  attempt: { id: "c.id", memberId: "c.member_id", capturedAt: madeAt("c") },
+  signature: {
+    id: "c.id",
+    memberId: "c.captured_by",
+    capturedAt: "c.captured_at",
+  },
+} satisfies Record<string, CaptureSql>;
 
 /** The ids of some captures that the void reaches but does not hold yet or, once it is undone, that it still holds. */
 export async function capturesBehind(
   scope: CampaignScope,
-  table: keyof typeof MEMBER_COLUMNS,
+  table: keyof typeof STORED_CAPTURES,
   { voidId, memberId }: VoidStep,
 ): Promise<string[]> {
-  const member = `c.${MEMBER_COLUMNS[table]}`;
+  const capture = STORED_CAPTURES[table];
   const rows = await scope.sql<{ id: string }>(
     `select c.id from result_void v, ${table} c
-     where v.campaign_id = $1 and v.id = $2 and c.campaign_id = $1 and ${member} = $3
+     where v.campaign_id = $1 and v.id = $2 and c.campaign_id = $1 and ${capture.memberId} = $3
        and case when v.id = any (c.void_ids) then v.undone_at is not null
-         else v.undone_at is null and ${reaches({ id: "c.id", memberId: member, capturedAt: "c.captured_at" })} end
+         else v.undone_at is null and ${reaches(capture)} end
      limit ${CAPTURES_PER_STEP}`,
     [scope.campaignId, voidId, memberId],
   );

@@ -19,6 +19,8 @@ const versionColumns = {
   closing: scriptVersion.closing,
   voicemail: scriptVersion.voicemail,
   paidForBy: scriptVersion.paidForBy,
+  talkingPoints: scriptVersion.talkingPoints,
+  textMessage: scriptVersion.textMessage,
 };
 
 const isCurrentVersion = and(

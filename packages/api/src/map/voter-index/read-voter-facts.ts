@@ -36,6 +36,7 @@ export interface VoterFacts {
   supportScore: (number | null)[];
   alreadyVoted: boolean[];
   departed: boolean[];
+  saysVoted: boolean[];
   /** Null where there are none. */
   sparePhones: (string[] | null)[];
   /** By ordinal, newest first. */
@@ -65,6 +66,7 @@ const SOURCES: Record<keyof Lists, string> = {
   supportScore: "support_score",
   alreadyVoted: "already_voted",
   departed: "departed is not null",
+  saysVoted: "says_voted",
   sparePhones: "case when cardinality(spare_phones) > 0 then spare_phones end",
 };
 

@@ -16,6 +16,7 @@ export class VoterColumns {
   lat = new Float64Array(0);
   lng = new Float64Array(0);
   readonly active = new FlagColumn();
+  readonly saysVoted = new FlagColumn();
   readonly departed = new FlagColumn();
   readonly alreadyVoted = new FlagColumn();
   readonly hasPhone = new FlagColumn();
@@ -94,6 +95,7 @@ export class VoterColumns {
       this.lat[ordinal] = facts.lat[at]!;
       this.lng[ordinal] = facts.lng[at]!;
       this.active.set(ordinal, true);
+      this.saysVoted.set(ordinal, facts.saysVoted[at]!);
       this.departed.set(ordinal, facts.departed[at]!);
       this.alreadyVoted.set(ordinal, facts.alreadyVoted[at]!);
       this.hasPhone.set(ordinal, facts.phone[at] !== null);

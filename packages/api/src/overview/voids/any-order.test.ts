@@ -55,7 +55,11 @@ function inventEvents(random) {
       call: earlier?.call ?? minute,
       outcome: earlier && random.chance(0.3) ? null : random.pick(outcomes),
       isSpare: random.chance(0.3),
-      details: { support: random.between(1, 5), quality: random.chance(0.5) },
+      details: {
+        support: random.between(1, 5),
+        quality: random.chance(0.5),
+        answers: { ask: ["Sign", "Voted", "", "Sign", ""][minute % 5] },
+      },
       signer: random.pick([...Object.values(SIGNERS), STRANGER]),
     });
   }
@@ -102,6 +106,17 @@ async function newWorld() {
   server.setClock(at(0));
   const bank = await newPhoneBank(PEOPLE);
   const { campaign } = bank;
+  const effects = {
+    Sign: { support: 5, tag: "Sign", followUp: "Yard sign" },
+    Voted: { saysVoted: true },
+  };
+  await campaign.admin.ok("PUT", `/scripts/${bank.scriptId}`, {
+    title: "Acting",
+    body: "",
+    questions: [
+      { key: "ask", text: "Well?", options: Object.keys(effects), effects },
+    ],
+  });
   const members = [await bank.addCaller("Ana"), await bank.addCaller("Ben")];
   const assigneeIds = members.map(({ memberId }) => memberId);
   const drive = await newPetitionDrive(campaign, { assigneeIds });
@@ -109,6 +124,7 @@ async function newWorld() {
     name: "Riverside",
     listId: bank.listId,
     polygon: LOWER_48,
+    scriptId: bank.scriptId,
     assigneeIds,
   });
   await campaign.admin.ok("POST", `/turfs/${turf.id}/dispatch`);
@@ -198,6 +214,9 @@ async function observe({ server, campaign, bank, turf, drive }) {
       filters,
     });
   seen.conversations = await admin.ok("POST", "/conversations/search", {});
+  seen.tags = await campaign.transact(({ sql }) =>
+    sql("select ordinal, tag from voter_tag order by 1", []),
+  );
   seen.totals = (await admin.ok("GET", "/members")).members.map(
     ({ calls, doors }) => [calls, doors],
   );

@@ -54,7 +54,7 @@ export const VOTER_EXCLUSION = `case
   when v.id is null then 'deleted'
   when v.departed is not null then v.departed
   when not v.active then 'inactive'
-  when v.already_voted then 'already_voted'
+  when v.already_voted or v.says_voted then 'already_voted'
   when not ${HAS_PHONE} then 'no_phone' end`;
 
 export const HAS_RESULTS =
@@ -66,7 +66,7 @@ export const NO_RESULTS =
 
 /** Joins `v` to `key`. `offset 0` keeps it a lookup by key, whatever the statistics suggest. */
 export const JOIN_VOTER = `left join lateral (
-  select id, ordinal, language, phone, spare_phones, time_zone, support_score, vote_history_count, departed, active, already_voted
+  select id, ordinal, language, phone, spare_phones, time_zone, support_score, vote_history_count, departed, active, already_voted, says_voted
   from voter where campaign_id = $1 and ordinal = key.ordinal offset 0) v on true`;
 
 /** A list of the code's own constants, for `in (…)`. Never for a user's text. */

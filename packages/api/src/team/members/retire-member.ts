@@ -8,7 +8,7 @@ import { member } from "@field/db/schema/team/campaigns";
 
 import { endWindows, rooms } from "../../platform/live";
 import { withdrawWork } from "../assignments/member-assignments";
-import { memberLostAccess } from "../events";
+import { memberLostAccess, memberRetired } from "../events";
 import { deletePhoto } from "./photos";
 import { isThisMember } from "./team";
 
@@ -22,6 +22,7 @@ export async function retireMember(
   await db.delete(userCampaign).where(eq(userCampaign.memberId, memberId));
   endWindows(scope, rooms.member(memberId));
   await deletePhoto(scope, memberId);
+  await memberRetired.announce(scope, memberId);
   await memberLostAccess.announce(scope, memberId);
   await db
     .update(member)

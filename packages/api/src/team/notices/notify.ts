@@ -3,6 +3,7 @@ import { and, eq, isNull } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { member } from "@field/db/schema/team/campaigns";
 import { notice } from "@field/db/schema/team/notices";
+import type { Role } from "@field/validators/platform/enums";
 
 import { changedIn, rooms } from "../../platform/live";
 
@@ -27,23 +28,31 @@ export async function notify(
   );
 }
 
-export async function notifyAdmins(
+export function notifyAdmins(
   scope: CampaignScope,
   content: Notice,
 ): Promise<void> {
-  const admins = await scope.db
+  return notifyRole(scope, "admin", content);
+}
+
+export async function notifyRole(
+  scope: CampaignScope,
+  role: Role,
+  content: Notice,
+): Promise<void> {
+  const members = await scope.db
     .select({ id: member.id })
     .from(member)
     .where(
       and(
         eq(member.campaignId, scope.campaignId),
-        eq(member.role, "admin"),
+        eq(member.role, role),
         isNull(member.removedAt),
       ),
     );
   await notify(
     scope,
-    admins.map(({ id }) => id),
+    members.map(({ id }) => id),
     content,
   );
 }

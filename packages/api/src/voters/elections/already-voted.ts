@@ -14,7 +14,7 @@ import { MINUTE_MS } from "@field/rules/platform/durations";
 import type { Chore } from "../../platform/jobs/job";
 import { transactIn } from "../../platform/services";
 import type { Transact } from "../../platform/services";
-import { votersChanged } from "../events";
+import { electionChanged, votersChanged } from "../events";
 import { ACCEPTED, eachBlock, lockBlocks } from "./blocks";
 import { readBallotCodes } from "./read-ballots";
 import { currentElection, pickCurrent } from "./read-elections";
@@ -74,6 +74,7 @@ export async function followCurrentElection(transact: Transact): Promise<void> {
       await markBlock(scope, block, held?.codes);
     },
   );
+  await electionChanged.announce(transact);
   await transact(async (scope) => {
     await lockBlocks(scope);
     if (await isStillCurrent(scope))

@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { election } from "@field/db/schema/voters/elections";
-import { HOUR_MS } from "@field/rules/platform/durations";
+import { DAY_MS, HOUR_MS } from "@field/rules/platform/durations";
 
 export type ElectionRow = typeof election.$inferSelect;
 
@@ -45,6 +45,18 @@ export async function currentElection(
   scope: CampaignScope,
 ): Promise<ElectionRow | undefined> {
   return pickCurrent(await readElections(scope), scope.now);
+}
+
+/** When the election before the current one ended. */
+export async function currentElectionStart(
+  scope: CampaignScope,
+): Promise<Date> {
+  const elections = await readElections(scope);
+  const current = pickCurrent(elections, scope.now);
+  const before = elections.findLast(
+    ({ date, isDateExact }) => isDateExact && (!current || date < current.date),
+  );
+  return new Date(before ? Date.parse(before.date) + DAY_MS + LAST_ZONE_MS : 0);
 }
 
 /** Latest first. */

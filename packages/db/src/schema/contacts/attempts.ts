@@ -10,6 +10,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+import type { ResultEffects } from "@field/validators/contacts/scripts";
 import { CHANNELS, QUALITY_REASONS } from "@field/validators/platform/enums";
 import { OUTCOMES } from "@field/validators/platform/outcomes";
 
@@ -47,6 +48,8 @@ export const attempt = pgTable(
       .$type<Record<string, string | string[]>>()
       .notNull()
       .default({}),
+    /** What the answers do while the capture stands. */
+    effects: jsonb().$type<ResultEffects>(),
     support: smallint(),
     quality: boolean().notNull().default(false),
     qualityReasons: text({ enum: QUALITY_REASONS })
@@ -57,8 +60,10 @@ export const attempt = pgTable(
     callBackAt: instant(),
     /** For Other language: which one, as a BCP 47 tag. */
     language: text(),
-    /** The device's time, kept within what the server knows to be possible. */
+    /** The device's time, kept within what the server knows to be possible. A correction takes that of the capture that it corrects. */
     capturedAt: instant().notNull(),
+    /** A correction's or an undo's own time. Those stored by 0.2.0 have it in `capturedAt`. */
+    correctedAt: instant(),
     syncedAt: instant().notNull(),
   },
   (table) => [
@@ -92,9 +97,6 @@ export const attempt = pgTable(
     index("attempt_latest")
       .on(table.campaignId, table.capturedAt, table.channel)
       .where(sql`stands`),
-    index("attempt_follow_up")
-      .on(table.campaignId, table.capturedAt, table.id)
-      .where(sql`stands and (quality or outcome = 'other_language')`),
   ],
 );
 

@@ -1,6 +1,9 @@
 import { integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
-import type { Question } from "@field/validators/contacts/scripts";
+import type {
+  Question,
+  TalkingPoint,
+} from "@field/validators/contacts/scripts";
 
 import {
   belongsTo,
@@ -34,6 +37,8 @@ export const scriptVersion = pgTable(
     closing: text().notNull().default(""),
     voicemail: text().notNull().default(""),
     paidForBy: text().notNull().default(""),
+    talkingPoints: jsonb().$type<TalkingPoint[]>().notNull().default([]),
+    textMessage: text().notNull().default(""),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -46,6 +46,8 @@ export const voterTag = pgTable(
     campaignId: uuid().notNull(),
     tag: text().notNull(),
     ordinal: integer().notNull(),
+    /** Only an answer gave it, so it goes when no such answer stands. */
+    fromAnswer: boolean().notNull().default(false),
   },
   (table) => [
     ...keyedByCampaign(table, table.tag, table.ordinal),

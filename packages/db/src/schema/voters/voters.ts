@@ -83,6 +83,8 @@ export const voter = pgTable(
     missingFrom: text(),
     /** Follows the attempts that stand. A departed voter leaves every queue and turf. */
     departed: text({ enum: outcomesWith("removesVoter") }),
+    /** Their own word, given since the election before the current one. It too ends calls and knocks. */
+    saysVoted: boolean().notNull().default(false),
     /** Fields that an admin corrected, which a re-import leaves alone. */
     correctedFields: textList(),
   },

@@ -6,18 +6,20 @@ import { SUPPORT_LEVELS, SUPPORT_WORDS } from "@field/rules/platform/wording";
 import { Chip, ChipRow, Column, Text } from "~/components/ui";
 
 interface SupportPickerProps {
+  label?: string;
   value: number | null | undefined;
   /** Tapping the chosen level clears it. */
   onChange: (support: number | null) => void;
 }
 
 export function SupportPicker({
+  label = "Where do they stand?",
   value,
   onChange,
 }: SupportPickerProps): ReactElement {
   return (
     <Column gap="sm">
-      <Text variant="strong">Where do they stand?</Text>
+      <Text variant="strong">{label}</Text>
       <ChipRow label="Support">
         {SUPPORT_LEVELS.map((level) => (
           <Chip

@@ -1,4 +1,4 @@
-// A script's questions, with each follow-up appearing under the answer that leads to it.
+// A script's questions, with each branch appearing under the answer that leads to it.
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +17,7 @@ import { palette, space } from "~/styles";
 
 interface AnswerProps {
   values: MergeValues;
-  /** May hold answers to follow-ups that are now hidden. Pass it through `answersToSave` before saving. */
+  /** May hold answers to branches that are now hidden. Pass it through `answersToSave` before saving. */
   answers: Answers;
   onChange: (answers: Answers) => void;
 }
@@ -74,7 +74,7 @@ export function QuestionsForm({
   return (
     <>
       {visibleQuestions(questions, props.answers).map((question) => (
-        <View key={question.key} style={question.showIf && styles.followUp}>
+        <View key={question.key} style={question.showIf && styles.branch}>
           <QuestionInput question={question} {...props} />
         </View>
       ))}
@@ -83,7 +83,7 @@ export function QuestionsForm({
 }
 
 const styles = StyleSheet.create({
-  followUp: {
+  branch: {
     paddingLeft: space.md,
     borderLeftWidth: 2,
     borderColor: palette.lineStrong,

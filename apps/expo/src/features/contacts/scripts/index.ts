@@ -1,3 +1,5 @@
+export { ScriptAids } from "./ScriptAids";
+export { TextSheet } from "./TextSheet";
 export { ScriptForm } from "./ScriptForm";
 export { ScriptText } from "./ScriptText";
 export { useMergeValues } from "./use-merge-values";

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import { initials } from "@field/rules/team/initials";
 
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
+import { MyFollowUps } from "~/features/contacts/follow-ups";
 import { useResumeInterruptedCall } from "~/features/phone/calling";
 import { NoticeList } from "~/features/team/notices";
 import { useMember } from "~/lib/session";
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
           <>
             {role === "admin" && <SetupChecklist />}
             <AssignmentList />
+            <MyFollowUps />
           </>
         }
         right={

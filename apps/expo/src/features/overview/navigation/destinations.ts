@@ -18,7 +18,7 @@ const DESTINATIONS: Destination[] = [
     label: "Home",
     path: "/",
     icon: "home",
-    alsoAt: ["/call", "/canvass", "/collect"],
+    alsoAt: ["/call", "/canvass", "/collect", "/my-follow-ups"],
   },
   {
     label: "Lists",
@@ -40,7 +40,7 @@ const DESTINATIONS: Destination[] = [
     path: "/calls",
     icon: "phone",
     roles: ["admin"],
-    alsoAt: ["/conversations", "/do-not-call"],
+    alsoAt: ["/follow-ups", "/do-not-call"],
   },
   { label: "Scripts", path: "/scripts", icon: "file-text", roles: ["admin"] },
   { label: "Petitions", path: "/petitions", icon: "edit-3", roles: ["admin"] },

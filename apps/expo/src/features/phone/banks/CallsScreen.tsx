@@ -24,7 +24,7 @@ import { formatDate } from "~/lib/format";
 import { useLive } from "~/lib/use-live";
 import { palette } from "~/styles";
 import { BankStatus } from "./BankStatus";
-import { ConversationsLink } from "./ConversationsLink";
+import { FollowUpsLink } from "./FollowUpsLink";
 
 export function CallsScreen(): ReactElement {
   const query = useQuery(
@@ -50,7 +50,7 @@ export function CallsScreen(): ReactElement {
         }
         right={
           <Card rows>
-            <ConversationsLink divider />
+            <FollowUpsLink divider />
             <ListRow
               divider
               icon="file-text"

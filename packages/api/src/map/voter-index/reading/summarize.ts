@@ -37,7 +37,7 @@ export function summarize(
   const bars = <Name extends keyof VoterSummary["charts"]>(name: Name) =>
     filters[name] ? countOptions(name, {}, () => matching) : counts[name];
   const toReach = without(
-    without(matching, voters.departed.bits),
+    without(without(matching, voters.departed.bits), voters.saysVoted.bits),
     voters.alreadyVoted.bits,
   );
 

@@ -54,6 +54,7 @@ export function newVoter(
     active: true,
     missingFrom: null,
     departed: null,
+    saysVoted: false,
     correctedFields: [],
   };
 }

@@ -1,4 +1,4 @@
-// The answers that a question offers, one input each.
+// The answers that a question offers, one input each, with what each does.
 import type { ReactElement } from "react";
 import { useState } from "react";
 
@@ -12,50 +12,78 @@ import {
   IconButton,
   Row,
 } from "~/components/ui";
+import { EffectSheet, EffectSummary } from "./EffectSheet";
+import type { QuestionDraft } from "./script-draft";
 
 interface OptionsEditorProps {
-  options: string[];
+  question: QuestionDraft;
   error?: string;
-  onChange: (options: string[]) => void;
+  onChange: (changes: Partial<QuestionDraft>) => void;
   onRemove: (position: number) => void;
 }
 
 export function OptionsEditor({
-  options,
+  question: { options, effects = [] },
   error,
   onChange,
   onRemove,
 }: OptionsEditorProps): ReactElement {
   const [added, setAdded] = useState<number>();
+  const [acting, setActing] = useState<number>();
   const add = () => {
     setAdded(options.length);
-    onChange([...options, ""]);
+    onChange({ options: [...options, ""] });
   };
   return (
     <FieldFrame label="Answers" error={error}>
       {options.map((option, position) => (
-        <Row key={position} gap="xs">
-          <Column fill>
-            <Field
-              label={`Answer ${position + 1}`}
-              labelVariant="hidden"
-              autoFocus={position === added}
-              value={option}
-              onChangeText={(text) =>
-                onChange(
-                  options.map((each, at) => (at === position ? text : each)),
-                )
-              }
+        <Column key={position} gap="xs">
+          <Row gap="xs">
+            <Column fill>
+              <Field
+                label={`Answer ${position + 1}`}
+                labelVariant="hidden"
+                autoFocus={position === added}
+                value={option}
+                onChangeText={(text) =>
+                  onChange({
+                    options: options.map((each, at) =>
+                      at === position ? text : each,
+                    ),
+                  })
+                }
+              />
+            </Column>
+            <IconButton
+              icon="zap"
+              variant="plain"
+              label={`What answer ${position + 1} does`}
+              onPress={() => setActing(position)}
             />
-          </Column>
-          <IconButton
-            icon="x"
-            variant="plain"
-            label={`Remove answer ${position + 1}`}
-            onPress={() => onRemove(position)}
-          />
-        </Row>
+            <IconButton
+              icon="x"
+              variant="plain"
+              label={`Remove answer ${position + 1}`}
+              onPress={() => onRemove(position)}
+            />
+          </Row>
+          <EffectSummary effect={effects[position] ?? {}} />
+        </Column>
       ))}
+      {acting !== undefined && (
+        <EffectSheet
+          option={options[acting]!}
+          effect={effects[acting] ?? {}}
+          onChange={(effect) =>
+            onChange({
+              effects: options.map((_, at) =>
+                at === acting ? effect : (effects[at] ?? {}),
+              ),
+            })
+          }
+          onClose={() => setActing(undefined)}
+        />
+      )}
       {options.length < SCRIPT_LIMITS.options && (
         <Row>
           <Button

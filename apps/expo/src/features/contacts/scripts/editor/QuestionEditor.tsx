@@ -14,7 +14,7 @@ import {
   Text,
 } from "~/components/ui";
 import { palette } from "~/styles";
-import { FollowUpEditor } from "./FollowUpEditor";
+import { BranchEditor } from "./BranchEditor";
 import { OptionsEditor } from "./OptionsEditor";
 import {
   changeQuestion,
@@ -61,7 +61,7 @@ export function QuestionEditor({
       <Row gap="xs">
         <Column fill>
           <Text variant="strong">
-            {question.followUp ? `${name} · follow-up` : name}
+            {question.followUp ? `${name} · branch` : name}
           </Text>
         </Column>
         {moveButton("up", swapWithNext(questions, position - 1))}
@@ -89,15 +89,15 @@ export function QuestionEditor({
       />
       {question.kind !== "text" && (
         <OptionsEditor
-          options={question.options}
-          error={errorAt("options")}
-          onChange={(options) => change({ options })}
+          question={question}
+          error={errorAt("options") ?? errorAt("effects")}
+          onChange={change}
           onRemove={(option) =>
             onChange(removeOption(questions, question.id, option))
           }
         />
       )}
-      <FollowUpEditor
+      <BranchEditor
         earlier={questions.slice(0, position)}
         followUp={question.followUp}
         error={errorAt("showIf")}

@@ -27,9 +27,9 @@ const PANES = [
   { value: "preview", label: "Preview" },
 ] as const;
 
-const describe = ({ path: [, position], message }: ScriptProblem) =>
+const describe = ({ path: [part, position], message }: ScriptProblem) =>
   typeof position === "number"
-    ? `Question ${position + 1}: ${message}`
+    ? `${part === "questions" ? "Question" : "Talking point"} ${position + 1}: ${message}`
     : message;
 
 export function ScriptEditor({

@@ -9,6 +9,7 @@ import { PassageField } from "./PassageField";
 import { QuestionEditor } from "./QuestionEditor";
 import type { ScriptDraft } from "./script-draft";
 import { newQuestion } from "./script-draft";
+import { TalkingPointsEditor } from "./TalkingPointsEditor";
 
 interface ScriptFieldsProps {
   draft: ScriptDraft;
@@ -24,8 +25,10 @@ export function ScriptFields({
   const { questions } = draft;
   const errorAt = (...path: ScriptProblem["path"]) =>
     problems.find((problem) => problem.path.join() === path.join())?.message;
-  const passage = (field: "body" | "closing" | "voicemail") => ({
-    value: draft[field],
+  const passage = (
+    field: "body" | "closing" | "voicemail" | "textMessage",
+  ) => ({
+    value: draft[field] ?? "",
     error: errorAt(field),
     onChange: (text: string) => onChange({ [field]: text }),
   });
@@ -81,7 +84,18 @@ export function ScriptFields({
           value={draft.paidForBy}
           onChangeText={(paidForBy) => onChange({ paidForBy })}
         />
+        <PassageField
+          label="Text message"
+          hint="Optional. It opens in the caller's own messages app, and is sent from their number."
+          lines={4}
+          {...passage("textMessage")}
+        />
       </Section>
+      <TalkingPointsEditor
+        points={draft.talkingPoints ?? []}
+        errorAt={(...path) => errorAt("talkingPoints", ...path)}
+        onChange={(talkingPoints) => onChange({ talkingPoints })}
+      />
     </>
   );
 }

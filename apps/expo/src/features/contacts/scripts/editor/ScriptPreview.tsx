@@ -9,7 +9,9 @@ import type {
 
 import { Card, Column, SectionLabel, Text } from "~/components/ui";
 import { palette } from "~/styles";
+import { ScriptAids } from "../ScriptAids";
 import { ScriptForm } from "../ScriptForm";
+import { ScriptText } from "../ScriptText";
 import { useMergeValues } from "../use-merge-values";
 import { VoicemailText } from "../VoicemailText";
 
@@ -39,7 +41,7 @@ export function ScriptPreview({
       <Card accent={palette.phone}>
         <SectionLabel>Preview</SectionLabel>
         <Text variant="small" tone="muted">
-          As read to an example voter. Choose answers to try the follow-ups.
+          As read to an example voter. Choose answers to try the branches.
         </Text>
         <ScriptForm
           script={{ ...script, questions }}
@@ -47,11 +49,18 @@ export function ScriptPreview({
           answers={answers}
           onChange={setAnswers}
         />
+        <ScriptAids script={script} values={values} />
       </Card>
       <Card>
         <SectionLabel>Voicemail</SectionLabel>
         <VoicemailText script={script} values={values} />
       </Card>
+      {script.textMessage ? (
+        <Card>
+          <SectionLabel>Text message</SectionLabel>
+          <ScriptText text={script.textMessage} values={values} />
+        </Card>
+      ) : null}
     </Column>
   );
 }

@@ -34,8 +34,8 @@ export function StarterPicker({
           <Text variant="heading">{content.title}</Text>
           <Text>{purpose}</Text>
           <Text variant="small" tone="muted">
-            {counted(content.questions.length, "question")}, with follow-ups and
-            a voicemail
+            {counted(content.questions.length, "question")}, with talking points
+            and a voicemail
           </Text>
         </Card>
       ))}

@@ -10,7 +10,7 @@ export function changeQuestion(
   );
 }
 
-/** Its follow-ups stay, and are then asked whenever it would have been. */
+/** Its branches stay, and are then asked whenever it would have been. */
 export function removeQuestion(
   questions: QuestionDraft[],
   removed: QuestionDraft,
@@ -24,7 +24,7 @@ export function removeQuestion(
     );
 }
 
-/** Swaps a question with the next one. Null at either end, or if a follow-up would come before its question. */
+/** Swaps a question with the next one. Null at either end, or if a branch would come before its question. */
 export function swapWithNext(
   questions: QuestionDraft[],
   position: number,
@@ -49,6 +49,9 @@ export function removeOption(
       return {
         ...question,
         options: question.options.filter((_, position) => position !== removed),
+        effects: question.effects?.filter(
+          (_, position) => position !== removed,
+        ),
       };
     if (question.followUp?.id !== id) return question;
     const positions = question.followUp.positions

@@ -19,14 +19,14 @@ test("a script opened and saved unchanged is the same script", () => {
     expect(toContent(toDraft(content))).toEqual(content);
 });
 
-test("rewording a question files its answers apart, and its follow-ups come along", () => {
-  const [reworded, followUp] = saved(
+test("rewording a question files its answers apart, and its branches come along", () => {
+  const [reworded, branch] = saved(
     changeQuestion(draft.questions, vote.id, {
       text: "Will you vote against us?",
     }),
   );
   expect(reworded?.key).not.toBe("vote");
-  expect(followUp?.showIf).toEqual({ key: reworded?.key, options: ["Yes"] });
+  expect(branch?.showIf).toEqual({ key: reworded?.key, options: ["Yes"] });
 });
 
 test("changing only capitals or punctuation keeps a question's key", () => {
@@ -38,7 +38,7 @@ test("changing only capitals or punctuation keeps a question's key", () => {
   expect(tidied?.key).toBe("vote");
 });
 
-test("a follow-up stays with its answer when that is reworded or an earlier one is removed", () => {
+test("a branch stays with its answer when that is reworded or an earlier one is removed", () => {
   const reworded = changeQuestion(draft.questions, vote.id, {
     options: ["Yes", "Maybe", "No"],
   });
@@ -48,7 +48,7 @@ test("a follow-up stays with its answer when that is reworded or an earlier one 
   });
 });
 
-test("removing a question keeps its follow-ups", () => {
+test("removing a question keeps its branches", () => {
   expect(
     saved(removeQuestion(draft.questions, vote)).map(({ key, showIf }) => [
       key,
@@ -61,9 +61,19 @@ test("removing a question keeps its follow-ups", () => {
   ]);
 });
 
-test("a follow-up cannot be moved above its question", () => {
+test("a branch cannot be moved above its question", () => {
   expect(swapWithNext(draft.questions, 0)).toBeNull();
   expect(
     saved(swapWithNext(draft.questions, 2)!).map(({ key }) => key),
   ).toEqual(["vote", "help", "issues", "decide"]);
+});
+
+test("an effect stays with its answer when that is reworded or an earlier one is removed", () => {
+  const reworded = changeQuestion(draft.questions, vote.id, {
+    options: ["Yes", "Maybe", "No"],
+  });
+  expect(saved(removeOption(reworded, vote.id, 0))[0]?.effects).toEqual({
+    Maybe: { support: 3 },
+    No: { support: 1 },
+  });
 });

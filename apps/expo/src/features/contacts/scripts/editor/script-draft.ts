@@ -1,5 +1,8 @@
+import { pickBy } from "es-toolkit/object/pickBy";
+
 import type { QuestionKind } from "@field/validators/contacts/script-content";
 import type {
+  AnswerEffect,
   Question,
   ScriptContent,
 } from "@field/validators/contacts/scripts";
@@ -11,7 +14,9 @@ export interface QuestionDraft {
   text: string;
   kind: QuestionKind;
   options: string[];
-  /** By position, so that it survives the rewording of an answer. */
+  /** By position, so that they survive the rewording of an answer. */
+  effects?: AnswerEffect[];
+  /** The answers that lead to this branch, by position too. */
   followUp?: { id: string; positions: number[] };
   /** The key that earlier answers are filed under, and the words that they answered. */
   saved?: Pick<Question, "key" | "text">;
@@ -36,10 +41,12 @@ export function toDraft({
   closing,
   voicemail,
   paidForBy,
+  talkingPoints,
+  textMessage,
   questions,
 }: ScriptContent): ScriptDraft {
   const drafts = new Map<string, QuestionDraft>();
-  for (const { key, text, kind, options, showIf } of questions) {
+  for (const { key, text, kind, options, showIf, effects } of questions) {
     const parent = showIf && drafts.get(showIf.key);
     const followUp = parent && {
       id: parent.id,
@@ -50,6 +57,7 @@ export function toDraft({
       text,
       kind,
       options,
+      effects: options.map((option) => ({ ...effects?.[option] })),
       followUp,
       saved: { key, text },
     });
@@ -60,6 +68,8 @@ export function toDraft({
     closing,
     voicemail,
     paidForBy,
+    talkingPoints,
+    textMessage,
     questions: [...drafts.values()],
   };
 }
@@ -74,6 +84,19 @@ function keyOf({ id, text, saved }: QuestionDraft): string {
 const optionsOf = ({ kind, options }: QuestionDraft): string[] =>
   kind === "text" ? [] : options.map((option) => option.trim());
 
+/** Without what was left blank. */
+function effectsOf(question: QuestionDraft): Question["effects"] {
+  const acting = optionsOf(question).flatMap((option, position) => {
+    const { tag, followUp, ...others } = question.effects?.[position] ?? {};
+    const effect = pickBy(
+      { ...others, tag: tag?.trim(), followUp: followUp?.trim() },
+      Boolean,
+    );
+    return Object.keys(effect).length ? [[option, effect] as const] : [];
+  });
+  return acting.length ? Object.fromEntries(acting) : undefined;
+}
+
 function toQuestion(question: QuestionDraft, all: QuestionDraft[]): Question {
   const { followUp, kind } = question;
   const parent = all.find(({ id }) => id === followUp?.id);
@@ -82,6 +105,7 @@ function toQuestion(question: QuestionDraft, all: QuestionDraft[]): Question {
     text: question.text.trim(),
     kind,
     options: optionsOf(question),
+    effects: effectsOf(question),
     showIf: parent && {
       key: keyOf(parent),
       options: optionsOf(parent).filter((_, position) =>
@@ -95,6 +119,10 @@ export function toContent(draft: ScriptDraft): ScriptContent {
   return {
     ...draft,
     title: draft.title.trim(),
+    talkingPoints: draft.talkingPoints?.map(({ title, text }) => ({
+      title: title.trim(),
+      text: text.trim(),
+    })),
     questions: draft.questions.map((question) =>
       toQuestion(question, draft.questions),
     ),

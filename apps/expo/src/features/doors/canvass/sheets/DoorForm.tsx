@@ -1,6 +1,7 @@
 // The outcome and, for a talk, the script with its answers and support.
 import type { ReactElement } from "react";
 
+import { asksSupport } from "@field/rules/contacts/answer-effects";
 import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
 import type { ScriptVersion } from "@field/validators/contacts/scripts";
 import type { Door } from "@field/validators/doors/turfs";
@@ -9,6 +10,7 @@ import { hasTrait } from "@field/validators/platform/outcomes";
 import { Field, FieldFrame } from "~/components/ui";
 import { SupportPicker } from "~/features/contacts/attempts";
 import {
+  ScriptAids,
   ScriptForm,
   ScriptText,
   useMergeValues,
@@ -64,12 +66,16 @@ export function DoorForm({
           onChange={(given) => onChange({ answers: given })}
         />
       )}
-      {hasTrait(outcome, "conversation") && (
-        <SupportPicker
-          value={support}
-          onChange={(level) => onChange({ support: level })}
-        />
+      {script && (!outcome || hasTrait(outcome, "conversation")) && (
+        <ScriptAids script={script} values={values} />
       )}
+      {hasTrait(outcome, "conversation") &&
+        asksSupport(script?.questions ?? [], answers, support) && (
+          <SupportPicker
+            value={support}
+            onChange={(level) => onChange({ support: level })}
+          />
+        )}
       <Field
         label="Notes"
         multiline

@@ -23,7 +23,7 @@ import { useKeptDraft } from "~/lib/use-kept-draft";
 import { unitName, voterFacts } from "../door-words";
 import type { DoorEntry } from "../log-doors";
 import { logDoors } from "../log-doors";
-import { BLANK_DRAFT, correctionOf, readDraft } from "./door-draft";
+import { BLANK_DRAFT, correctionOf, readDraft, undoOf } from "./door-draft";
 import { DoorForm } from "./DoorForm";
 import { DoorHistory } from "./DoorHistory";
 
@@ -124,11 +124,9 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
           door={door}
           refused={refused}
           onCorrect={(result) =>
-            void discarding(() => setDraft(correctionOf(result)))
+            void discarding(() => setDraft(correctionOf(result, turf.script)))
           }
-          onUndo={({ id, voterId }) =>
-            log.mutate({ voterId, outcome: null, supersedes: id })
-          }
+          onUndo={(result) => log.mutate(undoOf(result))}
         />
       )}
       <DoorForm

@@ -1,3 +1,6 @@
+import { isEqual } from "es-toolkit/predicate/isEqual";
+
+import { supportFromAnswers } from "@field/rules/contacts/answer-effects";
 import { answersToSave } from "@field/rules/contacts/script-branching";
 import type {
   Answers,
@@ -28,15 +31,23 @@ export const WHO_QUESTIONS: Partial<Record<DoorOutcome, string>> = {
   moved: "Who moved?",
 };
 
-export function correctionOf({
-  id,
-  voterId,
-  outcome,
-  answers,
-  support,
-  notes,
-}: DoorResult): DoorDraft {
-  return { supersedes: id, voterId, outcome, answers, support, notes };
+export function correctionOf(
+  { id, voterId, outcome, answers, support, notes }: DoorResult,
+  script: ScriptVersion | null,
+): DoorDraft {
+  // Support that an answer set goes when the answer does.
+  const picked = supportFromAnswers(script?.questions ?? [], answers)
+    ? null
+    : support;
+  return { supersedes: id, voterId, outcome, answers, support: picked, notes };
+}
+
+/** Undoing a corrected result returns to it as first logged. Undoing that withdraws it. */
+export function undoOf(result: DoorResult): DoorEntry {
+  const { id, voterId, firstLogged } = result;
+  return firstLogged && !isEqual({ ...result, ...firstLogged }, result)
+    ? { ...firstLogged, supersedes: id }
+    : { voterId, outcome: null, supersedes: id };
 }
 
 /** What to save, or what the draft still lacks. Only a talk keeps its answers and support. */
@@ -51,9 +62,10 @@ export function readDraft(
   if (!about) return "voter";
   const entry = { voterId: about, outcome, notes, supersedes };
   if (!hasTrait(outcome, "conversation")) return entry;
+  const questions = script?.questions ?? [];
   return {
     ...entry,
-    support,
-    answers: answersToSave(script?.questions ?? [], answers),
+    support: supportFromAnswers(questions, answers) ?? support,
+    answers: answersToSave(questions, answers),
   };
 }

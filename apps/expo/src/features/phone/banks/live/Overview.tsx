@@ -13,7 +13,7 @@ import { useLive } from "~/lib/use-live";
 import { space } from "~/styles";
 import { BankStatus } from "../BankStatus";
 import { clockTime } from "../clock-time";
-import { ConversationsLink } from "../ConversationsLink";
+import { FollowUpsLink } from "../FollowUpsLink";
 import { setStatus } from "./bank-actions";
 import { CallersCard } from "./CallersCard";
 import { StandingsCard } from "./StandingsCard";
@@ -91,7 +91,7 @@ export function Overview({
                   style={{ gap: space.xs, paddingBottom: space.xs }}
                 >
                   <ContactProgress {...standings} />
-                  <ConversationsLink assignmentId={bank.id} />
+                  <FollowUpsLink assignmentId={bank.id} />
                 </Card>
                 <CallersCard
                   callers={standings.callers}

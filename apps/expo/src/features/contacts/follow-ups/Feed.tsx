@@ -1,16 +1,16 @@
-// The conversations that match the filters, newest first, a page at a time.
+// The follow-ups that match the filters, newest first, a page at a time.
 import type { ReactElement } from "react";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
-import type { FeedFilters } from "@field/validators/contacts/conversations";
+import type { FeedFilters } from "@field/validators/contacts/follow-ups";
 
 import { Column, QueryView, ShowMore } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { following } from "~/lib/use-live";
-import { ConversationCard } from "./ConversationCard";
+import { FollowUpCard } from "./FollowUpCard";
 
 export const FEED_REFRESH = {
-  ...following("conversations", "attempts"),
+  ...following("followUps", "attempts"),
   placeholderData: keepPreviousData,
 };
 
@@ -22,7 +22,7 @@ export function Feed({
   empty: ReactElement;
 }): ReactElement {
   const feed = useInfiniteQuery(
-    trpc.conversations.list.infiniteQueryOptions(
+    trpc.followUps.search.infiniteQueryOptions(
       { filters },
       { ...FEED_REFRESH, getNextPageParam: (page) => page.nextCursor },
     ),
@@ -30,15 +30,12 @@ export function Feed({
   return (
     <QueryView query={feed}>
       {({ pages }) => {
-        const conversations = pages.flatMap((page) => page.conversations);
-        if (conversations.length === 0) return empty;
+        const followUps = pages.flatMap((page) => page.conversations);
+        if (followUps.length === 0) return empty;
         return (
           <Column>
-            {conversations.map((conversation) => (
-              <ConversationCard
-                key={conversation.id}
-                conversation={conversation}
-              />
+            {followUps.map((followUp) => (
+              <FollowUpCard key={followUp.id} followUp={followUp} />
             ))}
             <ShowMore query={feed} variant="secondary" label="Show earlier" />
           </Column>

@@ -6,19 +6,19 @@ import type { QuestionDraft } from "./script-draft";
 
 const ALWAYS = { value: "always", label: "Always" };
 
-interface FollowUpEditorProps {
+interface BranchEditorProps {
   earlier: QuestionDraft[];
   followUp: QuestionDraft["followUp"];
   error?: string;
   onChange: (followUp: QuestionDraft["followUp"]) => void;
 }
 
-export function FollowUpEditor({
+export function BranchEditor({
   earlier,
   followUp,
   error,
   onChange,
-}: FollowUpEditorProps): ReactElement | null {
+}: BranchEditorProps): ReactElement | null {
   const choices = earlier.flatMap(({ id, kind, text }, position) =>
     kind === "text"
       ? []

@@ -1,4 +1,4 @@
-// The way to the feed, with how many conversations wait there.
+// The way to the inbox, with how many follow-ups wait there.
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -8,7 +8,7 @@ import { trpc } from "~/lib/api";
 import { formatCount } from "~/lib/format";
 import { useLive } from "~/lib/use-live";
 
-export function ConversationsLink({
+export function FollowUpsLink({
   assignmentId,
   divider,
 }: {
@@ -16,24 +16,24 @@ export function ConversationsLink({
   divider?: boolean;
 }): ReactElement {
   const { data } = useQuery(
-    trpc.conversations.counts.queryOptions(
+    trpc.followUps.counts.queryOptions(
       { filters: { assignmentId } },
-      useLive("conversations", "attempts"),
+      useLive("followUps", "attempts"),
     ),
   );
   return (
     <ListRow
       icon="star"
-      title="Conversations"
+      title="Follow-ups"
       subtitle={
         data?.open
-          ? `${formatCount(data.open)} to follow up`
-          : "Notes from the best calls"
+          ? `${formatCount(data.open)} open`
+          : "What voters asked for, and the best calls"
       }
       divider={divider}
       onPress={() =>
         router.push({
-          pathname: "/conversations",
+          pathname: "/follow-ups",
           params: assignmentId ? { assignmentId } : {},
         })
       }

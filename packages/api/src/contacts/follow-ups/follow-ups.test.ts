@@ -1,23 +1,22 @@
 import { describe, expect, it } from "vitest";
 
-import type { FeedFilters } from "@field/validators/contacts/conversations";
+import type { FeedFilters } from "@field/validators/contacts/follow-ups";
 
 import { newCampaign, testServer } from "../../testing";
 import { reportedBank } from "../../testing/reported-bank";
 import type { ReportedBank } from "../../testing/reported-bank";
 
-const feedOf = ({ campaign }: ReportedBank) =>
-  campaign.admin.trpc.conversations;
+const feedOf = ({ campaign }: ReportedBank) => campaign.admin.trpc.followUps;
 
 async function notesIn(
   bank: ReportedBank,
   filters: FeedFilters = {},
 ): Promise<string[]> {
-  const { conversations } = await feedOf(bank).list.query({ filters });
+  const { conversations } = await feedOf(bank).search.query({ filters });
   return conversations.map(({ notes }) => notes).sort();
 }
 
-describe("the feed of conversations", () => {
+describe("the inbox", () => {
   it("shows the notes of three quality conversations in ten calls, and makes a list of the three in one step", async () => {
     const bank = await reportedBank(10);
     for (let voter = 0; voter < 10; voter++)
@@ -75,7 +74,7 @@ describe("the feed of conversations", () => {
         name: "None",
         filters: { precinct: "11" },
       }),
-    ).rejects.toThrow("No conversation matches");
+    ).rejects.toThrow("No follow-up matches");
   });
 
   it("still finds a conversation by precinct once its voter is inactive", async () => {
@@ -91,10 +90,10 @@ describe("the feed of conversations", () => {
 
   it("keeps the owner and the done mark through corrections, and drops a call that is undone", async () => {
     const bank = await reportedBank(1);
-    const { followUp, list, counts } = feedOf(bank);
+    const { update, search, counts } = feedOf(bank);
     const owner = await bank.campaign.addMember("volunteer", "Dana Example");
     const first = await bank.log(0, { quality: true, notes: "Frist" });
-    await followUp.mutate({ id: first, ownerId: owner.memberId });
+    await update.mutate({ id: first, ownerId: owner.memberId });
     const second = await bank.log(0, {
       quality: true,
       notes: "Secnod",
@@ -105,8 +104,8 @@ describe("the feed of conversations", () => {
       notes: "Third",
       supersedes: second,
     });
-    await followUp.mutate({ id: second, done: true });
-    expect((await list.query({})).conversations).toMatchObject([
+    await update.mutate({ id: second, done: true });
+    expect((await search.query({})).conversations).toMatchObject([
       { notes: "Third", ownerName: "Dana Example", done: true },
     ]);
     expect(await notesIn(bank, { status: "open" })).toEqual([]);
@@ -122,8 +121,10 @@ describe("the feed of conversations", () => {
     const bank = await reportedBank(32);
     for (let voter = 0; voter < 32; voter++)
       await bank.log(voter, { quality: true });
-    const first = await feedOf(bank).list.query({});
-    const second = await feedOf(bank).list.query({ cursor: first.nextCursor });
+    const first = await feedOf(bank).search.query({});
+    const second = await feedOf(bank).search.query({
+      cursor: first.nextCursor,
+    });
     expect(
       new Set(
         [...first.conversations, ...second.conversations].map(({ id }) => id),
@@ -137,14 +138,95 @@ describe("the feed of conversations", () => {
     const id = await bank.log(0, { quality: true });
     const stranger = (await newCampaign()).admin;
     expect(
-      (await stranger.trpc.conversations.list.query({})).conversations,
+      (await stranger.trpc.followUps.search.query({})).conversations,
     ).toEqual([]);
     expect(
       (await stranger.request("PATCH", `/conversations/${id}`, { done: true }))
         .status,
     ).toBe(404);
     await expect(
-      feedOf(bank).followUp.mutate({ id, ownerId: stranger.memberId }),
+      feedOf(bank).update.mutate({ id, ownerId: stranger.memberId }),
     ).rejects.toThrow("member was not found");
+  });
+});
+
+describe("a follow-up's owner", () => {
+  async function ownedFollowUp(reason) {
+    (await testServer()).setClock("2026-10-03T15:00Z");
+    const bank = await reportedBank([
+      { firstName: "Ana", phone: "+18505550101" },
+      {},
+    ]);
+    const owner = await bank.campaign.addMember("volunteer", "Dana Example");
+    const logged = { quality: true, qualityReasons: [reason] };
+    const id = await bank.log(0, logged);
+    await feedOf(bank).update.mutate({ id, ownerId: owner.memberId });
+    const all = async () =>
+      (await bank.campaign.admin.ok("GET", "/follow-ups")).followUps;
+    return { bank, owner, id, logged, all };
+  }
+
+  it("is told, sees and finishes only their own, and lets go of it on leaving", async () => {
+    const { bank, owner, id, all } = await ownedFollowUp("has_question");
+    const other = await bank.log(1, { quality: true });
+    const patch = async (which, change) =>
+      (await owner.request("PATCH", `/conversations/${which}`, change)).status;
+    expect((await owner.ok("GET", "/notices")).notices).toMatchObject([
+      { text: "A follow-up is yours: Has a question" },
+    ]);
+    expect((await owner.ok("GET", "/follow-ups")).followUps).toMatchObject([
+      { id, dueOn: "2026-10-06" },
+    ]);
+    expect(await patch(other, { done: true })).toBe(404);
+    expect(await patch(id, { dueOn: "2027-01-01" })).toBe(403);
+    expect(
+      (await owner.request("POST", `/follow-ups/${id}/invite`, {})).status,
+    ).toBe(403);
+    expect(await patch(id, { done: true })).toBe(200);
+    expect(await all()).toMatchObject([
+      { id: other, done: false },
+      { id, done: true },
+    ]);
+    await patch(id, { done: false });
+    await bank.campaign.admin.ok("DELETE", `/members/${owner.memberId}`);
+    expect(await all()).toMatchObject([{ ownerId: null }, { ownerId: null }]);
+  });
+
+  it("has it still when a correction that withdrew it is taken back", async () => {
+    const { bank, owner, id, logged, all } =
+      await ownedFollowUp("has_question");
+    const supersedes = await bank.log(0, {
+      outcome: "refused",
+      supersedes: id,
+    });
+    expect(await all()).toEqual([]);
+    await bank.log(0, { ...logged, supersedes });
+    expect(await all()).toMatchObject([{ id, ownerId: owner.memberId }]);
+  });
+
+  it("gets one invite, for one person, for a voter who wants to volunteer", async () => {
+    const { bank, owner, id } = await ownedFollowUp("wants_to_volunteer");
+    const invite = () => owner.trpc.followUps.invite.mutate({ id });
+    const { url } = await invite();
+    expect(await invite()).toEqual({ url });
+    const { invites } = await bank.campaign.admin.ok("GET", "/invites");
+    const made = invites.find((each) => each.url === url);
+    expect(made).toMatchObject({ role: "volunteer", maxUses: 1 });
+    await bank.campaign.admin.ok("DELETE", `/invites/${made.id}`);
+    await expect(invite()).rejects.toThrow("Ask an admin");
+  });
+
+  it("makes one prospect of a voter who wants to give, and finance is told", async () => {
+    const { bank, owner, id, all } = await ownedFollowUp("wants_to_give");
+    const finance = await bank.campaign.addMember("finance");
+    const { donorId } = await owner.trpc.followUps.refer.mutate({ id });
+    expect((await finance.ok("GET", "/notices")).notices).toMatchObject([
+      { path: `/donors/${donorId}` },
+    ]);
+    await owner.trpc.followUps.refer.mutate({ id });
+    expect((await finance.ok("GET", "/donors")).donors).toMatchObject([
+      { id: donorId },
+    ]);
+    expect(await all()).toMatchObject([{ done: true }]);
   });
 });

@@ -1,10 +1,10 @@
-// The admin's feed of quality conversations and of voters who need another language.
+// The admin's one inbox of follow-ups: from answers, quality conversations and voters who need another language.
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
-import type { FeedFilters } from "@field/validators/contacts/conversations";
+import type { FeedFilters } from "@field/validators/contacts/follow-ups";
 
 import {
   Banner,
@@ -27,17 +27,14 @@ type Status = "open" | "done" | "all";
 
 const STATUS_WORDS = { open: "Open", done: "Done", all: "All" };
 
-export function ConversationsScreen(): ReactElement {
+export function InboxScreen(): ReactElement {
   const { assignmentId } = useLocalSearchParams<{ assignmentId?: string }>();
   const isWide = useIsWide();
   const [status, setStatus] = useState<Status>("open");
   const [narrowing, setNarrowing] = useState<FeedFilters>({ assignmentId });
   const [isFiltering, setFiltering] = useState(false);
   const { data } = useQuery(
-    trpc.conversations.counts.queryOptions(
-      { filters: narrowing },
-      FEED_REFRESH,
-    ),
+    trpc.followUps.counts.queryOptions({ filters: narrowing }, FEED_REFRESH),
   );
 
   const counts = data && { ...data, all: data.open + data.done };
@@ -102,11 +99,11 @@ export function ConversationsScreen(): ReactElement {
     <Screen
       back="/calls"
       width="wide"
-      title="Conversations"
+      title="Follow-ups"
       compactOnPhone
       subtitle={
         isWide
-          ? "Talks that produced something to act on, and voters who need another language."
+          ? "What voters asked for, quality conversations, and voters who need another language."
           : undefined
       }
       actions={
@@ -133,10 +130,7 @@ export function ConversationsScreen(): ReactElement {
         title="Filters"
         onClose={() => setFiltering(false)}
         footer={
-          <Button
-            label="Show conversations"
-            onPress={() => setFiltering(false)}
-          />
+          <Button label="Show follow-ups" onPress={() => setFiltering(false)} />
         }
       >
         {fields}
@@ -151,17 +145,17 @@ function emptyWords(
 ): { title: string; message: string } {
   if (total === 0)
     return {
-      title: "No conversations yet",
+      title: "No follow-ups yet",
       message:
-        "When a caller marks a quality conversation, it appears here with their note.",
+        "They come from quality conversations, and from answers that a script sets to open one.",
     };
   return status === "open"
     ? {
         title: "All followed up",
-        message: "Earlier conversations are under Done.",
+        message: "Earlier follow-ups are under Done.",
       }
     : {
         title: "Nothing is marked done",
-        message: "Mark a conversation done once someone has acted on it.",
+        message: "Mark a follow-up done once someone has acted on it.",
       };
 }

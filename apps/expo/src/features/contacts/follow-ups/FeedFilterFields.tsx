@@ -4,9 +4,12 @@ import { useState } from "react";
 import { useQuery } from "@tanstack/react-query";
 
 import { QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
-import type { FeedFilters } from "@field/validators/contacts/conversations";
+import type { FeedFilters } from "@field/validators/contacts/follow-ups";
 import { QUALITY_REASONS } from "@field/validators/platform/enums";
-import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
+import {
+  OUTCOME_WORDS,
+  outcomesWith,
+} from "@field/validators/platform/outcomes";
 
 import { Column, Select } from "~/components/ui";
 import type { Option } from "~/components/ui";
@@ -19,7 +22,10 @@ const REASONS: Option<NonNullable<FeedFilters["reason"]>>[] = [
     value,
     label: QUALITY_REASON_WORDS[value],
   })),
-  { value: "other_language", label: OUTCOME_WORDS.other_language },
+  ...outcomesWith("opensFollowUp").map((value) => ({
+    value,
+    label: OUTCOME_WORDS[value],
+  })),
 ];
 
 const byId = ({ id, name }: { id: string; name: string }) => ({
@@ -36,8 +42,13 @@ export function FeedFilterFields({
   filters,
   onChange,
 }: FeedFilterFieldsProps): ReactElement {
-  const choices = useQuery(trpc.conversations.choices.queryOptions()).data;
+  const choices = useQuery(trpc.followUps.choices.queryOptions()).data;
   const [ranges] = useState(() => dateRanges(new Date()));
+  // An answer's "Wants to volunteer" and the quality reason are one choice.
+  const whys = new Set([
+    ...(choices?.titles ?? []),
+    ...REASONS.map(({ label }) => label),
+  ]);
   const range = ranges.find(
     ({ from, until }) => from === filters.from && until === filters.until,
   );
@@ -46,9 +57,17 @@ export function FeedFilterFields({
       <Filter
         label="Reason"
         any="Any reason"
-        options={REASONS}
-        value={filters.reason}
-        onChange={(reason) => onChange({ reason })}
+        options={[...whys].map((label) => ({ value: label, label }))}
+        value={
+          filters.title ??
+          REASONS.find(({ value }) => value === filters.reason)?.label
+        }
+        onChange={(why) =>
+          onChange({
+            reason: REASONS.find(({ label }) => label === why)?.value,
+            title: why,
+          })
+        }
       />
       <Filter
         label="Caller"

@@ -1,34 +1,55 @@
 import { z } from "zod";
 
 import {
-  conversationPageSchema,
   feedChoicesSchema,
   feedCountsSchema,
   feedListSchema,
   feedPageSchema,
   feedQuerySchema,
-  followUpSchema,
-} from "@field/validators/contacts/conversations";
+  feedReplySchema,
+  followUpChangeSchema,
+  followUpIdSchema,
+  followUpListQuerySchema,
+  followUpListSchema,
+} from "@field/validators/contacts/follow-ups";
 import { createdListSchema } from "@field/validators/map/lists";
 
 import { saveList } from "../../map";
 import { creating } from "../../platform/repeats/creating";
 import { memberProcedure, rest, router } from "../../platform/trpc";
-import { feedChoices } from "./feed-choices";
-import { feedCounts } from "./feed-counts";
-import { feedPage } from "./feed-page";
-import { feedPrecincts } from "./feed-precincts";
-import { feedSource } from "./feed-source";
-import { feedVoters } from "./feed-voters";
+import { linkTo } from "../../team";
+import { feedPrecincts, feedSource } from "./feed-source";
+import { inviteVoter, referToFinance } from "./grant-wishes";
+import {
+  feedChoices,
+  feedCounts,
+  feedPage,
+  feedVoters,
+  listFollowUps,
+} from "./read-feed";
 import { updateFollowUp } from "./update-follow-up";
 
 const admin = memberProcedure("admin");
 
-export const conversationsRouter = router({
-  list: admin
+// The paths under /conversations were released before answers opened follow-ups.
+export const followUpsRouter = router({
+  list: memberProcedure()
+    .meta(rest("GET", "/follow-ups"))
+    .input(followUpListQuerySchema)
+    .output(followUpListSchema)
+    .query(async ({ ctx, input }) => {
+      const seesAll = ctx.member.role === "admin" && !input.mine;
+      const feed = await feedSource(
+        ctx,
+        seesAll ? {} : { ownerId: ctx.member.id },
+      );
+      return ctx.transact((scope) => listFollowUps(scope, feed, input.offset));
+    }),
+
+  search: admin
     .meta(rest("POST", "/conversations/search"))
     .input(feedPageSchema)
-    .output(conversationPageSchema)
+    .output(feedReplySchema)
     .query(async ({ ctx, input }) => {
       const feed = await feedSource(ctx, input.filters);
       return ctx.transact((scope) => feedPage(scope, feed, input.cursor));
@@ -54,12 +75,35 @@ export const conversationsRouter = router({
       return ctx.transact((scope) => feedChoices(scope, precincts.values()));
     }),
 
-  followUp: admin
+  update: memberProcedure()
     .meta(rest("PATCH", "/conversations/{id}"))
-    .input(followUpSchema)
+    .input(followUpChangeSchema)
     .output(z.void())
     .mutation(({ ctx, input }) =>
-      ctx.transact((scope) => updateFollowUp(scope, input)),
+      ctx.transact((scope) => updateFollowUp(scope, ctx.member, input)),
+    ),
+
+  invite: memberProcedure()
+    .meta(rest("POST", "/follow-ups/{id}/invite"))
+    .concat(creating(followUpIdSchema))
+    .output(z.object({ url: z.string() }))
+    .mutation(async ({ ctx, input }) => {
+      const code = await ctx.transact(
+        ctx.once((scope) =>
+          inviteVoter(scope, ctx.services.secretKey, ctx.member, input.id),
+        ),
+      );
+      return { url: linkTo(ctx.services, code) };
+    }),
+
+  refer: memberProcedure()
+    .meta(rest("POST", "/follow-ups/{id}/prospect"))
+    .concat(creating(followUpIdSchema))
+    .output(z.object({ donorId: z.string() }))
+    .mutation(({ ctx, input }) =>
+      ctx.transact(
+        ctx.once((scope) => referToFinance(scope, ctx.member, input.id)),
+      ),
     ),
 
   saveList: admin

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { counted } from "@field/rules/platform/wording";
-import type { FeedFilters } from "@field/validators/contacts/conversations";
+import type { FeedFilters } from "@field/validators/contacts/follow-ups";
 import { MAP_LIMITS } from "@field/validators/map/map-options";
 
 import { promptName, toast } from "~/components/ui";
@@ -16,7 +16,7 @@ export async function saveFeedAsList(filters: FeedFilters): Promise<void> {
     initial: `Follow-ups, ${formatDate(new Date())}`,
     maxLength: MAP_LIMITS.nameLength,
     save: async (name) => {
-      const { count } = await api.conversations.saveList.mutate({
+      const { count } = await api.followUps.saveList.mutate({
         name,
         filters,
       });

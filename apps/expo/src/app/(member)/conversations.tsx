@@ -1,1 +1,0 @@
-export { ConversationsScreen as default } from "~/features/contacts/conversations/ConversationsScreen";

@@ -1,0 +1,1 @@
+export { MyFollowUpsScreen as default } from "~/features/contacts/follow-ups/MyFollowUpsScreen";

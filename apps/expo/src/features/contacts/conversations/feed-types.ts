@@ -1,4 +1,0 @@
-import type { RouterOutputs } from "~/lib/api";
-
-export type Conversation =
-  RouterOutputs["conversations"]["list"]["conversations"][number];
