@@ -67,6 +67,7 @@ import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
 import { electionChanged, votersChanged, votersDeleted } from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
+import { undoImportJob } from "./voters/imports/undoing/undo-import";
 
 backupMissed.listen(notifyAdmins);
 memberLostAccess.listen(forgetHistory);
@@ -94,6 +95,7 @@ Object.assign(attemptChannels, {
 
 export const jobs: Job<unknown>[] = [
   importJob,
+  undoImportJob,
   eraseCampaignJob,
   actBlueSyncJob,
   bankSyncJob,

@@ -29,7 +29,7 @@ export function finishedImport(
       "GET",
       `/imports/${id}?rejectedLimit=50`,
     );
-    return report.status !== "running" && report;
+    return !["running", "undoing"].includes(report.status) && report;
   }, timeoutMs);
 }
 
@@ -42,4 +42,9 @@ export async function importVoterFile(
   const { id } = await uploadVoterFile(admin, content);
   await admin.ok("POST", `/imports/${id}/run`, settings);
   return finishedImport(admin, id);
+}
+
+export async function undoImport(admin: Caller, id: string, timeoutMs?: number): Promise<ImportReport> {
+  await admin.ok("POST", `/imports/${id}/undo`, {});
+  return finishedImport(admin, id, timeoutMs);
 }

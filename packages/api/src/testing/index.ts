@@ -38,7 +38,7 @@ export { tableDigests } from "./table-digests";
 export {
   finishedImport,
   importVoterFile,
-  uploadVoterFile,
+  undoImport, uploadVoterFile,
 } from "./import-voter-file";
 export { inventVoterFile } from "./invent-voter-file";
 export { votersOf } from "./voters-of";

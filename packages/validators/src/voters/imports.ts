@@ -138,6 +138,8 @@ export type ImportSummary = z.infer<typeof importSummarySchema>;
 export const importReportSchema = importSummarySchema.extend({
   created: z.number(),
   updated: z.number(),
+  unchanged: z.number(),
+  canUndo: z.boolean(),
   /** The first rejected rows. `tally.rejected` counts them all, and the download holds them. */
   rejected: z.array(z.object({ row: z.number(), reason: z.string() })),
 });

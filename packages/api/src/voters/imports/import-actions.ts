@@ -1,6 +1,8 @@
+import { advanceCounter } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { voterImport } from "@field/db/schema/voters/imports";
 import { answerTo } from "@field/rules/voters/import-answers";
+import { ID_SOURCES } from "@field/validators/voters/import-fields";
 import type { Review } from "@field/validators/voters/imports";
 
 import { refuse } from "../../platform/errors";
@@ -9,8 +11,15 @@ import { enqueue } from "../../platform/jobs/job";
 import type { JobQueue } from "../../platform/jobs/job-queue";
 import { recordAction } from "../../team";
 import { ensureElections } from "../elections/save-elections";
+import { addKeptFields } from "../kept/kept-fields";
 import { importJob } from "./import-job";
-import { endImport, getImport, isImport, updateImport } from "./import-record";
+import {
+  endImport,
+  getImport,
+  isImport,
+  listRuns,
+  updateImport,
+} from "./import-record";
 
 export async function startImport(
   scope: CampaignScope,
@@ -30,13 +39,26 @@ export async function startImport(
       `${open.text} Answer in choices.${open.key} with one of: ${answers}.`,
     );
   }
-  const { status } = await getImport(scope, id, { lock: true });
+  const sequence = await advanceCounter(scope, "import");
+  const { status, outline, fingerprint } = await getImport(scope, id, {
+    lock: true,
+  });
   if (status !== "mapping")
     throw refuse("CONFLICT", "This import has already started.");
   const [electionId] = election
     ? await ensureElections(scope, [election], "ballots")
     : [];
+  await refuseDuringUndo(scope);
+  await addKeptFields(scope, choices.kept ?? []);
+  const idSources = ID_SOURCES.filter(
+    (source) => source !== "otherId" && mapping[source],
+  );
   await updateImport(scope, id, {
+    sequence,
+    source:
+      review.kind === "voters"
+        ? (outline.layoutId ?? (idSources.join() || fingerprint))
+        : null,
     mapping,
     choices: { ...choices, electionId },
     sample: [],
@@ -45,6 +67,14 @@ export async function startImport(
   });
   await enqueue(jobs, scope, importJob, { id });
   await recordAction(scope, memberId, "import", `Imported ${review.name}`);
+}
+
+async function refuseDuringUndo(scope: CampaignScope): Promise<void> {
+  if ((await listRuns(scope)).some(({ status }) => status === "undoing"))
+    throw refuse(
+      "CONFLICT",
+      "An import is being undone. Try again when that has ended.",
+    );
 }
 
 export async function startKeepingByZip(
@@ -59,6 +89,7 @@ export async function startKeepingByZip(
       "CONFLICT",
       "Rows can be kept by ZIP area once their import is done.",
     );
+  await refuseDuringUndo(scope);
   await updateImport(scope, id, { status: "running", progress: 0 });
   await enqueue(jobs, scope, importJob, { id });
   await recordAction(

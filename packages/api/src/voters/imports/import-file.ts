@@ -4,15 +4,29 @@ import type { ImportTally } from "@field/validators/voters/import-fields";
 import type { JobRun } from "../../platform/jobs/job";
 import { readTable } from "../../platform/tables/read-table";
 import type { Table } from "../../platform/tables/read-table";
-import { openStreetBook } from "../streets/street-book";
+import { settleGoneVoters } from "./gone-voters";
 import type { ImportRecord } from "./import-record";
-import { batchPreparer } from "./rows/prepare-batch";
 import type { FileRow, PreparedBatch } from "./rows/prepare-batch";
-import { planRows } from "./rows/row-plan";
+import { openRun } from "./saving/import-run";
+import type { ImportRun } from "./saving/import-run";
 import { saveBatch } from "./saving/save-batch";
+import { readSeenRows } from "./saving/seen-rows";
+import type { SeenRows } from "./saving/seen-rows";
 import { readUpload } from "./stored-upload";
+import { rowHash } from "./undoing/listings";
+import { recordBatch } from "./undoing/undo-record";
 
 export const BATCH_ROWS = 500;
+const REPEATS_AT_ONCE = 10_000;
+
+/** The rows after one position up to another, which are saved in one transaction. */
+interface Stretch {
+  from: number;
+  to: number;
+  rows: FileRow[];
+  /** The others, which the last file had too, by their place in its listings. */
+  repeats: number[];
+}
 
 /**
  * Imports the rows after the record's position. Each batch is read and placed while the one before
@@ -22,12 +36,12 @@ export async function importFile(
   { services, transact, signal }: JobRun<unknown>,
   record: ImportRecord,
 ): Promise<boolean> {
-  const plan = planRows(record, record.startedAt!);
-  const prepare = batchPreparer(plan, await openStreetBook(transact));
+  const run = await openRun(transact, record);
+  const seen = await readSeenRows(transact, record, run.plan);
 
   const save = (
     batch: PreparedBatch,
-    rows: FileRow[],
+    { from, to, repeats }: Stretch,
     progress: number,
     onWriting: () => void,
   ): Promise<boolean> =>
@@ -35,19 +49,22 @@ export async function importFile(
       const key = [scope.campaignId, record.id];
       const [ours] = await scope.prepared<{ tally: ImportTally }>(
         "select tally from voter_import where campaign_id = $1 and id = $2 and status = 'running' and position = $3 for no key update",
-        [...key, rows[0]!.position - 1],
+        [...key, from],
       );
       if (!ours) return false;
-      const tally = await saveBatch(
-        scope,
-        { id: record.id, tally: ours.tally },
-        plan,
-        batch,
+      if (seen && repeats.length > 0) {
+        for (const at of repeats) run.listed.add(seen.listings.ordinal(at));
+        await recordBatch(scope, run.id, {
+          listings: seen.listings.pick(repeats),
+        });
+      }
+      const { tally } = await saveBatch(scope, run, ours.tally, batch, {
         onWriting,
-      );
+      });
+      tally.unchanged += repeats.length;
       await scope.prepared(
         "update voter_import set position = $3, progress = $4, tally = $5 where campaign_id = $1 and id = $2",
-        [...key, rows.at(-1)!.position, progress, tally],
+        [...key, to, progress, tally],
       );
       return true;
     });
@@ -55,16 +72,21 @@ export async function importFile(
   const saveAll = async (table: Table): Promise<boolean> => {
     let saving = Promise.resolve(true);
     try {
-      for await (const rows of batchesAfter(table, record.position)) {
+      for await (const stretch of stretchesAfter(
+        table,
+        record.position,
+        run,
+        seen,
+      )) {
         signal.throwIfAborted();
-        const batch = await prepare(rows);
+        const batch = await run.prepare(stretch.rows);
         if (!(await saving)) return false;
         await giveWay(services.database);
         const progress =
           table.progress.read / (table.progress.total || record.fileBytes);
         // Reading on any sooner would hold up the transaction's short statements, and then leave us idle for its long one.
         await new Promise<unknown>((readOn, fail) => {
-          saving = save(batch, rows, Math.min(0.99, progress), () =>
+          saving = save(batch, stretch, Math.min(0.99, progress), () =>
             readOn(null),
           );
           saving.then(readOn, fail);
@@ -76,24 +98,45 @@ export async function importFile(
     return saving;
   };
   // A state's file takes long, but shows its progress and can be cancelled.
-  return readTable(readUpload(transact, record.fileId!), saveAll, {
-    seconds: Infinity,
-  });
+  const isRead = await readTable(
+    readUpload(transact, record.fileId!),
+    saveAll,
+    {
+      seconds: Infinity,
+    },
+  );
+  if (isRead) await settleGoneVoters(transact, record, run.listed);
+  return isRead;
 }
 
-async function* batchesAfter(
+async function* stretchesAfter(
   table: Table,
   done: number,
-): AsyncGenerator<FileRow[]> {
+  { plan, listed }: ImportRun,
+  seen: SeenRows | undefined,
+): AsyncGenerator<Stretch> {
+  const { columns, withheld = [] } = plan.outline;
+  const secrets = withheld.map((column) => columns.indexOf(column));
   let position = 0;
-  let batch: FileRow[] = [];
+  let stretch: Stretch = { from: done, to: done, rows: [], repeats: [] };
   for await (const rows of table.batches) {
     for (const { number, cells, part } of rows) {
       if (++position <= done) continue;
-      if (batch.push({ number, cells, part, position }) < BATCH_ROWS) continue;
-      yield batch;
-      batch = [];
+      for (const at of secrets) cells[at] &&= "";
+      const hash = rowHash(cells);
+      const at = seen?.find(hash);
+      if (at === undefined || listed.has(seen!.listings.ordinal(at)))
+        stretch.rows.push({ number, cells, part, position, hash });
+      else stretch.repeats.push(at);
+      stretch.to = position;
+      if (
+        stretch.rows.length < BATCH_ROWS &&
+        stretch.repeats.length < REPEATS_AT_ONCE
+      )
+        continue;
+      yield stretch;
+      stretch = { from: position, to: position, rows: [], repeats: [] };
     }
   }
-  if (batch.length > 0) yield batch;
+  if (stretch.to > stretch.from) yield stretch;
 }

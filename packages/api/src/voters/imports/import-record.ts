@@ -1,5 +1,6 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
+import { omit } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { importRejection, voterImport } from "@field/db/schema/voters/imports";
@@ -33,6 +34,26 @@ export async function getImport(
   const [record] = await (lock ? query.for("no key update") : query);
   return found(record, "import");
 }
+
+export type Run = Omit<ImportRecord, "sample">;
+
+/** The imports that have an undo record, in the order in which they started or were undone. */
+export function listRuns({ db, campaignId }: CampaignScope): Promise<Run[]> {
+  return db
+    .select(omit(getTableColumns(voterImport), ["sample"]))
+    .from(voterImport)
+    .where(
+      and(
+        eq(voterImport.campaignId, campaignId),
+        isNotNull(voterImport.sequence),
+      ),
+    )
+    .orderBy(voterImport.sequence);
+}
+
+/** It has ended, and what it saved is in effect. */
+export const stands = ({ status }: Pick<Run, "status">): boolean =>
+  status === "done" || status === "failed";
 
 export async function updateImport(
   scope: CampaignScope,

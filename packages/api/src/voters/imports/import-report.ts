@@ -10,7 +10,7 @@ import type {
 } from "@field/validators/voters/imports";
 
 import { found } from "../../platform/errors";
-import { isImport, isRejectionOf } from "./import-record";
+import { isImport, isRejectionOf, stands } from "./import-record";
 
 const RECENT_IMPORTS = 20;
 const { id, name, status, message, progress, position } = voterImport;
@@ -43,10 +43,10 @@ export async function importReport(
   rejectedLimit: number,
 ): Promise<ImportReport> {
   const [row] = await scope.db
-    .select(SUMMARY)
+    .select({ ...SUMMARY, sequence: voterImport.sequence })
     .from(voterImport)
     .where(isImport(scope, importId));
-  const summary = found(row, "import");
+  const { sequence, ...summary } = found(row, "import");
   const rejected = await scope.db
     .select({ row: importRejection.row, reason: importRejection.reason })
     .from(importRejection)
@@ -57,6 +57,8 @@ export async function importReport(
     ...summary,
     created: summary.tally.created,
     updated: summary.tally.updated,
+    unchanged: summary.tally.unchanged,
+    canUndo: sequence !== null && stands(summary),
     rejected,
   };
 }

@@ -3,12 +3,10 @@ import { and, eq, inArray } from "drizzle-orm";
 import { importRejection } from "@field/db/schema/voters/imports";
 
 import type { JobRun } from "../../platform/jobs/job";
-import { openStreetBook } from "../streets/street-book";
 import { BATCH_ROWS } from "./import-file";
 import { getImport, isRejectionOf, updateImport } from "./import-record";
 import type { ImportRecord } from "./import-record";
-import { batchPreparer } from "./rows/prepare-batch";
-import { planRows } from "./rows/row-plan";
+import { openRun } from "./saving/import-run";
 import { saveBatch } from "./saving/save-batch";
 
 /** Imports the rows that were rejected for an unknown street, at their ZIP area's point. False if cancelled. */
@@ -17,10 +15,7 @@ export async function keepByZip(
   record: ImportRecord,
 ): Promise<boolean> {
   const { id } = record;
-  const plan = planRows(record, record.startedAt!);
-  const prepare = batchPreparer(plan, await openStreetBook(transact), {
-    keepByZip: true,
-  });
+  const run = await openRun(transact, record, { keepByZip: true });
 
   for (;;) {
     signal.throwIfAborted();
@@ -42,7 +37,7 @@ export async function keepByZip(
         .limit(BATCH_ROWS),
     );
     if (rows.length === 0) return true;
-    const batch = await prepare(rows);
+    const batch = await run.prepare(rows);
 
     const saved = await transact(async (scope) => {
       const { status, tally } = await getImport(scope, id, { lock: true });
@@ -66,7 +61,7 @@ export async function keepByZip(
         unknownStreet: tally.unknownStreet - taken.length,
       };
       await updateImport(scope, id, {
-        tally: await saveBatch(scope, { id, tally: left }, plan, batch),
+        tally: (await saveBatch(scope, run, left, batch)).tally,
         progress: 1 - left.unknownStreet / record.tally.unknownStreet,
       });
       return true;

@@ -2,6 +2,12 @@ import { z } from "zod";
 
 import { fileReply } from "@field/validators/platform/replies";
 import {
+  conflictAnswerSchema,
+  conflictSchema,
+  forecastSchema,
+  missingVotersSchema,
+} from "@field/validators/voters/import-results";
+import {
   importIdSchema,
   importReportSchema,
   importSettingsSchema,
@@ -13,12 +19,16 @@ import {
 import { creating, creatingFromUpload } from "../../platform/repeats/creating";
 import { memberProcedure, rest, router } from "../../platform/trpc";
 import { recordAction } from "../../team";
+import { answerConflict, listConflicts } from "./conflicts";
+import { listMissing, makeMissingInactive } from "./gone-voters";
 import { cancelImport, startImport, startKeepingByZip } from "./import-actions";
 import { getImport } from "./import-record";
 import { importReport, recentImports } from "./import-report";
 import { receiveImport } from "./receive-import";
 import { rejectedRowsDownload } from "./rejected-rows";
+import { forecastImport } from "./review/forecast-import";
 import { reviewImport } from "./review/review-import";
+import { startUndo } from "./undoing/undo-import";
 
 const admin = memberProcedure("admin");
 
@@ -42,6 +52,12 @@ export const importsRouter = router({
     .input(importSettingsSchema)
     .output(reviewSchema)
     .query(({ ctx, input }) => reviewImport(ctx.transact, input)),
+
+  forecast: admin
+    .meta(rest("POST", "/imports/{id}/forecast"))
+    .input(importSettingsSchema)
+    .output(forecastSchema)
+    .query(({ ctx, input }) => forecastImport(ctx.transact, input)),
 
   run: admin
     .meta(rest("POST", "/imports/{id}/run"))
@@ -83,6 +99,46 @@ export const importsRouter = router({
         startKeepingByZip(scope, ctx.services.jobs, ctx.member.id, input.id),
       );
     }),
+
+  undo: admin
+    .meta(rest("POST", "/imports/{id}/undo"))
+    .input(importIdSchema)
+    .output(z.void())
+    .mutation(async ({ ctx, input }) => {
+      await ctx.transact((scope) =>
+        startUndo(scope, ctx.services.jobs, ctx.member.id, input.id),
+      );
+    }),
+
+  conflicts: admin
+    .meta(rest("GET", "/imports/{id}/conflicts"))
+    .input(importIdSchema)
+    .output(z.object({ conflicts: z.array(conflictSchema) }))
+    .query(async ({ ctx, input }) => ({
+      conflicts: await ctx.transact((scope) => listConflicts(scope, input.id)),
+    })),
+
+  answerConflict: admin
+    .meta(rest("POST", "/imports/{id}/conflicts"))
+    .input(conflictAnswerSchema)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      answerConflict(ctx.transact, ctx.member.id, input),
+    ),
+
+  missing: admin
+    .meta(rest("GET", "/imports/{id}/missing"))
+    .input(importIdSchema)
+    .output(missingVotersSchema)
+    .query(({ ctx, input }) => listMissing(ctx.transact, input.id)),
+
+  makeMissingInactive: admin
+    .meta(rest("POST", "/imports/{id}/missing/inactive"))
+    .input(importIdSchema)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      makeMissingInactive(ctx.transact, ctx.member.id, input.id),
+    ),
 
   rejectedRows: admin
     .meta(rest("GET", "/imports/{id}/rejected"))

@@ -38,3 +38,16 @@ export function formerNameKeys({
     ...(dob ? [keyOf(firstName, lastName, dob)] : []),
   ];
 }
+
+/** The key of a row that gives one person's id to another. */
+export function sharedIdKey({
+  ids,
+  firstName,
+  lastName,
+}: {
+  ids: VoterIds;
+  firstName: string;
+  lastName: string;
+}): string {
+  return keyOf(firstName, lastName, ...formerIdKeys(ids));
+}

@@ -6,6 +6,10 @@ import type { FieldSources } from "./layout";
 export const COMMON_NAMES: FieldSources = {
   externalId:
     "externalId | voter id | state voter id | VANID | voter number | voter registration number | registration number | id",
+  stateId: "stateId",
+  countyId: "countyId",
+  vendorId: "vendorId",
+  suffix: "suffix",
   firstName: "firstName | first | fname | given name | name first",
   lastName: "lastName | last | lname | surname | family name | name last",
   fullName: "fullName | name | voter name",

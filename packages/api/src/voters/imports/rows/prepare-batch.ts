@@ -7,6 +7,7 @@ import type { TableRow } from "../../../platform/tables/find-header";
 import { locate, locationAt } from "../../streets/locate";
 import type { Location } from "../../streets/locate";
 import type { StreetBook } from "../../streets/street-book";
+import type { KeptReader } from "../saving/kept-cells";
 import type { Person } from "./person";
 import { personReader } from "./person-reader";
 import { readLeftOut } from "./read-left-out";
@@ -16,11 +17,15 @@ import { keepOnlyTest, rowFaultFinder } from "./row-screen";
 export interface FileRow extends TableRow {
   /** Counts data rows from 1, through all the parts of a zip. */
   position: number;
+  /** By which a later import knows the row again. */
+  hash?: string;
 }
 
 export interface PersonRow {
   source: FileRow;
   person: Person;
+  /** Its value for each kept column. */
+  kept: string[];
   location: Location | GeocodeFailure | "no_address";
   /** False for a row outside "keep only", which matters only if it removes a voter that we have. */
   isKept: boolean;
@@ -38,6 +43,7 @@ const ROWS_AT_A_STRETCH = 50;
 
 export function batchPreparer(
   plan: RowPlan,
+  kept: KeptReader,
   streetsFor: StreetBook,
   { keepByZip = false } = {},
 ): (rows: FileRow[]) => Promise<PreparedBatch> {
@@ -60,6 +66,7 @@ export function batchPreparer(
         batch.people.push({
           source,
           person: readPerson(source.cells),
+          kept: kept.read(source.cells),
           location: "no_address",
           isKept,
         });

@@ -29,7 +29,7 @@ describe("importing again", () => {
     const { campaign, ada, again } = await campaignWithAda();
     expect(
       await again("A1,Ada,Mockwell,1980,,12 OAK STREET,,32570,,,,"),
-    ).toMatchObject({ created: 0, updated: 1 });
+    ).toMatchObject({ created: 0, updated: 0, unchanged: 1 });
     expect(await votersOf(campaign)).toEqual([ada]);
   });
 
@@ -56,10 +56,11 @@ describe("importing again", () => {
       await again(
         `,ADA,MOCKWELL,1980-03-04,GRN,12 Oak Street Apt 2,,32570\n${child}\n${child}`,
       ),
-    ).toMatchObject({ created: 1, updated: 2 });
+    ).toMatchObject({ created: 1, updated: 1, unchanged: 1 });
     expect(await again(`A2${child}\nA2${child}`)).toMatchObject({
       created: 0,
-      updated: 2,
+      updated: 1,
+ unchanged: 1,
     });
     expect(await votersOf(campaign)).toMatchObject([
       { externalId: "A1", party: "Green" },
@@ -93,7 +94,7 @@ describe("importing again", () => {
 
   it("keeps a voter's calls and their wish not to be called", async () => {
     const bank = await newPhoneBank([
-      { externalId: "A1", phone: "+18505550101" },
+      { externalId: "A1", firstName: "Ada", lastName: "Mockwell", phone: "+18505550101" },
     ]);
     const caller = await bank.addCaller();
     await caller.claim();
@@ -124,7 +125,7 @@ describe("importing again", () => {
 
   it("marks everyone in a bare list of ids as having voted", async () => {
     const { campaign } = await campaignWithAda();
-    await importVoterFile(campaign.admin, "VANID\nA1", {
+    await importVoterFile(campaign.admin, "Voter ID\nA1", {
       choices: { everyoneVoted: true },
     });
     expect(await votersOf(campaign)).toMatchObject([{ alreadyVoted: true }]);

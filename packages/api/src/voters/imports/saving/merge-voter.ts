@@ -1,4 +1,3 @@
-import { shownId } from "../rows/person";
 import type { Person, Voter } from "../rows/person";
 import type { PersonRow } from "../rows/prepare-batch";
 import type { PlacingFailure } from "../rows/rejection-reason";
@@ -18,9 +17,6 @@ export function mergeVoter(
 
   const stated = {
     ...person.plain,
-    ...person.ids,
-    externalId: known.externalId ?? shownId(person.ids),
-    idKind: person.idKind,
     matchKey: person.matchKey,
     firstName: person.firstName || null,
     lastName: person.lastName || null,

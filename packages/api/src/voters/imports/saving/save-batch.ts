@@ -3,76 +3,129 @@ import { randomUUID } from "node:crypto";
 import { insertRows, reserveOrdinals } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { importRejection } from "@field/db/schema/voters/imports";
-import { voter } from "@field/db/schema/voters/voters";
+import {
+  EMPTY_TALLY,
+  TALLY_KEYS,
+} from "@field/validators/voters/import-fields";
 import type { ImportTally } from "@field/validators/voters/import-fields";
 
-import { votersChanged } from "../../events";
+import { readKeptRows } from "../../kept/kept-rows";
+import { lockingLookups } from "../matching/voter-lookups";
+import type { VoterLookups } from "../matching/voter-lookups";
+import { matchVoters } from "../matching/voter-matcher";
+import type { Match } from "../matching/voter-matcher";
+import type { Voter } from "../rows/person";
 import type { PreparedBatch } from "../rows/prepare-batch";
-import type { RowPlan } from "../rows/row-plan";
+import { Listings } from "../undoing/listings";
+import { recordBatch, recordChanges } from "../undoing/undo-record";
+import type { ImportRun } from "./import-run";
+import { withoutSecrets } from "./kept-cells";
 import { settleBatch } from "./settle-batch";
-import { lockMatches } from "./voter-matcher";
+import type { Settled } from "./settle-batch";
+import { VoterEdits } from "./voter-edits";
 
 /** Further rejected rows are only counted. So many mean a wrong mapping or a wrong file. */
 const MAX_REJECTIONS_KEPT = 200_000;
 
-/** Saves a batch's voters and rejected rows, and returns the import's tally with them added. `onWriting` tells when the database has long work in hand. */
+interface SaveOptions {
+  /** Tells when the database has long work in hand. */
+  onWriting?: () => void;
+  /** Who the batch's rows are, where an admin has said so. */
+  match?: Match<Voter>;
+}
+
+/** Saves a batch's voters, rejected rows and undo record. Returns the import's tally with them added, and who was saved. */
 export async function saveBatch(
   scope: CampaignScope,
-  { id, tally }: { id: string; tally: ImportTally },
-  plan: RowPlan,
+  run: ImportRun,
+  before: ImportTally,
   batch: PreparedBatch,
-  onWriting?: () => void,
-): Promise<ImportTally> {
+  { onWriting, match }: SaveOptions = {},
+): Promise<Pick<Settled, "tally" | "saved">> {
   // Takes the counter's lock, so that two imports cannot both find someone missing and add them.
-  let ordinal = await reserveOrdinals(scope, 0);
-  const matcher = await lockMatches(
-    scope,
-    batch.people.map(({ person }) => person),
+  const nextOrdinal = await reserveOrdinals(scope, 0);
+  const { edits, ...settled } = await decideBatch(
+    lockingLookups(scope),
+    run,
+    batch,
+    { nextOrdinal, match },
   );
-  // Ids that start alike land together in the primary key, which keeps a large import steady.
-  const idStart = randomUUID().slice(0, 8);
-  const settled = settleBatch(plan, batch, matcher, () => ({
-    campaignId: scope.campaignId,
-    id: idStart + randomUUID().slice(8),
-    ordinal: ordinal++,
-  }));
+  const { saved, removed, rejections } = settled;
 
-  const voters = [...settled.added, ...settled.changed];
-  const writing = insertRows(
-    scope,
-    voter,
-    voters,
-    settled.changed.length > 0
-      ? { key: ["campaignId", "id"], replace: true }
-      : "fail",
-  );
-  onWriting?.();
-  await writing;
-  if (settled.added.length > 0)
-    await reserveOrdinals(scope, settled.added.length);
-  scope.touchVoters(voters.map((one) => one.ordinal));
-  await votersChanged.announce(
-    scope,
-    settled.changed.map((one) => one.ordinal),
-  );
+  await edits.write(scope, onWriting);
+  const added = [...edits.added].map(({ ordinal }) => ordinal);
+  if (added.length > 0) await reserveOrdinals(scope, added.length);
+  await recordChanges(scope, run.id, edits.changes);
+  await recordBatch(scope, run.id, {
+    listings: new Listings(run.plan.choices, saved).bytes,
+    added,
+    removed,
+  });
   await insertRows(
     scope,
     importRejection,
-    settled.rejections
-      .slice(0, Math.max(0, MAX_REJECTIONS_KEPT - tally.rejected))
-      .map(({ source, reason, kind }) => ({
+    rejections
+      .slice(0, Math.max(0, MAX_REJECTIONS_KEPT - before.rejected))
+      .map(({ source, reason, kind, ordinal }) => ({
         campaignId: scope.campaignId,
-        importId: id,
+        importId: run.id,
         position: source.position,
         row: source.number,
         kind: kind ?? ("other" as const),
+        ordinal,
         reason: source.part ? `${source.part}: ${reason}` : reason,
-        cells: source.cells,
+        cells: source.cells.map(withoutSecrets),
       })),
   );
+  return { tally: tallyWith(settled, before), saved };
+}
 
-  const sum = { ...tally };
-  for (const key of Object.keys(sum) as (keyof ImportTally)[])
-    sum[key] += settled.tally[key];
+/** Finds a batch's voters and works out its edits. Without `nextOrdinal`, they are not fit to be written. */
+export async function decideBatch(
+  lookups: VoterLookups<Voter>,
+  run: ImportRun,
+  batch: PreparedBatch,
+  { nextOrdinal, match }: { nextOrdinal?: number; match?: Match<Voter> } = {},
+): Promise<Settled & { edits: VoterEdits }> {
+  const { scope } = lookups;
+  const matcher = await matchVoters(
+    lookups,
+    batch.people.map(({ person }) => person),
+    {
+      isListed:
+        run.plan.kind === "voters"
+          ? (ordinal) => run.listed.has(ordinal)
+          : undefined,
+      everyoneHas:
+        nextOrdinal === undefined
+          ? undefined
+          : await run.sourceOfEveryone(scope, nextOrdinal),
+    },
+  );
+  if (match) matcher.find = () => match;
+  if (match?.is === "known") matcher.candidates.add(match.voter);
+  const ordinals = [...matcher.candidates.byOrdinal.keys()];
+  const edits = new VoterEdits(
+    await readKeptRows(scope, run.kept.slots.length > 0 ? ordinals : []),
+  );
+
+  let ordinal = nextOrdinal ?? Math.max(-1, ...ordinals) + 1;
+  // Ids that start alike land together in the primary key, which keeps a large import steady.
+  const idStart = randomUUID().slice(0, 8);
+  const nextKeys = () => ({
+    campaignId: scope.campaignId,
+    id: idStart + randomUUID().slice(8),
+    ordinal: ordinal++,
+  });
+  return { edits, ...settleBatch(run, batch, { matcher, edits, nextKeys }) };
+}
+
+export function tallyWith(
+  { saved, tally }: Settled,
+  before = EMPTY_TALLY,
+): ImportTally {
+  const sum = { ...EMPTY_TALLY, ...before };
+  for (const key of TALLY_KEYS) sum[key] += tally[key];
+  for (const { as } of saved) sum[as]++;
   return sum;
 }

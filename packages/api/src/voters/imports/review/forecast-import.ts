@@ -1,0 +1,33 @@
+import type { Forecast } from "@field/validators/voters/import-results";
+
+import type { Transact } from "../../../platform/services";
+import { getImport } from "../import-record";
+import { readingLookups } from "../matching/voter-lookups";
+import { openRun } from "../saving/import-run";
+import { decideBatch, tallyWith } from "../saving/save-batch";
+import { reviewImport } from "./review-import";
+import type { ImportSettings } from "./review-import";
+
+const FORECAST_ROWS = 1_000;
+
+/** What a run would do with the file's first rows, decided as the run decides. Changes nothing. */
+export async function forecastImport(
+  transact: Transact,
+  settings: ImportSettings,
+): Promise<Forecast> {
+  const { mapping, choices } = await reviewImport(transact, settings);
+  const record = await transact((scope) => getImport(scope, settings.id));
+  const run = await openRun(transact, { ...record, mapping, choices });
+  const rows = record.sample
+    .slice(0, FORECAST_ROWS)
+    .map((cells, at) => ({ cells, position: at + 1, number: at + 1 }));
+  const batch = await run.prepare(rows);
+  return {
+    rows: rows.length,
+    isWholeFile:
+      record.outline.sampleIsWhole && rows.length === record.sample.length,
+    tally: tallyWith(
+      await transact((scope) => decideBatch(readingLookups(scope), run, batch)),
+    ),
+  };
+}
