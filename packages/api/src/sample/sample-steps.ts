@@ -7,10 +7,12 @@ import { samplePhoneBank } from "./steps/phone-bank";
 import { sampleScripts } from "./steps/scripts";
 import { sampleTownMap } from "./steps/town-map";
 import { sampleTurfs } from "./steps/turfs";
+import { sampleVoteHistory } from "./steps/vote-history";
 
 /** In order: streets and boundaries, list, script, phone assignment and its history, invite, then the rest. */
 export const sampleSteps: SampleStep[] = [
   sampleTownMap,
+  sampleVoteHistory,
   sampleScripts,
   samplePhoneBank,
   sampleInvite,

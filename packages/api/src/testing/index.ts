@@ -41,6 +41,7 @@ export {
   undoImport, uploadVoterFile,
 } from "./import-voter-file";
 export { inventVoterFile } from "./invent-voter-file";
+export { ballotsOf } from "./ballots-of";
 export { votersOf } from "./voters-of";
 export {
   newPhoneBank,

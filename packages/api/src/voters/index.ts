@@ -13,6 +13,7 @@ export {
 } from "./elections/read-elections";
 export {
   ballotCodeSql,
+  currentBallotCodeSql,
   currentBallots,
   readBallotCodes,
 } from "./elections/read-ballots";
@@ -20,3 +21,5 @@ export { setBallots } from "./elections/write-ballots";
 export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";
 export { keptCellSql, readKeptValues } from "./kept/kept-rows";
 export { votersChanged } from "./events";
+export { ensureElections } from "./elections/save-elections";
+export { namedElection } from "./imports/history/named-election";

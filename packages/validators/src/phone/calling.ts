@@ -5,7 +5,11 @@ import { attemptBatchSchema, batchReceiptSchema } from "../contacts/attempts";
 import { answersSchema, scriptVersionSchema } from "../contacts/scripts";
 import { CHANNELS, QUALITY_REASONS } from "../platform/enums";
 import { OUTCOMES, PHONE_OUTCOMES } from "../platform/outcomes";
-import { voterCardSchema, voterSchema } from "../voters/voters";
+import {
+  cardBallotSchema,
+  voterCardSchema,
+  voterSchema,
+} from "../voters/voters";
 import {
   callingHoursSchema,
   phoneAssignmentIdSchema,
@@ -56,6 +60,7 @@ export const earlierContactSchema = z.object({
 export type EarlierContact = z.infer<typeof earlierContactSchema>;
 
 export const callVoterSchema = voterCardSchema.extend({
+  ballot: cardBallotSchema,
   /** The latest five, newest first, and any earlier quality conversation. */
   history: z.array(earlierContactSchema),
 });

@@ -9,8 +9,9 @@ import type {
   AdminCall,
   EarlierContact,
 } from "@field/validators/phone/calling";
+import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
 
-import { toVoter } from "../../voters";
+import { currentBallotCodeSql, toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
 import { CALLING_ORDER, isDue, isOnCall } from "../queue/calling-order";
 import type { Lane } from "../queue/calling-order";
@@ -25,6 +26,7 @@ interface Person extends Lane {
   tries: number;
   callBackAt: Date | null;
   voter: VoterRow;
+  ballotCode: number;
   history: EarlierContact[] | null;
 }
 
@@ -57,7 +59,8 @@ const HAND_OVER = `
   select people.phone as number, time_zone as "timeZone", ${isDue("$4")} as due, tries,
          people.language, needs_speaker as "needsSpeaker", on_first_list as "onFirstList",
          case when call_back_by is not null then due_at end as "callBackAt",
-         row_to_json(v) as voter, (${HISTORY}) as history
+         row_to_json(v) as voter, (${HISTORY}) as history,
+         ${currentBallotCodeSql("people.voter_ordinal")} as "ballotCode"
   from people, lateral (
     select ${VOTER_COLUMNS} from voter where campaign_id = $1 and ordinal = people.voter_ordinal offset 0) v
   order by due desc, ${CALLING_ORDER}`;
@@ -112,6 +115,7 @@ function toCall(
     phone: hold.phone,
     voters: people.map((person) => ({
       ...toVoter(person.voter, now),
+      ballot: BALLOT_STATUSES[person.ballotCode],
       history: (person.history ?? []).filter(
         ({ quality }, position) => quality || position < RECENT_CONTACTS,
       ),

@@ -12,6 +12,9 @@ import type { BallotStatus } from "@field/validators/voters/ballot-options";
 
 import { blockOf } from "./blocks";
 
+const CURRENT_ID =
+  "(select id from election where campaign_id = $1 and is_marked)";
+
 const statusIn = (codes: Buffer | undefined, ordinal: number): BallotStatus =>
   BALLOT_STATUSES[codes?.[ordinal % BALLOTS_PER_BLOCK] ?? 0]!;
 
@@ -44,7 +47,7 @@ export async function currentBallots(
 ): Promise<(ordinal: number) => BallotStatus> {
   const rows = await scope.prepared<{ block: number; statuses: Buffer }>(
     `select block, statuses from ballot_block where campaign_id = $1 and block = any ($2)
-       and election_id = (select id from election where campaign_id = $1 and is_marked)`,
+       and election_id = ${CURRENT_ID}`,
     [scope.campaignId, uniq(ordinals.map(blockOf))],
   );
   const blocks = new Map(rows.map(({ block, statuses }) => [block, statuses]));
@@ -82,3 +85,6 @@ export async function ballotsOfVoter(
 export const ballotCodeSql = (electionId: string, ordinal: string): string =>
   `coalesce((select get_byte(statuses, ${ordinal} % ${BALLOTS_PER_BLOCK}) from ballot_block
     where campaign_id = $1 and election_id = ${electionId} and block = ${ordinal} / ${BALLOTS_PER_BLOCK}), 0)`;
+
+export const currentBallotCodeSql = (ordinal: string): string =>
+  ballotCodeSql(CURRENT_ID, ordinal);

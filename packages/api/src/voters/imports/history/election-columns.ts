@@ -1,16 +1,18 @@
-import { electionKey } from "./election-key";
+import { electionKey, MONTH } from "./election-key";
 
 const TYPE =
-  "(general|gen|primary|pri|special|municipal|runoff|presidential.?primary|vb\\.vf_(g|p|pp|m))";
+  "(general|gen|primary|pri|(g[en]?|p[rp]?)(?=[-_ ]?(19|20)\\d\\d)|special|municipal|runoff|presidential.?primary|vb\\.vf_(g|p|pp|m))";
 const ELECTION_HEADER = new RegExp(
-  `^(${TYPE}[-_ ]?\\d[-\\d/_ ]+|\\d[-\\d/_ ]+${TYPE}|\\d{6}-[pgs])$`,
+  `^(${TYPE}[-_ ]?\\d[-\\d/_ ]+|\\d[-\\d/_ ]+${TYPE}|\\d{6}-[pgs]|\\d\\d?/\\d\\d?/\\d{4}|\\d{4}-\\d\\d-\\d\\d|${MONTH}[-_ ]?\\d{4})([-_ ]?election)?$`,
   "i",
 );
+const NAMED_IN_CELLS =
+  /^(vot(ing|er?)[ _]?history|(text_)?election[ _]?code)[ _]?\d\d?$/i;
 const NUMBERED_HEADER = /^Election (\d+)$/;
 
 /**
- * The election that each column of vote marks stands for, by column name. Pennsylvania's are only
- * numbered; the rows of its election map (county, number, description, date) name them.
+ * The election that each column of vote marks stands for, by column name; "" where each cell names its own.
+ * Pennsylvania's are only numbered; the rows of its election map (county, number, description, date) name them.
  */
 export function electionColumns(
   columns: string[],
@@ -30,6 +32,7 @@ export function electionColumns(
       electionKey(text, thisYear) ??
       (number && electionMap.length === 0 ? column : null);
     if (key) found[column] = key;
+    else if (NAMED_IN_CELLS.test(column)) found[column] = "";
   }
   return found;
 }

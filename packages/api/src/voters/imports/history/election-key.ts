@@ -7,13 +7,14 @@ const TYPES: [type: string, pattern: RegExp][] = [
   ["runoff", /\b(ro|run|runoff|second primary)\b/],
   ["primary", /\b(p|pr|pe|pri|prim|primary)\b/],
   ["special", /\b(s|sp|special)\b/],
-  ["general", /\b(g|ge|gen|general)\b/],
+  ["general", /\b(g|ge|gn|gen|general)\b/],
   ["municipal", /\b(m|municipal)\b/],
   ["other", /\b(oth|other)\b/],
 ];
 
 const LONGEST_NAME = 200;
-const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
+export const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
+const MONTH_AND_YEAR = new RegExp(`\\b${MONTH}[ -](\\d{4})\\b`);
 const WRITTEN_DATE = new RegExp(
   `\\d{8}|\\d+[-/. ](\\d+|${MONTH})[-/. ]\\d+|${MONTH} \\d+,? \\d+`,
 );
@@ -38,7 +39,7 @@ export function electionKey(
   const isNovember = when.length === 4 || when.slice(5, 7) === "11";
   const isGeneral = type
     ? type === "general" && isNovember
-    : isElectionDay(when);
+    : isElectionDay(when) || /^\d{4}-11$/.test(when);
   return isGeneral
     ? `${when.slice(0, 4)}-11 general`
     : `${when} ${type && type !== "general" ? type : "other"}`;
@@ -57,6 +58,11 @@ function electionDate(
   const date = WRITTEN_DATE.exec(spaced)?.[0];
   const exact = date && readDate(date, order, thisYear);
   if (exact) return exact;
+  const [, month, ofYear] = MONTH_AND_YEAR.exec(words) ?? [];
+  if (month)
+    return (
+      readDate(`${month} 1 ${ofYear}`, order, thisYear)?.slice(0, 7) ?? null
+    );
   const year = /\b(?:19|20)\d\d\b|\b\d\d\b/.exec(words)?.[0];
   return year
     ? (readDate(`1/1/${year}`, order, thisYear)?.slice(0, 4) ?? null)

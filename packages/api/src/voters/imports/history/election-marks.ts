@@ -51,7 +51,8 @@ export function electionMarkReader(
   return (row) =>
     columns.flatMap(({ at, election }) => {
       const code = row[at] ?? "";
-      return isBlank(code) ? [] : { election, counted: isVote(code) };
+      if (isBlank(code)) return [];
+      return election ? { election, counted: isVote(code) } : mark(code, true);
     });
 }
 

@@ -14,7 +14,7 @@ export function offerElections(
   earlier: string[],
 ): { offered: string[]; byDefault: string[] } {
   if (!hasElections(plan)) return { offered: [], byDefault: [] };
-  const inColumns = Object.values(plan.outline.electionColumns);
+  const inColumns = Object.values(plan.outline.electionColumns).filter(Boolean);
   const seen = new Set([
     ...inColumns,
     ...sample.flatMap(electionMarkReader(plan)).map(({ election }) => election),
