@@ -9,6 +9,7 @@ const ID_TABLES: Record<string, string> = {
   canvass: "turf",
   collect: "petition",
   donors: "donor",
+  floor: "phone_assignment",
   import: "voter_import",
   layers: "layer",
   lists: "saved_list",

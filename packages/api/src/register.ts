@@ -33,6 +33,8 @@ import { warmVotersChore } from "./map/voter-index/open-index";
 import { settleVoidsChore } from "./overview/voids/settle-void";
 import { petitionProvider } from "./petitions/petition-provider";
 import { followListsChore } from "./phone/banks/follow-lists";
+import { moveCaptaincies } from "./phone/floor/captain";
+import { greetOrganizer } from "./phone/floor/open-floor";
 import { followBlocks } from "./phone/follow-do-not-call-results";
 import {
   greetCaller,
@@ -72,7 +74,7 @@ import { undoImportJob } from "./voters/imports/undoing/undo-import";
 backupMissed.listen(notifyAdmins);
 memberLostAccess.listen(forgetHistory);
 membersMerged.listen(moveTotals);
-membersMerged.listen(moveFollowUps);
+membersMerged.listen(moveFollowUps, moveCaptaincies);
 memberRetired.listen(releaseFollowUps);
 prospectReferred.listen(addProspect);
 campaignEnding.listen(unlinkEveryBank);
@@ -84,7 +86,7 @@ blocksChanged.listen(followBlocks);
 // After the queue has followed the change.
 votersChanged.listen(withdrawVoters);
 blocksChanged.listen(withdrawNumbers);
-windowArrived.listen(greetCaller);
+windowArrived.listen(greetCaller, greetOrganizer);
 
 assignmentProviders.push(phoneBankProvider, turfProvider, petitionProvider);
 

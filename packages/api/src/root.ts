@@ -19,6 +19,7 @@ import { assignmentsRouter } from "./overview/home/router";
 import { voidsRouter } from "./overview/voids/router";
 import { petitionsRouter } from "./petitions/router";
 import { signaturesRouter } from "./petitions/signatures-router";
+import { floorRouter } from "./phone/floor/router";
 import { phoneReportsRouter } from "./phone/reports/router";
 import { phoneRouter } from "./phone/router";
 import { healthProcedure } from "./platform/http/health";
@@ -58,6 +59,7 @@ export const fieldRouter = router({
   elections: electionsRouter,
   fields: fieldsRouter,
   followUps: followUpsRouter,
+  floor: floorRouter,
   health: healthProcedure,
   layers: layersRouter,
   lists: listsRouter,

@@ -20,6 +20,7 @@ const CREATING: Record<CreatingProcedure, 1> = {
   "followUps.invite": 1,
   "followUps.refer": 1,
   "followUps.saveList": 1,
+  "floor.sendMessage": 1,
   "imports.run": 1,
   "integrations.nameDeposit": 1,
   "invites.create": 1,

@@ -1,2 +1,3 @@
 export { createAssignment } from "./banks/create-assignment";
 export { finishQueue } from "./queue/tail";
+export { floorsOf } from "./floor/captain";

@@ -18,6 +18,7 @@ export const FLOOR_LIMITS = {
   goal: 10_000_000,
   messageLength: 300,
   messagesPerHour: 200,
+  messagesShown: 3,
   callersShown: 200,
   /** A caller's screen says that it is still there this often. */
   reportMs: 60_000,

@@ -15,6 +15,14 @@ const event = <Type extends string, Shape extends z.ZodRawShape>(
   shape: Shape,
 ) => z.object({ type: z.literal(type), ...shape });
 
+export const floorMessageSchema = z.object({
+  id: z.string(),
+  senderName: z.string(),
+  isForEveryone: z.boolean(),
+  text: z.string(),
+});
+export type FloorMessage = z.infer<typeof floorMessageSchema>;
+
 export const liveEventSchema = z.discriminatedUnion("type", [
   /** The window is up to date. `admitted` is false where it asked for an assignment that is not the member's. */
   event("ready", { admitted: z.boolean() }),
@@ -23,6 +31,7 @@ export const liveEventSchema = z.discriminatedUnion("type", [
   event("ended", {}),
   /** What these routers answer may have changed. */
   event("changed", { topics: z.array(z.string()) }),
+  event("message", { assignmentId: z.string(), message: floorMessageSchema }),
   event("bank", {
     assignmentId: z.string(),
     status: z.enum(["open", "paused", "closed"]),

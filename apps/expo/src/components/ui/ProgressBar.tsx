@@ -6,10 +6,18 @@ import { corner, palette } from "~/styles";
 import type { ProgressProps } from "./progress";
 import { percentOf, progressRole } from "./progress";
 
-export function ProgressBar(props: ProgressProps): ReactElement {
-  const { value, total, secondary = 0, color = palette.phone } = props;
+export function ProgressBar(
+  props: ProgressProps & { height?: number },
+): ReactElement {
+  const {
+    value,
+    total,
+    secondary = 0,
+    color = palette.phone,
+    height = 8,
+  } = props;
   return (
-    <View {...progressRole(props)} style={styles.track}>
+    <View {...progressRole(props)} style={[styles.track, { height }]}>
       <View
         style={[
           styles.fill,
@@ -29,7 +37,6 @@ export function ProgressBar(props: ProgressProps): ReactElement {
 
 const styles = StyleSheet.create({
   track: {
-    height: 8,
     overflow: "hidden",
     borderRadius: corner.pill,
     backgroundColor: palette.line,

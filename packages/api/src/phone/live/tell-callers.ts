@@ -5,6 +5,8 @@ import type { PublishedEvent } from "@field/validators/platform/live";
 import { changed, publish, rooms } from "../../platform/live";
 import type { Arrival } from "../../team";
 import { mayCall } from "../calling/take-seat";
+import { floorChanged } from "../floor/open-floor";
+import { followPresence } from "../floor/presence";
 
 type BankEvent = Extract<PublishedEvent, { type: "bank" }>;
 type Withdrawal = Extract<PublishedEvent, { type: "withdrawn" }> & {
@@ -48,14 +50,16 @@ const OF_VOTERS = withdrawnAmong(
 /** A caller who connects hears all that they may have missed. */
 export async function greetCaller(
   scope: CampaignScope,
-  { as, assignmentId, member, window }: Arrival,
+  arrival: Arrival,
 ): Promise<PublishedEvent[] | undefined> {
+  const { as, assignmentId, member, window } = arrival;
   if (as !== "caller") return undefined;
   const ids = [scope.campaignId, assignmentId, member.id];
   const readBank = () =>
     scope.prepared<BankEvent>(`${BANK} and ${mayCall("$3")}`, ids);
   if (!(await readBank()).length) return undefined;
   window.join(rooms.assignment(assignmentId));
+  await followPresence(scope, arrival);
   return [
     ...(await readBank()),
     ...(await scope.prepared<Withdrawal>(OF_CALLER, ids)),
@@ -72,6 +76,7 @@ export async function announceBank(
     id,
   ]))
     publish(scope, rooms.assignment(id), bank);
+  floorChanged(scope, id);
 }
 
 function withdraw(scope: CampaignScope, withdrawals: Withdrawal[]): void {

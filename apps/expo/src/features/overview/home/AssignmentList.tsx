@@ -1,7 +1,15 @@
 // The member's assignments, or what to do while there are none.
 import type { ReactElement } from "react";
+import { router } from "expo-router";
 
-import { EmptyState, QueryView, Section, Text } from "~/components/ui";
+import {
+  Card,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Section,
+  Text,
+} from "~/components/ui";
 import { useMember } from "~/lib/session";
 import { AssignmentCard } from "./AssignmentCard";
 import { useAssignments } from "./use-assignments";
@@ -15,11 +23,22 @@ const NO_WORK = {
 export function AssignmentList(): ReactElement {
   const { role } = useMember();
   const query = useAssignments();
+  const floors = query.data?.floors ?? [];
   return (
     <Section label="Your assignments">
+      {floors.map(({ id, name }) => (
+        <Card key={id} rows>
+          <ListRow
+            icon="flag"
+            title={`Run the floor: ${name}`}
+            subtitle="You are its captain"
+            onPress={() => router.navigate(`/floor/${id}`)}
+          />
+        </Card>
+      ))}
       <QueryView query={query}>
         {({ assignments }) =>
-          assignments.length > 0 ? (
+          assignments.length + floors.length > 0 ? (
             assignments.map((assignment, place) => (
               <AssignmentCard
                 key={assignment.id}

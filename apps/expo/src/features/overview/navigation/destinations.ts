@@ -18,7 +18,7 @@ const DESTINATIONS: Destination[] = [
     label: "Home",
     path: "/",
     icon: "home",
-    alsoAt: ["/call", "/canvass", "/collect", "/my-follow-ups"],
+    alsoAt: ["/call", "/canvass", "/collect", "/my-follow-ups", "/floor"],
   },
   {
     label: "Lists",

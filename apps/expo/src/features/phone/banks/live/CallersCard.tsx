@@ -1,6 +1,7 @@
 // Who is calling at this moment.
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { router } from "expo-router";
 
 import type { ActiveCaller } from "@field/validators/phone/banks";
 
@@ -11,12 +12,14 @@ import { TONE_COLORS } from "~/styles";
 const CALLERS_SHOWN = 4;
 
 interface CallersCardProps {
+  id: string;
   callers: ActiveCaller[];
   /** Left out once the phone bank is closed. */
   onAssign?: () => void;
 }
 
 export function CallersCard({
+  id,
   callers,
   onAssign,
 }: CallersCardProps): ReactElement {
@@ -67,6 +70,13 @@ export function CallersCard({
           onPress={() => setLimit(limit * 5)}
         />
       )}
+      <Button
+        compact
+        variant="secondary"
+        icon="radio"
+        label="Open the floor"
+        onPress={() => router.push(`/floor/${id}`)}
+      />
     </Card>
   );
 }

@@ -94,6 +94,7 @@ export function Overview({
                   <FollowUpsLink assignmentId={bank.id} />
                 </Card>
                 <CallersCard
+                  id={bank.id}
                   callers={standings.callers}
                   onAssign={
                     standings.status === "closed" ? undefined : onAssign
