@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { inventVoterFile, votersOf } from "@field/api/testing";
+import { importVoterFile, inventVoterFile, votersOf } from "@field/api/testing";
 import { townStreetFile } from "@field/geo/sample-town/town-street-file";
 import { readStreetFile } from "@field/geo/streets/read-street-file";
 
@@ -80,4 +80,63 @@ test("an admin downloads the rejected rows, and uploads streets that place the r
   });
   await expect(page.getByText(/and placed 98 voters/)).toBeVisible();
   expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test("an admin sees what next week's file will do, settles its conflict and missing voter, and undoes it all", async ({
+  campaign,
+  open,
+}) => {
+  const header = "stateId,firstName,lastName,dob,address,zip";
+  await importVoterFile(
+    campaign.admin,
+    [
+      header,
+      "1,Ada,Testa,1958-03-24,12 Oak St,32570",
+      "2,Boris,Sample,1984-11-17,9 Elm St,32570",
+      "3,Cora,Example,1991-07-29,4 Ash St,32570",
+    ].join("\n"),
+  );
+  const before = await votersOf(campaign);
+  const page = await open(campaign.admin, "/import");
+  const shot = async (n) => {
+    for (const [w, h] of [
+      [1280, 900],
+      [360, 1300],
+    ]) {
+      await page.setViewportSize({ width: w, height: h });
+      await page.waitForTimeout(400);
+      await page.screenshot({ path: `/tmp/scratch-record/${n}-${w}.png` });
+    }
+  }; // SHOT
+  const tap = (name: string) =>
+    page.getByRole("button", { name, exact: true }).click();
+  await chooseFile(page, "Choose a voter file", {
+    name: "next week.csv",
+    content: [
+      header,
+      "1,Ada,Testa,1958-03-24,1 New St,32570",
+      "2,Boris,Sample,1984-11-17,9 Elm St,32570",
+      "2,Elena,Specimen,2001-09-21,7 Fir St,32570",
+      "4,Dev,Placeholder,1972-01-15,63 Yew St,32570",
+    ].join("\n"),
+  });
+  await expect(page.getByTestId("forecast-new")).toHaveText("1New");
+  await expect(page.getByTestId("forecast-changed")).toHaveText("1Changed");
+  await shot("a"); // SHOT
+  await tap("Import");
+  await expect(page.getByTestId("unchanged")).toHaveText("1Unchanged");
+  await expect(page.getByTestId("voter-row")).toContainText("Cora Example");
+  await shot("b"); // SHOT
+  expect(await scrollsSideways(page)).toBe(false);
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await tap("Keep as two people");
+  await expect(page.getByTestId("created")).toHaveText("2Added");
+  await tap("Make 1 voter inactive");
+  await expect(page.getByText(/^They are all inactive now/)).toBeVisible();
+  await tap("Undo");
+  await tap("Undo import");
+  await expect(page.getByText(/^Removed 2 voters/)).toBeVisible();
+  await shot("c"); // SHOT
+  expect(await votersOf(campaign)).toEqual(before);
 });

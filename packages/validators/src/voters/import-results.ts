@@ -7,6 +7,8 @@ export const forecastSchema = z.object({
   /** How many of the file's first rows it was judged on. */
   rows: z.number(),
   isWholeFile: z.boolean(),
+  /** The campaign has deleted voters, whom a row further down may name. */
+  hasDeleted: z.boolean(),
   tally: importSummarySchema.shape.tally,
 });
 export type Forecast = z.infer<typeof forecastSchema>;

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, isNull } from "drizzle-orm";
 
 import { insertRows } from "@field/db";
 import type { CampaignScope } from "@field/db";
@@ -64,4 +64,19 @@ export async function retireVoter(
     })),
   );
   await deleteVoters(scope, [row.ordinal]);
+}
+
+export async function hasDeletedVoters({
+  db,
+  campaignId,
+}: CampaignScope): Promise<boolean> {
+  return (
+    (await db.$count(
+      formerVoter,
+      and(
+        eq(formerVoter.campaignId, campaignId),
+        isNull(formerVoter.mergedInto),
+      ),
+    )) > 0
+  );
 }

@@ -9,6 +9,7 @@ import { queryClient, trpc } from "~/lib/api";
 import { following } from "~/lib/use-live";
 import { ProgressView } from "./report/ProgressView";
 import { ReportView } from "./report/ReportView";
+import { UndoView } from "./report/Undo";
 import { ReviewView } from "./review/ReviewView";
 
 const REJECTED_SHOWN = 100;
@@ -23,11 +24,12 @@ export function ImportDetailScreen(): ReactElement {
   );
   const report = query.data;
   const hasEnded = report?.status === "done" || report?.status === "failed";
+  const isUndone = report?.status === "undone";
 
   // New voters change every count in the app.
   useEffect(() => {
-    if (hasEnded) void queryClient.invalidateQueries();
-  }, [hasEnded]);
+    if (hasEnded || isUndone) void queryClient.invalidateQueries();
+  }, [hasEnded, isUndone]);
 
   if (!report) {
     return (
@@ -37,6 +39,8 @@ export function ImportDetailScreen(): ReactElement {
     );
   }
   if (hasEnded) return <ReportView report={report} />;
+  if (isUndone || report.status === "undoing")
+    return <UndoView report={report} />;
   return report.status === "running" ? (
     <ProgressView report={report} isOffline={query.isError} />
   ) : (

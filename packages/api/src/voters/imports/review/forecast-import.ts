@@ -1,6 +1,7 @@
 import type { Forecast } from "@field/validators/voters/import-results";
 
 import type { Transact } from "../../../platform/services";
+import { hasDeletedVoters } from "../../records/delete-voters";
 import { getImport } from "../import-record";
 import { readingLookups } from "../matching/voter-lookups";
 import { openRun } from "../saving/import-run";
@@ -26,6 +27,8 @@ export async function forecastImport(
     rows: rows.length,
     isWholeFile:
       record.outline.sampleIsWhole && rows.length === record.sample.length,
+    hasDeleted:
+      run.plan.kind === "voters" && (await transact(hasDeletedVoters)),
     tally: tallyWith(
       await transact((scope) => decideBatch(readingLookups(scope), run, batch)),
     ),

@@ -5,16 +5,19 @@ import { router } from "expo-router";
 import { Banner, Button, Card, Screen, Text } from "~/components/ui";
 import type { RouterOutputs } from "~/lib/api";
 import { StreetsSection } from "../StreetsSection";
+import { Conflicts } from "./Conflicts";
+import { MissingVoters } from "./MissingVoters";
 import { RejectedRows } from "./RejectedRows";
 import { tallyNotes } from "./tally-notes";
 import { TallyStats } from "./TallyStats";
+import { UndoButton } from "./Undo";
 
 export function ReportView({
   report,
 }: {
   report: RouterOutputs["imports"]["get"];
 }): ReactElement {
-  const { tally, message } = report;
+  const { id, tally, message } = report;
   const ending = report.status === "done" ? "finished" : "stopped";
   const next =
     tally.created + tally.updated > 0
@@ -45,7 +48,10 @@ export function ReportView({
             {note}
           </Text>
         ))}
+        {report.canUndo && <UndoButton id={id} />}
       </Card>
+      {tally.conflicts > 0 && <Conflicts id={id} count={tally.conflicts} />}
+      {tally.missing > 0 && <MissingVoters id={id} />}
       {tally.placedByZip > 0 && <StreetsSection />}
       {tally.rejected > 0 && <RejectedRows report={report} />}
     </Screen>

@@ -1,4 +1,4 @@
-// The three counts that every import has.
+// The counts that every import has.
 import type { ReactElement } from "react";
 
 import type { ImportTally } from "@field/validators/voters/import-fields";
@@ -10,6 +10,7 @@ export function TallyStats({ tally }: { tally: ImportTally }): ReactElement {
     <Row wrap>
       <Stat testID="created" label="Added" value={tally.created} />
       <Stat testID="updated" label="Updated" value={tally.updated} />
+      <Stat testID="unchanged" label="Unchanged" value={tally.unchanged} />
       <Stat
         testID="rejected"
         label="Rejected"

@@ -8,6 +8,7 @@ const NOTES: [count: keyof ImportTally, what: string, note: string][] = [
   ["removed", "removed record", "left out"],
   ["deceased", "deceased voter", "left out"],
   ["protected", "protected record", "left out"],
+  ["deleted", "voter", "that you had deleted left out"],
   ["madeInactive", "voter", "that you already had made inactive"],
   ["unusablePhone", "phone number", "left out as unusable"],
   ["unusableBirth", "birth date", "left out as unreadable"],

@@ -17,6 +17,7 @@ import {
 import { errorMessage, queryClient, trpc } from "~/lib/api";
 import { BallotElection } from "./BallotElection";
 import { ElectionChoice } from "./ElectionChoice";
+import { Forecast } from "./Forecast";
 import { KeepOnlyChoice } from "./KeepOnlyChoice";
 import { MappingList } from "./MappingList";
 import { PreviewTable } from "./PreviewTable";
@@ -129,6 +130,12 @@ export function ReviewView({
                 }
               />
             ))}
+            {["voters", "update"].includes(review.kind) && !obstacle && (
+              <Forecast
+                review={review}
+                onAddDeleted={(addDeleted) => choose({ addDeleted })}
+              />
+            )}
             <PreviewTable rows={review.preview} />
             <TwoPane
               left={<MappingList review={review} onMap={map} />}
