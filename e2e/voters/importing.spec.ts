@@ -98,16 +98,6 @@ test("an admin sees what next week's file will do, settles its conflict and miss
   );
   const before = await votersOf(campaign);
   const page = await open(campaign.admin, "/import");
-  const shot = async (n) => {
-    for (const [w, h] of [
-      [1280, 900],
-      [360, 1300],
-    ]) {
-      await page.setViewportSize({ width: w, height: h });
-      await page.waitForTimeout(400);
-      await page.screenshot({ path: `/tmp/scratch-record/${n}-${w}.png` });
-    }
-  }; // SHOT
   const tap = (name: string) =>
     page.getByRole("button", { name, exact: true }).click();
   await chooseFile(page, "Choose a voter file", {
@@ -122,11 +112,9 @@ test("an admin sees what next week's file will do, settles its conflict and miss
   });
   await expect(page.getByTestId("forecast-new")).toHaveText("1New");
   await expect(page.getByTestId("forecast-changed")).toHaveText("1Changed");
-  await shot("a"); // SHOT
   await tap("Import");
   await expect(page.getByTestId("unchanged")).toHaveText("1Unchanged");
   await expect(page.getByTestId("voter-row")).toContainText("Cora Example");
-  await shot("b"); // SHOT
   expect(await scrollsSideways(page)).toBe(false);
   expect(await accessibilityFaults(page)).toEqual([]);
 
@@ -137,6 +125,5 @@ test("an admin sees what next week's file will do, settles its conflict and miss
   await tap("Undo");
   await tap("Undo import");
   await expect(page.getByText(/^Removed 2 voters/)).toBeVisible();
-  await shot("c"); // SHOT
   expect(await votersOf(campaign)).toEqual(before);
 });
