@@ -1,7 +1,7 @@
 import { accessibilityFaults, DESKTOP, expect, test } from "../support";
 import { press } from "../support/caller";
 
-test("an organizer adapts a starter, tries its follow-up in the preview, and edits it later", async ({
+test("an organizer adapts a starter, tries its branch in the preview, and edits it later", async ({
   campaign,
   open,
 }) => {

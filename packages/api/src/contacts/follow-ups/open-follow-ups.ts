@@ -1,11 +1,13 @@
 import type { CampaignScope } from "@field/db";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
+import { changedIn, rooms } from "../../platform/live";
 import type { StoredAttempt } from "../attempts/attempt-channel";
 import { CALL_ID } from "../attempts/call-id";
 
-const WITHDRAW =
-  "update follow_up set attempt_id = null where campaign_id = $1 and attempt_id = any ($2::uuid[])";
+const WITHDRAW = `
+  update follow_up set attempt_id = null where campaign_id = $1 and attempt_id = any ($2::uuid[])
+  returning owner_id as "ownerId"`;
 
 const OPEN = `
   insert into follow_up (campaign_id, id, call_id, title, attempt_id, captured_at)
@@ -17,7 +19,12 @@ const OPEN = `
   where stands
   order by call_id, title, asked.id
   on conflict (campaign_id, call_id, title) do update
-  set attempt_id = excluded.attempt_id, captured_at = excluded.captured_at`;
+  set attempt_id = excluded.attempt_id, captured_at = excluded.captured_at
+  returning owner_id as "ownerId"`;
+
+interface Owned {
+  ownerId: string | null;
+}
 
 function titlesOf({ quality, outcome, effects }: StoredAttempt): string[] {
   return [
@@ -36,10 +43,15 @@ export async function openFollowUps(
   );
   if (!asked.length) return;
   const ids = asked.map(({ id }) => id);
-  await scope.prepared(WITHDRAW, [scope.campaignId, ids]);
-  await scope.prepared(OPEN, [
+  const withdrawn = await scope.prepared<Owned>(WITHDRAW, [
+    scope.campaignId,
+    ids,
+  ]);
+  const opened = await scope.prepared<Owned>(OPEN, [
     scope.campaignId,
     ids,
     asked.map(({ title }) => title),
   ]);
+  for (const { ownerId } of [...withdrawn, ...opened])
+    if (ownerId) changedIn(scope, rooms.member(ownerId), "followUps");
 }

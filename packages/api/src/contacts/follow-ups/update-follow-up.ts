@@ -11,6 +11,7 @@ import type {
 
 import { found, refuse } from "../../platform/errors";
 import type { Membership } from "../../platform/identify";
+import { changedIn, rooms } from "../../platform/live";
 import { currentMember, notify, revokeUnused } from "../../team";
 import { CALL_ID } from "../attempts/call-id";
 import { FEED } from "./feed-source";
@@ -74,6 +75,8 @@ export async function updateFollowUp(
     .update(followUp)
     .set({ ownerId, dueOn, doneAt: done === undefined ? undefined : doneAt })
     .where(isFollowUp(scope, before.id));
+  for (const owner of [before.ownerId, ownerId])
+    if (owner) changedIn(scope, rooms.member(owner), "followUps");
   if (ownerId && ownerId !== before.ownerId && ownerId !== member.id)
     await notify(scope, [ownerId], {
       text: `A follow-up is yours: ${before.title}`,

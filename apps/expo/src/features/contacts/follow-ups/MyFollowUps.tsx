@@ -20,7 +20,7 @@ export function useMyFollowUps(): UseQueryResult<FollowUp[], unknown> {
     trpc.followUps.list.queryOptions(
       { mine: true },
       {
-        ...useLive("notices"),
+        ...useLive("followUps"),
         select: ({ followUps }) =>
           followUps
             .filter(({ done }) => !done)
