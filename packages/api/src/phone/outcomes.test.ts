@@ -39,7 +39,10 @@ test.each([
     const later = await bank.another({ restHours: 0 });
     expect(await bank.reasons()).toHaveProperty(here);
     expect(await existing.reasons()).toEqual(elsewhere);
-    expect(await later.reasons()).toEqual(elsewhere);
+    // A new bank leaves out those who refused.
+    expect(await later.reasons()).toEqual(
+      outcome === "refused" ? { first_try: 1 } : elsewhere,
+    );
 
     await caller.log(bank.voters[0]!, null, { supersedes });
     for (const each of [bank, existing, later])

@@ -3,6 +3,7 @@ import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { AttemptChannel, Permit, StoredAttempt } from "../contacts";
 import { loggedSince } from "../team";
+import { readmitLeftOut } from "./banks/leave-out";
 import { followDoNotCallResults } from "./follow-do-not-call-results";
 import { withdrawVoters } from "./live/tell-callers";
 import { refreshEntries } from "./queue/refresh-entries";
@@ -51,6 +52,7 @@ export const phoneChannel: AttemptChannel = {
     // A correction is about an earlier call, so it leaves a present hold alone.
     const ended = numbersOf(added.filter((each) => !each.supersedes));
     await followDoNotCallResults(scope, changed);
+    await readmitLeftOut(scope, rejudged);
     await refreshEntries(scope, {
       ending: { memberId, phones: ended },
       evenIfClosed: changed.map(({ assignmentId }) => assignmentId),

@@ -97,6 +97,7 @@ test("the caller is told why a voter is next, and the admin that a list has no s
   expect(await phone.previewList.query({ listId: bank.listId })).toEqual({
     total: 2,
     withPhone: 1,
+    groups: { reached: 0, refused: 0, in_open_bank: 2 },
     hasScores: false,
   });
   expect(await phone.standings.query({ id: bank.id })).toMatchObject({

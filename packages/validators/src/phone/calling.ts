@@ -145,6 +145,7 @@ export const recentCallSchema = earlierContactSchema
     answers: answersSchema,
     scriptVersionId: z.string().nullable(),
     callBackAt: z.string().nullable(),
+    language: z.string().nullable(),
   });
 export type RecentCall = z.infer<typeof recentCallSchema>;
 

@@ -40,7 +40,7 @@ export const liveEventSchema = z.discriminatedUnion("type", [
   event("withdrawn", {
     assignmentId: z.string(),
     phone: z.string(),
-    reason: z.enum(["do_not_call", "left_queue"]),
+    reason: z.enum(["do_not_call", "left_queue", "taken"]),
   }),
 ]);
 export type PublishedEvent = z.infer<typeof liveEventSchema>;

@@ -45,7 +45,9 @@ export async function createAssignment(
       listed: await listOrdinals(scope, given.listId),
     };
   });
-  const ordinals = await withoutLeftOut(transact, { id, leaveOut }, listed);
+  const ordinals = await transact((scope) =>
+    withoutLeftOut(scope, { id, leaveOut }, listed),
+  );
   const ordering = { id, queueOrder, orderBy, orderSlot, firstListId };
   const { batches, phoneCount } = await rankVoters(
     transact,

@@ -6,7 +6,9 @@ import { queueEntry } from "@field/db/schema/phone/banks";
 import { matchListFilters } from "../../map";
 import type { IndexReader } from "../../map";
 import { inSlices } from "../../platform/in-slices";
+import { changed } from "../../platform/live";
 import type { Transact } from "../../platform/services";
+import { withdrawNumbers } from "../live/tell-callers";
 import { recountEntries, reviseQueue } from "../queue/note-entries";
 import { firstListOrdinals, rankVoters } from "../queue/rank-voters";
 import { extendTail, finishQueue } from "../queue/tail";
@@ -22,7 +24,7 @@ import type { AssignmentRow } from "./load-assignment";
 const REMOVE = `
   delete from queue_entry where campaign_id = $1 and assignment_id = $2 and voter_ordinal = any ($3)
     and case when finished is null then call_back_by is null else not (attempted and $4) end
-  returning voter_ordinal`;
+  returning phone`;
 
 const COUNT_OWED = `
   select count(*) from queue_entry
@@ -49,10 +51,8 @@ export async function syncList(
     assignment,
     difference(queued, listed),
   );
-  const came = await withoutLeftOut(
-    transact,
-    assignment,
-    difference(listed, queued),
+  const came = await transact((scope) =>
+    withoutLeftOut(scope, assignment, difference(listed, queued)),
   );
   const toWrite = came
     .concat(await movedOnFirstList(transact, assignment))
@@ -73,8 +73,18 @@ async function removeVoters(
   const counts = { removed: 0, keptForCallBack: 0 };
   await inSlices(transact, went, async (scope, ordinals) => {
     const voters = [scope.campaignId, id, ordinals];
-    const deleted = await scope.sql(REMOVE, [...voters, followList]);
-    if (deleted.length) await reviseQueue(scope, id);
+    const deleted = await scope.sql<{ phone: string | null }>(REMOVE, [
+      ...voters,
+      followList,
+    ]);
+    if (deleted.length) {
+      await reviseQueue(scope, id);
+      await withdrawNumbers(
+        scope,
+        deleted.flatMap(({ phone }) => phone ?? []),
+      );
+      changed(scope, "phone");
+    }
     const [owed] = await scope.sql<{ count: number }>(COUNT_OWED, voters);
     counts.removed += deleted.length;
     counts.keptForCallBack += owed!.count;

@@ -96,6 +96,17 @@ test("a new bank counts the reached, the refused and those in another bank, and 
   expect(await calledWith([])).toEqual([0, 1, 2, 3]);
 });
 
+test("voiding a refusal puts its voter in the bank that left them out", async () => {
+  const first = await newPhoneBank(1);
+  const caller = await first.addCaller();
+  await caller.claim();
+  await caller.log(first.voters[0], "refused");
+  const later = await first.another();
+  expect(await later.reasons()).toEqual({});
+  await first.campaign.admin.ok("POST", `/members/${caller.memberId}/void`, {});
+  expect(await (await later.addCaller()).names()).toEqual(["Test0"]);
+});
+
 test("a bank that follows its list's filters gains and loses voters by itself, and keeps its finished calls", async () => {
   const first = await newPhoneBank(
     ["Green", "Green", "Libertarian"].map((party) => ({ party })),

@@ -1,6 +1,7 @@
 import type { CampaignScope } from "@field/db";
 import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
+import { publish, rooms } from "../../platform/live";
 import { CALLING_ORDER, isDue, laneParams } from "../queue/calling-order";
 import { refreshEntries } from "../queue/refresh-entries";
 import { IS_OFFERED } from "./draw-calls";
@@ -57,5 +58,11 @@ export async function freeSpare(
   );
   if (!freed) return false;
   await refreshEntries(scope, { phones: [freed.phone] });
+  publish(scope, rooms.member(freed.memberId), {
+    type: "withdrawn",
+    assignmentId: seat.assignment.id,
+    phone: freed.phone,
+    reason: "taken",
+  });
   return true;
 }

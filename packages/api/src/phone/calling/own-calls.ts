@@ -57,7 +57,7 @@ const RECENT = `
   select row_to_json(v) as voter, json_build_object(
     'id', own.id, 'phone', phone_dialled, 'outcome', outcome, 'answers', ${storedAnswers("answers")}, 'support', support,
     'quality', quality, 'qualityReasons', quality_reasons, 'notes', notes, 'scriptVersionId', script_version_id,
-    'timeZone', v."timeZone", 'callBackAt', call_back_at, 'capturedAt', captured_at) as call
+    'timeZone', v."timeZone", 'callBackAt', call_back_at, 'language', own.language, 'capturedAt', captured_at) as call
   from (select * from ${OWN_RESULTS} order by captured_at desc, id offset 0) own,
   lateral (select ${VOTER_COLUMNS} from voter where campaign_id = $1 and ordinal = own.voter_ordinal offset 0) v
   where right(phone_dialled, length($4)) = $4 and not exists (

@@ -15,7 +15,7 @@ type Withdrawal = Extract<PublishedEvent, { type: "withdrawn" }> & {
 
 const BANK = `
   select 'bank' as type, id as "assignmentId", status, calling_hours as "callingHours"
-  from phone_assignment a where campaign_id = $1 and id = $2 and status <> 'preparing'`;
+  from phone_assignment a where campaign_id = $1 and id = $2`;
 
 /** Of the holds that `holds` selects, those whose caller was shown someone who is no longer to be called there. */
 const withdrawnAmong = (holds: string): string => `

@@ -4,6 +4,7 @@ import type { CampaignScope } from "@field/db";
 import { insertRows } from "@field/db";
 import { queueTail } from "@field/db/schema/phone/banks";
 
+import { changed } from "../../platform/live";
 import type { Transact } from "../../platform/services";
 import { transactRacing } from "../../platform/transact-racing";
 import { recountEntries, reviseQueue } from "./note-entries";
@@ -81,6 +82,7 @@ async function writeNextBatch(
   const key = [scope.campaignId, assignmentId];
   const [batch] = await scope.prepared<Batch>(TAKE_BATCH, key);
   if (!batch) return null;
+  changed(scope, "phone");
   const withHistory = await writeEntries(scope, assignmentId, batch);
   if (!(await hasTail(scope, assignmentId)))
     await recountEntries(scope, assignmentId);

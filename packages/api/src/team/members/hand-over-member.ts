@@ -129,7 +129,7 @@ async function mergeMembers(
   );
   await scope.db
     .update(member)
-    .set({ joinsEveryPhoneBank })
+    .set({ joinsEveryPhoneBank, languages: kept.languages ?? twin.languages })
     .where(isThisMember(scope, kept.id));
   return { ...kept, role, joinsEveryPhoneBank };
 }
