@@ -8,9 +8,11 @@ import type { PhoneBank, TestCaller } from "../testing";
 import { HOUR, MINUTE, QueueModel } from "../testing/queue-model";
 import type {
   ModelCaller,
+  ModelCapture,
   ModelResult,
   ModelVoter,
 } from "../testing/queue-model";
+import { currentElection, setBallots } from "../voters";
 
 const START = Date.parse("2027-01-11T17:00:00Z");
 const SETTINGS = [
@@ -21,6 +23,12 @@ const ZONES = [
   { timeZone: "America/New_York", offset: -5 },
   { timeZone: "America/Los_Angeles", offset: -8 },
 ];
+
+const EFFECTS = {
+  Yes: { support: 5 },
+  No: { support: 1 },
+  Voted: { saysVoted: true },
+};
 
 const voters = fc.array(
   fc.record({
@@ -44,6 +52,8 @@ const steps = fc.array(
       "skip",
       "undo",
       "leave",
+      "void",
+      "ballot",
     ),
     who: fc.nat(3),
     pick: fc.nat(5),
@@ -54,6 +64,8 @@ const steps = fc.array(
       "no_answer",
       "call_back",
       "call_back",
+      "talked",
+      "talked",
     ),
     minutesBefore: fc.constantFrom(1, 1, 1, 1, 1, 1, 2, 7, 14, 16, 61, 500),
   }),
@@ -69,6 +81,31 @@ interface Player extends ModelCaller {
   /** The call under which each voter was last shown. */
   shown: Map<ModelVoter, string>;
   logged: { id: string; result: ModelResult }[];
+  /** The void of their results that is in force. */
+  voided?: { id: string; captures: ModelCapture[] };
+}
+
+async function toggleVoid(
+  model: QueueModel,
+  { campaign: { admin } }: PhoneBank,
+  player: Player,
+): Promise<void> {
+  if (player.voided) {
+    await admin.ok("DELETE", `/voids/${player.voided.id}`);
+    for (const capture of player.voided.captures) capture.voids--;
+    player.voided = undefined;
+    return;
+  }
+  const { id } = await admin.ok(
+    "POST",
+    `/members/${player.real.memberId}/void`,
+    {},
+  );
+  const captures = model.captures.filter(
+    ({ result }) => result.caller === player,
+  );
+  for (const capture of captures) capture.voids++;
+  player.voided = { id, captures };
 }
 
 async function play(
@@ -109,20 +146,41 @@ async function play(
   const phone = voter.phone!;
   if (action === "log") {
     const callBackAt = now + (1 + pick * 10) * MINUTE;
-    const result = { caller: player, voter, outcome, time: now, callBackAt };
+    const isAnswered = outcome === "talked" || outcome === "call_back";
+    const [answer, effect = {}] = isAnswered
+      ? (Object.entries(EFFECTS)[pick % 4] ?? [])
+      : [];
+    const result = {
+      caller: player,
+      voter,
+      outcome,
+      time: now,
+      callBackAt,
+      effect,
+    };
     logged.push({
       result,
       id: await real.log(stored(voter), outcome, {
         callBackAt: new Date(callBackAt).toISOString(),
+        answers: answer ? { vote: answer } : {},
       }),
     });
-    model.results.push(result);
+    model.captures.push({ result, isUndo: false, voids: 0 });
     free(phone);
   } else if (action === "undo") {
     const last = logged.pop();
-    if (last)
-      await real.log(stored(last.result.voter), null, { supersedes: last.id });
-    model.results = model.results.filter((result) => result !== last?.result);
+    if (!last) return;
+    await real.log(stored(last.result.voter), null, { supersedes: last.id });
+    model.captures.push({ result: last.result, isUndo: true, voids: 0 });
+  } else if (action === "void") {
+    await toggleVoid(model, bank, player);
+  } else if (action === "ballot") {
+    voter.ballotAccepted = !voter.ballotAccepted;
+    await bank.campaign.transact(async (scope) =>
+      setBallots(scope, (await currentElection(scope))!.id, [
+        [stored(voter).ordinal, voter.ballotAccepted ? "accepted" : "rejected"],
+      ]),
+    );
   } else if (action === "dial") {
     stayActive(60);
     const allowed =
@@ -154,7 +212,7 @@ async function play(
 }
 
 test(
-  "random callers, clocks and outcomes over two assignments match a plain model of the rules",
+  "random callers, clocks, outcomes, answers, voids and ballots over two assignments match a plain model of the rules",
   { timeout: 300_000 },
   async () => {
     const server = await testServer();
@@ -181,6 +239,25 @@ test(
           first,
           await first.another({ ...SETTINGS[1], callingHours: undefined }),
         ];
+        const { admin } = first.campaign;
+        await admin.ok("POST", "/elections", {
+          name: "Spring",
+          date: "2027-04-06",
+        });
+        const chase = await admin.ok("POST", "/scripts", {
+          title: "Chase",
+          body: "Hello.",
+          questions: [
+            {
+              key: "vote",
+              text: "With us?",
+              options: Object.keys(EFFECTS),
+              effects: EFFECTS,
+            },
+          ],
+        });
+        for (const { id } of banks)
+          await admin.trpc.phone.update.mutate({ id, scriptId: chase.id });
         const players: Player[] = [];
         for (const n of [0, 0, 1, 1])
           players.push({

@@ -1,4 +1,6 @@
 // The queue's rules as plainly as they can be put, with no index and nothing cached. The property test's oracle.
+import { uniqBy } from "es-toolkit";
+
 import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 export const MINUTE = 60_000;
@@ -9,6 +11,7 @@ export interface ModelVoter {
   score: number | null;
   /** Hours from UTC. */
   offset: number;
+  ballotAccepted?: boolean;
 }
 
 export interface ModelBank {
@@ -29,6 +32,16 @@ export interface ModelResult {
   outcome: PhoneOutcome;
   time: number;
   callBackAt: number;
+  /** What its answer does. */
+  effect: { support?: number; saysVoted?: boolean };
+}
+
+/** A result, or the undo of one. */
+export interface ModelCapture {
+  result: ModelResult;
+  isUndo: boolean;
+  /** How many voids reach it. */
+  voids: number;
 }
 
 interface ModelHold {
@@ -38,13 +51,23 @@ interface ModelHold {
 }
 
 export class QueueModel {
-  results: ModelResult[] = [];
+  readonly captures: ModelCapture[] = [];
   readonly holds = new Map<string, ModelHold>();
 
   constructor(
     readonly voters: ModelVoter[],
     public now: number,
   ) {}
+
+  /** Those that stand. */
+  get results(): ModelResult[] {
+    const counted = this.captures.filter(({ voids }) => !voids);
+    const isUndone = (result: ModelResult): boolean =>
+      counted.some((other) => other.isUndo && other.result === result);
+    return counted
+      .map(({ result }) => result)
+      .filter((result) => !isUndone(result));
+  }
 
   /** One of the six groups that the organizer sees. */
   standing(bank: ModelBank, voter: ModelVoter): string {
@@ -75,19 +98,27 @@ export class QueueModel {
 
   /** Those still in the queue for whom it is calling time, in calling order. */
   callable(bank: ModelBank): ModelVoter[] {
+    return this.#queued(bank).filter((voter) => this.inHours(voter));
+  }
+
+  #queued(bank: ModelBank): ModelVoter[] {
     const keys = (voter: ModelVoter): number[] => {
       const callBack = this.#callBack(bank, voter);
-      if (callBack) return [0, callBack.callBackAt, 0, 0];
+      if (callBack) return [0, callBack.callBackAt, 0, 0, 0];
+      const said = this.results.findLast(
+        (result) => result.voter === voter && result.effect.support,
+      );
       return [
         1,
         -(voter.score ?? -1),
         Number(this.#own(voter, "talked", "refused", "call_back").length > 0),
+        -(said?.effect.support ?? 0),
         this.#own(voter, "no_answer", "busy", "left_message").filter(isIn(bank))
           .length,
       ];
     };
     return this.voters
-      .filter((voter) => !this.#left(bank, voter) && this.inHours(voter))
+      .filter((voter) => !this.#left(bank, voter))
       .sort(
         (a, b) =>
           keys(a)
@@ -122,7 +153,31 @@ export class QueueModel {
       this.holds.set(voter.phone!, { caller, until, dialled: false });
       kept.push(voter.phone!);
     }
+    const spare = kept.length ? undefined : this.#spareFor(caller);
+    if (spare) this.holds.set(spare, { caller, until, dialled: false });
     return numbers.filter(isMine);
+  }
+
+  /** The best of the calls that are furthest back in another caller's hand. */
+  #spareFor(caller: ModelCaller): string | undefined {
+    const { bank } = caller;
+    const leads = uniqBy(
+      this.#queued(bank).filter(
+        (voter) =>
+          this.isDue(bank, voter) && this.holder(voter.phone!)?.bank === bank,
+      ),
+      ({ phone }) => phone,
+    ).map((voter) => ({ voter, ...this.holds.get(voter.phone!)! }));
+    const placeOf = (lead: (typeof leads)[number]): number =>
+      leads
+        .filter((other) => other.caller === lead.caller)
+        .sort((a, b) => +b.dialled - +a.dialled || b.until - a.until)
+        .indexOf(lead);
+    const [spare] = leads
+      .filter((lead) => placeOf(lead) > 0 && !lead.dialled)
+      .filter(({ voter }) => this.inHours(voter) && this.#offers(caller, voter))
+      .sort((a, b) => placeOf(b) - placeOf(a));
+    return spare?.voter.phone ?? undefined;
   }
 
   #offers(caller: ModelCaller, voter: ModelVoter): boolean {
@@ -139,18 +194,21 @@ export class QueueModel {
   #left(bank: ModelBank, voter: ModelVoter): "done" | "excluded" | undefined {
     const onNumber = (...outcomes: PhoneOutcome[]): ModelResult[] =>
       this.#dials(voter).filter(({ outcome }) => outcomes.includes(outcome));
-    if (
-      this.#own(
-        voter,
-        "talked",
-        "refused",
-        "wrong_number",
-        "other_language",
-      ).some(isIn(bank))
-    )
-      return "done";
+    const lastWord = this.#own(
+      voter,
+      "talked",
+      "refused",
+      "wrong_number",
+      "other_language",
+      "call_back",
+    ).findLast(isIn(bank));
+    if (lastWord && lastWord.outcome !== "call_back") return "done";
     if (
       !voter.phone ||
+      voter.ballotAccepted ||
+      this.results.some(
+        (result) => result.voter === voter && result.effect.saysVoted,
+      ) ||
       this.#own(voter, "moved", "deceased", "wrong_number").length ||
       onNumber("disconnected", "do_not_call").length
     )
