@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull, or } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import { isEqual, pickBy } from "es-toolkit";
 
@@ -10,9 +10,9 @@ import type { PhoneStatus } from "@field/validators/phone/phone-options";
 
 import { inSlices } from "../../platform/in-slices";
 import type { Transact } from "../../platform/services";
-import { announceBank } from "../live/tell-callers";
 import { transactRacing } from "../../platform/transact-racing";
 import { minutesAfter } from "../calling/take-seat";
+import { announceBank } from "../live/tell-callers";
 import { reviseQueue } from "../queue/note-entries";
 import { rankVoters } from "../queue/rank-voters";
 import { refreshEntries } from "../queue/refresh-entries";
@@ -38,6 +38,12 @@ const QUEUE_SHAPING = [
   "restHours",
   "maxTries",
 ];
+
+/** A new order alone makes none of these ready, and their histories are slow to rank. */
+const DONE_OR_RESTING = and(
+  eq(queueEntry.attempted, true),
+  or(isNotNull(queueEntry.finished), isNotNull(queueEntry.wakesAt)),
+);
 
 /** New settings govern the next claim. A large queue's other entries take them in the background; any other has them on return. */
 export async function updateAssignment(
@@ -76,6 +82,9 @@ export async function updateAssignment(
     transact,
     { ...before, ...changes },
     ordinals,
+    changes.restHours === undefined && changes.maxTries === undefined
+      ? await transact((scope) => enteredOrdinals(scope, id, DONE_OR_RESTING))
+      : [],
   );
   changes.orderVersion = before.orderVersion + 1;
   const held = await transactRacing(transact, async (scope) =>

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit";
+import { chunk, difference } from "es-toolkit";
 import pMap from "p-map";
 
 import type { phoneAssignment } from "@field/db/schema/phone/banks";
@@ -32,8 +32,9 @@ interface Ranks {
   tier: Uint8Array;
   sortValue: Float64Array;
   priority: Int32Array;
-  /** Zero for none. */
-  phone: Float64Array;
+  /** The next voter in a ring of everyone on the same number. */
+  housemate: Int32Array;
+  phoneCount: number;
 }
 
 interface RanksPage {
@@ -56,25 +57,25 @@ const RANKS = `
     (${NO_RESULTS}) own, voter v
   where campaign_id = $1 and ordinal = any ($6)`;
 
-/** Cuts these voters, given in ascending order, into batches in calling order. Those who share a number are one call, so they stay together. */
+/**
+ * Cuts these voters, given in ascending order, into batches in calling order. Those who share a number are one
+ * call, so they stay together. Any of them in `last` go at the end, unread and uncounted.
+ */
 export async function rankVoters(
   transact: Transact,
   ordering: Ordering,
   ordinals: number[],
+  last: number[] = [],
 ): Promise<{ batches: Batch[]; phoneCount: number }> {
-  const { onFirstList, tier, sortValue, priority, phone } = await readRanks(
-    transact,
-    ordering,
-    ordinals,
-  );
+  const { onFirstList, tier, sortValue, priority, housemate, phoneCount } =
+    await readRanks(transact, ordering, ordinals, last);
   const ranked = [...ordinals].sort(
     (a, b) =>
       tier[a]! - tier[b]! ||
       sortValue[a]! - sortValue[b]! ||
       priority[a]! - priority[b]!,
   );
-  const housemate = linkHousemates(ordinals, phone);
-  const isPlaced = new Uint8Array(phone.length);
+  const isPlaced = new Uint8Array(tier.length);
   const batches: Batch[] = [];
   for (const best of ranked) {
     if (isPlaced[best]) continue;
@@ -91,13 +92,14 @@ export async function rankVoters(
       if (onFirstList[ordinal]) firstOrdinals.push(ordinal);
     }
   }
-  return { batches, phoneCount: phone.filter(Boolean).length };
+  return { batches, phoneCount };
 }
 
 async function readRanks(
   transact: Transact,
   { id, queueOrder, orderBy, orderSlot, firstListId }: Ordering,
   ordinals: number[],
+  last: number[],
 ): Promise<Ranks> {
   const size = (ordinals.at(-1) ?? -1) + 1;
   const ranks: Ranks = {
@@ -105,11 +107,20 @@ async function readRanks(
     tier: new Uint8Array(size).fill(EXCLUDED),
     sortValue: new Float64Array(size),
     priority: new Int32Array(size),
-    phone: new Float64Array(size),
+    housemate: new Int32Array(size).map((_, ordinal) => ordinal),
+    phoneCount: 0,
   };
   for (const ordinal of await firstListOrdinals(transact, firstListId))
     ranks.onFirstList[ordinal] = 1;
 
+  const firstOnNumber = new Map<number, number>();
+  const addNumber = (ordinal: number, phone: number) => {
+    ranks.phoneCount++;
+    const first = firstOnNumber.get(phone);
+    if (first === undefined) return void firstOnNumber.set(phone, ordinal);
+    ranks.housemate[ordinal] = ranks.housemate[first]!;
+    ranks.housemate[first] = ordinal;
+  };
   const readPage = async (asked: number[]) => {
     const [page] = await transact(
       (scope) =>
@@ -125,14 +136,14 @@ async function readRanks(
     );
     const { phones, sortValues, priorities } = page!;
     page!.ordinals.forEach((ordinal, at) => {
-      ranks.phone[ordinal] = phones[at] ?? 0;
+      if (phones[at]) addNumber(ordinal, phones[at]);
       if (priorities[at] === null) return;
       ranks.tier[ordinal] = ranks.onFirstList[ordinal] ? FIRST : ORDINARY;
       ranks.sortValue[ordinal] = sortValues?.[at] ?? 0;
       ranks.priority[ordinal] = priorities[at]!;
     });
   };
-  await pMap(chunk(ordinals, VOTERS_PER_READ), readPage, {
+  await pMap(chunk(difference(ordinals, last), VOTERS_PER_READ), readPage, {
     concurrency: READS_AT_ONCE,
   });
   return ranks;
@@ -147,18 +158,4 @@ export async function firstListOrdinals(
   return (
     (await transact((scope) => readListOrdinals(scope, firstListId))) ?? []
   );
-}
-
-/** By ordinal, the next voter in a ring of everyone on the same number. */
-function linkHousemates(ordinals: number[], phone: Float64Array): Int32Array {
-  const next = new Int32Array(phone.length);
-  const firstOn = new Map<number, number>();
-  for (const ordinal of ordinals) {
-    const first = firstOn.get(phone[ordinal]!) ?? ordinal;
-    if (first === ordinal && phone[ordinal])
-      firstOn.set(phone[ordinal], ordinal);
-    next[ordinal] = next[first]!;
-    next[first] = ordinal;
-  }
-  return next;
 }
