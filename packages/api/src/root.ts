@@ -13,6 +13,7 @@ import { basemapRouter } from "./map/basemap/router";
 import { layersRouter } from "./map/layers/router";
 import { listsRouter } from "./map/lists/router";
 import { voterSearchProcedures } from "./map/search/procedures";
+import { tagsRouter } from "./map/tags/router";
 import { appLinksRouter } from "./onboarding/app-links/router";
 import { joinRouter } from "./onboarding/join/router";
 import { assignmentsRouter } from "./overview/home/router";
@@ -79,6 +80,7 @@ export const fieldRouter = router({
   phone: phoneRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,
+  tags: tagsRouter,
   turfs: turfsRouter,
   voids: voidsRouter,
   voters: router({ ...voterSearchProcedures, ...voterRecordProcedures }),

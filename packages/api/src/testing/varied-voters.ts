@@ -1,7 +1,12 @@
-import type { InsertedVoter, NewVoter } from "@field/db";
+import type { CampaignScope, InsertedVoter, NewVoter } from "@field/db";
 import type { SeededRandom } from "@field/rules/platform/seeded-random";
 import type { Outcome } from "@field/validators/platform/outcomes";
 
+import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
+import type { KeptColumn } from "@field/validators/voters/imports";
+import { setBallots } from "../voters";
+import { addKeptFields } from "../voters/kept/kept-fields";
+import { writeKeptRows } from "../voters/kept/kept-rows";
 import type { addTestAttempts } from "./map-kit";
 
 export const PARTIES = ["Democratic", "Republican", "Green"];
@@ -12,6 +17,13 @@ export const OUTCOMES: Outcome[] = [
   "call_back",
 ];
 export const ISSUES = ["Housing", "Schools", "Transit"];
+export const LANGUAGES = ["en", "es", "vi"];
+export const KEPT_COLUMNS: KeptColumn[] = [
+  { column: "ward", kind: "choice" },
+  { column: "turnout", kind: "number" },
+  { column: "registered", kind: "date" },
+  { column: "note", kind: "text" },
+];
 export const PRECINCTS = Array.from({ length: 300 }, (_, at) => String(at));
 
 /** Voters with every filterable field, each now and then unknown. Birthdays cluster around 15 June. */
@@ -36,6 +48,7 @@ export function inventVoters(
       party: maybe(random.pick(PARTIES)),
       gender: maybe(random.pick(["Female", "Male"])),
       precinct: maybe(random.pick(PRECINCTS)),
+      language: maybe(random.pick(LANGUAGES)),
       district: maybe(random.pick(["1", "2"])),
       phone: maybe(`+185055501${random.between(10, 99)}`),
       voteHistoryCount: maybe(random.between(0, 4)),
@@ -43,6 +56,28 @@ export function inventVoters(
       alreadyVoted: random.chance(0.2),
     };
   });
+}
+
+/** Gives voters new kept values, some blank or unreadable, and new ballots. */
+export async function varyRecords(scope: CampaignScope, random: SeededRandom, voters: InsertedVoter[], electionIds: string[]): Promise<void> {
+  const ordinals = voters.map(({ ordinal }) => ordinal);
+  const maybe = (value: string, otherwise = ["", "n/a"]) => (random.chance(0.8) ? value : random.pick(otherwise));
+  await addKeptFields(scope, KEPT_COLUMNS);
+  await writeKeptRows(
+    scope,
+    ordinals.filter(() => random.chance(0.9)).map((ordinal) => [
+      ordinal,
+      [
+        maybe(String(random.between(1, 12)), [""]),
+        maybe(String(random.between(-50, 1000) / 10)),
+        maybe(`${random.between(1990, 2029)}-03-1${random.between(0, 9)}`),
+        maybe(`Note ${random.between(1, 300)}`, [""]),
+      ],
+    ]),
+  );
+  scope.touchVoters(ordinals);
+  for (const id of electionIds)
+    await setBallots(scope, id, ordinals.map((ordinal) => [ordinal, random.pick([...BALLOT_STATUSES])]));
 }
 
 /** As many attempts as voters, spread unevenly over them and over early June 2030. */

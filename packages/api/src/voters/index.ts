@@ -1,7 +1,7 @@
 export { readDate } from "./imports/cells/read-date";
 export { readPhones } from "./phone-numbers/read-phones";
 export { toE164 } from "./phone-numbers/to-e164";
-export { readVoters, readVotersByOrdinal } from "./records/read-voters";
+export { lockVoter, readVoters, readVotersByOrdinal } from "./records/read-voters";
 export { toVoter, type VoterRow } from "./records/to-voter";
 export { loadStreets } from "./streets/load-streets";
 export { streetsInBounds } from "./streets/streets-in-bounds";
@@ -15,7 +15,7 @@ export {
   ballotCodeSql,
   currentBallotCodeSql,
   currentBallots,
-  readBallotCodes,
+  readBallots,
 } from "./elections/read-ballots";
 export { setBallots } from "./elections/write-ballots";
 export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";

@@ -7,6 +7,10 @@ import type {
   YesNoCount,
 } from "@field/validators/map/search";
 
+import { joined } from "./filter-wording";
+
+export const UNKNOWN = "Unknown";
+
 export interface ChipOption {
   label: string;
   /** How many voters this option would give. */
@@ -34,6 +38,8 @@ export interface FilterChip {
   range?: OwnRange;
   /** Shown under the options. */
   hint?: string;
+  /** Left out of the row until it is used. */
+  isRare?: boolean;
 }
 
 /** The names of what a filter holds only by id or key. */
@@ -41,6 +47,8 @@ export interface FilterNames {
   areas?: ReadonlyMap<string, { name: string }>;
   lists: readonly { id: string; name: string }[];
   answers: readonly { key: string; text: string }[];
+  fields: FilterOptions["fields"];
+  ballots: FilterOptions["ballots"];
 }
 
 /** How one filter is shown and worded. */
@@ -58,7 +66,7 @@ interface Choices<Value> {
   title: string;
   counts: (options: FilterOptions) => OptionCount<Value>[] | undefined;
   word?: (value: Value, names: FilterNames) => string;
-  clause: (words: string[]) => string;
+  clause?: (words: string[]) => string;
   /** The clause for voters with no value. */
   unknown?: string;
   /** What to do while there is no value to choose. */
@@ -70,7 +78,7 @@ export function anyOf<Value>({
   title,
   counts,
   word = String,
-  clause,
+  clause = (words) => joined(words, "or"),
   unknown = `have no ${title.toLowerCase()} on file`,
   whenEmpty = "No voter has a value for this yet.",
 }: Choices<Value>): ShownFilter<(Value | null)[]> {
@@ -89,7 +97,7 @@ export function anyOf<Value>({
           ? chosen.filter((each) => identity(each) !== identity(value))
           : [...chosen, value];
         return {
-          label: value === null ? "Unknown" : word(value, all),
+          label: value === null ? UNKNOWN : word(value, all),
           count,
           chosen: isChosen,
           change: change(next.length ? next : undefined),

@@ -11,6 +11,8 @@ import {
   MOST_NAMED,
   quoted,
 } from "./filter-wording";
+import { ballots, keptColumns } from "./record-filters";
+import { languageName } from "../voters/languages";
 
 const or = (words: string[]): string => joined(words, "or");
 
@@ -56,6 +58,19 @@ export const SHOWN_FILTERS: {
     counts: ({ precincts }) => precincts,
     clause: (words) => registeredIn("precinct", words),
   }),
+  languages: anyOf({
+    title: "Language",
+    counts: ({ languages }) => languages,
+    word: (tag) => languageName(tag),
+    clause: (words) => `speak ${or(words)}`,
+  }),
+  tags: anyOf({
+    title: "Tag",
+    counts: ({ tags }) => tags,
+    clause: (words) => `are tagged ${or(words.map(quoted))}`,
+    unknown: "have no tag",
+    whenEmpty: "Tag a voter or a saved list, and the tag will appear here.",
+  }),
   hasPhone: yesOrNo({
     title: "Phone",
     counts: ({ hasPhone }) => hasPhone,
@@ -90,8 +105,10 @@ export const SHOWN_FILTERS: {
     yes: ["Voted", "have already voted"],
     no: ["Not yet", "have not voted yet"],
   }),
+  ballots,
   inLists: membership("In list", "in", "are in"),
   notInLists: membership("Not in list", "notIn", "are not in"),
+  fields: keptColumns,
 };
 
 export const FILTER_NAMES = Object.keys(SHOWN_FILTERS) as FilterName[];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { OUTCOMES } from "../platform/outcomes";
+import { BALLOT_STATUSES } from "../voters/ballot-options";
 import { latitudeSchema, longitudeSchema } from "../voters/voters";
 import { MAP_LIMITS } from "./map-options";
 
@@ -34,6 +35,19 @@ const valuesSchema = anyOf(z.string().max(200), MAP_LIMITS.selectedAreas);
 const bandsSchema = z.union([bandSchema, anyOf(bandSchema, 20)], {
   error: "A range is {min, max} in numbers, or a list of such ranges.",
 });
+
+const cellSchema = z.union([z.string().max(2_000), z.number()]);
+/** In numbers, or in dates as YYYY-MM-DD. */
+export const cellBandSchema = z.strictObject({
+  min: cellSchema.optional(),
+  max: cellSchema.optional(),
+});
+const fieldFilterSchema = z.union(
+  [z.strictObject({ values: anyOf(cellSchema, MAP_LIMITS.selectedAreas) }), cellBandSchema, anyOf(cellBandSchema, 20)],
+  { error: "A column's filter is {values}, {min, max} or a list of such ranges." },
+);
+export type FieldFilter = z.infer<typeof fieldFilterSchema>;
+
 const listIdsSchema = z.array(z.uuid()).max(20);
 
 /**
@@ -67,6 +81,17 @@ export const filtersSchema = z
       .refine((keys) => Object.keys(keys).length <= 20, "Too many questions."),
     quality: z.boolean(),
     alreadyVoted: z.boolean(),
+    /** As BCP 47 tags. */
+    languages: valuesSchema,
+    tags: valuesSchema,
+    /** By the key of a kept column. */
+    fields: z
+      .record(z.string().max(200), fieldFilterSchema)
+      .refine((keys) => Object.keys(keys).length <= 20, "Too many columns."),
+    /** Every entry must hold. */
+    ballots: z
+      .array(z.strictObject({ electionId: z.uuid(), statuses: z.array(z.enum(BALLOT_STATUSES)).max(20) }))
+      .max(20, "Too many elections."),
     /** In any of these saved lists. */
     inLists: listIdsSchema,
     /** In none of these saved lists. */

@@ -15,6 +15,11 @@ export function listBands<End>(bands: Bands<End> = []): (Band<End> | null)[] {
   );
 }
 
+/** Whether a kept column's filter names values, and not ranges. */
+export function isValues<Values extends { values: unknown[] }>(filter: Values | Bands<unknown>): filter is Values {
+  return !Array.isArray(filter) && "values" in filter;
+}
+
 /** The ranges offered as chip options and chart bars. A filter may still hold any range. */
 export const AGE_BANDS: readonly Band[] = [
   { max: 24 },
@@ -62,4 +67,5 @@ export const MAP_LIMITS = {
   detailAreas: 400,
   households: 3_000,
   nameLength: 120,
+  tagLength: 60,
 } as const;

@@ -3,8 +3,10 @@ import { z } from "zod";
 import { OUTCOMES } from "../platform/outcomes";
 import { pageRequestSchema } from "../platform/pages";
 import { unchecked } from "../platform/replies";
+import { BALLOT_STATUSES } from "../voters/ballot-options";
+import { keptFieldSchema } from "../voters/kept-fields";
 import { voterSchema } from "../voters/voters";
-import { bandSchema, filtersSchema } from "./filters";
+import { bandSchema, cellBandSchema, filtersSchema } from "./filters";
 import { layerIdSchema } from "./layers";
 import {
   MAP_LIMITS,
@@ -29,7 +31,11 @@ export const voterCountSchema = z.object({
 export type VoterCount = z.infer<typeof voterCountSchema>;
 
 export const summarizeVotersSchema = filtered.extend({
-  /** Precincts run to thousands, so they are counted only while their chip is open. */
+  /** These chips are counted only while open: `precincts`, `languages`, `tags`, `fields:KEY` and `ballots:ELECTION_ID`. */
+  openChip: z.string().max(220).optional(),
+  /** Narrows an open kept column's values. */
+  optionSearch: z.string().trim().max(200).optional(),
+  /** The same as opening `precincts`. */
   withPrecincts: z.boolean().optional(),
 });
 
@@ -69,6 +75,26 @@ export const filterOptionsSchema = z.object({
   ),
   quality: yesNoCountSchema,
   alreadyVoted: yesNoCountSchema,
+  languages: optionCounts(z.string()).optional(),
+  tags: optionCounts(z.string()).optional(),
+  fields: z.array(
+    keptFieldSchema.omit({ isShown: true }).extend({
+      /** For numbers and dates. */
+      bands: optionCounts(cellBandSchema).optional(),
+      /** For the other kinds: the commonest, and how many `more` there are. */
+      values: optionCounts(z.string()).optional(),
+      more: z.number().optional(),
+    }),
+  ),
+  /** The current election, and then the others from the latest. */
+  ballots: z.array(
+    z.object({
+      electionId: z.string(),
+      name: z.string(),
+      current: z.boolean(),
+      statuses: optionCounts(z.enum(BALLOT_STATUSES)).optional(),
+    }),
+  ),
   lists: z.array(
     z.object({
       id: z.string(),

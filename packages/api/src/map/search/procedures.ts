@@ -39,8 +39,8 @@ export const voterSearchProcedures = {
     .meta(rest("POST", "/voters/summary"))
     .input(summarizeVotersSchema)
     .output(voterSummarySchema)
-    .query(({ ctx, input: { filters, withPrecincts } }) =>
-      profileVoters(ctx, filters, { withPrecincts }),
+    .query(({ ctx, input: { filters, withPrecincts, openChip, optionSearch } }) =>
+      profileVoters(ctx, filters, { openChip: withPrecincts ? "precincts" : openChip, optionSearch }),
     ),
 
   shading: admin

@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { seededRandom } from "@field/rules/platform/seeded-random";
+import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
 
 import { addTestAttempts, addTestLayer, newCampaign } from "../../testing";
 import { filtersAsSql } from "../../testing/filters-as-sql";
@@ -10,20 +11,24 @@ import {
   inventAttempts,
   inventVoters,
   ISSUES,
+  LANGUAGES,
   OUTCOMES,
   PARTIES,
   PRECINCTS,
   star,
+  varyRecords,
 } from "../../testing/varied-voters";
 
 const TODAY = "2030-06-15";
+
+const TAGS = ["Donor", "Union", "Yard sign"];
 
 const ORDERS = {
   name: (way) => `last_name ${way}, first_name ${way}`,
   supportScore: (way) => `support_score ${way} nulls last`,
 };
 
-function arbitraryFilters(areaIds, shapes, listIds) {
+function arbitraryFilters(areaIds, shapes, listIds, electionIds) {
   const band = (min, max) =>
     fc.record(
       {
@@ -38,6 +43,7 @@ function arbitraryFilters(areaIds, shapes, listIds) {
       fc.array(fc.option(band(min, max), { freq: 3 }), { maxLength: 3 }),
     );
   const some = (values) => fc.subarray([...values, null]);
+  const day = fc.constantFrom("1999-03-15", "2010-01-01", "2020-03-12");
   const each = {
     areaIds: fc.subarray(areaIds),
     shapes: fc.subarray(shapes),
@@ -58,6 +64,20 @@ function arbitraryFilters(areaIds, shapes, listIds) {
       since: fc.constantFrom(undefined, "2030-06-04", "2030-06-08"),
     }),
     answers: fc.record({ issue: some(ISSUES) }),
+    languages: some(LANGUAGES),
+    tags: some(TAGS),
+    fields: fc.record(
+      {
+        ward: fc.record({ values: some(["1", "2", 3, "4", "10", "11", "12"]) }),
+        turnout: range(-5, 100),
+        registered: fc.record({ min: day, max: day }, { requiredKeys: [] }),
+        note: fc.record({ values: some(["Note 1", "Note 2"]) }),
+      },
+    ).chain((all) => fc.subarray(Object.entries(all), { maxLength: 2 })).map(Object.fromEntries),
+    ballots: fc.array(
+      fc.record({ electionId: fc.constantFrom(...electionIds), statuses: fc.subarray([...BALLOT_STATUSES]) }),
+      { maxLength: 2 },
+    ),
     inLists: fc.subarray(listIds),
     notInLists: fc.subarray(listIds),
   };
@@ -85,6 +105,12 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
     await campaign.addList(voters.slice(0, 300)),
     await campaign.addList(voters.slice(250, 400)),
   ];
+  const electionIds = [];
+  for (const date of ["2028-11-07", "2030-11-05"])
+    electionIds.push((await admin.ok("POST", "/elections", { name: date, date })).id);
+  await transact((scope) => varyRecords(scope, random, voters, electionIds));
+  for (const [at, listId] of listIds.entries())
+    await admin.ok("PUT", "/tags", { tag: TAGS[at], listId });
   const polygons = [-86.9, -86.7].map((lng) => ({
     type: "Polygon",
     coordinates: [star(random, lng, 30.6, 0.1), star(random, lng, 30.6, 0.03)],
@@ -125,6 +151,9 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
       campaign,
       inventAttempts(random, [added[0], voters[random.between(200, 499)]]),
     );
+    const other = voters[random.between(200, 499)];
+    await transact((scope) => varyRecords(scope, random, [added[0], other], electionIds));
+    await admin.trpc.tags[random.pick(["add", "remove"])].mutate({ tag: random.pick(TAGS), voterId: other.id });
     const { id } = voters[random.between(0, 199)];
     const [method, path, body] = random.pick([
       ["DELETE", ""],
@@ -138,6 +167,27 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
     expect([200, 404]).toContain(
       (await admin.request(method, `/voters/${id}${path}`, body)).status,
     );
+  }
+
+  /** One option of a chip that is counted only while open: the filter that it stands for, and its count. */
+  async function openOption(filters) {
+    const [name, part] = random.pick([
+      ["languages"],
+      ["tags"],
+      ["ballots", random.pick(electionIds)],
+      ...["ward", "turnout", "registered", "note"].map((key) => ["fields", key]),
+    ]);
+    const { options } = await admin.ok("POST", "/voters/summary", { filters, openChip: part ? `${name}:${part}` : name });
+    const chip = options[name].find(({ key, electionId }) => (key ?? electionId) === part);
+    const { value, count } = random.pick(chip.statuses ?? chip.bands ?? chip.values ?? options[name]);
+    const choice = {
+      fields: { ...filters.fields, [part]: chip.bands ? [value] : { values: [value] } },
+      ballots: [
+        ...(filters.ballots ?? []).filter(({ electionId }) => electionId !== part),
+        { electionId: part, statuses: [value] },
+      ],
+    };
+    return [{ [name]: choice[name] ?? [value] }, count];
   }
 
   const check = async (filters, sort, descending) => {
@@ -175,6 +225,7 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
     ) => [{ [name]: wrap(value) }, count];
     const list = options.lists.find(({ id }) => id === listIds[0]);
     for (const [choice, shown] of [
+      await openOption(filters),
       optionOf(
         random.pick([
           "parties",
@@ -234,7 +285,7 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
 
   await fc.assert(
     fc.asyncProperty(
-      arbitraryFilters(areaIds, shapes, listIds),
+      arbitraryFilters(areaIds, shapes, listIds, electionIds),
       fc.constantFrom("name", "supportScore"),
       fc.boolean(),
       check,

@@ -1,3 +1,5 @@
+import { openColumns } from "./reading/open-sources";
+import type { OpenChip } from "./reading/summarize";
 import type { Filters } from "@field/validators/map/filters";
 import type { VoterSummary } from "@field/validators/map/search";
 
@@ -14,14 +16,27 @@ export interface IndexReader {
   member: { campaignId: string };
 }
 
+interface Asked extends OpenChip {
+  /** Only these ordinals, such as a turf's. */
+  among?: Iterable<number>;
+}
+
 /** Brings the index up to date and reads from it. Never call this inside a transaction. */
 export async function withFilters<Result>(
   { services, member }: IndexReader,
   filters: Filters,
   read: (evaluation: Evaluation) => Result,
+  { among, openChip }: Asked = {},
 ): Promise<Result> {
-  const index = await openIndex(services, member.campaignId);
-  return read(evaluate(index, filters, services.now()));
+  for (;;) {
+    const index = await openIndex(services, member.campaignId);
+    const columns = await openColumns(index, filters, openChip);
+    // Voters were added meanwhile, and the index has no room for them yet.
+    if ([...columns.values()].some(({ size }) => size > index.capacity)) continue;
+    for (const column of columns.values())
+      if (column.codes.length !== index.capacity) column.grow(index.capacity);
+    return read(evaluate({ index, columns, now: services.now() }, filters, among));
+  }
 }
 
 /** In ascending order. */
@@ -32,18 +47,7 @@ export function matchingOrdinals(
   return withFilters(reader, filters, ({ matching }) => ordinalsOf(matching));
 }
 
-/** Counts only, with nothing about any one voter. `among` narrows them to given ordinals, such as a turf's. */
-export async function profileVoters(
-  { services, member }: IndexReader,
-  filters: Filters,
-  {
-    among,
-    withPrecincts,
-  }: { among?: Iterable<number>; withPrecincts?: boolean } = {},
-): Promise<VoterSummary> {
-  const index = await openIndex(services, member.campaignId);
-  return summarize(
-    evaluate(index, filters, services.now(), among),
-    withPrecincts ? "precincts" : undefined,
-  );
+/** Counts only, with nothing about any one voter. */
+export function profileVoters(reader: IndexReader, filters: Filters, asked: Asked = {}): Promise<VoterSummary> {
+  return withFilters(reader, filters, (evaluation) => summarize(evaluation, asked), asked);
 }

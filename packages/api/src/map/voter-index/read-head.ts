@@ -1,6 +1,16 @@
 import type { CampaignScope } from "@field/db";
 import type { LayerKind } from "@field/validators/platform/enums";
 
+import type { KeptFieldRow } from "../../voters";
+
+export type FieldHead = Pick<KeptFieldRow, "key" | "slot" | "label" | "kind">;
+
+export interface ElectionHead {
+  id: string;
+  name: string;
+  current: boolean;
+}
+
 export interface LayerHead {
   id: string;
   number: number;
@@ -26,6 +36,8 @@ export interface Head {
   doNotCallVersion: number;
   layers: LayerHead[];
   lists: ListHead[];
+  fields: FieldHead[];
+  elections: ElectionHead[];
 }
 
 const counter = (name: string): string =>
@@ -40,7 +52,12 @@ const HEAD = `
       from layer where campaign_id = $1) as layers,
     (select coalesce(json_agg(json_build_object('id', id, 'name', name, 'revision', revision)
         order by created_at desc, id), '[]')
-      from saved_list where campaign_id = $1) as lists`;
+      from saved_list where campaign_id = $1) as lists,
+    (select coalesce(json_agg(json_build_object('key', key, 'slot', slot, 'label', label, 'kind', kind) order by slot), '[]')
+      from kept_field where campaign_id = $1) as fields,
+    (select coalesce(json_agg(json_build_object('id', id, 'name', name, 'current', is_marked)
+        order by is_marked desc, date desc, name), '[]')
+      from election where campaign_id = $1) as elections`;
 
 export async function readHead(scope: CampaignScope): Promise<Head> {
   const [head] = await scope.prepared<Head>(HEAD, [scope.campaignId]);

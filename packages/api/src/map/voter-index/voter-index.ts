@@ -15,7 +15,7 @@ import { layerGeometry } from "./layer-geometry";
 import { PlacedLayer } from "./placed-layer";
 import { readChanges } from "./read-changes";
 import { readDoNotCall } from "./read-do-not-call";
-import type { Head, LayerHead, ListHead } from "./read-head";
+import type { ElectionHead, FieldHead, Head, LayerHead, ListHead } from "./read-head";
 import { readHead } from "./read-head";
 import { readListOrdinals } from "./read-list-ordinals";
 import type { SurveyQuestion } from "./read-questions";
@@ -47,6 +47,8 @@ export class VoterIndex implements CampaignIndex {
   readonly contacts = new ContactColumns();
   layers: PlacedLayer[] = [];
   lists: IndexedList[] = [];
+  fields: FieldHead[] = [];
+  elections: ElectionHead[] = [];
   doNotCall: number[] = [];
   capacity = 0;
   /** The change-log version at which enough voters had come, gone or moved to show in an outline. */
@@ -58,7 +60,7 @@ export class VoterIndex implements CampaignIndex {
   #doNotCallVersion: number | null = null;
   readonly #database: Database;
 
-  constructor(services: Services, campaignId: string) {
+  constructor(readonly services: Services, readonly campaignId: string) {
     this.transact = transactIn(services, campaignId);
     this.#database = services.database;
   }
@@ -70,6 +72,8 @@ export class VoterIndex implements CampaignIndex {
   async catchUp(): Promise<void> {
     const head = await this.#read(readHead);
     this.#reserve(head.ordinals);
+    this.fields = head.fields;
+    this.elections = head.elections;
     if (head.doNotCallVersion !== this.#doNotCallVersion) {
       this.doNotCall = await this.#read(readDoNotCall);
       this.#doNotCallVersion = head.doNotCallVersion;

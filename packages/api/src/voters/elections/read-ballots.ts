@@ -40,6 +40,13 @@ export async function readBallotCodes(
   }));
 }
 
+/** Tells where these voters' ballots stand in an election. */
+export async function readBallots(scope: CampaignScope, electionId: string, ordinals: number[]): Promise<(ordinal: number) => BallotStatus> {
+  const rows = await readBallotCodes(scope, electionId, ordinals);
+  const blocks = new Map(rows.map(({ first, codes }) => [blockOf(first), codes]));
+  return (ordinal) => statusIn(blocks.get(blockOf(ordinal)), ordinal);
+}
+
 /** Tells where these voters' ballots stand in the current election. One statement, since every claim runs it. */
 export async function currentBallots(
   scope: CampaignScope,

@@ -18,6 +18,7 @@ import {
   useIsWide,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
+import { useSettled } from "~/lib/use-settled";
 import type { MapHandle } from "~/platform/map";
 import { palette, space } from "~/styles";
 import { useFilters } from "./builder-store";
@@ -51,6 +52,8 @@ export function ListBuilder({
   const isWide = useIsWide();
   const map = useRef<MapHandle>(null);
   const [openChipId, setOpenChipId] = useState<ChipId>();
+  const [optionSearch, setOptionSearch] = useState("");
+  const settledSearch = useSettled(optionSearch);
   const [tab, setTab] = useState<PaneTab>("charts");
   const [raised, setRaised] = useState(false);
 
@@ -60,7 +63,7 @@ export function ListBuilder({
   // Each set of filters has its own cache entry, so a slow reply can never replace a newer one.
   const summary = useQuery(
     trpc.voters.summary.queryOptions(
-      { filters, withPrecincts: openChipId === "precincts" },
+      { filters, openChip: openChipId, optionSearch: optionSearch && settledSearch },
       { placeholderData: keepPreviousData },
     ),
   );
@@ -69,6 +72,7 @@ export function ListBuilder({
 
   const openPane = (chipId: ChipId | undefined, nextTab = tab) => {
     setOpenChipId(chipId);
+    setOptionSearch("");
     setTab(nextTab);
     setRaised(chipId !== undefined || nextTab === "areas");
   };
@@ -106,6 +110,9 @@ export function ListBuilder({
     <ChipOptions
       key={openChip.id}
       chip={openChip}
+      search={optionSearch}
+      onSearch={setOptionSearch}
+      isCounting={summary.isPlaceholderData}
       onClose={() => openPane(undefined)}
     />
   ) : (

@@ -1,8 +1,8 @@
 type Numbers = Uint8Array | Uint16Array | Int32Array | Float64Array;
 
-/** A longer copy of a typed array. */
+/** A copy of a typed array at another length. */
 export function resized<Kind extends Numbers>(old: Kind, length: number): Kind {
-  const longer = new (old.constructor as new (length: number) => Kind)(length);
-  longer.set(old);
-  return longer;
+  const copy = new (old.constructor as new (length: number) => Kind)(length);
+  copy.set(old.subarray(0, length));
+  return copy;
 }

@@ -99,11 +99,22 @@ export class ValueColumn<Value extends string | number> {
 
   /** How many of the voters have each value that is in use. */
   tally(voters: Bitset): Map<Value, number> {
+    return this.byValue(this.tallyCodes(voters));
+  }
+
+  codesInUse(): number[] {
+    return [...this.#codeOf.values()];
+  }
+
+  codeOf(value: Value): number | undefined {
+    return this.#codeOf.get(value);
+  }
+
+  /** Like `tally`, by code. */
+  tallyCodes(voters: Bitset): ArrayLike<number> {
     if (this.values.length <= FEW_VALUES + 1) {
-      return this.byValue(
-        this.values.map((value) =>
+      return this.values.map((value) =>
           value === null ? 0 : countBoth(voters, this.oneOf([value])),
-        ),
       );
     }
     const { codes } = this;
@@ -123,7 +134,7 @@ export class ValueColumn<Value extends string | number> {
         counts[codes[lowestOrdinal(at, word)]!]! += step;
       }
     }
-    return this.byValue(counts);
+    return counts;
   }
 
   /** Turns numbers by code into numbers by value, for the values in use. */

@@ -9,19 +9,17 @@ import type {
 
 import type { Bitset } from "../columns/bitset";
 import { bitsetOf, both, countBits } from "../columns/bitset";
-import type { VoterIndex } from "../voter-index";
-import type { Reading } from "./filter-kinds";
+import type { Sources } from "./open-sources";
+import { readingOf } from "./open-sources";
 import { INDEXED_FILTERS } from "./indexed-filters";
 import { selectAreas } from "./select-areas";
 
-/** A chip, one survey question, or the areas and shapes together. */
+/** A chip, or the areas and shapes together. */
 type ConditionName = ChipId | "selection";
 
 /** Valid until the next await. Its bitsets may be the index's own, so never change them. */
-export interface Evaluation {
-  index: VoterIndex;
+export interface Evaluation extends Sources {
   filters: Filters;
-  now: Date;
   matching: Bitset;
   count: number;
   /** Who would match if this filter were lifted: `matching` itself, when it limits nothing. */
@@ -30,16 +28,16 @@ export interface Evaluation {
 
 /** The one place where filters become voters, so that counts, shading, pages and lists agree. */
 export function evaluate(
-  index: VoterIndex,
+  sources: Sources,
   filters: Filters,
-  now: Date,
   among?: Iterable<number>,
 ): Evaluation {
+  const { index } = sources;
   const active = index.voters.active.bits;
   const everyone = among
     ? both(active, bitsetOf(among, index.capacity))
     : active;
-  const conditions = conditionsOf(filters, { index, now });
+  const conditions = conditionsOf(filters, sources);
   const [names, sets] = [[...conditions.keys()], [...conditions.values()]];
   // Running intersections from each end, so that lifting any one filter is a single step.
   const before = [everyone];
@@ -57,9 +55,8 @@ export function evaluate(
       : both(before[at]!, from(at + 1));
   };
   return {
-    index,
+    ...sources,
     filters,
-    now,
     matching,
     count: countBits(matching),
     lifting,
@@ -69,7 +66,7 @@ export function evaluate(
 /** The voters who pass each filter that limits anything, taken on its own. */
 function conditionsOf(
   filters: Filters,
-  reading: Reading,
+  sources: Sources,
 ): Map<ConditionName, Bitset> {
   const conditions = new Map<ConditionName, Bitset>();
   const limit = (name: ConditionName, voters?: Bitset): void => {
@@ -80,9 +77,9 @@ function conditionsOf(
     name: Name,
     chosen?: Chosen[Name],
   ) =>
-    chosen === undefined ? [] : INDEXED_FILTERS[name].select(chosen, reading);
+    chosen === undefined ? [] : INDEXED_FILTERS[name].select(chosen, readingOf(sources, name));
 
-  limit("selection", selectAreas(reading.index, filters));
+  limit("selection", selectAreas(sources.index, filters));
   for (const name of FILTER_NAMES)
     for (const { part, voters } of partsOf(name, filters[name]))
       limit(chipId(name, part), voters);

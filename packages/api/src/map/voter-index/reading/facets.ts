@@ -33,8 +33,11 @@ export function countEach<Value>(
   facet: Facet<Value>,
   among: Bitset,
 ): OptionCount<Value>[] {
-  const unknown = countBits(among) - countBoth(among, facet.known());
-  return [...facet.count(among), { value: null, count: unknown }];
+  return [...facet.count(among), countUnknown(facet.known(), among)];
+}
+
+export function countUnknown(known: Bitset, among: Bitset): OptionCount<never> {
+  return { value: null, count: countBits(among) - countBoth(among, known) };
 }
 
 /** The options are those listed, or else every value in use, in alphabetical order. */

@@ -6,23 +6,31 @@ import type { OptionCount, YesNoCount } from "@field/validators/map/search";
 
 import type { Bitset } from "../columns/bitset";
 import { countBits, countBoth, without } from "../columns/bitset";
+import type { ValueColumn } from "../columns/value-column";
+import type { Cell, OpenColumn } from "../on-demand-columns";
 import type { VoterIndex } from "../voter-index";
 import type { Facet } from "./facets";
 import { countEach, selectAny } from "./facets";
 
+/** A `part` is one question, kept column or election of a filter that has several. */
 export interface Reading {
   index: VoterIndex;
   now: Date;
+  /** This filter's on-demand column. */
+  columnOf: <Value extends Cell = Cell>(part?: string) => ValueColumn<Value>;
 }
 
-/** A `part` is one question, kept column or election of a filter that has several. */
 export interface Counting extends Reading {
   /** Who would match if this filter, or this part of it, were lifted. */
   among: (part?: string) => Bitset;
   isOpen: (part?: string) => boolean;
+  /** What the admin typed in the open chip. */
+  search?: string;
 }
 
 export interface IndexedFilter<Chosen, Counts> {
+  /** For a filter that the index itself does not hold: its column, or one for each part. */
+  onDemand?: { open: OpenColumn; partsOf?: (chosen: Chosen) => string[] };
   /** Who passes each part, taken on its own. A part that limits nothing gives no voters. */
   select: (
     chosen: Chosen,
@@ -31,16 +39,14 @@ export interface IndexedFilter<Chosen, Counts> {
   count: (counting: Counting, chosen?: Chosen) => Counts;
 }
 
-type FacetOf<Value> = (index: VoterIndex, now: Date) => Facet<Value>;
+type FacetOf<Value> = (index: VoterIndex, reading: Reading) => Facet<Value>;
 
 export function anyOf<Value>(
   facetOf: FacetOf<Value>,
 ): IndexedFilter<(Value | null)[], OptionCount<Value>[]> {
   return {
-    select: (chosen, { index, now }) => [
-      { voters: selectAny(index, facetOf(index, now), chosen) },
-    ],
-    count: ({ index, now, among }) => countEach(facetOf(index, now), among()),
+    select: (chosen, reading) => [{ voters: selectAny(reading.index, facetOf(reading.index, reading), chosen) }],
+    count: (counting) => countEach(facetOf(counting.index, counting), counting.among()),
   };
 }
 
@@ -51,8 +57,8 @@ export function ranges<End>(
   return {
     select: (chosen, reading) =>
       anyOf(facetOf).select(listBands(chosen), reading),
-    count({ index, now, among }, chosen) {
-      const [facet, voters] = [facetOf(index, now), among()];
+    count(counting, chosen) {
+      const [facet, voters] = [facetOf(counting.index, counting), counting.among()];
       const offered = countEach(facet, voters);
       const typed = differenceWith(
         listBands(chosen).filter((band) => band !== null),
@@ -80,12 +86,10 @@ export function yesOrNo(
   };
 }
 
-/** For a chip with thousands of options. */
-export function whileOpen<Chosen, Counts>({
-  select,
-  count,
-}: IndexedFilter<Chosen, Counts>): IndexedFilter<Chosen, Counts | undefined> {
+/** For a chip with thousands of options, or whose column is opened on demand. */
+export function whileOpen<Chosen, Counts>({ select, count }: IndexedFilter<Chosen, Counts>, open?: OpenColumn): IndexedFilter<Chosen, Counts | undefined> {
   return {
+    onDemand: open && { open },
     select,
     count: (counting, chosen) =>
       counting.isOpen() ? count(counting, chosen) : undefined,

@@ -11,6 +11,10 @@ import { OUTCOMES } from "@field/validators/platform/outcomes";
 
 import type { Bitset } from "../columns/bitset";
 import { countBits, countBoth, either, emptyBitset } from "../columns/bitset";
+import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
+import type { BallotStatus } from "@field/validators/voters/ballot-options";
+import { openBallots, openLanguages, openTags } from "../on-demand-columns";
+import { keptFilter } from "./kept-filter";
 import type { VoterIndex } from "../voter-index";
 import type { Facet } from "./facets";
 import {
@@ -42,7 +46,7 @@ export const INDEXED_FILTERS: {
   districts: anyOf(({ voters }) => valueFacet(voters.district)),
   parties: anyOf(({ voters }) => valueFacet(voters.party)),
   genders: anyOf(({ voters }) => valueFacet(voters.gender)),
-  age: ranges(({ voters }, now) => {
+  age: ranges(({ voters }, { now }) => {
     const today = dateDigits(now.toISOString());
     return bandFacet(voters.birth, AGE_BANDS, {
       name: `years on ${today}`,
@@ -84,6 +88,10 @@ export const INDEXED_FILTERS: {
         options: countEach(answerFacet(index, key, options), among(key)),
       })),
   },
+  languages: whileOpen(anyOf((_, { columnOf }) => valueFacet(columnOf<string>())), openLanguages),
+  tags: whileOpen(anyOf((_, { columnOf }) => listFacet(columnOf<string>())), openTags),
+  fields: keptFilter,
+  ballots: ballots(),
   inLists: membership(true),
   notInLists: membership(false),
 };
@@ -104,6 +112,27 @@ function answerFacet(
     select: nobody,
     known: nobody,
     count: () => options.map((value) => ({ value, count: 0 })),
+  };
+}
+
+/** To the column, "none" is an unknown value. */
+function ballots(): IndexedFilter<Chosen["ballots"], Counts["ballots"]> {
+  const held = BALLOT_STATUSES.filter((status) => status !== "none");
+  return {
+    onDemand: { open: openBallots, partsOf: (chosen) => chosen.map(({ electionId }) => electionId) },
+    select: (chosen, { index, columnOf }) =>
+      chosen.map(({ electionId, statuses }) => ({
+        part: electionId,
+        voters: selectAny(index, valueFacet(columnOf(electionId)), statuses.map((status) => (status === "none" ? null : status))),
+      })),
+    count: ({ index, columnOf, among, isOpen }) =>
+      index.elections.map(({ id, ...election }) => ({
+        ...election,
+        electionId: id,
+        statuses: isOpen(id)
+          ? countEach(valueFacet(columnOf<BallotStatus>(id), held), among(id)).map(({ value, count }) => ({ value: value ?? "none", count }))
+          : undefined,
+      })),
   };
 }
 

@@ -1,19 +1,25 @@
 import { mapValues } from "es-toolkit";
 
 import { chipId } from "@field/rules/map/filter-chips";
-import type { ChipId, Chosen, FilterName } from "@field/validators/map/filters";
+import type { Chosen, FilterName } from "@field/validators/map/filters";
 import type { OptionCount, VoterSummary } from "@field/validators/map/search";
 
 import { both, without } from "../columns/bitset";
 import type { Evaluation } from "./evaluate";
 import type { Counts } from "./indexed-filters";
 import { INDEXED_FILTERS } from "./indexed-filters";
+import { readingOf } from "./open-sources";
+
+export interface OpenChip {
+  openChip?: string;
+  optionSearch?: string;
+}
 
 export function summarize(
   evaluation: Evaluation,
-  openChip?: ChipId,
+  { openChip, optionSearch }: OpenChip,
 ): VoterSummary {
-  const { index, now, filters, matching, count, lifting } = evaluation;
+  const { index, filters, matching, count, lifting } = evaluation;
   const { voters, contacts } = index;
   const countOptions = <Name extends FilterName>(
     name: Name,
@@ -22,8 +28,8 @@ export function summarize(
   ): Counts[Name] =>
     INDEXED_FILTERS[name].count(
       {
-        index,
-        now,
+        ...readingOf(evaluation, name),
+        search: optionSearch,
         among: (part) => among(chipId(name, part)),
         isOpen: (part) => chipId(name, part) === openChip,
       },

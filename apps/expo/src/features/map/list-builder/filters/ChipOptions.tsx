@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
-import { useState } from "react";
 import { ScrollView } from "react-native";
 
+import { UNKNOWN } from "@field/rules/map/filter-kinds";
 import type { FilterChip } from "@field/rules/map/filter-kinds";
 
 import {
   Button,
   CheckRow,
   Column,
+  Loading,
   Row,
   SearchField,
   Text,
@@ -23,12 +24,17 @@ const MOST_ROWS = 100;
 /** An open chip: its options, each with the number of voters that it would give. */
 export function ChipOptions({
   chip,
+  search,
+  onSearch,
+  isCounting,
   onClose,
 }: {
   chip: FilterChip;
+  search: string;
+  onSearch: (text: string) => void;
+  isCounting: boolean;
   onClose: () => void;
 }): ReactElement {
-  const [search, setSearch] = useState("");
   const total = chip.groups.flatMap(({ options }) => options).length;
   const wanted = search.trim().toLowerCase();
 
@@ -48,11 +54,12 @@ export function ChipOptions({
         )}
         <Button label="Done" variant="secondary" compact onPress={onClose} />
       </Row>
-      {total >= SEARCH_FROM && (
+      {(total >= SEARCH_FROM || search !== "") && (
         <SearchField
           label="Search options"
           value={search}
-          onChangeText={setSearch}
+          maxLength={200}
+onChangeText={onSearch}
         />
       )}
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -60,6 +67,7 @@ export function ChipOptions({
           const matching = options.filter(({ label }) =>
             label.toLowerCase().includes(wanted),
           );
+          const shown = matching.filter(({ chosen, label }, at) => at < MOST_ROWS || chosen || label === UNKNOWN);
           return (
             <Column key={group} gap="none">
               {title && (
@@ -67,8 +75,7 @@ export function ChipOptions({
                   {title}
                 </Text>
               )}
-              {matching
-                .slice(0, MOST_ROWS)
+              {shown
                 .map(({ label, count, chosen, change }, at) => (
                   <CheckRow
                     key={`${at} ${label}`}
@@ -78,16 +85,17 @@ export function ChipOptions({
                     onChange={() => changeFilters(change)}
                   />
                 ))}
-              {matching.length > MOST_ROWS && (
+              {matching.length > shown.length && (
                 <Text variant="small" tone="muted">
                   Search to see the other{" "}
-                  {formatCount(matching.length - MOST_ROWS)}.
+                  {formatCount(matching.length - shown.length)}.
                 </Text>
               )}
             </Column>
           );
         })}
-        {chip.hint && <Text tone="muted">{chip.hint}</Text>}
+        {total === 0 && isCounting && <Loading />}
+{chip.hint && !wanted && <Text tone="muted">{chip.hint}</Text>}
         {chip.range && <RangeFields range={chip.range} />}
         {chip.id === "contact" && <SinceField />}
       </ScrollView>

@@ -8,6 +8,7 @@ import type { FilterChip } from "@field/rules/map/filter-kinds";
 import { Button, Chip, ChipRow, useIsWide } from "~/components/ui";
 import { palette, space } from "~/styles";
 import { clearFilters, useBuilder } from "../builder-store";
+import { FilterFinder } from "./FilterFinder";
 
 interface FilterChipsProps {
   chips: FilterChip[];
@@ -29,14 +30,15 @@ export function FilterChips({
   const hasFilters = useBuilder((state) => Object.keys(state.chips).length > 0);
   const shown = chips.filter(
     (chip, at) =>
-      !isWide ||
-      unfolded ||
+      ((!isWide || unfolded) && !chip.isRare) ||
       at < ALWAYS_SHOWN ||
       chip.value !== undefined ||
       chip.id === openId,
   );
+  const finder = chips.some(({ isRare }) => isRare) && <FilterFinder chips={chips} onOpen={onOpen} />;
   const row = (
     <ChipRow label="Filters" scroll={!isWide}>
+      {!isWide && finder}
       {shown.map(({ id, title, value }) => (
         <Chip
           key={id}
@@ -46,6 +48,7 @@ export function FilterChips({
           onPress={() => onOpen(id === openId ? undefined : id)}
         />
       ))}
+      {isWide && finder}
       {isWide && chips.length > 0 && (
         <Button
           label={unfolded ? "Fewer" : "More"}
