@@ -162,3 +162,14 @@ export const voterChange = pgTable(
   },
   (table) => keyedByCampaign(table, table.version),
 );
+
+/** Two voters who look alike, and whom an admin has told apart. */
+export const distinctPair = pgTable(
+  "distinct_pair",
+  {
+    campaignId: uuid().notNull(),
+    lowerOrdinal: integer().notNull(),
+    higherOrdinal: integer().notNull(),
+  },
+  (table) => keyedByCampaign(table, table.lowerOrdinal, table.higherOrdinal),
+);
