@@ -12,7 +12,7 @@ import {
   quoted,
 } from "./filter-wording";
 import { ballots, keptColumns } from "./record-filters";
-import { languageName } from "../voters/languages";
+import { languageName } from "../platform/spoken-languages";
 
 const or = (words: string[]): string => joined(words, "or");
 

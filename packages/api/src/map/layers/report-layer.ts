@@ -24,7 +24,7 @@ export async function reportLayer(
     unmatchedValues: [...(linked ? index.voters[linked].inUse() : [])]
       .filter(([value]) => uploaded?.linkOf(value).areas.length === 0)
       .map(([value, voters]) => ({ value, voters }))
-      .sort((a, b) => b.voters - a.voters)
+      .sort((a, b) => b.voters - a.voters || a.value.localeCompare(b.value))
       .slice(0, UNMATCHED_SHOWN),
   };
   const geometry =
