@@ -3,6 +3,7 @@
 import { forgetHistory } from "./assistant/history";
 import { attemptChannels } from "./contacts/attempts/attempt-channel";
 import { remarkSaysVoted } from "./contacts/attempts/mark-voters";
+import { mergeAttempts } from "./contacts/attempts/merge-attempts";
 import { blocksChanged } from "./contacts/do-not-call/edit-numbers";
 import { prospectReferred } from "./contacts/follow-ups/grant-wishes";
 import {
@@ -13,10 +14,11 @@ import { moveTotals } from "./contacts/member-totals/keep-totals";
 import { watchInvitesChore } from "./contacts/warnings/watch-invites";
 import { watchMembersChore } from "./contacts/warnings/watch-members";
 import { doorChannel } from "./doors/door-channel";
-import { joinTurfs } from "./doors/join-turfs";
+import { joinTurfs, mergeInTurfs } from "./doors/join-turfs";
 import { warmTurfsChore } from "./doors/turf-board";
 import { turfProvider } from "./doors/turf-provider";
 import { addProspect } from "./fundraising/donors/add-prospect";
+import { relinkProspects } from "./fundraising/call-time/prospects-from-list";
 import { warmDonorsChore } from "./fundraising/donors/search/find-donors";
 import { actBlueSyncJob } from "./fundraising/integrations/actblue/sync-job";
 import { dailySyncChore } from "./fundraising/integrations/daily-sync";
@@ -27,11 +29,12 @@ import {
   unlinkEveryBank,
 } from "./fundraising/integrations/plaid/unlink-job";
 import { warmOutlinesChore } from "./map/layers/approximate-shapes";
-import { dropFromLists } from "./map/lists/drop-from-lists";
+import { dropFromLists, mergeInLists } from "./map/lists/follow-voters";
 import { listGrew } from "./map/lists/refresh-list";
 import { warmVotersChore } from "./map/voter-index/open-index";
 import { settleVoidsChore } from "./overview/voids/settle-void";
 import { petitionProvider } from "./petitions/petition-provider";
+import { mergeSignatures } from "./petitions/rejudge-signatures";
 import { followListsChore } from "./phone/banks/follow-lists";
 import { moveCaptaincies } from "./phone/floor/captain";
 import { greetOrganizer } from "./phone/floor/open-floor";
@@ -43,6 +46,7 @@ import {
 } from "./phone/live/tell-callers";
 import { phoneBankProvider } from "./phone/phone-bank-provider";
 import { phoneChannel } from "./phone/phone-channel";
+import { mergeEntries } from "./phone/queue/merge-entries";
 import { fillQueuesChore, wakeQueuesChore } from "./phone/queue/queue-chores";
 import { followVoters } from "./phone/queue/refresh-entries";
 import { warmReportsChore } from "./phone/reports/open-report";
@@ -67,7 +71,7 @@ import {
 import { lapsedRemovalsChore } from "./team/members/removals";
 import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
-import { electionChanged, votersChanged, votersDeleted } from "./voters/events";
+import { electionChanged, votersChanged, votersDeleted, votersMerged } from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
 import { undoImportJob } from "./voters/imports/undoing/undo-import";
 
@@ -81,6 +85,12 @@ campaignEnding.listen(unlinkEveryBank);
 votersChanged.listen(followVoters);
 votersDeleted.listen(dropFromLists);
 electionChanged.listen(remarkSaysVoted);
+votersMerged.listen(mergeAttempts);
+votersMerged.listen(mergeEntries);
+votersMerged.listen(mergeInLists);
+votersMerged.listen(mergeInTurfs);
+votersMerged.listen(mergeSignatures);
+votersMerged.listen(relinkProspects);
 listGrew.listen(joinTurfs);
 blocksChanged.listen(followBlocks);
 // After the queue has followed the change.

@@ -22,6 +22,7 @@ const CARD = [
   "id",
   "firstName",
   "lastName",
+  "suffix",
   "age",
   "party",
   "city",

@@ -19,3 +19,4 @@ export {
 export { loadScript, loadScriptVersions } from "./scripts/load-script";
 export { createScript } from "./scripts/save-script";
 export { watchMember } from "./warnings/watch-members";
+export { keptOnCards } from "./scripts/kept-on-cards";

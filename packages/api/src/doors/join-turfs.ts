@@ -1,10 +1,15 @@
+import { arrayContains } from "drizzle-orm";
 import { difference, sumBy } from "es-toolkit";
 
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { turf } from "@field/db/schema/doors/turfs";
 import { boundsContain } from "@field/rules/platform/bounds";
 import { TURF_LIMITS } from "@field/validators/doors/turf-options";
 
 import type { Transact } from "../platform/services";
+import { mergedOrdinals } from "../voters";
+import type { VoterMerge } from "../voters";
 import { readManyResidents } from "./read-residents";
 import type { Newcomers } from "./sort-residents";
 import { sortResidents } from "./sort-residents";
@@ -63,4 +68,21 @@ export async function joinTurfs(
   return transact(async (scope) =>
     addNewcomers(scope, await lockTurfsOfList(scope, listId), newcomers),
   );
+}
+
+/** The kept voter takes the other's place. A turf shows them only if they live within its reach. */
+export async function mergeInTurfs(
+  scope: CampaignScope,
+  merge: VoterMerge,
+): Promise<void> {
+  await scope.db
+    .update(turf)
+    .set({ voterOrdinals: mergedOrdinals(turf.voterOrdinals, merge) })
+    .where(
+      ofCampaign(
+        scope,
+        turf,
+        arrayContains(turf.voterOrdinals, [merge.gone.ordinal]),
+      ),
+    );
 }

@@ -6,7 +6,7 @@ import { TURF_LIMITS } from "@field/validators/doors/turf-options";
 import type { Stop, TurfPacket } from "@field/validators/doors/turfs";
 import type { Voter } from "@field/validators/voters/voters";
 
-import { loadScript } from "../contacts";
+import { keptOnCards, loadScript } from "../contacts";
 import {
   currentBallots,
   readVotersByOrdinal,
@@ -30,12 +30,16 @@ export async function packTurf(
   const survey = await surveyTurf(scope, turf);
   const voters = await votersOf(scope, survey);
   const ballotOf = await currentBallots(scope, [...voters.keys()]);
+  const script = turf.scriptId ? await loadScript(scope, turf.scriptId) : null;
+  const keptOf = await keptOnCards(scope, script ? [script.versionId] : [], [
+    ...voters.keys(),
+  ]);
   const stops = toStops(
     survey,
     new Map(
       Array.from(voters, ([ordinal, voter]) => [
         ordinal,
-        { ...voter, ballot: ballotOf(ordinal) },
+        { ...voter, ballot: ballotOf(ordinal), kept: keptOf(ordinal) },
       ]),
     ),
   );
@@ -48,7 +52,7 @@ export async function packTurf(
     polygon: turf.polygon,
     stops,
     results: await readDoorResults(scope, turf.id, readerId),
-    script: turf.scriptId ? await loadScript(scope, turf.scriptId) : null,
+    script,
     streets: stops.length
       ? await streetsInBounds(scope, nearby, { limit: TURF_LIMITS.streets })
       : [],

@@ -1,3 +1,3 @@
 export { addSignature } from "./add-signature";
 export { createPetition } from "./save-petition";
-export { voidSignatures } from "./void-signatures";
+export { voidSignatures } from "./rejudge-signatures";

@@ -50,18 +50,27 @@ const listed = (wanted: boolean, ids: string[] = []): string[] =>
       )
     : [];
 
-const TAGS = "(select array_agg(tag) from voter_tag where campaign_id = $1 and ordinal = voter.ordinal)";
+const TAGS =
+  "(select array_agg(tag) from voter_tag where campaign_id = $1 and ordinal = voter.ordinal)";
 
 function kept(key: string): string {
   const at = KEPT_COLUMNS.findIndex(({ column }) => column === key);
-  const type = { number: "float8", date: "date", choice: "text", text: "text" }[KEPT_COLUMNS[at]!.kind];
+  const type = { number: "float8", date: "date", choice: "text", text: "text" }[
+    KEPT_COLUMNS[at]!.kind
+  ];
   return `(select nullif(nullif((string_to_array(cells, chr(127)))[${at + 1}], ''), 'n/a')::${type}
     from kept_row where campaign_id = $1 and ordinal = voter.ordinal)`;
 }
 
 /** The voter index's oracle: a test's own filters, other than areas and shapes, as a plain condition on `voter` in campaign `$1`. */
 export function filtersAsSql(filters: Filters, today: string): string {
-  const { contact, answers = {}, tags = [], fields = {}, ballots = [] } = filters;
+  const {
+    contact,
+    answers = {},
+    tags = [],
+    fields = {},
+    ballots = [],
+  } = filters;
   const age = `coalesce(date_part('year', age('${today}'::date, dob)), ${today.slice(0, 4)} - birth_year)`;
   const contacted = `outcome in ('talked', 'refused', 'call_back')
     and captured_at >= '${contact?.since ?? "1900-01-01"}'::timestamp at time zone voter.time_zone`;
@@ -83,10 +92,15 @@ export function filtersAsSql(filters: Filters, today: string): string {
     ...anyOf("language", filters.languages),
     ...any(TAGS, tags, (tag) => `'${tag}' = any (${TAGS}::text[])`),
     ...Object.entries(fields).flatMap(([key, filter]) =>
-      isValues(filter) ? anyOf(kept(key), filter.values) : within(kept(key), filter),
+      isValues(filter)
+        ? anyOf(kept(key), filter.values)
+        : within(kept(key), filter),
     ),
     ...ballots.flatMap(({ electionId, statuses }) =>
-      anyOf(ballotCodeSql(`'${electionId}'`, "voter.ordinal"), statuses.map((status) => BALLOT_STATUSES.indexOf(status))),
+      anyOf(
+        ballotCodeSql(`'${electionId}'`, "voter.ordinal"),
+        statuses.map((status) => BALLOT_STATUSES.indexOf(status)),
+      ),
     ),
     ...listed(true, filters.inLists),
     ...listed(false, filters.notInLists),

@@ -65,3 +65,5 @@ export { linkedBank } from "./linked-bank";
 export { workedCampaign } from "./worked-campaign";
 export { workbook, workbookOfXml } from "./workbook";
 export { listenLive, type LiveListener } from "./listen-live";
+export { addKeptFields } from "../voters/kept/kept-fields";
+export { writeKeptRows } from "../voters/kept/kept-rows";

@@ -1,9 +1,9 @@
 import type { CampaignScope, InsertedVoter, NewVoter } from "@field/db";
 import type { SeededRandom } from "@field/rules/platform/seeded-random";
 import type { Outcome } from "@field/validators/platform/outcomes";
-
 import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
 import type { KeptColumn } from "@field/validators/voters/imports";
+
 import { setBallots } from "../voters";
 import { addKeptFields } from "../voters/kept/kept-fields";
 import { writeKeptRows } from "../voters/kept/kept-rows";
@@ -59,25 +59,37 @@ export function inventVoters(
 }
 
 /** Gives voters new kept values, some blank or unreadable, and new ballots. */
-export async function varyRecords(scope: CampaignScope, random: SeededRandom, voters: InsertedVoter[], electionIds: string[]): Promise<void> {
+export async function varyRecords(
+  scope: CampaignScope,
+  random: SeededRandom,
+  voters: InsertedVoter[],
+  electionIds: string[],
+): Promise<void> {
   const ordinals = voters.map(({ ordinal }) => ordinal);
-  const maybe = (value: string, otherwise = ["", "n/a"]) => (random.chance(0.8) ? value : random.pick(otherwise));
+  const maybe = (value: string, otherwise = ["", "n/a"]) =>
+    random.chance(0.8) ? value : random.pick(otherwise);
   await addKeptFields(scope, KEPT_COLUMNS);
   await writeKeptRows(
     scope,
-    ordinals.filter(() => random.chance(0.9)).map((ordinal) => [
-      ordinal,
-      [
-        maybe(String(random.between(1, 12)), [""]),
-        maybe(String(random.between(-50, 1000) / 10)),
-        maybe(`${random.between(1990, 2029)}-03-1${random.between(0, 9)}`),
-        maybe(`Note ${random.between(1, 300)}`, [""]),
-      ],
-    ]),
+    ordinals
+      .filter(() => random.chance(0.9))
+      .map((ordinal) => [
+        ordinal,
+        [
+          maybe(String(random.between(1, 12)), [""]),
+          maybe(String(random.between(-50, 1000) / 10)),
+          maybe(`${random.between(1990, 2029)}-03-1${random.between(0, 9)}`),
+          maybe(`Note ${random.between(1, 300)}`, [""]),
+        ],
+      ]),
   );
   scope.touchVoters(ordinals);
   for (const id of electionIds)
-    await setBallots(scope, id, ordinals.map((ordinal) => [ordinal, random.pick([...BALLOT_STATUSES])]));
+    await setBallots(
+      scope,
+      id,
+      ordinals.map((ordinal) => [ordinal, random.pick([...BALLOT_STATUSES])]),
+    );
 }
 
 /** As many attempts as voters, spread unevenly over them and over early June 2030. */

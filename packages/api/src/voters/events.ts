@@ -12,3 +12,13 @@ export const votersDeleted =
 
 /** Another election is current. It is announced again if a crash cuts the move short. */
 export const electionChanged = domainEvent<[transact: Transact]>();
+export interface VoterMerge {
+  kept: { id: string; ordinal: number };
+  gone: { id: string; ordinal: number };
+  /** The admin who asked. */
+  memberId: string;
+}
+
+/** Whatever names the voter who is about to go must name the kept one. */
+export const votersMerged =
+  domainEvent<[scope: CampaignScope, merge: VoterMerge]>();

@@ -1,7 +1,11 @@
 export { readDate } from "./imports/cells/read-date";
 export { readPhones } from "./phone-numbers/read-phones";
 export { toE164 } from "./phone-numbers/to-e164";
-export { lockVoter, readVoters, readVotersByOrdinal } from "./records/read-voters";
+export {
+  lockVoter,
+  readVoters,
+  readVotersByOrdinal,
+} from "./records/read-voters";
 export { toVoter, type VoterRow } from "./records/to-voter";
 export { loadStreets } from "./streets/load-streets";
 export { streetsInBounds } from "./streets/streets-in-bounds";
@@ -20,6 +24,8 @@ export {
 export { setBallots } from "./elections/write-ballots";
 export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";
 export { keptCellSql, readKeptValues } from "./kept/kept-rows";
-export { votersChanged } from "./events";
 export { ensureElections } from "./elections/save-elections";
 export { namedElection } from "./imports/history/named-election";
+export { type VoterMerge, votersChanged } from "./events";
+export { mergedOrdinals, survivorOf } from "./records/merge-voters";
+export { readTags } from "./records/read-tags";

@@ -40,3 +40,18 @@ test("a value is never read as another merge field", () => {
     { text: "A {city}", merged: true },
   ]);
 });
+
+test("a kept column is filled in by its key or header, and prompts where the voter has none", () => {
+  const kept = [
+    { key: "polling_place", kind: "text", value: "Town Hall" },
+    { key: "precinct_2", kind: "choice", value: "B" },
+    { key: "city", kind: "date", value: "2020-05-01" },
+  ];
+  expect(
+    mergeText("{Polling Place}, {precinct_2}, {column.city}, {ward}", {
+      kept,
+      precinct: "1",
+    }),
+  ).toBe("Town Hall, B, May 1, 2020, [ward]");
+  expect(unknownFields("{polling_place} {ward}", kept)).toEqual(["ward"]);
+});

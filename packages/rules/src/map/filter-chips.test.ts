@@ -16,8 +16,23 @@ const options: FilterOptions = {
   lists: [{ id: "one", name: "Week 1", in: 4, notIn: 6 }],
   ...{
     districts: [],
-    fields: [{ key: "turnout", label: "Turnout", kind: "number", bands: counts({ min: 0.8, max: 1 }) }, { key: "constructor", label: "Constructor", kind: "choice", values: counts("Acme") }],
-    ballots: [{ electionId: "fall", name: "Fall", statuses: counts("none", "sent") }],
+    fields: [
+      {
+        key: "turnout",
+        label: "Turnout",
+        kind: "number",
+        bands: counts({ min: 0.8, max: 1 }),
+      },
+      {
+        key: "constructor",
+        label: "Constructor",
+        kind: "choice",
+        values: counts("Acme"),
+      },
+    ],
+    ballots: [
+      { electionId: "fall", name: "Fall", statuses: counts("none", "sent") },
+    ],
     genders: [],
     voteHistoryCount: [],
     supportScore: [],
@@ -39,9 +54,24 @@ test.each<[keyof Filters, string, number, Filters]>([
   ["age", "65 or older", 20, { age: { min: 65 } }],
   ["parties", "Unknown", 30, { parties: [null] }],
   ["age", "Unknown", 30, { age: [null] }],
-  ["fields:turnout", "0.8 to 1", 10, { fields: { turnout: { min: 0.8, max: 1 } } }],
-  ["fields:constructor", "Acme", 10, { fields: { constructor: { values: ["Acme"] } } }],
-  ["ballots:fall", "Sent", 20, { ballots: [{ electionId: "fall", statuses: ["sent"] }] }],
+  [
+    "fields:turnout",
+    "0.8 to 1",
+    10,
+    { fields: { turnout: { min: 0.8, max: 1 } } },
+  ],
+  [
+    "fields:constructor",
+    "Acme",
+    10,
+    { fields: { constructor: { values: ["Acme"] } } },
+  ],
+  [
+    "ballots:fall",
+    "Sent",
+    20,
+    { ballots: [{ electionId: "fall", statuses: ["sent"] }] },
+  ],
   ["hasPhone", "No phone", 3, { hasPhone: false }],
   ["contact", "Not contacted", 3, { contact: { contacted: false } }],
   ["answers", "Yes", 10, { answers: { sign: ["Yes"] } }],

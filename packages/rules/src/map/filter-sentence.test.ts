@@ -19,8 +19,17 @@ const shape = { type: "Polygon" as const, coordinates: [] };
 test.each<[Filters, string]>([
   [{}, "All voters."],
   [{ parties: [], age: {}, answers: { sign: [] } }, "All voters."],
-  [{ age: [{ max: 24 }, { min: 35, max: 49 }, null], tags: [null] }, "Voters who are aged 24 or younger or 35 to 49 (or have no age on file) and have no tag."],
-  [{ ballots: [{ electionId: "a", statuses: ["accepted"] }], fields: { since: { min: "2024-03-01" } } }, "Voters who voted in “2024 General” and have “Registered” of Mar 1, 2024 or later."],
+  [
+    { age: [{ max: 24 }, { min: 35, max: 49 }, null], tags: [null] },
+    "Voters who are aged 24 or younger or 35 to 49 (or have no age on file) and have no tag.",
+  ],
+  [
+    {
+      ballots: [{ electionId: "a", statuses: ["accepted"] }],
+      fields: { since: { min: "2024-03-01" } },
+    },
+    "Voters who voted in “2024 General” and have “Registered” of Mar 1, 2024 or later.",
+  ],
   [{ areaIds: ["a", "b"] }, "All voters in Oak Hill and Riverside."],
   [
     { areaIds: ["a", "b", "c", "d"], shapes: [shape] },

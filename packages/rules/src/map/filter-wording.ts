@@ -14,13 +14,6 @@ export function bandText(
   return min === max ? `${min}` : `${min} to ${max}`;
 }
 
-export function dayText(date: string | number): string {
-  return new Date(date).toLocaleDateString("en-US", {
-    dateStyle: "medium",
-    timeZone: "UTC",
-  });
-}
-
 export function joined(parts: readonly string[], word: "and" | "or"): string {
   if (parts.length <= 2) return parts.join(` ${word} `);
   return `${parts.slice(0, -1).join(", ")}, ${word} ${parts.at(-1)}`;

@@ -1,18 +1,13 @@
 import type { Chosen, FilterName } from "@field/validators/map/filters";
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
+import { languageName } from "../platform/spoken-languages";
 import { SUPPORT_WORDS } from "../platform/wording";
+import { dayText } from "../voters/kept-values";
 import type { ShownFilter } from "./filter-kinds";
 import { anyOf, partOf, ranges, withPart, yesOrNo } from "./filter-kinds";
-import {
-  bandText,
-  dayText,
-  joined,
-  MOST_NAMED,
-  quoted,
-} from "./filter-wording";
+import { bandText, joined, MOST_NAMED, quoted } from "./filter-wording";
 import { ballots, keptColumns } from "./record-filters";
-import { languageName } from "../platform/spoken-languages";
 
 const or = (words: string[]): string => joined(words, "or");
 

@@ -31,6 +31,7 @@ export function addressCase(address: string): string {
 export function fullName(person: {
   firstName: string;
   lastName: string;
+  suffix?: string | null;
 }): string {
-  return `${nameCase(person.firstName)} ${nameCase(person.lastName)}`.trim();
+  return `${nameCase(person.firstName)} ${nameCase(person.lastName)} ${person.suffix ?? ""}`.trim();
 }

@@ -1,6 +1,7 @@
 import type { Voter } from "@field/validators/voters/voters";
 
 import { formatPhone } from "../platform/format-phone";
+import { languageName } from "../platform/spoken-languages";
 import { counted } from "../platform/wording";
 import { normalizeGender, normalizeParty } from "./party-and-gender";
 
@@ -100,7 +101,12 @@ export const VOTER_FIELDS = {
       score === null ? null : `${score} of 100`,
   },
   suffix: { label: "Suffix", kind: "text", stored: "plain", shown: false },
-  language: { label: "Language", kind: "choice", stored: "plain" },
+  language: {
+    label: "Language",
+    kind: "choice",
+    stored: "plain",
+    shown: ({ language }) => language && languageName(language),
+  },
   stateId: { label: "State ID", kind: "text", stored: "id" },
   countyId: { label: "County ID", kind: "text", stored: "id" },
   vanId: { label: "VANID", kind: "text", stored: "id" },

@@ -43,8 +43,15 @@ export const cellBandSchema = z.strictObject({
   max: cellSchema.optional(),
 });
 const fieldFilterSchema = z.union(
-  [z.strictObject({ values: anyOf(cellSchema, MAP_LIMITS.selectedAreas) }), cellBandSchema, anyOf(cellBandSchema, 20)],
-  { error: "A column's filter is {values}, {min, max} or a list of such ranges." },
+  [
+    z.strictObject({ values: anyOf(cellSchema, MAP_LIMITS.selectedAreas) }),
+    cellBandSchema,
+    anyOf(cellBandSchema, 20),
+  ],
+  {
+    error:
+      "A column's filter is {values}, {min, max} or a list of such ranges.",
+  },
 );
 export type FieldFilter = z.infer<typeof fieldFilterSchema>;
 
@@ -90,7 +97,12 @@ export const filtersSchema = z
       .refine((keys) => Object.keys(keys).length <= 20, "Too many columns."),
     /** Every entry must hold. */
     ballots: z
-      .array(z.strictObject({ electionId: z.uuid(), statuses: z.array(z.enum(BALLOT_STATUSES)).max(20) }))
+      .array(
+        z.strictObject({
+          electionId: z.uuid(),
+          statuses: z.array(z.enum(BALLOT_STATUSES)).max(20),
+        }),
+      )
       .max(20, "Too many elections."),
     /** In any of these saved lists. */
     inLists: listIdsSchema,

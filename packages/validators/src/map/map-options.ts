@@ -16,7 +16,9 @@ export function listBands<End>(bands: Bands<End> = []): (Band<End> | null)[] {
 }
 
 /** Whether a kept column's filter names values, and not ranges. */
-export function isValues<Values extends { values: unknown[] }>(filter: Values | Bands<unknown>): filter is Values {
+export function isValues<Values extends { values: unknown[] }>(
+  filter: Values | Bands<unknown>,
+): filter is Values {
   return !Array.isArray(filter) && "values" in filter;
 }
 

@@ -8,11 +8,17 @@ export const taggingSchema = z
       .string()
       .trim()
       .min(1, "Give the tag a name.")
-      .max(MAP_LIMITS.tagLength, `A tag may have at most ${MAP_LIMITS.tagLength} characters.`),
+      .max(
+        MAP_LIMITS.tagLength,
+        `A tag may have at most ${MAP_LIMITS.tagLength} characters.`,
+      ),
     voterId: z.uuid().optional(),
     listId: z.uuid().optional(),
   })
-  .refine(({ voterId, listId }) => !voterId !== !listId, "Give either a voterId or a listId.");
+  .refine(
+    ({ voterId, listId }) => !voterId !== !listId,
+    "Give either a voterId or a listId.",
+  );
 export type Tagging = z.infer<typeof taggingSchema>;
 
 export const taggedSchema = z.object({

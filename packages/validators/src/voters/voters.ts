@@ -2,7 +2,9 @@ import { z } from "zod";
 
 import { CHANNELS, PLACEMENTS } from "../platform/enums";
 import { OUTCOMES } from "../platform/outcomes";
+import { idPageSchema, pageRequestSchema } from "../platform/pages";
 import { BALLOT_STATUSES } from "./ballot-options";
+import { keptFieldSchema } from "./kept-fields";
 
 export const longitudeSchema = z.number().min(-180).max(180);
 export const latitudeSchema = z.number().min(-90).max(90);
@@ -41,16 +43,22 @@ export const voterSchema = z.object({
 });
 export type Voter = z.infer<typeof voterSchema>;
 
+const keptValueSchema = keptFieldSchema.extend({ value: z.string() });
+export type KeptValue = z.infer<typeof keptValueSchema>;
+
 /** All that a volunteer's device is told of a voter: what a card shows, and what a script may say. */
-export const voterCardSchema = voterSchema.pick({
-  id: true,
-  firstName: true,
-  lastName: true,
-  age: true,
-  party: true,
-  city: true,
-  precinct: true,
-});
+export const voterCardSchema = voterSchema
+  .pick({
+    id: true,
+    firstName: true,
+    lastName: true,
+    suffix: true,
+    age: true,
+    party: true,
+    city: true,
+    precinct: true,
+  })
+  .extend({ kept: z.array(keptValueSchema).optional() });
 export type VoterCard = z.infer<typeof voterCardSchema>;
 
 /** In the current election. A device may hold cards from before ballots were tracked. */
@@ -68,6 +76,9 @@ export const voterDetailSchema = z.object({
       status: z.enum(BALLOT_STATUSES),
     }),
   ),
+  /** The kept columns in which the voter has a value. */
+  kept: z.array(keptValueSchema),
+  tags: z.array(z.string()),
   /** Newest first. */
   history: z.array(
     z.object({
@@ -93,3 +104,25 @@ export const movePinSchema = voterIdSchema.extend({
   lat: latitudeSchema,
   lng: longitudeSchema,
 });
+
+export const inactiveSearchSchema = pageRequestSchema.extend({
+  /** Words of a name, address, phone or id. */
+  text: z.string().trim().max(200).default(""),
+  cursor: idPageSchema.shape.cursor,
+});
+export type InactiveSearch = z.infer<typeof inactiveSearchSchema>;
+
+export const voterPairSchema = voterIdSchema
+  .extend({ otherId: z.uuid() })
+  .refine(
+    ({ id, otherId }) => id.toLowerCase() !== otherId.toLowerCase(),
+    "Choose two different voters.",
+  );
+
+export const duplicatePageSchema = z.object({
+  pairs: z.array(
+    z.object({ reason: z.string(), voters: z.array(voterSchema) }),
+  ),
+  nextCursor: z.string().nullable(),
+});
+export type DuplicatePage = z.infer<typeof duplicatePageSchema>;

@@ -2,6 +2,7 @@ import type { CampaignScope } from "@field/db";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 
 import type { Membership } from "../../platform/identify";
+import { survivorOf } from "../../voters";
 import type { PlacedCapture } from "./attempt-channel";
 
 interface Known {
@@ -37,16 +38,25 @@ export async function placeCaptures(
   ]);
   const placed: PlacedCapture[] = [];
   const refusals = new Map<string, string>();
-  captures.forEach((capture, position) => {
+  for (const [position, capture] of captures.entries()) {
     const { voterOrdinal, savedBy, supersededBelongsTo, scriptVersionId } =
       known[position]!;
-    if (savedBy === member.id) return;
+    if (savedBy === member.id) continue;
+    const voter =
+      voterOrdinal === null
+        ? await survivorOf(scope, capture.voterId)
+        : { id: capture.voterId, ordinal: voterOrdinal };
     if (savedBy) refusals.set(capture.id, "Another result has this id.");
-    else if (voterOrdinal === null)
-      refusals.set(capture.id, "That voter was not found.");
+    else if (!voter) refusals.set(capture.id, "That voter was not found.");
     else if (supersededBelongsTo && supersededBelongsTo !== member.id)
       refusals.set(capture.id, "You can change only your own results.");
-    else placed.push({ ...capture, voterOrdinal, scriptVersionId });
-  });
+    else
+      placed.push({
+        ...capture,
+        voterId: voter.id,
+        voterOrdinal: voter.ordinal,
+        scriptVersionId,
+      });
+  }
   return { placed, refusals };
 }

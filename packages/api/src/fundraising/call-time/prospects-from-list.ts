@@ -1,7 +1,12 @@
+import { eq } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { donor } from "@field/db/schema/fundraising/donors";
 import { fullName } from "@field/rules/platform/name-case";
 
 import { readListOrdinals } from "../../map";
+import type { VoterMerge } from "../../voters";
 import { lockDonors } from "../donors/ledger/lock-donors";
 import { matchDonors } from "../donors/ledger/match-donors";
 import { nameKeyOf } from "../donors/ledger/person";
@@ -101,4 +106,14 @@ export async function prospectsFromList(
       chosen.map((each) => ids[unlinked.indexOf(each)] ?? each.donor!.id),
     ),
   ];
+}
+
+export async function relinkProspects(
+  scope: CampaignScope,
+  { kept, gone }: VoterMerge,
+): Promise<void> {
+  await scope.db
+    .update(donor)
+    .set({ voterId: kept.id })
+    .where(ofCampaign(scope, donor, eq(donor.voterId, gone.id)));
 }

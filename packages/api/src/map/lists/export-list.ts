@@ -1,6 +1,9 @@
 import { chunk } from "es-toolkit";
 import { pMapIterable } from "p-map";
 
+import { ofCampaign } from "@field/db";
+import type { CampaignScope } from "@field/db";
+import { voterTag } from "@field/db/schema/voters/kept";
 import {
   VOTER_FIELD_NAMES,
   voterField,
@@ -12,7 +15,13 @@ import type { CsvCell } from "../../platform/files/downloads";
 import { csvDownload } from "../../platform/files/downloads";
 import type { Transact } from "../../platform/services";
 import { recordAction } from "../../team";
-import { readVoters } from "../../voters";
+import type { KeptFieldRow } from "../../voters";
+import {
+  listKeptFields,
+  readKeptValues,
+  readTags,
+  readVotersByOrdinal,
+} from "../../voters";
 import { readListOrdinals } from "../voter-index/read-list-ordinals";
 import { readList } from "./read-lists";
 
@@ -23,6 +32,33 @@ const cellsOf = (voter: Voter): CsvCell[] =>
     const { exported } = voterField(name);
     return exported ? exported(voter) : voter[name];
   });
+
+/** A negative number written as text would be escaped as a formula. */
+function keptCell(
+  { key, kind }: KeptFieldRow,
+  values: Record<string, string> = {},
+): CsvCell {
+  const value = Object.hasOwn(values, key) ? values[key] : null;
+  return kind === "number" && Number(value) < 0 ? Number(value) : value;
+}
+
+async function readRows(
+  scope: CampaignScope,
+  ordinals: number[],
+  fields: KeptFieldRow[],
+  withTags: boolean,
+): Promise<CsvCell[][]> {
+  const voters = await readVotersByOrdinal(scope, ordinals);
+  const kept = await readKeptValues(scope, ordinals, fields);
+  const tags = withTags && (await readTags(scope, ordinals));
+  return ordinals
+    .filter((ordinal) => voters.get(ordinal)?.active)
+    .map((ordinal) => [
+      ...cellsOf(voters.get(ordinal)!),
+      ...fields.map((field) => keptCell(field, kept.get(ordinal))),
+      ...(tags ? [tags.get(ordinal)?.join("; ")] : []),
+    ]);
+}
 
 export async function exportList(
   transact: Transact,
@@ -39,14 +75,24 @@ export async function exportList(
     );
     return { name, ordinals: (await readListOrdinals(scope, id)) ?? [] };
   });
+  const fields = await transact(listKeptFields);
+  const [anyTag] = await transact((scope) =>
+    scope.db
+      .select()
+      .from(voterTag)
+      .where(ofCampaign(scope, voterTag))
+      .limit(1),
+  );
   const pages = pMapIterable(
     chunk(ordinals, VOTERS_PER_PAGE),
-    async (page) => {
-      const voters = await transact((scope) => readVoters(scope, page));
-      return voters.filter(({ active }) => active).map(cellsOf);
-    },
+    (page) => transact((scope) => readRows(scope, page, fields, !!anyTag)),
     { concurrency: 2 },
   );
   // Under the API's field names, the file maps itself when it is imported again.
-  return csvDownload(name, VOTER_FIELD_NAMES, pages);
+  const header = [
+    ...VOTER_FIELD_NAMES,
+    ...fields.map(({ label }) => label),
+    ...(anyTag ? ["Campaign tags"] : []),
+  ];
+  return csvDownload(name, header, pages);
 }

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import {
   areaShadingSchema,
   countVotersSchema,
@@ -11,12 +13,18 @@ import {
   voterSummarySchema,
 } from "@field/validators/map/search";
 import type { VoterCount } from "@field/validators/map/search";
+import { idPageSchema } from "@field/validators/platform/pages";
+import {
+  duplicatePageSchema,
+  voterPairSchema,
+} from "@field/validators/voters/voters";
 
 import { memberProcedure, rest } from "../../platform/trpc";
 import { profileVoters, withFilters } from "../voter-index/evaluate-filters";
 import { countByArea, findLayer } from "../voter-index/reading/area-layers";
 import { householdDots } from "../voter-index/reading/household-dots";
 import { shadeAreas } from "../voter-index/reading/shade-areas";
+import { listDuplicates, tellApart } from "./duplicates";
 import { searchVoters } from "./search-voters";
 
 const admin = memberProcedure("admin");
@@ -39,8 +47,12 @@ export const voterSearchProcedures = {
     .meta(rest("POST", "/voters/summary"))
     .input(summarizeVotersSchema)
     .output(voterSummarySchema)
-    .query(({ ctx, input: { filters, withPrecincts, openChip, optionSearch } }) =>
-      profileVoters(ctx, filters, { openChip: withPrecincts ? "precincts" : openChip, optionSearch }),
+    .query(
+      ({ ctx, input: { filters, withPrecincts, openChip, optionSearch } }) =>
+        profileVoters(ctx, filters, {
+          openChip: withPrecincts ? "precincts" : openChip,
+          optionSearch,
+        }),
     ),
 
   shading: admin
@@ -58,6 +70,20 @@ export const voterSearchProcedures = {
     .input(searchVotersSchema)
     .output(voterPageSchema)
     .query(({ ctx, input }) => searchVoters(ctx, input)),
+
+  duplicates: admin
+    .meta(rest("GET", "/duplicates"))
+    .input(idPageSchema.pick({ cursor: true }))
+    .output(duplicatePageSchema)
+    .query(({ ctx, input }) => listDuplicates(ctx, input.cursor)),
+
+  tellApart: admin
+    .meta(rest("POST", "/voters/{id}/tell-apart"))
+    .input(voterPairSchema)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => tellApart(scope, input.id, input.otherId)),
+    ),
 
   households: admin
     .meta(rest("POST", "/voters/households"))

@@ -24,14 +24,17 @@ const CHANGES = {
   remove: {
     did: "Took the tag",
     on: "off",
-    statement: "delete from voter_tag where campaign_id = $1 and tag = $2 and ordinal = any ($3) returning ordinal",
+    statement:
+      "delete from voter_tag where campaign_id = $1 and tag = $2 and ordinal = any ($3) returning ordinal",
   },
 };
 
 /** Every tag in use, with how many active voters have it. */
 export async function listTags(reader: IndexReader): Promise<TagCount[]> {
   const { options } = await profileVoters(reader, {}, { openChip: "tags" });
-  return options.tags!.flatMap(({ value, count }) => (value === null ? [] : { tag: value, count }));
+  return options.tags!.flatMap(({ value, count }) =>
+    value === null ? [] : { tag: value, count },
+  );
 }
 
 /** Safe to repeat, which finishes a large list that was cut short. */
@@ -45,18 +48,30 @@ export async function changeTag(
   const tag = spelling(tagging.tag, await listTags(admin));
   const changed = new Set<number>();
   await inSlices(admin.transact, ordinals, async (scope, slice) => {
-    const rows = await scope.sql<{ ordinal: number }>(statement, [scope.campaignId, tag, slice]);
+    const rows = await scope.sql<{ ordinal: number }>(statement, [
+      scope.campaignId,
+      tag,
+      slice,
+    ]);
     for (const { ordinal } of rows) changed.add(ordinal);
     scope.touchVoters(rows.map(({ ordinal }) => ordinal));
   });
   if (changed.size > 0)
     await admin.transact((scope) =>
-      recordAction(scope, admin.member.id, "change", `${did} "${tag}" ${on} ${counted(changed.size, "voter")}`),
+      recordAction(
+        scope,
+        admin.member.id,
+        "change",
+        `${did} "${tag}" ${on} ${counted(changed.size, "voter")}`,
+      ),
     );
   return { tag, changed: changed.size };
 }
 
-async function votersOf(scope: CampaignScope, { voterId, listId }: Tagging): Promise<number[]> {
+async function votersOf(
+  scope: CampaignScope,
+  { voterId, listId }: Tagging,
+): Promise<number[]> {
   return listId
     ? found(await readListOrdinals(scope, listId), "list")
     : [(await lockVoter(scope, voterId!)).ordinal];
@@ -64,6 +79,8 @@ async function votersOf(scope: CampaignScope, { voterId, listId }: Tagging): Pro
 
 /** "yard sign" is the campaign's "Yard sign". */
 function spelling(typed: string, inUse: TagCount[]): string {
-  const alike = inUse.map(({ tag }) => tag).filter((tag) => tag.toLowerCase() === typed.toLowerCase());
+  const alike = inUse
+    .map(({ tag }) => tag)
+    .filter((tag) => tag.toLowerCase() === typed.toLowerCase());
   return alike.includes(typed) ? typed : (alike[0] ?? typed);
 }

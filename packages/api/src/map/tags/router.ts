@@ -1,6 +1,10 @@
 import { z } from "zod";
 
-import { tagCountSchema, taggedSchema, taggingSchema } from "@field/validators/map/tags";
+import {
+  tagCountSchema,
+  taggedSchema,
+  taggingSchema,
+} from "@field/validators/map/tags";
 
 import { memberProcedure, rest, router } from "../../platform/trpc";
 import { changeTag, listTags } from "./change-tag";

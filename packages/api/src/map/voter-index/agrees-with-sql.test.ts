@@ -66,16 +66,20 @@ function arbitraryFilters(areaIds, shapes, listIds, electionIds) {
     answers: fc.record({ issue: some(ISSUES) }),
     languages: some(LANGUAGES),
     tags: some(TAGS),
-    fields: fc.record(
-      {
+    fields: fc
+      .record({
         ward: fc.record({ values: some(["1", "2", 3, "4", "10", "11", "12"]) }),
         turnout: range(-5, 100),
         registered: fc.record({ min: day, max: day }, { requiredKeys: [] }),
         note: fc.record({ values: some(["Note 1", "Note 2"]) }),
-      },
-    ).chain((all) => fc.subarray(Object.entries(all), { maxLength: 2 })).map(Object.fromEntries),
+      })
+      .chain((all) => fc.subarray(Object.entries(all), { maxLength: 2 }))
+      .map(Object.fromEntries),
     ballots: fc.array(
-      fc.record({ electionId: fc.constantFrom(...electionIds), statuses: fc.subarray([...BALLOT_STATUSES]) }),
+      fc.record({
+        electionId: fc.constantFrom(...electionIds),
+        statuses: fc.subarray([...BALLOT_STATUSES]),
+      }),
       { maxLength: 2 },
     ),
     inLists: fc.subarray(listIds),
@@ -107,7 +111,9 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
   ];
   const electionIds = [];
   for (const date of ["2028-11-07", "2030-11-05"])
-    electionIds.push((await admin.ok("POST", "/elections", { name: date, date })).id);
+    electionIds.push(
+      (await admin.ok("POST", "/elections", { name: date, date })).id,
+    );
   await transact((scope) => varyRecords(scope, random, voters, electionIds));
   for (const [at, listId] of listIds.entries())
     await admin.ok("PUT", "/tags", { tag: TAGS[at], listId });
@@ -152,8 +158,13 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
       inventAttempts(random, [added[0], voters[random.between(200, 499)]]),
     );
     const other = voters[random.between(200, 499)];
-    await transact((scope) => varyRecords(scope, random, [added[0], other], electionIds));
-    await admin.trpc.tags[random.pick(["add", "remove"])].mutate({ tag: random.pick(TAGS), voterId: other.id });
+    await transact((scope) =>
+      varyRecords(scope, random, [added[0], other], electionIds),
+    );
+    await admin.trpc.tags[random.pick(["add", "remove"])].mutate({
+      tag: random.pick(TAGS),
+      voterId: other.id,
+    });
     const { id } = voters[random.between(0, 199)];
     const [method, path, body] = random.pick([
       ["DELETE", ""],
@@ -175,15 +186,30 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
       ["languages"],
       ["tags"],
       ["ballots", random.pick(electionIds)],
-      ...["ward", "turnout", "registered", "note"].map((key) => ["fields", key]),
+      ...["ward", "turnout", "registered", "note"].map((key) => [
+        "fields",
+        key,
+      ]),
     ]);
-    const { options } = await admin.ok("POST", "/voters/summary", { filters, openChip: part ? `${name}:${part}` : name });
-    const chip = options[name].find(({ key, electionId }) => (key ?? electionId) === part);
-    const { value, count } = random.pick(chip.statuses ?? chip.bands ?? chip.values ?? options[name]);
+    const { options } = await admin.ok("POST", "/voters/summary", {
+      filters,
+      openChip: part ? `${name}:${part}` : name,
+    });
+    const chip = options[name].find(
+      ({ key, electionId }) => (key ?? electionId) === part,
+    );
+    const { value, count } = random.pick(
+      chip.statuses ?? chip.bands ?? chip.values ?? options[name],
+    );
     const choice = {
-      fields: { ...filters.fields, [part]: chip.bands ? [value] : { values: [value] } },
+      fields: {
+        ...filters.fields,
+        [part]: chip.bands ? [value] : { values: [value] },
+      },
       ballots: [
-        ...(filters.ballots ?? []).filter(({ electionId }) => electionId !== part),
+        ...(filters.ballots ?? []).filter(
+          ({ electionId }) => electionId !== part,
+        ),
         { electionId: part, statuses: [value] },
       ],
     };

@@ -1,5 +1,3 @@
-import { openColumns } from "./reading/open-sources";
-import type { OpenChip } from "./reading/summarize";
 import type { Filters } from "@field/validators/map/filters";
 import type { VoterSummary } from "@field/validators/map/search";
 
@@ -8,6 +6,8 @@ import { ordinalsOf } from "./columns/bitset";
 import { openIndex } from "./open-index";
 import type { Evaluation } from "./reading/evaluate";
 import { evaluate } from "./reading/evaluate";
+import { openColumns } from "./reading/open-sources";
+import type { OpenChip } from "./reading/summarize";
 import { summarize } from "./reading/summarize";
 
 /** A procedure's `ctx` will do. */
@@ -32,10 +32,13 @@ export async function withFilters<Result>(
     const index = await openIndex(services, member.campaignId);
     const columns = await openColumns(index, filters, openChip);
     // Voters were added meanwhile, and the index has no room for them yet.
-    if ([...columns.values()].some(({ size }) => size > index.capacity)) continue;
+    if ([...columns.values()].some(({ size }) => size > index.capacity))
+      continue;
     for (const column of columns.values())
       if (column.codes.length !== index.capacity) column.grow(index.capacity);
-    return read(evaluate({ index, columns, now: services.now() }, filters, among));
+    return read(
+      evaluate({ index, columns, now: services.now() }, filters, among),
+    );
   }
 }
 
@@ -48,6 +51,15 @@ export function matchingOrdinals(
 }
 
 /** Counts only, with nothing about any one voter. */
-export function profileVoters(reader: IndexReader, filters: Filters, asked: Asked = {}): Promise<VoterSummary> {
-  return withFilters(reader, filters, (evaluation) => summarize(evaluation, asked), asked);
+export function profileVoters(
+  reader: IndexReader,
+  filters: Filters,
+  asked: Asked = {},
+): Promise<VoterSummary> {
+  return withFilters(
+    reader,
+    filters,
+    (evaluation) => summarize(evaluation, asked),
+    asked,
+  );
 }

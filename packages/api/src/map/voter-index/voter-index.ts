@@ -15,7 +15,13 @@ import { layerGeometry } from "./layer-geometry";
 import { PlacedLayer } from "./placed-layer";
 import { readChanges } from "./read-changes";
 import { readDoNotCall } from "./read-do-not-call";
-import type { ElectionHead, FieldHead, Head, LayerHead, ListHead } from "./read-head";
+import type {
+  ElectionHead,
+  FieldHead,
+  Head,
+  LayerHead,
+  ListHead,
+} from "./read-head";
 import { readHead } from "./read-head";
 import { readListOrdinals } from "./read-list-ordinals";
 import type { SurveyQuestion } from "./read-questions";
@@ -60,7 +66,10 @@ export class VoterIndex implements CampaignIndex {
   #doNotCallVersion: number | null = null;
   readonly #database: Database;
 
-  constructor(readonly services: Services, readonly campaignId: string) {
+  constructor(
+    readonly services: Services,
+    readonly campaignId: string,
+  ) {
     this.transact = transactIn(services, campaignId);
     this.#database = services.database;
   }

@@ -10,7 +10,9 @@ import type {
   EarlierContact,
 } from "@field/validators/phone/calling";
 import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
+import type { KeptValue } from "@field/validators/voters/voters";
 
+import { keptOnCards } from "../../contacts";
 import { currentBallotCodeSql, toVoter } from "../../voters";
 import type { VoterRow } from "../../voters";
 import { CALLING_ORDER, isDue, isOnCall } from "../queue/calling-order";
@@ -27,6 +29,7 @@ interface Person extends Lane {
   callBackAt: Date | null;
   voter: VoterRow;
   ballotCode: number;
+  kept?: KeptValue[];
   history: EarlierContact[] | null;
 }
 
@@ -83,6 +86,12 @@ export async function handOver(
     seat.openZones,
     seat.assignment.scriptVersionId,
   ]);
+  const keptOf = await keptOnCards(
+    scope,
+    [seat.assignment.scriptVersionId],
+    people.map(({ voter }) => voter.ordinal),
+  );
+  for (const person of people) person.kept = keptOf(person.voter.ordinal);
   const holdOf = ({ number }: Person) =>
     holds.find(({ phone }) => phone === number)!;
   const isOffered = ({ language, needsSpeaker }: Person) =>
@@ -116,6 +125,7 @@ function toCall(
     voters: people.map((person) => ({
       ...toVoter(person.voter, now),
       ballot: BALLOT_STATUSES[person.ballotCode],
+      kept: person.kept,
       history: (person.history ?? []).filter(
         ({ quality }, position) => quality || position < RECENT_CONTACTS,
       ),

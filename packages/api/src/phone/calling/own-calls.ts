@@ -3,6 +3,7 @@ import type { CampaignScope } from "@field/db";
 import type { RecentCall, Tally } from "@field/validators/phone/calling";
 import { traitSql } from "@field/validators/platform/outcomes";
 
+import { keptOnCards } from "../../contacts";
 import type { Membership } from "../../platform/identify";
 import type { Services } from "../../platform/services";
 import { storedAnswers, toVoter } from "../../voters";
@@ -82,8 +83,13 @@ export async function recentCalls(
     byName ? "" : search.replace(/\D/g, ""),
     byName ? search.split(/\s+/) : [],
   ]);
+  const keptOf = await keptOnCards(
+    scope,
+    rows.flatMap(({ call }) => call.scriptVersionId ?? []),
+    rows.map(({ voter }) => voter.ordinal),
+  );
   return rows.map(({ voter, call }) => ({
     ...call,
-    voter: toVoter(voter, scope.now),
+    voter: { ...toVoter(voter, scope.now), kept: keptOf(voter.ordinal) },
   }));
 }

@@ -17,7 +17,11 @@ import type { Transact } from "../../platform/services";
 const LEFT_OUT_TABLES =
   /^(counter|voter_change|queue_tail|member_total|invite|.*_connection)$/;
 
-const AS_JSON = "to_json(whole)::text";
+/** Kept cells are stored joined, and leave as a list in the order of their fields' slots. */
+const asJson = ({ name }: TableFacts): string =>
+  name === "kept_row"
+    ? "(to_jsonb(whole) || jsonb_build_object('cells', string_to_array(cells, chr(127))))::text"
+    : "to_json(whole)::text";
 
 /** A zip with one JSON Lines file for each of the campaign's tables, read a page at a time. Past 4 GB it is a ZIP64. */
 export async function* exportCampaign(
@@ -47,7 +51,7 @@ async function* readTable(
     transact((scope) => scope.sql(text, params));
   for (let last: TextOrKey | undefined; ;) {
     const rows = await readPage(transact, table, last);
-    const texts = withLargeRows(sql, table, AS_JSON, rows);
+    const texts = withLargeRows(sql, table, asJson(table), rows);
     for await (const lines of inPagesByBytes(texts))
       yield `${lines.join("\n")}\n`;
     if (rows.length < ROWS_PER_PAGE) return;
@@ -68,7 +72,7 @@ function readPage(
     : "";
   return transact(({ sql, campaignId }) =>
     sql<TextOrKey>(
-      `select case when not ${mayBeLarge(table)} then ${AS_JSON} end as text, ${keyAsText(table)} as key
+      `select case when not ${mayBeLarge(table)} then ${asJson(table)} end as text, ${keyAsText(table)} as key
        from (select * from "${table.name}" where campaign_id = $1 ${past} order by ${key.join()} limit ${ROWS_PER_PAGE}) as whole
        order by ${key.map((column) => `whole.${column}`).join()}`,
       [campaignId, ...start],

@@ -41,9 +41,15 @@ export async function readBallotCodes(
 }
 
 /** Tells where these voters' ballots stand in an election. */
-export async function readBallots(scope: CampaignScope, electionId: string, ordinals: number[]): Promise<(ordinal: number) => BallotStatus> {
+export async function readBallots(
+  scope: CampaignScope,
+  electionId: string,
+  ordinals: number[],
+): Promise<(ordinal: number) => BallotStatus> {
   const rows = await readBallotCodes(scope, electionId, ordinals);
-  const blocks = new Map(rows.map(({ first, codes }) => [blockOf(first), codes]));
+  const blocks = new Map(
+    rows.map(({ first, codes }) => [blockOf(first), codes]),
+  );
   return (ordinal) => statusIn(blocks.get(blockOf(ordinal)), ordinal);
 }
 

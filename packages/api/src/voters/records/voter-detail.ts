@@ -10,6 +10,9 @@ import type { VoterDetail } from "@field/validators/voters/voters";
 
 import { found } from "../../platform/errors";
 import { ballotsOfVoter } from "../elections/read-ballots";
+import { listKeptFields } from "../kept/kept-fields";
+import { readKeptValues } from "../kept/kept-rows";
+import { readTags } from "./read-tags";
 import { isVoter } from "./read-voters";
 import { STORED_ANSWERS } from "./stored-answers";
 import { toVoter } from "./to-voter";
@@ -23,6 +26,10 @@ export async function voterDetail(
   const { db, campaignId, now } = scope;
   const [row] = await db.select().from(voter).where(isVoter(scope, id));
   const shown = toVoter(found(row, "voter"), now);
+  const { ordinal } = row!;
+  const fields = await listKeptFields(scope);
+  const values =
+    (await readKeptValues(scope, [ordinal], fields)).get(ordinal) ?? {};
   const attempts = await db
     .select({
       attempt: { ...getTableColumns(attempt), answers: STORED_ANSWERS },
@@ -56,7 +63,11 @@ export async function voterDetail(
 
   return {
     voter: shown,
-    ballots: await ballotsOfVoter(scope, row!.ordinal),
+    kept: fields
+      .filter(({ key }) => Object.hasOwn(values, key))
+      .map((field) => ({ ...field, value: values[field.key]! })),
+    tags: (await readTags(scope, [ordinal])).get(ordinal) ?? [],
+    ballots: await ballotsOfVoter(scope, ordinal),
     history: attempts.map(({ attempt, memberName, questions }) => ({
       id: attempt.id,
       campaignId,

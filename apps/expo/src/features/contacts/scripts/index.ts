@@ -4,3 +4,4 @@ export { ScriptForm } from "./ScriptForm";
 export { ScriptText } from "./ScriptText";
 export { useMergeValues } from "./use-merge-values";
 export { VoicemailText } from "./VoicemailText";
+export { ShownColumns } from "./ShownColumns";

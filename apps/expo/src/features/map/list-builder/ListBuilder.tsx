@@ -63,7 +63,11 @@ export function ListBuilder({
   // Each set of filters has its own cache entry, so a slow reply can never replace a newer one.
   const summary = useQuery(
     trpc.voters.summary.queryOptions(
-      { filters, openChip: openChipId, optionSearch: optionSearch && settledSearch },
+      {
+        filters,
+        openChip: openChipId,
+        optionSearch: optionSearch && settledSearch,
+      },
       { placeholderData: keepPreviousData },
     ),
   );

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -21,6 +22,7 @@ import { refetchVoters } from "~/features/voters/records";
 import { api, queryClient, trpc } from "~/lib/api";
 import { saveDownload } from "~/platform/files";
 import { space } from "~/styles";
+import { TagSheet } from "../tags";
 import { ListSentence } from "./ListSentence";
 import { RefreshSheet } from "./RefreshSheet";
 
@@ -58,6 +60,7 @@ async function remove({ id, name }: SavedListDetail) {
 
 export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
   const { id, name } = list;
+  const [tagging, setTagging] = useState(false);
   const refresh = useMutation(
     trpc.lists.refresh.mutationOptions({
       onSuccess: refetchVoters,
@@ -107,6 +110,12 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
             />
           )}
           <ListRow
+            title="Tag everyone"
+            icon="tag"
+            divider
+            onPress={() => setTagging(true)}
+          />
+          <ListRow
             title="Export CSV"
             icon="download"
             divider
@@ -126,6 +135,13 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
           />
         </Card>
       </Section>
+      {tagging && (
+        <TagSheet
+          title="Tag everyone on this list"
+          whom={{ listId: id }}
+          onClose={() => setTagging(false)}
+        />
+      )}
       {refresh.data && (
         <RefreshSheet
           listId={id}

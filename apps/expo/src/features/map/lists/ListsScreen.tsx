@@ -10,14 +10,22 @@ import {
   Column,
   EmptyState,
   Icon,
+  ListRow,
   QueryView,
   Row,
   Screen,
+  Section,
   Text,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { palette } from "~/styles";
 import { savedWhen } from "./saved-when";
+
+const RECORD_PAGES = [
+  { title: "Kept columns", icon: "columns", path: "/voters/columns" },
+  { title: "Likely duplicates", icon: "copy", path: "/voters/duplicates" },
+  { title: "Inactive voters", icon: "user-x", path: "/voters/inactive" },
+] as const;
 
 export function ListsScreen(): ReactElement {
   const lists = useQuery(trpc.lists.list.queryOptions());
@@ -80,6 +88,18 @@ export function ListsScreen(): ReactElement {
           </Column>
         )}
       </QueryView>
+      <Section label="Voter records">
+        <Card rows>
+          {RECORD_PAGES.map(({ path, ...row }, at) => (
+            <ListRow
+              key={path}
+              {...row}
+              divider={at < RECORD_PAGES.length - 1}
+              onPress={() => router.push(path)}
+            />
+          ))}
+        </Card>
+      </Section>
     </Screen>
   );
 }

@@ -26,11 +26,19 @@ export function VoterFacts({ voter }: { voter: Voter }): ReactElement {
     if (shown !== false && !isSpareId)
       facts[label] = shown ? shown(voter) : voter[name];
   }
+  return <FactGrid facts={Object.entries(facts)} />;
+}
+
+export function FactGrid({
+  facts,
+}: {
+  facts: [label: string, value: string | number | null][];
+}): ReactElement {
   return (
     <Card>
       <Row wrap gap="md" style={styles.grid}>
-        {Object.entries(facts).map(([label, value]) => (
-          <Column key={label} gap="none" style={styles.fact}>
+        {facts.map(([label, value], at) => (
+          <Column key={at} gap="none" style={styles.fact}>
             <Text variant="small" tone="muted">
               {label}
             </Text>

@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { fullName } from "@field/rules/platform/name-case";
+import { keptText } from "@field/rules/voters/kept-values";
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 import type { Voter } from "@field/validators/voters/voters";
 
@@ -26,11 +27,13 @@ import {
 import { ContactRow } from "~/features/contacts/attempts";
 import { voidResult } from "~/features/contacts/voids";
 import { VoterBallots } from "~/features/voters/elections";
-import { refetchVoters } from "~/features/voters/records";
+import { refetchVoters, RestoreButton } from "~/features/voters/records";
 import { api, trpc } from "~/lib/api";
 import { CorrectionSheet } from "./CorrectionSheet";
-import { VoterFacts } from "./VoterFacts";
+import { MergeSheet } from "./MergeSheet";
+import { FactGrid, VoterFacts } from "./VoterFacts";
 import { VoterPin } from "./VoterPin";
+import { VoterTags } from "./VoterTags";
 
 async function deleteVoter(voter: Voter) {
   const name = fullName(voter);
@@ -59,6 +62,7 @@ async function deleteVoter(voter: Voter) {
 export function VoterScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const detail = useQuery(trpc.voters.get.queryOptions({ id }));
+  const [merging, setMerging] = useState(false);
   const [correcting, setCorrecting] = useState(false);
   return (
     <Screen
@@ -68,13 +72,18 @@ export function VoterScreen(): ReactElement {
       width="wide"
     >
       <QueryView query={detail}>
-        {({ voter, history, ballots }) => (
+        {({ voter, history, ballots, kept, tags }) => (
           <>
             {!voter.active && (
-              <Banner
-                tone="caution"
-                message="Inactive: left out of counts, lists, calls and doors."
-              />
+              <Row gap="md">
+                <Column fill>
+                  <Banner
+                    tone="caution"
+                    message="Inactive: left out of counts, lists, calls and doors."
+                  />
+                </Column>
+                <RestoreButton voter={voter} />
+              </Row>
             )}
             <TwoPane
               left={
@@ -94,6 +103,7 @@ export function VoterScreen(): ReactElement {
                     <VoterFacts voter={voter} />
                   </Section>
                   <VoterBallots ballots={ballots} />
+                  <VoterTags voterId={id} tags={tags} />
                   <Section label="Contact history">
                     <Card>
                       <Column>
@@ -129,6 +139,21 @@ export function VoterScreen(): ReactElement {
               right={
                 <Column>
                   <VoterPin voter={voter} />
+                  {kept.length > 0 && (
+                    <Section label="Kept columns">
+                      <FactGrid
+                        facts={kept.map((each) => [each.label, keptText(each)])}
+                      />
+                    </Section>
+                  )}
+                  <Button
+                    label="Merge with a duplicate"
+                    icon="git-merge"
+                    variant="secondary"
+                    compact
+                    onPress={() => setMerging(true)}
+                    style={{ alignSelf: "flex-start" }}
+                  />
                   {voter.active && (
                     <Button
                       label="Delete voter"
@@ -142,6 +167,9 @@ export function VoterScreen(): ReactElement {
                 </Column>
               }
             />
+            {merging && (
+              <MergeSheet voter={voter} onClose={() => setMerging(false)} />
+            )}
             {correcting && (
               <CorrectionSheet
                 voter={voter}

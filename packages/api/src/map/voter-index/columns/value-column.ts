@@ -114,7 +114,7 @@ export class ValueColumn<Value extends string | number> {
   tallyCodes(voters: Bitset): ArrayLike<number> {
     if (this.values.length <= FEW_VALUES + 1) {
       return this.values.map((value) =>
-          value === null ? 0 : countBoth(voters, this.oneOf([value])),
+        value === null ? 0 : countBoth(voters, this.oneOf([value])),
       );
     }
     const { codes } = this;

@@ -9,9 +9,9 @@ import type {
 
 import type { Bitset } from "../columns/bitset";
 import { bitsetOf, both, countBits } from "../columns/bitset";
+import { INDEXED_FILTERS } from "./indexed-filters";
 import type { Sources } from "./open-sources";
 import { readingOf } from "./open-sources";
-import { INDEXED_FILTERS } from "./indexed-filters";
 import { selectAreas } from "./select-areas";
 
 /** A chip, or the areas and shapes together. */
@@ -77,7 +77,9 @@ function conditionsOf(
     name: Name,
     chosen?: Chosen[Name],
   ) =>
-    chosen === undefined ? [] : INDEXED_FILTERS[name].select(chosen, readingOf(sources, name));
+    chosen === undefined
+      ? []
+      : INDEXED_FILTERS[name].select(chosen, readingOf(sources, name));
 
   limit("selection", selectAreas(sources.index, filters));
   for (const name of FILTER_NAMES)

@@ -45,8 +45,17 @@ export function anyOf<Value>(
   facetOf: FacetOf<Value>,
 ): IndexedFilter<(Value | null)[], OptionCount<Value>[]> {
   return {
-    select: (chosen, reading) => [{ voters: selectAny(reading.index, facetOf(reading.index, reading), chosen) }],
-    count: (counting) => countEach(facetOf(counting.index, counting), counting.among()),
+    select: (chosen, reading) => [
+      {
+        voters: selectAny(
+          reading.index,
+          facetOf(reading.index, reading),
+          chosen,
+        ),
+      },
+    ],
+    count: (counting) =>
+      countEach(facetOf(counting.index, counting), counting.among()),
   };
 }
 
@@ -58,7 +67,10 @@ export function ranges<End>(
     select: (chosen, reading) =>
       anyOf(facetOf).select(listBands(chosen), reading),
     count(counting, chosen) {
-      const [facet, voters] = [facetOf(counting.index, counting), counting.among()];
+      const [facet, voters] = [
+        facetOf(counting.index, counting),
+        counting.among(),
+      ];
       const offered = countEach(facet, voters);
       const typed = differenceWith(
         listBands(chosen).filter((band) => band !== null),
@@ -87,7 +99,10 @@ export function yesOrNo(
 }
 
 /** For a chip with thousands of options, or whose column is opened on demand. */
-export function whileOpen<Chosen, Counts>({ select, count }: IndexedFilter<Chosen, Counts>, open?: OpenColumn): IndexedFilter<Chosen, Counts | undefined> {
+export function whileOpen<Chosen, Counts>(
+  { select, count }: IndexedFilter<Chosen, Counts>,
+  open?: OpenColumn,
+): IndexedFilter<Chosen, Counts | undefined> {
   return {
     onDemand: open && { open },
     select,

@@ -8,13 +8,12 @@ import {
 } from "@field/validators/map/map-options";
 import type { FilterOptions } from "@field/validators/map/search";
 import { OUTCOMES } from "@field/validators/platform/outcomes";
+import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
+import type { BallotStatus } from "@field/validators/voters/ballot-options";
 
 import type { Bitset } from "../columns/bitset";
 import { countBits, countBoth, either, emptyBitset } from "../columns/bitset";
-import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
-import type { BallotStatus } from "@field/validators/voters/ballot-options";
 import { openBallots, openLanguages, openTags } from "../on-demand-columns";
-import { keptFilter } from "./kept-filter";
 import type { VoterIndex } from "../voter-index";
 import type { Facet } from "./facets";
 import {
@@ -33,6 +32,7 @@ import {
   whileOpen,
   yesOrNo,
 } from "./filter-kinds";
+import { keptFilter } from "./kept-filter";
 
 /** Saved lists are counted in the index's order. */
 export type Counts = Omit<FilterOptions, "lists"> &
@@ -88,8 +88,14 @@ export const INDEXED_FILTERS: {
         options: countEach(answerFacet(index, key, options), among(key)),
       })),
   },
-  languages: whileOpen(anyOf((_, { columnOf }) => valueFacet(columnOf<string>())), openLanguages),
-  tags: whileOpen(anyOf((_, { columnOf }) => listFacet(columnOf<string>())), openTags),
+  languages: whileOpen(
+    anyOf((_, { columnOf }) => valueFacet(columnOf<string>())),
+    openLanguages,
+  ),
+  tags: whileOpen(
+    anyOf((_, { columnOf }) => listFacet(columnOf<string>())),
+    openTags,
+  ),
   fields: keptFilter,
   ballots: ballots(),
   inLists: membership(true),
@@ -119,18 +125,28 @@ function answerFacet(
 function ballots(): IndexedFilter<Chosen["ballots"], Counts["ballots"]> {
   const held = BALLOT_STATUSES.filter((status) => status !== "none");
   return {
-    onDemand: { open: openBallots, partsOf: (chosen) => chosen.map(({ electionId }) => electionId) },
+    onDemand: {
+      open: openBallots,
+      partsOf: (chosen) => chosen.map(({ electionId }) => electionId),
+    },
     select: (chosen, { index, columnOf }) =>
       chosen.map(({ electionId, statuses }) => ({
         part: electionId,
-        voters: selectAny(index, valueFacet(columnOf(electionId)), statuses.map((status) => (status === "none" ? null : status))),
+        voters: selectAny(
+          index,
+          valueFacet(columnOf(electionId)),
+          statuses.map((status) => (status === "none" ? null : status)),
+        ),
       })),
     count: ({ index, columnOf, among, isOpen }) =>
       index.elections.map(({ id, ...election }) => ({
         ...election,
         electionId: id,
         statuses: isOpen(id)
-          ? countEach(valueFacet(columnOf<BallotStatus>(id), held), among(id)).map(({ value, count }) => ({ value: value ?? "none", count }))
+          ? countEach(
+              valueFacet(columnOf<BallotStatus>(id), held),
+              among(id),
+            ).map(({ value, count }) => ({ value: value ?? "none", count }))
           : undefined,
       })),
   };

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 
 import { naturalOrder } from "@field/rules/platform/natural-order";
+import { isDay } from "@field/rules/voters/kept-values";
 import type { Chosen, FieldFilter } from "@field/validators/map/filters";
 import type { Band } from "@field/validators/map/map-options";
 import { isValues, listBands } from "@field/validators/map/map-options";
@@ -10,7 +11,7 @@ import { refuse } from "../../../platform/errors";
 import type { Bitset } from "../columns/bitset";
 import type { ValueColumn } from "../columns/value-column";
 import type { Cell } from "../on-demand-columns";
-import { findField, isDay, openField } from "../on-demand-columns";
+import { findField, openField } from "../on-demand-columns";
 import type { FieldHead } from "../read-head";
 import { bandFacet, countUnknown, selectAny, valueFacet } from "./facets";
 import type { IndexedFilter } from "./filter-kinds";
@@ -29,13 +30,20 @@ export const keptFilter: IndexedFilter<Chosen["fields"], FieldOptions[]> = {
     Object.entries(chosen).map(([part, filter]) => {
       const [field, column] = [findField(index, part), columnOf(part)];
       if (isValues(filter)) {
-        const values = filter.values.map((value) => (value === null ? null : asKind(field, value)));
+        const values = filter.values.map((value) =>
+          value === null ? null : asKind(field, value),
+        );
         return { part, voters: selectAny(index, valueFacet(column), values) };
       }
       const bands = bandsOf(field, filter);
       // Choices such as wards are held as text, and a range of them is in numbers.
-      const scale = isRanged(field) ? undefined : { name: "as numbers", of: Number };
-      return { part, voters: selectAny(index, bandFacet<Cell>(column, [], scale), bands) };
+      const scale = isRanged(field)
+        ? undefined
+        : { name: "as numbers", of: Number };
+      return {
+        part,
+        voters: selectAny(index, bandFacet<Cell>(column, [], scale), bands),
+      };
     }),
 
   count: (counting, chosen = {}) =>
@@ -46,7 +54,9 @@ export const keptFilter: IndexedFilter<Chosen["fields"], FieldOptions[]> = {
       const filter = Object.hasOwn(chosen, key) ? chosen[key]! : [];
       const counts = isRanged(field)
         ? {
-            bands: ranges(() => bandFacet<Cell>(column, offerBands(column, field))).count(
+            bands: ranges(() =>
+              bandFacet<Cell>(column, offerBands(column, field)),
+            ).count(
               { ...counting, among: () => among },
               bandsOf(field, filter),
             ),
@@ -66,7 +76,9 @@ function valuesOf(filter: FieldFilter): (Cell | null)[] {
 
 function bandsOf(field: FieldHead, filter: FieldFilter): (Band<Cell> | null)[] {
   const end = (given?: Cell) =>
-    given === undefined ? undefined : asKind(isRanged(field) ? field : { ...field, kind: "number" }, given);
+    given === undefined
+      ? undefined
+      : asKind(isRanged(field) ? field : { ...field, kind: "number" }, given);
   return listBands(isValues(filter) ? [] : filter).map(
     (band) => band && { min: end(band.min), max: end(band.max) },
   );
@@ -77,7 +89,10 @@ function asKind({ kind, label }: FieldHead, given: Cell): Cell {
     throw refuse("BAD_REQUEST", `Filter "${label}" by dates, as YYYY-MM-DD.`);
   if (kind !== "number") return String(given);
   if (given === "" || !Number.isFinite(Number(given)))
-    throw refuse("BAD_REQUEST", `"${given}" is not a number, in the filter on "${label}".`);
+    throw refuse(
+      "BAD_REQUEST",
+      `"${given}" is not a number, in the filter on "${label}".`,
+    );
   return Number(given);
 }
 
@@ -91,10 +106,14 @@ function commonValues(
   const [counts, wanted] = [column.tallyCodes(among), search.toLowerCase()];
   const textOf = (code: number) => String(column.values[code]);
   const codes = column.codesInUse();
-  const fitting = wanted ? codes.filter((code) => textOf(code).toLowerCase().includes(wanted)) : codes;
+  const fitting = wanted
+    ? codes.filter((code) => textOf(code).toLowerCase().includes(wanted))
+    : codes;
   const offered = new Set([
     ...fitting.sort((a, b) => counts[b]! - counts[a]!).slice(0, MOST_VALUES),
-    ...chosen.flatMap((value) => (value === null ? [] : (column.codeOf(String(value)) ?? []))),
+    ...chosen.flatMap((value) =>
+      value === null ? [] : (column.codeOf(String(value)) ?? []),
+    ),
   ]);
   const values = [...offered]
     .map((code) => ({ value: textOf(code), count: counts[code]! }))
@@ -106,13 +125,18 @@ function commonValues(
 }
 
 /** Round ranges that cover every value. Dates go by years. */
-function offerBands(column: ValueColumn<Cell>, { kind }: FieldHead): Band<Cell>[] {
+function offerBands(
+  column: ValueColumn<Cell>,
+  { kind }: FieldHead,
+): Band<Cell>[] {
   const values = column.codesInUse().map((code) => column.values[code]!);
   if (kind === "number") return roundBands(values as number[]);
-  return roundBands(values.map((day) => parseInt(day as string))).map(({ min, max }) => ({
-    min: `${min}-01-01`,
-    max: `${max}-12-31`,
-  }));
+  return roundBands(values.map((day) => parseInt(day as string))).map(
+    ({ min, max }) => ({
+      min: `${min}-01-01`,
+      max: `${max}-12-31`,
+    }),
+  );
 }
 
 function roundBands(values: number[]): Required<Band>[] {
@@ -122,7 +146,8 @@ function roundBands(values: number[]): Required<Band>[] {
   for (const value of values) {
     least = Math.min(least, value);
     most = Math.max(most, value);
-    while (units < 1e9 && Math.round(value * units) / units !== value) units *= 10;
+    while (units < 1e9 && Math.round(value * units) / units !== value)
+      units *= 10;
   }
   const [low, high] = [Math.round(least * units), Math.round(most * units)];
   const rough = Math.max(1, (high - low) / MOST_BANDS);
@@ -132,6 +157,7 @@ function roundBands(values: number[]): Required<Band>[] {
   const last = step > 2 ? Math.ceil(high / step) - 1 : Math.floor(high / step);
   return range(Math.floor(low / step), last + 1).map((nth) => ({
     min: (nth * step) / units,
-    max: Math.max((nth + 1) * step - 1, nth === last ? high : -Infinity) / units,
+    max:
+      Math.max((nth + 1) * step - 1, nth === last ? high : -Infinity) / units,
   }));
 }

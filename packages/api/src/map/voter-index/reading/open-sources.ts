@@ -1,6 +1,11 @@
 import { chipId } from "@field/rules/map/filter-chips";
 import { FILTER_NAMES } from "@field/rules/map/shown-filters";
-import type { ChipId, Chosen, FilterName, Filters } from "@field/validators/map/filters";
+import type {
+  ChipId,
+  Chosen,
+  FilterName,
+  Filters,
+} from "@field/validators/map/filters";
 
 import type { ValueColumn } from "../columns/value-column";
 import type { Cell, OnDemandColumn } from "../on-demand-columns";
@@ -15,22 +20,42 @@ export interface Sources {
 }
 
 /** The on-demand columns of these filters, and of the open chip. */
-export async function openColumns(index: VoterIndex, filters: Filters, openChip = ""): Promise<Sources["columns"]> {
+export async function openColumns(
+  index: VoterIndex,
+  filters: Filters,
+  openChip = "",
+): Promise<Sources["columns"]> {
   const [openName, openPart] = openChip.split(":");
-  const columnsOf = <Name extends FilterName>(name: Name, chosen?: Chosen[Name]) => {
+  const columnsOf = <Name extends FilterName>(
+    name: Name,
+    chosen?: Chosen[Name],
+  ) => {
     const { onDemand } = INDEXED_FILTERS[name];
     if (!onDemand) return [];
-    const parts = new Set<string | undefined>(chosen ? (onDemand.partsOf?.(chosen) ?? [undefined]) : []);
+    const parts = new Set<string | undefined>(
+      chosen ? (onDemand.partsOf?.(chosen) ?? [undefined]) : [],
+    );
     if (name === openName) parts.add(onDemand.partsOf && openPart);
-    return [...parts].map(async (part) => [chipId(name, part), await onDemand.open(index, part)] as const);
+    return [...parts].map(
+      async (part) =>
+        [chipId(name, part), await onDemand.open(index, part)] as const,
+    );
   };
-  return new Map(await Promise.all(FILTER_NAMES.flatMap((name) => columnsOf(name, filters[name]))));
+  return new Map(
+    await Promise.all(
+      FILTER_NAMES.flatMap((name) => columnsOf(name, filters[name])),
+    ),
+  );
 }
 
-export function readingOf({ index, columns, now }: Sources, name: FilterName): Reading {
+export function readingOf(
+  { index, columns, now }: Sources,
+  name: FilterName,
+): Reading {
   return {
     index,
     now,
-    columnOf: <Value extends Cell>(part?: string) => columns.get(chipId(name, part)) as unknown as ValueColumn<Value>,
+    columnOf: <Value extends Cell>(part?: string) =>
+      columns.get(chipId(name, part)) as unknown as ValueColumn<Value>,
   };
 }

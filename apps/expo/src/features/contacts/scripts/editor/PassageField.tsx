@@ -1,8 +1,10 @@
 // A passage of a script, with merge fields that drop in at the cursor.
 import type { ReactElement } from "react";
 import { useRef, useState } from "react";
+import { useQuery } from "@tanstack/react-query";
 
 import {
+  columnField,
   MERGE_FIELDS,
   unknownFields,
 } from "@field/rules/contacts/merge-fields";
@@ -16,6 +18,7 @@ import {
   Row,
   Text,
 } from "~/components/ui";
+import { trpc } from "~/lib/api";
 
 interface PassageFieldProps {
   label: string;
@@ -33,6 +36,7 @@ export function PassageField({
   ...frame
 }: PassageFieldProps): ReactElement {
   const [isInserting, setInserting] = useState(false);
+  const columns = useQuery(trpc.fields.list.queryOptions()).data?.fields;
   const cursor = useRef<{ start: number; end: number } | null>(null);
   const insert = (field: string) => {
     const { start, end } = cursor.current ?? {
@@ -55,7 +59,7 @@ export function PassageField({
           (cursor.current = nativeEvent.selection)
         }
       />
-      {unknownFields(value).map((name) => (
+      {unknownFields(value, columns).map((name) => (
         <Text key={name} variant="small" tone="caution">
           {`{${name}} is not a merge field, so it will not be filled in.`}
         </Text>
@@ -68,6 +72,14 @@ export function PassageField({
               icon="plus"
               label={label}
               onPress={() => insert(field)}
+            />
+          ))}
+          {columns?.map(({ key, label }) => (
+            <Chip
+              key={key}
+              icon="plus"
+              label={label}
+              onPress={() => insert(columnField(key))}
             />
           ))}
         </ChipRow>

@@ -13,6 +13,7 @@ import {
   ScriptAids,
   ScriptForm,
   ScriptText,
+  ShownColumns,
   useMergeValues,
 } from "~/features/contacts/scripts";
 import type { DoorDraft } from "./door-draft";
@@ -35,9 +36,8 @@ export function DoorForm({
   onChange,
 }: DoorFormProps): ReactElement {
   const { outcome, voterId, answers, support, notes } = draft;
-  const values = useMergeValues(
-    door.voters.find(({ id }) => id === voterId) ?? door.voters[0]!,
-  );
+  const voter = door.voters.find(({ id }) => id === voterId) ?? door.voters[0]!;
+  const values = useMergeValues(voter);
   return (
     <>
       <FieldFrame
@@ -57,6 +57,7 @@ export function DoorForm({
         error={missing === "voter" ? "Choose a name." : undefined}
         onChange={(chosen) => onChange({ voterId: chosen })}
       />
+      <ShownColumns voter={voter} />
       {script && !outcome && <ScriptText text={script.body} values={values} />}
       {script && hasTrait(outcome, "conversation") && (
         <ScriptForm

@@ -59,7 +59,7 @@ export function ChipOptions({
           label="Search options"
           value={search}
           maxLength={200}
-onChangeText={onSearch}
+          onChangeText={onSearch}
         />
       )}
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -67,7 +67,10 @@ onChangeText={onSearch}
           const matching = options.filter(({ label }) =>
             label.toLowerCase().includes(wanted),
           );
-          const shown = matching.filter(({ chosen, label }, at) => at < MOST_ROWS || chosen || label === UNKNOWN);
+          const shown = matching.filter(
+            ({ chosen, label }, at) =>
+              at < MOST_ROWS || chosen || label === UNKNOWN,
+          );
           return (
             <Column key={group} gap="none">
               {title && (
@@ -75,16 +78,15 @@ onChangeText={onSearch}
                   {title}
                 </Text>
               )}
-              {shown
-                .map(({ label, count, chosen, change }, at) => (
-                  <CheckRow
-                    key={`${at} ${label}`}
-                    label={label}
-                    detail={formatCount(count)}
-                    checked={chosen}
-                    onChange={() => changeFilters(change)}
-                  />
-                ))}
+              {shown.map(({ label, count, chosen, change }, at) => (
+                <CheckRow
+                  key={`${at} ${label}`}
+                  label={label}
+                  detail={formatCount(count)}
+                  checked={chosen}
+                  onChange={() => changeFilters(change)}
+                />
+              ))}
               {matching.length > shown.length && (
                 <Text variant="small" tone="muted">
                   Search to see the other{" "}
@@ -95,7 +97,7 @@ onChangeText={onSearch}
           );
         })}
         {total === 0 && isCounting && <Loading />}
-{chip.hint && !wanted && <Text tone="muted">{chip.hint}</Text>}
+        {chip.hint && !wanted && <Text tone="muted">{chip.hint}</Text>}
         {chip.range && <RangeFields range={chip.range} />}
         {chip.id === "contact" && <SinceField />}
       </ScrollView>

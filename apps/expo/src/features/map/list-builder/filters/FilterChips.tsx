@@ -35,7 +35,9 @@ export function FilterChips({
       chip.value !== undefined ||
       chip.id === openId,
   );
-  const finder = chips.some(({ isRare }) => isRare) && <FilterFinder chips={chips} onOpen={onOpen} />;
+  const finder = chips.some(({ isRare }) => isRare) && (
+    <FilterFinder chips={chips} onOpen={onOpen} />
+  );
   const row = (
     <ChipRow label="Filters" scroll={!isWide}>
       {!isWide && finder}

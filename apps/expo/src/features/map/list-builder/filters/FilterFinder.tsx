@@ -15,15 +15,24 @@ interface FilterFinderProps {
 const squeezed = (text: string) => foldText(text).replace(/[ _]/g, "");
 
 /** Finds any chip by name, since a file's columns and elections are too many for a row. */
-export function FilterFinder({ chips, onOpen }: FilterFinderProps): ReactElement {
+export function FilterFinder({
+  chips,
+  onOpen,
+}: FilterFinderProps): ReactElement {
   const [search, setSearch] = useState<string>();
   const close = () => setSearch(undefined);
-  const found = chips.filter(({ title }) => squeezed(title).includes(squeezed(search ?? "")));
+  const found = chips.filter(({ title }) =>
+    squeezed(title).includes(squeezed(search ?? "")),
+  );
   return (
     <>
       <Chip icon="search" label="All filters" onPress={() => setSearch("")} />
       <Sheet open={search !== undefined} title="All filters" onClose={close}>
-        <SearchField label="Search filters" value={search ?? ""} onChangeText={setSearch} />
+        <SearchField
+          label="Search filters"
+          value={search ?? ""}
+          onChangeText={setSearch}
+        />
         <ChipRow label="Matching filters">
           {found.map(({ id, title }) => (
             <Chip
@@ -36,7 +45,9 @@ export function FilterFinder({ chips, onOpen }: FilterFinderProps): ReactElement
             />
           ))}
         </ChipRow>
-        {found.length === 0 && <Text tone="muted">No filter has that name. Try fewer letters.</Text>}
+        {found.length === 0 && (
+          <Text tone="muted">No filter has that name. Try fewer letters.</Text>
+        )}
       </Sheet>
     </>
   );

@@ -1,7 +1,12 @@
+import { inArray } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
+import { signature } from "@field/db/schema/petitions/petitions";
 
 import type { VoidStep } from "../contacts";
 import { capturesBehind, TOGGLE_VOID } from "../contacts";
+import type { VoterMerge } from "../voters";
 
 // Waits for the signatures that are being judged, and holds back new ones.
 const LOCK_PETITIONS = `
@@ -39,17 +44,53 @@ export async function voidSignatures(
   const { sql, campaignId } = scope;
   const ids = await capturesBehind(scope, "signature", step);
   if (!ids.length) return 0;
+  await rejudge(scope, ids, () =>
+    sql(
+      `update signature set ${TOGGLE_VOID} where campaign_id = $1 and id = any ($3)`,
+      [campaignId, step.voidId, ids],
+    ),
+  );
+  return ids.length;
+}
+
+/** One person signs a petition once, so where both records did, only the first stays valid. */
+export async function mergeSignatures(
+  scope: CampaignScope,
+  { kept, gone }: VoterMerge,
+): Promise<void> {
+  const ofEither = ofCampaign(
+    scope,
+    signature,
+    inArray(signature.matchedVoterId, [kept.id, gone.id]),
+  );
+  const signed = await scope.db
+    .select({ id: signature.id })
+    .from(signature)
+    .where(ofEither);
+  if (!signed.length) return;
+  await rejudge(
+    scope,
+    signed.map(({ id }) => id),
+    () =>
+      scope.db
+        .update(signature)
+        .set({ matchedVoterId: kept.id, matchedVoterOrdinal: kept.ordinal })
+        .where(ofEither),
+  );
+}
+
+async function rejudge(
+  { sql, campaignId }: CampaignScope,
+  ids: string[],
+  change: () => Promise<unknown>,
+): Promise<void> {
   const petitions = await sql<{ id: string }>(LOCK_PETITIONS, [
     campaignId,
     ids,
   ]);
   // In this order, because the index allows no moment with two valid signatures of one voter.
   await sql(DEMOTE, [campaignId, ids]);
-  await sql(
-    `update signature set ${TOGGLE_VOID} where campaign_id = $1 and id = any ($3)`,
-    [campaignId, step.voidId, ids],
-  );
+  await change();
   await sql(PROMOTE, [campaignId, ids]);
   await sql(RECOUNT, [campaignId, petitions.map(({ id }) => id)]);
-  return ids.length;
 }

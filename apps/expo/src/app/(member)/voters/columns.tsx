@@ -1,0 +1,1 @@
+export { KeptColumnsScreen as default } from "~/features/voters/records/KeptColumnsScreen";
