@@ -17,8 +17,8 @@ import { doorChannel } from "./doors/door-channel";
 import { joinTurfs, mergeInTurfs } from "./doors/join-turfs";
 import { warmTurfsChore } from "./doors/turf-board";
 import { turfProvider } from "./doors/turf-provider";
-import { addProspect } from "./fundraising/donors/add-prospect";
 import { relinkProspects } from "./fundraising/call-time/prospects-from-list";
+import { addProspect } from "./fundraising/donors/add-prospect";
 import { warmDonorsChore } from "./fundraising/donors/search/find-donors";
 import { actBlueSyncJob } from "./fundraising/integrations/actblue/sync-job";
 import { dailySyncChore } from "./fundraising/integrations/daily-sync";
@@ -71,7 +71,12 @@ import {
 import { lapsedRemovalsChore } from "./team/members/removals";
 import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
-import { electionChanged, votersChanged, votersDeleted, votersMerged } from "./voters/events";
+import {
+  electionChanged,
+  votersChanged,
+  votersDeleted,
+  votersMerged,
+} from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
 import { undoImportJob } from "./voters/imports/undoing/undo-import";
 
