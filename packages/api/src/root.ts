@@ -21,8 +21,10 @@ import { voidsRouter } from "./overview/voids/router";
 import { petitionsRouter } from "./petitions/router";
 import { signaturesRouter } from "./petitions/signatures-router";
 import { floorRouter } from "./phone/floor/router";
+import { pairingRouter } from "./phone/pairing/router";
 import { phoneReportsRouter } from "./phone/reports/router";
 import { phoneRouter } from "./phone/router";
+import { sittingRouter } from "./phone/sitting/router";
 import { healthProcedure } from "./platform/http/health";
 import { router } from "./platform/trpc";
 import { sampleRouter } from "./sample/router";
@@ -73,11 +75,13 @@ export const fieldRouter = router({
   me: meRouter,
   members: membersRouter,
   notices: noticesRouter,
+  pairing: pairingRouter,
   petitions: petitionsRouter,
   signatures: signaturesRouter,
   phoneReports: phoneReportsRouter,
   sample: sampleRouter,
   phone: phoneRouter,
+  sitting: sittingRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,
   tags: tagsRouter,

@@ -18,3 +18,9 @@ export {
   signOperatorKey,
   type OperatorKey,
 } from "./operator-keys";
+export {
+  endPairing,
+  findPairing,
+  startPairing,
+  type Pairing,
+} from "./pairings";

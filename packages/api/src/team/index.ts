@@ -45,3 +45,4 @@ export {
 export { notify, notifyAdmins, notifyRole } from "./notices/notify";
 export { loggedSince } from "./assignments/logged-since";
 export type { Arrival } from "./events";
+export { linkReach } from "./invites/invite-link";

@@ -23,6 +23,13 @@ export const floorMessageSchema = z.object({
 });
 export type FloorMessage = z.infer<typeof floorMessageSchema>;
 
+/** The call on a computer's screen, as its paired phone shows it. */
+export const pairedCallSchema = z.object({
+  assignmentId: z.uuid(),
+  phone: z.string().max(20),
+  name: z.string().max(500),
+});
+
 export const liveEventSchema = z.discriminatedUnion("type", [
   /** The window is up to date. `admitted` is false where it asked for an assignment that is not the member's. */
   event("ready", { admitted: z.boolean() }),
@@ -36,6 +43,13 @@ export const liveEventSchema = z.discriminatedUnion("type", [
     assignmentId: z.string(),
     status: z.enum(["open", "paused", "closed"]),
     callingHours: z.object({ from: z.string(), until: z.string() }).nullable(),
+  }),
+  event("phone_paired", { pairingId: z.string() }),
+  event("paired_call", { call: pairedCallSchema.nullable() }),
+  event("paired_dial", {
+    pairingId: z.string(),
+    phone: z.string(),
+    allowed: z.boolean(),
   }),
   event("withdrawn", {
     assignmentId: z.string(),
