@@ -80,9 +80,9 @@ test("once a hold has lapsed, Call needs the server's word and saving does not",
   const page = await open(bank.volunteer, bank.route);
   const dialled = await watchDialer(page);
   await expect(voterOnScreen(page)).toHaveText("Ana Example");
-  await page.route(/phone\.claim/, (route) => route.abort());
+  await page.route(/phone\.next/, (route) => route.abort());
   await page.route("**/phone.dial", (route) => route.abort());
-  const later = new Date(Date.now() + 20 * MINUTE_MS);
+  const later = new Date(Date.now() + 70 * MINUTE_MS);
   server.setClock(later);
   await page.clock.setFixedTime(later);
   await campaign.admin.trpc.phone.claim.mutate({ id: bank.id });
@@ -115,9 +115,8 @@ test("leaving frees the held calls, except one that was dialled and not yet logg
   const bank = await phoneBank(campaign, VOTERS);
   const page = await open(bank.volunteer, bank.route);
   await watchDialer(page);
-  const extended = page.waitForResponse(/phone\.dial/);
   await press(page, CALL);
-  await extended;
+  await expect(page.getByRole("radio", { name: "Talked" })).toBeVisible();
   expect(await bank.heldNumbers()).toBe(3);
   await press(page, "Back");
   await expect.poll(bank.heldNumbers).toBe(1);

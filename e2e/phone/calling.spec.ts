@@ -60,7 +60,12 @@ for (const [size, viewport] of Object.entries({
       await page.getByRole("checkbox", { name: "Yard sign" }).click();
       await choose(page, "No");
       await choose(page, "Leans against");
-      await page.getByRole("switch", { name: /Quality conversation/ }).click();
+      await voter.scrollIntoViewIfNeeded();
+      const quality = page.getByRole("switch", {
+        name: /Quality conversation/,
+      });
+      await expect(quality).toBeInViewport({ ratio: 1 });
+      await quality.click();
       await page.getByRole("checkbox", { name: "Shared a story" }).click();
       await page.getByLabel("Notes").fill("Worried about the bridge");
       expect(await accessibilityFaults(page)).toEqual([]);
@@ -73,7 +78,11 @@ for (const [size, viewport] of Object.entries({
       await press(page, CALL);
       await choose(page, "Ben Ruiz");
       await choose(page, "Talked");
-      await press(page, "Also log Ana Ruiz");
+      await choose(page, "Ana Ruiz");
+      await page
+        .getByRole("dialog")
+        .getByRole("button", { name: "Also log Ana Ruiz" })
+        .click();
       await choose(page, "Refused");
       await press(page, "Next");
     });
@@ -95,12 +104,19 @@ for (const [size, viewport] of Object.entries({
       await press(page, "Next");
     });
 
-    await test.step("the last result is corrected, and a call is skipped", async () => {
+    await test.step("the last result is corrected, a second correction is undone, and a call is skipped", async () => {
       await expect(voter).toHaveText("Di Example");
       await press(page, "Correct");
       await choose(page, "Refused");
       await press(page, "Save");
       await expect(voter).toHaveText("Di Example");
+      await press(page, "Correct");
+      await choose(page, "No answer");
+      await press(page, "Save");
+      await press(page, "Undo");
+      await expect(
+        page.getByRole("status", { name: "Last result" }),
+      ).toContainText("Cy Example: Refused");
       await press(page, "Skip");
     });
 
@@ -167,7 +183,7 @@ test("a computer offers a QR code, and the whole loop from the keyboard", async 
   await expect(page.getByLabel("Notes")).toBeFocused();
   await page.keyboard.type("Sunny 1s");
   await page.getByRole("radio", { name: "Yes" }).focus();
-  await afterKeys(["Space", "Control+Enter"], "Ben");
+  await afterKeys(["Space", "t", "Control+Enter"], "Ben");
   await afterKeys(["s"], "Cy");
 
   await expect.poll(bank.results).toMatchObject([
@@ -205,7 +221,6 @@ test("a whole call fits 360 × 640 with text at twice the size", async ({
   await press(page, CALL);
   await choose(page, "Yes");
   await page.getByRole("switch", { name: /Quality conversation/ }).click();
-  await choose(page, "Strong support");
   await page.getByLabel("Notes").fill("Large print, please");
   expect([await overhanging(), await scrollsSideways(page)]).toEqual([
     [],

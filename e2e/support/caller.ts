@@ -85,3 +85,10 @@ export async function logMiss(page: Page): Promise<void> {
   await choose(page, "No answer");
   await press(page, "Next");
 }
+
+/** Shows the code for Scan once, and gives the route that it holds. */
+export async function pairPhone(computer: Page): Promise<string> {
+  const made = computer.waitForResponse(/pairing\.start/);
+  await press(computer, /^Scan once/);
+  return /\/paired\?key=[\w-]+/.exec(await (await made).text())![0];
+}

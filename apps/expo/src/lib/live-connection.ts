@@ -11,6 +11,8 @@ import { queryClient } from "./query-client";
 import { useSession } from "./session";
 import { useLiveState } from "./use-live";
 
+export { keepStream };
+
 /** A query that keeps changing rests for a second between reads, and a slow one for longer. */
 const REST = { atLeastMs: 1_000, timesItsCost: 5 };
 

@@ -19,6 +19,8 @@ export function onShortcut(listener: (key: string) => boolean): () => void {
     if (input && event.key === "Escape") input.blur();
     if (hasModifier ? event.key !== "Enter" : input) return;
     if (!listener(hasModifier ? "mod+enter" : event.key.toLowerCase())) return;
+    // Or the next shortcut would be typed into it.
+    if (input) input.blur();
     event.preventDefault();
     event.stopPropagation();
   };

@@ -1,6 +1,6 @@
 import { STARTER_SCRIPTS } from "@field/rules/contacts/starter-scripts";
 import type { ScriptVersion } from "@field/validators/contacts/scripts";
-import type { Call, CallVoter, Claim } from "@field/validators/phone/calling";
+import type { Call, CallVoter, Next } from "@field/validators/phone/calling";
 
 export const SCRIPT: ScriptVersion = {
   ...STARTER_SCRIPTS[0].content,
@@ -36,7 +36,7 @@ export function inventCall(lastDigit: number, ...firstNames: string[]): Call {
 export function inventClaim(
   calls: Call[],
   scriptVersionId = SCRIPT.versionId,
-): Claim {
+): Next {
   return {
     calls,
     wait: calls.length > 0 ? null : { reason: "finished", resumesAt: null },
@@ -48,6 +48,11 @@ export function inventClaim(
       callingHours: null,
       scriptId: SCRIPT.id,
       scriptVersionId,
+    },
+    receipt: { accepted: [], rejected: [] },
+    tally: {
+      mine: { dials: 0, conversations: 0, qualityConversations: 0 },
+      team: { total: calls.length, attempted: 0, contacted: 0 },
     },
     script: SCRIPT,
     serverTime: new Date().toISOString(),

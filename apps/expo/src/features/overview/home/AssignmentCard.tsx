@@ -4,6 +4,7 @@ import { router } from "expo-router";
 
 import {
   Badge,
+  Banner,
   Button,
   Card,
   Column,
@@ -46,7 +47,7 @@ export function AssignmentCard({
   assignment: Assignment;
   isFirst: boolean;
 }): ReactElement {
-  const { id, name, done, attempted, total } = assignment;
+  const { id, name, done, attempted, total, isPaused } = assignment;
   const kind = KINDS[assignment.kind];
   const color = WORK_COLORS[assignment.kind];
   return (
@@ -70,12 +71,29 @@ export function AssignmentCard({
           color={color}
         />
       </Row>
-      <Button
-        label={kind.start}
-        aria-label={`${kind.start}: ${name}`}
-        variant={isFirst ? "primary" : "secondary"}
-        onPress={() => router.navigate(`${kind.route}/${id}`)}
-      />
+      {isPaused ? (
+        <Banner
+          tone="caution"
+          title="Calling is paused"
+          message="You can start as soon as your organizer resumes it."
+        />
+      ) : (
+        <Button
+          label={kind.start}
+          aria-label={`${kind.start}: ${name}`}
+          variant={isFirst ? "primary" : "secondary"}
+          onPress={() => router.navigate(`${kind.route}/${id}`)}
+        />
+      )}
+      {assignment.kind === "phone" && (
+        <Button
+          variant="link"
+          compact
+          label="Try a practice call"
+          aria-label={`Try a practice call: ${name}`}
+          onPress={() => router.navigate(`${kind.route}/${id}?step=practice`)}
+        />
+      )}
     </Card>
   );
 }

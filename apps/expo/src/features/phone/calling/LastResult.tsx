@@ -4,13 +4,12 @@ import { StyleSheet } from "react-native";
 
 import { Button, Icon, Row, Text } from "~/components/ui";
 import { corner, palette, space, TONE_COLORS } from "~/styles";
-import { callSummary } from "./call-summary";
-import { undoLast } from "./session/finish-call";
-import { correct } from "./session/reopen-call";
+import { correct, undoLast } from "./session/finish-call";
 import type { SittingStore } from "./session/sitting-store";
 import { isQuality } from "./sitting/result";
 import type { Sitting } from "./sitting/sitting";
 import { lastCall } from "./sitting/steps";
+import { callSummary } from "./sitting/wording";
 
 interface LastResultProps {
   store: SittingStore;

@@ -20,13 +20,21 @@ interface NoCallsProps {
   store: SittingStore;
   state: SittingState;
   now: number;
+  onFinish: () => void;
 }
 
 export function NoCalls({
   store,
-  state: { wait, failure },
+  state: {
+    wait: lastWait,
+    failure,
+    sitting: { status },
+  },
   now,
+  onFinish,
 }: NoCallsProps): ReactElement {
+  const wait =
+    status === "open" ? lastWait : { reason: status, resumesAt: null };
   const [isAsking, setAsking] = useState(false);
   const ask = async () => {
     setAsking(true);
@@ -54,7 +62,12 @@ export function NoCalls({
     );
   if (!wait) return <Loading />;
   if (wait.reason === "finished" || wait.reason === "closed")
-    return <EmptyState {...WAIT_WORDS[wait.reason]} action={GO_HOME} />;
+    return (
+      <EmptyState
+        {...WAIT_WORDS[wait.reason]}
+        action={{ label: "See what you did", onPress: onFinish }}
+      />
+    );
   return (
     <EmptyState {...WAIT_WORDS[wait.reason]}>
       {wait.resumesAt && (

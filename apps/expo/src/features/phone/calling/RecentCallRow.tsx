@@ -8,9 +8,10 @@ import { Button, Column, Row, Text } from "~/components/ui";
 import { QualityBadge } from "~/features/contacts/attempts";
 import { formatAgo } from "~/lib/format";
 import { palette, space } from "~/styles";
-import { callSummary } from "./call-summary";
+import { madeAt } from "./sitting/recent-calls";
 import { isQuality } from "./sitting/result";
 import type { LoggedCall } from "./sitting/sitting";
+import { callSummary } from "./sitting/wording";
 
 interface RecentCallRowProps {
   call: LoggedCall;
@@ -29,7 +30,7 @@ export function RecentCallRow({
       <Column gap="xs" style={styles.words}>
         <Text variant="strong">{summary}</Text>
         <Text variant="small" tone="muted">
-          {formatPhone(call.phone)} · {formatAgo(call.loggedAt)}
+          {formatPhone(call.phone)} · {formatAgo(madeAt(call))}
         </Text>
         {call.draft.results.some(isQuality) && <QualityBadge />}
       </Column>

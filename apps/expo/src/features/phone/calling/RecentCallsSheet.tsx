@@ -10,7 +10,7 @@ import { trpc } from "~/lib/api";
 import { useSettled } from "~/lib/use-settled";
 import { space } from "~/styles";
 import { RecentCallRow } from "./RecentCallRow";
-import { correct, logRingBack } from "./session/reopen-call";
+import { correct, logRingBack } from "./session/finish-call";
 import type { SittingState, SittingStore } from "./session/sitting-store";
 import { recentCalls } from "./sitting/recent-calls";
 import type { LoggedCall } from "./sitting/sitting";

@@ -22,14 +22,15 @@ const pass = (minutes: number) =>
 async function show(member: string) {
   signInAs(member);
   const claim = inventClaim([inventCall(1, "Ana"), inventCall(2, "Ben")]);
+  claim.calls[0]!.voters[0]!.ballot = "rejected";
   const seen = standInServer(({ path }) =>
-    path.includes("phone.claim")
+    path.includes("phone.next")
       ? [200, { result: { data: claim } }]
       : "offline",
   );
   render(
     <QueryClientProvider client={queryClient}>
-      <SittingScreen assignmentId="bank" />
+      <SittingScreen assignmentId="bank" onFinish={jest.fn()} />
     </QueryClientProvider>,
   );
   await screen.findByText("Ana Example");
@@ -55,15 +56,23 @@ test("on a phone, quality is offered only with Talked, and Next does not wait fo
   await screen.findByText("Ben Example");
 });
 
+test("the card shows the ballot, and support is not asked once an answer has set it", async () => {
+  await show("asker");
+  screen.getByText("Ballot needs curing");
+  fireEvent.press(screen.getByRole("radio", { name: "Yes" }));
+  screen.getByRole("radio", { name: "Talked", checked: true });
+  expect(screen.queryByRole("radio", { name: "Strong support" })).toBeNull();
+});
+
 test("holds are renewed while the screen is in front, left alone behind the dialer, and freed on leaving", async () => {
   const requests = await show("idler");
   await pass(14);
-  const renewals = requests("phone.claim");
+  const renewals = requests("phone.next");
   expect(renewals).toBeGreaterThan(2);
 
   AppState.currentState = "background";
   await pass(14);
-  expect([requests("phone.claim"), requests("phone.leave")]).toEqual([
+  expect([requests("phone.next"), requests("phone.leave")]).toEqual([
     renewals,
     0,
   ]);

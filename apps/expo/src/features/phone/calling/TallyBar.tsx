@@ -5,11 +5,17 @@ import { StyleSheet } from "react-native";
 import { counted } from "@field/rules/platform/wording";
 import type { Tally } from "@field/validators/phone/calling";
 
-import { Column, Icon, ProgressBar, Row, Text } from "~/components/ui";
+import { Button, Column, Icon, ProgressBar, Row, Text } from "~/components/ui";
 import { formatCount } from "~/lib/format";
 import { TONE_COLORS } from "~/styles";
 
-export function TallyBar({ tally }: { tally: Tally | null }): ReactElement {
+export function TallyBar({
+  tally,
+  onFinish,
+}: {
+  tally: Tally | null;
+  onFinish: () => void;
+}): ReactElement {
   const { contacted = 0, attempted = 0, total = 0 } = tally?.team ?? {};
   const quality = tally?.mine.qualityConversations ?? 0;
   const qualityTone = quality > 0 ? "good" : "muted";
@@ -39,14 +45,27 @@ export function TallyBar({ tally }: { tally: Tally | null }): ReactElement {
         secondary={attempted}
         total={total}
       />
-      <Text variant="caption" tone="muted">
-        Team: {formatCount(contacted)} of {formatCount(total)} contacted ·{" "}
-        {formatCount(attempted)} attempted
-      </Text>
+      <Row wrap spread gap="xs">
+        <Text variant="caption" tone="muted">
+          Team: {formatCount(contacted)} of {formatCount(total)} contacted ·{" "}
+          {formatCount(attempted)} attempted
+        </Text>
+        {tally && (
+          <Button
+            variant="link"
+            compact
+            label="Finish"
+            onPress={onFinish}
+            style={styles.finish}
+          />
+        )}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
+  // Its thumb-sized target overlaps the space around the line.
+  finish: { marginVertical: -12 },
 });

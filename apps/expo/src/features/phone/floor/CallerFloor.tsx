@@ -102,19 +102,20 @@ export function CallerFloor(props: CallerFloorProps): ReactElement {
     deviceStore.set(READ_KEY, ids);
     setReadIds(ids);
   };
+  // One at a time, or they would cover the script on a phone.
+  const unread = messages
+    .slice(-FLOOR_LIMITS.messagesShown)
+    .filter(({ id }) => !readIds.includes(id))
+    .at(-1);
   return (
     <>
-      {messages
-        .slice(-FLOOR_LIMITS.messagesShown)
-        .filter(({ id }) => !readIds.includes(id))
-        .map(({ id, senderName, isForEveryone, text }) => (
-          <Banner
-            key={id}
-            title={`${senderName} to ${isForEveryone ? "everyone" : "you"}`}
-            message={text}
-            onDismiss={() => dismiss(id)}
-          />
-        ))}
+      {unread && (
+        <Banner
+          title={`${unread.senderName} to ${unread.isForEveryone ? "everyone" : "you"}`}
+          message={unread.text}
+          onDismiss={() => dismiss(unread.id)}
+        />
+      )}
       {isHandRaised && (
         <Banner
           tone="caution"

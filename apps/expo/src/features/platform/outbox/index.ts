@@ -5,8 +5,8 @@ export {
   useOnSynced,
   useSyncStatus,
 } from "./hooks";
-export { retryCapture, saveCapture } from "./save-capture";
-export { syncNow } from "./sync";
+export { keepCaptures, retryCapture, saveCapture } from "./save-capture";
+export { syncNow, uploadResultsWith } from "./sync";
 export { UnsyncedBanner } from "./UnsyncedBanner";
 export { countUnsynced, syncedCaptureIds } from "./outbox-state";
 export { SyncStatusCard } from "./SyncStatusCard";

@@ -9,13 +9,10 @@ import {
 } from "./outbox-state";
 import { syncNow } from "./sync";
 
-/**
- * Resolves once the captures are on disk, and uploads them in the background. It rejects if the
- * device could not keep one, and the screen must then keep the form.
- */
-export async function saveCapture<Kind extends CaptureKind>(
+/** Resolves once the captures are on disk. It rejects if the device could not keep one, and the screen must then keep the form. */
+export async function keepCaptures<Kind extends CaptureKind>(
   kind: Kind,
-  ...payloads: Payloads[Kind][]
+  payloads: Payloads[Kind][],
 ): Promise<void> {
   const { member } = useSession.getState();
   if (!member) throw new Error("Sign in again to save this.");
@@ -39,6 +36,14 @@ export async function saveCapture<Kind extends CaptureKind>(
   }
   deviceStore.set(HAS_CAPTURED, true);
   await reloadCaptures();
+}
+
+/** Keeps the captures, and uploads them in the background. */
+export async function saveCapture<Kind extends CaptureKind>(
+  kind: Kind,
+  ...payloads: Payloads[Kind][]
+): Promise<void> {
+  await keepCaptures(kind, payloads);
   void syncNow();
 }
 

@@ -40,6 +40,13 @@ async function post<Reply>(
   return (await rest.post<Reply>(path, body, { headers })).data;
 }
 
+export function verdictsOf({ accepted, rejected }: BatchReceipt): Verdict[] {
+  return [
+    ...accepted.map((id) => ({ id })),
+    ...rejected.map(({ id, reason }) => ({ id, refusal: reason })),
+  ];
+}
+
 // Each reads the reply's own fields, so that a 200 from a Wi-Fi sign-in page acknowledges nothing.
 const SENDERS: Record<
   CaptureKind,
@@ -47,15 +54,9 @@ const SENDERS: Record<
 > = {
   async attempt(batch, sender) {
     const attempts = batch.map((entry) => entry.payload);
-    const { accepted, rejected } = await post<BatchReceipt>(
-      "/attempts/batch",
-      { attempts },
-      sender,
+    return verdictsOf(
+      await post<BatchReceipt>("/attempts/batch", { attempts }, sender),
     );
-    return [
-      ...accepted.map((id) => ({ id })),
-      ...rejected.map(({ id, reason }) => ({ id, refusal: reason })),
-    ];
   },
   async signature(batch, sender) {
     const reply = await post<SignatureReply>(

@@ -1,5 +1,10 @@
 import pLimit from "p-limit";
 
+import type {
+  AttemptCapture,
+  BatchReceipt,
+} from "@field/validators/contacts/attempts";
+
 import { useSession } from "~/lib/session";
 import type { OutboxEntry } from "~/platform/outbox-entry";
 import type { CaptureKind } from "./captures";
@@ -10,13 +15,24 @@ import {
   useOutboxState,
 } from "./outbox-state";
 import { retryDelay } from "./retry-delay";
-import type { Sender } from "./send-captures";
-import { BATCH_SIZES, sendCaptures } from "./send-captures";
+import type { Sender, Verdict } from "./send-captures";
+import { BATCH_SIZES, sendCaptures, verdictsOf } from "./send-captures";
 
 const uploads = pLimit(3);
 const passes = pLimit(1);
 let nextPass: Promise<void> | undefined;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+async function settle(verdicts: Verdict[]): Promise<void> {
+  const store = await outboxStore();
+  const accepted = verdicts.filter((verdict) => verdict.refusal === undefined);
+  await store.remove(accepted.map(({ id }) => id));
+  for (const { id, refusal } of verdicts) {
+    if (refusal !== undefined) await store.setRefusal(id, refusal);
+  }
+  await reloadCaptures(new Map(accepted.map(({ id, reply }) => [id, reply])));
+  if (accepted.length > 0) useOutboxState.setState({ syncedAt: Date.now() });
+}
 
 /** Says whether the server settled every capture of the batch. */
 async function upload(
@@ -27,14 +43,7 @@ async function upload(
   // The session may have ended, or moved to another server, while this waited its turn.
   if (useSession.getState().token !== sender.token) return true;
   const verdicts = await sendCaptures(kind, batch, sender);
-  const store = await outboxStore();
-  const accepted = verdicts.filter((verdict) => verdict.refusal === undefined);
-  await store.remove(accepted.map(({ id }) => id));
-  for (const { id, refusal } of verdicts) {
-    if (refusal !== undefined) await store.setRefusal(id, refusal);
-  }
-  await reloadCaptures(new Map(accepted.map(({ id, reply }) => [id, reply])));
-  if (accepted.length > 0) useOutboxState.setState({ syncedAt: Date.now() });
+  await settle(verdicts);
   return verdicts.length >= batch.length;
 }
 
@@ -87,4 +96,31 @@ async function runPass(): Promise<void> {
 /** Tries now to upload everything saved so far. It never rejects: a failure schedules a retry. */
 export function syncNow(): Promise<void> {
   return (nextPass ??= passes(runPass));
+}
+
+/** Lets another request carry an assignment's waiting results. Whatever it leaves, or fails to deliver, goes the usual way. */
+export async function uploadResultsWith<
+  Reply extends { receipt: BatchReceipt },
+>(
+  assignmentId: string,
+  send: (attempts: AttemptCapture[]) => Promise<Reply>,
+): Promise<Reply> {
+  const { captures, failures } = useOutboxState.getState();
+  const pending = captures.filter(({ state }) => state === "pending");
+  const attempts = pending
+    .flatMap(({ payload }) =>
+      "assignmentId" in payload && payload.assignmentId === assignmentId
+        ? payload
+        : [],
+    )
+    .slice(0, BATCH_SIZES.attempt);
+  let verdicts: Verdict[] = [];
+  try {
+    const reply = await send(attempts);
+    verdicts = verdictsOf(reply.receipt);
+    if (verdicts.length > 0) await settle(verdicts);
+    return reply;
+  } finally {
+    if (verdicts.length < pending.length || failures > 0) void syncNow();
+  }
 }

@@ -7,20 +7,14 @@ import type {
   ScriptContent,
 } from "@field/validators/contacts/scripts";
 
-import { Card, Column, SectionLabel, Text } from "~/components/ui";
+import { Button, Card, Column, SectionLabel, Text } from "~/components/ui";
 import { palette } from "~/styles";
+import { EXAMPLE_VOTER, practiceScript } from "../practice";
 import { ScriptAids } from "../ScriptAids";
 import { ScriptForm } from "../ScriptForm";
 import { ScriptText } from "../ScriptText";
 import { useMergeValues } from "../use-merge-values";
 import { VoicemailText } from "../VoicemailText";
-
-const EXAMPLE_VOTER = {
-  firstName: "Alex",
-  lastName: "Example",
-  city: "Springfield",
-  precinct: "12",
-};
 
 export function ScriptPreview({
   script,
@@ -38,6 +32,13 @@ export function ScriptPreview({
     }));
   return (
     <Column role="group" aria-label="Preview">
+      <Button
+        variant="secondary"
+        compact
+        icon="phone"
+        label="Try a practice call"
+        onPress={() => practiceScript({ ...script, questions })}
+      />
       <Card accent={palette.phone}>
         <SectionLabel>Preview</SectionLabel>
         <Text variant="small" tone="muted">

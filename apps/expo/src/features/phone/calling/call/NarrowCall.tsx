@@ -11,16 +11,14 @@ import {
   Screen,
   SectionLabel,
 } from "~/components/ui";
-import { MissingOutcome } from "../result/MissingOutcome";
+import type { LayoutProps } from "../call-view";
+import { BesideNext } from "../result/BesideNext";
 import { MoreOutcomes } from "../result/MoreOutcomes";
 import { OutcomeTiles } from "../result/OutcomeTiles";
 import { ResultDetails } from "../result/ResultDetails";
-import { editDraft } from "../session/edit-draft";
-import { CallButton } from "./CallButton";
-import { FirstCallHint } from "./FirstCallHint";
-import type { LayoutProps } from "./layout-props";
+import { editDraft } from "../session/sitting-store";
 import { ScriptCard } from "./ScriptCard";
-import { NextButton, SkipButton } from "./StepButtons";
+import { CallButton, NextButton, SkipButton } from "./StepButtons";
 import { useCallScroll } from "./use-call-scroll";
 import { useCallShortcuts } from "./use-call-shortcuts";
 import { VoterCard } from "./VoterCard";
@@ -33,6 +31,7 @@ export function NarrowCall({
   header,
   top,
   alert,
+  hint,
 }: LayoutProps): ReactElement {
   useCallShortcuts(view);
   const { call, store } = view;
@@ -64,7 +63,7 @@ export function NarrowCall({
   ) : (
     // Call is never where Next was, so a double tap cannot dial the next voter.
     <>
-      <CallButton view={view} onCall={makeRoomForScript} />
+      {!view.refusal && <CallButton view={view} onCall={makeRoomForScript} />}
       <Row wrap spread>
         <SkipButton view={view} />
         <Button
@@ -83,7 +82,7 @@ export function NarrowCall({
       footer={
         <>
           {alert}
-          <MissingOutcome view={view} />
+          <BesideNext view={view} isCramped={!arePinned} />
           {buttons}
         </>
       }
@@ -102,7 +101,7 @@ export function NarrowCall({
           <MoreOutcomes view={view} />
         </>
       )}
-      <FirstCallHint view={view} />
+      {hint}
       <ScriptCard view={view} />
       {call.draft && (
         <Card>

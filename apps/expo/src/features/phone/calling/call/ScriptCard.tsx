@@ -3,8 +3,11 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { hasTrait } from "@field/validators/platform/outcomes";
+
 import { Button, Card, Row, SectionLabel } from "~/components/ui";
 import {
+  ScriptAids,
   ScriptForm,
   useMergeValues,
   VoicemailText,
@@ -14,7 +17,7 @@ import type { CallView } from "../call-view";
 import { useShortcuts } from "../use-shortcuts";
 
 export function ScriptCard({
-  view: { script, voter, result, edit, state },
+  view: { call, script, voter, result, edit, state, actions, refusal },
 }: {
   view: CallView;
 }): ReactElement {
@@ -31,6 +34,8 @@ export function ScriptCard({
       : result.outcome === "left_message" && script.voicemail !== "";
   const flip = () => setChoice({ isVoicemail: !isVoicemail, under: moment });
   useShortcuts(state.isOpen, { v: flip });
+  const mayText =
+    actions.mayText && !refusal && !hasTrait(result.outcome, "blocks");
   return (
     <Card aria-label="Script">
       <Row spread wrap style={script.voicemail !== "" && styles.header}>
@@ -45,6 +50,12 @@ export function ScriptCard({
           />
         )}
       </Row>
+      <ScriptAids
+        key={call.phone}
+        script={script}
+        values={values}
+        phone={mayText ? call.phone : undefined}
+      />
       {isVoicemail ? (
         <VoicemailText script={script} values={values} />
       ) : (

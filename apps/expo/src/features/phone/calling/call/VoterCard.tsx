@@ -7,9 +7,9 @@ import { fullName, nameCase } from "@field/rules/platform/name-case";
 
 import type { IconName } from "~/components/ui";
 import { Badge, Button, Card, Column, Icon, Row, Text } from "~/components/ui";
+import { BallotBadge } from "~/features/voters/elections";
 import { palette, space, textSize } from "~/styles";
 import type { CallView } from "../call-view";
-import { placeCall } from "../session/place-call";
 import { voterTime } from "../sitting/voter-time";
 import { EarlierContacts } from "./EarlierContacts";
 import { WhoAnswered } from "./WhoAnswered";
@@ -44,7 +44,7 @@ export function VoterCard({
   view: CallView;
   withRedial?: boolean;
 }): ReactElement {
-  const { call, voter, now, state, store } = view;
+  const { call, voter, now, state, store, actions, refusal } = view;
   const status = call.reopened
     ? REOPENED_WORDS[call.reopened.as]
     : call.draft?.wasUndone && "Undone. Choose a new outcome, or skip";
@@ -75,7 +75,7 @@ export function VoterCard({
             </Text>
           ) : null}
         </Column>
-        {withRedial && call.draft && !call.reopened && (
+        {withRedial && call.draft && !call.reopened && !refusal && (
           <Button
             variant="secondary"
             compact
@@ -83,10 +83,11 @@ export function VoterCard({
             label="Call"
             aria-label={`Call ${formatPhone(call.phone)}`}
             busy={state.isChecking}
-            onPress={() => placeCall(store)}
+            onPress={() => actions.call(store)}
           />
         )}
       </Row>
+      <BallotBadge ballot={voter.ballot} />
       <Column gap="sm">
         <Row wrap gap="xs">
           <Fact icon="phone">{formatPhone(call.phone)}</Fact>

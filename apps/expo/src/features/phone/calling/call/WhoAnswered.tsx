@@ -1,19 +1,26 @@
 // The people on a shared number. The result on screen belongs to the chosen one.
+import { useState } from "react";
 import type { ReactElement } from "react";
 
 import { fullName } from "@field/rules/platform/name-case";
+import type { CallVoter } from "@field/validators/phone/calling";
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
-import { Chip, ChipRow, Column, Text } from "~/components/ui";
+import { Button, Chip, ChipRow, Column, Sheet, Text } from "~/components/ui";
 import type { CallView } from "../call-view";
-import { editDraft } from "../session/edit-draft";
-import { chooseVoter } from "../sitting/draft";
+import { editDraft } from "../session/sitting-store";
+import { addVoter, chooseVoter, wouldMoveEntries } from "../sitting/draft";
 
 export function WhoAnswered({
-  view: { call, draft, store },
+  view: { call, draft, store, voter: shown },
 }: {
   view: CallView;
 }): ReactElement {
+  const [askedAbout, askAbout] = useState<CallVoter>();
+  const turnTo = ({ id }: CallVoter, how: typeof chooseVoter) => {
+    askAbout(undefined);
+    editDraft(store, (latest) => how(latest, id));
+  };
   return (
     <Column gap="sm">
       <Text variant="smallStrong">
@@ -36,12 +43,34 @@ export function WhoAnswered({
               }
               selected={voter.id === draft.voterId}
               onPress={() =>
-                editDraft(store, (latest) => chooseVoter(latest, voter.id))
+                wouldMoveEntries(draft, voter.id)
+                  ? askAbout(voter)
+                  : turnTo(voter, chooseVoter)
               }
             />
           );
         })}
       </ChipRow>
+      {askedAbout && (
+        <Sheet
+          title="Did you talk to both?"
+          onClose={() => askAbout(undefined)}
+        >
+          <Text>
+            Keep what you entered for {fullName(shown)} and add a second result,
+            or move it if you had the wrong person.
+          </Text>
+          <Button
+            label={`Also log ${fullName(askedAbout)}`}
+            onPress={() => turnTo(askedAbout, addVoter)}
+          />
+          <Button
+            variant="secondary"
+            label={`Move it to ${fullName(askedAbout)}`}
+            onPress={() => turnTo(askedAbout, chooseVoter)}
+          />
+        </Sheet>
+      )}
     </Column>
   );
 }

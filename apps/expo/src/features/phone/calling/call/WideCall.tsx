@@ -4,13 +4,11 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { Card, Row, Screen, SectionLabel, TwoPane } from "~/components/ui";
 import { space } from "~/styles";
-import { MissingOutcome } from "../result/MissingOutcome";
+import type { LayoutProps } from "../call-view";
+import { BesideNext } from "../result/BesideNext";
 import { MoreOutcomes } from "../result/MoreOutcomes";
 import { OutcomeTiles } from "../result/OutcomeTiles";
 import { ResultDetails } from "../result/ResultDetails";
-import { DialCard } from "./DialCard";
-import { FirstCallHint } from "./FirstCallHint";
-import type { LayoutProps } from "./layout-props";
 import { ScriptCard } from "./ScriptCard";
 import { NextButton, SkipButton } from "./StepButtons";
 import { useCallScroll } from "./use-call-scroll";
@@ -22,6 +20,8 @@ export function WideCall({
   header,
   top,
   alert,
+  hint,
+  dialCard,
 }: LayoutProps): ReactElement {
   useCallShortcuts(view);
   const [reading, logging] = [
@@ -37,7 +37,7 @@ export function WideCall({
         contentContainerStyle={styles.pane}
       >
         <VoterCard view={view} />
-        <FirstCallHint view={view} />
+        {hint}
         <ScriptCard view={view} />
       </ScrollView>
     </>
@@ -49,7 +49,7 @@ export function WideCall({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.pane}
       >
-        {!view.call.reopened && <DialCard view={view} />}
+        {!view.call.reopened && !view.refusal && dialCard}
         <Card>
           <SectionLabel>Result</SectionLabel>
           <OutcomeTiles view={view} />
@@ -58,7 +58,7 @@ export function WideCall({
         </Card>
       </ScrollView>
       {alert}
-      <MissingOutcome view={view} />
+      <BesideNext view={view} />
       <Row wrap>
         <SkipButton view={view} />
         <NextButton view={view} />

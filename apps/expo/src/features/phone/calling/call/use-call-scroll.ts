@@ -6,23 +6,26 @@ import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { CallView } from "../call-view";
 
-/** Starts each call, and each further person on it, at the top. The pane that holds the call-back time, near its end, goes there when one is needed. */
+/** Starts each call, and each further person on it, at the top. The pane that holds the call-back time and the language, near its end, goes there when one is needed. */
 export function useCallScroll(
   { call, draft, result, state }: CallView,
   holdsResult: boolean,
 ): RefObject<ScrollView | null> {
   const scroller = useRef<ScrollView>(null);
-  const needsTime =
-    holdsResult && hasTrait(result.outcome, "callsBack") && !result.callBackAt;
+  const needsDetail =
+    holdsResult &&
+    ((hasTrait(result.outcome, "callsBack") && !result.callBackAt) ||
+      (hasTrait(result.outcome, "namesLanguage") &&
+        result.language === undefined));
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [call.phone, call.reopened, draft.results.length]);
   useEffect(() => {
-    if (!needsTime) return;
+    if (!needsDetail) return;
     const frame = requestAnimationFrame(() =>
       scroller.current?.scrollToEnd({ animated: false }),
     );
     return () => cancelAnimationFrame(frame);
-  }, [needsTime, state.problem]);
+  }, [needsDetail, state.problem]);
   return scroller;
 }

@@ -1,9 +1,7 @@
 import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { CallView } from "../call-view";
-import { COMMON_OUTCOMES } from "../result/common-outcomes";
-import { saveAndNext, skip } from "../session/finish-call";
-import { placeCall } from "../session/place-call";
+import { COMMON_OUTCOMES } from "../result/OutcomeTiles";
 import { useShortcuts } from "../use-shortcuts";
 
 /** The keys that act on the call itself. Those that open or focus a part live with that part. */
@@ -12,6 +10,7 @@ export function useCallShortcuts({
   state,
   result,
   edit,
+  actions,
 }: CallView): void {
   useShortcuts(state.isOpen, {
     ...Object.fromEntries(
@@ -20,12 +19,12 @@ export function useCallShortcuts({
         () => edit({ outcome }),
       ]),
     ),
-    c: () => placeCall(store),
+    c: () => actions.call(store),
     q:
       hasTrait(result.outcome, "conversation") &&
       (() => edit({ quality: !result.quality })),
-    s: () => skip(store),
-    n: () => saveAndNext(store),
-    "mod+enter": () => saveAndNext(store),
+    s: () => actions.skip(store),
+    n: () => actions.next(store),
+    "mod+enter": () => actions.next(store),
   });
 }

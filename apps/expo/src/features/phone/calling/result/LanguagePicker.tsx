@@ -10,9 +10,11 @@ import { Select } from "~/components/ui";
 /** Asks which language the voter speaks. Null is a caller who cannot say. */
 export function LanguagePicker({
   value,
+  isMissing,
   onChange,
 }: {
   value: string | null | undefined;
+  isMissing: boolean;
   onChange: (language: string | null) => void;
 }): ReactElement {
   const languages = SPOKEN_LANGUAGES.filter((tag) => tag !== "en");
@@ -24,6 +26,7 @@ export function LanguagePicker({
           ? "They wait for a caller who speaks it."
           : "Without one, they leave the queue and an organizer follows up."
       }
+      error={isMissing ? "Choose one, or that you are not sure." : undefined}
       options={[
         ...languages.map((tag) => ({ value: tag, label: languageName(tag) })),
         { value: "", label: "Another, or not sure" },

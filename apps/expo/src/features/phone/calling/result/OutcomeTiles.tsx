@@ -2,13 +2,20 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
+import {
+  OUTCOME_WORDS,
+  PHONE_CHOICES,
+} from "@field/validators/platform/outcomes";
 
 import { Icon, Row, Text, Touchable, useIsWide } from "~/components/ui";
 import { isComputer } from "~/platform/shortcuts";
 import { corner, palette, space, TONE_COLORS } from "~/styles";
 import type { CallView } from "../call-view";
-import { COMMON_OUTCOMES } from "./common-outcomes";
+
+/** Most dials reach nobody, so the misses come first. */
+export const COMMON_OUTCOMES = PHONE_CHOICES.filter(
+  (choice) => "icon" in choice,
+);
 
 export function OutcomeTiles({
   view: { result, edit },

@@ -1,22 +1,28 @@
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 
 import { confirm } from "~/components/ui";
-import { saveCapture } from "~/features/platform/outbox";
+import { keepCaptures } from "~/features/platform/outbox";
 import { errorMessage } from "~/lib/api";
 import { draftOf, draftProblem } from "../sitting/draft";
+import { refusalOf } from "../sitting/holds";
 import { hasWriting } from "../sitting/result";
-import type { Sitting } from "../sitting/sitting";
-import { changeCall, serverNow } from "../sitting/sitting";
+import type { LoggedCall, Sitting } from "../sitting/sitting";
+import { serverNow } from "../sitting/sitting";
 import {
   dropCall,
   lastCall,
   logCall,
+  reopenForRingBack,
+  reopenToCorrect,
   skipCall,
   undoCall,
+  undoCorrection,
+  withNewIds,
 } from "../sitting/steps";
 import type { CaptureContext } from "../sitting/to-captures";
 import { toCaptures, undoCapture } from "../sitting/to-captures";
-import { refreshCalls } from "./server-link";
+import { keepScript, refreshCalls } from "./server-link";
+import { changeSitting, editDraft } from "./sitting-store";
 import type { SittingStore } from "./sitting-store";
 
 /** Guards against a double tap. It is kept out of the store, where it would cost Next a render. */
@@ -40,10 +46,10 @@ async function advance(
   if (saving.has(store)) return;
   saving.add(store);
   try {
-    for (const capture of captures) await saveCapture("attempt", capture);
+    if (captures.length > 0) await keepCaptures("attempt", captures);
     store.setState(({ sitting }) => ({
       sitting: step(sitting),
-
+      clearedPhone: null,
       wait: null,
       notice: null,
       problem: null,
@@ -62,19 +68,24 @@ async function advance(
   }
 }
 
+/** Says whether the call on screen can be saved, and otherwise shows what it lacks. */
+export function checkDraft(store: SittingStore): boolean {
+  const {
+    calls: [call],
+    scriptVersionId,
+  } = store.getState().sitting;
+  const problem = call && draftProblem(draftOf(call, scriptVersionId));
+  if (!problem) return true;
+  editDraft(store, (draft) => ({ ...draft, voterId: problem.voterId }));
+  store.setState({ problem });
+  return false;
+}
+
 export async function saveAndNext(store: SittingStore): Promise<void> {
   const { sitting } = store.getState();
   const [call] = sitting.calls;
-  if (!call) return;
+  if (!call || !checkDraft(store)) return;
   const draft = draftOf(call, sitting.scriptVersionId);
-  const problem = draftProblem(draft);
-  if (problem)
-    return store.setState({
-      problem,
-      sitting: changeCall(sitting, call.phone, {
-        draft: { ...draft, voterId: problem.voterId },
-      }),
-    });
   const context = contextFor(store, call.phone);
   const questions = sitting.scripts[draft.scriptVersionId]?.questions ?? [];
   const captures = toCaptures(
@@ -88,7 +99,7 @@ export async function saveAndNext(store: SittingStore): Promise<void> {
   );
 }
 
-/** Records nothing. A call from the queue goes to someone else; a reopened one is only closed. */
+/** Records nothing. A call from the queue goes to someone else; a reopened or withdrawn one is only closed. */
 export async function skip(store: SittingStore): Promise<void> {
   const [call] = store.getState().sitting.calls;
   if (!call) return;
@@ -106,7 +117,27 @@ export async function skip(store: SittingStore): Promise<void> {
   )
     return;
   await advance(store, [], (sitting) =>
-    (call.reopened ? dropCall : skipCall)(sitting, call),
+    ((call.reopened ?? refusalOf(sitting, call, serverNow(sitting)))
+      ? dropCall
+      : skipCall)(sitting, call),
+  );
+}
+
+/** A superseded result never stands again, so the earlier version is saved anew, as one more correction. */
+function restore(
+  store: SittingStore,
+  correction: LoggedCall,
+  earlier: LoggedCall,
+): Promise<void> {
+  const draft = withNewIds(earlier.draft);
+  const captures = toCaptures(
+    draft,
+    store.getState().sitting.scripts[draft.scriptVersionId]?.questions ?? [],
+    [...correction.draft.results, ...earlier.draft.results],
+    contextFor(store, correction.phone),
+  );
+  return advance(store, captures, (sitting) =>
+    undoCorrection(sitting, correction, { ...earlier, draft }),
   );
 }
 
@@ -114,9 +145,39 @@ export async function undoLast(store: SittingStore): Promise<void> {
   const { sitting } = store.getState();
   const last = lastCall(sitting, serverNow(sitting));
   if (!last) return;
+  if (last.corrected) return restore(store, last, last.corrected);
   const context = contextFor(store, last.phone);
   const captures = last.draft.results.map((result) =>
     undoCapture(result, context),
   );
-  await advance(store, captures, (now) => undoCall(now, last));
+  await advance(store, captures, (now) =>
+    undoCall(
+      now,
+      last,
+      captures.map(({ id }) => id),
+    ),
+  );
+}
+
+/** Brings a logged call back with the version of the script that its answers belong to. */
+export async function correct(
+  store: SittingStore,
+  logged: LoggedCall,
+): Promise<void> {
+  try {
+    await keepScript(store, logged.draft.scriptVersionId);
+    changeSitting(store, (sitting) => reopenToCorrect(sitting, logged));
+  } catch (error) {
+    store.setState({
+      notice: {
+        tone: "error",
+        title: "Can't open that call",
+        message: errorMessage(error),
+      },
+    });
+  }
+}
+
+export function logRingBack(store: SittingStore, logged: LoggedCall): void {
+  changeSitting(store, (sitting) => reopenForRingBack(sitting, logged));
 }

@@ -1,24 +1,40 @@
-// Keeps the device's held calls and the server's in step. No tap on the screen waits for any of it.
+// Keeps the device's held calls and the server's in step.
 import pLimit from "p-limit";
 
 import type { ScriptVersion } from "@field/validators/contacts/scripts";
 
-import { syncNow } from "~/features/platform/outbox";
+import {
+  syncedCaptureIds,
+  syncNow,
+  uploadResultsWith,
+} from "~/features/platform/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";
 import { useSession } from "~/lib/session";
-import { receiveClaim, releaseHolds } from "../sitting/holds";
+import {
+  currentCall,
+  isHeld,
+  receiveClaim,
+  releaseHolds,
+  withdrawCall,
+} from "../sitting/holds";
+import type { Sitting } from "../sitting/sitting";
+import { changeCall, serverNow } from "../sitting/sitting";
 import type { SittingStore } from "./sitting-store";
 import { changeSitting } from "./sitting-store";
+
+type Change = (sitting: Sitting) => Sitting;
 
 const PATIENCE_MS = 15_000;
 
 /** Claims and leaves go in single file, so that no reply is overtaken by an older one. */
 const inTurn = pLimit(1);
 const awaitingTurn = new WeakSet<SittingStore>();
+/** Live changes since the last claim was sent, which its reply may not know of. */
+const heardSinceClaim = new WeakMap<SittingStore, Change[]>();
 
-export function withDeadline(): { signal: AbortSignal } {
+export function withDeadline(ms = PATIENCE_MS): { signal: AbortSignal } {
   const deadline = new AbortController();
-  setTimeout(() => deadline.abort(), PATIENCE_MS);
+  setTimeout(() => deadline.abort(), ms);
   return { signal: deadline.signal };
 }
 
@@ -48,29 +64,84 @@ async function sendSkips(store: SittingStore): Promise<void> {
   }
 }
 
-async function claim(store: SittingStore): Promise<void> {
-  // With nothing left to show, the server needs the last result before it can say why.
-  if (
-    store.getState().sitting.calls.length === 0 &&
-    store.getState().sitting.log.length > 0
-  )
-    await syncNow();
-  await sendSkips(store);
-  const { assignmentId: id, sitting } = store.getState();
-  const reply = await api.phone.claim.mutate(
-    { id, finished: sitting.finishedIds, withScript: !sitting.scriptVersionId },
-    withDeadline(),
+export function applyLiveChange(store: SittingStore, change: Change): void {
+  heardSinceClaim.get(store)?.push(change);
+  changeSitting(store, change);
+}
+
+/** Asks whether the number may be dialled now. Yes renews its hold, and no withdraws it with the reason. */
+export async function askToDial(
+  store: SittingStore,
+  phone: string,
+  patienceMs?: number,
+): Promise<void> {
+  const answer = await api.phone.dial.mutate(
+    { id: store.getState().assignmentId, phone },
+    withDeadline(patienceMs),
   );
+  changeSitting(store, (sitting) =>
+    answer.allowed
+      ? changeCall(sitting, phone, {
+          heldUntil: answer.heldUntil,
+          refusal: undefined,
+        })
+      : withdrawCall(sitting, phone, answer.reason),
+  );
+}
+
+/** Someone on a landline never taps Call, so they are told unasked that the voter on screen is no longer theirs. */
+async function explainLostHold(store: SittingStore): Promise<void> {
+  const { sitting, isOpen } = store.getState();
+  const [call, now] = [currentCall(sitting), serverNow(sitting)];
+  if (isOpen && call && sitting.status === "open" && !isHeld(call, now))
+    await askToDial(store, call.phone);
+}
+
+/** One request saves the waiting results, claims and tallies. */
+async function claim(store: SittingStore): Promise<void> {
+  await sendSkips(store);
+  const heard: Change[] = [];
+  heardSinceClaim.set(store, heard);
+  const syncedIds = syncedCaptureIds();
+  const { assignmentId: id } = store.getState();
+  const reply = await uploadResultsWith(id, (attempts) => {
+    const { sitting } = store.getState();
+    return api.phone.next.mutate(
+      {
+        id,
+        attempts,
+        onScreen: currentCall(sitting)?.phone,
+        finished: sitting.finishedIds,
+        withScript: !sitting.scriptVersionId,
+      },
+      withDeadline(),
+    );
+  });
   const receivedAt = Date.now();
   await keepScript(store, reply.assignment.scriptVersionId, reply.script);
-  store.setState((state) => ({
-    sitting: receiveClaim(state.sitting, reply, receivedAt),
+  store.setState(({ sitting }) => ({
+    sitting: heard.reduce(
+      (soFar, change) => change(soFar),
+      receiveClaim(sitting, reply, receivedAt),
+    ),
+    tally: {
+      ...reply.tally,
+      countedIds: [...syncedIds, ...reply.receipt.accepted],
+    },
     wait: reply.wait,
     failure: null,
   }));
+  if (!awaitingTurn.has(store)) await explainLostHold(store);
 }
 
-/** Renews the holds and tops them up to three. It never rejects: a failure goes on screen. */
+/** Resolves when the claims under way have been answered; undefined if there are none. */
+export function claimsUnderWay(): Promise<void> | undefined {
+  return inTurn.activeCount + inTurn.pendingCount > 0
+    ? inTurn(() => undefined)
+    : undefined;
+}
+
+/** Uploads results, renews the holds and tops them up. It never rejects: a failure goes on screen. */
 export async function refreshCalls(store: SittingStore): Promise<void> {
   if (awaitingTurn.has(store)) return;
   awaitingTurn.add(store);
@@ -97,15 +168,18 @@ export async function refreshCalls(store: SittingStore): Promise<void> {
 
 /** Gives the calls back to the team. Offline they stay here, to be finished before their holds lapse. */
 export function leave(store: SittingStore): void {
-  const { assignmentId: id, failure } = store.getState();
+  const { assignmentId: id, failure, sitting } = store.getState();
+  const keep = sitting.calls
+    .filter(({ draft, reopened }) => draft && !reopened)
+    .map(({ phone }) => phone);
   if (!failure) changeSitting(store, releaseHolds);
   store.setState({ isOpen: false, wait: null });
-  if (failure || !useSession.getState().token) return;
+  if (failure || !useSession.getState().token) return void syncNow();
   inTurn(async () => {
     // Results go first, or a number just dialled would be free for someone else to ring.
     await syncNow();
     await sendSkips(store);
-    await api.phone.leave.mutate({ id }, withDeadline());
+    await api.phone.leave.mutate({ id, keep }, withDeadline());
   }).catch(() => {
     // The holds lapse by themselves.
   });

@@ -1,3 +1,4 @@
+import type { CallerActivity } from "@field/validators/phone/floor-options";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { Result } from "./result";
@@ -14,6 +15,18 @@ export function draftOf(call: OpenCall, scriptVersionId: string): Draft {
 
 export function shownResult({ results, voterId }: Draft): Result {
   return results.find((result) => result.voterId === voterId)!;
+}
+
+/** The app cannot hear a call end, so this goes by the form. Answers imply Talked while the voter is still on the line. */
+export function callerActivity(call?: OpenCall): CallerActivity {
+  if (!call?.draft) return "idle";
+  if (call.reopened?.as === "correction" || call.draft.wasUndone)
+    return "wrapping_up";
+  const { outcome, quality, notes } = shownResult(call.draft);
+  const isOver = hasTrait(outcome, "conversation")
+    ? quality || notes !== ""
+    : outcome !== null;
+  return isOver ? "wrapping_up" : "calling";
 }
 
 /** Answering a question means that they talked, unless the caller has said otherwise. */
@@ -34,7 +47,16 @@ export function editResult(draft: Draft, changes: Partial<Result>): Draft {
 export function chooseVoter(draft: Draft, voterId: string): Draft {
   return draft.results.some((result) => result.voterId === voterId)
     ? { ...draft, voterId }
-    : editResult(draft, { voterId });
+    : editResult(draft, { voterId, supersedes: undefined });
+}
+
+/** Whether choosing this person would give them what was entered about another. */
+export function wouldMoveEntries(draft: Draft, voterId: string): boolean {
+  const shown = shownResult(draft);
+  return (
+    draft.results.every((result) => result.voterId !== voterId) &&
+    (hasWriting(shown) || (shown.outcome !== null && !isMiss(shown)))
+  );
 }
 
 /** Starts a result for another person on the same number. */
@@ -56,7 +78,7 @@ export function resultsToSave({ results }: Draft): Result[] {
 
 export interface DraftProblem {
   voterId: string;
-  field: "outcome" | "callBackAt";
+  field: "outcome" | "callBackAt" | "language";
 }
 
 /** What must be filled in before the call can be saved. */
@@ -64,10 +86,12 @@ export function draftProblem(draft: Draft): DraftProblem | null {
   if (resultsToSave(draft).length === 0)
     return { voterId: draft.voterId, field: "outcome" };
   for (const result of draft.results) {
-    const { voterId, outcome, callBackAt } = result;
+    const { voterId, outcome, callBackAt, language } = result;
     if (!outcome && hasWriting(result)) return { voterId, field: "outcome" };
     if (hasTrait(outcome, "callsBack") && !callBackAt)
       return { voterId, field: "callBackAt" };
+    if (hasTrait(outcome, "namesLanguage") && language === undefined)
+      return { voterId, field: "language" };
   }
   return null;
 }

@@ -27,6 +27,11 @@ function toLogged(recent: RecentCall, currentVersionId: string): LoggedCall {
   };
 }
 
+/** A correction leaves a call's date as it was. */
+export function madeAt({ corrected, loggedAt }: LoggedCall): string {
+  return corrected ? madeAt(corrected) : loggedAt;
+}
+
 function matches({ phone, voters }: LoggedCall, search: string): boolean {
   if (/^[\d\s()+.-]+$/.test(search))
     return phone.includes(search.replace(/\D/g, ""));
@@ -54,5 +59,5 @@ export function recentCalls(
     ...fromServer
       .filter(({ id }) => !accountedFor.has(id))
       .map((recent) => toLogged(recent, sitting.scriptVersionId)),
-  ].sort((a, b) => b.loggedAt.localeCompare(a.loggedAt));
+  ].sort((a, b) => madeAt(b).localeCompare(madeAt(a)));
 }

@@ -16,6 +16,9 @@ export interface Result {
   qualityReasons: QualityReason[];
   notes: string;
   callBackAt: string | null;
+  language?: string | null;
+  /** The undo that it follows, through which it keeps the first result's follow-ups. */
+  supersedes?: string;
 }
 
 export function blankResult(voterId: string): Result {
@@ -40,9 +43,22 @@ export function isQuality({ outcome, quality }: Result): boolean {
   return quality && hasTrait(outcome, "conversation");
 }
 
-/** Whether there are words here that the caller would be sorry to lose. */
-export function hasWriting({ notes, answers }: Result): boolean {
-  return [notes.trim(), ...Object.values(answers)].some(
-    (each) => each.length > 0,
+/** Answers and support are kept with any outcome that the voter could have been on the line for. */
+export function keepsAnswers(result: Result): boolean {
+  return !(
+    isMiss(result) ||
+    hasTrait(result.outcome, "dropsNumberForVoter") ||
+    hasTrait(result.outcome, "dropsNumberForAll")
   );
+}
+
+export function hasAnswers({ answers, support }: Result): boolean {
+  return (
+    support !== null || Object.values(answers).some(({ length }) => length > 0)
+  );
+}
+
+/** Whether there is anything here that the caller would be sorry to lose. */
+export function hasWriting(result: Result): boolean {
+  return hasAnswers(result) || result.notes.trim() !== "";
 }

@@ -1,6 +1,10 @@
 import type { ScriptVersion } from "@field/validators/contacts/scripts";
 import type { CallingHours } from "@field/validators/phone/banks";
 import type { Call } from "@field/validators/phone/calling";
+import type {
+  DialRefusal,
+  PhoneStatus,
+} from "@field/validators/phone/phone-options";
 
 import type { Result } from "./result";
 
@@ -18,18 +22,27 @@ export interface Draft {
 
 export interface OpenCall extends Call {
   draft?: Draft;
+  /** Why the server has withdrawn it. */
+  refusal?: DialRefusal;
   /** Set where the call came from the caller's own recent calls, not from the queue. */
   reopened?: { as: "correction" | "ring_back"; replaces: Result[] };
+  corrected?: LoggedCall;
 }
 
 export interface LoggedCall extends Call {
   draft: Draft;
   loggedAt: string;
+  /** The version that this one corrected, which Undo brings back. */
+  corrected?: LoggedCall;
 }
 
-/** All that the caller's screen keeps on the device for one assignment. */
+/** All that the caller's screen keeps on the device for one phone bank. */
 export interface Sitting {
   name: string;
+  status: PhoneStatus;
+  briefing: string;
+  /** The briefing as the caller last read it, so that a changed one shows again. */
+  briefingRead: string;
   callingHours: CallingHours | null;
   scriptVersionId: string;
   scripts: Record<string, ScriptVersion>;
@@ -41,12 +54,17 @@ export interface Sitting {
   finishedIds: string[];
   /** Numbers skipped that the server has not heard about yet. */
   unsentSkips: string[];
+  /** By this device's clock. */
+  claimedAt: number;
   /** The server's clock minus this device's. */
   clockOffsetMs: number;
 }
 
 export const NEW_SITTING: Sitting = {
   name: "",
+  status: "open",
+  briefing: "",
+  briefingRead: "",
   callingHours: null,
   scriptVersionId: "",
   scripts: {},
@@ -54,6 +72,7 @@ export const NEW_SITTING: Sitting = {
   log: [],
   finishedIds: [],
   unsentSkips: [],
+  claimedAt: 0,
   clockOffsetMs: 0,
 };
 

@@ -1,7 +1,9 @@
 // Every way that a call leaves the screen or comes back to it.
+import { supportFromAnswers } from "@field/rules/contacts/answer-effects";
+
 import { newId } from "~/lib/new-id";
 import { resultsToSave } from "./draft";
-import { LAPSED } from "./holds";
+import { dropRefusedSpares, LAPSED } from "./holds";
 import { blankResult } from "./result";
 import type { Draft, LoggedCall, OpenCall, Sitting } from "./sitting";
 
@@ -25,7 +27,7 @@ export function dropCall(sitting: Sitting, { phone }: OpenCall): Sitting {
   const dropped = sitting.calls.find((call) => call.phone === phone);
   return {
     ...sitting,
-    calls: sitting.calls.filter((call) => call !== dropped),
+    calls: dropRefusedSpares(sitting).calls.filter((call) => call !== dropped),
   };
 }
 
@@ -35,14 +37,16 @@ function finish(sitting: Sitting, phone: string): Sitting {
     .map(({ id }) => id);
   return {
     ...sitting,
-    calls: sitting.calls.filter((call) => call.phone !== phone),
+    calls: dropRefusedSpares(sitting).calls.filter(
+      (call) => call.phone !== phone,
+    ),
     finishedIds: [...ids, ...sitting.finishedIds].slice(0, CALLS_REMEMBERED),
   };
 }
 
 export function logCall(
   sitting: Sitting,
-  { reopened, ...call }: OpenCall,
+  { reopened, refusal: _, ...call }: OpenCall,
   draft: Draft,
   loggedAt: string,
 ): Sitting {
@@ -57,6 +61,7 @@ export function logCall(
   );
   return {
     ...finish(sitting, call.phone),
+    briefingRead: sitting.briefing,
     log: [logged, ...others].slice(0, CALLS_REMEMBERED),
   };
 }
@@ -69,9 +74,13 @@ export function skipCall(sitting: Sitting, { phone }: OpenCall): Sitting {
 }
 
 /** A saved result never changes, so whatever is saved next needs ids of its own. */
-const withNewIds = (draft: Draft): Draft => ({
+export const withNewIds = (draft: Draft): Draft => ({
   ...draft,
-  results: draft.results.map((result) => ({ ...result, id: newId() })),
+  results: draft.results.map((result) => ({
+    ...result,
+    id: newId(),
+    supersedes: undefined,
+  })),
 });
 
 /** Saving gave up the hold, so Call must ask the server again. */
@@ -83,9 +92,17 @@ function bringBack(sitting: Sitting, call: OpenCall): Sitting {
 }
 
 /** Puts the last call back on screen with its notes and answers, waiting for a new outcome. */
-export function undoCall(sitting: Sitting, logged: LoggedCall): Sitting {
+export function undoCall(
+  sitting: Sitting,
+  logged: LoggedCall,
+  undoIds: string[],
+): Sitting {
   const draft = withNewIds(logged.draft);
-  const results = draft.results.map((result) => ({ ...result, outcome: null }));
+  const results = draft.results.map((result, position) => ({
+    ...result,
+    outcome: null,
+    supersedes: undoIds[position],
+  }));
   return bringBack(
     {
       ...sitting,
@@ -97,10 +114,31 @@ export function undoCall(sitting: Sitting, logged: LoggedCall): Sitting {
   );
 }
 
+/** Puts the version before a correction back in the log. The call on screen stays. */
+export function undoCorrection(
+  sitting: Sitting,
+  correction: LoggedCall,
+  restored: LoggedCall,
+): Sitting {
+  return {
+    ...sitting,
+    log: sitting.log.map((call) => (call === correction ? restored : call)),
+  };
+}
+
 export function reopenToCorrect(sitting: Sitting, logged: LoggedCall): Sitting {
+  const draft = withNewIds(logged.draft);
+  const questions = sitting.scripts[draft.scriptVersionId]?.questions ?? [];
+  // Support that an answer set must follow that answer if it is changed.
+  const results = draft.results.map((result) =>
+    supportFromAnswers(questions, result.answers)
+      ? { ...result, support: null }
+      : result,
+  );
   return bringBack(sitting, {
     ...logged,
-    draft: withNewIds(logged.draft),
+    draft: { ...draft, results },
+    corrected: logged,
     reopened: { as: "correction", replaces: logged.draft.results },
   });
 }
@@ -119,6 +157,7 @@ export function reopenForRingBack(
       voterId,
       results: [blankResult(voterId)],
     },
+    corrected: undefined,
     reopened: { as: "ring_back", replaces: [] },
   });
 }

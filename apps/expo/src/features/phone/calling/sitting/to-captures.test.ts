@@ -1,10 +1,12 @@
 import { inventCall, SCRIPT } from "~/testing/invent-calls";
 import {
   addVoter,
+  callerActivity,
   chooseVoter,
   draftOf,
   draftProblem,
   editResult,
+  wouldMoveEntries,
 } from "./draft";
 import type { Result } from "./result";
 import type { Draft } from "./sitting";
@@ -51,6 +53,20 @@ test("quality goes only with Talked, and answers only with someone reached", () 
   ]);
 });
 
+test("answers and support are kept with Do not call", () => {
+  expect(captures(editResult(talk, { outcome: "do_not_call" }))).toMatchObject([
+    { outcome: "do_not_call", answers: { vote: "Yes" }, support: 5 },
+  ]);
+});
+
+test("choosing someone else needs a question only once something is entered", () => {
+  expect(
+    [blank, talk, addVoter(talk, "Ben")].map((draft) =>
+      wouldMoveEntries(draft, "Ben"),
+    ),
+  ).toEqual([false, true, false]);
+});
+
 test("what was entered goes to whoever turns out to have answered", () => {
   expect(captures(chooseVoter(talk, "Ben"))).toMatchObject([
     { voterId: "Ben", notes: "Keen" },
@@ -89,4 +105,30 @@ test("saving needs an outcome for everyone with notes, and a time for a call-bac
   expect(draftProblem(editResult(blank, { outcome: "call_back" }))?.field).toBe(
     "callBackAt",
   );
+});
+
+test("Other language needs the language, or the word that it is unknown", () => {
+  const other = editResult(blank, { outcome: "other_language" });
+  expect(draftProblem(other)?.field).toBe("language");
+  expect(draftProblem(editResult(other, { language: null }))).toBeNull();
+  expect(captures(editResult(other, { language: "es" }))).toMatchObject([
+    { language: "es" },
+  ]);
+});
+
+test("a caller is calling while they enter answers, and wrapping up from an outcome or notes", () => {
+  const drafts = [
+    undefined,
+    blank,
+    editResult(blank, { answers: { vote: "Yes" } }),
+    editResult(blank, { outcome: "no_answer" }),
+    talk,
+  ];
+  expect(drafts.map((draft) => callerActivity({ ...call, draft }))).toEqual([
+    "idle",
+    "calling",
+    "calling",
+    "wrapping_up",
+    "wrapping_up",
+  ]);
 });

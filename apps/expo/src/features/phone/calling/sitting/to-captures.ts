@@ -1,4 +1,3 @@
-import { isContact } from "@field/rules/contacts/is-contact";
 import { answersToSave } from "@field/rules/contacts/script-branching";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import type { Question } from "@field/validators/contacts/scripts";
@@ -7,7 +6,7 @@ import { hasTrait } from "@field/validators/platform/outcomes";
 import { newId } from "~/lib/new-id";
 import { resultsToSave } from "./draft";
 import type { Result } from "./result";
-import { isQuality } from "./result";
+import { isQuality, keepsAnswers } from "./result";
 import type { Draft } from "./sitting";
 
 export interface CaptureContext {
@@ -38,7 +37,7 @@ function fieldsOf(result: Result, questions: Question[]) {
     voterId,
     outcome,
     notes: result.notes.trim(),
-    ...(isContact(result) && {
+    ...(keepsAnswers(result) && {
       answers: answersToSave(questions, result.answers),
       support: result.support,
     }),
@@ -46,6 +45,7 @@ function fieldsOf(result: Result, questions: Question[]) {
       quality: true,
       qualityReasons: result.qualityReasons,
     }),
+    ...(hasTrait(outcome, "namesLanguage") && { language: result.language }),
     ...(hasTrait(outcome, "callsBack") && { callBackAt: result.callBackAt }),
   };
 }
@@ -69,7 +69,7 @@ export function toCaptures(
       ...fieldsOf(result, questions),
       channel: "phone" as const,
       scriptVersionId: draft.scriptVersionId,
-      supersedes: sameVoter(replaces, result)?.id,
+      supersedes: sameVoter(replaces, result)?.id ?? result.supersedes,
     })),
   ];
 }

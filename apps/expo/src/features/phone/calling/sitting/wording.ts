@@ -1,9 +1,12 @@
+import { fullName } from "@field/rules/platform/name-case";
 import type {
   DialRefusal,
   WaitReason,
 } from "@field/validators/phone/phone-options";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import type { IconName } from "~/components/ui";
+import type { LoggedCall } from "./sitting";
 
 export const WAIT_WORDS: Record<
   WaitReason,
@@ -73,3 +76,13 @@ export const REFUSAL_WORDS: Record<DialRefusal, string> = {
   paused: "Your organizer has paused this phone bank.",
   closed: "Your organizer has closed this phone bank.",
 };
+
+/** "Ana Ruiz: Talked, Ben Ruiz: Refused". */
+export function callSummary({ voters, draft }: LoggedCall): string {
+  return draft.results
+    .map(
+      ({ voterId, outcome }) =>
+        `${fullName(voters.find(({ id }) => id === voterId)!)}: ${OUTCOME_WORDS[outcome!]}`,
+    )
+    .join(", ");
+}

@@ -1,0 +1,1 @@
+export { PairedPhoneScreen as default } from "~/features/phone/pairing/PairedPhoneScreen";

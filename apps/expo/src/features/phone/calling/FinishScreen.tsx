@@ -1,0 +1,145 @@
+// The end of a sitting: what the caller did today, and what the team did with it.
+import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+
+import { counted } from "@field/rules/platform/wording";
+import type { Recap } from "@field/validators/phone/sitting";
+
+import {
+  Banner,
+  Button,
+  Card,
+  goBack,
+  Loading,
+  ProgressBar,
+  Row,
+  Screen,
+  SectionLabel,
+  Stat,
+  Text,
+} from "~/components/ui";
+import { syncNow, useOnSynced } from "~/features/platform/outbox";
+import { api } from "~/lib/api";
+import { formatCount } from "~/lib/format";
+
+function OwnWork({ mine }: Recap): ReactElement {
+  return (
+    <Card aria-label="You, today">
+      <SectionLabel>You, today</SectionLabel>
+      <Row wrap>
+        <Stat label="Dials" value={mine.dials} />
+        <Stat label="Conversations" value={mine.conversations} />
+        <Stat label="Quality" value={mine.qualityConversations} />
+      </Row>
+      {mine.supporters > 0 && (
+        <Text tone="good">
+          You found {counted(mine.supporters, "supporter")}.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Followed({ followed }: Recap): ReactElement | null {
+  const { followUps, followUpsOwned, followUpsDone, supportersVoted } =
+    followed;
+  if (followUps + supportersVoted === 0) return null;
+  return (
+    <Card aria-label="What came of your calls">
+      <SectionLabel>What came of your calls</SectionLabel>
+      <Row wrap>
+        {followUps > 0 && (
+          <>
+            <Stat label="Follow-ups" value={followUps} />
+            <Stat label="Under way" value={followUpsOwned} />
+            <Stat label="Done" value={followUpsDone} />
+          </>
+        )}
+        {supportersVoted > 0 && (
+          <Stat
+            label="Supporters who have voted"
+            value={supportersVoted}
+            tone="good"
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function TeamWork({ team, progress }: Recap): ReactElement {
+  return (
+    <Card aria-label="The team, today">
+      <SectionLabel>The team, today</SectionLabel>
+      <Row wrap>
+        <Stat label="Callers" value={team.callers} />
+        <Stat label="Conversations" value={team.conversations} />
+        <Stat label="Supporters" value={team.supporters} />
+      </Row>
+      <ProgressBar
+        label="Voters that the team has contacted"
+        value={progress.contacted}
+        secondary={progress.attempted}
+        total={progress.total}
+      />
+      <Text variant="small" tone="muted">
+        {formatCount(progress.contacted)} of {formatCount(progress.total)}{" "}
+        contacted so far
+      </Text>
+    </Card>
+  );
+}
+
+export function FinishScreen({
+  id,
+  onResume,
+}: {
+  id: string;
+  onResume: () => void;
+}): ReactElement {
+  const {
+    data: recap,
+    failureCount,
+    refetch,
+  } = useQuery({
+    queryKey: ["recap", id],
+    async queryFn() {
+      await syncNow();
+      const since = new Date(new Date().setHours(0, 0, 0, 0)).toISOString();
+      return api.sitting.recap.query({ id, since });
+    },
+    networkMode: "always",
+    gcTime: 0,
+  });
+  useOnSynced(() => failureCount > 0 && refetch());
+  return (
+    <Screen
+      title="Thank you"
+      emphasis="you"
+      subtitle={recap?.name}
+      footer={
+        <>
+          <Button label="Back to Home" onPress={() => goBack("/")} />
+          <Button
+            variant="link"
+            compact
+            label="Keep calling"
+            onPress={onResume}
+          />
+        </>
+      }
+    >
+      {recap ? (
+        <>
+          <OwnWork {...recap} />
+          <Followed {...recap} />
+          <TeamWork {...recap} />
+        </>
+      ) : failureCount > 0 ? (
+        <Banner message="Your totals can't be fetched just now. Everything that you logged is safe." />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
