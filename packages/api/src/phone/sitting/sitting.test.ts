@@ -52,7 +52,7 @@ test("the recap counts the day's standing results, and follows what came of earl
   }>("GET", "/follow-ups");
   await admin.ok(
     "PATCH",
-    `/follow-ups/${followUps.find(({ voterId }) => voterId === first!.id)!.id}`,
+    `/conversations/${followUps.find(({ voterId }) => voterId === first!.id)!.id}`,
     { done: true },
   );
   const since = new Date(Date.now() + 60_000).toISOString();
