@@ -7,6 +7,7 @@ import { fullName, nameCase } from "@field/rules/platform/name-case";
 
 import type { IconName } from "~/components/ui";
 import { Badge, Button, Card, Column, Icon, Row, Text } from "~/components/ui";
+import { ShownColumns } from "~/features/contacts/scripts";
 import { BallotBadge } from "~/features/voters/elections";
 import { palette, space, textSize } from "~/styles";
 import type { CallView } from "../call-view";
@@ -88,6 +89,7 @@ export function VoterCard({
         )}
       </Row>
       <BallotBadge ballot={voter.ballot} />
+      <ShownColumns voter={voter} />
       <Column gap="sm">
         <Row wrap gap="xs">
           <Fact icon="phone">{formatPhone(call.phone)}</Fact>
