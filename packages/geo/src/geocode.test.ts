@@ -99,6 +99,11 @@ describe("geocode", () => {
     expect(place("5 Main St", "32566").lat).toBeCloseTo(30.4, 3);
   });
 
+  it("places a ZIP that has no Census area by its street, or else by its town", () => {
+    expect(place("103 Oak St", "32572").placement).toBe("street");
+    expect(place("103 Newfangle St", "32572").placement).toBe("zip");
+  });
+
   it("uses the ZIP area in a county without streets, and refuses an unknown ZIP", () => {
     expect(place("103 Oak St", "32501").placement).toBe("zip");
     expect(place("103 Oak St", "00000")).toBe("unknown_zip");

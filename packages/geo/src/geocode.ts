@@ -1,11 +1,11 @@
 import type { ParsedAddress } from "./address/parse-address";
-import { countyOfZip } from "./counties";
+import { countyAt, countyOfZip } from "./counties";
 import type { Point } from "./point";
 import { metresBetween } from "./point";
 import { placeOnStreet } from "./streets/place-on-street";
 import { splitStreetName } from "./streets/street-name";
 import type { StreetSide } from "./streets/street-sides";
-import { zipPoint } from "./zip-point";
+import { hasCensusArea, zipPoint } from "./zip-point";
 
 export interface KnownStreets {
   /** FIPS codes of the counties whose streets are loaded. */
@@ -33,17 +33,19 @@ export function rootsOf({
   );
 }
 
-/** Places an address on its street where the county's streets are loaded, else by its ZIP area. */
+/** Places an address on its street where the county's streets are loaded, else by its ZIP area or town. */
 export function geocode(
   address: ParsedAddress,
   zip: string | null,
   streets: KnownStreets,
+  city?: string | null,
 ): Geocoded | GeocodeFailure {
   if (address.streetWithInitial) {
     const found = geocode(
       { number: address.number, street: address.streetWithInitial, unit: "" },
       zip,
       streets,
+      city,
     );
     if (typeof found !== "string" && found.placement !== "zip") return found;
   }
@@ -53,17 +55,20 @@ export function geocode(
     return place && place !== "ambiguous" ? place : "no_zip";
   }
 
-  const centre = zipPoint(zip);
-  const countyIsLoaded = streets.counties.has(countyOfZip(zip)?.fips ?? "");
+  const centre = zipPoint(zip, city);
+  const county = countyOfZip(zip) ?? (centre && countyAt(centre));
+  const countyIsLoaded = streets.counties.has(county?.fips ?? "");
+  // A ZIP that is newer than the Census areas has only its town's point, and its streets may be as new.
+  const isNew = !hasCensusArea(zip) && !!address.number;
   const isPlausible = ({ zip: sideZip, line: [start] }: StreetSide): boolean =>
     sideZip === zip ||
     (countyIsLoaded &&
       metresBetween(centre!, { lng: start![0], lat: start![1] }) <
-        NEIGHBOURING_ZIP_METRES);
+        NEIGHBOURING_ZIP_METRES * (isNew ? 2 : 1));
   const place = placeOnStreet(address, zip, sides, isPlausible);
   if (place && place !== "ambiguous") return { ...place, zip };
   if (!centre) return "unknown_zip";
-  return countyIsLoaded
+  return countyIsLoaded && !isNew
     ? "unknown_street"
     : { ...centre, zip, placement: "zip" };
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { buildingKey, parseAddress } from "./parse-address";
+import { splitTown } from "./split-town";
 import { normalizeUnit } from "./units";
 
 describe("parseAddress", () => {
@@ -17,10 +18,15 @@ describe("parseAddress", () => {
     ["455 E 300 S", "455", "E 300 S", ""],
     ["37-11 35th Ave #2F", "37-11", "35 AVE", "2F"],
     ["N64 W23760 Main St", "N64W23760", "MAIN ST", ""],
-    ["9 Saint Mary's Street, Lot 12", "9", "ST MARYS ST", "12"],
+    ["9 Saint Mary's Street, Lot 12", "9", "ST MARYS ST", "LOT12"],
     ["9 Old Lot Road", "9", "OLD LOT RD", ""],
     ["18 Oak Rd #RD", "18", "OAK RD", ""],
     ["12 Oak St, Milton, FL 32570", "12", "OAK ST", expect.any(String)],
+    ["9 Oak St 2nd Floor", "9", "OAK ST", "FL2"],
+    ["9 Oak St Upper", "9", "OAK ST", "UPPR"],
+    ["9 Oak St Front", "9", "OAK ST", "FRNT"],
+    ["9 Ocean Front", "9", "OCEAN FRONT", ""],
+    ["9 N Upper", "9", "N UPPER", ""],
     ["PO Box 502", null, "PO BOX 502", ""],
   ])("reads %s", (address, number, street, unit) => {
     expect(parseAddress(address)).toMatchObject({ number, street, unit });
@@ -50,9 +56,39 @@ describe("normalizeUnit", () => {
     ).toEqual(Array(4).fill("4B"));
   });
 
+  it("makes four doors of a floor, a lot and the apartments with their numbers", () => {
+    expect(
+      [
+        "Floor 2",
+        "2nd Fl",
+        "Second Floor",
+        "Flr 2",
+        "Apt 2",
+        "Lot 4",
+        "Apt 4",
+      ].map(normalizeUnit),
+    ).toEqual(["FL2", "FL2", "FL2", "FL2", "2", "LOT4", "4"]);
+  });
+
   it("keeps building 1, apartment 12 apart from building 11, apartment 2", () => {
     expect(normalizeUnit("Bldg 1 Apt 12")).not.toBe(
       normalizeUnit("Bldg 11 Apt 2"),
     );
+  });
+});
+
+describe("splitTown", () => {
+  it.each([
+    ["12 BROADWAY SAN MARCOS 78666", "12 BROADWAY", "SAN MARCOS"],
+    ["12 OAK CT CEDAR PARK TX 78613-1234", "12 OAK CT", "CEDAR PARK"],
+    ["12 Oak St N St Louis MO 63101", "12 Oak St N", "St Louis"],
+    ["12 Oak St Apt 2 Pace FL 32571", "12 Oak St Apt 2", "Pace"],
+    ["12 Mill Creek Rd Pace, FL 32571", "12 Mill Creek Rd", "Pace"],
+    ["12 Oak St 32570", "12 Oak St", ""],
+    ["PO Box 32570", "PO Box 32570", undefined],
+    ["12 County Road 32570", "12 County Road 32570", undefined],
+  ])("parts %s", (address, street, town) => {
+    const parts = splitTown(address);
+    expect([parts.street, parts.town]).toEqual([street, town]);
   });
 });

@@ -4,6 +4,7 @@ import { formatPhone } from "../platform/format-phone";
 import { languageName } from "../platform/spoken-languages";
 import { counted } from "../platform/wording";
 import { normalizeGender, normalizeParty } from "./party-and-gender";
+import { normalizeLanguage, normalizeSuffix } from "./suffix-and-language";
 
 export type VoterFieldName = Exclude<
   keyof Voter,
@@ -100,12 +101,20 @@ export const VOTER_FIELDS = {
     shown: ({ supportScore: score }) =>
       score === null ? null : `${score} of 100`,
   },
-  suffix: { label: "Suffix", kind: "text", stored: "plain", shown: false },
+  suffix: {
+    label: "Suffix",
+    kind: "text",
+    stored: "plain",
+    read: normalizeSuffix,
+    shown: false,
+  },
   language: {
     label: "Language",
     kind: "choice",
     stored: "plain",
+    read: normalizeLanguage,
     shown: ({ language }) => language && languageName(language),
+    hint: "Enter a language's name, such as Spanish, or leave it empty.",
   },
   stateId: { label: "State ID", kind: "text", stored: "id" },
   countyId: { label: "County ID", kind: "text", stored: "id" },

@@ -67,6 +67,7 @@ export const MANY_COLUMN_FIELDS: readonly ImportField[] = [
   "phone",
   "county",
 ];
+export const MAX_FIELD_COLUMNS = 12;
 
 /** The columns, by name, that feed each field. */
 export type Mapping = Partial<Record<ImportField, string[]>>;

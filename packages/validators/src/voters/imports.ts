@@ -9,6 +9,7 @@ import {
   IMPORT_STATUSES,
   KEPT_KINDS,
   LEFT_OUT_REASONS,
+  MAX_FIELD_COLUMNS,
   SUPPORT_SCALES,
   TALLY_KEYS,
 } from "./import-fields";
@@ -18,7 +19,10 @@ const column = z.string().max(500);
 
 const mappingSchema = z.partialRecord(
   z.enum(IMPORT_FIELDS),
-  z.union([z.array(column).max(12), column.transform((one) => [one])]),
+  z.union([
+    z.array(column).max(MAX_FIELD_COLUMNS),
+    column.transform((one) => [one]),
+  ]),
 );
 
 const keptColumnSchema = z.object({ column, kind: z.enum(KEPT_KINDS) });
@@ -27,6 +31,8 @@ export type KeptColumn = z.infer<typeof keptColumnSchema>;
 const importChoicesSchema = z.strictObject({
   dateOrder: z.enum(DATE_ORDERS).optional(),
   supportScale: z.enum(SUPPORT_SCALES).optional(),
+  /** Confirms that most addresses really have no house number. */
+  houseNumbers: z.literal("none").optional(),
   /** The elections that count towards vote history. Left out, the last four generals. */
   elections: z.array(z.string().max(100)).max(200).optional(),
   /** For a list of people who have voted, which has no column that says so. */
@@ -89,6 +95,7 @@ const asking = <Key extends keyof ImportChoices, Value extends string>(
 const importQuestionSchema = z.discriminatedUnion("key", [
   asking("dateOrder", DATE_ORDERS),
   asking("supportScale", SUPPORT_SCALES),
+  asking("houseNumbers", ["none"]),
   asking("ballotStatuses", BALLOT_STATUSES).extend({ status: z.string() }),
 ]);
 export type ImportQuestion = z.infer<typeof importQuestionSchema>;
@@ -115,6 +122,10 @@ export const reviewSchema = z.object({
       isDateExact: z.boolean(),
     })
     .optional(),
+  /** The columns that `choices.kept` may name, each with its proposed kind. */
+  keepable: z.array(keptColumnSchema),
+  /** Columns that are never stored. */
+  withheld: z.array(z.string()),
   preview: z.array(previewRowSchema),
   warnings: z.array(z.string()),
   /** What stops the import from starting, other than an unanswered question. */

@@ -56,7 +56,18 @@ export function findHeader(head: TableRow[]): TableStart {
             Math.abs(digits(other) - digits(cell)) <= 1,
         )),
   );
-  if (!isData)
+  // Utah heads most columns with the very dates that they hold, and the rest with words above numbers.
+  const labels = first.cells.filter((cell, column) => {
+    const others = below
+      .map(({ cells }) => cells[column] ?? "")
+      .filter(Boolean);
+    return (
+      /^\p{L}\D*$/u.test(cell) &&
+      others.length > 0 &&
+      others.filter(looksLikeValue).length > others.length * 0.9
+    );
+  });
+  if (!isData || new Set(labels).size >= 3)
     return {
       columns: distinctNames(first.cells),
       hasHeader: true,

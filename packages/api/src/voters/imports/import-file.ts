@@ -7,6 +7,7 @@ import type { Table } from "../../platform/tables/read-table";
 import { settleGoneVoters } from "./gone-voters";
 import type { ImportRecord } from "./import-record";
 import type { FileRow, PreparedBatch } from "./rows/prepare-batch";
+import { withholder } from "./rows/withhold";
 import { openRun } from "./saving/import-run";
 import type { ImportRun } from "./saving/import-run";
 import { saveBatch } from "./saving/save-batch";
@@ -115,14 +116,13 @@ async function* stretchesAfter(
   { plan, listed }: ImportRun,
   seen: SeenRows | undefined,
 ): AsyncGenerator<Stretch> {
-  const { columns, withheld = [] } = plan.outline;
-  const secrets = withheld.map((column) => columns.indexOf(column));
+  const withhold = withholder(plan.outline);
   let position = 0;
   let stretch: Stretch = { from: done, to: done, rows: [], repeats: [] };
   for await (const rows of table.batches) {
     for (const { number, cells, part } of rows) {
       if (++position <= done) continue;
-      for (const at of secrets) cells[at] &&= "";
+      withhold(cells);
       const hash = rowHash(cells);
       const at = seen?.find(hash);
       if (at === undefined || listed.has(seen!.listings.ordinal(at)))

@@ -1,11 +1,18 @@
 import { TRPCError } from "@trpc/server";
+import { eq, gte } from "drizzle-orm";
 
+import { ofCampaign } from "@field/db";
+import { streetCounty } from "@field/db/schema/voters/streets";
+import { voter } from "@field/db/schema/voters/voters";
 import { DAY_MS, HOUR_MS } from "@field/rules/platform/durations";
 
 import { deleteUnownedFiles } from "../../platform/files/delete-unowned-files";
 import type { Chore, Job } from "../../platform/jobs/job";
+import type { Transact } from "../../platform/services";
+import { placeZipVoters } from "../streets/place-zip-voters";
 import { importFile } from "./import-file";
-import { endImport, getImport } from "./import-record";
+import type { ImportRecord } from "./import-record";
+import { endImport, getImport, updateImport } from "./import-record";
 import { keepByZip } from "./keep-by-zip";
 
 export const importJob: Job<{ id: string }> = {
@@ -19,6 +26,7 @@ export const importJob: Job<{ id: string }> = {
       run,
       record,
     );
+    await placeOnNewStreets(run.transact, record);
     if (finished) await run.transact((scope) => endImport(scope, record.id));
   },
 
@@ -30,6 +38,33 @@ export const importJob: Job<{ id: string }> = {
     await transact((scope) => endImport(scope, data.id, reason));
   },
 };
+
+/** A run keeps the streets that it started with, and a county added meanwhile placed only the voters saved by then. */
+async function placeOnNewStreets(
+  transact: Transact,
+  { id, createdAt }: ImportRecord,
+): Promise<void> {
+  const isBehind = await transact(
+    async (scope) =>
+      (await getImport(scope, id)).tally.placedByZip > 0 &&
+      (await scope.db.$count(
+        streetCounty,
+        ofCampaign(scope, streetCounty, gte(streetCounty.loadedAt, createdAt)),
+      )) > 0,
+  );
+  if (!isBehind) return;
+  await placeZipVoters(transact);
+  await transact(async (scope) => {
+    const { tally } = await getImport(scope, id, { lock: true });
+    const left = await scope.db.$count(
+      voter,
+      ofCampaign(scope, voter, eq(voter.placement, "zip")),
+    );
+    await updateImport(scope, id, {
+      tally: { ...tally, placedByZip: Math.min(left, tally.placedByZip) },
+    });
+  });
+}
 
 /** A voter file that was uploaded and never imported is not kept past a day. */
 export const abandonedUploadsChore: Chore = {

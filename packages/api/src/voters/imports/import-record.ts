@@ -1,4 +1,11 @@
-import { and, eq, getTableColumns, isNotNull } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+} from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import { omit } from "es-toolkit";
 
@@ -54,6 +61,26 @@ export function listRuns({ db, campaignId }: CampaignScope): Promise<Run[]> {
 /** It has ended, and what it saved is in effect. */
 export const stands = ({ status }: Pick<Run, "status">): boolean =>
   status === "done" || status === "failed";
+
+/** The latest run of a file with the same columns, whose settings the next one starts from. */
+export async function lastImportLike(
+  { db, campaignId }: CampaignScope,
+  fingerprint: string,
+): Promise<Pick<ImportRecord, "mapping" | "choices"> | undefined> {
+  const [last] = await db
+    .select({ mapping: voterImport.mapping, choices: voterImport.choices })
+    .from(voterImport)
+    .where(
+      and(
+        eq(voterImport.campaignId, campaignId),
+        eq(voterImport.fingerprint, fingerprint),
+        inArray(voterImport.status, ["running", "done"]),
+      ),
+    )
+    .orderBy(desc(voterImport.startedAt))
+    .limit(1);
+  return last;
+}
 
 export async function updateImport(
   scope: CampaignScope,

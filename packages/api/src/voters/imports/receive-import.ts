@@ -1,6 +1,6 @@
 import { hash, randomUUID } from "node:crypto";
 import type { IncomingMessage } from "node:http";
-import { and, desc, eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { campaign } from "@field/db/schema/team/campaigns";
@@ -20,12 +20,13 @@ import { readTable } from "../../platform/tables/read-table";
 import { whileCampaignLasts } from "../../platform/while-campaign-lasts";
 import { withBallotColumns } from "./ballots/recognize-ballots";
 import { rowsToAskAbout } from "./ballots/review-ballots";
+import { lastImportLike } from "./import-record";
 import { proposeMapping } from "./layouts/propose-mapping";
 import { layoutById } from "./layouts/recognize-layout";
 import { REJECTION_COLUMNS } from "./rejected-rows";
 import { outlineFile } from "./review/outline-file";
 import { planRows } from "./rows/row-plan";
-import { readUpload, storeUpload } from "./stored-upload";
+import { readUpload, storeUpload, withholdFromUpload } from "./stored-upload";
 
 interface Uploader {
   transact: Transact;
@@ -44,9 +45,9 @@ export async function receiveImport(
     TABLE_LIMITS.fileBytes,
     (chunks) => storeUpload(transact, chunks),
   );
-  const { name, file } = upload;
+  let { file } = upload;
   const discardFile = () => transact((scope) => deleteFile(scope, file.fileId));
-  const { outline, sample } = await unlessRepeated(upload)
+  const { outline, sample, holdsSecrets } = await unlessRepeated(upload)
     .then(() =>
       readTable(readUpload(transact, file.fileId), async (table) => {
         const outlined = await outlineFile(table, now.getUTCFullYear());
@@ -59,6 +60,8 @@ export async function receiveImport(
       await discardFile();
       throw error;
     });
+  if (holdsSecrets)
+    file = await withholdFromUpload(transact, file.fileId, outline);
   const id = randomUUID();
   // A download of rejected rows is the same layout, with two columns more.
   const fingerprint = hash(
@@ -69,9 +72,9 @@ export async function receiveImport(
   );
   const mapping = await whileCampaignLasts(transact)(
     async (scope) =>
-      (await rememberedMapping(scope, fingerprint)) ??
+      (await lastImportLike(scope, fingerprint))?.mapping ??
       withBallotColumns(
-        await proposedMapping(scope, outline),
+        await proposedMapping(scope, outline, sample),
         outline.columns,
         sample,
       ),
@@ -86,7 +89,7 @@ export async function receiveImport(
       await scope.db.insert(voterImport).values({
         campaignId: scope.campaignId,
         id,
-        name: name || "Voter file",
+        name: upload.name || "Voter file",
         fileId: file.fileId,
         fileBytes: file.size,
         outline,
@@ -105,32 +108,14 @@ export async function receiveImport(
   return kept;
 }
 
-async function rememberedMapping(
-  { db, campaignId }: CampaignScope,
-  fingerprint: string,
-): Promise<Mapping | undefined> {
-  const [last] = await db
-    .select({ mapping: voterImport.mapping })
-    .from(voterImport)
-    .where(
-      and(
-        eq(voterImport.campaignId, campaignId),
-        eq(voterImport.fingerprint, fingerprint),
-        inArray(voterImport.status, ["running", "done"]),
-      ),
-    )
-    .orderBy(desc(voterImport.startedAt))
-    .limit(1);
-  return last?.mapping;
-}
-
 async function proposedMapping(
   { db, campaignId }: CampaignScope,
   { columns, layoutId }: FileOutline,
+  sample: string[][],
 ): Promise<Mapping> {
   const [office] = await db
     .select({ level: campaign.level })
     .from(campaign)
     .where(eq(campaign.campaignId, campaignId));
-  return proposeMapping(columns, layoutById(layoutId), office!.level);
+  return proposeMapping(columns, layoutById(layoutId), office!.level, sample);
 }

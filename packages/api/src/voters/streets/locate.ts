@@ -40,8 +40,9 @@ export function locate(
   address: ParsedAddress,
   zip: string | null,
   streets: KnownStreets,
+  city?: string | null,
 ): Location | GeocodeFailure {
-  const place = geocode(address, zip, streets);
+  const place = geocode(address, zip, streets, city);
   return typeof place === "string"
     ? place
     : locationAt(place, place.placement, address, place.zip);

@@ -12,6 +12,7 @@ const ORDINALS_AT_ONCE = 1_000;
 interface ZipVoter {
   ordinal: number;
   address: string;
+  city: string | null;
   zip: string;
 }
 
@@ -29,14 +30,14 @@ export async function placeZipVoters(transact: Transact): Promise<number> {
   for (let from = 0; from <= last; from += ORDINALS_AT_ONCE) {
     const voters = await transact(({ sql, campaignId }) =>
       sql<ZipVoter>(
-        "select ordinal, address, zip from voter where campaign_id = $1 and ordinal >= $2 and ordinal < $3 and placement = 'zip'",
+        "select ordinal, address, city, zip from voter where campaign_id = $1 and ordinal >= $2 and ordinal < $3 and placement = 'zip'",
         [campaignId, from, from + ORDINALS_AT_ONCE],
       ),
     );
     const addresses = voters.map(({ address }) => parseAddress(address));
     const streets = await streetsFor(addresses);
     const moves = voters.flatMap((voter, at) => {
-      const location = locate(addresses[at]!, voter.zip, streets);
+      const location = locate(addresses[at]!, voter.zip, streets, voter.city);
       return typeof location === "string" || location.placement === "zip"
         ? []
         : { ...voter, ...location };

@@ -4,12 +4,14 @@ import { townStreetFile } from "@field/geo/sample-town/town-street-file";
 import { readStreetFile } from "@field/geo/streets/read-street-file";
 
 import {
+  eventually,
   finishedImport,
   importVoterFile,
   inventVoterFile,
   newCampaign,
   startStandIn,
   startTestServer,
+  uploadVoterFile,
   votersOf,
 } from "../../testing";
 import type { StandIn, TestServer } from "../../testing";
@@ -21,6 +23,24 @@ const voterFile = (rows: number) =>
   [...inventVoterFile(edges, { rows })].join("");
 
 describe("a county's streets", () => {
+  it("place every voter of an import that was running when they were added", async () => {
+    const campaign = await newCampaign();
+    const { admin } = campaign;
+    // Starts the worker that reads streets, which would otherwise take longer than the import.
+    await (await newCampaign()).admin.upload("/streets", streets);
+    const { id } = await uploadVoterFile(admin, voterFile(10_000));
+    await admin.ok("POST", `/imports/${id}/run`, {});
+    await eventually(
+      async () => (await admin.ok("GET", `/imports/${id}`)).created > 0,
+    );
+    await admin.upload("/streets", streets);
+    expect(await finishedImport(admin, id)).toMatchObject({ created: 10_000 });
+    expect(
+      (await votersOf(campaign)).filter(({ placement }) => placement === "zip")
+        .length,
+    ).toBe(0);
+  });
+
   it("place a file's voters, and reject a street that the county lacks until it is kept by ZIP area", async () => {
     const campaign = await newCampaign();
     expect(await campaign.admin.upload("/streets", streets)).toMatchObject({

@@ -6,7 +6,7 @@ import type {
 } from "@field/validators/voters/import-fields";
 
 import { isBlank } from "../cells/read-values";
-import { headerKey } from "../layouts/recognize-layout";
+import { headerKey } from "../layouts/header-words";
 import { statusInWords } from "./status-words";
 
 const BALLOT =

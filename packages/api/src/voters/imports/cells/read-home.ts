@@ -1,5 +1,6 @@
+import { splitTown } from "@field/geo/address/split-town";
 import { standardWord } from "@field/geo/address/street-words";
-import { normalizeUnit, splitUnit } from "@field/geo/address/units";
+import { splitUnit, unitNumber } from "@field/geo/address/units";
 import { addressCase, nameCase } from "@field/rules/platform/name-case";
 
 import { isBlank, readZip } from "./read-values";
@@ -20,26 +21,40 @@ interface HomeCells {
   zip: string;
 }
 
-const WITH_TOWN = /^(.+), ?([^,\d]+?),? ([A-Z]{2}),?(?: (\d{5})(?:-\d{4})?)?$/i;
+/** Michigan's house number G4120 has its letter in a column of its own. */
+const NUMBER_PREFIX = /^([A-Z]) (?=\d+ \S+ \S)/i;
 
 /** Joins an address's columns, and parts it from a unit or town that is written inside it. */
 export function readHome(cells: HomeCells): Home {
-  const joined = joinParts(cells.address.filter((part) => !isBlank(part)));
-  const [, street = joined, town = "", state = "", zip = ""] =
-    (joined.includes(",") ? WITH_TOWN.exec(joined) : null) ?? [];
+  const joined = joinParts(
+    cells.address.filter((part) => !isBlank(part)),
+  ).replace(NUMBER_PREFIX, "$1");
+  const {
+    street,
+    town = "",
+    state = "",
+    zip = "",
+  } = splitTown(joined, { city: cells.city, zip: readZip(cells.zip) ?? "" });
   const { line, unit: inner } = splitUnit(street);
   const given = cells.unit.filter((part) => !isBlank(part)).join(" ");
-  const unit =
-    inner && normalizeUnit(inner) !== normalizeUnit(given)
-      ? `${inner} ${given}`.trim()
-      : given;
+  const unit = joinUnits(inner, given);
   return {
     address: addressCase(line),
-    unit: normalizeUnit(unit) ? addressCase(unit) : null,
+    unit: unitNumber(unit) ? addressCase(unit) : null,
     city: nameCase(cells.city || town) || null,
     state: (cells.state || state).replaceAll(".", "").toUpperCase() || null,
     zip: readZip(cells.zip || zip),
   };
+}
+
+/** A file may give the unit both in the address and in columns, and either may say more: "Bldg 2 Apt 3" and "3". */
+function joinUnits(inner: string | null, given: string): string {
+  if (!inner) return given;
+  if (unitNumber(inner) === unitNumber(given))
+    return inner.length > given.length ? inner : given;
+  const repeats =
+    unitNumber(inner.slice(inner.lastIndexOf(" ") + 1)) === unitNumber(given);
+  return repeats ? inner : `${inner} ${given}`.trim();
 }
 
 /** Georgia's street name may already hold the direction or type that also has a column of its own. */

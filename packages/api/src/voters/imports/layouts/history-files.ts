@@ -8,7 +8,7 @@ export const HISTORY_FILES: Layout[] = [
     name: "North Carolina vote history",
     signature: "ncid + election_lbl",
     fields: {
-      externalId: "ncid",
+      countyId: "voter_reg_num",
       electionDate: "election_lbl",
       electionType: "election_desc",
     },
@@ -26,7 +26,7 @@ export const HISTORY_FILES: Layout[] = [
         tell: [4, /^(PPP|PRI|RUN|GEN|OTH)$/i],
       },
     ],
-    fields: { voteMethod: "History Code" },
+    fields: { stateId: "Voter ID", voteMethod: "History Code" },
     notVoted: ["N", "B", "P"],
     dateOrder: "month_first",
   },
@@ -34,7 +34,7 @@ export const HISTORY_FILES: Layout[] = [
     id: "mi-history",
     name: "Michigan vote history",
     signature: "VOTER_IDENTIFICATION_NUMBER + ELECTION_DATE",
-    fields: { externalId: "VOTER_IDENTIFICATION_NUMBER" },
+    fields: { stateId: "VOTER_IDENTIFICATION_NUMBER" },
     dateOrder: "month_first",
   },
   {
@@ -56,7 +56,7 @@ export const HISTORY_FILES: Layout[] = [
     id: "co-history",
     name: "Colorado vote history",
     signature: "VOTER_ID + ELECTION_DESCRIPTION",
-    fields: {},
+    fields: { stateId: "VOTER_ID" },
     dateOrder: "month_first",
   },
   {

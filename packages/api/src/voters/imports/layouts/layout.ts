@@ -26,7 +26,7 @@ export interface Layout {
   /** Headers that together mark this layout, written like a field's source. */
   signature: string;
   headerless?: Headerless[];
-  /** Fields not named here are looked for under their common names. */
+  /** Only what the general reading would miss or mistake. */
   fields: FieldSources;
   districts?: Partial<Record<OfficeLevel, string>>;
   /** Status codes of people who are no longer registered. */

@@ -1,40 +1,99 @@
+import { pick } from "es-toolkit";
+
 import type { OfficeLevel } from "@field/validators/platform/enums";
-import { IMPORT_FIELDS } from "@field/validators/voters/import-fields";
+import {
+  hasIdColumn,
+  ID_SOURCES,
+  idField,
+  IMPORT_FIELDS,
+} from "@field/validators/voters/import-fields";
 import type { Mapping } from "@field/validators/voters/import-fields";
 
-import { COMMON_DISTRICTS, COMMON_NAMES } from "./common-names";
+import { holdsIds } from "./cell-looks";
+import { fileColumns, isAboutOther } from "./file-columns";
+import type { FileColumn } from "./file-columns";
+import { findFields } from "./find-fields";
+import { findHome } from "./find-home";
 import type { Layout } from "./layout";
-import { alternatives, headerKey } from "./recognize-layout";
+import { alternatives } from "./recognize-layout";
 
-/** Proposes each field's columns from the layout, then from common names. The district suits the office. */
+/** Proposes each field's columns: those that a known layout names, and the rest by their headers and cells. */
 export function proposeMapping(
-  columns: string[],
+  names: string[],
   layout: Layout | undefined,
+  level: OfficeLevel,
+  sample: string[][],
+): Mapping {
+  const all = fileColumns(names, sample);
+  const mapping = layout ? layoutMapping(all, layout, level) : {};
+  const taken = new Set(Object.values(mapping).flat());
+  const columns = all.filter(({ name }) => !taken.has(name));
+  const found = { ...findFields(columns, level), ...findHome(columns, sample) };
+  for (const field of IMPORT_FIELDS)
+    if (found[field]?.length) mapping[field] ??= found[field];
+
+  settleUnnamedId(mapping, columns);
+  if (mapping.lastName) delete mapping.fullName;
+  if (!mapping.precinct) delete mapping.county;
+  // Beside a home address, an election date is only the last one voted in.
+  if (mapping.address) {
+    delete mapping.electionDate;
+    delete mapping.electionType;
+  }
+  return mapping.electionDate
+    ? pick(mapping, [
+        ...ID_SOURCES.map(idField),
+        "electionDate",
+        "electionType",
+        "voteMethod",
+      ])
+    : mapping;
+}
+
+function layoutMapping(
+  columns: FileColumn[],
+  layout: Layout,
   level: OfficeLevel,
 ): Mapping {
   const byKey = new Map(
-    columns.toReversed().map((column) => [headerKey(column), column]),
+    columns.toReversed().map(({ key, name }) => [key, name]),
   );
-  const own = { ...layout?.fields, district: layout?.districts?.[level] };
-  const common = { ...COMMON_NAMES, district: COMMON_DISTRICTS[level] };
-
+  const sources = { ...layout.fields, district: layout.districts?.[level] };
   const mapping: Mapping = {};
   for (const field of IMPORT_FIELDS) {
-    const found = [own[field], common[field]]
-      .flatMap((source) => (source ? alternatives(source) : []))
+    const source = sources[field];
+    const found = (source ? alternatives(source) : [])
       .map((keys) => keys.flatMap((key) => byKey.get(key) ?? []))
       .find((present) => present.length > 0);
     if (found) mapping[field] = found;
   }
-
-  if (mapping.lastName) delete mapping.fullName;
-  if (!mapping.precinct) delete mapping.county;
-  // Beside a home address, an election date is only the last one voted in.
-  if (mapping.address) delete mapping.electionDate;
-  if (!mapping.electionDate) return mapping;
-  const { externalId, electionDate, electionType, voteMethod } = mapping;
-  return { externalId, electionDate, electionType, voteMethod };
+  return mapping;
 }
+
+/** Judges an id whose header does not say whose numbering it is. */
+function settleUnnamedId(mapping: Mapping, columns: FileColumn[]): void {
+  const { externalId, ...others } = mapping;
+  const id = columns.find(({ name }) => name === externalId?.[0]);
+  if (!id) {
+    const likely = !hasIdColumn(others) && columns.find(isLikelyId);
+    if (likely) mapping.externalId = [likely.name];
+    return;
+  }
+  const isStateFile =
+    !!others.address && !(others.stateId ?? others.vanId ?? others.vendorId);
+  const isStateId = isStateFile && id.words.includes("voter");
+  const numbersRows = id.key === "id" && hasIdColumn(others);
+  if (isStateId) mapping.stateId = externalId;
+  if (isStateId || numbersRows) delete mapping.externalId;
+}
+
+const isLikelyId = (column: FileColumn): boolean =>
+  /(voter|vtr|reg|person|vr).*(id|key|ref|no|nbr|num|number)$/.test(
+    column.key,
+  ) &&
+  !/phone|house|zip|addr|str?(eet)?n/.test(column.key) &&
+  !isAboutOther(column) &&
+  holdsIds(column);
 
 export function isMailingColumn(column: string): boolean {
   return /(?<!e.?)mail.*(add|street)|^m_?address/i.test(column);

@@ -1,4 +1,5 @@
 import { BALLOT_FILES } from "../ballots/ballot-layouts";
+import { headerKey } from "./header-words";
 import { HISTORY_FILES } from "./history-files";
 import type { Layout } from "./layout";
 import { STATES_WITH_HEADERS } from "./states-with-headers";
@@ -12,10 +13,6 @@ const LAYOUTS = [
   ...HISTORY_FILES,
   ...VENDORS,
 ];
-
-/** Headers are compared without case, spaces or punctuation. */
-export const headerKey = (header: string): string =>
-  header.toLowerCase().replace(/[^\p{L}\d]/gu, "");
 
 /** The alternatives in a field's source, each as the header keys that it joins. */
 export const alternatives = (source: string): string[][] =>

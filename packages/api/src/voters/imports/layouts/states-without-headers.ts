@@ -35,9 +35,7 @@ export const STATES_WITHOUT_HEADERS: Layout[] = [
     signature: "Records Exemption + Residence Address 1",
     headerless: [{ names: FLORIDA, tell: [1, /^[A-Z]{3}$/i] }],
     fields: {
-      address: "Residence Address 1",
-      unit: "Residence Address 2",
-      phone: "Area Code + Daytime Phone",
+      stateId: "Voter ID",
       protected: "Records Exemption",
     },
     // Florida's IND is the Independent Party, not the lack of one.
@@ -55,7 +53,7 @@ export const STATES_WITHOUT_HEADERS: Layout[] = [
         tell: [10, /^[AI]$/i],
       },
     ],
-    fields: {},
+    fields: { stateId: "Voter ID" },
     districts: {
       federal: "District 8",
       state: "District 6",
@@ -83,13 +81,11 @@ export const STATES_WITHOUT_HEADERS: Layout[] = [
       },
     ],
     fields: {
-      externalId: "SBOEID",
+      stateId: "SBOEID",
       address:
         "RADDNUMBER + RHALFCODE + RPREDIRECTION + RSTREETNAME + RPOSTDIRECTION + RADDRNONSTD",
       unit: "RAPARTMENTTYPE + RAPARTMENT",
-      city: "RCITY",
-      zip: "RZIP5",
-      party: "ENROLLMENT",
+      countyId: "COUNTYVRNUMBER",
       precinct: "ED",
       county: "COUNTYCODE + TOWNCITY + WARD + AD",
     },

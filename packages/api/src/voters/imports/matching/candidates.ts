@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import { ID_SOURCES } from "@field/validators/voters/import-fields";
 import type { IdSource } from "@field/validators/voters/import-fields";
 
@@ -79,7 +81,9 @@ export class Candidates<Known extends Identity> {
     this.addRead(
       await this.lookups.by(
         "matchKey",
-        people.flatMap(({ matchKey }) => matchKey ?? []),
+        people.flatMap(({ matchKey, formerMatchKey }) =>
+          compact([matchKey, formerMatchKey]),
+        ),
       ),
     );
   }
@@ -132,8 +136,10 @@ export class Candidates<Known extends Identity> {
     );
   }
 
-  atAddress({ matchKey }: Person): readonly Known[] {
-    return this.byMatchKey.get(matchKey ?? "") ?? NONE;
+  atAddress({ matchKey, formerMatchKey }: Person): readonly Known[] {
+    return [formerMatchKey, matchKey].flatMap(
+      (key) => this.byMatchKey.get(key ?? "") ?? [],
+    );
   }
 
   bornAlike({ birth, firstName, lastName }: Person): readonly Known[] {

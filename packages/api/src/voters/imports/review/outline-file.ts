@@ -3,6 +3,7 @@ import type { FileOutline } from "@field/db/schema/voters/imports";
 import type { Table } from "../../../platform/tables/read-table";
 import { electionColumns } from "../history/election-columns";
 import { headerlessNames, recognizeLayout } from "../layouts/recognize-layout";
+import { withheldColumns, withholder } from "../rows/withhold";
 
 /** Thousands of rows of a narrow file, and still a hundred of the widest. */
 const SAMPLE = {
@@ -16,7 +17,11 @@ const SAMPLE = {
 export async function outlineFile(
   table: Table,
   thisYear: number,
-): Promise<{ outline: FileOutline; sample: string[][] }> {
+): Promise<{
+  outline: FileOutline;
+  sample: string[][];
+  holdsSecrets: boolean;
+}> {
   const sampleRows = Math.max(
     SAMPLE.minRows,
     Math.ceil(SAMPLE.cells / table.columns.length),
@@ -47,19 +52,23 @@ export async function outlineFile(
     sample.map((cells) => cells.length).sort((a, b) => a - b)[
       Math.floor(sample.length / 4)
     ] ?? 0;
-  return {
-    sample,
-    outline: {
+  const outline = {
+    columns,
+    width: Math.max(columns.length, sample.length > 1 ? usualWidth : 0),
+    layoutId: layout?.id ?? null,
+    electionColumns: electionColumns(
       columns,
-      width: Math.max(columns.length, sample.length > 1 ? usualWidth : 0),
-      layoutId: layout?.id ?? null,
-      electionColumns: electionColumns(
-        columns,
-        mapName ? await table.peekAt(mapName) : [],
-        thisYear,
-      ),
-      otherParts: table.otherParts.filter((name) => name !== mapName),
-      sampleIsWhole: !isFull(),
-    },
+      mapName ? await table.peekAt(mapName) : [],
+      thisYear,
+    ),
+    otherParts: table.otherParts.filter((name) => name !== mapName),
+    withheld: withheldColumns(columns, sample),
+    sampleIsWhole: !isFull(),
   };
+  const places = outline.withheld.map((name) => columns.indexOf(name));
+  const holdsSecrets = sample.some((cells) =>
+    places.some((at) => /\d/.test(cells[at] ?? "")),
+  );
+  sample.forEach(withholder(outline));
+  return { outline, sample, holdsSecrets };
 }

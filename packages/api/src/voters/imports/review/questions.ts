@@ -6,6 +6,8 @@ import type { ImportQuestion } from "@field/validators/voters/imports";
 
 import { readDate } from "../cells/read-date";
 import { scoreValue, TOP_OF_SHORT_SCALES } from "../cells/read-values";
+import { hasHouseNumber } from "../layouts/cell-looks";
+import { personReader } from "../rows/person-reader";
 import type { RowPlan } from "../rows/row-plan";
 
 type Asking<Key> = Extract<ImportQuestion, { key: Key }>;
@@ -71,6 +73,26 @@ export function settleSupportScale(
           ]
         : []),
       { value: "percent", label: "0 to 100, and these are all low" },
+    ],
+  };
+}
+
+/** Most often the house number is in a column that nobody has chosen. */
+export function askHouseNumbers(
+  plan: RowPlan,
+  sample: string[][],
+): Asking<"houseNumbers"> | undefined {
+  if (!plan.mapping.address) return undefined;
+  const addresses = sample
+    .map(personReader(plan))
+    .flatMap(({ home, leftOut }) => (!leftOut && home.address) || []);
+  const without = addresses.filter((address) => !hasHouseNumber(address));
+  if (without.length <= addresses.length / 2) return undefined;
+  return {
+    key: "houseNumbers",
+    text: `Most addresses, such as "${without[0]}", have no house number or no street. If that is in another column, add it to Home address.`,
+    options: [
+      { value: "none", label: "The file has none; import them as they are" },
     ],
   };
 }

@@ -7,13 +7,24 @@ import type { ImportChoices, Review } from "@field/validators/voters/imports";
 
 import { refuse } from "../../../platform/errors";
 import type { Transact } from "../../../platform/services";
+import { listKeptFields } from "../../kept/kept-fields";
 import { reviewBallots } from "../ballots/review-ballots";
-import { getImport } from "../import-record";
+import { getImport, lastImportLike } from "../import-record";
+import { fileColumns } from "../layouts/file-columns";
 import { planRows, withoutEmptyFields } from "../rows/row-plan";
-import { mappingProblem, mappingWarnings } from "./check-mapping";
+import {
+  columnWarnings,
+  mappingProblem,
+  mappingWarnings,
+} from "./check-mapping";
 import { offerElections } from "./offer-elections";
 import { previewRows } from "./preview-rows";
-import { settleDateOrder, settleSupportScale } from "./questions";
+import { keepableColumns, settleKept } from "./propose-kept";
+import {
+  askHouseNumbers,
+  settleDateOrder,
+  settleSupportScale,
+} from "./questions";
 
 export interface ImportSettings {
   id: string;
@@ -29,10 +40,15 @@ export async function reviewImport(
   transact: Transact,
   { id, ...given }: ImportSettings,
 ): Promise<Review> {
-  const { record, earlier } = await transact(async (scope) => ({
-    record: await getImport(scope, id),
-    earlier: await electionsCountedBefore(scope),
-  }));
+  const { record, earlier, last, fields } = await transact(async (scope) => {
+    const record = await getImport(scope, id);
+    return {
+      record,
+      earlier: await electionsCountedBefore(scope),
+      last: await lastImportLike(scope, record.fingerprint),
+      fields: await listKeptFields(scope),
+    };
+  });
   if (record.status !== "mapping")
     throw refuse("CONFLICT", "This import has already started.");
   const { outline, sample, createdAt } = record;
@@ -49,6 +65,9 @@ export async function reviewImport(
     typeof supportScale === "object" ? plan.layout?.supportScale : supportScale;
   const { offered, byDefault } = offerElections(plan, sample, earlier);
   choices.elections ??= byDefault;
+  const columns = fileColumns(outline.columns, sample);
+  const keepable = keepableColumns(plan, columns, fields);
+  choices.kept = settleKept(keepable, choices.kept, last);
 
   return {
     id,
@@ -63,12 +82,14 @@ export async function reviewImport(
     ),
     mapping,
     choices,
-    questions: [dateOrder, supportScale].filter(
+    questions: [dateOrder, supportScale, askHouseNumbers(plan, sample)].filter(
       (settled) => typeof settled === "object",
     ),
     elections: offered,
+    keepable,
+    withheld: outline.withheld ?? [],
     preview: previewRows(plan, sample),
-    warnings: mappingWarnings(plan),
+    warnings: [...mappingWarnings(plan), ...columnWarnings(plan, columns)],
     problem: mappingProblem(plan),
     ...(plan.kind === "ballots" &&
       (await transact((scope) => reviewBallots(scope, record, plan)))),

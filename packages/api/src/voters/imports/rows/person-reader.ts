@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 
 import { parseAddress } from "@field/geo/address/parse-address";
 import type { ParsedAddress } from "@field/geo/address/parse-address";
-import { normalizeUnit } from "@field/geo/address/units";
+import { unitNumber } from "@field/geo/address/units";
 import { couldBeInUs } from "@field/geo/point";
 import { nameCase } from "@field/rules/platform/name-case";
 import { remember } from "@field/rules/platform/remember";
@@ -23,7 +23,8 @@ import {
   readScore,
 } from "../cells/read-values";
 import { electionMarkReader, hasElections } from "../history/election-marks";
-import { headerKey, layoutById } from "../layouts/recognize-layout";
+import { headerKey } from "../layouts/header-words";
+import { layoutById } from "../layouts/recognize-layout";
 import type { Person, Voter } from "./person";
 import { readLeftOut } from "./read-left-out";
 import type { RowPlan } from "./row-plan";
@@ -97,8 +98,8 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
           ? readId(cell("externalId"), layout?.idDigits)
           : null,
     };
-    const spelled = (field: PlainField): string | null => {
-      const [text, { read }] = [cell(field), voterField(field)];
+    const spelled = (field: PlainField, otherwise = ""): string | null => {
+      const [text, { read }] = [cell(field) || otherwise, voterField(field)];
       return text && read ? read(text) : text || null;
     };
     const within = plan
@@ -123,8 +124,17 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
         plan.kind === "voters"
           ? matchKey(name, address, home.unit, point)
           : null,
+      formerMatchKey:
+        plan.kind === "voters" && name.suffix && last
+          ? matchKey(
+              { firstName: first, lastName: last },
+              address,
+              home.unit,
+              point,
+            )
+          : null,
       plain: {
-        suffix: spelled("suffix"),
+        suffix: spelled("suffix", name.suffix),
         gender: spelled("gender"),
         language: spelled("language"),
         party: plan.mapping.party ? partyOf(cell("party"), home.state) : null,
@@ -181,7 +191,7 @@ function matchKey(
 ): string {
   const letters = `${nameLetters(name.firstName)}|${nameLetters(name.lastName)}`;
   const place = address.street
-    ? `${address.number}|${address.street}|${normalizeUnit(unit)}`
+    ? `${address.number}|${address.street}|${unitNumber(unit)}`
     : `${point.lat},${point.lng}`;
   return hash("md5", `${letters}|${place}`);
 }

@@ -19,6 +19,8 @@ export interface Person {
   ids: Pick<Voter, IdSource>;
   idKind: Voter["idKind"];
   matchKey: string | null;
+  /** Theirs if 0.2.0 stored them, which left a suffix inside the last name. */
+  formerMatchKey: string | null;
   plain: Pick<Voter, PlainField>;
   firstName: string;
   lastName: string;

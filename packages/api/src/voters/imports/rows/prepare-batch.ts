@@ -80,7 +80,7 @@ export function batchPreparer(
     );
     for (const row of toGeocode) {
       const { address, home } = row.person;
-      const found = locate(address, home.zip, streets);
+      const found = locate(address, home.zip, streets, home.city);
       row.location =
         keepByZip && found === "unknown_street"
           ? locationAt(zipPoint(home.zip!)!, "zip", address, home.zip)

@@ -4,7 +4,7 @@ import { readFlag } from "../cells/read-values";
 import type { RowPlan } from "./row-plan";
 
 const REMOVED =
-  /^(removed|denied|purged|cancell?ed|rejected|unregistered|not registered)/i;
+  /^(removed|denied|purged|cancell?ed|rejected|unregistered|not registered|not eligible|ineligible|deleted)/i;
 const DECEASED = /^(deceased|dead)/i;
 
 /** Why a row's person must not be contacted, if so. An "inactive" voter is still registered. */

@@ -8,8 +8,6 @@ import { readDate } from "../cells/read-date";
 import { readNumber } from "../cells/read-values";
 import type { RowPlan } from "../rows/row-plan";
 
-const SOCIAL_SECURITY_NUMBER = /\b\d{3}([- ])\d\d\1\d{4}\b/g;
-const SHORTEST_SECRET = "123-45-6789".length;
 const WITH_THOUSANDS = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 /** A two-digit year may be a coming election's. */
 const YEARS_AHEAD = 2;
@@ -19,11 +17,6 @@ export interface KeptReader {
   /** A row's value for each slot. One that is not of its field's kind stays as written. */
   read: (row: string[]) => string[];
 }
-
-export const withoutSecrets = (cell: string): string =>
-  cell.length < SHORTEST_SECRET
-    ? cell
-    : cell.replace(SOCIAL_SECURITY_NUMBER, "");
 
 /** The field of each kept column. Before the run, one that the campaign lacks is given a slot that nobody has filled. */
 export function fieldsOfColumns(
@@ -45,11 +38,7 @@ export function keptReader(
   campaignFields: KeptFieldRow[],
 ): KeptReader {
   const asText = (cell: string): string =>
-    withoutSecrets(
-      cell.includes(CELL_SEPARATOR)
-        ? cell.replaceAll(CELL_SEPARATOR, " ")
-        : cell,
-    );
+    cell.includes(CELL_SEPARATOR) ? cell.replaceAll(CELL_SEPARATOR, " ") : cell;
   const readers: Record<KeptKind, (cell: string) => string> = {
     text: asText,
     choice: asText,

@@ -19,7 +19,6 @@ import type { PreparedBatch } from "../rows/prepare-batch";
 import { Listings } from "../undoing/listings";
 import { recordBatch, recordChanges } from "../undoing/undo-record";
 import type { ImportRun } from "./import-run";
-import { withoutSecrets } from "./kept-cells";
 import { settleBatch } from "./settle-batch";
 import type { Settled } from "./settle-batch";
 import { VoterEdits } from "./voter-edits";
@@ -74,7 +73,7 @@ export async function saveBatch(
         kind: kind ?? ("other" as const),
         ordinal,
         reason: source.part ? `${source.part}: ${reason}` : reason,
-        cells: source.cells.map(withoutSecrets),
+        cells: source.cells,
       })),
   );
   return { tally: tallyWith(settled, before), saved };

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import type { ImportField } from "@field/validators/voters/import-fields";
 import {
   BALLOT_FIELDS,
+  hasIdColumn,
   ID_SOURCES,
   idField,
   IMPORT_FIELD_LABELS,
@@ -22,7 +23,6 @@ interface MappingListProps {
 }
 
 const ALWAYS_SHOWN: ImportField[] = [
-  "externalId",
   "firstName",
   "lastName",
   "address",
@@ -46,6 +46,7 @@ export function MappingList({ review, onMap }: MappingListProps): ReactElement {
   const shown = IMPORT_FIELDS.filter(
     (field) =>
       showsAll ||
+      (field === "externalId" && !hasIdColumn(review.mapping)) ||
       (isBallots
         ? review.mapping[field] !== undefined &&
           READ_FOR_BALLOTS.includes(field)

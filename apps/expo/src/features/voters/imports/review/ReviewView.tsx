@@ -19,6 +19,7 @@ import { BallotElection } from "./BallotElection";
 import { ElectionChoice } from "./ElectionChoice";
 import { Forecast } from "./Forecast";
 import { KeepOnlyChoice } from "./KeepOnlyChoice";
+import { KeptColumns } from "./KeptColumns";
 import { MappingList } from "./MappingList";
 import { PreviewTable } from "./PreviewTable";
 import { QuestionCard } from "./QuestionCard";
@@ -40,7 +41,7 @@ export function ReviewView({
   id: string;
   name: string;
 }): ReactElement {
-  const { query, isStale, map, choose } = useReview(id);
+  const { query, isStale, map, choose, keep } = useReview(id);
   const review = query.data;
   const run = useMutation(
     trpc.imports.run.mutationOptions({
@@ -141,6 +142,7 @@ export function ReviewView({
               left={<MappingList review={review} onMap={map} />}
               right={
                 <>
+                  <KeptColumns review={review} onKeep={keep} />
                   {review.elections.length > 0 && (
                     <ElectionChoice
                       offered={review.elections}

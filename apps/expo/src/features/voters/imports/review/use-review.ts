@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import type {
   ImportField,
+  KeptKind,
   Mapping,
 } from "@field/validators/voters/import-fields";
 import type { ImportChoices } from "@field/validators/voters/imports";
@@ -18,10 +19,12 @@ export interface ReviewState {
   isStale: boolean;
   map: (field: ImportField, columns: string[]) => void;
   choose: (choices: ImportChoices) => void;
+  keep: (kinds: Record<string, KeptKind | null>) => void;
 }
 
 /** An answer is about one column, so it is asked again when the field gets another. */
 const ANSWER_FOR: Partial<Record<ImportField, keyof ImportChoices>> = {
+  address: "houseNumbers",
   dob: "dateOrder",
   supportScore: "supportScale",
   electionDate: "elections",
@@ -32,12 +35,20 @@ const ANSWER_FOR: Partial<Record<ImportField, keyof ImportChoices>> = {
 export function useReview(id: string): ReviewState {
   const [mapping, setMapping] = useState<Mapping>();
   const [choices, setChoices] = useState<ImportChoices>({});
+  const [kinds, setKinds] = useState(new Map<string, KeptKind | null>());
   const { data, error, refetch, isPlaceholderData } = useQuery(
     trpc.imports.review.queryOptions(
       { id, mapping, choices },
       { placeholderData: keepPreviousData, staleTime: Infinity },
     ),
   );
+  // Only the admin's changes are held, so that a column which a field lets go of is kept like any other.
+  const kept = data?.keepable.flatMap(({ column }) => {
+    const kind = kinds.has(column)
+      ? kinds.get(column)
+      : data.choices.kept?.find((one) => one.column === column)?.kind;
+    return kind ? { column, kind } : [];
+  });
   return {
     query: {
       error,
@@ -45,7 +56,7 @@ export function useReview(id: string): ReviewState {
       data: data && {
         ...data,
         mapping: mapping ?? data.mapping,
-        choices: { ...data.choices, ...choices },
+        choices: { ...data.choices, ...choices, kept },
       },
     },
     isStale: isPlaceholderData,
@@ -57,6 +68,7 @@ export function useReview(id: string): ReviewState {
         ),
       );
     },
+    keep: (more) => setKinds(new Map([...kinds, ...Object.entries(more)])),
     choose: (more) => setChoices({ ...choices, ...more }),
   };
 }

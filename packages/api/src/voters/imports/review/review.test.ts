@@ -1,0 +1,129 @@
+import { text } from "node:stream/consumers";
+import { expect, test } from "vitest";
+
+import {
+  finishedImport,
+  importVoterFile,
+  newCampaign,
+  uploadVoterFile,
+} from "../../../testing";
+import { getImport } from "../import-record";
+import { readUpload } from "../stored-upload";
+
+const fileWith = (header: string, ...rows: string[]) =>
+  [
+    `First,Last,Address,Zip,${header}`,
+    ...rows.map((row, at) => `Ada,Testa,${at + 1} Oak St,32570,${row}`),
+  ].join("\n");
+
+test("every other column is kept with its likely kind, and what an admin changed holds for the next file", async () => {
+  const { admin } = await newCampaign();
+  const file = fileWith(
+    "Turnout,Registered,Senate,Polling Place,Email,Status,General24,",
+    "71.5,02/18/2020,7,Mock Hall,a@example.com,Active,Y,",
+    "8,##/##/####,12,Mock Hall,b@example.com,Inactive,,",
+  );
+  expect((await uploadVoterFile(admin, file)).choices.kept).toEqual([
+    { column: "Turnout", kind: "number" },
+    { column: "Registered", kind: "date" },
+    { column: "Senate", kind: "choice" },
+    { column: "Polling Place", kind: "choice" },
+    { column: "Email", kind: "text" },
+    { column: "Status", kind: "choice" },
+  ]);
+  const kept = [{ column: "Senate", kind: "number" }];
+  await importVoterFile(admin, file, { choices: { kept } });
+  expect((await admin.ok("GET", "/fields")).fields).toMatchObject([
+    { label: "Senate", kind: "number" },
+  ]);
+  expect((await uploadVoterFile(admin, file)).choices.kept).toEqual(kept);
+});
+
+test("Social Security and license numbers are in no review, upload, table or download, even when asked for", async () => {
+  const { admin, transact } = await newCampaign();
+  const SECRET = /987.?65.?432|T000|4329|7654321/;
+  const review = await uploadVoterFile(
+    admin,
+    fileWith(
+      "Tax,Card,Last4SSN,DL #,Notes",
+      "987-65-4320,T000-000-00-000-0,4329,X7654321,Gave 987-65-4321 by phone",
+      "987-65-4322,T000-000-00-001-0,4329,X7654321,",
+      "stray,987654323,T000-000-00-002-0,4329,X7654321,Late",
+    ),
+  );
+  const { id } = review;
+  expect(review.withheld).toEqual(["Tax", "Card", "Last4SSN", "DL #"]);
+  const record = await transact((scope) => getImport(scope, id));
+  const upload = await text(readUpload(transact, record.fileId));
+  expect(
+    JSON.stringify([review, record, upload]).replace(/[\da-f-]{36,}/g, ""),
+  ).not.toMatch(SECRET);
+
+  const run = (settings) =>
+    admin.request("POST", `/imports/${id}/run`, settings);
+  expect(
+    await run({ mapping: { ...review.mapping, externalId: ["Tax"] } }),
+  ).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining("never stored") },
+  });
+  await run({
+    choices: {
+      kept: ["Tax", "Notes"].map((column) => ({ column, kind: "text" })),
+    },
+  });
+  expect(await finishedImport(admin, id)).toMatchObject({
+    created: 2,
+    rejected: [{ row: 4 }],
+  });
+  expect((await admin.ok("GET", "/fields")).fields).toMatchObject([
+    { label: "Notes" },
+  ]);
+  const stored = await transact(({ sql, campaignId }) =>
+    sql("select cells from kept_row where campaign_id = $1", [campaignId]),
+  );
+  expect(JSON.stringify(stored)).toContain("by phone");
+  expect(
+    JSON.stringify([stored, await admin.ok("GET", `/imports/${id}/rejected`)]),
+  ).not.toMatch(SECRET);
+});
+
+test("a likely phone or score column that is not mapped, and a language that is not known, are pointed out", async () => {
+  const { admin } = await newCampaign();
+  const { id, mapping, warnings } = await uploadVoterFile(
+    admin,
+    fileWith("Reach At,Dem Model Score,Language", "(850) 555-0101,71,Martian"),
+  );
+  expect(warnings).toEqual([
+    expect.stringMatching(/"Reach At".*phone/),
+    expect.stringMatching(/"Dem Model Score".*score/),
+    expect.stringContaining('"Martian"'),
+  ]);
+  const mended = await admin.ok("POST", `/imports/${id}/review`, {
+    mapping: {
+      ...mapping,
+      phone: "Reach At",
+      supportScore: "Dem Model Score",
+      language: [],
+    },
+  });
+  expect(mended.warnings).toEqual([]);
+});
+
+test("a file whose addresses mostly lack a house number waits for their column, or for a word that it has none", async () => {
+  const { admin } = await newCampaign();
+  const file =
+    "First,Last,Hausnr,Street Name,Zip\nAda,Testa,412,5th Ave,32570\nBen,Testa,9,Oak St,32570";
+  const { id, mapping } = await uploadVoterFile(admin, file);
+  expect(await admin.request("POST", `/imports/${id}/run`, {})).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining("no house number") },
+  });
+  for (const settings of [
+    { mapping: { ...mapping, address: ["Hausnr", "Street Name"] } },
+    { choices: { houseNumbers: "none" } },
+  ])
+    expect(
+      await importVoterFile((await newCampaign()).admin, file, settings),
+    ).toMatchObject({ created: 2 });
+});
