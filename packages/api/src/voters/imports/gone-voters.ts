@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { chunk } from "es-toolkit";
-import type { TypedFastBitSet } from "typedfastbitset";
+import { TypedFastBitSet } from "typedfastbitset";
 
 import type { CampaignScope } from "@field/db";
 import { counted } from "@field/rules/platform/wording";
@@ -54,8 +54,8 @@ export async function settleGoneVoters(
 }
 
 /**
- * Whom this source's last file listed. One that holds under half of this file's known voters, such as
- * another county's or a few mended rows, is not an earlier edition of it.
+ * Whom the last edition of this file listed. A few mended rows are no edition of it, since they hold under half
+ * of its known voters. Nor is another county's file, which shares only movers; whoever that lists is not gone.
  */
 async function listedByLastFile(
   transact: Transact,
@@ -70,13 +70,16 @@ async function listedByLastFile(
   const known = listed.new_difference(
     await readOrdinals(transact, record.id, "added"),
   );
+  const elsewhere = new TypedFastBitSet();
   for (const run of earlier.reverse()) {
     const theirs = await readListed(transact, run);
     const shared = theirs.intersection_size(known);
     const isSameArea =
-      !!record.choices.keepOnly &&
-      isDeepStrictEqual(run.choices.keepOnly, record.choices.keepOnly);
-    if (shared * 2 >= known.size() && (shared > 0 || isSameArea)) return theirs;
+      (shared > 0 && shared * 2 >= Math.min(theirs.size(), listed.size())) ||
+      (!!record.choices.keepOnly &&
+        isDeepStrictEqual(run.choices.keepOnly, record.choices.keepOnly));
+    if (!isSameArea) elsewhere.union(theirs);
+    else if (shared * 2 >= known.size()) return theirs.difference(elsewhere);
   }
 }
 

@@ -5,6 +5,7 @@ import type { JobRun } from "../../platform/jobs/job";
 import { readTable } from "../../platform/tables/read-table";
 import type { Table } from "../../platform/tables/read-table";
 import { settleGoneVoters } from "./gone-voters";
+import { saveVotes } from "./history/save-votes";
 import type { ImportRecord } from "./import-record";
 import type { FileRow, PreparedBatch } from "./rows/prepare-batch";
 import { withholder } from "./rows/withhold";
@@ -25,8 +26,8 @@ interface Stretch {
   from: number;
   to: number;
   rows: FileRow[];
-  /** The others, which the last file had too, by their place in its listings. */
-  repeats: number[];
+  /** The others, which the last file had too, each with its place in that file's listings. */
+  repeats: { at: number; ordinal: number; cells: string[] }[];
 }
 
 /**
@@ -54,10 +55,12 @@ export async function importFile(
       );
       if (!ours) return false;
       if (seen && repeats.length > 0) {
-        for (const at of repeats) run.listed.add(seen.listings.ordinal(at));
+        for (const { ordinal } of repeats) run.listed.add(ordinal);
         await recordBatch(scope, run.id, {
-          listings: seen.listings.pick(repeats),
+          listings: seen.listings.pick(repeats.map(({ at }) => at)),
         });
+        // Stated again, so that they outlast an undo of the last file.
+        await saveVotes(scope, run.id, run.plan, repeats);
       }
       const { tally } = await saveBatch(scope, run, ours.tally, batch, {
         onWriting,
@@ -127,7 +130,7 @@ async function* stretchesAfter(
       const at = seen?.find(hash);
       if (at === undefined || listed.has(seen!.listings.ordinal(at)))
         stretch.rows.push({ number, cells, part, position, hash });
-      else stretch.repeats.push(at);
+      else stretch.repeats.push({ at, ordinal: seen!.listings.ordinal(at), cells });
       stretch.to = position;
       if (
         stretch.rows.length < BATCH_ROWS &&

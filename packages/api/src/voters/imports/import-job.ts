@@ -10,10 +10,13 @@ import { deleteUnownedFiles } from "../../platform/files/delete-unowned-files";
 import type { Chore, Job } from "../../platform/jobs/job";
 import type { Transact } from "../../platform/services";
 import { placeZipVoters } from "../streets/place-zip-voters";
+import { followCurrentElection } from "../elections/already-voted";
+import { importBallots } from "./ballots/import-ballots";
 import { importFile } from "./import-file";
 import type { ImportRecord } from "./import-record";
 import { endImport, getImport, updateImport } from "./import-record";
 import { keepByZip } from "./keep-by-zip";
+import { planRows } from "./rows/row-plan";
 
 export const importJob: Job<{ id: string }> = {
   name: "voter-import",
@@ -21,12 +24,15 @@ export const importJob: Job<{ id: string }> = {
   async run(run) {
     const record = await run.transact((scope) => getImport(scope, run.data.id));
     if (record.status !== "running") return;
+    const { kind } = planRows(record, record.createdAt);
+    const importRows = kind === "ballots" ? importBallots : importFile;
     // Once the file has been read, only its rejected rows are left to run on.
-    const finished = await (record.fileId ? importFile : keepByZip)(
+    const finished = await (record.fileId ? importRows : keepByZip)(
       run,
       record,
     );
     await placeOnNewStreets(run.transact, record);
+    await followCurrentElection(run.transact);
     if (finished) await run.transact((scope) => endImport(scope, record.id));
   },
 

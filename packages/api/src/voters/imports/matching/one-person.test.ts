@@ -140,6 +140,14 @@ describe("voters who are gone from a source's file", () => {
     expect((await load(STATE[0], STATE[1])).tally.missing).toBe(1);
   });
 
+  it("are not a whole county because one of its voters moved to the next, nor that mover", async () => {
+    const county = (...ids) => [STATE[0], ...ids.map((id) => `${id},Ada,Testa${id},,${id} Oak St,32570`)];
+    const { admin, load } = await campaignWith(...county(1, 2, 3, 4));
+    expect((await load(...county(4, 5, 6, 7))).tally.missing).toBe(0);
+    const { id } = await load(...county(1, 2));
+    expect(await admin.trpc.imports.missing.query({ id })).toMatchObject({ count: 1, voters: [{ lastName: "Testa3" }] });
+  });
+
   it("include one who moved out of the kept county", async () => {
     const { admin } = await newCampaign();
     const load = (area) =>

@@ -20,7 +20,6 @@ export function mergeVoter(
     matchKey: person.matchKey,
     firstName: person.firstName || null,
     lastName: person.lastName || null,
-    alreadyVoted: person.alreadyVoted,
     active: person.isRegistered || null,
   };
   const changes: Record<string, unknown> = {

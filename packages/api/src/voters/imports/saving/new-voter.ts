@@ -50,7 +50,7 @@ export function newVoter(
       plain.voteHistoryCount ?? (person.hasBlankHistory ? 0 : null),
     votedIn: null,
     supportScore: plain.supportScore,
-    alreadyVoted: person.alreadyVoted ?? false,
+    alreadyVoted: false,
     active: true,
     missingFrom: null,
     departed: null,

@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { insertRows, reserveOrdinals } from "@field/db";
+import { reserveOrdinals } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { importRejection } from "@field/db/schema/voters/imports";
 import {
   EMPTY_TALLY,
   TALLY_KEYS,
@@ -10,6 +9,7 @@ import {
 import type { ImportTally } from "@field/validators/voters/import-fields";
 
 import { readKeptRows } from "../../kept/kept-rows";
+import { saveVotes } from "../history/save-votes";
 import { lockingLookups } from "../matching/voter-lookups";
 import type { VoterLookups } from "../matching/voter-lookups";
 import { matchVoters } from "../matching/voter-matcher";
@@ -19,12 +19,10 @@ import type { PreparedBatch } from "../rows/prepare-batch";
 import { Listings } from "../undoing/listings";
 import { recordBatch, recordChanges } from "../undoing/undo-record";
 import type { ImportRun } from "./import-run";
+import { saveRejections } from "./save-rejections";
 import { settleBatch } from "./settle-batch";
 import type { Settled } from "./settle-batch";
 import { VoterEdits } from "./voter-edits";
-
-/** Further rejected rows are only counted. So many mean a wrong mapping or a wrong file. */
-const MAX_REJECTIONS_KEPT = 200_000;
 
 interface SaveOptions {
   /** Tells when the database has long work in hand. */
@@ -54,28 +52,17 @@ export async function saveBatch(
   await edits.write(scope, onWriting);
   const added = [...edits.added].map(({ ordinal }) => ordinal);
   if (added.length > 0) await reserveOrdinals(scope, added.length);
+  const withNewVotes = await saveVotes(scope, run.id, run.plan, saved);
+  for (const row of saved)
+    if (row.as === "unchanged" && withNewVotes.has(row.ordinal))
+      row.as = "updated";
   await recordChanges(scope, run.id, edits.changes);
   await recordBatch(scope, run.id, {
     listings: new Listings(run.plan.choices, saved).bytes,
     added,
     removed,
   });
-  await insertRows(
-    scope,
-    importRejection,
-    rejections
-      .slice(0, Math.max(0, MAX_REJECTIONS_KEPT - before.rejected))
-      .map(({ source, reason, kind, ordinal }) => ({
-        campaignId: scope.campaignId,
-        importId: run.id,
-        position: source.position,
-        row: source.number,
-        kind: kind ?? ("other" as const),
-        ordinal,
-        reason: source.part ? `${source.part}: ${reason}` : reason,
-        cells: source.cells,
-      })),
-  );
+  await saveRejections(scope, run.id, rejections, before.rejected);
   return { tally: tallyWith(settled, before), saved };
 }
 

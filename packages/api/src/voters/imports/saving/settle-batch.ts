@@ -1,4 +1,3 @@
-import type { importRejection } from "@field/db/schema/voters/imports";
 import { fullName } from "@field/rules/platform/name-case";
 import {
   EMPTY_TALLY,
@@ -13,7 +12,7 @@ import { withoutZeros } from "../../records/former-voters";
 import type { VoterMatcher } from "../matching/voter-matcher";
 import { shownId } from "../rows/person";
 import type { Person, Voter } from "../rows/person";
-import type { FileRow, PersonRow, PreparedBatch } from "../rows/prepare-batch";
+import type { PersonRow, PreparedBatch } from "../rows/prepare-batch";
 import { placingReason } from "../rows/rejection-reason";
 import type { PlacingFailure } from "../rows/rejection-reason";
 import type { Listing } from "../undoing/listings";
@@ -22,14 +21,8 @@ import type { ImportRun } from "./import-run";
 import { mergeVoter } from "./merge-voter";
 import { newVoter } from "./new-voter";
 import type { VoterKeys } from "./new-voter";
+import type { Rejection } from "./save-rejections";
 import type { VoterEdits } from "./voter-edits";
-
-interface Rejection extends Partial<
-  Pick<typeof importRejection.$inferSelect, "kind" | "ordinal">
-> {
-  source: FileRow;
-  reason: string;
-}
 
 export interface SavedRow extends Listing {
   cells: string[];
@@ -111,7 +104,8 @@ export function settleBatch(
     const changed = edits.set(known, values);
     const isChanged =
       edits.setKept(known, kept.slots, row.kept) ||
-      changed.some((column) => column !== "matchKey");
+      changed.some((column) => column !== "matchKey") ||
+      (row.person.alreadyVoted ?? known.alreadyVoted) !== known.alreadyVoted;
     list(row, known, isChanged ? "updated" : "unchanged", changed);
   }
 

@@ -11,6 +11,7 @@ import { enqueue } from "../../../platform/jobs/job";
 import type { Job, JobRun } from "../../../platform/jobs/job";
 import type { JobQueue } from "../../../platform/jobs/job-queue";
 import { recordAction } from "../../../team";
+import { undoBallots } from "../../elections/undo-ballots";
 import { keptKeys } from "../../kept/kept-fields";
 import { deleteVoters } from "../../records/delete-voters";
 import { placeZipVoters } from "../../streets/place-zip-voters";
@@ -74,6 +75,7 @@ export const undoImportJob: Job<{ id: string }> = {
       (run) => stands(run) && run.sequence! > record.sequence!,
     );
 
+    await undoBallots(transact, id);
     const added = await readOrdinals(transact, id, "added");
     const addedCount = added.size();
     await handOverVoters(job, id, added, later);

@@ -2,9 +2,13 @@ import { counted } from "@field/rules/platform/wording";
 import type { ImportTally } from "@field/validators/voters/import-fields";
 
 const NOTES: [count: keyof ImportTally, what: string, note: string][] = [
+  ["ballotsRequested", "ballot", "requested"],
+  ["ballotsSent", "ballot", "sent"],
+  ["ballotsAccepted", "voter", "voted"],
+  ["ballotsRejected", "ballot", "in need of curing"],
   ["placedByZip", "voter", "placed only by ZIP area at import"],
   ["filteredOut", "row", "outside the area that you kept"],
-  ["otherVoters", "vote", "by people who are not in this campaign"],
+  ["otherVoters", "row", "about people who are not in this campaign"],
   ["removed", "removed record", "left out"],
   ["deceased", "deceased voter", "left out"],
   ["protected", "protected record", "left out"],
