@@ -10,6 +10,12 @@ import type { Tables } from "./stored-rows";
  * place as the migration should, and leave out any column whose value is random.
  */
 export const MIGRATION_MOVES: Record<string, (tables: Tables) => void> = {
+  "0012_keep_ids_columns_and_undo_records": ({ voter = [] }) => {
+    for (const row of voter) {
+      row.van_id = row.id_kind ? row.external_id : null;
+      row.other_id = row.id_kind ? null : row.external_id;
+    }
+  },
   "0014_rework_queues_through_the_tail": (tables) => {
     const { phone_assignment = [], queue_entry = [], queue_tail = [] } = tables;
     for (const bank of phone_assignment) {

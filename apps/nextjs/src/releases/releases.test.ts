@@ -2,7 +2,6 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { sumBy } from "es-toolkit";
 import {
   afterAll,
   beforeAll,
@@ -88,7 +87,9 @@ describe.each(readdirSync("releases"))("what release %s stored", (release) => {
     expect(await storedFacts(admin)).toMatchObject(facts);
     // Each member's totals are worked out by a migration, where a release did not keep them.
     const { members } = await admin.ok("GET", "/members");
-    expect(sumBy(members, ({ calls }) => calls)).toBe(facts.report.attempts);
+    expect(members.reduce((sum, { calls }) => sum + calls, 0)).toBe(
+      facts.report.attempts,
+    );
     if (!worked) return;
 
     const organizer = callerFor(server, worked.token);

@@ -130,7 +130,12 @@ async function* stretchesAfter(
       const at = seen?.find(hash);
       if (at === undefined || listed.has(seen!.listings.ordinal(at)))
         stretch.rows.push({ number, cells, part, position, hash });
-      else stretch.repeats.push({ at, ordinal: seen!.listings.ordinal(at), cells });
+      else
+        stretch.repeats.push({
+          at,
+          ordinal: seen!.listings.ordinal(at),
+          cells,
+        });
       stretch.to = position;
       if (
         stretch.rows.length < BATCH_ROWS &&

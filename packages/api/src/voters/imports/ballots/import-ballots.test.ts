@@ -1,6 +1,11 @@
 import { describe, expect, it } from "vitest";
 
-import { importVoterFile, newCampaign, undoImport, votersOf } from "../../../testing";
+import {
+  importVoterFile,
+  newCampaign,
+  undoImport,
+  votersOf,
+} from "../../../testing";
 import { ballotsOfVoter } from "../../elections/read-ballots";
 
 const VOTERS = [
@@ -8,7 +13,8 @@ const VOTERS = [
   "1,Ada,Testa,12 Oak St,32570",
   "2,Boris,Sample,9 Elm St,32570",
 ];
-const BALLOTS = "State Voter ID,First Name,Last Name,Address,Election Date,Ballot Status,Sent Date";
+const BALLOTS =
+  "State Voter ID,First Name,Last Name,Address,Election Date,Ballot Status,Sent Date";
 const ADA = "1,Ada,Testa,1 Other St,11/05/2030";
 const BORIS = "2,Boris,Sample,9 Elm St,11/05/2030";
 
@@ -43,22 +49,41 @@ describe("a ballot file", () => {
       "2,Boris,Sample,9 Elm St,03/12/2030,Accepted,",
     ];
     expect(await load(...file)).toMatchObject({
-      tally: { created: 0, updated: 2, otherVoters: 1, ballotsAccepted: 1, ballotsSent: 1 },
+      tally: {
+        created: 0,
+        updated: 2,
+        otherVoters: 1,
+        ballotsAccepted: 1,
+        ballotsSent: 1,
+      },
       rejected: [
         { row: 7, reason: "This row's id belongs to a different person." },
         { row: 8, reason: expect.stringContaining("another election") },
       ],
     });
-    expect(await ballots()).toEqual([[true, "accepted"], [false, "sent"]]);
-    expect(await votersOf(campaign)).toEqual([{ ...ada, alreadyVoted: true }, boris]);
+    expect(await ballots()).toEqual([
+      [true, "accepted"],
+      [false, "sent"],
+    ]);
+    expect(await votersOf(campaign)).toEqual([
+      { ...ada, alreadyVoted: true },
+      boris,
+    ]);
     expect(await load(...file)).toMatchObject({ updated: 0, unchanged: 2 });
   });
 
   it("is undone in any order, keeping what the other files said", async () => {
     const { admin, load, ballots } = await campaignWith(VOTERS);
-    const monday = await load(BALLOTS, `${ADA},Accepted,`, `${BORIS},Accepted,`);
+    const monday = await load(
+      BALLOTS,
+      `${ADA},Accepted,`,
+      `${BORIS},Accepted,`,
+    );
     const tuesday = await load(BALLOTS, `${ADA},Rejected,`);
-    expect(await ballots()).toEqual([[false, "rejected"], [true, "accepted"]]);
+    expect(await ballots()).toEqual([
+      [false, "rejected"],
+      [true, "accepted"],
+    ]);
     await undoImport(admin, monday.id);
     expect(await ballots()).toEqual([[false, "rejected"], [false]]);
     await undoImport(admin, tuesday.id);
@@ -69,7 +94,11 @@ describe("a ballot file", () => {
 describe("votes in other files", () => {
   it("go to the current election from an already-voted column, until it is undone", async () => {
     const { admin, load, ballots } = await campaignWith(VOTERS);
-    const { id, updated } = await load("stateId,phone,alreadyVoted", "1,,true", "2,,false");
+    const { id, updated } = await load(
+      "stateId,phone,alreadyVoted",
+      "1,,true",
+      "2,,false",
+    );
     expect(updated).toBe(1);
     expect(await ballots()).toEqual([[true, "accepted"], [false]]);
     await undoImport(admin, id);
@@ -77,7 +106,9 @@ describe("votes in other files", () => {
   });
 
   it("are kept by election, and outlast the undo of a file that was imported twice", async () => {
-    const file = VOTERS.map((line, at) => `${line},${["GENERAL-11/07/2028", "X", ""][at]}`);
+    const file = VOTERS.map(
+      (line, at) => `${line},${["GENERAL-11/07/2028", "X", ""][at]}`,
+    );
     const { admin, load, ballots, first } = await campaignWith(file);
     expect(await load(...file)).toMatchObject({ unchanged: 2 });
     await undoImport(admin, first.id);
