@@ -137,7 +137,7 @@ export class Candidates<Known extends Identity> {
   }
 
   atAddress({ matchKey, formerMatchKey }: Person): readonly Known[] {
-    return [formerMatchKey, matchKey].flatMap(
+    return [formerMatchKey, matchKey].flatMap<Known>(
       (key) => this.byMatchKey.get(key ?? "") ?? [],
     );
   }
