@@ -30,6 +30,18 @@ test.each([
     "9001,Ada,Testa,412,N,Mockwell,St,Apt 2,32570,850-555-0111",
   ],
   [
+    "lVoterUniqueID,szStateVoterID,szNameLast,szNameFirst,sSitusZip,sHouseNum,sUnitNum,szStreetName,sStreetSuffix,sPreDir,szMailAddress1,szPhone",
+    "77,9001,TESTA,ADA,32570,412,APT 2,MOCKWELL,ST,N,9 ELM ST,8505550111",
+  ],
+  [
+    "VUIDNO,LSTNAM,FSTNAM,BLKNUM,STRDIR,STRNAM,STRTYP,UNITYP,UNITNO,RSCITY,RZIPCD,PHONE",
+    "9001,TESTA,ADA,412,N,MOCKWELL,ST,APT,2,MILTON,32570,8505550111",
+  ],
+  [
+    "ASCENSION #,Personal_LastName,Personal_FirstName,ResidenceAddress,ResidenceAddress2,ResidenceCityStateZip,Personal_Phone",
+    "9001,TESTA,ADA,412 N MOCKWELL ST,APT 2,MILTON FL 32570,8505550111",
+  ],
+  [
     "VUID,Name,Residence,Unit,Phone",
     "9001,ADA Q TESTA,412 N MOCKWELL ST APT 2 MILTON FL 32570-1234,2,8505550111",
   ],
@@ -63,6 +75,18 @@ test("cells show what an unknown header holds, but never make a door of a pollin
     phone: ["qx_phone"],
     gender: ["qx_sex"],
     party: ["PolitalAff"],
+  });
+});
+
+test("a suffix that follows the house number is part of it, and a day alone is no birth date", () => {
+  expect(
+    read(
+      "First,Last,Street Number,Street Suffix,Street Name,City/Town Name,BirthYear,BirthMonth,BirthDay",
+      "Ada,Testa,412,1/2,Mockwell St,Milton,1980,3,24",
+    ),
+  ).toMatchObject({
+    home: { address: "412 1/2 Mockwell St", city: "Milton" },
+    birth: { birthYear: 1980 },
   });
 });
 

@@ -17,7 +17,7 @@ import {
   holdsPhones,
   holdsYears,
 } from "./cell-looks";
-import { columnsNamed, isAboutOther } from "./file-columns";
+import { columnsNamed, isAboutOther, mostlyLooks } from "./file-columns";
 import type { FileColumn } from "./file-columns";
 
 interface Clues {
@@ -46,7 +46,7 @@ const CLUES: Partial<Record<ImportField, Clues>> = {
   },
   stateId: {
     headers:
-      "state id | state file id | state id number | state voter number | ncid | vuid | vuid number | vrn | registration number | registration id | display id",
+      "state id | state file id | state id number | state voter number | ncid | vuid | vuid number | suid | ascension number | vrn | registration number | registration id | display id",
   },
   countyId: {
     headers:
@@ -69,6 +69,8 @@ const CLUES: Partial<Record<ImportField, Clues>> = {
   fullName: { headers: "full name | name" },
   dob: {
     headers: "dob | birth date | birth | birth year | yob | dob year",
+    // Beside a month and a year, "Birth Day" is only the day.
+    holds: (column) => !mostlyLooks(column, (cell) => /^[0-3]?\d$/.test(cell)),
     otherwise: (column) =>
       /birth|dob/.test(column.key) &&
       (holdsDates(column) || holdsYears(column)),
@@ -92,14 +94,14 @@ const CLUES: Partial<Record<ImportField, Clues>> = {
   },
   language: {
     headers:
-      "language | preferred language | spoken language | home language | ballot language",
+      "language | language name | preferred language | spoken language | home language | ballot language",
   },
   precinct: {
     headers:
       "precinct | precinct number | precinct id | precinct name | county precinct | home precinct | ward precinct | election district | precinct part",
   },
   county: {
-    headers: "county name | county | county number | county id",
+    headers: "county name | county | home county | county number | county id",
     holds: (column) => !numbersVoters(column),
   },
   supportScore: { headers: "support score | support | score | support level" },

@@ -70,11 +70,13 @@ export function findHome(columns: FileColumn[], sample: string[][]): Mapping {
     columns,
     "address 2 | secondary address | street 2 | street name 2",
   );
-  const townLine =
-    secondLine && mostlyLooks(secondLine, isTownLine) ? secondLine : undefined;
+  const townLine = compact([
+    secondLine,
+    named(columns, "city state zip | city st zip"),
+  ]).find((column) => mostlyLooks(column, isTownLine));
   const units = compact([
     named(columns, "unit number | street unit number | unit | home extension"),
-    townLine ? undefined : secondLine,
+    townLine === secondLine ? undefined : secondLine,
   ]);
   const afterAddress = telling.filter(
     ({ at }) => at > (address[0]?.at ?? Infinity),
@@ -90,7 +92,7 @@ export function findHome(columns: FileColumn[], sample: string[][]): Mapping {
       city: namesOf(
         named(
           columns,
-          "city | city name | zip city | town | city town | municipality",
+          "city | city name | zip city | town | town name | city town | city town name | municipality",
         ) ?? afterAddress.find(({ key }) => /(?<!ethni|birth)city$/.test(key)),
       ),
       state: namesOf(named(columns, "state | st")),
@@ -125,12 +127,17 @@ function streetParts(columns: FileColumn[]): FileColumn[] {
     "prefix direction | street prefix direction | street prefix",
   );
   const either = part("street direction | direction");
+  // The type in some files, the direction after it in others, and in Massachusetts the house number's letter.
+  const suffix = part("street suffix");
+  const followsNumber =
+    number && suffix?.at === number.at + 1 && suffix.at < street.at;
   return uniq(
     compact([
       part(
         "house number prefix | street number prefix | house prefix | house number character",
       ),
       number,
+      followsNumber && suffix,
       part(
         "house suffix | house number suffix | street number suffix | address number suffix | street number a | number suffix a | suffix a",
       ),
@@ -144,8 +151,7 @@ function streetParts(columns: FileColumn[]): FileColumn[] {
           ({ at }) => at === street.at + 1,
         ) ??
         holding(STREET_TYPES, street.at + 1),
-      // The type in some files, and the direction after it in others.
-      part("street suffix"),
+      suffix,
       part(
         "post direction | suffix direction | street post direction | street suffix direction | street post",
       ) ??

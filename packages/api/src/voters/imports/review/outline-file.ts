@@ -3,7 +3,7 @@ import type { FileOutline } from "@field/db/schema/voters/imports";
 import type { Table } from "../../../platform/tables/read-table";
 import { electionColumns } from "../history/election-columns";
 import { headerlessNames, recognizeLayout } from "../layouts/recognize-layout";
-import { withheldColumns, withholder } from "../rows/withhold";
+import { mayHoldSecrets, withheldColumns, withholder } from "../rows/withhold";
 
 /** Thousands of rows of a narrow file, and still a hundred of the widest. */
 const SAMPLE = {
@@ -65,10 +65,7 @@ export async function outlineFile(
     withheld: withheldColumns(columns, sample),
     sampleIsWhole: !isFull(),
   };
-  const places = outline.withheld.map((name) => columns.indexOf(name));
-  const holdsSecrets = sample.some((cells) =>
-    places.some((at) => /\d/.test(cells[at] ?? "")),
-  );
+  const holdsSecrets = mayHoldSecrets(outline, sample);
   sample.forEach(withholder(outline));
   return { outline, sample, holdsSecrets };
 }

@@ -88,6 +88,20 @@ test("Social Security and license numbers are in no review, upload, table or dow
   ).not.toMatch(SECRET);
 });
 
+test.each([
+  ["Notes", "Gave 987-65-4321 by phone"],
+  ["Driver ID", "7654321"],
+  ["Last 4 SS", "4321"],
+])(
+  "a number under %s is taken out of the waiting upload",
+  async (header, cell) => {
+    const { admin, transact } = await newCampaign();
+    const { id } = await uploadVoterFile(admin, fileWith(header, cell));
+    const { fileId } = await transact((scope) => getImport(scope, id));
+    expect(await text(readUpload(transact, fileId))).not.toContain("4321");
+  },
+);
+
 test("a likely phone or score column that is not mapped, and a language that is not known, are pointed out", async () => {
   const { admin } = await newCampaign();
   const { id, mapping, warnings } = await uploadVoterFile(

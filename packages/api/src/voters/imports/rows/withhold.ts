@@ -6,7 +6,7 @@ import type { FileOutline } from "@field/db/schema/voters/imports";
 import { fileColumns, shareOf } from "../layouts/file-columns";
 
 const HEADER =
-  /(?<![ae])ssn|\bss ?(no|num|number|4)\b|\bsoc(ial)? ?sec|^social$|licen[cs]e|\b(dr[a-z]* ?)?lic(no|num)?\b|\bdl ?(n|no|num|number|id)?\b|\b(dmv|dps|mva) ?(id|no|num)|\boln\b|passport|\btax ?id|\bi?tin\b|^last ?(4|four)$/;
+  /(?<![ae])ssn|\bss ?(no|num|number|4)\b|\bsoc(ial)? ?sec|^social$|licen[cs]e|\b(dr[a-z]* ?)?lic(no|num)?\b|\bdl ?(n|no|num|number|id)?\b|\b(dmv|dps|mva) ?(id|no|num)|\bdriver ?s? ?(id|no|num)|\bid card|(4|four) ?(ss|social)$|\boln\b|passport|\btax ?id|\bi?tin\b|^last ?(4|four)$/;
 const SOCIAL_SECURITY = /(?<!\w)[\dX*]{3}([- ])[\dX*]{2}\1\d{4}(?!\w)/gi;
 /** A letter and 11 to 14 digits, as in Florida, Illinois, Michigan and others. Shorter ones look like any id. */
 const LICENSE = /^[A-Z](?:[- ]?\d){11,14}$/i;
@@ -22,6 +22,22 @@ export function withheldColumns(names: string[], sample: string[][]): string[] {
           shareOf(cells, (cell) => LICENSE.test(cell)) > 0.5),
     )
     .map(({ name }) => name);
+}
+
+/** Whether the upload itself may hold such numbers. A column of mere flags, as North Carolina has, does not. */
+export function mayHoldSecrets(
+  { columns, withheld = [], sampleIsWhole }: FileOutline,
+  sample: string[][],
+): boolean {
+  const hasNumbers = (name: string): boolean => {
+    const at = columns.indexOf(name);
+    const cells = sample.map((row) => row[at]).join("");
+    return cells ? /\d/.test(cells) : !sampleIsWhole;
+  };
+  return (
+    withheld.some(hasNumbers) ||
+    sample.some((row) => row.join().search(SOCIAL_SECURITY) >= 0)
+  );
 }
 
 /** Blanks, in place, a row's withheld columns, and a Social Security number in any other. */

@@ -2,7 +2,13 @@ import { isEqual, sortBy } from "es-toolkit";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { importVoterFile, newCampaign, newPhoneBank, undoImport, votersOf } from "../../../testing";
+import {
+  importVoterFile,
+  newCampaign,
+  newPhoneBank,
+  undoImport,
+  votersOf,
+} from "../../../testing";
 import { listKeptFields } from "../../kept/kept-fields";
 import { readKeptValues } from "../../kept/kept-rows";
 
@@ -12,9 +18,16 @@ const FIRST = `${HEADER}\n1,Ada,Testa,12 Oak St,32570,DEM,8505550101`;
 async function votersWithKept(campaign) {
   const voters = await votersOf(campaign);
   const kept = await campaign.transact(async (scope) =>
-    readKeptValues(scope, voters.map(({ ordinal }) => ordinal), await listKeptFields(scope)),
+    readKeptValues(
+      scope,
+      voters.map(({ ordinal }) => ordinal),
+      await listKeptFields(scope),
+    ),
   );
-  return voters.map((voter) => ({ ...voter, kept: kept.get(voter.ordinal) ?? {} }));
+  return voters.map((voter) => ({
+    ...voter,
+    kept: kept.get(voter.ordinal) ?? {},
+  }));
 }
 
 describe("kept columns", () => {
@@ -27,14 +40,26 @@ describe("kept columns", () => {
       { column: "Remark", kind: "text" },
     ];
     const load = (cells) =>
-      importVoterFile(admin, `${HEADER},Income,Joined On,Remark\n1,Ada,Testa,12 Oak St,32570,,,${cells}`, { choices: { kept } });
+      importVoterFile(
+        admin,
+        `${HEADER},Income,Joined On,Remark\n1,Ada,Testa,12 Oak St,32570,,,${cells}`,
+        { choices: { kept } },
+      );
     const first = await load('"$52,000",3/24/2019,Gave 000-12-3456');
     const second = await load("high,,");
     expect(second).toMatchObject({ updated: 1 });
-    expect((await votersWithKept(campaign))[0].kept).toEqual({ income: "high", joined_on: "2019-03-24", remark: "Gave " });
+    expect((await votersWithKept(campaign))[0].kept).toEqual({
+      income: "high",
+      joined_on: "2019-03-24",
+      remark: "Gave",
+    });
     await undoImport(admin, second.id);
     expect((await votersWithKept(campaign))[0].kept.income).toBe("52000");
-    expect((await admin.ok("GET", "/fields")).fields[1]).toMatchObject({ key: "joined_on", label: "Joined On", kind: "date" });
+    expect((await admin.ok("GET", "/fields")).fields[1]).toMatchObject({
+      key: "joined_on",
+      label: "Joined On",
+      kind: "date",
+    });
     await undoImport(admin, first.id);
     expect(await admin.ok("GET", "/fields")).toEqual({ fields: [] });
   });
@@ -50,20 +75,36 @@ describe("undoing an import", () => {
     const { id } = await importVoterFile(admin, file);
     await admin.ok("POST", "/lists", { name: "All", filters: {} });
     await admin.trpc.imports.makeMissingInactive.mutate({ id });
-    expect(await undoImport(admin, id)).toMatchObject({ status: "undone", canUndo: false });
+    expect(await undoImport(admin, id)).toMatchObject({
+      status: "undone",
+      canUndo: false,
+    });
     expect(await votersOf(campaign)).toEqual(before);
-    expect(await admin.ok("GET", "/lists")).toMatchObject({ lists: [{ count: 2 }] });
-    expect(await admin.ok("POST", "/voters/count", { filters: {} })).toMatchObject({ count: 2 });
-    expect(await importVoterFile(admin, file)).toMatchObject({ created: 1, updated: 1 });
+    expect(await admin.ok("GET", "/lists")).toMatchObject({
+      lists: [{ count: 2 }],
+    });
+    expect(
+      await admin.ok("POST", "/voters/count", { filters: {} }),
+    ).toMatchObject({ count: 2 });
+    expect(await importVoterFile(admin, file)).toMatchObject({
+      created: 1,
+      updated: 1,
+    });
   });
 
   it("keeps later corrections", async () => {
     const campaign = await newCampaign();
     const { admin } = campaign;
     await importVoterFile(admin, FIRST);
-    const { id } = await importVoterFile(admin, `${HEADER}\n1,Ada,Testa,1 New St,32570,REP,8505550102\n2,Boris,Sample,9 Elm St,32570,,`);
+    const { id } = await importVoterFile(
+      admin,
+      `${HEADER}\n1,Ada,Testa,1 New St,32570,REP,8505550102\n2,Boris,Sample,9 Elm St,32570,,`,
+    );
     for (const voter of await votersOf(campaign))
-      await admin.trpc.voters.correct.mutate({ id: voter.id, changes: { party: "Green" } });
+      await admin.trpc.voters.correct.mutate({
+        id: voter.id,
+        changes: { party: "Green" },
+      });
     expect((await undoImport(admin, id)).tally.spared).toBe(1);
     expect(await votersOf(campaign)).toMatchObject([
       { party: "Green", address: "12 Oak St", phone: "+18505550101" },
@@ -74,17 +115,44 @@ describe("undoing an import", () => {
   it("keeps anyone who has been contacted, and takes the others out of the queue", async () => {
     const { campaign } = await newPhoneBank(1);
     const { admin } = campaign;
-    const { id } = await importVoterFile(admin, `${FIRST.replace("DEM", "GRN")}\n2,Boris,Sample,9 Elm St,32570,GRN,8505550102`);
-    const list = await admin.ok("POST", "/lists", { name: "Greens", filters: { parties: ["Green"] } });
-    const script = await admin.ok("POST", "/scripts", { title: "Hello", body: "Hello", questions: [] });
-    const bank = await admin.ok("POST", "/phone-assignments", { name: "Greens", listId: list.id, scriptId: script.id, callingHours: null });
-    const claim = () => admin.ok("POST", `/phone-assignments/${bank.id}/claim`, {});
+    const { id } = await importVoterFile(
+      admin,
+      `${FIRST.replace("DEM", "GRN")}\n2,Boris,Sample,9 Elm St,32570,GRN,8505550102`,
+    );
+    const list = await admin.ok("POST", "/lists", {
+      name: "Greens",
+      filters: { parties: ["Green"] },
+    });
+    const script = await admin.ok("POST", "/scripts", {
+      title: "Hello",
+      body: "Hello",
+      questions: [],
+    });
+    const bank = await admin.ok("POST", "/phone-assignments", {
+      name: "Greens",
+      listId: list.id,
+      scriptId: script.id,
+      callingHours: null,
+    });
+    const claim = () =>
+      admin.ok("POST", `/phone-assignments/${bank.id}/claim`, {});
     const voterId = (await claim()).calls[0].voters[0].id;
     await admin.ok("POST", "/attempts/batch", {
-      attempts: [{ id: crypto.randomUUID(), voterId, assignmentId: bank.id, channel: "phone", outcome: "talked", capturedAt: new Date().toISOString() }],
+      attempts: [
+        {
+          id: crypto.randomUUID(),
+          voterId,
+          assignmentId: bank.id,
+          channel: "phone",
+          outcome: "talked",
+          capturedAt: new Date().toISOString(),
+        },
+      ],
     });
     expect((await undoImport(admin, id)).tally.spared).toBe(1);
-    expect((await votersOf(campaign)).slice(1)).toMatchObject([{ id: voterId }]);
+    expect((await votersOf(campaign)).slice(1)).toMatchObject([
+      { id: voterId },
+    ]);
     expect((await claim()).calls).toEqual([]);
   });
 });
@@ -108,7 +176,11 @@ describe("any files, imported and undone in any order", () => {
   });
   const file = fc.record({
     columns: fc.constantFrom(...SOURCES),
-    rows: fc.uniqueArray(row, { selector: ({ person }) => person, minLength: 1, maxLength: NAMES.length }),
+    rows: fc.uniqueArray(row, {
+      selector: ({ person }) => person,
+      minLength: 1,
+      maxLength: NAMES.length,
+    }),
   });
   /** Each source gives the same numbers to different people. */
   const cellsOf = ({ person, ...cells }) => ({
@@ -129,47 +201,87 @@ describe("any files, imported and undone in any order", () => {
       for (const cells of rows.map(cellsOf)) {
         const person = (people[cells.firstName] ??= { phone: [] });
         for (const column of columns.filter((name) => cells[name]))
-          person[column] = column === "phone" ? [...new Set([...person.phone, cells.phone])].sort() : cells[column];
+          person[column] =
+            column === "phone"
+              ? [...new Set([...person.phone, cells.phone])].sort()
+              : cells[column];
       }
     return people;
   }
 
   const asModelled = (voter) => {
-    const cells = { ...voter, VANID: voter.vanId, Club: voter.kept.club, phone: [voter.phone, ...voter.sparePhones].filter(Boolean).sort() };
-    return Object.fromEntries(SOURCES.flat().filter((name) => cells[name]).map((name) => [name, cells[name]]));
+    const cells = {
+      ...voter,
+      VANID: voter.vanId,
+      Club: voter.kept.club,
+      phone: [voter.phone, ...voter.sparePhones].filter(Boolean).sort(),
+    };
+    return Object.fromEntries(
+      SOURCES.flat()
+        .filter((name) => cells[name])
+        .map((name) => [name, cells[name]]),
+    );
   };
 
-  it("leave what the files that stand would have left alone, and count truly", { timeout: 120_000 }, async () => {
-    const steps = fc.array(fc.record({ undoes: fc.nat(2).map((n) => n === 0), which: fc.nat(11) }), { minLength: 10, maxLength: 10 });
-    await fc.assert(
-      fc.asyncProperty(fc.array(file, { minLength: 4, maxLength: 4 }), steps, async (files, steps) => {
-        const campaign = await newCampaign();
-        const standing = [];
-        for (const { undoes, which } of steps) {
-          if (undoes && standing.length > 0) {
-            const [{ id }] = standing.splice(which % standing.length, 1);
-            expect(await undoImport(campaign.admin, id)).toMatchObject({ status: "undone" });
-          } else {
-            const { columns, rows } = files[which % files.length];
-            const lines = [columns, ...rows.map(cellsOf).map((cells) => columns.map((name) => cells[name]))];
-            const kept = columns.includes("Club") ? [{ column: "Club", kind: "choice" }] : [];
-            const report = await importVoterFile(campaign.admin, lines.join("\n"), { choices: { kept } });
-            const before = replay(standing);
-            standing.push({ id: report.id, columns, rows });
-            const after = replay(standing);
-            const names = rows.map(({ person }) => NAMES[person]);
-            expect(report).toMatchObject({
-              rejected: [],
-              created: names.filter((name) => !before[name]).length,
-              unchanged: names.filter((name) => isEqual(before[name], after[name])).length,
-            });
-          }
-          expect(sortBy((await votersWithKept(campaign)).map(asModelled), ["firstName"])).toEqual(
-            sortBy(Object.values(replay(standing)), ["firstName"]),
-          );
-        }
-      }),
-      { seed: 15, numRuns: 12, endOnFailure: true },
-    );
-  });
+  it(
+    "leave what the files that stand would have left alone, and count truly",
+    { timeout: 120_000 },
+    async () => {
+      const steps = fc.array(
+        fc.record({ undoes: fc.nat(2).map((n) => n === 0), which: fc.nat(11) }),
+        { minLength: 10, maxLength: 10 },
+      );
+      await fc.assert(
+        fc.asyncProperty(
+          fc.array(file, { minLength: 4, maxLength: 4 }),
+          steps,
+          async (files, steps) => {
+            const campaign = await newCampaign();
+            const standing = [];
+            for (const { undoes, which } of steps) {
+              if (undoes && standing.length > 0) {
+                const [{ id }] = standing.splice(which % standing.length, 1);
+                expect(await undoImport(campaign.admin, id)).toMatchObject({
+                  status: "undone",
+                });
+              } else {
+                const { columns, rows } = files[which % files.length];
+                const lines = [
+                  columns,
+                  ...rows
+                    .map(cellsOf)
+                    .map((cells) => columns.map((name) => cells[name])),
+                ];
+                const kept = columns.includes("Club")
+                  ? [{ column: "Club", kind: "choice" }]
+                  : [];
+                const report = await importVoterFile(
+                  campaign.admin,
+                  lines.join("\n"),
+                  { choices: { kept } },
+                );
+                const before = replay(standing);
+                standing.push({ id: report.id, columns, rows });
+                const after = replay(standing);
+                const names = rows.map(({ person }) => NAMES[person]);
+                expect(report).toMatchObject({
+                  rejected: [],
+                  created: names.filter((name) => !before[name]).length,
+                  unchanged: names.filter((name) =>
+                    isEqual(before[name], after[name]),
+                  ).length,
+                });
+              }
+              expect(
+                sortBy((await votersWithKept(campaign)).map(asModelled), [
+                  "firstName",
+                ]),
+              ).toEqual(sortBy(Object.values(replay(standing)), ["firstName"]));
+            }
+          },
+        ),
+        { seed: 15, numRuns: 12, endOnFailure: true },
+      );
+    },
+  );
 });
