@@ -29,6 +29,8 @@ import {
   unlinkEveryBank,
 } from "./fundraising/integrations/plaid/unlink-job";
 import { warmOutlinesChore } from "./map/layers/approximate-shapes";
+import { areasOfHome } from "./map/layers/areas-of-home";
+import { fillNewPrecincts } from "./map/layers/fill-precincts";
 import { dropFromLists, mergeInLists } from "./map/lists/follow-voters";
 import { listGrew } from "./map/lists/refresh-list";
 import { warmVotersChore } from "./map/voter-index/open-index";
@@ -73,9 +75,11 @@ import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
 import {
   electionChanged,
+  voterMoving,
   votersChanged,
   votersDeleted,
   votersMerged,
+  votersPlaced,
 } from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
 import { undoImportJob } from "./voters/imports/undoing/undo-import";
@@ -89,6 +93,8 @@ prospectReferred.listen(addProspect);
 campaignEnding.listen(unlinkEveryBank);
 votersChanged.listen(followVoters);
 votersDeleted.listen(dropFromLists);
+votersPlaced.listen(fillNewPrecincts);
+voterMoving.listen(areasOfHome);
 electionChanged.listen(remarkSaysVoted);
 votersMerged.listen(mergeAttempts);
 votersMerged.listen(mergeEntries);

@@ -1,7 +1,9 @@
 import type { CampaignScope } from "@field/db";
+import type { Point } from "@field/geo/point";
 
 import { domainEvent } from "../platform/domain-event";
 import type { Transact } from "../platform/services";
+import type { VoterAreas, VoterRow } from "./records/to-voter";
 
 /** These voters were edited, made inactive or deleted. */
 export const votersChanged =
@@ -9,6 +11,15 @@ export const votersChanged =
 
 export const votersDeleted =
   domainEvent<[scope: CampaignScope, ordinals: number[]]>();
+
+/** An import, its undo or a county's streets have put voters on the map. */
+export const votersPlaced = domainEvent<[transact: Transact]>();
+
+/** An admin is moving a voter's home. The answer is the precinct and district there, as far as they are known. */
+export const voterMoving = domainEvent<
+  [transact: Transact, row: VoterRow, to: Point],
+  VoterAreas
+>();
 
 /** Another election is current. It is announced again if a crash cuts the move short. */
 export const electionChanged = domainEvent<[transact: Transact]>();

@@ -6,7 +6,7 @@ export {
   readVoters,
   readVotersByOrdinal,
 } from "./records/read-voters";
-export { toVoter, type VoterRow } from "./records/to-voter";
+export { toVoter, type VoterAreas, type VoterRow } from "./records/to-voter";
 export { loadStreets } from "./streets/load-streets";
 export { streetsInBounds } from "./streets/streets-in-bounds";
 export { storedAnswers } from "./records/stored-answers";

@@ -160,6 +160,8 @@ export const householdsSchema = filtered.extend({
   /** West, south, east, north. */
   bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
   limit: z.int().min(1).max(MAP_LIMITS.households).default(1500),
+  /** Past the limit, give an even sample instead of none. */
+  sample: z.boolean().default(false),
 });
 
 export const householdDotSchema = z.object({
@@ -173,7 +175,7 @@ export type HouseholdDot = z.infer<typeof householdDotSchema>;
 
 export const householdDotsSchema = z.object({
   households: z.array(householdDotSchema),
-  /** More than the limit are in view, so none is given: zoom in. */
+  /** More than the limit are in view, so none or a sample is given: zoom in. */
   tooMany: z.boolean(),
 });
 export type HouseholdDots = z.infer<typeof householdDotsSchema>;

@@ -14,6 +14,7 @@ import { collectGeometry, geometryCache } from "../voter-index/layer-geometry";
 import { openIndex } from "../voter-index/open-index";
 import { findLayer } from "../voter-index/reading/area-layers";
 import { checkLabelField, describeFields } from "./describe-fields";
+import { fillPrecincts } from "./fill-precincts";
 
 /** Adds a boundary file as a layer, and returns once every voter is placed in it. A bad file changes nothing. */
 export async function addLayer(
@@ -64,6 +65,7 @@ export async function addLayer(
   );
 
   geometryCache.set(fileId, geometry);
+  await fillPrecincts(transact);
   return {
     id,
     areas: findLayer(await openIndex(services, campaignId), id).areas(),

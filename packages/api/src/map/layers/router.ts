@@ -25,6 +25,7 @@ import { parseGeometry } from "../voter-index/layer-geometry";
 import { openIndex } from "../voter-index/open-index";
 import { addLayer } from "./add-layer";
 import { describeFields } from "./describe-fields";
+import { fillPrecincts } from "./fill-precincts";
 import { layerShapes } from "./layer-shapes";
 import { listLayers } from "./list-layers";
 import { reportLayer } from "./report-layer";
@@ -95,6 +96,7 @@ export const layersRouter = router({
     .output(layerReportSchema)
     .mutation(async ({ ctx, input }) => {
       await updateLayer(ctx.transact, input);
+      await fillPrecincts(ctx.transact);
       return reportLayer(await indexOf(ctx), input.id);
     }),
 
@@ -102,7 +104,10 @@ export const layersRouter = router({
     .meta(rest("DELETE", "/layers/{id}"))
     .input(uploadedLayerSchema)
     .output(z.void())
-    .mutation(({ ctx, input }) =>
-      ctx.transact((scope) => removeLayer(scope, ctx.member.id, input.id)),
-    ),
+    .mutation(async ({ ctx, input }) => {
+      await ctx.transact((scope) =>
+        removeLayer(scope, ctx.member.id, input.id),
+      );
+      await fillPrecincts(ctx.transact);
+    }),
 });

@@ -89,9 +89,9 @@ export const voterSearchProcedures = {
     .meta(rest("POST", "/voters/households"))
     .input(householdsSchema)
     .output(householdDotsSchema)
-    .query(({ ctx, input: { filters, bounds, limit } }) =>
+    .query(({ ctx, input: { filters, ...view } }) =>
       withFilters(ctx, filters, (evaluation) =>
-        householdDots(evaluation, bounds, limit),
+        householdDots(evaluation, view),
       ),
     ),
 };

@@ -10,6 +10,7 @@ import { deleteUnownedFiles } from "../../platform/files/delete-unowned-files";
 import type { Chore, Job } from "../../platform/jobs/job";
 import type { Transact } from "../../platform/services";
 import { followCurrentElection } from "../elections/already-voted";
+import { votersPlaced } from "../events";
 import { placeZipVoters } from "../streets/place-zip-voters";
 import { importBallots } from "./ballots/import-ballots";
 import { importFile } from "./import-file";
@@ -33,6 +34,8 @@ export const importJob: Job<{ id: string }> = {
     );
     await placeOnNewStreets(run.transact, record);
     await followCurrentElection(run.transact);
+    if (kind === "voters" || kind === "update")
+      await votersPlaced.announce(run.transact);
     if (finished) await run.transact((scope) => endImport(scope, record.id));
   },
 

@@ -1,4 +1,4 @@
-import { mapValues } from "es-toolkit";
+import { isUndefined, mapValues, omit, omitBy } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { voter } from "@field/db/schema/voters/voters";
@@ -12,9 +12,9 @@ import type { Transact } from "../../platform/services";
 import { recordAction } from "../../team";
 import { votersChanged } from "../events";
 import { toE164 } from "../phone-numbers/to-e164";
-import type { Location } from "../streets/locate";
 import { isVoter, lockVoter } from "./read-voters";
-import { relocate } from "./relocate";
+import type { Relocation } from "./relocate";
+import { areasAt, relocate } from "./relocate";
 import type { VoterRow } from "./to-voter";
 import { toVoter } from "./to-voter";
 
@@ -26,11 +26,14 @@ export async function correctVoter(
   memberId: string,
   id: string,
   changes: VoterChanges,
-): Promise<Voter> {
+): Promise<{ voter: Voter; needsPin: boolean }> {
   const location = await relocate(transact, id, changes);
-  return transact((scope) =>
-    applyChanges(scope, memberId, id, changes, location),
-  );
+  return {
+    voter: await transact((scope) =>
+      applyChanges(scope, memberId, id, changes, location),
+    ),
+    needsPin: location?.placement === "zip",
+  };
 }
 
 async function applyChanges(
@@ -38,14 +41,13 @@ async function applyChanges(
   memberId: string,
   id: string,
   given: VoterChanges,
-  location: Location | undefined,
+  location: Relocation | undefined,
 ): Promise<Voter> {
   const row = await lockVoter(scope, id);
-  const changes: VoterChanges = Object.fromEntries(
-    Object.entries(tidied(given, scope.now)).filter(
-      ([field, value]) =>
-        value !== undefined && value !== row[field as keyof VoterChanges],
-    ),
+  const stated: VoterChanges = omitBy(tidied(given, scope.now), isUndefined);
+  const changes: VoterChanges = omitBy(
+    stated,
+    (value, field) => value === row[field],
   );
   const fields = Object.keys(changes);
   if (fields.length === 0) return toVoter(row, scope.now);
@@ -58,29 +60,44 @@ async function applyChanges(
     `Corrected a voter's ${fields.join(", ")}`,
   );
   return save(scope, row, {
-    ...changes,
+    ...location,
+    ...stated,
+    ...("precinct" in stated && { isPrecinctFromMap: false }),
     ...("dob" in changes && {
       birthYear: dob ? Number(dob.slice(0, 4)) : null,
     }),
     // Otherwise callers would go on ringing a voter who shows no phone.
     ...(changes.phone === null && { sparePhones: [] }),
-    ...location,
     correctedFields: [...new Set([...row.correctedFields, ...fields])],
   });
 }
 
 /** The `admin` placement keeps the pin where it was put, through later imports. */
 export async function movePin(
-  scope: CampaignScope,
+  transact: Transact,
   { id, lat, lng }: { id: string; lat: number; lng: number },
 ): Promise<Voter> {
-  const row = await lockVoter(scope, id);
-  return save(scope, row, {
-    lat,
-    lng,
-    placement: "admin",
-    timeZone: timeZoneAt(lat, lng),
-  });
+  const row = await transact((scope) => lockVoter(scope, id));
+  const isCorrected = (field: string): boolean =>
+    row.correctedFields.includes(field);
+  // A file's precinct and district hold for the file's address, wherever its pin is.
+  const isFileHome = !isCorrected("address") && !isCorrected("zip");
+  const keepsPrecinct =
+    isCorrected("precinct") ||
+    (isFileHome && row.precinct !== null && !row.isPrecinctFromMap);
+  const areas = omit(await areasAt(transact, row, { lat, lng }), [
+    ...(keepsPrecinct ? (["precinct", "isPrecinctFromMap"] as const) : []),
+    ...(isCorrected("district") || isFileHome ? (["district"] as const) : []),
+  ]);
+  return transact(async (scope) =>
+    save(scope, await lockVoter(scope, id), {
+      ...areas,
+      lat,
+      lng,
+      placement: "admin",
+      timeZone: timeZoneAt(lat, lng),
+    }),
+  );
 }
 
 async function save(

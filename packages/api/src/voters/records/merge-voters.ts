@@ -82,6 +82,7 @@ function combined(kept: VoterRow, gone: VoterRow): Partial<VoterRow> {
     (name) => kept[name] === null && !kept.correctedFields.includes(name),
   );
   if (blanks.includes("vanId")) blanks.push("idKind");
+  if (blanks.includes("precinct")) blanks.push("isPrecinctFromMap");
   if (!kept.dob && (gone.dob ?? !kept.birthYear))
     blanks.push("dob", "birthYear", "isYearFromAge");
   const [phone = null, ...sparePhones] = compact(

@@ -32,22 +32,17 @@ export const voterRecordProcedures = {
   correct: admin
     .meta(rest("PATCH", "/voters/{id}"))
     .input(correctVoterSchema)
-    .output(z.object({ voter: voterSchema }))
-    .mutation(async ({ ctx, input }) => ({
-      voter: await correctVoter(
-        ctx.transact,
-        ctx.member.id,
-        input.id,
-        input.changes,
-      ),
-    })),
+    .output(z.object({ voter: voterSchema, needsPin: z.boolean() }))
+    .mutation(({ ctx, input }) =>
+      correctVoter(ctx.transact, ctx.member.id, input.id, input.changes),
+    ),
 
   move: admin
     .meta(rest("POST", "/voters/{id}/move"))
     .input(movePinSchema)
     .output(z.object({ voter: voterSchema }))
     .mutation(async ({ ctx, input }) => ({
-      voter: await ctx.transact((scope) => movePin(scope, input)),
+      voter: await movePin(ctx.transact, input),
     })),
 
   merge: admin

@@ -1,17 +1,23 @@
 import { parseAddress } from "@field/geo/address/parse-address";
+import type { Point } from "@field/geo/point";
+import { zipPoint } from "@field/geo/zip-point";
 import type { VoterChanges } from "@field/validators/voters/voter-correction";
 
 import type { Transact } from "../../platform/services";
+import { voterMoving } from "../events";
 import type { Location } from "../streets/locate";
 import { locateAddress, locationAt } from "../streets/locate";
 import { lockVoter } from "./read-voters";
+import type { VoterAreas, VoterRow } from "./to-voter";
 
-/** Where a corrected address puts a voter. The pin stays unless the streets, or a new ZIP, offer a better one. */
+export type Relocation = Location & VoterAreas;
+
+/** Where a corrected address puts a voter. One that is on no known street is no door until an admin gives it a pin. */
 export async function relocate(
   transact: Transact,
   id: string,
   changes: VoterChanges,
-): Promise<Location | undefined> {
+): Promise<Relocation | undefined> {
   if (
     [changes.address, changes.zip, changes.city].every(
       (field) => field === undefined,
@@ -20,17 +26,32 @@ export async function relocate(
     return;
   const row = await transact((scope) => lockVoter(scope, id));
   const { address = row.address, zip = row.zip, city = row.city } = changes;
-  const inPlace = locationAt(
-    row,
-    row.placement,
-    parseAddress(address),
-    zip,
-    city,
-  );
-  if (inPlace.buildingKey === row.buildingKey) return;
-  if (row.placement === "admin") return inPlace;
+  const [old, parsed] = [parseAddress(row.address), parseAddress(address)];
+  const isOtherZip =
+    !!zip && zip !== row.zip && (!!row.zip || row.placement === "zip");
+  if (
+    !isOtherZip &&
+    parsed.number === old.number &&
+    parsed.street === old.street
+  )
+    return locationAt(row, row.placement, parsed, zip, city);
 
-  const located = await locateAddress(transact, address, zip);
-  if (typeof located === "string") return inPlace;
-  return located.placement === "zip" && zip === row.zip ? inPlace : located;
+  const located = await locateAddress(transact, address, zip, city);
+  if (typeof located !== "string" && located.placement !== "zip")
+    return { ...located, ...(await areasAt(transact, row, located)) };
+  // Within a ZIP the old point stays, so that after a mere typo the admin need only confirm it.
+  const point = (isOtherZip ? zipPoint(zip, city) : row) ?? row;
+  return {
+    ...locationAt(point, "zip", parsed, zip, city),
+    ...(row.isPrecinctFromMap && { precinct: null, isPrecinctFromMap: false }),
+  };
+}
+
+export async function areasAt(
+  transact: Transact,
+  row: VoterRow,
+  point: Point,
+): Promise<VoterAreas> {
+  const [areas = {}] = await voterMoving.announce(transact, row, point);
+  return areas;
 }

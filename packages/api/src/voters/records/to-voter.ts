@@ -7,6 +7,10 @@ import type { Voter } from "@field/validators/voters/voters";
 
 export type VoterRow = typeof voter.$inferSelect;
 
+export type VoterAreas = Partial<
+  Pick<VoterRow, "precinct" | "isPrecinctFromMap" | "district">
+>;
+
 const STORED = [
   ...VOTER_FIELD_NAMES.filter((name) => name !== "age"),
   ...(["id", "campaignId", "placement", "active"] as const),

@@ -104,6 +104,13 @@ test("three voters at two spellings of one address are one dot, and 412 and 412 
   expect(
     await admin.trpc.voters.households.query({ ...view, limit: 2 }),
   ).toEqual({ households: [], tooMany: true });
+  expect(
+    await admin.trpc.voters.households.query({
+      ...view,
+      limit: 2,
+      sample: true,
+    }),
+  ).toEqual({ households: households.slice(0, 2), tooMany: true });
 });
 
 test("a door counts only while someone behind it has yet to vote, as in a turf", async () => {

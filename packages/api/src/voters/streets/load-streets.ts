@@ -12,6 +12,7 @@ import type { LoadedStreets } from "@field/validators/voters/streets";
 import { parseInWorker } from "../../platform/parsing/parse-in-worker";
 import type { Transact } from "../../platform/services";
 import { whileCampaignLasts } from "../../platform/while-campaign-lasts";
+import { votersPlaced } from "../events";
 import { placeZipVoters } from "./place-zip-voters";
 
 /** Adds or replaces one county's streets from a Census ADDRFEAT zip. */
@@ -60,11 +61,9 @@ export async function loadStreets(
   await write((scope) =>
     switchTo(scope, { fips: county.fips, loadId, edgeCount }),
   );
-  return {
-    county,
-    edges: edgeCount,
-    placed: await placeZipVoters(transact),
-  };
+  const placed = await placeZipVoters(transact);
+  if (placed > 0) await votersPlaced.announce(transact);
+  return { county, edges: edgeCount, placed };
 }
 
 async function switchTo(

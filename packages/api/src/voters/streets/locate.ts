@@ -53,8 +53,9 @@ export async function locateAddress(
   transact: Transact,
   address: string,
   zip: string | null,
+  city: string | null,
 ): Promise<Location | GeocodeFailure> {
   const parsed = parseAddress(address);
   const streetsFor = await openStreetBook(transact);
-  return locate(parsed, zip, await streetsFor([parsed]));
+  return locate(parsed, zip, await streetsFor([parsed]), city);
 }

@@ -68,6 +68,8 @@ export const voter = pgTable(
     placement: text({ enum: PLACEMENTS }).notNull(),
     timeZone: text().notNull(),
     precinct: text(),
+    /** No file or admin gave the precinct, so it follows the pin and the precinct layers. */
+    isPrecinctFromMap: boolean().notNull().default(false),
     district: text(),
     /** E.164. */
     phone: text(),

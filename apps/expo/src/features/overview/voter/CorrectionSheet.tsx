@@ -15,6 +15,7 @@ import type { Voter } from "@field/validators/voters/voters";
 import { Banner, Button, confirm, Field, Sheet, toast } from "~/components/ui";
 import { refetchVoters } from "~/features/voters/records";
 import { fieldFault, trpc } from "~/lib/api";
+import { precinctNews, VoterPin } from "./VoterPin";
 
 type FieldName = keyof VoterChanges;
 
@@ -54,10 +55,13 @@ export function CorrectionSheet({
   const [typed, setTyped] = useState<Partial<Record<FieldName, string>>>({});
   const correct = useMutation(
     trpc.voters.correct.mutationOptions({
-      onSuccess: async () => {
+      onSuccess: async (saved, { changes }) => {
         await refetchVoters();
+        if (saved.needsPin) return;
         onClose();
-        toast("Corrections saved.");
+        toast(
+          `Corrections saved.${changes.address ? precinctNews(saved.voter) : ""}`,
+        );
       },
     }),
   );
@@ -79,6 +83,16 @@ export function CorrectionSheet({
     };
     if (changed.length === 0 || (await confirm(discard))) onClose();
   }
+  if (correct.data?.needsPin)
+    return (
+      <Sheet title="Where is this address?" onClose={onClose}>
+        <Banner
+          tone="caution"
+          message={`Saved, but ${correct.data.voter.address} is not on a street that we know. Without a pin, this voter is not a door.`}
+        />
+        <VoterPin voter={correct.data.voter} onAnswered={onClose} />
+      </Sheet>
+    );
   return (
     <Sheet
       title="Correct this voter"

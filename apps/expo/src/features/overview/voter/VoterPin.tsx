@@ -23,16 +23,32 @@ const PLACEMENT_WORDS: Record<Placement, string> = {
 /** About 250 m each way. */
 const AROUND = 0.0025;
 
+/** Added to the word that a voter has moved, since their precinct may have followed. */
+export const precinctNews = ({ precinct }: Voter): string =>
+  precinct ? ` Their precinct is ${precinct}.` : "";
+
+interface VoterPinProps {
+  voter: Voter;
+  /** Starts ready for a new pin, and calls this once it is saved or cancelled. */
+  onAnswered?: () => void;
+}
+
 /** Where the voter is on the map, and the way to move them. */
-export function VoterPin({ voter }: { voter: Voter }): ReactElement {
+export function VoterPin({ voter, onAnswered }: VoterPinProps): ReactElement {
   const { id, lng, lat } = voter;
-  const [movedTo, setMovedTo] = useState<LngLat>();
+  const [movedTo, setMovedTo] = useState<LngLat | undefined>(
+    onAnswered && [lng, lat],
+  );
+  function stopMoving() {
+    setMovedTo(undefined);
+    onAnswered?.();
+  }
   const move = useMutation(
     trpc.voters.move.mutationOptions({
-      onSuccess: async () => {
+      onSuccess: async (saved) => {
         await refetchVoters();
-        setMovedTo(undefined);
-        toast("Pin moved.");
+        stopMoving();
+        toast(`Pin moved.${precinctNews(saved.voter)}`);
       },
     }),
   );
@@ -58,7 +74,7 @@ export function VoterPin({ voter }: { voter: Voter }): ReactElement {
               label="Cancel"
               variant="link"
               compact
-              onPress={() => setMovedTo(undefined)}
+              onPress={stopMoving}
             />
             <Button
               label="Save pin"

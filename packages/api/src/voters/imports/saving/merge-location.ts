@@ -2,7 +2,7 @@ import { parseAddress } from "@field/geo/address/parse-address";
 import { normalizeUnit } from "@field/geo/address/units";
 import type { Placement } from "@field/validators/platform/enums";
 
-import type { Voter } from "../rows/person";
+import type { Person, Voter } from "../rows/person";
 import type { PersonRow } from "../rows/prepare-batch";
 import type { PlacingFailure } from "../rows/rejection-reason";
 
@@ -14,31 +14,42 @@ const TRUST: Record<Placement, number> = {
   admin: 4,
 };
 
+const isHomeCorrected = ({ correctedFields }: Voter): boolean =>
+  correctedFields.some((field) => field === "address" || field === "zip");
+
+const hasOtherZip = (known: Voter, { home }: Person): boolean =>
+  !!home.zip && !!known.zip && home.zip !== known.zip;
+
+function livesElsewhere(known: Voter, person: Person): boolean {
+  if (!person.home.address) return false;
+  const { number, street } = parseAddress(known.address);
+  return (
+    number !== person.address.number ||
+    street !== person.address.street ||
+    hasOtherZip(known, person)
+  );
+}
+
+/** The row still has the address that an admin corrected, and so its precinct and district too. */
+export const isBehindCorrection = (known: Voter, person: Person): boolean =>
+  isHomeCorrected(known) && livesElsewhere(known, person);
+
 /** What a row changes about where a voter lives, or why their new address cannot be placed. */
 export function mergeLocation(
   known: Voter,
-  { person: { home, address }, location }: PersonRow,
+  { person, location }: PersonRow,
 ): Partial<Voter> | PlacingFailure {
-  if (
-    known.correctedFields.some(
-      (field) => field === "address" || field === "zip",
-    )
-  )
-    return {};
+  if (isHomeCorrected(known)) return {};
 
-  const old = parseAddress(known.address);
-  const otherZip = home.zip && known.zip && home.zip !== known.zip;
-  if (
-    home.address &&
-    (old.number !== address.number || old.street !== address.street || otherZip)
-  ) {
+  const { home } = person;
+  if (livesElsewhere(known, person)) {
     // They moved, so the old unit goes too, even where the new one is blank.
     if (typeof location === "string") return location;
     return {
       ...location,
       address: home.address,
       unit: home.unit,
-      city: home.city ?? (otherZip ? null : known.city),
+      city: home.city ?? (hasOtherZip(known, person) ? null : known.city),
       state: home.state ?? known.state,
     };
   }

@@ -1,7 +1,7 @@
 import type { Person, Voter } from "../rows/person";
 import type { PersonRow } from "../rows/prepare-batch";
 import type { PlacingFailure } from "../rows/rejection-reason";
-import { mergeLocation } from "./merge-location";
+import { isBehindCorrection, mergeLocation } from "./merge-location";
 
 const MAX_SPARE_PHONES = 5;
 
@@ -32,6 +32,10 @@ export function mergeVoter(
     ...mergeVotes(known, person, elections),
   };
   for (const field of known.correctedFields) delete changes[field];
+  if (isBehindCorrection(known, person))
+    for (const area of ["precinct", "district"] as const)
+      if (known[area] !== null) delete changes[area];
+  if (changes.precinct) changes.isPrecinctFromMap = false;
   return changes;
 }
 

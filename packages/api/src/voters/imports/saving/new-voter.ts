@@ -43,6 +43,7 @@ export function newVoter(
     placement: location.placement,
     timeZone: location.timeZone,
     precinct: plain.precinct,
+    isPrecinctFromMap: false,
     district: plain.district,
     phone: phones[0] ?? null,
     sparePhones: phones.slice(1),

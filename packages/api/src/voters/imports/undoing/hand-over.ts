@@ -34,9 +34,9 @@ type Vouches = (change: Change, key: string) => boolean;
 const VOTERS_AT_ONCE = 1_000;
 
 /** What a voter can be without. */
-const OPTIONAL_COLUMNS = [...PLAIN_FIELDS, ...ID_SOURCES].flatMap(
-  (part) => PARTS[part],
-);
+const OPTIONAL_COLUMNS = [...PLAIN_FIELDS, ...ID_SOURCES]
+  .flatMap((part) => PARTS[part])
+  .filter((column) => column !== "isPrecinctFromMap");
 
 /**
  * Gives each voter in `added` to the first later voter file that lists them, and takes them out of that set.

@@ -80,7 +80,8 @@ function correctedColumns(
     ...correctedFields,
     ...(has("dob") ? PARTS.birth : []),
     ...(has("phone") ? ["sparePhones"] : []),
-    ...(hasMoved ? PARTS.home : []),
+    ...(has("precinct") ? PARTS.precinct : []),
+    ...(hasMoved ? [...PARTS.home, ...PARTS.precinct, ...PARTS.district] : []),
     // A pin that was put at the address which is being taken back goes with it.
     ...(hasMoved || (placement === "admin" && !("address" in before))
       ? PARTS.pin

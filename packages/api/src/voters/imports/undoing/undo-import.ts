@@ -12,6 +12,7 @@ import type { Job, JobRun } from "../../../platform/jobs/job";
 import type { JobQueue } from "../../../platform/jobs/job-queue";
 import { recordAction } from "../../../team";
 import { undoBallots } from "../../elections/undo-ballots";
+import { votersPlaced } from "../../events";
 import { keptKeys } from "../../kept/kept-fields";
 import { deleteVoters } from "../../records/delete-voters";
 import { placeZipVoters } from "../../streets/place-zip-voters";
@@ -100,6 +101,7 @@ export const undoImportJob: Job<{ id: string }> = {
     );
     // Their streets may have been added since.
     if (moves > 0) await placeZipVoters(transact);
+    if (changed.length > 0) await votersPlaced.announce(transact);
     await transact((scope) => endUndo(scope, id, addedCount - deleted));
   },
 

@@ -37,7 +37,7 @@ export const PARTS: Record<Part, (keyof Voter)[]> = {
   gender: ["gender"],
   party: ["party"],
   language: ["language"],
-  precinct: ["precinct"],
+  precinct: ["precinct", "isPrecinctFromMap"],
   district: ["district"],
   supportScore: ["supportScore"],
 };

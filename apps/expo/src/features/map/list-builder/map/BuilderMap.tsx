@@ -49,7 +49,7 @@ export function BuilderMap({
   const drawing = useShapeDrawing();
   const { outlines, selected } = useOutlines(areas, view);
   const { looks, steps } = useAreaLooks(shading);
-  const { pins, tooManyHouseholds } = usePins(areas.zipPoints, looks, view);
+  const { pins, tooManyHouseholds } = usePins(areas, looks, view);
 
   function onTap({ at, pin, area }: MapTap) {
     if (drawing.corners) return drawing.addCorner(at);

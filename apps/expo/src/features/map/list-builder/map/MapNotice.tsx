@@ -25,7 +25,6 @@ function noticeFor({ campaign, areas, tooManyHouseholds }: MapNoticeProps) {
       action: { label: "Try again", onPress: areas.shapes.refetch },
     };
   if (areas.shapes.isLoading) return { text: "Drawing boundaries…" };
-  if (tooManyHouseholds) return { text: "Zoom in to see households." };
   if (areas.zipPoints)
     return {
       text: `${counted(campaign.zipOnlyVoters, "voter")} placed only by ZIP area.`,
@@ -35,7 +34,13 @@ function noticeFor({ campaign, areas, tooManyHouseholds }: MapNoticeProps) {
       },
     };
   if (!areas.layer)
-    return { text: "No precincts to tap yet.", action: addBoundaries };
+    return {
+      text: tooManyHouseholds
+        ? "Zoom in to see every household."
+        : "No precincts to tap yet.",
+      action: addBoundaries,
+    };
+  if (tooManyHouseholds) return { text: "Zoom in to see households." };
   if (areas.layer.approximate)
     return { text: "Approximate outlines", action: addBoundaries };
   return undefined;

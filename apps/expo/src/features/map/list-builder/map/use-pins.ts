@@ -12,7 +12,7 @@ import { trpc } from "~/lib/api";
 import type { AreaLook, MapPin, MapView } from "~/platform/map";
 import { useMapThemeName } from "~/platform/map";
 import { useBuilder, useFilters } from "../builder-store";
-import type { NamedArea } from "../use-areas";
+import type { BuilderAreas } from "../use-areas";
 
 const DOTS_FROM_ZOOM = 14.5;
 const BUILDING_DOORS = 3;
@@ -28,18 +28,22 @@ interface BuilderPins {
 }
 
 export function usePins(
-  zipPoints: NamedArea[] | undefined,
+  { layer, zipPoints }: BuilderAreas,
   looks: Map<string, AreaLook>,
   view: MapView | undefined,
 ): BuilderPins {
   const theme = MAP_THEMES[useMapThemeName()];
   const filters = useFilters();
   const { areaIds } = useBuilder((state) => state.history.present);
+  // With no outlines to shade, dots are all that shows where the voters are.
+  const sample = !layer || !!zipPoints;
   const bounds =
-    view && view.zoom >= DOTS_FROM_ZOOM && snapOutward(view.bounds);
+    view && (sample || view.zoom >= DOTS_FROM_ZOOM) && snapOutward(view.bounds);
   const { data } = useQuery(
     trpc.voters.households.queryOptions(
-      bounds ? { filters, bounds, limit: MAP_LIMITS.households } : skipToken,
+      bounds
+        ? { filters, bounds, sample, limit: MAP_LIMITS.households }
+        : skipToken,
       {
         placeholderData: keepPreviousData,
       },

@@ -1,0 +1,1 @@
+ALTER TABLE "voter" ADD COLUMN "is_precinct_from_map" boolean DEFAULT false NOT NULL;
