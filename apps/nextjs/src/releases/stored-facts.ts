@@ -24,7 +24,7 @@ export async function storedFacts(
     lists: (await admin.trpc.lists.list.query()).lists.map(
       ({ id, name, count }) => ({ id, name, count }),
     ),
-    assignments: await get("/assignments"),
+    assignments: await wholeAssignments(admin),
     report: await get(`/phone-assignments/${phoneBank?.id}/report`),
     donors: (
       await admin.ok<{ donors: { name: string; totalGiven: string }[] }>(
@@ -35,6 +35,16 @@ export async function storedFacts(
       .slice(0, 3)
       .map(({ name, totalGiven }) => ({ name, totalGiven })),
   };
+}
+
+/** A phone bank's own total leaves out voters with no phone, but none of them may be lost either. */
+async function wholeAssignments(admin: Caller): Promise<unknown> {
+  const { assignments } = await admin.ok<{
+    assignments: { id: string; kind: string; total: number }[];
+  }>("GET", "/assignments");
+  for (const one of assignments.filter(({ kind }) => kind === "phone"))
+    one.total = (await admin.trpc.phone.standings.query({ id: one.id })).voters;
+  return { assignments };
 }
 
 /** How many voters the saved filters of each list match now, by the list's name. */
