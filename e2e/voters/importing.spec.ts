@@ -27,8 +27,9 @@ test("an admin maps an unknown file by hand, answers its question and keeps one 
   await expect(run).toBeDisabled();
 
   await page.getByRole("button", { name: /^Home address/ }).click();
-  await page.getByRole("checkbox", { name: /^Nr/ }).click();
-  await page.getByRole("checkbox", { name: /^Weg/ }).click();
+  const columns = page.getByRole("group", { name: "Home address" });
+  await columns.getByRole("checkbox", { name: /^Nr/ }).click();
+  await columns.getByRole("checkbox", { name: /^Weg/ }).click();
   await page.getByRole("button", { name: "Done" }).click();
   await page.getByRole("radio", { name: /day first/ }).click();
   await page.getByRole("button", { name: /^Column: / }).click();

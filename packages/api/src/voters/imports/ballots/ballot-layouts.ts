@@ -2,7 +2,7 @@ import { names } from "../layouts/layout";
 import type { Layout } from "../layouts/layout";
 
 const FLORIDA_DISTRICTS =
-  "Precinct, Precinct Split, Congressional District, Senate District, House District, County Commission District, School Board District, Party";
+  "Precinct, Precinct Split, Congressional District, Senate District, House District, County Commission District, School Board District, Other District, Party";
 
 /** Only the ballot files that have no header, or codes of their own. Others are read by their headers' words. */
 export const BALLOT_FILES: Layout[] = [
