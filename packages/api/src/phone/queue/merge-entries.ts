@@ -15,6 +15,10 @@ const entryOf = (
 ): string => `campaign_id = $1 and voter_ordinal = ${ordinal}
   and assignment_id = any (array(select id from phone_assignment where campaign_id = $1))`;
 
+const KEEP_PRIORITY = `
+  update queue_entry set on_first_list = true where campaign_id = $1 and voter_ordinal = $2
+    and assignment_id = any (array(select assignment_id from queue_entry where on_first_list and ${entryOf("$3")}))`;
+
 const DROP_DOUBLES = `
   delete from queue_entry where campaign_id = $1 and voter_ordinal = $3
     and assignment_id = any (array(select assignment_id from queue_entry where ${entryOf("$2")}))
@@ -43,12 +47,10 @@ export async function mergeEntries(
     );
   await moveHandouts(scope, kept, gone);
 
+  const pair = [scope.campaignId, kept, gone];
+  await scope.sql(KEEP_PRIORITY, pair);
   for (const statement of [DROP_DOUBLES, MOVE_THE_REST]) {
-    const banks = await scope.sql<{ id: string }>(statement, [
-      scope.campaignId,
-      kept,
-      gone,
-    ]);
+    const banks = await scope.sql<{ id: string }>(statement, pair);
     for (const { id } of banks) {
       await refreshEntries(scope, { assignmentId: id, ordinals: [kept] });
       await reviseQueue(scope, id);

@@ -7,7 +7,6 @@ import type { BallotStatus } from "@field/validators/voters/ballot-options";
 
 import { markBlock } from "./already-voted";
 import { ACCEPTED, blockOf, lockBlocks } from "./blocks";
-import { ballotsOfVoter } from "./read-ballots";
 import { currentElection } from "./read-elections";
 
 /** "not_accepted" takes back a vote, and leaves any other status alone. */
@@ -124,19 +123,4 @@ export async function setBallots(
   ballots: StatedBallot[],
 ): Promise<void> {
   await writeBallots(scope, new Map([[electionId, ballots]]));
-}
-
-/** Gives the kept voter the other's votes, and their ballots in elections where the kept one has none. */
-export async function mergeBallots(
-  scope: CampaignScope,
-  keptOrdinal: number,
-  goneOrdinal: number,
-): Promise<void> {
-  const kept = await ballotsOfVoter(scope, keptOrdinal);
-  for (const { electionId, status } of await ballotsOfVoter(scope, goneOrdinal))
-    if (
-      status === "accepted" ||
-      !kept.some((own) => own.electionId === electionId)
-    )
-      await setBallots(scope, electionId, [[keptOrdinal, status]]);
 }

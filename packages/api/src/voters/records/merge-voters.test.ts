@@ -1,12 +1,18 @@
 import { expect, test } from "vitest";
 
 import {
+  ballotsOf,
+  filledQueue,
+  importVoterFile,
   newCampaign,
   newCanvass,
   newPetitionDrive,
   newPhoneBank,
   SIGNERS,
+  undoImport,
+  votersOf,
 } from "../../testing";
+import { reportedBank } from "../../testing/reported-bank";
 import { setBallots } from "../elections/write-ballots";
 import { addKeptFields } from "../kept/kept-fields";
 import { writeKeptRows } from "../kept/kept-rows";
@@ -112,6 +118,75 @@ test("the kept voter takes the other's place in a queue, and a result sent after
     (await campaign.admin.trpc.voters.get.query({ id: kept.id })).history,
   ).toHaveLength(1);
   expect(await bank.reasons()).toEqual({ talked: 1 });
+});
+
+test("the kept voter is called first if the other was on the priority list", async () => {
+  const bank = await newPhoneBank([
+    { firstName: "Ana", supportScore: 90 },
+    { firstName: "Robert", supportScore: 10 },
+    { firstName: "Bob", supportScore: 10 },
+  ]);
+  const {
+    campaign,
+    voters: [, kept, gone],
+  } = bank;
+  await campaign.admin.ok("PATCH", `/phone-assignments/${bank.id}`, {
+    firstListId: await campaign.addList([gone]),
+  });
+  await filledQueue(campaign.admin, bank.id);
+  await merge(campaign, kept, gone);
+  expect(await (await bank.addCaller()).names()).toEqual(["Robert", "Ana"]);
+});
+
+test("an answer's follow-up, tag and word of a vote move to the kept voter, and a void still takes them back", async () => {
+  const { campaign, scriptId, log, voters } = await reportedBank([
+    { firstName: "Bob" },
+    { firstName: "Robert" },
+  ]);
+  const [{ admin }, [gone, kept]] = [campaign, voters];
+  const effects = { Yes: { tag: "Ours", followUp: "Sign", saysVoted: true } };
+  await admin.ok("PUT", `/scripts/${scriptId}`, {
+    title: "Acting",
+    body: "Hello",
+    questions: [{ key: "vote", text: "Voted?", options: ["Yes", "No"], effects }],
+  });
+  const result = await log(0, { answers: { vote: "Yes" } });
+  const seen = async () => ({
+    tags: (await admin.trpc.voters.get.query({ id: kept.id })).tags,
+    followUps: (await admin.ok("GET", "/follow-ups")).followUps,
+    saysVoted: (await votersOf(campaign))[0].saysVoted,
+  });
+
+  await merge(campaign, kept, gone);
+  expect(await seen()).toMatchObject({
+    tags: ["Ours"],
+    followUps: [{ title: "Sign", voterId: kept.id }],
+    saysVoted: true,
+  });
+  await admin.ok("POST", `/results/${result}/void`, {});
+  expect(await seen()).toEqual({ tags: [], followUps: [], saysVoted: false });
+});
+
+test("the ballot that is further along stands, until its files are undone", async () => {
+  const campaign = await newCampaign();
+  const { admin } = campaign;
+  const [kept, gone] = await campaign.addVoters([
+    { stateId: "S1" },
+    { stateId: "S2" },
+  ]);
+  await admin.ok("POST", "/elections", { name: "Fall", date: "2099-11-03" });
+  const files = [];
+  for (const row of ["S1,Requested", "S2,Sent", "S2,Rejected"])
+    files.push(
+      await importVoterFile(admin, `State Voter ID,Ballot Status\n${row}`),
+    );
+  await merge(campaign, kept, gone);
+
+  for (const Fall of ["rejected", "sent", "requested"]) {
+    expect(await ballotsOf(campaign)).toEqual([{ Fall }]);
+    await undoImport(admin, files.pop().id);
+  }
+  expect(await ballotsOf(campaign)).toEqual([{}]);
 });
 
 test("a turf keeps the door and its results", async () => {

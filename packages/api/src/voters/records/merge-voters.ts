@@ -11,7 +11,7 @@ import { PLAIN_FIELDS } from "@field/rules/voters/voter-fields";
 import { ID_SOURCES } from "@field/validators/voters/import-fields";
 
 import { recordAction } from "../../team";
-import { mergeBallots } from "../elections/write-ballots";
+import { mergeBallots } from "../elections/merge-ballots";
 import type { VoterMerge } from "../events";
 import { votersChanged, votersMerged } from "../events";
 import { readKeptRows, splitCells, writeKeptRows } from "../kept/kept-rows";
