@@ -30,6 +30,10 @@ test.each<[Filters, string]>([
     },
     "Voters who voted in “2024 General” and have “Registered” of Mar 1, 2024 or later.",
   ],
+  [
+    { ballots: [{ electionId: "a", statuses: ["requested", "sent"] }] },
+    "Voters who either requested a ballot or were sent a ballot in “2024 General”.",
+  ],
   [{ areaIds: ["a", "b"] }, "All voters in Oak Hill and Riverside."],
   [
     { areaIds: ["a", "b", "c", "d"], shapes: [shape] },

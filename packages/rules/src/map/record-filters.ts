@@ -148,6 +148,7 @@ export const ballots: ShownFilter<Chosen["ballots"]> = {
           statuses.map((status) => BALLOT_CLAUSES[status]),
           "or",
         );
-        return `${did} in ${name ? quoted(name) : "a deleted election"}`;
+        const either = statuses.length > 1 ? "either " : "";
+        return `${either}${did} in ${name ? quoted(name) : "a deleted election"}`;
       }),
 };
