@@ -148,7 +148,9 @@ test("an answer's follow-up, tag and word of a vote move to the kept voter, and 
   await admin.ok("PUT", `/scripts/${scriptId}`, {
     title: "Acting",
     body: "Hello",
-    questions: [{ key: "vote", text: "Voted?", options: ["Yes", "No"], effects }],
+    questions: [
+      { key: "vote", text: "Voted?", options: ["Yes", "No"], effects },
+    ],
   });
   const result = await log(0, { answers: { vote: "Yes" } });
   const seen = async () => ({
