@@ -46,7 +46,11 @@ test("a newcomer practices, reads the briefing once, and finishes with what they
   await press(page, "Start calling");
   await expect(voterOnScreen(page)).toHaveText("Ana Example");
   await expect(page.getByText(BRIEFING)).toBeVisible();
+  await press(page, "Log a result");
+  await press(page, "Finish");
+  await press(page, "Back to the call");
   await talk();
+  await expect(voterOnScreen(page)).toHaveText("Ben Example");
   await expect(page.getByText(BRIEFING)).toBeHidden();
   await press(page, "Briefing");
   await expect(page.getByText(BRIEFING)).toBeVisible();

@@ -61,6 +61,6 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  compactTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  compactTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   actions: { maxWidth: "100%" },
 });

@@ -1,6 +1,7 @@
 // What a volunteer reaches for in mid-conversation: the script's talking points, and its text message.
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import type { MergeValues } from "@field/rules/contacts/merge-fields";
 import { mergeText } from "@field/rules/contacts/merge-fields";
@@ -10,6 +11,7 @@ import type {
 } from "@field/validators/contacts/scripts";
 
 import { Button, Column, Row, SearchField, Text } from "~/components/ui";
+import { corner, palette } from "~/styles";
 import { ScriptText } from "./ScriptText";
 import { TextSheet } from "./TextSheet";
 
@@ -76,7 +78,7 @@ function TalkingPoints({
     words.every((word) => `${title} ${text}`.toLowerCase().includes(word)),
   );
   return (
-    <Column role="group" aria-label="Talking points">
+    <Column role="group" aria-label="Talking points" style={styles.points}>
       <SearchField
         label="Search talking points"
         value={search}
@@ -96,3 +98,8 @@ function TalkingPoints({
     </Column>
   );
 }
+
+// Set apart, so that a point is not read on into the script below it.
+const styles = StyleSheet.create({
+  points: { padding: 12, borderRadius: corner.input, backgroundColor: palette.page },
+});

@@ -6,6 +6,7 @@ import { fullName } from "@field/rules/platform/name-case";
 
 import {
   Banner,
+  confirm,
   IconButton,
   Screen,
   Sheet,
@@ -40,6 +41,13 @@ const ACTIONS: CallActions = {
   next: saveAndNext,
   skip,
   mayText: true,
+};
+
+const UNSAVED_CALL = {
+  title: "This call isn't saved yet",
+  message: "If you finish now, it waits on this device and does not count.",
+  confirmLabel: "Finish anyway",
+  cancelLabel: "Back to the call",
 };
 
 function Withdrawal({
@@ -86,8 +94,12 @@ export function SittingScreen({
     "?": () => setSheet("shortcuts"),
   });
 
+  const finish = async () => {
+    if (!view?.call.draft || (await confirm(UNSAVED_CALL))) onFinish();
+  };
+
   const header = {
-    back: sitting.log[0]?.loggedAt === loggedBefore || onFinish,
+    back: sitting.log[0]?.loggedAt === loggedBefore || finish,
     compact: true,
     title: sitting.name || "Phone bank",
     actions: !failure?.isFinal && (
@@ -117,7 +129,7 @@ export function SittingScreen({
   };
   const top = !failure?.isFinal && (
     <>
-      <TallyBar tally={tally} onFinish={onFinish} />
+      <TallyBar tally={tally} onFinish={finish} />
       <LastResult store={store} sitting={sitting} now={now} />
     </>
   );
@@ -139,7 +151,7 @@ export function SittingScreen({
       )}
     </>
   );
-  const hint = view && (
+  const hint = view && !view.call.draft && (
     <>
       {briefing !== "" && briefing !== sitting.briefingRead && (
         <Banner

@@ -14,7 +14,7 @@ export function TallyBar({
   onFinish,
 }: {
   tally: Tally | null;
-  onFinish: () => void;
+  onFinish: () => unknown;
 }): ReactElement {
   const { contacted = 0, attempted = 0, total = 0 } = tally?.team ?? {};
   const quality = tally?.mine.qualityConversations ?? 0;

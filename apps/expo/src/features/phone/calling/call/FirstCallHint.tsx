@@ -20,7 +20,6 @@ export function FirstCallHint({
   if (
     isDismissed ||
     view.refusal ||
-    view.call.draft ||
     view.state.sitting.log.length > 0
   )
     return null;

@@ -102,8 +102,10 @@ export function editDraft(
   const [call] = sitting.calls;
   if (!call) return;
   const draft = change(draftOf(call, sitting.scriptVersionId));
+  // The briefing was on screen until now, and gives way to the script.
+  const briefingRead = call.draft ? sitting.briefingRead : sitting.briefing;
   store.setState({
-    sitting: changeCall(sitting, call.phone, { draft }),
+    sitting: changeCall({ ...sitting, briefingRead }, call.phone, { draft }),
     problem: null,
   });
 }

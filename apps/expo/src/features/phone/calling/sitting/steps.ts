@@ -61,7 +61,6 @@ export function logCall(
   );
   return {
     ...finish(sitting, call.phone),
-    briefingRead: sitting.briefing,
     log: [logged, ...others].slice(0, CALLS_REMEMBERED),
   };
 }
