@@ -27,10 +27,15 @@ test("on plain HTTP and without WebGL, a volunteer joins and logs a call", async
   await page.getByRole("button", { name: "Start calling" }).click();
   await expect(page.getByText(VOTER_NAME).first()).toBeVisible();
 
-  const upload = page.waitForResponse("**/attempts/batch");
+  const upload = page.waitForResponse(
+    (reply) =>
+      reply.url().endsWith("phone.next") &&
+      reply.request().postData()!.includes("no_answer"),
+  );
   await watchDialer(page);
   await logMiss(page);
-  expect(await (await upload).json()).toMatchObject({
+  const { result } = await (await upload).json();
+  expect(result.data.receipt).toMatchObject({
     accepted: [expect.any(String)],
     rejected: [],
   });

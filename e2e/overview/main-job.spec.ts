@@ -272,7 +272,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
       ),
     ).toMatchObject({ supportScore: topScore });
     await choose(volunteer, "Talked");
-    await choose(volunteer, "Strong support");
+    await choose(volunteer, "Yes");
     await volunteer
       .getByRole("switch", { name: /Quality conversation/ })
       .click();

@@ -12,6 +12,7 @@ import { SittingScreen } from "./SittingScreen";
 jest.mock("expo-linking", () => ({ openURL: () => Promise.resolve(true) }));
 jest.mock("~/platform/wake", () => ({ onWake: () => () => undefined }));
 jest.mock("expo-router", () => ({
+  useIsFocused: () => true,
   useFocusEffect: (effect: () => void) =>
     require("react").useEffect(effect, [effect]),
 }));
