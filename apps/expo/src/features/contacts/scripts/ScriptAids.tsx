@@ -101,5 +101,9 @@ function TalkingPoints({
 
 // Set apart, so that a point is not read on into the script below it.
 const styles = StyleSheet.create({
-  points: { padding: 12, borderRadius: corner.input, backgroundColor: palette.page },
+  points: {
+    padding: 12,
+    borderRadius: corner.input,
+    backgroundColor: palette.page,
+  },
 });

@@ -122,7 +122,11 @@ function Practice({ script, briefing, onward }: PracticeProps): ReactElement {
         />
       }
       alert={<Banner message={pointer(view)} />}
-      hint={briefing && !view.call.draft ? <Banner title="Briefing" message={briefing} /> : null}
+      hint={
+        briefing && !view.call.draft ? (
+          <Banner title="Briefing" message={briefing} />
+        ) : null
+      }
       dialCard={
         <Card>
           <CallButton view={view} />

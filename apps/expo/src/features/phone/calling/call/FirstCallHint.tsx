@@ -17,11 +17,7 @@ export function FirstCallHint({
     deviceStore.get<boolean>(DISMISSED),
   );
   const isWide = useIsWide();
-  if (
-    isDismissed ||
-    view.refusal ||
-    view.state.sitting.log.length > 0
-  )
+  if (isDismissed || view.refusal || view.state.sitting.log.length > 0)
     return null;
   const how = isWide
     ? "Dial from your phone, put it on speaker, and read the script here."

@@ -59,7 +59,9 @@ export function VoterCard({
   return (
     <Card accent={palette.phone} aria-label="Voter">
       {status && <Badge tone="caution" icon="edit-3" label={status} />}
-      {refusal && !call.draft && <Badge tone="error" icon="phone-off" label="Don't dial" />}
+      {refusal && !call.draft && (
+        <Badge tone="error" icon="phone-off" label="Don't dial" />
+      )}
       <Row wrap>
         <Column gap="none" style={styles.name}>
           <Text
