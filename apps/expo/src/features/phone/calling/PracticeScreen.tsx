@@ -41,7 +41,14 @@ const CALL: Call = {
   id: PRACTICE,
   phone: "+12025550100",
   voters: [
-    { ...EXAMPLE_VOTER, id: PRACTICE, age: 47, party: null, history: [] },
+    {
+      ...EXAMPLE_VOTER,
+      id: PRACTICE,
+      suffix: null,
+      age: 47,
+      party: null,
+      history: [],
+    },
   ],
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   language: "en",
