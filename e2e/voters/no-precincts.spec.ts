@@ -36,12 +36,13 @@ test("a file with no precincts keeps its ticked columns and shows on the map, an
     fields: [{ label: "Turnout Score", kind: "number" }],
   });
 
-  await page.goto(new URL("/map", page.url()).href);
+  const [app] = page.url().split("/import");
+  await page.goto(`${app}/map`);
   await expect.poll(() => drawnOnMap(page, "pins")).toHaveLength(2);
 
   await addTestLayer(campaign, [{ name: "1" }, { name: "2" }]);
   const [ada] = await votersOf(campaign);
-  await page.goto(new URL(`/voters/${ada!.id}`, page.url()).href);
+  await page.goto(`${app}/voters/${ada!.id}`);
   await press(page, "Correct");
   await page.getByLabel("Street address").fill("7 Nowhere Ln");
   await press(page, "Save corrections");

@@ -22,15 +22,20 @@ export function householdDots(
   if (all) return { households: all, tooMany: false };
   if (!sample) return { households: [], tooMany: true };
 
-  // Whole spots are sampled, so that a tapped dot still lists everyone there.
+  // Whole spots and doors are sampled, so that a tapped dot still lists everyone there.
   const spotOf = (ordinal: number): number =>
     voters.lat[ordinal]! * Math.PI + voters.lng[ordinal]!;
   const stride = Math.ceil(inView.length / limit);
   const spots = new Set(
     range(0, inView.length, stride).map((at) => spotOf(inView[at]!)),
   );
-  const sampled = inView.filter((ordinal) => spots.has(spotOf(ordinal)));
-  return { households: dotsOf(voters, sampled, limit) ?? [], tooMany: true };
+  const doorOf = (ordinal: number): number => voters.door.ids[ordinal]!;
+  const doors = new Set(
+    inView.filter((ordinal) => spots.has(spotOf(ordinal))).map(doorOf),
+  );
+  const sampled = inView.filter((ordinal) => doors.has(doorOf(ordinal)));
+  const households = dotsOf(voters, sampled, Infinity)!.slice(0, limit);
+  return { households, tooMany: true };
 }
 
 /** Households on the very same spot, as in a block of flats, share one. Undefined past the limit. */
