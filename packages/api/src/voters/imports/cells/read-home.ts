@@ -3,7 +3,7 @@ import { standardWord } from "@field/geo/address/street-words";
 import { splitUnit, unitNumber } from "@field/geo/address/units";
 import { addressCase, nameCase } from "@field/rules/platform/name-case";
 
-import { isBlank, readZip } from "./read-values";
+import { isBlank, readCode, readZip } from "./read-values";
 
 export interface Home {
   address: string;
@@ -24,11 +24,12 @@ interface HomeCells {
 /** Michigan's house number G4120 has its letter in a column of its own. */
 const NUMBER_PREFIX = /^([A-Z]) (?=\d+ \S+ \S)/i;
 
+const filled = (parts: string[]): string[] =>
+  parts.filter((part) => !isBlank(part)).map(readCode);
+
 /** Joins an address's columns, and parts it from a unit or town that is written inside it. */
 export function readHome(cells: HomeCells): Home {
-  const joined = joinParts(
-    cells.address.filter((part) => !isBlank(part)),
-  ).replace(NUMBER_PREFIX, "$1");
+  const joined = joinParts(filled(cells.address)).replace(NUMBER_PREFIX, "$1");
   const {
     street,
     town = "",
@@ -36,7 +37,7 @@ export function readHome(cells: HomeCells): Home {
     zip = "",
   } = splitTown(joined, { city: cells.city, zip: readZip(cells.zip) ?? "" });
   const { line, unit: inner } = splitUnit(street);
-  const given = cells.unit.filter((part) => !isBlank(part)).join(" ");
+  const given = filled(cells.unit).join(" ");
   const unit = joinUnits(inner, given);
   return {
     address: addressCase(line),

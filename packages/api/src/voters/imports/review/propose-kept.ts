@@ -21,6 +21,7 @@ const PERSONAL =
   /middle|\b(mid|m) ?name|maiden|former|nick|e ?mail|addr|note|comment|phone|zip|\b(voter|van|hh)?id\b/;
 const NUMBER =
   /^[-+]?\$?(?!0\d)(\d{1,9}|\d{1,3}(,\d{3})+|(?=\.))([.,]\d+)? ?%?$/;
+const SPREADSHEET_DAY = /^[1-4]\d{4}(\.\d+)?$/;
 const FEW_CHOICES = 30;
 const LONGEST_CHOICE = 80;
 
@@ -35,6 +36,11 @@ function kindOf(column: FileColumn): KeptKind {
       ? holdsDates({ ...column, cells }) &&
         (DATE.test(header) || !PERSONAL.test(header))
       : DATE.test(header)
+  )
+    return "date";
+  if (
+    /\b(date|dt)\b/.test(header) &&
+    mostlyLooks(column, (cell) => SPREADSHEET_DAY.test(cell))
   )
     return "date";
   const holdsNumbers = mostlyLooks(column, (cell) => NUMBER.test(cell));

@@ -6,6 +6,7 @@ import {
   importVoterFile,
   newCampaign,
   uploadVoterFile,
+  votersOf,
 } from "../../../testing";
 import { getImport } from "../import-record";
 import { readUpload } from "../stored-upload";
@@ -101,6 +102,20 @@ test.each([
     expect(await text(readUpload(transact, fileId))).not.toContain("4321");
   },
 );
+
+test("whole numbers with a point and a spreadsheet's day numbers are read as they were meant", async () => {
+  const campaign = await newCampaign();
+  await importVoterFile(
+    campaign.admin,
+    "First,Last,House No,Street,Apt,Zip,Reg Date\nAda,Testa,412.0,Oak St,2.0,32570,43879",
+  );
+  expect(await votersOf(campaign)).toMatchObject([
+    { address: "412 Oak St", unit: "2" },
+  ]);
+  expect((await campaign.admin.ok("GET", "/fields")).fields).toMatchObject([
+    { kind: "date" },
+  ]);
+});
 
 test("a likely phone or score column that is not mapped, and a language that is not known, are pointed out", async () => {
   const { admin } = await newCampaign();

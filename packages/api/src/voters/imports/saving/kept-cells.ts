@@ -5,7 +5,7 @@ import { keptKeys } from "../../kept/kept-fields";
 import type { KeptFieldRow } from "../../kept/kept-fields";
 import { CELL_SEPARATOR } from "../../kept/kept-rows";
 import { readDate } from "../cells/read-date";
-import { readNumber } from "../cells/read-values";
+import { readCode, readNumber } from "../cells/read-values";
 import type { RowPlan } from "../rows/row-plan";
 
 const WITH_THOUSANDS = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
@@ -41,7 +41,7 @@ export function keptReader(
     cell.includes(CELL_SEPARATOR) ? cell.replaceAll(CELL_SEPARATOR, " ") : cell;
   const readers: Record<KeptKind, (cell: string) => string> = {
     text: asText,
-    choice: asText,
+    choice: (cell) => asText(readCode(cell)),
     number: remember((cell) => {
       const bare = cell.replace("$", "");
       return `${readNumber(WITH_THOUSANDS.test(bare) ? bare.replaceAll(",", "") : bare) ?? asText(cell)}`;
