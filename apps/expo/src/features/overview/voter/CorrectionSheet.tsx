@@ -88,7 +88,7 @@ export function CorrectionSheet({
       <Sheet title="Where is this address?" onClose={onClose}>
         <Banner
           tone="caution"
-          message={`Saved, but ${correct.data.voter.address} is not on a street that we know. Without a pin, this voter is not a door.`}
+          message={`Saved, but ${correct.data.voter.address} is not on a street that we know. Tap where it is, so that canvassers can find it.`}
         />
         <VoterPin voter={correct.data.voter} onAnswered={onClose} />
       </Sheet>
