@@ -12,6 +12,8 @@ import { integrationsRouter } from "./fundraising/integrations/router";
 import { basemapRouter } from "./map/basemap/router";
 import { layersRouter } from "./map/layers/router";
 import { listsRouter } from "./map/lists/router";
+import { planRouter } from "./map/plan/router";
+import { contestsRouter } from "./map/results/router";
 import { voterSearchProcedures } from "./map/search/procedures";
 import { tagsRouter } from "./map/tags/router";
 import { appLinksRouter } from "./onboarding/app-links/router";
@@ -56,6 +58,7 @@ export const fieldRouter = router({
   campaignData: campaignDataRouter,
   campaigns: campaignsRouter,
   basemap: basemapRouter,
+  contests: contestsRouter,
   devices: devicesRouter,
   doNotCall: doNotCallRouter,
   donors: donorsRouter,
@@ -69,6 +72,7 @@ export const fieldRouter = router({
   live: liveRouter,
   imports: importsRouter,
   plaid: plaidRouter,
+  plan: planRouter,
   integrations: integrationsRouter,
   invites: invitesRouter,
   join: joinRouter,

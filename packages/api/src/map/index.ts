@@ -27,3 +27,8 @@ export {
 } from "./voter-index/read-questions";
 export { type AreaLayer, areaLayers } from "./voter-index/reading/area-layers";
 export type { VoterIndex } from "./voter-index/voter-index";
+export { offeredLayers } from "./layers/list-layers";
+export { areaTable } from "./plan/area-table";
+export { readGoal } from "./plan/read-goal";
+export { setGoal } from "./plan/stored-goal";
+export { addResults } from "./results/add-results";

@@ -59,6 +59,11 @@ export async function workedCampaign(
   await deliver(actBlueNotice());
   await loadVoters(admin);
   await workTheLists(campaign);
+  await admin.ok("PUT", "/goal", { votes: 900 });
+  await admin.upload("/layers/precinct/results", {
+    name: "Mayor 2023.csv",
+    content: "Precinct,Ada Fable,Ben Mock\nP-1,120,80\nP-2,60,95\n",
+  });
   await admin.ok("POST", "/assistant", { message: "How are we doing?" });
   await admin.upload("/me/photo", {
     name: "photo.png",

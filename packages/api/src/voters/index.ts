@@ -13,14 +13,18 @@ export { storedAnswers } from "./records/stored-answers";
 export {
   currentElection,
   currentElectionStart,
+  daysUntil,
+  type ElectionRow,
   listElections,
 } from "./elections/read-elections";
 export {
   ballotCodeSql,
   currentBallotCodeSql,
   currentBallots,
+  readBallotCodes,
   readBallots,
 } from "./elections/read-ballots";
+export { keepElection } from "./elections/save-elections";
 export { setBallots } from "./elections/write-ballots";
 export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";
 export { keptCellSql, readKeptValues } from "./kept/kept-rows";

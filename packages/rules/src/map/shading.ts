@@ -1,30 +1,9 @@
+import { range } from "es-toolkit";
+
 import type { ShadingMetric } from "@field/validators/map/map-options";
 
-import { counted, formatCount } from "../platform/wording";
-
-export const METRIC_WORDS: Record<ShadingMetric, string> = {
-  matching: "Matching voters",
-  share: "Share matching",
-  support: "Mean support score",
-  coverage: "Contact coverage",
-  quality: "Quality conversations",
-};
-
-const isFraction = (metric: ShadingMetric) =>
-  metric === "share" || metric === "coverage";
-
-export function metricText(metric: ShadingMetric, value: number): string {
-  if (!isFraction(metric)) return formatCount(Math.round(value));
-  return `${Number((value * 100).toFixed(value < 0.1 ? 1 : 0))}%`;
-}
-
-/** With its unit, for a caption under a label that may itself be a number. */
-export function metricCaption(metric: ShadingMetric, value: number): string {
-  if (metric === "matching") return counted(value, "voter");
-  const text = metricText(metric, value);
-  if (metric === "support") return `score ${text}`;
-  return metric === "quality" ? `${text} quality` : text;
-}
+import type { MapTheme } from "../platform/map-themes";
+import { METRICS } from "./shading-metrics";
 
 export interface ShadeStep {
   /** The step runs from here up to the next one's `from`. */
@@ -32,33 +11,47 @@ export interface ShadeStep {
   color: string;
 }
 
-/** Two significant digits, and never finer than `metricText` shows, so the legend is exactly true. */
-function roundDown(metric: ShadingMetric, value: number): number {
-  const unit = isFraction(metric) ? 1000 : 1;
-  const whole = Math.floor(value * unit + 1e-9);
-  const step = 10 ** Math.max(0, String(whole).length - 2);
-  return (whole - (whole % step)) / unit;
+const TENTHS = 10;
+const SWING_STEPS = [-1, -0.1, -0.05, -0.02, 0.02, 0.05, 0.1];
+
+/** The color that lies this far, from 0 to 1, along a ramp. */
+function colorAlong(ramp: readonly string[], part: number): string {
+  const place = part * (ramp.length - 1);
+  const channel = (at: number): string => {
+    const [from, to] = [Math.floor(place), Math.ceil(place)].map((nth) =>
+      parseInt(ramp[nth]!.slice(at, at + 2), 16),
+    );
+    const mixed = Math.round(from! + (to! - from!) * (place % 1));
+    return mixed.toString(16).padStart(2, "0");
+  };
+  return `#${[1, 3, 5].map(channel).join("")}`.toUpperCase();
+}
+
+/** To two significant digits, so that the legend is exactly true. */
+function roundCountDown(count: number): number {
+  const step = 10 ** Math.max(0, String(Math.abs(count)).length - 2);
+  return Math.floor(count / step) * step;
+}
+
+/** A column's means may differ only in their last digits, so the rounding follows their spread. */
+function roundMeansDown(sorted: number[]): number[] {
+  const tenth = Math.floor(sorted.length / 10);
+  const spread = sorted.at(-1 - tenth)! - sorted[tenth]!;
+  if (!spread) return sorted;
+  const step = 10 ** (Math.floor(Math.log10(spread)) - 1);
+  return sorted.map((mean) => Math.floor(mean / step + 1e-9) * step);
 }
 
 /** Steps that hold about as many areas each, so that one huge precinct does not wash out the rest. */
-export function shadeSteps(
-  metric: ShadingMetric,
-  values: readonly (number | null)[],
-  colors: readonly string[],
-): ShadeStep[] {
-  const known = values
-    .filter((value) => value !== null)
-    .map((value) => roundDown(metric, value))
-    .sort((a, b) => a - b);
-  if (known.length === 0) return [];
-
+function evenSteps(sorted: number[], colors: readonly string[]): ShadeStep[] {
+  if (sorted.length === 0) return [];
   // Areas tied at the bottom, often most of them at zero, share the first step and leave the others free.
-  const above = known.filter((value) => value > known[0]!);
-  const tied = known.length - above.length > known.length / colors.length;
+  const above = sorted.filter((value) => value > sorted[0]!);
+  const tied = sorted.length - above.length > sorted.length / colors.length;
   const starts = colors.map((_, step) =>
     tied && step > 0 && above.length > 0
       ? above[Math.floor(((step - 1) * above.length) / (colors.length - 1))]!
-      : known[Math.floor((step * known.length) / colors.length)]!,
+      : sorted[Math.floor((step * sorted.length) / colors.length)]!,
   );
   const distinct = [...new Set(starts)];
   const stride = (colors.length - 1) / Math.max(1, distinct.length - 1);
@@ -66,6 +59,27 @@ export function shadeSteps(
     from,
     color: colors[Math.round(step * stride)]!,
   }));
+}
+
+/** A share, score or swing has the same shade on every map. Counts and means are scaled to these values. */
+export function shadeSteps(
+  metric: ShadingMetric,
+  values: readonly (number | null)[],
+  { shades, swings }: Pick<MapTheme, "shades" | "swings">,
+): ShadeStep[] {
+  const { scale } = METRICS[metric];
+  if (scale === "swing")
+    return SWING_STEPS.map((from, step) => ({ from, color: swings[step]! }));
+  if (scale === "share" || scale === "score")
+    return range(TENTHS).map((tenth) => ({
+      from: (tenth * (scale === "share" ? 1 : 100)) / TENTHS,
+      color: colorAlong(shades, tenth / (TENTHS - 1)),
+    }));
+  const known = values.filter((value) => value !== null).sort((a, b) => a - b);
+  return evenSteps(
+    scale === "mean" ? roundMeansDown(known) : known.map(roundCountDown),
+    shades,
+  );
 }
 
 /** Undefined where the area has no data. */

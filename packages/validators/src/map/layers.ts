@@ -4,10 +4,11 @@ import { z } from "zod";
 import { LAYER_KINDS } from "../platform/enums";
 import { MAP_LIMITS } from "./map-options";
 
-/** An uploaded layer's uuid, or `precinct`, `district` or `zip` for one drawn from the voters. */
+/** An uploaded layer's uuid, or `precinct`, `district`, `zip` or `column-N` for one drawn from the voters. */
 export const layerIdSchema = z.union([
   z.uuid(),
   z.enum([...LAYER_KINDS, "zip"]),
+  z.string().regex(/^column-\d{1,9}$/),
 ]);
 
 const nameSchema = z
@@ -54,8 +55,10 @@ export const layerSchema = z.object({
   id: z.string(),
   name: z.string(),
   kind: z.enum([...LAYER_KINDS, "zip"]),
-  /** Drawn from the voters' own values, so it cannot be changed or deleted. */
+  /** Drawn from the voters' own values, so it cannot be changed. */
   approximate: z.boolean(),
+  /** The kept column that it is drawn from. */
+  fieldKey: z.string().optional(),
   labelField: z.string().nullable(),
   linkedTo: z.enum(LAYER_KINDS).nullable(),
   areaCount: z.number(),

@@ -47,12 +47,38 @@ export const HISTORY_BANDS: readonly Band[] = [
   { min: 4 },
 ];
 
-export const SHADING_METRICS = [
+const COUNTS = [
+  "voters",
   "matching",
-  "share",
-  "support",
-  "coverage",
+  "goal",
+  "supporters",
+  "gap",
+  "attempted",
+  "contacted",
   "quality",
+  "ballots",
+] as const;
+
+/** What is known of each area. All of them add up over areas. */
+export const AREA_FIGURES = [...COUNTS, "pastVotes", "pastTotal"] as const;
+export type AreaFigure = (typeof AREA_FIGURES)[number];
+
+/** These need nothing but a layer. */
+export const PLAIN_METRICS = [
+  ...COUNTS,
+  "progress",
+  "share",
+  "coverage",
+  "voted",
+  "support",
+] as const;
+
+export const SHADING_METRICS = [
+  ...PLAIN_METRICS,
+  "field",
+  "pastShare",
+  "turnout",
+  "swing",
 ] as const;
 export type ShadingMetric = (typeof SHADING_METRICS)[number];
 
@@ -68,6 +94,8 @@ export const MAP_LIMITS = {
   drawnVertices: 2_000,
   detailAreas: 400,
   households: 3_000,
+  columnAreas: 10_000,
+  resultsFileBytes: 100 * 2 ** 20,
   nameLength: 120,
   tagLength: 60,
 } as const;

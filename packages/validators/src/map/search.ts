@@ -6,6 +6,7 @@ import { unchecked } from "../platform/replies";
 import { BALLOT_STATUSES } from "../voters/ballot-options";
 import { keptFieldSchema } from "../voters/kept-fields";
 import { voterSchema } from "../voters/voters";
+import { candidacySchema } from "./contests";
 import { bandSchema, cellBandSchema, filtersSchema } from "./filters";
 import { layerIdSchema } from "./layers";
 import {
@@ -124,13 +125,20 @@ export type VoterSummary = z.infer<typeof voterSummarySchema>;
 export const shadeAreasSchema = filtered.extend({
   layerId: layerIdSchema,
   metric: z.enum(SHADING_METRICS).default("matching"),
+  /** For `field`: the key of the kept column whose mean is wanted. */
+  field: z.string().max(200).optional(),
+  /** For `pastShare`, `turnout` and `swing`. */
+  result: candidacySchema.optional(),
+  /** For `swing`, which is the share of `result` less the share of this. */
+  earlier: candidacySchema.optional(),
 });
+export type ShadingRequest = z.infer<typeof shadeAreasSchema>;
 
 /** By area id, under the filters other than the selection. */
 export const areaShadingSchema = z.object({
   matching: countByAreaSchema,
   total: countByAreaSchema,
-  /** `share` and `coverage` run from 0 to 1, `support` (mean score) from 0 to 100; null is "no data". */
+  /** Shares run from 0 to 1, `support` (mean score) from 0 to 100; null is "no data". */
   values: unchecked(z.record(z.string(), z.number().nullable())),
 });
 export type AreaShading = z.infer<typeof areaShadingSchema>;

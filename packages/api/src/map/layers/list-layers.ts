@@ -22,14 +22,14 @@ export function describeLayer({
   };
 }
 
-/** The uploaded layers, then an approximate one for each kind that has values but no upload. */
+/** The uploaded layers, then an approximate one for each kind that has values but no upload, then the chosen columns. */
 export function offeredLayers(index: VoterIndex): AreaLayer[] {
   const uploadedKinds = new Set<string>(
     index.layers.map(({ head }) => head.kind),
   );
   return areaLayers(index).filter(
     ({ info, column, uploaded }) =>
-      uploaded ?? (!uploadedKinds.has(info.kind) && column.inUse().size > 0),
+      uploaded ?? info.fieldKey ?? (!uploadedKinds.has(info.kind) && column.inUse().size > 0),
   );
 }
 

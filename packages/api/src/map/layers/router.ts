@@ -24,6 +24,7 @@ import type { IndexReader } from "../voter-index/evaluate-filters";
 import { parseGeometry } from "../voter-index/layer-geometry";
 import { openIndex } from "../voter-index/open-index";
 import { addLayer } from "./add-layer";
+import { setColumnLayer } from "./column-layer";
 import { describeFields } from "./describe-fields";
 import { fillPrecincts } from "./fill-precincts";
 import { layerShapes } from "./layer-shapes";
@@ -99,6 +100,14 @@ export const layersRouter = router({
       await fillPrecincts(ctx.transact);
       return reportLayer(await indexOf(ctx), input.id);
     }),
+
+  fromColumn: admin
+    .meta(rest("PUT", "/fields/{key}/layer"))
+    .input(z.object({ key: z.string().max(200), isLayer: z.boolean() }))
+    .output(createdSchema)
+    .mutation(async ({ ctx, input }) =>
+      setColumnLayer(await indexOf(ctx), input.key, input.isLayer),
+    ),
 
   remove: admin
     .meta(rest("DELETE", "/layers/{id}"))

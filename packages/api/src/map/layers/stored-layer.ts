@@ -2,6 +2,8 @@ import type { SQL } from "drizzle-orm";
 import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
+import { ofCampaign } from "@field/db";
+import { contest } from "@field/db/schema/map/plan";
 import { layer } from "@field/db/schema/map/layers";
 import type { AreaTopology, LayerChanges } from "@field/validators/map/layers";
 
@@ -63,6 +65,7 @@ export async function removeLayer(
     .returning({ name: layer.name, fileId: layer.fileId });
   const { name, fileId } = found(row, "layer");
   await deleteFile(scope, fileId);
+  await scope.db.delete(contest).where(ofCampaign(scope, contest, eq(contest.layerId, id)));
   await recordAction(
     scope,
     memberId,

@@ -6,7 +6,6 @@ import { precinctName } from "@field/rules/voters/precinct-name";
 import type { AddedResults } from "@field/validators/map/contests";
 import { MAP_LIMITS } from "@field/validators/map/map-options";
 
-import { unreadable } from "../../platform/parsing/table-limits";
 import type { Once } from "../../platform/repeats/once";
 import { everyTime } from "../../platform/repeats/once";
 import { readTable } from "../../platform/tables/read-table";

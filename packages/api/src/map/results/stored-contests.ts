@@ -66,8 +66,8 @@ export async function saveContests(
   contests: NewContest[],
 ): Promise<Pick<Contest, "id" | "name">[]> {
   const { db, campaignId, now } = scope;
-  // Its row lock makes two uploads take turns.
-  await advanceCounter(scope, "results");
+  // The counter's row lock makes two uploads take turns.
+  await advanceCounter(scope, "layer", 0);
   const stored = await db
     .select()
     .from(contest)

@@ -23,7 +23,7 @@ import { memberProcedure, rest } from "../../platform/trpc";
 import { profileVoters, withFilters } from "../voter-index/evaluate-filters";
 import { countByArea, findLayer } from "../voter-index/reading/area-layers";
 import { householdDots } from "../voter-index/reading/household-dots";
-import { shadeAreas } from "../voter-index/reading/shade-areas";
+import { shadeAreas } from "../plan/shade-areas";
 import { listDuplicates, tellApart } from "./duplicates";
 import { searchVoters } from "./search-voters";
 
@@ -59,11 +59,7 @@ export const voterSearchProcedures = {
     .meta(rest("POST", "/voters/shading"))
     .input(shadeAreasSchema)
     .output(areaShadingSchema)
-    .query(({ ctx, input: { filters, layerId, metric } }) =>
-      withFilters(ctx, filters, (evaluation) =>
-        shadeAreas(evaluation, findLayer(evaluation.index, layerId), metric),
-      ),
-    ),
+    .query(({ ctx, input }) => shadeAreas(ctx, input)),
 
   search: admin
     .meta(rest("POST", "/voters/search"))

@@ -1,11 +1,15 @@
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
+import { sumBy } from "es-toolkit";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { areaRows } from "@field/rules/map/area-table";
 import { seededRandom } from "@field/rules/platform/seeded-random";
+import { AREA_FIGURES } from "@field/validators/map/map-options";
 import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
 
 import { addTestAttempts, addTestLayer, newCampaign } from "../../testing";
+import { areaTableAsSql } from "../../testing/area-table-as-sql";
 import { filtersAsSql } from "../../testing/filters-as-sql";
 import {
   inventAttempts,
@@ -93,7 +97,7 @@ function arbitraryFilters(areaIds, shapes, listIds, electionIds) {
     );
 }
 
-test("counts, options, pages and saved lists equal plain SQL and Turf, while voters keep changing", async () => {
+test("counts, options, pages, saved lists and the table of areas equal plain SQL and Turf, while voters keep changing", async () => {
   const random = seededRandom(11);
   const campaign = await newCampaign();
   const { admin, transact, server } = campaign;
@@ -130,6 +134,12 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
     coordinates: [star(random, lng, 30.62, 0.09)],
   }));
   const areaIds = layer.areas.map(({ id }) => id);
+
+  const wards = await admin.ok("PUT", "/fields/ward/layer", { isLayer: true });
+  const { body: results } = await admin.upload(`/layers/${layer.id}/results`, {
+    name: "Mayor.csv",
+    content: "Precinct,Ada,Ben\n0,30,10\n1,5,20\n",
+  });
 
   async function expected(
     { areaIds: tapped = [], shapes: drawn = [], ...chips },
@@ -216,8 +226,47 @@ test("counts, options, pages and saved lists equal plain SQL and Turf, while vot
     return [{ [name]: choice[name] ?? [value] }, count];
   }
 
+  async function checkTable(filters) {
+    const [votes, pastId] = [
+      random.between(1, 400),
+      random.pick([undefined, electionIds[0]]),
+    ];
+    await admin.ok("PUT", "/goal", { votes, pastId });
+    const [layerId, isIn] = random.pick([
+      ["district", ({ district }, label) => district === label],
+      [wards.id, ({ ward }, label) => ward === label],
+      [
+        layer.id,
+        ({ lng, lat, placement }, label) =>
+          placement !== "zip" &&
+          booleanPointInPolygon([lng, lat], polygons[label]),
+      ],
+    ]);
+    const table = await admin.ok("POST", "/areas/table", {
+      ...{ layerId, filters },
+      result: { contestId: results.contests[0].id, candidate: "Ada" },
+    });
+    const everyone = await transact(({ sql }) =>
+      sql(areaTableAsSql(filters, TODAY, pastId), [campaign.id]),
+    );
+    const total = (rows, column) => sumBy(rows, (row) => Number(row[column]));
+    expect(table.areaIds.length).toBeGreaterThan(1);
+    for (const row of areaRows(table)) {
+      const own = everyone.filter((voter) => isIn(voter, row.label));
+      const share = total(own, "turnout") / total(everyone, "turnout");
+      const [pastVotes, pastTotal] = { [areaIds[0]]: [30, 40], [areaIds[1]]: [5, 25] }[row.id] ?? [0, 0];
+      expect(Math.abs(row.goal - votes * share)).toBeLessThan(1);
+      expect(row).toMatchObject({
+        ...Object.fromEntries(AREA_FIGURES.map((column) => [column, total(own, column)])),
+        ...{ pastVotes, pastTotal, goal: row.goal },
+        gap: row.goal - total(own, "supporters"),
+      });
+    }
+  }
+
   const check = async (filters, sort, descending) => {
     await changeSomething();
+    await checkTable(filters);
     const rows = await expected(
       filters,
       `${ORDERS[sort](descending ? "desc" : "asc")},`,

@@ -1,4 +1,4 @@
-import type { Filters } from "@field/validators/map/filters";
+import type { ChipId, Filters } from "@field/validators/map/filters";
 import type { VoterSummary } from "@field/validators/map/search";
 
 import type { Services } from "../../platform/services";
@@ -19,6 +19,8 @@ export interface IndexReader {
 interface Asked extends OpenChip {
   /** Only these ordinals, such as a turf's. */
   among?: Iterable<number>;
+  /** On-demand columns to read, by their chips. */
+  alsoOpen?: ChipId[];
 }
 
 /** Brings the index up to date and reads from it. Never call this inside a transaction. */
@@ -26,11 +28,11 @@ export async function withFilters<Result>(
   { services, member }: IndexReader,
   filters: Filters,
   read: (evaluation: Evaluation) => Result,
-  { among, openChip }: Asked = {},
+  { among, openChip = "", alsoOpen = [] }: Asked = {},
 ): Promise<Result> {
   for (;;) {
     const index = await openIndex(services, member.campaignId);
-    const columns = await openColumns(index, filters, openChip);
+    const columns = await openColumns(index, filters, [openChip, ...alsoOpen]);
     // Voters were added meanwhile, and the index has no room for them yet.
     if ([...columns.values()].some(({ size }) => size > index.capacity))
       continue;

@@ -11,23 +11,16 @@ import type { CampaignIndex } from "../../platform/memory/in-memory";
 import { inMemory } from "../../platform/memory/in-memory";
 import type { Services } from "../../platform/services";
 import { transactIn } from "../../platform/services";
-import { keptCellSql, readBallots } from "../../voters";
+import { readBallots } from "../../voters";
 import { ValueColumn } from "./columns/value-column";
+import type { Cell, ReadCells } from "./read-cells";
+import { ASKED_FOR, fromSql, keptCells, VOTERS_PER_READ } from "./read-cells";
 import { changesSince } from "./read-changes";
 import { readHead } from "./read-head";
 import type { VoterIndex } from "./voter-index";
 
-const VOTERS_PER_READ = 10_240;
 const READS_AT_ONCE = 3;
 const BYTES_PER_VALUE = 100;
-
-export type Cell = string | number;
-
-/** A value for each of these ascending ordinals. */
-type ReadCells = (
-  scope: CampaignScope,
-  ordinals: number[],
-) => Promise<(Cell | null)[]>;
 
 /** A column beside the voter index. It takes no memory until a filter or chip uses it, and is dropped when idle. */
 export class OnDemandColumn extends ValueColumn<Cell> implements CampaignIndex {
@@ -99,33 +92,6 @@ function columnKind(
     kind.open(services, campaignId, part);
 }
 
-const ASKED_FOR =
-  "campaign_id = $1 and ordinal between $2 and $3 and ($4::int[] is null or ordinal = any ($4))";
-
-/** `rows` selects `ordinal` and `cell`. Two JSON lists are parsed several times faster than rows. */
-function fromSql(
-  rows: string,
-  parse: (text: string) => Cell | null = (text) => text,
-): ReadCells {
-  return async (scope, ordinals) => {
-    const [first, last] = [ordinals[0]!, ordinals.at(-1)!];
-    const unbroken = last - first + 1 === ordinals.length;
-    const [found] = await scope.sql<{
-      owners: number[] | null;
-      cells: (string | null)[];
-    }>(
-      `select json_agg(ordinal) as owners, json_agg(cell) as cells from (${rows} order by ordinal) found`,
-      [scope.campaignId, first, last, unbroken ? null : ordinals],
-    );
-    const { owners, cells } = found!;
-    let next = 0;
-    return ordinals.map((ordinal) => {
-      const text = owners?.[next] === ordinal && cells[next++];
-      return text ? parse(text) : null;
-    });
-  };
-}
-
 export const openLanguages: OpenColumn = columnKind("languages", () =>
   fromSql(
     `select ordinal, language as cell from voter where ${ASKED_FOR} and active and language is not null`,
@@ -140,12 +106,7 @@ export const openTags: OpenColumn = columnKind("tags", () =>
 );
 
 const keptColumns = (name: string, parse?: (text: string) => Cell | null) =>
-  columnKind(name, (slot) =>
-    fromSql(
-      `select ordinal, ${keptCellSql(Number(slot))} as cell from kept_row where ${ASKED_FOR}`,
-      parse,
-    ),
-  );
+  columnKind(name, (slot) => keptCells(Number(slot), parse));
 
 /** A cell that is not of its column's kind counts as unknown. */
 const KEPT_COLUMNS: Record<KeptField["kind"], OpenColumn> = {

@@ -3,7 +3,7 @@ import type { LayerKind } from "@field/validators/platform/enums";
 
 import type { KeptFieldRow } from "../../voters";
 
-export type FieldHead = Pick<KeptFieldRow, "key" | "slot" | "label" | "kind">;
+export type FieldHead = Pick<KeptFieldRow, "key" | "slot" | "label" | "kind" | "isLayer">;
 
 export interface ElectionHead {
   id: string;
@@ -53,7 +53,8 @@ const HEAD = `
     (select coalesce(json_agg(json_build_object('id', id, 'name', name, 'revision', revision)
         order by created_at desc, id), '[]')
       from saved_list where campaign_id = $1) as lists,
-    (select coalesce(json_agg(json_build_object('key', key, 'slot', slot, 'label', label, 'kind', kind) order by slot), '[]')
+    (select coalesce(json_agg(json_build_object('key', key, 'slot', slot, 'label', label, 'kind', kind,
+        'isLayer', is_layer) order by slot), '[]')
       from kept_field where campaign_id = $1) as fields,
     (select coalesce(json_agg(json_build_object('id', id, 'name', name, 'current', is_marked)
         order by is_marked desc, date desc, name), '[]')

@@ -8,6 +8,7 @@ import { giveWay } from "@field/db";
 import type { CampaignIndex } from "../../platform/memory/in-memory";
 import type { Services, Transact } from "../../platform/services";
 import { transactIn } from "../../platform/services";
+import { ColumnLayers } from "./column-layers";
 import { bitsetOf, hasBit } from "./columns/bitset";
 import { FlagColumn } from "./columns/flag-column";
 import { ContactColumns } from "./contact-columns";
@@ -51,6 +52,7 @@ export class VoterIndex implements CampaignIndex {
   readonly transact: Transact;
   readonly voters = new VoterColumns();
   readonly contacts = new ContactColumns();
+  readonly columnLayers = new ColumnLayers();
   layers: PlacedLayer[] = [];
   lists: IndexedList[] = [];
   fields: FieldHead[] = [];
@@ -111,6 +113,7 @@ export class VoterIndex implements CampaignIndex {
     }
 
     for (const layer of newLayers) await this.#addLayer(layer);
+    await this.columnLayers.follow(this, head);
     await this.#followLists(head.lists);
   }
 
@@ -128,6 +131,7 @@ export class VoterIndex implements CampaignIndex {
     for (const part of [
       this.voters,
       this.contacts,
+      this.columnLayers,
       ...this.layers,
       ...members,
     ]) {

@@ -1,7 +1,7 @@
 import { CAPACITY_BANDS } from "@field/validators/fundraising/donor-options";
 import type { Filters } from "@field/validators/map/filters";
 import {
-  SHADING_METRICS,
+  PLAIN_METRICS,
   VOTER_SORTS,
 } from "@field/validators/map/map-options";
 
@@ -27,7 +27,7 @@ export function seasonReadings({
     { supportScore: { min: random.between(1, 60) } },
   ]);
   const [metric, sort] = [
-    random.pick(SHADING_METRICS),
+    random.pick(PLAIN_METRICS),
     random.pick(VOTER_SORTS),
   ];
   const [name, capacityBand] = [
@@ -41,6 +41,8 @@ export function seasonReadings({
       voters.summary.query({ filters, withPrecincts: true }),
     shading: ({ voters }) =>
       voters.shading.query({ filters, layerId: "precinct", metric }),
+    goal: ({ plan }) => plan.goal.query(),
+    areas: ({ plan }) => plan.areas.query({ filters, layerId }),
     page: ({ voters }) => voters.search.query({ filters, sort }),
     search: ({ voters }) => voters.search.query({ text: name.slice(0, 1) }),
     dots: ({ voters }) =>

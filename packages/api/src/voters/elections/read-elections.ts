@@ -9,6 +9,14 @@ export type ElectionRow = typeof election.$inferSelect;
 /** Election day lasts until it is over in Hawaii. */
 const LAST_ZONE_MS = 10 * HOUR_MS;
 
+/** Zero on the day, and negative after it. */
+export function daysUntil({ date }: ElectionRow, now: Date): number {
+  return (
+    Date.parse(date) / DAY_MS -
+    Math.floor((now.getTime() - LAST_ZONE_MS) / DAY_MS)
+  );
+}
+
 /**
  * Of elections in order of date: the admin's choice, or the next. With none ahead it stays the last
  * that the campaign worked on, since ballots are cured after the day.
@@ -17,13 +25,10 @@ export function pickCurrent(
   elections: ElectionRow[],
   now: Date,
 ): ElectionRow | undefined {
-  const today = new Date(now.getTime() - LAST_ZONE_MS)
-    .toISOString()
-    .slice(0, 10);
   const workedOn = elections.filter(({ origin }) => origin !== "history");
   return (
     elections.find(({ isChosen }) => isChosen) ??
-    elections.find(({ date, isDateExact }) => isDateExact && date >= today) ??
+    elections.find((one) => one.isDateExact && daysUntil(one, now) >= 0) ??
     workedOn.findLast(({ isDateExact, isMarked }) => isDateExact || isMarked) ??
     workedOn.at(-1)
   );

@@ -96,6 +96,17 @@ export async function updateElection(
     .where(isElection(scope, id));
 }
 
+/** An election that an admin has worked on outlasts the undoing of the file that named it. */
+export async function keepElection(
+  scope: CampaignScope,
+  id: string,
+): Promise<void> {
+  await scope.db
+    .update(election)
+    .set({ origin: "admin" })
+    .where(isElection(scope, id));
+}
+
 export async function chooseElection(
   scope: CampaignScope,
   id: string | null,

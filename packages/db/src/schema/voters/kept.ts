@@ -24,6 +24,8 @@ export const keptField = pgTable(
     kind: text({ enum: KEPT_KINDS }).notNull(),
     /** Volunteers see it. */
     isShown: boolean().notNull().default(false),
+    /** The map draws its values as approximate outlines. */
+    isLayer: boolean().notNull().default(false),
   },
   (table) => keyedByCampaign(table, table.key),
 );

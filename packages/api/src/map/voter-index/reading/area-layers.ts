@@ -9,6 +9,7 @@ import type { Bitset } from "../columns/bitset";
 import { emptyBitset, without } from "../columns/bitset";
 import type { ValueColumn } from "../columns/value-column";
 import type { PlacedLayer } from "../placed-layer";
+import type { FieldHead } from "../read-head";
 import type { VoterIndex } from "../voter-index";
 
 /** A layer as filters see it, whether uploaded or drawn from the voters' own values. */
@@ -32,8 +33,30 @@ export function areaLayers(index: VoterIndex): AreaLayer[] {
   const kinds = ["precinct", "district", "zip"] as const;
   return [
     ...index.layers.map(uploadedLayer),
-    ...kinds.map((kind) => approximateLayer(index, kind)),
+    ...kinds.map((kind) =>
+      approximateLayer(index, index.voters[kind], {
+        id: kind,
+        name: APPROXIMATE_NAMES[kind],
+        kind,
+        linkedTo: kind === "zip" ? null : kind,
+        areaPrefix: `${kind[0]}:`,
+      }),
+    ),
+    ...index.columnLayers.all.map(({ field, column }) =>
+      approximateLayer(index, column, {
+        id: columnLayerId(field),
+        name: field.label,
+        kind: "district",
+        linkedTo: null,
+        areaPrefix: `c${field.slot}:`,
+        fieldKey: field.key,
+      }),
+    ),
   ];
+}
+
+export function columnLayerId({ slot }: FieldHead): string {
+  return `column-${slot}`;
 }
 
 export function findLayer(index: VoterIndex, id: string): AreaLayer {
@@ -95,19 +118,14 @@ function uploadedLayer(uploaded: PlacedLayer): AreaLayer {
 }
 
 /** Its area ids hold the value itself, so they outlast any redrawing. */
-function approximateLayer(index: VoterIndex, kind: Layer["kind"]): AreaLayer {
-  const column = index.voters[kind];
-  const idStart = `${kind[0]}:`;
+function approximateLayer(
+  index: VoterIndex,
+  column: ValueColumn<string>,
+  info: Omit<AreaLayer["info"], "approximate" | "labelField">,
+): AreaLayer {
+  const idStart = info.areaPrefix;
   return {
-    info: {
-      id: kind,
-      name: APPROXIMATE_NAMES[kind],
-      kind,
-      labelField: null,
-      linkedTo: kind === "zip" ? null : kind,
-      approximate: true,
-      areaPrefix: idStart,
-    },
+    info: { ...info, approximate: true, labelField: null },
     revision: () =>
       hash("sha1", JSON.stringify([index.movedAt, ...column.inUse().keys()])),
     column,

@@ -10,7 +10,7 @@ import type { FilterOptions } from "@field/validators/map/search";
 import { refuse } from "../../../platform/errors";
 import type { Bitset } from "../columns/bitset";
 import type { ValueColumn } from "../columns/value-column";
-import type { Cell } from "../on-demand-columns";
+import type { Cell } from "../read-cells";
 import { findField, openField } from "../on-demand-columns";
 import type { FieldHead } from "../read-head";
 import { bandFacet, countUnknown, selectAny, valueFacet } from "./facets";

@@ -8,7 +8,8 @@ import type {
 } from "@field/validators/map/filters";
 
 import type { ValueColumn } from "../columns/value-column";
-import type { Cell, OnDemandColumn } from "../on-demand-columns";
+import type { OnDemandColumn } from "../on-demand-columns";
+import type { Cell } from "../read-cells";
 import type { VoterIndex } from "../voter-index";
 import type { Reading } from "./filter-kinds";
 import { INDEXED_FILTERS } from "./indexed-filters";
@@ -19,13 +20,13 @@ export interface Sources {
   now: Date;
 }
 
-/** The on-demand columns of these filters, and of the open chip. */
+/** The on-demand columns of these filters, and of these other chips. */
 export async function openColumns(
   index: VoterIndex,
   filters: Filters,
-  openChip = "",
+  chipIds: string[],
 ): Promise<Sources["columns"]> {
-  const [openName, openPart] = openChip.split(":");
+  const others = chipIds.map((id) => id.split(":"));
   const columnsOf = <Name extends FilterName>(
     name: Name,
     chosen?: Chosen[Name],
@@ -35,7 +36,8 @@ export async function openColumns(
     const parts = new Set<string | undefined>(
       chosen ? (onDemand.partsOf?.(chosen) ?? [undefined]) : [],
     );
-    if (name === openName) parts.add(onDemand.partsOf && openPart);
+    for (const [other, part] of others)
+      if (other === name) parts.add(onDemand.partsOf && part);
     return [...parts].map(
       async (part) =>
         [chipId(name, part), await onDemand.open(index, part)] as const,

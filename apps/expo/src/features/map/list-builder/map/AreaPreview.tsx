@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { METRIC_WORDS, metricText } from "@field/rules/map/shading";
+import { METRICS, metricText } from "@field/rules/map/shading-metrics";
 import { counted } from "@field/rules/platform/wording";
 
 import { Text } from "~/components/ui";
@@ -34,7 +34,7 @@ export function AreaPreview({
       </Text>
       {metric !== "matching" && (
         <Text variant="small" tone="muted">
-          {METRIC_WORDS[metric]}:{" "}
+          {METRICS[metric].title}:{" "}
           {value === null ? "no data" : metricText(metric, value)}
         </Text>
       )}

@@ -3,22 +3,14 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ShadeStep } from "@field/rules/map/shading";
-import { METRIC_WORDS, metricText } from "@field/rules/map/shading";
+import { METRICS, metricText } from "@field/rules/map/shading-metrics";
 import type { ShadingMetric } from "@field/validators/map/map-options";
-import { SHADING_METRICS } from "@field/validators/map/map-options";
+import { PLAIN_METRICS } from "@field/validators/map/map-options";
 
 import { CheckRow, Icon, Row, Sheet, Text, Touchable } from "~/components/ui";
 import { MapPanel } from "~/platform/map";
 import { palette, TOUCH_SIZE } from "~/styles";
 import { shadeBy, useBuilder } from "../builder-store";
-
-const HINTS: Record<ShadingMetric, string> = {
-  matching: "How many voters pass the filters",
-  share: "Of each area's voters, the share who pass the filters",
-  support: "The voter file's score, from 0 to 100",
-  coverage: "Of matching voters, the share contacted",
-  quality: "Matching voters who have had one",
-};
 
 interface LegendProps {
   /** What `steps` measure; it lags the chosen metric while new figures load. */
@@ -31,7 +23,7 @@ export function Legend({ metric, steps }: LegendProps): ReactElement {
   const chosen = useBuilder((state) => state.metric);
   const [choosing, setChoosing] = useState(false);
   const title = chosen
-    ? `Shading: ${METRIC_WORDS[metric ?? chosen]}`
+    ? `Shading: ${METRICS[metric ?? chosen].title}`
     : "Shading: none";
   const choose = (next: ShadingMetric | null) => {
     shadeBy(next);
@@ -64,12 +56,12 @@ export function Legend({ metric, steps }: LegendProps): ReactElement {
         onClose={() => setChoosing(false)}
       >
         <View role="radiogroup" aria-label="Shade areas by">
-          {SHADING_METRICS.map((each) => (
+          {PLAIN_METRICS.map((each) => (
             <CheckRow
               key={each}
               role="radio"
-              label={METRIC_WORDS[each]}
-              hint={HINTS[each]}
+              label={METRICS[each].title}
+              hint={METRICS[each].hint}
               checked={each === chosen}
               onChange={() => choose(each)}
             />

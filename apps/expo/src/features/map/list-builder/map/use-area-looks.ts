@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 
 import type { ShadeStep } from "@field/rules/map/shading";
-import { metricCaption, shadeOf, shadeSteps } from "@field/rules/map/shading";
+import { shadeOf, shadeSteps } from "@field/rules/map/shading";
+import { metricCaption } from "@field/rules/map/shading-metrics";
 import { MAP_THEMES } from "@field/rules/platform/map-themes";
 
 import type { AreaLook } from "~/platform/map";
@@ -16,7 +17,7 @@ interface AreaLooks {
 
 /** Each area's shade, and its figure as a caption, so that colour is not the only signal. */
 export function useAreaLooks(shading: Shading | undefined): AreaLooks {
-  const { shades } = MAP_THEMES[useMapThemeName()];
+  const theme = MAP_THEMES[useMapThemeName()];
   const isShaded = useBuilder((state) => state.metric !== null);
   return useMemo(() => {
     const looks = new Map<string, AreaLook>();
@@ -29,7 +30,7 @@ export function useAreaLooks(shading: Shading | undefined): AreaLooks {
       ? shadeSteps(
           shading.metric,
           peopled.map(([, value]) => value),
-          shades,
+          theme,
         )
       : [];
     for (const [id, value] of peopled) {
@@ -40,5 +41,5 @@ export function useAreaLooks(shading: Shading | undefined): AreaLooks {
         });
     }
     return { looks, steps };
-  }, [shading, shades, isShaded]);
+  }, [shading, theme, isShaded]);
 }
