@@ -11,7 +11,9 @@ function spelled(district: string): string {
 
 /** Uploaded boundaries first, then the voter file's own column. */
 function districtLayers(index: VoterIndex): AreaLayer[] {
-  return areaLayers(index).filter(({ info }) => info.kind === "district" && !info.fieldKey);
+  return areaLayers(index).filter(
+    ({ info }) => info.kind === "district" && !info.fieldKey,
+  );
 }
 
 const withLayer = (layer: AreaLayer, label: string): string =>

@@ -17,7 +17,15 @@ const day = {
   /** Least to most. One hue that changes in lightness reads with any colour vision, and belongs to no party. */
   shades: ["#E3F3EE", "#B5E0D6", "#7CC6BB", "#43A39E", "#1B7A7E"],
   /** From the greatest loss to the greatest gain. */
-  swings: ["#8E5BB0", "#B794CE", "#DECBEA", "#EDEDED", "#B5E0D6", "#6BBDB3", "#1B7A7E"],
+  swings: [
+    "#8E5BB0",
+    "#B794CE",
+    "#DECBEA",
+    "#EDEDED",
+    "#B5E0D6",
+    "#6BBDB3",
+    "#1B7A7E",
+  ],
 };
 
 export type MapTheme = typeof day;
@@ -36,7 +44,15 @@ export const MAP_THEMES: Record<MapThemeName, MapTheme> = {
     selected: "#FBBF24",
     route: "#A5B4FC",
     shades: ["#142B45", "#16495F", "#176B79", "#1F928F", "#45BDA6"],
-    swings: ["#B585D6", "#82579F", "#503A6C", "#2A3048", "#165563", "#1D8586", "#45BDA6"],
+    swings: [
+      "#B585D6",
+      "#82579F",
+      "#503A6C",
+      "#2A3048",
+      "#165563",
+      "#1D8586",
+      "#45BDA6",
+    ],
   },
 };
 

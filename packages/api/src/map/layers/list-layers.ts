@@ -29,7 +29,9 @@ export function offeredLayers(index: VoterIndex): AreaLayer[] {
   );
   return areaLayers(index).filter(
     ({ info, column, uploaded }) =>
-      uploaded ?? info.fieldKey ?? (!uploadedKinds.has(info.kind) && column.inUse().size > 0),
+      uploaded ??
+      info.fieldKey ??
+      (!uploadedKinds.has(info.kind) && column.inUse().size > 0),
   );
 }
 

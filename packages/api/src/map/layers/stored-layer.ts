@@ -3,8 +3,8 @@ import { and, eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { ofCampaign } from "@field/db";
-import { contest } from "@field/db/schema/map/plan";
 import { layer } from "@field/db/schema/map/layers";
+import { contest } from "@field/db/schema/map/plan";
 import type { AreaTopology, LayerChanges } from "@field/validators/map/layers";
 
 import { found } from "../../platform/errors";
@@ -65,7 +65,9 @@ export async function removeLayer(
     .returning({ name: layer.name, fileId: layer.fileId });
   const { name, fileId } = found(row, "layer");
   await deleteFile(scope, fileId);
-  await scope.db.delete(contest).where(ofCampaign(scope, contest, eq(contest.layerId, id)));
+  await scope.db
+    .delete(contest)
+    .where(ofCampaign(scope, contest, eq(contest.layerId, id)));
   await recordAction(
     scope,
     memberId,

@@ -3,10 +3,7 @@ import { round } from "es-toolkit";
 import type { CampaignScope } from "@field/db";
 import { chipId } from "@field/rules/map/filter-chips";
 import type { ShadingMetric } from "@field/validators/map/map-options";
-import type {
-  AreaShading,
-  ShadingRequest,
-} from "@field/validators/map/search";
+import type { AreaShading, ShadingRequest } from "@field/validators/map/search";
 
 import { found, refuse } from "../../platform/errors";
 import { transactIn } from "../../platform/services";

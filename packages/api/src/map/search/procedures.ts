@@ -20,10 +20,10 @@ import {
 } from "@field/validators/voters/voters";
 
 import { memberProcedure, rest } from "../../platform/trpc";
+import { shadeAreas } from "../plan/shade-areas";
 import { profileVoters, withFilters } from "../voter-index/evaluate-filters";
 import { countByArea, findLayer } from "../voter-index/reading/area-layers";
 import { householdDots } from "../voter-index/reading/household-dots";
-import { shadeAreas } from "../plan/shade-areas";
 import { listDuplicates, tellApart } from "./duplicates";
 import { searchVoters } from "./search-voters";
 

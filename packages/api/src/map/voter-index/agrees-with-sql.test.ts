@@ -254,10 +254,15 @@ test("counts, options, pages, saved lists and the table of areas equal plain SQL
     for (const row of areaRows(table)) {
       const own = everyone.filter((voter) => isIn(voter, row.label));
       const share = total(own, "turnout") / total(everyone, "turnout");
-      const [pastVotes, pastTotal] = { [areaIds[0]]: [30, 40], [areaIds[1]]: [5, 25] }[row.id] ?? [0, 0];
+      const [pastVotes, pastTotal] = {
+        [areaIds[0]]: [30, 40],
+        [areaIds[1]]: [5, 25],
+      }[row.id] ?? [0, 0];
       expect(Math.abs(row.goal - votes * share)).toBeLessThan(1);
       expect(row).toMatchObject({
-        ...Object.fromEntries(AREA_FIGURES.map((column) => [column, total(own, column)])),
+        ...Object.fromEntries(
+          AREA_FIGURES.map((column) => [column, total(own, column)]),
+        ),
         ...{ pastVotes, pastTotal, goal: row.goal },
         gap: row.goal - total(own, "supporters"),
       });

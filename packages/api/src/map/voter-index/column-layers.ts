@@ -4,13 +4,13 @@ import { giveWay } from "@field/db";
 import { cutText } from "@field/rules/platform/wording";
 import { MAP_LIMITS } from "@field/validators/map/map-options";
 
+import type { Services, Transact } from "../../platform/services";
 import { hasBit } from "./columns/bitset";
 import { ValueColumn } from "./columns/value-column";
 import { keptCells, VOTERS_PER_READ } from "./read-cells";
 import { readChanges } from "./read-changes";
 import type { FieldHead, Head } from "./read-head";
 import type { VoterColumns } from "./voter-columns";
-import type { Services, Transact } from "../../platform/services";
 
 export interface ColumnLayer {
   field: FieldHead;

@@ -39,7 +39,10 @@ export function fromSql(
   };
 }
 
-export function keptCells(slot: number, parse?: (text: string) => Cell | null): ReadCells {
+export function keptCells(
+  slot: number,
+  parse?: (text: string) => Cell | null,
+): ReadCells {
   return fromSql(
     `select ordinal, ${keptCellSql(slot)} as cell from kept_row where ${ASKED_FOR}`,
     parse,

@@ -3,7 +3,10 @@ import type { LayerKind } from "@field/validators/platform/enums";
 
 import type { KeptFieldRow } from "../../voters";
 
-export type FieldHead = Pick<KeptFieldRow, "key" | "slot" | "label" | "kind" | "isLayer">;
+export type FieldHead = Pick<
+  KeptFieldRow,
+  "key" | "slot" | "label" | "kind" | "isLayer"
+>;
 
 export interface ElectionHead {
   id: string;

@@ -1,9 +1,6 @@
 import { CAPACITY_BANDS } from "@field/validators/fundraising/donor-options";
 import type { Filters } from "@field/validators/map/filters";
-import {
-  PLAIN_METRICS,
-  VOTER_SORTS,
-} from "@field/validators/map/map-options";
+import { PLAIN_METRICS, VOTER_SORTS } from "@field/validators/map/map-options";
 
 import { inventLastName } from "../../sample/invented-people";
 import type { Caller } from "../caller";
@@ -26,10 +23,7 @@ export function seasonReadings({
     { contact: { contacted: false } },
     { supportScore: { min: random.between(1, 60) } },
   ]);
-  const [metric, sort] = [
-    random.pick(PLAIN_METRICS),
-    random.pick(VOTER_SORTS),
-  ];
+  const [metric, sort] = [random.pick(PLAIN_METRICS), random.pick(VOTER_SORTS)];
   const [name, capacityBand] = [
     inventLastName(random),
     random.pick(CAPACITY_BANDS),
