@@ -2,6 +2,7 @@ import { CAMPAIGN_ROLE } from "./migrate";
 import type { Database } from "./open-database";
 import { queriesOn } from "./queries";
 import type { Queries } from "./queries";
+import { sharedQueriesOn } from "./shared-queries";
 import type { Signals } from "./signals";
 
 /** One transaction that sees one campaign. Still name `campaign_id` in each query: it picks the index and the shard. */
@@ -21,6 +22,8 @@ export interface TransactionOptions {
   readOnly?: boolean;
   /** For work that only looks rows up by key: its plans are made once, and use indexes whatever the statistics say. */
   keyed?: boolean;
+  /** For several pieces of work at once, whose prepared statements then share round trips. */
+  shared?: boolean;
 }
 
 // A table that was small when a plan was cached would otherwise still be scanned once it is large.
@@ -35,7 +38,7 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 export async function inCampaign<Result>(
   database: Database,
   campaignId: string,
-  { now, readOnly, keyed }: TransactionOptions,
+  { now, readOnly, keyed, shared }: TransactionOptions,
   work: (scope: CampaignScope) => Promise<Result>,
 ): Promise<Result> {
   // SET takes no parameters, so the id is checked before it becomes SQL.
@@ -62,7 +65,7 @@ export async function inCampaign<Result>(
       ...(keyed && !citus ? [PLAN_ONCE] : []),
     );
     result = await work({
-      ...queriesOn(client),
+      ...(shared ? sharedQueriesOn : queriesOn)(client),
       campaignId,
       now,
       touchVoters: (ordinals) => {

@@ -16,7 +16,7 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 const statementNames = new Map<string, string>();
 const built = new WeakMap<object, Queries>();
 
-function nameOf(text: string): string {
+export function nameOf(text: string): string {
   if (!statementNames.has(text))
     statementNames.set(text, `s${statementNames.size}`);
   return statementNames.get(text)!;

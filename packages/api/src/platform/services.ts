@@ -21,7 +21,7 @@ export interface Services {
 
 export type Transact = <Result>(
   work: (scope: CampaignScope) => Promise<Result>,
-  options?: { readOnly?: boolean; keyed?: boolean },
+  options?: { readOnly?: boolean; keyed?: boolean; shared?: boolean },
 ) => Promise<Result>;
 
 /** Runs transactions in one campaign. The id must come from a membership, an invite or a job, never from a request. */

@@ -3,8 +3,11 @@ import type { CampaignScope } from "@field/db";
 
 import type { Transact } from "./services";
 
-const DEADLOCK = "40P01";
 const TRIES = 4;
+
+export function isDeadlock(error: unknown): boolean {
+  return errorCode(error) === "40P01";
+}
 
 /** A short, keyed transaction that races with others. PostgreSQL ends a deadlock by failing one side, which then runs again. */
 export async function transactRacing<Result>(
@@ -15,7 +18,7 @@ export async function transactRacing<Result>(
     try {
       return await transact(work, { keyed: true });
     } catch (error) {
-      if (errorCode(error) !== DEADLOCK || tried === TRIES) throw error;
+      if (!isDeadlock(error) || tried === TRIES) throw error;
     }
   }
 }

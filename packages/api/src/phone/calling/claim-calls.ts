@@ -77,7 +77,8 @@ async function topUp(
     const phones = unwanted
       .map(({ phone }) => phone)
       .filter((phone) => phone !== onScreen);
-    if (phones.length) await releaseHolds(scope, { phones });
+    if (phones.length)
+      await releaseHolds(scope, { phones, memberId: seat.memberId });
   };
   const mayHaveBegun = ({ dialled, phone }: Hold) =>
     dialled || phone === onScreen;

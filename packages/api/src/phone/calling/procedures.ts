@@ -18,6 +18,7 @@ import {
 
 import { watchMember } from "../../contacts";
 import { transactRacing } from "../../platform/transact-racing";
+import { transactTogether } from "../../platform/transact-together";
 import { memberProcedure, outputByRole, rest } from "../../platform/trpc";
 import { claimCalls, nextCall } from "./claim-calls";
 import { dialNumber } from "./dial-number";
@@ -43,7 +44,7 @@ export const callingProcedures = {
     .input(nextRequestSchema)
     .concat(outputByRole({ admin: adminNextSchema, others: nextSchema }))
     .mutation(async ({ ctx, input }) => {
-      const reply = await transactRacing(ctx.transact, (scope) =>
+      const reply = await transactTogether(ctx.services, ctx.member, (scope) =>
         nextCall(ctx.services, scope, ctx.member, input),
       );
       if (input.attempts?.length) watchMember(ctx.services, ctx.member);

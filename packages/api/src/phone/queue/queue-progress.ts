@@ -8,6 +8,7 @@ import type { Services } from "../../platform/services";
 
 const FRESH_BELOW_ATTEMPTED = 500;
 const ATTEMPTED_PER_MS_KEPT = 5;
+const RECOUNT_MS = 100;
 
 interface Counted {
   id: string;
@@ -36,11 +37,14 @@ export async function teamProgress(
   scope: CampaignScope,
   assignment: Counted,
 ): Promise<PhoneProgress> {
-  const kept = recent(services).get(assignment.id);
-  if (kept) return kept;
+  const counts = recent(services);
+  const kept = counts.peek(assignment.id, { allowStale: true });
+  if (kept && counts.has(assignment.id)) return kept;
+  // So that a crowd does not all count at once.
+  if (kept) counts.set(assignment.id, kept, { ttl: RECOUNT_MS });
   const progress = await queueProgress(scope, assignment);
   if (progress.attempted >= FRESH_BELOW_ATTEMPTED)
-    recent(services).set(assignment.id, progress, {
+    counts.set(assignment.id, progress, {
       ttl: Math.floor(progress.attempted / ATTEMPTED_PER_MS_KEPT),
     });
   return progress;
