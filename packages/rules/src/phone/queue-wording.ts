@@ -1,3 +1,4 @@
+import { ORDER_FIELDS } from "@field/validators/phone/phone-options";
 import type {
   LeaveOutGroup,
   QueueOrder,
@@ -7,6 +8,10 @@ import type {
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { counted } from "../platform/wording";
+import { VOTER_FIELDS } from "../voters/voter-fields";
+
+export const BUILT_IN_ORDER_COLUMNS: { key: string; label: string }[] =
+  ORDER_FIELDS.map((key) => ({ key, label: VOTER_FIELDS[key].label }));
 
 export const QUEUE_ORDER_WORDS: Record<
   QueueOrder,

@@ -23,7 +23,7 @@ const newCallingHoursSchema = z
     "Calling hours must end after they start.",
   );
 
-/** A number column from `GET /fields`, which then weighs more than the order's own rules. */
+/** One of `ORDER_FIELDS` or a number column from `GET /fields`, which then weighs more than the order's own rules. */
 const orderBySchema = z.object({
   field: z.string().max(200),
   direction: z.enum(["asc", "desc"]),

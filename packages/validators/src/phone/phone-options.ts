@@ -4,6 +4,14 @@ import { outcomesWith } from "../platform/outcomes";
 export const QUEUE_ORDERS = ["support", "persuasion", "turnout"] as const;
 export type QueueOrder = (typeof QUEUE_ORDERS)[number];
 
+/** The built-in numbers that a queue can be ordered by, as by a kept column. */
+export const ORDER_FIELDS = [
+  "age",
+  "supportScore",
+  "voteHistoryCount",
+] as const;
+export type OrderField = (typeof ORDER_FIELDS)[number];
+
 /** Voters on a list whom a new phone bank can leave out. */
 export const LEAVE_OUT_GROUPS = ["reached", "refused", "in_open_bank"] as const;
 export type LeaveOutGroup = (typeof LEAVE_OUT_GROUPS)[number];

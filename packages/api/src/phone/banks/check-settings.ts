@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import type { OrderBy } from "@field/validators/phone/banks";
+import { ORDER_FIELDS } from "@field/validators/phone/phone-options";
 
 import { loadScript } from "../../contacts";
 import { readList } from "../../map";
@@ -22,6 +23,7 @@ export async function checkSettings(
     );
 }
 
+/** Null unless the order is by a kept column. */
 export async function orderSlotOf(
   scope: CampaignScope,
   orderBy: OrderBy | null,
@@ -30,10 +32,10 @@ export async function orderSlotOf(
   const field = (await listKeptFields(scope)).find(
     ({ key }) => key === orderBy.field,
   );
-  if (field?.kind !== "number")
-    throw refuse(
-      "BAD_REQUEST",
-      `There is no number column "${orderBy.field}" to order by.`,
-    );
-  return field.slot;
+  if (field?.kind === "number") return field.slot;
+  if (ORDER_FIELDS.some((key) => key === orderBy.field)) return null;
+  throw refuse(
+    "BAD_REQUEST",
+    `There is no number column "${orderBy.field}" to order by.`,
+  );
 }

@@ -3,6 +3,7 @@ import { mapValues } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { phoneAssignment } from "@field/db/schema/phone/banks";
+import { BUILT_IN_ORDER_COLUMNS } from "@field/rules/phone/queue-wording";
 import type {
   ListPreview,
   PhoneAssignmentDetail,
@@ -72,7 +73,7 @@ export async function describeAssignment(
   >(
     `select (select name from saved_list where campaign_id = $1 and id = $3) as "listName",
             (select name from saved_list where campaign_id = $1 and id = $5) as "firstListName",
-            (select label from kept_field where campaign_id = $1 and slot = $6) as "orderByLabel",
+            coalesce((select label from kept_field where campaign_id = $1 and slot = $6), $7) as "orderByLabel",
             (select title from script_version where campaign_id = $1 and id = (
                select current_version_id from script where campaign_id = $1 and id = $4)) as "scriptTitle",
             exists (select from queue_entry where campaign_id = $1 and assignment_id = $2 and scored) as "hasScores"`,
@@ -83,6 +84,8 @@ export async function describeAssignment(
       row.scriptId,
       row.firstListId,
       row.orderSlot,
+      BUILT_IN_ORDER_COLUMNS.find(({ key }) => key === row.orderBy?.field)
+        ?.label,
     ],
   );
   return {

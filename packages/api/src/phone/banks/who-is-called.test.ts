@@ -5,6 +5,7 @@ import { keptField, keptRow } from "@field/db/schema/voters/kept";
 
 import {
   eventually,
+  importVoterFile,
   inventVoter,
   newPhoneBank,
   passMinutes,
@@ -66,6 +67,48 @@ test("a number column and a priority list set the order, from the next claim on"
   await expect(
     change({ orderBy: { field: "shoe", direction: "asc" } }),
   ).rejects.toThrow("no number column");
+});
+
+test.each([
+  ["age", "desc", "Age", [1, 0, 2]],
+  ["supportScore", "asc", "Support score", [2, 0, 1]],
+  ["voteHistoryCount", "asc", "Vote history", [2, 1, 0]],
+])(
+  "the built-in %s sets the order too, with unknowns last",
+  async (field, direction, label, order) => {
+    const bank = await newPhoneBank(
+      [
+        { birthYear: 1990, supportScore: 80, voteHistoryCount: null },
+        { birthYear: 1950, supportScore: null, voteHistoryCount: 4 },
+        { birthYear: null, supportScore: 20, voteHistoryCount: 1 },
+      ],
+      { orderBy: { field, direction: direction as "asc" } },
+    );
+    expect(await orderOf(bank)).toEqual(order);
+    expect(
+      await bank.campaign.admin.trpc.phone.get.query({ id: bank.id }),
+    ).toMatchObject({ orderByLabel: label });
+  },
+);
+
+test("a second file's scores reorder a bank, however they are written", async () => {
+  const first = await newPhoneBank(
+    ["A", "B", "C"].map((stateId) => ({ stateId, externalId: stateId })),
+  );
+  const importScores = async (...scores) =>
+    expect(
+      await importVoterFile(
+        first.campaign.admin,
+        `State Voter ID,Turnout Score\nA,${scores[0]}\nB,${scores[1]}\nC,${scores[2]}`,
+      ),
+    ).toMatchObject({ updated: 3 });
+  await importScores(".5", "0.25", ".75");
+  const bank = await first.another({
+    orderBy: { field: "turnout_score", direction: "desc" },
+  });
+  expect(await orderOf(bank)).toEqual([2, 0, 1]);
+  await importScores("85%", '"1,200"', "9");
+  expect(await orderOf(bank)).toEqual([1, 0, 2]);
 });
 
 test("a new bank counts the reached, the refused and those in another bank, and leaves out the refused unless told", async () => {

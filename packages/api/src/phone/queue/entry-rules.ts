@@ -1,6 +1,8 @@
 // SQL that both ways of writing a queue entry share. It reads `a` (the assignment), `v` (the voter, all null
 // once deleted) and `own` (the voter's results).
 
+import type { OrderField } from "@field/validators/phone/phone-options";
+
 import { keptCellSql } from "../../voters";
 
 /** Under the turnout order, the score from which someone who has not told us counts as a supporter. */
@@ -30,10 +32,19 @@ export const TIER = "(-2 * a.order_version - key.on_first_list::int)";
 
 export const CALL_BACK_TIER = -(2 ** 30);
 
+const BUILT_IN_NUMBERS = Object.entries({
+  age: "-v.birth_year",
+  supportScore: "v.support_score",
+  voteHistoryCount: "v.vote_history_count",
+} satisfies Record<OrderField, string>)
+  .map(([field, value]) => `when '${field}' then ${value}`)
+  .join(" ");
+
 /** The voter's number in the column that the assignment is ordered by. An unknown one comes last. */
-export const SORT_VALUE = `case when a.order_slot is null then 0 else coalesce((
+export const SORT_VALUE = `case when a.order_by is null then 0 else coalesce(
+  case when a.order_slot is null then case a.order_by ->> 'field' ${BUILT_IN_NUMBERS} end else (
     select case when cell ~ '^-?[0-9]{1,30}([.][0-9]{1,30})?$' then cell::float8 end
-    from kept_row, ${keptCellSql("a.order_slot")} as cell where campaign_id = $1 and ordinal = v.ordinal)
+    from kept_row, ${keptCellSql("a.order_slot")} as cell where campaign_id = $1 and ordinal = v.ordinal) end
   * case a.order_by ->> 'direction' when 'desc' then -1 else 1 end, 1e99) end`;
 
 /** The columns that place an entry in the calling order, weightiest first. */
@@ -66,7 +77,8 @@ export const NO_RESULTS =
 
 /** Joins `v` to `key`. `offset 0` keeps it a lookup by key, whatever the statistics suggest. */
 export const JOIN_VOTER = `left join lateral (
-  select id, ordinal, language, phone, spare_phones, time_zone, support_score, vote_history_count, departed, active, already_voted, says_voted
+  select id, ordinal, language, phone, spare_phones, time_zone, birth_year, support_score, vote_history_count,
+    departed, active, already_voted, says_voted
   from voter where campaign_id = $1 and ordinal = key.ordinal offset 0) v on true`;
 
 /** A list of the code's own constants, for `in (…)`. Never for a user's text. */

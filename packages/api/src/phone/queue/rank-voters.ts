@@ -48,7 +48,7 @@ interface RanksPage {
 const RANKS = `
   select coalesce(json_agg(ordinal), '[]') as ordinals,
     json_agg(coalesce(phone, spare_phones[1])::bigint) as phones,
-    json_agg(${SORT_VALUE}) filter (where a.order_slot is not null) as "sortValues",
+    json_agg(${SORT_VALUE}) filter (where a.order_by is not null) as "sortValues",
     json_agg(case
       when ${VOTER_EXCLUSION} is not null then null
       when ${HAS_RESULTS} then (select ${PRIORITY} from (${OWN_RESULTS}) own)

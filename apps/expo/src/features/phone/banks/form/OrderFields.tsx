@@ -1,8 +1,12 @@
 // Who is called first.
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
-import { QUEUE_ORDER_WORDS } from "@field/rules/phone/queue-wording";
+import {
+  BUILT_IN_ORDER_COLUMNS,
+  QUEUE_ORDER_WORDS,
+} from "@field/rules/phone/queue-wording";
 import { QUEUE_ORDERS } from "@field/validators/phone/phone-options";
 
 import {
@@ -35,9 +39,14 @@ export function OrderFields({
 }: DraftProps & { listId?: string; hasScores?: boolean }): ReactElement {
   const { orderBy, firstListId } = draft;
   const order = QUEUE_ORDER_WORDS[draft.order];
-  const columns = (useQuery(trpc.fields.list.queryOptions()).data?.fields ?? [])
-    .filter(({ kind }) => kind === "number")
-    .map(({ key, label }) => ({ value: key, label }));
+  const kept = useQuery(trpc.fields.list.queryOptions()).data?.fields ?? [];
+  const columns = uniqBy(
+    [
+      ...kept.filter(({ kind }) => kind === "number"),
+      ...BUILT_IN_ORDER_COLUMNS,
+    ],
+    ({ key }) => key,
+  ).map(({ key, label }) => ({ value: key, label }));
   const lists = (useQuery(trpc.lists.list.queryOptions()).data?.lists ?? [])
     .filter(({ id }) => id !== listId)
     .map(({ id, name }) => ({ value: id, label: name }));
@@ -57,23 +66,21 @@ export function OrderFields({
       {hasScores === false && !orderBy && (
         <Banner message={order.withoutScores} />
       )}
-      {columns.length > 0 && (
-        <Select
-          label="Order by a column"
-          hint={
-            orderBy
-              ? "The order above breaks ties. Voters with no value come last."
-              : undefined
-          }
-          options={[NONE, ...columns]}
-          value={orderBy?.field ?? NONE.value}
-          onChange={(field) =>
-            onChange({
-              orderBy: field ? { direction: "desc", ...orderBy, field } : null,
-            })
-          }
-        />
-      )}
+      <Select
+        label="Order by a column"
+        hint={
+          orderBy
+            ? "The order above breaks ties. Voters with no value come last."
+            : undefined
+        }
+        options={[NONE, ...columns]}
+        value={orderBy?.field ?? NONE.value}
+        onChange={(field) =>
+          onChange({
+            orderBy: field ? { direction: "desc", ...orderBy, field } : null,
+          })
+        }
+      />
       {orderBy && (
         <PillSwitch
           label="Direction"
