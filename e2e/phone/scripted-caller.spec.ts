@@ -9,6 +9,10 @@ import {
 } from "../support/caller";
 import { ScriptedCaller } from "../support/scripted-caller";
 
+const CALLS = 4;
+/** Read as the app starts, and again each time that it connects. */
+const OPENING = ["/me", "auth.options", "notices.list", "floor.mine"];
+
 /** A request with each value replaced by its type. */
 const shapeOf = (path: string, body: string | null) => ({
   path,
@@ -17,15 +21,15 @@ const shapeOf = (path: string, body: string | null) => ({
   ),
 });
 
-const byPath = (requests: ReturnType<typeof shapeOf>[]) =>
-  requests.toSorted((a, b) => a.path.localeCompare(b.path));
+const afterOpening = (requests: ReturnType<typeof shapeOf>[]) =>
+  requests.filter(({ path }) => !OPENING.includes(path));
 
 test("the benchmark's caller sends the same requests as the calling screen", async ({
   campaign,
   open,
   server,
 }) => {
-  const bank = await phoneBank(campaign, [{}, {}, {}, {}, {}, {}, {}, {}]);
+  const bank = await phoneBank(campaign, Array.from({ length: 12 }, () => ({})));
   const page = await open(bank.volunteer, `${server.url}/health`);
   const fromApp: ReturnType<typeof shapeOf>[] = [];
   const streams: unknown[] = [];
@@ -34,8 +38,7 @@ test("the benchmark's caller sends the same requests as the calling screen", asy
     const path = pathname.replace("/api/trpc/", "");
     if (path === "live.events")
       streams.push(JSON.parse(searchParams.get("input") ?? "null"));
-    // Starting the app asks who is signed in, whatever the screen.
-    else if (request.headers().authorization && path !== "me.get")
+    else if (request.headers().authorization)
       fromApp.push(shapeOf(path, request.postData()));
   });
   await page.goto(`${server.url}/app${bank.route}`);
@@ -43,7 +46,7 @@ test("the benchmark's caller sends the same requests as the calling screen", asy
   await expect(voterOnScreen(page)).toBeVisible();
   const answered = (path: RegExp, step: () => Promise<void>) =>
     Promise.all([page.waitForResponse(path), step()]);
-  for (let call = 0; call < 2; call++) {
+  for (let call = 0; call < CALLS; call++) {
     await answered(/floor\.report/, () => press(page, CALL));
     await answered(/floor\.report/, () => choose(page, "No answer"));
     await answered(/phone\.next/, () => press(page, "Next"));
@@ -56,7 +59,7 @@ test("the benchmark's caller sends the same requests as the calling screen", asy
       fromScript.push(shapeOf(path, JSON.stringify(input))),
   });
   await caller.sitDown();
-  for (let call = 0; call < 2; call++)
+  for (let call = 0; call < CALLS; call++)
     await caller.call({
       result: { outcome: "no_answer", notes: "" },
       callingMs: 400,
@@ -64,6 +67,9 @@ test("the benchmark's caller sends the same requests as the calling screen", asy
     });
   caller.disconnect();
 
-  expect(byPath(fromScript)).toEqual(byPath(fromApp));
+  expect(afterOpening(fromScript)).toEqual(afterOpening(fromApp));
+  expect(streams.length).toBeLessThanOrEqual(2);
+  for (const read of OPENING)
+    expect(fromApp.filter(({ path }) => path === read).length, read).toBeLessThanOrEqual(1 + streams.length);
   expect(streams.at(-1)).toEqual({ assignmentId: bank.id, as: "caller" });
 });

@@ -77,12 +77,17 @@ function columnSource(
 ): { expression: string; list?: string; parameter: unknown } {
   const type = column.getSQLType();
   const isPlain = ["string", "number", "boolean"].includes(column.dataType);
+  // Drizzle would inspect each of an array's numbers.
+  const encode = (value: unknown): unknown =>
+    type === "integer[]"
+      ? `{${(value as number[]).join()}}`
+      : column.mapToDriverValue(value);
   const values = isPlain
     ? given
     : given.map((value) =>
         value === null || value === undefined
           ? null
-          : column.mapToDriverValue(value),
+          : encode(value),
       );
   if (values.every((value) => value === values[0]))
     return { expression: `${placeholder}::${type}`, parameter: values[0] };

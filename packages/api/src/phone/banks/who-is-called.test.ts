@@ -10,6 +10,7 @@ import {
   newPhoneBank,
   passMinutes,
 } from "../../testing";
+import { currentElection } from "../../voters";
 
 /** Places in the list, in calling order, read a page of two at a time. */
 async function orderOf({ id, campaign, voters }) {
@@ -182,6 +183,30 @@ test("a bank that follows its list's filters gains and loses voters by itself, a
     total: 2,
   });
   expect((await lists.get.query({ id: list.id })).count).toBe(2);
+});
+
+test("a bank of supporters whose ballot is still out follows each morning's ballot file", async () => {
+  const first = await newPhoneBank(
+    [90, 80, 70, 10].map((supportScore, at) => ({ supportScore, stateId: `S${at}` })),
+  );
+  const { admin, server, transact } = first.campaign;
+  const loadBallots = (day, ...statuses) => {
+    server.setClock(`2030-10-${day}T12:00:00Z`);
+    const rows = statuses.map((status, at) => `S${at},11/05/2030,${status}`);
+    return importVoterFile(admin, ["State Voter ID,Election Date,Ballot Status", ...rows].join("\n"));
+  };
+  await loadBallots(15, "Sent", "Sent");
+  const list = await admin.trpc.lists.create.mutate({
+    name: "Still out",
+    filters: {
+      supportScore: { min: 60 },
+      ballots: [{ electionId: (await transact(currentElection))!.id, statuses: ["sent"] }],
+    },
+  });
+  const bank = await first.another({ listId: list.id, followList: true });
+  expect(await orderOf(bank)).toEqual([0, 1]);
+  await loadBallots(16, "Accepted", "Sent", "Sent", "Sent");
+  await eventually(async () => (await orderOf(bank)).join() === "1,2");
 });
 
 test("progress is out of those with a phone, also after one is found", async () => {

@@ -102,6 +102,6 @@ export function Trends({
 
 const styles = StyleSheet.create({
   cards: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 210, justifyContent: "space-between" },
   figure: { alignItems: "baseline", rowGap: 0 },
 });

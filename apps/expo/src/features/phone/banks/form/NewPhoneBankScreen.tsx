@@ -175,16 +175,18 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
               )}
               {list && <FollowToggle {...fields} listId={list.id} />}
               <BankFields {...fields} />
-              <OrderFields
-                {...fields}
-                listId={listId}
-                hasScores={preview?.hasScores}
-              />
             </Card>
           </Section>
         }
         right={
           <>
+<Section label="Order"><Card>
+              <OrderFields
+                {...fields}
+                listId={listId}
+                hasScores={preview?.hasScores}
+              />
+</Card></Section>
             <Section label="Pace">
               <Card>
                 <PaceFields {...fields} />

@@ -103,7 +103,7 @@ export function Overview({
               </>
             }
           />
-          {!standings.hasScores && (
+          {!standings.hasScores && !bank.orderBy && (
             <Text variant="small" tone="muted">
               {QUEUE_ORDER_WORDS[bank.order].withoutScores}
             </Text>
