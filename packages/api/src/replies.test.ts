@@ -175,7 +175,7 @@ describe.each(["volunteer", "finance"])("a %s member's device", (role) => {
       await member.ok("POST", `${path}/claim`),
       await member.trpc.phone.claim.mutate({ id }),
     ])
-      expectKeys(calls[0].voters[0], [...CARD, "history"]);
+      expectKeys(calls[0].voters[0], [...CARD, "ballot", "history"]);
 
     await member.ok("POST", "/attempts/batch", {
       attempts: [
@@ -201,7 +201,7 @@ describe.each(["volunteer", "finance"])("a %s member's device", (role) => {
     const { voters } = await member.ok("GET", path);
     expectKeys(voters[0], [...CARD, "address", "unit", "lat", "lng"]);
     const { stops } = await member.ok("GET", `${path}/packet`);
-    expectKeys(stops[0].doors[0].voters[0], CARD);
+    expectKeys(stops[0].doors[0].voters[0], [...CARD, "ballot"]);
     expect((await campaign.admin.ok("GET", path)).voters).toMatchObject([
       PRIVATE,
     ]);
