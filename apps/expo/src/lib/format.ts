@@ -50,3 +50,10 @@ export function formatAgo(instant: Instant, now = new Date()): string {
   if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
   return formatDate(instant, now);
 }
+
+/** The device's own date so many days on, which Canadian English writes as YYYY-MM-DD. */
+export function daysFromToday(days: number): string {
+  const date = new Date();
+  date.setDate(date.getDate() + days);
+  return date.toLocaleDateString("en-CA");
+}

@@ -139,6 +139,64 @@ test("a turf is complete once every household has a result other than not home, 
   expect((await read()).status).toBe("dispatched");
 });
 
+test("when one of two residents has moved the other is still to be knocked, and Home says when the turf is done", async () => {
+  const { knock, read, volunteer } = await canvassOf([
+    { address: "1 Oak St" },
+    { address: "1 Oak St" },
+  ]);
+  await knock(0, "moved");
+  expect((await read()).progress).toMatchObject({
+    doorsKnocked: 0,
+    doorsDone: 0,
+  });
+  await knock(1, "not_home");
+  expect((await read()).progress).toMatchObject({
+    doorsKnocked: 1,
+    doorsDone: 0,
+  });
+  expect(await workOf(volunteer)).toMatchObject([{ isComplete: false }]);
+  await knock(1, "moved");
+  expect(await workOf(volunteer)).toMatchObject([{ isComplete: true }]);
+});
+
+test("a new turf is warned of the doors that it shares with another list's turf, until that is complete", async () => {
+  const {
+    id,
+    listId: own,
+    campaign,
+    voters,
+    knock,
+    turfs,
+  } = await canvassOf(3);
+  const { address, lng, lat } = voters[0]!;
+  const added = await campaign.addVoters([
+    { address, lng, lat },
+    { address: "7 Far Rd", lng: -100, lat: 40 },
+  ]);
+  const listId = await campaign.addList([voters[1]!, ...added]);
+  const overlaps = async (cut) => (await turfs.overlaps.query(cut)).overlaps;
+  const both = [{ id, name: "Riverside", doors: 2 }];
+  expect(await overlaps({ listId })).toEqual(both);
+  expect(await overlaps({ listId, polygon: LOWER_48 })).toEqual(both);
+  const far = {
+    type: "MultiPolygon",
+    coordinates: [
+      [
+        [
+          [-101, 39],
+          [-99, 39],
+          [-100, 41],
+          [-101, 39],
+        ],
+      ],
+    ],
+  };
+  expect(await overlaps({ listId, polygon: far })).toEqual([]);
+  expect(await overlaps({ listId: own, polygon: LOWER_48 })).toEqual([]);
+  for (const voter of [0, 1, 2]) await knock(voter, "talked");
+  expect(await overlaps({ listId })).toEqual([]);
+});
+
 test("doors that arrive after the turf was reassigned and its list deleted still count", async () => {
   const { id, listId, campaign, volunteer, knock, turfs, read } =
     await canvassOf(3);

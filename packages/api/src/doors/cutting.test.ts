@@ -68,7 +68,7 @@ test("two spellings of an address are one door, and a half number is another", a
   );
   expect(
     stops.map(({ doors }) => doors.map(({ voters }) => voters.length)),
-  ).toEqual([[3], [1], [1], [2, 1]]);
+  ).toEqual([[2, 1], [3], [1], [1]]);
 });
 
 test("60 turfs and a building of 150 units are all listed, and the building stays whole", async () => {

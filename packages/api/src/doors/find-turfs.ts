@@ -4,6 +4,7 @@ import { and, eq, inArray, isNotNull } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { turf } from "@field/db/schema/doors/turfs";
 import { naturalOrder } from "@field/rules/platform/natural-order";
+import type { TurfOutline } from "@field/validators/doors/turfs";
 
 import { found, refuse } from "../platform/errors";
 import type { Membership } from "../platform/identify";
@@ -51,6 +52,16 @@ export async function turfHeads({
     .where(eq(turf.campaignId, campaignId))
     .orderBy(id);
   return heads.sort(byName);
+}
+
+export function turfOutlines({
+  db,
+  campaignId,
+}: CampaignScope): Promise<TurfOutline[]> {
+  return db
+    .select({ id: turf.id, polygon: turf.polygon })
+    .from(turf)
+    .where(eq(turf.campaignId, campaignId));
 }
 
 export function dispatchedTo(

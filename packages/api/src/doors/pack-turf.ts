@@ -14,6 +14,7 @@ import {
 } from "../voters";
 import type { TurfRow } from "./find-turfs";
 import { readDoorResults } from "./read-door-results";
+import { inStreetOrder } from "./street-order";
 import type { TurfSurvey } from "./survey-turfs";
 import { surveyTurf } from "./survey-turfs";
 
@@ -77,7 +78,7 @@ function toStops(
   { buildings }: TurfSurvey,
   voters: Map<number, Voter>,
 ): Stop[] {
-  return buildings.flatMap(({ at, households }) => {
+  const stops = buildings.flatMap(({ at, households }) => {
     const units = households
       .sort((a, b) => naturalOrder.compare(a[0]!.unitKey, b[0]!.unitKey))
       .map((household) =>
@@ -90,6 +91,9 @@ function toStops(
       voters: people,
     }));
     const first = units[0]?.[0];
-    return first ? { id: first.id, address: first.address, at, doors } : [];
+    if (!first) return [];
+    const { id, address, city } = first;
+    return { id, address, city, at, doors };
   });
+  return inStreetOrder(stops);
 }

@@ -6,11 +6,14 @@ import {
   changeTurfSchema,
   drawTurfSchema,
   listCoverageSchema,
+  plannedCutSchema,
   splitListSchema,
   splitResultSchema,
   turfDetailSchema,
   turfIdSchema,
   turfListSchema,
+  turfOutlineSchema,
+  turfOverlapSchema,
   turfPacketSchema,
   turfSummarySchema,
 } from "@field/validators/doors/turfs";
@@ -20,8 +23,8 @@ import { refuse } from "../platform/errors";
 import { creating } from "../platform/repeats/creating";
 import { memberProcedure, outputByRole, rest, router } from "../platform/trpc";
 import { drawTurf, splitList } from "./cut-turfs";
-import { lockTurf, readableTurf } from "./find-turfs";
-import { listCoverage } from "./list-coverage";
+import { lockTurf, readableTurf, turfOutlines } from "./find-turfs";
+import { listCoverage, turfOverlaps } from "./list-coverage";
 import { buildingDots } from "./list-doors";
 import {
   changeTurf,
@@ -41,6 +44,19 @@ export const turfsRouter = router({
     .output(z.object({ turfs: z.array(turfSummarySchema) }))
     .query(async ({ ctx }) => ({
       turfs: await listTurfs(ctx.services, ctx.member.campaignId),
+    })),
+
+  outlines: admin
+    .meta(rest("GET", "/turf-outlines"))
+    .output(z.object({ outlines: z.array(turfOutlineSchema) }))
+    .query(async ({ ctx }) => ({ outlines: await ctx.transact(turfOutlines) })),
+
+  overlaps: admin
+    .meta(rest("POST", "/lists/{listId}/turf-overlaps"))
+    .input(plannedCutSchema)
+    .output(z.object({ overlaps: z.array(turfOverlapSchema) }))
+    .query(async ({ ctx, input }) => ({
+      overlaps: await turfOverlaps(ctx, input),
     })),
 
   coverage: admin

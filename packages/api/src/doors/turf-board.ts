@@ -16,7 +16,7 @@ import { readAssignees, summarizeTurf, surveyTurfs } from "./survey-turfs";
 
 const TURFS_AT_ONCE = 50;
 
-interface SurveyedTurf {
+export interface SurveyedTurf {
   listId: string;
   ordinals: Int32Array;
   movedAway: number[];

@@ -17,13 +17,14 @@ export const turfProvider: AssignmentProvider = {
       scope,
       await dispatchedTo(scope, member.id),
     );
-    return surveys.map(({ summary: { id, name, progress } }) => ({
+    return surveys.map(({ summary: { id, name, status, progress } }) => ({
       id,
       kind: this.kind,
       name,
       done: progress.contacted,
       attempted: progress.attempted,
       total: progress.voters,
+      isComplete: status === "complete",
     }));
   },
 

@@ -3,11 +3,13 @@ export { readList } from "./lists/read-lists";
 export { matchListFilters } from "./lists/refresh-list";
 export { saveList } from "./lists/save-list";
 export {
+  type Bitset,
   both,
   countBits,
   either,
   emptyBitset,
   hasBit,
+  ordinalsOf,
   setBit,
   without,
 } from "./voter-index/columns/bitset";

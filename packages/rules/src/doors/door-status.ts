@@ -2,6 +2,7 @@ import type { Door, DoorResult, Stop } from "@field/validators/doors/turfs";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
 import {
   DOOR_OUTCOMES,
+  hasTrait,
   outcomesWith,
 } from "@field/validators/platform/outcomes";
 
@@ -34,6 +35,28 @@ function firstOf(order: DoorStatus[], present: DoorStatus[]): DoorStatus {
   return order.find((status) => present.includes(status)) ?? "unknocked";
 }
 
+const hasLeft = (outcome: DoorOutcome) => hasTrait(outcome, "removesVoter");
+
+/** From the outcomes of each voter at a door. That one of them has left says nothing of the others. */
+export function doorStatus(byVoter: readonly DoorOutcome[][]): DoorStatus {
+  const isEmpty = byVoter.every((outcomes) => outcomes.some(hasLeft));
+  return firstOf(
+    DOOR_ORDER,
+    byVoter.flat().filter((outcome) => isEmpty || !hasLeft(outcome)),
+  );
+}
+
+/** Those to ask for: the voters not logged as having left or, if all have, everyone. */
+export function stillThere({ voters, results }: MarkedDoor): Door["voters"] {
+  const staying = voters.filter(
+    ({ id }) =>
+      !results.some(
+        ({ voterId, outcome }) => voterId === id && hasLeft(outcome),
+      ),
+  );
+  return staying.length ? staying : voters;
+}
+
 /** Gives each door its results, and each door and building its status. */
 export function markStops(
   stops: readonly Stop[],
@@ -47,11 +70,16 @@ export function markStops(
     ]);
 
   const markDoor = (door: Door): MarkedDoor => {
-    const own = door.voters
-      .flatMap(({ id }) => byVoter.get(id) ?? [])
-      .sort((a, b) => Date.parse(a.capturedAt) - Date.parse(b.capturedAt));
-    const outcomes = own.map(({ outcome }) => outcome);
-    return { ...door, results: own, status: firstOf(DOOR_ORDER, outcomes) };
+    const ofEach = door.voters.map(({ id }) => byVoter.get(id) ?? []);
+    return {
+      ...door,
+      results: ofEach
+        .flat()
+        .sort((a, b) => Date.parse(a.capturedAt) - Date.parse(b.capturedAt)),
+      status: doorStatus(
+        ofEach.map((own) => own.map(({ outcome }) => outcome)),
+      ),
+    };
   };
   return stops.map((stop) => {
     const doors = stop.doors.map(markDoor);

@@ -1,8 +1,8 @@
 import type { TurfProgress } from "@field/validators/doors/turfs";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
-import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { isContact } from "../contacts/is-contact";
+import { doorStatus, isSettled } from "./door-status";
 
 interface Result<Key> {
   voterId: Key;
@@ -14,29 +14,25 @@ export function turfProgress<Key>(
   doors: readonly (readonly Key[])[],
   results: readonly Result<Key>[],
 ): TurfProgress {
-  const having = (counts: (outcome: DoorOutcome) => boolean) => {
-    const found = new Set(
-      results
-        .filter(({ outcome }) => counts(outcome))
-        .map(({ voterId }) => voterId),
-    );
-    return (voter: Key) => found.has(voter);
-  };
-  const isAttempted = having(() => true);
-  const isSettled = having((outcome) => hasTrait(outcome, "closesDoor"));
-  const isContacted = having((outcome) => isContact({ outcome }));
-  const voters = doors.flat();
+  const logged = new Map<Key, DoorOutcome[]>();
+  for (const { voterId, outcome } of results)
+    logged.set(voterId, [...(logged.get(voterId) ?? []), outcome]);
+  const byDoor = doors.map((door) => door.map((key) => logged.get(key) ?? []));
+  const voters = byDoor.flat();
+  const statuses = byDoor.map(doorStatus);
   return {
     voters: voters.length,
-    contacted: voters.filter(isContacted).length,
-    attempted: voters.filter(isAttempted).length,
+    contacted: voters.filter((own) =>
+      own.some((outcome) => isContact({ outcome })),
+    ).length,
+    attempted: voters.filter((own) => own.length > 0).length,
     doors: doors.length,
-    doorsKnocked: doors.filter((door) => door.some(isAttempted)).length,
-    doorsDone: doors.filter((door) => door.some(isSettled)).length,
+    doorsKnocked: statuses.filter((status) => status !== "unknocked").length,
+    doorsDone: statuses.filter(isSettled).length,
   };
 }
 
-/** Every household has a result other than Not home. */
+/** No door needs another knock. */
 export function isComplete({ doors, doorsDone }: TurfProgress): boolean {
   return doorsDone === doors;
 }

@@ -60,6 +60,26 @@ export const splitListSchema = turfListSchema.extend({
 });
 export type ListSplit = z.infer<typeof splitListSchema>;
 
+/** A turf about to be drawn or, with no shape, a list about to be split. */
+export const plannedCutSchema = turfListSchema.extend({
+  polygon: polygonSchema.optional(),
+});
+export type PlannedCut = z.infer<typeof plannedCutSchema>;
+
+/** An unfinished turf from another list, and how many doors it would share. */
+export const turfOverlapSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  doors: z.number(),
+});
+export type TurfOverlap = z.infer<typeof turfOverlapSchema>;
+
+export const turfOutlineSchema = z.object({
+  id: z.string(),
+  polygon: unchecked(polygonSchema),
+});
+export type TurfOutline = z.infer<typeof turfOutlineSchema>;
+
 export const splitResultSchema = z.object({
   /** The new drafts. */
   ids: z.array(z.string()),
@@ -81,9 +101,9 @@ export const turfProgressSchema = z.object({
   contacted: z.number(),
   attempted: z.number(),
   doors: z.number(),
-  /** With any result. */
+  /** With any result, other than that some of its voters have moved. */
   doorsKnocked: z.number(),
-  /** With a result other than Not home. */
+  /** That need no further knock. */
   doorsDone: z.number(),
 });
 export type TurfProgress = z.infer<typeof turfProgressSchema>;
@@ -138,6 +158,8 @@ export type Door = z.infer<typeof doorSchema>;
 export const stopSchema = z.object({
   id: z.string(),
   address: z.string(),
+  /** "Oak St, odd side". A turf that an earlier release stored on a device lacks it. */
+  side: z.string().optional(),
   /** Longitude, latitude. */
   at: unchecked(z.tuple([z.number(), z.number()])),
   doors: z.array(doorSchema),
@@ -165,6 +187,7 @@ export type DoorResult = z.infer<typeof doorResultSchema>;
 /** All that a canvasser needs, with or without a connection. */
 export const turfPacketSchema = turfSummarySchema.extend({
   polygon: unchecked(polygonSchema),
+  /** By street, side and number. */
   stops: z.array(stopSchema),
   /** Those that stand, oldest first. */
   results: z.array(doorResultSchema),

@@ -19,7 +19,7 @@ export type OutcomeTrait =
   | "blocks"
   /** Takes the voter out of every queue and turf. */
   | "removesVoter"
-  /** The door needs no further knock. */
+  /** The door needs no further knock; if it also removes the voter, only once nobody is left there. */
   | "closesDoor"
   | "opensFollowUp"
   /** It can name the voter's language. If it does, they wait for a speaker and are not finished. */

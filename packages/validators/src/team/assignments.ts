@@ -19,6 +19,8 @@ export const assignmentSchema = openWorkSchema.extend({
   total: z.number(),
   /** Only a phone bank can be. */
   isPaused: z.boolean().optional(),
+  /** Only a turf can be. */
+  isComplete: z.boolean().optional(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 

@@ -6,8 +6,8 @@ import { fullName } from "@field/rules/platform/name-case";
 
 import { Button, Chip, ChipRow, Sheet } from "~/components/ui";
 import { MemberPicker } from "~/features/team/assignments";
-import { formatDate } from "~/lib/format";
-import { daysFromToday, dueWords } from "./due-dates";
+import { daysFromToday, formatDate } from "~/lib/format";
+import { dueWords } from "./due-dates";
 import type { FollowUp } from "./use-follow-up";
 import { useFollowUp } from "./use-follow-up";
 

@@ -1,11 +1,4 @@
-import { formatDate } from "~/lib/format";
-
-/** The device's own date so many days on, which Canadian English writes as YYYY-MM-DD. */
-export function daysFromToday(days: number): string {
-  const date = new Date();
-  date.setDate(date.getDate() + days);
-  return date.toLocaleDateString("en-CA");
-}
+import { daysFromToday, formatDate } from "~/lib/format";
 
 export function dueWords({
   dueOn,

@@ -1,3 +1,4 @@
+export { QuestionsForm } from "./QuestionsForm";
 export { EXAMPLE_VOTER, scriptToPractice } from "./practice";
 export { ScriptAids } from "./ScriptAids";
 export { TextSheet } from "./TextSheet";

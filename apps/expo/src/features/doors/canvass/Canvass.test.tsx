@@ -34,6 +34,7 @@ const { camera } = require("react-native-maps");
 const stop = (address: string, x: number, ...doors: string[][]): Stop => ({
   id: address,
   address,
+  side: `Oak St, ${parseInt(address) % 2 ? "odd" : "even"} side`,
   at: [-87 + x / 1000, 30],
   doors: doors.map((names, n) => ({
     id: `${address}/${n}`,
@@ -70,8 +71,8 @@ const TURF = {
   stops: [
     stop("1 Oak St", 0, ["Ann"]),
     stop("3 Oak St", 3, ["Ben", "Bea"]),
-    stop("4 Oak St", 4, ["Cy"], ["Di"]),
     stop("9 Oak St", 9, ["Ed"], ["Flo", "Fay"], ["Gus"]),
+    stop("4 Oak St", 4, ["Cy"], ["Di"]),
   ],
 } as unknown as TurfPacket;
 
@@ -146,7 +147,7 @@ test("Recenter fits the open turf, not another one 20 km away", async () => {
   );
 });
 
-test("a correction replaces the result, and an undo clears the door", async () => {
+test("an undo takes back a correction, a second tap half a second later does nothing, and a later one clears the door", async () => {
   await openOffline();
   tapPin("1 Oak St");
   press("Refused", "Save");
@@ -159,15 +160,22 @@ test("a correction replaces the result, and an undo clears the door", async () =
   expect(screen.getByLabelText("1 Oak St: Not home")).toBeOnTheScreen();
   tapPin("1 Oak St");
   press("Undo");
+  await screen.findByLabelText("1 Oak St: Refused");
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  press("Undo");
+  await act(() => jest.advanceTimersByTimeAsync(1_500));
+  expect(await queued()).toHaveLength(3);
+  press("Undo");
 
   expect(
     await screen.findByLabelText("1 Oak St: Not knocked"),
   ).toBeOnTheScreen();
-  const [first, second, third] = await queued();
-  expect([second?.supersedes, third?.supersedes, third?.outcome]).toEqual([
-    first?.id,
-    second?.id,
-    null,
+  const all = await queued();
+  expect(all).toMatchObject([
+    { outcome: "refused" },
+    { outcome: "not_home", supersedes: all[0]!.id },
+    { outcome: "refused", supersedes: all[1]!.id },
+    { outcome: null, supersedes: all[2]!.id },
   ]);
 });
 
@@ -186,6 +194,7 @@ test("in a building one tap logs a unit, another names who answered, and the res
   tapPin("9 Oak St");
   fireEvent.press(within(screen.getByLabelText("Unit 2")).getByText("Talked"));
   fireEvent.press(await screen.findByText("Fay Example"));
+  fireEvent.press(await screen.findByText("Instead"));
   await waitFor(async () => expect(await queued()).toHaveLength(2));
   press("Mark the rest not home (2)");
 
@@ -194,6 +203,69 @@ test("in a building one tap logs a unit, another names who answered, and the res
   expect(
     (await queued()).map(({ voterId, outcome }) => `${voterId} ${outcome}`),
   ).toEqual(["Flo talked", "Fay talked", "Ed not_home", "Gus not_home"]);
+});
+
+const standing = async () => {
+  const all = await queued();
+  return all
+    .filter(({ id }) => !all.some(({ supersedes }) => supersedes === id))
+    .map(({ voterId, outcome }) => `${voterId} ${outcome}`);
+};
+const inUnit2 = (label: string) =>
+  fireEvent.press(
+    within(screen.getByLabelText("Outcome for Unit 2")).getByText(label),
+  );
+const logBoth = async () => {
+  const button = await screen.findByText("Log both");
+  await act(async () => fireEvent.press(button));
+};
+
+test("in a unit's row, two residents each keep their own result", async () => {
+  await openOffline();
+  tapPin("9 Oak St");
+  inUnit2("Talked");
+  fireEvent.press(await screen.findByText("Fay Example"));
+  await logBoth();
+  inUnit2("Refused");
+  await screen.findByText("2 of 9 contacted");
+  expect(await standing()).toEqual(["Flo talked", "Fay refused"]);
+});
+
+test("when one of a unit's residents has moved, the other is still to be knocked", async () => {
+  await openOffline();
+  tapPin("9 Oak St");
+  inUnit2("Moved");
+  await screen.findByText("Not knocked · Fay Example");
+  inUnit2("Not home");
+  await logBoth();
+  await screen.findByText("Not home · Fay Example");
+  expect(await standing()).toEqual(["Flo moved", "Fay not_home"]);
+});
+
+test("one resident's answers do not become another's unasked", async () => {
+  await openOffline();
+  tapPin("3 Oak St");
+  press("Talked");
+  fireEvent.press(screen.getByRole("radio", { name: "Bea Example" }));
+  press("Leans support");
+  fireEvent.press(screen.getByRole("radio", { name: "Ben Example" }));
+  await logBoth();
+  await screen.findByRole("radio", { name: "Ben Example", checked: true });
+  press("Save");
+  await screen.findByText("2 of 9 contacted");
+  expect(await queued()).toMatchObject([
+    { voterId: "Bea", support: 4 },
+    { voterId: "Ben", support: null },
+  ]);
+});
+
+test("by street and side, the route finishes one side before it crosses", async () => {
+  await openOffline();
+  press("List", "By street and side", "Map");
+  tapPin("3 Oak St");
+  press("Not home", "Save");
+  await screen.findByLabelText("3 Oak St: Not home");
+  expect(screen.getByTestId("next-stop")).toHaveTextContent("9 Oak St");
 });
 
 test("a synced door moves into the stored turf, and a refused one is shown at its door and not counted", async () => {

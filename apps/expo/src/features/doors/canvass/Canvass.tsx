@@ -5,8 +5,17 @@ import { StyleSheet, View } from "react-native";
 
 import type { TurfPacket } from "@field/validators/doors/turfs";
 
-import { Banner, Column, PillSwitch, Screen, useIsWide } from "~/components/ui";
+import {
+  Banner,
+  Chip,
+  ChipRow,
+  Column,
+  PillSwitch,
+  Screen,
+  useIsWide,
+} from "~/components/ui";
 import { ContactProgress } from "~/features/contacts/attempts";
+import { useKeptDraft } from "~/lib/use-kept-draft";
 import { palette, space } from "~/styles";
 import { CanvassMap } from "./CanvassMap";
 import { LocationPrompt } from "./LocationPrompt";
@@ -16,6 +25,7 @@ import { useResults } from "./offline/use-turf";
 import { StopSheet } from "./sheets/StopSheet";
 import { StopList } from "./StopList";
 import { useLocation } from "./use-location";
+import type { WalkOrder } from "./use-walk";
 import { useWalk } from "./use-walk";
 
 const VIEWS = [
@@ -24,6 +34,11 @@ const VIEWS = [
   { value: "3d", label: "3D" },
 ] as const;
 type CanvassView = (typeof VIEWS)[number]["value"];
+
+const ORDERS = [
+  { value: "nearest", label: "Nearest first" },
+  { value: "street", label: "By street and side" },
+] as const;
 
 export function Canvass({
   turf,
@@ -35,7 +50,11 @@ export function Canvass({
   const isWide = useIsWide();
   const location = useLocation();
   const { results, refused } = useResults(turf);
-  const walk = useWalk(turf.stops, results, location.firstAt);
+  const { draft: order, setDraft: setOrder } = useKeptDraft<WalkOrder>(
+    "walk-order",
+    "nearest",
+  );
+  const walk = useWalk(turf.stops, results, location.firstAt, order);
   const [chosenView, setView] = useState<CanvassView>("map");
   const [isPrompting, setPrompting] = useState(false);
   const [openId, setOpenId] = useState<string>();
@@ -72,7 +91,24 @@ export function Canvass({
       )}
     </Column>
   );
-  const list = <StopList walk={walk} onOpen={setOpenId} />;
+  const list = (
+    <>
+      <View style={styles.orders}>
+        <ChipRow label="Order">
+          {ORDERS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              selected={value === order}
+              onPress={() => setOrder(value)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <StopList key={order} walk={walk} onOpen={setOpenId} />
+    </>
+  );
   const next = <NextStop walk={walk} onOpen={setOpenId} />;
   const map = (
     <CanvassMap
@@ -131,6 +167,7 @@ export function Canvass({
 
 const styles = StyleSheet.create({
   head: { gap: 12, paddingHorizontal: space.md, paddingBottom: 12 },
+  orders: { paddingHorizontal: space.md, paddingBottom: space.xs },
   beside: { flex: 1, flexDirection: "row" },
   side: { width: 380 },
   next: { padding: space.md, borderTopWidth: 1, borderColor: palette.line },

@@ -9,7 +9,7 @@ import { Banner, Button, Column, Row, Text } from "~/components/ui";
 import type { Walk } from "./use-walk";
 
 export function NextStop({
-  walk: { route, progress },
+  walk: { order, route, progress },
   onOpen,
 }: {
   walk: Walk;
@@ -29,7 +29,7 @@ export function NextStop({
     return (
       <Banner
         title="Every door is knocked"
-        message={`Try the ${counted(doors - doorsDone, "door")} marked Not home again later. They lead the list.`}
+        message={`Try the ${counted(doors - doorsDone, "door")} marked Not home again later.${order === "nearest" ? " They lead the list." : ""}`}
       />
     );
   return (

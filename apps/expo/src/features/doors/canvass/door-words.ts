@@ -1,4 +1,5 @@
-import type { MarkedStop } from "@field/rules/doors/door-status";
+import type { MarkedDoor, MarkedStop } from "@field/rules/doors/door-status";
+import { stillThere } from "@field/rules/doors/door-status";
 import {
   addressCase,
   fullName,
@@ -16,7 +17,8 @@ export function unitName({ unit }: Door): string {
 }
 
 /** "Ann, Ben Example": a surname is said once for those in a row who share it. */
-export function residentNames({ voters }: Door): string {
+export function residentNames(door: MarkedDoor): string {
+  const voters = stillThere(door);
   return voters
     .map((voter, position) =>
       voter.lastName === voters[position + 1]?.lastName

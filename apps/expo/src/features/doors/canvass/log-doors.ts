@@ -13,6 +13,7 @@ export type DoorEntry = Pick<
 export async function logDoors(
   turf: TurfPacket,
   entries: DoorEntry[],
+  knockedAt = new Date(),
 ): Promise<string[]> {
   const captures = entries.map((entry): AttemptCapture => ({
     ...entry,
@@ -20,7 +21,7 @@ export async function logDoors(
     assignmentId: turf.id,
     channel: "door",
     scriptVersionId: turf.script?.versionId,
-    capturedAt: new Date().toISOString(),
+    capturedAt: knockedAt.toISOString(),
   }));
   await saveCapture("attempt", ...captures);
   return captures.map(({ id }) => id);

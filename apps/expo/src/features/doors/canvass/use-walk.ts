@@ -13,7 +13,11 @@ import type {
 
 import { useMember } from "~/lib/session";
 
+export type WalkOrder = "nearest" | "street";
+
 export interface Walk {
+  order: WalkOrder;
+  /** By street, side and number. */
   stops: MarkedStop[];
   /** The stops that have a door nobody has knocked, in walking order. */
   route: MarkedStop[];
@@ -27,6 +31,7 @@ export function useWalk(
   turfStops: Stop[],
   results: DoorResult[],
   standingAt: LngLat | undefined,
+  order: WalkOrder,
 ): Walk {
   const { memberId } = useMember();
   const lastOwn = results.findLast((result) => result.memberId === memberId);
@@ -42,14 +47,16 @@ export function useWalk(
     const doors = stops.flatMap((stop) =>
       stop.doors.map(({ voters }) => voters.map(({ id }) => id)),
     );
+    const place = lastStop ? stops.indexOf(lastStop) : 0;
+    const onward = [...stops.slice(place), ...stops.slice(0, place)].filter(
+      ({ status }) => status === "unknocked",
+    );
     return {
+      order,
       stops,
       start,
-      route: walkingRoute(
-        stops.filter(({ status }) => status === "unknocked"),
-        start,
-      ),
+      route: order === "street" ? onward : walkingRoute(onward, start),
       progress: turfProgress(doors, results),
     };
-  }, [turfStops, results, lastOwn, from]);
+  }, [turfStops, results, lastOwn, from, order]);
 }

@@ -1,25 +1,27 @@
 // The Turfs tab: every turf, under the list that it was cut from.
 import type { ReactElement } from "react";
-import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
-import { EmptyState, QueryView, Screen } from "~/components/ui";
-import { trpc } from "~/lib/api";
-import { useLive } from "~/lib/use-live";
+import { Button, EmptyState, QueryView, Screen } from "~/components/ui";
 import { ListTurfs } from "./ListTurfs";
+import { useTurfs } from "./use-turfs";
 
 export function TurfsScreen(): ReactElement {
-  const query = useQuery(
-    trpc.turfs.list.queryOptions(
-      undefined,
-      useLive("turfs", "attempts", "voters", "members"),
-    ),
-  );
+  const query = useTurfs();
   return (
     <Screen
       width="wide"
       title="Canvass turfs"
       emphasis="turfs"
+      actions={
+        <Button
+          compact
+          variant="secondary"
+          icon="map"
+          label="Map"
+          onPress={() => router.push("/turfs/map")}
+        />
+      }
       mainAction={{
         icon: "plus",
         label: "New turf",

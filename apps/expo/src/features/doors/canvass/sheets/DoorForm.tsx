@@ -2,9 +2,10 @@
 import type { ReactElement } from "react";
 
 import { asksSupport } from "@field/rules/contacts/answer-effects";
+import type { MarkedDoor } from "@field/rules/doors/door-status";
+import { stillThere } from "@field/rules/doors/door-status";
 import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
 import type { ScriptVersion } from "@field/validators/contacts/scripts";
-import type { Door } from "@field/validators/doors/turfs";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { Field, FieldFrame } from "~/components/ui";
@@ -21,7 +22,7 @@ import { OutcomeChoice } from "./OutcomeChoice";
 import { WhoChoice } from "./WhoChoice";
 
 interface DoorFormProps {
-  door: Door;
+  door: MarkedDoor;
   script: ScriptVersion | null;
   draft: DoorDraft;
   missing: "outcome" | "voter" | undefined;
@@ -36,7 +37,8 @@ export function DoorForm({
   onChange,
 }: DoorFormProps): ReactElement {
   const { outcome, voterId, answers, support, notes } = draft;
-  const voter = door.voters.find(({ id }) => id === voterId) ?? door.voters[0]!;
+  const voter =
+    door.voters.find(({ id }) => id === voterId) ?? stillThere(door)[0]!;
   const values = useMergeValues(voter);
   return (
     <>

@@ -1,5 +1,6 @@
 // This door's earlier results in the turf. A member can correct or undo their own, and sees why any was refused.
 import type { ReactElement } from "react";
+import { useState } from "react";
 
 import type { MarkedDoor } from "@field/rules/doors/door-status";
 import { fullName } from "@field/rules/platform/name-case";
@@ -9,7 +10,11 @@ import { Banner, Button, Column, Row, Text } from "~/components/ui";
 import { ContactRow } from "~/features/contacts/attempts";
 import type { Capture } from "~/features/platform/outbox";
 import { useMember } from "~/lib/session";
+import { useSettled } from "~/lib/use-settled";
 import { WHO_QUESTIONS } from "./door-draft";
+
+/** An undo slides the next Undo under the finger, so that one waits out a slow double tap. */
+const UNDO_PAUSE_MS = 1_500;
 
 interface DoorHistoryProps {
   turf: TurfPacket;
@@ -27,6 +32,8 @@ export function DoorHistory({
   onUndo,
 }: DoorHistoryProps): ReactElement {
   const { memberId } = useMember();
+  const [undos, setUndos] = useState(0);
+  const hasJustUndone = useSettled(undos, UNDO_PAUSE_MS) !== undos;
   const voterOf = ({ voterId }: { voterId: string }) =>
     door.voters.find(({ id }) => id === voterId);
   return (
@@ -77,7 +84,11 @@ export function DoorHistory({
                   variant="secondary"
                   icon="corner-up-left"
                   label="Undo"
-                  onPress={() => onUndo(result)}
+                  disabled={hasJustUndone}
+                  onPress={() => {
+                    setUndos(undos + 1);
+                    onUndo(result);
+                  }}
                 />
               </Row>
             )}

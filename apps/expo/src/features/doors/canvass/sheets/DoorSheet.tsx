@@ -23,7 +23,15 @@ import { useKeptDraft } from "~/lib/use-kept-draft";
 import { unitName, voterFacts } from "../door-words";
 import type { DoorEntry } from "../log-doors";
 import { logDoors } from "../log-doors";
-import { BLANK_DRAFT, correctionOf, readDraft, undoOf } from "./door-draft";
+import { askInstead } from "./ask-instead";
+import type { DoorDraft } from "./door-draft";
+import {
+  BLANK_DRAFT,
+  correctionOf,
+  hasDetails,
+  readDraft,
+  undoOf,
+} from "./door-draft";
 import { DoorForm } from "./DoorForm";
 import { DoorHistory } from "./DoorHistory";
 
@@ -49,12 +57,8 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
     mutationFn: (entry: DoorEntry) => logDoors(turf, [entry]),
   });
   const entry = readDraft(draft, door, turf.script);
-  const hasDetails =
-    draft.notes !== "" ||
-    draft.support !== null ||
-    Object.keys(draft.answers).length > 0;
   const discarding = async (then: () => void) => {
-    if (!(await mayDiscard(hasDetails))) return;
+    if (!(await mayDiscard(hasDetails(draft)))) return;
     forget();
     then();
   };
@@ -66,6 +70,23 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
     typeof entry === "string"
       ? setSent(true)
       : log.mutate(entry, { onSuccess: saved });
+  const change = async (part: Partial<DoorDraft>) => {
+    const { voterId, outcome, supersedes } = draft;
+    const keepsBoth =
+      outcome &&
+      voterId &&
+      part.voterId &&
+      part.voterId !== voterId &&
+      !supersedes &&
+      hasDetails(draft) &&
+      door.voters.some(({ id }) => id === voterId) &&
+      !(await askInstead(door, { voterId, outcome }, part.voterId));
+    if (keepsBoth && typeof entry !== "string")
+      log.mutate(entry, {
+        onSuccess: () => setDraft({ ...BLANK_DRAFT, outcome, ...part }),
+      });
+    else setDraft({ ...draft, ...part });
+  };
 
   return (
     <Sheet
@@ -134,7 +155,7 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
         script={turf.script}
         draft={draft}
         missing={wasSent && typeof entry === "string" ? entry : undefined}
-        onChange={(change) => setDraft({ ...draft, ...change })}
+        onChange={(part) => void change(part)}
       />
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 
 import type { MarkedDoor, MarkedStop } from "@field/rules/doors/door-status";
+import { stillThere } from "@field/rules/doors/door-status";
 import { addressCase } from "@field/rules/platform/name-case";
 import type { TurfPacket } from "@field/validators/doors/turfs";
 
@@ -42,8 +43,8 @@ export function MultiUnitSheet({
   const rest = stop.doors.filter(({ status }) => status === "unknocked");
   const markRest = () =>
     log.mutate(
-      rest.map(({ voters }) => ({
-        voterId: voters[0]!.id,
+      rest.map((door) => ({
+        voterId: stillThere(door)[0]!.id,
         outcome: "not_home",
       })),
     );
@@ -52,7 +53,7 @@ export function MultiUnitSheet({
     <UnitRow
       key={door.id}
       door={door}
-      thisVisit={door.results.findLast(
+      thisVisit={door.results.filter(
         (result) =>
           result.memberId === memberId &&
           Date.parse(result.capturedAt) > visitStart,

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { fullName } from "@field/rules/platform/name-case";
 import type { Door } from "@field/validators/doors/turfs";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
+import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Chip, ChipRow, FieldFrame } from "~/components/ui";
 import { WHO_QUESTIONS } from "./door-draft";
@@ -13,6 +14,8 @@ interface WhoChoiceProps {
   outcome: DoorOutcome | undefined;
   value: string | undefined;
   error?: string;
+  /** What is already saved for a voter, to show beside their name. */
+  loggedFor?: (voterId: string) => DoorOutcome | undefined;
   onChange: (voterId: string) => void;
 }
 
@@ -21,10 +24,15 @@ export function WhoChoice({
   outcome,
   value,
   error,
+  loggedFor,
   onChange,
 }: WhoChoiceProps): ReactElement | null {
   const question = outcome && WHO_QUESTIONS[outcome];
   if (!question || door.voters.length === 1) return null;
+  const loggedWords = (voterId: string) => {
+    const logged = loggedFor?.(voterId);
+    return logged && OUTCOME_WORDS[logged];
+  };
   return (
     <FieldFrame label={question} error={error}>
       <ChipRow label={question}>
@@ -33,6 +41,7 @@ export function WhoChoice({
             key={voter.id}
             role="radio"
             label={fullName(voter)}
+            detail={loggedWords(voter.id)}
             selected={voter.id === value}
             onPress={() => onChange(voter.id)}
           />

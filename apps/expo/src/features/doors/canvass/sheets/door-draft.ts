@@ -2,11 +2,13 @@ import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { supportFromAnswers } from "@field/rules/contacts/answer-effects";
 import { answersToSave } from "@field/rules/contacts/script-branching";
+import type { MarkedDoor } from "@field/rules/doors/door-status";
+import { stillThere } from "@field/rules/doors/door-status";
 import type {
   Answers,
   ScriptVersion,
 } from "@field/validators/contacts/scripts";
-import type { Door, DoorResult } from "@field/validators/doors/turfs";
+import type { DoorResult } from "@field/validators/doors/turfs";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
@@ -24,7 +26,11 @@ export interface DoorDraft {
 
 export const BLANK_DRAFT: DoorDraft = { answers: {}, support: null, notes: "" };
 
-/** The outcomes that are about one person. The others are about the door, and are logged once, on its first voter. */
+export function hasDetails({ notes, support, answers }: DoorDraft): boolean {
+  return notes !== "" || support !== null || Object.keys(answers).length > 0;
+}
+
+/** The outcomes that are about one person. The others are about the door, and are logged once, on the first voter who is still there. */
 export const WHO_QUESTIONS: Partial<Record<DoorOutcome, string>> = {
   talked: "Who answered?",
   refused: "Who answered?",
@@ -50,17 +56,34 @@ export function undoOf(result: DoorResult): DoorEntry {
     : { voterId, outcome: null, supersedes: id };
 }
 
-/** What to save, or what the draft still lacks. Only a talk keeps its answers and support. */
+/** What to save, or what the draft still lacks. */
 export function readDraft(
-  { outcome, voterId, answers, support, notes, supersedes }: DoorDraft,
-  { voters }: Door,
+  draft: DoorDraft,
+  door: MarkedDoor,
   script: ScriptVersion | null,
 ): DoorEntry | "outcome" | "voter" {
+  const { outcome, voterId } = draft;
   if (!outcome) return "outcome";
   const about =
-    WHO_QUESTIONS[outcome] && voters.length > 1 ? voterId : voters[0]!.id;
-  if (!about) return "voter";
-  const entry = { voterId: about, outcome, notes, supersedes };
+    WHO_QUESTIONS[outcome] && door.voters.length > 1
+      ? voterId
+      : stillThere(door)[0]!.id;
+  return about ? entryFor(about, { ...draft, outcome }, script) : "voter";
+}
+
+/** Only a talk keeps its answers and support. */
+export function entryFor(
+  voterId: string,
+  {
+    outcome,
+    answers,
+    support,
+    notes,
+    supersedes,
+  }: DoorDraft & { outcome: DoorOutcome },
+  script: ScriptVersion | null,
+): DoorEntry {
+  const entry = { voterId, outcome, notes, supersedes };
   if (!hasTrait(outcome, "conversation")) return entry;
   const questions = script?.questions ?? [];
   return {

@@ -157,6 +157,12 @@ function TurfDetail({ turf }: { turf: TurfPacket }): ReactElement {
               />
             </Card>
             <Crew turf={turf} />
+            <Button
+              variant="secondary"
+              icon="printer"
+              label="Walk sheet"
+              onPress={() => router.push(`/turfs/walk-sheet/${id}`)}
+            />
             {isWide && footer}
           </>
         }

@@ -18,6 +18,7 @@ import { api, errorMessage, trpc } from "~/lib/api";
 import { mayDiscard } from "~/lib/may-discard";
 import { refreshTurfs } from "../refresh-turfs";
 import { ScriptChoice } from "../ScriptChoice";
+import { OverlapWarning } from "./OverlapWarning";
 import { splitList } from "./split-list";
 
 interface CutSheetProps {
@@ -44,6 +45,9 @@ export function CutSheet({
     ?.scripts[0];
   const scriptId =
     chosenScript === undefined ? (newestScript?.id ?? null) : chosenScript;
+  const overlaps = useQuery(
+    trpc.turfs.overlaps.queryOptions({ listId, polygon: shape }, { gcTime: 0 }),
+  );
   const doorsPerTurf = Number(size);
   const hasSize =
     Number.isInteger(doorsPerTurf) &&
@@ -79,13 +83,21 @@ export function CutSheet({
           )}
           <Button
             label={shape ? "Save turf" : "Make turfs"}
-            disabled={!name.trim() || !hasSize}
+            disabled={!name.trim() || !hasSize || overlaps.isLoading}
             busy={cut.isPending}
             onPress={() => cut.mutate()}
           />
         </>
       }
     >
+      {overlaps.data && <OverlapWarning {...overlaps.data} />}
+      {overlaps.isError && (
+        <Banner
+          tone="caution"
+          message="Other lists' turfs could not be checked for these doors."
+          action={{ label: "Try again", onPress: overlaps.refetch }}
+        />
+      )}
       <Field
         label="Name"
         hint={shape ? undefined : "Each turf gets this name and a number."}

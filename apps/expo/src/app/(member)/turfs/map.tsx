@@ -1,0 +1,1 @@
+export { AllTurfsScreen as default } from "~/features/doors/turfs/AllTurfsScreen";

@@ -1,0 +1,1 @@
+export { WalkSheetScreen as default } from "~/features/doors/walk-sheet/WalkSheetScreen";
