@@ -44,19 +44,16 @@ test("an organizer is warned of an overlap, finds the turf on the map, prints it
   );
   await press(page, "Continue");
   await expect(page.getByText("Riverside (2 doors).")).toBeVisible();
-  // SHOT 1
 
   await page.goto(`${campaign.server.url}/app/turfs`);
-  // SHOT 2
   await press(page, "Map");
   await expect(page.getByText(/^1 of 4 doors knocked in 1 turf/)).toBeVisible();
   await tapMap(page, [voters[0]!.lng, voters[0]!.lat]);
-  // SHOT 3
   await press(page, "Walk sheet");
   await press(page, "Print");
   await expect(page.frameLocator("iframe").locator("tbody tr")).toHaveText([
     "Oak St, odd side",
-    /^9 Oak StCy <i> Example.*NH T R M IQ1 a b$/,
+    /^9 Oak StCy <i> Voter.*NH T R M IQ1 a b$/,
     /^11 Oak St/,
     "Oak St, even side",
     /^2 Oak St/,
@@ -73,7 +70,6 @@ test("an organizer is warned of an overlap, finds the turf on the map, prints it
   ] as const)
     await line(name).getByRole("radio", { name: circled }).click();
   await line("Cy").getByLabel("Notes").pressSequentially("By the gate");
-  // SHOT 4
   expect(await accessibilityFaults(page)).toEqual([]);
   await page.reload();
   await press(page, "Save 3 results");

@@ -13,8 +13,12 @@ function sideOf(number: string | null): number {
 
 /** As the address writes it, since the form for matching has "9 AVE" for 9th Ave. */
 function streetName(address: string, street: string): string {
-  const endings = address.split(" ").map((_, from, words) => words.slice(from).join(" "));
-  return addressCase(endings.findLast((ending) => normalizeStreet(ending) === street) ?? street);
+  const endings = address
+    .split(" ")
+    .map((_, from, words) => words.slice(from).join(" "));
+  return addressCase(
+    endings.findLast((ending) => normalizeStreet(ending) === street) ?? street,
+  );
 }
 
 /** By street, then odd before even, then number, each with the name of its side. Two towns' Main Streets stay apart. */
@@ -27,7 +31,8 @@ export function inStreetOrder<
   return places
     .map((place) => {
       const { street, number } = parseAddress(place.address);
-      if (!names.has(street)) names.set(street, streetName(place.address, street));
+      if (!names.has(street))
+        names.set(street, streetName(place.address, street));
       const town = spansTowns ? townOf(place) : "";
       return {
         place,

@@ -47,9 +47,10 @@ export function AssignmentCard({
   assignment: Assignment;
   isFirst: boolean;
 }): ReactElement {
-  const { id, name, done, attempted, total, isPaused } = assignment;
+  const { id, name, done, attempted, total, isPaused, isComplete } = assignment;
   const kind = KINDS[assignment.kind];
   const color = WORK_COLORS[assignment.kind];
+  const open = () => router.navigate(`${kind.route}/${id}`);
   return (
     <Card accent={color} aria-label={name}>
       <Row gap="md">
@@ -77,12 +78,19 @@ export function AssignmentCard({
           title="Calling is paused"
           message="You can start as soon as your organizer resumes it."
         />
+      ) : isComplete ? (
+        <Banner
+          tone="good"
+          title="Done"
+          message="No door needs another knock."
+          action={{ label: "Review", onPress: open }}
+        />
       ) : (
         <Button
           label={kind.start}
           aria-label={`${kind.start}: ${name}`}
           variant={isFirst ? "primary" : "secondary"}
-          onPress={() => router.navigate(`${kind.route}/${id}`)}
+          onPress={open}
         />
       )}
       {assignment.kind === "phone" && (

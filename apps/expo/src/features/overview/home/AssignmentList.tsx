@@ -12,6 +12,7 @@ import {
 } from "~/components/ui";
 import { useMember } from "~/lib/session";
 import { AssignmentCard } from "./AssignmentCard";
+import type { Assignment } from "./use-assignments";
 import { useAssignments } from "./use-assignments";
 
 const NO_WORK = {
@@ -19,6 +20,9 @@ const NO_WORK = {
     "Phone banks, turfs and petitions that you assign to yourself appear here.",
   finance: "Calls or doors that an organizer assigns to you appear here.",
 };
+
+const doneLast = (a: Assignment, b: Assignment) =>
+  Number(a.isComplete ?? false) - Number(b.isComplete ?? false);
 
 export function AssignmentList(): ReactElement {
   const { role } = useMember();
@@ -39,13 +43,15 @@ export function AssignmentList(): ReactElement {
       <QueryView query={query}>
         {({ assignments }) =>
           assignments.length + floors.length > 0 ? (
-            assignments.map((assignment, place) => (
-              <AssignmentCard
-                key={assignment.id}
-                assignment={assignment}
-                isFirst={place === 0}
-              />
-            ))
+            [...assignments]
+              .sort(doneLast)
+              .map((assignment, place) => (
+                <AssignmentCard
+                  key={assignment.id}
+                  assignment={assignment}
+                  isFirst={place === 0}
+                />
+              ))
           ) : role === "volunteer" ? (
             <EmptyState
               icon="coffee"
