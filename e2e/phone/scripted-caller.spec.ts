@@ -29,7 +29,10 @@ test("the benchmark's caller sends the same requests as the calling screen", asy
   open,
   server,
 }) => {
-  const bank = await phoneBank(campaign, Array.from({ length: 12 }, () => ({})));
+  const bank = await phoneBank(
+    campaign,
+    Array.from({ length: 12 }, () => ({})),
+  );
   const page = await open(bank.volunteer, `${server.url}/health`);
   const fromApp: ReturnType<typeof shapeOf>[] = [];
   const streams: unknown[] = [];
@@ -70,6 +73,9 @@ test("the benchmark's caller sends the same requests as the calling screen", asy
   expect(afterOpening(fromScript)).toEqual(afterOpening(fromApp));
   expect(streams.length).toBeLessThanOrEqual(2);
   for (const read of OPENING)
-    expect(fromApp.filter(({ path }) => path === read).length, read).toBeLessThanOrEqual(1 + streams.length);
+    expect(
+      fromApp.filter(({ path }) => path === read).length,
+      read,
+    ).toBeLessThanOrEqual(1 + streams.length);
   expect(streams.at(-1)).toEqual({ assignmentId: bank.id, as: "caller" });
 });

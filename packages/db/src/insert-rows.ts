@@ -85,9 +85,7 @@ function columnSource(
   const values = isPlain
     ? given
     : given.map((value) =>
-        value === null || value === undefined
-          ? null
-          : encode(value),
+        value === null || value === undefined ? null : encode(value),
       );
   if (values.every((value) => value === values[0]))
     return { expression: `${placeholder}::${type}`, parameter: values[0] };

@@ -187,20 +187,31 @@ test("a bank that follows its list's filters gains and loses voters by itself, a
 
 test("a bank of supporters whose ballot is still out follows each morning's ballot file", async () => {
   const first = await newPhoneBank(
-    [90, 80, 70, 10].map((supportScore, at) => ({ supportScore, stateId: `S${at}` })),
+    [90, 80, 70, 10].map((supportScore, at) => ({
+      supportScore,
+      stateId: `S${at}`,
+    })),
   );
   const { admin, server, transact } = first.campaign;
   const loadBallots = (day, ...statuses) => {
     server.setClock(`2030-10-${day}T12:00:00Z`);
     const rows = statuses.map((status, at) => `S${at},11/05/2030,${status}`);
-    return importVoterFile(admin, ["State Voter ID,Election Date,Ballot Status", ...rows].join("\n"));
+    return importVoterFile(
+      admin,
+      ["State Voter ID,Election Date,Ballot Status", ...rows].join("\n"),
+    );
   };
   await loadBallots(15, "Sent", "Sent");
   const list = await admin.trpc.lists.create.mutate({
     name: "Still out",
     filters: {
       supportScore: { min: 60 },
-      ballots: [{ electionId: (await transact(currentElection))!.id, statuses: ["sent"] }],
+      ballots: [
+        {
+          electionId: (await transact(currentElection))!.id,
+          statuses: ["sent"],
+        },
+      ],
     },
   });
   const bank = await first.another({ listId: list.id, followList: true });

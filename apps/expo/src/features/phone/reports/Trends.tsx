@@ -102,6 +102,11 @@ export function Trends({
 
 const styles = StyleSheet.create({
   cards: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 210, justifyContent: "space-between" },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 210,
+    justifyContent: "space-between",
+  },
   figure: { alignItems: "baseline", rowGap: 0 },
 });

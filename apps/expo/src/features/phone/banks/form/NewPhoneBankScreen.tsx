@@ -180,13 +180,15 @@ function NewBankForm({ lists }: { lists: SavedList[] }): ReactElement {
         }
         right={
           <>
-<Section label="Order"><Card>
-              <OrderFields
-                {...fields}
-                listId={listId}
-                hasScores={preview?.hasScores}
-              />
-</Card></Section>
+            <Section label="Order">
+              <Card>
+                <OrderFields
+                  {...fields}
+                  listId={listId}
+                  hasScores={preview?.hasScores}
+                />
+              </Card>
+            </Section>
             <Section label="Pace">
               <Card>
                 <PaceFields {...fields} />
