@@ -39,6 +39,7 @@ export { TwoPane } from "./TwoPane";
 export { BackButton, goBack } from "./BackButton";
 export { cancelDialog, confirm, promptName } from "./dialogs";
 export { toast, toastError } from "./toast";
+export { useIsSideways } from "./use-is-sideways";
 export { useIsWide } from "./use-is-wide";
 export { useReducedMotion } from "./use-reduced-motion";
 export type { TableColumn } from "./DataTable";

@@ -7,18 +7,6 @@ import type { Role } from "@field/validators/platform/enums";
 import { Card, ListRow, Section } from "~/components/ui";
 import { useMember } from "~/lib/session";
 
-const MAP = {
-  icon: "map",
-  title: "Explore the map",
-  subtitle: "Tap precincts to see who lives there",
-  path: "/map",
-} as const;
-const CALLS = {
-  icon: "phone",
-  title: "Review calls",
-  subtitle: "Progress and quality conversations",
-  path: "/calls",
-} as const;
 const CALL_TIME = {
   icon: "clock",
   title: "Run call time",
@@ -33,7 +21,7 @@ const ASSISTANT = {
 } as const;
 
 const SHORTCUTS = {
-  admin: [MAP, CALLS, ASSISTANT],
+  admin: [ASSISTANT],
   finance: [CALL_TIME, ASSISTANT],
   volunteer: [ASSISTANT],
 } satisfies Record<Role, unknown>;

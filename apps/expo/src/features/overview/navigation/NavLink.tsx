@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { router, useSegments } from "expo-router";
 
-import { Icon, Text, Touchable } from "~/components/ui";
+import { Icon, Text, Touchable, useIsSideways } from "~/components/ui";
 import { corner, palette, space, TOUCH_SIZE } from "~/styles";
 import type { Destination } from "./destinations";
 
@@ -19,6 +19,7 @@ export function NavLink({
   shape,
 }: NavLinkProps): ReactElement {
   const isOnATab = (useSegments() as string[]).includes("(tabs)");
+  const isSideways = useIsSideways();
   // Between tabs, Back retraces the steps. A screen stacked above them is closed, which frees its map.
   const open = () =>
     isOnATab
@@ -32,6 +33,7 @@ export function NavLink({
       onPress={open}
       style={[
         styles[shape],
+        isSideways && styles.lowTab,
         isCurrent &&
           (shape === "rail" ? styles.currentLine : styles.currentTab),
       ]}
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 2,
     borderColor: "transparent",
   },
+  lowTab: { minHeight: TOUCH_SIZE, flexDirection: "row", gap: space.sm },
   currentTab: { borderColor: palette.text },
   rail: {
     minHeight: TOUCH_SIZE,

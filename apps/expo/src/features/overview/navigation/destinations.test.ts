@@ -1,7 +1,7 @@
 import { destinationsFor, isAt, mayOpen, tabsFor } from "./destinations";
 
 test.each([
-  ["admin", ["Home", "Lists", "Turfs", "Team", "More"]],
+  ["admin", ["Home", "Map", "Calls", "Team", "More"]],
   ["finance", ["Home", "Donors", "Call time", "Assistant", "Profile"]],
   ["volunteer", ["Home", "Assistant", "Profile"]],
 ] as const)("a phone shows the %s their own tabs", (role, labels) => {
@@ -9,7 +9,7 @@ test.each([
 });
 
 test.each([
-  ["/map", "Lists"],
+  ["/layers/new", "Map"],
   ["/call/1", "Home"],
   ["/calls/1", "Calls"],
   ["/do-not-call", "Calls"],

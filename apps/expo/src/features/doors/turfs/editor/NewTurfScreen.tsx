@@ -40,7 +40,7 @@ function ListChoice(): ReactElement {
               message="Turfs are cut from a saved list of voters."
               action={{
                 label: "Make a list",
-                onPress: () => router.replace("/map"),
+                onPress: () => router.dismissTo("/map"),
               }}
             />
           ) : (

@@ -55,7 +55,7 @@ export function NewPhoneBankScreen(): ReactElement {
             message="A phone bank works through a saved list."
             action={{
               label: "Make a list",
-              onPress: () => router.replace("/map"),
+              onPress: () => router.dismissTo("/map"),
             }}
           />
         )}
