@@ -13,6 +13,7 @@ export async function printPage(html: string): Promise<void> {
     page.onload = loaded;
     document.body.append(page);
   });
+  // The page names voters, so it goes afterwards, though not while a print preview may still read it.
   page.contentWindow!.onafterprint = () =>
     setTimeout(() => page.remove(), 60_000);
   page.contentWindow!.print();

@@ -20,6 +20,8 @@ interface AnswerProps {
   /** May hold answers to branches that are now hidden. Pass it through `answersToSave` before saving. */
   answers: Answers;
   onChange: (answers: Answers) => void;
+  /** Shown beside each option, such as its letter on paper. */
+  markOf?: (position: number) => string;
 }
 
 function QuestionInput({
@@ -27,6 +29,7 @@ function QuestionInput({
   values,
   answers,
   onChange,
+  markOf,
 }: AnswerProps & { question: Question }): ReactElement {
   const label = mergeText(question.text, values);
   const chosen = chosenOptions(answers, question.key);
@@ -53,9 +56,10 @@ function QuestionInput({
         )}
       </Text>
       <ChipRow label={label}>
-        {question.options.map((option) => (
+        {question.options.map((option, position) => (
           <Chip
             key={option}
+            detail={markOf?.(position)}
             label={option}
             role={isMultiple ? "checkbox" : "radio"}
             selected={chosen.includes(option)}

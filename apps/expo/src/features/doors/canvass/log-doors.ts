@@ -7,13 +7,12 @@ import { newId } from "~/lib/new-id";
 export type DoorEntry = Pick<
   AttemptCapture,
   "voterId" | "outcome" | "supersedes" | "answers" | "support" | "notes"
->;
+> & { capturedAt?: string };
 
 /** Saves results on the device, and gives their ids. It rejects if the device could not keep them. */
 export async function logDoors(
   turf: TurfPacket,
   entries: DoorEntry[],
-  knockedAt = new Date(),
 ): Promise<string[]> {
   const captures = entries.map((entry): AttemptCapture => ({
     ...entry,
@@ -21,7 +20,7 @@ export async function logDoors(
     assignmentId: turf.id,
     channel: "door",
     scriptVersionId: turf.script?.versionId,
-    capturedAt: knockedAt.toISOString(),
+    capturedAt: entry.capturedAt ?? new Date().toISOString(),
   }));
   await saveCapture("attempt", ...captures);
   return captures.map(({ id }) => id);

@@ -1,7 +1,7 @@
 // Every turf on one map, shaded by the share of its doors that are knocked.
 import type { ReactElement } from "react";
 import { useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
@@ -14,6 +14,7 @@ import {
   Column,
   EmptyState,
   QueryView,
+  Row,
   Screen,
   Select,
   Text,
@@ -133,6 +134,20 @@ function AllTurfs({
           {counted(total("doors"), "door")} knocked in{" "}
           {counted(shown.length, "turf")}. Tap one to open it.
         </Text>
+        <Row gap="xs" wrap>
+          <Text variant="caption" tone="muted">
+            Not started
+          </Text>
+          {shades.map((backgroundColor) => (
+            <View
+              key={backgroundColor}
+              style={[styles.swatch, { backgroundColor }]}
+            />
+          ))}
+          <Text variant="caption" tone="muted">
+            Complete
+          </Text>
+        </Row>
       </Column>
       <FieldMap
         label="Map of turfs"
@@ -146,6 +161,7 @@ function AllTurfs({
 }
 
 const styles = StyleSheet.create({
+  swatch: { width: 20, height: 10 },
   head: {
     maxWidth: 520,
     gap: space.sm,

@@ -18,6 +18,7 @@ import { palette, space } from "~/styles";
 import type { DoorDraft } from "../canvass";
 import { BLANK_DRAFT, hasDetails, OutcomeChoice } from "../canvass";
 import type { SheetLine } from "./sheet-lines";
+import { answerLetter } from "./sheet-lines";
 
 interface SheetLineFormProps {
   line: SheetLine;
@@ -62,6 +63,7 @@ export function SheetLineForm({
       />
       {hasTalked && (
         <QuestionsForm
+          markOf={answerLetter}
           questions={questions}
           values={values}
           answers={answers}
@@ -89,6 +91,7 @@ export function SheetLineForm({
 const styles = StyleSheet.create({
   line: {
     gap: space.sm,
+    paddingHorizontal: space.xs,
     paddingVertical: 12,
     borderTopWidth: 1,
     borderColor: palette.line,

@@ -26,9 +26,10 @@ import { printPage } from "~/platform/print";
 import { space } from "~/styles";
 import type { DoorDraft } from "../canvass";
 import { entryFor, logDoors, useResults, useTurf } from "../canvass";
-import { sheetLines } from "./sheet-lines";
+import { withPaperTimes } from "./paper-times";
+import { linesToKnock, sheetLines } from "./sheet-lines";
 import { SheetLineForm } from "./SheetLineForm";
-import { linesToKnock, walkSheetPage } from "./walk-sheet-page";
+import { walkSheetPage } from "./walk-sheet-page";
 
 const DAYS_OFFERED = 30;
 const LINE_HEIGHT = 110;
@@ -69,12 +70,7 @@ function WalkSheet({ turf }: { turf: TurfPacket }): ReactElement {
       : [],
   );
   const save = useMutation({
-    mutationFn: () =>
-      logDoors(
-        turf,
-        entries,
-        walkedOn === today ? undefined : new Date(`${walkedOn}T12:00`),
-      ),
+    mutationFn: () => logDoors(turf, withPaperTimes(entries, walkedOn)),
     onSuccess: (ids) => {
       typed.forget();
       toast(`${counted(ids.length, "result")} saved`);

@@ -1,5 +1,9 @@
 import type { MarkedDoor } from "@field/rules/doors/door-status";
-import { markStops } from "@field/rules/doors/door-status";
+import {
+  isSettled,
+  markStops,
+  stillThere,
+} from "@field/rules/doors/door-status";
 import { addressCase } from "@field/rules/platform/name-case";
 import type { Door, DoorResult, Stop } from "@field/validators/doors/turfs";
 
@@ -25,5 +29,19 @@ export function sheetLines(stops: Stop[], results: DoorResult[]): SheetLine[] {
         voter,
       })),
     ),
+  );
+}
+
+export function linesToKnock(lines: SheetLine[]): SheetLine[] {
+  return lines.filter(
+    ({ door, voter }) =>
+      !isSettled(door.status) && stillThere(door).includes(voter),
+  );
+}
+
+/** What is circled for an answer: a to z, then aa and on. */
+export function answerLetter(position: number): string {
+  return String.fromCharCode(97 + (position % 26)).repeat(
+    1 + Math.floor(position / 26),
   );
 }

@@ -3,7 +3,6 @@ import { escape } from "es-toolkit/string/escape";
 
 import { asksSupport } from "@field/rules/contacts/answer-effects";
 import { mergeText } from "@field/rules/contacts/merge-fields";
-import { isSettled, stillThere } from "@field/rules/doors/door-status";
 import { fullName } from "@field/rules/platform/name-case";
 import { SUPPORT_LEVELS, SUPPORT_WORDS } from "@field/rules/platform/wording";
 import type {
@@ -19,6 +18,7 @@ import {
 
 import { voterFacts } from "../canvass";
 import type { SheetLine } from "./sheet-lines";
+import { answerLetter } from "./sheet-lines";
 
 const BLANK = "______";
 
@@ -44,12 +44,6 @@ const initials = (outcome: DoorOutcome) =>
     .map((word) => word[0]!.toUpperCase())
     .join("");
 
-/** a to z, then aa and on. */
-const letter = (position: number) =>
-  String.fromCharCode(97 + (position % 26)).repeat(
-    1 + Math.floor(position / 26),
-  );
-
 function questionWords(
   { text, kind, options, showIf }: Question,
   position: number,
@@ -62,7 +56,7 @@ function questionWords(
     kind === "text"
       ? "Write it in the notes."
       : options
-          .map((option, place) => `(${letter(place)}) ${option}`)
+          .map((option, place) => `(${answerLetter(place)}) ${option}`)
           .join(" ");
   return `Q${position + 1}. ${asked}${text} ${answers}`;
 }
@@ -86,18 +80,11 @@ function answersHtml(questions: Question[]): string {
   const groups = questions.flatMap(({ kind, options }, position) =>
     kind === "text"
       ? []
-      : `<b>Q${position + 1}</b> ${options.map((_, place) => letter(place)).join(" ")}`,
+      : `<b>Q${position + 1}</b> ${options.map((_, place) => answerLetter(place)).join(" ")}`,
   );
   if (asksSupport(questions, {}))
     groups.push(`<b>Support</b> ${SUPPORT_LEVELS.join(" ")}`);
   return groups.map((group) => `<span>${group}</span>`).join("");
-}
-
-export function linesToKnock(lines: SheetLine[]): SheetLine[] {
-  return lines.filter(
-    ({ door, voter }) =>
-      !isSettled(door.status) && stillThere(door).includes(voter),
-  );
 }
 
 export function walkSheetPage(
