@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
@@ -19,6 +20,10 @@ export const skippedTests = [
     "tests on states' file layouts. Put those files in ../shared/cases (see CONTRIBUTING.md).",
   !process.env.TEST_POSTGRES_URL &&
     "tests that need a PostgreSQL server. Set TEST_POSTGRES_URL.",
+  ...["caddy", "nginx"].map(
+    (proxy) =>
+      spawnSync(proxy, ["-h"]).error && `tests behind ${proxy}. Install it.`,
+  ),
 ].filter(Boolean);
 
 export const VITEST = "vitest run --maxWorkers=1";

@@ -35,3 +35,5 @@ export {
 export { restoreParts } from "./platform/backups/restore-parts";
 export { firstRunLink } from "./sample/first-run";
 export { endEveryWindow } from "./platform/live/windows";
+export { type Probe, PROBE_MS } from "./platform/http/probe";
+export { checkMail } from "./team/auth/deliver-code";

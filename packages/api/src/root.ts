@@ -28,6 +28,7 @@ import { phoneReportsRouter } from "./phone/reports/router";
 import { phoneRouter } from "./phone/router";
 import { sittingRouter } from "./phone/sitting/router";
 import { healthProcedure } from "./platform/http/health";
+import { probeProcedure } from "./platform/http/probe";
 import { router } from "./platform/trpc";
 import { sampleRouter } from "./sample/router";
 import { auditRouter } from "./team/audit/router";
@@ -67,6 +68,7 @@ export const fieldRouter = router({
   followUps: followUpsRouter,
   floor: floorRouter,
   health: healthProcedure,
+  probe: probeProcedure,
   layers: layersRouter,
   lists: listsRouter,
   live: liveRouter,

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { z } from "zod";
 
 const webAddress = z
@@ -13,6 +14,12 @@ const commaList = (item: z.ZodType<string, string>) =>
     .transform((text) => text.split(",").map((part) => part.trim()))
     .pipe(z.array(item))
     .default([]);
+
+const markdownFile = z
+  .string()
+  .endsWith(".md", "must name a .md file")
+  .refine((file) => existsSync(file), "names a file that does not exist")
+  .optional();
 
 const countMessage = "must be a whole number, 0 or more";
 const timeoutMessage = "must be a number of seconds above 0, at most 55";
@@ -98,6 +105,12 @@ export const settingsRegistry = z.object({
       "The mail server for sign-in codes. Without it, codes are printed in the server's terminal.",
     ),
   MAIL_FROM: z.string().optional().describe("The sender of sign-in mail."),
+  PRIVACY_FILE: markdownFile.describe(
+    "Your own privacy policy, in Markdown, in place of deploy/privacy.md.",
+  ),
+  TERMS_FILE: markdownFile.describe(
+    "Your own terms of use, in Markdown, in place of deploy/terms.md.",
+  ),
   WEATHER_URL: webAddress
     .default("https://api.weather.gov")
     .describe(

@@ -1,4 +1,3 @@
-import { Agent, getGlobalDispatcher, setGlobalDispatcher } from "undici";
 import { expect, onTestFinished, test } from "vitest";
 
 import { callerFor, eventually } from "@field/api/testing";
@@ -11,7 +10,7 @@ import {
   voterFile,
   workShift,
 } from "../testing/field-traffic";
-import { hasNginx, startReverseProxy } from "../testing/reverse-proxy";
+import { hasNginx, startNginx } from "../testing/reverse-proxy";
 
 test.skipIf(!process.env.TEST_POSTGRES_URL || !hasNginx)(
   "two processes behind the HTTPS example agree on sessions, limits, jobs, counts and holds, and one can die mid-shift",
@@ -34,14 +33,11 @@ test.skipIf(!process.env.TEST_POSTGRES_URL || !hasNginx)(
       spawnServer(settings),
       spawnServer(settings),
     ]);
-    const proxy = await startReverseProxy(
+    const proxy = await startNginx(
       port,
       servers.map(({ url }) => url),
     );
-    const usual = getGlobalDispatcher();
-    setGlobalDispatcher(new Agent({ connect: { ca: proxy.certificate } }));
     onTestFinished(async () => {
-      setGlobalDispatcher(usual);
       await Promise.all([
         proxy.stop(),
         ...servers.map((server) => server.stop()),

@@ -5,3 +5,6 @@ export const NEXT_FOLDER = fileURLToPath(new URL("../..", import.meta.url));
 export const WEB_APP_FOLDER = fileURLToPath(
   new URL("../../../expo/dist", import.meta.url),
 );
+export const DEPLOY_FOLDER = fileURLToPath(
+  new URL("../../../../deploy", import.meta.url),
+);

@@ -23,7 +23,7 @@ const USAGE = `Usage: campaign-field COMMAND
   restore FILE             Load a backup into an empty DATA_DIR or PostgreSQL database
   move POSTGRES_URL        Copy the embedded database to an empty PostgreSQL database
   distribute               Shard the tables by campaign on Citus
-  doctor                   Check the settings, the database and the disk
+  doctor [EMAIL]           Check the settings, database, disk, PUBLIC_URL and mail; send EMAIL a test message
 
 Settings come from the environment and from a .env file in this folder.`;
 
@@ -45,7 +45,7 @@ async function main(): Promise<void> {
   const [command = "start", argument] = positionals;
   if (command === "start") return start(settings, values);
   if (command === "sign-in-link") return printSignInLink(settings, argument);
-  if (command === "doctor") return doctor(settings);
+  if (command === "doctor") return doctor(settings, argument);
   if (command === "distribute") return distribute(settings);
   if (command === "backup" && argument) return backUp(settings, argument);
   if (command === "restore" && argument) return restore(settings, argument);

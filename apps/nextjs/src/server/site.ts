@@ -11,13 +11,17 @@ import { servePublicPages } from "./public-pages";
 import { setSecurityHeaders } from "./security-headers";
 import { serveWebApp, WEB_APP_PREFIX } from "./web-app";
 
+// The stores check their links with programs that do not ask for HTML.
+const ALWAYS_PAGES =
+  /^\/(_next\/|\.well-known\/|(privacy|terms|delete-account)$)/;
+
 /** Everything on the one port: the web app, then the API, then the public pages. */
 export function createSite(
   api: RunningApi["handle"],
   { settings, log }: Services,
 ): RequestListener {
   const webApp = serveWebApp(settings);
-  const publicPages = servePublicPages();
+  const publicPages = servePublicPages(settings);
 
   async function route(
     request: IncomingMessage,
@@ -31,8 +35,8 @@ export function createSite(
     if (await api(request, response)) return;
     const wantsPage =
       request.headers.accept?.includes("text/html") === true ||
-      /^\/(_next|\.well-known)\//.test(path);
-    if (request.method === "GET" && wantsPage)
+      ALWAYS_PAGES.test(path);
+    if (["GET", "HEAD"].includes(request.method ?? "") && wantsPage)
       return publicPages(request, response);
     sendJson(response, 404, { message: "There is no such route." });
   }

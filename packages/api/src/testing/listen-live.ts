@@ -1,4 +1,5 @@
-import { get } from "node:http";
+import http from "node:http";
+import https from "node:https";
 import { createParser } from "eventsource-parser";
 
 import type { LiveEvent, LivePlace } from "@field/validators/platform/live";
@@ -21,10 +22,12 @@ export function listenLive(
   const query = place
     ? `?input=${encodeURIComponent(JSON.stringify(place))}`
     : "";
+  const get: typeof https.get = server.url.startsWith("https:") ? https.get : http.get;
   return new Promise((resolve, reject) => {
     const request = get(`${server.url}/api/trpc/live.events${query}`, {
       headers,
       agent: false,
+      ca: https.globalAgent.options.ca,
     });
     const events: LiveEvent[] = [];
     const listener: LiveListener = {

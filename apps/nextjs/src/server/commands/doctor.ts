@@ -1,19 +1,23 @@
 import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 
+import { checkMail } from "@field/api";
 import { freeMb } from "@field/db";
-import { isPrivateToThisMachine, settingsRegistry } from "@field/env";
+import { settingsRegistry } from "@field/env";
 import type { Settings } from "@field/env";
 
 import { WEB_APP_FOLDER } from "../locations";
+import { checkPublicUrl } from "./check-public-url";
+import type { Finding } from "./check-public-url";
 import { withDatabase } from "./data-commands";
-
-type Finding = [level: "ok" | "note" | "FAIL", text: string];
 
 const LOW_DISK_GB = 2;
 
 /** Says what is set, what is off and what is wrong, without printing any setting's value. */
-export async function doctor(settings: Settings): Promise<void> {
+export async function doctor(
+  settings: Settings,
+  email?: string,
+): Promise<void> {
   const given = Object.keys(settingsRegistry.shape).filter(
     (name) => process.env[name],
   );
@@ -22,13 +26,8 @@ export async function doctor(settings: Settings): Promise<void> {
     existsSync(path.join(WEB_APP_FOLDER, "index.html"))
       ? ["ok", "The web app is built."]
       : ["FAIL", "The web app is not built. Run npm start."],
-    reach(settings),
-    settings.SMTP_URL
-      ? ["ok", "Sign-in codes go by mail."]
-      : [
-          "note",
-          "No SMTP_URL: sign-in codes are printed in the server's terminal.",
-        ],
+    ...(await checkPublicUrl(settings)),
+    await mail(settings, email),
     ...(settings.POSTGRES_URL
       ? [await postgres(settings)]
       : dataFolder(settings)),
@@ -39,23 +38,27 @@ export async function doctor(settings: Settings): Promise<void> {
     throw new Error("Something needs fixing; see FAIL above.");
 }
 
-function reach(settings: Settings): Finding {
-  if (isPrivateToThisMachine(settings))
+async function mail(settings: Settings, email?: string): Promise<Finding> {
+  if (!settings.SMTP_URL)
     return [
-      "note",
-      "Only this computer can reach the server. Use --lan, or set PUBLIC_URL behind a proxy.",
+      email ? "FAIL" : "note",
+      "No SMTP_URL: sign-in codes are printed in the server's terminal.",
     ];
-  if (!settings.PUBLIC_URL.startsWith("https:"))
+  try {
+    await checkMail(settings, email);
+  } catch (error) {
+    const { response, code } = error as { response?: string; code?: string };
     return [
-      "note",
-      "PUBLIC_URL is plain HTTP: GPS and reopening offline need HTTPS.",
+      "FAIL",
+      `Mail cannot be sent (${response ?? code}). Check SMTP_URL and MAIL_FROM.`,
     ];
-  return settings.TRUSTED_PROXIES.length
-    ? ["ok", "Phones reach the server over HTTPS."]
-    : [
-        "note",
-        "No TRUSTED_PROXIES: every visitor shares the proxy's rate limits.",
-      ];
+  }
+  return [
+    "ok",
+    email
+      ? `The mail server took a message for ${email}. See that it arrives, and not as spam.`
+      : "The mail server answers. To send a message, run doctor with your email address.",
+  ];
 }
 
 function postgres(settings: Settings): Promise<Finding> {

@@ -4,6 +4,7 @@ import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { callerFor, startTestServer } from "../../testing";
+import { checkMail } from "./deliver-code";
 
 const inbox = [];
 const smtp = new SMTPServer({
@@ -70,4 +71,21 @@ test("mail that is refused is reported", async () => {
       message: "The code could not be sent. Check the address and try again.",
     },
   });
+});
+
+test("checking mail signs in, and sends only to an address that is given", async () => {
+  const { settings } = server.services;
+  const before = inbox.length;
+  await checkMail(settings);
+  await checkMail(settings, "operator@example.test");
+  expect(inbox.slice(before)).toMatchObject([
+    { to: ["operator@example.test"] },
+  ]);
+  await expect(checkMail(settings, "unknown@example.test")).rejects.toThrow(
+    "No such mailbox",
+  );
+  const SMTP_URL = settings.SMTP_URL.replace("p%40ss", "wrong");
+  await expect(checkMail({ ...settings, SMTP_URL })).rejects.toThrow(
+    "Wrong password",
+  );
 });

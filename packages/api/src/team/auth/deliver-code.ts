@@ -1,6 +1,7 @@
 import { createTransport } from "nodemailer";
 
 import { EMAIL_CODE_MINUTES } from "@field/auth";
+import type { Settings } from "@field/env";
 
 import { logFailure, refuse } from "../../platform/errors";
 import { perServer } from "../../platform/services";
@@ -8,14 +9,39 @@ import type { Services } from "../../platform/services";
 
 const TIMEOUT_MS = 10_000;
 
-const mailerOf = perServer(({ settings }) =>
-  createTransport({
-    url: settings.SMTP_URL,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  }),
-);
+function openMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings) {
+  return createTransport(
+    {
+      url: SMTP_URL,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    },
+    {
+      from: MAIL_FROM ?? {
+        name: "Campaign Field",
+        address: `no-reply@${senderDomain(PUBLIC_URL)}`,
+      },
+    },
+  );
+}
+
+const mailerOf = perServer(({ settings }) => openMailer(settings));
+
+/** Rejects unless the mail server lets us sign in and, given an address, takes a message for it. */
+export async function checkMail(
+  settings: Settings,
+  email?: string,
+): Promise<void> {
+  const mailer = openMailer(settings);
+  await (email
+    ? mailer.sendMail({
+        to: { name: "", address: email },
+        subject: "Campaign Field can send mail",
+        text: "Sign-in codes will arrive as this message did.\n",
+      })
+    : mailer.verify());
+}
 
 /** Mails the code, or prints it in the operator's terminal where no mail server is set. */
 export async function deliverCode(
@@ -23,14 +49,10 @@ export async function deliverCode(
   email: string,
   code: string,
 ): Promise<void> {
-  const { SMTP_URL, MAIL_FROM, PUBLIC_URL } = services.settings;
-  if (!SMTP_URL) return services.print(`Sign-in code for ${email}: ${code}`);
+  if (!services.settings.SMTP_URL)
+    return services.print(`Sign-in code for ${email}: ${code}`);
   try {
     await mailerOf(services).sendMail({
-      from: MAIL_FROM ?? {
-        name: "Campaign Field",
-        address: `no-reply@${senderDomain(PUBLIC_URL)}`,
-      },
       to: { name: "", address: email },
       subject: `${code} is your Campaign Field code`,
       text: `Your sign-in code is ${code}\n\nIt works once, for ${EMAIL_CODE_MINUTES} minutes.\nIf you did not ask for it, ignore this message.\n`,

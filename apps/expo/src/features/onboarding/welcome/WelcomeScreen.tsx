@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { router, useIsFocused } from "expo-router";
 
+import { PolicyLinks } from "~/components/PolicyLinks";
 import { Button, Column, Icon, Row, Screen, Text } from "~/components/ui";
 import { palette, space } from "~/styles";
 import { RotatingTagline } from "./RotatingTagline";
@@ -33,6 +34,7 @@ export function WelcomeScreen(): ReactElement | null {
           variant="secondary"
           onPress={() => router.push("/sign-in")}
         />
+        <PolicyLinks />
       </Column>
     </Screen>
   );

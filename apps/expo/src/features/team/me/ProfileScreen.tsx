@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { PolicyLinks } from "~/components/PolicyLinks";
 import { Button, Column, ListRow, Screen, Section } from "~/components/ui";
 import { SyncStatusCard } from "~/features/platform/outbox";
 import { useSession } from "~/lib/session";
@@ -67,6 +68,7 @@ export function ProfileScreen(): ReactElement {
           compact
           onPress={deleteAccount}
         />
+        <PolicyLinks />
       </Column>
       <AddEmailSheet
         open={isAddingEmail}
