@@ -22,7 +22,9 @@ export function listenLive(
   const query = place
     ? `?input=${encodeURIComponent(JSON.stringify(place))}`
     : "";
-  const get: typeof https.get = server.url.startsWith("https:") ? https.get : http.get;
+  const get: typeof https.get = server.url.startsWith("https:")
+    ? https.get
+    : http.get;
   return new Promise((resolve, reject) => {
     const request = get(`${server.url}/api/trpc/live.events${query}`, {
       headers,
