@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     ],
     "expo-apple-authentication",
     "expo-background-task",
+    "expo-localization",
     "expo-notifications",
     "expo-sqlite",
   ],

@@ -64,4 +64,9 @@ export const testLanes = [
     folder: "tooling/imports",
     command: "node --test",
   },
+  {
+    name: "Tests of the translations",
+    folder: "tooling/translations",
+    command: "node --test",
+  },
 ].map((lane) => ({ ...lane, env: { TEST_ON_EMBEDDED: "1" } }));

@@ -2,6 +2,7 @@ import axios, { isAxiosError } from "axios";
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 
 import type { FieldRouter } from "@field/api";
+import { activeLanguage } from "@field/rules/platform/translate";
 
 import { queryClient } from "./query-client";
 import { isCreating, sendOnce } from "./send-once";
@@ -32,6 +33,7 @@ rest.interceptors.request.use(
     const { server, token, campaignId } = useSession.getState();
     request.baseURL = server;
     request.allowAbsoluteUrls = false;
+    request.headers.set("Accept-Language", activeLanguage());
     // A request that brings its own token also says which campaign it is for.
     if (token && !request.headers.has("Authorization")) {
       request.headers.set("Authorization", `Bearer ${token}`);

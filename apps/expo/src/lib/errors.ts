@@ -1,5 +1,7 @@
 import { isAxiosError } from "axios";
 
+import { fromServer } from "@field/rules/platform/translate";
+
 import { TRPCClientError } from "./trpc-library";
 
 const UNREACHABLE =
@@ -34,12 +36,20 @@ export function errorStatus(error: unknown): number | undefined {
   return data?.httpStatus ?? httpFailure(error)?.response?.status;
 }
 
-/** A plain sentence to show for any failure. */
-export function errorMessage(error: unknown): string {
+function englishMessage(error: unknown): string {
   const failure = httpFailure(error);
   if (!failure) return messageIn(error) ?? UNKNOWN;
   if (failure.response) return messageIn(failure.response.data) ?? UNKNOWN;
   return failure.code === "ECONNABORTED" ? TOO_SLOW : UNREACHABLE;
+}
+
+const NAMED_FIELD = /^((?:\w+\.)*(\w+): )(.*)/;
+
+/** A plain sentence to show for any failure. */
+export function errorMessage(error: unknown): string {
+  const message = englishMessage(error);
+  const named = NAMED_FIELD.exec(message);
+  return named ? named[1] + fromServer(named[3]!) : fromServer(message);
 }
 
 /** A refusal's message, and the field at fault where the server names one, as in "changes.zip: …". */
@@ -48,6 +58,6 @@ export function fieldFault(error: unknown): {
   message: string;
 } {
   const message = errorMessage(error);
-  const named = /^(?:\w+\.)*(\w+): (.*)/.exec(message);
-  return named ? { field: named[1], message: named[2]! } : { message };
+  const named = NAMED_FIELD.exec(message);
+  return named ? { field: named[2], message: named[3]! } : { message };
 }

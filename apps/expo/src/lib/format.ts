@@ -1,5 +1,6 @@
 // Counts, dates and times in the device's own time zone.
 import { MINUTE_MS } from "@field/rules/platform/durations";
+import { activeLocale } from "@field/rules/platform/translate";
 
 export { formatCount } from "@field/rules/platform/wording";
 
@@ -20,7 +21,7 @@ function toDate(instant: Instant): Date {
 export function formatDate(instant: Instant, now = new Date()): string {
   const date = toDate(instant);
   const year = date.getFullYear() === now.getFullYear() ? undefined : "numeric";
-  return date.toLocaleDateString("en-US", {
+  return date.toLocaleDateString(activeLocale(), {
     month: "short",
     day: "numeric",
     year,
@@ -29,7 +30,7 @@ export function formatDate(instant: Instant, now = new Date()): string {
 
 /** "6:30 PM". */
 export function formatTime(instant: Instant): string {
-  return toDate(instant).toLocaleTimeString("en-US", {
+  return toDate(instant).toLocaleTimeString(activeLocale(), {
     hour: "numeric",
     minute: "2-digit",
   });

@@ -2,8 +2,17 @@
 import type { ReactElement } from "react";
 import { Text as NativeText } from "react-native";
 
+import { activeLanguage } from "@field/rules/platform/translate";
+
 import { typeface } from "~/styles";
 import { Text } from "./Text";
+
+/** `emphasis` is a word of the English title. In a translation, the last word takes its place. */
+function stressedWord(title: string, emphasis?: string): string | undefined {
+  return emphasis && activeLanguage() !== "en"
+    ? title.split(" ").at(-1)
+    : emphasis;
+}
 
 export function ScreenTitle({
   title,
@@ -12,14 +21,15 @@ export function ScreenTitle({
   title: string;
   emphasis?: string;
 }): ReactElement {
-  const start = emphasis ? title.lastIndexOf(emphasis) : -1;
+  const word = stressedWord(title, emphasis);
+  const start = word ? title.lastIndexOf(word) : -1;
   return (
     <Text variant="title" level={1}>
-      {emphasis && start >= 0 ? (
+      {word && start >= 0 ? (
         <>
           {title.slice(0, start)}
-          <NativeText style={typeface.displayItalic}>{emphasis}</NativeText>
-          {title.slice(start + emphasis.length)}
+          <NativeText style={typeface.displayItalic}>{word}</NativeText>
+          {title.slice(start + word.length)}
         </>
       ) : (
         title

@@ -13,6 +13,7 @@ import { Column, useIsWide } from "~/components/ui";
 import { syncNow, UnsyncedBanner } from "~/features/platform/outbox";
 import { AccountGate } from "~/features/team/auth";
 import { useNoticeAlerts } from "~/features/team/notices";
+import { useLanguage } from "~/lib/language";
 import { accessOf, useSession } from "~/lib/session";
 import { useLastingHistory } from "~/platform/use-lasting-history";
 import { onWake } from "~/platform/wake";
@@ -43,6 +44,7 @@ function useLiveConnection(): void {
 function MemberFrame(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  useLanguage();
   useNoticeAlerts();
   useLiveConnection();
   const segments: string[] = useSegments();

@@ -7,6 +7,7 @@ import { StatusBar } from "expo-status-bar";
 
 import { Overlays } from "~/components/ui";
 import { queryClient } from "~/lib/api";
+import { useLanguage } from "~/lib/language";
 import { useSession } from "~/lib/session";
 import { useTypefaces } from "~/platform/fonts";
 import { keepOfflineCopy } from "~/platform/offline-copy";
@@ -40,7 +41,8 @@ function Routes(): ReactElement {
 export function RootLayout(): ReactElement | null {
   useEffect(() => onWake(() => focusManager.onFocus()), []);
   useEffect(keepOfflineCopy, []);
-  if (!useTypefaces()) return null;
+  const language = useLanguage();
+  if (!useTypefaces() || !language) return null;
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar {...LIGHT_TEXT} />

@@ -8,6 +8,7 @@ import {
 } from "react-native-safe-area-context";
 
 import { useIsWide } from "~/components/ui";
+import { useLanguage } from "~/lib/language";
 import { useMember } from "~/lib/session";
 import { useLastingHistory } from "~/platform/use-lasting-history";
 import { palette } from "~/styles";
@@ -20,6 +21,7 @@ export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
   const pathname = usePathname();
   const { role } = useMember();
+  useLanguage();
   useLastingHistory(true);
   const { tabs } = tabsFor(role);
   const current = tabs.find((tab) => isAt(tab, pathname)) ?? tabs.at(-1);
