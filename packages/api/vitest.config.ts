@@ -5,6 +5,7 @@ export default defineConfig({
     // Files share one server per worker; each test makes its own campaign.
     isolate: false,
     maxWorkers: 2,
+    experimental: { fsModuleCache: true },
     globalSetup: "./src/testing/global-setup.ts",
     setupFiles: "./src/testing/each-test.ts",
     testTimeout: 120_000,

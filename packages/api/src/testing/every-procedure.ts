@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { z } from "zod";
 
 import { listTables } from "@field/db";
@@ -49,6 +50,10 @@ const NEEDED_FIELDS: Record<string, (id: string) => Input> = {
   "phoneReports.detail": () => ({ timeZone: "America/Chicago" }),
   "signatures.add": () => ({ signatureImage: TEST_SIGNATURE }),
   "streets.fetch": () => ({ fips: "20183" }),
+  "tags.add": () => ({ listId: undefined }),
+  "tags.remove": () => ({ voterId: undefined }),
+  "voters.merge": () => ({ otherId: randomUUID() }),
+  "voters.tellApart": () => ({ otherId: randomUUID() }),
 };
 
 /** A valid input with `id` in each field that takes one; with `optionalIds` false, only in those that require one. */

@@ -182,7 +182,7 @@ describe("files for VAN", () => {
     server.setClock(new Date(Date.now() + 5 * 60_000));
     await status();
     expect(await status()).toMatchObject({ ready: 0, withoutVanId: 1 });
-    await importVoterFile(admin, "VANID,Party\n9000003,Green\n");
+    await importVoterFile(admin, "Voter ID,VANID\n9000003,7000001\n");
     expect(await status()).toMatchObject({ ready: 1, withoutVanId: 0 });
   });
 

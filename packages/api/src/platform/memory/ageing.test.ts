@@ -11,7 +11,7 @@ import {
 } from "../../testing";
 
 const VOTERS = 50;
-const WEEKS = 16;
+const WEEKS = 22;
 const CHANGES_A_WEEK = 25;
 
 test("after a season of changes, all that is held in memory answers as a fresh load does", async () => {

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 
 import { RECEIPT_DAYS } from "@field/validators/platform/repeat-options";
 
+import { fieldRouter } from "../../root";
 import {
   callerFor,
   everyProcedure,
@@ -143,7 +144,10 @@ test.each(KINDS)(
     };
     const doomed = await startStandIn(
       createApiHandler(
-        losingCommit(quiet, /insert into request_receipt/, { staysDown: true }),
+        losingCommit(quiet, /insert into "request_receipt"/, {
+          staysDown: true,
+        }),
+        fieldRouter,
       ),
     );
     const requestId = randomUUID();
@@ -276,6 +280,7 @@ test("the only members' POST routes with no requestId are those that can make no
       "/integrations/plaid/finish",
       "/integrations/plaid/link",
       "/layers/preview",
+      "/layers/{id}/results/remove",
       "/lists/{id}/refresh",
       "/lists/{listId}/dispatch-turfs",
       "/me/devices/link",
@@ -283,14 +288,19 @@ test("the only members' POST routes with no requestId are those that can make no
       "/phone-assignments/{id}/claim",
       "/phone-assignments/{id}/dial",
       "/phone-assignments/{id}/leave",
+      "/phone-assignments/{id}/next",
       "/phone-assignments/{id}/skip",
       "/phone-assignments/{id}/status",
       "/phone-assignments/{id}/sync-list",
       "/sample",
       "/signatures",
+      "/tags/remove",
       "/turfs/{id}/dispatch",
       "/turfs/{id}/opened",
+      "/voters/{id}/merge",
       "/voters/{id}/move",
+      "/voters/{id}/restore",
+      "/voters/{id}/tell-apart",
     ]
   `);
 });

@@ -12,7 +12,8 @@ import {
 } from "../../testing";
 
 /** These hold nothing of the campaign's, are the member's own, or take the log with them. */
-const UNRECORDED = /^(sample|me|notices)\.|^campaignData\.(?!export)/;
+const UNRECORDED =
+  /^(sample|me|devices|pairing|notices)\.|^floor\.lowerHand|^campaignData\.(?!export)/;
 
 test("every download and every deletion adds a line to the admin's log", async () => {
   const server = await testServer();
