@@ -1,4 +1,5 @@
 // Under load, the requests that would wait for a turn anyway share one transaction, its round trips and its commit.
+import { setImmediate } from "node:timers/promises";
 import { remove } from "es-toolkit";
 
 import { isOutage } from "@field/db";
@@ -58,8 +59,7 @@ async function serveLine(
   line.transactions++;
   for (let group; (group = nextGroup(line)).length;) {
     try {
-      const results = await runGroup(transact, group);
-      group.forEach(({ resolve }, at) => resolve(results[at]));
+      void answer(group, await runGroup(transact, group));
     } catch (error) {
       if (isOutage(error) && !isDeadlock(error)) {
         for (const { reject } of [...group, ...line.waiting.splice(0)])
@@ -73,6 +73,14 @@ async function serveLine(
     for (const { memberId } of group) line.busyMembers.delete(memberId);
   }
   if (--line.transactions === 0) linesOf(services).delete(campaignId);
+}
+
+/** One at a time, so that the database is not left idle while all the replies are written. */
+async function answer(group: Request[], results: unknown[]): Promise<void> {
+  for (const [at, { resolve }] of group.entries()) {
+    resolve(results[at]);
+    await setImmediate();
+  }
 }
 
 function nextGroup({ waiting, busyMembers }: Line): Request[] {
