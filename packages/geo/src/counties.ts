@@ -26,6 +26,29 @@ const NUDGES = [0, 0.01, 0.03, 0.1].flatMap(
     ] as const,
 );
 
+const PLANNING_REGIONS: County[] = Object.entries({
+  "09110": "Capitol",
+  "09120": "Greater Bridgeport",
+  "09130": "Lower Connecticut River Valley",
+  "09140": "Naugatuck Valley",
+  "09150": "Northeastern Connecticut",
+  "09160": "Northwest Hills",
+  "09170": "South Central Connecticut",
+  "09180": "Southeastern Connecticut",
+  "09190": "Western Connecticut",
+}).map(([fips, name]) => ({
+  fips,
+  name: `${name} Planning Region`,
+  state: "Connecticut",
+}));
+
+/** The Census Bureau publishes streets for these, which are newer than the atlas. */
+const NEWER_COUNTIES: County[] = [
+  ...PLANNING_REGIONS,
+  { fips: "02063", name: "Chugach", state: "Alaska" },
+  { fips: "02066", name: "Copper River", state: "Alaska" },
+];
+
 let outlines: { counties: County[]; find: AreaFinder } | undefined;
 const countyByZip = new Map<string, County | null>();
 
@@ -69,7 +92,11 @@ export function countyAt({ lat, lng }: Point): County | null {
 
 export function countyByFips(fips: string): County | null {
   outlines ??= loadOutlines();
-  return outlines.counties.find((county) => county.fips === fips) ?? null;
+  return (
+    [...outlines.counties, ...NEWER_COUNTIES].find(
+      (county) => county.fips === fips,
+    ) ?? null
+  );
 }
 
 /** The county that holds a ZIP area's point. A ZIP may reach into others. */

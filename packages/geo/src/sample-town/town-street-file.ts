@@ -5,7 +5,7 @@ import { TOWN } from "./town-grid";
 import { townStreets } from "./town-streets";
 
 /** The town's streets as the Census Bureau would publish them: a zipped ADDRFEAT shapefile. */
-export function townStreetFile(): Uint8Array {
+export function townStreetFile(name = "sampleton"): Uint8Array {
   const streets = townStreets();
   const rows = streets.map(({ name, major, hundred }, at) => ({
     TLID: `${at + 1}`,
@@ -25,7 +25,7 @@ export function townStreetFile(): Uint8Array {
     streets.map(({ line }) => [line]),
     (_error, parts) => {
       for (const ending of ["shp", "shx", "dbf"] as const)
-        files[`sampleton_addrfeat.${ending}`] = new Uint8Array(
+        files[`${name}_addrfeat.${ending}`] = new Uint8Array(
           (parts[ending] as DataView).buffer,
         );
     },

@@ -85,6 +85,24 @@ describe("a county's streets", () => {
     expect(await drawn(theirs)).toEqual([]);
   });
 
+  it("are kept apart for each of Connecticut's planning regions", async () => {
+    const campaign = await newCampaign();
+    for (const fips of ["09120", "09190"])
+      await campaign.admin.upload("/streets", {
+        name: "streets.zip",
+        content: townStreetFile(`tl_2025_${fips}`),
+      });
+    const { counties } = await campaign.admin.trpc.streets.list.query();
+    expect(counties).toMatchObject([
+      { name: "Greater Bridgeport Planning Region", loaded: true },
+      { name: "Western Connecticut Planning Region", loaded: true },
+    ]);
+    await importVoterFile(campaign.admin, voterFile(20));
+    expect(
+      new Set((await votersOf(campaign)).map(({ placement }) => placement)),
+    ).toEqual(new Set(["street"]));
+  });
+
   it("are refused when the file is something else", async () => {
     const { admin } = await newCampaign();
     expect(
@@ -136,5 +154,8 @@ describe("fetching streets from a stand-in for the Census Bureau", () => {
     await expect(
       admin.trpc.streets.fetch.mutate({ fips: "01001" }),
     ).rejects.toThrow("tl_2025_01001_addrfeat.zip yourself");
+    await expect(
+      admin.trpc.streets.fetch.mutate({ fips: "09003" }),
+    ).rejects.toThrow("TIGER2021/ADDRFEAT/tl_2021_09003_addrfeat.zip");
   });
 });
