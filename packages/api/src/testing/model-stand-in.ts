@@ -12,6 +12,8 @@ type Turn =
 
 interface ChatRequest {
   model: string;
+  max_tokens?: number;
+  max_completion_tokens?: number;
   messages: { role: string; content: string | null }[];
   tools: { function: { name: string } }[];
 }
@@ -21,6 +23,15 @@ export interface ModelStandIn extends StandIn {
   /** Sets the next answers, and forgets what was received. */
   plan: (...turns: Turn[]) => void;
 }
+
+/** As OpenAI's newer models answer. */
+const MAX_TOKENS_REFUSED = {
+  message:
+    "Unsupported parameter: 'max_tokens' is not supported with this model. Use 'max_completion_tokens' instead.",
+  type: "invalid_request_error",
+  param: "max_tokens",
+  code: "unsupported_parameter",
+};
 
 function completion(
   turn: { say: string } | { call: Record<string, object> },
@@ -55,24 +66,20 @@ export async function startModelStandIn(): Promise<ModelStandIn> {
   const server = await startStandIn(async (request, response) => {
     if (request.url !== "/chat/completions")
       return response.writeHead(404).end();
-    received.push({
-      ...((await json(request)) as ChatRequest),
-      authorization: request.headers.authorization,
-    });
+    const send = (status: number, body: object) =>
+      response
+        .writeHead(status, { "content-type": "application/json" })
+        .end(JSON.stringify(body));
+    const chat = (await json(request)) as ChatRequest;
+    received.push({ ...chat, authorization: request.headers.authorization });
+    if (chat.model === "gpt-5" && "max_tokens" in chat)
+      return send(400, { error: MAX_TOKENS_REFUSED });
     const turn = turns.shift() ?? { status: 500 };
     if (turn === "stall") return;
     if ("say" in turn) await turn.after?.();
-    response
-      .writeHead("status" in turn ? turn.status : 200, {
-        "content-type": "application/json",
-      })
-      .end(
-        JSON.stringify(
-          "status" in turn
-            ? { error: { message: "Planned failure" } }
-            : completion(turn),
-        ),
-      );
+    return "status" in turn
+      ? send(turn.status, { error: { message: "Planned failure" } })
+      : send(200, completion(turn));
   });
   return {
     ...server,

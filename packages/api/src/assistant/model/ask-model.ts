@@ -1,5 +1,4 @@
 // Loaded on the first question, so that a server with no model never loads the AI SDK.
-import { createOpenAICompatible } from "@ai-sdk/openai-compatible";
 import { APICallError, generateText, stepCountIs } from "ai";
 
 import { scriptAsText } from "@field/rules/assistant/assistant-drafts";
@@ -13,13 +12,13 @@ import { readHistory } from "../history";
 import type { Reader } from "../reader";
 import { newAliases } from "./aliases";
 import { campaignVocabulary } from "./campaign-vocabulary";
+import { chatModel } from "./chat-model";
 import { INSTRUCTIONS } from "./instructions";
 import { modelTools } from "./model-tools";
 
 const MOST = {
   steps: 5,
   earlierMessages: 6,
-  outputTokens: 1_500,
   replyLength: 10_000,
 };
 
@@ -43,12 +42,7 @@ export async function askModel(
   let script: ScriptContent | undefined;
   try {
     const { text } = await generateText({
-      // A model given as a string would go to the SDK's own hosted gateway.
-      model: createOpenAICompatible({
-        name: "operator",
-        baseURL,
-        apiKey: settings.ASSISTANT_KEY,
-      }).chatModel(settings.ASSISTANT_MODEL),
+      model: chatModel(settings, baseURL),
       system: INSTRUCTIONS,
       messages: [
         ...history.slice(-MOST.earlierMessages),
@@ -66,7 +60,6 @@ export async function askModel(
         },
       ),
       stopWhen: stepCountIs(MOST.steps),
-      maxOutputTokens: MOST.outputTokens,
       maxRetries: 0,
       abortSignal: stop.signal,
     });

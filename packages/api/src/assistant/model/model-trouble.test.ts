@@ -41,6 +41,26 @@ test.each([
   await expectUnavailable((await newCampaign(server)).admin);
 });
 
+test.each([
+  ["a-local-model", ["max_tokens", "max_tokens"]],
+  ["gpt-5", ["max_tokens", "max_completion_tokens", "max_completion_tokens"]],
+])(
+  "%s gets its output capped by the name that it takes",
+  async (name, caps) => {
+    const named = await serverWith({ ASSISTANT_MODEL: name });
+    try {
+      model.plan({ call: { performance_report: {} } }, { say: "Well." });
+      const { admin } = await newCampaign(named);
+      expect((await ask(admin, "How are we doing?")).status).toBe(200);
+      expect(
+        model.received.flatMap(Object.keys).filter((key) => /^max_/.test(key)),
+      ).toEqual(caps);
+    } finally {
+      await named.stop();
+    }
+  },
+);
+
 test("the assistant gives up on a model that never answers", async () => {
   const impatient = await serverWith({ ASSISTANT_TIMEOUT_SECONDS: "0.3" });
   try {
