@@ -13,6 +13,7 @@ type Change = [
   "added" | "modified" | "removed",
   {
     transaction_id: string;
+    account_id?: string;
     amount?: number;
     pending?: boolean;
     name?: string;
@@ -93,6 +94,7 @@ export async function startPlaidStandIn(): Promise<PlaidStandIn> {
         changes.slice(start, end).flatMap(([each, row]) =>
           each === kind
             ? {
+                account_id: "checking",
                 date: "2026-03-12",
                 name: "BRANCH DEPOSIT",
                 pending: false,
@@ -102,6 +104,11 @@ export async function startPlaidStandIn(): Promise<PlaidStandIn> {
             : [],
         );
       return {
+        accounts: [
+          { account_id: "checking", type: "depository" },
+          { account_id: "card", type: "credit" },
+          { account_id: "loan", type: "loan" },
+        ],
         added: rows("added"),
         modified: rows("modified"),
         removed: rows("removed"),

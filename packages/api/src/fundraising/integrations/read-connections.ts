@@ -4,7 +4,7 @@ import type { Connections } from "@field/validators/fundraising/integrations";
 
 import { readActBlue } from "./actblue/connection";
 import { countDepositsToReview } from "./deposits/list-deposits";
-import { readBanks } from "./plaid/banks";
+import { LINK_IS_ENDING, readBanks } from "./plaid/banks";
 import { hasPlaid } from "./plaid/client";
 
 /** How each connection is doing. No credential leaves the server. */
@@ -27,13 +27,21 @@ export async function readConnections(
       : null,
     canLinkBanks: hasPlaid(settings),
     banks: (await readBanks(scope)).map(
-      ({ id, name, needsReconnect, syncing, lastSyncAt, lastError }) => ({
+      ({
         id,
         name,
         needsReconnect,
+        isEnding,
+        syncing,
+        lastSyncAt,
+        lastError,
+      }) => ({
+        id,
+        name,
+        needsReconnect: needsReconnect || isEnding,
         syncing,
         lastSyncAt: lastSyncAt?.toISOString() ?? null,
-        lastError,
+        lastError: lastError ?? (isEnding ? LINK_IS_ENDING : null),
       }),
     ),
     depositsToReview: await countDepositsToReview(scope),

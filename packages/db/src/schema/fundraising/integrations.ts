@@ -52,6 +52,8 @@ export const bankConnection = pgTable(
     cursor: text().notNull().default(""),
     syncing: boolean().notNull().default(false),
     needsReconnect: boolean().notNull().default(false),
+    /** Plaid will end the link within a week. Syncs work until then, so they say nothing of it. */
+    isEnding: boolean().notNull().default(false),
     lastSyncAt: instant(),
     lastError: text(),
   },

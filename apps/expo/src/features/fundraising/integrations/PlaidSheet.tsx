@@ -15,7 +15,7 @@ export interface PlaidVisit {
 }
 
 async function finish({ bankId, banksBefore }: PlaidVisit): Promise<void> {
-  if (bankId) return api.plaid.sync.mutate({ id: bankId });
+  if (bankId) return api.plaid.sync.mutate({ id: bankId, reconnected: true });
   await api.plaid.finishLink.mutate();
   // Plaid's webhook may have added the bank already.
   const { banks } = await api.integrations.status.query();

@@ -10,8 +10,12 @@ export type Bank = typeof bankConnection.$inferSelect;
 
 export const NEEDS_RECONNECT = {
   needsReconnect: true,
+  isEnding: false,
   lastError: "The bank needs you to sign in again. Choose Reconnect.",
 };
+
+export const LINK_IS_ENDING =
+  "The bank will end this link within a week. Choose Reconnect to keep it.";
 
 export function isBank(
   { campaignId }: CampaignScope,

@@ -29,6 +29,8 @@ test("only posted money in awaits review, once, however pages fall and webhooks 
   const { admin, item, hook, settled, amounts } = await linked([
     added("pending", -250, { pending: true }),
     added("spent", 84.5),
+    added("card payment", -900, { account_id: "card" }),
+    added("loan payment", -400, { account_id: "loan" }),
     added("a", -120.06),
   ]);
   expect(await amounts()).toEqual(["120.06"]);
@@ -93,6 +95,24 @@ test("a sync that fails keeps nothing, asks for a reconnection, and then catches
     lastError: null,
   });
   expect(await amounts()).toHaveLength(3);
+});
+
+test("a warning that the link will end outlasts syncs, until someone reconnects", async () => {
+  const { admin, bank, item, hook, settled, amounts } = await linked();
+  await hook("PENDING_DISCONNECT");
+  item.changes.push(added("a", -5));
+  await hook("SYNC_UPDATES_AVAILABLE");
+  expect(await settled()).toMatchObject({
+    needsReconnect: true,
+    lastError: expect.stringContaining("within a week"),
+  });
+  expect(await amounts()).toEqual(["5.00"]);
+
+  await admin.trpc.plaid.sync.mutate({ id: bank.id, reconnected: true });
+  expect(await settled()).toMatchObject({
+    needsReconnect: false,
+    lastError: null,
+  });
 });
 
 test("a deposit becomes one gift when its donor is named, and follows the bank's corrections", async () => {

@@ -1,5 +1,5 @@
 import pRetry from "p-retry";
-import type { Transaction } from "plaid";
+import type { AccountBase, AccountType, Transaction } from "plaid";
 
 import type { Settings } from "@field/env";
 import { cutText } from "@field/rules/platform/wording";
@@ -10,6 +10,7 @@ import { askPlaid, plaidCodeOf } from "./client";
 const PAGE_SIZE = 500;
 const MAX_PAGES = 400;
 const RESTARTS = 3;
+const DEBTS = ["credit", "loan"] as AccountType[];
 
 export interface BankChanges {
   /** By `sourceRef`. Null for a transaction that is gone, or is not a deposit. */
@@ -21,12 +22,18 @@ export interface BankChanges {
 }
 
 // Money in is negative. A pending row comes again, under a new id, once it posts.
-const isDeposit = ({
-  amount,
-  pending,
-  iso_currency_code,
-}: Transaction): boolean =>
-  amount < 0 && !pending && (iso_currency_code ?? "USD") === "USD";
+// On a card or a loan, money in is the campaign's own repayment.
+const isDeposit = (
+  { account_id, amount, pending, iso_currency_code }: Transaction,
+  accounts: AccountBase[],
+): boolean =>
+  amount < 0 &&
+  !pending &&
+  (iso_currency_code ?? "USD") === "USD" &&
+  !accounts.some(
+    (account) =>
+      account.account_id === account_id && DEBTS.includes(account.type),
+  );
 
 async function readPages(
   settings: Settings,
@@ -49,7 +56,7 @@ async function readPages(
     for (const row of [...page.added, ...page.modified])
       deposits.set(
         `plaid:${row.transaction_id}`,
-        isDeposit(row)
+        isDeposit(row, page.accounts)
           ? {
               cents: Math.round(-row.amount * 100),
               date: row.date,

@@ -17,11 +17,7 @@ const webhookSchema = z.object({
 
 // After ERROR, a sync meets the error itself and reports it.
 const SYNC_CODES = ["SYNC_UPDATES_AVAILABLE", "LOGIN_REPAIRED", "ERROR"];
-const RECONNECT_CODES = [
-  "PENDING_DISCONNECT",
-  "PENDING_EXPIRATION",
-  "USER_PERMISSION_REVOKED",
-];
+const ENDING_CODES = ["PENDING_DISCONNECT", "PENDING_EXPIRATION"];
 
 export const finishLinksJob: Job<null> = {
   name: "plaid-finish-links",
@@ -50,7 +46,9 @@ export async function receivePlaidWebhook(
     );
     if (bank && SYNC_CODES.includes(code))
       await startBankSync(services, scope, bank.id);
-    if (bank && RECONNECT_CODES.includes(code))
+    if (bank && ENDING_CODES.includes(code))
+      await updateBank(scope, bank.id, { isEnding: true });
+    if (bank && code === "USER_PERMISSION_REVOKED")
       await updateBank(scope, bank.id, NEEDS_RECONNECT);
   });
 }

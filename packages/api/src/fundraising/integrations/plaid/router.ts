@@ -6,7 +6,7 @@ import {
   rest,
   router,
 } from "../../../platform/trpc";
-import { readBank } from "./banks";
+import { readBank, updateBank } from "./banks";
 import { finishLinks } from "./finish-links";
 import { receivePlaidWebhook } from "./receive-webhook";
 import { removeBank } from "./remove-bank";
@@ -33,12 +33,15 @@ export const plaidRouter = router({
 
   sync: financeProcedure
     .meta(rest("POST", "/integrations/plaid/banks/{id}/sync"))
-    .input(byId)
+    .input(byId.extend({ reconnected: z.boolean().optional() }))
     .output(z.void())
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
-        if (!(await readBank(scope, input.id)).syncing)
-          await startBankSync(ctx.services, scope, input.id);
+        const { syncing } = await readBank(scope, input.id);
+        // Plaid sends no word when someone renews a link that still works.
+        if (input.reconnected)
+          await updateBank(scope, input.id, { isEnding: false });
+        if (!syncing) await startBankSync(ctx.services, scope, input.id);
       }),
     ),
 

@@ -1,0 +1,1 @@
+ALTER TABLE "bank_connection" ADD COLUMN "is_ending" boolean DEFAULT false NOT NULL;
