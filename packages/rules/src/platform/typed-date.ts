@@ -2,6 +2,8 @@ const PART_LENGTHS = [2, 2, 4];
 
 /** Puts the slashes into MM/DD/YYYY as it is typed, because a number pad has none. */
 export function withDateSlashes(typed: string): string {
+  // One part is being edited, and its digits must not run into the next.
+  if (/^\d{0,3}\/\d{0,3}\/\d{0,4}$/.test(typed)) return typed;
   const parts = [""];
   for (const character of typed.replace(
     /^(\d{4})-(\d\d)-(\d\d)$/,
@@ -11,7 +13,7 @@ export function withDateSlashes(typed: string): string {
     const length = parts.at(-1)!.length;
     const endsPart = isDigit
       ? length === PART_LENGTHS[parts.length - 1]
-      : length > 0;
+      : length > 0 || character === "/";
     if (endsPart && parts.length === PART_LENGTHS.length) break;
     if (endsPart) parts.push("");
     if (isDigit) parts[parts.length - 1] += character;
