@@ -11,13 +11,20 @@ const UNIT_AT_END = new RegExp(
   `(?<![\\s,])(?:[\\s,]+(?:${DESIGNATOR}|flr)(?:[\\s.#]{1,9}(?=\\S{0,20}\\d|[a-z]{1,2}\\b)|(?=\\d))|[\\s,]*#|[\\s,]+(?=(?:${FLOOR})\\b|(?<!\\d [NSEW] )(?:${PART_OF_HOUSE})$))`,
   "gi",
 );
+/** A unit, and then a house number and its street. */
+const UNIT_AT_START = new RegExp(
+  `^\\s*((?:(?:${DESIGNATOR}|flr)[\\s.#]{0,9}|#\\s?)(?:[a-z]{0,2}-?\\d[\\w-]{0,9}|[a-z]{1,2})|${FLOOR}|${PART_OF_HOUSE})[\\s,-]{0,9}[\\s,](\\d\\S{0,20} \\S.*)`,
+  "i",
+);
 const DESIGNATORS = new RegExp(`\\b(?:${DESIGNATOR}|no)(?![a-z])`, "gi");
 
-/** "12 Oak St, Apt 4" is the line "12 Oak St" and the unit "Apt 4", both as written. */
+/** "12 Oak St, Apt 4" and "Apt 4, 12 Oak St" are the line "12 Oak St" and the unit "Apt 4", both as written. */
 export function splitUnit(address: string): {
   line: string;
   unit: string | null;
 } {
+  const [, first, rest] = UNIT_AT_START.exec(address) ?? [];
+  if (first && rest) return { line: rest.trim(), unit: first };
   if (address.search(UNIT_AT_END) < 0)
     return { line: address.trim(), unit: null };
   for (const { index } of address.matchAll(UNIT_AT_END)) {
