@@ -57,6 +57,16 @@ test("an organizer creates and assigns a petition, collects, reviews and exports
     page.getByAltText("Signature of Cora Mockford"),
   ).toHaveJSProperty("naturalWidth", 800);
   await expectUsable(page);
+  await button(page, "Unmatch").click();
+  await expect(petitionProgress(page)).toHaveText("0/1,000 (0%)");
+  await button(page, "Cora Mockford").click();
+  await expect(page.getByText("Unmatched by")).toBeVisible();
+  await button(page, "Match a voter").click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "7 Fable Ave" })
+    .click();
+  await expect(petitionProgress(page)).toHaveText("1/1,000 (0%)");
 
   const { assignments } = await collector.trpc.assignments.list.query();
   expect(assignments.map(({ name }) => name)).toContain("Safer crossings");

@@ -35,6 +35,10 @@ import { dropFromLists, mergeInLists } from "./map/lists/follow-voters";
 import { listGrew } from "./map/lists/refresh-list";
 import { warmVotersChore } from "./map/voter-index/open-index";
 import { settleVoidsChore } from "./overview/voids/settle-void";
+import {
+  matchCorrectedSigner,
+  matchImportedSigners,
+} from "./petitions/match-signatures";
 import { petitionProvider } from "./petitions/petition-provider";
 import { mergeSignatures } from "./petitions/rejudge-signatures";
 import { followListsChore } from "./phone/banks/follow-lists";
@@ -75,6 +79,7 @@ import { notifyAdmins } from "./team/notices/notify";
 import { currentElectionChore } from "./voters/elections/already-voted";
 import {
   electionChanged,
+  voterCorrected,
   voterMoving,
   votersChanged,
   votersDeleted,
@@ -94,6 +99,8 @@ campaignEnding.listen(unlinkEveryBank);
 votersChanged.listen(followVoters);
 votersDeleted.listen(dropFromLists);
 votersPlaced.listen(fillNewPrecincts);
+votersPlaced.listen(matchImportedSigners);
+voterCorrected.listen(matchCorrectedSigner);
 voterMoving.listen(areasOfHome);
 electionChanged.listen(remarkSaysVoted);
 votersMerged.listen(mergeAttempts);

@@ -61,8 +61,8 @@ const HOLD_OFF_VOIDS = `
 
 const INSERT = `
   insert into signature (campaign_id, id, petition_id, captured_by, captured_at, name, address, dob, image,
-    matched_voter_id, matched_voter_ordinal, status, turn, void_ids)
-  select $1::uuid, $2::uuid, $3::uuid, $4::uuid, $5::timestamptz, $6::text, $7::text, $8::date, $9::bytea, $10::uuid, $11::int, $12::text,
+    matched_voter_id, matched_voter_ordinal, status, is_doubtful, turn, void_ids)
+  select $1::uuid, $2::uuid, $3::uuid, $4::uuid, $5::timestamptz, $6::text, $7::text, $8::date, $9::bytea, $10::uuid, $11::int, $12::text, $13::boolean,
     (select count(*) filter (where petition_id = $3) from signature where campaign_id = $1 and matched_voter_id = $10),
     ${voidsAwaiting({ id: "$2::uuid", memberId: "$4::uuid", capturedAt: "$5::timestamptz" })}
   on conflict do nothing returning void_ids as "voidIds"`;
@@ -99,6 +99,7 @@ async function storeSignature(
       voter?.id,
       voter?.ordinal,
       status,
+      voter?.isDoubtful ?? false,
     ]);
     if (!stored) return false;
     if (stored.voidIds.length)

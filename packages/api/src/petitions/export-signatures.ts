@@ -24,6 +24,9 @@ const COLUMNS: Record<string, (signature: ReviewedSignature) => CsvCell> = {
   "Voter address": ({ voter }) => voter?.address,
   "Collected by": ({ collector }) => collector,
   "Collected at": ({ capturedAt }) => capturedAt,
+  [SIGNATURE_WORDS.doubtful]: ({ isDoubtful }) => (isDoubtful ? "Yes" : ""),
+  "Decided by": ({ decision }) => decision?.by,
+  "Decided at": ({ decision }) => decision?.at,
 };
 
 export async function exportSignatures(

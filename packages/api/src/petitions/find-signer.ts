@@ -1,8 +1,14 @@
 import type { CampaignScope } from "@field/db";
 import { parseAddress } from "@field/geo/address/parse-address";
 import { nameLooseness, splitStreetName } from "@field/geo/streets/street-name";
-import { matchSigner } from "@field/rules/petitions/match-signer";
+import { isDoubtful, matchSigner } from "@field/rules/petitions/match-signer";
 import type { Candidate, Signer } from "@field/rules/petitions/match-signer";
+
+export interface FoundSigner {
+  id: string;
+  ordinal: number;
+  isDoubtful: boolean;
+}
 
 interface Neighbour extends Omit<Candidate, "isOnSameStreet"> {
   id: string;
@@ -28,7 +34,7 @@ const NEIGHBOURS = `
 export async function findSigner(
   scope: CampaignScope,
   signer: Signer & { address: string },
-): Promise<{ id: string; ordinal: number } | null> {
+): Promise<FoundSigner | null> {
   const { number, street } = parseAddress(signer.address);
   if (!number) return null;
   const written = splitStreetName(street);
@@ -48,5 +54,6 @@ export async function findSigner(
           known.root === written.root && nameLooseness(written, known) !== null,
       };
     });
-  return matchSigner(signer, candidates);
+  const voter = matchSigner(signer, candidates);
+  return voter && { ...voter, isDoubtful: isDoubtful(signer, voter) };
 }

@@ -22,7 +22,7 @@ const SAME_SIGNERS = `
 
 const DEMOTE = `
   update signature set status = 'duplicate'
-  where campaign_id = $1 and id = any (array(select id from (${SAME_SIGNERS}) signed))`;
+  where campaign_id = $1 and id = any (array(select id from (${SAME_SIGNERS}) signed)) returning id`;
 
 const PROMOTE = `
   update signature set status = 'valid'
@@ -79,7 +79,8 @@ export async function mergeSignatures(
   );
 }
 
-async function rejudge(
+/** Makes a change to some signatures, and then counts the first of each voter that they matched before or match now. */
+export async function rejudge(
   { sql, campaignId }: CampaignScope,
   ids: string[],
   change: () => Promise<unknown>,
@@ -89,8 +90,9 @@ async function rejudge(
     ids,
   ]);
   // In this order, because the index allows no moment with two valid signatures of one voter.
-  await sql(DEMOTE, [campaignId, ids]);
+  const before = await sql<{ id: string }>(DEMOTE, [campaignId, ids]);
   await change();
-  await sql(PROMOTE, [campaignId, ids]);
+  await sql(DEMOTE, [campaignId, ids]);
+  await sql(PROMOTE, [campaignId, [...ids, ...before.map(({ id }) => id)]]);
   await sql(RECOUNT, [campaignId, petitions.map(({ id }) => id)]);
 }

@@ -56,10 +56,15 @@ export async function reviewPetition(
       valid: 0,
       duplicate: 0,
       invalid: 0,
+      doubtful: 0,
       outside: (await outsideSigners(scope, opened)).length,
     };
-    for (const { status, signatures } of await scope.db
-      .select({ status: signature.status, signatures: count() })
+    for (const { status, isDoubtful, signatures } of await scope.db
+      .select({
+        status: signature.status,
+        isDoubtful: signature.isDoubtful,
+        signatures: count(),
+      })
       .from(signature)
       .where(
         ofCampaign(
@@ -69,8 +74,10 @@ export async function reviewPetition(
           eq(signature.voidIds, []),
         ),
       )
-      .groupBy(signature.status))
-      counts[status] = signatures;
+      .groupBy(signature.status, signature.isDoubtful)) {
+      counts[status] += signatures;
+      if (isDoubtful && status === "valid") counts.doubtful = signatures;
+    }
     return {
       ...opened.petition,
       campaignId: scope.campaignId,

@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   signatureCaptureSchema,
   signatureIdSchema,
+  signatureMatchSchema,
   signaturePageSchema,
   signatureQuerySchema,
   signatureReplySchema,
@@ -15,6 +16,7 @@ import { transactRacing } from "../platform/transact-racing";
 import { memberProcedure, rest, router } from "../platform/trpc";
 import { announceIfLate, captureProcedure, madeAsMember } from "../team";
 import { addSignature } from "./add-signature";
+import { decideMatch } from "./match-signatures";
 import { readSignatureImage, readSignatures } from "./read-signatures";
 import { openPetition } from "./review-petition";
 
@@ -25,11 +27,12 @@ export const signaturesRouter = router({
     .meta(rest("POST", "/signatures"))
     .input(signatureCaptureSchema)
     .output(signatureReplySchema.or(z.object({ status: z.literal("pending") })))
-    .mutation(({ ctx: { transact, member }, input }) =>
+    .mutation(({ ctx: { transact, services, member }, input }) =>
       transactRacing(transact, async (scope) => {
         const timely = madeAsMember(member, [input]);
         const reply = await addSignature(scope, member, input);
         await announceIfLate(scope, member, timely);
+        scope.afterCommit(() => watchMember(services, member));
         progressed(scope, input.petitionId, "signatures");
         // A verdict says who is in the voter file.
         return member.removal ? { status: "pending" as const } : reply;
@@ -44,6 +47,14 @@ export const signaturesRouter = router({
       const opened = await openPetition(ctx, input.id);
       return ctx.transact((scope) => readSignatures(scope, opened, input));
     }),
+
+  match: admin
+    .meta(rest("PUT", "/signatures/{id}/match"))
+    .input(signatureMatchSchema)
+    .output(z.void())
+    .mutation(({ ctx: { transact, member }, input }) =>
+      transactRacing(transact, (scope) => decideMatch(scope, member.id, input)),
+    ),
 
   image: admin
     .meta(rest("GET", "/signatures/{id}/image"))

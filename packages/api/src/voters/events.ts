@@ -9,6 +9,9 @@ import type { VoterAreas, VoterRow } from "./records/to-voter";
 export const votersChanged =
   domainEvent<[scope: CampaignScope, ordinals: number[]]>();
 
+/** An admin has corrected, restored or merged this voter. */
+export const voterCorrected = domainEvent<[scope: CampaignScope, id: string]>();
+
 export const votersDeleted =
   domainEvent<[scope: CampaignScope, ordinals: number[]]>();
 

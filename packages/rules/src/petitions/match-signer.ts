@@ -46,6 +46,12 @@ export function matchSigner<Voter extends Candidate>(
   return best && (!next || best.firstName > 0) ? best.voter : null;
 }
 
+/** A match that an admin should look at, since the first name or the street is another. */
+export function isDoubtful(signer: Signer, voter: Candidate): boolean {
+  const given = givenNames(readSignedName(signer.name), voter.lastName) ?? [];
+  return !voter.isOnSameStreet || firstNameFit(given, voter.firstName) === 0;
+}
+
 function birthAgrees(
   signer: Signer,
   { dob, birthYear, isYearFromAge }: Candidate,

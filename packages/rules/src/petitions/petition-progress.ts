@@ -8,6 +8,7 @@ export const SIGNATURE_WORDS: Record<SignatureGroup | "pending", string> = {
   duplicate: "Duplicate",
   invalid: "Invalid",
   outside: "Outside jurisdiction",
+  doubtful: "To review",
   pending: "Pending",
 };
 

@@ -3,8 +3,12 @@
 export const SIGNATURE_VERDICTS = ["valid", "duplicate", "invalid"] as const;
 export type SignatureVerdict = (typeof SIGNATURE_VERDICTS)[number];
 
-/** `outside` is the valid signatures of voters who live in another district. */
-export const SIGNATURE_GROUPS = [...SIGNATURE_VERDICTS, "outside"] as const;
+/** `outside` is the valid signatures of voters who live in another district, and `doubtful` those to review. */
+export const SIGNATURE_GROUPS = [
+  ...SIGNATURE_VERDICTS,
+  "outside",
+  "doubtful",
+] as const;
 export type SignatureGroup = (typeof SIGNATURE_GROUPS)[number];
 
 export const PETITION_LIMITS = {

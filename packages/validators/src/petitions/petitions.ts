@@ -60,6 +60,12 @@ export const signatureQuerySchema = petitionIdSchema.extend({
 });
 export type SignatureQuery = z.infer<typeof signatureQuerySchema>;
 
+export const signatureMatchSchema = signatureIdSchema.extend({
+  /** Null unmatches it. */
+  voterId: z.uuid().nullable(),
+});
+export type SignatureMatch = z.infer<typeof signatureMatchSchema>;
+
 /** All that a collector is told. */
 export const signatureReplySchema = z.object({
   status: z.enum(SIGNATURE_VERDICTS),
@@ -93,6 +99,10 @@ export const reviewedSignatureSchema = z.object({
   dob: z.string(),
   status: z.enum(SIGNATURE_VERDICTS),
   isOutside: z.boolean(),
+  /** It counts, though the first name or street differs from the voter's. */
+  isDoubtful: z.boolean(),
+  /** The admin who matched or unmatched it, by name. */
+  decision: z.object({ by: z.string(), at: z.string() }).nullable(),
   /** A path on this server, which needs an admin's token. */
   signatureImage: z.string(),
   petitionId: z.string(),

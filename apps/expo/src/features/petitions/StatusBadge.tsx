@@ -9,6 +9,7 @@ const TONES = {
   duplicate: "caution",
   invalid: "error",
   outside: "caution",
+  doubtful: "caution",
   pending: "muted",
 } as const;
 

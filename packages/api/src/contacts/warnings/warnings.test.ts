@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { postgresForTests } from "@field/db/testing";
+
 import { callerFor } from "../../testing/caller";
 import { newCanvass } from "../../testing/canvass";
 import { newPetitionDrive, SIGNERS } from "../../testing/petition-drive";
@@ -10,7 +12,7 @@ import { watchMember, watchMembersChore } from "./watch-members";
 
 /** On PostgreSQL the other server may have taken the uploads, so this one is told of them too. */
 async function noticesOf({ id, server, admin }, watched?) {
-  if (watched)
+  if (watched && postgresForTests)
     watchMember(server.services, {
       id: watched.memberId,
       campaignId: id,

@@ -10,7 +10,7 @@ import type { Voter } from "@field/validators/voters/voters";
 import { refuse } from "../../platform/errors";
 import type { Transact } from "../../platform/services";
 import { recordAction } from "../../team";
-import { votersChanged } from "../events";
+import { voterCorrected, votersChanged } from "../events";
 import { toE164 } from "../phone-numbers/to-e164";
 import { isVoter, lockVoter } from "./read-voters";
 import type { Relocation } from "./relocate";
@@ -108,6 +108,7 @@ async function save(
   await scope.db.update(voter).set(changes).where(isVoter(scope, row.id));
   scope.touchVoters([row.ordinal]);
   await votersChanged.announce(scope, [row.ordinal]);
+  await voterCorrected.announce(scope, row.id);
   return toVoter({ ...row, ...changes }, scope.now);
 }
 

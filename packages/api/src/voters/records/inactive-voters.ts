@@ -7,7 +7,7 @@ import { voter } from "@field/db/schema/voters/voters";
 import type { InactiveSearch, Voter } from "@field/validators/voters/voters";
 
 import { recordAction } from "../../team";
-import { votersChanged } from "../events";
+import { voterCorrected, votersChanged } from "../events";
 import { isVoter, lockVoter } from "./read-voters";
 import { toVoter } from "./to-voter";
 
@@ -63,4 +63,5 @@ export async function restoreVoter(
   scope.touchVoters([ordinal]);
   await recordAction(scope, memberId, "change", "Restored a voter");
   await votersChanged.announce(scope, [ordinal]);
+  await voterCorrected.announce(scope, id);
 }

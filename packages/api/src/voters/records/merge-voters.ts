@@ -13,7 +13,7 @@ import { ID_SOURCES } from "@field/validators/voters/import-fields";
 import { recordAction } from "../../team";
 import { mergeBallots } from "../elections/merge-ballots";
 import type { VoterMerge } from "../events";
-import { votersChanged, votersMerged } from "../events";
+import { voterCorrected, votersChanged, votersMerged } from "../events";
 import { readKeptRows, splitCells, writeKeptRows } from "../kept/kept-rows";
 import { retireVoter } from "./delete-voters";
 import { isVoter, lockVoter } from "./read-voters";
@@ -46,6 +46,7 @@ export async function mergeVoters(
   });
   scope.touchVoters([kept.ordinal]);
   await votersChanged.announce(scope, [kept.ordinal]);
+  await voterCorrected.announce(scope, kept.id);
   await recordAction(scope, memberId, "change", "Merged two voters");
 }
 

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   date,
   index,
   integer,
@@ -52,6 +53,11 @@ export const signature = pgTable(
     status: text({ enum: SIGNATURE_VERDICTS }).notNull(),
     /** How many of this voter's signatures had reached the petition before. The first that is not voided is the valid one. */
     turn: integer().notNull().default(0),
+    /** The first name or street differs from the voter's. Null until that has been looked at. */
+    isDoubtful: boolean(),
+    /** The admin who matched or unmatched it. */
+    decidedBy: uuid(),
+    decidedAt: instant(),
     voidIds: voidIds(),
     capturedBy: uuid().notNull(),
     capturedAt: instant().notNull(),

@@ -4,10 +4,7 @@ import { useState } from "react";
 import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { SIGNATURE_WORDS } from "@field/rules/petitions/petition-progress";
-import {
-  SIGNATURE_GROUPS,
-  SIGNATURE_VERDICTS,
-} from "@field/validators/petitions/petition-options";
+import { SIGNATURE_GROUPS } from "@field/validators/petitions/petition-options";
 import type { SignatureGroup } from "@field/validators/petitions/petition-options";
 import type {
   PetitionReview,
@@ -61,7 +58,9 @@ export function SignatureList({
       <ChipRow label="Show">
         {[
           undefined,
-          ...(isDistrict ? SIGNATURE_GROUPS : SIGNATURE_VERDICTS),
+          ...SIGNATURE_GROUPS.filter(
+            (each) => isDistrict || each !== "outside",
+          ),
         ].map((each) => (
           <Chip
             key={each ?? "all"}
@@ -101,6 +100,9 @@ export function SignatureList({
                     >
                       <StatusBadge status={signature.status} />
                       {signature.isOutside && <StatusBadge status="outside" />}
+                      {signature.isDoubtful && (
+                        <StatusBadge status="doubtful" />
+                      )}
                     </Column>
                   }
                 />

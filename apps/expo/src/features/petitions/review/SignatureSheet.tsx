@@ -1,6 +1,8 @@
 // One signature: what the signer wrote and drew, beside the voter that it matched.
 import type { ReactElement } from "react";
+import { useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { fullName } from "@field/rules/platform/name-case";
@@ -8,7 +10,10 @@ import type { ReviewedSignature } from "@field/validators/petitions/petitions";
 
 import { Banner, Button, Column, ListRow, Row, Sheet } from "~/components/ui";
 import { voidResult } from "~/features/contacts/voids";
+import { VoterSearch } from "~/features/voters/records";
+import { api, errorMessage, trpc } from "~/lib/api";
 import { formatDate, formatDateTime } from "~/lib/format";
+import { queryClient } from "~/lib/query-client";
 import { useImageUri } from "~/lib/use-image-uri";
 import { corner, palette } from "~/styles";
 import { StatusBadge } from "../StatusBadge";
@@ -31,11 +36,33 @@ export function SignatureSheet({
     dob,
     status,
     isOutside,
+    isDoubtful,
+    decision,
     voter,
     collector,
     capturedAt,
   } = signature;
   const uri = useImageUri(`/signatures/${id}/image`);
+  const [isSearching, setSearching] = useState(false);
+  const match = useMutation({
+    mutationFn: (voterId: string | null) =>
+      api.signatures.match.mutate({ id, voterId }),
+    onSuccess: () =>
+      Promise.all([
+        queryClient.invalidateQueries(trpc.petitions.pathFilter()),
+        queryClient.invalidateQueries(trpc.signatures.pathFilter()),
+      ]).then(onClose),
+  });
+  const failure = match.error && (
+    <Banner tone="error" message={errorMessage(match.error)} />
+  );
+  if (isSearching)
+    return (
+      <Sheet title={`Who is ${name}?`} onClose={onClose}>
+        {failure}
+        <VoterSearch initial={name} onPick={({ id }) => match.mutate(id)} />
+      </Sheet>
+    );
   return (
     <Sheet title={name} onClose={onClose}>
       <Row>
@@ -45,6 +72,12 @@ export function SignatureSheet({
         <Banner
           tone="caution"
           message={`This voter lives outside ${jurisdiction}.`}
+        />
+      )}
+      {isDoubtful && (
+        <Banner
+          tone="caution"
+          message="The first name or street differs from the voter's. Confirm the match, or unmatch it."
         />
       )}
       <View style={styles.paper}>
@@ -87,7 +120,40 @@ export function SignatureSheet({
             subtitle="Kept, but not counted"
           />
         )}
+        {decision && (
+          <ListRow
+            icon="edit-3"
+            title={`${voter ? "Matched" : "Unmatched"} by ${decision.by}`}
+            subtitle={formatDateTime(decision.at)}
+          />
+        )}
       </Column>
+      {failure}
+      <Row wrap>
+        {voter && isDoubtful && (
+          <Button
+            compact
+            label="Confirm match"
+            disabled={match.isPending}
+            onPress={() => match.mutate(voter.id)}
+          />
+        )}
+        <Button
+          compact
+          variant="secondary"
+          label={voter ? "Match another voter" : "Match a voter"}
+          onPress={() => setSearching(true)}
+        />
+        {voter && (
+          <Button
+            compact
+            variant="secondary"
+            label="Unmatch"
+            disabled={match.isPending}
+            onPress={() => match.mutate(null)}
+          />
+        )}
+      </Row>
       <Button
         label="Void signature"
         variant="danger"

@@ -4,3 +4,4 @@ export { VoterRow } from "./VoterRow";
 export { streetLine } from "./street-line";
 export { RestoreButton } from "./RestoreButton";
 export { VoterPair } from "./VoterPair";
+export { VoterSearch } from "./VoterSearch";
