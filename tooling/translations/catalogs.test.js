@@ -2,9 +2,11 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { compileMessageOrThrow } from "@lingui/message-utils/compileMessage";
+import ts from "typescript";
 
 import {
   CATALOGS,
+  eachNode,
   findMessages,
   languages,
   translatedFiles,
@@ -27,6 +29,23 @@ test("calls, plurals and marked text are found, and nothing else", () => {
     "Busy",
     "Ask {0}.",
   ]);
+});
+
+const WORDED = /^(aria-label|hint|label|message|placeholder|subtitle|title)$/;
+
+test("a screen that is translated has no bare text", () => {
+  const bare = [];
+  for (const [file, code] of sources.filter(([, code]) => /\bt\(/.test(code)))
+    eachNode(file, code, (node) => {
+      const isShown =
+        ts.isJsxText(node) ||
+        (ts.isStringLiteral(node) &&
+          ts.isJsxAttribute(node.parent) &&
+          WORDED.test(node.parent.name.text));
+      if (isShown && /[a-z]{2}/i.test(node.text.replace("Campaign Field", "")))
+        bare.push(`${file}: ${node.text.trim()}`);
+    });
+  assert.deepEqual(bare, []);
 });
 
 for (const language of languages) {

@@ -2,10 +2,15 @@
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { useSession } from "~/lib/session";
 import { Button, Row } from "./ui";
 
-const POLICIES = { privacy: "Privacy policy", terms: "Terms of use" };
+const POLICIES = {
+  privacy: /* i18n */ "Privacy policy",
+  terms: /* i18n */ "Terms of use",
+};
 
 export function PolicyLinks(): ReactElement | null {
   const server = useSession((session) => session.server);
@@ -17,7 +22,7 @@ export function PolicyLinks(): ReactElement | null {
           key={page}
           compact
           variant="link"
-          label={label}
+          label={t(label)}
           onPress={() => Linking.openURL(`${server}/${page}`)}
         />
       ))}

@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import { errorStatus, rest } from "./api";
 import { queryClient } from "./query-client";
 import type { Account } from "./session";
@@ -10,7 +12,9 @@ export async function fetchAccount(token: string): Promise<Account> {
   // A Wi-Fi sign-in page also answers 200.
   if (!Array.isArray(data.memberships))
     throw new Error(
-      "Something other than your campaign's server answered. Check your connection.",
+      t(
+        "Something other than your campaign's server answered. Check your connection.",
+      ),
     );
   return data;
 }

@@ -5,9 +5,9 @@ import { fromServer } from "@field/rules/platform/translate";
 import { TRPCClientError } from "./trpc-library";
 
 const UNREACHABLE =
-  "Can't reach the server. Check your connection and try again.";
-const TOO_SLOW = "The server took too long to answer. Try again.";
-const UNKNOWN = "Something went wrong. Try again.";
+  /* i18n */ "Can't reach the server. Check your connection and try again.";
+const TOO_SLOW = /* i18n */ "The server took too long to answer. Try again.";
+const UNKNOWN = /* i18n */ "Something went wrong. Try again.";
 
 /** The HTTP failure behind an error, whether it came through tRPC or REST. */
 function httpFailure(error: unknown) {

@@ -1,6 +1,6 @@
 // Counts, dates and times in the device's own time zone.
 import { MINUTE_MS } from "@field/rules/platform/durations";
-import { activeLocale } from "@field/rules/platform/translate";
+import { activeLocale, t } from "@field/rules/platform/translate";
 
 export { formatCount } from "@field/rules/platform/wording";
 
@@ -46,9 +46,10 @@ export function formatAgo(instant: Instant, now = new Date()): string {
   const minutes = Math.floor(
     (now.getTime() - toDate(instant).getTime()) / MINUTE_MS,
   );
-  if (minutes < 1) return "just now";
-  if (minutes < 60) return `${minutes} min ago`;
-  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+  if (minutes < 1) return t("just now");
+  if (minutes < 60) return t("{minutes} min ago", { minutes });
+  if (minutes < 24 * 60)
+    return t("{minutes} h ago", { minutes: Math.floor(minutes / 60) });
   return formatDate(instant, now);
 }
 

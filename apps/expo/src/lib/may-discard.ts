@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import { confirm } from "~/components/ui";
 
 /** Asks before changes are thrown away. */
@@ -8,10 +10,10 @@ export async function mayDiscard(
   return (
     !isChanged ||
     confirm({
-      title: "Discard your changes?",
+      title: t("Discard your changes?"),
       message,
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
+      confirmLabel: t("Discard"),
+      cancelLabel: t("Keep editing"),
       danger: true,
     })
   );

@@ -2,6 +2,7 @@ import type { AxiosResponse } from "axios";
 
 import type { CreatingProcedure } from "@field/api";
 import { HOUR_MS } from "@field/rules/platform/durations";
+import { t } from "@field/rules/platform/translate";
 import { CHANGES_IGNORED_HEADER } from "@field/validators/platform/repeat-options";
 
 import { newId } from "./new-id";
@@ -64,6 +65,8 @@ export async function sendOnce<Reply>(
   if (response.headers[CHANGES_IGNORED_HEADER] !== "true") return response;
   void queryClient.invalidateQueries();
   throw new Error(
-    "Your earlier try was saved after all, as it was then. To add this one too, try again.",
+    t(
+      "Your earlier try was saved after all, as it was then. To add this one too, try again.",
+    ),
   );
 }

@@ -1,5 +1,7 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
+
 import { rest } from "./api";
 
 async function fetchDataUrl(path: string): Promise<string> {
@@ -7,7 +9,8 @@ async function fetchDataUrl(path: string): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(new Error("The picture could not be read."));
+    reader.onerror = () =>
+      reject(new Error(t("The picture could not be read.")));
     reader.readAsDataURL(data);
   });
 }

@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import { pickFile } from "./files";
 import type { PickedFile } from "./twin-types";
 
@@ -8,7 +10,9 @@ export async function chooseAvatarPhoto(): Promise<PickedFile | null> {
   const file = await pickFile(["image/*"]);
   if (!file) return null;
   const image = await createImageBitmap(file.part).catch(() => {
-    throw new Error("That file is not a picture. Choose a JPEG, PNG or WebP.");
+    throw new Error(
+      t("That file is not a picture. Choose a JPEG, PNG or WebP."),
+    );
   });
   const side = Math.min(image.width, image.height);
   const canvas = Object.assign(document.createElement("canvas"), {

@@ -1,13 +1,18 @@
 import type { ReactNode } from "react";
 
-import { Article } from "./Article";
+import { inLanguage, t } from "@field/rules/platform/translate";
 
-export default function NotFound(): ReactNode {
-  return (
-    <Article title="Nothing is here">
+import { Article } from "./Article";
+import { readersLanguage } from "./readers-language";
+
+export default async function NotFound(): Promise<ReactNode> {
+  const language = await readersLanguage();
+  return inLanguage(language, () => (
+    <Article language={language} title={t("Nothing is here")}>
       <p>
-        Check the link, or <a href="/app/">open Campaign Field</a>.
+        {t("Check the link, or")} <a href="/app/">{t("open Campaign Field")}</a>
+        .
       </p>
     </Article>
-  );
+  ));
 }

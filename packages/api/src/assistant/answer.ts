@@ -1,4 +1,5 @@
 import { readRequest } from "@field/rules/assistant/assistant-request";
+import { inLanguage, t } from "@field/rules/platform/translate";
 import type { AssistantReply } from "@field/validators/assistant/assistant";
 import { ASSISTANT_LIMITS } from "@field/validators/assistant/assistant-options";
 
@@ -9,14 +10,18 @@ import { answerPlainly } from "./answer-plainly";
 import type { Reader } from "./reader";
 
 const DECLINED =
-  "I can't change or delete anything, so nothing was changed. I only read the campaign's figures and write drafts. If your role allows the change, you can make it on its own screen.";
+  /* i18n */ "I can't change or delete anything, so nothing was changed. I only read the campaign's figures and write drafts. If your role allows the change, you can make it on its own screen.";
 
 export async function answer(
   reader: Reader,
   question: string,
 ): Promise<AssistantReply> {
   const request = readRequest(question);
-  if (request === "change") return { text: DECLINED, actions: [] };
+  if (request === "change")
+    return {
+      text: await inLanguage(reader.language, () => t(DECLINED)),
+      actions: [],
+    };
   const endpoint = reader.services.settings.ASSISTANT_URL;
   if (!endpoint) return answerPlainly(reader, question, request);
 
@@ -40,6 +45,6 @@ async function countQuestion({ services, member }: Reader): Promise<void> {
   if ((await countUse(services.database, services.now(), limit)) > most)
     throw refuse(
       "TOO_MANY_REQUESTS",
-      `The assistant takes ${most} questions an hour. Try again later.`,
+      /* i18n */ `The assistant takes ${most} questions an hour. Try again later.`,
     );
 }

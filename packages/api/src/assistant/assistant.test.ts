@@ -172,6 +172,7 @@ test("asking changes nothing but the history, and a request to delete is decline
 test("the database refuses a write made through the assistant's reader", async () => {
   const { server, transact } = await newCampaign();
   const { read } = readerFor({
+    request: { headers: {} },
     services: server.services,
     transact,
     member: {},

@@ -1,7 +1,10 @@
 import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { campaign } from "@field/db/schema/team/campaigns";
+import type { AppLanguage } from "@field/rules/platform/app-languages";
+import { closestLanguage } from "@field/rules/platform/app-languages";
 
+import type { RequestContext } from "../platform/context";
 import type { Membership } from "../platform/identify";
 import type { Services, Transact } from "../platform/services";
 
@@ -9,6 +12,7 @@ import type { Services, Transact } from "../platform/services";
 export interface Reader {
   services: Services;
   member: Membership;
+  language: AppLanguage;
   read: <Result>(
     work: (scope: CampaignScope) => Promise<Result>,
   ) => Promise<Result>;
@@ -18,10 +22,12 @@ export function readerFor({
   services,
   member,
   transact,
-}: Omit<Reader, "read"> & { transact: Transact }): Reader {
+  request,
+}: RequestContext & { member: Membership; transact: Transact }): Reader {
   return {
     services,
     member,
+    language: closestLanguage(request.headers["accept-language"]),
     read: (work) => transact(work, { readOnly: true }),
   };
 }

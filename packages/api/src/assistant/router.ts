@@ -32,7 +32,10 @@ export const assistantRouter = router({
       await ctx.transact(async (scope) => {
         await lockTeam(scope);
         if ((await currentMember(scope, ctx.member))?.role !== ctx.member.role)
-          throw refuse("FORBIDDEN", "Your role has changed. Ask again.");
+          throw refuse(
+            "FORBIDDEN",
+            /* i18n */ "Your role has changed. Ask again.",
+          );
         await keepExchange(scope, ctx.member.id, input.message, reply);
       });
       return reply;

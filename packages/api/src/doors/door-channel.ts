@@ -32,9 +32,10 @@ export const doorChannel: AttemptChannel = {
     ]);
     return captures.map(({ assignmentId, voterId, voterOrdinal }) => {
       const turf = turfs.find(({ id }) => id === assignmentId);
-      if (!turf) return { reason: "That turf was not dispatched to you." };
+      if (!turf)
+        return { reason: /* i18n */ "That turf was not dispatched to you." };
       if (!turf.ordinals.includes(voterOrdinal))
-        return { reason: "That voter is not in this turf." };
+        return { reason: /* i18n */ "That voter is not in this turf." };
       return {
         notBefore: turf.dispatchedAt,
         logged: turf.logged[voterId]!,

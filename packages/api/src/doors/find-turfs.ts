@@ -84,7 +84,7 @@ export async function readableTurf(
   const row = found((await findTurfs(scope, eq(turf.id, id)))[0], "turf");
   if (member.role === "admin") return row;
   if (row.dispatchedAt && (await isAssigned(scope, id, member.id))) return row;
-  throw refuse("FORBIDDEN", "This turf is not assigned to you.");
+  throw refuse("FORBIDDEN", /* i18n */ "This turf is not assigned to you.");
 }
 
 /** The turf, held against other writers until the transaction ends. */

@@ -22,7 +22,7 @@ function announce(
   memberIds: string[],
 ): Promise<void> {
   return notify(scope, memberIds, {
-    text: `You have doors to knock: ${name}`,
+    text: /* i18n */ `You have doors to knock: ${name}`,
     path: `/canvass/${id}`,
   });
 }

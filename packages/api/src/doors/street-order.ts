@@ -3,7 +3,11 @@ import { parseAddress } from "@field/geo/address/parse-address";
 import { addressCase, nameCase } from "@field/rules/platform/name-case";
 import { naturalOrder } from "@field/rules/platform/natural-order";
 
-const SIDES = ["odd side", "even side", "no number"];
+const SIDES = [
+  /* i18n */ "odd side",
+  /* i18n */ "even side",
+  /* i18n */ "no number",
+];
 
 /** The side follows the last digit before any letter or fraction: 12B, 412 1/2 and 89-02 are even. */
 function sideOf(number: string | null): number {

@@ -37,7 +37,7 @@ export async function addSignature(
   if (stored?.petitionId !== petitionId)
     throw refuse(
       "CONFLICT",
-      "That id belongs to a signature on another petition.",
+      /* i18n */ "That id belongs to a signature on another petition.",
     );
   const { validCount, threshold } = await readPetition(scope, petitionId);
   return { status: stored.status, validCount, threshold };

@@ -44,6 +44,6 @@ export async function requireCollector(
   )
     throw refuse(
       "FORBIDDEN",
-      "You are not assigned to this petition. Ask an organizer to add you.",
+      /* i18n */ "You are not assigned to this petition. Ask an organizer to add you.",
     );
 }

@@ -58,7 +58,7 @@ async function assignCollectors(
     seen,
   );
   await notify(scope, added, {
-    text: `You have signatures to collect: ${title}`,
+    text: /* i18n */ `You have signatures to collect: ${title}`,
     path: `/collect/${id}`,
   });
 }

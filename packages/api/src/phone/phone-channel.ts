@@ -43,7 +43,10 @@ export const phoneChannel: AttemptChannel = {
     return permits.map((permit) =>
       permit.notBefore
         ? permit
-        : { reason: "That voter was not handed to you in this assignment." },
+        : {
+            reason:
+              /* i18n */ "That voter was not handed to you in this assignment.",
+          },
     );
   },
 

@@ -10,13 +10,16 @@ export function refuse(code: TRPCError["code"], message: string): TRPCError {
 }
 
 export function bodyTooLarge(): TRPCError {
-  return refuse("PAYLOAD_TOO_LARGE", "The request is over the limit of 4 MB.");
+  return refuse(
+    "PAYLOAD_TOO_LARGE",
+    /* i18n */ "The request is over the limit of 4 MB.",
+  );
 }
 
 /** The row, or a 404. Another campaign's id gets the same answer as one that never existed. */
 export function found<Row>(row: Row | null | undefined, what: string): Row {
   if (row === undefined || row === null)
-    throw refuse("NOT_FOUND", `That ${what} was not found.`);
+    throw refuse("NOT_FOUND", /* i18n */ `That ${what} was not found.`);
   return row;
 }
 
@@ -40,17 +43,17 @@ export function explainError(
   if (isOutage(error.cause))
     return refuse(
       "SERVICE_UNAVAILABLE",
-      "The server's database is unavailable or its disk is full. Try again shortly.",
+      /* i18n */ "The server's database is unavailable or its disk is full. Try again shortly.",
     );
   // SQLSTATE class 22: a value that the database cannot hold, such as a NUL character.
   if (errorCode(error.cause)?.startsWith("22"))
     return refuse(
       "BAD_REQUEST",
-      "The request holds a value that cannot be stored.",
+      /* i18n */ "The request holds a value that cannot be stored.",
     );
   return refuse(
     "INTERNAL_SERVER_ERROR",
-    "Something went wrong on the server. Try again.",
+    /* i18n */ "Something went wrong on the server. Try again.",
   );
 }
 

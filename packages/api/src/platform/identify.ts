@@ -70,6 +70,9 @@ export function chooseMembership(
     (each) => !campaignId || each.campaignId === campaignId,
   );
   if (!membership)
-    throw refuse("FORBIDDEN", "You are not a member of this campaign.");
+    throw refuse(
+      "FORBIDDEN",
+      /* i18n */ "You are not a member of this campaign.",
+    );
   return membership;
 }

@@ -62,7 +62,7 @@ export const userProcedure = publicProcedure
   .meta({ access: "user" })
   .use(async ({ ctx, next }) => {
     const user = await identify(ctx);
-    if (!user) throw refuse("UNAUTHORIZED", "Sign in to continue.");
+    if (!user) throw refuse("UNAUTHORIZED", /* i18n */ "Sign in to continue.");
     await limitRequests(ctx, user.id);
     return next({ ctx: { user } });
   });
@@ -80,7 +80,7 @@ export function memberProcedure(...roles: Role[]) {
       if (!allowed.includes(member.role))
         throw refuse(
           "FORBIDDEN",
-          "Your role in this campaign does not allow that.",
+          /* i18n */ "Your role in this campaign does not allow that.",
         );
       const result = await next({
         ctx: { member, transact: transactIn(ctx.services, member.campaignId) },

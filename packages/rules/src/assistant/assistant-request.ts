@@ -8,17 +8,17 @@ export const SUGGESTIONS: Record<
   Exclude<AssistantRequest, "change">,
   string
 > = {
-  district: "Profile the district",
-  turf: "Analyze a turf",
-  performance: "Show performance",
-  feedback: "Summarize field feedback",
-  fundraising: "How is fundraising going?",
-  script: "Write a phone script",
-  message: "Draft a thank-you message",
+  district: /* i18n */ "Profile the district",
+  turf: /* i18n */ "Analyze a turf",
+  performance: /* i18n */ "Show performance",
+  feedback: /* i18n */ "Summarize field feedback",
+  fundraising: /* i18n */ "How is fundraising going?",
+  script: /* i18n */ "Write a phone script",
+  message: /* i18n */ "Draft a thank-you message",
 };
 
 export function turfQuestion(name: string): string {
-  return `Analyze turf ${name}`;
+  return /* i18n */ `Analyze turf ${name}`;
 }
 
 const anyOf = (words: string): string =>

@@ -48,9 +48,9 @@ export function filterCharts(
     return { title, bars, restLabel, rest };
   };
   return [
-    chartOf("parties", "other or unknown"),
-    chartOf("age", "unknown"),
-    chartOf("supportScore", "unscored"),
-    chartOf("statedSupport", "have not said"),
+    chartOf("parties", /* i18n */ "other or unknown"),
+    chartOf("age", /* i18n */ "unknown"),
+    chartOf("supportScore", /* i18n */ "unscored"),
+    chartOf("statedSupport", /* i18n */ "have not said"),
   ].filter(({ bars }) => bars.some((bar) => bar.count > 0));
 }

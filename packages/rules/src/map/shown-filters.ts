@@ -16,12 +16,12 @@ export const SHOWN_FILTERS: {
   [Name in FilterName]: ShownFilter<Chosen[Name]>;
 } = {
   parties: anyOf({
-    title: "Party",
+    title: /* i18n */ "Party",
     counts: ({ parties }) => parties,
     clause: (words) => `are registered ${or(words)}`,
   }),
   age: ranges({
-    title: "Age",
+    title: /* i18n */ "Age",
     counts: ({ age }) => age,
     word: (band) => bandText(band, "older", "younger"),
     clause: (words) => `are aged ${or(words)}`,
@@ -32,7 +32,7 @@ export const SHOWN_FILTERS: {
     clause: (words) => `are ${or(words).toLowerCase()}`,
   }),
   supportScore: ranges({
-    title: "Support score",
+    title: /* i18n */ "Support score",
     counts: ({ supportScore }) => supportScore,
     word: (band) => bandText(band),
     clause: (words) => `have a support score of ${or(words)}`,
@@ -74,7 +74,7 @@ export const SHOWN_FILTERS: {
   }),
   contact: contact(),
   statedSupport: anyOf({
-    title: "Stated support",
+    title: /* i18n */ "Stated support",
     counts: ({ statedSupport }) => statedSupport,
     word: (level) => SUPPORT_WORDS[level]!,
     clause: (words) => `told us ${or(words.map(quoted))}`,

@@ -1,6 +1,6 @@
 import type { QueueOrder } from "@field/validators/phone/phone-options";
 
-import { counted, SUPPORT_WORDS } from "../platform/wording";
+import { SUPPORT_WORDS } from "../platform/wording";
 
 export interface PriorityFacts {
   supportScore: number | null;
@@ -16,26 +16,33 @@ export interface PriorityFacts {
 
 /** The facts that put a voter next, in the order that the queue weighs them. */
 export function whyNext(order: QueueOrder, facts: PriorityFacts): string {
-  if (facts.isCallBack) return "Asked to be called back";
+  if (facts.isCallBack) return /* i18n */ "Asked to be called back";
   const { supportScore, statedSupport, voteHistoryCount, tries } = facts;
-  const score = supportScore !== null && `Support score ${supportScore}`;
+  const score =
+    supportScore !== null && /* i18n */ `Support score ${supportScore}`;
   const contact = facts.contactedBefore
-    ? "Contacted before"
-    : "Not yet contacted";
+    ? /* i18n */ "Contacted before"
+    : /* i18n */ "Not yet contacted";
   const stated =
     statedSupport === null ? undefined : SUPPORT_WORDS[statedSupport];
   const votes =
     voteHistoryCount !== null &&
-    `Voted in ${counted(voteHistoryCount, "election")}`;
+    (voteHistoryCount === 1
+      ? /* i18n */ "Voted in 1 election"
+      : /* i18n */ `Voted in ${voteHistoryCount} elections`);
   const reasons = {
     support: [score, contact, stated, !score && votes],
-    persuasion: [score && `${score}, closest to undecided`, contact, stated],
+    persuasion: [
+      score && /* i18n */ `Support score ${supportScore}, closest to undecided`,
+      contact,
+      stated,
+    ],
     turnout: [stated ?? score, votes, contact],
   }[order];
   return [
-    facts.onFirstList && "On the priority list",
+    facts.onFirstList && /* i18n */ "On the priority list",
     ...reasons,
-    tries > 0 && `Try ${tries + 1}`,
+    tries > 0 && /* i18n */ `Try ${tries + 1}`,
   ]
     .filter(Boolean)
     .join(" · ");

@@ -2,23 +2,23 @@ import type { QualityReason } from "@field/validators/platform/enums";
 
 /** Stated support is always shown in words, because tools disagree on whether 1 or 5 is best. */
 export const SUPPORT_WORDS: Record<number, string> = {
-  5: "Strong support",
-  4: "Leans support",
-  3: "Undecided",
-  2: "Leans against",
-  1: "Strongly against",
+  5: /* i18n */ "Strong support",
+  4: /* i18n */ "Leans support",
+  3: /* i18n */ "Undecided",
+  2: /* i18n */ "Leans against",
+  1: /* i18n */ "Strongly against",
 };
 
 /** In the order shown. */
 export const SUPPORT_LEVELS = [5, 4, 3, 2, 1];
 
 export const QUALITY_REASON_WORDS: Record<QualityReason, string> = {
-  shared_story: "Shared a story",
-  moved_view: "Moved their view",
-  made_plan: "Made a voting plan",
-  wants_to_volunteer: "Wants to volunteer",
-  wants_to_give: "Wants to give",
-  has_question: "Has a question",
+  shared_story: /* i18n */ "Shared a story",
+  moved_view: /* i18n */ "Moved their view",
+  made_plan: /* i18n */ "Made a voting plan",
+  wants_to_volunteer: /* i18n */ "Wants to volunteer",
+  wants_to_give: /* i18n */ "Wants to give",
+  has_question: /* i18n */ "Has a question",
 };
 
 const COUNTS = new Intl.NumberFormat("en-US");

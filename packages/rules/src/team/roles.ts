@@ -1,9 +1,9 @@
 import type { Role } from "@field/validators/platform/enums";
 
 export const ROLE_WORDS: Record<Role, string> = {
-  admin: "Admin",
-  finance: "Finance",
-  volunteer: "Volunteer",
+  admin: /* i18n */ "Admin",
+  finance: /* i18n */ "Finance",
+  volunteer: /* i18n */ "Volunteer",
 };
 
 const RANKS: Record<Role, number> = { volunteer: 0, finance: 1, admin: 2 };

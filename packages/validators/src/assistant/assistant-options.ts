@@ -7,7 +7,8 @@ export const ASSISTANT_LIMITS = {
   modelQuestionsPerHour: 60,
 } as const;
 
-export const ASSISTANT_UNAVAILABLE = "Assistant unavailable, try later";
+export const ASSISTANT_UNAVAILABLE =
+  /* i18n */ "Assistant unavailable, try later";
 
 const REPORT_NAMES = [
   "district",

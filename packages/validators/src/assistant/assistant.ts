@@ -9,12 +9,12 @@ export const askAssistantSchema = z.object({
   message: z
     .string()
     .trim()
-    .min(1, "Type a question.")
+    .min(1, /* i18n */ "Type a question.")
     .max(
       messageLength,
-      `Keep it to ${messageLength.toLocaleString("en-US")} characters.`,
+      /* i18n */ `Keep it to ${messageLength.toLocaleString("en-US")} characters.`,
     )
-    .refine((text) => !text.includes("\0"), "Use ordinary text."),
+    .refine((text) => !text.includes("\0"), /* i18n */ "Use ordinary text."),
 });
 
 /** A draft on offer. The app saves it through `POST /scripts`, and only on a tap. */

@@ -26,8 +26,8 @@ export const PETITION_LIMITS = {
 export const PETITION_MESSAGES = {
   title: "Give the petition a title.",
   threshold: `Enter a whole number from 1 to ${PETITION_LIMITS.threshold.toLocaleString("en-US")}.`,
-  name: "Enter the signer's name.",
-  address: "Enter the address where they are registered.",
+  name: /* i18n */ "Enter the signer's name.",
+  address: /* i18n */ "Enter the address where they are registered.",
 } as const;
 
 export const PNG_DATA_URL = "data:image/png;base64,";

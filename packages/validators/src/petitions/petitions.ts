@@ -43,11 +43,14 @@ export const signatureCaptureSchema = z.object({
     .date("Give the date of birth as YYYY-MM-DD.")
     .refine(
       (dob) => dob >= LIMITS.earliestBirth,
-      "That date of birth is too long ago.",
+      /* i18n */ "That date of birth is too long ago.",
     ),
   signatureImage: z
     .string()
-    .max(LIMITS.imageLength, "The picture may be about 500 kB at most.")
+    .max(
+      LIMITS.imageLength,
+      /* i18n */ "The picture may be about 500 kB at most.",
+    )
     .regex(PNG, "Send the signature as a PNG data URL."),
   capturedAt: z.iso.datetime({ offset: true }),
 });

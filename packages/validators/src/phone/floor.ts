@@ -37,7 +37,7 @@ export const sendMessageSchema = onFloor.extend({
   text: z
     .string()
     .trim()
-    .min(1, "Write a message.")
+    .min(1, /* i18n */ "Write a message.")
     .max(FLOOR_LIMITS.messageLength),
 });
 export type NewFloorMessage = z.infer<typeof sendMessageSchema>;

@@ -16,9 +16,12 @@ const oneLine = (missing: string) =>
     .string(missing)
     .overwrite((text) => text.replace(SPACING, " ").trim())
     .regex(/[^\p{Cf}\s]/u, missing)
-    .max(NAME_MAX_LENGTH, `Use at most ${NAME_MAX_LENGTH} characters.`);
+    .max(
+      NAME_MAX_LENGTH,
+      /* i18n */ `Use at most ${NAME_MAX_LENGTH} characters.`,
+    );
 
-export const displayNameSchema = oneLine("Enter your name.");
+export const displayNameSchema = oneLine(/* i18n */ "Enter your name.");
 
 const secret = z.string().min(1).max(200);
 
@@ -28,7 +31,7 @@ export const emailCodeSchema = z.object({
     .trim()
     .toLowerCase()
     .max(254)
-    .pipe(z.email("Enter a valid email address.")),
+    .pipe(z.email(/* i18n */ "Enter a valid email address.")),
 });
 
 export const verifyCodeSchema = emailCodeSchema.extend({
@@ -80,7 +83,7 @@ export const deleteAccountSchema = z
   .optional();
 
 export const createCampaignSchema = z.object({
-  name: oneLine("Enter the campaign's name."),
+  name: oneLine(/* i18n */ "Enter the campaign's name."),
   level: z.enum(OFFICE_LEVELS, "Choose federal, state or local."),
   state: z
     .string()

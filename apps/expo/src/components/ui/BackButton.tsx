@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import type { Href } from "expo-router";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { IconButton } from "./IconButton";
 
 export function goBack(fallback: Href = "/"): void {
@@ -20,7 +22,7 @@ export function BackButton({
   return (
     <IconButton
       icon="chevron-left"
-      label="Back"
+      label={t("Back")}
       onPress={onPress ?? (() => goBack(fallback))}
     />
   );

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { corner, space, tint, TONE_COLORS } from "~/styles";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -52,7 +54,7 @@ export function Banner({
       {onDismiss && (
         <IconButton
           icon="x"
-          label="Dismiss"
+          label={t("Dismiss")}
           variant="plain"
           onPress={onDismiss}
         />

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { fieldFault } from "~/lib/errors";
 import { Button } from "./Button";
 import type { Dialog } from "./dialogs";
@@ -18,7 +20,7 @@ export function DialogView({ dialog }: { dialog: Dialog }): ReactElement {
   async function submit() {
     const name = text.trim();
     if (isSaving) return;
-    if (dialog.asksName && !name) return setError("Enter a name.");
+    if (dialog.asksName && !name) return setError(t("Enter a name."));
     setSaving(true);
     try {
       await dialog.save?.(name);
@@ -37,13 +39,13 @@ export function DialogView({ dialog }: { dialog: Dialog }): ReactElement {
       footer={
         <>
           <Button
-            label={dialog.confirmLabel ?? "Continue"}
+            label={dialog.confirmLabel ?? t("Continue")}
             variant={dialog.danger ? "danger" : "primary"}
             busy={isSaving}
             onPress={submit}
           />
           <Button
-            label={dialog.cancelLabel ?? "Cancel"}
+            label={dialog.cancelLabel ?? t("Cancel")}
             variant="secondary"
             onPress={cancel}
           />
@@ -53,7 +55,7 @@ export function DialogView({ dialog }: { dialog: Dialog }): ReactElement {
       {dialog.message ? <Text tone="muted">{dialog.message}</Text> : null}
       {dialog.asksName && (
         <Field
-          label={dialog.label ?? "Name"}
+          label={dialog.label ?? t("Name")}
           value={text}
           error={error}
           maxLength={dialog.maxLength ?? 120}

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { palette, space } from "~/styles";
 import { Text } from "./Text";
 
@@ -9,7 +11,7 @@ export function Loading({ label }: { label?: string }): ReactElement {
   return (
     <View role="status" style={styles.frame}>
       <ActivityIndicator
-        aria-label={label ?? "Loading"}
+        aria-label={label ?? t("Loading")}
         color={palette.muted}
       />
       {label ? (

@@ -1,6 +1,8 @@
 // Loading, error and retry for a query. What the member may not see (403) is hidden.
 import type { ReactElement, ReactNode } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { errorMessage, errorStatus, fieldFault } from "~/lib/errors";
 import { Banner } from "./Banner";
 import { Loading } from "./Loading";
@@ -23,14 +25,14 @@ export function QueryView<Data>({
     return (
       <Banner
         tone="error"
-        message="This link is incomplete. Check that you have all of it."
+        message={t("This link is incomplete. Check that you have all of it.")}
       />
     );
   return (
     <Banner
       tone="error"
       message={errorMessage(query.error)}
-      action={{ label: "Try again", onPress: () => query.refetch() }}
+      action={{ label: t("Try again"), onPress: () => query.refetch() }}
     />
   );
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import type { TextInputProps } from "react-native";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { palette, textSize, TOUCH_SIZE, typeface } from "~/styles";
 import { controlStyles } from "./FieldFrame";
 import { Icon } from "./Icon";
@@ -39,7 +41,7 @@ export function SearchField({
         <View style={styles.clear}>
           <IconButton
             icon="x"
-            label="Clear search"
+            label={t("Clear search")}
             variant="plain"
             onPress={() => input.onChangeText("")}
           />

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { palette, space } from "~/styles";
 import { CheckRow } from "./CheckRow";
 import type { FieldFrameProps } from "./FieldFrame";
@@ -28,7 +30,7 @@ export function Select<Value extends string | number>({
   options,
   value,
   onChange,
-  placeholder = "Choose",
+  placeholder = t("Choose"),
   disabled,
   ...frame
 }: SelectProps<Value>): ReactElement {
@@ -65,7 +67,11 @@ export function Select<Value extends string | number>({
       </Touchable>
       <Sheet open={isOpen} title={frame.label} onClose={close}>
         {options.length >= SEARCH_FROM && (
-          <SearchField label="Search" value={search} onChangeText={setSearch} />
+          <SearchField
+            label={t("Search")}
+            value={search}
+            onChangeText={setSearch}
+          />
         )}
         <View role="radiogroup" aria-label={frame.label}>
           {shown.map((option) => (
@@ -83,7 +89,7 @@ export function Select<Value extends string | number>({
           ))}
         </View>
         {shown.length === 0 && (
-          <Text tone="muted">Nothing to choose from.</Text>
+          <Text tone="muted">{t("Nothing to choose from.")}</Text>
         )}
       </Sheet>
     </FieldFrame>

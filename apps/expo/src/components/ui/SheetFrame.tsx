@@ -10,6 +10,8 @@ import {
 } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
+import { t } from "@field/rules/platform/translate";
+
 import { GestureRoot } from "~/platform/sheets/GestureRoot";
 import { SwipeDownPanel } from "~/platform/sheets/SwipeDownPanel";
 import { palette, space } from "~/styles";
@@ -62,7 +64,12 @@ export function SheetFrame({
           </Text>
         ) : null}
       </Column>
-      <IconButton icon="x" label="Close" variant="plain" onPress={onClose} />
+      <IconButton
+        icon="x"
+        label={t("Close")}
+        variant="plain"
+        onPress={onClose}
+      />
     </Row>
   );
   return (

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import type { ButtonProps } from "./Button";
 import { Button } from "./Button";
 
@@ -16,7 +18,7 @@ interface ShowMoreProps extends Partial<
 /** Loads a paged query's next page, while it has one. */
 export function ShowMore({
   query,
-  label = "Show more",
+  label = t("Show more"),
   variant = "link",
 }: ShowMoreProps): ReactElement | null {
   if (!query.hasNextPage) return null;

@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { t } from "@field/rules/platform/translate";
+
 interface Question {
   title: string;
   message?: string;
@@ -49,5 +51,5 @@ export async function confirm(question: Question): Promise<boolean> {
 
 /** Asks for a name; gives it trimmed, or `null` if the user cancels. */
 export function promptName(request: NameRequest): Promise<string | null> {
-  return ask({ confirmLabel: "Save", ...request }, true);
+  return ask({ confirmLabel: t("Save"), ...request }, true);
 }

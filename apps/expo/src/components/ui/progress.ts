@@ -1,5 +1,7 @@
 import type { ViewProps } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 export interface ProgressProps {
   /** What is being measured, for screen readers. */
   label: string;
@@ -27,6 +29,6 @@ export function progressRole({
     "aria-valuemin": 0,
     "aria-valuemax": 100,
     "aria-valuenow": Math.floor(percentOf(value, total)),
-    "aria-valuetext": `${value} of ${total}`,
+    "aria-valuetext": t("{value} of {total}", { value, total }),
   };
 }

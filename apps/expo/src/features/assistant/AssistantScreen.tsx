@@ -5,6 +5,7 @@ import { ScrollView } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 
 import { turfQuestion } from "@field/rules/assistant/assistant-request";
+import { t } from "@field/rules/platform/translate";
 
 import { Column, QueryView, Screen, Text, useIsWide } from "~/components/ui";
 import { trpc } from "~/lib/api";
@@ -16,9 +17,9 @@ import { useAsking } from "./use-asking";
 import { useLinkedTurf } from "./use-linked-turf";
 
 const WITH_MODEL =
-  "Names, numbers and addresses are kept from the model. Check its answers.";
+  /* i18n */ "Names, numbers and addresses are kept from the model. Check its answers.";
 const WITHOUT_MODEL =
-  "No model is connected, so answers are built-in reports and templates.";
+  /* i18n */ "No model is connected, so answers are built-in reports and templates.";
 
 export function AssistantScreen(): ReactElement {
   const conversation = useQuery(trpc.assistant.conversation.queryOptions());
@@ -39,8 +40,8 @@ export function AssistantScreen(): ReactElement {
   };
   return (
     <Screen
-      title="Assistant"
-      subtitle={data && (data.hasModel ? WITH_MODEL : WITHOUT_MODEL)}
+      title={t("Assistant")}
+      subtitle={data && t(data.hasModel ? WITH_MODEL : WITHOUT_MODEL)}
       compact={hasBegun && !isWide}
       scroll={false}
       footer={
@@ -57,10 +58,13 @@ export function AssistantScreen(): ReactElement {
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled">
               <Column>
-                <Text variant="heading">What would you like to know?</Text>
+                <Text variant="heading">
+                  {t("What would you like to know?")}
+                </Text>
                 <Text tone="muted">
-                  It reads the figures that your role may see and writes drafts.
-                  It never changes anything.
+                  {t(
+                    "It reads the figures that your role may see and writes drafts. It never changes anything.",
+                  )}
                 </Text>
                 <Suggestions {...suggestions} />
               </Column>

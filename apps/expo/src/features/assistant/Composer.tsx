@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
 import { ASSISTANT_LIMITS } from "@field/validators/assistant/assistant-options";
 
 import { Banner, Button, Column, Field, Row } from "~/components/ui";
@@ -20,14 +21,14 @@ export function Composer({
         <Banner
           tone="error"
           message={failure.message}
-          action={{ label: "Try again", onPress: failure.retry }}
+          action={{ label: t("Try again"), onPress: failure.retry }}
         />
       )}
       <Row style={styles.row}>
         <Column fill>
           <Field
-            label="Your question"
-            placeholder="How are we doing?"
+            label={t("Your question")}
+            placeholder={t("How are we doing?")}
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={() => ask(typed)}
@@ -36,7 +37,7 @@ export function Composer({
           />
         </Column>
         <Button
-          label="Ask"
+          label={t("Ask")}
           style={styles.ask}
           busy={pending !== undefined}
           disabled={!typed.trim()}

@@ -2,13 +2,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { fromServer, t } from "@field/rules/platform/translate";
+
 import { Text } from "~/components/ui";
 import { corner, palette, space, tint } from "~/styles";
 
 export function Question({ text }: { text: string }): ReactElement {
   return (
-    <View role="group" aria-label="You asked" style={styles.bubble}>
-      <Text>{text}</Text>
+    <View role="group" aria-label={t("You asked")} style={styles.bubble}>
+      <Text>{fromServer(text)}</Text>
     </View>
   );
 }

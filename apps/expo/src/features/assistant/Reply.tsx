@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
 import type {
   AssistantAction,
   AssistantReply,
@@ -16,7 +17,7 @@ function SaveScript({ script }: AssistantAction): ReactElement {
   const save = useMutation(
     trpc.scripts.create.mutationOptions({
       onSuccess: () => {
-        toast("Script saved");
+        toast(t("Script saved"));
         return queryClient.invalidateQueries(trpc.scripts.pathFilter());
       },
     }),
@@ -25,7 +26,7 @@ function SaveScript({ script }: AssistantAction): ReactElement {
   if (saved)
     return (
       <Button
-        label="Open script"
+        label={t("Open script")}
         icon="check"
         variant="secondary"
         compact
@@ -36,7 +37,7 @@ function SaveScript({ script }: AssistantAction): ReactElement {
     <>
       {save.error && <Banner tone="error" message={errorMessage(save.error)} />}
       <Button
-        label="Save as script"
+        label={t("Save as script")}
         variant="secondary"
         compact
         busy={save.isPending}
@@ -60,11 +61,11 @@ function Paragraph({ text }: { text: string }): ReactElement {
 export function Reply({ text, actions }: AssistantReply): ReactElement {
   const copy = () =>
     copyText(text).then(
-      () => toast("Copied"),
-      () => toast("Could not copy. Select the text instead."),
+      () => toast(t("Copied")),
+      () => toast(t("Could not copy. Select the text instead.")),
     );
   return (
-    <Card aria-label="Assistant's answer">
+    <Card aria-label={t("Assistant's answer")}>
       {text.split(/\n{2,}/).map((paragraph, at) => (
         <Paragraph key={at} text={paragraph} />
       ))}
@@ -73,7 +74,7 @@ export function Reply({ text, actions }: AssistantReply): ReactElement {
           <SaveScript key={action.script.title} {...action} />
         ))}
         <Button
-          label="Copy"
+          label={t("Copy")}
           icon="copy"
           variant="link"
           compact

@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 
 import { SUGGESTIONS } from "@field/rules/assistant/assistant-request";
+import { t } from "@field/rules/platform/translate";
 import { reportsFor } from "@field/validators/assistant/assistant-options";
 
 import { Chip, ChipRow } from "~/components/ui";
@@ -22,12 +23,12 @@ export function Suggestions({
 }: SuggestionsProps): ReactElement {
   const { role } = useMember();
   return (
-    <ChipRow label="Suggestions" scroll={scroll}>
+    <ChipRow label={t("Suggestions")} scroll={scroll}>
       {[...reportsFor(role), ...(["script", "message"] as const)].map(
         (request) => (
           <Chip
             key={request}
-            label={SUGGESTIONS[request]}
+            label={t(SUGGESTIONS[request])}
             disabled={disabled}
             onPress={
               request === "turf"

@@ -4,6 +4,7 @@ import { useRef } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
 import type { AssistantMessage } from "@field/validators/assistant/assistant";
 
 import { Loading } from "~/components/ui";
@@ -25,7 +26,7 @@ export function Transcript({
     scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   return (
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-      <View role="log" aria-label="Conversation" style={styles.stack}>
+      <View role="log" aria-label={t("Conversation")} style={styles.stack}>
         {messages.map(({ id, role, text, actions }, at) =>
           role === "user" ? (
             <View

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useQuery } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
+
 import {
   Column,
   ListRow,
@@ -26,18 +28,20 @@ export function TurfSheet({ onChoose, onClose }: TurfSheetProps): ReactElement {
   );
   const [search, setSearch] = useState("");
   return (
-    <Sheet title="Analyze a turf" onClose={onClose}>
+    <Sheet title={t("Analyze a turf")} onClose={onClose}>
       <QueryView query={query}>
         {({ turfs }) => (
           <Column gap="none">
             {turfs.length === 0 && (
               <Text tone="muted">
-                You have no turfs yet. An organizer cuts them from a saved list.
+                {t(
+                  "You have no turfs yet. An organizer cuts them from a saved list.",
+                )}
               </Text>
             )}
             {turfs.length > MOST_SHOWN && (
               <SearchField
-                label="Search all turfs"
+                label={t("Search all turfs")}
                 value={search}
                 onChangeText={setSearch}
               />

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import { ASSISTANT_UNAVAILABLE } from "@field/validators/assistant/assistant-options";
 
 import { errorMessage, errorStatus, queryClient, trpc } from "~/lib/api";
@@ -39,7 +40,7 @@ export function useAsking(): Asking {
     pending: isPending ? variables.message : undefined,
     failure: error
       ? {
-          message: wasRefused ? errorMessage(error) : ASSISTANT_UNAVAILABLE,
+          message: wasRefused ? errorMessage(error) : t(ASSISTANT_UNAVAILABLE),
           retry: () => mutate(variables),
         }
       : undefined,

@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Text } from "~/components/ui";
 
 export function NotAFiling(): ReactElement {
   return (
     <Text variant="small" tone="muted">
-      This tracks a petition drive. It is not a legal filing: ask your election
-      office what it accepts.
+      {t(
+        "This tracks a petition drive. It is not a legal filing: ask your election office what it accepts.",
+      )}
     </Text>
   );
 }

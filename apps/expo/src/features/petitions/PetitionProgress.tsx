@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 
 import { petitionProgress } from "@field/rules/petitions/petition-progress";
+import { t } from "@field/rules/platform/translate";
 import type { Petition } from "@field/validators/petitions/petitions";
 
 import { Column, ProgressBar, Row, Text } from "~/components/ui";
@@ -15,14 +16,14 @@ export function PetitionProgress({
     <Column gap="sm">
       <Row spread wrap>
         <Text variant="small" tone="muted">
-          Valid signatures
+          {t("Valid signatures")}
         </Text>
         <Text variant="strong" testID="petition-progress">
           {petitionProgress(validCount, threshold)}
         </Text>
       </Row>
       <ProgressBar
-        label="Valid signatures"
+        label={t("Valid signatures")}
         value={validCount}
         total={threshold}
         color={palette.petitions}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { SIGNATURE_WORDS } from "@field/rules/petitions/petition-progress";
+import { t } from "@field/rules/platform/translate";
 
 import { Badge } from "~/components/ui";
 
@@ -18,5 +19,5 @@ export function StatusBadge({
 }: {
   status: keyof typeof SIGNATURE_WORDS;
 }): ReactElement {
-  return <Badge label={SIGNATURE_WORDS[status]} tone={TONES[status]} />;
+  return <Badge label={t(SIGNATURE_WORDS[status])} tone={TONES[status]} />;
 }

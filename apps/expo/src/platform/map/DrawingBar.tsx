@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import type { DrawnShape } from "@field/validators/map/filters";
 
 import { Button, IconButton, Row, Text } from "~/components/ui";
@@ -26,21 +27,28 @@ export function DrawingBar({
       <Row gap="xs">
         <IconButton
           icon="x"
-          label="Stop drawing"
+          label={t("Stop drawing")}
           variant="plain"
           onPress={stop}
         />
         <Text variant="small" role="status" style={{ flexShrink: 1 }}>
-          {shape ? `${corners.length} corners` : "Tap each corner"}
+          {shape
+            ? t("{total} corners", { total: corners.length })
+            : t("Tap each corner")}
         </Text>
         <IconButton
           icon="corner-up-left"
-          label="Remove last corner"
+          label={t("Remove last corner")}
           variant="plain"
           disabled={corners.length === 0}
           onPress={undoCorner}
         />
-        <Button label="Finish" compact disabled={!shape} onPress={finish} />
+        <Button
+          label={t("Finish")}
+          compact
+          disabled={!shape}
+          onPress={finish}
+        />
       </Row>
     </MapPanel>
   );

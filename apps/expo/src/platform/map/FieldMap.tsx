@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Bounds } from "@field/rules/platform/bounds";
 import { MAP_THEMES } from "@field/rules/platform/map-themes";
+import { t } from "@field/rules/platform/translate";
 
 import { Column, IconButton, useIsWide } from "~/components/ui";
 import { space } from "~/styles";
@@ -91,20 +92,20 @@ export function FieldMap(props: FieldMapProps): ReactElement {
           {isWide && (
             <IconButton
               icon="plus"
-              label="Zoom in"
+              label={t("Zoom in")}
               onPress={() => canvas.current?.zoomBy(1)}
             />
           )}
           {isWide && (
             <IconButton
               icon="minus"
-              label="Zoom out"
+              label={t("Zoom out")}
               onPress={() => canvas.current?.zoomBy(-1)}
             />
           )}
           <IconButton
             icon="maximize"
-            label="Recenter"
+            label={t("Recenter")}
             onPress={() => canvas.current?.fitTo(bounds)}
           />
         </Column>

@@ -11,6 +11,7 @@ import NativeMap, { PROVIDER_GOOGLE } from "react-native-maps";
 
 import type { LngLat } from "@field/rules/platform/bounds";
 import { googleMapStyle, MAP_THEMES } from "@field/rules/platform/map-themes";
+import { t } from "@field/rules/platform/translate";
 
 import { corner, space, typeface } from "~/styles";
 import { CAMERA_MS, CREDIT_ROOM, FOLLOW_CAMERA } from "./map-metrics";
@@ -133,7 +134,7 @@ export function MapCanvas(props: MapCanvasProps) {
             },
           ]}
         >
-          Zoom in to see everything here
+          {t("Zoom in to see everything here")}
         </Text>
       )}
     </View>

@@ -1,6 +1,8 @@
 import type { ComponentType } from "react";
 import { useEffect, useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import type { MapCanvasProps } from "./types";
 import { MapMessage } from "./web/MapMessage";
 
@@ -8,7 +10,9 @@ function NotLoaded({ themeName }: MapCanvasProps) {
   return (
     <MapMessage
       themeName={themeName}
-      text="The map could not be loaded. Check your connection, then reload the page."
+      text={t(
+        "The map could not be loaded. Check your connection, then reload the page.",
+      )}
     />
   );
 }

@@ -1,7 +1,13 @@
 import type { ReactNode } from "react";
 import type { Metadata } from "next";
 
+import {
+  APP_LANGUAGE_TABLE,
+  APP_LANGUAGES,
+} from "@field/rules/platform/app-languages";
+
 import { Article } from "../Article";
+import { readersLanguage } from "../readers-language";
 import { fetchFlyer } from "./fetch-flyer";
 import { InviteFlyer } from "./InviteFlyer";
 import { PrintFlyer } from "./PrintFlyer";
@@ -13,8 +19,9 @@ export default async function FlyerPage({
 }: {
   searchParams: Promise<Record<string, string | string[] | undefined>>;
 }): Promise<ReactNode> {
-  const { code = "", key = "" } = await searchParams;
+  const { code = "", key = "", language: named } = await searchParams;
   const flyer = await fetchFlyer(String(code), String(key));
+  const language = await readersLanguage(named);
   if ("message" in flyer)
     return (
       <Article title="No flyer to print">
@@ -31,9 +38,19 @@ export default async function FlyerPage({
           Anyone who sees this flyer can join and see the voters in its
           assignments. Post it only where you trust the room.
         </p>
+        {APP_LANGUAGES.filter((other) => other !== language).map((other) => (
+          <a
+            key={other}
+            lang={other}
+            href={`?${new URLSearchParams({ code: String(code), key: String(key), language: other }).toString()}`}
+            className="text-link py-3 underline"
+          >
+            {APP_LANGUAGE_TABLE[other].name}
+          </a>
+        ))}
         <PrintFlyer />
       </div>
-      <InviteFlyer {...flyer} />
+      <InviteFlyer {...flyer} language={language} />
     </main>
   );
 }

@@ -4,7 +4,7 @@ import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { attempt } from "@field/db/schema/contacts/attempts";
 import { filterCharts } from "@field/rules/map/filter-charts";
-import { counted } from "@field/rules/platform/wording";
+import { inLanguage, plural, t } from "@field/rules/platform/translate";
 
 import { dispatchedTo } from "../../doors";
 import { profileVoters } from "../../map";
@@ -41,40 +41,64 @@ export async function districtProfile(request: ReportRequest): Promise<Report> {
     ? await read((scope) => ownVoters(scope, member))
     : undefined;
   const profile = await profileVoters(request, {}, { among });
-  const { count, doors, callableNumbers, charts } = profile;
-  if (!count)
+  return inLanguage(request.language, () => {
+    const { count, doors, callableNumbers, charts } = profile;
+    if (!count)
+      return {
+        facts: [
+          among
+            ? t(
+                "I can profile the voters in your own turfs and calls, and there are none yet.",
+              )
+            : t("The campaign has no voters yet. Import a voter file first."),
+        ],
+      };
+
+    const parties = charts.parties.map(({ value, count }) => ({
+      value: value && quote(value),
+      count,
+    }));
+    // Scores, and what voters told other people, are not a member's own work.
+    const shown = {
+      ...charts,
+      parties,
+      ...(among && { supportScore: [], statedSupport: [] }),
+    };
     return {
       facts: [
-        among
-          ? "I can profile the voters in your own turfs and calls, and there are none yet."
-          : "The campaign has no voters yet. Import a voter file first.",
+        t(
+          "{where} {voters}, with {doors} to knock and {numbers} that can be called.",
+          {
+            where: among
+              ? t("Your turfs and calls cover")
+              : t("The district has"),
+            voters: plural(count, "# voter", "# voters"),
+            doors: plural(doors, "# door", "# doors"),
+            numbers: plural(
+              callableNumbers,
+              "# phone number",
+              "# phone numbers",
+            ),
+          },
+        ),
+        ...filterCharts({}, { ...profile, charts: shown }).flatMap(
+          ({ title, bars, rest, restLabel }) =>
+            breakdown(
+              t(title),
+              [
+                ...bars.map((bar): [string, number] => [
+                  t(bar.label),
+                  bar.count,
+                ]),
+                [
+                  t(restLabel).replace(/^./, (first) => first.toUpperCase()),
+                  rest,
+                ],
+              ],
+              count,
+            ),
+        ),
       ],
     };
-
-  const parties = charts.parties.map(({ value, count }) => ({
-    value: value && quote(value),
-    count,
-  }));
-  // Scores, and what voters told other people, are not a member's own work.
-  const shown = {
-    ...charts,
-    parties,
-    ...(among && { supportScore: [], statedSupport: [] }),
-  };
-  return {
-    facts: [
-      `${among ? "Your turfs and calls cover" : "The district has"} ${counted(count, "voter")}, with ${counted(doors, "door")} to knock and ${counted(callableNumbers, "phone number")} that can be called.`,
-      ...filterCharts({}, { ...profile, charts: shown }).flatMap(
-        ({ title, bars, rest, restLabel }) =>
-          breakdown(
-            title,
-            [
-              ...bars.map((bar): [string, number] => [bar.label, bar.count]),
-              [restLabel.replace(/^./, (first) => first.toUpperCase()), rest],
-            ],
-            count,
-          ),
-      ),
-    ],
-  };
+  });
 }

@@ -2,7 +2,8 @@ import { desc, eq, sql } from "drizzle-orm";
 
 import { ofCampaign } from "@field/db";
 import { attempt } from "@field/db/schema/contacts/attempts";
-import { counted, QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
+import { inLanguage, plural, t } from "@field/rules/platform/translate";
+import { QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
 import type { Answers } from "@field/validators/contacts/scripts";
 import { traitSql } from "@field/validators/platform/outcomes";
 
@@ -43,47 +44,58 @@ export async function fieldFeedback(request: ReportRequest): Promise<Report> {
       .limit(MOST.conversations),
     questions: await readQuestions(scope),
   }));
-  if (!talks.length)
+  return inLanguage(request.language, () => {
+    if (!talks.length)
+      return {
+        facts: [
+          t(
+            "{who} logged no conversations yet, so there is no feedback to summarize.",
+            { who: own ? t("You have") : t("The team has") },
+          ),
+        ],
+      };
+
+    const notes = talks.map(({ notes }) => notes).filter(Boolean);
+    const counts = {
+      talks: plural(talks.length, "# conversation", "# conversations"),
+      notes: plural(notes.length, "# note", "# notes"),
+    };
+    const answered = questions
+      .map(({ key, text, options }) => ({
+        text,
+        chosen: talks
+          .flatMap(({ answers }) => answers[key] ?? [])
+          .filter((option) => options.includes(option)),
+      }))
+      .sort((a, b) => b.chosen.length - a.chosen.length)
+      .slice(0, MOST.questions);
     return {
       facts: [
-        `${own ? "You have" : "The team has"} logged no conversations yet, so there is no feedback to summarize.`,
-      ],
-    };
-
-  const notes = talks.map(({ notes }) => notes).filter(Boolean);
-  const answered = questions
-    .map(({ key, text, options }) => ({
-      text,
-      chosen: talks
-        .flatMap(({ answers }) => answers[key] ?? [])
-        .filter((option) => options.includes(option)),
-    }))
-    .sort((a, b) => b.chosen.length - a.chosen.length)
-    .slice(0, MOST.questions);
-  return {
-    facts: [
-      `This is from ${own ? "your" : "the team's"} latest ${counted(talks.length, "conversation")}, with ${counted(notes.length, "note")}.`,
-      ...supportBreakdown(
-        (level) => talks.filter(({ support }) => support === level).length,
-      ),
-      ...answered.flatMap(({ text, chosen }) =>
-        breakdown(
-          `“${quote(text)}”`,
-          tallyOf(chosen).map(([option, count]) => [quote(option), count]),
+        own
+          ? t("This is from your latest {talks}, with {notes}.", counts)
+          : t("This is from the team's latest {talks}, with {notes}.", counts),
+        ...supportBreakdown(
+          (level) => talks.filter(({ support }) => support === level).length,
         ),
-      ),
-      ...breakdown(
-        "In quality conversations",
-        tallyOf(
-          talks.flatMap(({ reasons }) =>
-            reasons.map((reason) => QUALITY_REASON_WORDS[reason]),
+        ...answered.flatMap(({ text, chosen }) =>
+          breakdown(
+            `“${quote(text)}”`,
+            tallyOf(chosen).map(([option, count]) => [quote(option), count]),
           ),
         ),
-      ),
-    ],
-    // Cut after redaction: half a name may be an everyday word.
-    notes: notes
-      .slice(0, MOST.notes)
-      .map((note) => quote(note).slice(0, MOST.noteLength)),
-  };
+        ...breakdown(
+          "In quality conversations",
+          tallyOf(
+            talks.flatMap(({ reasons }) =>
+              reasons.map((reason) => t(QUALITY_REASON_WORDS[reason])),
+            ),
+          ),
+        ),
+      ],
+      // Cut after redaction: half a name may be an everyday word.
+      notes: notes
+        .slice(0, MOST.notes)
+        .map((note) => quote(note).slice(0, MOST.noteLength)),
+    };
+  });
 }

@@ -3,7 +3,8 @@ import { sumBy } from "es-toolkit";
 import { channelAskedAbout } from "@field/rules/assistant/assistant-request";
 import { isContact } from "@field/rules/contacts/is-contact";
 import { DAY_MS } from "@field/rules/platform/durations";
-import { counted, formatCount } from "@field/rules/platform/wording";
+import { inLanguage, plural, t } from "@field/rules/platform/translate";
+import { formatCount } from "@field/rules/platform/wording";
 import type { Channel } from "@field/validators/platform/enums";
 import { CHANNELS } from "@field/validators/platform/enums";
 import type { Outcome } from "@field/validators/platform/outcomes";
@@ -33,10 +34,6 @@ const LAST_WEEK = `
   select count(*) filter (where channel = 'phone') as phone, count(*) filter (where channel = 'door') as door
   from attempt where campaign_id = $1 and stands and captured_at > $3 and ${WHOSE}`;
 
-const CHANNEL_WORDS: Record<Channel, string> = {
-  phone: "call",
-  door: "door result",
-};
 function channelFacts(
   who: string,
   channel: Channel,
@@ -45,20 +42,41 @@ function channelFacts(
   isAskedAbout: boolean,
 ): string[] {
   const results = sumBy(groups, ({ results }) => results);
-  if (!results)
-    return isAskedAbout
-      ? [`${who} logged no ${CHANNEL_WORDS[channel]}s yet.`]
-      : [];
+  const [none, work] =
+    channel === "phone"
+      ? [
+          t("{who} logged no calls yet.", { who }),
+          plural(results, "# call", "# calls"),
+        ]
+      : [
+          t("{who} logged no door results yet.", { who }),
+          plural(results, "# door result", "# door results"),
+        ];
+  if (!results) return isAskedAbout ? [none] : [];
   const contacts = sumBy(groups.filter(isContact), ({ results }) => results);
   return [
-    `${who} logged ${counted(results, CHANNEL_WORDS[channel])}, ${formatCount(recent)} in the last 7 days. ${formatCount(contacts)} reached the voter (${percent(contacts, results)}), with ${counted(
-      sumBy(groups, ({ quality }) => quality),
-      "quality conversation",
-    )}.`,
+    t(
+      "{who} logged {work}, {recent} in the last 7 days. {contacts} reached the voter ({share}), with {quality}.",
+      {
+        who,
+        work,
+        recent: formatCount(recent),
+        contacts: formatCount(contacts),
+        share: percent(contacts, results),
+        quality: plural(
+          sumBy(groups, ({ quality }) => quality),
+          "# quality conversation",
+          "# quality conversations",
+        ),
+      },
+    ),
     ...breakdown(
-      "Most common results",
+      t("Most common results"),
       largest(
-        groups.map(({ outcome, results }) => [OUTCOME_WORDS[outcome], results]),
+        groups.map(({ outcome, results }) => [
+          t(OUTCOME_WORDS[outcome]),
+          results,
+        ]),
       ),
       results,
     ),
@@ -79,32 +97,34 @@ export async function performanceReport(
       ]),
     }),
   );
-  const who = own ? "You have" : "The team has";
-  if (!groups.length)
-    return { facts: [`${who} logged no calls or doors yet.`] };
-  const names = new Map(
-    groups.map(({ memberId, memberName }) => [memberId, memberName]),
-  );
-  const leaders = own
-    ? []
-    : largest(groups.map(({ memberId, quality }) => [memberId, quality]));
-  const asked = channelAskedAbout(request.question);
-  const channels = [...new Set([asked ?? CHANNELS[0], ...CHANNELS])];
-  return {
-    facts: [
-      ...channels.flatMap((channel) =>
-        channelFacts(
-          who,
-          channel,
-          groups.filter((group) => group.channel === channel),
-          lastWeek[0]![channel],
-          channel === asked,
+  return inLanguage(request.language, () => {
+    const who = own ? t("You have") : t("The team has");
+    if (!groups.length)
+      return { facts: [t("{who} logged no calls or doors yet.", { who })] };
+    const names = new Map(
+      groups.map(({ memberId, memberName }) => [memberId, memberName]),
+    );
+    const leaders = own
+      ? []
+      : largest(groups.map(({ memberId, quality }) => [memberId, quality]));
+    const asked = channelAskedAbout(request.question);
+    const channels = [...new Set([asked ?? CHANNELS[0], ...CHANNELS])];
+    return {
+      facts: [
+        ...channels.flatMap((channel) =>
+          channelFacts(
+            who,
+            channel,
+            groups.filter((group) => group.channel === channel),
+            lastWeek[0]![channel],
+            channel === asked,
+          ),
         ),
-      ),
-      ...breakdown(
-        "Most quality conversations",
-        leaders.map(([id, count]) => [request.name(names.get(id)!), count]),
-      ),
-    ],
-  };
+        ...breakdown(
+          t("Most quality conversations"),
+          leaders.map(([id, count]) => [request.name(names.get(id)!), count]),
+        ),
+      ],
+    };
+  });
 }

@@ -1,5 +1,6 @@
 import { sumBy } from "es-toolkit";
 
+import { t } from "@field/rules/platform/translate";
 import {
   formatCount,
   SUPPORT_LEVELS,
@@ -41,11 +42,11 @@ export function supportBreakdown(
   countAt: (level: number) => number | undefined,
 ): string[] {
   const tally: Tally = SUPPORT_LEVELS.map((level) => [
-    SUPPORT_WORDS[level]!,
+    t(SUPPORT_WORDS[level]!),
     countAt(level) ?? 0,
   ]);
   return breakdown(
-    "Support, among those who said",
+    t("Support, among those who said"),
     tally,
     sumBy(tally, ([, count]) => count),
   );

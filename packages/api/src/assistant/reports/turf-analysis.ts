@@ -1,5 +1,6 @@
 import { wordsOf } from "@field/rules/assistant/redact";
-import { counted, formatCount } from "@field/rules/platform/wording";
+import { inLanguage, plural, t } from "@field/rules/platform/translate";
+import { formatCount } from "@field/rules/platform/wording";
 import {
   DOOR_OUTCOMES,
   OUTCOME_WORDS,
@@ -36,7 +37,16 @@ function progress({
   contacted,
   voters,
 }: TurfFigures): string {
-  return `${formatCount(doorsKnocked)} of ${counted(doors, "door")} knocked (${percent(doorsKnocked, doors)}), and ${formatCount(contacted)} of ${counted(voters, "voter")} contacted`;
+  return t(
+    "{knocked} of {doors} knocked ({share}), and {contacted} of {voters} contacted",
+    {
+      knocked: formatCount(doorsKnocked),
+      doors: plural(doors, "# door", "# doors"),
+      share: percent(doorsKnocked, doors),
+      contacted: formatCount(contacted),
+      voters: plural(voters, "# voter", "# voters"),
+    },
+  );
 }
 
 function nextStep({
@@ -46,11 +56,22 @@ function nextStep({
   doorsDone,
   unopened,
 }: TurfFigures): string {
-  if (status === "draft") return "It has not been dispatched yet.";
-  if (status === "complete") return "It is complete.";
-  const left = `Still to do: ${counted(doors - doorsKnocked, "door")} not yet knocked, and ${formatCount(doorsKnocked - doorsDone)} to try again.`;
+  if (status === "draft") return t("It has not been dispatched yet.");
+  if (status === "complete") return t("It is complete.");
+  const again = formatCount(doorsKnocked - doorsDone);
+  const left = plural(
+    doors - doorsKnocked,
+    "Still to do: # door not yet knocked, and {again} to try again.",
+    "Still to do: # doors not yet knocked, and {again} to try again.",
+    { again },
+  );
   return unopened
-    ? `${left} ${counted(unopened, "volunteer has", "volunteers have")} not opened it.`
+    ? plural(
+        unopened,
+        "{left} # volunteer has not opened it.",
+        "{left} # volunteers have not opened it.",
+        { left },
+      )
     : left;
 }
 
@@ -63,41 +84,57 @@ export async function turfAnalysis(request: ReportRequest): Promise<Report> {
       return turfsMeant(all, question);
     }),
   );
-  const [turf] = turfs;
-  if (!turf)
+  return inLanguage(request.language, () => {
+    const [turf] = turfs;
+    if (!turf)
+      return {
+        facts: [
+          limitedTo(request)
+            ? t("No turf has been dispatched to you yet.")
+            : t("There are no turfs yet. Cut one from a saved list."),
+        ],
+      };
+    const shown = turfs.length;
+    const all = limitedTo(request)
+      ? plural(visible, "your # turf", "your # turfs")
+      : plural(visible, "the # turf", "the # turfs");
+    if (shown > 1)
+      return {
+        facts: [
+          shown < visible
+            ? t(
+                "Here are {shown} of {all}, latest first. Name one for a closer look.",
+                { shown, all },
+              )
+            : t("Here are {all}, latest first. Name one for a closer look.", {
+                all,
+              }),
+          turfs
+            .map(
+              (each) =>
+                `• ${name(each.name)}: ${each.status === "draft" ? t("not dispatched") : progress(each)}`,
+            )
+            .join("\n"),
+        ],
+      };
     return {
       facts: [
-        limitedTo(request)
-          ? "No turf has been dispatched to you yet."
-          : "There are no turfs yet. Cut one from a saved list.",
-      ],
-    };
-  if (turfs.length > 1)
-    return {
-      facts: [
-        `Here are ${turfs.length < visible ? `${turfs.length} of ` : ""}${limitedTo(request) ? "your" : "the"} ${counted(visible, "turf")}, latest first. Name one for a closer look.`,
-        turfs
-          .map(
-            (each) =>
-              `• ${name(each.name)}: ${each.status === "draft" ? "not dispatched" : progress(each)}`,
-          )
-          .join("\n"),
-      ],
-    };
-  return {
-    facts: [
-      `${name(turf.name)} has ${progress(turf)}.`,
-      ...breakdown(
-        "Results",
-        largest(
-          DOOR_OUTCOMES.map((outcome) => [
-            OUTCOME_WORDS[outcome],
-            turf.outcomes[outcome] ?? 0,
-          ]),
+        t("{name} has {progress}.", {
+          name: name(turf.name),
+          progress: progress(turf),
+        }),
+        ...breakdown(
+          t("Results"),
+          largest(
+            DOOR_OUTCOMES.map((outcome) => [
+              t(OUTCOME_WORDS[outcome]),
+              turf.outcomes[outcome] ?? 0,
+            ]),
+          ),
         ),
-      ),
-      ...supportBreakdown((level) => turf.support[level]),
-      nextStep(turf),
-    ],
-  };
+        ...supportBreakdown((level) => turf.support[level]),
+        nextStep(turf),
+      ],
+    };
+  });
 }

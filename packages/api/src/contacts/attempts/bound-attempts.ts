@@ -81,7 +81,7 @@ export function handOutProblem(
     ).length;
   return used < (capture.outcome ? most : 2 * most)
     ? undefined
-    : `You have already logged this voter ${most} times since they were handed to you.`;
+    : /* i18n */ `You have already logged this voter ${most} times since they were handed to you.`;
 }
 
 /** The notes and answers that count against the sender's hour. Short ones do not, so that an ordinary save writes no count. */

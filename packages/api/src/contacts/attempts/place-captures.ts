@@ -46,10 +46,15 @@ export async function placeCaptures(
       voterOrdinal === null
         ? await survivorOf(scope, capture.voterId)
         : { id: capture.voterId, ordinal: voterOrdinal };
-    if (savedBy) refusals.set(capture.id, "Another result has this id.");
-    else if (!voter) refusals.set(capture.id, "That voter was not found.");
+    if (savedBy)
+      refusals.set(capture.id, /* i18n */ "Another result has this id.");
+    else if (!voter)
+      refusals.set(capture.id, /* i18n */ "That voter was not found.");
     else if (supersededBelongsTo && supersededBelongsTo !== member.id)
-      refusals.set(capture.id, "You can change only your own results.");
+      refusals.set(
+        capture.id,
+        /* i18n */ "You can change only your own results.",
+      );
     else
       placed.push({
         ...capture,

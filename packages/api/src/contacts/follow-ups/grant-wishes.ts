@@ -29,7 +29,7 @@ async function lockWish(
 ): Promise<FollowUp> {
   const asked = await lockFollowUp(scope, member, id);
   if (member.role !== "admin" && !wantsTo(wish, asked))
-    throw refuse("FORBIDDEN", `This voter did not ask to ${wish}.`);
+    throw refuse("FORBIDDEN", /* i18n */ `This voter did not ask to ${wish}.`);
   return asked;
 }
 
@@ -61,7 +61,7 @@ export async function inviteVoter(
     if (status !== "expired" && member.role !== "admin")
       throw refuse(
         "CONFLICT",
-        "Their invite was used or revoked. Ask an admin for another.",
+        /* i18n */ "Their invite was used or revoked. Ask an admin for another.",
       );
   }
   const made = await storeInvite(scope, secretKey, {

@@ -67,7 +67,7 @@ export async function updateFollowUp(
   if (member.role !== "admin" && (ownerId !== undefined || dueOn))
     throw refuse(
       "FORBIDDEN",
-      "Only an admin sets a follow-up's owner or due date.",
+      /* i18n */ "Only an admin sets a follow-up's owner or due date.",
     );
   if (ownerId) found(await currentMember(scope, { id: ownerId }), "member");
   const doneAt = done ? scope.now : null;
@@ -79,7 +79,7 @@ export async function updateFollowUp(
     if (owner) changedIn(scope, rooms.member(owner), "followUps");
   if (ownerId && ownerId !== before.ownerId && ownerId !== member.id)
     await notify(scope, [ownerId], {
-      text: `A follow-up is yours: ${before.title}`,
+      text: /* i18n */ `A follow-up is yours: ${before.title}`,
       path: "/my-follow-ups",
     });
 }

@@ -34,7 +34,7 @@ export async function findCode(
   if (!row)
     throw refuse(
       "NOT_FOUND",
-      "That code was not found. Check it and try again.",
+      /* i18n */ "That code was not found. Check it and try again.",
     );
   return { ...row, code };
 }
@@ -63,7 +63,7 @@ async function judgeGuess(
     if (position > limit.allowed)
       throw refuse(
         "TOO_MANY_REQUESTS",
-        "Too many wrong codes were tried. Scan the invite's QR code or open its link instead.",
+        /* i18n */ "Too many wrong codes were tried. Scan the invite's QR code or open its link instead.",
       );
   }
 }

@@ -12,9 +12,12 @@ export type OfferedInvite = Omit<
 >;
 
 const REFUSALS = {
-  expired: "That code has expired. Ask your organizer for a new one.",
-  revoked: "That code was revoked. Ask your organizer for a new one.",
-  used_up: "That code has been used up. Ask your organizer for a new one.",
+  expired:
+    /* i18n */ "That code has expired. Ask your organizer for a new one.",
+  revoked:
+    /* i18n */ "That code was revoked. Ask your organizer for a new one.",
+  used_up:
+    /* i18n */ "That code has been used up. Ask your organizer for a new one.",
 };
 
 export async function loadInvite(
@@ -67,7 +70,7 @@ export async function returningMember(
   )
     throw refuse(
       "CONFLICT",
-      "That return code no longer applies. Sign in, or ask your organizer for an invite.",
+      /* i18n */ "That return code no longer applies. Sign in, or ask your organizer for an invite.",
     );
   return member;
 }
@@ -82,11 +85,11 @@ export function ensureSamePerson(
   if (bearer && outranks(bearer.role, returning.role))
     throw refuse(
       "CONFLICT",
-      `That return code is for ${name}, whose role is below yours, so the two cannot be merged.`,
+      /* i18n */ `That return code is for ${name}, whose role is below yours, so the two cannot be merged.`,
     );
   if (!saidSo)
     throw refuse(
       "CONFLICT",
-      `That return code is for ${name}, and someone is already signed in here. Say whether these are one person.`,
+      /* i18n */ `That return code is for ${name}, and someone is already signed in here. Say whether these are one person.`,
     );
 }

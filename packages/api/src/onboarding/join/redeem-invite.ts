@@ -27,7 +27,7 @@ export async function admitNewcomer(
   userId: string,
   { name, secondsTaken }: JoinRequest,
 ): Promise<Admitted> {
-  if (!name) throw refuse("BAD_REQUEST", "Enter your name.");
+  if (!name) throw refuse("BAD_REQUEST", /* i18n */ "Enter your name.");
   const { role, assignmentIds } = invite;
   const id = await admitMember(scope, {
     userId,

@@ -18,7 +18,7 @@ export async function staffAssignment(
     seen,
   );
   await notify(scope, added, {
-    text: `You have calls to make: ${name}`,
+    text: /* i18n */ `You have calls to make: ${name}`,
     path: `/call/${id}`,
   });
 }

@@ -87,7 +87,10 @@ export function permitted<Row extends { allowed: boolean }>(
 ): Row {
   const assignment = found(row, "phone assignment");
   if (!assignment.allowed)
-    throw refuse("FORBIDDEN", "You are not on this phone assignment.");
+    throw refuse(
+      "FORBIDDEN",
+      /* i18n */ "You are not on this phone assignment.",
+    );
   return assignment;
 }
 

@@ -33,7 +33,7 @@ export async function setCaptain(
   if (!captain) return;
   changedIn(scope, rooms.member(captain.id), "assignments");
   await notify(scope, [captain.id], {
-    text: `You are the captain of ${name}`,
+    text: /* i18n */ `You are the captain of ${name}`,
     path: `/floor/${id}`,
   });
 }

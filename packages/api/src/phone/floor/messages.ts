@@ -52,7 +52,7 @@ export async function sendMessage(
   if (sent >= FLOOR_LIMITS.messagesPerHour)
     throw refuse(
       "TOO_MANY_REQUESTS",
-      `You can send ${FLOOR_LIMITS.messagesPerHour} messages an hour. Try again later.`,
+      /* i18n */ `You can send ${FLOOR_LIMITS.messagesPerHour} messages an hour. Try again later.`,
     );
   const sender = found(await currentMember(scope, { id: senderId }), "member");
   const [saved] = await db

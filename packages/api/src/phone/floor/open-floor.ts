@@ -51,7 +51,10 @@ export async function openFloor(
 ): Promise<OpenFloor> {
   const floor = await readFloor(scope, id);
   if (!mayRun(member, floor))
-    throw refuse("FORBIDDEN", "You are not the captain of this phone bank.");
+    throw refuse(
+      "FORBIDDEN",
+      /* i18n */ "You are not the captain of this phone bank.",
+    );
   const { name, status, timeZones } = await loadAssignment(scope, id);
   const [zone = "America/Chicago"] = timeZones.toSorted();
   const [day] = await scope.sql<{ start: Date }>(DAY_START, [scope.now, zone]);

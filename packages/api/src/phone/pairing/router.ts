@@ -35,7 +35,8 @@ async function pairingFor(ctx: RequestContext, key: string): Promise<Pairing> {
     ctx.services.now(),
     key,
   );
-  if (!pairing) throw refuse("NOT_FOUND", "This phone is no longer paired.");
+  if (!pairing)
+    throw refuse("NOT_FOUND", /* i18n */ "This phone is no longer paired.");
   await limitRequests(ctx, pairing.userId);
   return pairing;
 }

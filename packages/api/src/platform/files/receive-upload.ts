@@ -27,7 +27,7 @@ export async function receiveUpload<File>(
 ): Promise<Upload<File>> {
   const tooLarge = refuse(
     "PAYLOAD_TOO_LARGE",
-    `The file is over the limit of ${(maxBytes / 2 ** 20).toLocaleString("en-US")} MB.`,
+    /* i18n */ `The file is over the limit of ${(maxBytes / 2 ** 20).toLocaleString("en-US")} MB.`,
   );
   const noFile = refuse(
     "BAD_REQUEST",
@@ -35,7 +35,7 @@ export async function receiveUpload<File>(
   );
   const cutShort = refuse(
     "BAD_REQUEST",
-    "The upload was cut short. Try again.",
+    /* i18n */ "The upload was cut short. Try again.",
   );
   if (
     Number(request.headers["content-length"]) >

@@ -25,6 +25,6 @@ export async function limitCaptures(
   if ((await countUse(scope, scope.now, limit, amount)) > HOURLY_CAPTURES[kind])
     throw refuse(
       "TOO_MANY_REQUESTS",
-      `One person can upload ${WORDS[kind]} an hour. Send the rest later.`,
+      /* i18n */ `One person can upload ${WORDS[kind]} an hour. Send the rest later.`,
     );
 }

@@ -39,7 +39,7 @@ export async function limitRequests(
     setHeader("retry-after", `${seconds}`);
     throw refuse(
       "TOO_MANY_REQUESTS",
-      `This account is past its limit of ${formatCount(allowed)} requests a minute. Try again in ${counted(seconds, "second", "seconds")}.`,
+      /* i18n */ `This account is past its limit of ${formatCount(allowed)} requests a minute. Try again in ${counted(seconds, "second", "seconds")}.`,
     );
   }
   if (++tally.unreported < STEP) return;

@@ -45,12 +45,16 @@ export async function mergeAccounts(
   intoToken: string,
 ): Promise<void> {
   const into = await userWithToken(services, intoToken);
-  if (!into) throw refuse("BAD_REQUEST", "That sign-in has ended. Try again.");
+  if (!into)
+    throw refuse(
+      "BAD_REQUEST",
+      /* i18n */ "That sign-in has ended. Try again.",
+    );
   if (into.id === from.id) return;
   if (!(await describeAccount(services.database, from.id)).codeOnly)
     throw refuse(
       "CONFLICT",
-      "An account that has its own sign-in cannot be merged into another.",
+      /* i18n */ "An account that has its own sign-in cannot be merged into another.",
     );
   await moveAccount(services, from, into.id);
 }

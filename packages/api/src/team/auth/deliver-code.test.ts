@@ -60,6 +60,15 @@ test("with a mail server the code is mailed, not printed, and signs in", async (
   ).toBe(200);
 });
 
+test("the code is mailed in the language that it was asked for in", async () => {
+  await fetch(`${server.url}/auth/email-code`, {
+    method: "POST",
+    headers: { "content-type": "application/json", "accept-language": "es-MX" },
+    body: JSON.stringify({ email: "ana@example.test" }),
+  });
+  expect(inbox.pop().message).toMatch(/de acceso es \d{6}/);
+});
+
 test("mail that is refused is reported", async () => {
   expect(
     await callerFor(server).request("POST", "/auth/email-code", {

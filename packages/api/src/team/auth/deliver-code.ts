@@ -2,6 +2,8 @@ import { createTransport } from "nodemailer";
 
 import { EMAIL_CODE_MINUTES } from "@field/auth";
 import type { Settings } from "@field/env";
+import type { AppLanguage } from "@field/rules/platform/app-languages";
+import { inLanguage, t } from "@field/rules/platform/translate";
 
 import { logFailure, refuse } from "../../platform/errors";
 import { perServer } from "../../platform/services";
@@ -48,20 +50,26 @@ export async function deliverCode(
   services: Services,
   email: string,
   code: string,
+  language: AppLanguage,
 ): Promise<void> {
   if (!services.settings.SMTP_URL)
     return services.print(`Sign-in code for ${email}: ${code}`);
   try {
     await mailerOf(services).sendMail({
       to: { name: "", address: email },
-      subject: `${code} is your Campaign Field code`,
-      text: `Your sign-in code is ${code}\n\nIt works once, for ${EMAIL_CODE_MINUTES} minutes.\nIf you did not ask for it, ignore this message.\n`,
+      ...(await inLanguage(language, () => ({
+        subject: t("{code} is your Campaign Field code", { code }),
+        text: t(
+          "Your sign-in code is {code}\n\nIt works once, for {minutes} minutes.\nIf you did not ask for it, ignore this message.\n",
+          { code, minutes: EMAIL_CODE_MINUTES },
+        ),
+      }))),
     });
   } catch (error) {
     logFailure(services.log, error, { service: "mail" });
     throw refuse(
       "SERVICE_UNAVAILABLE",
-      "The code could not be sent. Check the address and try again.",
+      /* i18n */ "The code could not be sent. Check the address and try again.",
     );
   }
 }

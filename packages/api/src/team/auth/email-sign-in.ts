@@ -1,4 +1,5 @@
 import { emailCodes } from "@field/auth";
+import { closestLanguage } from "@field/rules/platform/app-languages";
 import type { SignedIn } from "@field/validators/team/accounts";
 
 import type { RequestContext } from "../../platform/context";
@@ -9,8 +10,10 @@ import { deliverCode } from "./deliver-code";
 import { askerOf, countEmailCode, countEmailCodeUsed } from "./sign-in-limits";
 
 const REFUSALS = {
-  wrong: "That code is not right. Check the newest code, or ask for another.",
-  spent: "That code has expired or was tried too often. Ask for a new one.",
+  wrong:
+    /* i18n */ "That code is not right. Check the newest code, or ask for another.",
+  spent:
+    /* i18n */ "That code has expired or was tried too often. Ask for a new one.",
 };
 
 const codesOf = perServer(({ database, secretKey, settings }) =>
@@ -27,6 +30,7 @@ export async function sendEmailCode(
     context.services,
     email,
     await codesOf(context.services).issue(email, asker, digits),
+    closestLanguage(context.request.headers["accept-language"]),
   );
   return { asker };
 }

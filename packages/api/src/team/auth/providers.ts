@@ -28,7 +28,7 @@ export function providerNamed(
 export function notSetUp(name: SignInProvider): Error {
   return refuse(
     "NOT_FOUND",
-    `Sign-in with ${PROVIDER_NAMES[name]} is not set up on this server.`,
+    /* i18n */ `Sign-in with ${PROVIDER_NAMES[name]} is not set up on this server.`,
   );
 }
 
@@ -41,7 +41,7 @@ export function providerFailure(
   logFailure(services.log, cause, { service: name });
   return refuse(
     "BAD_REQUEST",
-    `Sign-in with ${PROVIDER_NAMES[name]} did not work. Try again, or use an email code.`,
+    /* i18n */ `Sign-in with ${PROVIDER_NAMES[name]} did not work. Try again, or use an email code.`,
   );
 }
 

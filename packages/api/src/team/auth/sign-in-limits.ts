@@ -23,7 +23,7 @@ const fromNetwork = (context: RequestContext): SignInLimit => ({
   windowSeconds: 3_600,
   allowed: 300,
   message:
-    "Too many sign-ins were started from this network. Try again in an hour.",
+    /* i18n */ "Too many sign-ins were started from this network. Try again in an hour.",
 });
 
 const forAsker = (asker: string): SignInLimit[] => [
@@ -32,14 +32,14 @@ const forAsker = (asker: string): SignInLimit[] => [
     windowSeconds: 900,
     allowed: 5,
     message:
-      "Several codes were sent to this address. Use the newest, or try again in 15 minutes.",
+      /* i18n */ "Several codes were sent to this address. Use the newest, or try again in 15 minutes.",
   },
   {
     key: `email-code-day:${asker}`,
     windowSeconds: DAY_SECONDS,
     allowed: 20,
     message:
-      "Too many codes were sent to this address today. Use the newest, or try again tomorrow.",
+      /* i18n */ "Too many codes were sent to this address today. Use the newest, or try again tomorrow.",
   },
 ];
 
@@ -102,7 +102,7 @@ export async function countEmailCode(
   )
     throw refuse(
       "TOO_MANY_REQUESTS",
-      "Too many codes were sent to this address today. Ask from a network where you have signed in before, or try again tomorrow.",
+      /* i18n */ "Too many codes were sent to this address today. Ask from a network where you have signed in before, or try again tomorrow.",
     );
   return sent > SHORT_CODES_A_DAY ? 8 : 6;
 }

@@ -61,7 +61,7 @@ export async function signInWithLink(
   if (!userId)
     throw refuse(
       "BAD_REQUEST",
-      "This link was already used, has expired or is incomplete. Get a new one.",
+      /* i18n */ "This link was already used, has expired or is incomplete. Get a new one.",
     );
   const { token } = await openSession(database, now(), userId, {
     userAgent: request.headers["user-agent"],

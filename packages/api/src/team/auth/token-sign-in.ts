@@ -13,7 +13,7 @@ import { countSignInStart, countSignInSuccess } from "./sign-in-limits";
 export const tookTooLong = (): Error =>
   refuse(
     "BAD_REQUEST",
-    "That sign-in took too long or was already used. Try again.",
+    /* i18n */ "That sign-in took too long or was already used. Try again.",
   );
 
 export async function issueNonce(context: RequestContext): Promise<string> {

@@ -55,12 +55,12 @@ async function isLastMember(
   if (others.members)
     throw refuse(
       "CONFLICT",
-      `You are the only admin of ${name}. In Team, make someone else an admin or remove everyone else first.`,
+      /* i18n */ `You are the only admin of ${name}. In Team, make someone else an admin or remove everyone else first.`,
     );
   if (!mayErase)
     throw refuse(
       "PRECONDITION_FAILED",
-      `You are the only member of ${name}. Deleting your account also erases, for good, every campaign that has nobody else, with all its voters and results.`,
+      /* i18n */ `You are the only member of ${name}. Deleting your account also erases, for good, every campaign that has nobody else, with all its voters and results.`,
     );
   return true;
 }

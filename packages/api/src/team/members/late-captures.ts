@@ -22,7 +22,7 @@ interface Dated {
 }
 
 export const AFTER_REMOVAL =
-  "This was logged after you were removed from the team.";
+  /* i18n */ "This was logged after you were removed from the team.";
 
 async function chooseSender(
   { request, services }: RequestContext,
@@ -44,7 +44,10 @@ async function chooseSender(
   );
   const sender = removed.find(isNamed);
   if (!sender)
-    throw refuse("FORBIDDEN", "You are not a member of this campaign.");
+    throw refuse(
+      "FORBIDDEN",
+      /* i18n */ "You are not a member of this campaign.",
+    );
   return sender;
 }
 

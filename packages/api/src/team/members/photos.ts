@@ -19,7 +19,7 @@ export async function savePhoto(
 ): Promise<string> {
   const type = (await fileTypeFromBuffer(content).catch(() => undefined))?.mime;
   if (!type || !PHOTO_TYPES.includes(type))
-    throw refuse("BAD_REQUEST", "Choose a JPEG, PNG or WebP photo.");
+    throw refuse("BAD_REQUEST", /* i18n */ "Choose a JPEG, PNG or WebP photo.");
   const photo = { id: randomUUID(), type, content };
   await transact(({ db, campaignId }) =>
     db

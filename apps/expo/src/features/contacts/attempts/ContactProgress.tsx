@@ -1,6 +1,7 @@
 // Voters contacted, with those attempted as the lighter part of the bar.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import type { PhoneProgress } from "@field/validators/phone/banks";
 
 import { Column, ProgressBar, Row, Text } from "~/components/ui";
@@ -15,7 +16,7 @@ export function ContactProgress({
   return (
     <Column gap="sm">
       <ProgressBar
-        label="Voters contacted"
+        label={t("Voters contacted")}
         value={contacted}
         secondary={attempted}
         total={total}
@@ -23,10 +24,13 @@ export function ContactProgress({
       />
       <Row spread wrap>
         <Text variant="smallStrong">
-          {formatCount(contacted)} of {formatCount(total)} contacted
+          {t("{contacted} of {total} contacted", {
+            contacted: formatCount(contacted),
+            total: formatCount(total),
+          })}
         </Text>
         <Text variant="small" tone="muted">
-          {formatCount(attempted)} attempted
+          {t("{attempted} attempted", { attempted: formatCount(attempted) })}
         </Text>
       </Row>
     </Column>

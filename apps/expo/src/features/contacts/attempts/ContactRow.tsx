@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
 import {
   QUALITY_REASON_WORDS,
   SUPPORT_WORDS,
@@ -32,8 +33,8 @@ const joined = (...parts: (string | null | undefined)[]) =>
 
 export function ContactRow({ contact }: { contact: Contact }): ReactElement {
   const { channel, outcome, support, quality, notes } = contact;
-  const reasons = contact.qualityReasons?.map(
-    (reason) => QUALITY_REASON_WORDS[reason],
+  const reasons = contact.qualityReasons?.map((reason) =>
+    t(QUALITY_REASON_WORDS[reason]),
   );
   return (
     <View style={[styles.row, quality && styles.quality]}>
@@ -45,11 +46,14 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
           color={palette.muted}
         />
         <Text variant="smallStrong" style={styles.summary}>
-          {joined(OUTCOME_WORDS[outcome], SUPPORT_WORDS[support ?? 0])}
+          {joined(
+            t(OUTCOME_WORDS[outcome]),
+            support ? t(SUPPORT_WORDS[support]!) : null,
+          )}
         </Text>
         <Text variant="small" tone="muted">
           {joined(
-            channel === "phone" ? "By phone" : "At the door",
+            channel === "phone" ? t("By phone") : t("At the door"),
             formatAgo(contact.capturedAt),
             contact.memberName,
           )}

@@ -1,8 +1,10 @@
 // The mark of a quality conversation, the same wherever a call shows.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Badge } from "~/components/ui";
 
 export function QualityBadge(): ReactElement {
-  return <Badge label="Quality conversation" tone="good" icon="star" />;
+  return <Badge label={t("Quality conversation")} tone="good" icon="star" />;
 }

@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import { wantsTo } from "@field/rules/contacts/follow-up-wishes";
 import { mergeText } from "@field/rules/contacts/merge-fields";
+import { t } from "@field/rules/platform/translate";
 
 import { Button, toast, toastError } from "~/components/ui";
 import { queryClient, trpc } from "~/lib/api";
@@ -11,8 +12,16 @@ import { dial } from "~/platform/dialer";
 import { TextSheet, useMergeValues } from "../scripts";
 import type { FollowUp } from "./use-follow-up";
 
-const INVITATION =
-  "Hi {firstName}, this is {callerName} with {campaignName}. Thank you for offering to volunteer! Join us here:";
+// Its values are filled in by `mergeText`, which knows what to say when one is missing.
+const invitation = () =>
+  t(
+    "Hi {firstName}, this is {callerName} with {campaignName}. Thank you for offering to volunteer! Join us here:",
+    {
+      firstName: "{firstName}",
+      callerName: "{callerName}",
+      campaignName: "{campaignName}",
+    },
+  );
 
 export function FollowUpActions({
   followUp,
@@ -28,7 +37,7 @@ export function FollowUpActions({
     trpc.followUps.refer.mutationOptions({
       onSuccess: async () => {
         await queryClient.invalidateQueries(trpc.followUps.pathFilter());
-        toast("Finance now has them as a prospect");
+        toast(t("Finance now has them as a prospect"));
       },
       onError: toastError,
     }),
@@ -40,7 +49,7 @@ export function FollowUpActions({
           compact
           variant="secondary"
           icon="phone"
-          label="Call"
+          label={t("Call")}
           onPress={() => dial(phone)}
         />
       )}
@@ -49,7 +58,7 @@ export function FollowUpActions({
           compact
           variant="secondary"
           icon="message-square"
-          label="Text an invite"
+          label={t("Text an invite")}
           busy={invite.isPending}
           onPress={() => invite.mutate({ id })}
         />
@@ -59,7 +68,7 @@ export function FollowUpActions({
           compact
           variant="secondary"
           icon="heart"
-          label="Send to finance"
+          label={t("Send to finance")}
           busy={refer.isPending}
           onPress={() => refer.mutate({ id })}
         />
@@ -67,7 +76,7 @@ export function FollowUpActions({
       {invite.data && (
         <TextSheet
           phone={phone}
-          message={`${mergeText(INVITATION, values)} ${invite.data.url}`}
+          message={`${mergeText(invitation(), values)} ${invite.data.url}`}
           onClose={invite.reset}
         />
       )}

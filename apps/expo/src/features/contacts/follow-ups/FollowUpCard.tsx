@@ -4,6 +4,7 @@ import { router } from "expo-router";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
 import { addressCase, fullName } from "@field/rules/platform/name-case";
+import { fromServer, t } from "@field/rules/platform/translate";
 import {
   QUALITY_REASON_WORDS,
   SUPPORT_WORDS,
@@ -46,8 +47,8 @@ export function FollowUpCard({
   const facts = [
     phone && formatPhone(phone),
     addressCase(followUp.address),
-    precinct && `Precinct ${precinct}`,
-    support && SUPPORT_WORDS[support],
+    precinct && t("Precinct {precinct}", { precinct }),
+    support && t(SUPPORT_WORDS[support]!),
   ];
   return (
     <Card aria-label={name} accent={ACCENTS[source]}>
@@ -64,7 +65,7 @@ export function FollowUpCard({
           <IconButton
             icon="chevron-right"
             variant="plain"
-            label={`Open ${name}`}
+            label={t("Open {name}", { name })}
             onPress={() => router.push(`/voters/${followUp.voterId}`)}
           />
         )}
@@ -74,18 +75,18 @@ export function FollowUpCard({
           <>
             <QualityBadge />
             {followUp.reasons.map((reason) => (
-              <Badge key={reason} label={QUALITY_REASON_WORDS[reason]} />
+              <Badge key={reason} label={t(QUALITY_REASON_WORDS[reason])} />
             ))}
           </>
         ) : (
           <Badge
-            label={title}
+            label={fromServer(title)}
             tone={source === "answer" ? "default" : "caution"}
             icon="flag"
           />
         )}
         {followUp.isBlocked && (
-          <Badge label="Do not call" tone="error" icon="slash" />
+          <Badge label={t("Do not call")} tone="error" icon="slash" />
         )}
       </Row>
       {notes !== "" && (
@@ -94,8 +95,12 @@ export function FollowUpCard({
         </Text>
       )}
       <Text variant="small" tone="muted">
-        {followUp.channel === "phone" ? "Called by" : "Visited by"}{" "}
-        {followUp.callerName} · {formatDateTime(followUp.capturedAt)}
+        {followUp.channel === "phone"
+          ? t("Called by {callerName}", { callerName: followUp.callerName })
+          : t("Visited by {callerName}", {
+              callerName: followUp.callerName,
+            })}{" "}
+        · {formatDateTime(followUp.capturedAt)}
       </Text>
       {!isAdmin && <Text variant="smallStrong">{dueWords(followUp)}</Text>}
       <Row wrap>
@@ -105,7 +110,7 @@ export function FollowUpCard({
           compact
           variant="secondary"
           icon={done ? "rotate-ccw" : "check"}
-          label={done ? "Reopen" : "Mark done"}
+          label={done ? t("Reopen") : t("Mark done")}
           busy={isSaving}
           onPress={() => save({ id, done: !done })}
         />

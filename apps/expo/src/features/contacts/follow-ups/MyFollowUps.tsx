@@ -5,6 +5,7 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 
 import { Card, ListRow, Section } from "~/components/ui";
 import { trpc } from "~/lib/api";
@@ -35,7 +36,7 @@ export function MyFollowUps(): ReactElement | null {
   if (open.length === 0) return null;
   const shown = open.slice(0, SHOWN);
   return (
-    <Section label={`Your follow-ups · ${open.length}`}>
+    <Section label={t("Your follow-ups · {total}", { total: open.length })}>
       <Card rows>
         {shown.map((followUp, place) => (
           <ListRow

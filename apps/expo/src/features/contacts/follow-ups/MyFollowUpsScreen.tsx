@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Column, EmptyState, QueryView, Screen } from "~/components/ui";
 import { FollowUpCard } from "./FollowUpCard";
 import { useMyFollowUps } from "./MyFollowUps";
@@ -9,16 +11,18 @@ import { useMyFollowUps } from "./MyFollowUps";
 export function MyFollowUpsScreen(): ReactElement {
   const mine = useMyFollowUps();
   return (
-    <Screen back="/" title="Your follow-ups" emphasis="follow-ups">
+    <Screen back="/" title={t("Your follow-ups")} emphasis="follow-ups">
       <QueryView query={mine}>
         {(followUps) =>
           followUps.length === 0 ? (
             <EmptyState
               icon="check"
-              title="All followed up"
-              message="When an organizer gives you one, it appears on Home."
+              title={t("All followed up")}
+              message={t(
+                "When an organizer gives you one, it appears on Home.",
+              )}
               action={{
-                label: "Go to Home",
+                label: t("Go to Home"),
                 onPress: () => router.dismissTo("/"),
               }}
             />

@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import { daysFromToday, formatDate } from "~/lib/format";
 
 export function dueWords({
@@ -8,6 +10,9 @@ export function dueWords({
   done: boolean;
 }): string {
   const today = daysFromToday(0);
-  if (dueOn === today) return "Due today";
-  return `${dueOn < today && !done ? "Overdue since" : "Due"} ${formatDate(dueOn)}`;
+  if (dueOn === today) return t("Due today");
+  const date = formatDate(dueOn);
+  return dueOn < today && !done
+    ? t("Overdue since {date}", { date })
+    : t("Due {date}", { date });
 }

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import type { FollowUpChange } from "@field/validators/contacts/follow-ups";
 
 import { toast, toastError } from "~/components/ui";
@@ -18,9 +19,9 @@ export function useFollowUp(): {
       onSuccess: async (_, { id, done }): Promise<void> => {
         await queryClient.invalidateQueries(trpc.followUps.pathFilter());
         if (done)
-          toast("Marked done", {
+          toast(t("Marked done"), {
             action: {
-              label: "Undo",
+              label: t("Undo"),
               onPress: () => mutate({ id, done: false }),
             },
           });

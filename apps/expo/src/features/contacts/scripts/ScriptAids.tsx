@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import type { MergeValues } from "@field/rules/contacts/merge-fields";
 import { mergeText } from "@field/rules/contacts/merge-fields";
+import { t } from "@field/rules/platform/translate";
 import type {
   ScriptContent,
   TalkingPoint,
@@ -39,7 +40,7 @@ export function ScriptAids({
             variant="secondary"
             compact
             icon={isReading ? "chevron-up" : "search"}
-            label={isReading ? "Hide talking points" : "Talking points"}
+            label={isReading ? t("Hide talking points") : t("Talking points")}
             onPress={() => setReading(!isReading)}
           />
         )}
@@ -48,7 +49,7 @@ export function ScriptAids({
             variant="secondary"
             compact
             icon="message-square"
-            label="Text"
+            label={t("Text")}
             onPress={() => setTexting(true)}
           />
         )}
@@ -78,9 +79,9 @@ function TalkingPoints({
     words.every((word) => `${title} ${text}`.toLowerCase().includes(word)),
   );
   return (
-    <Column role="group" aria-label="Talking points" style={styles.points}>
+    <Column role="group" aria-label={t("Talking points")} style={styles.points}>
       <SearchField
-        label="Search talking points"
+        label={t("Search talking points")}
         value={search}
         onChangeText={setSearch}
       />
@@ -92,7 +93,7 @@ function TalkingPoints({
       ))}
       {matching.length === 0 && (
         <Text tone="muted">
-          Nothing on that. Put their question in the notes.
+          {t("Nothing on that. Put their question in the notes.")}
         </Text>
       )}
     </Column>

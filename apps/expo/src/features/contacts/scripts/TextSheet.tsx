@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { openURL } from "expo-linking";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { t } from "@field/rules/platform/translate";
 
 import {
   Button,
@@ -34,18 +35,20 @@ export function TextSheet({
   const link = `sms:${phone ?? ""}?&body=${encodeURIComponent(message)}`;
   return (
     <Sheet
-      title="Send a text"
+      title={t("Send a text")}
       subtitle={
-        phone ? `To ${formatPhone(phone)}, from your own number` : undefined
+        phone
+          ? t("To {phone}, from your own number", { phone: formatPhone(phone) })
+          : undefined
       }
       onClose={onClose}
       footer={
         <Button
           icon="message-square"
-          label="Open in Messages"
+          label={t("Open in Messages")}
           onPress={() =>
             openURL(link).catch(() =>
-              toast("No messages app opened. Copy the text instead."),
+              toast(t("No messages app opened. Copy the text instead.")),
             )
           }
         />
@@ -56,11 +59,11 @@ export function TextSheet({
         <Column gap="sm" style={{ alignItems: "center" }}>
           <QrCode
             value={link}
-            label="QR code that opens this text"
+            label={t("QR code that opens this text")}
             size={260}
           />
           <Text variant="small" tone="muted">
-            Scan it to send from your phone.
+            {t("Scan it to send from your phone.")}
           </Text>
         </Column>
       )}
@@ -68,8 +71,8 @@ export function TextSheet({
         variant="secondary"
         compact
         icon="copy"
-        label="Copy the text"
-        onPress={() => copyText(message).then(() => toast("Copied"))}
+        label={t("Copy the text")}
+        onPress={() => copyText(message).then(() => toast(t("Copied")))}
       />
     </Sheet>
   );

@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 
 import type { MergeValues } from "@field/rules/contacts/merge-fields";
+import { t } from "@field/rules/platform/translate";
 import type { ScriptContent } from "@field/validators/contacts/scripts";
 
 import { Column, Text } from "~/components/ui";
@@ -15,7 +16,9 @@ export function VoicemailText({
   values: MergeValues;
 }): ReactElement {
   if (!script.voicemail.trim())
-    return <Text tone="muted">This script has no voicemail message.</Text>;
+    return (
+      <Text tone="muted">{t("This script has no voicemail message.")}</Text>
+    );
   return (
     <Column>
       <ScriptText text={script.voicemail} values={values} />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
 import type { TurfPacket } from "@field/validators/doors/turfs";
 
 import {
@@ -29,15 +30,15 @@ import type { WalkOrder } from "./use-walk";
 import { useWalk } from "./use-walk";
 
 const VIEWS = [
-  { value: "map", label: "Map" },
-  { value: "list", label: "List" },
+  { value: "map", label: /* i18n */ "Map" },
+  { value: "list", label: /* i18n */ "List" },
   { value: "3d", label: "3D" },
 ] as const;
 type CanvassView = (typeof VIEWS)[number]["value"];
 
 const ORDERS = [
-  { value: "nearest", label: "Nearest first" },
-  { value: "street", label: "By street and side" },
+  { value: "nearest", label: /* i18n */ "Nearest first" },
+  { value: "street", label: /* i18n */ "By street and side" },
 ] as const;
 
 export function Canvass({
@@ -72,21 +73,25 @@ export function Canvass({
         color={palette.doors}
       />
       <PillSwitch
-        label="View"
-        options={VIEWS.filter(({ value }) => !isWide || value !== "list")}
+        label={t("View")}
+        options={VIEWS.filter(({ value }) => !isWide || value !== "list").map(
+          ({ value, label }) => ({ value, label: t(label) }),
+        )}
         value={view}
         onChange={choose}
       />
       {turf.status === "draft" && (
         <Banner
           tone="caution"
-          message="This turf is a draft. Dispatch it before logging doors."
+          message={t("This turf is a draft. Dispatch it before logging doors.")}
         />
       )}
       {!keptTurfIds().includes(turf.id) && (
         <Banner
           tone="caution"
-          message="This device has no room to store the turf, so it will not reopen offline."
+          message={t(
+            "This device has no room to store the turf, so it will not reopen offline.",
+          )}
         />
       )}
     </Column>
@@ -94,12 +99,12 @@ export function Canvass({
   const list = (
     <>
       <View style={styles.orders}>
-        <ChipRow label="Order">
+        <ChipRow label={t("Order")}>
           {ORDERS.map(({ value, label }) => (
             <Chip
               key={value}
               role="radio"
-              label={label}
+              label={t(label)}
               selected={value === order}
               onPress={() => setOrder(value)}
             />

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { centreOf } from "@field/rules/platform/bounds";
+import { t } from "@field/rules/platform/translate";
 import type { TurfPacket } from "@field/validators/doors/turfs";
 
 import { Avatar, Text } from "~/components/ui";
@@ -57,7 +58,7 @@ export function CanvassMap({
     <View style={styles.fill}>
       <FieldMap
         {...scene}
-        label={`Map of ${turf.name}`}
+        label={t("Map of {name}", { name: turf.name })}
         bounds={bounds}
         keptStreets={turf.streets}
         offline={offline}
@@ -72,8 +73,8 @@ export function CanvassMap({
             <MapPanel>
               <Text variant="small" role="status">
                 {isLost
-                  ? "No position yet. Check that location services are on."
-                  : "Finding your position…"}
+                  ? t("No position yet. Check that location services are on.")
+                  : t("Finding your position…")}
               </Text>
             </MapPanel>
           )}

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { router, useLocalSearchParams } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { EmptyState, QueryView, Screen } from "~/components/ui";
 import { Canvass } from "./Canvass";
 import { isTakenAway } from "./offline/kept-turfs";
@@ -19,14 +21,16 @@ export function CanvassScreen(): ReactElement {
       />
     );
   return (
-    <Screen back compact title="Canvass">
+    <Screen back compact title={t("Canvass")}>
       {isGone ? (
         <EmptyState
           icon="map"
-          title="This turf is not assigned to you"
-          message="Any doors that you logged in it still count. Ask your organizer if you expected to see it."
+          title={t("This turf is not assigned to you")}
+          message={t(
+            "Any doors that you logged in it still count. Ask your organizer if you expected to see it.",
+          )}
           action={{
-            label: "See your assignments",
+            label: t("See your assignments"),
             onPress: () => router.dismissTo("/"),
           }}
         />

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Banner, Button, Sheet, Text } from "~/components/ui";
 import { canAskForLocation } from "~/platform/location";
 
@@ -18,35 +20,40 @@ export function LocationPrompt({
   const allow = async () => ((await ask()) ? onClose(true) : setRefused(true));
   return (
     <Sheet
-      title="3D mode needs your location"
+      title={t("3D mode needs your location")}
       onClose={() => onClose(false)}
       footer={
         <>
           {canAskForLocation && (
-            <Button label="Allow location" onPress={allow} />
+            <Button label={t("Allow location")} onPress={allow} />
           )}
           <Button
             variant="secondary"
-            label="Keep using the 2D map"
+            label={t("Keep using the 2D map")}
             onPress={() => onClose(false)}
           />
         </>
       }
     >
       <Text>
-        It tilts the map and follows you from door to door. Your position is
-        never sent to the campaign, and the 2D map works without it.
+        {t(
+          "It tilts the map and follows you from door to door. Your position is never sent to the campaign, and the 2D map works without it.",
+        )}
       </Text>
       {wasRefused && (
         <Banner
           tone="caution"
-          message="Location is blocked. Allow it in your browser's or phone's settings, then try again."
+          message={t(
+            "Location is blocked. Allow it in your browser's or phone's settings, then try again.",
+          )}
         />
       )}
       {!canAskForLocation && (
         <Banner
           tone="caution"
-          message="Browsers give a location only to HTTPS sites. Ask your organizer for a secure link."
+          message={t(
+            "Browsers give a location only to HTTPS sites. Ask your organizer for a secure link.",
+          )}
         />
       )}
     </Sheet>

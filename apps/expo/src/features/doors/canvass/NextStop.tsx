@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { isComplete } from "@field/rules/doors/turf-progress";
 import { addressCase } from "@field/rules/platform/name-case";
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 
 import { Banner, Button, Column, Row, Text } from "~/components/ui";
 import type { Walk } from "./use-walk";
@@ -21,28 +21,39 @@ export function NextStop({
     return (
       <Banner
         tone="good"
-        title="Turf complete"
-        message="Every household has a result. Thank you."
+        title={t("Turf complete")}
+        message={t("Every household has a result. Thank you.")}
       />
     );
   if (!next)
     return (
       <Banner
-        title="Every door is knocked"
-        message={`Try the ${counted(doors - doorsDone, "door")} marked Not home again later.${order === "nearest" ? " They lead the list." : ""}`}
+        title={t("Every door is knocked")}
+        message={[
+          plural(
+            doors - doorsDone,
+            "Try the # door marked Not home again later.",
+            "Try the # doors marked Not home again later.",
+          ),
+          ...(order === "nearest" ? [t("They lead the list.")] : []),
+        ].join(" ")}
       />
     );
   return (
     <Row gap="md">
       <Column fill gap="none">
         <Text variant="small" tone="muted">
-          Next · {counted(doors - doorsKnocked, "door")} left
+          {plural(
+            doors - doorsKnocked,
+            "Next · # door left",
+            "Next · # doors left",
+          )}
         </Text>
         <Text variant="strong" testID="next-stop">
           {addressCase(next.address)}
         </Text>
       </Column>
-      <Button label="Log door" onPress={() => onOpen(next.id)} />
+      <Button label={t("Log door")} onPress={() => onOpen(next.id)} />
     </Row>
   );
 }

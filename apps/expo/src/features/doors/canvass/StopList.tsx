@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import type { MarkedStop } from "@field/rules/doors/door-status";
 import { isSettled } from "@field/rules/doors/door-status";
 import { addressCase } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 
 import { ListRow, Text } from "~/components/ui";
 import { LongList } from "~/platform/long-list";
@@ -60,7 +61,7 @@ export function StopList({
         <View style={styles.row}>
           {heading && (
             <Text variant="smallStrong" tone="muted" style={styles.heading}>
-              {heading}
+              {heading.replace(/(?<=, )[^,]+$/, (side) => t(side))}
             </Text>
           )}
           <ListRow

@@ -5,15 +5,17 @@ import {
   fullName,
   nameCase,
 } from "@field/rules/platform/name-case";
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 import type { Door } from "@field/validators/doors/turfs";
 import type { VoterCard } from "@field/validators/voters/voters";
 
 import { statusWords } from "./stop-pin";
 
 export function unitName({ unit }: Door): string {
-  if (!unit) return "Main door";
-  return /^(#|[a-z]{2,}\.?\s)/i.test(unit) ? addressCase(unit) : `Unit ${unit}`;
+  if (!unit) return t("Main door");
+  return /^(#|[a-z]{2,}\.?\s)/i.test(unit)
+    ? addressCase(unit)
+    : t("Unit {unit}", { unit });
 }
 
 /** "Ann, Ben Example": a surname is said once for those in a row who share it. */
@@ -36,5 +38,10 @@ export function stopSummary({ doors, status }: MarkedStop): string {
   if (doors.length === 1)
     return `${statusWords(status)} · ${residentNames(doors[0]!)}`;
   const knocked = doors.filter((door) => door.status !== "unknocked");
-  return `${knocked.length} of ${counted(doors.length, "unit")} knocked`;
+  return plural(
+    doors.length,
+    "{total} of # unit knocked",
+    "{total} of # units knocked",
+    { total: knocked.length },
+  );
 }

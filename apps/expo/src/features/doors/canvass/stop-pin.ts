@@ -2,6 +2,7 @@ import type { DoorStatus, MarkedStop } from "@field/rules/doors/door-status";
 import type { Bounds } from "@field/rules/platform/bounds";
 import { boundsOf, boundsOfPoints } from "@field/rules/platform/bounds";
 import { addressCase } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { TurfPacket } from "@field/validators/doors/turfs";
 import {
   OUTCOME_TABLE,
@@ -21,7 +22,7 @@ export function statusLook(status: DoorStatus): {
 }
 
 export function statusWords(status: DoorStatus): string {
-  return status === "unknocked" ? "Not knocked" : OUTCOME_WORDS[status];
+  return status === "unknocked" ? t("Not knocked") : t(OUTCOME_WORDS[status]);
 }
 
 /** A building's pin also carries its number of doors. */

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import { CODE_LENGTH, readInvite } from "@field/rules/team/invite-code";
 
 import { Button, Field } from "~/components/ui";
@@ -36,12 +37,16 @@ export function CodeStep({
         : readInvite(text);
       if (invite.code.length !== CODE_LENGTH)
         throw new Error(
-          `An invite code has ${CODE_LENGTH} letters and numbers.`,
+          t("An invite code has {length} letters and numbers.", {
+            length: CODE_LENGTH,
+          }),
         );
       if (untrustedServer(server)) return { ...invite, server };
       if (!useSession.getState().server)
         throw new Error(
-          "Paste the whole invite link, or set your campaign's server below.",
+          t(
+            "Paste the whole invite link, or set your campaign's server below.",
+          ),
         );
       await checkInvite(invite);
       return invite;
@@ -53,14 +58,14 @@ export function CodeStep({
   return (
     <JoinStep
       step={1}
-      title="Enter your code"
+      title={t("Enter your code")}
       emphasis="code"
-      message="It's on your organizer's screen, flyer or message."
+      message={t("It's on your organizer's screen, flyer or message.")}
     >
       <Field
-        label="Invite code"
+        label={t("Invite code")}
         value={text}
-        hint="Six letters and numbers. A pasted link works too."
+        hint={t("Six letters and numbers. A pasted link works too.")}
         error={failure && errorMessage(failure)}
         autoFocus
         autoCapitalize="characters"
@@ -76,7 +81,7 @@ export function CodeStep({
         onSubmitEditing={submit}
         style={text.length <= 2 * CODE_LENGTH && styles.code}
       />
-      <Button label="Continue" busy={check.isPending} onPress={submit} />
+      <Button label={t("Continue")} busy={check.isPending} onPress={submit} />
       <ServerChoice />
     </JoinStep>
   );

@@ -1,14 +1,16 @@
 // Which campaign a code is for.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Card, Column, Text } from "~/components/ui";
 import { palette } from "~/styles";
 import type { InviteDetails } from "./use-invite";
 
-const AS_ROLE = {
-  volunteer: "as a volunteer",
-  admin: "as an admin",
-  finance: "on the finance team",
+const JOINING_AS = {
+  volunteer: /* i18n */ "Joining as a volunteer with code {code}",
+  admin: /* i18n */ "Joining as an admin with code {code}",
+  finance: /* i18n */ "Joining on the finance team with code {code}",
 };
 
 export function InviteCard({
@@ -22,11 +24,12 @@ export function InviteCard({
     <Card accent={palette.phone}>
       <Column gap="none" aria-live="polite">
         <Text variant="heading">
-          {details?.campaignName ?? "Your campaign"}
+          {details?.campaignName ?? t("Your campaign")}
         </Text>
         <Text variant="small" tone="muted">
-          {details ? `Joining ${AS_ROLE[details.role]}` : "Joining"} with code{" "}
-          {code}
+          {details
+            ? t(JOINING_AS[details.role], { code })
+            : t("Joining with code {code}", { code })}
         </Text>
       </Column>
     </Card>

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 
 import { normalizeCode } from "@field/rules/team/invite-code";
 
+import { useLanguage } from "~/lib/language";
 import { useSession } from "~/lib/session";
 import { CodeStep } from "./CodeStep";
 import { LocationStep } from "./LocationStep";
@@ -21,6 +22,7 @@ const go = ({ code, key, server, step }: JoinParams) =>
 export function JoinScreen(): ReactElement {
   const { code, key, server, step } = useLocalSearchParams<JoinParams>();
   const session = useSession();
+  useLanguage();
   const [startedAt] = useState(Date.now);
   const newServer = untrustedServer(server);
   const invite = code ? { code: normalizeCode(String(code)), key } : null;

@@ -2,6 +2,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
+import { LanguageSwitch } from "~/components/LanguageSwitch";
 import {
   BackButton,
   Column,
@@ -45,8 +48,9 @@ export function JoinStep({
           ))}
         </Row>
         <Text variant="small" tone="muted">
-          Step {step} of 3
+          {t("Step {step} of 3", { step })}
         </Text>
+        <LanguageSwitch />
       </Row>
       <Column gap="sm" style={styles.heading}>
         <ScreenTitle title={title} emphasis={emphasis} />

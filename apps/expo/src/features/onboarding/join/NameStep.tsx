@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import { NAME_MAX_LENGTH } from "@field/validators/team/account-options";
 
 import { Button, Field } from "~/components/ui";
@@ -46,7 +47,7 @@ export function NameStep({
   const joining = useMutation({
     mutationFn: async () => {
       const name = returningName ?? typed.trim();
-      if (!name) throw new Error("Enter your name.");
+      if (!name) throw new Error(t("Enter your name."));
       const joiner = await whoJoins(name, { isReturnCode, isSomeoneElse });
       if (!joiner) return;
       await join(
@@ -63,22 +64,22 @@ export function NameStep({
   return (
     <JoinStep
       step={2}
-      title={returningName ? "Welcome back" : "What's your name?"}
+      title={returningName ? t("Welcome back") : t("What's your name?")}
       emphasis={returningName ? "back" : "name?"}
       message={
         returningName
-          ? "Your work is where you left it."
-          : "That's all we need. No account, no password."
+          ? t("Your work is where you left it.")
+          : t("That's all we need. No account, no password.")
       }
       onBack={onBack}
     >
       <InviteCard code={invite.code} details={details} />
       <Field
         key={String(isSomeoneElse)}
-        label="Your name"
+        label={t("Your name")}
         value={returningName ?? typed}
         readOnly={Boolean(returningName)}
-        hint="Your team sees it, and scripts introduce you by it."
+        hint={t("Your team sees it, and scripts introduce you by it.")}
         error={error}
         maxLength={NAME_MAX_LENGTH}
         autoFocus
@@ -90,10 +91,14 @@ export function NameStep({
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
-      <Button label="Join" busy={joining.isPending} onPress={submit} />
+      <Button label={t("Join")} busy={joining.isPending} onPress={submit} />
       {holder && !isReturnCode && (
         <Button
-          label={isSomeoneElse ? `I am ${holder}` : `Not ${holder}?`}
+          label={
+            isSomeoneElse
+              ? t("I am {holder}", { holder })
+              : t("Not {holder}?", { holder })
+          }
           variant="secondary"
           onPress={() => {
             setTyped(isSomeoneElse ? (signedInName() ?? "") : "");

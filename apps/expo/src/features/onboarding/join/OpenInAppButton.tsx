@@ -1,6 +1,8 @@
 // In a phone's browser: hands a link over to the installed app.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Button } from "~/components/ui";
 import { appLink, openAppLink } from "~/platform/app-link";
 
@@ -15,7 +17,7 @@ export function OpenInAppButton({
   if (!link) return null;
   return (
     <Button
-      label="Open in the app instead"
+      label={t("Open in the app instead")}
       variant="link"
       compact
       onPress={() => openAppLink(link)}

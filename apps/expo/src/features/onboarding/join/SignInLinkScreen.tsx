@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Banner, Button, Screen } from "~/components/ui";
 import { enterAccount } from "~/features/team/auth";
 import { api, errorMessage } from "~/lib/api";
@@ -30,14 +32,16 @@ export function SignInLinkScreen(): ReactElement {
   return (
     <Screen
       back
-      title="Sign in here"
+      title={t("Sign in here")}
       emphasis="here"
-      subtitle="This link works once. Use it only if it came from your own device, or from whoever runs your campaign's server."
+      subtitle={t(
+        "This link works once. Use it only if it came from your own device, or from whoever runs your campaign's server.",
+      )}
       width="narrow"
     >
       {error && <Banner tone="error" message={errorMessage(error)} />}
       <Button
-        label="Sign in on this device"
+        label={t("Sign in on this device")}
         busy={isPending}
         onPress={() => mutate(key)}
       />

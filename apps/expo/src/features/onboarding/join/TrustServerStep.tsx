@@ -1,6 +1,8 @@
 // Asked before an installed app sends anything to a server that it has not used.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Banner, Button, Card, goBack, Text } from "~/components/ui";
 import { changeServer, useSession } from "~/lib/session";
 import { JoinStep } from "./JoinStep";
@@ -10,9 +12,11 @@ export function TrustServerStep({ origin }: { origin: string }): ReactElement {
   return (
     <JoinStep
       step={1}
-      title="Trust this server?"
+      title={t("Trust this server?")}
       emphasis="server?"
-      message="Continue only if this link came from a campaign that you know."
+      message={t(
+        "Continue only if this link came from a campaign that you know.",
+      )}
     >
       <Card>
         <Text variant="strong">{origin}</Text>
@@ -20,17 +24,32 @@ export function TrustServerStep({ origin }: { origin: string }): ReactElement {
       {origin.startsWith("http:") && (
         <Banner
           tone="caution"
-          message="This address is not encrypted. Use it only on your campaign's own Wi-Fi."
+          message={t(
+            "This address is not encrypted. Use it only on your campaign's own Wi-Fi.",
+          )}
         />
       )}
       {account && (
         <Banner
           tone="caution"
-          message={`This signs you out of your current campaign.${account.codeOnly ? " You have no email there, so you would need a return code to get back in." : ""}`}
+          message={
+            account.codeOnly
+              ? t(
+                  "This signs you out of your current campaign. You have no email there, so you would need a return code to get back in.",
+                )
+              : t("This signs you out of your current campaign.")
+          }
         />
       )}
-      <Button label="Trust and continue" onPress={() => changeServer(origin)} />
-      <Button label="Cancel" variant="secondary" onPress={() => goBack()} />
+      <Button
+        label={t("Trust and continue")}
+        onPress={() => changeServer(origin)}
+      />
+      <Button
+        label={t("Cancel")}
+        variant="secondary"
+        onPress={() => goBack()}
+      />
     </JoinStep>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import {
   askIfSamePerson,
   askToMerge,
@@ -29,7 +31,7 @@ export async function whoJoins(
       (await askIfSamePerson(
         holder,
         name,
-        "If both are you, this campaign is added to the same account.",
+        t("If both are you, this campaign is added to the same account."),
       ))
     )
       return "signed_in";

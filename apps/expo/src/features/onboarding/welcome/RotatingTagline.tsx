@@ -3,14 +3,16 @@ import type { ReactElement } from "react";
 import { useEffect, useState } from "react";
 import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Text, useReducedMotion } from "~/components/ui";
 import { typeface } from "~/styles";
 
 const ACTIVITIES = [
-  "canvassing",
-  "phone banking",
-  "fundraising",
-  "campaigning",
+  /* i18n */ "canvassing",
+  /* i18n */ "phone banking",
+  /* i18n */ "fundraising",
+  /* i18n */ "campaigning",
 ];
 const TURN_MS = 2400;
 
@@ -37,16 +39,17 @@ export function RotatingTagline(): ReactElement {
     return () => clearInterval(timer);
   }, [isStill, opacity]);
 
-  const all = `${ACTIVITIES.join(", ")}.`;
+  const activities = ACTIVITIES.map((activity) => t(activity));
+  const all = `${activities.join(", ")}.`;
   return (
     <View
       accessible
       role="heading"
       aria-level={1}
-      aria-label={`Made for ${all}`}
+      aria-label={t("Made for {all}", { all })}
     >
       <Text allowFontScaling={false} variant="title" style={styles.line}>
-        Made for
+        {t("Made for")}
       </Text>
       <Animated.View style={{ opacity }}>
         <Text
@@ -54,7 +57,7 @@ export function RotatingTagline(): ReactElement {
           variant="title"
           style={[styles.line, typeface.displayItalic]}
         >
-          {isStill ? all : `${ACTIVITIES[turn % ACTIVITIES.length]}.`}
+          {isStill ? all : `${activities[turn % activities.length]}.`}
         </Text>
       </Animated.View>
     </View>

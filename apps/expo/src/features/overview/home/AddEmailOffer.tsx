@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Banner } from "~/components/ui";
 import { useHasCaptured } from "~/features/platform/outbox";
 import { AddEmailSheet } from "~/features/team/auth";
@@ -23,9 +25,9 @@ export function AddEmailOffer(): ReactElement | null {
   return (
     <>
       <Banner
-        title="Nice work. Keep it with you."
-        message="Add an email to pick up on another phone."
-        action={{ label: "Add an email", onPress: () => setOpen(true) }}
+        title={t("Nice work. Keep it with you.")}
+        message={t("Add an email to pick up on another phone.")}
+        action={{ label: t("Add an email"), onPress: () => setOpen(true) }}
         onDismiss={() => {
           deviceStore.set(DECLINED, true);
           setDeclined(true);

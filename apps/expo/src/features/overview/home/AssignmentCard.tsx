@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import {
   Badge,
   Banner,
@@ -16,29 +18,30 @@ import { formatCount } from "~/lib/format";
 import { WORK_COLORS } from "~/styles";
 import type { Assignment } from "./use-assignments";
 
-const KINDS = {
-  phone: {
-    name: "Phone bank",
-    icon: "phone",
-    start: "Start calling",
-    route: "/call",
-    counted: "voters contacted",
-  },
-  canvass: {
-    name: "Canvass",
-    icon: "map",
-    start: "Start knocking",
-    route: "/canvass",
-    counted: "voters contacted",
-  },
-  petition: {
-    name: "Petition",
-    icon: "edit-3",
-    start: "Collect signatures",
-    route: "/collect",
-    counted: "valid signatures",
-  },
-} as const;
+const kinds = () =>
+  ({
+    phone: {
+      name: t("Phone bank"),
+      icon: "phone",
+      start: t("Start calling"),
+      route: "/call",
+      counted: t("voters contacted"),
+    },
+    canvass: {
+      name: t("Canvass"),
+      icon: "map",
+      start: t("Start knocking"),
+      route: "/canvass",
+      counted: t("voters contacted"),
+    },
+    petition: {
+      name: t("Petition"),
+      icon: "edit-3",
+      start: t("Collect signatures"),
+      route: "/collect",
+      counted: t("valid signatures"),
+    },
+  }) as const;
 
 export function AssignmentCard({
   assignment,
@@ -48,7 +51,7 @@ export function AssignmentCard({
   isFirst: boolean;
 }): ReactElement {
   const { id, name, done, attempted, total, isPaused, isComplete } = assignment;
-  const kind = KINDS[assignment.kind];
+  const kind = kinds()[assignment.kind];
   const color = WORK_COLORS[assignment.kind];
   const open = () => router.navigate(`${kind.route}/${id}`);
   return (
@@ -60,8 +63,14 @@ export function AssignmentCard({
             {name}
           </Text>
           <Text variant="small" tone="muted">
-            {formatCount(done)} of {formatCount(total)} {kind.counted}
-            {attempted ? `\n${formatCount(attempted)} attempted` : ""}
+            {t("{done} of {total} {counted}", {
+              done: formatCount(done),
+              total: formatCount(total),
+              counted: kind.counted,
+            })}
+            {attempted
+              ? `\n${t("{attempted} attempted", { attempted: formatCount(attempted) })}`
+              : ""}
           </Text>
         </Column>
         <ProgressRing
@@ -75,15 +84,15 @@ export function AssignmentCard({
       {isPaused ? (
         <Banner
           tone="caution"
-          title="Calling is paused"
-          message="You can start as soon as your organizer resumes it."
+          title={t("Calling is paused")}
+          message={t("You can start as soon as your organizer resumes it.")}
         />
       ) : isComplete ? (
         <Banner
           tone="good"
-          title="Done"
-          message="No door needs another knock."
-          action={{ label: "Review", onPress: open }}
+          title={t("Done")}
+          message={t("No door needs another knock.")}
+          action={{ label: t("Review"), onPress: open }}
         />
       ) : (
         <Button
@@ -97,8 +106,8 @@ export function AssignmentCard({
         <Button
           variant="link"
           compact
-          label="Try a practice call"
-          aria-label={`Try a practice call: ${name}`}
+          label={t("Try a practice call")}
+          aria-label={t("Try a practice call: {name}", { name })}
           onPress={() => router.navigate(`${kind.route}/${id}?step=practice`)}
         />
       )}

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import {
   Card,
   EmptyState,
@@ -17,8 +19,9 @@ import { useAssignments } from "./use-assignments";
 
 const NO_WORK = {
   admin:
-    "Phone banks, turfs and petitions that you assign to yourself appear here.",
-  finance: "Calls or doors that an organizer assigns to you appear here.",
+    /* i18n */ "Phone banks, turfs and petitions that you assign to yourself appear here.",
+  finance:
+    /* i18n */ "Calls or doors that an organizer assigns to you appear here.",
 };
 
 const doneLast = (a: Assignment, b: Assignment) =>
@@ -29,13 +32,13 @@ export function AssignmentList(): ReactElement {
   const query = useAssignments();
   const floors = query.data?.floors ?? [];
   return (
-    <Section label="Your assignments">
+    <Section label={t("Your assignments")}>
       {floors.map(({ id, name }) => (
         <Card key={id} rows>
           <ListRow
             icon="flag"
-            title={`Run the floor: ${name}`}
-            subtitle="You are its captain"
+            title={t("Run the floor: {name}", { name })}
+            subtitle={t("You are its captain")}
             onPress={() => router.navigate(`/floor/${id}`)}
           />
         </Card>
@@ -55,11 +58,13 @@ export function AssignmentList(): ReactElement {
           ) : role === "volunteer" ? (
             <EmptyState
               icon="coffee"
-              title="Nothing assigned yet"
-              message="Your organizer can see that you're waiting. Work appears here as soon as it is ready."
+              title={t("Nothing assigned yet")}
+              message={t(
+                "Your organizer can see that you're waiting. Work appears here as soon as it is ready.",
+              )}
             />
           ) : (
-            <Text tone="muted">{NO_WORK[role]}</Text>
+            <Text tone="muted">{t(NO_WORK[role])}</Text>
           )
         }
       </QueryView>

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
 import { initials } from "@field/rules/team/initials";
 
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
@@ -25,13 +26,15 @@ export function HomeScreen(): ReactElement {
   useResumeInterruptedCall();
   return (
     <Screen
-      title={`Hello, ${firstName}`}
+      title={t("Hello, {firstName}", { firstName })}
       emphasis={firstName}
       subtitle={campaignName}
       width="wide"
       actions={
         <Touchable
-          aria-label={`${initials(displayName)}, your account`}
+          aria-label={t("{displayName}, your account", {
+            displayName: initials(displayName),
+          })}
           onPress={() => router.navigate("/profile")}
           style={styles.avatar}
         >

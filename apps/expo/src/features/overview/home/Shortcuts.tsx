@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
 import type { Role } from "@field/validators/platform/enums";
 
 import { Card, ListRow, Section } from "~/components/ui";
@@ -9,14 +10,14 @@ import { useMember } from "~/lib/session";
 
 const CALL_TIME = {
   icon: "clock",
-  title: "Run call time",
-  subtitle: "Work through a block of prospects",
+  title: /* i18n */ "Run call time",
+  subtitle: /* i18n */ "Work through a block of prospects",
   path: "/call-time",
 } as const;
 const ASSISTANT = {
   icon: "message-circle",
-  title: "Ask the assistant",
-  subtitle: "Questions about your work",
+  title: /* i18n */ "Ask the assistant",
+  subtitle: /* i18n */ "Questions about your work",
   path: "/assistant",
 } as const;
 
@@ -29,12 +30,14 @@ const SHORTCUTS = {
 export function Shortcuts(): ReactElement {
   const shortcuts = SHORTCUTS[useMember().role];
   return (
-    <Section label="Shortcuts">
+    <Section label={t("Shortcuts")}>
       <Card rows>
-        {shortcuts.map(({ path, ...row }, place) => (
+        {shortcuts.map(({ path, icon, title, subtitle }, place) => (
           <ListRow
             key={path}
-            {...row}
+            icon={icon}
+            title={t(title)}
+            subtitle={t(subtitle)}
             divider={place < shortcuts.length - 1}
             onPress={() => router.push(path)}
           />

@@ -2,6 +2,8 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { useOnSynced } from "~/features/platform/outbox";
 import { queryClient, rest, trpc } from "~/lib/api";
 import type { Assignments } from "~/lib/kept-assignments";
@@ -32,7 +34,7 @@ export function useAssignments(): UseQueryResult<Assignments> {
       const { data } = await rest.get<Assignments>("/assignments", { signal });
       if (!Array.isArray(data.assignments))
         throw new Error(
-          "Your assignments could not be read. Check your connection.",
+          t("Your assignments could not be read. Check your connection."),
         );
       keepTurfs(data, keptAssignments());
       keepAssignments(data);

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useEffect } from "react";
 import type { ErrorBoundaryProps } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { EmptyState, Screen } from "~/components/ui";
 import { reportCrash } from "~/lib/crash-reports";
 import { recover } from "~/platform/recover";
@@ -15,16 +17,18 @@ export function CrashScreen({
   useEffect(() => reportCrash(error), [error]);
   return (
     <Screen
-      title="Something went wrong"
+      title={t("Something went wrong")}
       emphasis="wrong"
       width="narrow"
       back={back}
     >
       <EmptyState
         icon="refresh-cw"
-        title="This screen didn't open"
-        message="Everything you saved is safe on this device. Check your connection, then try again."
-        action={{ label: "Try again", onPress: () => recover(retry) }}
+        title={t("This screen didn't open")}
+        message={t(
+          "Everything you saved is safe on this device. Check your connection, then try again.",
+        )}
+        action={{ label: t("Try again"), onPress: () => recover(retry) }}
       />
     </Screen>
   );

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { ListRow, Screen } from "~/components/ui";
 import { useMember } from "~/lib/session";
 import { tabsFor } from "./destinations";
@@ -10,12 +12,12 @@ import { tabsFor } from "./destinations";
 export function MoreScreen(): ReactElement {
   const { role, campaignName } = useMember();
   return (
-    <Screen title="More tools" emphasis="tools" subtitle={campaignName}>
+    <Screen title={t("More tools")} emphasis="tools" subtitle={campaignName}>
       <View>
         {tabsFor(role).more.map(({ label, path, icon }) => (
           <ListRow
             key={path}
-            title={label}
+            title={t(label)}
             icon={icon}
             divider
             onPress={() => router.push(path)}

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { router, useSegments } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Icon, Text, Touchable, useIsSideways } from "~/components/ui";
 import { corner, palette, space, TOUCH_SIZE } from "~/styles";
 import type { Destination } from "./destinations";
@@ -48,7 +50,7 @@ export function NavLink({
         tone={isCurrent ? "default" : "muted"}
         numberOfLines={1}
       >
-        {destination.label}
+        {t(destination.label)}
       </Text>
     </Touchable>
   );

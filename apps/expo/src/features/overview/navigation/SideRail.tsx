@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { router, usePathname } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Column, Icon, Text, Touchable } from "~/components/ui";
 import { useMember } from "~/lib/session";
 import { palette, space } from "~/styles";
@@ -13,10 +15,12 @@ export function SideRail(): ReactElement {
   const { role, campaignName } = useMember();
   const pathname = usePathname();
   return (
-    <View role="navigation" aria-label="Main" style={styles.rail}>
+    <View role="navigation" aria-label={t("Main")} style={styles.rail}>
       <ScrollView contentContainerStyle={styles.content}>
         <Touchable
-          aria-label={`Campaign Field ${campaignName}: switch campaign`}
+          aria-label={t("Campaign Field {campaignName}: switch campaign", {
+            campaignName,
+          })}
           onPress={() => router.push("/campaigns")}
           style={styles.campaign}
         >

@@ -7,6 +7,8 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context";
 
+import { t } from "@field/rules/platform/translate";
+
 import { useIsWide } from "~/components/ui";
 import { useLanguage } from "~/lib/language";
 import { useMember } from "~/lib/session";
@@ -33,7 +35,7 @@ export function TabsLayout(): ReactElement {
       {!isWide && (
         <View
           role="navigation"
-          aria-label="Main"
+          aria-label={t("Main")}
           style={[styles.bar, { paddingBottom: insets.bottom }]}
         >
           {tabs.map((tab) => (

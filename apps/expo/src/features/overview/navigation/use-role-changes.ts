@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import { ROLE_WORDS } from "@field/rules/team/roles";
 
 import { cancelDialog, toast } from "~/components/ui";
@@ -13,7 +14,9 @@ export function useRoleChanges(): void {
         if (!member || member.memberId !== before?.memberId) return;
         if (member.role === before.role) return;
         cancelDialog();
-        toast(`Your role is now ${ROLE_WORDS[member.role]}.`);
+        toast(
+          t("Your role is now {role}.", { role: t(ROLE_WORDS[member.role]) }),
+        );
       }),
     [],
   );

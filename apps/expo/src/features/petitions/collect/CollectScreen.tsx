@@ -6,6 +6,7 @@ import { useMutation } from "@tanstack/react-query";
 import { Stack, useLocalSearchParams } from "expo-router";
 
 import { MINUTE_MS } from "@field/rules/platform/durations";
+import { t } from "@field/rules/platform/translate";
 import { readTypedDate } from "@field/rules/platform/typed-date";
 
 import { Banner, Button, goBack, Screen } from "~/components/ui";
@@ -85,7 +86,7 @@ export function CollectScreen(): ReactElement {
     <Screen
       compact
       width="narrow"
-      title={standing?.title ?? "Collect signatures"}
+      title={standing?.title ?? t("Collect signatures")}
       back={leave}
       scrollRef={page}
       isHeldStill={isDrawing}
@@ -96,7 +97,7 @@ export function CollectScreen(): ReactElement {
               <Banner tone="error" message={errorMessage(save.error)} />
             )}
             <Button
-              label="Add signature"
+              label={t("Add signature")}
               busy={save.isPending}
               onPress={submit}
             />

@@ -1,6 +1,8 @@
 // The collector's last few signatures, so that those taken offline show their status once it arrives.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Badge, Column, ListRow, Section } from "~/components/ui";
 import type { Capture } from "~/features/platform/outbox";
 import { formatTime } from "~/lib/format";
@@ -15,7 +17,7 @@ export function EarlierSignatures({
 }): ReactElement | null {
   if (!captures.length) return null;
   return (
-    <Section label="Earlier">
+    <Section label={t("Earlier")}>
       <Column gap="none">
         {captures
           .slice(-SHOWN)
@@ -38,7 +40,8 @@ export function EarlierSignatures({
 }
 
 function badgeFor({ state, reply }: Capture<"signature">): ReactElement {
-  if (state === "refused") return <Badge label="Not accepted" tone="error" />;
-  if (state === "synced" && !reply) return <Badge label="Sent" />;
+  if (state === "refused")
+    return <Badge label={t("Not accepted")} tone="error" />;
+  if (state === "synced" && !reply) return <Badge label={t("Sent")} />;
   return <StatusBadge status={reply?.status ?? "pending"} />;
 }

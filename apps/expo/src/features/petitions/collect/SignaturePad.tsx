@@ -4,6 +4,8 @@ import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import type { GestureResponderEvent } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Button, FieldFrame, Row, Text } from "~/components/ui";
 import type { Drawing } from "~/platform/drawing";
 import { drawingSurface } from "~/platform/drawing-to-png";
@@ -40,21 +42,21 @@ export function SignaturePad({
   }: GestureResponderEvent) =>
     `${(locationX * scale).toFixed(1)} ${(locationY * scale).toFixed(1)}`;
   return (
-    <FieldFrame label="Signature" labelVariant="hidden" error={error}>
+    <FieldFrame label={t("Signature")} labelVariant="hidden" error={error}>
       <Row spread style={styles.heading}>
-        <Text variant="smallStrong">Sign in the box</Text>
+        <Text variant="smallStrong">{t("Sign in the box")}</Text>
         <Button
           compact
           variant="link"
-          label="Clear"
-          aria-label="Clear the signature"
+          label={t("Clear")}
+          aria-label={t("Clear the signature")}
           disabled={!ink}
           onPress={onClear}
         />
       </Row>
       <View
         role="img"
-        aria-label={ink ? "Signature box, signed" : "Signature box"}
+        aria-label={ink ? t("Signature box, signed") : t("Signature box")}
         style={[styles.pad, drawingSurface]}
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && setScale(PAD.width / layout.width)

@@ -1,6 +1,7 @@
 // Who is signing. Autofill is off, or the phone would offer the collector's own details and learn each signer's.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import { withDateSlashes } from "@field/rules/platform/typed-date";
 import { PETITION_LIMITS } from "@field/validators/petitions/petition-options";
 
@@ -28,8 +29,8 @@ export function SignerFields({
     <>
       <Field
         {...UNASSISTED}
-        label="Full name"
-        placeholder="As registered to vote"
+        label={t("Full name")}
+        placeholder={t("As registered to vote")}
         maxLength={PETITION_LIMITS.nameLength}
         value={draft.name}
         error={errors.name}
@@ -37,8 +38,8 @@ export function SignerFields({
       />
       <Field
         {...UNASSISTED}
-        label="Home address"
-        placeholder="Number and street"
+        label={t("Home address")}
+        placeholder={t("Number and street")}
         maxLength={PETITION_LIMITS.addressLength}
         value={draft.address}
         error={errors.address}
@@ -46,8 +47,8 @@ export function SignerFields({
       />
       <Field
         {...UNASSISTED}
-        label="Date of birth"
-        placeholder="MM/DD/YYYY"
+        label={t("Date of birth")}
+        placeholder={t("MM/DD/YYYY")}
         inputMode="numeric"
         value={draft.dob}
         error={errors.dob}

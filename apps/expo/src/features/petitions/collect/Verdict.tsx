@@ -2,28 +2,32 @@
 import type { ReactElement } from "react";
 
 import { SIGNATURE_WORDS } from "@field/rules/petitions/petition-progress";
+import { t } from "@field/rules/platform/translate";
 
 import { Banner } from "~/components/ui";
 import { retryCapture, useSyncStatus } from "~/features/platform/outbox";
 import type { Capture } from "~/features/platform/outbox";
 
-const VERDICTS = {
-  valid: { tone: "good", message: "Matches the voter file, and counts." },
-  duplicate: {
-    tone: "caution",
-    message: "This voter has already signed, so it does not count again.",
-  },
-  invalid: {
-    tone: "error",
-    message:
-      "No match in the voter file. Kept, but not counted. If it was mistyped, add it again.",
-  },
-  pending: {
-    tone: "info",
-    message:
-      "Saved on this device. It will be checked once you are back online.",
-  },
-} as const;
+const verdicts = () =>
+  ({
+    valid: { tone: "good", message: t("Matches the voter file, and counts.") },
+    duplicate: {
+      tone: "caution",
+      message: t("This voter has already signed, so it does not count again."),
+    },
+    invalid: {
+      tone: "error",
+      message: t(
+        "No match in the voter file. Kept, but not counted. If it was mistyped, add it again.",
+      ),
+    },
+    pending: {
+      tone: "info",
+      message: t(
+        "Saved on this device. It will be checked once you are back online.",
+      ),
+    },
+  }) as const;
 
 export function Verdict({
   id,
@@ -37,31 +41,31 @@ export function Verdict({
     return (
       <Banner
         tone="error"
-        title={`Not accepted: ${name}`}
-        message={`${reason} It is still on this device.`}
-        action={{ label: "Try again", onPress: () => retryCapture(id) }}
+        title={t("Not accepted: {name}", { name })}
+        message={t("{reason} It is still on this device.", { reason })}
+        action={{ label: t("Try again"), onPress: () => retryCapture(id) }}
       />
     );
   // Another tab of this browser got the reply.
   if (state === "synced" && !reply)
     return (
       <Banner
-        title={`Sent: ${name}`}
-        message="Your organizer can see its status."
+        title={t("Sent: {name}", { name })}
+        message={t("Your organizer can see its status.")}
       />
     );
   if (!reply && !isStalled)
     return (
       <Banner
-        title={`Checking: ${name}`}
-        message="Looking in the voter file…"
+        title={t("Checking: {name}", { name })}
+        message={t("Looking in the voter file…")}
       />
     );
   const status = reply?.status ?? "pending";
   return (
     <Banner
-      {...VERDICTS[status]}
-      title={`${SIGNATURE_WORDS[status]}: ${name}`}
+      {...verdicts()[status]}
+      title={`${t(SIGNATURE_WORDS[status])}: ${name}`}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@field/rules/platform/translate";
 import { readTypedDate } from "@field/rules/platform/typed-date";
 import {
   PETITION_LIMITS,
@@ -34,9 +35,9 @@ export function signerErrors({
     born >= PETITION_LIMITS.earliestBirth &&
     Date.parse(born) < Date.now();
   return {
-    ...(!name.trim() && { name: PETITION_MESSAGES.name }),
-    ...(!address.trim() && { address: PETITION_MESSAGES.address }),
-    ...(!isPossible && { dob: "Enter a date of birth as MM/DD/YYYY." }),
-    ...(!ink && { ink: "Ask them to sign in the box." }),
+    ...(!name.trim() && { name: t(PETITION_MESSAGES.name) }),
+    ...(!address.trim() && { address: t(PETITION_MESSAGES.address) }),
+    ...(!isPossible && { dob: t("Enter a date of birth as MM/DD/YYYY.") }),
+    ...(!ink && { ink: t("Ask them to sign in the box.") }),
   };
 }

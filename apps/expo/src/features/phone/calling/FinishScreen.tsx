@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { useQuery } from "@tanstack/react-query";
 
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 import type { Recap } from "@field/validators/phone/sitting";
 
 import {
@@ -24,16 +24,20 @@ import { formatCount } from "~/lib/format";
 
 function OwnWork({ mine }: Recap): ReactElement {
   return (
-    <Card aria-label="You, today">
-      <SectionLabel>You, today</SectionLabel>
+    <Card aria-label={t("You, today")}>
+      <SectionLabel>{t("You, today")}</SectionLabel>
       <Row wrap>
-        <Stat label="Dials" value={mine.dials} />
-        <Stat label="Conversations" value={mine.conversations} />
-        <Stat label="Quality" value={mine.qualityConversations} />
+        <Stat label={t("Dials")} value={mine.dials} />
+        <Stat label={t("Conversations")} value={mine.conversations} />
+        <Stat label={t("Quality")} value={mine.qualityConversations} />
       </Row>
       {mine.supporters > 0 && (
         <Text tone="good">
-          You found {counted(mine.supporters, "supporter")}.
+          {plural(
+            mine.supporters,
+            "You found # supporter.",
+            "You found # supporters.",
+          )}
         </Text>
       )}
     </Card>
@@ -45,19 +49,19 @@ function Followed({ followed }: Recap): ReactElement | null {
     followed;
   if (followUps + supportersVoted === 0) return null;
   return (
-    <Card aria-label="What came of your calls">
-      <SectionLabel>What came of your calls</SectionLabel>
+    <Card aria-label={t("What came of your calls")}>
+      <SectionLabel>{t("What came of your calls")}</SectionLabel>
       <Row wrap>
         {followUps > 0 && (
           <>
-            <Stat label="Follow-ups" value={followUps} />
-            <Stat label="Under way" value={followUpsOwned} />
-            <Stat label="Done" value={followUpsDone} />
+            <Stat label={t("Follow-ups")} value={followUps} />
+            <Stat label={t("Under way")} value={followUpsOwned} />
+            <Stat label={t("Done")} value={followUpsDone} />
           </>
         )}
         {supportersVoted > 0 && (
           <Stat
-            label="Supporters who have voted"
+            label={t("Supporters who have voted")}
             value={supportersVoted}
             tone="good"
           />
@@ -69,22 +73,24 @@ function Followed({ followed }: Recap): ReactElement | null {
 
 function TeamWork({ team, progress }: Recap): ReactElement {
   return (
-    <Card aria-label="The team, today">
-      <SectionLabel>The team, today</SectionLabel>
+    <Card aria-label={t("The team, today")}>
+      <SectionLabel>{t("The team, today")}</SectionLabel>
       <Row wrap>
-        <Stat label="Callers" value={team.callers} />
-        <Stat label="Conversations" value={team.conversations} />
-        <Stat label="Supporters" value={team.supporters} />
+        <Stat label={t("Callers")} value={team.callers} />
+        <Stat label={t("Conversations")} value={team.conversations} />
+        <Stat label={t("Supporters")} value={team.supporters} />
       </Row>
       <ProgressBar
-        label="Voters that the team has contacted"
+        label={t("Voters that the team has contacted")}
         value={progress.contacted}
         secondary={progress.attempted}
         total={progress.total}
       />
       <Text variant="small" tone="muted">
-        {formatCount(progress.contacted)} of {formatCount(progress.total)}{" "}
-        contacted so far
+        {t("{contacted} of {total} contacted so far", {
+          contacted: formatCount(progress.contacted),
+          total: formatCount(progress.total),
+        })}
       </Text>
     </Card>
   );
@@ -114,16 +120,16 @@ export function FinishScreen({
   useOnSynced(() => failureCount > 0 && refetch());
   return (
     <Screen
-      title="Thank you"
+      title={t("Thank you")}
       emphasis="you"
       subtitle={recap?.name}
       footer={
         <>
-          <Button label="Back to Home" onPress={() => goBack("/")} />
+          <Button label={t("Back to Home")} onPress={() => goBack("/")} />
           <Button
             variant="link"
             compact
-            label="Keep calling"
+            label={t("Keep calling")}
             onPress={onResume}
           />
         </>
@@ -136,7 +142,11 @@ export function FinishScreen({
           <TeamWork {...recap} />
         </>
       ) : failureCount > 0 ? (
-        <Banner message="Your totals can't be fetched just now. Everything that you logged is safe." />
+        <Banner
+          message={t(
+            "Your totals can't be fetched just now. Everything that you logged is safe.",
+          )}
+        />
       ) : (
         <Loading />
       )}

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Button, Icon, Row, Text } from "~/components/ui";
 import { corner, palette, space, TONE_COLORS } from "~/styles";
 import { correct, undoLast } from "./session/finish-call";
@@ -26,7 +28,7 @@ export function LastResult({
   if (!last) return null;
   return (
     <Row wrap style={styles.strip}>
-      <Row role="status" aria-label="Last result" style={styles.words}>
+      <Row role="status" aria-label={t("Last result")} style={styles.words}>
         <Icon
           name={last.draft.results.some(isQuality) ? "star" : "check"}
           size={16}
@@ -40,13 +42,13 @@ export function LastResult({
         <Button
           variant="link"
           compact
-          label="Undo"
+          label={t("Undo")}
           onPress={() => undoLast(store)}
         />
         <Button
           variant="link"
           compact
-          label="Correct"
+          label={t("Correct")}
           onPress={() => correct(store, last)}
         />
       </Row>

@@ -2,18 +2,19 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Badge, Button, EmptyState, goBack, Loading } from "~/components/ui";
 import { formatDate, formatTime } from "~/lib/format";
 import { refreshCalls } from "./session/server-link";
 import type { SittingState, SittingStore } from "./session/sitting-store";
 import { WAIT_WORDS } from "./sitting/wording";
 
-const GO_HOME = { label: "Back to Home", onPress: () => goBack("/") };
-
 function resumeWords(resumesAt: string, now: number): string {
-  const day =
-    formatDate(resumesAt) === formatDate(now) ? "today" : formatDate(resumesAt);
-  return `Calls resume ${day} at ${formatTime(resumesAt)}, your time`;
+  const [day, time] = [formatDate(resumesAt), formatTime(resumesAt)];
+  return day === formatDate(now)
+    ? t("Calls resume today at {time}, your time", { time })
+    : t("Calls resume {day} at {time}, your time", { day, time });
 }
 
 interface NoCallsProps {
@@ -45,31 +46,35 @@ export function NoCalls({
     return (
       <EmptyState
         icon="lock"
-        title="This phone bank isn't open to you"
-        message="Ask your organizer to assign it to you."
-        action={GO_HOME}
+        title={t("This phone bank isn't open to you")}
+        message={t("Ask your organizer to assign it to you.")}
+        action={{ label: t("Back to Home"), onPress: () => goBack("/") }}
       />
     );
   if (failure)
     return (
       <EmptyState
         icon="cloud-off"
-        title="Can't get your next call"
-        message={`${failure.message} Everything that you logged is safe.`}
+        title={t("Can't get your next call")}
+        message={t("{message} Everything that you logged is safe.", {
+          message: failure.message,
+        })}
       >
-        <Button label="Try again" busy={isAsking} onPress={ask} />
+        <Button label={t("Try again")} busy={isAsking} onPress={ask} />
       </EmptyState>
     );
   if (!wait) return <Loading />;
+  const { icon, title, message } = WAIT_WORDS[wait.reason];
+  const words = { icon, title: t(title), message: t(message) };
   if (wait.reason === "finished" || wait.reason === "closed")
     return (
       <EmptyState
-        {...WAIT_WORDS[wait.reason]}
-        action={{ label: "See what you did", onPress: onFinish }}
+        {...words}
+        action={{ label: t("See what you did"), onPress: onFinish }}
       />
     );
   return (
-    <EmptyState {...WAIT_WORDS[wait.reason]}>
+    <EmptyState {...words}>
       {wait.resumesAt && (
         <Badge
           tone="link"
@@ -79,7 +84,7 @@ export function NoCalls({
       )}
       <Button
         variant="link"
-        label="Check again"
+        label={t("Check again")}
         busy={isAsking}
         onPress={ask}
       />

@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
 import type { PairingLink } from "@field/validators/phone/pairing";
 
 import { Banner, Column, QrCode, Sheet } from "~/components/ui";
@@ -15,20 +16,24 @@ export function PairingSheet({
 }): ReactElement {
   return (
     <Sheet
-      title="Pair your phone"
-      subtitle="Scan this with its camera. It then shows one Call button for whoever is on this screen."
+      title={t("Pair your phone")}
+      subtitle={t(
+        "Scan this with its camera. It then shows one Call button for whoever is on this screen.",
+      )}
       onClose={onClose}
     >
       {!link.isReachable && (
         <Banner
           tone="caution"
-          message="Only this computer can reach the server, so a phone can't open this. Ask your organizer."
+          message={t(
+            "Only this computer can reach the server, so a phone can't open this. Ask your organizer.",
+          )}
         />
       )}
       <Column style={styles.code}>
         <QrCode
           value={link.url}
-          label="QR code that pairs your phone"
+          label={t("QR code that pairs your phone")}
           size={240}
         />
       </Column>

@@ -5,6 +5,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Redirect, useIsFocused } from "expo-router";
 import { useStore } from "zustand";
 
+import { t } from "@field/rules/platform/translate";
 import type { ScriptContent } from "@field/validators/contacts/scripts";
 import type { Call } from "@field/validators/phone/calling";
 import { hasTrait } from "@field/validators/platform/outcomes";
@@ -35,7 +36,7 @@ import { LAPSED } from "./sitting/holds";
 import { NEW_SITTING } from "./sitting/sitting";
 
 const PRACTICE = "practice";
-const HEADER = { back: true, compact: true, title: "Practice call" };
+const header = () => ({ back: true, compact: true, title: t("Practice call") });
 
 const CALL: Call = {
   id: PRACTICE,
@@ -60,12 +61,18 @@ const CALL: Call = {
 
 function pointer({ call, result }: CallView): string {
   if (!call.draft)
-    return "Tap Call. On a real call your own phone dials: turn on the speaker and come back here.";
+    return t(
+      "Tap Call. On a real call your own phone dials: turn on the speaker and come back here.",
+    );
   if (!result.outcome)
-    return "Alex picked up. Read the script aloud, and tap the answers that you hear.";
+    return t(
+      "Alex picked up. Read the script aloud, and tap the answers that you hear.",
+    );
   return hasTrait(result.outcome, "conversation")
-    ? "A quality conversation is a two-way talk that gives us something to act on, even if they oppose us. Mark it, then tap Next."
-    : "Most calls end like this, and that's fine. Tap Next, or try Talked.";
+    ? t(
+        "A quality conversation is a two-way talk that gives us something to act on, even if they oppose us. Mark it, then tap Next.",
+      )
+    : t("Most calls end like this, and that's fine. Tap Next, or try Talked.");
 }
 
 interface PracticeProps {
@@ -106,32 +113,34 @@ function Practice({ script, briefing, onward }: PracticeProps): ReactElement {
   };
   if (isOver)
     return (
-      <Screen {...HEADER}>
+      <Screen {...header()}>
         <EmptyState
           icon="check"
-          title="That's all there is to it"
-          message="Nothing was recorded. On a real call, Next saves the result and shows the next voter, and Undo takes it back."
+          title={t("That's all there is to it")}
+          message={t(
+            "Nothing was recorded. On a real call, Next saves the result and shows the next voter, and Undo takes it back.",
+          )}
           action={onward}
         >
-          <Button variant="link" label="Practice again" onPress={again} />
+          <Button variant="link" label={t("Practice again")} onPress={again} />
         </EmptyState>
       </Screen>
     );
   return (
     <Layout
       view={view}
-      header={HEADER}
+      header={header()}
       top={
         <Badge
           tone="caution"
           icon="info"
-          label="Invented voter. Nothing is dialed or saved"
+          label={t("Invented voter. Nothing is dialed or saved")}
         />
       }
       alert={<Banner message={pointer(view)} />}
       hint={
         briefing && !view.call.draft ? (
-          <Banner title="Briefing" message={briefing} />
+          <Banner title={t("Briefing")} message={briefing} />
         ) : null
       }
       dialCard={
@@ -157,11 +166,11 @@ export function BankPractice({
     return (
       <Practice
         {...bank.data}
-        onward={{ label: "Start calling", onPress: onStart }}
+        onward={{ label: t("Start calling"), onPress: onStart }}
       />
     );
   return (
-    <Screen {...HEADER}>
+    <Screen {...header()}>
       <QueryView query={bank}>{() => null}</QueryView>
     </Screen>
   );
@@ -174,7 +183,7 @@ export function ScriptPractice(): ReactElement {
     <Practice
       script={script}
       onward={{
-        label: "Back to the script",
+        label: t("Back to the script"),
         onPress: () => goBack("/scripts"),
       }}
     />

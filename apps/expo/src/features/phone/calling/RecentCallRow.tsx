@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { t } from "@field/rules/platform/translate";
 
 import { Button, Column, Row, Text } from "~/components/ui";
 import { QualityBadge } from "~/features/contacts/attempts";
@@ -39,10 +40,15 @@ export function RecentCallRow({
           variant="secondary"
           compact
           icon="phone-incoming"
-          label="They called back"
+          label={t("They called back")}
           onPress={onRingBack}
         />
-        <Button variant="link" compact label="Correct" onPress={onCorrect} />
+        <Button
+          variant="link"
+          compact
+          label={t("Correct")}
+          onPress={onCorrect}
+        />
       </Row>
     </Row>
   );

@@ -4,6 +4,8 @@ import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Banner, Loading, SearchField, Sheet, Text } from "~/components/ui";
 import { useCaptures } from "~/features/platform/outbox";
 import { trpc } from "~/lib/api";
@@ -44,13 +46,13 @@ export function RecentCallsSheet({
     };
   return (
     <Sheet
-      title="Recent calls"
-      subtitle="Did someone call you back? Find them here."
+      title={t("Recent calls")}
+      subtitle={t("Did someone call you back? Find them here.")}
       onClose={onClose}
       scroll={false}
     >
       <SearchField
-        label="Name or last digits"
+        label={t("Name or last digits")}
         value={search}
         onChangeText={setSearch}
         maxLength={SEARCH_LENGTH}
@@ -58,7 +60,9 @@ export function RecentCallsSheet({
       {older.isError && (
         <Banner
           tone="caution"
-          message="Can't reach the server, so only the calls on this device are shown."
+          message={t(
+            "Can't reach the server, so only the calls on this device are shown.",
+          )}
         />
       )}
       <ScrollView
@@ -79,8 +83,8 @@ export function RecentCallsSheet({
           ) : (
             <Text tone="muted">
               {search
-                ? "None of your calls match that."
-                : "Calls that you log will appear here."}
+                ? t("None of your calls match that.")
+                : t("Calls that you log will appear here.")}
             </Text>
           ))}
       </ScrollView>

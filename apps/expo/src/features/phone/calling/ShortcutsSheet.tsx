@@ -2,23 +2,25 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Badge, Column, Row, Sheet, Text, Toggle } from "~/components/ui";
 import { deviceStore } from "~/lib/device-store";
 import { SHORTCUTS_OFF } from "./use-shortcuts";
 
-const KEYS = {
-  Call: "C",
-  "No answer, Left message, Talked, Refused": "1 to 4",
-  "More outcomes": "M",
-  "Show the voicemail": "V",
-  "Quality conversation": "Q",
-  "Type a note; Esc leaves it": "T",
-  "Save and go to the next voter": "N",
-  "The same, while typing": "Ctrl or ⌘ + Enter",
-  Skip: "S",
-  "Undo the last result": "U",
-  "Recent calls": "R",
-};
+const keys = () => ({
+  [t("Call")]: "C",
+  [t("No answer, Left message, Talked, Refused")]: t("1 to 4"),
+  [t("More outcomes")]: "M",
+  [t("Show the voicemail")]: "V",
+  [t("Quality conversation")]: "Q",
+  [t("Type a note; Esc leaves it")]: "T",
+  [t("Save and go to the next voter")]: "N",
+  [t("The same, while typing")]: t("Ctrl or ⌘ + Enter"),
+  [t("Skip")]: "S",
+  [t("Undo the last result")]: "U",
+  [t("Recent calls")]: "R",
+});
 
 export function ShortcutsSheet({
   onClose,
@@ -31,9 +33,9 @@ export function ShortcutsSheet({
     setOn(on);
   };
   return (
-    <Sheet title="Keyboard shortcuts" onClose={onClose}>
+    <Sheet title={t("Keyboard shortcuts")} onClose={onClose}>
       <Column gap="sm">
-        {Object.entries(KEYS).map(([action, key]) => (
+        {Object.entries(keys()).map(([action, key]) => (
           <Row key={key} spread wrap>
             <Text>{action}</Text>
             <Badge label={key} />
@@ -41,8 +43,8 @@ export function ShortcutsSheet({
         ))}
       </Column>
       <Toggle
-        label="Use shortcuts"
-        hint="Tab and Space always work, also for the script's answers."
+        label={t("Use shortcuts")}
+        hint={t("Tab and Space always work, also for the script's answers.")}
         value={isOn}
         onChange={change}
       />

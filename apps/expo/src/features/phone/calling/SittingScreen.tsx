@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 
 import {
   Banner,
@@ -43,12 +44,12 @@ const ACTIONS: CallActions = {
   mayText: true,
 };
 
-const UNSAVED_CALL = {
-  title: "This call isn't saved yet",
-  message: "If you finish now, it waits on this device and does not count.",
-  confirmLabel: "Finish anyway",
-  cancelLabel: "Back to the call",
-};
+const unsavedCall = () => ({
+  title: t("This call isn't saved yet"),
+  message: t("If you finish now, it waits on this device and does not count."),
+  confirmLabel: t("Finish anyway"),
+  cancelLabel: t("Back to the call"),
+});
 
 function Withdrawal({
   view: { call, voter, refusal },
@@ -56,16 +57,22 @@ function Withdrawal({
   view: CallView;
 }): ReactElement | null {
   if (!refusal) return null;
-  const why = REFUSAL_WORDS[refusal];
+  const why = t(REFUSAL_WORDS[refusal]);
   if (call.draft)
     return (
-      <Banner tone="caution" message={`${why} You can still save this call.`} />
+      <Banner
+        tone="caution"
+        message={t("{why} You can still save this call.", { why })}
+      />
     );
   return (
     <Banner
       tone="caution"
-      title={`Don't call ${fullName(voter)}`}
-      message={`${why} If you already dialed, log the result. Otherwise, skip.`}
+      title={t("Don't call {voter}", { voter: fullName(voter) })}
+      message={t(
+        "{why} If you already dialed, log the result. Otherwise, skip.",
+        { why },
+      )}
     />
   );
 }
@@ -95,33 +102,33 @@ export function SittingScreen({
   });
 
   const finish = async () => {
-    if (!view?.call.draft || (await confirm(UNSAVED_CALL))) onFinish();
+    if (!view?.call.draft || (await confirm(unsavedCall()))) onFinish();
   };
 
   const header = {
     back: sitting.log[0]?.loggedAt === loggedBefore || finish,
     compact: true,
-    title: sitting.name || "Phone bank",
+    title: sitting.name || t("Phone bank"),
     actions: !failure?.isFinal && (
       <>
         {isWide && isComputer() && (
           <IconButton
             icon="command"
-            label="Keyboard shortcuts"
+            label={t("Keyboard shortcuts")}
             onPress={() => setSheet("shortcuts")}
           />
         )}
         {briefing !== "" && (
           <IconButton
             icon="info"
-            label="Briefing"
+            label={t("Briefing")}
             onPress={() => setSheet("briefing")}
           />
         )}
         <HandButton id={assignmentId} />
         <IconButton
           icon="clock"
-          label="Recent calls"
+          label={t("Recent calls")}
           onPress={() => setSheet("recent")}
         />
       </>
@@ -155,7 +162,7 @@ export function SittingScreen({
     <>
       {briefing !== "" && briefing !== sitting.briefingRead && (
         <Banner
-          title="Briefing"
+          title={t("Briefing")}
           message={briefing}
           onDismiss={() =>
             changeSitting(store, (latest) => ({
@@ -192,7 +199,7 @@ export function SittingScreen({
       )}
       {sheet === "shortcuts" && <ShortcutsSheet onClose={close} />}
       {sheet === "briefing" && (
-        <Sheet title="Briefing" onClose={close}>
+        <Sheet title={t("Briefing")} onClose={close}>
           <Text selectable>{briefing}</Text>
         </Sheet>
       )}

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 import type { Tally } from "@field/validators/phone/calling";
 
 import { Button, Column, Icon, ProgressBar, Row, Text } from "~/components/ui";
@@ -23,38 +23,47 @@ export function TallyBar({
     <Column
       gap="xs"
       role="group"
-      aria-label="Tally"
+      aria-label={t("Tally")}
       style={!tally && styles.hidden}
       aria-hidden={!tally}
     >
       <Row wrap spread gap="xs">
         <Text variant="smallStrong">
-          You: {counted(tally?.mine.dials ?? 0, "dial")} ·{" "}
-          {counted(tally?.mine.conversations ?? 0, "conversation")}
+          {t("You: {dials} · {conversations}", {
+            dials: plural(tally?.mine.dials ?? 0, "# dial", "# dials"),
+            conversations: plural(
+              tally?.mine.conversations ?? 0,
+              "# conversation",
+              "# conversations",
+            ),
+          })}
         </Text>
         <Row gap="xs">
           <Icon name="star" size={14} color={TONE_COLORS[qualityTone]} />
           <Text variant="smallStrong" tone={qualityTone}>
-            {formatCount(quality)} quality
+            {t("{quality} quality", { quality: formatCount(quality) })}
           </Text>
         </Row>
       </Row>
       <ProgressBar
-        label="Voters that the team has contacted"
+        label={t("Voters that the team has contacted")}
         value={contacted}
         secondary={attempted}
         total={total}
       />
       <Row wrap spread gap="xs">
         <Text variant="caption" tone="muted">
-          Team: {formatCount(contacted)} of {formatCount(total)} contacted ·{" "}
-          {formatCount(attempted)} attempted
+          {t("Team: {contacted} of {total} contacted · {attempted} attempted", {
+            contacted: formatCount(contacted),
+            total: formatCount(total),
+            attempted: formatCount(attempted),
+          })}
         </Text>
         {tally && (
           <Button
             variant="link"
             compact
-            label="Finish"
+            label={t("Finish")}
             onPress={onFinish}
             style={styles.finish}
           />

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import type { FloorCaller, FloorProgress } from "@field/validators/phone/floor";
 import {
   FLOOR_LIMITS,
@@ -42,7 +43,7 @@ interface FloorSheetProps {
 
 function FloorSheet({
   title,
-  words: [action, done] = ["Save", "Saved"],
+  words: [action, done] = [t("Save"), t("Saved")],
   submit,
   isChanged,
   onClose,
@@ -88,8 +89,12 @@ export function MessageSheet({
   const isWritten = text.trim() !== "";
   return (
     <FloorSheet
-      title={`To ${to?.displayName ?? "everyone"}`}
-      words={["Send", "Sent"]}
+      title={
+        to
+          ? t("To {displayName}", { displayName: to.displayName })
+          : t("To everyone")
+      }
+      words={[t("Send"), t("Sent")]}
       submit={
         isWritten &&
         (() =>
@@ -99,8 +104,8 @@ export function MessageSheet({
       onClose={onClose}
     >
       <Field
-        label="Message"
-        hint="It waits on the calling screen for up to an hour."
+        label={t("Message")}
+        hint={t("It waits on the calling screen for up to an hour.")}
         autoFocus
         multiline
         maxLength={FLOOR_LIMITS.messageLength}
@@ -123,7 +128,7 @@ export function GoalSheet({
     Number.isInteger(target) && target >= 0 && target <= FLOOR_LIMITS.goal;
   return (
     <FloorSheet
-      title="Tonight's goal"
+      title={t("Tonight's goal")}
       submit={
         isValid &&
         (() =>
@@ -135,24 +140,26 @@ export function GoalSheet({
       isChanged={target !== (goal?.target ?? 0)}
       onClose={onClose}
     >
-      <Row wrap role="radiogroup" aria-label="What to count">
+      <Row wrap role="radiogroup" aria-label={t("What to count")}>
         {GOAL_MEASURES.map((each) => (
           <Chip
             key={each}
             role="radio"
-            label={MEASURE_WORDS[each]}
+            label={t(MEASURE_WORDS[each])}
             selected={each === measure}
             onPress={() => setMeasure(each)}
           />
         ))}
       </Row>
       <Field
-        label="How many"
-        hint="All of today's calls count. Leave it empty for no goal."
+        label={t("How many")}
+        hint={t("All of today's calls count. Leave it empty for no goal.")}
         error={
           isValid
             ? null
-            : `Enter a whole number up to ${formatCount(FLOOR_LIMITS.goal)}.`
+            : t("Enter a whole number up to {goal}.", {
+                goal: formatCount(FLOOR_LIMITS.goal),
+              })
         }
         inputMode="numeric"
         value={typed}
@@ -170,18 +177,19 @@ export function CaptainSheet({
   const [memberId, setMemberId] = useState(captainId);
   return (
     <FloorSheet
-      title="Choose a captain"
+      title={t("Choose a captain")}
       submit={() => api.floor.setCaptain.mutate({ id, memberId })}
       isChanged={memberId !== captainId}
       onClose={onClose}
     >
       <Text tone="muted">
-        A captain sees this floor without voters&apos; names or notes, sets its
-        goal and messages its callers.
+        {t(
+          "A captain sees this floor without voters' names or notes, sets its goal and messages its callers.",
+        )}
       </Text>
       <MemberPicker
         single
-        label="Captain"
+        label={t("Captain")}
         value={memberId ? [memberId] : []}
         onChange={([chosen]) => setMemberId(chosen ?? null)}
       />

@@ -4,6 +4,7 @@ import { Modal, StyleSheet, useWindowDimensions } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { t } from "@field/rules/platform/translate";
 import type { FloorProgress } from "@field/validators/phone/floor";
 import { GOAL_MEASURES } from "@field/validators/phone/floor-options";
 import type { GoalMeasure } from "@field/validators/phone/floor-options";
@@ -28,9 +29,9 @@ import { palette, space, TONE_COLORS } from "~/styles";
 import { useIsCutOff } from "./use-is-cut-off";
 
 export const MEASURE_WORDS: Record<GoalMeasure, string> = {
-  dials: "Dials",
-  conversations: "Conversations",
-  qualityConversations: "Quality conversations",
+  dials: /* i18n */ "Dials",
+  conversations: /* i18n */ "Conversations",
+  qualityConversations: /* i18n */ "Quality conversations",
 };
 
 function towardGoal({ goal, today }: FloorProgress) {
@@ -39,13 +40,19 @@ function towardGoal({ goal, today }: FloorProgress) {
   const left = goal ? goal.target - value : 0;
   return {
     measure,
-    words: MEASURE_WORDS[measure].toLowerCase(),
+    words: t(MEASURE_WORDS[measure]).toLowerCase(),
     count: goal
-      ? `${formatCount(value)} of ${formatCount(goal.target)}`
+      ? t("{value} of {target}", {
+          value: formatCount(value),
+          target: formatCount(goal.target),
+        })
       : formatCount(value),
-    verdict: left > 0 ? `${formatCount(left)} to go` : "Goal reached",
+    verdict:
+      left > 0
+        ? t("{left} to go", { left: formatCount(left) })
+        : t("Goal reached"),
     bar: goal && {
-      label: "Tonight's goal",
+      label: t("Tonight's goal"),
       value,
       total: goal.target,
       color: left > 0 ? palette.phone : TONE_COLORS.good,
@@ -62,16 +69,16 @@ export function GoalCard({
 }): ReactElement {
   const { words, count, verdict, bar } = towardGoal(progress);
   return (
-    <Card aria-label="Tonight">
+    <Card aria-label={t("Tonight")}>
       <Row spread wrap>
         <Text variant="heading" level={2}>
-          Tonight
+          {t("Tonight")}
         </Text>
         <Button
           compact
           variant="secondary"
           icon="target"
-          label={bar ? "Change goal" : "Set a goal"}
+          label={bar ? t("Change goal") : t("Set a goal")}
           onPress={onEdit}
         />
       </Row>
@@ -87,9 +94,12 @@ export function GoalCard({
         </Column>
       )}
       <Row wrap>
-        <Stat label="Dials" value={progress.today.dials} />
-        <Stat label="Conversations" value={progress.today.conversations} />
-        <Stat label="Quality" value={progress.today.qualityConversations} />
+        <Stat label={t("Dials")} value={progress.today.dials} />
+        <Stat label={t("Conversations")} value={progress.today.conversations} />
+        <Stat
+          label={t("Quality")}
+          value={progress.today.qualityConversations}
+        />
       </Row>
     </Card>
   );
@@ -110,18 +120,18 @@ export function Projector({
   return (
     <Modal
       statusBarTranslucent
-      aria-label="Projector view"
+      aria-label={t("Projector view")}
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
         <Screen
           inModal
           width="full"
-          title={query.data?.name ?? "Phone bank"}
+          title={query.data?.name ?? t("Phone bank")}
           actions={
             <IconButton
               icon="x"
-              label="Close projector view"
+              label={t("Close projector view")}
               onPress={onClose}
             />
           }
@@ -131,8 +141,10 @@ export function Projector({
               tone="caution"
               message={
                 isRefused
-                  ? "You are not this phone bank's captain."
-                  : "The server cannot be reached, so these figures may be behind."
+                  ? t("You are not this phone bank's captain.")
+                  : t(
+                      "The server cannot be reached, so these figures may be behind.",
+                    )
               }
             />
           )}
@@ -160,7 +172,7 @@ function WallFigures({ progress }: { progress: FloorProgress }): ReactElement {
           {count}
         </Text>
         <Text center tone="muted" style={sized(0.25)}>
-          {bar ? `${words} · ${verdict}` : `${words} tonight`}
+          {bar ? `${words} · ${verdict}` : t("{words} tonight", { words })}
         </Text>
       </Column>
       {bar && <ProgressBar {...bar} height={unit / 4} />}
@@ -171,17 +183,17 @@ function WallFigures({ progress }: { progress: FloorProgress }): ReactElement {
               {formatCount(progress.today[other])}
             </Text>
             <Text center tone="muted" style={sized(0.2)}>
-              {MEASURE_WORDS[other]}
+              {t(MEASURE_WORDS[other])}
             </Text>
           </Column>
         ))}
       </Row>
       {progress.status !== "open" && (
-        <Text
-          center
-          tone="caution"
-          style={sized(0.2)}
-        >{`Calling is ${progress.status}`}</Text>
+        <Text center tone="caution" style={sized(0.2)}>
+          {progress.status === "paused"
+            ? t("Calling is paused")
+            : t("Calling is closed")}
+        </Text>
       )}
     </Column>
   );

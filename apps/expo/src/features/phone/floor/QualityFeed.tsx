@@ -1,6 +1,7 @@
 // Today's quality conversations, newest first. Only an admin is sent the voter and the notes.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import {
   QUALITY_REASON_WORDS,
   SUPPORT_WORDS,
@@ -23,8 +24,8 @@ function factsOf({
 }: Conversation): string {
   return [
     formatTime(capturedAt),
-    support && SUPPORT_WORDS[support],
-    ...qualityReasons.map((reason) => QUALITY_REASON_WORDS[reason]),
+    support && t(SUPPORT_WORDS[support]!),
+    ...qualityReasons.map((reason) => t(QUALITY_REASON_WORDS[reason])),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -36,20 +37,23 @@ export function QualityFeed({
   conversations: Conversation[];
 }): ReactElement {
   return (
-    <Card aria-label="Quality conversations">
+    <Card aria-label={t("Quality conversations")}>
       <Text variant="heading" level={2}>
-        Quality conversations
+        {t("Quality conversations")}
       </Text>
       {conversations.length === 0 && (
         <Text variant="small" tone="muted">
-          They appear here as callers log them.
+          {t("They appear here as callers log them.")}
         </Text>
       )}
       {conversations.map((each) => (
         <Column key={each.id} gap="none">
           <Text variant="smallStrong">
             {each.voterName
-              ? `${each.callerName} with ${each.voterName}`
+              ? t("{callerName} with {voterName}", {
+                  callerName: each.callerName,
+                  voterName: each.voterName,
+                })
               : each.callerName}
           </Text>
           <Text variant="small" tone="muted">

@@ -5,6 +5,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { t } from "@field/rules/platform/translate";
 import type { PairedCall } from "@field/validators/phone/pairing";
 
 import { Banner, Button, EmptyState, Screen } from "~/components/ui";
@@ -15,19 +16,20 @@ import { onWake } from "~/platform/wake";
 const NO_CALL = {
   connecting: {
     icon: "refresh-cw",
-    title: "Connecting",
-    message: "This phone needs a connection to follow your computer.",
+    title: /* i18n */ "Connecting",
+    message:
+      /* i18n */ "This phone needs a connection to follow your computer.",
   },
   waiting: {
     icon: "check",
-    title: "Paired",
+    title: /* i18n */ "Paired",
     message:
-      "A Call button appears here whenever your computer shows someone to call.",
+      /* i18n */ "A Call button appears here whenever your computer shows someone to call.",
   },
   ended: {
     icon: "lock",
-    title: "This phone is no longer paired",
-    message: "To pair it again, choose Scan once on your computer.",
+    title: /* i18n */ "This phone is no longer paired",
+    message: /* i18n */ "To pair it again, choose Scan once on your computer.",
   },
 } as const;
 
@@ -74,14 +76,14 @@ function CallScreen({
     async mutationFn() {
       const { allowed } = await api.pairing.dial.mutate({ key, id, phone });
       if (!allowed)
-        throw new Error("Don't make this call. Your computer says why.");
+        throw new Error(t("Don't make this call. Your computer says why."));
       if (!(await dial(phone)))
-        throw new Error("The dialer did not open. Dial the number by hand.");
+        throw new Error(t("The dialer did not open. Dial the number by hand."));
     },
   });
   return (
     <Screen
-      title="Paired phone"
+      title={t("Paired phone")}
       emphasis="phone"
       width="narrow"
       footer={
@@ -92,7 +94,7 @@ function CallScreen({
           <Button
             icon="phone"
             variant={placing.isSuccess ? "secondary" : "primary"}
-            label={`Call ${formatPhone(phone)}`}
+            label={t("Call {phone}", { phone: formatPhone(phone) })}
             busy={placing.isPending}
             onPress={() => placing.mutate()}
           />
@@ -102,7 +104,7 @@ function CallScreen({
       <EmptyState
         icon="user"
         title={name}
-        message="Read the script and log the result on your computer."
+        message={t("Read the script and log the result on your computer.")}
       />
     </Screen>
   );
@@ -114,7 +116,7 @@ export function PairedPhoneScreen(): ReactElement {
   if (typeof shown !== "string")
     return <CallScreen key={shown.phone} call={shown} pairingKey={key} />;
   return (
-    <Screen title="Paired phone" emphasis="phone" width="narrow">
+    <Screen title={t("Paired phone")} emphasis="phone" width="narrow">
       <EmptyState {...NO_CALL[shown]} />
     </Screen>
   );

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
-import { counted } from "@field/rules/platform/wording";
+import { fromServer, plural, t } from "@field/rules/platform/translate";
 
 import { Banner } from "~/components/ui";
 import type { Owner } from "~/lib/session";
@@ -15,10 +15,19 @@ const isPending = ({ refusal }: OutboxEntry) => refusal === null;
 function describe(left: OutboxEntry[]): string {
   const pending = left.filter(isPending).length;
   if (pending > 0)
-    return `${counted(pending, "result is", "results are")} still on this device, and will go to its admins once you are connected.`;
+    return plural(
+      pending,
+      "# result is still on this device, and will go to its admins once you are connected.",
+      "# results are still on this device, and will go to its admins once you are connected.",
+    );
   if (left[0])
-    return `${counted(left.length, "result was", "results were")} not accepted: “${left[0].refusal}” Its admins have the rest of your work.`;
-  return "Its admins have all that you logged on this device.";
+    return plural(
+      left.length,
+      "# result was not accepted: “{refusal}” Its admins have the rest of your work.",
+      "# results were not accepted: “{refusal}” Its admins have the rest of your work.",
+      { refusal: fromServer(left[0].refusal!) },
+    );
+  return t("Its admins have all that you logged on this device.");
 }
 
 export function RemovalBanner({ removal }: { removal: Owner }): ReactElement {
@@ -31,11 +40,13 @@ export function RemovalBanner({ removal }: { removal: Owner }): ReactElement {
   return (
     <Banner
       tone="caution"
-      title={`You were removed from ${removal.campaignName}`}
-      message={left ? describe(left) : "Handing in your work…"}
+      title={t("You were removed from {campaignName}", {
+        campaignName: removal.campaignName,
+      })}
+      message={left ? describe(left) : t("Handing in your work…")}
       action={
         left?.some(isPending)
-          ? { label: "Sync now", onPress: () => refetch() }
+          ? { label: t("Sync now"), onPress: () => refetch() }
           : undefined
       }
     />

@@ -1,7 +1,7 @@
 // What is still on this device, and why the server refused anything that it did.
 import type { ReactElement } from "react";
 
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { Button, Card, ListRow } from "~/components/ui";
@@ -12,8 +12,9 @@ import { retryCapture } from "./save-capture";
 import { syncNow } from "./sync";
 
 function describe(payload: Capture["payload"]): string {
-  if (!("outcome" in payload)) return `Signature of ${payload.name}`;
-  return payload.outcome ? OUTCOME_WORDS[payload.outcome] : "Undo";
+  if (!("outcome" in payload))
+    return t("Signature of {name}", { name: payload.name });
+  return payload.outcome ? t(OUTCOME_WORDS[payload.outcome]) : t("Undo");
 }
 
 export function SyncStatusCard(): ReactElement {
@@ -28,18 +29,22 @@ export function SyncStatusCard(): ReactElement {
         icon={pending > 0 ? "cloud-off" : "check-circle"}
         title={
           pending > 0
-            ? `${counted(pending, "result")} waiting to upload`
-            : "Up to date"
+            ? plural(
+                pending,
+                "# result waiting to upload",
+                "# results waiting to upload",
+              )
+            : t("Up to date")
         }
         subtitle={
           pending > 0
-            ? "Safe on this device until the server has them."
-            : "0 pending"
+            ? t("Safe on this device until the server has them.")
+            : t("0 pending")
         }
         trailing={
           pending > 0 && (
             <Button
-              label="Sync now"
+              label={t("Sync now")}
               variant="secondary"
               compact
               busy={isSyncing}
@@ -53,10 +58,10 @@ export function SyncStatusCard(): ReactElement {
           key={id}
           icon="alert-triangle"
           title={`${describe(payload)}, ${formatDateTime(payload.capturedAt)}`}
-          subtitle={`Not accepted: ${reason}`}
+          subtitle={t("Not accepted: {reason}", { reason })}
           trailing={
             <Button
-              label="Try again"
+              label={t("Try again")}
               variant="secondary"
               compact
               onPress={() => retryCapture(id)}

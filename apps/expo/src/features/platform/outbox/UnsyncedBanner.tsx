@@ -4,6 +4,8 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Icon, Text, Touchable } from "~/components/ui";
 import { deviceStore } from "~/lib/device-store";
 import { useSettled } from "~/lib/use-settled";
@@ -43,10 +45,14 @@ export function UnsyncedBanner(): ReactElement | null {
           color={palette.caution}
         />
         <Text variant="smallStrong">
-          {isWaiting ? `${pending} unsynced` : `${refused} not accepted`}
+          {isWaiting
+            ? t("{pending} unsynced", { pending })
+            : t("{refused} not accepted", { refused })}
         </Text>
         <Text variant="small" tone="muted">
-          {isWaiting ? "Safe on this device. Tap to retry." : "Tap to see why."}
+          {isWaiting
+            ? t("Safe on this device. Tap to retry.")
+            : t("Tap to see why.")}
         </Text>
       </Touchable>
     </View>

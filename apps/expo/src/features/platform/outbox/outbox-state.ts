@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { fromServer } from "@field/rules/platform/translate";
+
 import type { Owner } from "~/lib/session";
 import { ownerOf, useSession } from "~/lib/session";
 import type { OutboxEntry, OutboxStore } from "~/platform/outbox-entry";
@@ -65,7 +67,8 @@ export function syncedCaptureIds(): string[] {
 
 function toCapture({ id, kind, payload, refusal }: OutboxEntry): Capture {
   const state = refusal === null ? "pending" : "refused";
-  return { id, kind, payload, state, reason: refusal ?? undefined } as Capture;
+  const reason = refusal === null ? undefined : fromServer(refusal);
+  return { id, kind, payload, state, reason } as Capture;
 }
 
 /** Brings the screens' view in line with the disk. What has left the disk was acknowledged. */

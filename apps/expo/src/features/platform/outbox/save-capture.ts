@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import { deviceStore } from "~/lib/device-store";
 import { ownerOf, useSession } from "~/lib/session";
 import type { CaptureKind, Payloads } from "./captures";
@@ -15,7 +17,7 @@ export async function keepCaptures<Kind extends CaptureKind>(
   payloads: Payloads[Kind][],
 ): Promise<void> {
   const { member } = useSession.getState();
-  if (!member) throw new Error("Sign in again to save this.");
+  if (!member) throw new Error(t("Sign in again to save this."));
   const owner = ownerOf(member);
   try {
     const store = await outboxStore();
@@ -30,7 +32,7 @@ export async function keepCaptures<Kind extends CaptureKind>(
       });
   } catch (cause) {
     throw new Error(
-      "This device could not save that. Free some space and try again.",
+      t("This device could not save that. Free some space and try again."),
       { cause },
     );
   }

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 
 import {
   Button,
@@ -70,7 +70,7 @@ function MemberRows({
     <Column gap="xs">
       {members.length > ROWS_SHOWN && (
         <SearchField
-          label="Search members"
+          label={t("Search members")}
           value={search}
           onChangeText={setSearch}
         />
@@ -78,13 +78,17 @@ function MemberRows({
       {!single && (
         <Row spread wrap>
           <Text variant="small" tone="muted">
-            {members.filter(isChecked).length} of{" "}
-            {counted(members.length, "member")}
+            {plural(
+              members.length,
+              "{total} of # member",
+              "{total} of # members",
+              { total: members.filter(isChecked).length },
+            )}
           </Text>
           <Button
             compact
             variant="link"
-            label={allChecked ? "Choose none" : "Choose all"}
+            label={allChecked ? t("Choose none") : t("Choose all")}
             onPress={() => (allChecked ? drop : add)(matchingIds)}
           />
         </Row>
@@ -105,12 +109,14 @@ function MemberRows({
           );
         })}
       </View>
-      {matching.length === 0 && <Text tone="muted">Nobody has that name.</Text>}
+      {matching.length === 0 && (
+        <Text tone="muted">{t("Nobody has that name.")}</Text>
+      )}
       {matching.length > limit && (
         <Button
           compact
           variant="link"
-          label="Show more members"
+          label={t("Show more members")}
           onPress={() => setLimit(limit * 4)}
         />
       )}

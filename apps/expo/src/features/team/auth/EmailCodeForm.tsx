@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import type { SignedIn } from "@field/validators/team/accounts";
 
 import { Banner, Button, Column, Field, Row, toast } from "~/components/ui";
@@ -57,12 +58,14 @@ export function EmailCodeForm({
     return (
       <Column key="email">
         <Field
-          label="Email"
+          label={t("Email")}
           value={email}
           hint={
             isInTerminal
-              ? "This server sends no mail, so your code will be in its terminal."
-              : "We'll send you a code. There is no password."
+              ? t(
+                  "This server sends no mail, so your code will be in its terminal.",
+                )
+              : t("We'll send you a code. There is no password.")
           }
           error={send.error && fieldFault(send.error).message}
           inputMode="email"
@@ -72,7 +75,11 @@ export function EmailCodeForm({
           onChangeText={setEmail}
           onSubmitEditing={sendCode}
         />
-        <Button label="Send code" busy={send.isPending} onPress={sendCode} />
+        <Button
+          label={t("Send code")}
+          busy={send.isPending}
+          onPress={sendCode}
+        />
       </Column>
     );
   }
@@ -82,12 +89,14 @@ export function EmailCodeForm({
       <Banner
         message={
           isInTerminal
-            ? `The code for ${sentTo} is in the server's terminal.`
-            : `We sent a code to ${sentTo}.`
+            ? t("The code for {sentTo} is in the server's terminal.", {
+                sentTo,
+              })
+            : t("We sent a code to {sentTo}.", { sentTo })
         }
       />
       <Field
-        label="Sign-in code"
+        label={t("Sign-in code")}
         value={code}
         error={failure && fieldFault(failure).message}
         inputMode="numeric"
@@ -97,25 +106,25 @@ export function EmailCodeForm({
         onSubmitEditing={checkCode}
       />
       <Button
-        label={addsEmail ? "Add email" : "Sign in"}
+        label={addsEmail ? t("Add email") : t("Sign in")}
         busy={verify.isPending}
         onPress={checkCode}
       />
       <Row spread wrap>
         <Button
-          label="Send a new code"
+          label={t("Send a new code")}
           variant="link"
           compact
           busy={send.isPending}
           onPress={() => {
             clearCode();
             send.mutate(sentTo, {
-              onSuccess: () => toast("A new code is on its way."),
+              onSuccess: () => toast(t("A new code is on its way.")),
             });
           }}
         />
         <Button
-          label="Use another email"
+          label={t("Use another email")}
           variant="link"
           compact
           onPress={() => {

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
 import type { SignInProvider } from "@field/validators/team/account-options";
 import { SIGN_IN_PROVIDERS } from "@field/validators/team/account-options";
 
@@ -63,17 +64,17 @@ export function ProviderButtons({
       {(attempt.error ?? error) ? (
         <Banner
           tone="error"
-          title="Sign-in didn't finish"
+          title={t("Sign-in didn't finish")}
           message={
             attempt.error
               ? errorMessage(attempt.error)
-              : "Try again, or use an email code."
+              : t("Try again, or use an email code.")
           }
         />
       ) : null}
       {missing.length < 2 && (
         <Text variant="small" tone="muted" center>
-          or
+          {t("or")}
         </Text>
       )}
       {SIGN_IN_PROVIDERS.map(
@@ -81,7 +82,9 @@ export function ProviderButtons({
           offered[provider] && (
             <Button
               key={provider}
-              label={`Continue with ${NAMES[provider]}`}
+              label={t("Continue with {provider}", {
+                provider: NAMES[provider],
+              })}
               variant="secondary"
               disabled={attempt.isPending}
               onPress={() => mutate(() => start(provider))}
@@ -90,8 +93,11 @@ export function ProviderButtons({
       )}
       {missing.length > 0 && (
         <Text variant="small" tone="muted" center>
-          {missing.map((provider) => NAMES[provider]).join(" and ")} sign-in is
-          not set up on this server.
+          {missing.length > 1
+            ? t("Apple and Google sign-in is not set up on this server.")
+            : t("{provider} sign-in is not set up on this server.", {
+                provider: NAMES[missing[0]!],
+              })}
         </Text>
       )}
     </Column>

@@ -1,6 +1,8 @@
 // In an installed app: which server this is, and a way to name another.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Button, promptName } from "~/components/ui";
 import { serverOrigin } from "~/lib/server-origin";
 import { changeServer, useSession } from "~/lib/session";
@@ -8,16 +10,17 @@ import { canChangeServer } from "~/platform/server-address";
 
 async function askForServer(current: string): Promise<void> {
   await promptName({
-    title: "Your campaign's server",
-    message:
+    title: t("Your campaign's server"),
+    message: t(
       "Your organizer has this address. It is the first part of any invite link.",
-    label: "Server address",
+    ),
+    label: t("Server address"),
     initial: current,
     save: (address) => {
       const origin = serverOrigin(address);
       if (!origin)
         return Promise.reject(
-          new Error("Enter an address such as field.example.org."),
+          new Error(t("Enter an address such as field.example.org.")),
         );
       return Promise.resolve(changeServer(origin));
     },
@@ -31,7 +34,7 @@ export function ServerChoice(): ReactElement | null {
     <Button
       variant="link"
       icon="server"
-      label={server || "Set your campaign's server"}
+      label={server || t("Set your campaign's server")}
       onPress={() => askForServer(server)}
     />
   );

@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Button, Column, Screen } from "~/components/ui";
+import { useLanguage } from "~/lib/language";
 import { useSession } from "~/lib/session";
 import { EmailCodeForm } from "./EmailCodeForm";
 import { ProviderButtons } from "./ProviderButtons";
@@ -13,13 +16,14 @@ async function enter(token: string): Promise<void> {
 }
 
 export function SignInScreen(): ReactElement {
+  useLanguage();
   const server = useSession((session) => session.server);
   return (
     <Screen
       back
-      title="Sign in"
+      title={t("Sign in")}
       emphasis="in"
-      subtitle="For organizers, and volunteers who added an email."
+      subtitle={t("For organizers, and volunteers who added an email.")}
       width="narrow"
     >
       {server !== "" && (
@@ -29,7 +33,7 @@ export function SignInScreen(): ReactElement {
         </Column>
       )}
       <Button
-        label="I have an invite code"
+        label={t("I have an invite code")}
         variant="link"
         onPress={() => router.replace("/join")}
       />

@@ -1,4 +1,6 @@
 // Someone may sign in or join on a device where another person is signed in.
+import { t } from "@field/rules/platform/translate";
+
 import { confirm } from "~/components/ui";
 import { fetchAccount, refreshAccount } from "~/lib/account";
 import { errorStatus, rest } from "~/lib/api";
@@ -28,10 +30,13 @@ export function askIfSamePerson(
   outcome: string,
 ): Promise<boolean> {
   return confirm({
-    title: `Are ${name} and ${other} one person?`,
-    message: `${name} is signed in on this device. ${outcome}`,
-    confirmLabel: "Yes, both are me",
-    cancelLabel: "No, two people",
+    title: t("Are {name} and {other} one person?", { name, other }),
+    message: t("{name} is signed in on this device. {outcome}", {
+      name,
+      outcome,
+    }),
+    confirmLabel: t("Yes, both are me"),
+    cancelLabel: t("No, two people"),
     danger: true,
   });
 }
@@ -40,7 +45,9 @@ export function askToMerge(name: string, other: string): Promise<boolean> {
   return askIfSamePerson(
     name,
     other,
-    "If both are you, their work and roles become one. That cannot be undone.",
+    t(
+      "If both are you, their work and roles become one. That cannot be undone.",
+    ),
   );
 }
 
@@ -60,7 +67,7 @@ export async function enterAccount(token: string): Promise<boolean> {
   const next = name ? await fetchAccount(token) : undefined;
   if (name && next && next.userId !== account?.userId) {
     const other =
-      next.memberships[0]?.displayName ?? next.email ?? "this account";
+      next.memberships[0]?.displayName ?? next.email ?? t("this account");
     if (account?.codeOnly && (await askToMerge(name, other))) {
       await rest.post("/auth/merge", { token });
       await followMerge(token);

@@ -1,4 +1,4 @@
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 
 import { confirm } from "~/components/ui";
 import { countUnsynced, syncNow } from "~/features/platform/outbox";
@@ -9,13 +9,38 @@ import { clearDownloads } from "~/platform/downloads-folder";
 
 const WAIT_MS = 3000;
 
+function codeOnlyWarning(name?: string): string {
+  return name
+    ? t(
+        "{name} joined without an email. Getting back in takes another signed-in device, a return code from an admin, or for staff, a link from whoever runs the server.",
+        { name },
+      )
+    : t(
+        "You joined without an email. Getting back in takes another signed-in device, a return code from an admin, or for staff, a link from whoever runs the server.",
+      );
+}
+
+function unsyncedWarning(count: number, name?: string): string {
+  return name
+    ? plural(
+        count,
+        "# result has not reached the server. They stay on this device, and upload when {name} signs in here again.",
+        "# results have not reached the server. They stay on this device, and upload when {name} signs in here again.",
+        { name },
+      )
+    : plural(
+        count,
+        "# result has not reached the server. They stay on this device, and upload when you sign in here again.",
+        "# results have not reached the server. They stay on this device, and upload when you sign in here again.",
+      );
+}
+
 function warning(isCodeOnly: boolean, unsynced: number, name?: string): string {
   return [
     isCodeOnly
-      ? `${name ?? "You"} joined without an email. Getting back in takes another signed-in device, a return code from an admin, or for staff, a link from whoever runs the server.`
-      : name && `${name} can sign in again at any time.`,
-    unsynced > 0 &&
-      `${counted(unsynced, "result has", "results have")} not reached the server. They stay on this device, and upload when ${name ? `${name} signs` : "you sign"} in here again.`,
+      ? codeOnlyWarning(name)
+      : name && t("{name} can sign in again at any time.", { name }),
+    unsynced > 0 && unsyncedWarning(unsynced, name),
   ]
     .filter(Boolean)
     .join("\n\n");
@@ -35,10 +60,10 @@ export async function confirmSignOut(name?: string): Promise<boolean> {
   return (
     !message ||
     confirm({
-      title: name ? `Sign ${name} out?` : "Sign out?",
+      title: name ? t("Sign {name} out?", { name }) : t("Sign out?"),
       message,
-      confirmLabel: "Sign out anyway",
-      cancelLabel: name ? "Cancel" : "Stay signed in",
+      confirmLabel: t("Sign out anyway"),
+      cancelLabel: name ? t("Cancel") : t("Stay signed in"),
       danger: true,
     })
   );

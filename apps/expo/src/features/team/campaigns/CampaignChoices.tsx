@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
 import { ROLE_WORDS } from "@field/rules/team/roles";
 
 import {
@@ -42,10 +43,10 @@ export function CampaignChoices({
               <Column fill gap="none">
                 <Text variant="heading">{campaignName}</Text>
                 <Text variant="small" tone="muted">
-                  {ROLE_WORDS[role]} · {campaignState}
+                  {t(ROLE_WORDS[role])} · {campaignState}
                 </Text>
               </Column>
-              {isSample && <Badge label="Sample" />}
+              {isSample && <Badge label={t("Sample")} />}
               <Icon name="chevron-right" color={palette.muted} />
             </Row>
           </Card>
@@ -54,8 +55,10 @@ export function CampaignChoices({
       {isNew && (
         <Text variant="large" tone="muted">
           {mayCreateCampaigns
-            ? "Start your own, or look around an invented town first."
-            : "You're not in a campaign right now. Ask your organizer for an invite code."}
+            ? t("Start your own, or look around an invented town first.")
+            : t(
+                "You're not in a campaign right now. Ask your organizer for an invite code.",
+              )}
         </Text>
       )}
       {sample.error && (
@@ -64,7 +67,7 @@ export function CampaignChoices({
       <Column gap="sm">
         {mayCreateCampaigns && (
           <Button
-            label="Create campaign"
+            label={t("Create campaign")}
             icon="plus"
             variant={isNew ? "primary" : "secondary"}
             onPress={onCreate}
@@ -75,8 +78,8 @@ export function CampaignChoices({
             <Button
               label={
                 sample.isPending
-                  ? "Building the sample town…"
-                  : "Explore a sample campaign"
+                  ? t("Building the sample town…")
+                  : t("Explore a sample campaign")
               }
               icon="compass"
               variant="secondary"
@@ -85,7 +88,7 @@ export function CampaignChoices({
             />
           )}
         <Button
-          label="Join with code"
+          label={t("Join with code")}
           icon="key"
           variant={isNew && !mayCreateCampaigns ? "primary" : "secondary"}
           onPress={() => router.push("/join")}

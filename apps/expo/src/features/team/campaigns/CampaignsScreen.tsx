@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Button, Row, Screen } from "~/components/ui";
+import { useLanguage } from "~/lib/language";
 import { useSession } from "~/lib/session";
 import { signOut } from "../auth";
 import { AccountGate } from "../auth/AccountGate";
@@ -11,6 +14,7 @@ import { CreateCampaignForm } from "./CreateCampaignForm";
 import { Departures } from "./Departures";
 
 export function CampaignsScreen(): ReactElement {
+  useLanguage();
   const { account, member } = useSession();
   const [isCreating, setCreating] = useState(false);
   return (
@@ -18,7 +22,7 @@ export function CampaignsScreen(): ReactElement {
       {isCreating ? (
         <Screen
           back={() => setCreating(false)}
-          title="New campaign"
+          title={t("New campaign")}
           emphasis="campaign"
           width="narrow"
         >
@@ -27,7 +31,7 @@ export function CampaignsScreen(): ReactElement {
       ) : (
         <Screen
           back={member !== null}
-          title="Your campaigns"
+          title={t("Your campaigns")}
           emphasis="campaigns"
           subtitle={account?.email ?? undefined}
           width="narrow"
@@ -43,13 +47,13 @@ export function CampaignsScreen(): ReactElement {
           {!member && (
             <Row spread wrap>
               <Button
-                label="Sign out"
+                label={t("Sign out")}
                 variant="link"
                 compact
                 onPress={signOut}
               />
               <Button
-                label="Delete my account"
+                label={t("Delete my account")}
                 variant="link"
                 compact
                 onPress={deleteAccount}

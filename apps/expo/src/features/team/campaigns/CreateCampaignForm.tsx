@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import type { OfficeLevel } from "@field/validators/platform/enums";
 import { US_STATES } from "@field/validators/team/account-options";
 
@@ -16,11 +17,12 @@ import {
 import { fieldFault, postOnce } from "~/lib/api";
 import { openNewCampaign } from "./open-campaign";
 
-const LEVELS = [
-  { value: "local", label: "Local" },
-  { value: "state", label: "State" },
-  { value: "federal", label: "Federal" },
-] as const;
+const levels = () =>
+  [
+    { value: "local", label: t("Local") },
+    { value: "state", label: t("State") },
+    { value: "federal", label: t("Federal") },
+  ] as const;
 const STATES = Object.entries(US_STATES).map(([value, label]) => ({
   value,
   label,
@@ -46,34 +48,36 @@ export function CreateCampaignForm(): ReactElement {
   return (
     <>
       <Field
-        label="Campaign name"
+        label={t("Campaign name")}
         value={name}
-        placeholder="Rivera for City Council"
+        placeholder={t("Rivera for City Council")}
         error={
-          showsErrors && !name.trim() ? "Enter the campaign's name." : nameFault
+          showsErrors && !name.trim()
+            ? t("Enter the campaign's name.")
+            : nameFault
         }
         autoFocus
         autoCapitalize="words"
         onChangeText={setName}
       />
-      <FieldFrame label="Office level">
+      <FieldFrame label={t("Office level")}>
         <PillSwitch
-          label="Office level"
-          options={LEVELS}
+          label={t("Office level")}
+          options={levels()}
           value={level}
           onChange={setLevel}
         />
       </FieldFrame>
       <Select
-        label="State"
+        label={t("State")}
         options={STATES}
         value={state}
-        error={showsErrors && !state ? "Choose a state." : null}
+        error={showsErrors && !state ? t("Choose a state.") : null}
         onChange={setState}
       />
       {fault && !nameFault && <Banner tone="error" message={fault.message} />}
       <Button
-        label="Create campaign"
+        label={t("Create campaign")}
         busy={create.isPending}
         onPress={() =>
           name.trim() && state ? create.mutate() : setShowsErrors(true)

@@ -1,6 +1,8 @@
 // Word of the campaigns that are no longer listed, and why.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Banner } from "~/components/ui";
 import { RemovalBanner } from "~/features/platform/outbox";
 import type { Owner } from "~/lib/session";
@@ -23,8 +25,13 @@ export function Departures(): ReactElement {
         <Banner
           message={
             ended.wasDeleted
-              ? `${ended.campaignName} was deleted.`
-              : `${ended.campaignName} was deleted, or a return code moved your place in it to another device.`
+              ? t("{campaignName} was deleted.", {
+                  campaignName: ended.campaignName,
+                })
+              : t(
+                  "{campaignName} was deleted, or a return code moved your place in it to another device.",
+                  { campaignName: ended.campaignName },
+                )
           }
         />
       )}

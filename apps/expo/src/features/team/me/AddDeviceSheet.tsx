@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import type { Device } from "@field/validators/team/devices";
 
 import {
@@ -36,44 +37,51 @@ export function AddDeviceSheet({
   );
   useEffect(() => mutate(), [mutate]);
   return (
-    <Sheet title="Add a device" onClose={onClose}>
+    <Sheet title={t("Add a device")} onClose={onClose}>
       {added ? (
         <EmptyState
           icon="check"
-          title={`${added.name} is signed in`}
-          message="If that was not you, sign it out under Devices."
-          action={{ label: "Done", onPress: onClose }}
+          title={t("{name} is signed in", { name: added.name })}
+          message={t("If that was not you, sign it out under Devices.")}
+          action={{ label: t("Done"), onPress: onClose }}
         />
       ) : (
         <QueryView query={{ data, error, refetch: () => mutate() }}>
           {({ url, expiresAt, isReachable }) => (
             <>
               <Text>
-                Scan this with your other device's camera. It signs in as you,
-                so show it to nobody else.
+                {t(
+                  "Scan this with your other device's camera. It signs in as you, so show it to nobody else.",
+                )}
               </Text>
               {!isReachable && (
                 <Banner
                   tone="caution"
-                  message="Other devices can't reach this server, so the link works only in another browser on this computer."
+                  message={t(
+                    "Other devices can't reach this server, so the link works only in another browser on this computer.",
+                  )}
                 />
               )}
               <Column gap="sm" style={styles.centred}>
-                <QrCode value={url} label="QR code of your sign-in link" />
+                <QrCode value={url} label={t("QR code of your sign-in link")} />
                 <Text variant="small" tone="muted">
-                  Works once, until {formatTime(expiresAt)}
+                  {t("Works once, until {when}", {
+                    when: formatTime(expiresAt),
+                  })}
                 </Text>
               </Column>
               <Row spread wrap>
                 <Button
-                  label="Copy link"
+                  label={t("Copy link")}
                   icon="link"
                   variant="secondary"
                   compact
-                  onPress={() => copyText(url).then(() => toast("Link copied"))}
+                  onPress={() =>
+                    copyText(url).then(() => toast(t("Link copied")))
+                  }
                 />
                 <Button
-                  label="Make a new one"
+                  label={t("Make a new one")}
                   variant="link"
                   compact
                   onPress={() => mutate()}

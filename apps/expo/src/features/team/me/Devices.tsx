@@ -4,6 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { t } from "@field/rules/platform/translate";
 import type { Device } from "@field/validators/team/devices";
 
 import {
@@ -25,23 +26,29 @@ import { AddDeviceSheet } from "./AddDeviceSheet";
 /** Signs out one device, or with none given, all but this one. */
 async function signOutDevice(device?: Device): Promise<void> {
   const isSure = await confirm({
-    title: `Sign out ${device?.name ?? "your other devices"}?`,
-    message:
+    title: device
+      ? t("Sign out {name}?", { name: device.name })
+      : t("Sign out your other devices?"),
+    message: t(
       "Access ends at once. Results that have not been uploaded stay on their device until you sign in there again.",
-    confirmLabel: device ? "Sign it out" : "Sign them out",
+    ),
+    confirmLabel: device ? t("Sign it out") : t("Sign them out"),
     danger: true,
   });
   if (!isSure) return;
   await (device
     ? api.devices.signOut.mutate({ id: device.id })
     : api.devices.signOutOthers.mutate());
-  toast("Signed out");
+  toast(t("Signed out"));
 }
 
 function whenUsed({ isCurrent, signedInAt, lastSeenAt }: Device): string {
   return isCurrent
-    ? "This device"
-    : `Signed in ${formatDate(signedInAt)} · opened ${formatAgo(lastSeenAt)}`;
+    ? t("This device")
+    : t("Signed in {when} · opened {when2}", {
+        when: formatDate(signedInAt),
+        when2: formatAgo(lastSeenAt),
+      });
 }
 
 export function Devices(): ReactElement {
@@ -55,7 +62,7 @@ export function Devices(): ReactElement {
     onSettled: () => query.refetch(),
   });
   return (
-    <Section label="Devices">
+    <Section label={t("Devices")}>
       <QueryView query={query}>
         {({ devices }) => (
           <>
@@ -72,7 +79,7 @@ export function Devices(): ReactElement {
                     !device.isCurrent && (
                       <IconButton
                         icon="log-out"
-                        label={`Sign out ${device.name}`}
+                        label={t("Sign out {name}", { name: device.name })}
                         onPress={() => signingOut.mutate(device)}
                       />
                     )
@@ -82,7 +89,7 @@ export function Devices(): ReactElement {
             </View>
             <Row wrap>
               <Button
-                label="Add a device"
+                label={t("Add a device")}
                 icon="plus"
                 variant="secondary"
                 compact
@@ -90,7 +97,7 @@ export function Devices(): ReactElement {
               />
               {devices.length > 1 && (
                 <Button
-                  label="Sign the others out"
+                  label={t("Sign the others out")}
                   variant="secondary"
                   compact
                   onPress={() => signingOut.mutate(undefined)}

@@ -1,6 +1,7 @@
 // The member's photo and name, and the ways to change them.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import { ROLE_WORDS } from "@field/rules/team/roles";
 import { NAME_MAX_LENGTH } from "@field/validators/team/account-options";
 
@@ -31,7 +32,7 @@ export function IdentityCard(): ReactElement {
   const removePhoto = useProfileChange(() => api.me.removePhoto.mutate());
   const rename = () =>
     promptName({
-      title: "Your name",
+      title: t("Your name"),
       initial: displayName,
       maxLength: NAME_MAX_LENGTH,
       save: (name) =>
@@ -44,20 +45,20 @@ export function IdentityCard(): ReactElement {
         <Column fill gap="none">
           <Text variant="heading">{displayName}</Text>
           <Text variant="small" tone="muted">
-            {ROLE_WORDS[role]} · {campaignName}
+            {t(ROLE_WORDS[role])} · {campaignName}
           </Text>
         </Column>
       </Row>
       <Row wrap>
         <Button
-          label="Edit name"
+          label={t("Edit name")}
           icon="edit-2"
           variant="secondary"
           compact
           onPress={rename}
         />
         <Button
-          label={photoUrl ? "Change photo" : "Add photo"}
+          label={photoUrl ? t("Change photo") : t("Add photo")}
           icon="camera"
           variant="secondary"
           compact
@@ -66,7 +67,7 @@ export function IdentityCard(): ReactElement {
         />
         {photoUrl && (
           <Button
-            label="Remove photo"
+            label={t("Remove photo")}
             variant="link"
             compact
             busy={removePhoto.isPending}

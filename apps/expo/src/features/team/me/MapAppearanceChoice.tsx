@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import type { MapAppearance } from "@field/validators/platform/enums";
 
 import { PillSwitch, Section, Text } from "~/components/ui";
@@ -7,11 +8,12 @@ import { api } from "~/lib/api";
 import { useMember } from "~/lib/session";
 import { useProfileChange } from "./use-profile-change";
 
-const OPTIONS = [
-  { value: "day", label: "Day" },
-  { value: "night", label: "Night" },
-  { value: "auto", label: "Auto" },
-] as const;
+const options = () =>
+  [
+    { value: "day", label: t("Day") },
+    { value: "night", label: t("Night") },
+    { value: "auto", label: t("Auto") },
+  ] as const;
 
 export function MapAppearanceChoice(): ReactElement {
   const saved = useMember().mapAppearance;
@@ -19,15 +21,15 @@ export function MapAppearanceChoice(): ReactElement {
     api.me.update.mutate({ mapAppearance }),
   );
   return (
-    <Section label="Map appearance">
+    <Section label={t("Map appearance")}>
       <PillSwitch
-        label="Map appearance"
-        options={OPTIONS}
+        label={t("Map appearance")}
+        options={options()}
         value={change.isPending ? change.variables : saved}
         onChange={change.mutate}
       />
       <Text variant="small" tone="muted">
-        Applies to every map. Auto follows your device.
+        {t("Applies to every map. Auto follows your device.")}
       </Text>
     </Section>
   );

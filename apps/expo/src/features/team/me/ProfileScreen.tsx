@@ -4,6 +4,9 @@ import { View } from "react-native";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
+
+import { LanguageSwitch } from "~/components/LanguageSwitch";
 import { PolicyLinks } from "~/components/PolicyLinks";
 import { Button, Column, ListRow, Screen, Section } from "~/components/ui";
 import { SyncStatusCard } from "~/features/platform/outbox";
@@ -20,35 +23,42 @@ export function ProfileScreen(): ReactElement {
   const [isAddingEmail, setAddingEmail] = useState(false);
   const leaving = useMutation({ mutationFn: signOut });
   return (
-    <Screen title="Your profile" emphasis="profile">
+    <Screen title={t("Your profile")} emphasis="profile">
       <IdentityCard />
+      <Section label={t("Show the app in")}>
+        <LanguageSwitch />
+      </Section>
       <SpokenLanguages />
       <MapAppearanceChoice />
-      <Section label="Sync">
+      <Section label={t("Sync")}>
         <SyncStatusCard />
       </Section>
-      <Section label="Account">
+      <Section label={t("Account")}>
         <View>
           {account?.codeOnly ? (
             <ListRow
               icon="mail"
-              title="Add an email"
-              subtitle="So that you can get back in if you lose this device"
+              title={t("Add an email")}
+              subtitle={t(
+                "So that you can get back in if you lose this device",
+              )}
               divider
               onPress={() => setAddingEmail(true)}
             />
           ) : (
             <ListRow
               icon="mail"
-              title="Email"
-              subtitle={account?.email ?? "Not shared by your sign-in provider"}
+              title={t("Email")}
+              subtitle={
+                account?.email ?? t("Not shared by your sign-in provider")
+              }
               divider
             />
           )}
           <ListRow
             icon="flag"
-            title="Campaigns"
-            subtitle="Switch, or join another"
+            title={t("Campaigns")}
+            subtitle={t("Switch, or join another")}
             onPress={() => router.push("/campaigns")}
           />
         </View>
@@ -56,14 +66,14 @@ export function ProfileScreen(): ReactElement {
       <Devices />
       <Column gap="sm">
         <Button
-          label="Sign out"
+          label={t("Sign out")}
           icon="log-out"
           variant="secondary"
           busy={leaving.isPending}
           onPress={() => leaving.mutate()}
         />
         <Button
-          label="Delete my account"
+          label={t("Delete my account")}
           variant="link"
           compact
           onPress={deleteAccount}

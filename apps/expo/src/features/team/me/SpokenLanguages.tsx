@@ -4,6 +4,7 @@ import {
   languageName,
   SPOKEN_LANGUAGES,
 } from "@field/rules/platform/spoken-languages";
+import { t } from "@field/rules/platform/translate";
 
 import { Chip, ChipRow, Section, Select } from "~/components/ui";
 import { api } from "~/lib/api";
@@ -17,13 +18,13 @@ export function SpokenLanguages(): ReactElement {
   );
   const spoken = change.isPending ? change.variables : saved;
   return (
-    <Section label="Languages you speak">
-      <ChipRow label="Languages you speak">
+    <Section label={t("Languages you speak")}>
+      <ChipRow label={t("Languages you speak")}>
         {spoken.map((tag) => (
           <Chip
             key={tag}
             label={languageName(tag)}
-            aria-label={`Remove ${languageName(tag)}`}
+            aria-label={t("Remove {language}", { language: languageName(tag) })}
             icon="x"
             onPress={() =>
               change.mutate(spoken.filter((other) => other !== tag))
@@ -32,8 +33,8 @@ export function SpokenLanguages(): ReactElement {
         ))}
       </ChipRow>
       <Select
-        label="Add a language"
-        hint="Phone banks give you the voters who speak it."
+        label={t("Add a language")}
+        hint={t("Phone banks give you the voters who speak it.")}
         options={SPOKEN_LANGUAGES.filter((tag) => !spoken.includes(tag)).map(
           (value) => ({ value, label: languageName(value) }),
         )}

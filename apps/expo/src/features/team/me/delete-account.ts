@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import { confirm, toast, toastError } from "~/components/ui";
 import { syncNow } from "~/features/platform/outbox";
 import { api, errorMessage, errorStatus } from "~/lib/api";
@@ -10,14 +12,14 @@ async function remove(eraseCampaigns: boolean): Promise<void> {
   try {
     await api.me.remove.mutate({ eraseCampaigns });
     endSession();
-    toast("Your account is deleted.");
+    toast(t("Your account is deleted."));
   } catch (error) {
     if (errorStatus(error) !== WOULD_ERASE_CAMPAIGNS) return toastError(error);
     if (
       await confirm({
-        title: "Erase your campaign too?",
+        title: t("Erase your campaign too?"),
         message: errorMessage(error),
-        confirmLabel: "Erase everything",
+        confirmLabel: t("Erase everything"),
         danger: true,
       })
     )
@@ -27,10 +29,11 @@ async function remove(eraseCampaigns: boolean): Promise<void> {
 
 export async function deleteAccount(): Promise<void> {
   const isSure = await confirm({
-    title: "Delete your account?",
-    message:
+    title: t("Delete your account?"),
+    message: t(
       "Your name, photo and sign-in are removed from every campaign. The calls and doors that you logged stay with the campaign. This cannot be undone.",
-    confirmLabel: "Delete account",
+    ),
+    confirmLabel: t("Delete account"),
     danger: true,
   });
   if (!isSure) return;

@@ -4,6 +4,8 @@ import { StyleSheet } from "react-native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { fromServer, t } from "@field/rules/platform/translate";
+
 import {
   Card,
   IconButton,
@@ -29,20 +31,20 @@ export function NoticeList(): ReactElement | null {
   );
   if (notices.length === 0) return null;
   return (
-    <Section label="Notices">
+    <Section label={t("Notices")}>
       <Card rows style={styles.card}>
         {notices.map(({ id, text, path, createdAt }, place) => (
           <ListRow
             key={id}
             icon="bell"
-            title={text}
+            title={fromServer(text)}
             subtitle={formatAgo(createdAt)}
             divider={place < notices.length - 1}
             onPress={() => router.navigate(path)}
             trailing={
               <IconButton
                 icon="x"
-                label="Dismiss notice"
+                label={t("Dismiss notice")}
                 variant="plain"
                 onPress={() => dismiss.mutate({ id })}
               />

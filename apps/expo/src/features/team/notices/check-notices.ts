@@ -1,3 +1,5 @@
+import { fromServer } from "@field/rules/platform/translate";
+
 import type { RouterOutputs } from "~/lib/api";
 import { api } from "~/lib/api";
 import { deviceStore } from "~/lib/device-store";
@@ -21,7 +23,7 @@ export async function raiseNewNotices(notices: Notices): Promise<void> {
   if (!raised) return;
   for (const { id, text, path } of notices) {
     if (!raised.includes(id))
-      await raiseNotification(member.campaignName, text, {
+      await raiseNotification(member.campaignName, fromServer(text), {
         campaignId: member.campaignId,
         path,
       });

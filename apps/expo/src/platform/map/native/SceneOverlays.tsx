@@ -4,6 +4,7 @@ import { Polyline } from "react-native-maps";
 import type { LngLat } from "@field/rules/platform/bounds";
 import { innerPointOf } from "@field/rules/platform/inner-point";
 import type { MapTheme } from "@field/rules/platform/map-themes";
+import { t } from "@field/rules/platform/translate";
 
 import { corner, typeface } from "~/styles";
 import { inkOn } from "../map-metrics";
@@ -135,7 +136,7 @@ export function SceneOverlays({ scene, visible, theme, onPress }: Props) {
       {user && (
         <MapMarker
           at={user.at}
-          label="Your position"
+          label={t("Your position")}
           zIndex={9}
           onPress={onPress}
         >

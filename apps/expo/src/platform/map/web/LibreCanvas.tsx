@@ -2,6 +2,7 @@ import { useEffect, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MAP_THEMES } from "@field/rules/platform/map-themes";
+import { t } from "@field/rules/platform/translate";
 
 import { CAMERA_MS, FOLLOW_CAMERA } from "../map-metrics";
 import type { MapCanvasProps } from "../types";
@@ -15,7 +16,7 @@ import { useScene } from "./use-scene";
 import { UserMarker } from "./UserMarker";
 
 const NO_WEBGL =
-  "This browser cannot draw maps, because WebGL is off or missing. Everything else on this screen still works.";
+  /* i18n */ "This browser cannot draw maps, because WebGL is off or missing. Everything else on this screen still works.";
 
 /** The browser's back end. Reach it only through MapCanvas, or every page will load MapLibre. */
 export function LibreCanvas(props: MapCanvasProps) {
@@ -64,7 +65,7 @@ export function LibreCanvas(props: MapCanvasProps) {
       {credit && (
         <MapCredit {...credit} theme={theme} bottom={insets.bottom ?? 0} />
       )}
-      {unsupported && <MapMessage themeName={themeName} text={NO_WEBGL} />}
+      {unsupported && <MapMessage themeName={themeName} text={t(NO_WEBGL)} />}
     </View>
   );
 }

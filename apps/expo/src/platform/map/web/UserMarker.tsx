@@ -1,6 +1,8 @@
 import { useEffect, useReducer } from "react";
 import type { Map as LibreMap } from "maplibre-gl";
 
+import { t } from "@field/rules/platform/translate";
+
 import type { MapScene } from "../types";
 
 type Props = NonNullable<MapScene["user"]> & { map: LibreMap };
@@ -17,7 +19,7 @@ export function UserMarker({ map, at, avatar }: Props) {
   return (
     <div
       role="img"
-      aria-label="Your position"
+      aria-label={t("Your position")}
       style={{
         position: "absolute",
         pointerEvents: "none",

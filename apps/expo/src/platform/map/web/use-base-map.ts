@@ -3,6 +3,7 @@ import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import type { Map as LibreMap } from "maplibre-gl";
 
 import { snapOutward } from "@field/rules/platform/bounds";
+import { t } from "@field/rules/platform/translate";
 import type { MapThemeName } from "@field/validators/platform/enums";
 
 import { trpc } from "~/lib/api";
@@ -70,5 +71,7 @@ export function useBaseMap(
       notice: credit?.copyright,
       google: { logoUrl: tiles.data?.logoUrl },
     };
-  return streets?.length ? { notice: "Streets: US Census Bureau" } : undefined;
+  return streets?.length
+    ? { notice: t("Streets: US Census Bureau") }
+    : undefined;
 }

@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import type { MarkedDoor } from "@field/rules/doors/door-status";
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { DoorResult, TurfPacket } from "@field/validators/doors/turfs";
 
 import { Banner, Button, Column, Row, Text } from "~/components/ui";
@@ -44,7 +45,7 @@ export function DoorHistory({
           <Banner
             key={id}
             tone="caution"
-            title="A result here was not accepted"
+            title={t("A result here was not accepted")}
             message={reason}
           />
         ))}
@@ -52,7 +53,7 @@ export function DoorHistory({
         const { outcome, support, notes, capturedAt } = result;
         const isOwn = result.memberId === memberId;
         const memberName = isOwn
-          ? "You"
+          ? t("You")
           : turf.assignees.find(({ id }) => id === result.memberId)
               ?.displayName;
         return (
@@ -76,14 +77,14 @@ export function DoorHistory({
                   compact
                   variant="secondary"
                   icon="edit-2"
-                  label="Correct"
+                  label={t("Correct")}
                   onPress={() => onCorrect(result)}
                 />
                 <Button
                   compact
                   variant="secondary"
                   icon="corner-up-left"
-                  label="Undo"
+                  label={t("Undo")}
                   disabled={hasJustUndone}
                   onPress={() => {
                     setUndos(undos + 1);

@@ -5,6 +5,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import type { MarkedDoor, MarkedStop } from "@field/rules/doors/door-status";
 import { addressCase, fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { TurfPacket } from "@field/validators/doors/turfs";
 
 import {
@@ -99,11 +100,11 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
           {log.error && <Banner tone="error" message={log.error.message} />}
           {wasSent && typeof entry === "string" && (
             <Text variant="small" tone="error" center>
-              Check the marked field above.
+              {t("Check the marked field above.")}
             </Text>
           )}
           <Button
-            label={draft.supersedes ? "Save correction" : "Save"}
+            label={draft.supersedes ? t("Save correction") : t("Save")}
             busy={log.isPending}
             onPress={save}
           />
@@ -112,7 +113,7 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
     >
       {onSwitch && (
         <PillSwitch
-          label="Unit"
+          label={t("Unit")}
           options={stop.doors.map((each) => ({
             value: each.id,
             label: unitName(each),
@@ -136,8 +137,8 @@ export function DoorSheet(props: DoorSheetProps): ReactElement {
       </Column>
       {draft.supersedes ? (
         <Banner
-          message="Correcting your earlier result."
-          action={{ label: "Cancel", onPress: () => setDraft(BLANK_DRAFT) }}
+          message={t("Correcting your earlier result.")}
+          action={{ label: t("Cancel"), onPress: () => setDraft(BLANK_DRAFT) }}
         />
       ) : (
         <DoorHistory

@@ -7,6 +7,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { MarkedDoor, MarkedStop } from "@field/rules/doors/door-status";
 import { stillThere } from "@field/rules/doors/door-status";
 import { addressCase } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { TurfPacket } from "@field/validators/doors/turfs";
 
 import { Banner, Button, Sheet } from "~/components/ui";
@@ -76,12 +77,14 @@ export function MultiUnitSheet({
           {rest.length > 0 ? (
             <Button
               variant="secondary"
-              label={`Mark the rest not home (${rest.length})`}
+              label={t("Mark the rest not home ({total})", {
+                total: rest.length,
+              })}
               busy={log.isPending}
               onPress={markRest}
             />
           ) : (
-            <Button label="Done" onPress={onClose} />
+            <Button label={t("Done")} onPress={onClose} />
           )}
         </>
       }

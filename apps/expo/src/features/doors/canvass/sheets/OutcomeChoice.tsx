@@ -1,6 +1,7 @@
 // The door outcomes, commonest first.
 import type { ReactElement } from "react";
 
+import { t } from "@field/rules/platform/translate";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
 import {
   DOOR_OUTCOMES,
@@ -26,7 +27,7 @@ export function OutcomeChoice({
         <Chip
           key={outcome}
           role="radio"
-          label={OUTCOME_WORDS[outcome]}
+          label={t(OUTCOME_WORDS[outcome])}
           selected={outcome === value}
           onPress={() => onChange(outcome)}
         />

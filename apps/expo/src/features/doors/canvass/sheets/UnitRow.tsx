@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { MarkedDoor } from "@field/rules/doors/door-status";
 import { stillThere } from "@field/rules/doors/door-status";
+import { t } from "@field/rules/platform/translate";
 import type { DoorResult } from "@field/validators/doors/turfs";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
 
@@ -90,7 +91,7 @@ export function UnitRow({
         onPress={onOpen}
       />
       <OutcomeChoice
-        label={`Outcome for ${unitName(door)}`}
+        label={t("Outcome for {door}", { door: unitName(door) })}
         value={shown?.outcome}
         onChange={(outcome) => void logOutcome(outcome)}
       />

@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { Door } from "@field/validators/doors/turfs";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
@@ -31,11 +32,11 @@ export function WhoChoice({
   if (!question || door.voters.length === 1) return null;
   const loggedWords = (voterId: string) => {
     const logged = loggedFor?.(voterId);
-    return logged && OUTCOME_WORDS[logged];
+    return logged && t(OUTCOME_WORDS[logged]);
   };
   return (
-    <FieldFrame label={question} error={error}>
-      <ChipRow label={question}>
+    <FieldFrame label={t(question)} error={error}>
+      <ChipRow label={t(question)}>
         {door.voters.map((voter) => (
           <Chip
             key={voter.id}

@@ -1,4 +1,5 @@
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { Door } from "@field/validators/doors/turfs";
 import type { DoorOutcome } from "@field/validators/platform/outcomes";
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
@@ -15,9 +16,12 @@ export function askInstead(
     fullName(voters.find(({ id }) => id === voterId)!),
   );
   return confirm({
-    title: `Log ${other} too, or instead?`,
-    message: `You have ${OUTCOME_WORDS[held.outcome]} for ${first}.`,
-    confirmLabel: "Instead",
-    cancelLabel: "Log both",
+    title: t("Log {other} too, or instead?", { other }),
+    message: t("You have {outcome} for {first}.", {
+      outcome: t(OUTCOME_WORDS[held.outcome]),
+      first,
+    }),
+    confirmLabel: t("Instead"),
+    cancelLabel: t("Log both"),
   });
 }

@@ -32,9 +32,9 @@ export function hasDetails({ notes, support, answers }: DoorDraft): boolean {
 
 /** The outcomes that are about one person. The others are about the door, and are logged once, on the first voter who is still there. */
 export const WHO_QUESTIONS: Partial<Record<DoorOutcome, string>> = {
-  talked: "Who answered?",
-  refused: "Who answered?",
-  moved: "Who moved?",
+  talked: /* i18n */ "Who answered?",
+  refused: /* i18n */ "Who answered?",
+  moved: /* i18n */ "Who moved?",
 };
 
 export function correctionOf(

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { t } from "@field/rules/platform/translate";
 
 import {
   Badge,
@@ -34,11 +35,18 @@ export function DialCard({
     return (
       <Card>
         <Row spread wrap>
-          <Badge tone="good" icon="smartphone" label="Phone paired" />
-          <Button variant="link" compact label="Unpair" onPress={pairing.end} />
+          <Badge tone="good" icon="smartphone" label={t("Phone paired")} />
+          <Button
+            variant="link"
+            compact
+            label={t("Unpair")}
+            onPress={pairing.end}
+          />
         </Row>
         <Text variant="small" tone="muted">
-          Tap Call on your phone to dial {formatPhone(call.phone)}.
+          {t("Tap Call on your phone to dial {phone}.", {
+            phone: formatPhone(call.phone),
+          })}
         </Text>
       </Card>
     );
@@ -51,30 +59,35 @@ export function DialCard({
         {showsCode && (
           <QrCode
             value={`tel:${call.phone}`}
-            label={`QR code that dials ${formatPhone(call.phone)}`}
+            label={t("QR code that dials {phone}", {
+              phone: formatPhone(call.phone),
+            })}
             size={QR_SIZE}
           />
         )}
         <Column gap="sm" style={styles.beside}>
           <Text variant="small" tone="muted">
             {showsCode
-              ? "Scan with your phone's camera to dial, or:"
-              : "Press Call first, to check that this number may still be dialed."}
+              ? t("Scan with your phone's camera to dial, or:")
+              : t(
+                  "Press Call first, to check that this number may still be dialed.",
+                )}
           </Text>
           <CallButton view={view} />
         </Column>
       </Row>
       {pairing.isPaired ? (
         <Text variant="small" tone="caution">
-          Your paired phone can&apos;t follow this screen until the connection
-          is back.
+          {t(
+            "Your paired phone can't follow this screen until the connection is back.",
+          )}
         </Text>
       ) : (
         <Button
           variant="link"
           compact
           icon="smartphone"
-          label="Scan once: pair your phone"
+          label={t("Scan once: pair your phone")}
           onPress={pairing.start}
           style={styles.pair}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 import type { EarlierContact } from "@field/validators/phone/calling";
 
 import { Button, Column, Row } from "~/components/ui";
@@ -25,7 +25,7 @@ export function EarlierContacts({
     <Column
       gap="sm"
       role="group"
-      aria-label="Earlier contacts"
+      aria-label={t("Earlier contacts")}
       style={styles.list}
     >
       {shown.map((contact) => (
@@ -36,7 +36,11 @@ export function EarlierContacts({
           <Button
             variant="link"
             compact
-            label={`Show ${counted(hidden, "more contact")}`}
+            label={plural(
+              hidden,
+              "Show # more contact",
+              "Show # more contacts",
+            )}
             onPress={() => setShowsAll(true)}
           />
         </Row>

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Banner, useIsWide } from "~/components/ui";
 import { deviceStore } from "~/lib/device-store";
 import type { CallView } from "../call-view";
@@ -20,15 +22,15 @@ export function FirstCallHint({
   if (isDismissed || view.refusal || view.state.sitting.log.length > 0)
     return null;
   const how = isWide
-    ? "Dial from your phone, put it on speaker, and read the script here."
-    : "Tap Call, turn on the speaker and come back here for the script.";
+    ? t("Dial from your phone, put it on speaker, and read the script here.")
+    : t("Tap Call, turn on the speaker and come back here for the script.");
   const dismiss = () => {
     deviceStore.set(DISMISSED, true);
     setDismissed(true);
   };
   return (
     <Banner
-      message={`${how}\nVoters will see your number.`}
+      message={t("{how}\nVoters will see your number.", { how })}
       onDismiss={dismiss}
     />
   );

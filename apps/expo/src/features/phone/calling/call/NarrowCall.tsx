@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import {
   Button,
   Card,
@@ -69,7 +71,7 @@ export function NarrowCall({
         <Button
           variant="link"
           compact
-          label="Log a result"
+          label={t("Log a result")}
           onPress={() => editDraft(store)}
         />
       </Row>
@@ -105,7 +107,7 @@ export function NarrowCall({
       <ScriptCard view={view} />
       {call.draft && (
         <Card>
-          <SectionLabel>Result</SectionLabel>
+          <SectionLabel>{t("Result")}</SectionLabel>
 
           <ResultDetails view={view} />
         </Card>

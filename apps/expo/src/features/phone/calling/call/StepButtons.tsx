@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { t } from "@field/rules/platform/translate";
 
 import { Button } from "~/components/ui";
 import type { CallView } from "../call-view";
@@ -16,7 +17,7 @@ export function SkipButton({
     <Button
       variant="link"
       compact
-      label={call.reopened ? "Cancel" : "Skip"}
+      label={call.reopened ? t("Cancel") : t("Skip")}
       onPress={() => actions.skip(store)}
     />
   );
@@ -30,7 +31,7 @@ export function NextButton({
   return (
     <Button
       variant={call.draft ? "primary" : "secondary"}
-      label={call.reopened ? "Save" : "Next"}
+      label={call.reopened ? t("Save") : t("Next")}
       onPress={() => actions.next(store)}
       style={styles.next}
     />
@@ -49,7 +50,7 @@ export function CallButton({
     <Button
       icon="phone"
       variant={call.draft ? "secondary" : "primary"}
-      label={`Call ${formatPhone(call.phone)}`}
+      label={t("Call {phone}", { phone: formatPhone(call.phone) })}
       busy={state.isChecking}
       onPress={() => {
         onCall?.();

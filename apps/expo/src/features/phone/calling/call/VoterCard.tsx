@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { formatPhone } from "@field/rules/platform/format-phone";
 import { fullName, nameCase } from "@field/rules/platform/name-case";
+import { fromServer, t } from "@field/rules/platform/translate";
 
 import type { IconName } from "~/components/ui";
 import { Badge, Button, Card, Column, Icon, Row, Text } from "~/components/ui";
@@ -16,8 +17,8 @@ import { EarlierContacts } from "./EarlierContacts";
 import { WhoAnswered } from "./WhoAnswered";
 
 const REOPENED_WORDS = {
-  correction: "Correcting a result",
-  ring_back: "They called you back",
+  correction: /* i18n */ "Correcting a result",
+  ring_back: /* i18n */ "They called you back",
 };
 
 function Fact({
@@ -47,20 +48,20 @@ export function VoterCard({
 }): ReactElement {
   const { call, voter, now, state, store, actions, refusal } = view;
   const status = call.reopened
-    ? REOPENED_WORDS[call.reopened.as]
-    : call.draft?.wasUndone && "Undone. Choose a new outcome, or skip";
+    ? t(REOPENED_WORDS[call.reopened.as])
+    : call.draft?.wasUndone && t("Undone. Choose a new outcome, or skip");
   const about = [
-    voter.age !== null && `Age ${voter.age}`,
+    voter.age !== null && t("Age {age}", { age: voter.age }),
     voter.party,
     voter.city && nameCase(voter.city),
   ]
     .filter(Boolean)
     .join(" · ");
   return (
-    <Card accent={palette.phone} aria-label="Voter">
+    <Card accent={palette.phone} aria-label={t("Voter")}>
       {status && <Badge tone="caution" icon="edit-3" label={status} />}
       {refusal && !call.draft && (
-        <Badge tone="error" icon="phone-off" label="Don't dial" />
+        <Badge tone="error" icon="phone-off" label={t("Don't dial")} />
       )}
       <Row wrap>
         <Column gap="none" style={styles.name}>
@@ -84,8 +85,8 @@ export function VoterCard({
             variant="secondary"
             compact
             icon="phone"
-            label="Call"
-            aria-label={`Call ${formatPhone(call.phone)}`}
+            label={t("Call")}
+            aria-label={t("Call {phone}", { phone: formatPhone(call.phone) })}
             busy={state.isChecking}
             onPress={() => actions.call(store)}
           />
@@ -96,11 +97,15 @@ export function VoterCard({
       <Column gap="sm">
         <Row wrap gap="xs">
           <Fact icon="phone">{formatPhone(call.phone)}</Fact>
-          <Fact icon="clock">{`${voterTime(now, call.timeZone)} their time`}</Fact>
+          <Fact icon="clock">
+            {t("{time} their time", { time: voterTime(now, call.timeZone) })}
+          </Fact>
         </Row>
         {!call.reopened && call.why ? (
           <Text variant="caption" tone={call.callBackAt ? "caution" : "muted"}>
-            Why next: {call.why}
+            {t("Why next: {why}", {
+              why: call.why.split(" · ").map(fromServer).join(" · "),
+            })}
           </Text>
         ) : null}
       </Column>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { CallVoter } from "@field/validators/phone/calling";
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
@@ -24,9 +25,11 @@ export function WhoAnswered({
   return (
     <Column gap="sm">
       <Text variant="smallStrong">
-        {call.voters.length} people share this number. Who answered?
+        {t("{total} people share this number. Who answered?", {
+          total: call.voters.length,
+        })}
       </Text>
-      <ChipRow label="Who answered">
+      <ChipRow label={t("Who answered")}>
         {call.voters.map((voter) => {
           const outcome = draft.results.find(
             ({ voterId }) => voterId === voter.id,
@@ -38,7 +41,7 @@ export function WhoAnswered({
               label={fullName(voter)}
               detail={
                 outcome && draft.results.length > 1
-                  ? OUTCOME_WORDS[outcome]
+                  ? t(OUTCOME_WORDS[outcome])
                   : undefined
               }
               selected={voter.id === draft.voterId}
@@ -53,20 +56,26 @@ export function WhoAnswered({
       </ChipRow>
       {askedAbout && (
         <Sheet
-          title="Did you talk to both?"
+          title={t("Did you talk to both?")}
           onClose={() => askAbout(undefined)}
         >
           <Text>
-            Keep what you entered for {fullName(shown)} and add a second result,
-            or move it if you had the wrong person.
+            {t(
+              "Keep what you entered for {shown} and add a second result, or move it if you had the wrong person.",
+              { shown: fullName(shown) },
+            )}
           </Text>
           <Button
-            label={`Also log ${fullName(askedAbout)}`}
+            label={t("Also log {askedAbout}", {
+              askedAbout: fullName(askedAbout),
+            })}
             onPress={() => turnTo(askedAbout, addVoter)}
           />
           <Button
             variant="secondary"
-            label={`Move it to ${fullName(askedAbout)}`}
+            label={t("Move it to {askedAbout}", {
+              askedAbout: fullName(askedAbout),
+            })}
             onPress={() => turnTo(askedAbout, chooseVoter)}
           />
         </Sheet>

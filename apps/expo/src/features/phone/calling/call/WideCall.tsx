@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Card, Row, Screen, SectionLabel, TwoPane } from "~/components/ui";
 import { space } from "~/styles";
 import type { LayoutProps } from "../call-view";
@@ -51,7 +53,7 @@ export function WideCall({
       >
         {!view.call.reopened && !view.refusal && dialCard}
         <Card>
-          <SectionLabel>Result</SectionLabel>
+          <SectionLabel>{t("Result")}</SectionLabel>
           <OutcomeTiles view={view} />
           <MoreOutcomes view={view} />
           <ResultDetails view={view} />

@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { Text, Toggle } from "~/components/ui";
@@ -18,20 +19,20 @@ export function BesideNext({
   if (state.problem?.field === "outcome")
     return (
       <Text variant="small" tone="error" role="alert" center>
-        Choose an outcome for {fullName(voter)} first.
+        {t("Choose an outcome for {voter} first.", { voter: fullName(voter) })}
       </Text>
     );
   if (hasAnswers(result) && !keepsAnswers(result))
     return (
       <Text variant="small" tone="caution" role="status" center>
-        Answers are not saved with this outcome.
+        {t("Answers are not saved with this outcome.")}
       </Text>
     );
   if (!hasTrait(result.outcome, "conversation")) return null;
   return (
     <Toggle
-      label="Quality conversation"
-      hint={isCramped ? undefined : "Two-way, with something to act on"}
+      label={t("Quality conversation")}
+      hint={isCramped ? undefined : t("Two-way, with something to act on")}
       value={result.quality}
       onChange={(quality) => edit({ quality })}
     />

@@ -2,6 +2,8 @@
 import type { ReactElement } from "react";
 import { useMemo, useState } from "react";
 
+import { t } from "@field/rules/platform/translate";
+
 import { Column, Select } from "~/components/ui";
 import type { CallView } from "../call-view";
 import { callBackSlots, voterTime } from "../sitting/voter-time";
@@ -31,20 +33,22 @@ export function CallBackPicker({
   return (
     <Column>
       <Select
-        label="Call back on"
+        label={t("Call back on")}
         options={days.map((each) => ({ value: each, label: each }))}
         value={day}
         onChange={chooseDay}
       />
       <Select
-        label="At their time"
-        hint={`It is ${voterTime(now, call.timeZone)} for them now.`}
+        label={t("At their time")}
+        hint={t("It is {now} for them now.", {
+          now: voterTime(now, call.timeZone),
+        })}
         error={
           state.problem?.field === "callBackAt"
-            ? "Choose a time for the call-back."
+            ? t("Choose a time for the call-back.")
             : null
         }
-        placeholder="Choose a time"
+        placeholder={t("Choose a time")}
         options={slots
           .filter((slot) => slot.day === day)
           .map(({ at, time }) => ({ value: at, label: time }))}

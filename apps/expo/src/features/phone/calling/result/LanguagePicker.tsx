@@ -4,6 +4,7 @@ import {
   languageName,
   SPOKEN_LANGUAGES,
 } from "@field/rules/platform/spoken-languages";
+import { t } from "@field/rules/platform/translate";
 
 import { Select } from "~/components/ui";
 
@@ -20,16 +21,16 @@ export function LanguagePicker({
   const languages = SPOKEN_LANGUAGES.filter((tag) => tag !== "en");
   return (
     <Select
-      label="Which language?"
+      label={t("Which language?")}
       hint={
         value
-          ? "They wait for a caller who speaks it."
-          : "Without one, they leave the queue and an organizer follows up."
+          ? t("They wait for a caller who speaks it.")
+          : t("Without one, they leave the queue and an organizer follows up.")
       }
-      error={isMissing ? "Choose one, or that you are not sure." : undefined}
+      error={isMissing ? t("Choose one, or that you are not sure.") : undefined}
       options={[
         ...languages.map((tag) => ({ value: tag, label: languageName(tag) })),
-        { value: "", label: "Another, or not sure" },
+        { value: "", label: t("Another, or not sure") },
       ]}
       value={value === null ? "" : value}
       onChange={(tag) => onChange(tag || null)}

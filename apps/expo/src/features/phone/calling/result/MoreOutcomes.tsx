@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
 import {
   OUTCOME_WORDS,
   PHONE_CHOICES,
@@ -21,7 +22,7 @@ export function MoreOutcomes({
 }): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const chosen = LESS_COMMON.find(({ outcome }) => outcome === result.outcome);
-  const words = chosen && OUTCOME_WORDS[chosen.outcome];
+  const words = chosen && t(OUTCOME_WORDS[chosen.outcome]);
   useShortcuts(state.isOpen, { m: () => setOpen(true) });
   return (
     <>
@@ -29,18 +30,24 @@ export function MoreOutcomes({
         variant={words ? "primary" : "secondary"}
         compact
         icon={words ? "check" : "more-horizontal"}
-        label={words ?? "More"}
-        aria-label={words ? `More outcomes: ${words}` : "More outcomes"}
+        label={words ?? t("More")}
+        aria-label={
+          words ? t("More outcomes: {words}", { words }) : t("More outcomes")
+        }
         onPress={() => setOpen(true)}
       />
-      <Sheet open={isOpen} title="More outcomes" onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label="More outcomes">
+      <Sheet
+        open={isOpen}
+        title={t("More outcomes")}
+        onClose={() => setOpen(false)}
+      >
+        <View role="radiogroup" aria-label={t("More outcomes")}>
           {LESS_COMMON.map(({ outcome, hint }) => (
             <CheckRow
               key={outcome}
               role="radio"
-              label={OUTCOME_WORDS[outcome]}
-              hint={hint}
+              label={t(OUTCOME_WORDS[outcome])}
+              hint={t(hint)}
               checked={outcome === result.outcome}
               onChange={() => {
                 edit({ outcome });

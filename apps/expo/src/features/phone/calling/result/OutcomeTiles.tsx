@@ -2,6 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { t } from "@field/rules/platform/translate";
 import {
   OUTCOME_WORDS,
   PHONE_CHOICES,
@@ -24,7 +25,7 @@ export function OutcomeTiles({
 }): ReactElement {
   const showsKeys = useIsWide() && isComputer();
   return (
-    <Row role="radiogroup" aria-label="Outcome" wrap style={styles.tiles}>
+    <Row role="radiogroup" aria-label={t("Outcome")} wrap style={styles.tiles}>
       {COMMON_OUTCOMES.map(({ outcome, icon }, position) => {
         const isChosen = outcome === result.outcome;
         const tone = isChosen ? "onLight" : "default";
@@ -38,7 +39,7 @@ export function OutcomeTiles({
           >
             <Icon name={icon} color={TONE_COLORS[tone]} />
             <Text variant="caption" tone={tone} center>
-              {OUTCOME_WORDS[outcome]}
+              {t(OUTCOME_WORDS[outcome])}
             </Text>
             {showsKeys && (
               <Text

@@ -5,6 +5,7 @@ import type { TextInput } from "react-native";
 
 import { asksSupport } from "@field/rules/contacts/answer-effects";
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import { QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
 import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
 import { QUALITY_REASONS } from "@field/validators/platform/enums";
@@ -30,15 +31,15 @@ function QualityReasons({
 }): ReactElement {
   return (
     <Column gap="sm">
-      <Text variant="smallStrong">What came of it? (optional)</Text>
-      <ChipRow label="What came of it">
+      <Text variant="smallStrong">{t("What came of it? (optional)")}</Text>
+      <ChipRow label={t("What came of it")}>
         {QUALITY_REASONS.map((reason) => {
           const others = qualityReasons.filter((other) => other !== reason);
           const isChosen = qualityReasons.includes(reason);
           return (
             <Chip
               key={reason}
-              label={QUALITY_REASON_WORDS[reason]}
+              label={t(QUALITY_REASON_WORDS[reason])}
               selected={isChosen}
               onPress={() =>
                 edit({
@@ -85,8 +86,8 @@ export function ResultDetails({ view }: { view: CallView }): ReactElement {
       )}
       <Field
         ref={notes}
-        label="Notes"
-        placeholder="What should the next caller know?"
+        label={t("Notes")}
+        placeholder={t("What should the next caller know?")}
         multiline
         maxLength={ATTEMPT_LIMITS.notesLength}
         value={result.notes}
@@ -100,7 +101,7 @@ export function ResultDetails({ view }: { view: CallView }): ReactElement {
             variant="secondary"
             compact
             icon="user-plus"
-            label={`Also log ${fullName(other)}`}
+            label={t("Also log {other}", { other: fullName(other) })}
             onPress={() =>
               editDraft(store, (latest) => addVoter(latest, other.id))
             }

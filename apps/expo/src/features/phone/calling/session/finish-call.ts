@@ -1,3 +1,4 @@
+import { t } from "@field/rules/platform/translate";
 import type { AttemptCapture } from "@field/validators/contacts/attempts";
 
 import { confirm } from "~/components/ui";
@@ -59,7 +60,7 @@ async function advance(
     store.setState({
       notice: {
         tone: "error",
-        title: "Not saved",
+        title: t("Not saved"),
         message: errorMessage(error),
       },
     });
@@ -108,10 +109,10 @@ export async function skip(store: SittingStore): Promise<void> {
   if (
     wouldLoseWords &&
     !(await confirm({
-      title: "Discard what you entered?",
-      message: "The answers and notes for this call will not be saved.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep them",
+      title: t("Discard what you entered?"),
+      message: t("The answers and notes for this call will not be saved."),
+      confirmLabel: t("Discard"),
+      cancelLabel: t("Keep them"),
       danger: true,
     }))
   )
@@ -171,7 +172,7 @@ export async function correct(
     store.setState({
       notice: {
         tone: "error",
-        title: "Can't open that call",
+        title: t("Can't open that call"),
         message: errorMessage(error),
       },
     });
