@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from "react";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
 import { FLOOR_LIMITS } from "@field/validators/phone/floor-options";
 import type { CallerActivity } from "@field/validators/phone/floor-options";
 
@@ -71,7 +72,7 @@ export function HandButton({ id }: { id: string }): ReactElement {
   return (
     <IconButton
       icon="help-circle"
-      label={isHandRaised ? "Lower your hand" : "Raise your hand"}
+      label={isHandRaised ? t("Lower your hand") : t("Raise your hand")}
       variant={isHandRaised ? "active" : "filled"}
       onPress={() => setHand(!isHandRaised)}
     />
@@ -111,7 +112,11 @@ export function CallerFloor(props: CallerFloorProps): ReactElement {
     <>
       {unread && (
         <Banner
-          title={`${unread.senderName} to ${unread.isForEveryone ? "everyone" : "you"}`}
+          title={
+            unread.isForEveryone
+              ? t("{senderName} to everyone", { senderName: unread.senderName })
+              : t("{senderName} to you", { senderName: unread.senderName })
+          }
           message={unread.text}
           onDismiss={() => dismiss(unread.id)}
         />
@@ -119,8 +124,8 @@ export function CallerFloor(props: CallerFloorProps): ReactElement {
       {isHandRaised && (
         <Banner
           tone="caution"
-          message="Your hand is up."
-          action={{ label: "Lower it", onPress: () => setHand(false) }}
+          message={t("Your hand is up.")}
+          action={{ label: t("Lower it"), onPress: () => setHand(false) }}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 // Each of today's callers, with what they are doing and how fast.
 import type { ReactElement } from "react";
 
-import { counted } from "@field/rules/platform/wording";
+import { plural, t } from "@field/rules/platform/translate";
 import type { Floor, FloorCaller } from "@field/validators/phone/floor";
 import { CALLER_STATES } from "@field/validators/phone/floor-options";
 
@@ -19,12 +19,13 @@ import {
 import { api } from "~/lib/api";
 import { formatCount } from "~/lib/format";
 
-const STATE_BADGES = {
-  calling: { label: "Calling", icon: "phone-call", tone: "good" },
-  wrapping_up: { label: "Wrapping up", icon: "edit-3", tone: "link" },
-  idle: { label: "Idle", icon: "clock", tone: "default" },
-  offline: { label: "Offline", icon: "wifi-off", tone: "muted" },
-} as const;
+const stateBadges = () =>
+  ({
+    calling: { label: t("Calling"), icon: "phone-call", tone: "good" },
+    wrapping_up: { label: t("Wrapping up"), icon: "edit-3", tone: "link" },
+    idle: { label: t("Idle"), icon: "clock", tone: "default" },
+    offline: { label: t("Offline"), icon: "wifi-off", tone: "muted" },
+  }) as const;
 
 interface CallerListProps {
   id: string;
@@ -39,20 +40,20 @@ export function CallerList({
 }: CallerListProps): ReactElement {
   const summary = CALLER_STATES.flatMap((state) =>
     states[state]
-      ? `${formatCount(states[state])} ${STATE_BADGES[state].label.toLowerCase()}`
+      ? `${formatCount(states[state])} ${stateBadges()[state].label.toLowerCase()}`
       : [],
   );
   const unlisted =
     Object.values(states).reduce((all, each) => all + each, 0) - callers.length;
   return (
-    <Card aria-label="Callers">
+    <Card aria-label={t("Callers")}>
       <Column gap="none">
         <Text variant="heading" level={2}>
-          Callers
+          {t("Callers")}
         </Text>
         <Text variant="small" tone="muted">
           {summary.join(" · ") ||
-            "Callers appear here when they start calling."}
+            t("Callers appear here when they start calling.")}
         </Text>
       </Column>
       {callers.map((caller) => (
@@ -65,7 +66,10 @@ export function CallerList({
       ))}
       {unlisted > 0 && (
         <Text variant="small" tone="muted">
-          {`And ${formatCount(unlisted)} more. Anyone who raises a hand moves to the top.`}
+          {t(
+            "And {unlisted} more. Anyone who raises a hand moves to the top.",
+            { unlisted: formatCount(unlisted) },
+          )}
         </Text>
       )}
     </Card>
@@ -83,9 +87,15 @@ function CallerRow({
 }): ReactElement {
   const { memberId, displayName, state, isHandRaised, dialsPerHour } = caller;
   const work = [
-    counted(caller.dials, "dial"),
-    counted(caller.conversations, "conversation"),
-    ...(dialsPerHour ? [`${formatCount(dialsPerHour)} dials an hour`] : []),
+    plural(caller.dials, "# dial", "# dials"),
+    plural(caller.conversations, "# conversation", "# conversations"),
+    ...(dialsPerHour
+      ? [
+          t("{dialsPerHour} dials an hour", {
+            dialsPerHour: formatCount(dialsPerHour),
+          }),
+        ]
+      : []),
   ];
   return (
     <Row role="group" aria-label={displayName}>
@@ -95,9 +105,9 @@ function CallerRow({
           <Text variant="strong" style={{ flexShrink: 1 }}>
             {displayName}
           </Text>
-          <Badge {...STATE_BADGES[state]} />
+          <Badge {...stateBadges()[state]} />
           {isHandRaised && (
-            <Badge label="Hand raised" icon="help-circle" tone="caution" />
+            <Badge label={t("Hand raised")} icon="help-circle" tone="caution" />
           )}
         </Row>
         <Text variant="small" tone="muted">
@@ -107,8 +117,8 @@ function CallerRow({
           <Button
             compact
             variant="secondary"
-            label="Lower hand"
-            aria-label={`Lower hand: ${displayName}`}
+            label={t("Lower hand")}
+            aria-label={t("Lower hand: {displayName}", { displayName })}
             style={{ alignSelf: "flex-start" }}
             onPress={() =>
               api.floor.lowerHand.mutate({ id, memberId }).catch(toastError)
@@ -118,7 +128,7 @@ function CallerRow({
       </Column>
       <IconButton
         icon="message-square"
-        label={`Message ${displayName}`}
+        label={t("Message {displayName}", { displayName })}
         onPress={onMessage}
       />
     </Row>

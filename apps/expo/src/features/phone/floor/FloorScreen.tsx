@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
+import { t } from "@field/rules/platform/translate";
 import type { FloorCaller } from "@field/validators/phone/floor";
 import { FLOOR_LIMITS } from "@field/validators/phone/floor-options";
 
@@ -65,26 +66,29 @@ function Floor({ id }: { id: string }): ReactElement {
 
   if (errorStatus(query.error) === 403)
     return (
-      <Screen back title="The floor" emphasis="floor" width="narrow">
+      <Screen back title={t("The floor")} emphasis="floor" width="narrow">
         <EmptyState
           icon="lock"
-          title="You are not this phone bank's captain"
-          message="If you need its floor, ask an admin."
-          action={{ label: "Go to Home", onPress: () => router.dismissTo("/") }}
+          title={t("You are not this phone bank's captain")}
+          message={t("If you need its floor, ask an admin.")}
+          action={{
+            label: t("Go to Home"),
+            onPress: () => router.dismissTo("/"),
+          }}
         />
       </Screen>
     );
 
   const project = {
     icon: "monitor",
-    label: "Projector view",
+    label: t("Projector view"),
     onPress: () => router.setParams({ view: "projector" }),
   } as const;
   return (
     <Screen
       back={isAdmin ? `/calls/${id}` : "/"}
       width="wide"
-      title="The floor"
+      title={t("The floor")}
       emphasis="floor"
       subtitle={query.data?.name}
       actions={
@@ -97,7 +101,7 @@ function Floor({ id }: { id: string }): ReactElement {
       mainAction={
         !!query.data && {
           icon: "message-square",
-          label: "Message everyone",
+          label: t("Message everyone"),
           onPress: () => setSheet({}),
         }
       }
@@ -108,13 +112,20 @@ function Floor({ id }: { id: string }): ReactElement {
             {(isCutOff || query.isRefetchError) && (
               <Banner
                 tone="caution"
-                message={`The server cannot be reached. This is the floor as of ${formatTime(query.dataUpdatedAt)}.`}
+                message={t(
+                  "The server cannot be reached. This is the floor as of {when}.",
+                  { when: formatTime(query.dataUpdatedAt) },
+                )}
               />
             )}
             {floor.status !== "open" && (
               <Banner
                 tone="caution"
-                message={`This phone bank is ${floor.status}.`}
+                message={
+                  floor.status === "paused"
+                    ? t("This phone bank is paused.")
+                    : t("This phone bank is closed.")
+                }
               />
             )}
             <TwoPane
@@ -136,10 +147,10 @@ function Floor({ id }: { id: string }): ReactElement {
                     <Card rows>
                       <ListRow
                         icon="flag"
-                        title="Captain"
+                        title={t("Captain")}
                         subtitle={
                           floor.captain?.displayName ??
-                          "Let a volunteer run this floor"
+                          t("Let a volunteer run this floor")
                         }
                         onPress={() => setSheet("captain")}
                       />

@@ -115,9 +115,10 @@ export function PairedPhoneScreen(): ReactElement {
   const shown = useComputersCall(key);
   if (typeof shown !== "string")
     return <CallScreen key={shown.phone} call={shown} pairingKey={key} />;
+  const { icon, title, message } = NO_CALL[shown];
   return (
     <Screen title={t("Paired phone")} emphasis="phone" width="narrow">
-      <EmptyState {...NO_CALL[shown]} />
+      <EmptyState icon={icon} title={t(title)} message={t(message)} />
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from "@field/rules/platform/translate";
+
 import { syncNow } from "~/features/platform/outbox";
 import { errorMessage, errorStatus } from "~/lib/api";
 import { isLive } from "~/lib/use-live";
@@ -50,8 +52,8 @@ async function openDialer(store: SittingStore, phone: string): Promise<void> {
     store.setState({
       notice: {
         tone: "caution",
-        title: "The dialer did not open",
-        message: "Dial the number by hand, then log the result here.",
+        title: t("The dialer did not open"),
+        message: t("Dial the number by hand, then log the result here."),
       },
     });
 }
@@ -69,7 +71,7 @@ export async function placeCall(store: SittingStore): Promise<void> {
     return store.setState({
       notice: {
         tone: "error",
-        title: "Can't check that this call is still yours",
+        title: t("Can't check that this call is still yours"),
         message: errorMessage(error),
       },
     });

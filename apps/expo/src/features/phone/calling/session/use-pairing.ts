@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import pLimit from "p-limit";
 
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type { PairedCall, PairingLink } from "@field/validators/phone/pairing";
 
 import { toastError } from "~/components/ui";
@@ -76,9 +77,10 @@ export function usePairing(
       store.setState({
         notice: {
           tone: "caution",
-          title: "Your phone dialed an earlier voter",
-          message:
+          title: t("Your phone dialed an earlier voter"),
+          message: t(
             "It had fallen behind this screen. Don't log that call here.",
+          ),
         },
       });
   });

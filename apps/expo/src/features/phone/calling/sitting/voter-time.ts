@@ -1,4 +1,5 @@
 import { isCallingTime } from "@field/rules/phone/calling-hours";
+import { activeLocale, t } from "@field/rules/platform/translate";
 import type { CallingHours } from "@field/validators/phone/banks";
 import { DEFAULT_QUEUE_SETTINGS } from "@field/validators/phone/phone-options";
 
@@ -6,7 +7,7 @@ const SLOT_MS = 30 * 60_000;
 const SLOTS_AHEAD = 14 * 48;
 
 const clock = (timeZone: string) =>
-  new Intl.DateTimeFormat("en-US", {
+  new Intl.DateTimeFormat(activeLocale(), {
     timeZone,
     hour: "numeric",
     minute: "2-digit",
@@ -34,7 +35,7 @@ export function callBackSlots(
   now: number,
 ): CallBackSlot[] {
   const times = clock(timeZone);
-  const dates = new Intl.DateTimeFormat("en-US", {
+  const dates = new Intl.DateTimeFormat(activeLocale(), {
     timeZone,
     weekday: "short",
     month: "short",
@@ -48,7 +49,7 @@ export function callBackSlots(
   const tomorrow = dates.format(
     instants.find((instant) => dates.format(instant) !== today),
   );
-  const nearDays = { [today]: "Today", [tomorrow]: "Tomorrow" };
+  const nearDays = { [today]: t("Today"), [tomorrow]: t("Tomorrow") };
   return instants
     .filter((instant) =>
       isCallingTime(

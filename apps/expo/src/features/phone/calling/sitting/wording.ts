@@ -1,4 +1,5 @@
 import { fullName } from "@field/rules/platform/name-case";
+import { t } from "@field/rules/platform/translate";
 import type {
   DialRefusal,
   WaitReason,
@@ -14,67 +15,71 @@ export const WAIT_WORDS: Record<
 > = {
   resting: {
     icon: "clock",
-    title: "Everyone left is resting",
+    title: /* i18n */ "Everyone left is resting",
     message:
-      "They were dialed recently or asked for a later call, so we leave them in peace for now.",
+      /* i18n */ "They were dialed recently or asked for a later call, so we leave them in peace for now.",
   },
   outside_hours: {
     icon: "moon",
-    title: "It's outside calling hours",
-    message: "It is too early or too late where the remaining voters live.",
+    title: /* i18n */ "It's outside calling hours",
+    message:
+      /* i18n */ "It is too early or too late where the remaining voters live.",
   },
   held_by_others: {
     icon: "users",
-    title: "Other callers have the rest",
-    message: "Any call that they don't make comes back here.",
+    title: /* i18n */ "Other callers have the rest",
+    message: /* i18n */ "Any call that they don't make comes back here.",
   },
   being_added: {
     icon: "clock",
-    title: "More calls are on their way",
-    message: "This phone bank's voters are still being put in order.",
+    title: /* i18n */ "More calls are on their way",
+    message:
+      /* i18n */ "This phone bank's voters are still being put in order.",
   },
   skipped: {
     icon: "skip-forward",
-    title: "Only calls you skipped are left",
-    message: "They are waiting for another caller.",
+    title: /* i18n */ "Only calls you skipped are left",
+    message: /* i18n */ "They are waiting for another caller.",
   },
   hourly_cap: {
     icon: "coffee",
-    title: "You've reached this hour's limit",
-    message: "Take a break, or ask your organizer to raise it.",
+    title: /* i18n */ "You've reached this hour's limit",
+    message: /* i18n */ "Take a break, or ask your organizer to raise it.",
   },
   needs_speaker: {
     icon: "globe",
-    title: "The rest speak another language",
-    message: "If you speak one besides English, add it in your profile.",
+    title: /* i18n */ "The rest speak another language",
+    message:
+      /* i18n */ "If you speak one besides English, add it in your profile.",
   },
   paused: {
     icon: "pause",
-    title: "Calling is paused",
+    title: /* i18n */ "Calling is paused",
     message:
-      "Your organizer paused this phone bank. Calls appear here when it resumes.",
+      /* i18n */ "Your organizer paused this phone bank. Calls appear here when it resumes.",
   },
   closed: {
     icon: "check",
-    title: "This phone bank is closed",
-    message: "Thank you for calling. Home shows what else needs doing.",
+    title: /* i18n */ "This phone bank is closed",
+    message:
+      /* i18n */ "Thank you for calling. Home shows what else needs doing.",
   },
   finished: {
     icon: "award",
-    title: "All done",
+    title: /* i18n */ "All done",
     message:
-      "The team has worked through the whole list. Thank you for calling.",
+      /* i18n */ "The team has worked through the whole list. Thank you for calling.",
   },
 };
 
 export const REFUSAL_WORDS: Record<DialRefusal, string> = {
-  taken: "Another caller has this number now.",
-  outside_hours: "Calling hours have ended where this voter lives.",
-  resting: "This number was dialed a short while ago.",
-  do_not_call: "This number is now on the do-not-call list.",
-  left_queue: "This voter no longer needs a call.",
-  paused: "Your organizer has paused this phone bank.",
-  closed: "Your organizer has closed this phone bank.",
+  taken: /* i18n */ "Another caller has this number now.",
+  outside_hours: /* i18n */ "Calling hours have ended where this voter lives.",
+  resting: /* i18n */ "This number was dialed a short while ago.",
+  do_not_call: /* i18n */ "This number is now on the do-not-call list.",
+  left_queue: /* i18n */ "This voter no longer needs a call.",
+  paused: /* i18n */ "Your organizer has paused this phone bank.",
+  closed: /* i18n */ "Your organizer has closed this phone bank.",
 };
 
 /** "Ana Ruiz: Talked, Ben Ruiz: Refused". */
@@ -82,7 +87,7 @@ export function callSummary({ voters, draft }: LoggedCall): string {
   return draft.results
     .map(
       ({ voterId, outcome }) =>
-        `${fullName(voters.find(({ id }) => id === voterId)!)}: ${OUTCOME_WORDS[outcome!]}`,
+        `${fullName(voters.find(({ id }) => id === voterId)!)}: ${t(OUTCOME_WORDS[outcome!])}`,
     )
     .join(", ");
 }
