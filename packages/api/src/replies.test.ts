@@ -236,6 +236,32 @@ test("a turf's packet holds the reader's own answers, and nobody else's", async 
   });
 });
 
+test("a turf's packet tells a voter's language only if its script has that language", async () => {
+  const campaign = await newCampaign();
+  const script = await campaign.admin.ok("POST", "/scripts", {
+    title: "Doors",
+    body: "Hello.",
+    translations: [{ language: "es", lines: [] }],
+  });
+  const { id, volunteer } = await newCanvass(
+    campaign,
+    [
+      { firstName: "Rosa", language: "es-MX" },
+      { firstName: "Linh", language: "vi" },
+    ],
+    script.id,
+  );
+  const { stops } = await volunteer.ok("GET", `/turfs/${id}/packet`);
+  const voters = stops
+    .flatMap(({ doors }) => doors)
+    .flatMap(({ voters }) => voters);
+  expect(
+    Object.fromEntries(
+      voters.map((voter) => [voter.firstName, voter.scriptLanguage]),
+    ),
+  ).toStrictEqual({ Rosa: "es", Linh: undefined });
+});
+
 test("a collector is told a signature's verdict, and nothing of the voter whom it matched", async () => {
   const { sign } = await newPetitionDrive(await newCampaign());
   expect(await sign(Object.values(SIGNERS)[0])).toEqual({

@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import type { Settings } from "@field/env";
+import { translationFor } from "@field/rules/contacts/script-translation";
 import { boundsOfPoints, padBounds } from "@field/rules/platform/bounds";
 import { naturalOrder } from "@field/rules/platform/natural-order";
 import { TURF_LIMITS } from "@field/validators/doors/turf-options";
@@ -40,7 +41,12 @@ export async function packTurf(
     new Map(
       Array.from(voters, ([ordinal, voter]) => [
         ordinal,
-        { ...voter, ballot: ballotOf(ordinal), kept: keptOf(ordinal) },
+        {
+          ...voter,
+          ballot: ballotOf(ordinal),
+          kept: keptOf(ordinal),
+          scriptLanguage: translationFor(script, voter.language),
+        },
       ]),
     ),
   );

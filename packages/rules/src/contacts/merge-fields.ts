@@ -19,8 +19,14 @@ export const MERGE_FIELDS = {
 } as const;
 
 type MergeField = keyof typeof MERGE_FIELDS;
+const OTHERWISE_IN: Record<string, Partial<Record<MergeField, string>>> = {
+  es: { city: "su zona", precinct: "su precinto", campaignName: "la campaña" },
+};
+
 export type MergeValues = Partial<Record<MergeField, string | null>> & {
   kept?: KeptValue[];
+  /** Set while a translation is read. */
+  translation?: string;
 };
 
 export interface MergedPart {
@@ -76,8 +82,9 @@ function valueFor(written: string, values: MergeValues): string {
   if (!field) return written.trim() && `[${written.trim()}]`;
   const { isName, otherwise } = MERGE_FIELDS[field];
   const value = values[field]?.trim();
-  if (!value) return otherwise;
-  return isName ? nameCase(value) : value;
+  if (value) return isName ? nameCase(value) : value;
+  if (!otherwise || !values.translation) return otherwise;
+  return OTHERWISE_IN[values.translation]?.[field] ?? `[${otherwise}]`;
 }
 
 /** A passage with its merge fields filled in, as runs of written and merged text. */

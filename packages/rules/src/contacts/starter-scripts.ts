@@ -4,6 +4,8 @@ import type {
 } from "@field/validators/contacts/scripts";
 
 import { QUALITY_REASON_WORDS } from "../platform/wording";
+import { linesToKeep } from "./script-translation";
+import { STARTER_SPANISH } from "./starter-spanish";
 
 export interface StarterScript {
   id: "voter-id" | "persuasion" | "turnout";
@@ -210,20 +212,27 @@ const turnout: ScriptContent = {
   textMessage: THANKS,
 };
 
+const withSpanish = (script: ScriptContent): ScriptContent => ({
+  ...script,
+  translations: [
+    { language: "es", lines: linesToKeep(script, STARTER_SPANISH) },
+  ],
+});
+
 export const STARTER_SCRIPTS: [StarterScript, ...StarterScript[]] = [
   {
     id: "voter-id",
     purpose: "Find out who is with you and what they care about.",
-    content: voterId,
+    content: withSpanish(voterId),
   },
   {
     id: "persuasion",
     purpose: "Listen to undecided voters, then share a story.",
-    content: persuasion,
+    content: withSpanish(persuasion),
   },
   {
     id: "turnout",
     purpose: "Walk supporters through when and how they will vote.",
-    content: turnout,
+    content: withSpanish(turnout),
   },
 ];

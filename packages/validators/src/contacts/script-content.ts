@@ -18,4 +18,6 @@ export const SCRIPT_LIMITS = {
   talkingPoints: 50,
   talkingPoint: 2_000,
   textMessage: 600,
+  translations: 10,
+  translatedLines: 2_000,
 } as const;

@@ -20,7 +20,7 @@ const failed = (checks: Check[], ...parent: (string | number)[]) =>
 /** Everything that stops a script from being saved. The editor and the server both ask this. */
 export function scriptProblems(script: ScriptContent): ScriptProblem[] {
   const { title, body, closing, voicemail, paidForBy, questions } = script;
-  const { talkingPoints = [], textMessage = "" } = script;
+  const { talkingPoints = [], textMessage = "", translations = [] } = script;
   if (questions.length > SCRIPT_LIMITS.questions)
     return failed([
       ["questions", `Ask at most ${SCRIPT_LIMITS.questions} questions.`],
@@ -34,6 +34,18 @@ export function scriptProblems(script: ScriptContent): ScriptProblem[] {
       ["voicemail", tooLong(voicemail, SCRIPT_LIMITS.passage)],
       ["paidForBy", tooLong(paidForBy, SCRIPT_LIMITS.paidForBy)],
       ["textMessage", tooLong(textMessage, SCRIPT_LIMITS.textMessage)],
+      [
+        "translations",
+        new Set(translations.map(({ language }) => language)).size <
+          translations.length && "Two translations have the same language.",
+      ],
+      [
+        "translations",
+        translations.some(({ lines }) =>
+          lines.some(({ text }) => text.length > SCRIPT_LIMITS.passage),
+        ) &&
+          `Keep each translated passage to ${SCRIPT_LIMITS.passage.toLocaleString("en-US")} characters.`,
+      ],
       [
         "talkingPoints",
         talkingPoints.length > SCRIPT_LIMITS.talkingPoints &&

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { QUESTION_KINDS } from "./script-content";
+import { QUESTION_KINDS, SCRIPT_LIMITS } from "./script-content";
 import { scriptProblems } from "./script-problems";
 import type { Question, ScriptContent } from "./scripts";
 
@@ -27,6 +27,24 @@ const newQuestionSchema = z
     kind: kind ?? (question.options.length > 0 ? "single" : "text"),
   }));
 
+const newTranslationSchema = z.object({
+  language: z
+    .string()
+    .regex(
+      /^(?!en$)[a-z]{2,3}$/,
+      "Name a language other than English by its tag, such as es.",
+    ),
+  lines: z
+    .array(
+      z.object({
+        original: words.max(SCRIPT_LIMITS.passage),
+        text: words,
+        place: words.max(SCRIPT_LIMITS.key).optional(),
+      }),
+    )
+    .max(SCRIPT_LIMITS.translatedLines),
+});
+
 const content = {
   title: words,
   body: words,
@@ -36,6 +54,10 @@ const content = {
   paidForBy: words.default(""),
   talkingPoints: z.array(z.object({ title: words, text: words })).default([]),
   textMessage: words.default(""),
+  translations: z
+    .array(newTranslationSchema)
+    .max(SCRIPT_LIMITS.translations)
+    .default([]),
 };
 
 function reportProblems(script: ScriptContent, context: z.RefinementCtx): void {

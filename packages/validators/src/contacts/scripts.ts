@@ -36,6 +36,21 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
+const translatedLineSchema = z.object({
+  /** The words that were translated. The line is read only where the script still has them. */
+  original: z.string(),
+  text: z.string(),
+  /** Where they last stood, so that the editor can offer the line again once they are reworded. */
+  place: z.string().optional(),
+});
+export type TranslatedLine = z.infer<typeof translatedLineSchema>;
+
+const scriptTranslationSchema = z.object({
+  language: z.string(),
+  lines: z.array(translatedLineSchema),
+});
+export type ScriptTranslation = z.infer<typeof scriptTranslationSchema>;
+
 export const scriptContentSchema = z.object({
   title: z.string(),
   body: z.string(),
@@ -43,9 +58,10 @@ export const scriptContentSchema = z.object({
   closing: z.string(),
   voicemail: z.string(),
   paidForBy: z.string(),
-  // A script that a device stored with 0.2.0 has neither.
+  // A script that a device stored with 0.2.0 has none of these.
   talkingPoints: z.array(talkingPointSchema).optional(),
   textMessage: z.string().optional(),
+  translations: z.array(scriptTranslationSchema).optional(),
 });
 export type ScriptContent = z.infer<typeof scriptContentSchema>;
 

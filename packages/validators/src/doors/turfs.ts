@@ -150,7 +150,13 @@ export type BuildingDot = z.infer<typeof buildingDotSchema>;
 export const doorSchema = z.object({
   id: z.string(),
   unit: z.string().nullable(),
-  voters: z.array(voterCardSchema.extend({ ballot: cardBallotSchema })),
+  voters: z.array(
+    voterCardSchema.extend({
+      ballot: cardBallotSchema,
+      /** Their language, if the turf's script has it. */
+      scriptLanguage: z.string().optional(),
+    }),
+  ),
 });
 export type Door = z.infer<typeof doorSchema>;
 

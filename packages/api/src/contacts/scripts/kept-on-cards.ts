@@ -3,6 +3,10 @@ import { LRUCache } from "lru-cache";
 
 import type { CampaignScope } from "@field/db";
 import { columnsNamedIn } from "@field/rules/contacts/merge-fields";
+import {
+  languagesOf,
+  scriptIn,
+} from "@field/rules/contacts/script-translation";
 import type { KeptValue } from "@field/validators/voters/voters";
 
 import { keptCellSql } from "../../voters";
@@ -28,7 +32,11 @@ export async function keptOnCards(
   for (const id of new Set(scriptVersionIds)) {
     const columns =
       namedColumns.get(id) ??
-      columnsNamedIn(await loadScriptVersions(scope, [id]));
+      columnsNamedIn(
+        (await loadScriptVersions(scope, [id])).flatMap((script) =>
+          languagesOf(script).map((language) => scriptIn(script, language)),
+        ),
+      );
     namedColumns.set(id, columns);
     named.push(...columns);
   }

@@ -21,6 +21,7 @@ const versionColumns = {
   paidForBy: scriptVersion.paidForBy,
   talkingPoints: scriptVersion.talkingPoints,
   textMessage: scriptVersion.textMessage,
+  translations: scriptVersion.translations,
 };
 
 const isCurrentVersion = and(

@@ -27,6 +27,19 @@ test("every starter script can be saved as it is", async () => {
   expect((await admin.trpc.scripts.list.query()).scripts).toHaveLength(3);
 });
 
+test("a script is stored with its translations, one for each language", async () => {
+  const { admin } = await newCampaign();
+  const spanish = { language: "es", lines: [{ original: "Yes", text: "Sí" }] };
+  const save = (...translations) =>
+    admin.request("POST", "/scripts", { ...minimal, translations });
+  const { id } = (await save(spanish)).body;
+  expect((await admin.ok("GET", `/scripts/${id}`)).translations).toEqual([
+    spanish,
+  ]);
+  expect((await save(spanish, spanish)).status).toBe(400);
+  expect((await save({ ...spanish, language: "Spanish" })).status).toBe(400);
+});
+
 test("an edit adds a version and leaves the old one as it was", async () => {
   const { admin, addMember } = await newCampaign();
   const first = await admin.trpc.scripts.create.mutate(minimal);

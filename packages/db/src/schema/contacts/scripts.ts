@@ -2,6 +2,7 @@ import { integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import type {
   Question,
+  ScriptTranslation,
   TalkingPoint,
 } from "@field/validators/contacts/scripts";
 
@@ -39,6 +40,7 @@ export const scriptVersion = pgTable(
     paidForBy: text().notNull().default(""),
     talkingPoints: jsonb().$type<TalkingPoint[]>().notNull().default([]),
     textMessage: text().notNull().default(""),
+    translations: jsonb().$type<ScriptTranslation[]>().notNull().default([]),
     createdAt: instant().notNull(),
   },
   (table) => [

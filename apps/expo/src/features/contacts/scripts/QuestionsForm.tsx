@@ -9,8 +9,10 @@ import {
   toggleOption,
   visibleQuestions,
 } from "@field/rules/contacts/script-branching";
+import type { SpokenQuestion } from "@field/rules/contacts/script-translation";
+import { t } from "@field/rules/platform/translate";
 import { SCRIPT_LIMITS } from "@field/validators/contacts/script-content";
-import type { Answers, Question } from "@field/validators/contacts/scripts";
+import type { Answers } from "@field/validators/contacts/scripts";
 
 import { Chip, ChipRow, Column, Field, Text } from "~/components/ui";
 import { palette, space } from "~/styles";
@@ -30,7 +32,7 @@ function QuestionInput({
   answers,
   onChange,
   markOf,
-}: AnswerProps & { question: Question }): ReactElement {
+}: AnswerProps & { question: SpokenQuestion }): ReactElement {
   const label = mergeText(question.text, values);
   const chosen = chosenOptions(answers, question.key);
   if (question.kind === "text")
@@ -41,7 +43,7 @@ function QuestionInput({
         value={chosen[0] ?? ""}
         onChangeText={(text) => onChange({ ...answers, [question.key]: text })}
         maxLength={SCRIPT_LIMITS.answer}
-        placeholder="In their words"
+        placeholder={t("In their words")}
       />
     );
   const isMultiple = question.kind === "multiple";
@@ -51,7 +53,7 @@ function QuestionInput({
         {label}
         {isMultiple && (
           <Text variant="small" tone="muted">
-            {"  Choose\u00A0any"}
+            {`  ${t("Choose\u00A0any")}`}
           </Text>
         )}
       </Text>
@@ -60,7 +62,7 @@ function QuestionInput({
           <Chip
             key={option}
             detail={markOf?.(position)}
-            label={option}
+            label={question.labels?.[position] ?? option}
             role={isMultiple ? "checkbox" : "radio"}
             selected={chosen.includes(option)}
             onPress={() => onChange(toggleOption(question, answers, option))}
@@ -74,7 +76,7 @@ function QuestionInput({
 export function QuestionsForm({
   questions,
   ...props
-}: AnswerProps & { questions: Question[] }): ReactElement {
+}: AnswerProps & { questions: SpokenQuestion[] }): ReactElement {
   return (
     <>
       {visibleQuestions(questions, props.answers).map((question) => (

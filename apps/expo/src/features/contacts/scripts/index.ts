@@ -3,6 +3,7 @@ export { EXAMPLE_VOTER, scriptToPractice } from "./practice";
 export { ScriptAids } from "./ScriptAids";
 export { TextSheet } from "./TextSheet";
 export { ScriptForm } from "./ScriptForm";
+export { ScriptLanguages, useReading } from "./ScriptLanguage";
 export { ScriptText } from "./ScriptText";
 export { useMergeValues } from "./use-merge-values";
 export { VoicemailText } from "./VoicemailText";

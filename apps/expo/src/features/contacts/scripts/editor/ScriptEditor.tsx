@@ -3,8 +3,15 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import {
+  ORIGINAL_LANGUAGE,
+  translationFor,
+} from "@field/rules/contacts/script-translation";
 import type { ScriptProblem } from "@field/validators/contacts/script-problems";
-import type { ScriptVersion } from "@field/validators/contacts/scripts";
+import type {
+  ScriptTranslation,
+  ScriptVersion,
+} from "@field/validators/contacts/scripts";
 
 import {
   Banner,
@@ -20,6 +27,7 @@ import { toContent, toDraft } from "./script-draft";
 import { ScriptFields } from "./ScriptFields";
 import { ScriptPreview } from "./ScriptPreview";
 import { StarterPicker } from "./StarterPicker";
+import { AddLanguage, LanguageTabs, TranslationFields } from "./Translations";
 import { useScriptEditor } from "./use-script-editor";
 
 const PANES = [
@@ -40,6 +48,7 @@ export function ScriptEditor({
   const editor = useScriptEditor(saved);
   const isWide = useIsWide();
   const [pane, setPane] = useState<"fields" | "preview">("fields");
+  const [chosenLanguage, setLanguage] = useState(ORIGINAL_LANGUAGE);
   const { draft, problems } = editor;
   if (!draft)
     return (
@@ -47,9 +56,18 @@ export function ScriptEditor({
     );
 
   const error = problems[0] ? describe(problems[0]) : editor.failure;
+  const script = toContent(draft);
+  const translation = translationFor(script, chosenLanguage);
+  const translating = {
+    script,
+    language: translation ?? ORIGINAL_LANGUAGE,
+    onLanguage: setLanguage,
+    onChange: (translations: ScriptTranslation[]) =>
+      editor.change({ ...draft, translations }),
+  };
   const fields = (
     <ScrollView
-      key="fields"
+      key={translating.language}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.pane}
     >
@@ -59,11 +77,19 @@ export function ScriptEditor({
           action={{ label: "Discard them", onPress: editor.discard }}
         />
       )}
-      <ScriptFields
-        draft={draft}
-        problems={problems}
-        onChange={(changes) => editor.change({ ...draft, ...changes })}
-      />
+      <LanguageTabs {...translating} />
+      {translation ? (
+        <TranslationFields {...translating} />
+      ) : (
+        <>
+          <ScriptFields
+            draft={draft}
+            problems={problems}
+            onChange={(changes) => editor.change({ ...draft, ...changes })}
+          />
+          <AddLanguage {...translating} />
+        </>
+      )}
       {saved && (
         <Text variant="small" tone="muted">
           Saving makes version {saved.version + 1}. Calls under way, and past
@@ -78,7 +104,7 @@ export function ScriptEditor({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.pane}
     >
-      <ScriptPreview script={toContent(draft)} />
+      <ScriptPreview script={script} translation={translation} />
     </ScrollView>
   );
   return (

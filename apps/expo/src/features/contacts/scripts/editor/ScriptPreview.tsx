@@ -2,6 +2,10 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 
+import {
+  ORIGINAL_LANGUAGE,
+  scriptIn,
+} from "@field/rules/contacts/script-translation";
 import type {
   Answers,
   ScriptContent,
@@ -17,19 +21,25 @@ import { useMergeValues } from "../use-merge-values";
 import { VoicemailText } from "../VoicemailText";
 
 export function ScriptPreview({
-  script,
+  script: written,
+  translation,
 }: {
   script: ScriptContent;
+  translation?: string;
 }): ReactElement {
   const [answers, setAnswers] = useState<Answers>({});
-  const values = useMergeValues(EXAMPLE_VOTER);
+  const values = useMergeValues({ ...EXAMPLE_VOTER, translation });
   // A question or answer that is still blank has nothing to show yet.
-  const questions = script.questions
+  const questions = written.questions
     .filter(({ text }) => text)
     .map((question) => ({
       ...question,
       options: [...new Set(question.options)].filter(Boolean),
     }));
+  const script = scriptIn(
+    { ...written, questions },
+    translation ?? ORIGINAL_LANGUAGE,
+  );
   return (
     <Column role="group" aria-label="Preview">
       <Button
@@ -37,7 +47,7 @@ export function ScriptPreview({
         compact
         icon="phone"
         label="Try a practice call"
-        onPress={() => practiceScript({ ...script, questions })}
+        onPress={() => practiceScript({ ...written, questions })}
       />
       <Card accent={palette.phone}>
         <SectionLabel>Preview</SectionLabel>
@@ -45,7 +55,7 @@ export function ScriptPreview({
           As read to an example voter. Choose answers to try the branches.
         </Text>
         <ScriptForm
-          script={{ ...script, questions }}
+          script={script}
           values={values}
           answers={answers}
           onChange={setAnswers}

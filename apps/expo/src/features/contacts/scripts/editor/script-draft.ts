@@ -1,5 +1,6 @@
 import { pickBy } from "es-toolkit/object/pickBy";
 
+import { linesToKeep } from "@field/rules/contacts/script-translation";
 import type { QuestionKind } from "@field/validators/contacts/script-content";
 import type {
   AnswerEffect,
@@ -43,6 +44,7 @@ export function toDraft({
   paidForBy,
   talkingPoints,
   textMessage,
+  translations,
   questions,
 }: ScriptContent): ScriptDraft {
   const drafts = new Map<string, QuestionDraft>();
@@ -70,6 +72,7 @@ export function toDraft({
     paidForBy,
     talkingPoints,
     textMessage,
+    translations,
     questions: [...drafts.values()],
   };
 }
@@ -116,7 +119,7 @@ function toQuestion(question: QuestionDraft, all: QuestionDraft[]): Question {
 }
 
 export function toContent(draft: ScriptDraft): ScriptContent {
-  return {
+  const content = {
     ...draft,
     title: draft.title.trim(),
     talkingPoints: draft.talkingPoints?.map(({ title, text }) => ({
@@ -126,5 +129,12 @@ export function toContent(draft: ScriptDraft): ScriptContent {
     questions: draft.questions.map((question) =>
       toQuestion(question, draft.questions),
     ),
+  };
+  return {
+    ...content,
+    translations: draft.translations?.map(({ language, lines }) => ({
+      language,
+      lines: linesToKeep(content, lines),
+    })),
   };
 }

@@ -2,20 +2,23 @@
 import type { ReactElement } from "react";
 
 import { asksSupport } from "@field/rules/contacts/answer-effects";
+import { scriptIn } from "@field/rules/contacts/script-translation";
 import type { MarkedDoor } from "@field/rules/doors/door-status";
 import { stillThere } from "@field/rules/doors/door-status";
+import { t } from "@field/rules/platform/translate";
 import { ATTEMPT_LIMITS } from "@field/validators/contacts/contact-options";
 import type { ScriptVersion } from "@field/validators/contacts/scripts";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
-import { Field, FieldFrame } from "~/components/ui";
+import { Field, FieldFrame, Row } from "~/components/ui";
 import { SupportPicker } from "~/features/contacts/attempts";
 import {
   ScriptAids,
   ScriptForm,
+  ScriptLanguages,
   ScriptText,
   ShownColumns,
-  useMergeValues,
+  useReading,
 } from "~/features/contacts/scripts";
 import type { DoorDraft } from "./door-draft";
 import { OutcomeChoice } from "./OutcomeChoice";
@@ -31,7 +34,7 @@ interface DoorFormProps {
 
 export function DoorForm({
   door,
-  script,
+  script: original,
   draft,
   missing,
   onChange,
@@ -39,15 +42,21 @@ export function DoorForm({
   const { outcome, voterId, answers, support, notes } = draft;
   const voter =
     door.voters.find(({ id }) => id === voterId) ?? stillThere(door)[0]!;
-  const values = useMergeValues(voter);
+  const reading = useReading(original, voter, {
+    id: door.id,
+    language: voter.scriptLanguage,
+  });
+  const { language, values } = reading;
+  const script = original && scriptIn(original, language);
+  const isReading = !outcome || hasTrait(outcome, "conversation");
   return (
     <>
       <FieldFrame
-        label="What happened?"
-        error={missing === "outcome" ? "Choose an outcome." : undefined}
+        label={t("What happened?")}
+        error={missing === "outcome" ? t("Choose an outcome.") : undefined}
       >
         <OutcomeChoice
-          label="Outcome"
+          label={t("Outcome")}
           value={outcome}
           onChange={(chosen) => onChange({ outcome: chosen })}
         />
@@ -56,10 +65,15 @@ export function DoorForm({
         door={door}
         outcome={outcome}
         value={voterId}
-        error={missing === "voter" ? "Choose a name." : undefined}
+        error={missing === "voter" ? t("Choose a name.") : undefined}
         onChange={(chosen) => onChange({ voterId: chosen })}
       />
       <ShownColumns voter={voter} />
+      {isReading && reading.others.length > 0 && (
+        <Row wrap>
+          <ScriptLanguages {...reading} />
+        </Row>
+      )}
       {script && !outcome && <ScriptText text={script.body} values={values} />}
       {script && hasTrait(outcome, "conversation") && (
         <ScriptForm
@@ -69,9 +83,7 @@ export function DoorForm({
           onChange={(given) => onChange({ answers: given })}
         />
       )}
-      {script && (!outcome || hasTrait(outcome, "conversation")) && (
-        <ScriptAids script={script} values={values} />
-      )}
+      {script && isReading && <ScriptAids script={script} values={values} />}
       {hasTrait(outcome, "conversation") &&
         asksSupport(script?.questions ?? [], answers, support) && (
           <SupportPicker
@@ -80,7 +92,7 @@ export function DoorForm({
           />
         )}
       <Field
-        label="Notes"
+        label={t("Notes")}
         multiline
         maxLength={ATTEMPT_LIMITS.notesLength}
         value={notes}

@@ -3,13 +3,16 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { scriptIn } from "@field/rules/contacts/script-translation";
+import { t } from "@field/rules/platform/translate";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { Button, Card, Row, SectionLabel } from "~/components/ui";
 import {
   ScriptAids,
   ScriptForm,
-  useMergeValues,
+  ScriptLanguages,
+  useReading,
   VoicemailText,
 } from "~/features/contacts/scripts";
 import { space } from "~/styles";
@@ -21,7 +24,14 @@ export function ScriptCard({
 }: {
   view: CallView;
 }): ReactElement {
-  const values = useMergeValues(voter);
+  const reading = useReading(script, voter, {
+    id: call.phone,
+    language: call.language,
+  });
+  const spoken = {
+    script: scriptIn(script, reading.language),
+    values: reading.values,
+  };
   const [choice, setChoice] = useState<{
     isVoicemail: boolean;
     under: string;
@@ -37,31 +47,41 @@ export function ScriptCard({
   const mayText =
     actions.mayText && !refusal && !hasTrait(result.outcome, "blocks");
   return (
-    <Card aria-label="Script">
-      <Row spread wrap style={script.voicemail !== "" && styles.header}>
-        <SectionLabel>{isVoicemail ? "Voicemail" : "Script"}</SectionLabel>
-        {(script.voicemail !== "" || isVoicemail) && (
-          <Button
-            variant="link"
-            compact
-            icon={isVoicemail ? "file-text" : "voicemail"}
-            label={isVoicemail ? "Script" : "Voicemail"}
-            onPress={flip}
-          />
-        )}
+    <Card aria-label={t("Script")}>
+      <Row
+        spread
+        wrap
+        style={
+          (script.voicemail !== "" || reading.others.length > 0) &&
+          styles.header
+        }
+      >
+        <SectionLabel>
+          {isVoicemail ? t("Voicemail") : t("Script")}
+        </SectionLabel>
+        <Row wrap gap="xs" style={styles.switches}>
+          <ScriptLanguages {...reading} />
+          {(script.voicemail !== "" || isVoicemail) && (
+            <Button
+              variant="link"
+              compact
+              icon={isVoicemail ? "file-text" : "voicemail"}
+              label={isVoicemail ? t("Script") : t("Voicemail")}
+              onPress={flip}
+            />
+          )}
+        </Row>
       </Row>
       <ScriptAids
         key={call.phone}
-        script={script}
-        values={values}
+        {...spoken}
         phone={mayText ? call.phone : undefined}
       />
       {isVoicemail ? (
-        <VoicemailText script={script} values={values} />
+        <VoicemailText {...spoken} />
       ) : (
         <ScriptForm
-          script={script}
-          values={values}
+          {...spoken}
           answers={result.answers}
           onChange={(answers) => edit({ answers })}
         />
@@ -72,5 +92,6 @@ export function ScriptCard({
 
 // The button's thumb-sized target overlaps the card's padding.
 const styles = StyleSheet.create({
+  switches: { flexShrink: 1 },
   header: { marginVertical: -12, marginRight: -space.sm },
 });
