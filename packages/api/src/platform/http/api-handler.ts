@@ -12,6 +12,7 @@ import type { Services } from "../services";
 import { openApiDocument } from "./openapi-document";
 import { MAX_BODY_BYTES } from "./read-body";
 import { createRestHandler, sendJson, serveRest } from "./serve-rest";
+import { isSubscription, serveSubscription } from "./serve-subscription";
 
 /** Serves the request if it is the API's, and says whether it was. */
 export type ApiHandler = (
@@ -68,12 +69,21 @@ export function createApiHandler(
       document ??= openApiDocument(restRouter, services.settings.PUBLIC_URL);
       sendJson(response, 200, await document);
     } else if (url.pathname.startsWith(TRPC_PREFIX)) {
+      const path = url.pathname.slice(TRPC_PREFIX.length);
+      if (isSubscription(router, path)) {
+        const input = url.searchParams.get("input");
+        await serveSubscription(
+          { router, path, ctx: context, input },
+          response,
+        );
+        return true;
+      }
       response.setHeader("cache-control", "no-store");
       await nodeHTTPRequestHandler({
         router,
         req: request,
         res: response,
-        path: url.pathname.slice(TRPC_PREFIX.length),
+        path,
         createContext: () => context,
         // Filters outgrow a URL, so queries may travel by POST.
         allowMethodOverride: true,
