@@ -17,6 +17,7 @@ import { doorChannel } from "./doors/door-channel";
 import { joinTurfs, mergeInTurfs } from "./doors/join-turfs";
 import { warmTurfsChore } from "./doors/turf-board";
 import { turfProvider } from "./doors/turf-provider";
+import { moveLoggedCalls } from "./fundraising/call-time/log-call";
 import { relinkProspects } from "./fundraising/call-time/prospects-from-list";
 import { addProspect } from "./fundraising/donors/add-prospect";
 import { warmDonorsChore } from "./fundraising/donors/search/find-donors";
@@ -91,7 +92,7 @@ import { undoImportJob } from "./voters/imports/undoing/undo-import";
 
 backupMissed.listen(notifyAdmins);
 memberLostAccess.listen(forgetHistory);
-membersMerged.listen(moveTotals);
+membersMerged.listen(moveTotals, moveLoggedCalls);
 membersMerged.listen(moveFollowUps, moveCaptaincies);
 memberRetired.listen(releaseFollowUps);
 prospectReferred.listen(addProspect);

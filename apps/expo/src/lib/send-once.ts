@@ -17,6 +17,7 @@ const CREATING: Record<CreatingProcedure, 1> = {
   "doNotCall.add": 1,
   "donors.addGift": 1,
   "donors.create": 1,
+  "donors.split": 1,
   "elections.create": 1,
   "followUps.invite": 1,
   "followUps.refer": 1,

@@ -51,12 +51,16 @@ export function describeSearch({
     : "All donors";
 }
 
-/** "Pledged $250", or "No answer". */
+/** "Pledged $250", "Pledged $250 · No answer" or "Call back Mar 14". */
 export function describeCall(
-  outcome: CallTimeOutcome,
+  outcome: CallTimeOutcome | null,
   pledge: string | null,
+  callbackDay: string | null,
 ): string {
-  return pledge
-    ? `${CALL_TIME_WORDS[outcome]} ${formatMoney(pledge)}`
-    : CALL_TIME_WORDS[outcome];
+  const latest = callbackDay
+    ? `${CALL_TIME_WORDS.callback} ${callbackDay}`
+    : outcome && outcome !== "pledged" && CALL_TIME_WORDS[outcome];
+  return [pledge && `${CALL_TIME_WORDS.pledged} ${formatMoney(pledge)}`, latest]
+    .filter(Boolean)
+    .join(" · ");
 }

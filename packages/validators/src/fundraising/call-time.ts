@@ -27,10 +27,16 @@ export type BlockInput = z.infer<typeof createBlockSchema>;
 export const logCallSchema = z.object({
   id: z.uuid(),
   donorId: z.uuid(),
+  /** Names the call. Sending it again corrects that call. */
+  callId: z.uuid().optional(),
   outcome: z.enum(CALL_TIME_OUTCOMES),
+  /** When a `callback` is due. Left out, in a day. */
+  callbackAt: z.iso
+    .datetime({ offset: true, error: "Enter a date such as 3/14/2026." })
+    .optional(),
   /** Needed with `pledged`, and otherwise ignored. */
   pledge: amountSchema.optional(),
-  /** The sender saw no result for this prospect, so a colleague's pledge is not replaced. */
+  /** The sender saw no pledge from this prospect, so a colleague's pledge is not replaced. */
   isFirst: z.boolean().optional(),
 });
 export type CallInput = z.infer<typeof logCallSchema>;
@@ -38,10 +44,24 @@ export type CallInput = z.infer<typeof logCallSchema>;
 export const prospectSchema = z.object({
   id: z.string(),
   name: z.string(),
+  /** The latest call in this block. */
+  callId: z.string().nullable(),
   outcome: z.enum(CALL_TIME_OUTCOMES).nullable(),
+  /** The latest pledge in this block, whatever came after it. */
   pledge: z.string().nullable(),
+  /** Set where their latest call in any block asked for another. */
+  callbackAt: z.string().nullable(),
+  isDue: z.boolean(),
 });
 export type Prospect = z.infer<typeof prospectSchema>;
+
+export const dueCallbackSchema = z.object({
+  donorId: z.string(),
+  name: z.string(),
+  blockId: z.string(),
+  callbackAt: z.string(),
+});
+export type DueCallback = z.infer<typeof dueCallbackSchema>;
 
 export const callBlockSchema = z.object({
   id: z.string(),

@@ -22,6 +22,9 @@ export const CALL_TIME_OUTCOMES = [
 ] as const;
 export type CallTimeOutcome = (typeof CALL_TIME_OUTCOMES)[number];
 
+/** To a row that resembles a gift on file. */
+export const GIFT_ANSWERS = ["same", "another"] as const;
+
 export const DONOR_LIMITS = {
   nameLength: 200,
   /** $100 million. */
@@ -30,6 +33,7 @@ export const DONOR_LIMITS = {
   nameMatches: 300,
   fileBytes: 30 * 2 ** 20,
   fileRows: 200_000,
+  questionsAtOnce: 100,
   prospects: 500,
   /** The largest saved list that a call block is drawn from. */
   listVoters: 25_000,

@@ -6,6 +6,7 @@ import {
   CAPACITY_BANDS,
   CONTACT_PREFERENCES,
   DONOR_LIMITS,
+  GIFT_ANSWERS,
   GIFT_SOURCES,
 } from "./donor-options";
 
@@ -51,6 +52,10 @@ export type DonorInput = z.infer<typeof createDonorSchema>;
 
 export const updateDonorSchema = createDonorSchema.extend({ id: z.uuid() });
 
+/** `otherId` is the donor to merge in, or the alias to split off. */
+export const donorPairSchema = z.object({ id: z.uuid(), otherId: z.uuid() });
+export type DonorPair = z.infer<typeof donorPairSchema>;
+
 export const addGiftSchema = z.object({
   donorId: z.uuid(),
   amount: amountSchema,
@@ -61,6 +66,8 @@ export type GiftInput = z.infer<typeof addGiftSchema>;
 export const donorSchema = z.object({
   id: z.string(),
   name: z.string(),
+  /** Of people who share the record, and of records merged into it. */
+  otherNames: z.array(z.string()),
   email: z.string().nullable(),
   phone: z.string().nullable(),
   capacityBand: z.enum(CAPACITY_BANDS),
@@ -84,6 +91,8 @@ export const giftSchema = z.object({
   date: z.string(),
   source: z.enum(GIFT_SOURCES),
   sourceRef: z.string(),
+  /** The name on the gift, where it is not the donor's own. */
+  givenAs: z.string().nullable(),
   /** Why the gift is not in the donor's total, if it is not. */
   uncounted: z.enum(["refunded", "other_committee"]).nullable(),
 });
@@ -92,14 +101,17 @@ export type Gift = z.infer<typeof giftSchema>;
 export const donorDetailSchema = donorSchema.extend({
   campaignId: z.string(),
   doNotCall: z.boolean(),
+  aliases: z.array(donorSchema.pick({ id: true, name: true, email: true })),
   /** Newest first, like `calls`. */
   gifts: z.array(giftSchema),
   calls: z.array(
     z.object({
+      id: z.string(),
       blockId: z.string(),
       donorId: z.string(),
       outcome: z.enum(CALL_TIME_OUTCOMES),
       pledge: z.string().nullable(),
+      callbackAt: z.string().nullable(),
       loggedAt: z.string(),
     }),
   ),
@@ -109,6 +121,9 @@ export type DonorDetail = z.infer<typeof donorDetailSchema>;
 export const donorImportSchema = z.object({
   donorsAdded: z.number(),
   giftsAdded: z.number(),
+  giftsCorrected: z.number(),
+  /** They wait, uncounted, in `GET /gift-questions`. */
+  giftsToCheck: z.number(),
   giftsSkipped: z.number(),
   ignoredColumns: z.array(z.string()),
   /** `rows` holds the first 100, numbered as a spreadsheet shows them. */
@@ -118,6 +133,38 @@ export const donorImportSchema = z.object({
   }),
 });
 export type DonorImport = z.infer<typeof donorImportSchema>;
+
+export const pastDonorImportSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  createdAt: z.string(),
+});
+export type PastDonorImport = z.infer<typeof pastDonorImportSchema>;
+
+const writtenGiftSchema = z.object({
+  name: z.string(),
+  amount: z.string(),
+  date: z.string(),
+});
+
+export const giftQuestionsSchema = z.object({
+  total: z.number(),
+  questions: z.array(
+    z.object({
+      id: z.string(),
+      row: writtenGiftSchema,
+      onFile: writtenGiftSchema.nullable(),
+    }),
+  ),
+});
+export type GiftQuestions = z.infer<typeof giftQuestionsSchema>;
+
+export const giftAnswersSchema = z.object({
+  ids: z.array(z.uuid()).max(DONOR_LIMITS.questionsAtOnce),
+  /** With `same`, the gift on file becomes what the row says. */
+  answer: z.enum(GIFT_ANSWERS),
+});
+export type GiftAnswers = z.infer<typeof giftAnswersSchema>;
 
 export const fundraisingFiguresSchema = z.object({
   /** Everyone on file, prospects too. */

@@ -9,6 +9,7 @@ import { ENGLISH_WORDS } from "./english-words";
 const OTHER_PEOPLE = `
   select concat_ws(' ',
     (select string_agg(name, ' ') from donor where campaign_id = $1),
+    (select string_agg(name, ' ') from donor_alias where campaign_id = $1),
     (select string_agg(display_name, ' ') from member where campaign_id = $1),
     (select string_agg(first_name || ' ' || last_name, ' ') from voter where campaign_id = $1 and not active)) as names`;
 

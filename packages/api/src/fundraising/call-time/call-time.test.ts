@@ -82,11 +82,12 @@ test("a donor who wants no contact is not called under their name on the voter f
   expect(namesIn(await create({ listId }))).toEqual(["Nia Newcomer"]);
 });
 
-test("totals follow the latest result of each prospect, and a pledge is not a gift", async () => {
+test("totals follow a corrected call, and a pledge is not a gift", async () => {
   const { finance, create, log } = await setUp();
   const block = await create({ search: {} });
-  await log(block, 0, { outcome: "pledged", pledge: "100" });
-  await log(block, 0, { outcome: "callback", pledge: "100" });
+  const callId = crypto.randomUUID();
+  await log(block, 0, { callId, outcome: "pledged", pledge: "100" });
+  await log(block, 0, { callId, outcome: "callback", pledge: "100" });
   expect((await log(block, 1, { outcome: "pledged" })).body.message).toMatch(
     /^pledge:/,
   );
@@ -141,11 +142,50 @@ test("someone who has not seen a colleague's pledge does not erase it", async ()
   const pledge = { outcome: "pledged", pledge: "1,000", isFirst: true };
   await log(block, 0, pledge);
   expect((await log(block, 0, pledge)).status).toBe(200);
-  expect(
-    await log(block, 0, { outcome: "no_answer", isFirst: true }),
-  ).toMatchObject({
+  expect(await log(block, 0, { ...pledge, pledge: "5" })).toMatchObject({
     status: 409,
     body: { message: expect.stringContaining("pledge") },
   });
   expect((await read(block.id)).totals.pledged).toBe("1000.00");
+});
+
+test("a pledge outlasts a later call, and both calls show, once", async () => {
+  const { finance, create, log, read } = await setUp();
+  const block = await create({ search: {} });
+  await log(block, 0, { outcome: "pledged", pledge: "250" });
+  for (let sent = 0; sent < 2; sent++)
+    await log(block, 0, { outcome: "no_answer" });
+  expect(await read(block.id)).toMatchObject({
+    totals: { called: 1, pledged: "250.00", outcomes: { pledged: 1 } },
+    prospects: [{ outcome: "no_answer", pledge: "250.00" }, {}],
+  });
+  const { calls } = await finance.ok("GET", `/donors/${block.prospects[0].id}`);
+  expect(calls.map(({ outcome }) => outcome)).toEqual(["no_answer", "pledged"]);
+
+  await log(block, 0, { outcome: "pledged", pledge: "300" });
+  expect((await finance.ok("GET", "/fundraising")).callTime).toEqual({
+    calls: 3,
+    pledges: 1,
+    pledged: "300.00",
+  });
+});
+
+test("a call-back comes first once it is due, in its block and in new ones, until it is made", async () => {
+  const { finance, create, log, read } = await setUp();
+  const block = await create({ search: {} });
+  const due = async () => (await finance.ok("GET", "/call-blocks")).due;
+  await log(block, 1, { outcome: "callback" });
+  expect([await due(), namesIn(await read(block.id))]).toEqual([
+    [],
+    ["Ben Fable", "Ada Fable"],
+  ]);
+
+  await log(block, 1, { outcome: "callback", callbackAt: HOURS.end });
+  expect(await due()).toMatchObject([{ name: "Ada Fable", blockId: block.id }]);
+  const next = await create({ search: {} });
+  for (const each of [await read(block.id), next])
+    expect(namesIn(each)).toEqual(["Ada Fable", "Ben Fable"]);
+
+  await log(next, 0, { outcome: "declined" });
+  expect(await due()).toEqual([]);
 });

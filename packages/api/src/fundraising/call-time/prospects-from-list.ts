@@ -10,7 +10,7 @@ import type { VoterMerge } from "../../voters";
 import { lockDonors } from "../donors/ledger/lock-donors";
 import { matchDonors } from "../donors/ledger/match-donors";
 import { nameKeyOf } from "../donors/ledger/person";
-import { IS_CALLABLE, isDialable, WAS_CALLED } from "./callable";
+import { callingTurn, IS_CALLABLE, isDialable } from "./callable";
 
 interface ListedVoter {
   id: string;
@@ -27,7 +27,7 @@ interface KnownDonor {
   phone: string | null;
   totalCents: number;
   callable: boolean;
-  wasCalled: boolean;
+  turn: number;
 }
 
 const VOTERS = `
@@ -37,11 +37,11 @@ const VOTERS = `
 
 const DONORS = `
   select d.id, d.voter_id as "voterId", d.name_key as "nameKey", d.phone, d.total_cents as "totalCents",
-    ${IS_CALLABLE} as callable, ${WAS_CALLED} as "wasCalled"
+    ${IS_CALLABLE} as callable, ${callingTurn("$4")} as turn
   from donor d where d.campaign_id = $1 and (d.voter_id = any($2) or d.phone = any($3)) order by callable desc, d.id`;
 
 /**
- * Up to `size` donors for a list's voters: never called first, then by giving, then by support score.
+ * Up to `size` donors for a list's voters: call-backs that are due, those never called, then by giving, then by support score.
  * A voter is the donor linked to them before, or the one with their name and number, or else a new prospect.
  */
 export async function prospectsFromList(
@@ -59,6 +59,7 @@ export async function prospectsFromList(
     campaignId,
     voters.map(({ id }) => id),
     voters.map(({ phone }) => phone),
+    scope.now,
   ]);
   // Of two donors with one name and number, the one who may not be called comes last and so decides.
   const byVoter = new Map(donors.map((donor) => [donor.voterId, donor]));
@@ -85,14 +86,13 @@ export async function prospectsFromList(
     )
     .sort(
       (a, b) =>
-        Number(a.donor?.wasCalled ?? false) -
-          Number(b.donor?.wasCalled ?? false) ||
+        (a.donor?.turn ?? 1) - (b.donor?.turn ?? 1) ||
         (b.donor?.totalCents ?? 0) - (a.donor?.totalCents ?? 0),
     )
     .slice(0, size);
 
   const unlinked = chosen.filter(({ donor }) => !donor?.voterId);
-  const ids = await matchDonors(
+  const matches = await matchDonors(
     locked,
     unlinked.map(({ voter }) => ({
       name: fullName(voter),
@@ -103,7 +103,9 @@ export async function prospectsFromList(
   );
   return [
     ...new Set(
-      chosen.map((each) => ids[unlinked.indexOf(each)] ?? each.donor!.id),
+      chosen.map(
+        (each) => matches[unlinked.indexOf(each)]?.donorId ?? each.donor!.id,
+      ),
     ),
   ];
 }

@@ -9,19 +9,32 @@ import { toDollars } from "@field/rules/fundraising/money";
 import type {
   CallBlock,
   CallBlockDetail,
+  DueCallback,
 } from "@field/validators/fundraising/call-time";
+import { DONOR_LIMITS } from "@field/validators/fundraising/donor-options";
 import type { CallTimeOutcome } from "@field/validators/fundraising/donor-options";
 
 import { found } from "../../platform/errors";
-import { IS_CALLABLE } from "./callable";
+import { CALLBACK_AT, IS_CALLABLE } from "./callable";
+
+const CALLS_IN_BLOCK =
+  "from call_log where campaign_id = $1 and block_id = k.id and donor_id = d.id";
 
 // Someone who has since asked not to be called drops out, unless their call is already logged.
 const PROSPECTS = `
-  select k.id as "blockId", d.id, d.name, l.outcome, l.pledge_cents as "pledgeCents"
+  select k.id as "blockId", d.id, d.name, l.id as "callId", l.outcome, ${CALLBACK_AT} as "callbackAt",
+    (select pledge_cents ${CALLS_IN_BLOCK} and pledge_cents is not null order by logged_at desc limit 1) as "pledgeCents"
   from call_block k cross join unnest(k.prospect_ids) with ordinality as p (id, place)
   join donor d on d.campaign_id = $1 and d.id = p.id
-  left join call_log l on l.campaign_id = $1 and l.block_id = k.id and l.donor_id = d.id
+  left join lateral (select id, outcome ${CALLS_IN_BLOCK} order by logged_at desc limit 1) l on true
   where k.campaign_id = $1 and k.id = any($2) and (l.outcome is not null or ${IS_CALLABLE}) order by p.place`;
+
+const DUE = `
+  select d.id as "donorId", d.name, l.block_id as "blockId", l.callback_at as "callbackAt"
+  from call_log l join donor d on d.campaign_id = $1 and d.id = l.donor_id
+  where l.campaign_id = $1 and l.callback_at <= $2 and ${IS_CALLABLE}
+    and not exists (select from call_log c where c.campaign_id = $1 and c.donor_id = d.id and c.logged_at > l.logged_at)
+  order by l.callback_at, d.name limit ${DONOR_LIMITS.prospects}`;
 
 type BlockRow = Pick<CallBlock, "id" | "title" | "ownerId" | "ownerName"> & {
   start: Date;
@@ -34,6 +47,8 @@ interface ProspectRow {
   name: string;
   outcome: CallTimeOutcome | null;
   pledgeCents: number | null;
+  callId: string | null;
+  callbackAt: Date | null;
 }
 
 function latestBlocks(
@@ -67,7 +82,9 @@ function latestBlocks(
 
 function toBlock(block: BlockRow, rows: ProspectRow[]): CallBlock {
   const outcomes = { no_answer: 0, pledged: 0, declined: 0, callback: 0 };
-  const called = rows.flatMap(({ outcome }) => outcome ?? []);
+  const called = rows.flatMap(({ outcome, pledgeCents }) =>
+    pledgeCents ? "pledged" : (outcome ?? []),
+  );
   for (const outcome of called) outcomes[outcome]++;
   const pledged = toDollars(sumBy(rows, ({ pledgeCents }) => pledgeCents ?? 0));
   return {
@@ -106,15 +123,33 @@ export async function readBlock(
   const { sql, campaignId } = scope;
   const [block] = await latestBlocks(scope, blockId);
   const rows = await sql<ProspectRow>(PROSPECTS, [campaignId, [blockId]]);
+  const prospects = rows
+    .map(({ pledgeCents, callbackAt, ...row }) => ({
+      ...row,
+      pledge: pledgeCents === null ? null : toDollars(pledgeCents),
+      callbackAt: callbackAt?.toISOString() ?? null,
+      isDue: callbackAt !== null && callbackAt <= scope.now,
+    }))
+    .sort((a, b) => Number(b.isDue) - Number(a.isDue));
   return {
     ...toBlock(found(block, "call block"), rows),
     campaignId,
-    prospectIds: rows.map(({ id }) => id),
-    prospects: rows.map(({ id, name, outcome, pledgeCents }) => ({
-      id,
-      name,
-      outcome,
-      pledge: pledgeCents === null ? null : toDollars(pledgeCents),
-    })),
+    prospectIds: prospects.map(({ id }) => id),
+    prospects,
   };
+}
+
+/** The longest overdue first. */
+export async function readDueCallbacks({
+  sql,
+  campaignId,
+  now,
+}: CampaignScope): Promise<DueCallback[]> {
+  const rows = await sql<
+    Omit<DueCallback, "callbackAt"> & { callbackAt: Date }
+  >(DUE, [campaignId, now]);
+  return rows.map((row) => ({
+    ...row,
+    callbackAt: row.callbackAt.toISOString(),
+  }));
 }

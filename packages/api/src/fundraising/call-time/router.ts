@@ -4,6 +4,7 @@ import {
   callBlockDetailSchema,
   callBlockSchema,
   createBlockSchema,
+  dueCallbackSchema,
   logCallSchema,
 } from "@field/validators/fundraising/call-time";
 import { createdSchema } from "@field/validators/platform/replies";
@@ -12,13 +13,21 @@ import { creating } from "../../platform/repeats/creating";
 import { financeProcedure, rest, router } from "../../platform/trpc";
 import { createBlock } from "./create-block";
 import { logCall } from "./log-call";
-import { readBlock, readBlocks } from "./read-blocks";
+import { readBlock, readBlocks, readDueCallbacks } from "./read-blocks";
 
 export const callTimeRouter = router({
   list: financeProcedure
     .meta(rest("GET", "/call-blocks"))
-    .output(z.object({ blocks: z.array(callBlockSchema) }))
-    .query(async ({ ctx }) => ({ blocks: await ctx.transact(readBlocks) })),
+    .output(
+      z.object({
+        blocks: z.array(callBlockSchema),
+        due: z.array(dueCallbackSchema),
+      }),
+    )
+    .query(async ({ ctx }) => ({
+      blocks: await ctx.transact(readBlocks),
+      due: await ctx.transact(readDueCallbacks),
+    })),
 
   get: financeProcedure
     .meta(rest("GET", "/call-blocks/{id}"))
@@ -40,7 +49,7 @@ export const callTimeRouter = router({
     .output(callBlockDetailSchema)
     .mutation(({ ctx, input }) =>
       ctx.transact(async (scope) => {
-        await logCall(scope, input);
+        await logCall(scope, ctx.member.id, input);
         return readBlock(scope, input.id);
       }),
     ),

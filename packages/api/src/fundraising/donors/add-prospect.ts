@@ -17,19 +17,19 @@ export async function addProspect(
   const { voterId, phone } = prospect;
   const locked = await lockDonors(scope);
   const [linked] = await scope.db
-    .select({ id: donor.id })
+    .select({ donorId: donor.id })
     .from(donor)
     .where(
       and(eq(donor.campaignId, scope.campaignId), eq(donor.voterId, voterId)),
     );
-  const [id] = linked
-    ? [linked.id]
+  const [match] = linked
+    ? [linked]
     : await matchDonors(locked, [
         { name: fullName(prospect), email: null, phone, voterId },
       ]);
   await notifyRole(scope, "finance", {
     text: "A voter wants to give",
-    path: `/donors/${id}`,
+    path: `/donors/${match!.donorId}`,
   });
-  return id!;
+  return match!.donorId;
 }

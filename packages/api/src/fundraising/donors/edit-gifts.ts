@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { donation } from "@field/db/schema/fundraising/donors";
@@ -11,6 +11,7 @@ import { recordAction } from "../../team";
 import { giftDateProblem } from "./gift-date-problem";
 import { lockDonors } from "./ledger/lock-donors";
 import { recomputeTotals } from "./ledger/recompute-totals";
+import { removeGifts } from "./ledger/remove-donors";
 import { readAmount } from "./read-amount";
 import { readDonorRow } from "./read-donor";
 
@@ -43,23 +44,14 @@ export async function addGift(
   return sourceRef;
 }
 
-/** Takes back a mistake. A gift made from a deposit returns that deposit to review. */
 export async function removeGift(
   scope: CampaignScope,
   memberId: string,
   id: string,
 ): Promise<void> {
   const locked = await lockDonors(scope);
-  const [removed] = await scope.db
-    .delete(donation)
-    .where(and(eq(donation.campaignId, scope.campaignId), eq(donation.id, id)))
-    .returning();
-  const { source, donorId, cents, date } = found(removed, "gift");
-  if (source === "actblue")
-    throw refuse(
-      "CONFLICT",
-      "This gift is ActBlue's record. Refund it there, and it stops counting here.",
-    );
+  const [removed] = await removeGifts(locked, eq(donation.id, id));
+  const { donorId, cents, date } = found(removed, "gift");
   await recomputeTotals(locked, [donorId]);
   await recordAction(
     scope,

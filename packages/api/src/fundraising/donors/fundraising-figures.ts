@@ -22,8 +22,10 @@ const BANDS = `
   from donor where campaign_id = $1 group by 1`;
 
 const CALLS = `
-  select count(*) as calls, count(pledge_cents) as pledges, coalesce(sum(pledge_cents), 0)::bigint as pledged
-  from call_log where campaign_id = $1`;
+  select (select count(*) from call_log where campaign_id = $1) as calls,
+    count(*) as pledges, coalesce(sum(pledge_cents), 0)::bigint as pledged
+  from (select distinct on (block_id, donor_id) pledge_cents from call_log
+    where campaign_id = $1 and pledge_cents is not null order by block_id, donor_id, logged_at desc) latest`;
 
 type Counts<Name extends string> = Record<Name, number>;
 

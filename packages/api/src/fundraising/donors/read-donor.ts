@@ -1,8 +1,14 @@
 import type { SQL } from "drizzle-orm";
 import { and, desc, eq } from "drizzle-orm";
+import { uniq, without } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
-import { callLog, donation, donor } from "@field/db/schema/fundraising/donors";
+import {
+  callLog,
+  donation,
+  donor,
+  donorAlias,
+} from "@field/db/schema/fundraising/donors";
 import { doNotCall } from "@field/db/schema/phone/banks";
 import { capacityBand } from "@field/rules/fundraising/capacity-band";
 import { toDollars } from "@field/rules/fundraising/money";
@@ -11,6 +17,13 @@ import type { Donor, DonorDetail } from "@field/validators/fundraising/donors";
 import { found } from "../../platform/errors";
 
 export type DonorRow = typeof donor.$inferSelect;
+
+export type ListedDonor = Omit<
+  DonorRow,
+  "campaignId" | "voterId" | "importId"
+> & {
+  aliases: Pick<DonorRow, "name" | "nameKey">[] | null;
+};
 
 export function isDonor(
   { campaignId }: CampaignScope,
@@ -27,10 +40,14 @@ export function toDonor({
   contactPreference,
   totalCents,
   bandByHand,
-}: Omit<DonorRow, "campaignId" | "voterId">): Donor {
+  aliases,
+}: ListedDonor): Donor {
   return {
     id,
     name,
+    otherNames: aliases
+      ? without(uniq(aliases.map((alias) => alias.name)), name)
+      : [],
     email,
     phone,
     contactPreference,
@@ -65,6 +82,13 @@ export async function readDonor(
     .from(callLog)
     .where(and(eq(callLog.campaignId, campaignId), eq(callLog.donorId, id)))
     .orderBy(desc(callLog.loggedAt));
+  const aliases = await db
+    .select()
+    .from(donorAlias)
+    .where(
+      and(eq(donorAlias.campaignId, campaignId), eq(donorAlias.donorId, id)),
+    )
+    .orderBy(donorAlias.name);
   const blocks = await db.$count(
     doNotCall,
     and(
@@ -73,8 +97,9 @@ export async function readDonor(
     ),
   );
   return {
-    ...toDonor(row),
+    ...toDonor({ ...row, aliases }),
     campaignId,
+    aliases,
     doNotCall: blocks > 0,
     gifts: gifts.map((gift) => ({
       id: gift.id,
@@ -83,16 +108,16 @@ export async function readDonor(
       date: gift.date,
       source: gift.source,
       sourceRef: gift.sourceRef,
+      givenAs: aliases.find((alias) => alias.id === gift.aliasId)?.name ?? null,
       uncounted: gift.otherCommittee
         ? "other_committee"
         : gift.refunded
           ? "refunded"
           : null,
     })),
-    calls: calls.map(({ blockId, outcome, pledgeCents, loggedAt }) => ({
-      blockId,
-      donorId: id,
-      outcome,
+    calls: calls.map(({ pledgeCents, callbackAt, loggedAt, ...call }) => ({
+      ...call,
+      callbackAt: callbackAt?.toISOString() ?? null,
       pledge: pledgeCents === null ? null : toDollars(pledgeCents),
       loggedAt: loggedAt.toISOString(),
     })),

@@ -8,7 +8,11 @@ import {
   donorDetailSchema,
   donorImportSchema,
   donorPageSchema,
+  donorPairSchema,
   fundraisingFiguresSchema,
+  giftAnswersSchema,
+  giftQuestionsSchema,
+  pastDonorImportSchema,
   searchDonorsSchema,
   updateDonorSchema,
 } from "@field/validators/fundraising/donors";
@@ -19,8 +23,14 @@ import { creating, creatingFromUpload } from "../../platform/repeats/creating";
 import { financeProcedure, rest, router } from "../../platform/trpc";
 import { addGift, removeGift } from "./edit-gifts";
 import { fundraisingFigures } from "./fundraising-figures";
+import {
+  answerGiftQuestions,
+  readGiftQuestions,
+} from "./import/gift-questions";
 import { importDonors } from "./import/import-donors";
 import { readDonorFile } from "./import/read-donor-file";
+import { listDonorImports, undoDonorImport } from "./import/undo-donor-import";
+import { deleteDonor, mergeDonors, splitDonor } from "./merge-donors";
 import { readDonor } from "./read-donor";
 import { saveDonor } from "./save-donor";
 import { findDonors } from "./search/find-donors";
@@ -76,6 +86,32 @@ export const donorsRouter = router({
       ctx.transact((scope) => saveDonor(scope, input)),
     ),
 
+  merge: financeProcedure
+    .meta(rest("POST", "/donors/{id}/merge"))
+    .input(donorPairSchema)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => mergeDonors(scope, ctx.member.id, input)),
+    ),
+
+  split: financeProcedure
+    .meta(rest("POST", "/donors/{id}/split"))
+    .concat(creating(donorPairSchema))
+    .output(createdSchema)
+    .mutation(({ ctx, input }) =>
+      ctx.transact(
+        ctx.once((scope) => splitDonor(scope, ctx.member.id, input)),
+      ),
+    ),
+
+  remove: financeProcedure
+    .meta(rest("DELETE", "/donors/{id}"))
+    .input(byId)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => deleteDonor(scope, ctx.member.id, input.id)),
+    ),
+
   addGift: financeProcedure
     .meta(rest("POST", "/donors/{donorId}/gifts"))
     .concat(creating(addGiftSchema, { correctable: true }))
@@ -109,4 +145,32 @@ export const donorsRouter = router({
         await readDonorFile(file, ctx.services.now()),
       );
     }),
+
+  imports: financeProcedure
+    .meta(rest("GET", "/donor-imports"))
+    .output(z.object({ imports: z.array(pastDonorImportSchema) }))
+    .query(async ({ ctx }) => ({
+      imports: await ctx.transact(listDonorImports),
+    })),
+
+  undoImport: financeProcedure
+    .meta(rest("DELETE", "/donor-imports/{id}"))
+    .input(byId)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      undoDonorImport(ctx.transact, ctx.member.id, input.id),
+    ),
+
+  giftQuestions: financeProcedure
+    .meta(rest("GET", "/gift-questions"))
+    .output(giftQuestionsSchema)
+    .query(({ ctx }) => ctx.transact(readGiftQuestions)),
+
+  answerGifts: financeProcedure
+    .meta(rest("PATCH", "/gift-questions"))
+    .input(giftAnswersSchema)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => answerGiftQuestions(scope, input)),
+    ),
 });

@@ -37,7 +37,7 @@ export async function saveDonor(
         ),
       );
   const owner = (await others("email")).find(({ id }) => id !== before?.id);
-  if (owner)
+  if (owner && details.email !== before?.email)
     throw refuse("CONFLICT", `email: ${owner.name} already has this address.`);
   if (
     !before &&
@@ -52,6 +52,7 @@ export async function saveDonor(
   const values = {
     ...details,
     version,
+    importId: null,
     bandByHand: input.capacityBand ?? null,
     contactPreference:
       input.contactPreference ??

@@ -270,6 +270,7 @@ test("the only members' POST routes with no requestId are those that can make no
       "/auth/merge",
       "/auth/sign-out",
       "/do-not-call/remove",
+      "/donors/{id}/merge",
       "/imports/{id}/cancel",
       "/imports/{id}/conflicts",
       "/imports/{id}/keep-by-zip",

@@ -33,6 +33,10 @@ export const sampleCallBlock: SampleStep = async ({
   await transact(async (scope) => {
     const { prospects } = await readBlock(scope, id);
     for (const [at, result] of RESULTS.entries())
-      await logCall(scope, { ...result, id, donorId: prospects[at]!.id });
+      await logCall(scope, admin.id, {
+        ...result,
+        id,
+        donorId: prospects[at]!.id,
+      });
   });
 };

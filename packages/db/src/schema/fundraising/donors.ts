@@ -40,16 +40,50 @@ export const donor = pgTable(
     totalCents: cents().notNull().default(0),
     /** Set once a call block has found this donor in a saved list. */
     voterId: uuid(),
+    /** The import that added them, until someone edits them. */
+    importId: uuid(),
     /** The `donor` counter at the last change, by which each process's search index follows. */
     version: bigint({ mode: "number" }).notNull(),
   },
   (table) => [
     ...keyedByCampaign(table, table.id),
-    unique("donor_email").on(table.campaignId, table.email),
+    index("donor_by_email").on(table.campaignId, table.email),
     index("donor_name").on(table.campaignId, table.nameKey),
     index("donor_voter").on(table.campaignId, table.voterId),
     index("donor_version").on(table.campaignId, table.version, table.id),
   ],
+);
+
+/** Another name on a donor's record: someone who shares their email, or a record that was merged in. */
+export const donorAlias = pgTable(
+  "donor_alias",
+  {
+    ...campaignRow(),
+    donorId: uuid().notNull(),
+    name: text().notNull(),
+    nameKey: text().notNull(),
+    email: text(),
+    phone: text(),
+    /** The details that the donor has only from this alias. */
+    lent: text({ enum: ["email", "phone"] })
+      .array()
+      .notNull(),
+    importId: uuid(),
+  },
+  (table) => [
+    ...keyedByCampaign(table, table.id),
+    belongsTo(table, table.donorId, donor),
+    index("donor_alias_donor").on(table.campaignId, table.donorId),
+    index("donor_alias_email").on(table.campaignId, table.email),
+    index("donor_alias_name").on(table.campaignId, table.nameKey),
+  ],
+);
+
+/** Tells each process's search index of a deletion. */
+export const removedDonor = pgTable(
+  "removed_donor",
+  { ...campaignRow(), version: bigint({ mode: "number" }).notNull() },
+  (table) => keyedByCampaign(table, table.version, table.id),
 );
 
 export const donation = pgTable(
@@ -57,6 +91,9 @@ export const donation = pgTable(
   {
     ...campaignRow(),
     donorId: uuid().notNull(),
+    /** The alias that it was given under, and the import that added it. */
+    aliasId: uuid(),
+    importId: uuid(),
     cents: cents().notNull(),
     date: date().notNull(),
     source: text({ enum: GIFT_SOURCES }).notNull(),
@@ -92,19 +129,21 @@ export const callBlock = pgTable(
   (table) => keyedByCampaign(table, table.id),
 );
 
-/** A prospect's latest result in a block. */
+/** A call in a block. Of a prospect's pledges there, the latest counts. */
 export const callLog = pgTable(
   "call_log",
   {
-    campaignId: uuid().notNull(),
+    ...campaignRow(),
     blockId: uuid().notNull(),
     donorId: uuid().notNull(),
     outcome: text({ enum: CALL_TIME_OUTCOMES }).notNull(),
     pledgeCents: cents(),
+    callbackAt: instant(),
+    memberId: uuid(),
     loggedAt: instant().notNull(),
   },
   (table) => [
-    ...keyedByCampaign(table, table.blockId, table.donorId),
+    ...keyedByCampaign(table, table.id),
     belongsTo(table, table.blockId, callBlock),
     belongsTo(table, table.donorId, donor),
     index("call_log_donor").on(table.campaignId, table.donorId),

@@ -28,26 +28,29 @@ import { ProspectCard } from "./ProspectCard";
 import type { CallDrafts } from "./use-call-result";
 import { useCallResult } from "./use-call-result";
 
-/** The next prospect with no result, coming round to those who were skipped. */
+const isWaiting = ({ outcome, isDue }: Prospect): boolean => isDue || !outcome;
+
+/** The next prospect to call, coming round to those who were skipped. */
 function nextAfter(prospects: Prospect[], fromId?: string): string | undefined {
   const at = prospects.findIndex(({ id }) => id === fromId);
-  return [...prospects.slice(at + 1), ...prospects.slice(0, at)].find(
-    ({ outcome }) => !outcome,
-  )?.id;
+  return [...prospects.slice(at + 1), ...prospects.slice(0, at)].find(isWaiting)
+    ?.id;
 }
 
 export function BlockScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, donorId } = useLocalSearchParams<{
+    id: string;
+    donorId?: string;
+  }>();
   const query = useQuery(trpc.callTime.get.queryOptions({ id }));
   const scroller = useRef<ScrollView>(null);
   const drafts = useKeptDraft<CallDrafts>(`call-block-draft ${id}`, {});
   const draftedIds = Object.keys(drafts.draft);
-  const [openedId, setOpenedId] = useState(draftedIds.at(-1));
+  const [openedId, setOpenedId] = useState(donorId ?? draftedIds.at(-1));
 
   const prospects = query.data?.prospects ?? [];
   const current =
-    prospects.find((each) => each.id === openedId) ??
-    prospects.find(({ outcome }) => !outcome);
+    prospects.find((each) => each.id === openedId) ?? prospects.find(isWaiting);
   const open = (prospectId?: string) => {
     setOpenedId(prospectId);
     scroller.current?.scrollTo({ y: 0, animated: false });
@@ -73,12 +76,13 @@ export function BlockScreen(): ReactElement {
       footer={
         current && (
           <>
-            {result.fault && result.fault.field !== "pledge" && (
-              <Banner
-                tone="error"
-                message={`Not saved. ${result.fault.message}`}
-              />
-            )}
+            {result.fault &&
+              !["pledge", "callbackAt"].includes(result.fault.field ?? "") && (
+                <Banner
+                  tone="error"
+                  message={`Not saved. ${result.fault.message}`}
+                />
+              )}
             <Row>
               {nextId && (
                 <Button
@@ -119,7 +123,7 @@ export function BlockScreen(): ReactElement {
                   <EmptyState
                     icon="check-circle"
                     title="Everyone is called"
-                    message="Open a prospect to call them back or change their result."
+                    message="Open a prospect to call them again or correct their result."
                   />
                 )
               }

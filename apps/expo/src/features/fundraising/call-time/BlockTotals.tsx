@@ -9,6 +9,7 @@ import type { CallBlockDetail } from "@field/validators/fundraising/call-time";
 import { CALL_TIME_OUTCOMES } from "@field/validators/fundraising/donor-options";
 
 import { BarChart, Card, Column, ListRow, Section } from "~/components/ui";
+import { formatDate } from "~/lib/format";
 
 interface BlockTotalsProps {
   block: CallBlockDetail;
@@ -36,19 +37,25 @@ export function BlockTotals({
       </Card>
       <Section label="Prospects">
         <Column gap="none">
-          {prospects.map(({ id, name, outcome, pledge }) => (
+          {prospects.map(({ id, name, outcome, pledge, callbackAt, isDue }) => (
             <ListRow
               key={id}
               divider
               icon={
                 id === currentId
                   ? "arrow-right-circle"
-                  : outcome
+                  : outcome && !isDue
                     ? "check-circle"
                     : "circle"
               }
               title={name}
-              subtitle={outcome && describeCall(outcome, pledge)}
+              subtitle={
+                describeCall(
+                  outcome,
+                  pledge,
+                  callbackAt && formatDate(callbackAt),
+                ) || null
+              }
               onPress={() => onOpen(id)}
             />
           ))}

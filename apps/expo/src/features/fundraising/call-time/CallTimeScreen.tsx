@@ -7,11 +7,14 @@ import {
   Card,
   Column,
   EmptyState,
+  ListRow,
   QueryView,
   Screen,
+  Section,
   Text,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
+import { formatDate } from "~/lib/format";
 import { BlockProgress } from "./BlockProgress";
 import { describeBlock } from "./describe-block";
 
@@ -27,6 +30,21 @@ export function CallTimeScreen(): ReactElement {
         onPress: () => router.push("/call-time/new"),
       }}
     >
+      {!!query.data?.due.length && (
+        <Section label="Call-backs due">
+          {query.data.due.map(({ donorId, name, blockId, callbackAt }) => (
+            <ListRow
+              key={donorId}
+              icon="phone"
+              title={name}
+              subtitle={formatDate(callbackAt)}
+              onPress={() =>
+                router.push(`/call-time/${blockId}?donorId=${donorId}`)
+              }
+            />
+          ))}
+        </Section>
+      )}
       <QueryView query={query}>
         {({ blocks }) =>
           blocks.length ? (

@@ -4,11 +4,13 @@ import { useQuery } from "@tanstack/react-query";
 
 import { CALL_TIME_WORDS } from "@field/rules/fundraising/donor-wording";
 import { formatPhone } from "@field/rules/platform/format-phone";
+import { withDateSlashes } from "@field/rules/platform/typed-date";
 import type { Prospect } from "@field/validators/fundraising/call-time";
 
 import {
   Button,
   Card,
+  CheckRow,
   Field,
   PillSwitch,
   QueryView,
@@ -49,6 +51,8 @@ export function ProspectCard({
         tone: "error",
       });
   };
+  const faultIn = (field: string) =>
+    result.fault?.field === field ? result.fault.message : undefined;
   return (
     <>
       <Card>
@@ -80,13 +84,32 @@ export function ProspectCard({
             inputMode="decimal"
             autoFocus={!result.pledge}
             value={result.pledge}
-            error={
-              result.fault?.field === "pledge"
-                ? result.fault.message
-                : undefined
-            }
+            error={faultIn("pledge")}
             onChangeText={(pledge) => result.change({ pledge })}
             onSubmitEditing={result.save}
+          />
+        )}
+        {result.outcome === "callback" && (
+          <Field
+            label="Call back on"
+            placeholder="MM/DD/YYYY"
+            inputMode="numeric"
+            value={result.callbackDay}
+            error={faultIn("callbackAt")}
+            onChangeText={(typed) =>
+              result.change({ callbackDay: withDateSlashes(typed) })
+            }
+            onSubmitEditing={result.save}
+          />
+        )}
+        {prospect.outcome && (
+          <CheckRow
+            label="Correct the last call"
+            hint={`It was logged as ${CALL_TIME_WORDS[prospect.outcome]}. Otherwise this is a new call.`}
+            checked={result.corrects !== null}
+            onChange={(checked) =>
+              result.change({ corrects: checked ? prospect.callId : null })
+            }
           />
         )}
       </Section>

@@ -1,15 +1,23 @@
+import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import { readTypedDate } from "@field/rules/platform/typed-date";
 import type { Prospect } from "@field/validators/fundraising/call-time";
 import type { CallTimeOutcome } from "@field/validators/fundraising/donor-options";
 
 import { errorStatus, fieldFault, queryClient, trpc } from "~/lib/api";
+import { newId } from "~/lib/new-id";
 import type { KeptDraft } from "~/lib/use-kept-draft";
 
 interface Draft {
   outcome: CallTimeOutcome | null;
   pledge: string;
-  /** The prospect had no result when this was begun. */
+  /** As typed. */
+  callbackDay: string;
+  callId: string;
+  /** The earlier call that this replaces. */
+  corrects: string | null;
+  /** The prospect had no pledge when this was begun. */
   isFirst: boolean;
 }
 
@@ -37,11 +45,20 @@ export function useCallResult(
   onSaved: (id: string) => void,
 ): CallResult {
   const donorId = prospect?.id ?? "";
-  const draft = drafts[donorId] ?? {
-    outcome: prospect?.outcome ?? null,
+  const [tomorrow] = useState(() =>
+    new Date(Date.now() + 86_400_000).toLocaleDateString("en-US"),
+  );
+  const draft: Draft = {
+    outcome: null,
     pledge: prospect?.pledge ?? "",
-    isFirst: !prospect?.outcome,
+    callbackDay: tomorrow,
+    callId: newId(),
+    corrects: null,
+    isFirst: !prospect?.pledge,
+    ...drafts[donorId],
   };
+  const day = readTypedDate(draft.callbackDay);
+  const callbackAt = day ? new Date(`${day}T00:00`).toISOString() : "";
   const log = useMutation(
     trpc.callTime.log.mutationOptions({
       onSuccess: (block, saved) => {
@@ -72,7 +89,9 @@ export function useCallResult(
         id: blockId,
         donorId,
         outcome: draft.outcome,
+        callId: draft.corrects ?? draft.callId,
         pledge: draft.pledge,
+        callbackAt: draft.outcome === "callback" ? callbackAt : undefined,
         isFirst: draft.isFirst && errorStatus(error) !== 409,
       }),
     isSaving: log.isPending,

@@ -5,9 +5,11 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { formatMoney } from "@field/rules/fundraising/money";
+import { counted } from "@field/rules/platform/wording";
 import type { DonorFilters } from "@field/validators/fundraising/donors";
 
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -30,6 +32,8 @@ export function DonorsScreen(): ReactElement {
   const [filters, setFilters] = useState<DonorFilters>({});
   const [sheet, setSheet] = useState<"add" | "import" | null>(null);
   const figures = useQuery(trpc.donors.figures.queryOptions());
+  const toCheck = useQuery(trpc.donors.giftQuestions.queryOptions()).data
+    ?.total;
   const startCallTime = () =>
     router.push({ pathname: "/call-time/new", params: { ...filters } });
 
@@ -69,6 +73,13 @@ export function DonorsScreen(): ReactElement {
       }
     >
       <ConnectionNotices />
+      {!!toCheck && (
+        <Banner
+          tone="caution"
+          message={`${counted(toCheck, "imported gift")} may be on file already, and will not count until checked.`}
+          action={{ label: "Check", onPress: () => setSheet("import") }}
+        />
+      )}
       <QueryView query={figures}>
         {({ donors, raised, raisedInLast30Days }) =>
           donors ? (

@@ -14,6 +14,8 @@ export interface Person {
   voterId?: string;
   /** The donor that they were recorded as before, taken if nothing else matches. */
   formerId?: string;
+  /** The import that names them, whose Undo takes back what they add or change. */
+  importId?: string | null;
 }
 
 /** Equal for two spellings of one name, in whichever order, as in "RUIZ, ANA" and "Ana Ruíz". */

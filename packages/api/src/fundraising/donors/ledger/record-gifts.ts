@@ -5,6 +5,7 @@ import { donation } from "@field/db/schema/fundraising/donors";
 
 import type { DonorScope } from "./lock-donors";
 import { matchDonors } from "./match-donors";
+import { noteChanges } from "./note-changes";
 import type { Person } from "./person";
 import { recomputeTotals } from "./recompute-totals";
 
@@ -56,7 +57,7 @@ export async function recordGifts(
   }
 
   await matchDonors(scope, betterKnown);
-  const donorIds = await matchDonors(
+  const matches = await matchDonors(
     scope,
     fresh.map(({ person }) => person),
   );
@@ -66,7 +67,7 @@ export async function recordGifts(
     fresh.map((gift, at) => ({
       ...gift,
       campaignId,
-      donorId: donorIds[at]!,
+      ...matches[at]!,
       refunded: gift.refunded ?? false,
     })),
   );
@@ -90,11 +91,21 @@ export async function recordGifts(
         not(donation.refunded),
       ),
     )
-    .returning({ donorId: donation.donorId });
-  await recomputeTotals(scope, [
-    ...donorIds,
-    ...refunded.map(({ donorId }) => donorId),
-  ]);
+    .returning({ id: donation.id, donorId: donation.donorId });
+  await noteChanges(
+    scope,
+    refunded.map(({ id }) => ({
+      importId: gifts[0]?.importId,
+      of: "donation",
+      rowId: id,
+      before: { refunded: false },
+      after: { refunded: true },
+    })),
+  );
+  await recomputeTotals(
+    scope,
+    [...matches, ...refunded].map(({ donorId }) => donorId),
+  );
   return fresh.length;
 }
 

@@ -13,8 +13,9 @@ import type { Services } from "../../../platform/services";
 import { transactIn } from "../../../platform/services";
 import { nameKeyOf } from "../ledger/person";
 import { toDonor } from "../read-donor";
+import type { ListedDonor } from "../read-donor";
 import { mergeSorted } from "./merge-sorted";
-import type { DonorCursor, IndexedDonor } from "./read-changed-donors";
+import type { DonorCursor } from "./read-changed-donors";
 import { readChangedDonors } from "./read-changed-donors";
 
 const PAGE = 2_000;
@@ -62,7 +63,9 @@ export class DonorIndex implements CampaignIndex {
   private order: number[] = [];
   /** The slots whose place in `order` is missing or out of date. */
   private readonly changed = new Set<number>();
+  private readonly removed = new Set<number>();
   private seen: DonorCursor = START;
+  private removedThrough = 0;
 
   constructor(
     private readonly services: Services,
@@ -76,24 +79,37 @@ export class DonorIndex implements CampaignIndex {
   async catchUp(): Promise<void> {
     const transact = transactIn(this.services, this.campaignId);
     for (;;) {
-      const rows = await transact(
-        (scope) => readChangedDonors(scope, this.seen, PAGE),
+      const { donors: rows, removed } = await transact(
+        (scope) =>
+          readChangedDonors(scope, this.seen, this.removedThrough, PAGE),
         { readOnly: true, keyed: true },
       );
       for (const row of rows) this.put(row);
+      for (const { id } of removed) this.remove(id);
+      this.removedThrough = removed.at(-1)?.version ?? this.removedThrough;
       this.seen = rows.at(-1) ?? this.seen;
       if (rows.length < PAGE) return;
       await giveWay(this.services.database);
     }
   }
 
-  private put(row: IndexedDonor): void {
+  private put(row: ListedDonor): void {
     const slot = this.slotById.get(row.id) ?? this.donors.length;
     this.slotById.set(row.id, slot);
-    if (this.nameKeys[slot] !== row.nameKey) this.rename(slot, row.nameKey);
+    const names = [row, ...(row.aliases ?? [])]
+      .map(({ nameKey }) => nameKey)
+      .join(" ");
+    if (this.nameKeys[slot] !== names) this.rename(slot, names);
     this.donors[slot] = toDonor(row);
     this.totals[slot] = row.totalCents;
     this.traits[slot] = traitsOf(this.donors[slot]);
+    this.changed.add(slot);
+  }
+
+  private remove(id: string): void {
+    const slot = this.slotById.get(id);
+    if (slot === undefined) return;
+    this.removed.add(slot);
     this.changed.add(slot);
   }
 
@@ -127,7 +143,7 @@ export class DonorIndex implements CampaignIndex {
       compareText(donors[a]!.id, donors[b]!.id);
     this.order = mergeSorted(
       order.filter((slot) => !changed.has(slot)),
-      [...changed].sort(compare),
+      [...changed].filter((slot) => !this.removed.has(slot)).sort(compare),
       compare,
     );
     changed.clear();

@@ -41,7 +41,7 @@ export function DonorHistory({
               divider
               testID="gift"
               title={formatMoney(gift.amount)}
-              subtitle={`${formatDate(gift.date)} · ${GIFT_SOURCE_WORDS[gift.source]}`}
+              subtitle={`${formatDate(gift.date)} · ${GIFT_SOURCE_WORDS[gift.source]}${gift.givenAs ? ` · ${gift.givenAs}` : ""}`}
               trailing={
                 <>
                   {gift.uncounted && (
@@ -69,9 +69,13 @@ export function DonorHistory({
           <Column gap="none">
             {calls.map((call) => (
               <ListRow
-                key={call.blockId}
+                key={call.id}
                 divider
-                title={describeCall(call.outcome, call.pledge)}
+                title={describeCall(
+                  call.outcome,
+                  call.pledge,
+                  call.callbackAt && formatDate(call.callbackAt),
+                )}
                 subtitle={formatDateTime(call.loggedAt)}
               />
             ))}

@@ -23,6 +23,7 @@ import { GiftSheet } from "../forms/GiftSheet";
 import { useAction } from "../use-action";
 import { DonorHistory } from "./DonorHistory";
 import { DonorSummary } from "./DonorSummary";
+import { MendDonor } from "./MendDonor";
 
 export function DonorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -84,6 +85,7 @@ export function DonorScreen(): ReactElement {
               </Column>
             </Card>
             <DonorHistory donor={donor} onRemove={remove} />
+            <MendDonor donor={donor} />
             {sheet === "edit" && (
               <DonorSheet donor={donor} onClose={() => setSheet(null)} />
             )}

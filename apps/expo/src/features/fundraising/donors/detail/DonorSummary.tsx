@@ -30,6 +30,9 @@ export function DonorSummary({ donor }: { donor: DonorDetail }): ReactElement {
           label={PREFERENCE_WORDS[donor.contactPreference]}
           tone={donor.contactPreference === "none" ? "error" : "muted"}
         />
+        {donor.otherNames.map((name) => (
+          <Badge key={name} label={`Also ${name}`} />
+        ))}
         {donor.doNotCall && <Badge label="Do not call" tone="error" />}
       </Row>
     </>

@@ -11,17 +11,20 @@ import { uploadFile } from "~/lib/upload-file";
 import { pickFile } from "~/platform/files";
 import type { PickedFile } from "~/platform/twin-types";
 import { refreshDonors } from "../refresh-donors";
+import { GiftsToCheck, PastImports } from "./PastImports";
 
 function describe({
   donorsAdded,
   giftsAdded,
+  giftsCorrected,
   giftsSkipped,
   ignoredColumns,
 }: DonorImport): string {
   const facts = [
     `Added ${counted(donorsAdded, "donor")} and ${counted(giftsAdded, "gift")}.`,
+    giftsCorrected > 0 && `Corrected ${counted(giftsCorrected, "gift")}.`,
     giftsSkipped > 0 &&
-      `Skipped ${counted(giftsSkipped, "gift")} already on file or paid to another committee.`,
+      `Skipped ${counted(giftsSkipped, "gift")} already on file, removed here or paid to another committee.`,
     ignoredColumns.length > 0 &&
       `Columns not read: ${ignoredColumns.slice(0, 8).join(", ")}${ignoredColumns.length > 8 ? " and more" : ""}.`,
   ];
@@ -33,7 +36,7 @@ export function ImportSheet({
 }: {
   onClose: () => void;
 }): ReactElement {
-  const { mutate, data, error, isPending } = useMutation({
+  const { mutate, reset, data, error, isPending } = useMutation({
     mutationFn: (file: PickedFile) =>
       uploadFile<DonorImport>("/donors/import", file),
     onSettled: refreshDonors,
@@ -68,6 +71,7 @@ export function ImportSheet({
           message={describe(data)}
         />
       )}
+      <GiftsToCheck />
       {data && data.rejected.count > 0 && (
         <Section label={`${counted(data.rejected.count, "row")} left out`}>
           {data.rejected.rows.map(({ row, reason }, at) => (
@@ -75,6 +79,7 @@ export function ImportSheet({
           ))}
         </Section>
       )}
+      <PastImports onUndo={reset} />
     </Sheet>
   );
 }

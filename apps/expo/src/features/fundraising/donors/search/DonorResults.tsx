@@ -23,9 +23,11 @@ import { useSettled } from "~/lib/use-settled";
 
 export function DonorResults({
   filters,
+  exceptId,
   onPick,
 }: {
   filters: DonorFilters;
+  exceptId?: string;
   onPick: (donor: Donor) => unknown;
 }): ReactElement {
   const name = useSettled(filters.name?.trim());
@@ -50,11 +52,12 @@ export function DonorResults({
             </Text>
             {pages
               .flatMap(({ donors }) => donors)
+              .filter(({ id }) => id !== exceptId)
               .map((donor) => (
                 <ListRow
                   key={donor.id}
                   divider
-                  title={donor.name}
+                  title={[donor.name, ...donor.otherNames].join(" / ")}
                   subtitle={`${BAND_WORDS[donor.capacityBand]} · ${PREFERENCE_WORDS[donor.contactPreference]}`}
                   trailing={
                     <Text variant="strong">

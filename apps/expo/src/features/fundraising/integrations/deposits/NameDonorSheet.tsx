@@ -3,12 +3,11 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 
 import { formatMoney } from "@field/rules/fundraising/money";
-import { DONOR_LIMITS } from "@field/validators/fundraising/donor-options";
 import type { Deposit } from "@field/validators/fundraising/integrations";
 
-import { Button, SearchField, Sheet } from "~/components/ui";
+import { Button, Sheet } from "~/components/ui";
 import { DonorSheet } from "../../donors/forms/DonorSheet";
-import { DonorResults } from "../../donors/search/DonorResults";
+import { DonorPicker } from "../../donors/search/DonorPicker";
 
 interface NameDonorSheetProps {
   deposit: Deposit;
@@ -21,7 +20,6 @@ export function NameDonorSheet({
   onPick,
   onClose,
 }: NameDonorSheetProps): ReactElement {
-  const [name, setName] = useState("");
   const [isAdding, setAdding] = useState(false);
   if (isAdding)
     return <DonorSheet onAdded={onPick} onClose={() => setAdding(false)} />;
@@ -39,13 +37,7 @@ export function NameDonorSheet({
         />
       }
     >
-      <SearchField
-        label="Search by name"
-        maxLength={DONOR_LIMITS.nameLength}
-        value={name}
-        onChangeText={setName}
-      />
-      <DonorResults filters={{ name }} onPick={({ id }) => onPick(id)} />
+      <DonorPicker onPick={({ id }) => onPick(id)} />
     </Sheet>
   );
 }
