@@ -14,6 +14,8 @@ jest.mock("~/platform/downloads-folder", () => ({ clearDownloads: jest.fn() }));
 jest.mock("~/platform/notifications", () => ({
   enableNotifications: jest.fn(async () => undefined),
   raiseNotification: jest.fn(async () => undefined),
+  setReminders: jest.fn(async () => undefined),
+  clearReminders: jest.fn(async () => undefined),
   onNotificationTap: () => () => undefined,
 }));
 jest.mock("~/platform/wake", () => ({ onWake: () => () => undefined }));

@@ -96,6 +96,7 @@ test("from a voter file to a logged quality conversation", async ({ open }) => {
     await admin
       .getByLabel("Campaign name")
       .fill("Olive Example for County Commission");
+    await admin.getByLabel("Your name").fill("Olive Example");
     await press(admin, "State: Choose");
     await choose(admin, "Florida");
     await press(admin, "Create campaign");

@@ -32,10 +32,14 @@ test("an organizer signs in by email code, creates a campaign and sets up their 
 
   await button(page, "Create campaign").click();
   await page.getByLabel("Campaign name").fill("Olive for Mayor");
+  await page.getByLabel("Your name").fill("Dr. Olivia Mock");
   await button(page, "State: Choose").click();
   await page.getByRole("radio", { name: "Florida" }).click();
   await button(page, "Create campaign").click();
   await expect(page.getByText("0 of 5 done")).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Hello, Olivia" }),
+  ).toBeVisible();
 
   await page.getByRole("link", { name: "Profile" }).click();
   await button(page, "Edit name").click();

@@ -36,4 +36,4 @@ export { restoreParts } from "./platform/backups/restore-parts";
 export { firstRunLink } from "./sample/first-run";
 export { endEveryWindow } from "./platform/live/windows";
 export { type Probe, PROBE_MS } from "./platform/http/probe";
-export { checkMail } from "./team/auth/deliver-code";
+export { checkMail } from "./platform/send-mail";

@@ -77,6 +77,8 @@ import {
 } from "./team/events";
 import { lapsedRemovalsChore } from "./team/members/removals";
 import { notifyAdmins } from "./team/notices/notify";
+import { shiftMailChore } from "./team/shifts/reminders";
+import { leaveComingShifts, moveSignUps } from "./team/shifts/sign-ups";
 import { currentElectionChore } from "./voters/elections/already-voted";
 import {
   electionChanged,
@@ -92,9 +94,9 @@ import { undoImportJob } from "./voters/imports/undoing/undo-import";
 
 backupMissed.listen(notifyAdmins);
 memberLostAccess.listen(forgetHistory);
-membersMerged.listen(moveTotals, moveLoggedCalls);
+membersMerged.listen(moveTotals, moveLoggedCalls, moveSignUps);
 membersMerged.listen(moveFollowUps, moveCaptaincies);
-memberRetired.listen(releaseFollowUps);
+memberRetired.listen(releaseFollowUps, leaveComingShifts);
 prospectReferred.listen(addProspect);
 campaignEnding.listen(unlinkEveryBank);
 votersChanged.listen(followVoters);
@@ -142,6 +144,7 @@ export const chores: Chore[] = [
   nightlyBackupChore,
   pruneChore,
   lapsedRemovalsChore,
+  shiftMailChore,
   vacuumChore,
   statisticsChore,
   fillQueuesChore,

@@ -41,6 +41,7 @@ import { liveRouter } from "./team/live/router";
 import { meRouter } from "./team/me/router";
 import { membersRouter } from "./team/members/router";
 import { noticesRouter } from "./team/notices/router";
+import { shiftsRouter } from "./team/shifts/router";
 import { electionsRouter } from "./voters/elections/router";
 import { importsRouter } from "./voters/imports/router";
 import { fieldsRouter } from "./voters/kept/router";
@@ -87,6 +88,7 @@ export const fieldRouter = router({
   phoneReports: phoneReportsRouter,
   sample: sampleRouter,
   phone: phoneRouter,
+  shifts: shiftsRouter,
   sitting: sittingRouter,
   streets: streetsRouter,
   scripts: scriptsRouter,

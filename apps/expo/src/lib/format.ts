@@ -41,6 +41,17 @@ export function formatDateTime(instant: Instant): string {
   return `${formatDate(instant)}, ${formatTime(instant)}`;
 }
 
+/** "Tue, Mar 4, 6:30 PM – 8:30 PM". */
+export function formatSpan({
+  start,
+  end,
+}: Record<"start" | "end", Instant>): string {
+  const weekday = toDate(start).toLocaleDateString(activeLocale(), {
+    weekday: "short",
+  });
+  return `${weekday}, ${formatDateTime(start)} – ${formatTime(end)}`;
+}
+
 /** "just now", "5 min ago", "3 h ago", then the date. */
 export function formatAgo(instant: Instant, now = new Date()): string {
   const minutes = Math.floor(

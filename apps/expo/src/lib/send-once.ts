@@ -33,6 +33,7 @@ const CREATING: Record<CreatingProcedure, 1> = {
   "phone.startPass": 1,
   "phoneReports.makeVanFile": 1,
   "scripts.create": 1,
+  "shifts.create": 1,
   "streets.fetch": 1,
   "turfs.create": 1,
   "turfs.split": 1,

@@ -9,6 +9,7 @@ import {
   writeChosenCampaign,
 } from "~/platform/chosen-campaign";
 import { clearDownloads } from "~/platform/downloads-folder";
+import { clearReminders } from "~/platform/notifications";
 import { readServer, writeServer } from "~/platform/server-address";
 import { storage } from "~/platform/storage";
 import { readToken, writeToken } from "~/platform/token-store";
@@ -176,6 +177,7 @@ export function leaveDeletedCampaign(member: Member): void {
 export function endSession(): void {
   setSession(null, null, null);
   clearDownloads();
+  void clearReminders();
 }
 
 /** Points an installed app at another server. The old token is never sent there. */

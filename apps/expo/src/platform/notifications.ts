@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 
-import type { NoticeTarget } from "./twin-types";
+import type { NoticeTarget, Reminder } from "./twin-types";
 
 const CHANNEL = "assignments";
 const TASK = "check-notices";
@@ -47,6 +47,32 @@ export async function raiseNotification(
     content: { title, body, data: { ...target } },
     trigger: { channelId: CHANNEL },
   });
+}
+
+/** Makes these a campaign's only reminders. The system raises them, even with the app closed. */
+export async function setReminders(
+  campaignId: string,
+  reminders: Reminder[],
+): Promise<void> {
+  for (const {
+    identifier,
+  } of await Notifications.getAllScheduledNotificationsAsync())
+    if (identifier.startsWith(campaignId))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  for (const { id, title, body, at } of reminders)
+    await Notifications.scheduleNotificationAsync({
+      identifier: `${campaignId} ${id}`,
+      content: { title, body, data: { campaignId, path: "/" } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL,
+      },
+    });
+}
+
+export function clearReminders(): Promise<void> {
+  return Notifications.cancelAllScheduledNotificationsAsync();
 }
 
 /** Calls back for each tapped notification, including one that started the app. */

@@ -1,5 +1,5 @@
 // A browser shows notices on Home only.
-import type { NoticeTarget } from "./twin-types";
+import type { NoticeTarget, Reminder } from "./twin-types";
 
 const nothing = (): void => undefined;
 const done = (): Promise<void> => Promise.resolve();
@@ -12,6 +12,11 @@ export const raiseNotification: (
   body: string,
   target: NoticeTarget,
 ) => Promise<void> = done;
+export const setReminders: (
+  campaignId: string,
+  reminders: Reminder[],
+) => Promise<void> = done;
+export const clearReminders = done;
 export const onNotificationTap = (
   _listener: (target: NoticeTarget) => void,
 ): (() => void) => nothing;

@@ -19,19 +19,21 @@ export async function chooseAvatarPhoto(): Promise<PickedFile | null> {
     width: SIZE,
     height: SIZE,
   });
-  canvas
-    .getContext("2d")
-    ?.drawImage(
-      image,
-      (image.width - side) / 2,
-      (image.height - side) / 2,
-      side,
-      side,
-      0,
-      0,
-      SIZE,
-      SIZE,
-    );
+  const drawing = canvas.getContext("2d")!;
+  // JPEG has no transparency, and would make it black.
+  drawing.fillStyle = "white";
+  drawing.fillRect(0, 0, SIZE, SIZE);
+  drawing.drawImage(
+    image,
+    (image.width - side) / 2,
+    (image.height - side) / 2,
+    side,
+    side,
+    0,
+    0,
+    SIZE,
+    SIZE,
+  );
   const part = await new Promise<Blob | null>((resolve) =>
     canvas.toBlob(resolve, "image/jpeg"),
   );

@@ -26,3 +26,10 @@ export interface NoticeTarget {
   campaignId: string;
   path: string;
 }
+
+export interface Reminder {
+  id: string;
+  title: string;
+  body: string;
+  at: Date;
+}

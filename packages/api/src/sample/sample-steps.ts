@@ -5,6 +5,7 @@ import { sampleInvite } from "./steps/invite";
 import { samplePetition } from "./steps/petition";
 import { samplePhoneBank } from "./steps/phone-bank";
 import { sampleScripts } from "./steps/scripts";
+import { sampleShifts } from "./steps/shifts";
 import { sampleTownMap } from "./steps/town-map";
 import { sampleTurfs } from "./steps/turfs";
 import { sampleVoteHistory } from "./steps/vote-history";
@@ -16,6 +17,7 @@ export const sampleSteps: SampleStep[] = [
   sampleScripts,
   samplePhoneBank,
   sampleInvite,
+  sampleShifts,
   sampleTurfs,
   samplePetition,
   sampleDonors,

@@ -46,3 +46,13 @@ export { notify, notifyAdmins, notifyRole } from "./notices/notify";
 export { loggedSince } from "./assignments/logged-since";
 export type { Arrival } from "./events";
 export { linkReach } from "./invites/invite-link";
+export { saveContactDetails } from "./members/contact-details";
+export { createShift } from "./shifts/plan-shifts";
+export { toShift } from "./shifts/shift-rows";
+export {
+  pathOnTheDay,
+  shiftOfInvite,
+  signerOf,
+  signUp,
+  signUpByLink,
+} from "./shifts/sign-ups";

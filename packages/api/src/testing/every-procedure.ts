@@ -48,6 +48,8 @@ const NEEDED_FIELDS: Record<string, (id: string) => Input> = {
   "phone.dial": () => ({ phone: "+18505550100" }),
   "phone.skip": () => ({ phone: "+18505550100" }),
   "phoneReports.detail": () => ({ timeZone: "America/Chicago" }),
+  "shifts.change": () => ({ end: "2030-01-02T17:00:00.000Z" }),
+  "shifts.create": () => ({ end: "2030-01-02T17:00:00.000Z" }),
   "signatures.add": () => ({ signatureImage: TEST_SIGNATURE }),
   "streets.fetch": () => ({ fips: "20183" }),
   "tags.add": () => ({ listId: undefined }),

@@ -38,7 +38,8 @@ export { tableDigests } from "./table-digests";
 export {
   finishedImport,
   importVoterFile,
-  undoImport, uploadVoterFile,
+  undoImport,
+  uploadVoterFile,
 } from "./import-voter-file";
 export { inventVoterFile } from "./invent-voter-file";
 export { ballotsOf } from "./ballots-of";
@@ -49,6 +50,7 @@ export {
   type PhoneBank,
   type TestCaller,
 } from "./phone-bank";
+export { weeklyShift } from "./weekly-shift";
 export { LOWER_48, newCanvass } from "./canvass";
 export { newPetitionDrive, SIGNERS, TEST_SIGNATURE } from "./petition-drive";
 export {

@@ -1,6 +1,6 @@
 export { readDate } from "./imports/cells/read-date";
 export { readPhones } from "./phone-numbers/read-phones";
-export { toE164 } from "./phone-numbers/to-e164";
+export { toE164 } from "../platform/to-e164";
 export {
   lockVoter,
   readVoters,

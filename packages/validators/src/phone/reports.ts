@@ -1,23 +1,13 @@
 import { z } from "zod";
 
 import { PHONE_OUTCOMES } from "../platform/outcomes";
+import { timeZoneSchema } from "../platform/time-zone";
 import { REPORT_STEPS, VAN_RESULT_NAME_LENGTH } from "./report-options";
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat("en-US", { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 export const reportIdSchema = z.object({ id: z.uuid() });
 
 export const readReportDetailSchema = reportIdSchema.extend({
-  timeZone: z
-    .string()
-    .refine(isTimeZone, "Name a time zone, such as America/Chicago."),
+  timeZone: timeZoneSchema,
   /** Left out: hours while every call is from one day, then days. */
   step: z.enum(REPORT_STEPS).optional(),
 });

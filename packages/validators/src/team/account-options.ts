@@ -8,6 +8,16 @@ export const DEFAULT_INVITE_USES = 250;
 export const MAX_INVITE_USES = 10_000;
 export const INVITE_USES_MESSAGE = "Enter a number from 1 to 10,000.";
 
+export const MAX_SHIFT_WEEKS = 26;
+
+export const ROSTER_GROUPS = [
+  "everyone",
+  "came_once",
+  "missed",
+  "unscheduled",
+] as const;
+export type RosterGroup = (typeof ROSTER_GROUPS)[number];
+
 export const SIGN_IN_PROVIDERS = ["apple", "google"] as const;
 export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];
 

@@ -4,6 +4,7 @@ import { MAP_APPEARANCES, OFFICE_LEVELS, ROLES } from "../platform/enums";
 import { languageTagSchema } from "../platform/language-tag";
 import {
   NAME_MAX_LENGTH,
+  ROSTER_GROUPS,
   SIGN_IN_PROVIDERS,
   US_STATES,
 } from "./account-options";
@@ -11,7 +12,7 @@ import {
 // Control characters, and the marks that reverse the direction of the text after them.
 const SPACING = /[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
 
-const oneLine = (missing: string) =>
+export const oneLine = (missing: string) =>
   z
     .string(missing)
     .overwrite((text) => text.replace(SPACING, " ").trim())
@@ -78,6 +79,28 @@ export const profileSchema = z.object({
   languages: z.array(languageTagSchema).max(30).optional(),
 });
 
+/** Left out keeps a detail, and empty erases it. */
+export const contactChangeSchema = z.object({
+  mobile: z.string().trim().max(40).optional(),
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .refine(
+      (email) => !email || emailCodeSchema.safeParse({ email }).success,
+      /* i18n */ "Enter a valid email address.",
+    )
+    .optional(),
+});
+export type ContactChange = z.output<typeof contactChangeSchema>;
+
+export const contactDetailsSchema = z.object({
+  mobile: z.string().nullable(),
+  email: z.string().nullable(),
+  asked: z.boolean(),
+});
+export type ContactDetails = z.infer<typeof contactDetailsSchema>;
+
 export const deleteAccountSchema = z
   .object({ eraseCampaigns: z.boolean().optional() })
   .optional();
@@ -97,6 +120,19 @@ export const createCampaignSchema = z.object({
 });
 
 export const memberIdSchema = z.object({ id: z.uuid() });
+
+/** `id` is the member who stays. */
+export const memberPairSchema = memberIdSchema.extend({ twinId: z.uuid() });
+export type MemberPair = z.infer<typeof memberPairSchema>;
+
+export const twinsSchema = memberPairSchema.extend({
+  shared: z.enum(["mobile", "email", "name"]),
+});
+export type Twins = z.infer<typeof twinsSchema>;
+
+export const rosterExportSchema = z.object({
+  group: z.enum(ROSTER_GROUPS).default("everyone"),
+});
 
 export const changeRoleSchema = memberIdSchema.extend({ role: z.enum(ROLES) });
 
@@ -154,6 +190,14 @@ export const rosterMemberSchema = z.object({
   lastActiveAt: z.string(),
   calls: z.number(),
   doors: z.number(),
+  mobile: z.string().nullable(),
+  contactEmail: z.string().nullable(),
+  languages: z.array(z.string()),
+  shiftsKept: z.number(),
+  shiftsMissed: z.number(),
+  shiftsAhead: z.number(),
+  /** They worked on one occasion, and have not been back. */
+  cameOnce: z.boolean(),
   joinsEveryPhoneBank: z.boolean(),
   /** The names of their open assignments. */
   work: z.array(z.string()),

@@ -51,8 +51,10 @@ export const sharedInviteSchema = z.object({
 export type SharedInvite = z.infer<typeof sharedInviteSchema>;
 
 export const inviteFiguresSchema = z.object({
-  /** How many of those who joined went on to a first call or door. */
+  /** How many of those who joined went on to a first call, door or signature. */
   started: z.number(),
+  /** How many worked again, 12 hours or more after their first. */
+  cameBack: z.number(),
   /** From opening the link or form to joining. Null until someone has joined through the app. */
   medianSeconds: z.number().nullable(),
 });
@@ -63,6 +65,7 @@ export const listedInviteSchema = sharedInviteSchema
   .extend({
     status: z.enum(INVITE_STATUSES),
     joined: z.number(),
+    shiftName: z.string().nullable(),
     everyPhoneBank: z.boolean(),
     /** The names of the open assignments that a newcomer would get now. */
     work: z.array(z.string()),
@@ -80,6 +83,16 @@ export const arrivalsSchema = z.object({
 });
 export type Arrivals = z.infer<typeof arrivalsSchema>;
 
+export const shiftSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** Null for from home. */
+  place: z.string().nullable(),
+  start: z.string(),
+  end: z.string(),
+});
+export type Shift = z.infer<typeof shiftSchema>;
+
 export const invitePreviewSchema = z.object({
   campaignName: z.string(),
   role: z.enum(ROLES),
@@ -87,6 +100,10 @@ export const invitePreviewSchema = z.object({
   returningName: z.string().nullable(),
   /** It reopens a membership other than that of whoever is signed in. */
   isReturnCode: z.boolean(),
+  /** What joining signs up for. */
+  shift: shiftSchema.optional(),
+  /** On the day, where a member who has signed up goes instead. */
+  work: z.object({ campaignId: z.string(), path: z.string() }).optional(),
 });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 

@@ -16,6 +16,8 @@ export interface FoundCode {
   code: string;
   campaignId: string;
   inviteId: string;
+  /** It came without its link's key. */
+  isTyped: boolean;
 }
 
 /** Finds a code's invite. Without a link's key this is a guess, and is limited. */
@@ -25,18 +27,20 @@ export async function findCode(
 ): Promise<FoundCode> {
   const { services } = context;
   const { code, key = entered.key } = readInvite(entered.code);
-  const [row] = await services.database.prepared<Omit<FoundCode, "code">>(
+  const [row] = await services.database.prepared<
+    Omit<FoundCode, "code" | "isTyped">
+  >(
     `select campaign_id as "campaignId", invite_id as "inviteId" from invite_code where code in ($1, $2)`,
     storedForms(services.secretKey, code),
   );
-  if (!key || !isKeyOf(services, code, key))
-    await judgeGuess(context, Boolean(row));
+  const isTyped = !key || !isKeyOf(services, code, key);
+  if (isTyped) await judgeGuess(context, Boolean(row));
   if (!row)
     throw refuse(
       "NOT_FOUND",
       /* i18n */ "That code was not found. Check it and try again.",
     );
-  return { ...row, code };
+  return { ...row, code, isTyped };
 }
 
 /**

@@ -18,12 +18,13 @@ export async function readFlyer(
       "NOT_FOUND",
       "This link is incomplete. Open the flyer again from Team.",
     );
-  const { code, campaignId, inviteId } = await findCode(context, entered);
+  const known = await findCode(context, entered);
+  const { code, campaignId } = known;
   return transactIn(
     services,
     campaignId,
   )(async (scope) => {
-    const invite = await loadInvite(scope, inviteId, code);
+    const invite = await loadInvite(scope, { ...known, isTyped: true });
     ensureOpen(scope, invite);
     if (invite.role !== "volunteer" || invite.returningMemberId)
       throw refuse(

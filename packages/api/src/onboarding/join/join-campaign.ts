@@ -5,7 +5,7 @@ import type { Joined, JoinRequest } from "@field/validators/team/invites";
 import type { RequestContext } from "../../platform/context";
 import { identify } from "../../platform/identify";
 import { transactIn } from "../../platform/services";
-import { currentMember, lockTeam } from "../../team";
+import { currentMember, lockTeam, signerOf, signUpByLink } from "../../team";
 import { findCode } from "./find-code";
 import {
   ensureOpen,
@@ -19,6 +19,7 @@ import {
   readmitReturner,
   widenMembership,
 } from "./redeem-invite";
+import type { Admitted } from "./redeem-invite";
 
 const REPEAT_MS = 10 * 60_000;
 
@@ -28,7 +29,8 @@ export async function joinCampaign(
   request: JoinRequest,
 ): Promise<Joined> {
   const { services } = context;
-  const { code, campaignId, inviteId } = await findCode(context, request);
+  const known = await findCode(context, request);
+  const { code, campaignId } = known;
   const user = await identify(context);
   const joinRequest =
     request.requestId &&
@@ -41,15 +43,19 @@ export async function joinCampaign(
     const repeated = joinRequest && (await earlierReply(scope, joinRequest));
     if (repeated) return repeated;
 
-    const invite = await loadInvite(scope, inviteId, code);
+    const invite = await loadInvite(scope, known);
+    const admitted = async (
+      token: string,
+      { id, role }: Admitted,
+    ): Promise<Joined> => {
+      // An admin is only trying the link out.
+      if (role !== "admin")
+        await signUpByLink(scope, invite.id, signerOf(context, id));
+      return { token, campaignId, memberId: id, role };
+    };
     const existing = user && (await currentMember(scope, { userId: user.id }));
     if (existing && (await hasUsed(scope, invite, existing)))
-      return {
-        token: user.token,
-        campaignId,
-        memberId: existing.id,
-        role: existing.role,
-      };
+      return admitted(user.token, existing);
 
     ensureOpen(scope, invite);
     const returning = await returningMember(scope, invite);
@@ -61,12 +67,12 @@ export async function joinCampaign(
           joinRequest,
           userAgent: context.request.headers["user-agent"],
         });
-    const { id, role } = returning
+    const member = returning
       ? await readmitReturner(scope, invite, returning, userId)
       : existing
         ? await widenMembership(scope, invite, existing)
         : await admitNewcomer(scope, invite, userId, request);
-    return { token, campaignId, memberId: id, role };
+    return admitted(token, member);
   });
 }
 

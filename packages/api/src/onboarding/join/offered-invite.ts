@@ -1,15 +1,13 @@
 import type { CampaignScope } from "@field/db";
-import { inviteStatus } from "@field/rules/team/invite-status";
+import { codeExpiry, inviteStatus } from "@field/rules/team/invite-status";
 import { outranks } from "@field/rules/team/roles";
 
 import { found, refuse } from "../../platform/errors";
 import { currentMember, needsReturnCode } from "../../team";
 import type { Invite, Member } from "../../team";
+import type { FoundCode } from "./find-code";
 
-export type OfferedInvite = Omit<
-  Invite,
-  "campaignId" | "createdBy" | "createdAt"
->;
+export type OfferedInvite = Omit<Invite, "campaignId" | "createdBy">;
 
 const REFUSALS = {
   expired:
@@ -22,16 +20,17 @@ const REFUSALS = {
 
 export async function loadInvite(
   scope: CampaignScope,
-  id: string,
-  code: string,
+  { inviteId, code, isTyped }: FoundCode,
 ): Promise<OfferedInvite> {
-  const [invite] = await scope.prepared<Omit<OfferedInvite, "code">>(
+  const [row] = await scope.prepared<Omit<OfferedInvite, "code">>(
     `select id, role, uses, max_uses as "maxUses", assignment_ids as "assignmentIds",
-            returning_member_id as "returningMemberId", expires_at as "expiresAt", revoked_at as "revokedAt"
+            returning_member_id as "returningMemberId", expires_at as "expiresAt", revoked_at as "revokedAt",
+            created_at as "createdAt"
      from invite where campaign_id = $1 and id = $2`,
-    [scope.campaignId, id],
+    [scope.campaignId, inviteId],
   );
-  return { ...found(invite, "code"), code };
+  const invite = { ...found(row, "code"), code };
+  return isTyped ? { ...invite, expiresAt: codeExpiry(invite) } : invite;
 }
 
 export function ensureOpen(

@@ -19,7 +19,7 @@ import {
 import type { Member } from "../../team";
 import type { OfferedInvite } from "./offered-invite";
 
-type Admitted = Pick<Member, "id" | "role">;
+export type Admitted = Pick<Member, "id" | "role">;
 
 export async function admitNewcomer(
   scope: CampaignScope,

@@ -13,7 +13,7 @@ import {
 
 /** These hold nothing of the campaign's, are the member's own, or take the log with them. */
 const UNRECORDED =
-  /^(sample|me|devices|pairing|notices)\.|^floor\.lowerHand|^campaignData\.(?!export)/;
+  /^(sample|me|devices|pairing|notices)\.|^floor\.lowerHand|^campaignData\.(?!export)|^shifts\.(calendar|withdraw)/;
 
 test("every download and every deletion adds a line to the admin's log", async () => {
   const server = await testServer();

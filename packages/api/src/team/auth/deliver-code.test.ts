@@ -3,8 +3,8 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { checkMail } from "../../platform/send-mail";
 import { callerFor, startTestServer } from "../../testing";
-import { checkMail } from "./deliver-code";
 
 const inbox = [];
 const smtp = new SMTPServer({

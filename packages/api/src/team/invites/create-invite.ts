@@ -28,14 +28,7 @@ export async function createInvite(
   createdBy: string,
   { role, assignmentIds, maxUses }: NewInvite,
 ): Promise<Invite> {
-  if (assignmentIds?.length) {
-    const open = new Set((await openWork(scope)).map(({ id }) => id));
-    if (!assignmentIds.every((id) => open.has(id)))
-      throw refuse(
-        "NOT_FOUND",
-        "One of those assignments was not found, or is closed.",
-      );
-  }
+  await requireOpenWork(scope, assignmentIds);
   const terms = { role, assignmentIds, maxUses, createdBy };
   if (role === "volunteer") return storeInvite(scope, secretKey, terms);
   await recordAction(
@@ -45,6 +38,19 @@ export async function createInvite(
     `Made an invite for the ${ROLE_WORDS[role]} role`,
   );
   return storeInvite(scope, secretKey, { ...terms, maxUses: 1 });
+}
+
+export async function requireOpenWork(
+  scope: CampaignScope,
+  assignmentIds: string[] = [],
+): Promise<void> {
+  if (!assignmentIds.length) return;
+  const open = new Set((await openWork(scope)).map(({ id }) => id));
+  if (!assignmentIds.every((id) => open.has(id)))
+    throw refuse(
+      "NOT_FOUND",
+      "One of those assignments was not found, or is closed.",
+    );
 }
 
 export async function storeInvite(

@@ -11,6 +11,8 @@ import type {
 
 import type { Services } from "../../platform/services";
 import { openWork } from "../assignments/member-assignments";
+import { cameBack, firstWorkAt } from "../members/logged-work";
+import { findShifts } from "../shifts/shift-rows";
 import type { Invite } from "./create-invite";
 import { personalCode } from "./invite-codes";
 import { linkTo } from "./invite-link";
@@ -45,6 +47,7 @@ export async function listInvites(
     )
     .orderBy(desc(invite.createdAt), invite.id);
   const figures = await figuresByInvite(scope);
+  const shifts = await findShifts(scope);
   const open = await openWork(scope);
   return invites.map((row) => ({
     ...shareInvite(services, {
@@ -54,6 +57,8 @@ export async function listInvites(
     status: inviteStatus(row, scope.now),
     joined: row.uses,
     started: figures.get(row.id)?.started ?? 0,
+    cameBack: figures.get(row.id)?.cameBack ?? 0,
+    shiftName: shifts.find(({ inviteId }) => inviteId === row.id)?.name ?? null,
     medianSeconds: figures.get(row.id)?.medianSeconds ?? null,
     everyPhoneBank: row.assignmentIds === null,
     work: open
@@ -69,8 +74,8 @@ async function figuresByInvite(
 ): Promise<Map<string, InviteFigures>> {
   const rows = await scope.sql<InviteFigures & { id: string }>(
     `select u.invite_id as id,
-            count(*) filter (where exists (
-              select from attempt a where a.campaign_id = $1 and a.member_id = u.member_id and a.stands)) as started,
+            count(${firstWorkAt("u.member_id")}) as started,
+            count(*) filter (where ${cameBack("u.member_id")}) as "cameBack",
             percentile_cont(0.5) within group (order by u.seconds_taken) as "medianSeconds"
      from invite_use u where u.campaign_id = $1 group by u.campaign_id, u.invite_id`,
     [scope.campaignId],

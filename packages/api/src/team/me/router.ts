@@ -4,6 +4,8 @@ import { member } from "@field/db/schema/team/campaigns";
 import { fileReply } from "@field/validators/platform/replies";
 import { PHOTO_MAX_BYTES } from "@field/validators/team/account-options";
 import {
+  contactChangeSchema,
+  contactDetailsSchema,
   deleteAccountSchema,
   meSchema,
   myMembershipSchema,
@@ -19,6 +21,10 @@ import {
   router,
   userProcedure,
 } from "../../platform/trpc";
+import {
+  readContactDetails,
+  saveContactDetails,
+} from "../members/contact-details";
 import {
   deletePhoto,
   photoPath,
@@ -47,6 +53,21 @@ export const meRouter = router({
           .where(isThisMember(scope, ctx.member.id)),
       );
     }),
+
+  contact: memberProcedure()
+    .meta(rest("GET", "/me/contact"))
+    .output(contactDetailsSchema)
+    .query(({ ctx }) =>
+      ctx.transact((scope) => readContactDetails(scope, ctx.member.id)),
+    ),
+
+  setContact: memberProcedure()
+    .meta(rest("PATCH", "/me/contact"))
+    .input(contactChangeSchema)
+    .output(z.void())
+    .mutation(({ ctx, input }) =>
+      ctx.transact((scope) => saveContactDetails(scope, ctx.member.id, input)),
+    ),
 
   setPhoto: memberProcedure()
     .meta(rest("POST", "/me/photo"))

@@ -129,7 +129,13 @@ async function mergeMembers(
   );
   await scope.db
     .update(member)
-    .set({ joinsEveryPhoneBank, languages: kept.languages ?? twin.languages })
+    .set({
+      joinsEveryPhoneBank,
+      languages: kept.languages ?? twin.languages,
+      mobile: kept.mobile ?? twin.mobile,
+      contactEmail: kept.contactEmail ?? twin.contactEmail,
+      contactAskedAt: kept.contactAskedAt ?? twin.contactAskedAt,
+    })
     .where(isThisMember(scope, kept.id));
   return { ...kept, role, joinsEveryPhoneBank };
 }

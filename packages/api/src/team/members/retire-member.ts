@@ -12,7 +12,7 @@ import { memberLostAccess, memberRetired } from "../events";
 import { deletePhoto } from "./photos";
 import { isThisMember } from "./team";
 
-/** Ends a membership: access, work and held calls go, and the history stays. */
+/** Ends a membership: access, work, held calls and contact details go, and the history stays. */
 export async function retireMember(
   scope: CampaignScope,
   memberId: string,
@@ -26,7 +26,13 @@ export async function retireMember(
   await memberLostAccess.announce(scope, memberId);
   await db
     .update(member)
-    .set({ userId: null, removedAt: now, joinsEveryPhoneBank: false })
+    .set({
+      userId: null,
+      removedAt: now,
+      joinsEveryPhoneBank: false,
+      mobile: null,
+      contactEmail: null,
+    })
     .where(isThisMember(scope, memberId));
 }
 

@@ -8,6 +8,7 @@ import { naturalOrder } from "@field/rules/platform/natural-order";
 import type { RosterMember } from "@field/validators/team/accounts";
 
 import { openWork } from "../assignments/member-assignments";
+import { cameBack, cameToShift, firstWorkAt, VISIT_GAP } from "./logged-work";
 import { photoPath } from "./photos";
 
 type Row = Pick<
@@ -20,7 +21,15 @@ type Row = Pick<
   | "invite"
   | "calls"
   | "doors"
+  | "mobile"
+  | "contactEmail"
+  | "languages"
+  | "shiftsKept"
+  | "shiftsMissed"
+  | "shiftsAhead"
+  | "cameOnce"
 > & {
+  notTwinOf: string[];
   photoId: string | null;
   joinedAt: Date;
   lastActiveAt: Date;
@@ -28,16 +37,27 @@ type Row = Pick<
   assignmentIds: string[];
 };
 
+const SHIFT_RECORDS = `
+  select campaign_id, member_id, count(*) filter (where came) as kept,
+         count(*) filter (where not came and is_over) as missed, count(*) filter (where not came and not is_over) as ahead
+  from (select u.campaign_id, u.member_id, s.ends_at <= $2 as is_over, ${cameToShift("u.member_id")} as came
+        from shift_sign_up u join shift s on s.campaign_id = $1 and s.id = u.shift_id
+        where u.campaign_id = $1 and s.canceled_at is null offset 0) signed
+  group by 1, 2`;
+
 /** Current members, by name. */
 export async function readRoster(
   scope: CampaignScope,
-): Promise<RosterMember[]> {
+): Promise<(RosterMember & Pick<Row, "notTwinOf">)[]> {
   const rows = await scope.sql<Row>(
     `select m.id, m.display_name as "displayName", m.role, p.id as "photoId", m.created_at as "joinedAt",
             m.user_id as "userId", m.map_appearance as "mapAppearance",
             m.joins_every_phone_bank as "joinsEveryPhoneBank",
             greatest(m.created_at, m.last_seen_at, done.latest) as "lastActiveAt",
             coalesce(done.calls, 0) as calls, coalesce(done.doors, 0) as doors,
+            m.mobile, m.contact_email as "contactEmail", coalesce(m.languages, '{}') as languages, m.not_twin_of as "notTwinOf",
+            coalesce(shifts.kept, 0) as "shiftsKept", coalesce(shifts.missed, 0) as "shiftsMissed", coalesce(shifts.ahead, 0) as "shiftsAhead",
+            coalesce(${firstWorkAt("m.id")} + ${VISIT_GAP} < $2 and not ${cameBack("m.id")}, false) as "cameOnce",
             array(select assignment_id from assignee a where a.campaign_id = $1 and a.member_id = m.id) as "assignmentIds",
             (select json_build_object('id', i.id, 'code', i.code)
              from invite_use u join invite i on i.campaign_id = $1 and i.id = u.invite_id
@@ -48,8 +68,9 @@ export async function readRoster(
                        sum(results) filter (where channel = 'phone') as calls, sum(results) filter (where channel = 'door') as doors
                 from member_total where campaign_id = $1 group by 1, 2) done
        on done.campaign_id = m.campaign_id and done.member_id = m.id
+     left join (${SHIFT_RECORDS}) shifts on shifts.campaign_id = m.campaign_id and shifts.member_id = m.id
      where m.campaign_id = $1 and m.removed_at is null`,
-    [scope.campaignId],
+    [scope.campaignId, scope.now],
   );
   const accounts = await accountsByMember(
     scope,

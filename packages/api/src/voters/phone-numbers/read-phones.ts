@@ -1,4 +1,4 @@
-import { toE164 } from "./to-e164";
+import { toE164 } from "../../platform/to-e164";
 
 const AREA_CODE = /^\(?\d{3}\)?$/;
 const LOCAL_NUMBER = /^\d{3}[ .-]?\d{4}(?!\d)/;

@@ -9,9 +9,9 @@ import type { Voter } from "@field/validators/voters/voters";
 
 import { refuse } from "../../platform/errors";
 import type { Transact } from "../../platform/services";
+import { toE164 } from "../../platform/to-e164";
 import { recordAction } from "../../team";
 import { voterCorrected, votersChanged } from "../events";
-import { toE164 } from "../phone-numbers/to-e164";
 import { isVoter, lockVoter } from "./read-voters";
 import type { Relocation } from "./relocate";
 import { areasAt, relocate } from "./relocate";

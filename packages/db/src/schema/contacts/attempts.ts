@@ -78,6 +78,9 @@ export const attempt = pgTable(
       table.memberId,
       table.assignmentId,
     ),
+    index("attempt_member_time")
+      .on(table.campaignId, table.memberId, table.capturedAt)
+      .where(sql`stands`),
     index("attempt_supersedes")
       .on(table.campaignId, table.supersedes)
       .where(sql`supersedes is not null`),

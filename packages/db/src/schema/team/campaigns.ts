@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   boolean,
   char,
@@ -46,6 +47,15 @@ export const member = pgTable(
     mapAppearance: text({ enum: MAP_APPEARANCES }).notNull().default("auto"),
     /** Spoken, as BCP 47 tags. Null until they have said. */
     languages: text().array(),
+    /** How organizers may reach them. Neither is verified, so neither signs anyone in. */
+    mobile: text(),
+    contactEmail: text(),
+    contactAskedAt: instant(),
+    /** Members who look like this one, and whom an admin has said are other people. */
+    notTwinOf: uuid()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     /** Set by an invite that carries every open phone assignment, later ones too. */
     joinsEveryPhoneBank: boolean().notNull().default(false),
     createdAt: instant().notNull(),

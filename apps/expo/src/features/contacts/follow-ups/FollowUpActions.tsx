@@ -6,10 +6,11 @@ import { wantsTo } from "@field/rules/contacts/follow-up-wishes";
 import { mergeText } from "@field/rules/contacts/merge-fields";
 import { t } from "@field/rules/platform/translate";
 
+import { TextSheet } from "~/components/TextSheet";
 import { Button, toast, toastError } from "~/components/ui";
 import { queryClient, trpc } from "~/lib/api";
 import { dial } from "~/platform/dialer";
-import { TextSheet, useMergeValues } from "../scripts";
+import { useMergeValues } from "../scripts";
 import type { FollowUp } from "./use-follow-up";
 
 // Its values are filled in by `mergeText`, which knows what to say when one is missing.

@@ -11,10 +11,10 @@ import type {
   TalkingPoint,
 } from "@field/validators/contacts/scripts";
 
+import { TextSheet } from "~/components/TextSheet";
 import { Button, Column, Row, SearchField, Text } from "~/components/ui";
 import { corner, palette } from "~/styles";
 import { ScriptText } from "./ScriptText";
-import { TextSheet } from "./TextSheet";
 
 interface ScriptAidsProps {
   script: ScriptContent;

@@ -1,7 +1,6 @@
 export { QuestionsForm } from "./QuestionsForm";
 export { EXAMPLE_VOTER, scriptToPractice } from "./practice";
 export { ScriptAids } from "./ScriptAids";
-export { TextSheet } from "./TextSheet";
 export { ScriptForm } from "./ScriptForm";
 export { ScriptLanguages, useReading } from "./ScriptLanguage";
 export { ScriptText } from "./ScriptText";

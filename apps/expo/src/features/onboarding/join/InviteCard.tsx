@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { t } from "@field/rules/platform/translate";
 
 import { Card, Column, Text } from "~/components/ui";
+import { ShiftFacts } from "~/features/team/shifts";
 import { palette } from "~/styles";
 import type { InviteDetails } from "./use-invite";
 
@@ -32,6 +33,7 @@ export function InviteCard({
             : t("Joining with code {code}", { code })}
         </Text>
       </Column>
+      {details?.shift && <ShiftFacts shift={details.shift} />}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { useSession } from "~/lib/session";
 import { CodeStep } from "./CodeStep";
 import { LocationStep } from "./LocationStep";
 import { NameStep } from "./NameStep";
+import { StraightToWork } from "./StraightToWork";
 import { TrustServerStep } from "./TrustServerStep";
 import { untrustedServer } from "./untrusted-server";
 import { useInvite } from "./use-invite";
@@ -33,6 +34,14 @@ export function JoinScreen(): ReactElement {
   if (step === "location" && session.token) return <LocationStep />;
   if (!invite || !isReady || refusal || step === "code")
     return <CodeStep previous={invite} refusal={refusal} onInvite={go} />;
+  if (details?.work && step !== "name")
+    return (
+      <StraightToWork
+        invite={invite}
+        name={details.returningName}
+        {...details.work}
+      />
+    );
   return (
     <NameStep
       invite={invite}

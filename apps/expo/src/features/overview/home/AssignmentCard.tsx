@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { router } from "expo-router";
 
 import { t } from "@field/rules/platform/translate";
+import { workPath } from "@field/rules/team/work-path";
 
 import {
   Badge,
@@ -24,21 +25,18 @@ const kinds = () =>
       name: t("Phone bank"),
       icon: "phone",
       start: t("Start calling"),
-      route: "/call",
       counted: t("voters contacted"),
     },
     canvass: {
       name: t("Canvass"),
       icon: "map",
       start: t("Start knocking"),
-      route: "/canvass",
       counted: t("voters contacted"),
     },
     petition: {
       name: t("Petition"),
       icon: "edit-3",
       start: t("Collect signatures"),
-      route: "/collect",
       counted: t("valid signatures"),
     },
   }) as const;
@@ -50,10 +48,10 @@ export function AssignmentCard({
   assignment: Assignment;
   isFirst: boolean;
 }): ReactElement {
-  const { id, name, done, attempted, total, isPaused, isComplete } = assignment;
+  const { name, done, attempted, total, isPaused, isComplete } = assignment;
   const kind = kinds()[assignment.kind];
   const color = WORK_COLORS[assignment.kind];
-  const open = () => router.navigate(`${kind.route}/${id}`);
+  const open = () => router.navigate(workPath(assignment));
   return (
     <Card accent={color} aria-label={name}>
       <Row gap="md">
@@ -108,7 +106,9 @@ export function AssignmentCard({
           compact
           label={t("Try a practice call")}
           aria-label={t("Try a practice call: {name}", { name })}
-          onPress={() => router.navigate(`${kind.route}/${id}?step=practice`)}
+          onPress={() =>
+            router.navigate(`${workPath(assignment)}?step=practice`)
+          }
         />
       )}
     </Card>

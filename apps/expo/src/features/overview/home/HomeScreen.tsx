@@ -4,12 +4,14 @@ import { StyleSheet } from "react-native";
 import { router } from "expo-router";
 
 import { t } from "@field/rules/platform/translate";
+import { givenName } from "@field/rules/team/given-name";
 import { initials } from "@field/rules/team/initials";
 
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
 import { MyFollowUps } from "~/features/contacts/follow-ups";
 import { useResumeInterruptedCall } from "~/features/phone/calling";
 import { NoticeList } from "~/features/team/notices";
+import { ComingBack } from "~/features/team/shifts";
 import { useMember } from "~/lib/session";
 import { enableNotifications } from "~/platform/notifications";
 import { corner, TOUCH_SIZE } from "~/styles";
@@ -20,7 +22,7 @@ import { Shortcuts } from "./Shortcuts";
 
 export function HomeScreen(): ReactElement {
   const { displayName, campaignName, photoUrl, role } = useMember();
-  const [firstName] = displayName.split(" ");
+  const firstName = givenName(displayName);
   // Asked here, so that the prompt never interrupts joining.
   useEffect(() => void enableNotifications(), []);
   useResumeInterruptedCall();
@@ -50,6 +52,7 @@ export function HomeScreen(): ReactElement {
             {role === "admin" && <SetupChecklist />}
             <AssignmentList />
             <MyFollowUps />
+            <ComingBack on="home" />
           </>
         }
         right={

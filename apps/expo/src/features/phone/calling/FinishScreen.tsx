@@ -19,6 +19,7 @@ import {
   Text,
 } from "~/components/ui";
 import { syncNow, useOnSynced } from "~/features/platform/outbox";
+import { ComingBack } from "~/features/team/shifts";
 import { api } from "~/lib/api";
 import { formatCount } from "~/lib/format";
 
@@ -138,6 +139,7 @@ export function FinishScreen({
       {recap ? (
         <>
           <OwnWork {...recap} />
+          <ComingBack on="finish" />
           <Followed {...recap} />
           <TeamWork {...recap} />
         </>

@@ -6,6 +6,7 @@ import { signIn } from "~/lib/account";
 import { rest } from "~/lib/api";
 import { endSession, useSession } from "~/lib/session";
 import { clearDownloads } from "~/platform/downloads-folder";
+import { clearReminders } from "~/platform/notifications";
 
 const WAIT_MS = 3000;
 
@@ -97,5 +98,6 @@ export async function switchSession(
   await signIn(token, campaignId);
   if (!earlier || earlier === token) return;
   clearDownloads();
+  await clearReminders();
   void closeSession(earlier);
 }

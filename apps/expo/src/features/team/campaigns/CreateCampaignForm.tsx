@@ -15,6 +15,7 @@ import {
   Select,
 } from "~/components/ui";
 import { fieldFault, postOnce } from "~/lib/api";
+import { useSession } from "~/lib/session";
 import { openNewCampaign } from "./open-campaign";
 
 const levels = () =>
@@ -28,8 +29,17 @@ const STATES = Object.entries(US_STATES).map(([value, label]) => ({
   label,
 }));
 
+/** The name in a sample was made up for them. */
+function ownName(): string {
+  const { account } = useSession.getState();
+  return (
+    account?.memberships.find(({ isSample }) => !isSample)?.displayName ?? ""
+  );
+}
+
 export function CreateCampaignForm(): ReactElement {
   const [name, setName] = useState("");
+  const [displayName, setDisplayName] = useState(ownName);
   const [level, setLevel] = useState<OfficeLevel>("local");
   const [state, setState] = useState<string>();
   const [showsErrors, setShowsErrors] = useState(false);
@@ -39,12 +49,14 @@ export function CreateCampaignForm(): ReactElement {
         name,
         level,
         state,
+        displayName,
       });
       await openNewCampaign(data.id);
     },
   });
   const fault = create.error && fieldFault(create.error);
   const nameFault = fault?.field === "name" ? fault.message : null;
+  const ownNameFault = fault?.field === "displayName" ? fault.message : null;
   return (
     <>
       <Field
@@ -75,12 +87,27 @@ export function CreateCampaignForm(): ReactElement {
         error={showsErrors && !state ? t("Choose a state.") : null}
         onChange={setState}
       />
-      {fault && !nameFault && <Banner tone="error" message={fault.message} />}
+      <Field
+        label="Your name"
+        hint="Volunteers will see it."
+        value={displayName}
+        error={
+          showsErrors && !displayName.trim() ? "Enter your name." : ownNameFault
+        }
+        autoComplete="name"
+        autoCapitalize="words"
+        onChangeText={setDisplayName}
+      />
+      {fault && !nameFault && !ownNameFault && (
+        <Banner tone="error" message={fault.message} />
+      )}
       <Button
         label={t("Create campaign")}
         busy={create.isPending}
         onPress={() =>
-          name.trim() && state ? create.mutate() : setShowsErrors(true)
+          name.trim() && state && displayName.trim()
+            ? create.mutate()
+            : setShowsErrors(true)
         }
       />
     </>

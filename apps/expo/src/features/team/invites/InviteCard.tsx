@@ -39,6 +39,7 @@ export function InviteCard({
           {isOpen && <Icon name="chevron-right" color={palette.muted} />}
         </Row>
         <Text variant="small" tone="muted">
+          {invite.shiftName && `${invite.shiftName} · `}
           {role === "volunteer" ? describeWork(invite) : "For one person"}
           {isOpen && ` · Until ${formatDate(invite.expiresAt)}`}
         </Text>
@@ -52,6 +53,7 @@ export function InviteCard({
         <Row wrap gap="md">
           <Stat value={joined} label={`of ${formatCount(maxUses)} joined`} />
           <Stat value={invite.started} label="started work" />
+          <Stat value={invite.cameBack} label="came back" />
           <Stat
             value={medianSeconds === null ? "–" : formatSeconds(medianSeconds)}
             label="median to join"

@@ -82,7 +82,11 @@ export function InviteOptionsSheet({
             onChangeText={setLimit}
             error={limitError}
           />
-          <WorkChoice chosen={assignmentIds} onChange={setAssignmentIds} />
+          <WorkChoice
+            label="Work on arrival"
+            chosen={assignmentIds}
+            onChange={setAssignmentIds}
+          />
         </>
       ) : (
         <Text tone="muted">

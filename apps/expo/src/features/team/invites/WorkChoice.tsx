@@ -26,25 +26,27 @@ const KIND_HINTS: Record<WorkKind, string> = {
 };
 
 interface WorkChoiceProps {
+  label: string;
   /** Undefined for every open phone bank. */
   chosen: string[] | undefined;
   onChange: (chosen: string[] | undefined) => void;
 }
 
 export function WorkChoice({
+  label,
   chosen,
   onChange,
 }: WorkChoiceProps): ReactElement {
   const open = useQuery(trpc.assignments.open.queryOptions());
   return (
     <FieldFrame
-      label="Work on arrival"
+      label={label}
       hint={
         chosen ? undefined : "Phone banks that you open later are included."
       }
     >
       <PillSwitch
-        label="Work on arrival"
+        label={label}
         options={MODES}
         value={chosen ? "chosen" : "every"}
         onChange={(mode) =>

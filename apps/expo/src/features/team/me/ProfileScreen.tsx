@@ -12,6 +12,7 @@ import { Button, Column, ListRow, Screen, Section } from "~/components/ui";
 import { SyncStatusCard } from "~/features/platform/outbox";
 import { useSession } from "~/lib/session";
 import { AddEmailSheet, signOut } from "../auth";
+import { ComingBack } from "../shifts";
 import { deleteAccount } from "./delete-account";
 import { Devices } from "./Devices";
 import { IdentityCard } from "./IdentityCard";
@@ -29,6 +30,7 @@ export function ProfileScreen(): ReactElement {
         <LanguageSwitch />
       </Section>
       <SpokenLanguages />
+      <ComingBack on="profile" />
       <MapAppearanceChoice />
       <Section label={t("Sync")}>
         <SyncStatusCard />

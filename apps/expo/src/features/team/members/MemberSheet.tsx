@@ -2,7 +2,9 @@
 import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 
+import { formatPhone } from "@field/rules/platform/format-phone";
 import { spacedCode } from "@field/rules/team/invite-code";
+import { describeLanguages, emailOf } from "@field/rules/team/roster-groups";
 
 import {
   Button,
@@ -24,12 +26,14 @@ import { useMemberActions } from "./use-member-actions";
 interface MemberSheetProps {
   member: RosterMember;
   invites: InviteList;
+  onMessage: () => void;
   onClose: () => void;
 }
 
 export function MemberSheet({
   member,
   invites,
+  onMessage,
   onClose,
 }: MemberSheetProps): ReactElement {
   const { id, displayName, role, invite, work } = member;
@@ -55,7 +59,7 @@ export function MemberSheet({
   return (
     <Sheet
       title={displayName}
-      subtitle={member.email ?? "No email added"}
+      subtitle={emailOf(member) ?? "No email added"}
       onClose={onClose}
     >
       <Row wrap gap="md">
@@ -63,6 +67,22 @@ export function MemberSheet({
         <Stat value={member.doors} label="doors" />
         <Stat value={formatAgo(member.lastActiveAt)} label="last active" />
       </Row>
+      <FieldFrame label="Shifts">
+        <Text>
+          {member.shiftsKept} kept, {member.shiftsMissed} missed,{" "}
+          {member.shiftsAhead} ahead
+        </Text>
+      </FieldFrame>
+      {member.mobile && (
+        <FieldFrame label="Mobile">
+          <Text selectable>{formatPhone(member.mobile)}</Text>
+        </FieldFrame>
+      )}
+      {member.languages.length > 0 && (
+        <FieldFrame label="Speaks">
+          <Text>{describeLanguages(member)}</Text>
+        </FieldFrame>
+      )}
       <FieldFrame label="Joined">
         <Text>
           {formatDate(member.joinedAt)}
@@ -86,6 +106,15 @@ export function MemberSheet({
           onChange={actions.changeRole}
         />
       </FieldFrame>
+      {(member.mobile ?? emailOf(member)) && (
+        <Button
+          label="Message them"
+          icon="send"
+          variant="secondary"
+          compact
+          onPress={onMessage}
+        />
+      )}
       {member.codeOnly && (
         <Button
           label="New phone? Make a return code"

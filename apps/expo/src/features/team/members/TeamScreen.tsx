@@ -16,15 +16,25 @@ import { useLive } from "~/lib/use-live";
 import { InviteOptionsSheet } from "../invites/InviteOptionsSheet";
 import { Invites } from "../invites/Invites";
 import { InviteSheet } from "../invites/InviteSheet";
+import { Shifts } from "../shifts/planning/Shifts";
+import { LikelyTwins } from "./LikelyTwins";
 import { Roster } from "./Roster";
 import type { SharedInvite } from "./team-data";
 import { TEAM_CHANGE } from "./team-data";
 
 export function TeamScreen(): ReactElement {
   const isWide = useIsWide();
-  const live = useLive("members", "invites", "attempts", "signatures", "voids");
+  const live = useLive(
+    "members",
+    "invites",
+    "shifts",
+    "attempts",
+    "signatures",
+    "voids",
+  );
   const invites = useQuery({ ...trpc.invites.list.queryOptions(), ...live });
   const roster = useQuery({ ...trpc.members.list.queryOptions(), ...live });
+  const shifts = useQuery({ ...trpc.shifts.list.queryOptions(), ...live });
   const [sheet, setSheet] = useState<SharedInvite | "options" | null>(null);
   const create = useMutation(
     trpc.invites.create.mutationOptions({
@@ -64,10 +74,28 @@ export function TeamScreen(): ReactElement {
           <>
             <TwoPane
               leftWidth={400}
-              left={<Invites invites={list.invites} onOpen={setSheet} />}
+              left={
+                <>
+                  <Invites invites={list.invites} onOpen={setSheet} />
+                  <QueryView query={shifts}>
+                    {(data) => (
+                      <Shifts {...data} members={roster.data?.members ?? []} />
+                    )}
+                  </QueryView>
+                </>
+              }
               right={
                 <QueryView query={roster}>
-                  {({ members }) => <Roster members={members} invites={list} />}
+                  {({ members, twins }) => (
+                    <>
+                      <LikelyTwins twins={twins} members={members} />
+                      <Roster
+                        members={members}
+                        invites={list}
+                        shifts={shifts.data?.shifts ?? []}
+                      />
+                    </>
+                  )}
                 </QueryView>
               }
             />

@@ -7,10 +7,11 @@ export type ListedInvite = InviteList["invites"][number];
 export type SharedInvite = RouterOutputs["invites"]["create"];
 export type RosterMember = RouterOutputs["members"]["list"]["members"][number];
 
-/** The roster and the invites' figures move together. */
+/** The roster, the shifts and the invites' figures move together. */
 export function refreshTeam(): void {
   void queryClient.invalidateQueries(trpc.invites.pathFilter());
   void queryClient.invalidateQueries(trpc.members.pathFilter());
+  void queryClient.invalidateQueries(trpc.shifts.pathFilter());
 }
 
 /** Options for any mutation of the team. */

@@ -1,0 +1,35 @@
+// What an organizer sends from their own device. {firstName} is filled in for each volunteer.
+import { t } from "@field/rules/platform/translate";
+import type { Shift } from "@field/validators/team/invites";
+
+import { formatSpan } from "~/lib/format";
+import { useSession } from "~/lib/session";
+
+type LinkedShift = Shift & { url: string };
+
+function greeting(): string {
+  const { member } = useSession.getState();
+  return t("Hi {volunteer}, this is {organizer} with {campaign}.", {
+    volunteer: "{firstName}",
+    organizer: member?.displayName,
+    campaign: member?.campaignName,
+  });
+}
+
+const facts = (shift: LinkedShift): string =>
+  [
+    shift.name,
+    formatSpan(shift),
+    shift.place ?? t("From home"),
+    shift.url,
+  ].join("\n");
+
+export function askBack(shifts: LinkedShift[]): string {
+  const next = shifts.find(({ start }) => Date.parse(start) > Date.now());
+  const opening = `${greeting()} ${t("Thank you for volunteering. Can you join us again?")}`;
+  return next ? `${opening}\n\n${facts(next)}` : opening;
+}
+
+export function remindOf(shift: LinkedShift): string {
+  return `${greeting()} ${t("See you at your shift!")}\n\n${facts(shift)}`;
+}

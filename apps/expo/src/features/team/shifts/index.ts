@@ -1,0 +1,2 @@
+export { ComingBack } from "./ComingBack";
+export { ShiftFacts } from "./ShiftFacts";
