@@ -5,7 +5,7 @@ import { accessibilityFaults, DESKTOP, expect, tapMap, test } from "../support";
 import { press } from "../support/list-builder";
 import { addSmallTown, townPoint } from "../support/small-town";
 
-test("a list is refreshed into its phone bank, exported, reopened, renamed and deleted", async ({
+test("a list is refreshed into its phone bank, exported, reopened, put back, renamed and deleted", async ({
   campaign,
   open,
 }) => {
@@ -38,6 +38,7 @@ test("a list is refreshed into its phone bank, exported, reopened, renamed and d
   await expect(page.getByRole("dialog").getByTestId("voter-row")).toHaveText([
     /Nova Newcomer/,
   ]);
+  await press(page, "Apply changes");
   await press(page, "Update Tuesday calls");
   await expect(
     page.getByText("Updated: 1 voter added, 0 voters removed"),
@@ -56,7 +57,11 @@ test("a list is refreshed into its phone bank, exported, reopened, renamed and d
 
   await press(page, "Open on the map");
   await expect(page.getByTestId("live-count")).toHaveText("121");
-  await press(page, "Back");
+  await page.goBack();
+  await press(page, /^1 came, 0 went/);
+  await press(page, "Undo this refresh");
+  await press(page, "Done");
+  await expect(page.getByText(/^120 voters · saved/)).toBeVisible();
   await press(page, "Rename");
   await page.getByLabel("List name").fill("Our base");
   await press(page, "Save");

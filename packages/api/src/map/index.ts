@@ -1,6 +1,6 @@
 export { addLayer } from "./layers/add-layer";
 export { readList } from "./lists/read-lists";
-export { matchListFilters } from "./lists/refresh-list";
+export { matchListFilters } from "./lists/match-list";
 export { saveList } from "./lists/save-list";
 export {
   type Bitset,

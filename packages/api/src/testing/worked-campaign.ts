@@ -172,8 +172,13 @@ async function workTheLists(campaign: TestCampaign): Promise<void> {
     note: "Asked at the fair",
   });
 
+  const supportersId = await create("/lists", {
+    name: "Supporters",
+    filters: { statedSupport: [5] },
+  });
   const caller = await joinByCode(campaign, "Test Caller");
   const [talkId] = await logResults(caller, assignmentId);
+  await admin.ok("POST", `/lists/${supportersId}/refresh`);
   await admin.ok("PATCH", `/conversations/${talkId}`, {
     ownerId: admin.memberId,
     done: true,

@@ -48,15 +48,32 @@ export const listVoterIdsSchema = z.object({
 });
 export type ListVoterIds = z.infer<typeof listVoterIdsSchema>;
 
-export const listRefreshSchema = z.object({
+export const shownChangeSchema = z.object({
   count: z.number(),
   /** `voters` holds the first 100. */
   came: z.object({ count: z.number(), voters: z.array(voterSchema) }),
   went: z.object({ count: z.number(), voters: z.array(voterSchema) }),
+});
+export type ShownChange = z.infer<typeof shownChangeSchema>;
+
+export const listRefreshSchema = shownChangeSchema.extend({
   /** Those who came and were put in one of the list's turfs, because it has their building. */
   joinedTurfs: z.number(),
 });
 export type ListRefresh = z.infer<typeof listRefreshSchema>;
+
+export const pastRefreshSchema = z.object({
+  id: z.string(),
+  refreshedAt: z.string(),
+  came: z.number(),
+  went: z.number(),
+  isUndone: z.boolean(),
+  canUndo: z.boolean(),
+});
+export type PastRefresh = z.infer<typeof pastRefreshSchema>;
+
+export const listAreaSchema = z.object({ id: z.string(), name: z.string() });
+export type ListArea = z.infer<typeof listAreaSchema>;
 
 export const createdListSchema = savedListSchema.pick({
   id: true,

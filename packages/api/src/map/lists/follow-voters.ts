@@ -2,7 +2,7 @@ import { arrayContains, sql } from "drizzle-orm";
 
 import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { savedList } from "@field/db/schema/map/lists";
+import { listRefresh, savedList } from "@field/db/schema/map/lists";
 
 import { mergedOrdinals } from "../../voters";
 import type { VoterMerge } from "../../voters";
@@ -16,6 +16,11 @@ export async function dropFromLists(
     `update saved_list set (voter_ordinals, count) = (
        select coalesce(array_agg(ordinal), '{}'), count(*) from unnest(voter_ordinals) as ordinal where ordinal <> all ($2))
      where campaign_id = $1 and exists (select from unnest(voter_ordinals) as ordinal where ordinal = any ($2))`,
+    [scope.campaignId, ordinals],
+  );
+  await scope.sql(
+    `update list_refresh set earlier_ordinals = array(select unnest(earlier_ordinals) except select unnest($2::int[]) order by 1)
+     where campaign_id = $1 and exists (select from unnest(earlier_ordinals) as ordinal where ordinal = any ($2))`,
     [scope.campaignId, ordinals],
   );
 }
@@ -37,6 +42,17 @@ export async function mergeInLists(
         scope,
         savedList,
         arrayContains(voterOrdinals, [merge.gone.ordinal]),
+      ),
+    );
+  const { earlierOrdinals } = listRefresh;
+  await scope.db
+    .update(listRefresh)
+    .set({ earlierOrdinals: mergedOrdinals(earlierOrdinals, merge) })
+    .where(
+      ofCampaign(
+        scope,
+        listRefresh,
+        arrayContains(earlierOrdinals, [merge.gone.ordinal]),
       ),
     );
 }

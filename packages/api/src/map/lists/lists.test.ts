@@ -1,6 +1,15 @@
 import { expect, test } from "vitest";
 
-import { addTestLayer, newCampaign } from "../../testing";
+import { townStreetFile } from "@field/geo/sample-town/town-street-file";
+import { readStreetFile } from "@field/geo/streets/read-street-file";
+
+import {
+  addTestLayer,
+  importVoterFile,
+  inventVoterFile,
+  newCampaign,
+  newPhoneBank,
+} from "../../testing";
 
 const GREENS = { name: "Greens", filters: { parties: ["Green"] } };
 
@@ -24,6 +33,84 @@ test("a list keeps its voters until it is refreshed, which says who came and wen
     went: { count: 1, voters: [{ id: leaving.id }] },
   });
   expect(await inList()).toBe(3);
+});
+
+test("a refresh is previewed, recorded and undone, even after one that changed nothing", async () => {
+  const { admin, addVoters } = await newCampaign();
+  const { lists, voters } = admin.trpc;
+  const [leaving, deleted, staying] = await addVoters(
+    Array(3).fill({ party: "Green" }),
+  );
+  const { id } = await lists.create.mutate(GREENS);
+  const [arrival] = await addVoters([{ party: "Green" }]);
+  await voters.correct.mutate({ id: leaving.id, changes: { party: "Other" } });
+  const change = {
+    count: 3,
+    came: { count: 1, voters: [{ id: arrival.id }] },
+    went: { count: 1, voters: [{ id: leaving.id }] },
+  };
+  expect(await lists.previewRefresh.query({ id })).toMatchObject(change);
+  expect((await lists.get.query({ id })).voterIds).toContain(leaving.id);
+
+  await Promise.all([1, 2].map(() => lists.refresh.mutate({ id })));
+  const { refreshes } = await lists.refreshes.query({ id });
+  expect(refreshes).toMatchObject([{ came: 1, went: 1, canUndo: true }]);
+  const refresh = { id: refreshes[0].id };
+  expect(await lists.pastRefresh.query(refresh)).toMatchObject(change);
+
+  await voters.remove.mutate({ id: deleted.id });
+  await lists.undoRefresh.mutate(refresh);
+  expect(await lists.get.query({ id })).toMatchObject({
+    count: 2,
+    voterIds: [leaving.id, staying.id],
+    refreshedAt: null,
+  });
+  await expect(lists.undoRefresh.mutate(refresh)).rejects.toThrow(
+    "already been undone",
+  );
+  await lists.remove.mutate({ id });
+});
+
+test("a list of ZIP points keeps its people, and its areas' names, once streets place them", async () => {
+  const { admin } = await newCampaign();
+  const { lists, layers } = admin.trpc;
+  const streets = townStreetFile();
+  const { edges } = await readStreetFile(streets);
+  await importVoterFile(
+    admin,
+    [...inventVoterFile(edges, { rows: 40 })].join(""),
+  );
+  const { areas } = await layers.shapes.query({ id: "zip" });
+  const { id, count } = await lists.create.mutate({
+    name: "By ZIP",
+    filters: { areaIds: areas.map((area) => area.id) },
+  });
+  await admin.upload("/streets", { name: "streets.zip", content: streets });
+  expect((await layers.list.query()).zipOnlyVoters).toBeLessThan(count);
+  expect(await lists.refresh.mutate({ id })).toMatchObject({
+    count,
+    went: { count: 0 },
+  });
+  expect((await lists.areas.query({ id })).areas).toEqual(
+    areas.map((area) => ({ id: area.id, name: `ZIP ${area.label}` })),
+  );
+});
+
+test("a list's count equals its contents while a voter is inactive, and once they are restored", async () => {
+  const bank = await newPhoneBank(3);
+  const { admin } = bank.campaign;
+  const caller = await bank.addCaller();
+  const [voter] = (await caller.claim()).calls[0].voters;
+  await caller.log(voter, "talked");
+  const counts = async () => {
+    const list = await admin.trpc.lists.get.query({ id: bank.listId });
+    const { lists } = await admin.ok("GET", "/lists");
+    return [lists[0].count, list.count, list.voterIds.length];
+  };
+  await admin.trpc.voters.remove.mutate({ id: voter.id });
+  expect(await counts()).toEqual([2, 2, 2]);
+  await admin.trpc.voters.restore.mutate({ id: voter.id });
+  expect(await counts()).toEqual([3, 3, 3]);
 });
 
 test("a list whose layer was deleted is not emptied by a refresh", async () => {

@@ -8,9 +8,9 @@ const SLICE = `
   from saved_list, width_bucket($3::int, voter_ordinals) as passed where campaign_id = $1 and id = $2`;
 
 const IDS =
-  "select id from voter where campaign_id = $1 and ordinal = any ($2::int[]) order by ordinal";
+  "select id from voter where campaign_id = $1 and active and ordinal = any ($2::int[]) order by ordinal";
 
-/** One page of a list's voters, in the order in which they were imported. */
+/** One page of a list's active voters, in the order in which they were imported. */
 export async function pageVoterIds(
   { sql, campaignId }: CampaignScope,
   listId: string,

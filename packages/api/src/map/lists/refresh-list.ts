@@ -1,20 +1,20 @@
-import { sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
-import { savedList } from "@field/db/schema/map/lists";
-import type { Filters } from "@field/validators/map/filters";
-import type { ListRefresh } from "@field/validators/map/lists";
+import { ofCampaign } from "@field/db";
+import type { CampaignScope } from "@field/db";
+import { listRefresh, savedList } from "@field/db/schema/map/lists";
+import type { ListRefresh, ShownChange } from "@field/validators/map/lists";
 
 import { domainEvent } from "../../platform/domain-event";
 import { found, refuse } from "../../platform/errors";
 import type { Transact } from "../../platform/services";
-import { readVoters } from "../../voters";
-import { bitsetOf, ordinalsOf, without } from "../voter-index/columns/bitset";
-import type { IndexReader } from "../voter-index/evaluate-filters";
-import { withFilters } from "../voter-index/evaluate-filters";
+import { openIndex } from "../voter-index/open-index";
 import { readListOrdinals } from "../voter-index/read-list-ordinals";
-import { areaLayers } from "../voter-index/reading/area-layers";
-import type { VoterIndex } from "../voter-index/voter-index";
-import { isList, readList } from "./read-lists";
+import type { ListChange } from "./match-list";
+import { changeBetween, matchList } from "./match-list";
+import type { ListReader } from "./read-lists";
+import { isList } from "./read-lists";
+import { isRefresh, showChange } from "./read-refreshes";
 import { listMembers } from "./save-list";
 
 /** A refresh brought these voters. The answer is how many of them joined a turf. */
@@ -23,93 +23,141 @@ export const listGrew = domainEvent<
   number
 >();
 
-const VOTERS_SHOWN = 100;
+type ListState = Pick<
+  typeof savedList.$inferSelect,
+  "revision" | "count" | "refreshedAt"
+>;
+
+async function lockList(scope: CampaignScope, id: string): Promise<ListState> {
+  const { revision, count, refreshedAt } = savedList;
+  const [list] = await scope.db
+    .select({ revision, count, refreshedAt })
+    .from(savedList)
+    .where(isList(scope, id))
+    .for("update");
+  return found(list, "list");
+}
+
+/** `record` runs just before the list is saved, and gives its new date. If the list changed meanwhile, it is planned again. */
+async function changeList(
+  { transact }: ListReader,
+  id: string,
+  plan: () => Promise<ListChange>,
+  record: (
+    scope: CampaignScope,
+    change: ListChange,
+    list: ListState,
+  ) => Promise<Date | null>,
+): Promise<ListRefresh> {
+  for (;;) {
+    const seen = await transact((scope) => lockList(scope, id));
+    const change = await plan();
+    // First, since once the list is saved a repeat finds no newcomers. Joining twice adds nobody.
+    const [joinedTurfs = 0] = await listGrew.announce(
+      transact,
+      id,
+      change.came,
+    );
+    const shown = await transact(async (scope) => {
+      const list = await lockList(scope, id);
+      if (list.revision !== seen.revision || list.count !== seen.count) return;
+      const refreshedAt = await record(scope, change, list);
+      await scope.db
+        .update(savedList)
+        .set({
+          ...listMembers(change.ordinals),
+          refreshedAt,
+          revision: list.revision + 1,
+        })
+        .where(isList(scope, id));
+      return showChange(scope, change);
+    });
+    if (shown) return { ...shown, joinedTurfs };
+  }
+}
+
+export async function previewRefresh(
+  reader: ListReader,
+  id: string,
+): Promise<ShownChange> {
+  const change = await matchList(reader, id);
+  return reader.transact((scope) => showChange(scope, change));
+}
 
 /** Runs a list's filters again, keeps the result, gives its turfs their newcomers, and says who came and went. */
-export async function refreshList(
-  reader: IndexReader & { transact: Transact },
-  id: string,
+export function refreshList(
+  reader: ListReader,
+  listId: string,
 ): Promise<ListRefresh> {
-  const filters = await filtersOf(reader.transact, id);
-  // As stored: the index's own copy still has the bits of deleted voters, which no filter can see.
-  const listed = found(
-    await reader.transact((scope) => readListOrdinals(scope, id)),
-    "list",
-  );
-  const { members, came, went } = await withFilters(
+  return changeList(
     reader,
-    filters,
-    ({ index, matching }) => {
-      checkSourcesRemain(index, filters);
-      const before = bitsetOf(listed, index.capacity);
-      return {
-        members: listMembers(ordinalsOf(matching)),
-        came: ordinalsOf(without(matching, before)),
-        went: ordinalsOf(without(before, matching)),
-      };
+    listId,
+    () => matchList(reader, listId),
+    async (scope, { came, went, count }, { revision, refreshedAt }) => {
+      // One that changes nothing leaves the last real one to be undone.
+      if (came.length + went.length === 0) return scope.now;
+      const earlier = await readListOrdinals(scope, listId);
+      await scope.db
+        .update(listRefresh)
+        .set({ earlierOrdinals: null })
+        .where(ofCampaign(scope, listRefresh, eq(listRefresh.listId, listId)));
+      await scope.db.insert(listRefresh).values({
+        campaignId: scope.campaignId,
+        listId,
+        revision,
+        count,
+        came: listMembers(came).voterOrdinals,
+        went: listMembers(went).voterOrdinals,
+        refreshedAt: scope.now,
+        earlierOrdinals: listMembers(earlier!).voterOrdinals,
+        earlierRefreshedAt: refreshedAt,
+      });
+      return scope.now;
     },
   );
-
-  // First, since once the list is saved a repeat finds no newcomers. Joining twice adds nobody.
-  const [joinedTurfs = 0] = await listGrew.announce(reader.transact, id, came);
-  return reader.transact(async (scope) => {
-    await scope.db
-      .update(savedList)
-      .set({
-        ...members,
-        refreshedAt: scope.now,
-        revision: sql`${savedList.revision} + 1`,
-      })
-      .where(isList(scope, id));
-    const shown = async (ordinals: Int32Array) => ({
-      count: ordinals.length,
-      voters: await readVoters(scope, [...ordinals.subarray(0, VOTERS_SHOWN)]),
-    });
-    return {
-      count: members.count,
-      came: await shown(came),
-      went: await shown(went),
-      joinedTurfs,
-    };
-  });
 }
 
-/** Whom a refresh would put on the list, in ascending order. The list stays as it is. */
-export async function matchListFilters(
-  reader: IndexReader & { transact: Transact },
+export async function undoRefresh(
+  reader: ListReader,
   id: string,
-): Promise<number[]> {
-  const filters = await filtersOf(reader.transact, id);
-  return withFilters(reader, filters, ({ index, matching }) => {
-    checkSourcesRemain(index, filters);
-    return Array.from(ordinalsOf(matching));
-  });
-}
-
-async function filtersOf(transact: Transact, id: string): Promise<Filters> {
-  const { filters } = await transact((scope) => readList(scope, id));
-  if (filters) return filters;
-  throw refuse(
-    "BAD_REQUEST",
-    "This list was made from chosen voters, so it has no filters to run again.",
-  );
-}
-
-/** Without this, deleting a layer or another list would quietly empty or swell this one. */
-function checkSourcesRemain(
-  index: VoterIndex,
-  { areaIds = [], inLists = [], notInLists = [] }: Filters,
-): void {
-  const prefixes = areaLayers(index).map(({ info }) => info.areaPrefix);
-  const layerIsGone = areaIds.some(
-    (area) => !prefixes.some((prefix) => area.startsWith(prefix)),
-  );
-  const listIsGone = [...inLists, ...notInLists].some(
-    (id) => !index.lists.some((list) => list.id === id),
-  );
-  if (!layerIsGone && !listIsGone) return;
-  throw refuse(
-    "CONFLICT",
-    `This list's filters use a ${layerIsGone ? "map layer" : "list"} that has been deleted. Open it on the map and save it again.`,
+): Promise<ListRefresh> {
+  const read = () =>
+    reader.transact(async (scope) => {
+      const [row] = await scope.db
+        .select()
+        .from(listRefresh)
+        .where(isRefresh(scope, id));
+      return found(row, "refresh");
+    });
+  const { listId, earlierRefreshedAt } = await read();
+  return changeList(
+    reader,
+    listId,
+    async () => {
+      const { earlierOrdinals, undoneAt } = await read();
+      if (!earlierOrdinals)
+        throw refuse(
+          "CONFLICT",
+          undoneAt
+            ? "This refresh has already been undone."
+            : "Only a list's latest refresh can be undone.",
+        );
+      const listed = await reader.transact((scope) =>
+        readListOrdinals(scope, listId),
+      );
+      const index = await openIndex(reader.services, reader.member.campaignId);
+      return changeBetween(
+        index,
+        listed ?? [],
+        Int32Array.from(earlierOrdinals),
+      );
+    },
+    async (scope) => {
+      await scope.db
+        .update(listRefresh)
+        .set({ earlierOrdinals: null, undoneAt: scope.now })
+        .where(isRefresh(scope, id));
+      return earlierRefreshedAt;
+    },
   );
 }

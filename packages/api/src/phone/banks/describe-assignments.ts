@@ -102,22 +102,26 @@ export async function previewList(
   reader: IndexReader & { transact: Transact },
   listId: string,
 ): Promise<ListPreview> {
-  const { count } = await reader.transact((scope) => readList(scope, listId));
+  await reader.transact((scope) => readList(scope, listId));
   const members = new Map<string, number[]>();
   for (const [group, read] of Object.entries(GROUP_MEMBERS))
     members.set(group, await reader.transact(read));
-  return withFilters(reader, { inLists: [listId] }, ({ index, matching }) => {
-    const { hasPhone, supportScore } = index.voters;
-    return {
-      total: count,
-      withPhone: countBits(both(matching, hasPhone.bits)),
-      hasScores: countBits(both(matching, supportScore.known())) > 0,
-      groups: mapValues(
-        GROUP_MEMBERS,
-        (_, group) =>
-          members.get(group)!.filter((ordinal) => hasBit(matching, ordinal))
-            .length,
-      ),
-    };
-  });
+  return withFilters(
+    reader,
+    { inLists: [listId] },
+    ({ index, matching, count }) => {
+      const { hasPhone, supportScore } = index.voters;
+      return {
+        total: count,
+        withPhone: countBits(both(matching, hasPhone.bits)),
+        hasScores: countBits(both(matching, supportScore.known())) > 0,
+        groups: mapValues(
+          GROUP_MEMBERS,
+          (_, group) =>
+            members.get(group)!.filter((ordinal) => hasBit(matching, ordinal))
+              .length,
+        ),
+      };
+    },
+  );
 }

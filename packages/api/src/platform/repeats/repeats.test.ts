@@ -282,6 +282,7 @@ test("the only members' POST routes with no requestId are those that can make no
       "/integrations/plaid/link",
       "/layers/preview",
       "/layers/{id}/results/remove",
+      "/list-refreshes/{id}/undo",
       "/lists/{id}/refresh",
       "/lists/{listId}/dispatch-turfs",
       "/me/devices/link",

@@ -3,7 +3,7 @@ import type { UseQueryOptions, UseQueryResult } from "@tanstack/react-query";
 import { skipToken, useQueries, useQuery } from "@tanstack/react-query";
 
 import type { DrawableArea } from "@field/rules/map/layer-areas";
-import { layerAreas } from "@field/rules/map/layer-areas";
+import { areaName, layerAreas } from "@field/rules/map/layer-areas";
 import type { Layer } from "@field/validators/map/layers";
 
 import { api } from "~/lib/api";
@@ -11,11 +11,8 @@ import { useBuilder } from "./builder-store";
 import { isOutlined } from "./is-outlined";
 
 export interface NamedArea extends DrawableArea {
-  /** The label as it reads in a sentence: "Precinct 12" where the map says "12". */
   name: string;
 }
-
-const KIND_WORDS = { precinct: "Precinct", district: "District", zip: "ZIP" };
 
 async function fetchAreas(
   { id, kind }: Layer,
@@ -24,9 +21,7 @@ async function fetchAreas(
   return layerAreas(await api.layers.shapes.query({ id, areaIds })).map(
     (area) => ({
       ...area,
-      name: /^\d/.test(area.label)
-        ? `${KIND_WORDS[kind]} ${area.label}`
-        : area.label,
+      name: areaName(kind, area.label),
     }),
   );
 }

@@ -24,6 +24,7 @@ import { saveDownload } from "~/platform/files";
 import { space } from "~/styles";
 import { TagSheet } from "../tags";
 import { ListSentence } from "./ListSentence";
+import { PastRefreshes } from "./PastRefreshes";
 import { RefreshSheet } from "./RefreshSheet";
 
 const WORK = [
@@ -61,12 +62,7 @@ async function remove({ id, name }: SavedListDetail) {
 export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
   const { id, name } = list;
   const [tagging, setTagging] = useState(false);
-  const refresh = useMutation(
-    trpc.lists.refresh.mutationOptions({
-      onSuccess: refetchVoters,
-      onError: toastError,
-    }),
-  );
+  const [refreshing, setRefreshing] = useState(false);
   const download = useMutation({
     mutationFn: () =>
       saveDownload(
@@ -78,7 +74,7 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
   const rows = { paddingVertical: space.xs, gap: 0 };
   return (
     <Column>
-      {list.filters && <ListSentence filters={list.filters} />}
+      {list.filters && <ListSentence id={id} filters={list.filters} />}
       <Section label="Put it to work">
         <Card style={rows}>
           {WORK.map(({ path, ...row }, at) => (
@@ -102,11 +98,10 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
           {list.filters && (
             <ListRow
               title="Refresh"
-              subtitle="Run its filters again on today's voters"
+              subtitle="See who would come and go today"
               icon="refresh-cw"
               divider
-              trailing={refresh.isPending && <Loading />}
-              onPress={() => refresh.isPending || refresh.mutate({ id })}
+              onPress={() => setRefreshing(true)}
             />
           )}
           <ListRow
@@ -135,6 +130,7 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
           />
         </Card>
       </Section>
+      <PastRefreshes listId={id} />
       {tagging && (
         <TagSheet
           title="Tag everyone on this list"
@@ -142,12 +138,8 @@ export function ListActions({ list }: { list: SavedListDetail }): ReactElement {
           onClose={() => setTagging(false)}
         />
       )}
-      {refresh.data && (
-        <RefreshSheet
-          listId={id}
-          refresh={refresh.data}
-          onClose={refresh.reset}
-        />
+      {refreshing && (
+        <RefreshSheet listId={id} onClose={() => setRefreshing(false)} />
       )}
     </Column>
   );
