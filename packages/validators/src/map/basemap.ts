@@ -11,13 +11,20 @@ export const streetsInViewSchema = z.object({
     longitudeSchema,
     latitudeSchema,
   ]),
+  majorOnly: z.boolean().optional(),
 });
+
+export const townSchema = z.object({
+  name: z.string(),
+  at: z.tuple([z.number(), z.number()]),
+});
+export type Town = z.infer<typeof townSchema>;
 
 export const tilesSchema = z.object({ theme: z.enum(MAP_THEME_NAMES) });
 
 export const tileCreditSchema = z.object({
   ...tilesSchema.shape,
-  ...streetsInViewSchema.shape,
+  bounds: streetsInViewSchema.shape.bounds,
   zoom: z.int().min(0).max(22),
 });
 export type TileView = z.infer<typeof tileCreditSchema>;

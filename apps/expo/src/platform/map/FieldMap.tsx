@@ -86,7 +86,10 @@ export function FieldMap(props: FieldMapProps): ReactElement {
           gap="sm"
           style={[
             styles.controls,
-            { bottom: (insets.bottom ?? 0) + CREDIT_ROOM },
+            {
+              bottom:
+                (insets.bottom ?? 0) + (insets.buttons ?? 0) + CREDIT_ROOM,
+            },
           ]}
         >
           {isWide && (

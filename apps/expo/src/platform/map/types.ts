@@ -59,6 +59,8 @@ export interface MapInsets {
   bottom?: number;
   /** The height of a toolbar that stands `CREDIT_ROOM` above `bottom`. */
   toolbar?: number;
+  /** Lifts the map's own buttons, where the toolbar leaves them no room beside it. */
+  buttons?: number;
 }
 
 /** What is drawn. Memoize arrays and maps: a new one is uploaded again. */

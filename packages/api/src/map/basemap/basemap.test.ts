@@ -70,6 +70,42 @@ test("a view with too many streets to draw gets the main roads alone", async () 
   expect(await streetNames(campaign)).toEqual(["Main Hwy"]);
 });
 
+test("a road's blocks are joined, whichever way each runs", async () => {
+  const campaign = await newCampaign();
+  const [a, b, c, d] = [-87.06, -87.05, -87.04, -87.03].map(
+    (lng): [number, number] => [lng, 30.55],
+  );
+  await addStreets(campaign, [
+    ...[
+      [b, c],
+      [d, c],
+      [a, b],
+    ].map((line) => ({ name: "Main Hwy", major: true, line })),
+    { line: [a, b] },
+  ]);
+  expect(
+    await campaign.admin.trpc.basemap.streets.query({
+      bounds,
+      majorOnly: true,
+    }),
+  ).toEqual({
+    streets: [{ name: "Main Hwy", major: true, line: [a, b, c, d] }],
+  });
+});
+
+test("towns come from the voters' cities, unmoved by a stray pin or a misspelling", async () => {
+  const { admin, addVoters } = await newCampaign();
+  await addVoters([
+    { city: "MILTON", lng: -87.04, lat: 30.63 },
+    { city: "Milton", lng: -87.03, lat: 30.64 },
+    { city: "MILTON", lng: -80, lat: 40 },
+    { city: "MILTN", lng: -87.04, lat: 30.63 },
+  ]);
+  expect(await admin.ok("GET", "/basemap/towns")).toEqual({
+    towns: [{ name: "Milton", at: [-87.03, 30.64] }],
+  });
+});
+
 test("with no Google key there are no tiles", async () => {
   const { admin } = await newCampaign();
   expect(await admin.trpc.basemap.tiles.query({ theme: "day" })).toEqual({

@@ -5,6 +5,7 @@ import {
   tileCreditSchema,
   tileSourceSchema,
   tilesSchema,
+  townSchema,
 } from "@field/validators/map/basemap";
 import { drawnStreetSchema } from "@field/validators/voters/streets";
 
@@ -16,6 +17,7 @@ import { googleLogo } from "./google-logo";
 import type { GoogleTiles } from "./google-tiles";
 import { googleTiles } from "./google-tiles";
 import { streetsInView } from "./streets-in-view";
+import { findTowns } from "./towns";
 
 const tilesOf = perServer(({ settings }) => {
   const { GOOGLE_TILES_URL, GOOGLE_TILES_KEY, PUBLIC_URL } = settings;
@@ -44,10 +46,16 @@ export const basemapRouter = router({
     .input(streetsInViewSchema)
     .output(z.object({ streets: z.array(drawnStreetSchema) }))
     .query(async ({ ctx, input }) => ({
-      streets: await ctx.transact(
-        (scope) => streetsInView(scope, input.bounds),
-        { readOnly: true },
-      ),
+      streets: await ctx.transact((scope) => streetsInView(scope, input), {
+        readOnly: true,
+      }),
+    })),
+
+  towns: memberProcedure("admin")
+    .meta(rest("GET", "/basemap/towns"))
+    .output(z.object({ towns: z.array(townSchema) }))
+    .query(async ({ ctx }) => ({
+      towns: await ctx.transact(findTowns, { readOnly: true }),
     })),
 
   tiles: memberProcedure()

@@ -9,7 +9,14 @@ import type { MapThemeName } from "@field/validators/platform/enums";
 
 import { AREA_LABEL } from "./area-label";
 
-const SOURCES = ["streets", "areas", "labels", "draft", "dots"] as const;
+const SOURCES = [
+  "streets",
+  "towns",
+  "areas",
+  "labels",
+  "draft",
+  "dots",
+] as const;
 export type SourceName = (typeof SOURCES)[number];
 
 function byZoom(...stops: number[]): ExpressionSpecification {
@@ -20,14 +27,42 @@ function byRank(major: number, minor: number): ExpressionSpecification {
   return ["case", ["get", "major"], major, minor];
 }
 
-/** At full size, a town's dots run together into one blot. */
+/** Each stop is a zoom, then the values for a main road and for a street. */
+function byZoomAndRank(
+  ...stops: [number, number, number][]
+): ExpressionSpecification {
+  const ranked = stops.flatMap(([zoom, major, minor]) => [
+    zoom,
+    byRank(major, minor),
+  ]);
+  return [
+    "interpolate",
+    ["linear"],
+    ["zoom"],
+    ...ranked,
+  ] as ExpressionSpecification;
+}
+
+function streetWidth(edges: number): ExpressionSpecification {
+  return byZoomAndRank(
+    [8, 0.8 + edges, 0.4],
+    [11, 1.6 + edges, 0.6 + edges / 2],
+    [14, 3 + edges, 1.3 + edges],
+    [16, 8 + edges, 5 + edges],
+    [19, 34 + edges, 24 + edges],
+  );
+}
+
+/** From further out, a town's name hides an area's. Nearer, it makes way. */
+const TOWNS_LEAD_UNTIL = 11;
+
 function smallerFromAfar(size: string): ExpressionSpecification {
   return [
     "interpolate",
     ["linear"],
     ["zoom"],
     11.5,
-    ["*", 0.3, ["get", size]],
+    ["*", ["get", "farScale"], ["get", size]],
     14,
     ["get", size],
   ];
@@ -39,6 +74,49 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
   const font = ["Albert Sans SemiBold", "Albert Sans"];
   const { far, near, captionScale } = AREA_LABEL;
   const halo = { "text-halo-color": theme.halo, "text-halo-width": 1.4 };
+
+  const streetNames = (major: boolean): LayerSpecification => ({
+    id: major ? "road-names" : "street-names",
+    source: "streets",
+    type: "symbol",
+    minzoom: major ? 9 : 13.5,
+    filter: ["==", ["get", "major"], major],
+    layout: {
+      "symbol-placement": "line",
+      "text-field": ["get", "name"],
+      "text-font": font,
+      "text-size": major ? 12 : 11,
+    },
+    paint: { "text-color": theme.text, ...halo },
+  });
+  const townNames = (minzoom: number, maxzoom: number): LayerSpecification => ({
+    id: minzoom ? "towns-near" : "towns",
+    source: "towns",
+    type: "symbol",
+    minzoom,
+    maxzoom,
+    layout: {
+      "symbol-sort-key": ["get", "rank"],
+      "text-field": ["get", "name"],
+      "text-font": font,
+      "text-size": byZoom(7, 11, 13, 16),
+      "text-transform": "uppercase",
+      "text-letter-spacing": 0.14,
+      "text-variable-anchor": [
+        "center",
+        "bottom",
+        "top",
+        "left",
+        "right",
+        "bottom-left",
+        "bottom-right",
+        "top-left",
+        "top-right",
+      ],
+      "text-radial-offset": minzoom ? 2 : 0.5,
+    },
+    paint: { "text-color": theme.text, ...halo, "text-halo-width": 2 },
+  });
 
   const layers: LayerSpecification[] = [
     {
@@ -60,26 +138,36 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
         "fill-antialias": false,
       },
     },
+    // A light line and a dark one together, so that one of them shows on any shade.
+    {
+      id: "street-edges",
+      source: "streets",
+      type: "line",
+      layout: { "line-join": "round" },
+      paint: {
+        "line-color": theme.streetEdge,
+        "line-opacity": byZoomAndRank([11, 0.6, 0.35], [14, 0.6, 0.5]),
+        "line-width": streetWidth(1.6),
+      },
+    },
     {
       id: "streets",
       source: "streets",
       type: "line",
+      layout: { "line-join": "round" },
       paint: {
-        "line-color": theme.text,
-        "line-opacity": byZoom(11, 0.1, 15, 0.14),
-        "line-width": [
+        // At street level the fills have thinned, and a wide bright line would outshine the pins.
+        "line-color": [
           "interpolate",
           ["linear"],
           ["zoom"],
-          11,
-          byRank(1.2, 0.5),
-          14,
-          byRank(3, 1.2),
-          16,
-          byRank(8, 5),
-          19,
-          byRank(34, 24),
+          13.5,
+          theme.streetFar,
+          15.5,
+          theme.streetNear,
         ],
+        "line-opacity": byZoomAndRank([11, 0.9, 0.55], [15, 1, 1]),
+        "line-width": streetWidth(0),
       },
     },
     {
@@ -88,8 +176,8 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
       type: "line",
       paint: {
         "line-color": theme.border,
-        "line-opacity": byZoom(9, 0.3, 13, 0.7),
-        "line-width": byZoom(9, 0.5, 14, 1.4),
+        "line-opacity": byZoom(9, 0.3, 11.5, 0.85),
+        "line-width": byZoom(9, 0.5, 12, 1.8),
       },
     },
     {
@@ -106,19 +194,8 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
       layout: { "line-join": "round", "line-cap": "round" },
       paint: { "line-color": theme.selected, "line-width": 2.5 },
     },
-    {
-      id: "street-names",
-      source: "streets",
-      type: "symbol",
-      minzoom: 14.5,
-      layout: {
-        "symbol-placement": "line",
-        "text-field": ["get", "name"],
-        "text-font": font,
-        "text-size": 11,
-      },
-      paint: { "text-color": theme.streetName, ...halo },
-    },
+    streetNames(false),
+    streetNames(true),
     {
       id: "dots",
       source: "dots",
@@ -130,6 +207,7 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
         "circle-stroke-width": smallerFromAfar("ringWidth"),
       },
     },
+    townNames(TOWNS_LEAD_UNTIL, 14.5),
     {
       id: AREA_LABEL.layer,
       source: "labels",
@@ -148,6 +226,7 @@ export function mapStyle(name: MapThemeName): StyleSpecification {
       },
       paint: { "text-color": theme.text, ...halo },
     },
+    townNames(0, TOWNS_LEAD_UNTIL),
     {
       id: "draft-corners",
       source: "draft",

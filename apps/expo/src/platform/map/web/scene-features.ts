@@ -1,9 +1,11 @@
+import { clamp } from "es-toolkit";
 import type { Feature, Geometry } from "geojson";
 
 import type { LngLat } from "@field/rules/platform/bounds";
 import { boundsOf } from "@field/rules/platform/bounds";
 import { innerPointOf } from "@field/rules/platform/inner-point";
 import type { MapTheme } from "@field/rules/platform/map-themes";
+import type { Town } from "@field/validators/map/basemap";
 
 import type { RouterOutputs } from "~/lib/api";
 import { pinLook } from "../pin-look";
@@ -45,12 +47,16 @@ export function labelFeatures(
   });
 }
 
+const UNCROWDED_DOTS = 200;
+
 export function dotFeatures(
   theme: MapTheme,
   dots: readonly MapPin[] = [],
 ): Feature[] {
+  // At full size, a town's dots run together into one blot. A few need not shrink.
+  const farScale = clamp(Math.sqrt(UNCROWDED_DOTS / dots.length), 0.5, 1);
   return dots.map((dot) =>
-    point(dot.at, { id: dot.id, ...pinLook(dot, theme) }),
+    point(dot.at, { id: dot.id, farScale, ...pinLook(dot, theme) }),
   );
 }
 
@@ -60,6 +66,10 @@ export function streetFeatures(
   return streets.map(({ line, ...properties }) =>
     feature({ type: "LineString", coordinates: line }, properties),
   );
+}
+
+export function townFeatures(towns: readonly Town[] = []): Feature[] {
+  return towns.map(({ name, at }, rank) => point(at, { name, rank }));
 }
 
 export function draftFeatures(corners: readonly LngLat[] = []): Feature[] {

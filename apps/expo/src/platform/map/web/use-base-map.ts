@@ -7,8 +7,9 @@ import { t } from "@field/rules/platform/translate";
 import type { MapThemeName } from "@field/validators/platform/enums";
 
 import { trpc } from "~/lib/api";
+import { useSession } from "~/lib/session";
 import type { MapStreet, MapView } from "../types";
-import { streetFeatures } from "./scene-features";
+import { streetFeatures, townFeatures } from "./scene-features";
 import { fillSource } from "./use-scene";
 
 export interface BaseMapSource {
@@ -16,10 +17,11 @@ export interface BaseMapSource {
   google?: { logoUrl?: string | null };
 }
 
+const MAIN_ROADS_FROM_ZOOM = 7;
 const STREETS_FROM_ZOOM = 11;
 const TEN_MINUTES = 600_000;
 
-/** Google's tiles where the server has a key, else the campaign's own streets; never both. Returns whom to credit. */
+/** Google's tiles where the server has a key, else the campaign's own streets and towns; never both. Returns whom to credit. */
 export function useBaseMap(
   map: LibreMap | undefined,
   theme: MapThemeName,
@@ -40,11 +42,19 @@ export function useBaseMap(
       lasting,
     ),
   ).data;
-  const wantsStreets =
-    !tiles.isPending && !tileUrl && zoom >= STREETS_FROM_ZOOM;
+  const isOwnMap = !tiles.isPending && !tileUrl;
+  const isAdmin = useSession((session) => session.member?.role === "admin");
+  const towns = useQuery(
+    trpc.basemap.towns.queryOptions(undefined, {
+      enabled: isOwnMap && isAdmin,
+    }),
+  ).data?.towns;
+  const wantsStreets = isOwnMap && zoom >= MAIN_ROADS_FROM_ZOOM;
   const loadedStreets = useQuery(
     trpc.basemap.streets.queryOptions(
-      wantsStreets && bounds ? { bounds } : skipToken,
+      wantsStreets && bounds
+        ? { bounds, majorOnly: zoom < STREETS_FROM_ZOOM }
+        : skipToken,
       lasting,
     ),
   ).data?.streets;
@@ -56,6 +66,7 @@ export function useBaseMap(
     () => fillSource(map, "streets", streetFeatures(streets)),
     [map, streets],
   );
+  useEffect(() => fillSource(map, "towns", townFeatures(towns)), [map, towns]);
   useEffect(() => {
     if (!map || !tileUrl) return;
     if (map.getLayer("tiles")) map.removeLayer("tiles").removeSource("tiles");
