@@ -19,6 +19,7 @@ import { tagsRouter } from "./map/tags/router";
 import { appLinksRouter } from "./onboarding/app-links/router";
 import { joinRouter } from "./onboarding/join/router";
 import { assignmentsRouter } from "./overview/home/router";
+import { morningRouter } from "./overview/morning/router";
 import { voidsRouter } from "./overview/voids/router";
 import { petitionsRouter } from "./petitions/router";
 import { signaturesRouter } from "./petitions/signatures-router";
@@ -81,6 +82,7 @@ export const fieldRouter = router({
   join: joinRouter,
   me: meRouter,
   members: membersRouter,
+  morning: morningRouter,
   notices: noticesRouter,
   pairing: pairingRouter,
   petitions: petitionsRouter,

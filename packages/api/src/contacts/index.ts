@@ -16,6 +16,7 @@ export {
   voidsAwaiting,
   type VoidStep,
 } from "./attempts/void-reach";
+export { votersDueFollowUp } from "./follow-ups/read-feed";
 export { loadScript, loadScriptVersions } from "./scripts/load-script";
 export { createScript } from "./scripts/save-script";
 export { watchMember } from "./warnings/watch-members";

@@ -89,6 +89,7 @@ export const PLACEMENT_PROBLEMS = ["unplaced", "disagreeing"] as const;
 export type PlacementProblem = (typeof PLACEMENT_PROBLEMS)[number];
 
 export const MAP_LIMITS = {
+  searchedOrdinals: 10_000,
   selectedAreas: 30_000,
   drawnShapes: 20,
   drawnVertices: 2_000,

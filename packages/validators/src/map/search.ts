@@ -148,8 +148,8 @@ export const searchVotersSchema = filtered.extend({
   text: z.string().trim().max(200).optional(),
   sort: z.enum(VOTER_SORTS).default("name"),
   descending: z.boolean().optional(),
-  /** Only the people of one household dot. */
-  ordinals: z.array(z.int().min(0)).max(10_000).optional(),
+  /** Only these people, such as a household dot's. */
+  ordinals: z.array(z.int().min(0)).max(MAP_LIMITS.searchedOrdinals).optional(),
   problem: z
     .object({ layerId: layerIdSchema, kind: z.enum(PLACEMENT_PROBLEMS) })
     .optional(),

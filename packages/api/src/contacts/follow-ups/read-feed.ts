@@ -1,6 +1,6 @@
-import { languageName } from "@field/rules/platform/spoken-languages";
 import type { CampaignScope } from "@field/db";
 import { naturalOrder } from "@field/rules/platform/natural-order";
+import { languageName } from "@field/rules/platform/spoken-languages";
 import { QUALITY_REASON_WORDS } from "@field/rules/platform/wording";
 import type {
   FeedChoices,
@@ -18,6 +18,7 @@ import type { FeedSource } from "./feed-source";
 const PAGE_SIZE = 30;
 const LIST_SIZE = 1_000;
 const DAYS_ALLOWED = 3;
+const DUE_ON = `coalesce(f.due_on, (a.captured_at at time zone v.time_zone)::date + ${DAYS_ALLOWED})`;
 
 const nameOf = (memberId: string) =>
   `(select display_name from member where campaign_id = $1 and id = ${memberId})`;
@@ -28,7 +29,7 @@ const COLUMNS = `
   ${nameOf("a.member_id")} as "callerName", a.voter_id as "voterId", v.first_name as "firstName",
   v.last_name as "lastName", v.precinct, concat_ws(' ', v.address, v.unit) as address, coalesce(a.phone_dialled, v.phone) as phone,
   exists (select from do_not_call where campaign_id = $1 and phone = coalesce(a.phone_dialled, v.phone) offset 0) as "isBlocked",
-  coalesce(f.due_on, (a.captured_at at time zone v.time_zone)::date + ${DAYS_ALLOWED})::text as "dueOn",
+  ${DUE_ON}::text as "dueOn",
   f.owner_id as "ownerId", ${nameOf("f.owner_id")} as "ownerName", f.done_at is not null as done`;
 
 function titleOf({
@@ -41,8 +42,7 @@ function titleOf({
   if (source === "answer") return title;
   if (source === "outcome")
     return (
-      OUTCOME_WORDS[outcome] +
-      (language ? `: ${languageName(language)}` : "")
+      OUTCOME_WORDS[outcome] + (language ? `: ${languageName(language)}` : "")
     );
   return (
     reasons.map((reason) => QUALITY_REASON_WORDS[reason]).join(", ") ||
@@ -148,4 +148,17 @@ export async function feedChoices(
       .sort(naturalOrder.compare),
     titles: titled.map(({ title }) => title).sort(naturalOrder.compare),
   };
+}
+
+/** The ordinals of the voters with an open follow-up that is due by that date. */
+export async function votersDueFollowUp(
+  { sql, campaignId }: CampaignScope,
+  date: string,
+): Promise<number[]> {
+  const [due] = await sql<{ ordinals: number[] }>(
+    `select coalesce(json_agg(distinct a.voter_ordinal), '[]') as ordinals
+     ${FEED} and f.done_at is null and ${DUE_ON} <= $2`,
+    [campaignId, date],
+  );
+  return due!.ordinals;
 }
