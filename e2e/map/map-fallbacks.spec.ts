@@ -57,7 +57,7 @@ test("voters known only by ZIP area get tappable points and the precinct checkli
   await tapMap(page, Oak.at);
   await countIs(page, 2);
   await page.getByRole("radio", { name: "Areas", exact: true }).click();
-  await page.getByRole("checkbox", { name: "Precinct 2 3" }).click();
+  await page.getByRole("checkbox", { name: "Precinct 2" }).click();
   await countIs(page, 4);
 });
 

@@ -24,7 +24,9 @@ test("taps add and remove areas, across layers, with undo, and survive a reload"
   await addSmallTown(campaign);
   const page = await open(campaign.admin, "/map", { viewport: DESKTOP });
   await expect(page.getByTestId("legend")).toContainText("120");
+  await expect(page.getByTestId("area-figures")).toContainText("240Voters");
   await areasDrawn(page);
+  await page.getByRole("radio", { name: "Charts" }).click();
   const asked: string[] = [];
   page.on("request", (request) => asked.push(request.url()));
 
@@ -39,7 +41,7 @@ test("taps add and remove areas, across layers, with undo, and survive a reload"
   await press(page, "Redo");
   await tapMap(page, Oak.at);
   await countIs(page, 80);
-  expect(asked.filter((url) => url.includes("shading"))).toEqual([]);
+  expect(asked.filter((url) => /shading|plan\.areas/.test(url))).toEqual([]);
 
   await page.getByRole("radio", { name: "Wards" }).click();
   await expect.poll(() => drawnOnMap(page, "area-fills")).toHaveLength(2);
@@ -112,8 +114,8 @@ test("areas are also chosen by drawing, by name and by view, and previewed by ho
   await countIs(page, 60);
 
   await press(page, "Find an area");
-  await page.getByLabel("Find an area by name").fill("el");
-  await page.getByRole("checkbox", { name: "Elm 40" }).press("Space");
+  await page.getByLabel("Area name").fill("el");
+  await page.getByRole("checkbox", { name: "Elm" }).press("Space");
   await countIs(page, 100);
 
   await press(page, "Clear selection");
@@ -149,6 +151,7 @@ test("on a small phone, a household's dot opens its voters, and dots follow the 
   await page.mouse.down();
   await page.mouse.move(sentence.x + 200, sentence.y - 150, { steps: 15 });
   await page.mouse.up();
+  await page.getByRole("radio", { name: "Charts" }).click();
   await expect(page.getByRole("group", { name: "Party chart" })).toBeVisible();
 
   await press(page, "Party");

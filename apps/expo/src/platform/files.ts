@@ -29,8 +29,9 @@ export async function pickFile(
 export async function saveDownload(
   path: string,
   fileName: string,
+  body?: object,
 ): Promise<void> {
-  const data = await fetchFile(path);
+  const data = await fetchFile(path, body);
   const file = new File(downloadsFolder(), fileName.replace(/[^\w .-]/g, "_"));
   file.write(new Uint8Array(data));
   await shareAsync(file.uri);

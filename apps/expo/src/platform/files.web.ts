@@ -24,8 +24,9 @@ export function pickFile(
 export async function saveDownload(
   path: string,
   fileName: string,
+  body?: object,
 ): Promise<void> {
-  const data = await fetchFile(path);
+  const data = await fetchFile(path, body);
   const href = URL.createObjectURL(new Blob([data]));
   Object.assign(document.createElement("a"), {
     href,

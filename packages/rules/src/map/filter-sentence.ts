@@ -31,6 +31,20 @@ function placeText({ areaIds = [], shapes = [] }: Filters, names: FilterNames) {
   return joined(shapes.length ? [...areas, drawn] : areas, "and");
 }
 
+/** A short name for what is selected, such as "Oak, Pine, and 8 more". */
+export function selectionName(
+  { areaIds = [], shapes = [] }: Filters,
+  areas: FilterNames["areas"],
+): string {
+  const size = areaIds.length + shapes.length;
+  const named = areaIds
+    .slice(0, size > MOST_NAMED ? MOST_NAMED - 1 : size)
+    .flatMap((id) => areas?.get(id)?.name ?? []);
+  if (named.length === 0) return "From the map";
+  const more = size - named.length;
+  return joined(more ? [...named, `${more} more`] : named, "and");
+}
+
 function clausesOf<Name extends FilterName>(
   name: Name,
   filters: Partial<Pick<Chosen, Name>>,

@@ -16,6 +16,7 @@ export type SelectionStep =
   | { type: "toggle"; areaId: string }
   | { type: "add"; areaIds: readonly string[] }
   | { type: "remove"; areaIds: readonly string[] }
+  | { type: "replace"; areaIds: readonly string[] }
   | { type: "draw"; shape: DrawnShape }
   | { type: "erase"; shapeIndex: number }
   | { type: "clear" }
@@ -55,7 +56,11 @@ export function stepSelection(
       : history;
   }
   const edited = edit(present, step);
-  if (selectionSize(edited) === selectionSize(present)) return history;
+  if (
+    selectionSize(edited) === selectionSize(present) &&
+    edited.areaIds.every((id, at) => id === present.areaIds[at])
+  )
+    return history;
   return {
     past: [...past, present].slice(-UNDO_DEPTH),
     present: edited,
@@ -80,6 +85,8 @@ function edit(
       const removed = new Set(step.areaIds);
       return { shapes, areaIds: areaIds.filter((id) => !removed.has(id)) };
     }
+    case "replace":
+      return { shapes: [], areaIds: [...step.areaIds] };
     case "draw":
       return { areaIds, shapes: [...shapes, step.shape] };
     case "erase":

@@ -48,7 +48,8 @@ const NO_CANDIDATE = "";
 const LIMITS = { numbers: 2e6, contests: 2_000, candidates: 300 };
 
 const TOTAL = /^((grand|county|state|contest|precinct|vote) )?totals?\b/i;
-const TOTAL_PRECINCT = /\b(sub)?totals?\b|^cumulative|^all precincts/i;
+const TOTAL_PRECINCT = /\b(sub)?totals?\W*$|^totals?\b|^cumulative|^all precincts/i;
+const NO_CONTEST = /^(registered voters|ballots cast)\b/i;
 const LINE_KINDS = [
   ["candidate", /write ?in/],
   ["registered", /\bregistered\b|^reg(istration| voters)$|^eligible voters/],
@@ -112,7 +113,8 @@ export async function readResults(
       ...{ label, county, registered: 0 },
       cast: new Map(),
     }));
-    const kind = lineKind(line || row.office);
+    const isContest = line && !NO_CONTEST.test(row.office);
+    const kind = lineKind(isContest || lineKind(line) === "registered" ? line : row.office);
     // These may be repeated for each contest, or split by party beside their total.
     if (kind === "registered")
       precinct.registered = Math.max(precinct.registered, votes);
@@ -121,7 +123,7 @@ export async function readResults(
         method,
         Math.max(precinct.cast.get(method) ?? 0, votes),
       );
-    if (!line || (kind !== "candidate" && kind !== "unused")) return;
+    if (!isContest || (kind !== "candidate" && kind !== "unused")) return;
 
     const contest = entry(contests, officeOf(row, isPrimary), () => ({
       candidates: new Map(),

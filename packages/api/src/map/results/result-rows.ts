@@ -36,8 +36,10 @@ const HEADINGS = {
 
 const PRECINCT_TOTAL =
   /^((total )?registered( voters)?|registration|reg voters|(total )?ballots( cast)?)$/;
+/** After the precinct, "Ward" is more likely a candidate. */
+const PLACE = /\b(ward|dist(rict)?|division|zone|town|city|[acehls]d|row|number|index|column)\b|^$/;
 const NOT_VOTES =
-  /\b(percent(age)?|pct|share|turnout|margin|id|code|fips|year|date|precincts?)\b/;
+  /^votes$|\b(percent(age)?|pct|share|turnout|margin|id|code|fips|year|date|precincts?)\b/;
 const COUNT = /^(\d+|\d{1,3}([, ]\d{3})+)(\.00?)?$/;
 /** Election offices hide small counts, to keep ballots secret. */
 const WITHHELD = /^(\**|-+|x|n\/?a)$/i;
@@ -75,8 +77,8 @@ export function resultReader(
 
   const holdsVotes = (column: number): boolean =>
     !isLong &&
-    column > precinct &&
-    ![county, office, district].includes(column) &&
+    ![precinct, county, office, district].includes(column) &&
+    !(column < precinct && PLACE.test(headings[column]!)) &&
     !NOT_VOTES.test(headings[column]!) &&
     !columns[column]!.includes("%") &&
     firstRows.some(({ cells }) => COUNT.test(cells[column] ?? ""));

@@ -121,6 +121,8 @@ test("totals, overvotes and undervotes are no candidates, and what matches nothi
         "01 North,Mayor,,,UNDERVOTES,4",
         "01 North,Mayor,,,Total Votes Cast,1213",
         "01 North,Ballots Cast,,,,1220",
+        "01 North,Registered Voters,,,Democratic,900",
+        "9 Total Praise Hall,Mayor,,,Ada Fable,1",
         "Precinct 2,Mayor,,,Ada Fable,*",
         "2 B,Mayor,,,Ada Fable,5",
         "Absentee,Mayor,,,Ada Fable,7",
@@ -131,7 +133,7 @@ test("totals, overvotes and undervotes are no candidates, and what matches nothi
   );
   expect(body).toMatchObject({
     contests: [{ name: "Mayor, 2024 general" }],
-    unmatched: ["2 B", "Absentee"],
+    unmatched: ["9 Total Praise Hall", "2 B", "Absentee"],
     areasWithout: ["3"],
   });
   expect(await votesOf(body.contests[0])).toEqual([
@@ -145,7 +147,7 @@ test("a file with a column for each candidate is read, on approximate outlines t
   const { admin, addVoters, send } = await town();
   await addVoters([{ precinct: "7 Mill Creek" }]);
   const { body } = await send(
-    "Precinct,Registered Voters,Ada Fable,Fable %,Jim Ward,Undervotes,Total\n7,200,60,75,20,20,80\nTotals,200,60,75,20,20,80\n",
+    "Ward,Ada Fable,Precinct,Registered Voters,Fable %,Jim Ward,Undervotes,Total\n3,60,7,200,75,20,20,80\n,60,Totals,200,75,20,20,80\n",
     "Mayor 2023.csv",
     "precinct",
   );
@@ -224,7 +226,7 @@ test("each party's primary is a contest of its own", async () => {
 test.each([
   ["First,Last\nAda,Fable\n", "No column of precincts"],
   ["Precinct,Candidate\nOak,Ada\n", "No column of votes"],
-  ["Precinct,Note\nOak,Closed\n", "No votes were found"],
+  ["Precinct,Note,Votes\nOak,Closed,5\n", "No votes were found"],
   [`${HEADER}Test,1,Mayor,,,Ada,5\nTest,2,Mayor,,,Ada,-4\n`, 'Row 3 has "-4"'],
 ])("a file that is not results adds nothing: %j", async (content, words) => {
   const { admin, send } = await town();

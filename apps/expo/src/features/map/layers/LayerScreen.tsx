@@ -3,22 +3,25 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 
 import { counted } from "@field/rules/platform/wording";
-import type { Layer } from "@field/validators/map/layers";
+import type { Layer, LayerReport } from "@field/validators/map/layers";
 import { MAP_LIMITS } from "@field/validators/map/map-options";
 
 import {
   Banner,
   Button,
+  Card,
   confirm,
   goBack,
   promptName,
   QueryView,
   Row,
   Screen,
+  Section,
   toastError,
 } from "~/components/ui";
 import { refetchVoters } from "~/features/voters/records";
 import { api, trpc } from "~/lib/api";
+import { PastResults } from "../results";
 import { LayerChoices } from "./LayerChoices";
 import { PlacementReport } from "./PlacementReport";
 
@@ -33,29 +36,54 @@ function rename({ id, name }: Layer) {
   });
 }
 
-async function remove({ id, name }: Layer) {
+async function remove({ id, name, fieldKey }: Layer) {
   const agreed = await confirm({
     title: `Delete “${name}”?`,
-    message:
-      "Saved lists keep their voters, but a refresh will no longer find anyone in these areas.",
+    message: `${fieldKey ? "The column stays." : "Its past results go too."} Saved lists keep their voters, but a refresh will no longer find anyone in these areas.`,
     confirmLabel: "Delete",
     danger: true,
   });
   if (!agreed) return;
-  await api.layers.remove.mutate({ id });
+  await (fieldKey
+    ? api.layers.fromColumn.mutate({ key: fieldKey, isLayer: false })
+    : api.layers.remove.mutate({ id }));
   goBack("/layers");
   await refetchVoters();
 }
 
-export function LayerScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(trpc.layers.report.queryOptions({ id }));
+function Placement({ report }: { report: LayerReport }) {
+  const { id } = report.layer;
   const update = useMutation(
     trpc.layers.update.mutationOptions({
       onSuccess: refetchVoters,
       onError: toastError,
     }),
   );
+  return (
+    <>
+      {update.isPending ? (
+        <Banner message="Placing voters again…" />
+      ) : (
+        <PlacementReport report={report} />
+      )}
+      <LayerChoices
+        fields={report.fields}
+        choice={report.layer}
+        onChange={({ labelField, linkedTo }) =>
+          update.mutate({
+            id,
+            labelField: labelField ?? undefined,
+            linkedTo,
+          })
+        }
+      />
+    </>
+  );
+}
+
+export function LayerScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(trpc.layers.report.queryOptions({ id }));
   const layer = query.data?.layer;
   return (
     <Screen
@@ -76,37 +104,27 @@ export function LayerScreen(): ReactElement {
       <QueryView query={query}>
         {(report) => (
           <>
-            {update.isPending ? (
-              <Banner message="Placing voters again…" />
-            ) : (
-              <PlacementReport report={report} />
-            )}
-            <LayerChoices
-              fields={report.fields}
-              choice={report.layer}
-              onChange={({ labelField, linkedTo }) =>
-                update.mutate({
-                  id,
-                  labelField: labelField ?? undefined,
-                  linkedTo,
-                })
-              }
-            />
+            {!report.layer.approximate && <Placement report={report} />}
+            <Section label="Past results"><Card><PastResults layerId={id} /></Card></Section>
             <Row wrap>
-              <Button
-                label="Rename"
-                icon="edit-2"
-                variant="secondary"
-                compact
-                onPress={() => rename(report.layer)}
-              />
-              <Button
-                label="Delete layer"
-                icon="trash-2"
-                variant="danger"
-                compact
-                onPress={() => remove(report.layer).catch(toastError)}
-              />
+              {!report.layer.approximate && (
+                <Button
+                  label="Rename"
+                  icon="edit-2"
+                  variant="secondary"
+                  compact
+                  onPress={() => rename(report.layer)}
+                />
+              )}
+              {(!report.layer.approximate || report.layer.fieldKey) && (
+                <Button
+                  label="Delete layer"
+                  icon="trash-2"
+                  variant="danger"
+                  compact
+                  onPress={() => remove(report.layer).catch(toastError)}
+                />
+              )}
             </Row>
           </>
         )}

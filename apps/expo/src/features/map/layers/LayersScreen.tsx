@@ -18,9 +18,11 @@ import {
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { palette } from "~/styles";
+import { ColumnLayerPicker } from "./ColumnLayerPicker";
 
-function originOf({ kind, approximate, linkedTo }: Layer): string {
+function originOf({ kind, approximate, linkedTo, fieldKey }: Layer): string {
   if (kind === "zip") return "points for voters placed only by ZIP area";
+  if (fieldKey) return "drawn from this column of your voter file";
   if (approximate) return `drawn from the ${kind} column of your voter file`;
   return linkedTo
     ? `linked to the voter file's ${linkedTo} column`
@@ -47,11 +49,7 @@ export function LayersScreen(): ReactElement {
             {layers.map((layer) => (
               <Card
                 key={layer.id}
-                onPress={
-                  layer.approximate
-                    ? undefined
-                    : () => router.push(`/layers/${layer.id}`)
-                }
+                onPress={() => router.push(`/layers/${layer.id}`)}
               >
                 <Row gap="md">
                   <Column fill gap="xs">
@@ -63,11 +61,10 @@ export function LayersScreen(): ReactElement {
                       · {originOf(layer)}
                     </Text>
                   </Column>
-                  {layer.approximate ? (
+                  {layer.approximate && (
                     <Badge label="Approximate" tone="caution" />
-                  ) : (
-                    <Icon name="chevron-right" color={palette.muted} />
                   )}
+                  <Icon name="chevron-right" color={palette.muted} />
                 </Row>
               </Card>
             ))}
@@ -78,6 +75,7 @@ export function LayersScreen(): ReactElement {
                 message="Add the precinct or district file that your election office publishes."
               />
             )}
+            <ColumnLayerPicker layers={layers} />
           </Column>
         )}
       </QueryView>

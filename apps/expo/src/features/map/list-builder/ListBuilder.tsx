@@ -21,15 +21,17 @@ import { trpc } from "~/lib/api";
 import { useSettled } from "~/lib/use-settled";
 import type { MapHandle } from "~/platform/map";
 import { palette, space } from "~/styles";
-import { useFilters } from "./builder-store";
+import { changeView, useBuilder, useFilters } from "./builder-store";
 import { ChipOptions } from "./filters/ChipOptions";
 import { FilterChips } from "./filters/FilterChips";
 import { BuilderMap } from "./map/BuilderMap";
-import type { PaneTab } from "./pane/PaneTabs";
 import { PaneTabs } from "./pane/PaneTabs";
 import { PullUpSheet } from "./pane/PullUpSheet";
 import { SaveListButton } from "./pane/SaveListButton";
+import { StartBankButton } from "./pane/StartBankButton";
 import { Totals } from "./pane/Totals";
+import { ProgressLine } from "./plan/ProgressLine";
+import { useAreaTable } from "./plan/use-area-table";
 import type { NamedArea } from "./use-areas";
 import { useAreas } from "./use-areas";
 import { useShading } from "./use-shading";
@@ -54,12 +56,13 @@ export function ListBuilder({
   const [openChipId, setOpenChipId] = useState<ChipId>();
   const [optionSearch, setOptionSearch] = useState("");
   const settledSearch = useSettled(optionSearch);
-  const [tab, setTab] = useState<PaneTab>("charts");
+  const tab = useBuilder((state) => state.tab);
   const [raised, setRaised] = useState(false);
 
   const filters = useFilters();
   const areas = useAreas(campaign.layers);
   const shading = useShading(areas.layer);
+  const table = useAreaTable(areas.layer);
   // Each set of filters has its own cache entry, so a slow reply can never replace a newer one.
   const summary = useQuery(
     trpc.voters.summary.queryOptions(
@@ -77,7 +80,7 @@ export function ListBuilder({
   const openPane = (chipId: ChipId | undefined, nextTab = tab) => {
     setOpenChipId(chipId);
     setOptionSearch("");
-    setTab(nextTab);
+    changeView({ tab: nextTab });
     setRaised(chipId !== undefined || nextTab === "areas");
   };
   // Stable, so that a reply arriving during a drag does not restart the gesture.
@@ -102,11 +105,19 @@ export function ListBuilder({
     <FilterChips chips={chips} openId={openChipId} onOpen={openPane} />
   );
   const save = <SaveListButton summary={summary} compact={!isWide} />;
+  const startBank = (
+    <StartBankButton
+      areas={areas}
+      disabled={!summary.data?.count}
+      compact={!isWide}
+    />
+  );
   const totals = (
     <Totals
       summary={summary}
       areas={areas}
       action={!isWide && save}
+      progress={!isWide && !raised && <ProgressLine shown={table.data} />}
       brief={!isWide && !raised}
     />
   );
@@ -121,11 +132,9 @@ export function ListBuilder({
     />
   ) : (
     <PaneTabs
-      tab={tab}
-      onTab={setTab}
       summary={summary.data}
       areas={areas}
-      shading={shading}
+      table={table}
       onShowArea={showArea}
     />
   );
@@ -148,7 +157,10 @@ export function ListBuilder({
           raised={raised}
           onRaise={raise}
         >
-          {details}
+          <Column fill gap="sm" style={styles.drawer}>
+            {details}
+            {!openChip && !!filters.areaIds?.length && startBank}
+          </Column>
         </PullUpSheet>
       </Screen>
     );
@@ -163,10 +175,16 @@ export function ListBuilder({
         <Column fill>{chipRow}</Column>
       </Row>
       <View style={styles.panes}>
-        <Column style={styles.pane}>
+        <Column
+          gap="sm"
+          style={[styles.pane, tab === "areas" && styles.widened]}
+        >
           {totals}
           {details}
-          {save}
+          <Row wrap>
+            <View style={styles.action}>{startBank}</View>
+            <View style={styles.action}>{save}</View>
+          </Row>
         </Column>
         {mapView}
       </View>
@@ -185,6 +203,9 @@ const styles = StyleSheet.create({
   title: { paddingTop: space.sm },
   unseen: { position: "absolute", opacity: 0 },
   panes: { flex: 1, flexDirection: "row" },
+  drawer: { paddingBottom: space.sm },
+  action: { flexGrow: 1 },
+  widened: { width: "58%", maxWidth: 980 },
   pane: {
     width: PANE_WIDTH,
     padding: space.md,

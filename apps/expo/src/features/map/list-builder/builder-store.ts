@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import type { AreaSort } from "@field/rules/map/area-table";
 import type {
   SelectionHistory,
   SelectionStep,
@@ -10,13 +11,28 @@ import {
   selectionSize,
   stepSelection,
 } from "@field/rules/map/map-selection";
+import type { Candidacy } from "@field/validators/map/contests";
 import type { Filters } from "@field/validators/map/filters";
 import type { ShadingMetric } from "@field/validators/map/map-options";
 
 import { deviceStore } from "~/lib/device-store";
 import { useSession } from "~/lib/session";
 
-interface BuilderState {
+export type PaneTab = "plan" | "areas" | "voters" | "charts";
+
+/** How the voters are shown. None of it changes who they are. */
+interface BuilderView {
+  tab: PaneTab;
+  sort: AreaSort;
+  metric: ShadingMetric | null;
+  /** The kept column to shade by. */
+  field?: string;
+  /** Whose past share to show, and whose to measure a swing from. */
+  result?: Candidacy;
+  earlier?: Candidacy;
+}
+
+interface BuilderState extends BuilderView {
   history: SelectionHistory;
   /** What the chips hold: every filter but the selection. */
   chips: Filters;
@@ -24,7 +40,6 @@ interface BuilderState {
   isEdited: boolean;
   /** Null until the admin chooses one. */
   layerId: string | null;
-  metric: ShadingMetric | null;
 }
 
 const STORAGE_KEY = "list-builder";
@@ -33,10 +48,15 @@ const EMPTY: BuilderState = {
   chips: {},
   isEdited: false,
   layerId: null,
+  tab: "plan",
+  sort: { by: "label", descending: false },
   metric: "matching",
 };
 
-const restore = () => deviceStore.get<BuilderState>(STORAGE_KEY) ?? EMPTY;
+const restore = () => ({
+  ...EMPTY,
+  ...deviceStore.get<BuilderState>(STORAGE_KEY),
+});
 
 /** The list being built. It survives a reload, and belongs to one member of one campaign. */
 export const useBuilder = create<BuilderState>(restore);
@@ -97,8 +117,8 @@ export function showLayer(layerId: string): void {
   update({ layerId });
 }
 
-export function shadeBy(metric: ShadingMetric | null): void {
-  update({ metric });
+export function changeView(change: Partial<BuilderView>): void {
+  update(change);
 }
 
 /** The chips and the selection together, as the server takes them. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { METRICS, metricText } from "@field/rules/map/shading-metrics";
+import { metricText } from "@field/rules/map/shading-metrics";
 import { counted } from "@field/rules/platform/wording";
 
 import { Text } from "~/components/ui";
@@ -20,7 +20,7 @@ export function AreaPreview({
   shading,
 }: AreaPreviewProps): ReactElement | null {
   if (!area || !shading) return null;
-  const { metric } = shading;
+  const { metric, title } = shading;
   const matching = shading.matching[area.id] ?? 0;
   const total = shading.total[area.id] ?? 0;
   const value = shading.values[area.id] ?? null;
@@ -34,8 +34,8 @@ export function AreaPreview({
       </Text>
       {metric !== "matching" && (
         <Text variant="small" tone="muted">
-          {METRICS[metric].title}:{" "}
-          {value === null ? "no data" : metricText(metric, value)}
+          {title}: {value === null ? "no data" : metricText(metric, value)}
+          {metric === "swing" && value !== null && " points"}
         </Text>
       )}
     </MapPanel>

@@ -91,7 +91,9 @@ export function BuilderMap({
         room={room}
         layerSwitch={<LayerSwitch areas={areas} />}
         legend={
-          areas.layer && <Legend metric={shading?.metric} steps={steps} />
+          areas.layer && (
+            <Legend layer={areas.layer} shading={shading} steps={steps} />
+          )
         }
         notice={
           <MapNotice

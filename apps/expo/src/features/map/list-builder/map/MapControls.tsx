@@ -63,7 +63,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
             style={[styles.passThrough, styles.rows]}
             onLayout={room.measureTop}
           >
-            <Row spread style={styles.passThrough}>
+            <Row spread wrap={isWide} style={styles.passThrough}>
               {back}
               {layerSwitch}
               {isWide && legend}

@@ -7,8 +7,8 @@ import { MAP_LIMITS } from "@field/validators/map/map-options";
 import type { VoterSummary } from "@field/validators/map/search";
 
 import { Button, promptName, toast } from "~/components/ui";
-import { postOnce, queryClient, trpc } from "~/lib/api";
 import { startFrom, useFilters } from "../builder-store";
+import { saveFilters } from "./save-filters";
 
 interface SaveListButtonProps {
   summary: UseQueryResult<VoterSummary, unknown>;
@@ -22,13 +22,9 @@ export function SaveListButton({
   const filters = useFilters();
 
   async function save(name: string) {
-    const { data } = await postOnce<{ id: string; count: number }>("/lists", {
-      name,
-      filters,
-    });
-    void queryClient.invalidateQueries(trpc.lists.pathFilter());
-    toast(`Saved ${counted(data.count, "voter")} as “${name}”.`);
-    router.replace(`/lists/${data.id}`);
+    const { id, count } = await saveFilters(name, filters);
+    toast(`Saved ${counted(count, "voter")} as “${name}”.`);
+    router.replace(`/lists/${id}`);
     startFrom({});
   }
   const askForName = () =>

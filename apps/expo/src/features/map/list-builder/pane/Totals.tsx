@@ -15,6 +15,8 @@ interface TotalsProps {
   summary: UseQueryResult<VoterSummary, unknown>;
   areas: BuilderAreas;
   action: ReactNode;
+  /** One more line, under the count. */
+  progress?: ReactNode;
   /** Keeps to a fixed height, so that the map above does not shift with each tap. */
   brief: boolean;
 }
@@ -24,6 +26,7 @@ export function Totals({
   summary,
   areas,
   action,
+  progress,
   brief,
 }: TotalsProps): ReactElement {
   const filters = useFilters();
@@ -54,8 +57,9 @@ export function Totals({
               {counted(doors, "door")} ·{" "}
               {counted(callableNumbers, "callable number")}
             </Text>
+            {progress}
           </Column>
-          <Column gap="none" style={styles.sentence}>
+          <Column gap="none" style={(brief || !action) && styles.sentence}>
             <Text
               variant="small"
               numberOfLines={brief ? 2 : undefined}

@@ -1,0 +1,2 @@
+export { GoalCard } from "./GoalCard";
+export { PLAN_TOPICS, useGoal } from "./use-goal";

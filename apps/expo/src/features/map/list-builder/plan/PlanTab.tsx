@@ -1,0 +1,110 @@
+import type { ReactElement } from "react";
+import { useMemo, useState } from "react";
+import { ScrollView } from "react-native";
+
+import { selectionSize } from "@field/rules/map/map-selection";
+import { counted } from "@field/rules/platform/wording";
+
+import { Column, ListRow, QueryView, Text } from "~/components/ui";
+import { useSettled } from "~/lib/use-settled";
+import { space } from "~/styles";
+import { GoalCard } from "../../goal";
+import { PastResultsSheet } from "../../results";
+import { changeView, useBuilder } from "../builder-store";
+import type { BuilderAreas } from "../use-areas";
+import { AreaCard } from "./AreaCard";
+import { LatestHere } from "./LatestHere";
+import type { TableQuery } from "./use-area-table";
+import { useSelectedFigures } from "./use-area-table";
+
+interface PlanProps {
+  areas: BuilderAreas;
+  table: TableQuery;
+}
+
+function WholeRace({ areas: { layer }, table: { data: shown } }: PlanProps) {
+  const figures = useSelectedFigures(shown);
+  const [showsResults, setShowsResults] = useState(false);
+  return (
+    <>
+      <GoalCard />
+      <Column gap="none">
+        {shown?.columns.includes("gap") && (
+          <ListRow
+            icon="trending-down"
+            title="Areas furthest behind"
+            onPress={() =>
+              changeView({
+                tab: "areas",
+                sort: { by: "gap", descending: true },
+              })
+            }
+          />
+        )}
+        {layer && layer.kind !== "zip" && (
+          <ListRow
+            icon="bar-chart-2"
+            title="Past results"
+            subtitle={shown?.pastName ? null : "Add them to see how areas vote"}
+            onPress={() => setShowsResults(true)}
+          />
+        )}
+      </Column>
+{layer && showsResults && <PastResultsSheet layer={layer} onClose={() => setShowsResults(false)} />}
+      {shown && figures && (
+        <AreaCard title="All areas" figures={figures} shown={shown} />
+      )}
+    </>
+  );
+}
+
+function Selected({ areas, table }: PlanProps) {
+  const chips = useBuilder((state) => state.chips);
+  const selection = useBuilder((state) => state.history.present);
+  const figures = useSelectedFigures(table.data);
+  const filters = useMemo(
+    () => ({ ...chips, ...selection }),
+    [chips, selection],
+  );
+  // Asked for once the taps pause, so that no count waits behind them.
+  const isSettled = useSettled(filters) === filters;
+  const [first, ...others] = selection.areaIds;
+  const name = others.length === 0 && areas.byId.get(first ?? "")?.name;
+  return (
+    <>
+      {areas.layer && (
+        <QueryView query={table}>
+          {(shown) =>
+            figures ? (
+              <AreaCard
+                title={name ? name : counted(selection.areaIds.length, "area")}
+                figures={figures}
+                shown={shown}
+              />
+            ) : (
+              <Text variant="small" tone="muted">
+                For the goal and other figures, select only areas of{" "}
+                {areas.layer?.name}.
+              </Text>
+            )
+          }
+        </QueryView>
+      )}
+      {isSettled && <LatestHere filters={filters} />}
+    </>
+  );
+}
+
+/** The goal and the whole race's figures, or those of the selected areas. */
+export function PlanTab(props: PlanProps): ReactElement {
+  const hasSelection = useBuilder(
+    (state) => selectionSize(state.history.present) > 0,
+  );
+  return (
+    <ScrollView tabIndex={0}>
+      <Column style={{ paddingVertical: space.sm }}>
+        {hasSelection ? <Selected {...props} /> : <WholeRace {...props} />}
+      </Column>
+    </ScrollView>
+  );
+}

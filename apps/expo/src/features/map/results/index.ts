@@ -1,0 +1,2 @@
+export { PastResults, PastResultsSheet } from "./PastResults";
+export { useContests } from "./use-contests";
