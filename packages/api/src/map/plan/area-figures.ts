@@ -34,10 +34,20 @@ export interface LayerFigures {
   figures: Record<AreaFigure, () => number[] | undefined>;
 }
 
+interface Stored {
+  goal?: StoredGoal;
+  past?: PastVotes;
+}
+
+interface Needs {
+  alsoOpen?: ChipId[];
+  withGoal?: boolean;
+}
+
 function figuresOf(
   evaluation: Evaluation,
   layer: AreaLayer,
-  stored: { goal?: StoredGoal; past?: PastVotes },
+  stored: Stored,
 ): LayerFigures {
   const { index } = evaluation;
   const { voters, contacts } = index;
@@ -79,15 +89,18 @@ export async function withFigures<Result>(
   reader: IndexReader,
   { layerId, filters, result }: AreaTableRequest,
   read: (figures: LayerFigures) => Result,
-  alsoOpen: ChipId[] = [],
+  { alsoOpen = [], withGoal = true }: Needs = {},
 ): Promise<Result> {
-  const stored = await transactIn(reader.services, reader.member.campaignId)(
-    async (scope) => ({
-      goal: await readStoredGoal(scope),
-      past: result && (await readPastVotes(scope, result)),
-    }),
-    { readOnly: true },
-  );
+  const stored: Stored =
+    !withGoal && !result
+      ? {}
+      : await transactIn(reader.services, reader.member.campaignId)(
+          async (scope) => ({
+            goal: withGoal ? await readStoredGoal(scope) : undefined,
+            past: result && (await readPastVotes(scope, result)),
+          }),
+          { readOnly: true },
+        );
   const race = stored.goal?.past;
   return withFilters(
     reader,

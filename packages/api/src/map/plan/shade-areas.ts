@@ -111,8 +111,11 @@ export async function shadeAreas(
       : {};
 
   const shade = (given: LayerFigures): AreaShading => {
-    const byId = <Value>(values: Value[]): Record<string, Value> =>
-      Object.fromEntries(given.areas.map(({ id }, at) => [id, values[at]!]));
+    const byId = <Value>(values: Value[]): Record<string, Value> => {
+      const record: Record<string, Value> = {};
+      given.areas.forEach(({ id }, at) => (record[id] = values[at]!));
+      return record;
+    };
     const values = valuesOf(given, request, results) ?? [];
     return {
       matching: byId(given.figures.matching()!),
@@ -125,10 +128,8 @@ export async function shadeAreas(
       ),
     };
   };
-  return withFigures(
-    reader,
-    request,
-    shade,
-    metric === "field" ? [chipId("fields", field)] : [],
-  );
+  return withFigures(reader, request, shade, {
+    alsoOpen: metric === "field" ? [chipId("fields", field)] : [],
+    withGoal: ["goal", "gap", "progress"].includes(metric),
+  });
 }

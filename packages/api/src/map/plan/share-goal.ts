@@ -1,4 +1,4 @@
-import { sum, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 
 import { chipId } from "@field/rules/map/filter-chips";
 import { shareOut } from "@field/rules/map/vote-goal";
@@ -11,7 +11,7 @@ import type { Sources } from "../voter-index/reading/open-sources";
 import type { VoterIndex } from "../voter-index/voter-index";
 import type { PastRace, StoredGoal } from "./stored-goal";
 import type { Amounts } from "./sum-by-area";
-import { amountsOf, sumByArea } from "./sum-by-area";
+import { amountsOf, keptSumByArea } from "./sum-by-area";
 
 /** A voter of unknown history counts as an average one. */
 function byHistory({ voters }: VoterIndex): Amounts {
@@ -53,15 +53,15 @@ export function shareGoal(
   { votes, past }: StoredGoal,
 ): number[] {
   const { index } = sources;
-  let turnouts: ArrayLike<number> = [0];
+  let turnouts: Float64Array = new Float64Array(1);
   for (const expected of [
     past && byPastRace(sources, past),
     byHistory(index),
     amountsOf(column, () => 1),
   ]) {
     if (!expected) continue;
-    turnouts = sumByArea(column, expected, index.voters.active.bits);
-    if (sum(Array.from(turnouts)) > 0) break;
+    turnouts = keptSumByArea(column, expected, index.voters.active.bits);
+    if (turnouts.some(Boolean)) break;
   }
   return shareOut(votes, [
     ...areaCodes.map((code) => (code ? turnouts[code]! : 0)),

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type { Bitset } from "../voter-index/columns/bitset";
 import { lowestOrdinal } from "../voter-index/columns/bitset";
 import type { Codes } from "../voter-index/columns/select-codes";
@@ -30,5 +32,21 @@ export function sumByArea(
       sums[areaCodes[ordinal]!]! += byCode[codes[ordinal]!]!;
     }
   }
+  return sums;
+}
+
+const latest = new WeakMap<object, { inputs: unknown[]; sums: Float64Array }>();
+
+/** Like `sumByArea`, but a layer keeps its latest sums: comparing their inputs is many times quicker. Do not change the result. */
+export function keptSumByArea(
+  areas: ValueColumn<string>,
+  amounts: Amounts,
+  voters: Bitset,
+): Float64Array {
+  const inputs = [areas.codes, amounts.codes, amounts.byCode, voters];
+  const kept = latest.get(areas);
+  if (kept && isDeepStrictEqual(kept.inputs, inputs)) return kept.sums;
+  const sums = sumByArea(areas, amounts, voters);
+  latest.set(areas, { inputs: inputs.map((input) => input.slice()), sums });
   return sums;
 }

@@ -48,7 +48,8 @@ const NO_CANDIDATE = "";
 const LIMITS = { numbers: 2e6, contests: 2_000, candidates: 300 };
 
 const TOTAL = /^((grand|county|state|contest|precinct|vote) )?totals?\b/i;
-const TOTAL_PRECINCT = /\b(sub)?totals?\W*$|^totals?\b|^cumulative|^all precincts/i;
+const TOTAL_PRECINCT =
+  /\b(sub)?totals?\W*$|^totals?\b|^cumulative|^all precincts/i;
 const NO_CONTEST = /^(registered voters|ballots cast)\b/i;
 const LINE_KINDS = [
   ["candidate", /write ?in/],
@@ -87,7 +88,7 @@ function officeOf(
   { office, district, party }: ResultRow,
   isPrimary: boolean,
 ): string {
-  const seat = /^\d+$/.test(district) ? `District ${district}` : district;
+  const seat = Number(district) ? `District ${Number(district)}` : district;
   const name = office.includes(seat) ? office : `${office}, ${seat}`;
   return isPrimary && party ? `${name} (${party})` : name;
 }
@@ -114,7 +115,9 @@ export async function readResults(
       cast: new Map(),
     }));
     const isContest = line && !NO_CONTEST.test(row.office);
-    const kind = lineKind(isContest || lineKind(line) === "registered" ? line : row.office);
+    const kind = lineKind(
+      isContest || lineKind(line) === "registered" ? line : row.office,
+    );
     // These may be repeated for each contest, or split by party beside their total.
     if (kind === "registered")
       precinct.registered = Math.max(precinct.registered, votes);

@@ -37,7 +37,8 @@ const HEADINGS = {
 const PRECINCT_TOTAL =
   /^((total )?registered( voters)?|registration|reg voters|(total )?ballots( cast)?)$/;
 /** After the precinct, "Ward" is more likely a candidate. */
-const PLACE = /\b(ward|dist(rict)?|division|zone|town|city|[acehls]d|row|number|index|column)\b|^$/;
+const PLACE =
+  /\b(ward|dist(rict)?|division|zone|town|city|[acehls]d|row|number|index|column)\b|^$/;
 const NOT_VOTES =
   /^votes$|\b(percent(age)?|pct|share|turnout|margin|id|code|fips|year|date|precincts?)\b/;
 const COUNT = /^(\d+|\d{1,3}([, ]\d{3})+)(\.00?)?$/;

@@ -105,7 +105,11 @@ export function LayerScreen(): ReactElement {
         {(report) => (
           <>
             {!report.layer.approximate && <Placement report={report} />}
-            <Section label="Past results"><Card><PastResults layerId={id} /></Card></Section>
+            <Section label="Past results">
+              <Card>
+                <PastResults layerId={id} />
+              </Card>
+            </Section>
             <Row wrap>
               {!report.layer.approximate && (
                 <Button

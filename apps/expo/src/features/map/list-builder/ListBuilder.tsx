@@ -30,8 +30,8 @@ import { PullUpSheet } from "./pane/PullUpSheet";
 import { SaveListButton } from "./pane/SaveListButton";
 import { StartBankButton } from "./pane/StartBankButton";
 import { Totals } from "./pane/Totals";
-import { ProgressLine } from "./plan/ProgressLine";
 import { useAreaTable } from "./plan/use-area-table";
+import { useProgressText } from "./plan/use-progress-text";
 import type { NamedArea } from "./use-areas";
 import { useAreas } from "./use-areas";
 import { useShading } from "./use-shading";
@@ -63,6 +63,7 @@ export function ListBuilder({
   const areas = useAreas(campaign.layers);
   const shading = useShading(areas.layer);
   const table = useAreaTable(areas.layer);
+  const progress = useProgressText(table.data);
   // Each set of filters has its own cache entry, so a slow reply can never replace a newer one.
   const summary = useQuery(
     trpc.voters.summary.queryOptions(
@@ -117,7 +118,7 @@ export function ListBuilder({
       summary={summary}
       areas={areas}
       action={!isWide && save}
-      progress={!isWide && !raised && <ProgressLine shown={table.data} />}
+      progress={isWide || raised ? undefined : progress}
       brief={!isWide && !raised}
     />
   );

@@ -88,52 +88,58 @@ export function PastResults({ layerId }: { layerId: string }): ReactElement {
   }
   return (
     <>
-        {Object.entries(sources).map(([source, count]) => (
-          <ListRow
-            key={source}
-            icon="bar-chart-2"
-            title={source}
-            subtitle={counted(count, "contest")}
-            trailing={
-              <IconButton
-                icon="trash-2"
-                label={`Delete ${source}`}
-                variant="plain"
-                onPress={() =>
-                  remove(layerId, source).then(
-                    (isGone) => isGone && upload.reset(),
-                    toastError,
-                  )
-                }
-              />
-            }
-          />
-        ))}
-        <Text variant="small" tone="muted">
-          Precinct results as OpenElections publishes them, or with a column for
-          each candidate. Put the year in the file's name.
-        </Text>
-        <Button
-          label="Add past results"
-          icon="upload"
-          variant="secondary"
-          compact
-          busy={upload.isPending}
-          onPress={chooseFile}
+      {Object.entries(sources).map(([source, count]) => (
+        <ListRow
+          key={source}
+          icon="bar-chart-2"
+          title={source}
+          subtitle={counted(count, "contest")}
+          trailing={
+            <IconButton
+              icon="trash-2"
+              label={`Delete ${source}`}
+              variant="plain"
+              onPress={() =>
+                remove(layerId, source).then(
+                  (isGone) => isGone && upload.reset(),
+                  toastError,
+                )
+              }
+            />
+          }
         />
-        {upload.isError && (
-          <Banner
-            tone="error"
-            title={`${upload.variables.name} was not added`}
-            message={errorMessage(upload.error)}
-          />
-        )}
-        {upload.data && <Outcome {...upload.data} />}
-      </>
+      ))}
+      <Text variant="small" tone="muted">
+        Precinct results as OpenElections publishes them, or with a column for
+        each candidate. Put the year in the file's name.
+      </Text>
+      <Button
+        label="Add past results"
+        icon="upload"
+        variant="secondary"
+        compact
+        busy={upload.isPending}
+        onPress={chooseFile}
+      />
+      {upload.isError && (
+        <Banner
+          tone="error"
+          title={`${upload.variables.name} was not added`}
+          message={errorMessage(upload.error)}
+        />
+      )}
+      {upload.data && <Outcome {...upload.data} />}
+    </>
   );
 }
 
-export function PastResultsSheet({ layer, onClose }: { layer: Layer; onClose: () => void }): ReactElement {
+export function PastResultsSheet({
+  layer,
+  onClose,
+}: {
+  layer: Layer;
+  onClose: () => void;
+}): ReactElement {
   return (
     <Sheet title="Past results" subtitle={layer.name} onClose={onClose}>
       <PastResults layerId={layer.id} />

@@ -59,7 +59,8 @@ export function ShadingSheet({
       </Section>
     );
 
-  if (isAdding) return <PastResultsSheet layer={layer} onClose={() => setAdding(false)} />;
+  if (isAdding)
+    return <PastResultsSheet layer={layer} onClose={() => setAdding(false)} />;
   if (detailed)
     return (
       <Sheet
@@ -118,7 +119,7 @@ export function ShadingSheet({
           icon="upload"
           variant="secondary"
           compact
-onPress={() => setAdding(true)}
+          onPress={() => setAdding(true)}
         />
       )}
     </Sheet>

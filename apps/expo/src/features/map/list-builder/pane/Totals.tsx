@@ -15,8 +15,8 @@ interface TotalsProps {
   summary: UseQueryResult<VoterSummary, unknown>;
   areas: BuilderAreas;
   action: ReactNode;
-  /** One more line, under the count. */
-  progress?: ReactNode;
+  /** Takes the place of the doors and numbers. */
+  progress?: string;
   /** Keeps to a fixed height, so that the map above does not shift with each tap. */
   brief: boolean;
 }
@@ -54,10 +54,9 @@ export function Totals({
               {action}
             </Row>
             <Text variant="small" tone="muted" style={stale && styles.stale}>
-              {counted(doors, "door")} ·{" "}
-              {counted(callableNumbers, "callable number")}
+              {progress ??
+                `${counted(doors, "door")} · ${counted(callableNumbers, "callable number")}`}
             </Text>
-            {progress}
           </Column>
           <Column gap="none" style={(brief || !action) && styles.sentence}>
             <Text

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { AreaFigures } from "@field/rules/map/area-table";
@@ -15,7 +16,7 @@ interface AreaCardProps {
 }
 
 /** The table's figures for one area, or for several together. */
-export function AreaCard({
+export const AreaCard = memo(function AreaCard({
   title,
   figures,
   shown: { columns, pastName },
@@ -50,7 +51,7 @@ export function AreaCard({
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm },

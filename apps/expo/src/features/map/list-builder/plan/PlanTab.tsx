@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { ScrollView } from "react-native";
 
-import { selectionSize } from "@field/rules/map/map-selection";
+import type { MapSelection } from "@field/rules/map/map-selection";
+import {
+  NOTHING_SELECTED,
+  selectionSize,
+} from "@field/rules/map/map-selection";
 import { counted } from "@field/rules/platform/wording";
 
 import { Column, ListRow, QueryView, Text } from "~/components/ui";
@@ -23,7 +27,7 @@ interface PlanProps {
 }
 
 function WholeRace({ areas: { layer }, table: { data: shown } }: PlanProps) {
-  const figures = useSelectedFigures(shown);
+  const figures = useSelectedFigures(shown, NOTHING_SELECTED);
   const [showsResults, setShowsResults] = useState(false);
   return (
     <>
@@ -50,7 +54,12 @@ function WholeRace({ areas: { layer }, table: { data: shown } }: PlanProps) {
           />
         )}
       </Column>
-{layer && showsResults && <PastResultsSheet layer={layer} onClose={() => setShowsResults(false)} />}
+      {layer && showsResults && (
+        <PastResultsSheet
+          layer={layer}
+          onClose={() => setShowsResults(false)}
+        />
+      )}
       {shown && figures && (
         <AreaCard title="All areas" figures={figures} shown={shown} />
       )}
@@ -58,10 +67,13 @@ function WholeRace({ areas: { layer }, table: { data: shown } }: PlanProps) {
   );
 }
 
-function Selected({ areas, table }: PlanProps) {
+function Selected({
+  areas,
+  table,
+  selection,
+}: PlanProps & { selection: MapSelection }) {
   const chips = useBuilder((state) => state.chips);
-  const selection = useBuilder((state) => state.history.present);
-  const figures = useSelectedFigures(table.data);
+  const figures = useSelectedFigures(table.data, selection);
   const filters = useMemo(
     () => ({ ...chips, ...selection }),
     [chips, selection],
@@ -97,13 +109,18 @@ function Selected({ areas, table }: PlanProps) {
 
 /** The goal and the whole race's figures, or those of the selected areas. */
 export function PlanTab(props: PlanProps): ReactElement {
-  const hasSelection = useBuilder(
-    (state) => selectionSize(state.history.present) > 0,
+  // Deferred: the request for a tap's count waits for the render that the tap causes.
+  const selection = useDeferredValue(
+    useBuilder((state) => state.history.present),
   );
   return (
     <ScrollView tabIndex={0}>
       <Column style={{ paddingVertical: space.sm }}>
-        {hasSelection ? <Selected {...props} /> : <WholeRace {...props} />}
+        {selectionSize(selection) > 0 ? (
+          <Selected {...props} selection={selection} />
+        ) : (
+          <WholeRace {...props} />
+        )}
       </Column>
     </ScrollView>
   );

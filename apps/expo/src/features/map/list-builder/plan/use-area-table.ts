@@ -7,6 +7,7 @@ import type {
   AreaRow,
 } from "@field/rules/map/area-table";
 import { areaRows, columnsOf, totalOf } from "@field/rules/map/area-table";
+import type { MapSelection } from "@field/rules/map/map-selection";
 import { candidacyOf, resultName } from "@field/rules/map/past-results";
 import type { Layer } from "@field/validators/map/layers";
 import type { AreaTable, AreaTableRequest } from "@field/validators/map/plan";
@@ -62,8 +63,8 @@ export function useAreaTable(layer: Layer | undefined): TableQuery {
 /** The selected areas' figures, or every area's where nothing is selected. Undefined where the selection goes beyond the shown layer. */
 export function useSelectedFigures(
   shown: ShownTable | undefined,
+  { areaIds, shapes }: MapSelection,
 ): AreaFigures | undefined {
-  const { areaIds, shapes } = useBuilder((state) => state.history.present);
   return useMemo(() => {
     if (!shown || shapes.length > 0) return undefined;
     const rows = areaIds.flatMap((id) => shown.rows.get(id) ?? []);

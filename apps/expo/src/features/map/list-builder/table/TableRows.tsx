@@ -134,7 +134,7 @@ export function FiguresRow({
             size={18}
             color={checked ? palette.text : palette.muted}
           />
-          <Text variant="smallStrong" numberOfLines={2} style={styles.label}>
+          <Text variant="smallStrong" style={styles.label}>
             {row.name}
           </Text>
         </Touchable>
