@@ -4,23 +4,37 @@ import {
   templateScript,
 } from "@field/rules/assistant/assistant-drafts";
 import type { AssistantRequest } from "@field/rules/assistant/assistant-request";
+import { unreadWords } from "@field/rules/assistant/assistant-request";
 import { inLanguage, t } from "@field/rules/platform/translate";
 import type { AssistantReply } from "@field/validators/assistant/assistant";
 import { reportsFor } from "@field/validators/assistant/assistant-options";
+import type { ReportName } from "@field/validators/assistant/assistant-options";
 
+import { readLimits } from "./read-limits";
+import type { Limits } from "./read-limits";
 import type { Reader } from "./reader";
 import { readCampaignName } from "./reader";
-import { REPORTS } from "./reports";
+import { buildReport } from "./reports";
 
 const BEYOND_ME =
   /* i18n */ "No model is connected, and that question is beyond what I can answer without one. Try one of the suggestions.";
 const SCRIPT_FOLLOWS =
-  /* i18n */ "Here is a script from a template. Words in braces are filled in on each call.";
+  /* i18n */ "Here is a script from a template. Words in braces are filled in for each voter.";
 const MESSAGE_FOLLOWS =
   /* i18n */ "Here is a message from a template. Fill in the words in brackets.";
 
 const say = (text: string): AssistantReply => ({ text, actions: [] });
 const asWritten = (text: string): string => text;
+
+/** A turf's own report counts its doors, but for everyone and all time. */
+function fittingReport(
+  asked: ReportName,
+  { members, turfs, period }: Limits,
+): ReportName {
+  if (asked !== "turf" && asked !== "performance") return asked;
+  if (period || members.length > 0) return "performance";
+  return turfs.length > 0 ? "turf" : asked;
+}
 
 /** The answer with no model: a report in sentences, or a template. */
 export async function answerPlainly(
@@ -45,14 +59,16 @@ export async function answerPlainly(
   if (!reportsFor(reader.member.role).includes(request))
     return say(
       await worded(
-        /* i18n */ "Fundraising figures are for finance directors and admins.",
+        request === "goal"
+          ? /* i18n */ "The goal and ballots are for admins."
+          : /* i18n */ "Fundraising figures are for finance directors and admins.",
       ),
     );
-  const { facts } = await REPORTS[request].build({
-    ...reader,
-    question,
-    name: asWritten,
-    quote: asWritten,
-  });
+  const limits = await readLimits(reader, question);
+  const { facts } = await buildReport(
+    fittingReport(request, limits),
+    { ...reader, question, limits, name: asWritten, quote: asWritten },
+    unreadWords(limits.rest),
+  );
   return say(facts.join("\n\n"));
 }

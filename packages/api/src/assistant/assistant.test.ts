@@ -91,7 +91,7 @@ test("a volunteer's assistant sees only their own work", async () => {
     /cover 4 voters.*You have logged 2 door results.*your latest 1 conversation.*Riverside has/s,
   );
   expect(heard).not.toMatch(
-    /Unaffiliated|\d calls|Strongly against|Hilltop|Test admin/,
+    /Unaffiliated|\d calls|Strongly against|Hilltop[^”]|Test admin/,
   );
   expect((await wren.ok("GET", "/assistant/turfs")).turfs).toMatchObject([
     { name: "Riverside" },
@@ -228,4 +228,87 @@ test("history is each member's own, keeps the latest 200 messages, and goes with
   expect(
     await transact(({ sql }) => sql("select from assistant_message")),
   ).toEqual([]);
+});
+
+test("names and days in a question are honored", async () => {
+  const { admin, wren, transact } = await busyCampaign();
+  await transact(async ({ sql }) => {
+    await sql("update member set display_name = 'Wrén Fable' where id = $1", [
+      wren.memberId,
+    ]);
+    await sql(
+      "update attempt set captured_at = '2024-03-15T03:30:00Z' where outcome = 'no_answer'",
+    );
+  });
+  const toldIn = async (timeZone, message) =>
+    (await admin.ok("POST", "/assistant", { message, timeZone })).text;
+  expect(await told(admin, "How many calls has wren made?")).toMatch(
+    /^Wrén Fable has logged no calls yet.*2 door results/s,
+  );
+  expect(
+    await told(admin, "How many doors were knocked in Riverside?"),
+  ).toMatch(/^Riverside has 2 of 4 doors knocked/);
+  expect(await told(admin, "How many doors have I knocked?")).toMatch(
+    /^You have logged no door results/,
+  );
+  const question = "How many calls were made on March 14, 2024?";
+  expect(await toldIn("America/Chicago", question)).toMatch(
+    /^For Mar 14, 2024:\s+The team has logged 1 call\./,
+  );
+  expect(await toldIn("UTC", question)).toMatch(/logged no calls/);
+});
+
+test("it names the part of a question that it could not use", async () => {
+  const { admin, wren } = await busyCampaign();
+  for (const [member, question, part] of [
+    [admin, "How many calls has Zed Riddle made?", "Zed Riddle"],
+    [admin, "How many voters are in Riverside?", "Riverside"],
+    [admin, "How many ballots came in yesterday?", "yesterday"],
+    [wren, "How many calls has Test admin made?", "Test admin"],
+  ])
+    expect(await told(member, question)).toMatch(
+      new RegExp(`^I could not use “${part}”`),
+    );
+});
+
+test("finance is told of their own call time", async () => {
+  const finance = await (await newCampaign()).addMember("finance");
+  const { donors, callTime } = finance.trpc;
+  const { id: donorId } = await donors.create.mutate({
+    name: "Ada Fable",
+    phone: "8505550101",
+  });
+  const { id } = await callTime.create.mutate({
+    start: "2026-03-02T19:00:00Z",
+    end: "2026-03-02T21:00:00Z",
+    from: { search: {} },
+  });
+  await callTime.log.mutate({ id, donorId, outcome: "declined" });
+  expect(await told(finance, "How many calls have I made?")).toBe(
+    "You have logged 1 call in call time.",
+  );
+});
+
+test("it reads the goal, ballots and follow-ups", async () => {
+  const { admin, wren } = await busyCampaign();
+  await admin.trpc.plan.setGoal.mutate({ votes: 4 });
+  expect(await told(admin, "Are we on track?")).toMatch(
+    /^The goal is 4 votes, and you have identified 1 supporter \(25%\).*Ballots are in from 0 voters/s,
+  );
+  expect(await told(wren, "What is our goal?")).toMatch(/for admins/);
+  expect(await told(wren, "How many follow-ups are open?")).toBe(
+    "You have 0 open follow-ups, and 0 done.",
+  );
+});
+
+test("a door script has no voicemail", async () => {
+  const { text, actions } = await ask(
+    (await newCampaign()).admin,
+    "Write a door script",
+  );
+  expect(text).not.toMatch(/voicemail|calling/i);
+  expect(actions[0].script).toMatchObject({
+    title: "Voter ID at the door",
+    voicemail: "",
+  });
 });

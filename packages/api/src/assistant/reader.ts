@@ -13,6 +13,8 @@ export interface Reader {
   services: Services;
   member: Membership;
   language: AppLanguage;
+  /** Where "yesterday" is meant. */
+  timeZone?: string;
   read: <Result>(
     work: (scope: CampaignScope) => Promise<Result>,
   ) => Promise<Result>;

@@ -27,7 +27,10 @@ export const assistantRouter = router({
     .mutation(async ({ ctx, input }): Promise<AssistantReply> => {
       const reply = savableBy(
         ctx.member,
-        await answer(readerFor(ctx), input.message),
+        await answer(
+          { ...readerFor(ctx), timeZone: input.timeZone },
+          input.message,
+        ),
       );
       await ctx.transact(async (scope) => {
         await lockTeam(scope);

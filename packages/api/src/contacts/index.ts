@@ -17,6 +17,8 @@ export {
   type VoidStep,
 } from "./attempts/void-reach";
 export { votersDueFollowUp } from "./follow-ups/read-feed";
+export { feedSource } from "./follow-ups/feed-source";
+export { feedCounts } from "./follow-ups/read-feed";
 export { loadScript, loadScriptVersions } from "./scripts/load-script";
 export { createScript } from "./scripts/save-script";
 export { watchMember } from "./warnings/watch-members";

@@ -1,7 +1,8 @@
 import type { ScriptContent } from "@field/validators/contacts/scripts";
 
 import type { StarterScript } from "../contacts/starter-scripts";
-import { STARTER_SCRIPTS } from "../contacts/starter-scripts";
+import { atTheDoor, STARTER_SCRIPTS } from "../contacts/starter-scripts";
+import { channelAskedAbout } from "./assistant-request";
 
 const TURNOUT =
   /turnout|gotv|get out the vote|election day|plan to vote|voting plan|remind/i;
@@ -38,10 +39,10 @@ const INTRODUCTION =
 
 /** The starter script that best fits a request. */
 export function templateScript(request: string): ScriptContent {
-  return (
+  const { content } =
     STARTER_SCRIPTS.find(({ id }) => SCRIPT_CUES[id]?.test(request)) ??
-    STARTER_SCRIPTS[0]
-  ).content;
+    STARTER_SCRIPTS[0];
+  return channelAskedAbout(request) === "door" ? atTheDoor(content) : content;
 }
 
 export function templateMessage(request: string, campaignName: string): string {

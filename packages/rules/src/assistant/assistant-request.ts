@@ -12,6 +12,8 @@ export const SUGGESTIONS: Record<
   turf: /* i18n */ "Analyze a turf",
   performance: /* i18n */ "Show performance",
   feedback: /* i18n */ "Summarize field feedback",
+  follow_ups: /* i18n */ "Count follow-ups",
+  goal: /* i18n */ "Show the goal and ballots",
   fundraising: /* i18n */ "How is fundraising going?",
   script: /* i18n */ "Write a phone script",
   message: /* i18n */ "Draft a thank-you message",
@@ -68,6 +70,11 @@ const SUBJECTS: [AssistantRequest | undefined, RegExp][] = [
       "fundrais\\w* money raised? donors? donations? gifts? pledges? pledged contributions? dollars actblue",
     ),
   ],
+  ["follow_ups", mentions("follow[-\\s]?ups?")],
+  [
+    "goal",
+    mentions("goal pace ballots? voted votes supporters win winning track"),
+  ],
   [
     "feedback",
     mentions(
@@ -102,8 +109,40 @@ export function readRequest(question: string): AssistantRequest | undefined {
   return SUBJECTS.find(([, pattern]) => pattern.test(text))?.[0];
 }
 
-const ABOUT_DOORS = mentions("doors? knock\\w*");
+const ABOUT_DOORS = mentions("doors? knock\\w* canvass\\w*");
 const ABOUT_CALLS = mentions("call\\w* dial\\w* phon\\w*");
+
+/** Words that narrow no report. */
+const PLAIN_WORDS =
+  mentions(`a about all altogether am an analy[sz]e and any are as at bank be been brought by campaign can
+  come could count current currently did do does done election far figures? for from get give go going got had has have hello hey
+  hi how i identified in is it its know left let like list ll log logged m made make many me most much my need now numbers? of
+  on open our out overall overview people phone please quality rate re reached reports? results? right s say see show so status still
+  summari[sz]e summary tell thanks that the their there they things time to top total up update us ve want was we were what which
+  who with work would yet you`);
+const UNDERSTOOD = new RegExp(
+  [
+    ...SUBJECTS.filter(([name]) => name !== "script" && name !== "message").map(
+      ([, { source }]) => source,
+    ),
+    PLAIN_WORDS.source,
+    '[,;?!“”"]',
+  ].join("|"),
+  "i",
+);
+
+/** The runs of words in a question that no report knows, such as an unknown name. */
+export function unreadWords(question: string): string[] {
+  return question
+    .split(UNDERSTOOD)
+    .flatMap((run) => /[\p{L}\d$](?:.*[\p{L}\d])?/u.exec(run) ?? []);
+}
+
+export function isAboutSelf(question: string): boolean {
+  return /\b(?:(?:have|did|am) i|i(?:['’]ve| have)? (?:made|logged|called|knocked)|do i have|my (?:own )?(?:call|door|knock|conversation|result|follow|perform|progress|stats|work|pledge)\w*)\b/i.test(
+    question,
+  );
+}
 
 /** The way of reaching voters that a question is about, if it names just one. */
 export function channelAskedAbout(question: string): Channel | undefined {

@@ -219,6 +219,16 @@ const withSpanish = (script: ScriptContent): ScriptContent => ({
   ],
 });
 
+/** A starter script with nothing that only suits the phone. */
+export const atTheDoor = (script: ScriptContent): ScriptContent =>
+  withSpanish({
+    ...script,
+    title: `${script.title} at the door`,
+    body: `${GREETING}\n\nI'm out talking with neighbors about this election. Do you have a minute?`,
+    voicemail: "",
+    talkingPoints: TALKING_POINTS.slice(1),
+  });
+
 export const STARTER_SCRIPTS: [StarterScript, ...StarterScript[]] = [
   {
     id: "voter-id",

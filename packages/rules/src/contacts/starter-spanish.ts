@@ -1,5 +1,7 @@
 /** Every passage of the starter scripts, in Spanish. */
 export const STARTER_SPANISH = Object.entries({
+  "Hi, is this {firstName}? My name is {callerName}, and I'm a volunteer with {campaignName}.\n\nI'm out talking with neighbors about this election. Do you have a minute?":
+    "Hola, ¿es usted {firstName}? Me llamo {callerName} y hago voluntariado con {campaignName}.\n\nEstoy hablando con los vecinos sobre estas elecciones. ¿Tiene un minuto?",
   "Hi, is this {firstName}? My name is {callerName}, and I'm a volunteer with {campaignName}.\n\nWe're asking neighbors in {city} what matters to them this election. Do you have a minute?":
     "Hola, ¿hablo con {firstName}? Me llamo {callerName} y hago voluntariado con {campaignName}.\n\nEstamos preguntando a los vecinos de {city} qué les importa en estas elecciones. ¿Tiene un minuto?",
   "Hi, is this {firstName}? My name is {callerName}, and I'm a volunteer with {campaignName}.\n\nI'm not calling for money. I'd like to hear what you want to see change in {city}. Do you have a few minutes?":

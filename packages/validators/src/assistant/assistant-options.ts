@@ -15,12 +15,17 @@ const REPORT_NAMES = [
   "turf",
   "performance",
   "feedback",
+  "follow_ups",
+  "goal",
   "fundraising",
 ] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
 
+const ONLY_FOR: Partial<Record<ReportName, Role[]>> = {
+  goal: ["admin"],
+  fundraising: ["admin", "finance"],
+};
+
 export function reportsFor(role: Role): ReportName[] {
-  return REPORT_NAMES.filter(
-    (name) => name !== "fundraising" || role !== "volunteer",
-  );
+  return REPORT_NAMES.filter((name) => ONLY_FOR[name]?.includes(role) ?? true);
 }

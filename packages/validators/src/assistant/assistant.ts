@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { scriptContentSchema } from "../contacts/scripts";
+import { timeZoneSchema } from "../platform/time-zone";
 import { ASSISTANT_LIMITS } from "./assistant-options";
 
 const { messageLength } = ASSISTANT_LIMITS;
@@ -15,6 +16,7 @@ export const askAssistantSchema = z.object({
       /* i18n */ `Keep it to ${messageLength.toLocaleString("en-US")} characters.`,
     )
     .refine((text) => !text.includes("\0"), /* i18n */ "Use ordinary text."),
+  timeZone: timeZoneSchema.optional(),
 });
 
 /** A draft on offer. The app saves it through `POST /scripts`, and only on a tap. */

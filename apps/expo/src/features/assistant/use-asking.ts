@@ -30,7 +30,9 @@ export function useAsking(): Asking {
     }),
   );
   const ask = (message: string) => {
-    if (message.trim() && !isPending) mutate({ message: message.trim() });
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    if (message.trim() && !isPending)
+      mutate({ message: message.trim(), timeZone });
   };
   const wasRefused = (errorStatus(error) ?? 500) < 500;
   return {

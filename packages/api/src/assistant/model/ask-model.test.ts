@@ -15,6 +15,8 @@ const EVERY_REPORT = {
   turf_report: {},
   performance_report: {},
   feedback_report: {},
+  follow_ups_report: {},
+  goal_report: {},
   fundraising_report: {},
 };
 

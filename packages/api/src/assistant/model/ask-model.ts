@@ -9,6 +9,7 @@ import type { ScriptContent } from "@field/validators/contacts/scripts";
 
 import { logFailure, refuse } from "../../platform/errors";
 import { readHistory } from "../history";
+import { readLimits } from "../read-limits";
 import type { Reader } from "../reader";
 import { newAliases } from "./aliases";
 import { campaignVocabulary } from "./campaign-vocabulary";
@@ -33,6 +34,7 @@ export async function askModel(
     readHistory(scope, reader.member.id),
   );
   const quote = (text: string): string => redact(text, vocabulary);
+  const limits = await readLimits(reader, question);
   const aliases = newAliases();
   const stop = new AbortController();
   const timer = setTimeout(
@@ -49,7 +51,7 @@ export async function askModel(
         { role: "user" as const, text: question },
       ].map(({ role, text }) => ({ role, content: quote(text) })),
       tools: modelTools(
-        { ...reader, question, quote, name: aliases.hide },
+        { ...reader, question, limits, quote, name: aliases.hide },
         {
           reveal: aliases.reveal,
           onScript: (offered) => (script = offered),

@@ -9,7 +9,7 @@ import type { ScriptContent } from "@field/validators/contacts/scripts";
 
 import { describeZodError } from "../../platform/errors";
 import type { ReportRequest } from "../reports";
-import { REPORTS } from "../reports";
+import { buildReport, REPORTS } from "../reports";
 
 interface ToolHooks {
   /** Puts the names of turfs and members back in place of their aliases. */
@@ -44,7 +44,7 @@ export function modelTools(
     return tool({
       description: REPORTS[name].about,
       inputSchema: z.object({}),
-      execute: () => (built ??= REPORTS[name].build(request).catch(onFailure)),
+      execute: () => (built ??= buildReport(name, request).catch(onFailure)),
     });
   };
   return {

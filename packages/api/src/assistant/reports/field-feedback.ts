@@ -1,4 +1,4 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { desc, sql } from "drizzle-orm";
 
 import { ofCampaign } from "@field/db";
 import { attempt } from "@field/db/schema/contacts/attempts";
@@ -13,6 +13,7 @@ import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
 import type { Tally } from "./sentences";
 import { breakdown, largest, supportBreakdown } from "./sentences";
+import { attemptsAskedAbout, sayLimits, whoHas } from "./within-limits";
 
 const MOST = { conversations: 2_000, questions: 4, notes: 40, noteLength: 400 };
 
@@ -35,9 +36,8 @@ export async function fieldFeedback(request: ReportRequest): Promise<Report> {
         ofCampaign(
           scope,
           attempt,
-          attempt.stands,
           sql.raw(traitSql("conversation")),
-          own ? eq(attempt.memberId, own) : undefined,
+          attemptsAskedAbout(request),
         ),
       )
       .orderBy(desc(attempt.capturedAt))
@@ -48,9 +48,10 @@ export async function fieldFeedback(request: ReportRequest): Promise<Report> {
     if (!talks.length)
       return {
         facts: [
+          ...sayLimits(request),
           t(
             "{who} logged no conversations yet, so there is no feedback to summarize.",
-            { who: own ? t("You have") : t("The team has") },
+            { who: whoHas(request) },
           ),
         ],
       };
@@ -71,9 +72,18 @@ export async function fieldFeedback(request: ReportRequest): Promise<Report> {
       .slice(0, MOST.questions);
     return {
       facts: [
+        ...sayLimits(request),
         own
           ? t("This is from your latest {talks}, with {notes}.", counts)
-          : t("This is from the team's latest {talks}, with {notes}.", counts),
+          : request.limits.members.length
+            ? t("{who} lately logged {talks}, with {notes}.", {
+                ...counts,
+                who: whoHas(request),
+              })
+            : t(
+                "This is from the team's latest {talks}, with {notes}.",
+                counts,
+              ),
         ...supportBreakdown(
           (level) => talks.filter(({ support }) => support === level).length,
         ),

@@ -1,8 +1,13 @@
+import { formatISO } from "date-fns/formatISO";
+import { count, gte, lt, not, sum } from "drizzle-orm";
+
+import { ofCampaign } from "@field/db";
+import { donation } from "@field/db/schema/fundraising/donors";
 import {
   BAND_WORDS,
   GIFT_SOURCE_WORDS,
 } from "@field/rules/fundraising/donor-wording";
-import { formatMoney } from "@field/rules/fundraising/money";
+import { formatMoney, toDollars } from "@field/rules/fundraising/money";
 import { counted } from "@field/rules/platform/wording";
 import {
   CAPACITY_BANDS,
@@ -10,10 +15,47 @@ import {
 } from "@field/validators/fundraising/donor-options";
 
 import { fundraisingFigures } from "../../fundraising";
+import type { Period } from "../read-period";
 import type { Report, ReportRequest } from "./report";
 import { breakdown } from "./sentences";
+import { sayLimits } from "./within-limits";
 
-export async function fundraising({ read }: ReportRequest): Promise<Report> {
+async function raisedDuring(
+  { read }: ReportRequest,
+  { from, until }: Period,
+): Promise<string> {
+  const day = (date: Date): string =>
+    formatISO(date, { representation: "date" });
+  const [given] = await read((scope) =>
+    scope.db
+      .select({ gifts: count(), cents: sum(donation.cents) })
+      .from(donation)
+      .where(
+        ofCampaign(
+          scope,
+          donation,
+          not(donation.refunded),
+          not(donation.otherCommittee),
+          from && gte(donation.date, day(from)),
+          lt(donation.date, day(until)),
+        ),
+      ),
+  );
+  return `The campaign raised ${formatMoney(toDollars(Number(given!.cents)))} in ${counted(given!.gifts, "gift")}.`;
+}
+
+export async function fundraising(request: ReportRequest): Promise<Report> {
+  const { read, limits } = request;
+  if (limits.period)
+    return {
+      facts: [
+        ...sayLimits({
+          ...request,
+          limits: { ...limits, turfs: [], banks: [] },
+        }),
+        await raisedDuring(request, limits.period),
+      ],
+    };
   const { donors, donorsWhoGave, gifts, callTime, ...money } =
     await read(fundraisingFigures);
   if (!donors)

@@ -1,8 +1,10 @@
+import type { Limits } from "../read-limits";
 import type { Reader } from "../reader";
 
 /** Whatever a person wrote enters a report through `name` or `quote`, which keep it from a model. */
 export interface ReportRequest extends Reader {
   question: string;
+  limits: Limits;
   /** For the name of a turf or a member. */
   name: (text: string) => string;
   /** For other written text, such as a note or an answer. */

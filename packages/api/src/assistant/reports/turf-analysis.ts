@@ -1,4 +1,3 @@
-import { wordsOf } from "@field/rules/assistant/redact";
 import { inLanguage, plural, t } from "@field/rules/platform/translate";
 import { formatCount } from "@field/rules/platform/wording";
 import {
@@ -8,25 +7,20 @@ import {
 
 import type { TurfFigures } from "../../doors";
 import { turfFigures } from "../../doors";
+import type { Named } from "../read-limits";
 import { limitedTo } from "../reader";
 import type { Report, ReportRequest } from "./report";
 import { breakdown, largest, percent, supportBreakdown } from "./sentences";
 
 const MOST_TURFS = 10;
 
-const spaced = (text: string): string => ` ${wordsOf(text).join(" ")} `;
-
-/** The turfs with the longest name that the question holds; failing that, the latest to go out. */
-function turfsMeant<Turf extends { name: string; dispatchedAt: Date | null }>(
+/** The turfs that were named; failing that, the latest to go out. */
+function turfsMeant<Turf extends { id: string; dispatchedAt: Date | null }>(
   turfs: Turf[],
-  question: string,
+  named: Named[],
 ): Turf[] {
-  const asked = spaced(question);
-  const named = turfs.filter(({ name }) => asked.includes(spaced(name)));
-  const longest = Math.max(...named.map(({ name }) => name.length));
-  return (
-    named.length ? named.filter(({ name }) => name.length === longest) : turfs
-  )
+  return turfs
+    .filter((turf) => !named.length || named.some(({ id }) => id === turf.id))
     .toSorted((a, b) => Number(b.dispatchedAt) - Number(a.dispatchedAt))
     .slice(0, MOST_TURFS);
 }
@@ -76,12 +70,12 @@ function nextStep({
 }
 
 export async function turfAnalysis(request: ReportRequest): Promise<Report> {
-  const { read, member, question, name } = request;
+  const { read, member, limits, name } = request;
   let visible = 0;
   const turfs = await read((scope) =>
     turfFigures(scope, member, (all) => {
       visible = all.length;
-      return turfsMeant(all, question);
+      return turfsMeant(all, limits.turfs);
     }),
   );
   return inLanguage(request.language, () => {
