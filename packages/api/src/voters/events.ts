@@ -29,6 +29,7 @@ export const electionChanged = domainEvent<[transact: Transact]>();
 export interface VoterMerge {
   kept: { id: string; ordinal: number };
   gone: { id: string; ordinal: number };
+  isSameHome: boolean;
   /** The admin who asked. */
   memberId: string;
 }

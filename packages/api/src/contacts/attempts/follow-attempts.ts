@@ -36,7 +36,7 @@ async function followDepartures(
   await scope.prepared(
     `update voter set departed = (
        select outcome from attempt
-       where campaign_id = $1 and voter_id = voter.id and stands and outcome = any ($3::text[])
+       where campaign_id = $1 and voter_id = voter.id and stands and not is_of_other_home and outcome = any ($3::text[])
        order by array_position($3, outcome) desc limit 1)
      where campaign_id = $1 and ordinal = any ($2)`,
     [scope.campaignId, ordinals, outcomesWith("removesVoter")],

@@ -6,7 +6,13 @@ import type { Permit, PlacedCapture } from "./attempt-channel";
 
 export type AttemptRow = Omit<
   typeof attempt.$inferSelect,
-  "campaignId" | "memberId" | "stands" | "voidIds" | "blockLifted" | "syncedAt"
+  | "campaignId"
+  | "memberId"
+  | "stands"
+  | "voidIds"
+  | "blockLifted"
+  | "isOfOtherHome"
+  | "syncedAt"
 >;
 
 const FURTHEST_CALL_BACK_MS = 366 * DAY_MS;

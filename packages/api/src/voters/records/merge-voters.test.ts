@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { reserveOrdinals } from "@field/db";
+
 import {
   ballotsOf,
   filledQueue,
@@ -190,6 +192,52 @@ test("the ballot that is further along stands, until its files are undone", asyn
   }
   expect(await ballotsOf(campaign)).toEqual([{}]);
 });
+
+test.each([0, 1_100])(
+  "undoing files that listed both records, %i voters apart, goes back through both histories",
+  async (apart) => {
+    const campaign = await newCampaign();
+    const { admin } = campaign;
+    const [kept] = await campaign.addVoters([{ stateId: "S1" }]);
+    await campaign.transact((scope) => reserveOrdinals(scope, apart));
+    const [gone] = await campaign.addVoters([{ stateId: "S2" }]);
+    await admin.ok("POST", "/elections", { name: "Fall", date: "2099-11-03" });
+    const files = [];
+    for (const rows of [
+      "S2,Requested",
+      "S1,Requested\nS2,Sent",
+      "S1,Accepted\nS2,Sent",
+    ])
+      files.push(
+        await importVoterFile(admin, `State Voter ID,Ballot Status\n${rows}`),
+      );
+    await merge(campaign, kept, gone);
+
+    for (const Fall of ["accepted", "sent", "requested"]) {
+      expect(await ballotsOf(campaign)).toEqual([{ Fall }]);
+      await undoImport(admin, files.pop().id);
+    }
+    expect(await ballotsOf(campaign)).toEqual([{}]);
+  },
+);
+
+test.each([
+  ["moved", "9|ELM ST|32570", null],
+  ["moved", "1|OAK ST|32570", "moved"],
+  ["deceased", "9|ELM ST|32570", "deceased"],
+])(
+  "%s at 1 Oak St, merged into a record at %s, leaves it departed: %s",
+  async (outcome, buildingKey, departed) => {
+    const bank = await newPhoneBank([{ buildingKey: "1|OAK ST|32570" }]);
+    const [kept] = await bank.campaign.addVoters([{ buildingKey }]);
+    const caller = await bank.addCaller();
+    await caller.claim();
+    await caller.log(bank.voters[0], outcome);
+    await merge(bank.campaign, kept, bank.voters[0]);
+    expect(await votersOf(bank.campaign)).toMatchObject([{ departed }]);
+    expect(await bank.reasons()).toEqual({ [departed ?? "retry"]: 1 });
+  },
+);
 
 test("a turf keeps the door and its results", async () => {
   const campaign = await newCampaign();

@@ -7,6 +7,7 @@ import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { voterTag } from "@field/db/schema/voters/kept";
 import { formerVoter, voter } from "@field/db/schema/voters/voters";
+import { normalizeUnit } from "@field/geo/address/units";
 import { PLAIN_FIELDS } from "@field/rules/voters/voter-fields";
 import { ID_SOURCES } from "@field/validators/voters/import-fields";
 
@@ -36,7 +37,10 @@ export async function mergeVoters(
   await mergeKeptRows(scope, kept.ordinal, gone.ordinal);
   await mergeTags(scope, kept.ordinal, gone.ordinal);
   await mergeBallots(scope, kept.ordinal, gone.ordinal);
-  await votersMerged.announce(scope, { kept, gone, memberId });
+  const isSameHome =
+    kept.buildingKey === gone.buildingKey &&
+    normalizeUnit(kept.unit) === normalizeUnit(gone.unit);
+  await votersMerged.announce(scope, { kept, gone, isSameHome, memberId });
   await retireVoter(scope, gone, kept.ordinal);
   await scope.db.insert(formerVoter).values({
     campaignId: scope.campaignId,

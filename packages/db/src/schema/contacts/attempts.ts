@@ -43,6 +43,8 @@ export const attempt = pgTable(
     phoneDialled: text(),
     /** For Do not call: an admin has since taken the number off the list. */
     blockLifted: boolean().notNull().default(false),
+    /** For Moved: it was logged for a duplicate record at another address, so the voter stays. */
+    isOfOtherHome: boolean().notNull().default(false),
     scriptVersionId: uuid(),
     answers: jsonb()
       .$type<Record<string, string | string[]>>()
