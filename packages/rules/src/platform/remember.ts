@@ -9,7 +9,9 @@ export function remember<Result>(
     let result = results.get(text);
     if (result === undefined) {
       if (results.size >= MAX_KEPT) results.clear();
-      results.set(text, (result = work(text)));
+      // A copy, because a slice of a file would keep all the text around it in memory.
+      const own = ` ${text}`.slice(1);
+      results.set(own, (result = work(own)));
     }
     return result;
   };

@@ -1,6 +1,4 @@
 import { createWriteStream } from "node:fs";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { TRPCError } from "@trpc/server";
@@ -9,10 +7,12 @@ import { fileTypeFromBuffer } from "file-type";
 import { openPromise } from "yauzl";
 import type { Entry, ZipFile } from "yauzl";
 
+import { withTemporaryFile } from "../files/temporary-file";
 import { parseInWorker } from "../parsing/parse-in-worker";
 import { checkLimit, unreadable } from "../parsing/table-limits";
 import { lengthAtLeast, peek } from "./peek";
 import { textRecords } from "./text-records";
+import { toText } from "./to-text";
 
 export type Bytes = Uint8Array | AsyncIterable<Uint8Array>;
 
@@ -22,6 +22,8 @@ export interface FilePart {
   /** Unzipped; 0 where it is not known. */
   size: number;
   records: (onBytes?: (count: number) => void) => AsyncIterable<string[][]>;
+  /** All that it says, in pieces, without the cost of finding its cells. */
+  text: () => AsyncIterable<string>;
 }
 
 const PICTURE =
@@ -42,10 +44,10 @@ const SMALL_ZIP_BYTES = 100_000;
 const TABLE_NAME =
   /^(?!__MACOSX)(.*\/)?[^./][^/]*\.(csv|tsv|tab|txt|psv|dat|xls|xlsx)$/i;
 
-/** Lends the tables in a file to `use`. A zip's index is at its end, so a zip waits in a temporary folder meanwhile. */
+/** Lends the tables in a file to `read`. A zip's index is at its end, so a zip waits in a temporary folder meanwhile. */
 export async function withFileParts<Result>(
   bytes: Bytes,
-  use: (parts: FilePart[]) => Promise<Result>,
+  read: (parts: FilePart[]) => Promise<Result>,
 ): Promise<Result> {
   const { head, all } = await peek(
     bytes instanceof Uint8Array ? [bytes] : bytes,
@@ -56,27 +58,41 @@ export async function withFileParts<Result>(
   );
   const advice = type && ADVICE[type.ext];
   if (advice) throw unreadable(advice);
-  if (type?.ext !== "zip") {
-    return use([
-      {
-        name: "",
-        size: 0,
-        records: (onBytes) => textRecords(inPieces(all, onBytes)),
-      },
-    ]);
-  }
+  if (type?.ext !== "zip") return read([textPart("", 0, () => all)]);
 
-  const folder = await mkdtemp(path.join(tmpdir(), "campaign-field-"));
-  let zip: ZipFile | undefined;
-  try {
-    const file = path.join(folder, "upload.zip");
+  return withTemporaryFile(async (file) => {
     await pipeline(all, createWriteStream(file));
-    zip = await openPromise(file, { autoClose: false }).catch(damaged);
-    return await use(await zipParts(zip, file).catch(damaged));
-  } finally {
-    zip?.close();
-    await rm(folder, { recursive: true, force: true });
+    const zip = await openPromise(file, { autoClose: false }).catch(damaged);
+    try {
+      return await read(await zipParts(zip, file).catch(damaged));
+    } finally {
+      zip.close();
+    }
+  });
+}
+
+function textPart(
+  name: string,
+  size: number,
+  bytes: () => AsyncIterable<Uint8Array>,
+): FilePart {
+  return {
+    name,
+    size,
+    records: (onBytes) => textRecords(toText(inPieces(bytes(), onBytes))),
+    text: () => toText(bytes()),
+  };
+}
+
+function workbookPart(
+  name: string,
+  size: number,
+  records: () => AsyncIterable<string[][]>,
+): FilePart {
+  async function* text(): AsyncGenerator<string> {
+    for await (const batch of records()) yield `${batch.join("\n")}\n`;
   }
+  return { name, size, records, text };
 }
 
 async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
@@ -92,27 +108,21 @@ async function zipParts(zip: ZipFile, file: string): Promise<FilePart[]> {
     );
   if (entries.some(({ fileName }) => fileName === "xl/workbook.xml")) {
     checkLimit("workbookBytes", size);
-    return [
-      {
-        name: "",
-        size: 0,
-        records: () => parseInWorker("workbook", file).batches,
-      },
-    ];
+    return [workbookPart("", 0, () => parseInWorker("workbook", file).batches)];
   }
 
   checkLimit("zipRatio", size / Math.max(zip.fileSize, SMALL_ZIP_BYTES));
   const tables = entries.filter(({ fileName }) => TABLE_NAME.test(fileName));
   if (tables.length === 0)
     throw unreadable("This zip holds no CSV, text or .xlsx file.");
-  return tables.map((entry) => ({
-    name: path.basename(entry.fileName),
-    size: entry.uncompressedSize,
-    records: (onBytes) =>
-      /\.xlsx$/i.test(entry.fileName)
-        ? zippedWorkbook(zip, entry, `${file}.xlsx`)
-        : textRecords(inPieces(memberBytes(zip, entry), onBytes)),
-  }));
+  return tables.map((entry) => {
+    const name = path.basename(entry.fileName);
+    return /\.xlsx$/i.test(name)
+      ? workbookPart(name, entry.uncompressedSize, () =>
+          zippedWorkbook(zip, entry, `${file}.xlsx`),
+        )
+      : textPart(name, entry.uncompressedSize, () => memberBytes(zip, entry));
+  });
 }
 
 async function* zippedWorkbook(

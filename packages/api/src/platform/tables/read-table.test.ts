@@ -84,6 +84,15 @@ describe("readTable", () => {
     ]);
   });
 
+  it("keeps stray marks in every row of a long file, wherever its pieces end", async () => {
+    const row = '"Bud" Lee,"a, ""b""\r\nc","Al "Bo""\r\n';
+    const { cells } = await read(`name,note,kin\r\n${row.repeat(9_000)}`);
+    expect(cells).toHaveLength(9_000);
+    expect(new Set(cells.map((one) => one.join("|")))).toEqual(
+      new Set(['"Bud" Lee|a, "b" c|"Al "Bo""']),
+    );
+  });
+
   it("refuses a quotation mark that would swallow the rows up to the next one", async () => {
     await expect(
       read(

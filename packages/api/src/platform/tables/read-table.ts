@@ -163,12 +163,17 @@ function cleanCell(written: string): string {
       ? `${cutText(written, TABLE_LIMITS.cellLength)}...`
       : written;
   if (!NEEDS_CLEANING.test(cell)) return cell;
-  return cell
-    .replace(/ ?½/g, " 1/2")
-    .normalize("NFKC")
-    .replace(/[‘’]/g, "'")
-    .replace(/[\u2010-\u2015−]/g, "-")
+  return plainCharacters(cell)
     .replace(/[\s\p{Cc}\u200B]+/gu, " ")
     .trim()
     .replace(/^'(?=[=+\-@\d])|^="(.*)"$/, "$1");
+}
+
+/** Undoes a word processor's punctuation. */
+export function plainCharacters(text: string): string {
+  return text
+    .replace(/ ?½/g, " 1/2")
+    .normalize("NFKC")
+    .replace(/[‘’]/g, "'")
+    .replace(/[\u2010-\u2015−]/g, "-");
 }

@@ -1,87 +1,81 @@
-import { CsvError, parse } from "csv-parse";
-import type { Parser } from "csv-parse";
+import { escapeRegExp } from "es-toolkit";
 import Papa from "papaparse";
 
 import { TABLE_LIMITS } from "@field/validators/platform/table-limits";
 
 import { unreadable } from "../parsing/table-limits";
 import { lengthAtLeast, peek } from "./peek";
-import { toUtf8 } from "./to-utf8";
 
-const SAMPLE_BYTES = 64 * 1024;
+const SAMPLE_LENGTH = 64 * 1024;
 const TITLE_LINES = /^[^,\t|;]*[\r\n]/;
-const SEPARATOR_LINE = /^\uFEFF?"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
+/** A byte order mark, and a line that names the separator. */
+const PREAMBLE = /^\uFEFF?(?:"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n))?/i;
+/** A return at the very end waits for what follows it. */
+const OTHER_LINE_ENDS = /\r\n|\r(?!$)/g;
 
 /** A cell whose unclosed quotation mark ran on through later rows, until one that opens another cell. */
-const RUNAWAY_CELL = /^"[^"\r\n]*(?=[\r\n]).*[,\t|;\r\n]"\S/s;
+const RUNAWAY_CELL = /^"[^"\n]*(?=\n).*[,\t|;\n]"\S/s;
 
 /** Every record of delimited text, empty ones too. A `SEP=` line is left out, as a spreadsheet does. */
 export async function* textRecords(
-  source: AsyncIterable<Uint8Array>,
+  source: AsyncIterable<string>,
 ): AsyncGenerator<string[][]> {
-  const { head, all } = await peek(toUtf8(source), lengthAtLeast(SAMPLE_BYTES));
-  const sample = Buffer.concat(head).toString();
-  const declared = SEPARATOR_LINE.exec(sample)?.[1];
+  const { head, all } = await peek(source, lengthAtLeast(SAMPLE_LENGTH));
+  const sample = head.join("");
+  const [preamble, declared] = PREAMBLE.exec(sample)!;
+  const delimiter =
+    declared ??
+    Papa.parse(sample.replace(TITLE_LINES, ""), {
+      preview: 1,
+      skipEmptyLines: "greedy",
+    }).meta.delimiter;
+  const parser = new Papa.Parser({ delimiter });
 
-  const records: string[][] = [];
-  const parser = parse({
-    bom: true,
-    record_delimiter: ["\r\n", "\n", "\r"],
-    relax_column_count: true,
-    relax_quotes: true,
-    // csv-parse's own guess fails on any accent.
-    delimiter:
-      declared ??
-      Papa.parse(sample.replace(TITLE_LINES, ""), {
-        preview: 1,
-        skipEmptyLines: "greedy",
-      }).meta.delimiter,
-    from: declared ? 2 : 1,
-  });
-  expectAnyWidth(parser);
-  parser.on("data", (record: string[]) => records.push(record));
-  let taken = 0;
-  const take = (): string[][] => {
-    const runaway = records.findIndex((record) =>
-      record.some((cell) => cell.startsWith('"') && RUNAWAY_CELL.test(cell)),
-    );
-    if (runaway >= 0) throw brokenAt(taken + runaway + 1);
-    taken += records.length;
-    return records.splice(0);
-  };
-  const ended = new Promise<Error | undefined>((resolve) =>
-    parser.on("end", resolve).on("error", resolve),
-  );
-
-  let unfinishedBytes = 0;
-  for await (const piece of all) {
-    if (await new Promise((written) => parser.write(piece, written))) break;
-    unfinishedBytes = records.length > 0 ? 0 : unfinishedBytes + piece.length;
-    if (unfinishedBytes > TABLE_LIMITS.rowLength)
-      throw brokenAt(parser.info.records + 1);
-    yield take();
+  let unread = "";
+  let count = 0;
+  const wholeRows = () =>
+    parser.parse(unread, 0, true) as Papa.ParseResult<string[]>;
+  function readOn(piece: string): string[][] {
+    unread = (unread + piece).replace(OTHER_LINE_ENDS, "\n");
+    let parsed = wholeRows();
+    if (parsed.errors.length > 0) {
+      unread = escapeStrayQuotes(unread, delimiter);
+      parsed = wholeRows();
+      const runaway = parsed.data.findIndex((record) =>
+        record.some((cell) => RUNAWAY_CELL.test(cell)),
+      );
+      if (runaway >= 0) throw brokenAt(count + runaway + 1);
+    }
+    unread = unread.slice(parsed.meta.cursor);
+    count += parsed.data.length;
+    if (unread.length > TABLE_LIMITS.rowLength) throw brokenAt(count + 1);
+    return parsed.data;
   }
-  parser.end();
-  const fault = await ended;
-  if (fault)
-    throw fault instanceof CsvError
-      ? brokenAt(parser.info.records + 1, fault)
-      : fault;
-  yield take();
+
+  let toSkip = preamble.length;
+  for await (const piece of all) {
+    yield readOn(piece.slice(toSkip));
+    toSkip = Math.max(0, toSkip - piece.length);
+  }
+  const last = unread ? readOn("\n") : [];
+  if (unread) throw brokenAt(count + 1);
+  yield last;
 }
 
-/** Even when told to allow it, csv-parse builds an Error for each row unlike the first, at 100 times a blank row's cost. */
-function expectAnyWidth(parser: Parser): void {
-  const { state } = parser as Parser & { state: { record: string[] } };
-  Object.defineProperty(state, "expectedRecordLength", {
-    get: () => state.record.length,
-    set: () => undefined,
-  });
+/** Makes a cell that goes on after its closing mark, as `"Bud" Lee` does, end at the next separator. */
+function escapeStrayQuotes(text: string, delimiter: string): string {
+  const ends = `${escapeRegExp(delimiter)}\\n`;
+  return text.replace(
+    new RegExp(`(?<![^${ends}])"[^"]*(?:""[^"]*)*"?([^${ends}]*)`, "g"),
+    (cell, after: string, at: number) =>
+      after.trim() && at + cell.length < text.length
+        ? `"${cell.replaceAll('"', '""')}"`
+        : cell,
+  );
 }
 
-function brokenAt(row: number, cause?: CsvError): Error {
+function brokenAt(row: number): Error {
   return unreadable(
     `Row ${row} never ends: it opens a quotation mark that is not closed, or this is not a table. Fix that row and try again.`,
-    cause,
   );
 }

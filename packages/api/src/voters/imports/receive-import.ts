@@ -12,11 +12,10 @@ import type { Mapping } from "@field/validators/voters/import-fields";
 
 import { receiveUpload } from "../../platform/files/receive-upload";
 import { deleteFile } from "../../platform/files/stored-files";
-import { unreadable } from "../../platform/parsing/table-limits";
+import { withTemporaryFile } from "../../platform/files/temporary-file";
 import type { UnlessRepeated } from "../../platform/repeats/creating";
 import type { Once } from "../../platform/repeats/once";
 import type { Transact } from "../../platform/services";
-import { readTable } from "../../platform/tables/read-table";
 import { whileCampaignLasts } from "../../platform/while-campaign-lasts";
 import { withBallotColumns } from "./ballots/recognize-ballots";
 import { rowsToAskAbout } from "./ballots/review-ballots";
@@ -24,9 +23,8 @@ import { lastImportLike } from "./import-record";
 import { proposeMapping } from "./layouts/propose-mapping";
 import { layoutById } from "./layouts/recognize-layout";
 import { REJECTION_COLUMNS } from "./rejected-rows";
-import { outlineFile } from "./review/outline-file";
 import { planRows } from "./rows/row-plan";
-import { readUpload, storeUpload, withholdFromUpload } from "./stored-upload";
+import { holdUpload, storeUpload } from "./stored-upload";
 
 interface Uploader {
   transact: Transact;
@@ -40,28 +38,17 @@ export async function receiveImport(
   { transact, request, once, unlessRepeated }: Uploader,
   now: Date,
 ): Promise<string> {
-  const upload = await receiveUpload(
-    request,
-    TABLE_LIMITS.fileBytes,
-    (chunks) => storeUpload(transact, chunks),
+  const { name, fileId, size, outline, sample } = await withTemporaryFile(
+    async (file) => {
+      const { name, file: size } = await unlessRepeated(
+        receiveUpload(request, TABLE_LIMITS.fileBytes, (chunks) =>
+          holdUpload(file, chunks),
+        ),
+      );
+      const year = now.getUTCFullYear();
+      return { name, ...(await storeUpload(transact, file, size, year)) };
+    },
   );
-  let { file } = upload;
-  const discardFile = () => transact((scope) => deleteFile(scope, file.fileId));
-  const { outline, sample, holdsSecrets } = await unlessRepeated(upload)
-    .then(() =>
-      readTable(readUpload(transact, file.fileId), async (table) => {
-        const outlined = await outlineFile(table, now.getUTCFullYear());
-        if (outlined.sample.length === 0)
-          throw unreadable("This file has a header but no rows below it.");
-        return outlined;
-      }),
-    )
-    .catch(async (error: unknown) => {
-      await discardFile();
-      throw error;
-    });
-  if (holdsSecrets)
-    file = await withholdFromUpload(transact, file.fileId, outline);
   const id = randomUUID();
   // A download of rejected rows is the same layout, with two columns more.
   const fingerprint = hash(
@@ -81,7 +68,7 @@ export async function receiveImport(
   );
   const rareRows = await rowsToAskAbout(
     transact,
-    file.fileId,
+    fileId,
     planRows({ outline, mapping, choices: {} }, now),
   );
   const kept = await whileCampaignLasts(transact)(
@@ -89,9 +76,9 @@ export async function receiveImport(
       await scope.db.insert(voterImport).values({
         campaignId: scope.campaignId,
         id,
-        name: upload.name || "Voter file",
-        fileId: file.fileId,
-        fileBytes: file.size,
+        name: name || "Voter file",
+        fileId,
+        fileBytes: size,
         outline,
         fingerprint,
         sample: [...sample, ...rareRows],
@@ -104,7 +91,7 @@ export async function receiveImport(
       return id;
     }),
   );
-  if (kept !== id) await discardFile();
+  if (kept !== id) await transact((scope) => deleteFile(scope, fileId));
   return kept;
 }
 

@@ -7,7 +7,7 @@ import { fileColumns, shareOf } from "../layouts/file-columns";
 
 const HEADER =
   /(?<![ae])ssn|\bss ?(no|num|number|4)\b|\bsoc(ial)? ?sec|^social$|licen[cs]e|\b(dr[a-z]* ?)?lic(no|num)?\b|\bdl ?(n|no|num|number|id)?\b|\b(dmv|dps|mva) ?(id|no|num)|\bdriver ?s? ?(id|no|num)|\bid card|(4|four) ?(ss|social)$|\boln\b|passport|\btax ?id|\bi?tin\b|^last ?(4|four)$/;
-const SOCIAL_SECURITY = /(?<!\w)[\dX*]{3}([- ])[\dX*]{2}\1\d{4}(?!\w)/gi;
+export const SOCIAL_SECURITY = /(?<!\w)[\dX*]{3}([- ])[\dX*]{2}\1\d{4}(?!\w)/gi;
 /** A letter and 11 to 14 digits, as in Florida, Illinois, Michigan and others. Shorter ones look like any id. */
 const LICENSE = /^[A-Z](?:[- ]?\d){11,14}$/i;
 
@@ -51,8 +51,9 @@ export function withholder({
     // A stray separator pushes the number into a later cell.
     const shift = Math.max(0, cells.length - width);
     for (const at of places) cells.fill("", at, at + shift + 1);
-    cells.forEach((cell, at) => {
+    for (let at = 0; at < cells.length; at++) {
+      const cell = cells[at]!;
       if (cell.length > 10) cells[at] = cell.replace(SOCIAL_SECURITY, "");
-    });
+    }
   };
 }
