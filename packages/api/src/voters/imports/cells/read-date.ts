@@ -5,6 +5,7 @@ import type { DateOrder } from "@field/validators/voters/import-fields";
 
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const TIME_OF_DAY = /[T ]+\d{1,2}:\d\d.*$/i;
+const EXPONENT = /\dE[+-]?\d+$/i;
 /** With a weekday, a time and the name of its zone. */
 const LONGEST_DATE = 80;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -18,7 +19,7 @@ export function readDate(
   order: DateOrder,
   latestYear: number,
 ): string | null {
-  if (cell.length > LONGEST_DATE) return null;
+  if (cell.length > LONGEST_DATE || EXPONENT.test(cell)) return null;
   const text = cell.replace(TIME_OF_DAY, "").toLowerCase();
   if (/^\d{5}(\.\d+)?$/.test(text)) {
     return new Date(SPREADSHEET_EPOCH + parseInt(text) * DAY_MS)

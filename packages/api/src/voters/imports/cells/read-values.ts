@@ -2,6 +2,7 @@ import type { SupportScale } from "@field/validators/voters/import-fields";
 
 const PLACEHOLDER = /^(n\/a|#n\/a|null|none|nan|unknown|-+|\?+|\*+)$/i;
 const DECIMAL = /^[\d.e+-]+ ?$/i;
+const WITH_EXPONENT = /^(\d)\.(\d+)E\+(\d+)$/i;
 const NO = /^(n|no|f|false|0|0\.0+)$/i;
 
 /** Blank, or a word that stands in for a blank. */
@@ -43,7 +44,7 @@ const TO_PERCENT: Record<SupportScale, (value: number) => number> = {
 
 /** 0 to 100, where high is supportive. Reads "1 - Strong support" too. */
 export function readScore(cell: string, scale: SupportScale): number | null {
-  const value = scoreValue(cell);
+  const value = cell ? scoreValue(cell) : null;
   const score = value === null ? -1 : Math.round(TO_PERCENT[scale](value));
   return score >= 0 && score <= 100 ? score : null;
 }
@@ -58,9 +59,15 @@ export function readZip(cell: string): string | null {
   return digits.padStart(digits.length > 5 ? 9 : 5, "0").slice(0, 5);
 }
 
-/** An id, precinct or district as written, but for the ".0" that some tools add to whole numbers. */
-export const readCode = (cell: string): string =>
-  cell.endsWith(".0") ? cell.replace(/^(\d+)\.0$/, "$1") : cell;
+/** An id, precinct or district as written, but for the "12.0" or "1.2E+01" that some tools make of a whole number. */
+export function readCode(cell: string): string {
+  if (!cell.includes(".")) return cell;
+  const [, first, rest = "", power] = WITH_EXPONENT.exec(cell) ?? [];
+  // With fewer digits than that, some were rounded away.
+  return first && rest.length === Number(power)
+    ? first + rest
+    : cell.replace(/^(\d+)\.0$/, "$1");
+}
 
 /** Equal for "07" and "7", and for "WAKE" and "Wake". */
 export const codeKey = (cell: string): string =>

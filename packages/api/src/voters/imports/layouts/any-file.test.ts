@@ -133,3 +133,19 @@ test.each([
   for (const cell of cells)
     expect(read("Language", cell).plain.language, cell).toBe(tag);
 });
+
+test.each([
+  ["1 (Mockton, 3)", "3,1", "4,1"],
+  ["1 (Mockton, 3)", "3,1", "3,2"],
+  ["1", "3,1", "4,2"],
+  ["301", "3,301", "4,301"],
+])(
+  "the precinct is %s where wards and precincts are %s and %s",
+  (precinct, ...rows) => {
+    const { plain } = read(
+      "First,Last,Address,City,Municipality,Ward,Precinct",
+      ...rows.map((row) => `Ada,Testa,12 Oak St,Milton,Mockton,${row}`),
+    );
+    expect(plain.precinct).toBe(precinct);
+  },
+);

@@ -10,7 +10,12 @@ import {
 import type { Mapping } from "@field/validators/voters/import-fields";
 
 import { holdsIds } from "./cell-looks";
-import { fileColumns, isAboutOther } from "./file-columns";
+import {
+  columnsNamed,
+  fileColumns,
+  isAboutOther,
+  mostlyLooks,
+} from "./file-columns";
 import type { FileColumn } from "./file-columns";
 import { findFields } from "./find-fields";
 import { findHome } from "./find-home";
@@ -34,6 +39,8 @@ export function proposeMapping(
 
   settleUnnamedId(mapping, columns);
   if (mapping.lastName) delete mapping.fullName;
+  const wards = layout ? [] : wardColumns(mapping, all, sample);
+  if (wards.length > 0) mapping.county = [...(mapping.county ?? []), ...wards];
   if (!mapping.precinct) delete mapping.county;
   // Beside a home address, an election date is only the last one voted in.
   if (mapping.address) {
@@ -68,6 +75,25 @@ function layoutMapping(
     if (found) mapping[field] = found;
   }
   return mapping;
+}
+
+/** The town and the ward, where each ward numbers its precincts afresh. The first rows may all be of one ward. */
+function wardColumns(
+  mapping: Mapping,
+  columns: FileColumn[],
+  sample: string[][],
+): string[] {
+  const precinct = columns.find(({ name }) => name === mapping.precinct?.[0]);
+  const [ward] = columnsNamed(columns, "ward | ward number | city ward");
+  if (!precinct || !ward?.cells.length) return [];
+  if (!mostlyLooks(precinct, (cell) => /^(0*\d\d?|[A-Z])$/i.test(cell)))
+    return [];
+  const distinct = (...some: FileColumn[]): number =>
+    new Set(sample.map((row) => some.map(({ at }) => row[at]).join())).size;
+  if (distinct(ward) > 1 && distinct(ward, precinct) === distinct(precinct))
+    return [];
+  const [town] = columnsNamed(columns, "municipality | town", ["name"]);
+  return town ? [town.name, ward.name] : [ward.name];
 }
 
 /** Judges an id whose header does not say whose numbering it is. */

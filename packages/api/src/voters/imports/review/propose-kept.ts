@@ -20,7 +20,7 @@ const CODE =
 const PERSONAL =
   /middle|\b(mid|m) ?name|maiden|former|nick|e ?mail|addr|note|comment|phone|zip|\b(voter|van|hh)?id\b/;
 const NUMBER =
-  /^[-+]?\$?(?!0\d)(\d{1,9}|\d{1,3}(,\d{3})+|(?=\.))([.,]\d+)? ?%?$/;
+  /^[-+]?\$?(?!0\d)(\d{1,9}|\d{1,3}(,\d{3})+|(?=\.))([.,]\d+)?(E[+-]\d\d?)? ?%?$/i;
 const SPREADSHEET_DAY = /^[1-4]\d{4}(\.\d+)?$/;
 const FEW_CHOICES = 30;
 const LONGEST_CHOICE = 80;

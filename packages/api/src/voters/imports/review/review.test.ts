@@ -1,4 +1,5 @@
 import { text } from "node:stream/consumers";
+import { zipSync } from "fflate";
 import { expect, test } from "vitest";
 
 import {
@@ -102,6 +103,57 @@ test.each([
     expect(await text(readUpload(transact, fileId))).not.toContain("4321");
   },
 );
+
+const withLateNote = (note: string) =>
+  Buffer.from(fileWith("Notes", ...Array(13_000).fill("Kind"), `Gave ${note}`));
+
+test.each([
+  ["text", () => withLateNote("987-65-4321")],
+  ["text with long dashes", () => withLateNote("987–65–4321")],
+  [
+    "UTF-16",
+    () => Buffer.from(`\uFEFF${withLateNote("987 65 4321")}`, "utf16le"),
+  ],
+  ["a zip", () => zipSync({ "voters.csv": withLateNote("987-65-4321") })],
+  [
+    "a zip's other table",
+    () =>
+      zipSync({
+        "voters.csv": withLateNote(""),
+        "staff.csv": Buffer.from("name,tax\nAda,987-65-4321"),
+      }),
+  ],
+])(
+  "a Social Security number past the first rows of %s is not stored",
+  async (_, file) => {
+    const { admin, transact } = await newCampaign();
+    const { id } = await uploadVoterFile(admin, file());
+    const { fileId, outline } = await transact((scope) => getImport(scope, id));
+    expect(outline.sampleIsWhole).toBe(false);
+    const lines = (await text(readUpload(transact, fileId))).trim().split("\n");
+    expect(lines.at(-1)).toBe("Ada,Testa,13001 Oak St,32570,Gave");
+  },
+);
+
+test("a number with an exponent is no date, and an id that it rounds is rejected whatever its source", async () => {
+  const campaign = await newCampaign();
+  const report = await importVoterFile(
+    campaign.admin,
+    fileWith(
+      "stateId,Congressional,Income",
+      "1.2E+01,1.2E+01,5.2E+04",
+      "1.23457E+11,1.2E+01,6E+04",
+    ),
+  );
+  expect(report.rejected).toMatchObject([
+    { row: 3, reason: expect.stringContaining("shortened the id") },
+  ]);
+  expect(await votersOf(campaign)).toMatchObject([{ stateId: "12" }]);
+  expect((await campaign.admin.ok("GET", "/fields")).fields).toMatchObject([
+    { kind: "choice" },
+    { kind: "number" },
+  ]);
+});
 
 test("whole numbers with a point and a spreadsheet's day numbers are read as they were meant", async () => {
   const campaign = await newCampaign();

@@ -1,10 +1,15 @@
-import { IMPORT_FIELDS } from "@field/validators/voters/import-fields";
+import {
+  ID_SOURCES,
+  idField,
+  IMPORT_FIELDS,
+} from "@field/validators/voters/import-fields";
 
-import { codeKey } from "../cells/read-values";
+import { codeKey, readCode } from "../cells/read-values";
 import { ambiguityFinder } from "./ambiguity-finder";
 import type { RowPlan } from "./row-plan";
 
 const MAX_CELL_LENGTH = 200;
+const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i;
 
 /** Gives the reason why a row cannot be trusted at all, or null. */
 export function rowFaultFinder(
@@ -14,6 +19,9 @@ export function rowFaultFinder(
   const kept = IMPORT_FIELDS.flatMap((field) =>
     field === "electionList" ? [] : (plan.mapping[field] ?? []),
   ).map((name) => columns.indexOf(name));
+  const idFields = ID_SOURCES.map(idField).filter(
+    (field) => plan.mapping[field],
+  );
   const ambiguityOf = ambiguityFinder(plan);
   return (row) => {
     if (row.length > width && row.slice(width).some(Boolean)) {
@@ -22,9 +30,11 @@ export function rowFaultFinder(
     const tooLong = kept.find((at) => (row[at]?.length ?? 0) > MAX_CELL_LENGTH);
     if (tooLong !== undefined)
       return `"${columns[tooLong]}" is longer than ${MAX_CELL_LENGTH} characters.`;
-    const id = plan.cellOf(row, "externalId");
-    if (/^\d([.,]\d+)?E\+\d+$/i.test(id))
-      return `A spreadsheet shortened the id to ${id}. Import the original file, or format that column as text.`;
+    for (const field of idFields) {
+      const id = readCode(plan.cellOf(row, field));
+      if (SHORTENED.test(id))
+        return `A spreadsheet shortened the id to ${id}. Import the original file, or format that column as text.`;
+    }
     return ambiguityOf(row);
   };
 }
