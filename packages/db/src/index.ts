@@ -4,7 +4,7 @@ export { errorCode, isOutage } from "./database-error";
 export { giveWay } from "./embedded/give-way";
 export { vacuumEmbedded } from "./embedded/vacuum";
 export { inCampaign, type CampaignScope } from "./in-campaign";
-export { insertRows } from "./insert-rows";
+export { arrayParameter, insertRows } from "./insert-rows";
 export {
   insertVoters,
   reserveOrdinals,

@@ -5,6 +5,8 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Queries } from "./queries";
 
 const ROWS_PER_STATEMENT = 2_000;
+/** Few, so that the database is at work while the next statement is built. */
+const ROWS_AT_FIRST = 500;
 
 interface ConflictKey {
   /** The columns of the one unique key to check, which is quicker than checking all. */
@@ -38,8 +40,7 @@ export async function insertRows<Table extends PgTable>(
       ? "returning null"
       : conflictClause(columns, onConflict);
 
-  for (let start = 0; start < given.length; start += ROWS_PER_STATEMENT) {
-    const batch = given.slice(start, start + ROWS_PER_STATEMENT);
+  const build = (batch: typeof given): [text: string, values: unknown[]] => {
     const sources = columns.map(({ key, column }, at) =>
       columnSource(
         column,
@@ -48,13 +49,21 @@ export async function insertRows<Table extends PgTable>(
       ),
     );
     // The series gives the rows their number where every column is constant.
-    await queries.sql(
+    return [
       `insert into "${getTableName(table)}" (${names})
        select ${sources.map(({ expression }) => expression).join(", ")}
        from (select generate_series(1, ${batch.length})${sources.map(({ list }) => list ?? "").join("")}) as given ${ending}`,
       sources.map(({ parameter }) => parameter),
-    );
-  }
+    ];
+  };
+  if (given.length === 0) return;
+  let statement = build(given.slice(0, ROWS_AT_FIRST));
+  for (let at = ROWS_AT_FIRST; at < given.length; at += ROWS_PER_STATEMENT)
+    [, statement] = await Promise.all([
+      queries.sql(...statement),
+      Promise.resolve(given.slice(at, at + ROWS_PER_STATEMENT)).then(build),
+    ]);
+  await queries.sql(...statement);
 }
 
 function conflictClause(
@@ -77,9 +86,10 @@ function columnSource(
 ): { expression: string; list?: string; parameter: unknown } {
   const type = column.getSQLType();
   const isPlain = ["string", "number", "boolean"].includes(column.dataType);
+  const isList = type.endsWith("]");
   // Drizzle would inspect each of an array's numbers.
   const encode = (value: unknown): unknown =>
-    type === "integer[]"
+    type === "integer[]" || (isList && (value as unknown[]).length === 0)
       ? `{${(value as number[]).join()}}`
       : column.mapToDriverValue(value);
   const values = isPlain
@@ -90,12 +100,16 @@ function columnSource(
   if (values.every((value) => value === values[0]))
     return { expression: `${placeholder}::${type}`, parameter: values[0] };
 
-  // Without escapes, a JSON array is a PostgreSQL array but for its brackets, and far quicker to write.
-  const json = JSON.stringify(values);
   return {
     expression: `"${placeholder}"::${type}`,
     // unnest would flatten an array of arrays, so those travel as text.
-    list: `, unnest(${placeholder}::${type.endsWith("]") ? "text" : type}[]) as "${placeholder}"`,
-    parameter: json.includes("\\") ? values : `{${json.slice(1, -1)}}`,
+    list: `, unnest(${placeholder}::${isList ? "text" : type}[]) as "${placeholder}"`,
+    parameter: arrayParameter(values),
   };
+}
+
+/** Without escapes, a JSON array is a PostgreSQL array but for its brackets, and far quicker to write. */
+export function arrayParameter(values: unknown[]): unknown {
+  const json = JSON.stringify(values);
+  return json.includes("\\") ? values : `{${json.slice(1, -1)}}`;
 }

@@ -56,8 +56,11 @@ export function geocode(
   }
 
   const centre = zipPoint(zip, city);
-  const county = countyOfZip(zip) ?? (centre && countyAt(centre));
-  const countyIsLoaded = streets.counties.has(county?.fips ?? "");
+  const countyIsLoaded =
+    streets.counties.size > 0 &&
+    streets.counties.has(
+      (countyOfZip(zip) ?? (centre && countyAt(centre)))?.fips ?? "",
+    );
   // A ZIP that is newer than the Census areas has only its town's point, and its streets may be as new.
   const isNew = !hasCensusArea(zip) && !!address.number;
   const isPlausible = ({ zip: sideZip, line: [start] }: StreetSide): boolean =>
@@ -70,5 +73,5 @@ export function geocode(
   if (!centre) return "unknown_zip";
   return countyIsLoaded && !isNew
     ? "unknown_street"
-    : { ...centre, zip, placement: "zip" };
+    : { lat: centre.lat, lng: centre.lng, zip, placement: "zip" };
 }

@@ -41,6 +41,7 @@ export function placeOnStreet(
   sides: readonly StreetSide[],
   isPlausible?: (side: StreetSide) => boolean,
 ): StreetPlace | "ambiguous" | null {
+  if (sides.length === 0) return null;
   const written = splitStreetName(address.street);
   const [likeliest, plain] = readHouseNumber(address.number ?? "");
   if (!likeliest) return null;

@@ -19,6 +19,8 @@ import { rowHash } from "./undoing/listings";
 import { recordBatch } from "./undoing/undo-record";
 
 export const BATCH_ROWS = 500;
+/** New voters hold up no caller, except on the embedded engine's one connection. */
+const NEW_VOTERS_AT_ONCE = 2_000;
 const REPEATS_AT_ONCE = 10_000;
 
 /** The rows after one position up to another, which are saved in one transaction. */
@@ -40,6 +42,8 @@ export async function importFile(
 ): Promise<boolean> {
   const run = await openRun(transact, record);
   const seen = await readSeenRows(transact, record, run.plan);
+  const hasServer = services.database.engine !== "embedded";
+  let batchRows = BATCH_ROWS;
 
   const save = (
     batch: PreparedBatch,
@@ -62,9 +66,11 @@ export async function importFile(
         // Stated again, so that they outlast an undo of the last file.
         await saveVotes(scope, run.id, run.plan, repeats);
       }
-      const { tally } = await saveBatch(scope, run, ours.tally, batch, {
+      const { tally, saved } = await saveBatch(scope, run, ours.tally, batch, {
         onWriting,
       });
+      const areNew = saved.every(({ as }) => as === "created");
+      batchRows = hasServer && areNew ? NEW_VOTERS_AT_ONCE : BATCH_ROWS;
       tally.unchanged += repeats.length;
       await scope.prepared(
         "update voter_import set position = $3, progress = $4, tally = $5 where campaign_id = $1 and id = $2",
@@ -81,6 +87,7 @@ export async function importFile(
         record.position,
         run,
         seen,
+        () => batchRows,
       )) {
         signal.throwIfAborted();
         const batch = await run.prepare(stretch.rows);
@@ -118,6 +125,7 @@ async function* stretchesAfter(
   done: number,
   { plan, listed }: ImportRun,
   seen: SeenRows | undefined,
+  batchRows: () => number,
 ): AsyncGenerator<Stretch> {
   const withhold = withholder(plan.outline);
   let position = 0;
@@ -138,7 +146,7 @@ async function* stretchesAfter(
         });
       stretch.to = position;
       if (
-        stretch.rows.length < BATCH_ROWS &&
+        stretch.rows.length < batchRows() &&
         stretch.repeats.length < REPEATS_AT_ONCE
       )
         continue;

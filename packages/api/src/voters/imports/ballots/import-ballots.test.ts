@@ -1,12 +1,17 @@
 import { describe, expect, it } from "vitest";
 
+import { reserveOrdinals } from "@field/db";
+
 import {
   importVoterFile,
   newCampaign,
   undoImport,
+  uploadVoterFile,
   votersOf,
 } from "../../../testing";
 import { ballotsOfVoter } from "../../elections/read-ballots";
+import { importJob } from "../import-job";
+import { updateImport } from "../import-record";
 
 const VOTERS = [
   "stateId,firstName,lastName,address,zip",
@@ -88,6 +93,115 @@ describe("a ballot file", () => {
     expect(await ballots()).toEqual([[false, "rejected"], [false]]);
     await undoImport(admin, tuesday.id);
     expect(await ballots()).toEqual([[false], [false]]);
+  });
+});
+
+it("a ballot file's forecast gives the counts that its run does", async () => {
+  const { admin, load } = await campaignWith(VOTERS);
+  for (const [status, updated] of [
+    ["Sent", 2],
+    ["Accepted", 1],
+  ]) {
+    const file = [
+      BALLOTS,
+      `${ADA},${status},`,
+      `${BORIS},Sent,`,
+      "9,Cora,Example,,11/05/2030,Sent,",
+    ];
+    const { id } = await uploadVoterFile(admin, file.join("\n"));
+    const tally = {
+      created: 0,
+      updated,
+      unchanged: 2 - updated,
+      otherVoters: 1,
+    };
+    expect(await admin.trpc.imports.forecast.query({ id })).toMatchObject({
+      tally,
+    });
+    expect(await load(...file)).toMatchObject({ tally });
+  }
+});
+
+describe("a ballot file that is cut short", () => {
+  const COUNT = 12;
+
+  /** Each voter is in a block of their own. `run` calls `midway` before every transaction once a ballot is saved. */
+  async function running() {
+    const campaign = await newCampaign();
+    const { admin, transact } = campaign;
+    const rows = ["State Voter ID,Ballot Status", "S0,Accepted,stray"];
+    for (let n = 0; n < COUNT; n++) {
+      await campaign.addVoters([{ stateId: `S${n}` }]);
+      await transact((scope) => reserveOrdinals(scope, 1_024));
+      rows.push(`S${n},Accepted`);
+    }
+    const election = await admin.ok("POST", "/elections", {
+      name: "Fall",
+      date: "2099-11-03",
+    });
+    const { id } = await uploadVoterFile(
+      admin,
+      [rows[0], ...rows.slice(1).reverse()].join("\n"),
+    );
+    await transact((scope) =>
+      updateImport(scope, id, {
+        status: "running",
+        sequence: 0,
+        choices: { electionId: election.id },
+      }),
+    );
+    const voted = async () =>
+      (await votersOf(campaign)).filter((one) => one.alreadyVoted).length;
+    const run = (midway) =>
+      importJob.run({
+        services: campaign.server.services,
+        data: { id },
+        signal: new AbortController().signal,
+        async transact(work, options) {
+          if (await voted()) await midway?.();
+          return transact(work, options);
+        },
+      });
+    return { admin, id, voted, run };
+  }
+
+  it("by a crash starts over, counts each row once, and can be undone", async () => {
+    const { admin, id, voted, run } = await running();
+    await expect(run(() => Promise.reject(new Error("crash")))).rejects.toThrow(
+      "crash",
+    );
+    expect(await voted()).toBeLessThan(COUNT);
+    await run();
+    expect(await admin.ok("GET", `/imports/${id}`)).toMatchObject({
+      status: "done",
+      tally: {
+        updated: COUNT,
+        unchanged: 0,
+        ballotsAccepted: COUNT,
+        rejected: 1,
+      },
+    });
+    await undoImport(admin, id);
+    expect(await voted()).toBe(0);
+  });
+
+  it("by Cancel reports what it had saved, and can be undone", async () => {
+    const { admin, id, voted, run } = await running();
+    await run(() => admin.ok("POST", `/imports/${id}/cancel`, {}));
+    const saved = await voted();
+    expect(saved).toBeLessThan(COUNT);
+    expect(await admin.ok("GET", `/imports/${id}`)).toMatchObject({
+      message: "It was canceled.",
+      tally: {
+        updated: saved,
+        unchanged: 0,
+        ballotsAccepted: saved,
+        rejected: 1,
+      },
+      rejected: [{ row: COUNT + 2 }],
+    });
+    await undoImport(admin, id);
+    expect(await voted()).toBe(0);
   });
 });
 

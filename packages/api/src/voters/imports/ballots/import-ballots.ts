@@ -51,9 +51,12 @@ export async function importBallots(
     goOn({ position, progress: READING * share }),
   );
   if (!file) return false;
-  const { ballots, rejections, tally } = file;
+  const { rejections, tally } = file;
 
-  const byBlock = groupBy(ballots, ([ordinal]) => blockOf(ordinal));
+  await transact(async (scope) => {
+    if (await isRunning(scope)) await saveRejections(scope, id, rejections);
+  });
+  const byBlock = groupBy(file.ballots(), ([ordinal]) => blockOf(ordinal));
   const blocks = Object.keys(byBlock).map(Number);
   // By block, because a deadlock makes one run twice.
   const changed = new Map<number, number>();
@@ -65,16 +68,18 @@ export async function importBallots(
       changed.set(block, (await writeBallots(scope, stated, id)).size);
     });
     for (const block of some) {
-      const count = changed.get(block) ?? 0;
+      const count = changed.get(block);
+      if (count === undefined) continue;
       tally.updated += count;
       tally.unchanged += byBlock[block]!.length - count;
       for (const [, status] of byBlock[block]!)
         if (COUNTED_AS[status]) tally[COUNTED_AS[status]]++;
     }
     const share = (step * BLOCKS_PER_STEP) / blocks.length;
-    if (!(await goOn({ tally, progress: READING + (1 - READING) * share })))
+    // Also after Cancel, whose report must count what was saved.
+    await transact((scope) => updateImport(scope, id, { tally }));
+    if (!(await goOn({ progress: READING + (1 - READING) * share })))
       return false;
   }
-  await transact((scope) => saveRejections(scope, id, rejections));
   return goOn({ tally });
 }

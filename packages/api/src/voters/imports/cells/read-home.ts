@@ -24,18 +24,22 @@ interface HomeCells {
 /** Michigan's house number G4120 has its letter in a column of its own. */
 const NUMBER_PREFIX = /^([A-Z]) (?=\d+ \S+ \S)/i;
 
-const filled = (parts: string[]): string[] =>
-  parts.filter((part) => !isBlank(part)).map(readCode);
+function filled(parts: string[]): string[] {
+  const given: string[] = [];
+  for (const part of parts) if (!isBlank(part)) given.push(readCode(part));
+  return given;
+}
 
 /** Joins an address's columns, and parts it from a unit or town that is written inside it. */
 export function readHome(cells: HomeCells): Home {
   const joined = joinParts(filled(cells.address)).replace(NUMBER_PREFIX, "$1");
+  const givenZip = readZip(cells.zip);
   const {
     street,
     town = "",
     state = "",
     zip = "",
-  } = splitTown(joined, { city: cells.city, zip: readZip(cells.zip) ?? "" });
+  } = splitTown(joined, { city: cells.city, zip: givenZip ?? "" });
   const { line, unit: inner } = splitUnit(street);
   const given = filled(cells.unit).join(" ");
   const unit = joinUnits(inner, given);
@@ -44,7 +48,7 @@ export function readHome(cells: HomeCells): Home {
     unit: unitNumber(unit) ? addressCase(unit) : null,
     city: nameCase(cells.city || town) || null,
     state: (cells.state || state).replaceAll(".", "").toUpperCase() || null,
-    zip: readZip(cells.zip || zip),
+    zip: cells.zip ? givenZip : readZip(zip),
   };
 }
 

@@ -59,6 +59,7 @@ async function currentVotes(
   plan: RowPlan,
   rows: ListedRow[],
 ): Promise<[string, StatedBallot[]][]> {
+  if (!plan.choices.everyoneVoted && !plan.mapping.alreadyVoted) return [];
   const ballots = rows.flatMap(({ ordinal, cells }): StatedBallot[] => {
     const hasVoted = plan.choices.everyoneVoted
       ? true

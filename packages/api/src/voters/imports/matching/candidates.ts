@@ -51,10 +51,15 @@ export class Candidates<Known extends Identity> {
   private readonly former = new Map<string, FormerVoter[]>();
   private readonly lookups: VoterLookups<Known>;
   private readonly holdings: Holdings;
+  /** The sources that any voter has an id of. */
+  private readonly held: { source: IdSource; lowest: string }[];
 
   private constructor(lookups: VoterLookups<Known>, holdings: Holdings) {
     this.lookups = lookups;
     this.holdings = holdings;
+    this.held = ID_SOURCES.flatMap((source) =>
+      holdings[source] === null ? [] : { source, lowest: holdings[source] },
+    );
   }
 
   static async withIdsOf<Known extends Identity>(
@@ -63,11 +68,9 @@ export class Candidates<Known extends Identity> {
   ): Promise<Candidates<Known>> {
     const holdings = await readHoldings(lookups.scope);
     const candidates = new Candidates(lookups, holdings);
-    const elsewhere = people.flatMap((person) =>
-      candidates.otherPlaces(person),
-    );
-    for (const source of ID_SOURCES) {
-      if (holdings[source] === null) continue;
+    const elsewhere: IdPlace[] = [];
+    for (const person of people) candidates.otherPlaces(person, elsewhere);
+    for (const { source } of candidates.held) {
       const ids = people
         .map(({ ids }) => ids[source])
         .filter((id) => id !== null);
@@ -131,15 +134,18 @@ export class Candidates<Known extends Identity> {
 
   /** Those who have one of the row's ids with other leading zeros, or with its source unnamed on one side. */
   holdingLoosely(person: Person): Known[] {
-    return this.otherPlaces(person).flatMap(([source, id]) =>
-      this.holding(source, id),
-    );
+    const holders: Known[] = [];
+    for (const [source, id] of this.otherPlaces(person))
+      for (const holder of this.holding(source, id)) holders.push(holder);
+    return holders;
   }
 
   atAddress({ matchKey, formerMatchKey }: Person): readonly Known[] {
-    return [formerMatchKey, matchKey].flatMap<Known>(
-      (key) => this.byMatchKey.get(key ?? "") ?? [],
-    );
+    const under = (key: string | null) =>
+      this.byMatchKey.get(key ?? "") ?? NONE;
+    return formerMatchKey
+      ? [...under(formerMatchKey), ...under(matchKey)]
+      : under(matchKey);
   }
 
   bornAlike({ birth, firstName, lastName }: Person): readonly Known[] {
@@ -191,20 +197,21 @@ export class Candidates<Known extends Identity> {
     }
   }
 
-  private otherPlaces({ ids, lastName }: Person): IdPlace[] {
-    const places: IdPlace[] = [];
+  private otherPlaces(
+    { ids, lastName }: Person,
+    places: IdPlace[] = [],
+  ): IdPlace[] {
     for (const source of ID_SOURCES) {
       const id = ids[source];
       if (!id) continue;
-      for (const other of ID_SOURCES) {
-        const lowest = this.holdings[other];
+      const bare = withoutZeros(id);
+      for (const { source: other, lowest } of this.held) {
         // An unnamed id is most often the state's. Only a name can show that it is another source's.
         const mayBe =
           other === source ||
           source === "otherId" ||
           (other === "otherId" && (source === "stateId" || !!lastName));
-        if (lowest === null || !mayBe) continue;
-        const bare = withoutZeros(id);
+        if (!mayBe) continue;
         const padded = lowest.startsWith("0")
           ? bare.padStart(lowest.length, "0")
           : bare;

@@ -1,6 +1,6 @@
 import { toSnakeCase } from "drizzle-orm/casing";
 
-import { VOTER_COLUMNS } from "@field/db";
+import { arrayParameter, VOTER_COLUMNS } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import type { formerVoter } from "@field/db/schema/voters/voters";
 import { ID_SOURCES } from "@field/validators/voters/import-fields";
@@ -54,7 +54,7 @@ function lookups<Known>(
         ? []
         : scope.sql<Known>(
             `select found.* from unnest($2::${KEY_TYPES[column] ?? "text"}[]) as wanted (key), ${matching(toSnakeCase(column))}`,
-            [scope.campaignId, [...new Set(keys)]],
+            [scope.campaignId, arrayParameter([...new Set(keys)])],
           ),
     byBirth: async (people) =>
       people.length === 0

@@ -6,8 +6,6 @@ import { ID_SOURCES } from "@field/validators/voters/import-fields";
 import type { IdSource } from "@field/validators/voters/import-fields";
 
 import type { Person } from "../rows/person";
-import { personReader } from "../rows/person-reader";
-import type { RowPlan } from "../rows/row-plan";
 import { Candidates } from "./candidates";
 import {
   couldBe,
@@ -154,10 +152,8 @@ export async function matchVoters<Known extends Identity>(
 /** Whom each row names, for a file that changes no voter's own record. */
 export async function findOrdinals(
   scope: CampaignScope,
-  plan: RowPlan,
-  rows: string[][],
+  people: Person[],
 ): Promise<(number | "conflict" | undefined)[]> {
-  const people = rows.map(personReader(plan));
   const { find } = await matchVoters(identityLookups(scope), people);
   return people.map(find).map((match) => {
     if (match.is === "known") return match.voter.ordinal;

@@ -10,6 +10,8 @@ import { hasHouseNumber } from "../layouts/cell-looks";
 import { personReader } from "../rows/person-reader";
 import type { RowPlan } from "../rows/row-plan";
 
+const ADDRESSES_JUDGED = 500;
+
 type Asking<Key> = Extract<ImportQuestion, { key: Key }>;
 
 const longDate = (date: string): string =>
@@ -84,6 +86,7 @@ export function askHouseNumbers(
 ): Asking<"houseNumbers"> | undefined {
   if (!plan.mapping.address) return undefined;
   const addresses = sample
+    .filter((_, at) => at % Math.ceil(sample.length / ADDRESSES_JUDGED) === 0)
     .map(personReader(plan))
     .flatMap(({ home, leftOut }) => (!leftOut && home.address) || []);
   const without = addresses.filter((address) => !hasHouseNumber(address));

@@ -57,6 +57,8 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
   const chosen = new Set(elections);
   const marksOf =
     hasElections(plan) && chosen.size > 0 ? electionMarkReader(plan) : null;
+  const placeOf = (row: string[]): string =>
+    plan.cellsOf(row, "county").filter(Boolean).map(nameCase).join(", ");
 
   return (row) => {
     const cell = (field: ImportField): string => plan.cellOf(row, field);
@@ -98,15 +100,6 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
           ? readId(cell("externalId"), layout?.idDigits)
           : null,
     };
-    const spelled = (field: PlainField, otherwise = ""): string | null => {
-      const [text, { read }] = [cell(field) || otherwise, voterField(field)];
-      return text && read ? read(text) : text || null;
-    };
-    const within = plan
-      .cellsOf(row, "county")
-      .filter(Boolean)
-      .map(nameCase)
-      .join(", ");
 
     const faults: Person["faults"] = [];
     if (phones.length === 0 && phoneCells.some(Boolean))
@@ -134,12 +127,12 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
             )
           : null,
       plain: {
-        suffix: spelled("suffix", name.suffix),
-        gender: spelled("gender"),
-        language: spelled("language"),
+        suffix: spelled("suffix", cell("suffix") || name.suffix),
+        gender: spelled("gender", cell("gender")),
+        language: spelled("language", cell("language")),
         party: plan.mapping.party ? partyOf(cell("party"), home.state) : null,
         precinct: cell("precinct")
-          ? precinctName(readCode(cell("precinct")), within)
+          ? precinctName(readCode(cell("precinct")), placeOf(row))
           : null,
         district: readCode(cell("district")) || null,
         supportScore,
@@ -162,6 +155,12 @@ export function personReader(plan: RowPlan): (row: string[]) => Person {
       faults,
     };
   };
+}
+
+function spelled(field: PlainField, text: string): string | null {
+  if (!text) return null;
+  const { read } = voterField(field);
+  return read ? read(text) : text;
 }
 
 function readId(cell: string, digits = 0): string | null {

@@ -35,7 +35,7 @@ export function planRows(
   }: Pick<RowPlan, "outline" | "mapping" | "choices">,
   now: Date,
 ): RowPlan {
-  const positions: Partial<Record<ImportField, number[]>> = Object.fromEntries(
+  const positions = new Map(
     Object.entries(mapping).map(([field, columns]) => [
       field,
       columns.map((name) => outline.columns.indexOf(name)),
@@ -51,9 +51,10 @@ export function planRows(
       : kindOf(mapping),
     dateField: mapping.electionDate ? "electionDate" : "dob",
     thisYear: now.getUTCFullYear(),
-    cellsOf: (row, field) => positions[field]?.map((at) => row[at] ?? "") ?? [],
+    cellsOf: (row, field) =>
+      positions.get(field)?.map((at) => row[at] ?? "") ?? [],
     cellOf: (row, field) => {
-      const at = positions[field]?.[0];
+      const at = positions.get(field)?.[0];
       const cell = at === undefined ? "" : (row[at] ?? "");
       return isBlank(cell) ? "" : cell;
     },

@@ -82,14 +82,11 @@ export class Listings {
   /** The bytes of some of these listings. */
   pick(places: number[]): Buffer {
     const picked = Buffer.allocUnsafe(places.length * this.width);
-    places.forEach((at, to) =>
-      this.bytes.copy(
-        picked,
-        to * this.width,
-        at * this.width,
-        (at + 1) * this.width,
-      ),
-    );
+    let to = 0;
+    // A call to `copy` costs more than these few bytes do.
+    for (const at of places)
+      for (let from = at * this.width; from < (at + 1) * this.width; from++)
+        picked[to++] = this.bytes[from]!;
     return picked;
   }
 

@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import {
+  ballotsOf,
   importVoterFile,
   newCampaign,
   newPhoneBank,
@@ -281,6 +282,94 @@ describe("any files, imported and undone in any order", () => {
           },
         ),
         { seed: 15, numRuns: 12, endOnFailure: true },
+      );
+    },
+  );
+
+  it(
+    "leave each ballot as the last ballot file that stands has it",
+    { timeout: 120_000 },
+    async () => {
+      const step = fc.record({
+        undoes: fc.option(fc.nat(9), { freq: 2 }),
+        idColumn: fc.constantFrom("stateId", "VANID"),
+        rows: fc.array(
+          fc.record({
+            person: fc.nat(NAMES.length - 1),
+            status: fc.constantFrom(
+              "requested",
+              "sent",
+              "accepted",
+              "rejected",
+            ),
+          }),
+          { minLength: 1, maxLength: 6 },
+        ),
+      });
+      const ballotOf = (files, who) => {
+        const statuses = files
+          .map(({ rows }) =>
+            rows
+              .filter(({ person }) => person === who)
+              .map(({ status }) => status),
+          )
+          .findLast(({ length }) => length > 0);
+        return statuses?.includes("accepted") ? "accepted" : statuses?.[0];
+      };
+      await fc.assert(
+        fc.asyncProperty(
+          fc.array(step, { minLength: 12, maxLength: 12 }),
+          async (steps) => {
+            const campaign = await newCampaign();
+            const { admin } = campaign;
+            const columns = ["stateId", "VANID", ...PERSON];
+            const people = NAMES.map((_, person) =>
+              cellsOf({ person, address: "12 Oak St" }),
+            );
+            await importVoterFile(
+              admin,
+              [
+                columns,
+                ...people.map((cells) => columns.map((name) => cells[name])),
+              ].join("\n"),
+            );
+            await admin.ok("POST", "/elections", {
+              name: "Fall",
+              date: "2099-11-03",
+            });
+            const standing = [];
+            for (const { undoes, idColumn, rows } of steps) {
+              if (undoes !== null && standing.length > 1)
+                await undoImport(
+                  admin,
+                  standing.splice(undoes % standing.length, 1)[0].id,
+                );
+              else {
+                // A voter's first row is their latest.
+                const lines = rows.map(({ person, status }, at) => [
+                  people[person][idColumn],
+                  status,
+                  `10/${28 - at}/2099`,
+                ]);
+                const { id } = await importVoterFile(
+                  admin,
+                  [`${idColumn},Ballot Status,Sent Date`, ...lines].join("\n"),
+                );
+                standing.push({ id, rows });
+              }
+              const expected = NAMES.map((_, who) => ballotOf(standing, who));
+              expect(
+                (await ballotsOf(campaign)).map(({ Fall }) => Fall),
+              ).toEqual(expected);
+              expect(
+                (await votersOf(campaign)).map(
+                  ({ alreadyVoted }) => alreadyVoted,
+                ),
+              ).toEqual(expected.map((status) => status === "accepted"));
+            }
+          },
+        ),
+        { seed: 15, numRuns: 4, endOnFailure: true },
       );
     },
   );

@@ -22,7 +22,7 @@ interface ForecastProps {
 }
 
 export function Forecast({
-  review: { id, mapping, choices },
+  review: { id, kind, mapping, choices },
   onAddDeleted,
 }: ForecastProps): ReactElement {
   const query = useQuery(
@@ -37,18 +37,24 @@ export function Forecast({
         {({ rows, isWholeFile, hasDeleted, tally }) => (
           <Card>
             <Row wrap>
-              <Stat testID="forecast-new" label="New" value={tally.created} />
+              {kind !== "ballots" && (
+                <Stat testID="forecast-new" label="New" value={tally.created} />
+              )}
               <Stat
                 testID="forecast-changed"
                 label="Changed"
                 value={tally.updated}
               />
               <Stat label="Unchanged" value={tally.unchanged} />
-              <Stat
-                label="In conflict"
-                value={tally.conflicts}
-                tone={tally.conflicts > 0 ? "caution" : undefined}
-              />
+              {kind === "ballots" ? (
+                <Stat label="Not your voters" value={tally.otherVoters} />
+              ) : (
+                <Stat
+                  label="In conflict"
+                  value={tally.conflicts}
+                  tone={tally.conflicts > 0 ? "caution" : undefined}
+                />
+              )}
             </Row>
             <Text variant="small" tone="muted">
               {isWholeFile ? "Of the file’s" : "Judged on the first"}{" "}

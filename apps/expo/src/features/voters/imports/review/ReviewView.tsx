@@ -131,7 +131,7 @@ export function ReviewView({
                 }
               />
             ))}
-            {["voters", "update"].includes(review.kind) && !obstacle && (
+            {review.kind !== "history" && !obstacle && (
               <Forecast
                 review={review}
                 onAddDeleted={(addDeleted) => choose({ addDeleted })}
