@@ -1,0 +1,1 @@
+ALTER TABLE "attempt" ADD COLUMN "is_of_other_home" boolean DEFAULT false NOT NULL;
