@@ -13,9 +13,9 @@ const SOURCES = [
 const MARK = "/* i18n */";
 
 export const CATALOGS = "../../packages/rules/src/platform/catalogs";
-export const languages = readdirSync(CATALOGS).map(
-  (file) => path.parse(file).name,
-);
+export const languages = readdirSync(CATALOGS)
+  .filter((file) => file.endsWith(".json"))
+  .map((file) => path.parse(file).name);
 
 /** The source files that translate or mark something. */
 export const translatedFiles = SOURCES.flatMap((folder) =>

@@ -1,4 +1,4 @@
-// The languages that the app itself is written in. A further one is a catalog and a line here.
+// The languages that the app itself is written in.
 
 /** Each English message, with its translation. */
 export type Catalog = Record<string, string>;
@@ -11,7 +11,7 @@ interface LanguageEntry {
 
 const LANGUAGES = {
   en: { name: "English" },
-  es: { name: "Español", catalog: () => import("./catalogs/es.json") },
+  es: { name: "Español", catalog: () => import("./catalogs/es") },
 };
 
 export type AppLanguage = keyof typeof LANGUAGES;

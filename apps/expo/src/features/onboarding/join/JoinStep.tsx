@@ -37,7 +37,7 @@ export function JoinStep({
 }: JoinStepProps): ReactElement {
   return (
     <Screen gradient width="narrow">
-      <Row gap="md" style={styles.top}>
+      <Row wrap gap="md" style={styles.top}>
         {step < 3 && <BackButton onPress={onBack} />}
         <Row gap="xs" style={styles.fill}>
           {STEPS.map((each) => (
@@ -65,7 +65,7 @@ export function JoinStep({
 
 const styles = StyleSheet.create({
   top: { minHeight: TOUCH_SIZE },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: TOUCH_SIZE },
   mark: {
     flex: 1,
     height: 3,
