@@ -34,7 +34,11 @@ import { areasOfHome } from "./map/layers/areas-of-home";
 import { fillNewPrecincts } from "./map/layers/fill-precincts";
 import { dropFromLists, mergeInLists } from "./map/lists/follow-voters";
 import { listGrew } from "./map/lists/refresh-list";
-import { warmVotersChore } from "./map/voter-index/open-index";
+import {
+  snapshotVotersChore,
+  warmVotersChore,
+} from "./map/voter-index/open-index";
+import { pruneSnapshotsChore } from "./map/voter-index/snapshot/stored-snapshots";
 import { settleVoidsChore } from "./overview/voids/settle-void";
 import {
   matchCorrectedSigner,
@@ -154,6 +158,8 @@ export const chores: Chore[] = [
   watchMembersChore,
   watchInvitesChore,
   warmVotersChore,
+  snapshotVotersChore,
+  pruneSnapshotsChore,
   warmDonorsChore,
   warmOutlinesChore,
   warmStandingsChore,

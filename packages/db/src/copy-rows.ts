@@ -21,13 +21,16 @@ const LEFT_BY_A_START = [
   "installation_fact",
 ];
 
+/** Copies that a server makes again from the other tables. */
+const DERIVED = ["voter_snapshot", "voter_snapshot_chunk"];
+
 /** Rows in PostgreSQL's own text form, which keeps every value exactly and is the same on each engine. */
 export interface RowPage {
   table: string;
   rows: string[];
 }
 
-/** Every row of every table, as of one instant. `alsoRead` sees that same instant. */
+/** Every row that is not derived, as of one instant. `alsoRead` sees that same instant. */
 export async function* readAllRows(
   database: Database,
   alsoRead: (queries: Queries) => Promise<RowPage>,
@@ -37,6 +40,7 @@ export async function* readAllRows(
   try {
     await queries.sql("begin isolation level repeatable read read only");
     for (const table of await listTables(queries)) {
+      if (DERIVED.includes(table.name)) continue;
       const isLarge = mayBeLarge(table);
       await queries.sql(
         `declare pages cursor for

@@ -34,6 +34,7 @@ export { addToTotals } from "../contacts/member-totals/keep-totals";
 export { followVoters } from "../phone/queue/refresh-entries";
 export { geometryCache } from "../map/voter-index/layer-geometry";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";
+export { forgetSnapshots, snapshotVoters } from "./snapshots";
 export { tableDigests } from "./table-digests";
 export {
   finishedImport,

@@ -31,6 +31,17 @@ export const voterCountSchema = z.object({
 });
 export type VoterCount = z.infer<typeof voterCountSchema>;
 
+const loadingSchema = z.object({
+  step: z.enum(["voters", "changes", "areas"]),
+  percent: z.number(),
+});
+export type Loading = z.infer<typeof loadingSchema>;
+
+/** Null while counts have nothing to wait for. */
+export const loadingReplySchema = z.object({
+  loading: loadingSchema.nullable(),
+});
+
 export const summarizeVotersSchema = filtered.extend({
   /** These chips are counted only while open: `precincts`, `languages`, `tags`, `fields:KEY` and `ballots:ELECTION_ID`. */
   openChip: z.string().max(220).optional(),

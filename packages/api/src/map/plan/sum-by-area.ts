@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 
 import type { Bitset } from "../voter-index/columns/bitset";
 import { lowestOrdinal } from "../voter-index/columns/bitset";
-import type { Codes } from "../voter-index/columns/select-codes";
+import type { Codes } from "../voter-index/columns/scan-codes";
 import type { ValueColumn } from "../voter-index/columns/value-column";
 
 /** A number for each voter, by their code in some column. */

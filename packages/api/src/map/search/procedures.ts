@@ -5,6 +5,7 @@ import {
   countVotersSchema,
   householdDotsSchema,
   householdsSchema,
+  loadingReplySchema,
   searchVotersSchema,
   shadeAreasSchema,
   summarizeVotersSchema,
@@ -22,6 +23,7 @@ import {
 import { memberProcedure, rest } from "../../platform/trpc";
 import { shadeAreas } from "../plan/shade-areas";
 import { profileVoters, withFilters } from "../voter-index/evaluate-filters";
+import { voterIndexes } from "../voter-index/open-index";
 import { countByArea, findLayer } from "../voter-index/reading/area-layers";
 import { householdDots } from "../voter-index/reading/household-dots";
 import { listDuplicates, tellApart } from "./duplicates";
@@ -35,13 +37,25 @@ export const voterSearchProcedures = {
     .input(countVotersSchema)
     .output(voterCountSchema)
     .query(({ ctx, input: { filters, layerId } }) =>
-      withFilters(ctx, filters, ({ index, count, lifting }): VoterCount => ({
-        count,
-        byArea: layerId
-          ? countByArea(findLayer(index, layerId), lifting("selection"))
-          : undefined,
-      })),
+      withFilters(
+        ctx,
+        filters,
+        ({ index, count, lifting }): VoterCount => ({
+          count,
+          byArea: layerId
+            ? countByArea(findLayer(index, layerId), lifting("selection"))
+            : undefined,
+        }),
+        { figuresOnly: true },
+      ),
     ),
+
+  loading: admin
+    .meta(rest("GET", "/voter-index"))
+    .output(loadingReplySchema)
+    .query(({ ctx: { services, member } }) => ({
+      loading: voterIndexes.held(services, member.campaignId)?.loading ?? null,
+    })),
 
   summary: admin
     .meta(rest("POST", "/voters/summary"))

@@ -1,14 +1,21 @@
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { sumBy } from "es-toolkit";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { areaRows } from "@field/rules/map/area-table";
 import { seededRandom } from "@field/rules/platform/seeded-random";
 import { AREA_FIGURES } from "@field/validators/map/map-options";
 import { BALLOT_STATUSES } from "@field/validators/voters/ballot-options";
 
-import { addTestAttempts, addTestLayer, newCampaign } from "../../testing";
+import {
+  addTestAttempts,
+  addTestLayer,
+  callerFor,
+  newCampaign,
+  snapshotVoters,
+  startAfresh,
+} from "../../testing";
 import { areaTableAsSql } from "../../testing/area-table-as-sql";
 import { filtersAsSql } from "../../testing/filters-as-sql";
 import {
@@ -97,10 +104,11 @@ function arbitraryFilters(areaIds, shapes, listIds, electionIds) {
     );
 }
 
-test("counts, options, pages, saved lists and the table of areas equal plain SQL and Turf, while voters keep changing", async () => {
+test("counts, options, pages, saved lists and the table of areas equal plain SQL and Turf, while voters keep changing and the server restarts", async () => {
   const random = seededRandom(11);
   const campaign = await newCampaign();
-  const { admin, transact, server } = campaign;
+  const { transact, server } = campaign;
+  let { admin } = campaign;
   server.setClock(`${TODAY}T18:00Z`);
   await admin.ok("POST", "/scripts", {
     title: "Issues",
@@ -269,7 +277,16 @@ test("counts, options, pages, saved lists and the table of areas equal plain SQL
     }
   }
 
+  async function restart() {
+    const restarted = await startAfresh(server);
+    onTestFinished(restarted.stop);
+    admin = callerFor(restarted, campaign.admin.token);
+  }
+
+  let turn = 0;
   const check = async (filters, sort, descending) => {
+    if (++turn % 10 === 5) await snapshotVoters(campaign);
+    if (turn > 40 && turn % 10 === 0) await restart();
     await changeSomething();
     await checkTable(filters);
     const rows = await expected(

@@ -38,14 +38,14 @@ export class ColumnLayers {
   async follow(source: Source, head: Head): Promise<void> {
     const layers = head.fields
       .filter(({ isLayer }) => isLayer)
-      .map(
-        (field) =>
-          this.all.find((layer) => layer.field.slot === field.slot) ?? {
-            field,
-            column: new ValueColumn<string>(this.#capacity),
-            version: null,
-          },
-      );
+      .map((field): ColumnLayer => {
+        const held = this.all.find((layer) => layer.field.slot === field.slot);
+        return {
+          field,
+          column: held?.column ?? new ValueColumn(this.#capacity),
+          version: held?.version ?? null,
+        };
+      });
     for (const layer of layers)
       if (layer.version !== head.version) await catchUp(source, layer, head);
     this.all = layers;

@@ -2,10 +2,21 @@ import { isContact } from "@field/rules/contacts/is-contact";
 import type { Outcome } from "@field/validators/platform/outcomes";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
+import type { Bitset } from "./columns/bitset";
 import { FlagColumn } from "./columns/flag-column";
+import type { SavedValues } from "./columns/value-column";
 import { ValueColumn } from "./columns/value-column";
 import type { SurveyQuestion } from "./read-questions";
 import type { AttemptFacts } from "./read-voter-facts";
+
+interface SavedContacts {
+  lastOutcome: SavedValues<Outcome>;
+  lastContactDay: SavedValues<string>;
+  statedSupport: SavedValues<number>;
+  quality: Bitset;
+  answers: [key: string, saved: SavedValues<string>][];
+  disconnected: Map<number, number[]>;
+}
 
 /** What the attempts that stand say about each voter, by ordinal. */
 export class ContactColumns {
@@ -17,7 +28,7 @@ export class ContactColumns {
   /** By question key: the options of the latest answer, as a JSON list. */
   readonly answers = new Map<string, ValueColumn<string>>();
   /** By the voter who was called: numbers found disconnected, which are dead for everyone who shares them. */
-  readonly disconnected = new Map<number, number[]>();
+  disconnected = new Map<number, number[]>();
   questions: SurveyQuestion[] = [];
   #capacity = 0;
 
@@ -30,6 +41,31 @@ export class ContactColumns {
     ]) {
       column.grow(capacity);
     }
+  }
+
+  /** All at one instant, since `set` trusts `lastOutcome` to tell who has anything in the others. */
+  save(): SavedContacts {
+    return {
+      lastOutcome: this.lastOutcome.save(),
+      lastContactDay: this.lastContactDay.save(),
+      statedSupport: this.statedSupport.save(),
+      quality: this.quality.save(),
+      answers: [...this.answers].map(([key, column]) => [key, column.save()]),
+      disconnected: this.disconnected,
+    };
+  }
+
+  restore(saved: SavedContacts): void {
+    this.lastOutcome.restore(saved.lastOutcome);
+    this.lastContactDay.restore(saved.lastContactDay);
+    this.statedSupport.restore(saved.statedSupport);
+    this.quality.restore(saved.quality);
+    for (const [key, values] of saved.answers) {
+      const column = new ValueColumn<string>(this.#capacity);
+      column.restore(values);
+      this.answers.set(key, column);
+    }
+    this.disconnected = saved.disconnected;
   }
 
   /** Replaces what is known of these voters. Their attempts run from newest to oldest. */

@@ -2,7 +2,7 @@ import type { ChipId, Filters } from "@field/validators/map/filters";
 import type { VoterSummary } from "@field/validators/map/search";
 
 import type { Services } from "../../platform/services";
-import { ordinalsOf } from "./columns/bitset";
+import { onlyCounting, ordinalsOf } from "./columns/bitset";
 import { openIndex } from "./open-index";
 import type { Evaluation } from "./reading/evaluate";
 import { evaluate } from "./reading/evaluate";
@@ -21,6 +21,8 @@ interface Asked extends OpenChip {
   among?: Iterable<number>;
   /** On-demand columns to read, by their chips. */
   alsoOpen?: ChipId[];
+  /** The reader awaits nothing and keeps no bitset, which makes it quicker. */
+  figuresOnly?: boolean;
 }
 
 /** Brings the index up to date and reads from it. Never call this inside a transaction. */
@@ -28,7 +30,7 @@ export async function withFilters<Result>(
   { services, member }: IndexReader,
   filters: Filters,
   read: (evaluation: Evaluation) => Result,
-  { among, openChip = "", alsoOpen = [] }: Asked = {},
+  { among, openChip = "", alsoOpen = [], figuresOnly }: Asked = {},
 ): Promise<Result> {
   for (;;) {
     const index = await openIndex(services, member.campaignId);
@@ -38,9 +40,9 @@ export async function withFilters<Result>(
       continue;
     for (const column of columns.values())
       if (column.codes.length !== index.capacity) column.grow(index.capacity);
-    return read(
-      evaluate({ index, columns, now: services.now() }, filters, among),
-    );
+    const answer = (): Result =>
+      read(evaluate({ index, columns, now: services.now() }, filters, among));
+    return figuresOnly ? onlyCounting(answer) : answer();
   }
 }
 
@@ -62,6 +64,6 @@ export function profileVoters(
     reader,
     filters,
     (evaluation) => summarize(evaluation, asked),
-    asked,
+    { ...asked, figuresOnly: true },
   );
 }

@@ -42,6 +42,10 @@ export class OnDemandColumn extends ValueColumn<Cell> implements CampaignIndex {
     );
   }
 
+  holds(version: number): boolean {
+    return this.#version !== null && this.#version >= version;
+  }
+
   async catchUp(): Promise<void> {
     const { database } = this.services;
     const read = <Result>(work: (scope: CampaignScope) => Promise<Result>) =>
@@ -74,6 +78,7 @@ export class OnDemandColumn extends ValueColumn<Cell> implements CampaignIndex {
   }
 }
 
+/** The column, holding every change that the index does. */
 export type OpenColumn = (
   index: VoterIndex,
   part?: string,
@@ -88,8 +93,12 @@ function columnKind(
     (services, campaignId, part) =>
       new OnDemandColumn(services, campaignId, readerOf(part)),
   );
-  return ({ services, campaignId }, part) =>
-    kind.open(services, campaignId, part);
+  return async ({ services, campaignId, version }, part) => {
+    const column = kind.held(services, campaignId, part);
+    return column?.holds(version)
+      ? column
+      : kind.open(services, campaignId, part);
+  };
 }
 
 export const openLanguages: OpenColumn = columnKind("languages", () =>

@@ -4,6 +4,7 @@ import type { Chore } from "../../platform/jobs/job";
 import { inMemory } from "../../platform/memory/in-memory";
 import { keepWarm } from "../../platform/memory/keep-warm";
 import type { Services } from "../../platform/services";
+import { keepSnapshot } from "./snapshot/take-snapshot";
 import { VoterIndex } from "./voter-index";
 
 export const voterIndexes = inMemory(
@@ -36,4 +37,11 @@ export const warmVotersChore: Chore = keepWarm(
       }
     },
   },
+);
+
+export const snapshotVotersChore: Chore = keepWarm(
+  "voter snapshots",
+  voterIndexes,
+  ["admin"],
+  { prepare: keepSnapshot, everyMs: 60_000 },
 );

@@ -3,6 +3,7 @@ import { minBy } from "es-toolkit";
 import type { AreaLink, AreaLinker } from "@field/geo/boundaries/area-linker";
 import { areaLinker } from "@field/geo/boundaries/area-linker";
 import { labelAreas } from "@field/geo/boundaries/label-areas";
+import type { LabelField } from "@field/geo/boundaries/label-fields";
 import type { Bounds } from "@field/rules/platform/bounds";
 import { boundsContain, boundsOf } from "@field/rules/platform/bounds";
 import type { AreaFinder } from "@field/rules/platform/point-in-polygon";
@@ -17,6 +18,24 @@ import type { VoterColumns } from "./voter-columns";
 
 const NOWHERE = -1;
 
+/** All that a layer needs of its file, until a voter has to be placed. */
+export interface LayerFacts {
+  names: (string | undefined)[];
+  fields: LabelField[];
+  bounds: Bounds[];
+}
+
+export function layerFacts(
+  { labelField, linkedTo }: LayerHead,
+  { boundaries, fields }: LayerGeometry,
+): LayerFacts {
+  return {
+    names: boundaries.map(({ fields }) => fields.get(labelField ?? "")),
+    fields,
+    bounds: linkedTo ? boundaries.map(({ shape }) => boundsOf(shape)) : [],
+  };
+}
+
 /** An uploaded layer, and the one area of it that each voter is in. */
 export class PlacedLayer {
   readonly areas: Area[];
@@ -24,25 +43,19 @@ export class PlacedLayer {
   readonly disagreeing = new FlagColumn();
   readonly #linker: AreaLinker;
   readonly #links = new Map<string, AreaLink>();
-  readonly #bounds: Bounds[];
 
   constructor(
     public head: LayerHead,
-    { boundaries, fields }: LayerGeometry,
+    readonly facts: LayerFacts,
     private readonly voters: VoterColumns,
   ) {
-    const names = boundaries.map(({ fields }) =>
-      fields.get(head.labelField ?? ""),
-    );
+    const { names, fields } = facts;
     const labels = labelAreas(names, fields);
     this.areas = labels.map((label, at) => ({
       id: this.areaPrefix + at.toString(36),
       label,
     }));
     this.#linker = areaLinker(names, fields);
-    this.#bounds = head.linkedTo
-      ? boundaries.map(({ shape }) => boundsOf(shape))
-      : [];
   }
 
   get areaPrefix(): string {
@@ -82,7 +95,7 @@ export class PlacedLayer {
       link &&
       (link.sure ||
         link.areas.some((area) =>
-          boundsContain(this.#bounds[area]!, lng, lat),
+          boundsContain(this.facts.bounds[area]!, lng, lat),
         ) ||
         findArea(lng, lat) !== NOWHERE);
     const named = trusted ? link.areas : [];
@@ -98,7 +111,7 @@ export class PlacedLayer {
 
   #nearest(areas: number[], lng: number, lat: number): number {
     const distance = (area: number): number => {
-      const [west, south, east, north] = this.#bounds[area]!;
+      const [west, south, east, north] = this.facts.bounds[area]!;
       return Math.hypot((west + east) / 2 - lng, (south + north) / 2 - lat);
     };
     return minBy(areas, distance)!;

@@ -84,7 +84,7 @@ const ATTEMPTS = `
     from attempt where campaign_id = $1 and voter_id = v.id and stands offset 0) a
   where ${ASKED_FOR}`;
 
-const FACTS = `
+export const FACTS = `
   select ${Object.entries(SOURCES)
     .map(([name, source]) => `coalesce(json_agg(${source}), '[]') as "${name}"`)
     .join(", ")},

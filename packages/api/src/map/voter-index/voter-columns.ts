@@ -8,6 +8,7 @@ import { SharedColumn } from "./columns/shared-column";
 import { TextColumn } from "./columns/text-column";
 import { ValueColumn } from "./columns/value-column";
 import type { VoterFacts } from "./read-voter-facts";
+import type { Part } from "./snapshot/parts";
 
 const NUMBER_AND_STREET = /^(\S*\d\S*(?: \d\/\d)?) +(.+)$/;
 
@@ -46,6 +47,20 @@ export class VoterColumns {
     this.lng = resized(this.lng, capacity);
   }
 
+  /** Every column, by name. */
+  parts(): Record<string, Part> {
+    const columns = Object.entries(this) as [string, Part][];
+    const degrees = (name: "lat" | "lng"): Part<Float64Array> => ({
+      save: () => this[name],
+      restore: (saved) => this[name].set(saved.subarray(0, this[name].length)),
+    });
+    return {
+      ...Object.fromEntries(columns),
+      lat: degrees("lat"),
+      lng: degrees("lng"),
+    };
+  }
+
   /** The voters whom these facts could put in another area. */
   wouldMove(facts: VoterFacts): number[] {
     return facts.ordinal.filter(
@@ -61,7 +76,10 @@ export class VoterColumns {
 
   /** For voters who are deleted or inactive. */
   remove(ordinals: number[]): void {
-    for (const ordinal of ordinals) this.active.set(ordinal, false);
+    for (const ordinal of ordinals) {
+      this.active.set(ordinal, false);
+      this.lat[ordinal] = this.lng[ordinal] = 0;
+    }
     for (const column of Object.values(this) as (SharedColumn | FlagColumn)[]) {
       if ("clear" in column) column.clear(ordinals);
     }

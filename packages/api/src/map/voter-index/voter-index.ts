@@ -1,9 +1,10 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
-import { chunk, range } from "es-toolkit";
+import { range } from "es-toolkit";
 import { pMapIterable } from "p-map";
 
 import type { CampaignScope, Database } from "@field/db";
 import { giveWay } from "@field/db";
+import type { Loading } from "@field/validators/map/search";
 
 import type { CampaignIndex } from "../../platform/memory/in-memory";
 import type { Services, Transact } from "../../platform/services";
@@ -13,7 +14,7 @@ import { bitsetOf, hasBit } from "./columns/bitset";
 import { FlagColumn } from "./columns/flag-column";
 import { ContactColumns } from "./contact-columns";
 import { layerGeometry } from "./layer-geometry";
-import { PlacedLayer } from "./placed-layer";
+import { layerFacts, PlacedLayer } from "./placed-layer";
 import { readChanges } from "./read-changes";
 import { readDoNotCall } from "./read-do-not-call";
 import type {
@@ -29,6 +30,8 @@ import type { SurveyQuestion } from "./read-questions";
 import { readEarlyAnswerers, readQuestions } from "./read-questions";
 import type { VoterFacts } from "./read-voter-facts";
 import { readVoterFacts } from "./read-voter-facts";
+import type { IndexState } from "./snapshot/parts";
+import { restoreSnapshot } from "./snapshot/restore-snapshot";
 import { VoterColumns } from "./voter-columns";
 
 /** Small enough that neither the one embedded connection nor the event loop is held for long. */
@@ -40,6 +43,23 @@ const BYTES_PER_VOTER = 100;
 /** The share of voters who may move before approximate outlines are drawn again. Counts always follow at once. */
 const UNSEEN_MOVES = 0.001;
 
+/** Some ordinals, or all those below a number. A list of a whole state's would take over 100 MB. */
+type Voters = number[] | number;
+
+/** `share` is how much of the whole is done with that page. */
+function* pagesOf(
+  voters: Voters,
+  size: number,
+): Generator<{ ordinals: number[]; share: number }> {
+  const isListed = Array.isArray(voters);
+  const total = isListed ? voters.length : voters;
+  for (let from = 0; from < total; from += size) {
+    const to = Math.min(from + size, total);
+    const ordinals = isListed ? voters.slice(from, to) : range(from, to);
+    yield { ordinals, share: to / total };
+  }
+}
+
 export interface IndexedList extends ListHead {
   members: FlagColumn;
 }
@@ -50,8 +70,8 @@ export interface IndexedList extends ListHead {
  */
 export class VoterIndex implements CampaignIndex {
   readonly transact: Transact;
-  readonly voters = new VoterColumns();
-  readonly contacts = new ContactColumns();
+  voters = new VoterColumns();
+  contacts = new ContactColumns();
   readonly columnLayers = new ColumnLayers();
   layers: PlacedLayer[] = [];
   lists: IndexedList[] = [];
@@ -61,6 +81,10 @@ export class VoterIndex implements CampaignIndex {
   capacity = 0;
   /** The change-log version at which enough voters had come, gone or moved to show in an outline. */
   movedAt = 0;
+  /** How many times a voter has come, gone or moved. */
+  moves = 0;
+  /** How far the catch-up in progress has got. */
+  loading: Loading | null = null;
   #movedSince = 0;
   #version: number | null = null;
   #scriptVersions = 0;
@@ -80,8 +104,58 @@ export class VoterIndex implements CampaignIndex {
     return this.capacity * BYTES_PER_VOTER;
   }
 
+  /** It holds every change up to this one. */
+  get version(): number {
+    return this.#version ?? 0;
+  }
+
+  get state(): IndexState {
+    const { capacity, version, movedAt, voters, contacts, layers } = this;
+    return {
+      marks: {
+        ...{ capacity, version, movedAt },
+        movedSince: this.#movedSince,
+        scriptVersions: this.#scriptVersions,
+        questions: this.#questionsFollowed,
+      },
+      ...{ voters, contacts, layers },
+      columnLayers: this.columnLayers.all,
+    };
+  }
+
   async catchUp(): Promise<void> {
-    const head = await this.#read(readHead);
+    try {
+      if (this.#version === null && this.capacity === 0) await this.#restore();
+      await this.#follow(await this.#read(readHead));
+    } finally {
+      this.loading = null;
+    }
+  }
+
+  async #restore(): Promise<void> {
+    const state = await restoreSnapshot(this, (share) =>
+      this.#report("voters", share),
+    );
+    if (!state) return;
+    const { marks } = state;
+    this.voters = state.voters;
+    this.contacts = state.contacts;
+    this.layers = state.layers;
+    this.columnLayers.all = state.columnLayers;
+    this.columnLayers.grow(marks.capacity);
+    this.capacity = marks.capacity;
+    this.movedAt = marks.movedAt;
+    this.#movedSince = marks.movedSince;
+    this.#version = marks.version;
+    this.#scriptVersions = marks.scriptVersions;
+    this.#questionsFollowed = this.contacts.questions = marks.questions;
+  }
+
+  #report(step: Loading["step"], share: number): void {
+    this.loading = { step, percent: Math.floor(share * 100) };
+  }
+
+  async #follow(head: Head): Promise<void> {
     this.#reserve(head.ordinals);
     this.fields = head.fields;
     this.elections = head.elections;
@@ -108,7 +182,7 @@ export class VoterIndex implements CampaignIndex {
           : await this.#read((scope) =>
               readChanges(scope, after, head.version),
             );
-      await this.#reload(logged ?? range(head.ordinals), head.version);
+      await this.#reload(logged ?? head.ordinals, head.version);
       this.#version = head.version;
     }
 
@@ -157,23 +231,24 @@ export class VoterIndex implements CampaignIndex {
   }
 
   /** The database reads the next pages while this thread stores the last. */
-  async #reload(ordinals: number[], version: number): Promise<void> {
+  async #reload(voters: Voters, version: number): Promise<void> {
     const pages = pMapIterable(
-      chunk(ordinals, VOTERS_PER_READ),
-      async (asked, turn) => {
+      pagesOf(voters, VOTERS_PER_READ),
+      async ({ ordinals: asked, share }, turn) => {
         if (turn > 0) await giveWay(this.#database);
         const facts = await this.#read((scope) =>
           readVoterFacts(scope, asked, this.contacts.questions),
         );
-        return { asked, facts };
+        return { asked, facts, share };
       },
       {
         concurrency: this.#database.engine === "embedded" ? 1 : READS_AT_ONCE,
         backpressure: READS_AT_ONCE,
       },
     );
-    for await (const { asked, facts } of pages) {
+    for await (const { asked, facts, share } of pages) {
       await this.#store(asked, facts, version);
+      this.#report(Array.isArray(voters) ? "changes" : "voters", share);
       await yieldToOthers();
     }
   }
@@ -201,6 +276,7 @@ export class VoterIndex implements CampaignIndex {
     geometries.forEach((geometry, at) =>
       this.layers[at]!.place(moved, geometry),
     );
+    this.moves += moved.length;
     this.#movedSince += moved.length;
     if (this.#movedSince <= this.capacity * UNSEEN_MOVES) return;
     this.movedAt = version;
@@ -221,9 +297,14 @@ export class VoterIndex implements CampaignIndex {
 
   async #addLayer(head: LayerHead): Promise<void> {
     const geometry = await layerGeometry(this.transact, head.fileId);
-    const layer = new PlacedLayer(head, geometry, this.voters);
+    const layer = new PlacedLayer(
+      head,
+      layerFacts(head, geometry),
+      this.voters,
+    );
     layer.grow(this.capacity);
-    for (const ordinals of chunk(range(this.capacity), VOTERS_PER_TURN)) {
+    for (const { ordinals, share } of pagesOf(this.capacity, VOTERS_PER_TURN)) {
+      this.#report("areas", share);
       await yieldToOthers();
       layer.place(ordinals, geometry);
     }

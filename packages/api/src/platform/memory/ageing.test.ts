@@ -4,9 +4,11 @@ import { handOverMember } from "../../team/members/hand-over-member";
 import {
   callerFor,
   changeSomething,
+  forgetSnapshots,
   newCampaign,
   openSeason,
   seasonReadings,
+  snapshotVoters,
   startAfresh,
 } from "../../testing";
 
@@ -14,8 +16,9 @@ const VOTERS = 50;
 const WEEKS = 22;
 const CHANGES_A_WEEK = 25;
 
-test("after a season of changes, all that is held in memory answers as a fresh load does", async () => {
-  const { server, admin, addMember, transact } = await newCampaign();
+test("after a season of changes, all that is held in memory answers as a fresh load does, and as last week's snapshot does", async () => {
+  const campaign = await newCampaign();
+  const { server, admin, addMember, transact } = campaign;
   const volunteers = [
     await addMember("volunteer", "Ana"),
     await addMember("volunteer", "Ben"),
@@ -46,6 +49,7 @@ test("after a season of changes, all that is held in memory answers as a fresh l
   };
 
   for (let week = 0; week < WEEKS; week++) {
+    await (week % 2 ? snapshotVoters : forgetSnapshots)(campaign);
     for (let change = 0; change < CHANGES_A_WEEK; change++) {
       await season.random.pick(Object.values(seasonReadings(season)))(
         admin.trpc,

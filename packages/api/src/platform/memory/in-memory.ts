@@ -28,6 +28,8 @@ type IndexKey = [services: Services, campaignId: string, partId?: string];
 export interface IndexKind<Index> {
   /** The index, holding everything committed before this call. Never call it inside a transaction. */
   open: (...key: IndexKey) => Promise<Index>;
+  /** The index as it is, if there is one. It may be behind, or still loading. */
+  held: (...key: IndexKey) => Index | undefined;
   /** Whether it can be opened without pushing out an index that someone may want. */
   hasRoom: (...key: IndexKey) => boolean;
 }
@@ -68,6 +70,16 @@ export function inMemory<Index extends CampaignIndex>(
       await catchUp(follower);
       followers.set(key, { follower });
       return follower.index as Index;
+    },
+    held(services, campaignId, partId = "") {
+      const [followers, key] = [
+        followersOf(services),
+        keyOf(campaignId, partId),
+      ];
+      const entry = followers.get(key);
+      // Setting it again starts its idle time afresh.
+      if (entry) followers.set(key, entry);
+      return entry?.follower.index as Index | undefined;
     },
     hasRoom(services, campaignId, partId = "") {
       const followers = followersOf(services);

@@ -52,7 +52,7 @@ function activeCampaigns(
 
 interface Warming<Index> {
   /** Works out what its first reader would otherwise wait for. */
-  prepare?: (index: Index) => unknown;
+  prepare?: (index: Index, stopping?: AbortSignal) => unknown;
   partsOf?: (transact: Transact) => Promise<string[]>;
   everyMs?: number;
 }
@@ -79,7 +79,7 @@ export function keepWarm<Index>(
           if (stopping?.aborted || !kind.hasRoom(services, id, partId))
             continue;
           const index = await kind.open(services, id, partId);
-          await prepare?.(index);
+          await prepare?.(index, stopping);
         }
     },
   };

@@ -15,7 +15,7 @@ import type { Transact } from "../../platform/services";
 
 /** Bookkeeping, and whatever would let the reader of an export get in. */
 const LEFT_OUT_TABLES =
-  /^(counter|voter_change|queue_tail|member_total|invite|.*_connection)$/;
+  /^(counter|voter_change|voter_snapshot.*|queue_tail|member_total|invite|.*_connection)$/;
 
 /** Kept cells are stored joined, and leave as a list in the order of their fields' slots. */
 const asJson = ({ name }: TableFacts): string =>

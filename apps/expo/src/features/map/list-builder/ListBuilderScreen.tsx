@@ -7,6 +7,7 @@ import { EmptyState, QueryView, Screen } from "~/components/ui";
 import { trpc } from "~/lib/api";
 import { showLayer } from "./builder-store";
 import { ListBuilder } from "./ListBuilder";
+import { LoadingVoters } from "./LoadingVoters";
 import { reopenList } from "./reopen-list";
 
 /** Loads `?listId=` into the builder, then drops it from the address so that a reload keeps later changes. */
@@ -41,7 +42,9 @@ export function ListBuilderScreen(): ReactElement {
 
   return (
     <Screen title="Build a list" emphasis="list" back="/lists">
-      {reopening ? (
+      {layers.isPending ? (
+        <LoadingVoters />
+      ) : reopening ? (
         <QueryView query={reopening}>{() => null}</QueryView>
       ) : (
         <QueryView query={layers}>

@@ -23,25 +23,57 @@ export function setBit(set: Bitset, ordinal: number, on: boolean): void {
   else set[ordinal >>> 5]! &= ~(1 << ordinal);
 }
 
+interface Counting {
+  spare: Bitset[];
+  used: number;
+  sizes: Map<Bitset, number>;
+}
+
+let counting: Counting | undefined;
+let spareSets: WeakRef<Bitset[]> | undefined;
+
+/**
+ * For work that awaits nothing, changes no set that it has counted, and keeps only figures. The sets that it combines
+ * are used again by the next such work, since for a whole state fresh memory costs more than the combining does.
+ */
+export function onlyCounting<Figures>(work: () => Figures): Figures {
+  const spare = spareSets?.deref() ?? [];
+  spareSets = new WeakRef(spare);
+  counting = { spare, used: 0, sizes: new Map() };
+  try {
+    return work();
+  } finally {
+    counting = undefined;
+  }
+}
+
+/** May hold anything. */
+function resultSet(length: number): Bitset {
+  if (!counting) return new Int32Array(length);
+  const [spare, at] = [counting.spare, counting.used++];
+  if (spare[at]?.length !== length) spare[at] = new Int32Array(length);
+  return spare[at];
+}
+
 export function both(a: Bitset, b: Bitset): Bitset {
-  const result = new Int32Array(a.length);
+  const result = resultSet(a.length);
   for (let at = 0; at < a.length; at++) result[at] = a[at]! & b[at]!;
   return result;
 }
 
 export function either(a: Bitset, b: Bitset): Bitset {
-  const result = new Int32Array(a.length);
+  const result = resultSet(a.length);
   for (let at = 0; at < a.length; at++) result[at] = a[at]! | b[at]!;
   return result;
 }
 
 export function without(a: Bitset, b: Bitset): Bitset {
-  const result = new Int32Array(a.length);
+  const result = resultSet(a.length);
   for (let at = 0; at < a.length; at++) result[at] = a[at]! & ~b[at]!;
   return result;
 }
 
-function bitsIn(word: number): number {
+export function bitsIn(word: number): number {
   const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
   const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
   return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
@@ -74,7 +106,9 @@ export function countBoth(a: Bitset, b: Bitset): number {
 }
 
 export function countBits(set: Bitset): number {
-  return countBoth(set, set);
+  const size = counting?.sizes.get(set) ?? countBoth(set, set);
+  counting?.sizes.set(set, size);
+  return size;
 }
 
 /** A quick guess, from the lowest bit of every seventh word. */

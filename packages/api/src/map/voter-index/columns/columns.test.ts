@@ -79,3 +79,71 @@ test("columns rewritten two hundred times over keep every value, and do not grow
   expect(shared.room).toBeLessThan(VOTERS * 1.2);
   expect(text.values.length).toBeLessThan(VOTERS * 1.2);
 });
+
+test("the commonest values of a large dictionary are those that sorting finds", () => {
+  const random = seededRandom(9);
+  const column = new ValueColumn(SIZE);
+  column.setEach(
+    everyone,
+    everyone.map(() => random.between(1, 5_000)),
+  );
+  column.clear(everyone.filter((ordinal) => column.get(ordinal) % 7 === 0));
+  const counts = column.tallyCodes(bitsetOf(everyone, SIZE));
+  const isEven = (value) => value % 2 === 0;
+  const sorted = [...column.inUse()]
+    .filter(([value]) => isEven(value))
+    .sort((a, b) => b[1] - a[1]);
+  expect(column.commonest(counts, 20, isEven)).toEqual({
+    codes: sorted.slice(0, 20).map(([value]) => column.codeOf(value)),
+    fitting: sorted.length,
+  });
+});
+
+test("a shared column counts any voters' keys, as they change and after it is restored", () => {
+  const random = seededRandom(3);
+  const voters = everyone.slice(0, 3_200);
+  const draw = () => (random.chance(0.2) ? null : random.between(1, 4_000));
+  const truth = voters.map((ordinal) => (ordinal < 99 ? ordinal + 1 : draw()));
+  let column = new SharedColumn();
+  column.grow(voters.length);
+  column.setEach(voters, truth);
+  for (let turn = 0; turn < 150; turn++) {
+    const share = random.pick([0.01, 0.5, 1]);
+    const some = voters.filter(() => random.chance(share));
+    expect(column.countDistinct(bitsetOf(some, voters.length))).toBe(
+      new Set(some.flatMap((ordinal) => truth[ordinal] ?? [])).size,
+    );
+    const changed = voters.filter(() => random.chance(0.005));
+    column.setEach(
+      changed,
+      changed.map((ordinal) => (truth[ordinal] = draw())),
+    );
+    if (turn % 7 > 0) continue;
+    const saved = column.save();
+    column = new SharedColumn();
+    column.grow(voters.length);
+    column.restore(saved);
+  }
+});
+
+test.each([200, 3_000, SIZE])(
+  "a column of %i values selects and tallies them",
+  (limit) => {
+    const column = new ValueColumn(SIZE);
+    column.setEach(
+      everyone,
+      everyone.map((ordinal) => ordinal % limit),
+    );
+    const thirds = everyone.filter((ordinal) => (ordinal % limit) % 3 === 0);
+    expect([...ordinalsOf(column.select((value) => value % 3 === 0))]).toEqual(
+      thirds,
+    );
+    for (const voters of [thirds, everyone.slice(999)]) {
+      const counts = Array(limit).fill(0);
+      for (const ordinal of voters) counts[ordinal % limit]++;
+      expect([...column.tally(bitsetOf(voters, SIZE)).values()]).toEqual(
+        counts,
+      );
+    }
+  },
+);

@@ -10,6 +10,14 @@ export class FlagColumn {
     this.bits = resized(this.bits, capacity / 32);
   }
 
+  save(): Bitset {
+    return this.bits;
+  }
+
+  restore(saved: Bitset): void {
+    this.bits = resized(saved, this.bits.length);
+  }
+
   set(ordinal: number, on: boolean): void {
     setBit(this.bits, ordinal, on);
   }

@@ -1,10 +1,20 @@
 import type { Bitset } from "./bitset";
-import { countBits, emptyBitset, lowestOrdinal, setBit } from "./bitset";
+import { countBits, lowestOrdinal, setBit, without } from "./bitset";
+import type { SavedHolders } from "./first-holders";
+import { FirstHolders } from "./first-holders";
 import { resized } from "./resized";
 
 const MAX_LOAD = 0.8;
 /** Room for new keys, as a share of the voters. More would cost memory; less, more renumbering. */
 const SPARE = 1 / 16;
+
+interface SavedKeys {
+  ids: Int32Array;
+  keys: Float64Array;
+  slots: Int32Array;
+  nextId: number;
+  firsts: SavedHolders;
+}
 
 /**
  * Something that a few voters share, such as a door or a phone number, known by a whole number under 2^53.
@@ -13,13 +23,39 @@ const SPARE = 1 / 16;
  */
 export class SharedColumn {
   /** By voter; 0 is none. Any write may renumber them all. */
-  ids = new Int32Array(0);
+  ids: Int32Array = new Int32Array(0);
   #keys = new Float64Array(64);
   #slots = new Int32Array(128);
   #nextId = 1;
+  readonly #firsts = new FirstHolders();
 
   grow(capacity: number): void {
+    this.#firsts.grow(capacity);
     this.ids = resized(this.ids, capacity);
+  }
+
+  /** First blanks the keys that no voter has any longer, so that they are not saved. */
+  save(): SavedKeys {
+    const [ids, keys] = [this.ids, this.#keys];
+    const inUse = new Uint8Array(this.#nextId);
+    for (let ordinal = ids.length - 1; ordinal >= 0; ordinal--)
+      inUse[ids[ordinal]!] = 1;
+    for (let id = 1; id < inUse.length; id++) if (!inUse[id]) keys[id] = NaN;
+    return {
+      ids,
+      keys,
+      slots: this.#slots,
+      nextId: this.#nextId,
+      firsts: this.#firsts.save(),
+    };
+  }
+
+  restore({ ids, keys, slots, nextId, firsts }: SavedKeys): void {
+    this.ids.set(ids.subarray(0, this.ids.length));
+    this.#keys = keys.slice();
+    this.#slots = slots.slice();
+    this.#nextId = nextId;
+    this.#firsts.restore(firsts);
   }
 
   get(ordinal: number): number | null {
@@ -36,7 +72,10 @@ export class SharedColumn {
     if (this.#nextId + keys.length > this.room) this.#renumber(keys.length);
     ordinals.forEach((ordinal, at) => {
       const key = keys[at] ?? null;
-      this.ids[ordinal] = key === null ? 0 : this.#idOf(key) || this.#add(key);
+      const id = key === null ? 0 : this.#idOf(key) || this.#add(key);
+      if (id === this.ids[ordinal]) return;
+      this.ids[ordinal] = id;
+      this.#firsts.note(ordinal, id);
     });
   }
 
@@ -46,14 +85,8 @@ export class SharedColumn {
 
   /** How many different ones the voters have, other than those left out. */
   countDistinct(voters: Bitset, leftOut: number[][] = []): number {
-    const { ids } = this;
-    const seen = emptyBitset(this.#nextId);
-    for (let at = 0; at < voters.length; at++) {
-      for (let word = voters[at]!; word !== 0; word &= word - 1) {
-        const id = ids[lowestOrdinal(at, word)]!;
-        seen[id >>> 5]! |= 1 << id;
-      }
-    }
+    const seen = this.#firsts.idsOf(voters, this.#nextId);
+    addIds(seen, this.ids, without(voters, this.#firsts.holding));
     setBit(seen, 0, false);
     for (const keys of leftOut) {
       for (const key of keys) setBit(seen, this.#idOf(key), false);
@@ -97,5 +130,15 @@ export class SharedColumn {
     this.#slots = new Int32Array(Math.ceil(room / MAX_LOAD));
     this.#nextId = 1;
     for (const key of kept) this.#add(key);
+    this.#firsts.findIn(ids);
+  }
+}
+
+function addIds(seen: Bitset, ids: Int32Array, voters: Bitset): void {
+  for (let at = 0; at < voters.length; at++) {
+    for (let word = voters[at]!; word !== 0; word &= word - 1) {
+      const id = ids[lowestOrdinal(at, word)]!;
+      seen[id >>> 5]! |= 1 << id;
+    }
   }
 }

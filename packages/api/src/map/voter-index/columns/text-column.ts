@@ -1,12 +1,30 @@
 import { naturalOrder } from "@field/rules/platform/natural-order";
 
+import type { SavedValues } from "./value-column";
 import { ValueColumn } from "./value-column";
+
+interface SavedTexts extends SavedValues<string> {
+  sortedCodes: Int32Array;
+}
 
 /** A column that voters can be sorted by. */
 export class TextColumn extends ValueColumn<string> {
   #sortedCodes = new Int32Array(0);
   #ranks = new Int32Array(1);
   #additionsRanked = 0;
+
+  override save(): SavedTexts {
+    const saved = super.save();
+    const sortedCodes = this.#sortedCodes.filter(
+      (code) => code < saved.values.length,
+    );
+    return { ...saved, sortedCodes };
+  }
+
+  override restore(saved: SavedTexts): void {
+    super.restore(saved);
+    this.#sortedCodes = saved.sortedCodes.slice();
+  }
 
   /** Each code's place in alphabetical order, from 1. Spellings that differ only in case or accents tie. */
   ranks(): Int32Array {

@@ -105,12 +105,15 @@ function commonValues(
 ): Pick<FieldOptions, "values" | "more"> {
   const [counts, wanted] = [column.tallyCodes(among), search.toLowerCase()];
   const textOf = (code: number) => String(column.values[code]);
-  const codes = column.codesInUse();
-  const fitting = wanted
-    ? codes.filter((code) => textOf(code).toLowerCase().includes(wanted))
-    : codes;
+  const { codes, fitting } = column.commonest(
+    counts,
+    MOST_VALUES,
+    wanted
+      ? (value) => String(value).toLowerCase().includes(wanted)
+      : undefined,
+  );
   const offered = new Set([
-    ...fitting.sort((a, b) => counts[b]! - counts[a]!).slice(0, MOST_VALUES),
+    ...codes,
     ...chosen.flatMap((value) =>
       value === null ? [] : (column.codeOf(String(value)) ?? []),
     ),
@@ -120,12 +123,24 @@ function commonValues(
     .sort((a, b) => naturalOrder.compare(a.value, b.value));
   return {
     values: [...values, countUnknown(column.known(), among)],
-    more: Math.max(0, fitting.length - MOST_VALUES),
+    more: Math.max(0, fitting - MOST_VALUES),
   };
 }
 
+const offeredBands = new WeakMap<
+  object,
+  { revision: string; bands: Band<Cell>[] }
+>();
+
+function offerBands(column: ValueColumn<Cell>, field: FieldHead): Band<Cell>[] {
+  const { revision } = column;
+  if (offeredBands.get(column)?.revision !== revision)
+    offeredBands.set(column, { revision, bands: coveringBands(column, field) });
+  return offeredBands.get(column)!.bands;
+}
+
 /** Round ranges that cover every value. Dates go by years. */
-function offerBands(
+function coveringBands(
   column: ValueColumn<Cell>,
   { kind }: FieldHead,
 ): Band<Cell>[] {
