@@ -109,23 +109,24 @@ export async function turfOverlaps(
       const cut = polygon
         ? matching
         : without(matching, heldByTurfsOf(index, turfs, listId));
-      const doorsCut = new Set(
-        Array.from(ordinalsOf(both(cut, waiting)), (ordinal) =>
-          door.get(ordinal),
-        ),
-      );
-      doorsCut.delete(null);
-      for (const [id, { ordinals, movedAway }] of others) {
-        const doors = new Set<number | null>();
-        for (const ordinal of ordinals)
-          if (
-            doorsCut.has(door.get(ordinal)) &&
-            hasBit(waiting, ordinal) &&
-            !movedAway.includes(ordinal)
-          )
-            doors.add(door.get(ordinal));
-        if (doors.size) counts.set(id, doors.size);
-      }
+      // By door id: 0 outside the cut, and otherwise the last turf that counted it. Id 0 is no door.
+      const countedBy = new Int32Array(door.room + 1);
+      for (const ordinal of ordinalsOf(both(cut, waiting)))
+        countedBy[door.ids[ordinal]!] = -1;
+      countedBy[0] = 0;
+      others.forEach(([id, { ordinals, movedAway }], position) => {
+        const mark = position + 1;
+        let doors = 0;
+        for (const ordinal of ordinals) {
+          const doorId = door.ids[ordinal] ?? 0;
+          if (!countedBy[doorId] || countedBy[doorId] === mark) continue;
+          if (!hasBit(waiting, ordinal) || movedAway.includes(ordinal))
+            continue;
+          countedBy[doorId] = mark;
+          doors++;
+        }
+        if (doors) counts.set(id, doors);
+      });
       return counts;
     },
   );
