@@ -66,11 +66,12 @@ async function addVolunteers(
   scope: CampaignScope,
   random: SeededRandom,
 ): Promise<Membership[]> {
-  const volunteers = Array.from({ length: VOLUNTEERS }, () => ({
+  const volunteers = Array.from({ length: VOLUNTEERS }, (_, at) => ({
     id: randomUUID(),
     campaignId: scope.campaignId,
     role: "volunteer" as const,
     displayName: `${inventFirstName(random)} ${inventLastName(random)}`,
+    languages: at < 2 ? ["en", "es"] : null,
     joinsEveryPhoneBank: true,
     createdAt: new Date(scope.now.getTime() - WEEK_MS),
   }));

@@ -13,8 +13,13 @@ export interface SampleBuild {
   /** Invented volunteers, who have no account. */
   volunteers: Membership[];
   voters: InsertedVoter[];
-  made: { listId?: string; scriptId?: string; phoneAssignmentId?: string };
+  made: {
+    precinctLayerId?: string;
+    listId?: string;
+    scriptId?: string;
+    phoneAssignmentId?: string;
+  };
 }
 
-/** One feature's share of the sample campaign. It lives beside that feature, in `sample.ts`. */
+/** One feature's share of the sample campaign. */
 export type SampleStep = (build: SampleBuild) => Promise<void>;

@@ -4,6 +4,7 @@ import { sampleDonors } from "./steps/donors";
 import { sampleInvite } from "./steps/invite";
 import { samplePetition } from "./steps/petition";
 import { samplePhoneBank } from "./steps/phone-bank";
+import { sampleRace } from "./steps/race";
 import { sampleScripts } from "./steps/scripts";
 import { sampleShifts } from "./steps/shifts";
 import { sampleTownMap } from "./steps/town-map";
@@ -19,6 +20,7 @@ export const sampleSteps: SampleStep[] = [
   sampleInvite,
   sampleShifts,
   sampleTurfs,
+  sampleRace,
   samplePetition,
   sampleDonors,
   sampleCallBlock,

@@ -47,6 +47,18 @@ test("the sample is made once, with a town, a list, a script, an open phone bank
     hasAssignment: true,
     hasVolunteers: true,
   });
+
+  const count = async (filters) =>
+    (await user.ok("POST", "/voters/count", { filters })).count;
+  const shown = {
+    goal: (await user.ok("GET", "/goal")).dailyPace,
+    ballots: await count({ alreadyVoted: true }),
+    spanish: await count({ languages: ["es"] }),
+    results: (await user.trpc.contests.list.query()).contests.length,
+    followUps: (await user.ok("GET", "/follow-ups")).followUps.length,
+    shifts: (await user.ok("GET", "/shifts")).shifts.length,
+  };
+  expect(Object.keys(shown).filter((what) => !shown[what])).toEqual([]);
 });
 
 test("a sample that a crash cuts short is never shown and is later erased, and the next try builds a whole one", async () => {

@@ -67,6 +67,7 @@ function household(
     94,
   );
   const size = random.pick(unit ? [1, 1, 2] : [1, 2, 2, 2, 2, 3, 3, 4, 4]);
+  const speaksSpanish = lot.eastward < 0 && eldest % 6 === 0;
   return Array.from({ length: size }, (_, at): NewVoter => {
     const gender = random.chance(0.01)
       ? "Nonbinary"
@@ -98,6 +99,7 @@ function household(
       lng: lot.lng,
       placement: "file",
       timeZone: TOWN.timeZone,
+      language: speaksSpanish ? "es" : null,
       precinct: lot.precinct,
       district: lot.district,
       phone: landline ?? (random.chance(0.7) ? nextPhone() : null),

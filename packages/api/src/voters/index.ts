@@ -25,11 +25,15 @@ export {
   readBallotCodes,
   readBallots,
 } from "./elections/read-ballots";
-export { keepElection } from "./elections/save-elections";
+export { followCurrentElection } from "./elections/already-voted";
+export {
+  addElection,
+  ensureElections,
+  keepElection,
+} from "./elections/save-elections";
 export { setBallots } from "./elections/write-ballots";
 export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";
 export { keptCellSql, readKeptValues } from "./kept/kept-rows";
-export { ensureElections } from "./elections/save-elections";
 export { namedElection } from "./imports/history/named-election";
 export { type VoterMerge, votersChanged } from "./events";
 export { mergedOrdinals, survivorOf } from "./records/merge-voters";

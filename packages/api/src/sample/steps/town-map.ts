@@ -17,13 +17,19 @@ export const sampleTownMap: SampleStep = async ({
   for (const [kind, name] of [
     ["precinct", "Precincts"],
     ["district", "Wards"],
-  ] as const)
-    await addLayer(asAdmin, Buffer.from(JSON.stringify(townBoundaries(kind))), {
-      name,
-      kind,
-      labelField: "name",
-      linkedTo: kind,
-    });
+  ] as const) {
+    const { id } = await addLayer(
+      asAdmin,
+      Buffer.from(JSON.stringify(townBoundaries(kind))),
+      {
+        name,
+        kind,
+        labelField: "name",
+        linkedTo: kind,
+      },
+    );
+    made.precinctLayerId ??= id;
+  }
 
   const filters = { supportScore: { min: 60 } };
   const ordinals = await matchingOrdinals(asAdmin, filters);
