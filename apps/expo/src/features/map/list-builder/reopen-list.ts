@@ -1,3 +1,6 @@
+import { router } from "expo-router";
+
+import type { Filters } from "@field/validators/map/filters";
 import type { SavedListDetail } from "@field/validators/map/lists";
 
 import { mayDiscard } from "~/lib/may-discard";
@@ -11,4 +14,12 @@ export async function reopenList({
   const message = "Opening this list replaces the unsaved filters on the map.";
   if (await mayDiscard(hasUnsavedFilters(), message))
     startFrom(filters ?? { inLists: [id] });
+}
+
+/** Goes to the map with these voters chosen, on the same condition. */
+export async function openOnMap(filters: Filters): Promise<void> {
+  const message = "This replaces the unsaved filters on the map.";
+  if (!(await mayDiscard(hasUnsavedFilters(), message))) return;
+  startFrom(filters);
+  router.navigate("/map");
 }

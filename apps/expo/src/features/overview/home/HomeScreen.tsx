@@ -15,6 +15,7 @@ import { ComingBack } from "~/features/team/shifts";
 import { useMember } from "~/lib/session";
 import { enableNotifications } from "~/platform/notifications";
 import { corner, TOUCH_SIZE } from "~/styles";
+import { LazyMorningReport } from "../morning";
 import { AddEmailOffer } from "./AddEmailOffer";
 import { AssignmentList } from "./AssignmentList";
 import { SetupChecklist } from "./SetupChecklist";
@@ -26,6 +27,13 @@ export function HomeScreen(): ReactElement {
   // Asked here, so that the prompt never interrupts joining.
   useEffect(() => void enableNotifications(), []);
   useResumeInterruptedCall();
+  const ownWork = (
+    <>
+      <AssignmentList />
+      <MyFollowUps />
+      <ComingBack on="home" />
+    </>
+  );
   return (
     <Screen
       title={t("Hello, {firstName}", { firstName })}
@@ -48,16 +56,19 @@ export function HomeScreen(): ReactElement {
       <TwoPane
         rightWidth={360}
         left={
-          <>
-            {role === "admin" && <SetupChecklist />}
-            <AssignmentList />
-            <MyFollowUps />
-            <ComingBack on="home" />
-          </>
+          role === "admin" ? (
+            <>
+              <SetupChecklist />
+              <LazyMorningReport />
+            </>
+          ) : (
+            ownWork
+          )
         }
         right={
           <>
             <NoticeList />
+            {role === "admin" && ownWork}
             <Shortcuts />
           </>
         }

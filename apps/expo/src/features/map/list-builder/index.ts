@@ -1,0 +1,1 @@
+export { openOnMap } from "./reopen-list";

@@ -1,0 +1,1 @@
+export { LazyMorningReport } from "./LazyMorningReport";
