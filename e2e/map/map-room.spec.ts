@@ -17,6 +17,7 @@ import {
 import { countIs, press } from "../support/list-builder";
 import {
   addSmallTown,
+  addTownVoters,
   boundaryFile,
   PRECINCTS,
   townPoint,
@@ -43,6 +44,48 @@ test("on a small phone the first view keeps the southern areas above the toolbar
   const south = await screenPointOf(page, townPoint(1.5, 0));
   expect(south.y).toBeLessThan((await toolbar(page).boundingBox())!.y);
   await tapMap(page, PRECINCTS.Pine.at);
+  await countIs(page, 80);
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 568, height: 320 },
+])
+  test(`at ${viewport.width} by ${viewport.height} the tools keep to one line and leave the areas free`, async ({
+    campaign,
+    open,
+  }) => {
+    await addSmallTown(campaign);
+    const page = await open(campaign.admin, "/map", { viewport });
+    await countIs(page, 240);
+    await areasDrawn(page);
+    await expect(toolbar(page)).toBeInViewport({ ratio: 1 });
+    expect((await toolbar(page).boundingBox())!.height).toBeLessThan(60);
+    await press(page, "Recenter");
+    await tapMap(page, PRECINCTS.Pine.at);
+    await countIs(page, 80);
+    await press(page, "Show map tools");
+    await expect(
+      page.getByRole("radio", { name: "Precincts" }),
+    ).toBeInViewport();
+  });
+
+test("approximate areas that real boundaries replace stay in sight, as a chip", async ({
+  campaign,
+  open,
+}) => {
+  await addTownVoters(campaign);
+  const page = await open(campaign.admin, "/map");
+  await areasDrawn(page);
+  await tapMap(page, PRECINCTS.Pine.at);
+  await countIs(page, 80);
+  await campaign.admin.upload(
+    "/layers",
+    { name: "areas.geojson", content: boundaryFile({ Middle: [0, 2] }) },
+    { name: "Real precincts", kind: "precinct" },
+  );
+  await page.reload();
+  await expect(page.getByText(/now in the Precinct filter/)).toBeVisible();
   await countIs(page, 80);
 });
 

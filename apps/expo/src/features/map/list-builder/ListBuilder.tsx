@@ -10,11 +10,11 @@ import type { ChipId } from "@field/validators/map/filters";
 import type { LayerList } from "@field/validators/map/layers";
 
 import {
-  BackButton,
   Column,
   Row,
   Screen,
   Text,
+  useIsSideways,
   useIsWide,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
@@ -28,6 +28,7 @@ import { BuilderMap } from "./map/BuilderMap";
 import { PaneTabs } from "./pane/PaneTabs";
 import { PullUpSheet } from "./pane/PullUpSheet";
 import { SaveListButton } from "./pane/SaveListButton";
+import { SidePane } from "./pane/SidePane";
 import { StartBankButton } from "./pane/StartBankButton";
 import { Totals } from "./pane/Totals";
 import { useAreaTable } from "./plan/use-area-table";
@@ -52,6 +53,7 @@ export function ListBuilder({
   campaign: LayerList & { bounds: Bounds };
 }): ReactElement {
   const isWide = useIsWide();
+  const Pane = useIsSideways() ? SidePane : PullUpSheet;
   const map = useRef<MapHandle>(null);
   const [openChipId, setOpenChipId] = useState<ChipId>();
   const [optionSearch, setOptionSearch] = useState("");
@@ -150,28 +152,22 @@ export function ListBuilder({
     return (
       <Screen width="full" scroll={false}>
         <Text level={1} style={styles.unseen}>
-          Build a list
+          Map
         </Text>
-        <PullUpSheet
-          behind={mapView}
-          header={header}
-          raised={raised}
-          onRaise={raise}
-        >
+        <Pane behind={mapView} header={header} raised={raised} onRaise={raise}>
           <Column fill gap="sm" style={styles.drawer}>
             {details}
             {!openChip && !!filters.areaIds?.length && startBank}
           </Column>
-        </PullUpSheet>
+        </Pane>
       </Screen>
     );
   }
   return (
     <Screen width="full" scroll={false}>
       <Row gap="md" style={styles.bar}>
-        <BackButton fallback="/lists" />
         <Text variant="heading" level={1} style={styles.title}>
-          Build a list
+          Map
         </Text>
         <Column fill>{chipRow}</Column>
       </Row>

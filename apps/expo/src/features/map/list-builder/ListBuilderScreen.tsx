@@ -9,6 +9,7 @@ import { showLayer } from "./builder-store";
 import { ListBuilder } from "./ListBuilder";
 import { LoadingVoters } from "./LoadingVoters";
 import { reopenList } from "./reopen-list";
+import { useVisibleSelection } from "./use-visible-selection";
 
 /** Loads `?listId=` into the builder, then drops it from the address so that a reload keeps later changes. */
 function useReopenedList() {
@@ -36,12 +37,15 @@ export function ListBuilderScreen(): ReactElement {
   useLinkedLayer();
   const reopening = useReopenedList();
   const layers = useQuery(trpc.layers.list.queryOptions());
+  useVisibleSelection(
+    layers.isSuccess && !layers.isFetching ? layers.data.layers : undefined,
+  );
   const { bounds } = layers.data ?? {};
   if (layers.data && bounds && !reopening)
     return <ListBuilder campaign={{ ...layers.data, bounds }} />;
 
   return (
-    <Screen title="Build a list" emphasis="list" back="/lists">
+    <Screen title="Your map" emphasis="map">
       {layers.isPending ? (
         <LoadingVoters />
       ) : reopening ? (

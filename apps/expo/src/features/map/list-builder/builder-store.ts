@@ -98,12 +98,11 @@ export function clearFilters(): void {
 }
 
 /** Replaces the selection and the chips, as when a saved list is reopened. */
-export function startFrom({
-  areaIds = [],
-  shapes = [],
-  ...chips
-}: Filters): void {
-  update({ chips, history: historyFrom({ areaIds, shapes }), isEdited: false });
+export function startFrom(
+  { areaIds = [], shapes = [], ...chips }: Filters,
+  isEdited = false,
+): void {
+  update({ chips, history: historyFrom({ areaIds, shapes }), isEdited });
 }
 
 export function hasUnsavedFilters(): boolean {

@@ -2,13 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import {
-  BackButton,
-  Column,
-  IconButton,
-  Row,
-  useIsWide,
-} from "~/components/ui";
+import { Column, IconButton, Row, useIsWide } from "~/components/ui";
 import { CREDIT_ROOM } from "~/platform/map";
 import { palette, space, TOUCH_SIZE } from "~/styles";
 import type { ControlRoom } from "./use-control-room";
@@ -31,12 +25,19 @@ export function MapControls(props: MapControlsProps): ReactElement {
   const { room, layerSwitch, legend, notice, toolbar, drawingBar } = props;
   const isWide = useIsWide();
   const [wasOpened, setOpened] = useState(false);
-  const isOpen = room.isFolded && wasOpened && !drawingBar;
-  const back = !isWide && <BackButton fallback="/lists" />;
+  const isOpen = room.isTight && wasOpened && !drawingBar;
+  const isDroppedDown = isOpen && !room.isFolded;
+  const foldButton = room.isTight && !drawingBar && (
+    <IconButton
+      icon={isOpen ? "x" : "sliders"}
+      label={isOpen ? "Hide map tools" : "Show map tools"}
+      onPress={() => setOpened(!isOpen)}
+    />
+  );
 
   return (
     <>
-      {isOpen && (
+      {isOpen && room.isFolded && (
         <View style={styles.unfolded}>
           <ScrollView contentContainerStyle={styles.stack}>
             {toolbar}
@@ -48,30 +49,26 @@ export function MapControls(props: MapControlsProps): ReactElement {
       )}
       <Column gap="sm" style={[styles.overlay, styles.top]}>
         {room.isFolded ? (
-          <Row spread style={styles.passThrough}>
-            {back}
-            {!drawingBar && (
-              <IconButton
-                icon={isOpen ? "x" : "sliders"}
-                label={isOpen ? "Hide map tools" : "Show map tools"}
-                onPress={() => setOpened(!isOpen)}
-              />
-            )}
-          </Row>
+          foldButton
         ) : (
           <View
             style={[styles.passThrough, styles.rows]}
             onLayout={room.measureTop}
           >
             <Row spread wrap={isWide} style={styles.passThrough}>
-              {back}
-              {layerSwitch}
+              {room.isTight ? (
+                <View style={styles.beside}>{legend}</View>
+              ) : (
+                layerSwitch
+              )}
+              {foldButton}
               {isWide && legend}
             </Row>
-            {!isWide && legend}
+            {!isWide && !room.isTight && legend}
           </View>
         )}
-        {(!room.isFolded || props.isNoticeUrgent) && notice}
+        {isDroppedDown && <Row style={styles.passThrough}>{layerSwitch}</Row>}
+        {(!room.isTight || isDroppedDown || props.isNoticeUrgent) && notice}
       </Column>
       <Column
         gap="sm"
@@ -80,7 +77,13 @@ export function MapControls(props: MapControlsProps): ReactElement {
         {!isOpen && props.preview}
         {drawingBar}
         {!drawingBar && !room.isFolded && (
-          <View style={styles.besideRecenter} onLayout={room.measureToolbar}>
+          <View
+            style={[
+              styles.toolbar,
+              !room.insets.buttons && styles.besideRecenter,
+            ]}
+            onLayout={room.measureToolbar}
+          >
             {toolbar}
           </View>
         )}
@@ -102,11 +105,9 @@ const styles = StyleSheet.create({
   top: { top: EDGE },
   passThrough: { alignSelf: "stretch", pointerEvents: "box-none" },
   rows: { gap: space.sm, alignItems: "flex-start" },
-  besideRecenter: {
-    maxWidth: "100%",
-    paddingRight: TOUCH_SIZE + space.sm,
-    pointerEvents: "box-none",
-  },
+  toolbar: { maxWidth: "100%", pointerEvents: "box-none" },
+  besideRecenter: { paddingRight: TOUCH_SIZE + space.sm },
+  beside: { flex: 1, alignItems: "flex-start", pointerEvents: "box-none" },
   unfolded: {
     position: "absolute",
     inset: 0,

@@ -7,7 +7,7 @@ import { SLIDE_MS } from "~/platform/sheets/sheet-motion";
 import { SlidingDrawer } from "~/platform/sheets/SlidingDrawer";
 import { palette, space, TOUCH_SIZE } from "~/styles";
 
-interface PullUpSheetProps {
+export interface PullUpSheetProps {
   behind: ReactNode;
   /** Always in view. Dragging it raises and lowers the sheet. */
   header: ReactNode;

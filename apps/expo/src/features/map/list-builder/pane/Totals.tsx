@@ -33,6 +33,7 @@ export function Totals({
   const isUntouched = Object.values(filters).every(
     (value) => Array.isArray(value) && value.length === 0,
   );
+  const oneLine = brief ? 1 : undefined;
   const stale = summary.isPlaceholderData;
   return (
     <QueryView query={summary}>
@@ -53,7 +54,12 @@ export function Totals({
               </Text>
               {action}
             </Row>
-            <Text variant="small" tone="muted" style={stale && styles.stale}>
+            <Text
+              variant="small"
+              tone="muted"
+              numberOfLines={oneLine}
+              style={stale && styles.stale}
+            >
               {progress ??
                 `${counted(doors, "door")} · ${counted(callableNumbers, "callable number")}`}
             </Text>
@@ -67,7 +73,7 @@ export function Totals({
               {filterSentence(filters, { ...options, areas: areas.byId })}
             </Text>
             {isUntouched && (
-              <Text variant="small" tone="muted">
+              <Text variant="small" tone="muted" numberOfLines={oneLine}>
                 Tap areas on the map, or choose a filter.
               </Text>
             )}
