@@ -7,8 +7,17 @@ import sirv from "sirv";
 import type { Settings } from "@field/env";
 
 import { WEB_APP_FOLDER } from "./locations";
-import { outsideAddresses } from "./outside-addresses";
 import { pagePolicy } from "./security-headers";
+
+/** The outside services that the web app itself calls. The content security policy allows these and no others. */
+function outsideAddresses(settings: Settings): string[] {
+  const addresses: (string | undefined)[] = [
+    settings.GOOGLE_TILES_KEY && settings.GOOGLE_TILES_URL,
+    settings.SENTRY_DSN,
+    settings.WEATHER_URL,
+  ];
+  return addresses.filter((address) => address !== undefined);
+}
 
 export const WEB_APP_PREFIX = "/app";
 

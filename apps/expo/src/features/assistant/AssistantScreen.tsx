@@ -1,8 +1,9 @@
 // A chat that reads the campaign's figures and writes drafts.
 import type { ReactElement } from "react";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { ScrollView } from "react-native";
 import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
 
 import { turfQuestion } from "@field/rules/assistant/assistant-request";
 import { t } from "@field/rules/platform/translate";
@@ -14,7 +15,25 @@ import { Suggestions } from "./Suggestions";
 import { Transcript } from "./Transcript";
 import { TurfSheet } from "./TurfSheet";
 import { useAsking } from "./use-asking";
-import { useLinkedTurf } from "./use-linked-turf";
+
+/** Calls back once with the name of the turf in `/assistant?turfId=`. */
+function useLinkedTurf(onTurf: (name: string) => void): void {
+  const { turfId } = useLocalSearchParams<{ turfId?: string }>();
+  const { data } = useQuery(
+    trpc.assistant.turfs.queryOptions(undefined, {
+      enabled: Boolean(turfId),
+      staleTime: 0,
+    }),
+  );
+  const name = data?.turfs.find(({ id }) => id === turfId)?.name;
+  const follow = useEffectEvent((found: string) => {
+    router.setParams({ turfId: undefined });
+    onTurf(found);
+  });
+  useEffect(() => {
+    if (name) follow(name);
+  }, [name]);
+}
 
 const WITH_MODEL =
   /* i18n */ "Names, numbers and addresses are kept from the model. Check its answers.";

@@ -2,10 +2,10 @@
 import type { ReactElement } from "react";
 import { useEffect } from "react";
 import { focusManager, QueryClientProvider } from "@tanstack/react-query";
-import { Stack } from "expo-router";
+import { Stack, usePathname } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 
-import { Overlays } from "~/components/ui";
+import { cancelDialog, Overlays } from "~/components/ui";
 import { queryClient } from "~/lib/api";
 import { useLanguage } from "~/lib/language";
 import { useSession } from "~/lib/session";
@@ -14,8 +14,13 @@ import { keepOfflineCopy } from "~/platform/offline-copy";
 import { GestureRoot } from "~/platform/sheets/GestureRoot";
 import { onWake } from "~/platform/wake";
 import { STACK_OPTIONS } from "./stack-options";
-import { useCancelOnLeaving } from "./use-cancel-on-leaving";
 import { useCrashReports } from "./use-crash-reports";
+
+/** A browser's Back changes the screen under an open question, which would stay and act on the old one. */
+function useCancelOnLeaving(): void {
+  const pathname = usePathname();
+  useEffect(() => cancelDialog, [pathname]);
+}
 
 // Spread, because on the web the library declares a status bar with no props.
 const LIGHT_TEXT = { style: "light" } as object;

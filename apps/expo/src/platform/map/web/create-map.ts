@@ -4,7 +4,26 @@ import type { MapCanvasProps } from "../types";
 import { boundsInView } from "./camera";
 import { fitOptions } from "./fit-options";
 import { mapStyle } from "./map-style";
-import { startDragsLate } from "./start-drags-late";
+
+/**
+ * MapLibre takes every mouse press for the start of a drag, and redraws the whole map when it ends.
+ * Passing a press on only once the mouse moves spares a click that redraw.
+ */
+function startDragsLate(container: HTMLElement): void {
+  const holdBack = (press: MouseEvent) => {
+    if (!press.isTrusted || press.button !== 0) return;
+    press.stopPropagation();
+    const passOn = () =>
+      press.target?.dispatchEvent(new MouseEvent("mousedown", press));
+    addEventListener("mousemove", passOn, { capture: true, once: true });
+    addEventListener(
+      "mouseup",
+      () => removeEventListener("mousemove", passOn, true),
+      { once: true },
+    );
+  };
+  container.addEventListener("mousedown", holdBack, true);
+}
 
 // Metro cannot bundle the worker, so the web build copies it beside the app.
 setWorkerUrl("/app/maplibre-gl-worker.mjs");

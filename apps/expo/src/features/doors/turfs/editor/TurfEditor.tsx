@@ -3,10 +3,13 @@ import type { ReactElement } from "react";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useQuery } from "@tanstack/react-query";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { router } from "expo-router";
 
+import type { Shape } from "@field/rules/platform/bounds";
+import { shapeTest } from "@field/rules/platform/point-in-polygon";
 import { counted } from "@field/rules/platform/wording";
-import type { ListCoverage } from "@field/validators/doors/turfs";
+import type { BuildingDot, ListCoverage } from "@field/validators/doors/turfs";
 
 import {
   Button,
@@ -26,10 +29,25 @@ import { mayDiscard } from "~/lib/may-discard";
 import { useShapeDrawing } from "~/platform/map";
 import { space } from "~/styles";
 import { CoverageNote } from "../CoverageNote";
-import { countInside } from "./count-dots";
 import { CutSheet } from "./CutSheet";
 import { EditorMap } from "./EditorMap";
 import { JoinTurfsButton } from "./JoinTurfsButton";
+
+interface DotCount {
+  doors: number;
+  voters: number;
+  votersInTurfs: number;
+}
+
+/** By the server's own rule, so that the count while drawing is the count that is saved. */
+function countInside(dots: BuildingDot[], shape: Shape | undefined): DotCount {
+  const isInside = shape && shapeTest(shape);
+  const inside = isInside
+    ? dots.filter(([lng, lat]) => isInside(lng, lat))
+    : [];
+  const sum = (column: 2 | 3 | 4) => sumBy(inside, (dot) => dot[column]);
+  return { doors: sum(2), voters: sum(3), votersInTurfs: sum(4) };
+}
 
 const METHODS = [
   { value: "split", label: "Split by count" },
