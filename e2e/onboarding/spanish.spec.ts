@@ -28,6 +28,9 @@ test("a newcomer with a Spanish phone joins and calls in Spanish, and the answer
   await expect(page.locator("html")).toHaveAttribute("lang", "es");
   await press(page, "Unirme");
   await press(page, "Ahora no");
+  expect((await campaign.admin.ok("GET", "/members")).members).toContainEqual(
+    expect.objectContaining({ displayName: "Ana Ruiz", languages: ["es"] }),
+  );
   await press(page, /^Empezar a llamar/);
   await watchDialer(page);
   await expect(page.getByText("Hola, ¿hablo con Rosa?")).toBeVisible();

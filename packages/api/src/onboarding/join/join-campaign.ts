@@ -1,5 +1,6 @@
 import { keyedDigest, openCodeOnlyAccount, repeatSession } from "@field/auth";
 import type { CampaignScope } from "@field/db";
+import { closestLanguage } from "@field/rules/platform/app-languages";
 import type { Joined, JoinRequest } from "@field/validators/team/invites";
 
 import type { RequestContext } from "../../platform/context";
@@ -32,6 +33,7 @@ export async function joinCampaign(
   const known = await findCode(context, request);
   const { code, campaignId } = known;
   const user = await identify(context);
+  const language = closestLanguage(context.request.headers["accept-language"]);
   const joinRequest =
     request.requestId &&
     keyedDigest(services.secretKey, "join", `${code} ${request.requestId}`);
@@ -71,7 +73,7 @@ export async function joinCampaign(
       ? await readmitReturner(scope, invite, returning, userId)
       : existing
         ? await widenMembership(scope, invite, existing)
-        : await admitNewcomer(scope, invite, userId, request);
+        : await admitNewcomer(scope, invite, userId, request, language);
     return admitted(token, member);
   });
 }

@@ -1,5 +1,6 @@
 import type { CampaignScope } from "@field/db";
 import { member } from "@field/db/schema/team/campaigns";
+import type { AppLanguage } from "@field/rules/platform/app-languages";
 import { outranks, ROLE_WORDS } from "@field/rules/team/roles";
 import type { JoinRequest } from "@field/validators/team/invites";
 
@@ -26,6 +27,7 @@ export async function admitNewcomer(
   invite: OfferedInvite,
   userId: string,
   { name, secondsTaken }: JoinRequest,
+  language: AppLanguage,
 ): Promise<Admitted> {
   if (!name) throw refuse("BAD_REQUEST", /* i18n */ "Enter your name.");
   const { role, assignmentIds } = invite;
@@ -33,6 +35,7 @@ export async function admitNewcomer(
     userId,
     role,
     displayName: name,
+    languages: language === "en" ? null : [language],
     joinsEveryPhoneBank: assignmentIds === null,
     lastSeenAt: scope.now,
   });

@@ -88,11 +88,13 @@ export function CreateCampaignForm(): ReactElement {
         onChange={setState}
       />
       <Field
-        label="Your name"
-        hint="Volunteers will see it."
+        label={t("Your name")}
+        hint={t("Volunteers will see it.")}
         value={displayName}
         error={
-          showsErrors && !displayName.trim() ? "Enter your name." : ownNameFault
+          showsErrors && !displayName.trim()
+            ? t("Enter your name.")
+            : ownNameFault
         }
         autoComplete="name"
         autoCapitalize="words"

@@ -6,6 +6,7 @@ import { formatPhone } from "@field/rules/platform/format-phone";
 import { t } from "@field/rules/platform/translate";
 
 import { Button } from "~/components/ui";
+import { space } from "~/styles";
 import type { CallView } from "../call-view";
 
 export function SkipButton({
@@ -52,6 +53,7 @@ export function CallButton({
       variant={call.draft ? "secondary" : "primary"}
       label={t("Call {phone}", { phone: formatPhone(call.phone) })}
       busy={state.isChecking}
+      style={styles.call}
       onPress={() => {
         onCall?.();
         return actions.call(store);
@@ -60,4 +62,7 @@ export function CallButton({
   );
 }
 
-const styles = StyleSheet.create({ next: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  next: { flexGrow: 1 },
+  call: { paddingHorizontal: space.sm },
+});
