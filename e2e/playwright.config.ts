@@ -3,6 +3,7 @@ import { defineConfig } from "@playwright/test";
 import { chromiumOptions, PHONE } from "./support/browser";
 
 export default defineConfig({
+  testIgnore: "engines/**",
   workers: Number(process.env.E2E_WORKERS ?? 1),
   timeout: 180_000,
   expect: { timeout: 20_000 },

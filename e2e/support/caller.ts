@@ -65,19 +65,29 @@ export const choose = (page: Page, name: string | RegExp): Promise<void> =>
 
 export const CALL = /^Call \(/;
 
-/** Stands in for the system's dialer, which a test browser lacks. Gives the numbers dialled so far. */
-export async function watchDialer(page: Page): Promise<string[]> {
-  const dialled: string[] = [];
-  await page.exposeFunction("noteDial", (url: string) => dialled.push(url));
-  const listen = `navigation.addEventListener("navigate", (event) => {
-    if (!event.destination.url.startsWith("tel:")) return;
-    event.preventDefault();
-    noteDial(event.destination.url);
-  })`;
-  await page.addInitScript(listen);
-  await page.evaluate(listen);
-  return dialled;
+/** Stands in for the system, which takes links of this scheme. Gives those opened so far. */
+export async function watchLinks(
+  page: Page,
+  scheme: string,
+): Promise<string[]> {
+  const opened: string[] = [];
+  await page.exposeFunction("noteLink", (url: string) => opened.push(url));
+  await page.addInitScript(catchLinks(scheme));
+  await page.evaluate(catchLinks(scheme));
+  return opened;
 }
+
+/** A script that gives links of this scheme to the page's `noteLink`, unopened. */
+export const catchLinks = (scheme: string): string =>
+  `navigation.addEventListener("navigate", (event) => {
+    if (!event.destination.url.startsWith("${scheme}")) return;
+    event.preventDefault();
+    noteLink(event.destination.url);
+  })`;
+
+/** A test browser has no dialer. */
+export const watchDialer = (page: Page): Promise<string[]> =>
+  watchLinks(page, "tel:");
 
 /** The three taps of a dial that reaches nobody. */
 export async function logMiss(page: Page): Promise<void> {

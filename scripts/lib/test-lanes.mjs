@@ -11,9 +11,27 @@ const hasBrowser = Boolean(findChromium());
 /** @param {string} folder */
 const hasShared = (folder) => existsSync(path.join(root, "../shared", folder));
 
+/** @param {string} program */
+const isInstalled = (program) => !spawnSync(program, ["-h"]).error;
+
+const engines = Object.entries({
+  WebKit: ["WebKitWebDriver", "xvfb-run"],
+  Firefox: ["firefox", "geckodriver", "xvfb-run"],
+}).map(([name, programs]) => ({
+  name,
+  missing: programs.filter((program) => !isInstalled(program)),
+}));
+const engineProjects = engines
+  .filter(({ missing }) => missing.length === 0)
+  .map(({ name }) => `--project=${name}`);
+
 /** The tests that this machine cannot run, each with what to do about it. */
 export const skippedTests = [
   !hasBrowser && "browser tests. Install Chromium, or set CHROMIUM_PATH.",
+  ...engines.map(
+    ({ name, missing }) =>
+      missing.length > 0 && `tests in ${name}. Install ${missing.join(", ")}.`,
+  ),
   !hasShared("geo") &&
     "tests on real streets and boundaries. Put those files in ../shared/geo (see CONTRIBUTING.md).",
   !hasShared("cases") &&
@@ -21,8 +39,7 @@ export const skippedTests = [
   !process.env.TEST_POSTGRES_URL &&
     "tests that need a PostgreSQL server. Set TEST_POSTGRES_URL.",
   ...["caddy", "nginx"].map(
-    (proxy) =>
-      spawnSync(proxy, ["-h"]).error && `tests behind ${proxy}. Install it.`,
+    (proxy) => !isInstalled(proxy) && `tests behind ${proxy}. Install it.`,
   ),
 ].filter(Boolean);
 
@@ -31,7 +48,7 @@ export const VITEST = "vitest run --maxWorkers=1";
 /** @type {Lane} */
 export const buildLane = {
   name: "Build",
-  command: `node scripts/build.mjs ${hasBrowser ? "" : "server pages"}`,
+  command: `node scripts/build.mjs ${hasBrowser || engineProjects.length ? "" : "server pages"}`,
 };
 
 const browserLane = {
@@ -42,9 +59,17 @@ const browserLane = {
   shards: 3,
 };
 
+const enginesLane = {
+  name: "Tests in other engines",
+  folder: "e2e",
+  command: `xvfb-run --auto-servernum playwright test --config=engines ${engineProjects.join(" ")}`,
+  after: buildLane,
+};
+
 /** @type {Lane[]} */
 export const testLanes = [
   ...(hasBrowser ? [browserLane] : []),
+  ...(engineProjects.length ? [enginesLane] : []),
   { name: "API tests", folder: "packages/api", command: VITEST, shards: 2 },
   {
     name: "Process tests",
