@@ -28,6 +28,7 @@ const parts = {
       "tooling/tailwind",
       "apps/nextjs/src/app",
       "apps/nextjs/next.config.js",
+      "apps/nextjs/package.json",
     ],
     output: "apps/nextjs/.next/BUILD_ID",
     folder: "apps/nextjs",

@@ -4,6 +4,7 @@ import path from "node:path";
 import ts from "typescript";
 
 const SOURCES = [
+  "apps/expo/public",
   "apps/expo/src",
   "apps/nextjs/src/app",
   "packages/api/src",
@@ -20,7 +21,7 @@ export const languages = readdirSync(CATALOGS)
 /** The source files that translate or mark something. */
 export const translatedFiles = SOURCES.flatMap((folder) =>
   readdirSync(`../../${folder}`, { recursive: true })
-    .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
+    .filter((file) => /(?<!\.test)\.(js|tsx?)$/.test(file))
     .map((file) => path.resolve("../..", folder, file)),
 ).filter((file) => /\/translate"|\/\* i18n/.test(readFileSync(file, "utf8")));
 

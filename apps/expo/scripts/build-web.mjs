@@ -1,9 +1,11 @@
 // Exports the web app to dist/. `--quick` skips compression, for development.
-import { copyFileSync, readdirSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import path from "node:path";
+import { buildSync } from "esbuild";
 
 import { precompress } from "./precompress.mjs";
 import { appRoot, runExpo } from "./run-expo.mjs";
+import { writeBrowserCheck } from "./write-browser-check.mjs";
 import { writeServiceWorker } from "./write-service-worker.mjs";
 
 const dist = path.join(appRoot, "dist");
@@ -15,11 +17,14 @@ function builtFiles() {
 }
 
 runExpo(["export", "--platform=web"], { EXPO_BASE_URL: "/app" });
-// Metro cannot bundle the web map's worker.
+// Metro cannot bundle the web map's worker, which is published with syntax that needs Safari 16.4.
 const mapWorker = "maplibre-gl-worker.mjs";
-copyFileSync(
-  path.join(appRoot, "node_modules/maplibre-gl/dist", mapWorker),
-  path.join(dist, mapWorker),
-);
+buildSync({
+  entryPoints: [path.join(appRoot, "node_modules/maplibre-gl/dist", mapWorker)],
+  outfile: path.join(dist, mapWorker),
+  minify: true,
+  target: "safari16",
+});
+writeBrowserCheck(dist);
 writeServiceWorker(dist, builtFiles());
 if (!process.argv.includes("--quick")) await precompress(builtFiles());

@@ -14,6 +14,9 @@ const UNUSED = [
     name: /\/(\w+List|Picker|CheckBox|ProgressBar|Switch|Touchable(Highlight|NativeFeedback)?|Button|ImageBackground)$/,
   },
   { from: /Animated.Animated\.js$/, name: /\/Animated(Flat|Section)List$/ },
+  { from: /react-navigation.elements.index\.js$/, name: /\/Lazy$/ },
+  // No screen shows the router's header.
+  { from: /elements.Header.Header\.js$/, name: /\/HeaderSearchBar$/ },
 ];
 
 /** A Metro resolver that gives the web smaller versions of a few libraries. */

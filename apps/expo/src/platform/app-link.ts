@@ -11,3 +11,6 @@ export function appLink(
 export function openAppLink(link: string): void {
   void openURL(link);
 }
+
+/** Whether this is a page in another app's browser, such as Instagram's, whose storage is that app's own. */
+export const isInAnotherApp = false;

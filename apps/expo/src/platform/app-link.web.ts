@@ -12,3 +12,9 @@ export function appLink(
 export function openAppLink(link: string): void {
   location.assign(link);
 }
+
+// Android marks a web view. On iOS one lacks Safari's name, as may a page on the home screen, or adds its app's.
+export const isInAnotherApp =
+  /; wv\)|(iPhone|iPad)(?!.*Safari\/)|FBAV|Instagram|LinkedIn|Snapchat|Twitter|Line\/|WAiOS/.test(
+    navigator.userAgent,
+  ) && !("standalone" in navigator && navigator.standalone);

@@ -1,4 +1,4 @@
-import type { DBSchema } from "idb";
+import type { DBSchema, IDBPDatabase, IDBPObjectStore } from "idb";
 import { openDB } from "idb";
 
 import type { OutboxEntry, OutboxStore } from "./outbox-entry";
@@ -11,9 +11,11 @@ interface OutboxSchema extends DBSchema {
   };
 }
 
-// IndexedDB, because SQLite in a browser fails in a second tab and on plain HTTP.
-export async function openOutboxStore(): Promise<OutboxStore> {
-  const database = await openDB<OutboxSchema>("field-outbox", 1, {
+type Database = IDBPDatabase<OutboxSchema>;
+type Entries = IDBPObjectStore<OutboxSchema, ["entry"], "entry", "readwrite">;
+
+const connect = (): Promise<Database> =>
+  openDB<OutboxSchema>("field-outbox", 1, {
     upgrade(created) {
       const entries = created.createObjectStore("entry", {
         autoIncrement: true,
@@ -22,26 +24,57 @@ export async function openOutboxStore(): Promise<OutboxStore> {
       entries.createIndex("owner", "owner");
     },
   });
-  const write = () =>
-    database.transaction("entry", "readwrite", { durability: "strict" });
+
+// IndexedDB, because SQLite in a browser fails in a second tab and on plain HTTP.
+export async function openOutboxStore(): Promise<OutboxStore> {
+  let database = await connect();
+  let persisting: Promise<boolean> | undefined;
+
+  // iOS drops the connection while the page is behind the dialer. All work here is safe to repeat.
+  async function reconnecting<Result>(
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await work();
+    } catch {
+      const fresh = await connect();
+      database.close();
+      database = fresh;
+      return work();
+    }
+  }
+
+  const write = (change: (entries: Entries) => Promise<unknown>) =>
+    reconnecting(async () => {
+      const { store, done } = database.transaction("entry", "readwrite", {
+        durability: "strict",
+      });
+      await Promise.all([change(store), done]);
+    });
+
   return {
-    async add(entry) {
-      const { store, done } = write();
-      const isKnown = await store.index("id").count(entry.id);
-      await Promise.all([isKnown || store.add(entry), done]);
-    },
-    list: (owner) => database.getAllFromIndex("entry", "owner", owner),
-    async setRefusal(id, refusal) {
-      const { store, done } = write();
-      const found = await store.index("id").openCursor(id);
-      await Promise.all([found?.update({ ...found.value, refusal }), done]);
-    },
-    async remove(ids) {
-      const { store, done } = write();
-      const removals = ids.map(async (id) =>
-        (await store.index("id").openCursor(id))?.delete(),
+    add(entry) {
+      // Or a browser short of space may evict it. Firefox asks the user, so nothing waits.
+      persisting ??= navigator.storage?.persist?.().catch(() => false);
+      return write(
+        async (entries) =>
+          (await entries.index("id").count(entry.id)) || entries.add(entry),
       );
-      await Promise.all([...removals, done]);
     },
+    list: (owner) =>
+      reconnecting(() => database.getAllFromIndex("entry", "owner", owner)),
+    setRefusal: (id, refusal) =>
+      write(async (entries) => {
+        const found = await entries.index("id").openCursor(id);
+        await found?.update({ ...found.value, refusal });
+      }),
+    remove: (ids) =>
+      write((entries) =>
+        Promise.all(
+          ids.map(async (id) =>
+            (await entries.index("id").openCursor(id))?.delete(),
+          ),
+        ),
+      ),
   };
 }

@@ -3,13 +3,19 @@ import { remember } from "./remember";
 const hasOneCase = (text: string): boolean =>
   text === text.toUpperCase() || text === text.toLowerCase();
 
+/** As the "s" of "Mary's" is, and the "Neil" of "O'Neil" is not. */
+const isEnding = (text: string, at: number): boolean =>
+  /\p{L}{2}['’]$/u.test(text.substring(at - 5, at));
+
 /** "JO ELLEN O'MCKAY" becomes "Jo Ellen O'McKay". A name in mixed case is someone's own spelling, and stays. */
 export const nameCase = remember((name: string): string => {
   if (!hasOneCase(name)) return name;
   return name
     .toLowerCase()
-    .replace(/(?<![\p{L}\p{M}\d]|\p{L}{2}['’])\p{L}/gu, (letter) =>
-      letter.toUpperCase(),
+    .replace(/[\p{L}\p{M}\d]+/gu, (word, at: number, text: string) =>
+      isEnding(text, at)
+        ? word
+        : word.replace(/^\p{L}/u, (letter) => letter.toUpperCase()),
     )
     .replace(
       /\bMc(\p{L})/gu,
@@ -22,7 +28,7 @@ export const nameCase = remember((name: string): string => {
 export function addressCase(address: string): string {
   if (!hasOneCase(address)) return address;
   return nameCase(address).replace(
-    /\b(?:[NS][ew]|Us|Po|Cr|Sr|Fm)\b|(?<=\d)(?!(?:st|nd|rd|th)\b)[a-z]+/g,
+    /\b(?:[NS][ew]|Us|Po|Cr|Sr|Fm)\b|\d(?!(?:st|nd|rd|th)\b)[a-z]+/g,
     (letters) => letters.toUpperCase(),
   );
 }

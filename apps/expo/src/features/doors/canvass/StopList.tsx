@@ -61,7 +61,10 @@ export function StopList({
         <View style={styles.row}>
           {heading && (
             <Text variant="smallStrong" tone="muted" style={styles.heading}>
-              {heading.replace(/(?<=, )[^,]+$/, (side) => t(side))}
+              {heading.replace(
+                /, ([^,]+)$/,
+                (_, side: string) => `, ${t(side)}`,
+              )}
             </Text>
           )}
           <ListRow

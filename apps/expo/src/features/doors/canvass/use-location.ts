@@ -22,7 +22,7 @@ export interface DeviceLocation {
   ask: () => Promise<boolean>;
 }
 
-/** Follows the member while that is allowed. It never prompts by itself. */
+/** Follows the member while that is allowed. It prompts only someone who has allowed it before. */
 export function useLocation(): DeviceLocation {
   const [isAllowed, setAllowed] = useState(false);
   const [seen, setSeen] = useState<{
@@ -31,6 +31,7 @@ export function useLocation(): DeviceLocation {
     isLost?: boolean;
   }>({});
 
+  // A position is also lost when the permission is taken back.
   useEffect(() => {
     const check = () =>
       void locationPermission().then(
@@ -39,7 +40,7 @@ export function useLocation(): DeviceLocation {
       );
     check();
     return onWake(check);
-  }, []);
+  }, [seen.isLost]);
 
   useEffect(() => {
     if (!isAllowed) return;

@@ -11,7 +11,9 @@ import { SIGN_IN_PROVIDERS } from "@field/validators/team/account-options";
 import { Banner, Button, Column, Text } from "~/components/ui";
 import { errorMessage } from "~/lib/api";
 import { useServerOptions } from "~/lib/use-server-options";
+import { isInAnotherApp } from "~/platform/app-link";
 import { hasAppleSheet } from "~/platform/provider-sign-in";
+import { InAppBrowserNotice } from "./InAppBrowserNotice";
 import {
   finishFromBrowser,
   signInWithAppleSheet,
@@ -86,11 +88,14 @@ export function ProviderButtons({
                 provider: NAMES[provider],
               })}
               variant="secondary"
-              disabled={attempt.isPending}
+              disabled={
+                attempt.isPending || (provider === "google" && isInAnotherApp)
+              }
               onPress={() => mutate(() => start(provider))}
             />
           ),
       )}
+      {offered.google && <InAppBrowserNotice reason="google" />}
       {missing.length > 0 && (
         <Text variant="small" tone="muted" center>
           {missing.length > 1

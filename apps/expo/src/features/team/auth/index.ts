@@ -1,5 +1,6 @@
 export { AccountGate } from "./AccountGate";
 export { AddEmailSheet } from "./AddEmailSheet";
+export { InAppBrowserNotice } from "./InAppBrowserNotice";
 export { ServerChoice } from "./ServerChoice";
 export {
   AS_NOBODY,
