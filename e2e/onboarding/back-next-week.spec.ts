@@ -3,8 +3,15 @@ import { readFile } from "node:fs/promises";
 import { joinByCode } from "@field/api/testing";
 
 import { accessibilityFaults, DESKTOP, expect, test } from "../support";
-import { choose, phoneBank, press, voterOnScreen, watchDialer } from "../support/caller";
+import {
+  choose,
+  phoneBank,
+  press,
+  voterOnScreen,
+  watchDialer,
+} from "../support/caller";
 
+const FIRST_NIGHT = "2030-03-05T18:05-06:00";
 const CHICAGO = { timezoneId: "America/Chicago" };
 
 test("a Spanish-speaking newcomer goes from a shift's link through practice and calls to the next shift, and the organizer sees it", async ({
@@ -12,9 +19,16 @@ test("a Spanish-speaking newcomer goes from a shift's link through practice and 
   open,
   server,
 }) => {
-  server.setClock("2030-03-05T18:05-06:00");
-  const bank = await phoneBank(campaign, ["Bea", "Cal", "Dee"].map((firstName) => ({ firstName })));
-  const organizer = await open(campaign.admin, "/team", { ...CHICAGO, viewport: DESKTOP });
+  server.setClock(FIRST_NIGHT);
+  const bank = await phoneBank(
+    campaign,
+    ["Bea", "Cal", "Dee"].map((firstName) => ({ firstName })),
+  );
+  const organizer = await open(campaign.admin, "/team", {
+    ...CHICAGO,
+    viewport: DESKTOP,
+  });
+  await organizer.clock.setSystemTime(FIRST_NIGHT);
   await press(organizer, "New shift");
   await organizer.getByLabel("Shift name").fill("Noche de llamadas");
   await organizer.getByLabel("Date", { exact: true }).fill("03052030");
@@ -28,7 +42,7 @@ test("a Spanish-speaking newcomer goes from a shift's link through practice and 
     server.setClock(time);
     return ana.clock.setSystemTime(time);
   };
-  await setClocks("2030-03-05T18:05-06:00");
+  await setClocks(FIRST_NIGHT);
   await watchDialer(ana);
   await expect(ana.getByText("Desde casa")).toBeVisible();
   await ana.getByLabel("Tu nombre").fill("Dra. Ana Ruiz");
@@ -53,7 +67,9 @@ test("a Spanish-speaking newcomer goes from a shift's link through practice and 
   await nextWeek.getByRole("button", { name: "Inscribirme" }).click();
   const saved = ana.waitForEvent("download");
   await nextWeek.getByRole("button", { name: "Agregar al calendario" }).click();
-  expect(await readFile(await (await saved).path(), "utf8")).toContain("DTSTART:20300312T230000Z");
+  expect(await readFile(await (await saved).path(), "utf8")).toContain(
+    "DTSTART:20300312T230000Z",
+  );
   await ana.getByLabel("Número de celular").fill("555");
   await press(ana, "Guardar mis datos");
   await expect(ana.getByText("con su código de área")).toBeVisible();
@@ -69,7 +85,9 @@ test("a Spanish-speaking newcomer goes from a shift's link through practice and 
   );
   await press(organizer, "Message 3");
   await choose(organizer, "Español");
-  await expect(organizer.getByRole("textbox", { name: "Message" })).toHaveValue(/^Hola/);
+  await expect(organizer.getByRole("textbox", { name: "Message" })).toHaveValue(
+    /^Hola/,
+  );
   expect(await accessibilityFaults(organizer)).toEqual([]);
   await press(organizer, "Text Dra. Ana Ruiz");
   await expect(organizer.getByText(/^Hola, Ana\. Soy/)).toContainText(link);
@@ -84,27 +102,41 @@ test("a Spanish-speaking newcomer goes from a shift's link through practice and 
   server.setClock("2030-03-13T12:00Z");
   await joinByCode(campaign, "Ana Ruiz", link);
   await organizer.reload();
-  await expect(organizer.getByTestId("invite")).toContainText("1started work1came back");
+  await expect(organizer.getByTestId("invite")).toContainText(
+    "1started work1came back",
+  );
   await press(organizer, "Merge");
   await press(organizer, "Merge for good");
-  await expect(organizer.getByTestId("member").filter({ hasText: "Ana" })).toHaveText([/2 shifts kept/]);
+  await expect(
+    organizer.getByTestId("member").filter({ hasText: "Ana" }),
+  ).toHaveText([/2 shifts kept/]);
 });
 
-test("a transparent photo gets a white background", async ({ campaign, open }) => {
+test("a transparent photo gets a white background", async ({
+  campaign,
+  open,
+}) => {
   const page = await open(campaign.admin, "/profile");
-  const clear = await page.evaluate(() => document.createElement("canvas").toDataURL());
+  const clear = await page.evaluate(() =>
+    document.createElement("canvas").toDataURL(),
+  );
   const chooser = page.waitForEvent("filechooser");
   await press(page, "Add photo");
-  await (await chooser).setFiles({
+  await (
+    await chooser
+  ).setFiles({
     name: "clear.png",
     mimeType: "image/png",
     buffer: Buffer.from(clear.split(",")[1], "base64"),
   });
-  const pixel = await page.getByTestId("avatar").locator("img").evaluate(async (image: HTMLImageElement) => {
-    await image.decode();
-    const drawing = document.createElement("canvas").getContext("2d");
-    drawing.drawImage(image, 0, 0);
-    return [...drawing.getImageData(9, 9, 1, 1).data];
-  });
+  const pixel = await page
+    .getByTestId("avatar")
+    .locator("img")
+    .evaluate(async (image: HTMLImageElement) => {
+      await image.decode();
+      const drawing = document.createElement("canvas").getContext("2d");
+      drawing.drawImage(image, 0, 0);
+      return [...drawing.getImageData(9, 9, 1, 1).data];
+    });
   expect(pixel).toEqual([255, 255, 255, 255]);
 });

@@ -10,7 +10,7 @@ import {
 } from "@field/rules/assistant/assistant-request";
 
 import { visibleTurfs } from "../doors";
-import { campaignTimeZone } from "../voters";
+import { campaignTimeZone } from "../team";
 import { readPeriod } from "./read-period";
 import type { Period } from "./read-period";
 import { limitedTo } from "./reader";

@@ -19,6 +19,7 @@ export {
   mayCreateCampaigns,
 } from "./auth/first-account";
 export { eraseCampaign } from "./campaign-data/erase-campaign";
+export { campaignTimeZone } from "./campaigns/campaign-time-zone";
 export { createCampaign } from "./campaigns/create-campaign";
 export { readCampaign } from "./campaigns/read-campaign";
 export { type Invite, storeInvite } from "./invites/create-invite";

@@ -1,4 +1,3 @@
-export { campaignTimeZone } from "./records/campaign-time-zone";
 export { readDate } from "./imports/cells/read-date";
 export { readPhones } from "./phone-numbers/read-phones";
 export { toE164 } from "../platform/to-e164";

@@ -47,6 +47,8 @@ export const sharedInviteSchema = z.object({
   role: z.enum(ROLES),
   maxUses: z.number(),
   expiresAt: z.string(),
+  /** Set where the typed code lapses before the link. */
+  codeExpiresAt: z.string().optional(),
 });
 export type SharedInvite = z.infer<typeof sharedInviteSchema>;
 

@@ -63,7 +63,8 @@ export type OfferedShift = z.infer<typeof offeredShiftSchema>;
 
 export const listedShiftSchema = shiftSchema.extend({
   isOver: z.boolean(),
-  url: z.string(),
+  /** The link, if it works and opens nothing that is for chosen callers. */
+  openUrl: z.string().nullable(),
   signUps: z.number(),
   /** How many of those who signed up came. */
   kept: z.number(),
@@ -78,8 +79,6 @@ export const shiftDetailSchema = shiftSchema.extend({
   work: listedInviteSchema.shape.work,
   invite: sharedInviteSchema.extend({
     status: listedInviteSchema.shape.status,
-    /** The typed code lapses before the link. */
-    codeExpiresAt: z.string(),
   }),
   reach: inviteListSchema.shape.reach,
   people: z.array(

@@ -2,7 +2,7 @@ import { and, desc, eq, isNull } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
 import { invite } from "@field/db/schema/team/invites";
-import { inviteStatus } from "@field/rules/team/invite-status";
+import { codeExpiry, inviteStatus } from "@field/rules/team/invite-status";
 import type {
   InviteFigures,
   ListedInvite,
@@ -19,8 +19,9 @@ import { linkTo } from "./invite-link";
 
 export function shareInvite(
   services: Services,
-  { id, code, role, maxUses, expiresAt }: Invite,
+  { id, code, role, maxUses, createdAt, expiresAt }: Invite,
 ): SharedInvite {
+  const codeEnd = codeExpiry({ createdAt, expiresAt });
   return {
     id,
     code,
@@ -28,6 +29,7 @@ export function shareInvite(
     role,
     maxUses,
     expiresAt: expiresAt.toISOString(),
+    codeExpiresAt: codeEnd < expiresAt ? codeEnd.toISOString() : undefined,
   };
 }
 

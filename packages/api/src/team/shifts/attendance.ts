@@ -3,7 +3,7 @@ import { eq, gt } from "drizzle-orm";
 import type { CampaignScope } from "@field/db";
 import { shift } from "@field/db/schema/team/shifts";
 import { naturalOrder } from "@field/rules/platform/natural-order";
-import { codeExpiry, inviteStatus } from "@field/rules/team/invite-status";
+import { inviteStatus } from "@field/rules/team/invite-status";
 import type { ListedShift, ShiftDetail } from "@field/validators/team/shifts";
 
 import type { Services } from "../../platform/services";
@@ -12,6 +12,7 @@ import { linkReach, linkTo } from "../invites/invite-link";
 import { shareInvite } from "../invites/list-invites";
 import { cameToShift, DURING_SHIFT } from "../members/logged-work";
 import { findShifts, loadShift, toShift, workOfShift } from "./shift-rows";
+import type { ShiftRow } from "./shift-rows";
 
 const TURNOUT = `
   select s.id, count(*) as "signUps", count(*) filter (where ${cameToShift("u.member_id")}) as kept
@@ -41,10 +42,14 @@ export async function listShifts(
     [scope.campaignId],
   );
   const turnout = new Map(rows.map((row) => [row.id, row]));
+  const open = await openWork(scope);
+  const isForAnyone = (row: ShiftRow): boolean =>
+    inviteStatus(row.invite, scope.now) === "open" &&
+    !workOfShift(row, open).some(({ onlyAssignees }) => onlyAssignees);
   return (await findShifts(scope)).map((row) => ({
     ...toShift(row),
     isOver: row.endsAt <= scope.now,
-    url: linkTo(services, row.invite.code),
+    openUrl: isForAnyone(row) ? linkTo(services, row.invite.code) : null,
     signUps: 0,
     kept: 0,
     ...turnout.get(row.id),
@@ -77,7 +82,6 @@ export async function readShift(
     invite: {
       ...shareInvite(services, invite),
       status: inviteStatus(invite, scope.now),
-      codeExpiresAt: codeExpiry(invite).toISOString(),
     },
     reach: linkReach(services.settings),
     people: people.sort((a, b) =>

@@ -8,7 +8,6 @@ import { isAnyOf, ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { invite } from "@field/db/schema/team/invites";
 import { shift, shiftSignUp } from "@field/db/schema/team/shifts";
-import { voter } from "@field/db/schema/voters/voters";
 import { DEFAULT_INVITE_USES } from "@field/validators/team/account-options";
 import type {
   CreatedShift,
@@ -20,6 +19,7 @@ import type {
 import { changedIn, rooms } from "../../platform/live";
 import type { Services } from "../../platform/services";
 import { recordAction } from "../audit/record-action";
+import { campaignTimeZone } from "../campaigns/campaign-time-zone";
 import { createInvite, requireOpenWork } from "../invites/create-invite";
 import { linkTo } from "../invites/invite-link";
 import { lockTeam } from "../members/team";
@@ -44,7 +44,7 @@ export async function createShift(
       maxUses: DEFAULT_INVITE_USES * weeks,
     },
   );
-  const timeZone = given.timeZone ?? (await votersTimeZone(scope));
+  const timeZone = given.timeZone ?? (await campaignTimeZone(scope));
   // By the local clock, so that six o'clock stays six o'clock when the clocks change.
   const inWeek = (instant: string, week: number): Date =>
     new Date(week ? +addWeeks(instant, week, { in: tz(timeZone) }) : instant);
@@ -128,15 +128,6 @@ const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 const placeOrHome = (place?: string | null): string | null =>
   place?.length ? place : null;
-
-async function votersTimeZone(scope: CampaignScope): Promise<string> {
-  const [first] = await scope.db
-    .select({ timeZone: voter.timeZone })
-    .from(voter)
-    .where(ofCampaign(scope, voter))
-    .limit(1);
-  return first?.timeZone ?? "America/New_York";
-}
 
 async function signedUpFor(
   scope: CampaignScope,

@@ -151,6 +151,7 @@ test("only its link opens a shift whose phone bank is for chosen callers", async
   const { id, code, admin, bank, join } = await weeklyShift();
   await admin.trpc.phone.update.mutate({ id: bank.id, onlyAssignees: true });
   const outsider = await joinByCode(bank.campaign);
+  expect((await admin.ok("GET", "/shifts")).shifts[0].openUrl).toBeNull();
   expect(await signedUp(outsider)).toEqual([]);
   expect((await outsider.request("PUT", `/me/shifts/${id}`)).status).toBe(403);
   expect(JSON.stringify(await readCalendar(outsider, id))).not.toContain(code);

@@ -7,6 +7,7 @@ import { t } from "@field/rules/platform/translate";
 import { givenName } from "@field/rules/team/given-name";
 import { initials } from "@field/rules/team/initials";
 
+import { loadedApart } from "~/components/loaded-apart";
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
 import { MyFollowUps } from "~/features/contacts/follow-ups";
 import { useResumeInterruptedCall } from "~/features/phone/calling";
@@ -18,8 +19,11 @@ import { corner, TOUCH_SIZE } from "~/styles";
 import { LazyMorningReport } from "../morning";
 import { AddEmailOffer } from "./AddEmailOffer";
 import { AssignmentList } from "./AssignmentList";
-import { SetupChecklist } from "./SetupChecklist";
 import { Shortcuts } from "./Shortcuts";
+
+const SetupChecklist = loadedApart(
+  async () => (await import("./SetupChecklist")).SetupChecklist,
+);
 
 export function HomeScreen(): ReactElement {
   const { displayName, campaignName, photoUrl, role } = useMember();

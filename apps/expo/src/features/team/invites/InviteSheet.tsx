@@ -13,7 +13,7 @@ import { trpc } from "~/lib/api";
 import { formatDate } from "~/lib/format";
 import { halfWidth, ShareCode } from "../members/ShareCode";
 import type { InviteList, SharedInvite } from "../members/team-data";
-import { refreshTeam, TEAM_CHANGE } from "../members/team-data";
+import { canBeTyped, refreshTeam, TEAM_CHANGE } from "../members/team-data";
 import { RoomView } from "./RoomView";
 
 interface InviteSheetProps {
@@ -70,14 +70,16 @@ export function InviteSheet({
               onPress={() => setShowsRoom(true)}
               style={halfWidth}
             />
-            <Button
-              label="Flyer"
-              icon="printer"
-              variant="secondary"
-              compact
-              onPress={() => Linking.openURL(flyerLink(invite.url))}
-              style={halfWidth}
-            />
+            {canBeTyped(invite) && (
+              <Button
+                label="Flyer"
+                icon="printer"
+                variant="secondary"
+                compact
+                onPress={() => Linking.openURL(flyerLink(invite.url))}
+                style={halfWidth}
+              />
+            )}
           </>
         )}
       </ShareCode>

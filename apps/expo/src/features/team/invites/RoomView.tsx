@@ -16,6 +16,7 @@ import {
 import { useMember } from "~/lib/session";
 import { space, typeface } from "~/styles";
 import type { SharedInvite } from "../members/team-data";
+import { canBeTyped } from "../members/team-data";
 import { Arrivals } from "./Arrivals";
 
 export function RoomView({
@@ -49,22 +50,26 @@ export function RoomView({
                 label="QR code of the invite link"
                 size={size}
               />
-              <Text
-                style={[
-                  typeface.strong,
-                  {
-                    fontSize: size / 6,
-                    lineHeight: size / 4.5,
-                    letterSpacing: size / 60,
-                  },
-                ]}
-              >
-                {spacedCode(invite.code)}
-              </Text>
-              <Text variant="large" center>
-                Scan it, or enter the code at{"\n"}
-                {typedAddress(invite.url)}
-              </Text>
+              {canBeTyped(invite) && (
+                <>
+                  <Text
+                    style={[
+                      typeface.strong,
+                      {
+                        fontSize: size / 6,
+                        lineHeight: size / 4.5,
+                        letterSpacing: size / 60,
+                      },
+                    ]}
+                  >
+                    {spacedCode(invite.code)}
+                  </Text>
+                  <Text variant="large" center>
+                    Scan it, or enter the code at{"\n"}
+                    {typedAddress(invite.url)}
+                  </Text>
+                </>
+              )}
             </Column>
             <Column
               fill={isWide}

@@ -13,10 +13,12 @@ import {
   Text,
   toast,
 } from "~/components/ui";
+import { formatDate } from "~/lib/format";
 import { useMember } from "~/lib/session";
 import { copyText, shareText } from "~/platform/share";
 import { textSize, typeface } from "~/styles";
 import type { InviteList, SharedInvite } from "./team-data";
+import { canBeTyped } from "./team-data";
 
 interface ShareCodeProps {
   invite: SharedInvite;
@@ -26,10 +28,11 @@ interface ShareCodeProps {
 }
 
 export function ShareCode({
-  invite: { code, url },
+  invite,
   reach,
   children,
 }: ShareCodeProps): ReactElement {
+  const { code, url, codeExpiresAt } = invite;
   const { campaignName } = useMember();
   const share = async () => {
     if ((await shareText(`Join ${campaignName}: ${url}`)) === "copied")
@@ -49,9 +52,19 @@ export function ShareCode({
       )}
       <Column gap="sm" style={styles.centred}>
         <QrCode value={url} label="QR code of the invite link" size={184} />
-        <Text selectable testID="invite-code" style={styles.code}>
-          {spacedCode(code)}
-        </Text>
+        {canBeTyped(invite) && (
+          <>
+            <Text selectable testID="invite-code" style={styles.code}>
+              {spacedCode(code)}
+            </Text>
+            {codeExpiresAt && (
+              <Text variant="small" tone="muted">
+                After {formatDate(codeExpiresAt)}, only the link and QR code
+                work.
+              </Text>
+            )}
+          </>
+        )}
         <Text
           selectable
           testID="invite-link"

@@ -1,6 +1,7 @@
 // What an organizer sends from their own device. {firstName} is filled in for each volunteer.
 import { t } from "@field/rules/platform/translate";
 import type { Shift } from "@field/validators/team/invites";
+import type { ListedShift } from "@field/validators/team/shifts";
 
 import { formatSpan } from "~/lib/format";
 import { useSession } from "~/lib/session";
@@ -24,10 +25,14 @@ const facts = (shift: LinkedShift): string =>
     shift.url,
   ].join("\n");
 
-export function askBack(shifts: LinkedShift[]): string {
-  const next = shifts.find(({ start }) => Date.parse(start) > Date.now());
+export function askBack(shifts: ListedShift[]): string {
+  const next = shifts.find(
+    ({ start, openUrl }) => openUrl && Date.parse(start) > Date.now(),
+  );
   const opening = `${greeting()} ${t("Thank you for volunteering. Can you join us again?")}`;
-  return next ? `${opening}\n\n${facts(next)}` : opening;
+  return next?.openUrl
+    ? `${opening}\n\n${facts({ ...next, url: next.openUrl })}`
+    : opening;
 }
 
 export function remindOf(shift: LinkedShift): string {

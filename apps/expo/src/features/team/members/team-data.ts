@@ -19,3 +19,8 @@ export const TEAM_CHANGE = {
   onSettled: refreshTeam,
   onError: toastError,
 };
+
+/** A shift's link outlasts its typed code. */
+export function canBeTyped({ codeExpiresAt }: SharedInvite): boolean {
+  return !codeExpiresAt || Date.parse(codeExpiresAt) > Date.now();
+}

@@ -1,21 +1,19 @@
-// A member's shifts and contact details. Three routes show them, so they load apart, to stay out of Join's download.
-import type { ComponentType, ReactElement } from "react";
-import { lazy, Suspense } from "react";
+// A member's shifts and contact details, as each of three screens shows them.
+import type { ReactElement } from "react";
 
-import type { ComingBackProps } from "./ComingBackCards";
+import { ContactOffer, ContactSection } from "./ContactDetails";
+import { NextShifts } from "./NextShifts";
 
-const Cards = lazy<ComponentType<ComingBackProps>>(() =>
-  import("./ComingBackCards").then(
-    ({ ComingBackCards }) => ({ default: ComingBackCards }),
-    // Offline, the rest of the screen still works.
-    () => ({ default: () => null }),
-  ),
-);
+interface ComingBackProps {
+  on: "home" | "finish" | "profile";
+}
 
-export function ComingBack(props: ComingBackProps): ReactElement {
+export function ComingBack({ on }: ComingBackProps): ReactElement {
+  if (on === "profile") return <ContactSection />;
   return (
-    <Suspense>
-      <Cards {...props} />
-    </Suspense>
+    <>
+      {on === "finish" && <ContactOffer />}
+      <NextShifts onlyLater={on === "finish"} />
+    </>
   );
 }

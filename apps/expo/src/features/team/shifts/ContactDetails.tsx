@@ -20,6 +20,8 @@ import {
 import { api, fieldFault, trpc } from "~/lib/api";
 import { useMember } from "~/lib/session";
 
+const IN_ORDER = { scope: { id: "contact details" } };
+
 /** Read afresh for each screen, and never again under what is being typed. */
 function useContactDetails(): ContactDetails | undefined {
   return useQuery(
@@ -38,6 +40,7 @@ function ContactForm({
   const [email, setEmail] = useState(saved.email ?? "");
   const saving = useMutation(
     trpc.me.setContact.mutationOptions({
+      ...IN_ORDER,
       onSuccess: () => {
         toast(t("Contact details saved"));
         onSaved?.();
@@ -46,6 +49,8 @@ function ContactForm({
   );
   const fault = saving.error && fieldFault(saving.error);
   const save = () => saving.mutate({ mobile, email });
+  // For whoever types and then leaves without the button.
+  const keep = useMutation(trpc.me.setContact.mutationOptions(IN_ORDER)).mutate;
   return (
     <>
       <Text variant="small" tone="muted">
@@ -61,6 +66,7 @@ function ContactForm({
         value={mobile}
         error={fault?.field === "mobile" ? fault.message : null}
         onChangeText={setMobile}
+        onBlur={() => mobile && keep({ mobile })}
         onSubmitEditing={save}
       />
       <Field
@@ -71,6 +77,7 @@ function ContactForm({
         value={email}
         error={fault?.field === "email" ? fault.message : null}
         onChangeText={setEmail}
+        onBlur={() => email && keep({ email })}
         onSubmitEditing={save}
       />
       {fault && !fault.field && <Banner tone="error" message={fault.message} />}
@@ -89,6 +96,12 @@ export function ContactOffer(): ReactElement | null {
   const { role } = useMember();
   const saved = useContactDetails();
   const [isAnswered, setAnswered] = useState(false);
+  const declining = useMutation(
+    trpc.me.setContact.mutationOptions({
+      ...IN_ORDER,
+      onSettled: () => setAnswered(true),
+    }),
+  );
   const isDue = role !== "admin" && saved?.asked === false;
   useEffect(() => {
     // If this is lost, they are only asked once more.
@@ -103,7 +116,8 @@ export function ContactOffer(): ReactElement | null {
         label={t("No thanks")}
         variant="link"
         compact
-        onPress={() => setAnswered(true)}
+        busy={declining.isPending}
+        onPress={() => declining.mutate({ mobile: "", email: "" })}
       />
     </Card>
   );

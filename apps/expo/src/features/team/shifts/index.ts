@@ -1,2 +1,6 @@
-export { ComingBack } from "./ComingBack";
+import { loadedApart } from "~/components/loaded-apart";
+
+export const ComingBack = loadedApart(
+  async () => (await import("./ComingBack")).ComingBack,
+);
 export { ShiftFacts } from "./ShiftFacts";

@@ -21,7 +21,7 @@ import {
   Text,
 } from "~/components/ui";
 import { trpc } from "~/lib/api";
-import { formatDate, formatSpan } from "~/lib/format";
+import { formatSpan } from "~/lib/format";
 import { following } from "~/lib/use-live";
 import { MessageSheet } from "../../members/MessageSheet";
 import { remindOf } from "../../members/prepared-messages";
@@ -71,7 +71,7 @@ function ShiftLink({ invite, reach }: ShiftDetail): ReactElement {
       <ShareCode invite={invite} reach={reach} />
       <Text variant="small" tone="muted">
         Weekly repeats share this link, which signs people up for the next of
-        them. The typed code works until {formatDate(invite.codeExpiresAt)}.
+        them.
       </Text>
     </>
   );
