@@ -14,7 +14,8 @@ const CATALOGS = path.join(
 export function writeBrowserCheck(dist) {
   const file = path.join(dist, "browser-check.js");
   const source = readFileSync(file, "utf8");
-  const translations = readdirSync(CATALOGS).map((name) => [
+  const names = readdirSync(CATALOGS).filter((name) => name.endsWith(".json"));
+  const translations = names.map((name) => [
     path.parse(name).name,
     pickBy(
       JSON.parse(readFileSync(path.join(CATALOGS, name), "utf8")),
