@@ -43,6 +43,9 @@ test("a state file, a vendor file and two ballot files lead to a list of support
   const choose = (name: string, content: string) =>
     chooseFile(page, "Choose a voter file", { name, content });
   const run = async (added: number, updated: number) => {
+    await expect(page.getByTestId("forecast-changed")).toHaveText(
+      `${updated}Changed`,
+    );
     await press(page, "Import");
     await expect(
       page.getByRole("button", { name: "Undo", exact: true }),
