@@ -1,1 +1,2 @@
-export { openOnMap } from "./reopen-list";
+export { PLAN_TOPICS } from "../goal/use-goal";
+export { openOnMap, openPlan } from "./reopen-list";

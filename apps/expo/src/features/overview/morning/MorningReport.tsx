@@ -16,7 +16,7 @@ import {
   Text,
   toastError,
 } from "~/components/ui";
-import { PLAN_TOPICS } from "~/features/map/goal";
+import { PLAN_TOPICS } from "~/features/map/list-builder";
 import { trpc } from "~/lib/api";
 import { useMember } from "~/lib/session";
 import { useLive } from "~/lib/use-live";

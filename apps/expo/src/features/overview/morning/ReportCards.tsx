@@ -11,6 +11,7 @@ import {
   Card,
   Column,
   Icon,
+  ListRow,
   ProgressBar,
   Row,
   Stat,
@@ -18,7 +19,7 @@ import {
   Touchable,
   useIsWide,
 } from "~/components/ui";
-import { GoalCard } from "~/features/map/goal";
+import { openPlan } from "~/features/map/list-builder";
 import { palette, TONE_COLORS, TOUCH_SIZE } from "~/styles";
 import type { Whom } from "./report-figures";
 import {
@@ -36,7 +37,17 @@ interface FiguresProps {
 
 export function PaceCard({ report }: { report: MorningReport }): ReactElement {
   const { votes, supporters } = report.goal;
-  if (votes === null) return <GoalCard />;
+  if (votes === null)
+    return (
+      <Card rows>
+        <ListRow
+          icon="target"
+          title="How many votes do you need?"
+          subtitle="Set a goal on the map to see your pace"
+          onPress={openPlan}
+        />
+      </Card>
+    );
   const pace = paceOf(report);
   return (
     <Card>
