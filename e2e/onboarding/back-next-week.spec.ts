@@ -81,7 +81,7 @@ test("a Spanish-speaking newcomer goes from a shift's link through practice and 
   await expect(organizer.getByTestId("attendee")).toHaveText(/Ana Ruiz.*Came/);
   await press(organizer, "Close");
   await expect(organizer.getByTestId("member").first()).toContainText(
-    /555-0142.*1 shift kept/,
+    /555-0142.*Spanish.*1 shift kept/,
   );
   await press(organizer, "Message 3");
   await choose(organizer, "Español");
