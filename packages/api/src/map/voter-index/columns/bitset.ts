@@ -1,4 +1,6 @@
-/** A set of voters: bit n stands for ordinal n. Sets that meet in one operation have the same length. */
+import { resized } from "./resized";
+
+/** A set of voters: bit n stands for ordinal n. Where two meet, the first gives the length. */
 export type Bitset = Int32Array;
 
 export function emptyBitset(capacity: number): Bitset {
@@ -55,21 +57,35 @@ function resultSet(length: number): Bitset {
   return spare[at];
 }
 
+/** The set's words in pairs, without an odd last one. Within one expression these stay in registers; passed around, they are very slow. */
+function pairsOf(set: Bitset, { length } = set): BigInt64Array {
+  const { buffer, byteOffset } =
+    set.length < length ? resized(set, length) : set;
+  return new BigInt64Array(buffer, byteOffset, length >> 1);
+}
+
 export function both(a: Bitset, b: Bitset): Bitset {
-  const result = resultSet(a.length);
-  for (let at = 0; at < a.length; at++) result[at] = a[at]! & b[at]!;
+  const [result, last] = [resultSet(a.length), a.length - 1];
+  const [x, y, pairs] = [pairsOf(a), pairsOf(b, a), pairsOf(result)];
+  for (let at = 0; at < pairs.length; at++) pairs[at] = x[at]! & y[at]!;
+  result[last] = a[last]! & b[last]!;
   return result;
 }
 
 export function either(a: Bitset, b: Bitset): Bitset {
-  const result = resultSet(a.length);
-  for (let at = 0; at < a.length; at++) result[at] = a[at]! | b[at]!;
+  const [result, last] = [resultSet(a.length), a.length - 1];
+  const [x, y, pairs] = [pairsOf(a), pairsOf(b, a), pairsOf(result)];
+  for (let at = 0; at < pairs.length; at++) pairs[at] = x[at]! | y[at]!;
+  result[last] = a[last]! | b[last]!;
   return result;
 }
 
 export function without(a: Bitset, b: Bitset): Bitset {
-  const result = resultSet(a.length);
-  for (let at = 0; at < a.length; at++) result[at] = a[at]! & ~b[at]!;
+  const [result, last] = [resultSet(a.length), a.length - 1];
+  const [x, y, pairs] = [pairsOf(a), pairsOf(b, a), pairsOf(result)];
+  for (let at = 0; at < pairs.length; at++)
+    pairs[at] = x[at]! ^ (x[at]! & y[at]!);
+  result[last] = a[last]! & ~b[last]!;
   return result;
 }
 

@@ -10,6 +10,11 @@ for (let at = 256; at < PACKED.length; at++) {
 }
 const BITS_IN_BYTE = new Uint8Array(256).map((_, byte) => bitsIn(byte));
 
+/** Packs the lowest byte of the word in below those already packed. */
+const packByte = (packed: number, mask: number, word: number): number =>
+  (packed << BITS_IN_BYTE[mask & 0xff]!) |
+  PACKED[((mask & 0xff) << 8) | (word & 0xff)]!;
+
 export interface SavedHolders {
   holding: Bitset;
   all: Bitset;
@@ -71,16 +76,15 @@ export class FirstHolders {
     for (let at = 0, id = 1; at < voters.length; at++) {
       const mask = all[at]!;
       const word = voters[at]! & holding[at]!;
-      let packed = 0;
-      let width = 0;
-      for (let shift = 0; shift < 32; shift += 8) {
-        const byte = (mask >> shift) & 0xff;
-        packed |= PACKED[(byte << 8) | ((word >> shift) & 0xff)]! << width;
-        width += BITS_IN_BYTE[byte]!;
+      if (word !== 0) {
+        let packed = packByte(0, mask >> 24, word >> 24);
+        packed = packByte(packed, mask >> 16, word >> 16);
+        packed = packByte(packed, mask >> 8, word >> 8);
+        packed = packByte(packed, mask, word);
+        ids[id >> 5]! |= packed << id;
+        ids[(id >> 5) + 1] = (packed >>> 1) >> ~id;
       }
-      ids[id >> 5]! |= packed << id;
-      ids[(id >> 5) + 1]! |= (packed >>> 1) >> ~id;
-      id += width;
+      id += bitsIn(mask);
     }
     return ids;
   }
