@@ -8,9 +8,14 @@ import { SharedColumn } from "./columns/shared-column";
 import { TextColumn } from "./columns/text-column";
 import { ValueColumn } from "./columns/value-column";
 import type { VoterFacts } from "./read-voter-facts";
-import type { Part } from "./snapshot/parts";
 
 const NUMBER_AND_STREET = /^(\S*\d\S*(?: \d\/\d)?) +(.+)$/;
+
+/** What a snapshot copies at one instant. `save` may give its own arrays, so serialize them before any await. */
+export interface Part<Saved = unknown> {
+  save(): Saved;
+  restore(saved: Saved): void;
+}
 
 /** What the voter file says about each active voter, by ordinal. */
 export class VoterColumns {

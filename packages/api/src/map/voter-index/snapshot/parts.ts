@@ -3,13 +3,8 @@ import { ValueColumn } from "../columns/value-column";
 import { ContactColumns } from "../contact-columns";
 import { PlacedLayer } from "../placed-layer";
 import type { SurveyQuestion } from "../read-questions";
+import type { Part } from "../voter-columns";
 import { VoterColumns } from "../voter-columns";
-
-/** What is copied at one instant. `save` may give its own arrays, so serialize them before any await. */
-export interface Part<Saved = unknown> {
-  save(): Saved;
-  restore(saved: Saved): void;
-}
 
 /** What a snapshot holds of an index. Lists and blocked numbers are quick to read again. */
 export interface IndexState {
