@@ -3,7 +3,7 @@ import { format, startOfDay, subDays } from "date-fns";
 
 import type { CampaignScope } from "@field/db";
 
-import { campaignTimeZone } from "../../voters";
+import { campaignTimeZone } from "../../team";
 
 export interface LocalDay {
   date: string;
