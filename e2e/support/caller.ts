@@ -72,18 +72,15 @@ export async function watchLinks(
 ): Promise<string[]> {
   const opened: string[] = [];
   await page.exposeFunction("noteLink", (url: string) => opened.push(url));
-  await page.addInitScript(catchLinks(scheme));
-  await page.evaluate(catchLinks(scheme));
-  return opened;
-}
-
-/** A script that gives links of this scheme to the page's `noteLink`, unopened. */
-export const catchLinks = (scheme: string): string =>
-  `navigation.addEventListener("navigate", (event) => {
+  const listen = `navigation.addEventListener("navigate", (event) => {
     if (!event.destination.url.startsWith("${scheme}")) return;
     event.preventDefault();
     noteLink(event.destination.url);
   })`;
+  await page.addInitScript(listen);
+  await page.evaluate(listen);
+  return opened;
+}
 
 /** A test browser has no dialer. */
 export const watchDialer = (page: Page): Promise<string[]> =>

@@ -3,6 +3,8 @@ import { expect } from "@playwright/test";
 import type { WebDriver } from "selenium-webdriver";
 
 import { test as base } from "../fixtures";
+import type { Dialer } from "./dialer";
+import { startDialer } from "./dialer";
 import type { Engine } from "./launch";
 import { withBrowser } from "./launch";
 import type { Relay } from "./relay";
@@ -10,7 +12,7 @@ import { startRelay } from "./relay";
 import { Tab } from "./tab";
 
 export const test = base.extend<
-  { network: Relay; tab: Tab },
+  { dialer: Dialer; network: Relay; tab: Tab },
   { driver: WebDriver }
 >({
   driver: [
@@ -19,14 +21,21 @@ export const test = base.extend<
     { scope: "worker", timeout: 120_000 },
   ],
 
+  // eslint-disable-next-line no-empty-pattern -- As above.
+  dialer: async ({}, provide) => {
+    const dialer = await startDialer();
+    await provide(dialer);
+    dialer.stop();
+  },
+
   network: async ({ server }, provide) => {
     const relay = await startRelay(server.url);
     await provide(relay);
     relay.stop();
   },
 
-  tab: async ({ driver, network }, provide, info) => {
-    const tab = new Tab(driver, network.url);
+  tab: async ({ dialer, driver, network }, provide, info) => {
+    const tab = new Tab(driver, network.url, dialer);
     await provide(tab);
     if (info.status !== "passed")
       await writeFile(

@@ -5,13 +5,7 @@ import remote from "selenium-webdriver/remote/index.js";
 const ENGINES = {
   WebKit: {
     program: "WebKitWebDriver",
-    capabilities: {
-      browserName: "MiniBrowser",
-      // The dialer's stand-in needs this feature.
-      "webkitgtk:browserOptions": {
-        args: ["--automation", "--features=NavigationAPI"],
-      },
-    },
+    capabilities: { browserName: "MiniBrowser" },
   },
   Firefox: {
     program: "geckodriver",

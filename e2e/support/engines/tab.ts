@@ -4,18 +4,15 @@ import type { WebDriver, WebElement } from "selenium-webdriver";
 
 import type { LngLat } from "@field/rules/platform/bounds";
 
-import { catchLinks } from "../caller";
+import type { Dialer } from "./dialer";
 
 const PATIENCE = { timeout: 30_000, intervals: [100] };
 
-const LISTEN = `
-  window.dialled = [];
+const NOTE_FAULTS = `
   window.faults = [];
   addEventListener("error", (event) => faults.push(event.message));
   addEventListener("unhandledrejection", (event) => faults.push(String(event.reason)));
-  addEventListener("securitypolicyviolation", (event) => faults.push(event.violatedDirective));
-  window.noteLink = (url) => dialled.push(url);
-  ${catchLinks("tel:")}`;
+  addEventListener("securitypolicyviolation", (event) => faults.push(event.violatedDirective));`;
 
 // These two run in the page.
 function shownElement(selector: string, name: string): Element | undefined {
@@ -47,6 +44,7 @@ export class Tab {
   constructor(
     readonly driver: WebDriver,
     private readonly origin: string,
+    private readonly dialer: Dialer,
   ) {}
 
   async open(
@@ -64,15 +62,11 @@ export class Tab {
       );
     }
     await driver.get(`${origin}/app${route}`);
-    await driver.executeScript(LISTEN);
+    await driver.executeScript(NOTE_FAULTS + this.dialer.script);
   }
 
   text = (): Promise<string> =>
     this.driver.executeScript("return document.body.innerText");
-
-  /** What the dialer's stand-in was given. */
-  dialled = (): Promise<string[]> =>
-    this.driver.executeScript("return dialled");
 
   faults = (): Promise<string[]> =>
     this.driver.executeScript("return window.faults");
@@ -82,7 +76,7 @@ export class Tab {
   }
 
   press(name: string | RegExp): Promise<void> {
-    const roles = "[role=button], [role=radio], [role=checkbox]";
+    const roles = "[role=button], [role=radio], [role=checkbox], [role=tab]";
     return this.actOn(roles, name, (element) => element.click());
   }
 
