@@ -6,7 +6,7 @@ import { t } from "@field/rules/platform/translate";
 
 import { Banner } from "~/components/ui";
 import { useHasCaptured } from "~/features/platform/outbox";
-import { AddEmailSheet, InAppBrowserNotice } from "~/features/team/auth";
+import { AddEmailSheet } from "~/features/team/auth";
 import { deviceStore } from "~/lib/device-store";
 import { useSession } from "~/lib/session";
 import { useServerOptions } from "~/lib/use-server-options";
@@ -21,8 +21,7 @@ export function AddEmailOffer(): ReactElement | null {
     deviceStore.get<boolean>(DECLINED),
   );
   const [isOpen, setOpen] = useState(false);
-  if (!isCodeOnly || !hasMail || !hasWorked || isDeclined)
-    return <InAppBrowserNotice reason="session" />;
+  if (!isCodeOnly || !hasMail || !hasWorked || isDeclined) return null;
   return (
     <>
       <Banner

@@ -11,6 +11,7 @@ import { loadedApart } from "~/components/loaded-apart";
 import { Avatar, Screen, Touchable, TwoPane } from "~/components/ui";
 import { MyFollowUps } from "~/features/contacts/follow-ups";
 import { useResumeInterruptedCall } from "~/features/phone/calling";
+import { InAppBrowserNotice } from "~/features/team/auth";
 import { NoticeList } from "~/features/team/notices";
 import { ComingBack } from "~/features/team/shifts";
 import { useMember } from "~/lib/session";
@@ -56,6 +57,7 @@ export function HomeScreen(): ReactElement {
         </Touchable>
       }
     >
+      <InAppBrowserNotice reason="session" />
       <AddEmailOffer />
       <TwoPane
         rightWidth={360}
