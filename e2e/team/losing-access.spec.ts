@@ -19,8 +19,6 @@ const addCampaign = ({ admin }) =>
     level: "local",
     state: "FL",
   });
-const shot = (page, name) =>
-  page.screenshot({ path: `/tmp/scratch-roles/${name}.png` }); // SHOT
 
 const ROUTES = readdirSync(
   new URL("../apps/expo/src/app/(member)", import.meta.url),
@@ -44,7 +42,6 @@ test("every route but a volunteer's own tells them that it is not for their role
     await page.goto(`${server.url}/app${route}`);
     await expect(heading(page, "Not for your role"), route).toBeVisible();
   }
-  await shot(page, "gate"); // SHOT
   expect(await accessibilityFaults(page)).toEqual([]);
   await button(page, "Go to Home").click();
   await expect(page.getByRole("link", { name: "Home" })).toHaveAttribute(
@@ -70,7 +67,6 @@ test("an admin who is made a volunteer loses the open screen and the assistant's
   });
   await expect(heading(page, "Not for your role")).toBeVisible();
   await expect(page.getByText("Your role is now Volunteer.")).toBeVisible();
-  await shot(page, "demoted"); // SHOT
   await button(page, "Go to Home").click();
   await expect(heading(page, "Not for your role")).toBeHidden();
   await page.getByRole("link", { name: "Assistant" }).click();
@@ -116,7 +112,6 @@ test("deleting one of two campaigns leads each of its windows to the picker, wit
   await expect(
     page.getByText("Example for Council was deleted."),
   ).toBeVisible();
-  await shot(page, "deleted"); // SHOT
   for (const window of [page, other]) {
     await expect(
       window.getByText("Example for Council was deleted"),
@@ -151,12 +146,10 @@ test("a volunteer who was removed while offline is told, and their doors reach t
     page.getByText("You were removed from Example for Council"),
   ).toBeVisible();
   await expect(page.getByText("1 result was not accepted")).toBeVisible();
-  await shot(page, "removed"); // SHOT
   const { results } = await campaign.admin.trpc.turfs.packet.query({ id });
   expect(results.map(({ outcome }) => outcome)).toEqual(["talked", "refused"]);
 
   const office = await open(campaign.admin, "/");
   await office.getByText("Wren Walker logged before their removal").click();
   await expect(button(office, /Void 2/)).toBeVisible();
-  await shot(office, "void"); // SHOT
 });
