@@ -22,7 +22,7 @@ const LEFT_BY_A_START = [
 ];
 
 /** Copies that a server makes again from the other tables. */
-const DERIVED = ["voter_snapshot", "voter_snapshot_chunk"];
+export const DERIVED_TABLES = ["voter_snapshot", "voter_snapshot_chunk"];
 
 /** Rows in PostgreSQL's own text form, which keeps every value exactly and is the same on each engine. */
 export interface RowPage {
@@ -40,7 +40,7 @@ export async function* readAllRows(
   try {
     await queries.sql("begin isolation level repeatable read read only");
     for (const table of await listTables(queries)) {
-      if (DERIVED.includes(table.name)) continue;
+      if (DERIVED_TABLES.includes(table.name)) continue;
       const isLarge = mayBeLarge(table);
       await queries.sql(
         `declare pages cursor for

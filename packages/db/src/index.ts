@@ -28,6 +28,7 @@ export {
   readAllRows,
   writeAllRows,
   type RowPage,
+  DERIVED_TABLES,
 } from "./copy-rows";
 export { distributeTables } from "./distribute";
 export { openCopy } from "./embedded/open-copy";

@@ -1,4 +1,4 @@
-import { listTables } from "@field/db";
+import { DERIVED_TABLES, listTables } from "@field/db";
 import type { Queries } from "@field/db";
 
 /** A row as JSON, under the database's own column names. */
@@ -10,6 +10,7 @@ export type Tables = Record<string, Row[]>;
 export async function storedRows(queries: Queries): Promise<Tables> {
   const tables: Tables = {};
   for (const { name } of await listTables(queries)) {
+    if (DERIVED_TABLES.includes(name)) continue;
     const rows = await queries.sql<{ row: Row }>(
       `select to_jsonb(whole) as row from "${name}" as whole`,
     );

@@ -18,6 +18,7 @@ import type { PlaidStandIn } from "./plaid-stand-in";
 import { askForCode, joinByCode } from "./signing-in";
 import type { TestCampaign } from "./test-campaign";
 import type { TestServer } from "./test-server";
+import { workTheDonors } from "./worked-donors";
 
 /** More than a new queue enters before it opens. */
 const VOTERS = 2_700;
@@ -58,7 +59,8 @@ export async function workedCampaign(
   const deliver = await connectWebhooks(admin);
   await deliver(actBlueNotice());
   await loadVoters(admin);
-  await workTheLists(campaign);
+  await workTheFloor(campaign, await workTheLists(campaign));
+  await workTheDonors(admin);
   await admin.ok("PUT", "/goal", { votes: 900 });
   await admin.upload("/layers/precinct/results", {
     name: "Mayor 2023.csv",
@@ -141,9 +143,11 @@ async function loadVoters(admin: Caller): Promise<void> {
   });
   await admin.ok("POST", `${moved}/move`, { lat: 30.45, lng: -84.28 });
   await admin.ok("DELETE", deleted!);
+  await admin.ok("POST", `${moved}/tell-apart`, { otherId: voters[0]!.id });
 }
 
-async function workTheLists(campaign: TestCampaign): Promise<void> {
+/** Returns a phone bank's id. */
+async function workTheLists(campaign: TestCampaign): Promise<string> {
   const { admin } = campaign;
   const create = async (path: string, body: object): Promise<string> =>
     (await admin.ok<{ id: string }>("POST", path, body)).id;
@@ -198,6 +202,28 @@ async function workTheLists(campaign: TestCampaign): Promise<void> {
   await admin.ok("POST", `/turfs/${turfId}/dispatch`);
   await caller.ok("POST", `/turfs/${turfId}/opened`);
   await create(`/members/${caller.memberId}/return-code`, {});
+  return assignmentId;
+}
+
+async function workTheFloor(
+  campaign: TestCampaign,
+  bankId: string,
+): Promise<void> {
+  const { admin } = campaign;
+  const floor = `/phone-assignments/${bankId}/floor`;
+  const [caller, vandal] = [
+    await joinByCode(campaign, "Test Captain"),
+    await joinByCode(campaign, "Test Vandal"),
+  ];
+  await admin.ok("PUT", `${floor}/captain`, { memberId: caller.memberId });
+  await admin.ok("POST", `${floor}/messages`, {
+    text: "Ten more minutes!",
+    requestId: randomUUID(),
+  });
+  await caller.ok("PUT", `${floor}/mine/hand`, { isRaised: true });
+  await logResults(vandal, bankId);
+  await admin.ok("POST", `/members/${vandal.memberId}/void`, {});
+  await admin.ok("DELETE", `/members/${vandal.memberId}`);
 }
 
 /** Logs each of `RESULTS`, corrects the second, and leaves more calls held. Returns the results' ids. */
