@@ -21,7 +21,7 @@ const addCampaign = ({ admin }) =>
   });
 
 const ROUTES = readdirSync(
-  new URL("../apps/expo/src/app/(member)", import.meta.url),
+  new URL("../../apps/expo/src/app/(member)", import.meta.url),
   { recursive: true, encoding: "utf8" },
 )
   .filter((file) => file.endsWith(".tsx") && !file.includes("_layout"))
