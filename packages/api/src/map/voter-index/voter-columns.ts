@@ -3,7 +3,7 @@ import { hasTrait } from "@field/validators/platform/outcomes";
 
 import { hasBit } from "./columns/bitset";
 import { FlagColumn } from "./columns/flag-column";
-import { resized } from "./columns/resized";
+import { adopted, resized } from "./columns/resized";
 import { SharedColumn } from "./columns/shared-column";
 import { TextColumn } from "./columns/text-column";
 import { ValueColumn } from "./columns/value-column";
@@ -19,8 +19,8 @@ export interface Part<Saved = unknown> {
 
 /** What the voter file says about each active voter, by ordinal. */
 export class VoterColumns {
-  lat = new Float64Array(0);
-  lng = new Float64Array(0);
+  lat: Float64Array = new Float64Array(0);
+  lng: Float64Array = new Float64Array(0);
   readonly active = new FlagColumn();
   readonly saysVoted = new FlagColumn();
   readonly departed = new FlagColumn();
@@ -57,7 +57,7 @@ export class VoterColumns {
     const columns = Object.entries(this) as [string, Part][];
     const degrees = (name: "lat" | "lng"): Part<Float64Array> => ({
       save: () => this[name],
-      restore: (saved) => this[name].set(saved.subarray(0, this[name].length)),
+      restore: (saved) => (this[name] = adopted(saved, this[name].length)),
     });
     return {
       ...Object.fromEntries(columns),

@@ -2,7 +2,7 @@ import type { Bitset } from "./bitset";
 import { countBits, lowestOrdinal, setBit, without } from "./bitset";
 import type { SavedHolders } from "./first-holders";
 import { FirstHolders } from "./first-holders";
-import { resized } from "./resized";
+import { adopted, resized } from "./resized";
 
 const MAX_LOAD = 0.8;
 /** Room for new keys, as a share of the voters. More would cost memory; less, more renumbering. */
@@ -24,8 +24,8 @@ interface SavedKeys {
 export class SharedColumn {
   /** By voter; 0 is none. Any write may renumber them all. */
   ids: Int32Array = new Int32Array(0);
-  #keys = new Float64Array(64);
-  #slots = new Int32Array(128);
+  #keys: Float64Array = new Float64Array(64);
+  #slots: Int32Array = new Int32Array(128);
   #nextId = 1;
   readonly #firsts = new FirstHolders();
 
@@ -51,9 +51,9 @@ export class SharedColumn {
   }
 
   restore({ ids, keys, slots, nextId, firsts }: SavedKeys): void {
-    this.ids.set(ids.subarray(0, this.ids.length));
-    this.#keys = keys.slice();
-    this.#slots = slots.slice();
+    this.ids = adopted(ids, this.ids.length);
+    this.#keys = adopted(keys);
+    this.#slots = adopted(slots);
     this.#nextId = nextId;
     this.#firsts.restore(firsts);
   }

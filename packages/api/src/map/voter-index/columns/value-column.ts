@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 
 import type { Bitset } from "./bitset";
 import { both, countBoth, isMostlyFull, setBit, without } from "./bitset";
-import { resized } from "./resized";
+import { adopted, resized } from "./resized";
 import type { Codes } from "./scan-codes";
 import { countCodes, selectCodes } from "./scan-codes";
 
@@ -68,7 +68,7 @@ export class ValueColumn<Value extends string | number> {
 
   /** Only for a column that nothing has been put in. It keeps its capacity. */
   restore({ codes, values, uses }: SavedValues<Value>): void {
-    this.codes = resized(codes, this.codes.length);
+    this.codes = adopted(codes, this.codes.length);
     this.values = values;
     this.#uses = uses.slice();
     this.additions = values.length - 1;
