@@ -7,6 +7,8 @@ const linkHosts = env.APP_SERVER_URL?.startsWith("https:")
   ? [new URL(env.APP_SERVER_URL).hostname]
   : [];
 const PAGE_COLOR = "#0E1530";
+const ACCENT_COLOR = "#4A7CFF";
+const PRIVATE_NETWORKS = ["10.0.0.0/8", "172.16.0.0/12", "192.168.0.0/16"];
 
 const config: ExpoConfig = {
   name: "Campaign Field",
@@ -16,15 +18,47 @@ const config: ExpoConfig = {
   // The app stays dark, but "auto" map appearance has to see the system's setting.
   userInterfaceStyle: "automatic",
   backgroundColor: PAGE_COLOR,
-  icon: "./public/icon-512.png",
+  icon: "./assets/icon.png",
+  // The system shows these itself, so they cannot come from the catalog.
+  locales: {
+    es: {
+      ios: {
+        NSLocalNetworkUsageDescription:
+          "Conéctate al servidor de tu campaña en esta red wifi.",
+        NSLocationWhenInUseUsageDescription:
+          "Muestra dónde estás en tu mapa de puertas.",
+        NSPhotoLibraryUsageDescription: "Elige una foto para tu perfil.",
+      },
+    },
+  },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // For a server started with --lan.
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Reach your campaign's server on this Wi-Fi.",
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: Object.fromEntries(
+          PRIVATE_NETWORKS.map((range) => [
+            range,
+            { NSExceptionAllowsInsecureHTTPLoads: true },
+          ]),
+        ),
+      },
+    },
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark-white.png",
+      backgroundColor: PAGE_COLOR,
+    },
     intentFilters: linkHosts.map((host) => ({
       action: "VIEW",
       autoVerify: true,
@@ -69,15 +103,31 @@ const config: ExpoConfig = {
         androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY,
       },
     ],
+    // For --lan too. `isExposed` keeps plain HTTP to local addresses.
+    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark.png",
+        imageWidth: 240,
+        backgroundColor: PAGE_COLOR,
+      },
+    ],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification.png", color: ACCENT_COLOR },
+    ],
     "expo-apple-authentication",
     "expo-background-task",
     "expo-localization",
-    "expo-notifications",
     "expo-sqlite",
   ],
   extra: {
     defaultServer: env.APP_SERVER_URL && new URL(env.APP_SERVER_URL).origin,
-    hasGoogleMapsOnIos: Boolean(env.GOOGLE_MAPS_IOS_KEY),
+    hasGoogleMapsKey: {
+      ios: Boolean(env.GOOGLE_MAPS_IOS_KEY),
+      android: Boolean(env.GOOGLE_MAPS_ANDROID_KEY),
+    },
   },
 };
 

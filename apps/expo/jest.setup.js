@@ -1,5 +1,20 @@
 require("react-native-gesture-handler/jestSetup");
 
+// Node has these, and Hermes, which runs the app on phones, does not.
+for (const name of [
+  "DisplayNames",
+  "ListFormat",
+  "Locale",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter",
+  "supportedValuesOf",
+])
+  delete Intl[name];
+delete Intl.DateTimeFormat.prototype.formatRange;
+delete Intl.NumberFormat.prototype.formatToParts;
+delete Array.prototype.toSorted;
+
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/src/mock"),
 );

@@ -6,6 +6,18 @@ import tseslint from "typescript-eslint";
 
 const testFiles = ["**/*.{test,spec}.{ts,tsx}", "**/__mocks__/**"];
 const untypedFiles = [...testFiles, "**/*.{js,mjs,cjs}", "**/*.config.ts"];
+const missingOnPhones = [
+  { property: "toSorted" },
+  { property: "formatRange" },
+  ...[
+    "DisplayNames",
+    "ListFormat",
+    "Locale",
+    "RelativeTimeFormat",
+    "Segmenter",
+    "supportedValuesOf",
+  ].map((property) => ({ object: "Intl", property })),
+];
 
 export default defineConfig(
   globalIgnores([
@@ -37,6 +49,21 @@ export default defineConfig(
     rules: {
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error",
+    },
+  },
+  {
+    files: ["apps/expo/src/**", "packages/rules/src/**"].map(
+      (folder) => `${folder}/*.{ts,tsx}`,
+    ),
+    ignores: testFiles,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...missingOnPhones.map((missing) => ({
+          ...missing,
+          message: "Hermes, which runs the phone app, lacks it.",
+        })),
+      ],
     },
   },
   {

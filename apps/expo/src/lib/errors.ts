@@ -2,10 +2,13 @@ import { isAxiosError } from "axios";
 
 import { fromServer } from "@field/rules/platform/translate";
 
+import { canChangeServer } from "~/platform/server-address";
 import { TRPCClientError } from "./trpc-library";
 
 const UNREACHABLE =
   /* i18n */ "Can't reach the server. Check your connection and try again.";
+const OFF_THE_WIFI =
+  /* i18n */ "Can't reach the server. Join your campaign's Wi-Fi. On an iPhone, also turn on Local Network for this app in Settings.";
 const TOO_SLOW = /* i18n */ "The server took too long to answer. Try again.";
 const UNKNOWN = /* i18n */ "Something went wrong. Try again.";
 
@@ -40,7 +43,10 @@ function englishMessage(error: unknown): string {
   const failure = httpFailure(error);
   if (!failure) return messageIn(error) ?? UNKNOWN;
   if (failure.response) return messageIn(failure.response.data) ?? UNKNOWN;
-  return failure.code === "ECONNABORTED" ? TOO_SLOW : UNREACHABLE;
+  if (failure.code === "ECONNABORTED") return TOO_SLOW;
+  const isLocal =
+    canChangeServer && failure.config?.baseURL?.startsWith("http:");
+  return isLocal ? OFF_THE_WIFI : UNREACHABLE;
 }
 
 const NAMED_FIELD = /^((?:\w+\.)*(\w+): )(.*)/;

@@ -1,7 +1,15 @@
+import { storage } from "~/platform/storage";
+import { readToken } from "~/platform/token-store";
 import { accountOf, signInAs } from "~/testing/sign-in-as";
 import { deviceStore } from "./device-store";
 import { queryClient } from "./query-client";
-import { chooseCampaign, endSession, setSession, useSession } from "./session";
+import {
+  changeServer,
+  chooseCampaign,
+  endSession,
+  setSession,
+  useSession,
+} from "./session";
 
 beforeEach(endSession);
 afterEach(() => queryClient.clear());
@@ -42,4 +50,28 @@ test("when the open campaign ends, the other does not open until it is chosen", 
     member: { memberId: "other" },
     ended: null,
   });
+});
+
+/** The session of an app that starts now, with this phone's keychain and files. */
+function sessionAtLaunch() {
+  const files = require("~/platform/storage");
+  const keychain = require("~/platform/token-store");
+  let session;
+  jest.isolateModules(() => {
+    jest.doMock("~/platform/storage", () => files);
+    jest.doMock("~/platform/token-store", () => keychain);
+    session = require("./session").useSession.getState();
+  });
+  return session;
+}
+
+test("a session lasts through a restart, but the token that iOS keeps through a reinstall is dropped", () => {
+  const server = "https://other.example.test";
+  changeServer(server);
+  setSession("Ana-token", null, null);
+  expect(sessionAtLaunch()).toMatchObject({ server, token: "Ana-token" });
+
+  storage.keys().forEach(storage.remove);
+  expect(sessionAtLaunch()).toMatchObject({ token: null });
+  expect(readToken()).toBeNull();
 });

@@ -10,7 +10,11 @@ import {
 } from "~/platform/chosen-campaign";
 import { clearDownloads } from "~/platform/downloads-folder";
 import { clearReminders } from "~/platform/notifications";
-import { readServer, writeServer } from "~/platform/server-address";
+import {
+  canChangeServer,
+  readServer,
+  writeServer,
+} from "~/platform/server-address";
 import { storage } from "~/platform/storage";
 import { readToken, writeToken } from "~/platform/token-store";
 import { queryClient } from "./query-client";
@@ -52,12 +56,20 @@ function membership(
 // Ties the kept account to its token without copying the secret out of the keychain.
 const tokenMark = (token: string) => token.slice(0, 6);
 
-function restore(): Session {
+/** iOS keeps the keychain when the app is deleted. A token that this install did not store may be another server's. */
+function readOwnToken(keptMark: string | undefined): string | null {
   const token = readToken();
+  if (!token || !canChangeServer || tokenMark(token) === keptMark) return token;
+  writeToken(null);
+  return null;
+}
+
+function restore(): Session {
   const kept = readJson<{
     mark: string;
     account: Omit<Account, "removals"> | null;
   }>(ACCOUNT_KEY);
+  const token = readOwnToken(kept?.mark);
   const account =
     token && kept?.mark === tokenMark(token) && kept.account
       ? { removals: [], ...kept.account }

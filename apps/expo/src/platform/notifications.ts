@@ -2,10 +2,14 @@ import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 
+import { t } from "@field/rules/platform/translate";
+
+import { storage } from "./storage";
 import type { NoticeTarget, Reminder } from "./twin-types";
 
 const CHANNEL = "assignments";
 const TASK = "check-notices";
+const ASKED_KEY = "field.notifications-asked";
 
 export function defineBackgroundCheck(check: () => Promise<void>): void {
   defineTask(TASK, () =>
@@ -25,17 +29,26 @@ export function defineBackgroundCheck(check: () => Promise<void>): void {
   });
 }
 
+let asking: Promise<boolean> | undefined;
+
+/** Android 13 and later say "denied" before the first prompt, and would prompt again after a refusal, so the app keeps count. */
+async function askOnce(): Promise<boolean> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || storage.get(ASKED_KEY)) return granted;
+  const answer = await Notifications.requestPermissionsAsync();
+  storage.set(ASKED_KEY, "yes");
+  return answer.granted;
+}
+
 /** Asks once, then lets the system check for notices when it chooses. */
 export async function enableNotifications(): Promise<void> {
   // Android shows no prompt until a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: "Assignments",
+    name: t("Assignments"),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-  let permission = await Notifications.getPermissionsAsync();
-  if (permission.status === Notifications.PermissionStatus.UNDETERMINED)
-    permission = await Notifications.requestPermissionsAsync();
-  if (permission.granted) await registerTaskAsync(TASK);
+  asking ??= askOnce().finally(() => (asking = undefined));
+  if (await asking) await registerTaskAsync(TASK);
 }
 
 export async function raiseNotification(

@@ -3,6 +3,9 @@ import "fake-indexeddb/auto";
 import { openOutboxStore as openSqlite } from "./outbox-store";
 import { openOutboxStore as openIndexedDb } from "./outbox-store.web";
 
+// Every browser has one, and Node 20 does not.
+globalThis.navigator ??= {};
+
 const entry = (id: string, owner: string, notes = "") => ({
   id: `${owner}/${id}`,
   owner,

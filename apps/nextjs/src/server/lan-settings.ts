@@ -1,6 +1,6 @@
 import { networkInterfaces } from "node:os";
 
-const PRIVATE_ADDRESS = /^(192\.168\.|10\.|172\.(1[6-9]|2\d|3[01])\.)/;
+import { isLocalHost } from "@field/rules/platform/local-network";
 
 /** The settings that `--lan` stands for: listen everywhere, and put this computer's Wi-Fi address in invite links. */
 export function lanSettings(port: number): {
@@ -15,8 +15,7 @@ export function lanSettings(port: number): {
     .flatMap(([, each]) => each ?? [])
     .filter(({ family, internal }) => family === "IPv4" && !internal)
     .map(({ address }) => address);
-  const address =
-    addresses.find((each) => PRIVATE_ADDRESS.test(each)) ?? addresses[0];
+  const address = addresses.find(isLocalHost) ?? addresses[0];
   if (!address)
     throw new Error(
       "This computer is not on a network. Join the room's Wi-Fi and start again.",

@@ -36,6 +36,7 @@ const OTHER_SPELLINGS = {
 };
 const THREE_LETTER_TAGS = ["yue", "hmn", "haw", "ilo", "chr", "chk", "ceb"];
 
+/* eslint-disable no-restricted-properties -- Only the server reads languages. */
 let tagsByName: Map<string, string> | undefined;
 
 const nameOf = (tag: string, spokenIn = "en"): string | undefined =>

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { googleMapStyle, MAP_THEMES } from "@field/rules/platform/map-themes";
@@ -13,9 +14,8 @@ jest.mock("react-native/Libraries/Utilities/useColorScheme", () => ({
   __esModule: true,
   default: () => mockSystem.scheme,
 }));
-jest.mock("expo-constants", () => ({
-  expoConfig: { extra: { hasGoogleMapsOnIos: true } },
-}));
+jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));
+const { extra } = require("expo-constants").expoConfig;
 const { camera } = require("react-native-maps");
 
 const ring = (x: number, y: number, size: number) => [
@@ -60,7 +60,39 @@ const press = (
     nativeEvent: { coordinate: { longitude, latitude }, action },
   });
 
-beforeEach(() => signInAs("Ada"));
+beforeEach(() => {
+  Platform.OS = "ios";
+  extra.hasGoogleMapsKey = { ios: true, android: true };
+  signInAs("Ada");
+});
+
+test("with no Google key, iOS shows Apple's map, and Android says why it shows none", () => {
+  extra.hasGoogleMapsKey = { ios: false, android: false };
+  show();
+  expect(map().props.provider).toBeUndefined();
+
+  Platform.OS = "android";
+  screen.rerender(<FieldMap label="Map" bounds={[0, 0, 3, 3]} />);
+  expect(screen.queryByTestId("map")).toBeNull();
+  expect(screen.getByText(/built without a map/)).toBeOnTheScreen();
+});
+
+test("Android's map gets its padding only once it is ready, also after day turns to night", () => {
+  Platform.OS = "android";
+  const above = (bottom: number) => (
+    <FieldMap label="Map" bounds={[0, 0, 3, 3]} insets={{ bottom }} />
+  );
+  render(above(0));
+  for (const [mapAppearance, bottom] of [
+    ["day", 120],
+    ["night", 300],
+  ] as const) {
+    act(() => signInAs("Ada", { mapAppearance }));
+    screen.rerender(above(bottom));
+    fireEvent(map(), "mapReady");
+    expect(map().props.mapPadding).toMatchObject({ bottom });
+  }
+});
 
 test("a tap is reported once, for the area under the finger, and a hole belongs to its enclave", () => {
   const tapped = show();
@@ -122,6 +154,7 @@ test.each([
     mockSystem.scheme = scheme;
     show({ selected: [enclave] });
     act(() => signInAs("Ada", { mapAppearance }));
+    fireEvent(map(), "mapReady");
     expect(map().props).toMatchObject({
       provider: "google",
       customMapStyle: googleMapStyle(theme),

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import {
   Platform,
   StyleSheet,
@@ -15,6 +15,7 @@ import { t } from "@field/rules/platform/translate";
 
 import { corner, space, typeface } from "~/styles";
 import { CAMERA_MS, CREDIT_ROOM, FOLLOW_CAMERA } from "./map-metrics";
+import { MapMessage } from "./MapMessage";
 import {
   flatProjection,
   regionOf,
@@ -37,19 +38,35 @@ const FOLLOW = {
   altitude: 250,
 };
 
-/** An iOS build made without a Google key does not contain Google's SDK, and shows Apple's map. */
-const provider =
-  Platform.OS === "android" || Constants.expoConfig?.extra?.hasGoogleMapsOnIos
-    ? PROVIDER_GOOGLE
-    : undefined;
+function hasGoogleKey(): boolean {
+  const platforms = Constants.expoConfig?.extra?.hasGoogleMapsKey as
+    Record<string, boolean> | undefined;
+  return platforms?.[Platform.OS] ?? false;
+}
 
-/** The phones' back end: react-native-maps. */
+/** The phones' back end: react-native-maps. Without a Google key, iOS shows Apple's map, and Android's would crash. */
 export function MapCanvas(props: MapCanvasProps) {
+  if (Platform.OS === "ios" || hasGoogleKey())
+    return <NativeCanvas {...props} />;
+  return (
+    <MapMessage
+      themeName={props.themeName}
+      text={t(
+        "This copy of the app was built without a map. To see it, open your campaign in a browser.",
+      )}
+    />
+  );
+}
+
+function NativeCanvas(props: MapCanvasProps) {
   const { ref, themeName, initialBounds, insets, follow } = props;
   const theme = MAP_THEMES[themeName];
   const map = useRef<NativeMap>(null);
   const { width } = useWindowDimensions();
-  const view = props.view ?? viewOf(regionOf(initialBounds), width);
+  // Its own, since `props.view` outlives the map when day turns to night.
+  const [ready, setReady] = useState(false);
+  const initialView = viewOf(regionOf(initialBounds), width);
+  const view = props.view ?? initialView;
   const visible = useVisibleScene(props, view.bounds);
   const press = (at: LngLat) => props.onPress(at, flatProjection(view.zoom));
 
@@ -70,7 +87,6 @@ export function MapCanvas(props: MapCanvasProps) {
 
   const [lng, lat] = follow?.at ?? [];
   const heading = follow?.heading ?? 0;
-  const ready = props.view !== undefined;
   useEffect(() => {
     if (!ready) return;
     const camera =
@@ -80,6 +96,15 @@ export function MapCanvas(props: MapCanvasProps) {
     map.current?.animateCamera(camera, { duration: CAMERA_MS });
   }, [ready, lng, lat, heading]);
 
+  const padding = {
+    top: insets.top ?? 0,
+    bottom:
+      (insets.bottom ?? 0) +
+      (insets.toolbar ? insets.toolbar + CREDIT_ROOM : 0),
+    left: 0,
+    right: 0,
+  };
+
   return (
     <View style={styles.fill}>
       <NativeMap
@@ -87,24 +112,21 @@ export function MapCanvas(props: MapCanvasProps) {
         testID="map"
         accessibilityLabel={props.label}
         style={styles.fill}
-        provider={provider}
+        provider={hasGoogleKey() ? PROVIDER_GOOGLE : undefined}
         customMapStyle={GOOGLE_STYLES[themeName]}
         userInterfaceStyle={themeName === "night" ? "dark" : "light"}
         initialRegion={regionOf(initialBounds)}
-        mapPadding={{
-          top: insets.top ?? 0,
-          bottom:
-            (insets.bottom ?? 0) +
-            (insets.toolbar ? insets.toolbar + CREDIT_ROOM : 0),
-          left: 0,
-          right: 0,
-        }}
+        // Android crashes on a padding that changes before the map is ready.
+        mapPadding={ready ? padding : undefined}
         rotateEnabled={!!follow}
         pitchEnabled={!!follow}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         zoomTapEnabled={false}
-        onMapReady={() => props.onViewChange(view)}
+        onMapReady={() => {
+          setReady(true);
+          props.onViewChange(initialView);
+        }}
         onRegionChangeComplete={(region) =>
           props.onViewChange(viewOf(region, width))
         }

@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 
 import { t } from "@field/rules/platform/translate";
 
+import { MapMessage } from "./MapMessage";
 import type { MapCanvasProps } from "./types";
-import { MapMessage } from "./web/MapMessage";
 
 function NotLoaded({ themeName }: MapCanvasProps) {
   return (

@@ -79,6 +79,9 @@ const TURF = {
 // SQLite loads in real time, which a wait on fake timers does not allow for.
 beforeAll(outboxStore);
 
+const mapLoads = async () =>
+  fireEvent(await screen.findByTestId("map"), "mapReady");
+
 let walkers = 0;
 
 async function openOffline() {
@@ -95,7 +98,7 @@ async function openOffline() {
     </QueryClientProvider>
   );
   renderRouter({ "canvass/[id]": canvass }, { initialUrl: "/canvass/turf" });
-  fireEvent(await screen.findByTestId("map"), "mapReady");
+  await mapLoads();
 }
 
 async function queued(): Promise<AttemptCapture[]> {
@@ -262,6 +265,7 @@ test("one resident's answers do not become another's unasked", async () => {
 test("by street and side, the route finishes one side before it crosses", async () => {
   await openOffline();
   press("List", "By street and side", "Map");
+  await mapLoads();
   tapPin("3 Oak St");
   press("Not home", "Save");
   await screen.findByLabelText("3 Oak St: Not home");
@@ -308,6 +312,7 @@ test("a door's notes outlast the screen until they are saved or discarded", asyn
   fireEvent.changeText(screen.getByLabelText("Notes"), "Friendly dog");
   visit("far");
   visit("turf");
+  await mapLoads();
   fireEvent.press(await screen.findByLabelText(/^1 Oak St:/));
   expect(screen.getByDisplayValue("Friendly dog")).toBeOnTheScreen();
 

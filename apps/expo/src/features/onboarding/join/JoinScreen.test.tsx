@@ -42,6 +42,31 @@ test("an installed app sends nothing to a link's server until it is trusted, and
   ]);
 });
 
+test.each([
+  "http://field.example.test",
+  "http://203.0.113.7:3000",
+  "http://172.32.0.1",
+  "http://192.168.1.20.example.test",
+])(
+  "a link to %s, unencrypted and not local, is refused with the reason",
+  (origin) => {
+    const seen = standInServer(() => [200, INVITE]);
+    openJoin(routeForLink(`${origin}/app/join?code=ACDEFG`));
+    expect(screen.getByText(/one that starts with https/)).toBeOnTheScreen();
+    expect(screen.queryByText("Trust and continue")).toBeNull();
+    expect(seen).toEqual([]);
+  },
+);
+
+test("a server on the room's Wi-Fi can be trusted, and the app says how to reach it", async () => {
+  standInServer(() => "offline");
+  openJoin(routeForLink("http://192.168.1.20:3000/app/join?code=GFEDCA"));
+  fireEvent.press(screen.getByText("Trust and continue"));
+  fireEvent.changeText(await screen.findByLabelText("Your name"), "Ana");
+  fireEvent.press(screen.getByText("Join"));
+  expect(await screen.findByText(/turn on Local Network/)).toBeOnTheScreen();
+});
+
 test("a code that is too short costs no guess", async () => {
   const seen = standInServer(() => [200, INVITE]);
   openJoin("/join");

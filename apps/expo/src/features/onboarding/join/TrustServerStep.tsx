@@ -4,11 +4,32 @@ import type { ReactElement } from "react";
 import { t } from "@field/rules/platform/translate";
 
 import { Banner, Button, Card, goBack, Text } from "~/components/ui";
+import { EXPOSED_MESSAGE, isExposed } from "~/lib/server-origin";
 import { changeServer, useSession } from "~/lib/session";
 import { JoinStep } from "./JoinStep";
 
 export function TrustServerStep({ origin }: { origin: string }): ReactElement {
   const account = useSession((session) => session.account);
+  const address = (
+    <Card>
+      <Text variant="strong">{origin}</Text>
+    </Card>
+  );
+  const cancel = (
+    <Button label={t("Cancel")} variant="secondary" onPress={() => goBack()} />
+  );
+  if (isExposed(origin))
+    return (
+      <JoinStep
+        step={1}
+        title={t("This link is not safe")}
+        emphasis="safe"
+        message={t(EXPOSED_MESSAGE)}
+      >
+        {address}
+        {cancel}
+      </JoinStep>
+    );
   return (
     <JoinStep
       step={1}
@@ -18,9 +39,7 @@ export function TrustServerStep({ origin }: { origin: string }): ReactElement {
         "Continue only if this link came from a campaign that you know.",
       )}
     >
-      <Card>
-        <Text variant="strong">{origin}</Text>
-      </Card>
+      {address}
       {origin.startsWith("http:") && (
         <Banner
           tone="caution"
@@ -45,11 +64,7 @@ export function TrustServerStep({ origin }: { origin: string }): ReactElement {
         label={t("Trust and continue")}
         onPress={() => changeServer(origin)}
       />
-      <Button
-        label={t("Cancel")}
-        variant="secondary"
-        onPress={() => goBack()}
-      />
+      {cancel}
     </JoinStep>
   );
 }

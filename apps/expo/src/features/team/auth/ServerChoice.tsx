@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { t } from "@field/rules/platform/translate";
 
 import { Button, promptName } from "~/components/ui";
-import { serverOrigin } from "~/lib/server-origin";
+import { EXPOSED_MESSAGE, isExposed, serverOrigin } from "~/lib/server-origin";
 import { changeServer, useSession } from "~/lib/session";
 import { canChangeServer } from "~/platform/server-address";
 
@@ -22,6 +22,8 @@ async function askForServer(current: string): Promise<void> {
         return Promise.reject(
           new Error(t("Enter an address such as field.example.org.")),
         );
+      if (isExposed(origin))
+        return Promise.reject(new Error(t(EXPOSED_MESSAGE)));
       return Promise.resolve(changeServer(origin));
     },
   });

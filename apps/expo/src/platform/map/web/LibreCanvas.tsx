@@ -5,10 +5,10 @@ import { MAP_THEMES } from "@field/rules/platform/map-themes";
 import { t } from "@field/rules/platform/translate";
 
 import { CAMERA_MS, FOLLOW_CAMERA } from "../map-metrics";
+import { MapMessage } from "../MapMessage";
 import type { MapCanvasProps } from "../types";
 import { fitOptions } from "./fit-options";
 import { MapCredit } from "./MapCredit";
-import { MapMessage } from "./MapMessage";
 import { PaintedScene } from "./PaintedScene";
 import { useBaseMap } from "./use-base-map";
 import { useMapLibre } from "./use-maplibre";
