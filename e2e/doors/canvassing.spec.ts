@@ -130,7 +130,7 @@ test("a turf that was never opened opens after a restart with no network, with i
   await expect(page.getByText("1 of 2 contacted")).toBeVisible();
   await page.context().setOffline(false);
   await expect
-    .poll(() => campaign.admin.trpc.turfs.packet.query({ id }))
+    .poll(() => volunteer.trpc.turfs.packet.query({ id }))
     .toMatchObject({ results: [{ answers: { sign: "Gladly" } }] });
 });
 

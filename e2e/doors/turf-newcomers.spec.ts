@@ -20,6 +20,7 @@ test("newcomers at a turf's doors join it, on Refresh and on a split that has no
     viewport: DESKTOP,
   });
   await press(page, /^Refresh/);
+  await press(page, "Apply changes");
   await expect(page.getByText(joined)).toBeVisible();
 
   await voters.move.mutate({ id: unplaced!.id, lng: home.lng, lat: home.lat });
