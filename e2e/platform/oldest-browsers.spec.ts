@@ -102,7 +102,9 @@ test("the check tells what Safari 16.0 has from what it lacks", () => {
 
 test("the oldest browsers can parse the app and the public pages", () => {
   // Only browsers without modules load these.
-  const { polyfillFiles } = JSON.parse(read("apps/nextjs/.next/build-manifest.json"));
+  const { polyfillFiles } = JSON.parse(
+    read("apps/nextjs/.next/build-manifest.json"),
+  );
   const scripts = ["apps/expo/dist", "apps/nextjs/.next/static"]
     .flatMap(scriptsIn)
     .filter(([name]) => !polyfillFiles.some((file) => file.endsWith(name)));

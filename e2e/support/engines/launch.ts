@@ -12,8 +12,15 @@ const ENGINES = {
     capabilities: {
       browserName: "firefox",
       "moz:firefoxOptions": {
-        // No name resolves, so that Firefox reaches no outside service.
-        prefs: { "network.dns.disabled": true, "webgl.force-enabled": true },
+        prefs: {
+          // No name resolves, so that Firefox reaches no outside service.
+          "network.dns.disabled": true,
+          "webgl.force-enabled": true,
+          // A lane has one core: no spare processes, and fewer frames.
+          "dom.ipc.processPrelaunch.enabled": false,
+          "fission.autostart": false,
+          "layout.frame_rate": 20,
+        },
       },
     },
   },
