@@ -25,7 +25,7 @@ export async function eraseRows(
   for (let foundAny = true; foundAny;) {
     foundAny = false;
     try {
-      for (const table of childrenFirst)
+      for (const table of await withRows(database, campaignId, childrenFirst))
         while (
           !signal?.aborted &&
           (await eraseBatch(database, campaignId, table))
@@ -41,21 +41,44 @@ export async function eraseRows(
   if (isDiskNearlyFull(database.pool)) await shrinkTables(database, emptied);
 }
 
+async function withRows(
+  database: Database,
+  campaignId: string,
+  tables: TableFacts[],
+): Promise<TableFacts[]> {
+  const checks = tables.map(
+    ({ name }) =>
+      `exists (select from "${name}" where campaign_id = $1) as "${name}"`,
+  );
+  const [has] = await inCampaign(
+    database,
+    campaignId,
+    { now: new Date(), keyed: true, readOnly: true },
+    ({ sql }) =>
+      sql<Record<string, boolean>>(`select ${checks.join()}`, [campaignId]),
+  );
+  return tables.filter(({ name }) => has![name]);
+}
+
+/** On a database server a long statement holds up nobody, so a batch is all the rows. */
+function inBatch({ engine }: Database, table: TableFacts): string {
+  if (engine === "citus") return "campaign_id = $1";
+  // By address, each page is written once. In an index's order, a table larger than the cache is written over and over.
+  if (engine !== "embedded")
+    return `ctid = any (array(select ctid from "${table.name}" where campaign_id = $1))`;
+  return `ctid = any (array(
+    select ctid from (
+      select ctid, sum(${storedBytes(table)}) over (rows between unbounded preceding and 1 preceding) as bytes_before
+      from "${table.name}" where campaign_id = $1 limit ${ROWS_PER_BATCH}) as first_rows
+    where coalesce(bytes_before, 0) < ${BYTES_PER_PAGE}))`;
+}
+
 /** False once the table has no row of the campaign. */
 async function eraseBatch(
   database: Database,
   campaignId: string,
   table: TableFacts,
 ): Promise<boolean> {
-  // On a database server a long statement holds up nobody.
-  const inBatch =
-    database.engine === "embedded"
-      ? `ctid = any (array(
-           select ctid from (
-             select ctid, sum(${storedBytes(table)}) over (rows between unbounded preceding and 1 preceding) as bytes_before
-             from "${table.name}" where campaign_id = $1 limit ${ROWS_PER_BATCH}) as first_rows
-           where coalesce(bytes_before, 0) < ${BYTES_PER_PAGE}))`
-      : "campaign_id = $1";
   const [erased] = await usingDiskReserve(database.pool, () =>
     inCampaign(
       database,
@@ -63,7 +86,7 @@ async function eraseBatch(
       { now: new Date(), keyed: true },
       ({ sql }) =>
         sql<{ count: number }>(
-          `with erased as (delete from "${table.name}" where ${inBatch} returning 1) select count(*) from erased`,
+          `with erased as (delete from "${table.name}" where ${inBatch(database, table)} returning 1) select count(*) from erased`,
           [campaignId],
         ),
     ),

@@ -57,6 +57,33 @@ test("an export holds rows of megabytes whole, among the small ones", async () =
   );
 });
 
+test("an export holds each earlier voter once, though others are added meanwhile", async () => {
+  const campaign = await newCampaign();
+  const voters = await campaign.addVoters(4_500);
+  const busy = async (work) => {
+    let readVoters = false;
+    const result = await campaign.transact((scope) =>
+      work({
+        ...scope,
+        sql: (text, params) => {
+          readVoters = text.includes('from "voter" ');
+          return scope.sql(text, params);
+        },
+      }),
+    );
+    if (readVoters) await campaign.addVoters(50);
+    return result;
+  };
+  const files = unzipSync(await buffer(exportCampaign(busy)));
+  const ids = strFromU8(files["voter.jsonl"])
+    .trim()
+    .split("\n")
+    .map((line) => JSON.parse(line).id);
+  const held = new Set(ids);
+  expect(held.size).toBe(ids.length);
+  expect(voters.filter(({ id }) => !held.has(id))).toEqual([]);
+});
+
 test("an export that the database breaks off fails, rather than ending as a whole zip", async () => {
   const campaign = await newCampaign();
   let transactions = 0;

@@ -23,11 +23,13 @@ export const campaignDataRouter = router({
           "Exported the whole campaign",
         ),
       );
+      // On the embedded database's one connection, callers would wait behind each page.
+      const pagesAtOnce = ctx.services.database.engine === "embedded" ? 1 : 3;
       ctx.replyRaw(
         fileDownload(
           "campaign.zip",
           "application/zip",
-          exportCampaign(ctx.transact),
+          exportCampaign(ctx.transact, pagesAtOnce),
         ),
       );
     }),

@@ -13,12 +13,14 @@ import { READY } from "./van-conditions";
 /** Keeps the transaction short. The rest go in the next file. */
 const CALLS_PER_FILE = 20_000;
 
+// The calls are all chosen first, or the search for each would wade through the rows just written.
 const TAKE_CALLS = `
   with taken as (
     insert into van_export_row (campaign_id, call_id, attempt_id, export_id)
     select $1, ${CALL_ID}, a.id, $3 from attempt a
-    where a.campaign_id = $1 and a.assignment_id = $2 and ${READY}
-    order by a.captured_at limit ${CALLS_PER_FILE}
+    where a.campaign_id = $1 and a.id = any (array(
+      select a.id from attempt a where a.campaign_id = $1 and a.assignment_id = $2 and ${READY}
+      order by a.captured_at limit ${CALLS_PER_FILE}))
     on conflict do nothing returning 1)
   select count(*) from taken`;
 
