@@ -22,6 +22,7 @@ import { CoverageNote } from "./CoverageNote";
 import { refreshTurfs } from "./refresh-turfs";
 import { TurfCard } from "./TurfCard";
 
+const FIRST_TURFS = 30;
 const TURFS_AT_ONCE = 120;
 
 export function ListTurfs({
@@ -32,7 +33,7 @@ export function ListTurfs({
   turfs: TurfSummary[];
 }): ReactElement {
   const isWide = useIsWide();
-  const [shown, setShown] = useState(TURFS_AT_ONCE);
+  const [shown, setShown] = useState(FIRST_TURFS);
   const coverage = useQuery(trpc.turfs.coverage.queryOptions({ listId }));
   const list = errorStatus(coverage.error) === 404 ? null : coverage.data;
   const drafts = turfs.filter(({ status }) => status === "draft").length;
