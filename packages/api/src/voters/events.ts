@@ -2,7 +2,7 @@ import type { CampaignScope } from "@field/db";
 import type { Point } from "@field/geo/point";
 
 import { domainEvent } from "../platform/domain-event";
-import type { Transact } from "../platform/services";
+import type { Services, Transact } from "../platform/services";
 import type { VoterAreas, VoterRow } from "./records/to-voter";
 
 /** These voters were edited, made inactive or deleted. */
@@ -18,9 +18,14 @@ export const votersDeleted =
 /** An import, its undo or a county's streets have put voters on the map. */
 export const votersPlaced = domainEvent<[transact: Transact]>();
 
+export interface Mover {
+  services: Services;
+  transact: Transact;
+}
+
 /** An admin is moving a voter's home. The answer is the precinct and district there, as far as they are known. */
 export const voterMoving = domainEvent<
-  [transact: Transact, row: VoterRow, to: Point],
+  [mover: Mover, row: VoterRow, to: Point],
   VoterAreas
 >();
 

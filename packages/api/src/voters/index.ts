@@ -34,6 +34,6 @@ export { setBallots } from "./elections/write-ballots";
 export { listKeptFields, type KeptFieldRow } from "./kept/kept-fields";
 export { keptCellSql, readKeptValues } from "./kept/kept-rows";
 export { namedElection } from "./imports/history/named-election";
-export { type VoterMerge, votersChanged } from "./events";
+export { type Mover, type VoterMerge, votersChanged } from "./events";
 export { mergedOrdinals, survivorOf } from "./records/merge-voters";
 export { readTags } from "./records/read-tags";

@@ -18,7 +18,8 @@ import type { FeedSource } from "./feed-source";
 const PAGE_SIZE = 30;
 const LIST_SIZE = 1_000;
 const DAYS_ALLOWED = 3;
-const DUE_ON = `coalesce(f.due_on, (a.captured_at at time zone v.time_zone)::date + ${DAYS_ALLOWED})`;
+const dueOn = (timeZone: string): string =>
+  `coalesce(f.due_on, (a.captured_at at time zone ${timeZone})::date + ${DAYS_ALLOWED})`;
 
 const nameOf = (memberId: string) =>
   `(select display_name from member where campaign_id = $1 and id = ${memberId})`;
@@ -29,7 +30,7 @@ const COLUMNS = `
   ${nameOf("a.member_id")} as "callerName", a.voter_id as "voterId", v.first_name as "firstName",
   v.last_name as "lastName", v.precinct, concat_ws(' ', v.address, v.unit) as address, coalesce(a.phone_dialled, v.phone) as phone,
   exists (select from do_not_call where campaign_id = $1 and phone = coalesce(a.phone_dialled, v.phone) offset 0) as "isBlocked",
-  ${DUE_ON}::text as "dueOn",
+  ${dueOn("v.time_zone")}::text as "dueOn",
   f.owner_id as "ownerId", ${nameOf("f.owner_id")} as "ownerName", f.done_at is not null as done`;
 
 function titleOf({
@@ -155,9 +156,12 @@ export async function votersDueFollowUp(
   { sql, campaignId }: CampaignScope,
   date: string,
 ): Promise<number[]> {
+  // An older one is due in every time zone, so its voter is not looked up.
+  const timeZone = `case when a.captured_at < $2::date - ${DAYS_ALLOWED} then 'UTC'
+    else (select time_zone from voter where campaign_id = $1 and id = a.voter_id) end`;
   const [due] = await sql<{ ordinals: number[] }>(
     `select coalesce(json_agg(distinct a.voter_ordinal), '[]') as ordinals
-     ${FEED} and f.done_at is null and ${DUE_ON} <= $2`,
+     ${FEED} and f.done_at is null and ${dueOn(timeZone)} <= $2::date`,
     [campaignId, date],
   );
   return due!.ordinals;

@@ -6,7 +6,7 @@ import type { Transact } from "../../platform/services";
 import { callingTurn, IS_CALLABLE } from "./callable";
 import { readDueCallbacks } from "./read-blocks";
 
-const SLICE = 2_000;
+const SLICE = 500;
 
 /** The first `size` of these donors who may be called: call-backs that are due, those never called, and then the rest. */
 export async function prospectsFromSearch(

@@ -13,7 +13,7 @@ import {
 import { memoize } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
-import { ofCampaign } from "@field/db";
+import { isAnyOf, ofCampaign } from "@field/db";
 import { layer } from "@field/db/schema/map/layers";
 import { voter } from "@field/db/schema/voters/voters";
 import { areaLinker } from "@field/geo/boundaries/area-linker";
@@ -34,10 +34,17 @@ export interface AreaNames {
 /** Gives the very same object for every point of one area. */
 export type AreaNamer = (point: Point) => AreaNames | undefined;
 
+/** Spares reading every voter, where `inFiles` is needed for only one point's area. */
+interface Focus {
+  point: Point;
+  votersWhose: (isWanted: (value: string) => boolean) => Iterable<number>;
+}
+
 /** Names points by the layers that stand for the voters' precinct or district. Undefined where there is none. */
 export async function openAreaNamer(
   transact: Transact,
   kind: LayerKind,
+  focus?: Focus,
 ): Promise<AreaNamer | undefined> {
   const heads = await transact((scope) =>
     scope.db
@@ -59,9 +66,8 @@ export async function openAreaNamer(
       .orderBy(isNull(layer.linkedTo), asc(layer.number)),
   );
   if (heads.length === 0) return;
-  const values = await transact((scope) => readFileValues(scope, kind));
-  const namers = await Promise.all(
-    heads.map(async ({ fileId, labelField }): Promise<AreaNamer> => {
+  const layers = await Promise.all(
+    heads.map(async ({ fileId, labelField }) => {
       const { boundaries, fields, findArea } = await layerGeometry(
         transact,
         fileId,
@@ -73,6 +79,22 @@ export async function openAreaNamer(
         labelAreas(names, fields),
         areaLinker(names, fields),
       ];
+      return { boundaries, findArea, labels, linkOf };
+    }),
+  );
+  const focusAreas = layers.map(
+    ({ findArea }) => focus && findArea(focus.point.lng, focus.point.lat),
+  );
+  const ordinals = focus?.votersWhose((value) =>
+    layers.some(({ linkOf }, at) =>
+      linkOf(value).areas.includes(focusAreas[at]!),
+    ),
+  );
+  const values = await transact((scope) =>
+    readFileValues(scope, kind, ordinals),
+  );
+  const namers = layers.map(
+    ({ boundaries, findArea, labels, linkOf }): AreaNamer => {
       const links = values.map((each) => ({ ...each, ...linkOf(each.value!) }));
       const namesOf = memoize((area: number): AreaNames => {
         const bounds = boundsOf(boundaries[area]!.shape);
@@ -88,7 +110,7 @@ export async function openAreaNamer(
         const area = findArea(lng, lat);
         return area < 0 ? undefined : namesOf(area);
       };
-    }),
+    },
   );
   return (point) => namers.map((namer) => namer(point)).find(Boolean);
 }
@@ -97,6 +119,7 @@ export async function openAreaNamer(
 function readFileValues(
   scope: CampaignScope,
   kind: LayerKind,
+  ordinals?: Iterable<number>,
 ): Promise<(Point & { value: string | null })[]> {
   return scope.db
     .select({
@@ -109,6 +132,7 @@ function readFileValues(
       ofCampaign(
         scope,
         voter,
+        ordinals && isAnyOf(voter.ordinal, [...ordinals]),
         isNotNull(voter[kind]),
         kind === "precinct" ? not(voter.isPrecinctFromMap) : undefined,
       ),

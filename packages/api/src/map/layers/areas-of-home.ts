@@ -1,12 +1,10 @@
-import { between, eq, ne, sql } from "drizzle-orm";
-
-import type { CampaignScope } from "@field/db";
-import { ofCampaign } from "@field/db";
-import { voter } from "@field/db/schema/voters/voters";
 import type { Point } from "@field/geo/point";
 
-import type { Transact } from "../../platform/services";
-import type { VoterAreas, VoterRow } from "../../voters";
+import type { Mover, VoterAreas, VoterRow } from "../../voters";
+import { both, ordinalsOf } from "../voter-index/columns/bitset";
+import { openIndex } from "../voter-index/open-index";
+import { inBounds } from "../voter-index/reading/select-areas";
+import type { VoterIndex } from "../voter-index/voter-index";
 import { openAreaNamer } from "./area-namer";
 
 /** About two kilometres. */
@@ -15,14 +13,25 @@ const NEIGHBOURS = 100;
 
 /** The precinct and district of a voter's new home: by the boundaries, or else those of the nearest door. */
 export async function areasOfHome(
-  transact: Transact,
+  { services, transact }: Mover,
   row: VoterRow,
   home: Point,
 ): Promise<VoterAreas> {
-  const neighbours = await transact((scope) => readNeighbours(scope, home));
+  const index = await openIndex(services, row.campaignId);
+  const neighbours = findNeighbours(index, home);
   const areas: VoterAreas = {};
   for (const kind of ["precinct", "district"] as const) {
-    const namer = await openAreaNamer(transact, kind);
+    const namer = await openAreaNamer(transact, kind, {
+      point: home,
+      votersWhose: (isWanted) => {
+        const column = index.voters[kind];
+        return ordinalsOf(
+          column.oneOf(
+            column.values.filter((value) => value !== null).filter(isWanted),
+          ),
+        );
+      },
+    });
     const area = namer?.(home);
     const nearest = neighbours.find(
       (other) => other[kind] !== null && namer?.(other) === area,
@@ -39,32 +48,34 @@ export async function areasOfHome(
 }
 
 /** Nearest first. The voter's own old door is among them, so a small correction changes nothing. */
-function readNeighbours(
-  scope: CampaignScope,
+function findNeighbours(
+  index: VoterIndex,
   { lat, lng }: Point,
-): Promise<Pick<VoterRow, "lat" | "lng" | "precinct" | "district">[]> {
+): Pick<VoterRow, "lat" | "lng" | "precinct" | "district">[] {
+  const { voters } = index;
   const narrowing = Math.cos((lat * Math.PI) / 180);
-  return scope.db
-    .select({
-      lat: voter.lat,
-      lng: voter.lng,
-      precinct: voter.precinct,
-      district: voter.district,
-    })
-    .from(voter)
-    .where(
-      ofCampaign(
-        scope,
-        voter,
-        eq(voter.active, true),
-        ne(voter.placement, "zip"),
-        between(voter.lat, lat - NEARBY_DEGREES, lat + NEARBY_DEGREES),
-        between(voter.lng, lng - NEARBY_DEGREES, lng + NEARBY_DEGREES),
-      ),
-    )
-    .orderBy(
-      sql`(${voter.lat} - ${lat}) ^ 2 + ((${voter.lng} - ${lng}) * ${narrowing}) ^ 2`,
-      voter.ordinal,
-    )
-    .limit(NEIGHBOURS);
+  const nearby = inBounds(index, [
+    lng - NEARBY_DEGREES,
+    lat - NEARBY_DEGREES,
+    lng + NEARBY_DEGREES,
+    lat + NEARBY_DEGREES,
+  ]);
+  const doors = Array.from(
+    ordinalsOf(both(nearby, voters.active.bits)),
+    (ordinal) => ({
+      ordinal,
+      distance:
+        (voters.lat[ordinal]! - lat) ** 2 +
+        ((voters.lng[ordinal]! - lng) * narrowing) ** 2,
+    }),
+  );
+  return doors
+    .sort((a, b) => a.distance - b.distance)
+    .slice(0, NEIGHBOURS)
+    .map(({ ordinal }) => ({
+      lat: voters.lat[ordinal]!,
+      lng: voters.lng[ordinal]!,
+      precinct: voters.precinct.get(ordinal),
+      district: voters.district.get(ordinal),
+    }));
 }

@@ -1,28 +1,57 @@
-import { arrayContains, sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+import { sql } from "drizzle-orm";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { listRefresh, savedList } from "@field/db/schema/map/lists";
 
-import { mergedOrdinals } from "../../voters";
 import type { VoterMerge } from "../../voters";
+
+// A list may hold a million voters, so one voter's change neither unnests nor sorts it.
+
+function holdsAny(list: AnyPgColumn, ordinals: number[]): SQL {
+  return ordinals.length === 1
+    ? sql`${ordinals[0]}::int = any (${list})`
+    : sql`exists (select from unnest(${list}) as ordinal where ordinal = any (${sql.param(ordinals)}::int[]))`;
+}
+
+function without(list: AnyPgColumn | SQL, ordinals: number[]): SQL {
+  return ordinals.length === 1
+    ? sql`array_remove(${list}, ${ordinals[0]}::int)`
+    : sql`array(select ordinal from unnest(${list}) as ordinal where ordinal <> all (${sql.param(ordinals)}::int[]))`;
+}
+
+function merged(list: AnyPgColumn, { kept, gone }: VoterMerge): SQL {
+  const upTo = (ordinal: number) => sql`width_bucket(${ordinal}::int, ${list})`;
+  return without(
+    sql`${list}[:${upTo(kept.ordinal - 1)}] || ${kept.ordinal}::int || ${list}[${upTo(kept.ordinal)} + 1:]`,
+    [gone.ordinal],
+  );
+}
 
 /** Takes deleted voters out of every saved list, and out of its count. No index need read the lists again, since a deleted voter matches nothing there. */
 export async function dropFromLists(
   scope: CampaignScope,
   ordinals: number[],
 ): Promise<void> {
-  await scope.sql(
-    `update saved_list set (voter_ordinals, count) = (
-       select coalesce(array_agg(ordinal), '{}'), count(*) from unnest(voter_ordinals) as ordinal where ordinal <> all ($2))
-     where campaign_id = $1 and exists (select from unnest(voter_ordinals) as ordinal where ordinal = any ($2))`,
-    [scope.campaignId, ordinals],
-  );
-  await scope.sql(
-    `update list_refresh set earlier_ordinals = array(select unnest(earlier_ordinals) except select unnest($2::int[]) order by 1)
-     where campaign_id = $1 and exists (select from unnest(earlier_ordinals) as ordinal where ordinal = any ($2))`,
-    [scope.campaignId, ordinals],
-  );
+  const { voterOrdinals, count } = savedList;
+  const staying = without(voterOrdinals, ordinals);
+  await scope.db
+    .update(savedList)
+    .set({
+      voterOrdinals: staying,
+      count:
+        ordinals.length === 1
+          ? sql`${count} - 1`
+          : sql`cardinality(${staying})`,
+    })
+    .where(ofCampaign(scope, savedList, holdsAny(voterOrdinals, ordinals)));
+  const { earlierOrdinals } = listRefresh;
+  await scope.db
+    .update(listRefresh)
+    .set({ earlierOrdinals: without(earlierOrdinals, ordinals) })
+    .where(ofCampaign(scope, listRefresh, holdsAny(earlierOrdinals, ordinals)));
 }
 
 export async function mergeInLists(
@@ -33,26 +62,26 @@ export async function mergeInLists(
   await scope.db
     .update(savedList)
     .set({
-      voterOrdinals: mergedOrdinals(voterOrdinals, merge),
-      count: sql`${count} - (${arrayContains(voterOrdinals, [merge.kept.ordinal])})::int`,
+      voterOrdinals: merged(voterOrdinals, merge),
+      count: sql`${count} - (${holdsAny(voterOrdinals, [merge.kept.ordinal])})::int`,
       revision: sql`${revision} + 1`,
     })
     .where(
       ofCampaign(
         scope,
         savedList,
-        arrayContains(voterOrdinals, [merge.gone.ordinal]),
+        holdsAny(voterOrdinals, [merge.gone.ordinal]),
       ),
     );
   const { earlierOrdinals } = listRefresh;
   await scope.db
     .update(listRefresh)
-    .set({ earlierOrdinals: mergedOrdinals(earlierOrdinals, merge) })
+    .set({ earlierOrdinals: merged(earlierOrdinals, merge) })
     .where(
       ofCampaign(
         scope,
         listRefresh,
-        arrayContains(earlierOrdinals, [merge.gone.ordinal]),
+        holdsAny(earlierOrdinals, [merge.gone.ordinal]),
       ),
     );
 }

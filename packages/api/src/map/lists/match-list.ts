@@ -30,13 +30,16 @@ export interface ListChange {
 }
 
 export function changeBetween(
-  { capacity, voters }: VoterIndex,
-  listed: Iterable<number>,
+  { capacity, voters, lists }: VoterIndex,
+  listId: string,
   ordinals: Int32Array,
 ): ListChange {
-  const shown = (members: Iterable<number>) =>
-    both(bitsetOf(members, capacity), voters.active.bits);
-  const [before, after] = [shown(listed), shown(ordinals)];
+  const list = found(
+    lists.find(({ id }) => id === listId.toLowerCase()),
+    "list",
+  );
+  const before = both(list.members.bits, voters.active.bits);
+  const after = both(bitsetOf(ordinals, capacity), voters.active.bits);
   return {
     ordinals,
     count: countBits(after),
@@ -50,19 +53,14 @@ export async function matchList(
   reader: ListReader,
   id: string,
 ): Promise<ListChange> {
-  const { filters, listed, inZips } = await reader.transact(async (scope) => {
+  const { filters, inZips } = await reader.transact(async (scope) => {
     const { filters } = await readList(scope, id);
     if (!filters)
       throw refuse(
         "BAD_REQUEST",
         "This list was made from chosen voters, so it has no filters to run again.",
       );
-    const listed = found(await readListOrdinals(scope, id), "list");
-    return {
-      filters,
-      listed,
-      inZips: await inTappedZips(scope, filters, listed),
-    };
+    return { filters, inZips: await inTappedZips(scope, filters, id) };
   });
   return withFilters(reader, filters, ({ index, matching, lifting }) => {
     checkSourcesRemain(index, filters);
@@ -70,7 +68,7 @@ export async function matchList(
       lifting("selection"),
       bitsetOf(inZips, index.capacity),
     );
-    return changeBetween(index, listed, ordinalsOf(either(matching, staying)));
+    return changeBetween(index, id, ordinalsOf(either(matching, staying)));
   });
 }
 
@@ -86,10 +84,11 @@ export async function matchListFilters(
 async function inTappedZips(
   scope: CampaignScope,
   { areaIds = [] }: Filters,
-  listed: number[],
+  listId: string,
 ): Promise<number[]> {
   const zips = areaIds.flatMap((id) => /^z:(.+)/.exec(id)?.[1] ?? []);
   if (zips.length === 0) return [];
+  const listed = found(await readListOrdinals(scope, listId), "list");
   const [row] = await scope.db
     .select({ ordinals: sql<number[] | null>`json_agg(${voter.ordinal})` })
     .from(voter)

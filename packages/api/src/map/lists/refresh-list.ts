@@ -142,15 +142,8 @@ export async function undoRefresh(
             ? "This refresh has already been undone."
             : "Only a list's latest refresh can be undone.",
         );
-      const listed = await reader.transact((scope) =>
-        readListOrdinals(scope, listId),
-      );
       const index = await openIndex(reader.services, reader.member.campaignId);
-      return changeBetween(
-        index,
-        listed ?? [],
-        Int32Array.from(earlierOrdinals),
-      );
+      return changeBetween(index, listId, Int32Array.from(earlierOrdinals));
     },
     async (scope) => {
       await scope.db

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { once } from "es-toolkit";
 
 import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
@@ -16,8 +17,8 @@ const VOTERS_PER_TURN = 50_000;
 /** More voters alike than this are a file's placeholder, such as "Confidential Voter". */
 const MOST_ALIKE = 5;
 
-/** A whole number that alike voters share. Zero is unknown, and is like nothing. */
-type Trait = (ordinal: number) => number;
+/** By ordinal, a whole number that alike voters share. Zero is unknown, and is like nothing. */
+type Trait = Int32Array;
 
 interface Pair {
   ordinals: [lower: number, higher: number];
@@ -82,24 +83,26 @@ export async function tellApart(
 }
 
 async function* likelyPairs(voters: VoterColumns): AsyncGenerator<Pair> {
-  const [first, last] = [voters.firstName, voters.lastName].map(
-    (column): Trait => {
-      const ranks = column.ranks();
-      return (ordinal) => ranks[column.codes[ordinal]!] ?? 0;
-    },
-  ) as [Trait, Trait];
-  const birth: Trait = (ordinal) => voters.birth.get(ordinal) ?? 0;
-  const birthDate: Trait = (ordinal) =>
-    birth(ordinal) % 10_000 ? birth(ordinal) : 0;
-  const door: Trait = (ordinal) => voters.door.get(ordinal) ?? 0;
-  const phone: Trait = (ordinal) => voters.phone.get(ordinal) ?? 0;
+  const name = (column: VoterColumns["firstName"]) =>
+    once(() => recoded(column.codes, column.ranks()));
+  const [first, last] = [name(voters.firstName), name(voters.lastName)];
+  const birth = (ordinal: number): number => voters.birth.get(ordinal) ?? 0;
+  const birthDate = once(() =>
+    recoded(
+      voters.birth.codes,
+      Int32Array.from(voters.birth.values, (born) =>
+        born && born % 10_000 ? born : 0,
+      ),
+    ),
+  );
+  // Copies, because a write between turns may renumber them.
+  const door = () => voters.door.ids.slice();
+  const phone = () => voters.phone.ids.slice();
   // A voter who is placed only by ZIP area has no door.
   const unplaced = [voters.zip, voters.street, voters.houseNumber].map(
-    (column): Trait =>
-      (ordinal) =>
-        column.codes[ordinal]!,
+    (column) => () => new Int32Array(column.codes),
   );
-  const signs: [string, Trait[]][] = [
+  const signs: [string, (() => Trait)[]][] = [
     ["Same name and birth date", [birthDate, first, last]],
     ["Same name and address", [door, first, last]],
     ["Same name and address", [...unplaced, first, last]],
@@ -108,10 +111,18 @@ async function* likelyPairs(voters: VoterColumns): AsyncGenerator<Pair> {
     ["Same last name, birth date and address", [birthDate, door, last]],
   ];
   const active = ordinalsOf(voters.active.bits);
-  for (const [reason, traits] of signs)
+  for (const [reason, readers] of signs) {
+    const traits = readers.map((read) => read());
     for await (const ordinals of alikeIn(active, traits))
       if (couldBeOneBirth(birth(ordinals[0]), birth(ordinals[1])))
         yield { ordinals, reason };
+  }
+}
+
+function recoded(codes: ArrayLike<number>, byCode: Int32Array): Trait {
+  const trait = new Int32Array(codes);
+  for (let at = 0; at < trait.length; at++) trait[at] = byCode[trait[at]!] ?? 0;
+  return trait;
 }
 
 /** A year that was worked out from an age can be one off. */
@@ -120,42 +131,63 @@ function couldBeOneBirth(one: number, other: number): boolean {
   return !one || !other || Math.abs(yearOf(one) - yearOf(other)) <= 1;
 }
 
-/** A table of hashes with linear probing, since a Map of a state's voters would take a gigabyte. */
 async function* alikeIn(
   ordinals: Int32Array,
   traits: Trait[],
 ): AsyncGenerator<Pair["ordinals"]> {
-  const hashes = new Int32Array(ordinals.length * 2);
-  const owners = new Int32Array(hashes.length);
-  for (let at = 0; at < ordinals.length; at++) {
-    if (at % VOTERS_PER_TURN === 0) await yieldToOthers();
+  const hashes = new Int32Array(ordinals.length).fill(1);
+  for (const trait of traits) {
+    mixIn(hashes, ordinals, trait);
+    await yieldToOthers();
+  }
+  const earlier = new Map<number, number[]>();
+  for (const [nth, at] of mayRepeat(hashes).entries()) {
+    if (nth % VOTERS_PER_TURN === 0) await yieldToOthers();
     const ordinal = ordinals[at]!;
-    const hash = hashOf(ordinal, traits);
-    if (hash === 0) continue;
-    const alike: number[] = [];
-    let slot = (hash >>> 0) % hashes.length;
-    for (; hashes[slot] !== 0; slot = (slot + 1) % hashes.length) {
-      const other = owners[slot]!;
-      if (
-        hashes[slot] === hash &&
-        traits.every((trait) => trait(other) === trait(ordinal))
-      )
-        alike.push(other);
-    }
+    const others = earlier.get(hashes[at]!) ?? [];
+    const alike = others.filter((other) =>
+      traits.every((trait) => trait[other] === trait[ordinal]),
+    );
     if (alike.length === MOST_ALIKE) continue;
-    hashes[slot] = hash;
-    owners[slot] = ordinal;
+    earlier.set(hashes[at]!, [...others, ordinal]);
     for (const other of alike) yield [other, ordinal];
   }
 }
 
-/** Zero where a trait is unknown. */
-function hashOf(ordinal: number, traits: Trait[]): number {
-  let hash = 0;
-  for (const trait of traits) {
-    const value = trait(ordinal);
-    if (value === 0) return 0;
-    hash = Math.imul(hash ^ (hash >>> 15) ^ value, 0x9e3779b1);
+/** A hash is zero once a trait is unknown. */
+function mixIn(hashes: Int32Array, ordinals: Int32Array, trait: Trait): void {
+  for (let at = 0; at < hashes.length; at++) {
+    const hash = hashes[at]!;
+    const value = trait[ordinals[at]!]!;
+    hashes[at] =
+      hash &&
+      value &&
+      (Math.imul(hash ^ (hash >>> 15) ^ value, 0x9e3779b1) || 1);
   }
-  return hash || 1;
+}
+
+/** The places of all hashes that repeat, and of a few others. A Map of a state's voters would take a gigabyte. */
+function mayRepeat(hashes: Int32Array): number[] {
+  const places = sharingLeadingBits(hashes);
+  const turned = Int32Array.from(places).map(
+    (at) => (hashes[at]! << 16) | (hashes[at]! >>> 16),
+  );
+  return sharingLeadingBits(turned).map((nth) => places[nth]!);
+}
+
+function sharingLeadingBits(hashes: Int32Array): number[] {
+  const shift = Math.max(1, Math.clz32(hashes.length) - 5);
+  const seen = new Int32Array(2 ** (27 - shift));
+  const seenAgain = new Int32Array(seen.length);
+  for (let at = hashes.length - 1; at >= 0; at--) {
+    const bit = hashes[at]! >>> shift;
+    if (seen[bit >>> 5]! & (1 << bit)) seenAgain[bit >>> 5]! |= 1 << bit;
+    else seen[bit >>> 5]! |= 1 << bit;
+  }
+  const places: number[] = [];
+  for (let at = 0; at < hashes.length; at++) {
+    const bit = hashes[at]! >>> shift;
+    if (hashes[at] && seenAgain[bit >>> 5]! & (1 << bit)) places.push(at);
+  }
+  return places;
 }

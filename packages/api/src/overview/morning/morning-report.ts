@@ -68,18 +68,25 @@ export async function morningReport(
       await index.transact((scope) => readDayWork(scope, daysAgo(days))),
       count,
     );
+  const [goal, yesterday, dayBefore, due, dryBanks, areasBehind] =
+    await Promise.all([
+      readGoal(reader),
+      workOf(1),
+      workOf(2),
+      index.transact((scope) => votersDueFollowUp(scope, today)),
+      findDryBanks(index, daysAgo),
+      findAreasBehind(reader, index),
+    ]);
   return {
     today,
     voters: countBits(index.voters.active.bits),
-    goal: await readGoal(reader),
-    yesterday: await workOf(1),
-    dayBefore: await workOf(2),
+    goal,
+    yesterday,
+    dayBefore,
     ballotsIn: countBits(index.voters.alreadyVoted.bits),
-    followUpsDue: count(
-      await index.transact((scope) => votersDueFollowUp(scope, today)),
-    ),
-    dryBanks: await findDryBanks(index, daysAgo),
-    areasBehind: await findAreasBehind(reader, index),
+    followUpsDue: count(due),
+    dryBanks,
+    areasBehind,
   };
 }
 

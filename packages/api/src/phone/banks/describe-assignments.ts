@@ -1,24 +1,18 @@
 import { and, eq, ne } from "drizzle-orm";
-import { mapValues } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { phoneAssignment } from "@field/db/schema/phone/banks";
 import { BUILT_IN_ORDER_COLUMNS } from "@field/rules/phone/queue-wording";
 import type {
-  ListPreview,
   PhoneAssignmentDetail,
   PhoneAssignmentSummary,
   PriorityOrder,
   PriorityOrderRequest,
 } from "@field/validators/phone/banks";
 
-import { both, countBits, hasBit, readList, withFilters } from "../../map";
-import type { IndexReader } from "../../map";
-import type { Transact } from "../../platform/services";
 import { assigneesOf } from "../../team";
 import { queueProgress } from "../queue/queue-progress";
 import { activeCallers } from "./active-callers";
-import { GROUP_MEMBERS } from "./leave-out";
 import { findAssignments, loadAssignment } from "./load-assignment";
 import type { AssignmentRow } from "./load-assignment";
 import { pagePriorityOrder } from "./page-priority-order";
@@ -96,32 +90,4 @@ export async function describeAssignment(
     assigneeIds: await assigneesOf(scope, id),
     ...(await pagePriorityOrder(scope, row, request)),
   };
-}
-
-export async function previewList(
-  reader: IndexReader & { transact: Transact },
-  listId: string,
-): Promise<ListPreview> {
-  await reader.transact((scope) => readList(scope, listId));
-  const members = new Map<string, number[]>();
-  for (const [group, read] of Object.entries(GROUP_MEMBERS))
-    members.set(group, await reader.transact(read));
-  return withFilters(
-    reader,
-    { inLists: [listId] },
-    ({ index, matching, count }) => {
-      const { hasPhone, supportScore } = index.voters;
-      return {
-        total: count,
-        withPhone: countBits(both(matching, hasPhone.bits)),
-        hasScores: countBits(both(matching, supportScore.known())) > 0,
-        groups: mapValues(
-          GROUP_MEMBERS,
-          (_, group) =>
-            members.get(group)!.filter((ordinal) => hasBit(matching, ordinal))
-              .length,
-        ),
-      };
-    },
-  );
 }

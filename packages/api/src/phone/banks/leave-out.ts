@@ -3,7 +3,6 @@ import { difference } from "es-toolkit";
 
 import type { CampaignScope } from "@field/db";
 import { phoneAssignment } from "@field/db/schema/phone/banks";
-import type { LeaveOutGroup } from "@field/validators/phone/phone-options";
 import { hasTrait, traitSql } from "@field/validators/platform/outcomes";
 
 import type { StoredAttempt } from "../../contacts";
@@ -13,46 +12,46 @@ import type { Batch } from "../queue/write-entries";
 import { findAssignments, queuedOrdinals } from "./load-assignment";
 import type { AssignmentRow } from "./load-assignment";
 
-async function votersWhose(
-  scope: CampaignScope,
-  contacts: string,
-): Promise<number[]> {
-  const [voters] = await scope.sql<{ ordinals: number[] }>(
-    `select coalesce(json_agg(voter_ordinal), '[]') as ordinals from (
-       select voter_ordinal from attempt where campaign_id = $1 and stands and ${traitSql("contact")}
-       group by 1 having ${contacts}) contacted`,
-    [scope.campaignId],
+/** Looking up more voters than this takes longer than reading everyone. */
+const FEW_VOTERS = 5_000;
+
+const CONTACT_GROUPS = {
+  reached: `bool_or(${traitSql("conversation")})`,
+  // A later conversation or call-back outweighs a refusal.
+  refused:
+    "max(captured_at) filter (where outcome = 'refused') = max(captured_at)",
+};
+
+/** Each group's members, by calls and doors alike. With `among`, it may leave out everyone else. */
+export async function contactGroups(
+  { sql, campaignId }: CampaignScope,
+  among?: number[],
+): Promise<Record<keyof typeof CONTACT_GROUPS, number[]>> {
+  const isFew = among && among.length <= FEW_VOTERS;
+  const groups = Object.entries(CONTACT_GROUPS);
+  const [members] = await sql<Record<keyof typeof CONTACT_GROUPS, number[]>>(
+    `select ${groups.map(([name]) => `coalesce(json_agg(voter_ordinal) filter (where ${name}), '[]') as ${name}`).join()} from (
+       select voter_ordinal, ${groups.map(([name, rule]) => `${rule} as ${name}`).join()}
+       from attempt where campaign_id = $1 and stands and ${traitSql("contact")}
+         ${isFew ? "and voter_id = any (array(select id from voter where campaign_id = $1 and ordinal = any ($2)))" : ""}
+       group by 1) contacted`,
+    isFew ? [campaignId, among] : [campaignId],
   );
-  return voters!.ordinals;
+  return members!;
 }
 
-/** Everyone in each group, by calls and doors alike. `id` is the phone bank that asks, if it exists yet. */
-export const GROUP_MEMBERS: Record<
-  LeaveOutGroup,
-  (scope: CampaignScope, id?: string) => Promise<number[]>
-> = {
-  reached: (scope) =>
-    votersWhose(scope, `bool_or(${traitSql("conversation")})`),
-  // A later conversation or call-back outweighs a refusal.
-  refused: (scope) =>
-    votersWhose(
-      scope,
-      "max(captured_at) filter (where outcome = 'refused') = max(captured_at)",
+export function otherOpenBanks(
+  scope: CampaignScope,
+  id?: string,
+): Promise<AssignmentRow[]> {
+  return findAssignments(
+    scope,
+    and(
+      ne(phoneAssignment.status, "closed"),
+      id ? ne(phoneAssignment.id, id) : undefined,
     ),
-  async in_open_bank(scope, id) {
-    const others = await findAssignments(
-      scope,
-      and(
-        ne(phoneAssignment.status, "closed"),
-        id ? ne(phoneAssignment.id, id) : undefined,
-      ),
-    );
-    const queues: number[][] = [];
-    for (const other of others)
-      queues.push(await queuedOrdinals(scope, other.id));
-    return queues.flat();
-  },
-};
+  );
+}
 
 export async function withoutLeftOut(
   scope: CampaignScope,
@@ -60,9 +59,14 @@ export async function withoutLeftOut(
   ordinals: number[],
 ): Promise<number[]> {
   let kept = ordinals;
-  for (const group of leaveOut)
-    if (kept.length)
-      kept = difference(kept, await GROUP_MEMBERS[group](scope, id));
+  const byContact = leaveOut.filter((group) => group !== "in_open_bank");
+  if (kept.length && byContact.length) {
+    const members = await contactGroups(scope, kept);
+    for (const group of byContact) kept = difference(kept, members[group]);
+  }
+  if (kept.length && leaveOut.includes("in_open_bank"))
+    for (const other of await otherOpenBanks(scope, id))
+      kept = difference(kept, await queuedOrdinals(scope, other.id));
   return kept;
 }
 
@@ -78,6 +82,8 @@ const LEFT_OUT = `
     array(select unnest($2::int[]) intersect ${listedIn("a.first_list_id")}) as "firstOrdinals"
   from phone_assignment a
   where campaign_id = $1 and status <> 'closed' and leave_out <> '{}' and not follow_list
+    and not $2::int[] <@ array(
+      select voter_ordinal from queue_entry where campaign_id = $1 and assignment_id = a.id and voter_ordinal = any ($2))
     and created_at >= (select min(captured_at) from attempt where campaign_id = $1 and id = any ($3))`;
 
 /** Gives back their place to voters who were left out for a result that has since been undone or voided. */

@@ -22,11 +22,8 @@ import { memberProcedure, rest } from "../../platform/trpc";
 import { countStandings } from "../standings/count-standings";
 import { setStatus, startPass, updateAssignment } from "./change-assignment";
 import { createAssignment } from "./create-assignment";
-import {
-  describeAssignment,
-  listAssignments,
-  previewList,
-} from "./describe-assignments";
+import { describeAssignment, listAssignments } from "./describe-assignments";
+import { previewList } from "./preview-list";
 import { syncList } from "./sync-list";
 
 const admin = memberProcedure("admin");

@@ -36,7 +36,7 @@ interface StateCount {
   count: number;
 }
 
-const queues = inMemory(
+export const queues = inMemory(
   "standings",
   (services, campaignId, id) =>
     new EntryStates(transactIn(services, campaignId), id),

@@ -8,9 +8,9 @@ import type { VoterChanges } from "@field/validators/voters/voter-correction";
 import type { Voter } from "@field/validators/voters/voters";
 
 import { refuse } from "../../platform/errors";
-import type { Transact } from "../../platform/services";
 import { toE164 } from "../../platform/to-e164";
 import { recordAction } from "../../team";
+import type { Mover } from "../events";
 import { voterCorrected, votersChanged } from "../events";
 import { isVoter, lockVoter } from "./read-voters";
 import type { Relocation } from "./relocate";
@@ -22,14 +22,14 @@ const EARLIEST_BIRTH = "1900-01-01";
 
 /** Applies an admin's corrections, and notes each field so that a later import leaves it alone. */
 export async function correctVoter(
-  transact: Transact,
+  mover: Mover,
   memberId: string,
   id: string,
   changes: VoterChanges,
 ): Promise<{ voter: Voter; needsPin: boolean }> {
-  const location = await relocate(transact, id, changes);
+  const location = await relocate(mover, id, changes);
   return {
-    voter: await transact((scope) =>
+    voter: await mover.transact((scope) =>
       applyChanges(scope, memberId, id, changes, location),
     ),
     needsPin: location?.placement === "zip",
@@ -74,9 +74,10 @@ async function applyChanges(
 
 /** The `admin` placement keeps the pin where it was put, through later imports. */
 export async function movePin(
-  transact: Transact,
+  mover: Mover,
   { id, lat, lng }: { id: string; lat: number; lng: number },
 ): Promise<Voter> {
+  const { transact } = mover;
   const row = await transact((scope) => lockVoter(scope, id));
   const isCorrected = (field: string): boolean =>
     row.correctedFields.includes(field);
@@ -85,7 +86,7 @@ export async function movePin(
   const keepsPrecinct =
     isCorrected("precinct") ||
     (isFileHome && row.precinct !== null && !row.isPrecinctFromMap);
-  const areas = omit(await areasAt(transact, row, { lat, lng }), [
+  const areas = omit(await areasAt(mover, row, { lat, lng }), [
     ...(keepsPrecinct ? (["precinct", "isPrecinctFromMap"] as const) : []),
     ...(isCorrected("district") || isFileHome ? (["district"] as const) : []),
   ]);

@@ -34,7 +34,7 @@ export const voterRecordProcedures = {
     .input(correctVoterSchema)
     .output(z.object({ voter: voterSchema, needsPin: z.boolean() }))
     .mutation(({ ctx, input }) =>
-      correctVoter(ctx.transact, ctx.member.id, input.id, input.changes),
+      correctVoter(ctx, ctx.member.id, input.id, input.changes),
     ),
 
   move: admin
@@ -42,7 +42,7 @@ export const voterRecordProcedures = {
     .input(movePinSchema)
     .output(z.object({ voter: voterSchema }))
     .mutation(async ({ ctx, input }) => ({
-      voter: await movePin(ctx.transact, input),
+      voter: await movePin(ctx, input),
     })),
 
   merge: admin

@@ -3,7 +3,7 @@ import type { Point } from "@field/geo/point";
 import { zipPoint } from "@field/geo/zip-point";
 import type { VoterChanges } from "@field/validators/voters/voter-correction";
 
-import type { Transact } from "../../platform/services";
+import type { Mover } from "../events";
 import { voterMoving } from "../events";
 import type { Location } from "../streets/locate";
 import { locateAddress, locationAt } from "../streets/locate";
@@ -14,7 +14,7 @@ export type Relocation = Location & VoterAreas;
 
 /** Where a corrected address puts a voter. One that is on no known street is no door until an admin gives it a pin. */
 export async function relocate(
-  transact: Transact,
+  mover: Mover,
   id: string,
   changes: VoterChanges,
 ): Promise<Relocation | undefined> {
@@ -24,6 +24,7 @@ export async function relocate(
     )
   )
     return;
+  const { transact } = mover;
   const row = await transact((scope) => lockVoter(scope, id));
   const { address = row.address, zip = row.zip, city = row.city } = changes;
   const [old, parsed] = [parseAddress(row.address), parseAddress(address)];
@@ -38,7 +39,7 @@ export async function relocate(
 
   const located = await locateAddress(transact, address, zip, city);
   if (typeof located !== "string" && located.placement !== "zip")
-    return { ...located, ...(await areasAt(transact, row, located)) };
+    return { ...located, ...(await areasAt(mover, row, located)) };
   // Within a ZIP the old point stays, so that after a mere typo the admin need only confirm it.
   const point = (isOtherZip ? zipPoint(zip, city) : row) ?? row;
   return {
@@ -48,10 +49,10 @@ export async function relocate(
 }
 
 export async function areasAt(
-  transact: Transact,
+  mover: Mover,
   row: VoterRow,
   point: Point,
 ): Promise<VoterAreas> {
-  const [areas = {}] = await voterMoving.announce(transact, row, point);
+  const [areas = {}] = await voterMoving.announce(mover, row, point);
   return areas;
 }

@@ -49,6 +49,7 @@ export const donor = pgTable(
     ...keyedByCampaign(table, table.id),
     index("donor_by_email").on(table.campaignId, table.email),
     index("donor_name").on(table.campaignId, table.nameKey),
+    index("donor_phone").on(table.campaignId, table.phone),
     index("donor_voter").on(table.campaignId, table.voterId),
     index("donor_version").on(table.campaignId, table.version, table.id),
   ],
