@@ -51,15 +51,14 @@ import { moveCaptaincies } from "./phone/floor/captain";
 import { greetOrganizer } from "./phone/floor/open-floor";
 import { followBlocks } from "./phone/follow-do-not-call-results";
 import {
+  followVoters,
   greetCaller,
   withdrawNumbers,
-  withdrawVoters,
 } from "./phone/live/tell-callers";
 import { phoneBankProvider } from "./phone/phone-bank-provider";
 import { phoneChannel } from "./phone/phone-channel";
 import { mergeEntries } from "./phone/queue/merge-entries";
 import { fillQueuesChore, wakeQueuesChore } from "./phone/queue/queue-chores";
-import { followVoters } from "./phone/queue/refresh-entries";
 import { warmReportsChore } from "./phone/reports/open-report";
 import { warmStandingsChore } from "./phone/standings/count-standings";
 import { statisticsChore } from "./phone/statistics-chore";
@@ -119,7 +118,6 @@ votersMerged.listen(relinkProspects);
 listGrew.listen(joinTurfs);
 blocksChanged.listen(followBlocks);
 // After the queue has followed the change.
-votersChanged.listen(withdrawVoters);
 blocksChanged.listen(withdrawNumbers);
 windowArrived.listen(greetCaller, greetOrganizer);
 

@@ -65,6 +65,8 @@ class SharedConnection {
   constructor(private readonly client: pg.PoolClient) {}
 
   query(config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
+    // What is asked later must not overtake it on a trip that is still boarding.
+    this.#boarding = undefined;
     return this.#inTurn(() => this.client.query(config, values));
   }
 

@@ -1,11 +1,15 @@
+import { inArray, isNull } from "drizzle-orm";
+
 import type { CampaignScope } from "@field/db";
+import { ofCampaign } from "@field/db";
+import { attempt } from "@field/db/schema/contacts/attempts";
 import { hasTrait } from "@field/validators/platform/outcomes";
 
 import type { AttemptChannel, Permit, StoredAttempt } from "../contacts";
 import { loggedSince } from "../team";
 import { readmitLeftOut } from "./banks/leave-out";
 import { followDoNotCallResults } from "./follow-do-not-call-results";
-import { withdrawVoters } from "./live/tell-callers";
+import { withdrawNumbers } from "./live/tell-callers";
 import { refreshEntries } from "./queue/refresh-entries";
 
 // An admin reads every voter anyway, so may log for anyone in the assignment.
@@ -52,11 +56,10 @@ export const phoneChannel: AttemptChannel = {
 
   async settle(scope, memberId, { added, rejudged }) {
     const changed = [...added, ...rejudged];
-    // A correction is about an earlier call, so it leaves a present hold alone.
-    const ended = numbersOf(added.filter((each) => !each.supersedes));
+    const ended = numbersOf(await endingCalls(scope, added));
     await followDoNotCallResults(scope, changed);
     await readmitLeftOut(scope, rejudged);
-    await refreshEntries(scope, {
+    const phones = await refreshEntries(scope, {
       ending: { memberId, phones: ended },
       evenIfClosed: changed.map(({ assignmentId }) => assignmentId),
       phones: numbersOf(changed),
@@ -65,24 +68,39 @@ export const phoneChannel: AttemptChannel = {
         ...(await reconnectedVoters(scope, rejudged)),
       ],
     });
-    await withdrawElsewhere(scope, added);
+    if (changed.some(reachesEveryBank)) await withdrawNumbers(scope, phones);
   },
 };
 
-/** These results reach into every phone bank, where another caller may have the voter on screen. */
-async function withdrawElsewhere(
+/** A correction is about an earlier call, so it leaves a present hold alone. What is logged after an undo ends the call that the undo brought back. */
+async function endingCalls(
   scope: CampaignScope,
   added: StoredAttempt[],
-): Promise<void> {
-  const final = added.filter(
-    ({ outcome }) =>
-      outcome === "do_not_call" ||
-      outcome === "moved" ||
-      outcome === "deceased",
+): Promise<StoredAttempt[]> {
+  const results = added.filter(({ outcome }) => outcome);
+  const earlier = results.flatMap(({ supersedes }) => supersedes ?? []);
+  if (!earlier.length) return results;
+  const undos = await scope.db
+    .select({ id: attempt.id })
+    .from(attempt)
+    .where(
+      ofCampaign(
+        scope,
+        attempt,
+        inArray(attempt.id, earlier),
+        isNull(attempt.outcome),
+      ),
+    );
+  return results.filter(
+    ({ supersedes }) =>
+      !supersedes || undos.some(({ id }) => id === supersedes),
   );
-  await withdrawVoters(
-    scope,
-    final.map(({ voterOrdinal }) => voterOrdinal),
+}
+
+/** Another caller may then have the voter or the number on screen. */
+function reachesEveryBank({ outcome }: StoredAttempt): boolean {
+  return (["blocks", "removesVoter", "dropsNumberForAll"] as const).some(
+    (trait) => hasTrait(outcome, trait),
   );
 }
 

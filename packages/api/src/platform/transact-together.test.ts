@@ -84,3 +84,18 @@ test("one member's requests go in single file", async () => {
   );
   expect(steps).toEqual(CROWD.flatMap((request) => [request, request]));
 });
+
+test("statements run in the order that they were asked, prepared or not", async () => {
+  const { as } = await newLine();
+  const read = (scope) =>
+    scope.prepared("select current_setting('test.step', true) as step", []);
+  const [, , last] = await as("one", async (scope) => {
+    await read(scope);
+    return Promise.all([
+      read(scope),
+      scope.sql("select set_config('test.step', 'written', true)"),
+      read(scope),
+    ]);
+  });
+  expect(last).toEqual([{ step: "written" }]);
+});

@@ -31,7 +31,7 @@ export {
   type TestServer,
 } from "./test-server";
 export { addToTotals } from "../contacts/member-totals/keep-totals";
-export { followVoters } from "../phone/queue/refresh-entries";
+export { followVoters } from "../phone/live/tell-callers";
 export { geometryCache } from "../map/voter-index/layer-geometry";
 export { addTestAttempts, addTestLayer, inSquare, nthSquare } from "./map-kit";
 export { forgetSnapshots, snapshotVoters } from "./snapshots";

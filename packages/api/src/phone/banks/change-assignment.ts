@@ -5,13 +5,12 @@ import { isEqual, pickBy } from "es-toolkit";
 import type { CampaignScope } from "@field/db";
 import { phoneAssignment, queueEntry } from "@field/db/schema/phone/banks";
 import type { PhoneAssignmentChanges } from "@field/validators/phone/banks";
-import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 import type { PhoneStatus } from "@field/validators/phone/phone-options";
 
 import { inSlices } from "../../platform/in-slices";
 import type { Transact } from "../../platform/services";
 import { transactRacing } from "../../platform/transact-racing";
-import { minutesAfter } from "../calling/take-seat";
+import { notBegun } from "../calling/give-back";
 import { announceBank } from "../live/tell-callers";
 import { reviseQueue } from "../queue/note-entries";
 import { rankVoters } from "../queue/rank-voters";
@@ -130,11 +129,7 @@ export async function setStatus(
     .where(isAssignment(scope, id));
   await announceBank(scope, id);
   if (status === "closed")
-    await releaseHolds(scope, {
-      assignmentId: id,
-      keepDialled: true,
-      endingBy: minutesAfter(scope.now, PHONE_LIMITS.holdMinutes),
-    });
+    await releaseHolds(scope, { assignmentId: id, ...notBegun(scope) });
 }
 
 /** Ends the rests that this assignment's own dials began. Returns how many voters that made due. */

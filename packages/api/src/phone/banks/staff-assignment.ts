@@ -1,7 +1,8 @@
 import type { CampaignScope } from "@field/db";
 
+import { endWindows, rooms } from "../../platform/live";
 import { notify, setAssignees } from "../../team";
-import { stopCalling } from "../calling/give-back";
+import { notBegun, stopCalling } from "../calling/give-back";
 import { mayCall } from "../calling/take-seat";
 
 /** Sets the assignees, and tells the newcomers. */
@@ -23,7 +24,7 @@ export async function staffAssignment(
   });
 }
 
-/** Anyone who has lost access gives up their holds. */
+/** Anyone who has lost access hears no more of the phone bank, and keeps only a call that may have begun. */
 export async function dropBarredCallers(
   scope: CampaignScope,
   id: string,
@@ -34,6 +35,12 @@ export async function dropBarredCallers(
        and not ${mayCall("seat.member_id")}`,
     [scope.campaignId, id],
   );
-  for (const { memberId } of dropped)
-    await stopCalling(scope, { memberId, assignmentId: id });
+  for (const { memberId } of dropped) {
+    await stopCalling(scope, {
+      memberId,
+      assignmentId: id,
+      ...notBegun(scope),
+    });
+    endWindows(scope, rooms.member(memberId));
+  }
 }

@@ -39,9 +39,10 @@ export async function nextCall(
   const [first] = claim.calls;
   if (first && first.phone !== onScreen) {
     const holds = await renewHolds(scope, seat, { onScreen: first.phone });
-    first.heldUntil = holds
-      .find(({ callId }) => callId === first.id)!
-      .heldUntil.toISOString();
+    const hold = holds.find(({ callId }) => callId === first.id);
+    // Only a caller who shares the transaction can have taken it, and failing makes each run again alone.
+    if (!hold) throw new Error("The first call was taken as a spare.");
+    first.heldUntil = hold.heldUntil.toISOString();
   }
   const tally = await countTally(services, scope, member, {
     id,

@@ -1,9 +1,10 @@
 import type { CampaignScope } from "@field/db";
 import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
-import { publish, rooms } from "../../platform/live";
+import { withdrawHolds } from "../live/tell-callers";
 import { CALLING_ORDER, isDue, laneParams } from "../queue/calling-order";
 import { refreshEntries } from "../queue/refresh-entries";
+import type { FreedHold } from "../queue/release-holds";
 import { IS_OFFERED } from "./draw-calls";
 import { minutesAfter } from "./take-seat";
 import type { Seat } from "./take-seat";
@@ -33,7 +34,7 @@ const FREE_ONE = `
       where campaign_id = $1 and phone = spare.phone and call_id = spare.call_id and not dialled and held_until <= $8
         and coalesce(drawn_at <= $9, true) for update skip locked) locked
     limit 1)
-  returning phone, member_id as "memberId"`;
+  returning phone, member_id as "memberId", assignment_id as "assignmentId"`;
 
 /** Takes a spare from whoever holds most, for a caller who has no call. False if there is none that they could be given. */
 export async function freeSpare(
@@ -41,28 +42,20 @@ export async function freeSpare(
   seat: Seat,
 ): Promise<boolean> {
   const { holdMinutes, spareSeconds } = PHONE_LIMITS;
-  const [freed] = await scope.prepared<{ phone: string; memberId: string }>(
-    FREE_ONE,
-    [
-      scope.campaignId,
-      seat.assignment.id,
-      seat.memberId,
-      scope.now,
-      seat.openZones,
-      ...laneParams(seat.lanes),
-      // Longer holds are on a screen. The extra minute allows for a claim that began after this one.
-      minutesAfter(scope.now, holdMinutes + 1),
-      // As a queue runs out, quick callers would otherwise take from each other the very calls that they are moving on to.
-      seat.drawnThisHour ? minutesAfter(scope.now, -spareSeconds / 60) : null,
-    ],
-  );
+  const [freed] = await scope.prepared<FreedHold>(FREE_ONE, [
+    scope.campaignId,
+    seat.assignment.id,
+    seat.memberId,
+    scope.now,
+    seat.openZones,
+    ...laneParams(seat.lanes),
+    // Longer holds are on a screen. The extra minute allows for a claim that began after this one.
+    minutesAfter(scope.now, holdMinutes + 1),
+    // As a queue runs out, quick callers would otherwise take from each other the very calls that they are moving on to.
+    seat.drawnThisHour ? minutesAfter(scope.now, -spareSeconds / 60) : null,
+  ]);
   if (!freed) return false;
   await refreshEntries(scope, { phones: [freed.phone] });
-  publish(scope, rooms.member(freed.memberId), {
-    type: "withdrawn",
-    assignmentId: seat.assignment.id,
-    phone: freed.phone,
-    reason: "taken",
-  });
+  withdrawHolds(scope, [freed]);
   return true;
 }

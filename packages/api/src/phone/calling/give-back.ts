@@ -2,6 +2,7 @@ import type { CampaignScope } from "@field/db";
 import { PHONE_LIMITS } from "@field/validators/phone/phone-options";
 
 import type { Membership } from "../../platform/identify";
+import { withdrawHolds } from "../live/tell-callers";
 import { releaseHolds } from "../queue/release-holds";
 import type { Holds } from "../queue/release-holds";
 import { minutesAfter, takeSeat } from "./take-seat";
@@ -31,6 +32,14 @@ export async function skipCall(
   });
 }
 
+/** The holds whose calls cannot have begun. One on a screen lasts longer than these. */
+export function notBegun({ now }: CampaignScope): Holds {
+  return {
+    keepDialled: true,
+    endingBy: minutesAfter(now, PHONE_LIMITS.holdMinutes),
+  };
+}
+
 /** Ends a member's calling, in one assignment or in all, and frees what they hold. */
 export async function stopCalling(
   scope: CampaignScope,
@@ -41,5 +50,5 @@ export async function stopCalling(
      where campaign_id = $1 and member_id = $2 and coalesce(assignment_id = $3, true)`,
     [scope.campaignId, holds.memberId, holds.assignmentId, scope.now],
   );
-  await releaseHolds(scope, holds);
+  withdrawHolds(scope, await releaseHolds(scope, holds));
 }

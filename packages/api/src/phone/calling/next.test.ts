@@ -1,7 +1,9 @@
 import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
+import { transactIn } from "../../platform/services";
 import { newPhoneBank, passMinutes } from "../../testing";
+import { nextCall } from "./claim-calls";
 
 const phonesOf = ({ calls }) => calls.map(({ phone }) => phone);
 
@@ -117,4 +119,63 @@ test("a room that calls flat out dials each household once, and an outsider amon
   );
   expect([dialled.length, new Set(dialled).size]).toEqual([100, 100]);
   expect(await bank.reasons()).toEqual({ recently_dialled: 200 });
+});
+
+test("a call-back that is logged after an undo frees the number, and is offered at its time", async () => {
+  const bank = await newPhoneBank(1);
+  passMinutes(bank, 0);
+  const [voter, caller] = [bank.voters[0], await bank.addCaller()];
+  await caller.next();
+  const supersedes = await caller.log(voter, null, {
+    supersedes: await caller.log(voter, "refused"),
+  });
+  const finished = [(await caller.next()).calls[0].id];
+  const callBackAt = new Date(
+    +bank.campaign.server.services.now() + 30 * 60_000,
+  ).toISOString();
+  await caller.next({
+    attempts: [caller.capture(voter, "call_back", { supersedes, callBackAt })],
+    finished,
+  });
+  expect(await bank.reasons()).toEqual({ call_back_later: 1 });
+  passMinutes(bank, 31);
+  expect(phonesOf(await caller.next({ finished }))).toEqual([voter.phone]);
+});
+
+test("however two callers' statements fall in one transaction, neither is handed the other's call", async () => {
+  const bank = await newPhoneBank(14);
+  passMinutes(bank, 0);
+  const [saver, asker] = [await bank.addCaller(), await bank.addCaller()];
+  const { id, campaign } = bank;
+  const { services } = campaign.server;
+  const next = (scope, { memberId }, request?) =>
+    nextCall(
+      services,
+      scope,
+      { id: memberId, campaignId: campaign.id, role: "volunteer" },
+      { id, ...request },
+    );
+  for (const delay of range(8)) {
+    const [call] = (await saver.claim()).calls;
+    // Dialling a number that was given back holds it while its voter is still first in the queue.
+    await saver.trpc.phone.leave.mutate({ id });
+    await saver.trpc.phone.dial.mutate({ id, phone: call.phone });
+    const replies = await transactIn(services, campaign.id)(
+      (scope) =>
+        Promise.all([
+          next(scope, saver, {
+            attempts: [saver.capture(call.voters[0], "no_answer")],
+          }),
+          (async () => {
+            for (const trip of range(delay))
+              await scope.prepared("select $1::int", [trip]);
+            return next(scope, asker);
+          })(),
+        ]),
+      { keyed: true, shared: true },
+    );
+    expect(new Set([call.phone, ...replies.flatMap(phonesOf)]).size).toBe(7);
+    for (const each of [saver, asker])
+      await each.trpc.phone.leave.mutate({ id });
+  }
 });

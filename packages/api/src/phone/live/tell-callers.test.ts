@@ -14,6 +14,7 @@ async function callerAtWork() {
     });
   return {
     ...bank,
+    caller,
     calls,
     connect,
     admin: bank.campaign.admin,
@@ -67,6 +68,13 @@ test("a voter who has voted is withdrawn", async () => {
   await hears(window, { type: "withdrawn", phone, reason: "left_queue" });
 });
 
+test("a voter who is deleted is withdrawn", async () => {
+  const { admin, calls, window } = await callerAtWork();
+  const [{ phone, voters }] = calls;
+  await admin.ok("DELETE", `/voters/${voters[0].id}`);
+  await hears(window, { type: "withdrawn", phone, reason: "left_queue" });
+});
+
 test("someone taken off the phone bank, or never on it, hears nothing of it", async () => {
   const { id, admin, window, connect } = await callerAtWork();
   await admin.trpc.phone.update.mutate({ id, assigneeIds: [] });
@@ -75,3 +83,55 @@ test("someone taken off the phone bank, or never on it, hears nothing of it", as
   for (const refused of [await connect(), await connect(outsider)])
     expect(refused.events[0]).toMatchObject({ type: "ready", admitted: false });
 });
+
+test("a caller who is shut out by a choice of callers is disconnected, and nobody else gets the call that they are on", async () => {
+  const { id, campaign, addCaller } = await newPhoneBank(3);
+  const [chosen, barred] = [await addCaller(), await campaign.addMember()];
+  await campaign.transact(({ sql }) =>
+    sql(
+      "update member set joins_every_phone_bank = true where campaign_id = $1",
+      [campaign.id],
+    ),
+  );
+  await barred.trpc.phone.next.mutate({ id });
+  const connect = () =>
+    listenLive(campaign.server, barred, { assignmentId: id, as: "caller" });
+  const window = await connect();
+  await campaign.admin.trpc.phone.update.mutate({ id, onlyAssignees: true });
+  await hears(window, { type: "ended" });
+  expect((await connect()).events[0]).toMatchObject({ admitted: false });
+  expect(await chosen.names()).toEqual(["Test1", "Test2"]);
+});
+
+test("leaving on one device withdraws the calls from another", async () => {
+  const { id, caller, calls, window } = await callerAtWork();
+  await caller.trpc.phone.leave.mutate({ id });
+  for (const { phone } of calls)
+    await hears(window, { type: "withdrawn", phone, reason: "taken" });
+});
+
+test.each([
+  ["do_not_call", "do_not_call"],
+  ["deceased", "left_queue"],
+  ["disconnected", "left_queue"],
+])(
+  "undoing the void of %s withdraws the voter from whoever has them by then",
+  async (outcome, reason) => {
+    const { id, campaign, voters, addCaller } = await newPhoneBank(1);
+    const [first, second] = [await addCaller(), await addCaller()];
+    await first.claim();
+    const resultId = await first.log(voters[0], outcome);
+    const made = await campaign.admin.ok(
+      "POST",
+      `/results/${resultId}/void`,
+      {},
+    );
+    const [{ phone }] = (await second.next()).calls;
+    const window = await listenLive(campaign.server, second, {
+      assignmentId: id,
+      as: "caller",
+    });
+    await campaign.admin.ok("DELETE", `/voids/${made.id}`);
+    await hears(window, { type: "withdrawn", phone, reason });
+  },
+);

@@ -1,4 +1,6 @@
 // What a caller's screen hears. Each event says enough to act on, so a pause causes no requests.
+import { uniq } from "es-toolkit";
+
 import type { CampaignScope } from "@field/db";
 import type { PublishedEvent } from "@field/validators/platform/live";
 
@@ -7,6 +9,8 @@ import type { Arrival } from "../../team";
 import { mayCall } from "../calling/take-seat";
 import { floorChanged } from "../floor/open-floor";
 import { followPresence } from "../floor/presence";
+import { refreshEntries } from "../queue/refresh-entries";
+import type { FreedHold } from "../queue/release-holds";
 
 type BankEvent = Extract<PublishedEvent, { type: "bank" }>;
 type Withdrawal = Extract<PublishedEvent, { type: "withdrawn" }> & {
@@ -29,23 +33,12 @@ const withdrawnAmong = (holds: string): string => `
     from queue_entry entry where campaign_id = $1 and phone = hold.phone and assignment_id = hold.assignment_id) gone
   where gone.shown or gone.people = 0`;
 
-const holdsOn = (phones: string): string => `
-  select hold.* from (${phones}) given (phone), lateral (
-    select * from phone_hold where campaign_id = $1 and phone = given.phone offset 0) hold`;
-
 const OF_CALLER = withdrawnAmong(
   "select * from phone_hold where campaign_id = $1 and assignment_id = $2 and member_id = $3",
 );
-const OF_NUMBERS = withdrawnAmong(holdsOn("select unnest($2::text[])"));
-const OF_VOTERS = withdrawnAmong(
-  holdsOn(`
-    select distinct entry.phone from (
-      select id from phone_assignment a where campaign_id = $1 and status <> 'closed'
-        and exists (select from phone_hold where campaign_id = $1 and assignment_id = a.id offset 0) offset 0) a,
-    lateral (
-      select phone from queue_entry
-      where campaign_id = $1 and assignment_id = a.id and voter_ordinal = any ($2) and finished is not null offset 0) entry`),
-);
+const OF_NUMBERS = withdrawnAmong(`
+  select hold.* from unnest($2::text[]) given (phone), lateral (
+    select * from phone_hold where campaign_id = $1 and phone = given.phone offset 0) hold`);
 
 /** A caller who connects hears all that they may have missed. */
 export async function greetCaller(
@@ -84,6 +77,14 @@ function withdraw(scope: CampaignScope, withdrawals: Withdrawal[]): void {
     publish(scope, rooms.member(each.memberId), each);
 }
 
+/** Tells the screens that may still show these calls that anyone can be given them now. */
+export function withdrawHolds(scope: CampaignScope, holds: FreedHold[]): void {
+  withdraw(
+    scope,
+    holds.map((hold) => ({ ...hold, type: "withdrawn", reason: "taken" })),
+  );
+}
+
 /** Call once the queue has followed a change to these numbers. */
 export async function withdrawNumbers(
   scope: CampaignScope,
@@ -92,19 +93,16 @@ export async function withdrawNumbers(
   if (phones.length)
     withdraw(
       scope,
-      await scope.prepared(OF_NUMBERS, [scope.campaignId, phones]),
+      await scope.prepared(OF_NUMBERS, [scope.campaignId, uniq(phones)]),
     );
 }
 
-/** Call once the queue has followed a change to these voters. */
-export async function withdrawVoters(
+/** Makes every queue, and every screen that shows one of these voters, follow a change to them. */
+export async function followVoters(
   scope: CampaignScope,
   ordinals: number[],
 ): Promise<void> {
   if (!ordinals.length) return;
-  withdraw(
-    scope,
-    await scope.prepared(OF_VOTERS, [scope.campaignId, ordinals]),
-  );
+  await withdrawNumbers(scope, await refreshEntries(scope, { ordinals }));
   changed(scope, "voters");
 }

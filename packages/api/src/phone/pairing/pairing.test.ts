@@ -38,6 +38,36 @@ test("a paired phone may dial only what its caller may, and its key signs nobody
   ).rejects.toThrow("Sign in");
 });
 
+test("a paired phone hears its call and none of its caller's messages, until they sign out", async () => {
+  const { bank, admin, caller, phone, key } = await pair();
+  const { body } = await fetch(
+    `${bank.campaign.server.url}/api/trpc/pairing.events`,
+    {
+      headers: { "x-pairing-key": key },
+    },
+  );
+  let heard = "";
+  const ended = (async () => {
+    for await (const part of body.pipeThrough(new TextDecoderStream()))
+      heard += part;
+  })();
+  const hears = (text) =>
+    expect.poll(() => heard, { timeout: 10_000 }).toContain(text);
+  await hears("paired_call");
+  await admin.trpc.floor.sendMessage.mutate({
+    id: bank.id,
+    memberId: caller.memberId,
+    text: "Private word",
+  });
+  await caller.trpc.pairing.show.mutate({
+    call: { assignmentId: bank.id, phone, name: "Ana Example" },
+  });
+  await hears("Ana Example");
+  await caller.trpc.auth.signOut.mutate();
+  await ended;
+  expect(heard).not.toContain("Private word");
+});
+
 type Paired = Awaited<ReturnType<typeof pair>>;
 
 test.each<[string, (paired: Paired) => unknown]>([

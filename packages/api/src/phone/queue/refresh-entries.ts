@@ -35,10 +35,10 @@ const LOCK = `
       select assignment_id, voter_ordinal from queue_entry where campaign_id = $1 and phone = given.phone offset 0) entry
     order by 1, 2) key,
   lateral (
-    select on_first_list as "onFirstList", time_zone as "timeZone", language, has_phone as "hasPhone" from queue_entry
+    select phone, on_first_list as "onFirstList", time_zone as "timeZone", language, has_phone as "hasPhone" from queue_entry
     where campaign_id = $1 and assignment_id = key.assignment_id and voter_ordinal = key.ordinal for update) locked`;
 
-/** Brings the entries that a change can have affected up to date, and returns them. */
+/** Brings the entries that a change can have affected up to date, and returns the numbers that they had. */
 export async function refreshEntries(
   scope: CampaignScope,
   {
@@ -48,9 +48,11 @@ export async function refreshEntries(
     phones = [],
     ending = NO_HOLDS,
   }: Affected,
-): Promise<EntryKey[]> {
+): Promise<string[]> {
   if (!ordinals.length && !phones.length) return [];
-  const keys = await scope.prepared<EntryKey & EntryFacts>(LOCK, [
+  const keys = await scope.prepared<
+    EntryKey & EntryFacts & { phone: string | null }
+  >(LOCK, [
     scope.campaignId,
     ordinals,
     assignmentId,
@@ -61,15 +63,7 @@ export async function refreshEntries(
   ]);
   await noteChanges(scope, keys, await deriveEntries(scope, keys));
   if (!assignmentId) scope.touchVoters(keys.map(({ ordinal }) => ordinal));
-  return keys;
-}
-
-/** Call after changing or deleting voters, in the same transaction, so that every phone queue follows. */
-export async function followVoters(
-  scope: CampaignScope,
-  ordinals: number[],
-): Promise<void> {
-  await refreshEntries(scope, { ordinals });
+  return keys.flatMap(({ phone }) => phone ?? []);
 }
 
 /** Seldom has anything to note, and then costs no round trip. */

@@ -16,11 +16,16 @@ export interface Holds {
   keepDialled?: boolean;
 }
 
+export type FreedHold = Pick<
+  typeof phoneHold.$inferSelect,
+  "assignmentId" | "memberId" | "phone"
+>;
+
 /** Frees the holds that match all that is given, and puts their voters back in every queue. */
 export async function releaseHolds(
   scope: CampaignScope,
   { assignmentId, memberId, phones, except, endingBy, keepDialled }: Holds,
-): Promise<void> {
+): Promise<FreedHold[]> {
   const freed = await scope.db
     .delete(phoneHold)
     .where(
@@ -34,6 +39,7 @@ export async function releaseHolds(
         keepDialled ? not(phoneHold.dialled) : undefined,
       ),
     )
-    .returning({ phone: phoneHold.phone });
+    .returning();
   await refreshEntries(scope, { phones: freed.map(({ phone }) => phone) });
+  return freed;
 }
