@@ -20,6 +20,8 @@ export interface Logged {
   household: string;
   /** Null for a signature. */
   outcome: Outcome | null;
+  /** An answer marked the voter as having voted, which takes them out of every queue. */
+  saysVoted?: boolean | null;
 }
 
 export interface Suspicion {
@@ -49,8 +51,9 @@ export function findRemovals(logged: Logged[]): Suspicion | undefined {
   const households = earliestOfEach(logged, "household");
   let found: Suspicion | undefined;
   let [count, bestLead] = [0, 0];
-  for (const [position, { outcome, capturedAt }] of households.entries()) {
-    if (!hasTrait(outcome, "suspectInBulk")) continue;
+  for (const [position, result] of households.entries()) {
+    const { outcome, saysVoted, capturedAt } = result;
+    if (!saysVoted && !hasTrait(outcome, "suspectInBulk")) continue;
     const seen = position + 1;
     // Where removals lead by the most is where they began. Going further back would take in honest work.
     const lead = 2 * ++count - seen;

@@ -25,15 +25,27 @@ async function noticesOf({ id, server, admin }, watched?) {
 }
 
 /** The calls are made this far apart, and uploaded together. */
-async function shift(outcomes, minutesEach) {
+async function shift(outcomes, minutesEach, answers?) {
   const bank = await newPhoneBank(outcomes.length);
+  await bank.campaign.admin.ok("PUT", `/scripts/${bank.scriptId}`, {
+    title: "Ballots",
+    body: "Hello",
+    questions: [
+      {
+        key: "voted",
+        text: "Have you voted?",
+        options: ["Yes", "No"],
+        effects: { Yes: { saysVoted: true } },
+      },
+    ],
+  });
   passMinutes(bank, 1);
   const caller = await bank.addCaller("Mal Mockford");
   const captures = [];
   for (const outcome of outcomes) {
     const [{ phone, voters }] = (await caller.claim()).calls;
     passMinutes(bank, minutesEach);
-    captures.push(caller.capture(voters[0], outcome));
+    captures.push(caller.capture(voters[0], outcome, { answers }));
     await caller.trpc.phone.skip.mutate({ id: bank.id, phone });
   }
   await caller.send(...captures);
@@ -70,6 +82,15 @@ test("a run of removals is reported, and the void that it opens spares the work 
   expect(
     await campaign.admin.ok("POST", `/members/${memberId}/void`, { since }),
   ).toMatchObject({ voided: 20 });
+});
+
+test("a run of voters who all say that they have voted is reported too", async () => {
+  const { campaign, caller } = await shift(Array(20).fill("talked"), 1, {
+    voted: "Yes",
+  });
+  expect(await noticesOf(campaign, caller)).toMatchObject([
+    { text: expect.stringContaining("remove voters, in 20 households") },
+  ]);
 });
 
 test.each([

@@ -14,11 +14,11 @@ const MOST_READ = 5_000;
 
 // Pace goes by when each was captured, so a backlog from offline is no rush.
 const ATTEMPTS = `
-  select captured_at as "capturedAt", outcome, synced_at > $4 as "isFresh",
+  select captured_at as "capturedAt", outcome, effects -> 'saysVoted' as "saysVoted", synced_at > $4 as "isFresh",
     coalesce(phone_dialled, home.building_key, voter_id::text) as stop,
     coalesce(phone_dialled, home.building_key || ' ' || coalesce(home.unit, ''), voter_id::text) as household
   from (select * from (
-          select captured_at, synced_at, outcome, phone_dialled, voter_id, stands from attempt
+          select captured_at, synced_at, outcome, effects, phone_dialled, voter_id, stands from attempt
           where campaign_id = $1 and member_id = $2 offset 0) own
         where stands and synced_at > $3 order by captured_at desc limit ${MOST_READ}) a
   left join lateral (
