@@ -24,6 +24,27 @@ test("a code-only volunteer can delete their account, and their calls stay witho
   expect(kept).toEqual([{ name: "Former member", user_id: null }]);
 });
 
+test.each([false, true])(
+  "the name also goes from a membership that was merged (and then removed: %s)",
+  async (isRemoved) => {
+    const campaign = await newCampaign();
+    const twin = await joinByCode(campaign, "Dana Example");
+    const kept = await joinByCode(campaign, "Dana Example");
+    await campaign.admin.trpc.members.merge.mutate({
+      id: kept.memberId,
+      twinId: twin.memberId,
+    });
+    if (isRemoved)
+      await campaign.admin.ok("DELETE", `/members/${kept.memberId}`);
+    await kept.ok("DELETE", "/me");
+    expect(
+      await campaign.transact(({ sql }) =>
+        sql("select display_name as name from member where role = 'volunteer'"),
+      ),
+    ).toEqual(Array(2).fill({ name: "Former member" }));
+  },
+);
+
 test("the last admin of a team is refused, and leaves none of their other campaigns either", async () => {
   const [led, helped] = [await newCampaign(), await newCampaign()];
   await led.addMember();

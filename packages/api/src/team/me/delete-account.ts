@@ -1,6 +1,7 @@
-import { eq } from "drizzle-orm";
+import { eq, or } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
+import { ofCampaign } from "@field/db";
 import { user } from "@field/db/schema/team/accounts";
 import { member } from "@field/db/schema/team/campaigns";
 
@@ -13,8 +14,8 @@ import { revokeGrants } from "../auth/providers";
 import { eraseCampaign } from "../campaign-data/erase-campaign";
 import { readCampaign } from "../campaigns/read-campaign";
 import { othersOnTeam } from "../members/manage-members";
+import { removalsOf } from "../members/removals";
 import { retireMember } from "../members/retire-member";
-import { isThisMember } from "../members/team";
 
 /** Deletes the account, its name and its photos. The calls and doors that it logged stay with their campaigns. */
 export async function deleteAccount(
@@ -32,15 +33,30 @@ export async function deleteAccount(
     await eraseCampaign(services, each.campaignId, async (scope) => {
       if (await isLastMember(scope, each.id, mayErase)) return true;
       await retireMember(scope, each.id);
-      await scope.db
-        .update(member)
-        .set({ displayName: "Former member" })
-        .where(isThisMember(scope, each.id));
+      await forgetName(scope, each.id);
       await recordAction(scope, each.id, "deletion", "Deleted their account");
       return false;
     });
+  for (const { campaignId, memberId } of await removalsOf(services, id))
+    await transactIn(
+      services,
+      campaignId,
+    )((scope) => forgetName(scope, memberId));
   await revokeGrants(services, id);
   await services.database.db.delete(user).where(eq(user.id, id));
+}
+
+async function forgetName(scope: CampaignScope, id: string): Promise<void> {
+  await scope.db
+    .update(member)
+    .set({ displayName: "Former member" })
+    .where(
+      ofCampaign(
+        scope,
+        member,
+        or(eq(member.id, id), eq(member.mergedInto, id)),
+      ),
+    );
 }
 
 /** Refuses to leave a team with no admin, or to erase a campaign unasked. */
