@@ -16,9 +16,9 @@ export {
   voidsAwaiting,
   type VoidStep,
 } from "./attempts/void-reach";
-export { votersDueFollowUp } from "./follow-ups/read-feed";
+export { isBlocked } from "./do-not-call/is-blocked";
 export { feedSource } from "./follow-ups/feed-source";
-export { feedCounts } from "./follow-ups/read-feed";
+export { feedCounts, votersDueFollowUp } from "./follow-ups/read-feed";
 export { loadScript, loadScriptVersions } from "./scripts/load-script";
 export { createScript } from "./scripts/save-script";
 export { watchMember } from "./warnings/watch-members";

@@ -43,7 +43,12 @@ export {
   type Member,
   setRole,
 } from "./members/team";
-export { notify, notifyAdmins, notifyRole } from "./notices/notify";
+export {
+  notify,
+  notifyAdmins,
+  notifyRole,
+  recallNotice,
+} from "./notices/notify";
 export { loggedSince } from "./assignments/logged-since";
 export type { Arrival } from "./events";
 export { linkReach } from "./invites/invite-link";

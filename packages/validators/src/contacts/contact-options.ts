@@ -24,4 +24,3 @@ export const DO_NOT_CALL_LIMITS = {
 } as const;
 
 export const DO_NOT_CALL_SOURCES = ["call", "admin", "file"] as const;
-export type DoNotCallSource = (typeof DO_NOT_CALL_SOURCES)[number];

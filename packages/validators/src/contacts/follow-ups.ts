@@ -70,7 +70,7 @@ export const followUpSchema = z.object({
   lastName: z.string(),
   precinct: z.string().nullable(),
   phone: z.string().nullable(),
-  /** The number is on the do-not-call list. */
+  /** The number is on the do-not-call list, or the voter asked for no calls. */
   isBlocked: z.boolean(),
   address: z.string(),
   dueOn: z.string(),
@@ -114,7 +114,7 @@ export type FollowUpList = z.infer<typeof followUpListSchema>;
 
 export const followUpListQuerySchema = z
   .object({
-    /** Only one's own, which is all that members other than admins get. */
+    /** Only one's own open ones, which is all that members other than admins get. */
     mine: z.boolean().optional(),
     offset: z.int().min(0).max(10_000_000).default(0),
   })

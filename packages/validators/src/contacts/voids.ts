@@ -7,7 +7,6 @@ export const memberResultsSchema = z.object({
   id,
   since: z.iso.datetime({ offset: true }).nullish(),
 });
-export type MemberResults = z.infer<typeof memberResultsSchema>;
 
 /** A call's, a door's or a signature's. */
 export const resultIdSchema = z.object({ id });

@@ -110,7 +110,6 @@ export const IMPORT_STATUSES = [
   "undoing",
   "undone",
 ] as const;
-export type ImportStatus = (typeof IMPORT_STATUSES)[number];
 
 export const EMPTY_TALLY = {
   created: 0,

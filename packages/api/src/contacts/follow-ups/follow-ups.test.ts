@@ -183,6 +183,7 @@ describe("a follow-up's owner", () => {
       (await owner.request("POST", `/follow-ups/${id}/invite`, {})).status,
     ).toBe(403);
     expect(await patch(id, { done: true })).toBe(200);
+    expect((await owner.ok("GET", "/follow-ups")).followUps).toEqual([]);
     expect(await all()).toMatchObject([
       { id: other, done: false },
       { id, done: true },
@@ -216,14 +217,43 @@ describe("a follow-up's owner", () => {
     await expect(invite()).rejects.toThrow("Ask an admin");
   });
 
+  it("is warned off a voter who has since asked for no calls on another number, and so is finance", async () => {
+    const { bank, owner, id, all } = await ownedFollowUp("wants_to_give");
+    const { admin, transact } = bank.campaign;
+    const { donorId } = await owner.trpc.followUps.refer.mutate({ id });
+    const seen = async () => {
+      const block = await admin.request("POST", "/call-blocks", {
+        start: "2026-10-05T19:00:00Z",
+        end: "2026-10-05T21:00:00Z",
+        from: { listId: await bank.campaign.addList([bank.voters[0]]) },
+      });
+      return [
+        (await all())[0].isBlocked,
+        (await admin.ok("GET", `/donors/${donorId}`)).doNotCall,
+        block.status,
+      ];
+    };
+    const asked = await bank.log(0, { outcome: "do_not_call" });
+    for (const moved of [
+      "attempt set phone_dialled = $2 where outcome = 'do_not_call' and",
+      "do_not_call set phone = $2 where",
+    ])
+      await transact(({ sql, campaignId }) =>
+        sql(`update ${moved} campaign_id = $1`, [campaignId, "+18505550199"]),
+      );
+    expect(await seen()).toEqual([true, true, 400]);
+    await admin.ok("POST", `/results/${asked}/void`, {});
+    expect(await seen()).toEqual([false, false, 200]);
+  });
+
   it("makes one prospect of a voter who wants to give, and finance is told", async () => {
     const { bank, owner, id, all } = await ownedFollowUp("wants_to_give");
     const finance = await bank.campaign.addMember("finance");
     const { donorId } = await owner.trpc.followUps.refer.mutate({ id });
+    await owner.trpc.followUps.refer.mutate({ id });
     expect((await finance.ok("GET", "/notices")).notices).toMatchObject([
       { path: `/donors/${donorId}` },
     ]);
-    await owner.trpc.followUps.refer.mutate({ id });
     expect((await finance.ok("GET", "/donors")).donors).toMatchObject([
       { id: donorId },
     ]);

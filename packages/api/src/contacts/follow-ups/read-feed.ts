@@ -12,6 +12,7 @@ import type {
 import { OUTCOME_WORDS } from "@field/validators/platform/outcomes";
 
 import { refuse } from "../../platform/errors";
+import { isBlocked } from "../do-not-call/is-blocked";
 import { FEED } from "./feed-source";
 import type { FeedSource } from "./feed-source";
 
@@ -29,8 +30,8 @@ const COLUMNS = `
   a.captured_at as "capturedAt", a.channel, a.outcome, a.support, a.quality_reasons as reasons, a.notes, a.language,
   ${nameOf("a.member_id")} as "callerName", a.voter_id as "voterId", v.first_name as "firstName",
   v.last_name as "lastName", v.precinct, concat_ws(' ', v.address, v.unit) as address, coalesce(a.phone_dialled, v.phone) as phone,
-  exists (select from do_not_call where campaign_id = $1 and phone = coalesce(a.phone_dialled, v.phone) offset 0) as "isBlocked",
   ${dueOn("v.time_zone")}::text as "dueOn",
+  ${isBlocked("coalesce(a.phone_dialled, v.phone)", "a.voter_id")} as "isBlocked",
   f.owner_id as "ownerId", ${nameOf("f.owner_id")} as "ownerName", f.done_at is not null as done`;
 
 function titleOf({

@@ -41,7 +41,7 @@ export const followUpsRouter = router({
       const seesAll = ctx.member.role === "admin" && !input.mine;
       const feed = await feedSource(
         ctx,
-        seesAll ? {} : { ownerId: ctx.member.id },
+        seesAll ? {} : { ownerId: ctx.member.id, status: "open" },
       );
       return ctx.transact((scope) => listFollowUps(scope, feed, input.offset));
     }),

@@ -1,10 +1,12 @@
-/** SQL: the number in this column is one that may be dialled. `$1` is the campaign. */
-export function isDialable(column: string): string {
-  return `${column} is not null and not exists (select from do_not_call b where b.campaign_id = $1 and b.phone = ${column})`;
+import { isBlocked } from "../../contacts";
+
+/** SQL: this number may be dialled for someone who is this voter, or no voter. `$1` is the campaign. */
+export function isDialable(phone: string, voterId: string): string {
+  return `${phone} is not null and not ${isBlocked(phone, voterId)}`;
 }
 
 /** SQL: the donor `d` may be called. */
-export const IS_CALLABLE = `d.contact_preference <> 'none' and ${isDialable("d.phone")}`;
+export const IS_CALLABLE = `d.contact_preference <> 'none' and ${isDialable("d.phone", "d.voter_id")}`;
 
 /** SQL: when the donor `d` is to be called back, if their latest call asked for that. */
 export const CALLBACK_AT =

@@ -31,7 +31,7 @@ interface KnownDonor {
 }
 
 const VOTERS = `
-  select v.id, v.first_name as "firstName", v.last_name as "lastName", v.phone, ${isDialable("v.phone")} as dialable
+  select v.id, v.first_name as "firstName", v.last_name as "lastName", v.phone, ${isDialable("v.phone", "v.id")} as dialable
   from voter v where v.campaign_id = $1 and v.ordinal = any($2) and v.active and v.departed is null
   order by v.support_score desc nulls last, v.ordinal`;
 

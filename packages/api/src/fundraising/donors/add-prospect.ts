@@ -5,7 +5,7 @@ import { donor } from "@field/db/schema/fundraising/donors";
 import { fullName } from "@field/rules/platform/name-case";
 import type { FollowUp } from "@field/validators/contacts/follow-ups";
 
-import { notifyRole } from "../../team";
+import { notifyRole, recallNotice } from "../../team";
 import { lockDonors } from "./ledger/lock-donors";
 import { matchDonors } from "./ledger/match-donors";
 
@@ -27,9 +27,11 @@ export async function addProspect(
     : await matchDonors(locked, [
         { name: fullName(prospect), email: null, phone, voterId },
       ]);
-  await notifyRole(scope, "finance", {
+  const notice = {
     text: "A voter wants to give",
     path: `/donors/${match!.donorId}`,
-  });
+  };
+  await recallNotice(scope, notice);
+  await notifyRole(scope, "finance", notice);
   return match!.donorId;
 }

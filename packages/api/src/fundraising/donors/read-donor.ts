@@ -9,11 +9,11 @@ import {
   donor,
   donorAlias,
 } from "@field/db/schema/fundraising/donors";
-import { doNotCall } from "@field/db/schema/phone/banks";
 import { capacityBand } from "@field/rules/fundraising/capacity-band";
 import { toDollars } from "@field/rules/fundraising/money";
 import type { Donor, DonorDetail } from "@field/validators/fundraising/donors";
 
+import { isBlocked } from "../../contacts";
 import { found } from "../../platform/errors";
 
 export type DonorRow = typeof donor.$inferSelect;
@@ -89,18 +89,15 @@ export async function readDonor(
       and(eq(donorAlias.campaignId, campaignId), eq(donorAlias.donorId, id)),
     )
     .orderBy(donorAlias.name);
-  const blocks = await db.$count(
-    doNotCall,
-    and(
-      eq(doNotCall.campaignId, campaignId),
-      eq(doNotCall.phone, row.phone ?? ""),
-    ),
+  const [number] = await scope.sql<{ isBlocked: boolean }>(
+    `select ${isBlocked("$2", "$3")} as "isBlocked"`,
+    [campaignId, row.phone, row.voterId],
   );
   return {
     ...toDonor({ ...row, aliases }),
     campaignId,
     aliases,
-    doNotCall: blocks > 0,
+    doNotCall: number!.isBlocked,
     gifts: gifts.map((gift) => ({
       id: gift.id,
       donorId: id,

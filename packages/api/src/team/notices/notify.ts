@@ -67,3 +67,19 @@ export async function forgetNotices(
       and(eq(notice.campaignId, campaignId), eq(notice.memberId, memberId)),
     );
 }
+
+/** Takes this notice from whoever has it, so that sending it again makes no second one. */
+export async function recallNotice(
+  { db, campaignId }: CampaignScope,
+  { text, path }: Notice,
+): Promise<void> {
+  await db
+    .delete(notice)
+    .where(
+      and(
+        eq(notice.campaignId, campaignId),
+        eq(notice.text, text),
+        eq(notice.path, path),
+      ),
+    );
+}
