@@ -24,6 +24,16 @@ function identities({ person: { name, email, phone } }: FileGift): Identity[] {
   return all.filter((identity) => identity !== null);
 }
 
+/** What a file that has one more row just like this one calls that row. */
+export function nextReference(sourceRef: string): string {
+  return sourceRef.replace(/\d+$/, (count) => String(Number(count) + 1));
+}
+
+/** The same for the references of equal rows. */
+export function likenessOf(sourceRef: string): string {
+  return sourceRef.replace(/\d+$/, "");
+}
+
 /** Names the gifts of one file whose rows have no ids. */
 export function fileReferences(): FileReferences {
   const counts = new Map<string, number>();

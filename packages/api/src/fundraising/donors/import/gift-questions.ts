@@ -2,7 +2,10 @@ import { eq, isNull } from "drizzle-orm";
 
 import { isAnyOf, ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { giftQuestion } from "@field/db/schema/fundraising/donor-imports";
+import {
+  giftQuestion,
+  removedGift,
+} from "@field/db/schema/fundraising/donor-imports";
 import { donation, donor } from "@field/db/schema/fundraising/donors";
 import { toDollars } from "@field/rules/fundraising/money";
 import { DONOR_LIMITS } from "@field/validators/fundraising/donor-options";
@@ -15,6 +18,8 @@ import { lockDonors } from "../ledger/lock-donors";
 import { recordGifts } from "../ledger/record-gifts";
 import type { IncomingGift } from "../ledger/record-gifts";
 import { correctGifts } from "./correct-gifts";
+import type { Correction } from "./correct-gifts";
+import { nextReference } from "./file-references";
 
 export async function readGiftQuestions(
   scope: CampaignScope,
@@ -75,14 +80,42 @@ export async function answerGiftQuestions(
     gift: row.gift as IncomingGift,
   }));
   if (answer === "same") return correctGifts(scope, rows);
-  await recordGifts(
-    scope,
-    // Its own reference may be the first gift's.
-    rows.map(({ gift, id }) => ({
-      ...gift,
-      sourceRef: `checked:${id}`,
+  const gifts: IncomingGift[] = [];
+  for (const row of rows)
+    gifts.push({
+      ...row.gift,
+      sourceRef: await referenceOfAnother(scope, row, gifts),
       earlierRefs: [],
-    })),
-    false,
+    });
+  await recordGifts(scope, gifts, false);
+}
+
+/** What a file with both gifts calls the second, so that such a file does not add it again. */
+async function referenceOfAnother(
+  scope: CampaignScope,
+  { gift, likeId }: Correction,
+  added: IncomingGift[],
+): Promise<string> {
+  const { db } = scope;
+  const isEqualRow = await db.$count(
+    donation,
+    ofCampaign(
+      scope,
+      donation,
+      eq(donation.id, likeId),
+      isAnyOf(donation.sourceRef, [
+        gift.sourceRef,
+        ...(gift.earlierRefs ?? []),
+      ]),
+    ),
   );
+  if (!isEqualRow) return gift.sourceRef;
+  const isIn = (table: typeof donation | typeof removedGift, ref: string) =>
+    db.$count(table, ofCampaign(scope, table, eq(table.sourceRef, ref)));
+  const isTaken = async (ref: string) =>
+    added.some(({ sourceRef }) => sourceRef === ref) ||
+    (await isIn(donation, ref)) + (await isIn(removedGift, ref)) > 0;
+  let ref = nextReference(gift.sourceRef);
+  while (await isTaken(ref)) ref = nextReference(ref);
+  return ref;
 }

@@ -24,9 +24,11 @@ import { whileCampaignLasts } from "../../../platform/while-campaign-lasts";
 import { recordAction } from "../../../team";
 import { lockDonors } from "../ledger/lock-donors";
 import { matchDonors } from "../ledger/match-donors";
+import type { IncomingGift } from "../ledger/record-gifts";
 import { recordInSlices } from "../ledger/record-in-slices";
 import { IS_FROM_FILE } from "../ledger/remove-donors";
 import { correctGifts } from "./correct-gifts";
+import { likenessOf } from "./file-references";
 import type { DonorFile } from "./read-donor-file";
 import { sortGifts } from "./sort-gifts";
 import type { FiledGift } from "./sort-gifts";
@@ -104,6 +106,29 @@ async function settledRefs(
   return new Set([...removed, ...asked].map(({ ref }) => ref));
 }
 
+/** A settled row also stands for the gift that it became, if it was added as another. */
+function withoutSettled(
+  settled: Set<string>,
+  gifts: IncomingGift[],
+  filed: FiledGift[],
+): [IncomingGift[], FiledGift[]] {
+  const [closed, open] = partition(gifts, ({ sourceRef }) =>
+    settled.has(sourceRef),
+  );
+  const openRefs = new Set(open.map(({ sourceRef }) => sourceRef));
+  const likenesses = new Set(
+    closed.map(({ sourceRef }) => likenessOf(sourceRef)),
+  );
+  return [
+    open,
+    filed.filter(
+      ({ sourceRef }) =>
+        openRefs.has(sourceRef) ||
+        !(settled.has(sourceRef) || likenesses.has(likenessOf(sourceRef))),
+    ),
+  ];
+}
+
 /** Returns how many donors it added. An import that changed nothing leaves nothing to undo. */
 async function closeImport(scope: CampaignScope, id: string): Promise<number> {
   const counts: number[] = [];
@@ -145,9 +170,10 @@ export async function importDonors(
   const settled = await transact((scope) => settledRefs(scope, name));
   const { fresh, repeats, corrections, questions } = sortGifts(
     name,
-    unnumbered.filter(({ sourceRef }) => !settled.has(sourceRef)),
-    (unnumbered.length ? await readFiledGifts(transact) : []).filter(
-      ({ sourceRef }) => !settled.has(sourceRef),
+    ...withoutSettled(
+      settled,
+      unnumbered,
+      unnumbered.length ? await readFiledGifts(transact) : [],
     ),
   );
 

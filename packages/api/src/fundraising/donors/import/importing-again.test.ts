@@ -139,3 +139,33 @@ test("merged donors keep both histories, a wish for no contact, and later gifts 
     contactPreference: "none",
   });
 });
+
+test("a gift that was added as another is not added again by a file that has both", async () => {
+  const { upload, totals, answer } = await finance();
+  const others = [BEN, "Cy Riddle,,,5,2026-03-14", "Di Sample,,,7,2026-03-14"];
+  const inApril = BEN.replace("-03-", "-04-");
+  await upload("gala.csv", ADA, ...others);
+  await upload("picnic.csv", ADA);
+  await upload("gala.csv", ADA, inApril, ...others.slice(1));
+  await answer("another");
+  const given = await totals();
+  expect(given.slice(0, 2)).toEqual(["Ada Fable 200.00", "Ben Mock 100.00"]);
+  expect(await upload("year.csv", ADA, ADA, inApril, ...others)).toMatchObject({
+    giftsAdded: 0,
+    giftsToCheck: 0,
+  });
+  expect(await totals()).toEqual(given);
+});
+
+test("undoing a corrected name keeps the gift, though its misspelled donor was merged away", async () => {
+  const { donors, upload, totals, undo, named } = await finance();
+  const inMay = "Ben Mock,,,20,2026-05-01";
+  await upload("gala.csv", ADA, BEN, inMay.replace("Ben", "Bne"));
+  await upload("gala.csv", ADA, BEN, inMay);
+  await donors.merge.mutate({
+    id: (await named("Ben")).id,
+    otherId: (await named("Bne")).id,
+  });
+  await undo();
+  expect(await totals()).toEqual(["Ada Fable 100.00", "Ben Mock 70.00"]);
+});

@@ -25,6 +25,7 @@ import { lockDonors } from "../ledger/lock-donors";
 import type { DonorScope } from "../ledger/lock-donors";
 import { recomputeTotals } from "../ledger/recompute-totals";
 import { removeDonors } from "../ledger/remove-donors";
+import { isDonor } from "../read-donor";
 
 const LISTED = 20;
 
@@ -92,6 +93,17 @@ async function restoreFields(scope: DonorScope, ids: string[]): Promise<void> {
       before,
       (_, field) => now?.[field] === after[field],
     );
+    // The gift's former donor may since have been merged away or deleted.
+    if (
+      restored.donorId &&
+      !(await scope.db.$count(
+        donor,
+        isDonor(scope, restored.donorId as string),
+      ))
+    ) {
+      delete restored.donorId;
+      delete restored.aliasId;
+    }
     if (!now || Object.keys(restored).length === 0) continue;
     await scope.db.update(table).set(restored).where(isIt);
     donorIds.push(now.donorId ?? rowId, before.donorId ?? now.donorId ?? rowId);
