@@ -4,7 +4,10 @@ import {
   templateScript,
 } from "@field/rules/assistant/assistant-drafts";
 import type { AssistantRequest } from "@field/rules/assistant/assistant-request";
-import { unreadWords } from "@field/rules/assistant/assistant-request";
+import {
+  readRequest,
+  unreadWords,
+} from "@field/rules/assistant/assistant-request";
 import { inLanguage, t } from "@field/rules/platform/translate";
 import type { AssistantReply } from "@field/validators/assistant/assistant";
 import { reportsFor } from "@field/validators/assistant/assistant-options";
@@ -25,6 +28,16 @@ const MESSAGE_FOLLOWS =
 
 const say = (text: string): AssistantReply => ({ text, actions: [] });
 const asWritten = (text: string): string => text;
+
+/** A phone bank named "Ballot chase" does not make a question about its calls one about ballots. */
+function reportMeant(asked: ReportName, { rest }: Limits): ReportName {
+  const unnamed = readRequest(rest);
+  return unnamed === "performance" ||
+    unnamed === "feedback" ||
+    unnamed === "turf"
+    ? unnamed
+    : asked;
+}
 
 /** A turf's own report counts its doors, but for everyone and all time. */
 function fittingReport(
@@ -56,17 +69,18 @@ export async function answerPlainly(
     return say(
       `${await worded(MESSAGE_FOLLOWS)}\n\n${templateMessage(question, await readCampaignName(reader))}`,
     );
-  if (!reportsFor(reader.member.role).includes(request))
+  const limits = await readLimits(reader, question);
+  const report = fittingReport(reportMeant(request, limits), limits);
+  if (!reportsFor(reader.member.role).includes(report))
     return say(
       await worded(
-        request === "goal"
+        report === "goal"
           ? /* i18n */ "The goal and ballots are for admins."
           : /* i18n */ "Fundraising figures are for finance directors and admins.",
       ),
     );
-  const limits = await readLimits(reader, question);
   const { facts } = await buildReport(
-    fittingReport(request, limits),
+    report,
     { ...reader, question, limits, name: asWritten, quote: asWritten },
     unreadWords(limits.rest),
   );

@@ -258,6 +258,33 @@ test("names and days in a question are honored", async () => {
   expect(await toldIn("UTC", question)).toMatch(/logged no calls/);
 });
 
+test("a name is not taken for a month, a subject or a namesake", async () => {
+  const { admin, wren, addMember, transact } = await busyCampaign();
+  const rename = (table, column, from, to) =>
+    transact(({ sql, campaignId }) =>
+      sql(
+        `update ${table} set ${column} = $3 where campaign_id = $1 and ${column} = $2`,
+        [campaignId, from, to],
+      ),
+    );
+  await rename("member", "display_name", "Wren Walker", "Dr. April Fable");
+  await rename("turf", "name", "Riverside", "Ballot chase");
+  expect(await told(admin, "How many doors has April knocked?")).toMatch(
+    /^Dr. April Fable has logged 2 door results/,
+  );
+  expect(await told(admin, "How many calls were made in April?")).toMatch(
+    /^For Apr 1/,
+  );
+  for (const asker of [admin, wren])
+    expect(
+      await told(asker, "How many doors were knocked in Ballot chase?"),
+    ).toMatch(/^Ballot chase has 2 of 4 doors/);
+  await addMember("volunteer", "April Mock");
+  expect(await told(admin, "How many doors has April Fable knocked?")).toMatch(
+    /^Dr. April Fable has logged 2/,
+  );
+});
+
 test("it names the part of a question that it could not use", async () => {
   const { admin, wren } = await busyCampaign();
   for (const [member, question, part] of [

@@ -8,6 +8,7 @@ import {
   isAboutSelf,
   unreadWords,
 } from "@field/rules/assistant/assistant-request";
+import { withoutTitles } from "@field/rules/team/given-name";
 
 import { visibleTurfs } from "../doors";
 import { campaignTimeZone } from "../team";
@@ -44,6 +45,15 @@ type Spelling = [
 
 const unaccented = (text: string): string =>
   text.normalize("NFD").replace(/\p{M}/gu, "");
+
+/** The words that stand where a person would: "has April made", but not "by April 3". */
+const doersIn = (question: string): string[] =>
+  Array.from(
+    question
+      .toLowerCase()
+      .matchAll(/\b(?:has|did|does|is|by) (\w+)\b(?! \d)|\b(\w+)['’]s\b/g),
+    ([, doer, owner]) => doer ?? owner!,
+  );
 
 export async function readLimits(
   reader: Reader,
@@ -100,17 +110,25 @@ export async function readLimits(
       wholeNames[kind].map((named): Spelling => [kind, named, named.name]),
     ),
   );
+  find(
+    members.flatMap((named): Spelling[] => {
+      const name = withoutTitles(named.name);
+      return name.includes(" ") ? [["members", named, name]] : [];
+    }),
+  );
+  const nameParts = members.flatMap((named) =>
+    named.name.split(" ").map((word): Spelling => ["members", named, word]),
+  );
+  // Before the days, since "April" may be either.
+  const doers = doersIn(limits.rest);
+  find(nameParts.filter(([, , word]) => doers.includes(word.toLowerCase())));
   limits.period = readPeriod(
     limits.rest,
     reader.services.now(),
     limits.timeZone,
   );
   if (limits.period) take("period", limits.period.words);
-  find(
-    members.flatMap((named) =>
-      named.name.split(" ").map((word): Spelling => ["members", named, word]),
-    ),
-  );
+  find(nameParts);
   if (isAboutSelf(limits.rest))
     limits.members.push(...members.filter(({ id }) => id === reader.member.id));
   return limits;
