@@ -6,7 +6,7 @@ import { assignee } from "@field/db/schema/team/assignments";
 import { naturalOrder } from "@field/rules/platform/natural-order";
 
 import type { AssignmentProvider } from "../team";
-import { dispatchedTo, lockTurf } from "./find-turfs";
+import { dispatchedTo, findTurfs, lockTurf } from "./find-turfs";
 import { surveyTurf, surveyTurfs } from "./survey-turfs";
 
 export const turfProvider: AssignmentProvider = {
@@ -39,6 +39,13 @@ export const turfProvider: AssignmentProvider = {
         name: dispatchedAt ? name : `${name} (draft)`,
       }))
       .sort((a, b) => naturalOrder.compare(a.name, b.name));
+  },
+
+  async finished(scope, ids) {
+    const turfs = await findTurfs(scope, isAnyOf(turf.id, ids));
+    return (await surveyTurfs(scope, turfs)).flatMap(({ summary }) =>
+      summary.status === "complete" ? summary.id : [],
+    );
   },
 
   /** One unfinished turf each, spread evenly over the pool. */

@@ -18,6 +18,8 @@ export interface AssignmentProvider {
   open(scope: CampaignScope): Promise<Omit<OpenWork, "kind">[]>;
   /** Which of an invite's open assignments of this kind a newcomer gets. Left out: all of them. */
   pickForNewcomer?(scope: CampaignScope, ids: string[]): Promise<string[]>;
+  /** Which of these open assignments have nothing left to do. Left out: none. */
+  finished?(scope: CampaignScope, ids: string[]): Promise<string[]>;
   /** Frees whatever a member who is being removed holds. */
   release?(scope: CampaignScope, memberId: string): Promise<void>;
 }

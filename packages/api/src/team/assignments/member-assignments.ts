@@ -28,6 +28,32 @@ export async function openWork(scope: CampaignScope): Promise<OpenWork[]> {
   return work;
 }
 
+/** The open work that an invite carries. */
+export function workOfInvite<Work extends OpenWork>(
+  { assignmentIds }: { assignmentIds: string[] | null },
+  open: Work[],
+): Work[] {
+  return open.filter(
+    ({ id, kind, onlyAssignees }) =>
+      assignmentIds?.includes(id) ?? (kind === "phone" && !onlyAssignees),
+  );
+}
+
+export async function withoutFinished<Work extends OpenWork>(
+  scope: CampaignScope,
+  work: Work[],
+): Promise<Work[]> {
+  const finished: string[] = [];
+  for (const provider of assignmentProviders) {
+    const ids = work.flatMap(({ id, kind }) =>
+      kind === provider.kind ? id : [],
+    );
+    if (ids.length && provider.finished)
+      finished.push(...(await provider.finished(scope, ids)));
+  }
+  return work.filter(({ id }) => !finished.includes(id));
+}
+
 /** Gives a newcomer the assignments that their invite names. Any that closed since are passed over. */
 export async function giveWork(
   scope: CampaignScope,

@@ -10,7 +10,7 @@ import type {
 } from "@field/validators/team/invites";
 
 import type { Services } from "../../platform/services";
-import { openWork } from "../assignments/member-assignments";
+import { openWork, workOfInvite } from "../assignments/member-assignments";
 import { cameBack, firstWorkAt } from "../members/logged-work";
 import { findShifts } from "../shifts/shift-rows";
 import type { Invite } from "./create-invite";
@@ -57,29 +57,29 @@ export async function listInvites(
       code: row.code ?? personalCode(services.secretKey, row.id),
     }),
     status: inviteStatus(row, scope.now),
-    joined: row.uses,
+    joined: row.uses - (figures.get(row.id)?.twins ?? 0),
     started: figures.get(row.id)?.started ?? 0,
     cameBack: figures.get(row.id)?.cameBack ?? 0,
     shiftName: shifts.find(({ inviteId }) => inviteId === row.id)?.name ?? null,
     medianSeconds: figures.get(row.id)?.medianSeconds ?? null,
     everyPhoneBank: row.assignmentIds === null,
-    work: open
-      .filter(
-        ({ id, kind }) => row.assignmentIds?.includes(id) ?? kind === "phone",
-      )
-      .map(({ name }) => name),
+    work: workOfInvite(row, open).map(({ name }) => name),
   }));
 }
 
+/** `twins` were merged into someone who used the same invite. */
+type Figures = InviteFigures & { id: string; twins: number };
+
 async function figuresByInvite(
   scope: CampaignScope,
-): Promise<Map<string, InviteFigures>> {
-  const rows = await scope.sql<InviteFigures & { id: string }>(
-    `select u.invite_id as id,
+): Promise<Map<string, Figures>> {
+  const rows = await scope.sql<Figures>(
+    `select u.invite_id as id, count(m.merged_into) as twins,
             count(${firstWorkAt("u.member_id")}) as started,
             count(*) filter (where ${cameBack("u.member_id")}) as "cameBack",
             percentile_cont(0.5) within group (order by u.seconds_taken) as "medianSeconds"
-     from invite_use u where u.campaign_id = $1 group by u.campaign_id, u.invite_id`,
+     from invite_use u join member m on m.campaign_id = u.campaign_id and m.id = u.member_id
+     where u.campaign_id = $1 group by u.campaign_id, u.invite_id`,
     [scope.campaignId],
   );
   return new Map(rows.map((row) => [row.id, row]));

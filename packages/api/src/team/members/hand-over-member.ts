@@ -1,5 +1,6 @@
 import { eq, getTableColumns, notInArray, or, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { union } from "es-toolkit";
 
 import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
@@ -131,7 +132,9 @@ async function mergeMembers(
     .update(member)
     .set({
       joinsEveryPhoneBank,
-      languages: kept.languages ?? twin.languages,
+      languages: kept.languages
+        ? union(kept.languages, twin.languages ?? [])
+        : twin.languages,
       mobile: kept.mobile ?? twin.mobile,
       contactEmail: kept.contactEmail ?? twin.contactEmail,
       contactAskedAt: kept.contactAskedAt ?? twin.contactAskedAt,

@@ -11,6 +11,8 @@ test("someone who joins again is pointed out, and gets their history only when a
   await callAt("2030-03-05T18:10-06:00", old);
   server.setClock("2030-03-08T12:00Z");
   const again = await join("ana ruiz");
+  await old.ok("PATCH", "/me", { languages: ["en", "vi"] });
+  await again.ok("PATCH", "/me", { languages: ["es"] });
   const history = async () =>
     (await again.ok("GET", `/phone-assignments/${bank.id}/recent`)).calls;
   expect(await history()).toEqual([]);
@@ -23,13 +25,23 @@ test("someone who joins again is pointed out, and gets their history only when a
   expect(await admin.ok("GET", "/members")).toMatchObject({
     twins: [],
     members: [
-      { mobile: "+18505550142", shiftsKept: 1, shiftsAhead: 1 },
+      {
+        mobile: "+18505550142",
+        shiftsKept: 1,
+        shiftsAhead: 1,
+        languages: ["es", "en", "vi"],
+      },
       { role: "admin" },
     ],
   });
   expect((await admin.ok("GET", `/shifts/${id}`)).people).toMatchObject([
     { memberId: again.memberId, came: true },
   ]);
+  const { invites } = await admin.ok("GET", "/invites");
+  expect(invites.find(({ shiftName }) => shiftName)).toMatchObject({
+    joined: 1,
+    started: 1,
+  });
 });
 
 test("a namesake cannot be given a member who signs in, and two people can be told apart", async () => {

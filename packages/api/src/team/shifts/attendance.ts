@@ -7,11 +7,11 @@ import { inviteStatus } from "@field/rules/team/invite-status";
 import type { ListedShift, ShiftDetail } from "@field/validators/team/shifts";
 
 import type { Services } from "../../platform/services";
-import { openWork } from "../assignments/member-assignments";
+import { openWork, workOfInvite } from "../assignments/member-assignments";
 import { linkReach, linkTo } from "../invites/invite-link";
 import { shareInvite } from "../invites/list-invites";
 import { cameToShift, DURING_SHIFT } from "../members/logged-work";
-import { findShifts, loadShift, toShift, workOfShift } from "./shift-rows";
+import { findShifts, loadShift, toShift } from "./shift-rows";
 import type { ShiftRow } from "./shift-rows";
 
 const TURNOUT = `
@@ -45,7 +45,7 @@ export async function listShifts(
   const open = await openWork(scope);
   const isForAnyone = (row: ShiftRow): boolean =>
     inviteStatus(row.invite, scope.now) === "open" &&
-    !workOfShift(row, open).some(({ onlyAssignees }) => onlyAssignees);
+    !workOfInvite(row.invite, open).some(({ onlyAssignees }) => onlyAssignees);
   return (await findShifts(scope)).map((row) => ({
     ...toShift(row),
     isOver: row.endsAt <= scope.now,
@@ -78,7 +78,9 @@ export async function readShift(
     isOver: row.endsAt <= scope.now,
     laterWeeks: later.length,
     assignmentIds: invite.assignmentIds,
-    work: workOfShift(row, await openWork(scope)).map(({ name }) => name),
+    work: workOfInvite(row.invite, await openWork(scope)).map(
+      ({ name }) => name,
+    ),
     invite: {
       ...shareInvite(services, invite),
       status: inviteStatus(invite, scope.now),

@@ -6,9 +6,10 @@ import type { RawReply } from "../../platform/context";
 import { fileDownload } from "../../platform/files/downloads";
 import type { Membership } from "../../platform/identify";
 import type { Services } from "../../platform/services";
+import { workOfInvite } from "../assignments/member-assignments";
 import { readCampaign } from "../campaigns/read-campaign";
 import { linkTo } from "../invites/invite-link";
-import { loadShift, workOfShift } from "./shift-rows";
+import { loadShift } from "./shift-rows";
 import type { ShiftRow } from "./shift-rows";
 import { isBarred, workAsSeenBy } from "./sign-ups";
 
@@ -21,7 +22,7 @@ export async function linkFor(
   row: ShiftRow,
   { id, role }: Reader,
 ): Promise<string> {
-  const work = workOfShift(row, await workAsSeenBy(scope, id));
+  const work = workOfInvite(row.invite, await workAsSeenBy(scope, id));
   return role !== "admin" && work.some(isBarred)
     ? `${services.settings.PUBLIC_URL}/app`
     : linkTo(services, row.invite.code);

@@ -5,7 +5,6 @@ import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { invite } from "@field/db/schema/team/invites";
 import { shift } from "@field/db/schema/team/shifts";
-import type { OpenWork } from "@field/validators/team/assignments";
 import type { Shift } from "@field/validators/team/invites";
 
 import { found, refuse } from "../../platform/errors";
@@ -66,14 +65,4 @@ export function toShift({
     start: startsAt.toISOString(),
     end: endsAt.toISOString(),
   };
-}
-
-export function workOfShift<Work extends OpenWork>(
-  { invite: { assignmentIds } }: ShiftRow,
-  open: Work[],
-): Work[] {
-  return open.filter(
-    ({ id, kind, onlyAssignees }) =>
-      assignmentIds?.includes(id) ?? (kind === "phone" && !onlyAssignees),
-  );
 }

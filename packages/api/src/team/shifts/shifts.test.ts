@@ -1,7 +1,7 @@
 import ICAL from "ical.js";
 import { expect, test } from "vitest";
 
-import { callerFor, joinByCode, weeklyShift } from "../../testing";
+import { callerFor, joinByCode, newCanvass, weeklyShift } from "../../testing";
 
 const signedUp = async (member) =>
   (await member.ok("GET", "/me/shifts")).shifts.map((one) => one.signedUp);
@@ -152,8 +152,46 @@ test("only its link opens a shift whose phone bank is for chosen callers", async
   await admin.trpc.phone.update.mutate({ id: bank.id, onlyAssignees: true });
   const outsider = await joinByCode(bank.campaign);
   expect((await admin.ok("GET", "/shifts")).shifts[0].openUrl).toBeNull();
+  const { invites } = await admin.ok("GET", "/invites");
+  expect(invites.find(({ everyPhoneBank }) => everyPhoneBank).work).toEqual([]);
   expect(await signedUp(outsider)).toEqual([]);
   expect((await outsider.request("PUT", `/me/shifts/${id}`)).status).toBe(403);
   expect(JSON.stringify(await readCalendar(outsider, id))).not.toContain(code);
   expect(await signedUp(await join("Ana"))).toEqual([true, false, false]);
 });
+
+test.each(["before", "after"])(
+  "a weekly canvass gives a new turf to someone who signed up %s finishing last week's",
+  async (when) => {
+    const { id, url, weekIds, admin, server, bank, join } = await weeklyShift();
+    const turfs = [
+      await newCanvass(bank.campaign, 1),
+      await newCanvass(bank.campaign, 1),
+    ];
+    const { name, start, end } = await admin.ok("GET", `/shifts/${id}`);
+    await admin.ok("PUT", `/shifts/${id}`, {
+      name,
+      start,
+      end,
+      assignmentIds: turfs.map((turf) => turf.id),
+    });
+    const ana = await join("Ana");
+    const path = async () =>
+      (await ana.ok("POST", "/join/look-up", { code: url })).work?.path;
+    const signUp = () => ana.ok("PUT", `/me/shifts/${weekIds[1]}`);
+
+    server.setClock("2030-03-05T18:10-06:00");
+    if (when === "before") await signUp();
+    if ((await path()) !== `/canvass/${turfs[0].id}`) turfs.reverse();
+    expect(await path()).toBe(`/canvass/${turfs[0].id}`);
+    await turfs[0].knock(0, "talked", {}, ana);
+    if (when === "after") await signUp();
+
+    server.setClock("2030-03-12T18:00-05:00");
+    if (when === "before") {
+      expect(await path()).toBeUndefined();
+      await ana.ok("POST", "/join", { code: url });
+    }
+    expect(await path()).toBe(`/canvass/${turfs[1].id}`);
+  },
+);

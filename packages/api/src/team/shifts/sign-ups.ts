@@ -16,14 +16,14 @@ import type { OfferedShift } from "@field/validators/team/shifts";
 import type { RequestContext } from "../../platform/context";
 import { refuse } from "../../platform/errors";
 import { changed, changedIn, rooms } from "../../platform/live";
-import { giveWork, openWork } from "../assignments/member-assignments";
-import { isThisMember, lockTeam } from "../members/team";
 import {
-  findShifts,
-  loadComingShift,
-  toShift,
-  workOfShift,
-} from "./shift-rows";
+  giveWork,
+  openWork,
+  withoutFinished,
+  workOfInvite,
+} from "../assignments/member-assignments";
+import { isThisMember, lockTeam } from "../members/team";
+import { findShifts, loadComingShift, toShift } from "./shift-rows";
 import type { ShiftRow } from "./shift-rows";
 
 const MOST_OFFERED = 12;
@@ -64,8 +64,14 @@ export async function workAsSeenBy(
 export const isBarred = ({ onlyAssignees, isHeld }: Work): boolean =>
   Boolean(onlyAssignees) && !isHeld;
 
+const stillHeld = (scope: CampaignScope, work: Work[]): Promise<Work[]> =>
+  withoutFinished(
+    scope,
+    work.filter(({ isHeld }) => isHeld),
+  );
+
 function isOpenTo(row: ShiftRow, open: Work[]): boolean {
-  const work = workOfShift(row, open);
+  const work = workOfInvite(row.invite, open);
   return !work.length || !work.every(isBarred);
 }
 
@@ -117,7 +123,7 @@ export async function withdraw(
   await dropSignUps(scope, memberId, [id]);
 }
 
-/** Someone who holds one of its turfs gets no second, however often they sign up. */
+/** Someone who holds one of its turfs gets no second until that is finished. */
 export async function giveShiftWork(
   scope: CampaignScope,
   row: ShiftRow,
@@ -130,8 +136,10 @@ export async function giveShiftWork(
       .where(isThisMember(scope, memberId));
     return changedIn(scope, rooms.member(memberId), "assignments");
   }
-  const work = workOfShift(row, await workAsSeenBy(scope, memberId));
-  const hasTurf = work.some(({ kind, isHeld }) => kind === "canvass" && isHeld);
+  const work = workOfInvite(row.invite, await workAsSeenBy(scope, memberId));
+  const hasTurf = (await stillHeld(scope, work)).some(
+    ({ kind }) => kind === "canvass",
+  );
   await giveWork(
     scope,
     memberId,
@@ -178,13 +186,28 @@ export async function shiftOfInvite(
   return { ...row, signedUp: mine.has(row.id) };
 }
 
+/** They have finished the turf that they held, perhaps since signing up. */
+async function needsNextTurf(
+  scope: CampaignScope,
+  row: ShiftRow,
+  memberId: string,
+): Promise<boolean> {
+  const turfs = workOfInvite(
+    row.invite,
+    await workAsSeenBy(scope, memberId),
+  ).filter(({ kind, isHeld }) => kind === "canvass" && isHeld);
+  return turfs.length > 0 && !(await stillHeld(scope, turfs)).length;
+}
+
 export async function signUpByLink(
   scope: CampaignScope,
   inviteId: string,
   signer: Signer,
 ): Promise<void> {
   const row = await shiftOfInvite(scope, inviteId, signer.memberId);
-  if (!row || row.signedUp) return;
+  if (!row) return;
+  if (row.signedUp && !(await needsNextTurf(scope, row, signer.memberId)))
+    return;
   await addSignUp(scope, row, signer);
   await giveShiftWork(scope, row, signer.memberId);
 }
@@ -195,11 +218,12 @@ export async function pathOnTheDay(
   row: ShiftRow,
   memberId: string,
 ): Promise<string | undefined> {
-  if (!isToday(row, scope.now)) return undefined;
-  const [only, another] = workOfShift(
-    row,
-    await workAsSeenBy(scope, memberId),
-  ).filter(({ isHeld }) => isHeld || row.invite.assignmentIds === null);
+  // A look-up changes nothing, so the next turf comes by joining again.
+  if (!isToday(row, scope.now) || (await needsNextTurf(scope, row, memberId)))
+    return undefined;
+  const work = workOfInvite(row.invite, await workAsSeenBy(scope, memberId));
+  const [only, another] =
+    row.invite.assignmentIds === null ? work : await stillHeld(scope, work);
   return only && !another ? workPath(only) : "/";
 }
 
