@@ -43,6 +43,7 @@ import { settleVoidsChore } from "./overview/voids/settle-void";
 import {
   matchCorrectedSigner,
   matchImportedSigners,
+  unmatchSigners,
 } from "./petitions/match-signatures";
 import { petitionProvider } from "./petitions/petition-provider";
 import { mergeSignatures } from "./petitions/rejudge-signatures";
@@ -91,6 +92,7 @@ import {
   votersDeleted,
   votersMerged,
   votersPlaced,
+  votersUndone,
 } from "./voters/events";
 import { abandonedUploadsChore, importJob } from "./voters/imports/import-job";
 import { undoImportJob } from "./voters/imports/undoing/undo-import";
@@ -106,6 +108,7 @@ votersChanged.listen(followVoters);
 votersDeleted.listen(dropFromLists);
 votersPlaced.listen(fillNewPrecincts);
 votersPlaced.listen(matchImportedSigners);
+votersUndone.listen(unmatchSigners);
 voterCorrected.listen(matchCorrectedSigner);
 voterMoving.listen(areasOfHome);
 electionChanged.listen(remarkSaysVoted);

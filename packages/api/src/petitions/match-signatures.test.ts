@@ -5,6 +5,7 @@ import {
   newCampaign,
   newPetitionDrive,
   SIGNERS,
+  undoImport,
 } from "../testing";
 
 const { ada, ben } = SIGNERS;
@@ -40,6 +41,18 @@ test("signatures count, once, when their voter is imported", async () => {
   await sign(dee);
   await importVoterFile(admin, DEE_FILE);
   expect(await counts()).toMatchObject({ valid: 1, duplicate: 1, invalid: 0 });
+});
+
+test("undoing an import takes back the signatures that it made valid, unless their voter has signed since", async () => {
+  const { admin, sign, counts } = await reviewed();
+  await sign(dee);
+  await undoImport(admin, (await importVoterFile(admin, DEE_FILE)).id);
+  expect(await counts()).toMatchObject({ valid: 0, invalid: 1 });
+
+  const again = await importVoterFile(admin, DEE_FILE);
+  await sign(dee);
+  await undoImport(admin, again.id);
+  expect(await counts()).toMatchObject({ valid: 1, duplicate: 1 });
 });
 
 test("a signature counts when its voter is corrected, and still does after they move", async () => {

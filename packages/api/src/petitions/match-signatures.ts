@@ -2,7 +2,7 @@
 import { and, eq, gt, isNull, like, or, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 
-import { ofCampaign } from "@field/db";
+import { isAnyOf, ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
 import { signature } from "@field/db/schema/petitions/petitions";
 import type { SignatureMatch } from "@field/validators/petitions/petitions";
@@ -110,6 +110,27 @@ export async function matchCorrectedSigner(
     ? eq(dob, voter.dob)
     : like(address, `%${number}%`);
   await matchAgain(scope, couldBeTheirs, Number.MAX_SAFE_INTEGER);
+}
+
+export async function unmatchSigners(
+  scope: CampaignScope,
+  ordinals: number[],
+): Promise<void> {
+  const signed = await scope.db
+    .select({ id })
+    .from(signature)
+    .where(
+      ofCampaign(
+        scope,
+        signature,
+        isAnyOf(signature.matchedVoterOrdinal, ordinals),
+      ),
+    );
+  if (signed.length === 0) return;
+  const ids = signed.map((each) => each.id);
+  await rejudge(scope, ids, async () => {
+    for (const each of ids) await setMatch(scope, each, null);
+  });
 }
 
 /** An admin's word, which no later file changes. */

@@ -15,6 +15,10 @@ export const voterCorrected = domainEvent<[scope: CampaignScope, id: string]>();
 export const votersDeleted =
   domainEvent<[scope: CampaignScope, ordinals: number[]]>();
 
+/** An import's undo is about to delete these voters. */
+export const votersUndone =
+  domainEvent<[scope: CampaignScope, ordinals: number[]]>();
+
 /** An import, its undo or a county's streets have put voters on the map. */
 export const votersPlaced = domainEvent<[transact: Transact]>();
 

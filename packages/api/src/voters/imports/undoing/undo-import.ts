@@ -12,7 +12,7 @@ import type { Job, JobRun } from "../../../platform/jobs/job";
 import type { JobQueue } from "../../../platform/jobs/job-queue";
 import { recordAction } from "../../../team";
 import { undoBallots } from "../../elections/undo-ballots";
-import { votersPlaced } from "../../events";
+import { votersPlaced, votersUndone } from "../../events";
 import { keptKeys } from "../../kept/kept-fields";
 import { deleteVoters } from "../../records/delete-voters";
 import { placeZipVoters } from "../../streets/place-zip-voters";
@@ -97,11 +97,12 @@ export const undoImportJob: Job<{ id: string }> = {
     const deleted = await inPages(
       added.array(),
       DELETED_AT_ONCE,
-      deleteUntouched,
+      (scope, ordinals) =>
+        deleteUntouched(scope, ordinals, record.startedAt ?? record.createdAt),
     );
     // Their streets may have been added since.
     if (moves > 0) await placeZipVoters(transact);
-    if (changed.length > 0) await votersPlaced.announce(transact);
+    if (changed.length + deleted > 0) await votersPlaced.announce(transact);
     await transact((scope) => endUndo(scope, id, addedCount - deleted));
   },
 
@@ -140,10 +141,11 @@ function pager(
   };
 }
 
-/** Spares whoever was contacted, signed, or was corrected or merged into by an admin. Returns how many are gone. */
+/** Spares whoever was contacted, signed since the import, or was corrected or merged into by an admin. Returns how many are gone. */
 async function deleteUntouched(
   scope: CampaignScope,
   ordinals: number[],
+  importedAt: Date,
 ): Promise<number> {
   const given = [scope.campaignId, ordinals];
   // Locked first, so that the next statement sees every result that names them.
@@ -155,14 +157,17 @@ async function deleteUntouched(
     `select ordinal from voter where campaign_id = $1 and ordinal = any ($2) and (
        corrected_fields <> '{}' or placement = 'admin'
        or exists (select from attempt where campaign_id = $1 and voter_id = voter.id)
-       or exists (select from signature where campaign_id = $1 and matched_voter_id = voter.id)
+       or exists (select from signature where campaign_id = $1 and matched_voter_id = voter.id
+                    and (captured_at >= $3 or decided_at is not null))
        or ordinal in (select merged_into from former_voter where campaign_id = $1 and merged_into <> ordinal))`,
-    given,
+    [...given, importedAt],
   );
   const [all, kept] = [present, spared].map((rows) =>
     rows.map(({ ordinal }) => ordinal),
   );
-  await deleteVoters(scope, difference(all!, kept!));
+  const gone = difference(all!, kept!);
+  await votersUndone.announce(scope, gone);
+  await deleteVoters(scope, gone);
   return ordinals.length - spared.length;
 }
 
