@@ -52,14 +52,14 @@ test("an organizer creates and assigns a petition, collects, reviews and exports
   expect(await readFile(await (await download).path(), "utf8")).toContain(
     "Cora Mockford,7 Fable Ave,1992-07-30,Valid,Yes",
   );
-  await button(page, "Cora Mockford").click();
+  await page.getByTestId("signature").getByRole("button").click();
   await expect(
     page.getByAltText("Signature of Cora Mockford"),
   ).toHaveJSProperty("naturalWidth", 800);
   await expectUsable(page);
   await button(page, "Unmatch").click();
   await expect(petitionProgress(page)).toHaveText("0/1,000 (0%)");
-  await button(page, "Cora Mockford").click();
+  await page.getByTestId("signature").getByRole("button").click();
   await expect(page.getByText("Unmatched by")).toBeVisible();
   await button(page, "Match a voter").click();
   await page

@@ -116,7 +116,9 @@ test("an organizer loads a do-not-call file and unblocks a number, with a record
     buffer: Buffer.from("Phone\n850-555-0101\nn/a\n850-555-0102\n"),
   });
   await expect(
-    page.getByText("Blocked 2 numbers. No usable number in row 3."),
+    page.getByText(
+      "Blocked 2 numbers. Read from Phone. No usable number in row 3.",
+    ),
   ).toBeVisible();
 
   await expect(page.getByText("(850) 555-0101")).toBeVisible();
