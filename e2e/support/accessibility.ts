@@ -13,8 +13,11 @@ export async function accessibilityFaults(page: Page): Promise<string[]> {
     .locator("[role=status][aria-busy=true]")
     .filter({ visible: true })
     .waitFor({ state: "detached" });
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>("axe.run()");
+  if (await page.evaluate("!window.axe")) await page.evaluate(axe.source);
+  // Describing and sending all that passed costs more than the checks do.
+  const violations = await page.evaluate<axe.Result[]>(
+    'axe.run({ resultTypes: ["violations"], selectors: false }).then((found) => found.violations)',
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
   );
