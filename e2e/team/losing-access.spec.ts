@@ -28,7 +28,8 @@ const ROUTES = readdirSync(
   .map((file) =>
     `/${file.replace(/\(tabs\)\/|(index)?\.tsx/g, "")}`.replace("[id]", "new"),
   );
-const FOR_VOLUNTEERS = /^\/(|assistant|profile|call|canvass|collect)(\/|$)/;
+const FOR_VOLUNTEERS =
+  /^\/(|assistant|profile|call|canvass|collect|my-follow-ups|floor)(\/|$)/;
 
 test("every route but a volunteer's own tells them that it is not for their role", async ({
   campaign,

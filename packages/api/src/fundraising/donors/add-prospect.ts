@@ -29,9 +29,9 @@ export async function addProspect(
       ]);
   const notice = {
     text: "A voter wants to give",
-    path: `/donors/${match!.donorId}`,
+    path: `/donors/${match.donorId}`,
   };
   await recallNotice(scope, notice);
   await notifyRole(scope, "finance", notice);
-  return match!.donorId;
+  return match.donorId;
 }

@@ -7,7 +7,7 @@ import { refuse } from "../../platform/errors";
 /** Los Angeles, the largest county, is well under this. */
 export const MAX_STREET_FILE_BYTES = 150 * 2 ** 20;
 const TIMEOUT_MS = 180_000;
-const CONNECTICUT_COUNTY = /^090/;
+const CONNECTICUT_COUNTY = "090";
 const LAST_YEAR_OF_CONNECTICUT_COUNTIES = 2021;
 
 /** Downloads a county's zipped address ranges from the Census Bureau. */
@@ -15,7 +15,7 @@ export async function fetchStreetFile(
   { CENSUS_URL, CENSUS_YEAR }: Settings,
   fips: string,
 ): Promise<Buffer> {
-  const year = CONNECTICUT_COUNTY.test(fips)
+  const year = fips.startsWith(CONNECTICUT_COUNTY)
     ? LAST_YEAR_OF_CONNECTICUT_COUNTIES
     : CENSUS_YEAR;
   const url = `${CENSUS_URL}/TIGER${year}/ADDRFEAT/tl_${year}_${fips}_addrfeat.zip`;

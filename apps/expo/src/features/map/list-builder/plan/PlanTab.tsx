@@ -81,7 +81,8 @@ function Selected({
   // Asked for once the taps pause, so that no count waits behind them.
   const isSettled = useSettled(filters) === filters;
   const [first, ...others] = selection.areaIds;
-  const name = others.length === 0 && areas.byId.get(first ?? "")?.name;
+  const name =
+    others.length > 0 ? undefined : areas.byId.get(first ?? "")?.name;
   return (
     <>
       {areas.layer && (
@@ -89,7 +90,7 @@ function Selected({
           {(shown) =>
             figures ? (
               <AreaCard
-                title={name ? name : counted(selection.areaIds.length, "area")}
+                title={name ?? counted(selection.areaIds.length, "area")}
                 figures={figures}
                 shown={shown}
               />
