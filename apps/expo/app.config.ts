@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   name: "Campaign Field",
   slug: "campaign-field",
   scheme: "campaignfield",
-  version: "0.2.0",
+  version: "0.3.0",
   // The app stays dark, but "auto" map appearance has to see the system's setting.
   userInterfaceStyle: "automatic",
   backgroundColor: PAGE_COLOR,
