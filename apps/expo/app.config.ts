@@ -77,7 +77,10 @@ const config: ExpoConfig = {
   // Only the web build lives under /app; on phones it would be stripped from deep links.
   experiments: { baseUrl: env.EXPO_BASE_URL ?? "" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true, default: false } }],
+    [
+      "expo-router",
+      { asyncRoutes: { web: true, default: false }, sitemap: false },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-image-picker",

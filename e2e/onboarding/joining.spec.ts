@@ -117,4 +117,5 @@ test("a browser that is too old gets an explanation, not a blank page", async ({
   await page.addInitScript("delete Array.prototype.toSorted");
   await page.goto(`${server.url}/app/join`);
   await expect(page.getByText("This browser is too old")).toBeVisible();
+  await expect(page.getByLabel("Invite code")).toBeHidden();
 });

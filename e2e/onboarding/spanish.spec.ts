@@ -21,6 +21,7 @@ test("a newcomer with a Spanish phone joins and calls in Spanish, and the answer
   await expect(page.getByText("No se encontró ese código.")).toBeVisible();
 
   await page.goto(invite.url);
+  await expect(page.getByText("Example for Council")).toBeVisible();
   await page.getByLabel("Tu nombre").fill("Ana Ruiz");
   await press(page, "English");
   await expect(page.getByLabel("Your name")).toHaveValue("Ana Ruiz");

@@ -57,6 +57,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       await page.goto(
         route.startsWith("http") ? route : `${server.url}/app${route}`,
       );
+      await page.locator("#early-form").waitFor({ state: "hidden" });
       return page;
     });
     for (const context of contexts) await context.close();

@@ -14,7 +14,8 @@ export interface PhoneBankInvite {
 export async function phoneBankInvite(
   server: TestServer,
   voters = 20,
+  maxUses?: number,
 ): Promise<PhoneBankInvite> {
   const { campaign } = await newPhoneBank(voters, { name: PHONE_BANK }, server);
-  return campaign.admin.ok("POST", "/invites", { role: "volunteer" });
+  return campaign.admin.ok("POST", "/invites", { role: "volunteer", maxUses });
 }

@@ -67,6 +67,20 @@ export default defineConfig(
     },
   },
   {
+    files: ["apps/expo/src/**", "packages/{rules,ui,validators}/src/**"],
+    ignores: testFiles,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "es-toolkit",
+          message:
+            'The app would download all of it. Import one function, as from "es-toolkit/math/sumBy".',
+        },
+      ],
+    },
+  },
+  {
     files: untypedFiles,
     extends: [tseslint.configs.disableTypeChecked],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

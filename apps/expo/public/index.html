@@ -48,6 +48,29 @@
           bold 2rem Georgia,
           serif;
       }
+      #early-form {
+        position: fixed;
+        inset: 0;
+        display: flex;
+      }
+      #unsupported ~ #early-form {
+        display: none;
+      }
+      #root:has(~ #early-form) .before-app {
+        display: none;
+      }
+      /* Icons, and buttons that are only an icon, wait for their font. */
+      #early-form :is([style*="Feather"], [role="button"][aria-label]) {
+        visibility: hidden;
+      }
+      #early-form [aria-busy="true"] {
+        animation: waiting 0.8s infinite alternate;
+      }
+      @keyframes waiting {
+        from {
+          opacity: 0.5;
+        }
+      }
     </style>
   </head>
   <body>

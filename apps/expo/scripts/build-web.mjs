@@ -3,9 +3,11 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { buildSync } from "esbuild";
 
+import { checkJoinWeight } from "./check-join-weight.mjs";
 import { precompress } from "./precompress.mjs";
 import { appRoot, runExpo } from "./run-expo.mjs";
 import { writeBrowserCheck } from "./write-browser-check.mjs";
+import { writePage } from "./write-page.mjs";
 import { writeServiceWorker } from "./write-service-worker.mjs";
 
 const dist = path.join(appRoot, "dist");
@@ -26,5 +28,9 @@ buildSync({
   target: "safari16",
 });
 writeBrowserCheck(dist);
+const joinScripts = await writePage(dist);
 writeServiceWorker(dist, builtFiles());
-if (!process.argv.includes("--quick")) await precompress(builtFiles());
+if (!process.argv.includes("--quick")) {
+  await precompress(builtFiles());
+  checkJoinWeight(dist, joinScripts);
+}

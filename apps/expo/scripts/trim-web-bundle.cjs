@@ -16,8 +16,19 @@ const UNUSED = [
   { from: /Animated.Animated\.js$/, name: /\/Animated(Flat|Section)List$/ },
   { from: /react-navigation.elements.index\.js$/, name: /\/Lazy$/ },
   // No screen shows the router's header.
-  { from: /elements.Header.Header\.js$/, name: /\/HeaderSearchBar$/ },
+  {
+    from: /react-navigation.elements.index\.js$/,
+    name: /\/(Badge|Button|Header(BackButton|Background|Button|Title)?|Label|MissingIcon|PlatformPressable|ResourceSavingView)$/,
+  },
+  {
+    from: /expo-router.build.(exports|ExpoRoot|getRoutes)\.js$/,
+    name: /\/(Tabs|(use)?Sitemap|ErrorBoundary|experimental-stack|standard-navigation)$/,
+  },
+  // The router uses these only on iOS or in development.
+  { from: /expo-router.build/, name: /^\.\/(toolbar|LinkWithPreview|Toast)$/ },
 ];
+
+const NO_HEAD = path.join(__dirname, "no-head.js");
 
 /** A Metro resolver that gives the web smaller versions of a few libraries. */
 exports.trimmingResolver = () => {
@@ -30,7 +41,7 @@ exports.trimmingResolver = () => {
     external: ["react", "react/*", "@tanstack/react-query"],
   });
   return (context, name, platform) => {
-    if (platform !== "web")
+    if (platform !== "web" || context.dev)
       return context.resolveRequest(context, name, platform);
     if (
       UNUSED.some(
@@ -39,6 +50,11 @@ exports.trimmingResolver = () => {
       )
     )
       return { type: "empty" };
+    if (
+      name === "./head" &&
+      context.originModulePath.endsWith("qualified-entry.js")
+    )
+      return { type: "sourceFile", filePath: NO_HEAD };
     // axios as one module is smaller than as the many of its source.
     const found = context.resolveRequest(
       context,

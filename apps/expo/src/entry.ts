@@ -9,6 +9,9 @@ import "~/app/welcome";
 
 import { checkNotices } from "~/features/team/notices/check-notices";
 import { defineBackgroundCheck } from "~/platform/notifications";
+import { loadSharedChunkOnDemand } from "~/platform/shared-chunk";
+
+loadSharedChunkOnDemand();
 
 // Here, because the system starts a background task without loading any route.
 defineBackgroundCheck(checkNotices);

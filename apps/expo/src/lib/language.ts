@@ -1,21 +1,15 @@
-// The app follows the device's language until someone chooses one here.
 import { create } from "zustand";
 
 import type { AppLanguage } from "@field/rules/platform/app-languages";
-import { closestLanguage } from "@field/rules/platform/app-languages";
 import {
   activateLanguage,
   activeLanguage,
 } from "@field/rules/platform/translate";
 
-import { announceLanguage, deviceLanguages } from "~/platform/device-language";
-import { readJson, writeJson } from "./stored-json";
+import { announceLanguage } from "~/platform/device-language";
+import { keepLanguage, preferredLanguage } from "./preferred-language";
 
-const KEY = "language";
-
-const atStart = closestLanguage(
-  readJson<string>(KEY) ?? deviceLanguages().join(),
-);
+const atStart = preferredLanguage();
 
 /** Renders again when the language changes. It is `null` until the first catalog has come. */
 export const useLanguage = create<AppLanguage | null>(() =>
@@ -34,7 +28,7 @@ async function show(language: AppLanguage): Promise<void> {
 /** Fails, and changes nothing, if the catalog cannot be downloaded. */
 export async function chooseLanguage(language: AppLanguage): Promise<void> {
   await show(language);
-  writeJson(KEY, language);
+  keepLanguage(language);
 }
 
 // Without its catalog, the app still opens in English.

@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import type { TextStyle } from "react-native";
 import icons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf";
 import sans from "@fontsource/albert-sans/files/albert-sans-latin-400-normal.woff2";
@@ -40,14 +39,17 @@ const FACES: [family: string, url: string, FontFaceDescriptors][] = [
   ["Feather", icons, { display: "block" }],
 ];
 
-/** Never waits: a face is fetched once text needs it, and system type stands in until then. */
+// Fetched while the app starts and the link is idle, so that they do not hold up its first requests.
+for (const [family, url, traits] of FACES) {
+  const face = new FontFace(family, `url("${url}")`, {
+    display: "swap",
+    ...traits,
+  });
+  document.fonts.add(face);
+  face.load().catch(() => undefined);
+}
+
+/** Never waits: system type stands in until a face has come. */
 export function useTypefaces(): boolean {
-  useEffect(() => {
-    for (const [family, url, traits] of FACES) {
-      document.fonts.add(
-        new FontFace(family, `url("${url}")`, { display: "swap", ...traits }),
-      );
-    }
-  }, []);
   return true;
 }

@@ -10,7 +10,7 @@ const LoadedList = lazy(async () => ({
   default: (await import("@legendapp/list/react-native")).LegendList,
 }));
 
-/** Legend List, loaded on first use. Several routes need it, so a static import would add it to every page. */
+/** Legend List, loaded on first use. Several routes need it, so a static import would add it to every route. */
 export function LongList<Item>(
   props: LegendListProps<Item> &
     Pick<ScrollViewProps, "keyboardShouldPersistTaps"> & {

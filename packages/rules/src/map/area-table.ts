@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import type { AreaFigure } from "@field/validators/map/map-options";
 import type { AreaTable } from "@field/validators/map/plan";

@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit";
+import { sum } from "es-toolkit/math/sum";
 
 import { counted, formatCount } from "../platform/wording";
 

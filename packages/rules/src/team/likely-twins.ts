@@ -1,4 +1,5 @@
-import { groupBy, orderBy } from "es-toolkit";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { orderBy } from "es-toolkit/array/orderBy";
 
 import type { RosterMember, Twins } from "@field/validators/team/accounts";
 

@@ -1,4 +1,4 @@
-// Two routes open the form, which would otherwise put it in the chunk that every page loads.
+// Two routes open the form, which would otherwise put it in the chunk that every route loads.
 import type { ReactElement } from "react";
 import { lazy, Suspense } from "react";
 

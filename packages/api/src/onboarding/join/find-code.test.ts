@@ -57,17 +57,22 @@ test("a roomful on one Wi-Fi, one in five mistyping twice, all get in", async ()
   expect(howMany(statuses, 200)).toBe(200);
 });
 
-test("one address gets 200 wrong codes, look-ups included, however fast it sends them", async () => {
-  const statuses = await times(260, (n) =>
+test("the 400 slips of a rally of 2,000 leave its address free to join", async () => {
+  await spend("wrong-code:192.0.2.6", fromOneAddress, 400);
+  expect(await send("192.0.2.6", { code: invite.code })).toBe(200);
+});
+
+test("one address gets 750 wrong codes, look-ups included, however fast it sends them", async () => {
+  const statuses = await times(810, (n) =>
     send("192.0.2.2", { code: WRONG }, n % 2 ? "/join" : "/join/look-up"),
   );
-  expect([howMany(statuses, 404), howMany(statuses, 429)]).toEqual([200, 60]);
+  expect([howMany(statuses, 404), howMany(statuses, 429)]).toEqual([750, 60]);
   expect(await send("192.0.2.2", { code: invite.code })).toBe(429);
   expect(await send("192.0.2.3", { code: invite.code })).toBe(200);
   const [{ used }] = await server.services.database.sql(
     "select used from rate_limit where key = 'wrong-code'",
   );
-  expect(used).toBe(200);
+  expect(used).toBe(750);
 });
 
 test("past the overall limit a typed code is refused everywhere, but a link still works", async () => {
@@ -102,7 +107,7 @@ test("the addresses of one IPv6 network share a limit", async () => {
 
 test("a forwarded address counts for nothing unless a proxy is configured", async () => {
   const direct = await startTestServer();
-  const statuses = await times(201, (n) =>
+  const statuses = await times(fromOneAddress.allowed + 1, (n) =>
     send(`192.0.2.${n}`, { code: WRONG }, "/join", direct),
   );
   await direct.stop();
@@ -110,9 +115,12 @@ test("a forwarded address counts for nothing unless a proxy is configured", asyn
 });
 
 test("the limits leave the odds that the manual states", () => {
-  // Fourteen days touch fifteen daily windows.
-  const guesses = overall.allowed * 15;
-  expect(
-    Math.floor(CODE_ALPHABET.length ** CODE_LENGTH / guesses / 100) * 100,
-  ).toBe(8_600);
+  const oneIn = ({ allowed, windowSeconds }) => {
+    // Fourteen days touch one window more than they hold.
+    const guesses = allowed * ((14 * 86_400) / windowSeconds + 1);
+    return (
+      Math.floor(CODE_ALPHABET.length ** CODE_LENGTH / guesses / 100) * 100
+    );
+  };
+  expect([oneIn(fromOneAddress), oneIn(overall)]).toEqual([34_400, 8_600]);
 });

@@ -8,7 +8,7 @@ import { isKeyOf, storedForms } from "../../team";
 
 /** docs/operate/sign-in.md works out the odds that these leave. */
 export const WRONG_CODES = {
-  fromOneAddress: { allowed: 200, windowSeconds: 6 * 3_600 },
+  fromOneAddress: { allowed: 750, windowSeconds: 86_400 },
   overall: { allowed: 3_000, windowSeconds: 86_400 },
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
-import { countBy } from "es-toolkit";
+import { countBy } from "es-toolkit/array/countBy";
 
 import { counted } from "@field/rules/platform/wording";
 import type { AddedResults } from "@field/validators/map/contests";

@@ -10,6 +10,7 @@ import { Button, Field } from "~/components/ui";
 import { ServerChoice } from "~/features/team/auth";
 import { errorMessage } from "~/lib/api";
 import { useSession } from "~/lib/session";
+import { useEarlyForm } from "~/platform/early-form/take-over";
 import { textSize, typeface } from "~/styles";
 import type { Invite } from "./join-request";
 import { JoinStep } from "./JoinStep";
@@ -29,6 +30,7 @@ export function CodeStep({
   onInvite,
 }: CodeStepProps): ReactElement {
   const [text, setText] = useState(previous?.code ?? "");
+  useEarlyForm(setText);
   const isUnchanged = text === previous?.code;
   const check = useMutation({
     mutationFn: async () => {

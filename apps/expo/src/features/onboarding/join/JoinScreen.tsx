@@ -7,6 +7,7 @@ import { normalizeCode } from "@field/rules/team/invite-code";
 
 import { useLanguage } from "~/lib/language";
 import { useSession } from "~/lib/session";
+import { formShownAt } from "~/platform/early-form/take-over";
 import { CodeStep } from "./CodeStep";
 import { LocationStep } from "./LocationStep";
 import { NameStep } from "./NameStep";
@@ -24,7 +25,7 @@ export function JoinScreen(): ReactElement {
   const { code, key, server, step } = useLocalSearchParams<JoinParams>();
   const session = useSession();
   useLanguage();
-  const [startedAt] = useState(Date.now);
+  const [startedAt] = useState(formShownAt);
   const newServer = untrustedServer(server);
   const invite = code ? { code: normalizeCode(String(code)), key } : null;
   const isReady = !newServer && session.server !== "";

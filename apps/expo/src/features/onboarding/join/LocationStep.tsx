@@ -1,15 +1,29 @@
 import type { ReactElement } from "react";
+import { useEffect } from "react";
 import { Redirect, router } from "expo-router";
 
 import { t } from "@field/rules/platform/translate";
 
 import { Button, Card, Column, ListRow } from "~/components/ui";
+import { fetchAssignments } from "~/lib/kept-assignments";
 import { askForLocation, canAskForLocation } from "~/platform/location";
 import { JoinStep } from "./JoinStep";
 
 const goHome = () => router.dismissTo("/");
+const fetchCallingScreen = async () => import("~/app/(member)/call/[id]");
+
+/** Home's work and the calling screen download while this step is read. */
+function fetchAhead(): () => void {
+  const leaving = new AbortController();
+  void Promise.allSettled([
+    fetchAssignments(leaving.signal),
+    fetchCallingScreen(),
+  ]);
+  return () => leaving.abort();
+}
 
 export function LocationStep(): ReactElement {
+  useEffect(fetchAhead, []);
   if (!canAskForLocation) return <Redirect href="/" />;
   return (
     <JoinStep

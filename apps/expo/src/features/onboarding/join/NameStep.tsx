@@ -10,6 +10,7 @@ import { signedInName } from "~/features/team/auth";
 import { ACCOUNT_QUERY } from "~/lib/account";
 import { fieldFault } from "~/lib/api";
 import { useSession } from "~/lib/session";
+import { useEarlyForm } from "~/platform/early-form/take-over";
 import { InviteCard } from "./InviteCard";
 import type { Invite } from "./join-request";
 import { join, unansweredRequest } from "./join-request";
@@ -36,6 +37,7 @@ export function NameStep({
   const [typed, setTyped] = useState(
     () => unansweredRequest(invite.code)?.name ?? signedInName() ?? "",
   );
+  useEarlyForm(setTyped);
   const hasToken = useSession((session) => session.token !== null);
   // Whoever this device remembers may have been signed out since.
   useQuery({ ...ACCOUNT_QUERY, enabled: hasToken });

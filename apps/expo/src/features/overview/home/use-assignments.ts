@@ -2,12 +2,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import { t } from "@field/rules/platform/translate";
-
 import { useOnSynced } from "~/features/platform/outbox";
-import { queryClient, rest, trpc } from "~/lib/api";
+import { queryClient, trpc } from "~/lib/api";
 import type { Assignments } from "~/lib/kept-assignments";
-import { keepAssignments, keptAssignments } from "~/lib/kept-assignments";
+import { fetchAssignments, keptAssignments } from "~/lib/kept-assignments";
 import { following } from "~/lib/use-live";
 
 export type Assignment = Assignments["assignments"][number];
@@ -31,14 +29,10 @@ export function useAssignments(): UseQueryResult<Assignments> {
   return useQuery({
     queryKey,
     queryFn: async ({ signal }) => {
-      const { data } = await rest.get<Assignments>("/assignments", { signal });
-      if (!Array.isArray(data.assignments))
-        throw new Error(
-          t("Your assignments could not be read. Check your connection."),
-        );
-      keepTurfs(data, keptAssignments());
-      keepAssignments(data);
-      return data;
+      const before = keptAssignments();
+      const work = await fetchAssignments(signal);
+      keepTurfs(work, before);
+      return work;
     },
     initialData: () => keptAssignments() ?? undefined,
     initialDataUpdatedAt: 0,

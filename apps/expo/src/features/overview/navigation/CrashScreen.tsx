@@ -7,6 +7,7 @@ import { t } from "@field/rules/platform/translate";
 
 import { EmptyState, Screen } from "~/components/ui";
 import { reportCrash } from "~/lib/crash-reports";
+import { dropEarlyForm } from "~/platform/early-form/take-over";
 import { recover } from "~/platform/recover";
 
 export function CrashScreen({
@@ -15,6 +16,7 @@ export function CrashScreen({
   back,
 }: ErrorBoundaryProps & { back?: boolean }): ReactElement {
   useEffect(() => reportCrash(error), [error]);
+  useEffect(dropEarlyForm, []);
   return (
     <Screen
       title={t("Something went wrong")}

@@ -1,4 +1,4 @@
-// The route's screen. Practice and finishing share the route, since code that two routes share is loaded by every page.
+// The route's screen. Practice and finishing share the route, since code that two routes share is loaded by every route.
 import type { ReactElement } from "react";
 import { router, useLocalSearchParams } from "expo-router";
 

@@ -41,7 +41,7 @@ function useComputersCall(key: string): Shown {
   // A phone call can cut the stream unnoticed, and the computer has moved on by its end.
   useEffect(() => onWake(() => setWakes((count) => count + 1)), []);
   useEffect(() => {
-    // Imported late, or it would be among the code that every page loads.
+    // Imported late, or it would be among the code that every route loads.
     const stream = import("~/lib/live-connection").then(({ keepStream }) =>
       keepStream({
         path: "pairing.events",

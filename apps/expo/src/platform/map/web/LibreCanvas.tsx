@@ -18,7 +18,7 @@ import { UserMarker } from "./UserMarker";
 const NO_WEBGL =
   /* i18n */ "This browser cannot draw maps, because WebGL is off or missing. Everything else on this screen still works.";
 
-/** The browser's back end. Reach it only through MapCanvas, or every page will load MapLibre. */
+/** The browser's back end. Reach it only through MapCanvas, or every route will load MapLibre. */
 export function LibreCanvas(props: MapCanvasProps) {
   const { ref, themeName, insets, view, follow, user, draft, previewed } =
     props;

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import type { Feature, Geometry } from "geojson";
 
 import type { LngLat } from "@field/rules/platform/bounds";

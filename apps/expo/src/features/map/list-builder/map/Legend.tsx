@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
 
 import type { ShadeStep } from "@field/rules/map/shading";
 import { METRICS, metricText } from "@field/rules/map/shading-metrics";

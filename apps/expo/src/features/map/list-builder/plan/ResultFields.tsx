@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import { percentText } from "@field/rules/map/area-table";
 import { candidacyOf, likeliestIn } from "@field/rules/map/past-results";

@@ -1,0 +1,2 @@
+/** An installed app is one bundle. */
+export const loadSharedChunkOnDemand = (): void => undefined;
