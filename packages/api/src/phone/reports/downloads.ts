@@ -5,18 +5,16 @@ import { vanExport } from "@field/db/schema/phone/van-exports";
 import type { RawReply } from "../../platform/context";
 import { found } from "../../platform/errors";
 import { csvDownload } from "../../platform/files/downloads";
+import type { CsvCell } from "../../platform/files/downloads";
 import { recordAction } from "../../team";
 import { askedQuestions } from "./asked-questions";
-import { exportedCalls } from "./exported-calls";
-import type { CallColumn, CallSelection } from "./exported-calls";
+import { exportedCalls, filedCalls } from "./exported-calls";
+import type { CallColumn } from "./exported-calls";
 import { openReport } from "./open-report";
 import type { Reader } from "./open-report";
 import { plainColumns } from "./plain-columns";
 import { LEFT_OUT_HEADER, leftOutCalls } from "./van/left-out-calls";
 import { vanColumns } from "./van/van-columns";
-
-const IN_FILE =
-  "a.void_ids = '{}' and exists (select from van_export_row where campaign_id = $1 and attempt_id = a.id and export_id = $3)";
 
 function recordExport(
   { transact, member }: Reader,
@@ -28,15 +26,14 @@ function recordExport(
 }
 
 function callsDownload(
-  { transact }: Reader,
   name: string,
-  calls: CallSelection,
+  read: (columns: CallColumn[]) => AsyncIterable<CsvCell[][]>,
   columns: CallColumn[],
 ): RawReply {
   return csvDownload(
     name,
     columns.map(({ title }) => title),
-    exportedCalls(transact, calls, columns),
+    read(columns),
   );
 }
 
@@ -50,9 +47,13 @@ export async function plainDownload(
   );
   await recordExport(reader, `the calls of “${name}”`);
   return callsDownload(
-    reader,
     `${name} calls`,
-    { assignmentId, where: "a.stands" },
+    (columns) =>
+      exportedCalls(
+        reader.transact,
+        { assignmentId, where: "a.stands" },
+        columns,
+      ),
     plainColumns(questions),
   );
 }
@@ -75,11 +76,9 @@ export async function vanDownload(
     askedQuestions(scope, tally),
   );
   await recordExport(reader, `calls of “${name}” for VAN`);
-  const calls = { assignmentId, where: IN_FILE, params: [fileId] };
   return callsDownload(
-    reader,
     `${name} for VAN`,
-    calls,
+    (columns) => filedCalls(reader.transact, fileId, columns),
     vanColumns(resultNames, questions),
   );
 }

@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit";
+
 import type { QualityReason } from "@field/validators/platform/enums";
 import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
@@ -36,54 +38,82 @@ export interface CallColumn {
   cell: (call: ExportedCall) => CsvCell;
 }
 
-/** An assignment's attempts, narrowed by a condition on `a` in which `$3` onward are `params`. */
-export interface CallSelection {
-  assignmentId: string;
-  where: string;
-  params?: unknown[];
-}
-
-/** Pages of rows in the order of the calls, each read in its own short transaction. */
-export async function* exportedCalls(
-  transact: Transact,
-  { assignmentId, where, params = [] }: CallSelection,
-  columns: CallColumn[],
-): AsyncGenerator<CsvCell[][]> {
-  const [start, end, last] = [3, 4, 5].map(
-    (place) => `$${params.length + place}`,
-  );
-  const lastTime = `coalesce((select captured_at from attempt where campaign_id = $1 and id = ${last}), ${start})`;
-  const text = `
+const describing = (attempts: string): string => `
     select a.id, a.captured_at as "capturedAt", a.phone_dialled as phone, a.outcome, a.support, a.quality,
       a.quality_reasons as "qualityReasons", a.notes, a.call_back_at as "callBackAt", a.script_version_id as "versionId",
       ${storedAnswers("a.answers")} as answers,
       (select display_name from member where campaign_id = $1 and id = a.member_id) as caller, v.*
-    from (
-      select * from attempt a
-      where a.campaign_id = $1 and a.assignment_id = $2 and (${where})
-        and a.captured_at >= ${lastTime} and a.captured_at < ${end}
-        and (${last}::uuid is null or a.captured_at > ${lastTime} or a.id > ${last})
-      order by a.captured_at, a.id limit ${PAGE_SIZE}) a,
+    from (${attempts}) a,
     lateral (
       select external_id as "externalId", van_id as "vanId", first_name as "firstName", last_name as "lastName", precinct, time_zone as "timeZone"
       from voter where campaign_id = $1 and id = a.voter_id limit 1) v
     order by a.captured_at, a.id`;
+
+const LAST_TIME =
+  "coalesce((select captured_at from attempt where campaign_id = $1 and id = $5), $3)";
+
+const pageWhere = (where: string): string =>
+  describing(`
+  select * from attempt a
+  where a.campaign_id = $1 and a.assignment_id = $2 and (${where})
+    and a.captured_at >= ${LAST_TIME} and a.captured_at < $4
+    and ($5::uuid is null or a.captured_at > ${LAST_TIME} or a.id > $5)
+  order by a.captured_at, a.id limit ${PAGE_SIZE}`);
+
+const IN_FILE = `
+  select a.id from van_export_row r, lateral (
+    select id, captured_at, void_ids from attempt where campaign_id = $1 and id = r.attempt_id offset 0) a
+  where r.campaign_id = $1 and export_id = $2 and void_ids = '{}' order by captured_at, a.id`;
+
+const BY_ID = describing(
+  "select * from attempt where campaign_id = $1 and id = any ($2::uuid[])",
+);
+
+function rowsOf(calls: ExportedCall[], columns: CallColumn[]): CsvCell[][] {
+  return calls.map((call) => columns.map(({ cell }) => cell(call)));
+}
+
+/** The calls that meet a condition on `a`, in order, as pages of rows, each read in its own short transaction. */
+export async function* exportedCalls(
+  transact: Transact,
+  { assignmentId, where }: { assignmentId: string; where: string },
+  columns: CallColumn[],
+): AsyncGenerator<CsvCell[][]> {
   for await (const span of everySpan(transact, assignmentId, CALLS_SEARCHED)) {
     let page: ExportedCall[] = [];
     do {
       const lastId = page.at(-1)?.id ?? null;
       page = await transact(({ sql, campaignId }) =>
-        sql<ExportedCall>(text, [
+        sql<ExportedCall>(pageWhere(where), [
           campaignId,
           assignmentId,
-          ...params,
           span.start,
           span.end,
           lastId,
         ]),
       );
-      yield page.map((call) => columns.map(({ cell }) => cell(call)));
+      yield rowsOf(page, columns);
     } while (page.length === PAGE_SIZE);
+  }
+}
+
+/** The same for the calls in a file for VAN, less any voided since. */
+export async function* filedCalls(
+  transact: Transact,
+  fileId: string,
+  columns: CallColumn[],
+): AsyncGenerator<CsvCell[][]> {
+  const calls = await transact(({ sql, campaignId }) =>
+    sql<{ id: string }>(IN_FILE, [campaignId, fileId]),
+  );
+  for (const page of chunk(calls, PAGE_SIZE)) {
+    const ids = page.map(({ id }) => id);
+    yield rowsOf(
+      await transact(({ sql, campaignId }) =>
+        sql<ExportedCall>(BY_ID, [campaignId, ids]),
+      ),
+      columns,
+    );
   }
 }
 

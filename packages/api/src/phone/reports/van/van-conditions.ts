@@ -4,8 +4,9 @@ import { CALL_ID } from "../../../contacts";
 /** A condition on `voter`. */
 export const IS_VAN_ID = "van_id is not null";
 
-export const HAS_VAN_ID = `exists (
-  select from voter where campaign_id = $1 and id = a.voter_id and ${IS_VAN_ID})`;
+// As `exists`, it would be planned as a read of every voter.
+export const HAS_VAN_ID = `(
+  select ${IS_VAN_ID} from voter where campaign_id = $1 and id = a.voter_id)`;
 
 const NOT_EXPORTED = `not exists (
   select from van_export_row where campaign_id = $1 and call_id = ${CALL_ID})`;
