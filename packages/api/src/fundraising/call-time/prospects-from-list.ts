@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { groupBy } from "es-toolkit";
 
 import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
@@ -63,10 +64,9 @@ export async function prospectsFromList(
   ]);
   // Of two donors with one name and number, the one who may not be called comes last and so decides.
   const byVoter = new Map(donors.map((donor) => [donor.voterId, donor]));
-  const byNameAndPhone = new Map(
-    donors
-      .filter(({ phone }) => phone)
-      .map((donor) => [`${donor.nameKey}\n${donor.phone}`, donor]),
+  const byPhone = groupBy(
+    donors.filter(({ phone }) => phone),
+    ({ phone }) => phone!,
   );
 
   // The voter file may spell their name another way.
@@ -78,7 +78,9 @@ export async function prospectsFromList(
       voter,
       donor:
         byVoter.get(voter.id) ??
-        byNameAndPhone.get(`${nameKeyOf(fullName(voter))}\n${voter.phone}`),
+        byPhone[voter.phone ?? ""]?.findLast(
+          ({ nameKey }) => nameKey === nameKeyOf(fullName(voter)),
+        ),
     }))
     .filter(
       ({ voter, donor }) =>

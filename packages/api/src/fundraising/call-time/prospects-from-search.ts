@@ -18,10 +18,12 @@ export async function prospectsFromSearch(
   // Many donors give only an email, and need no look-up.
   const ids = donors.filter(({ phone }) => phone).map(({ id }) => id);
   const callbacks = await transact(readDueCallbacks);
-  const due = intersection(
-    callbacks.map(({ donorId }) => donorId),
-    ids,
-  );
+  const due = callbacks.length
+    ? intersection(
+        callbacks.map(({ donorId }) => donorId),
+        ids,
+      )
+    : [];
   for (const slice of chunk(ids, SLICE)) {
     if (fresh.length >= size) break;
     const rows = await transact(
