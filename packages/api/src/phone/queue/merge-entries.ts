@@ -6,7 +6,7 @@ import { handout, queueTail } from "@field/db/schema/phone/banks";
 
 import { mergedOrdinals } from "../../voters";
 import type { VoterMerge } from "../../voters";
-import { recountEntries, reviseQueue } from "./note-entries";
+import { noteDroppedEntry, reviseQueue } from "./note-entries";
 import { refreshEntries } from "./refresh-entries";
 import { hasTail } from "./tail";
 
@@ -22,7 +22,7 @@ const KEEP_PRIORITY = `
 const DROP_DOUBLES = `
   delete from queue_entry where campaign_id = $1 and voter_ordinal = $3
     and assignment_id = any (array(select assignment_id from queue_entry where ${entryOf("$2")}))
-  returning assignment_id as id`;
+  returning assignment_id as id, has_phone as "hasPhone"`;
 
 const MOVE_THE_REST = `update queue_entry set voter_ordinal = $2 where ${entryOf("$3")} returning assignment_id as id`;
 
@@ -49,14 +49,19 @@ export async function mergeEntries(
 
   const pair = [scope.campaignId, kept, gone];
   await scope.sql(KEEP_PRIORITY, pair);
-  for (const statement of [DROP_DOUBLES, MOVE_THE_REST]) {
-    const banks = await scope.sql<{ id: string }>(statement, pair);
-    for (const { id } of banks) {
-      await refreshEntries(scope, { assignmentId: id, ordinals: [kept] });
-      await reviseQueue(scope, id);
-      // A queue that is still filling is counted when it is full.
-      if (!(await hasTail(scope, id))) await recountEntries(scope, id);
-    }
+  const doubles = await scope.sql<{ id: string; hasPhone: boolean }>(
+    DROP_DOUBLES,
+    pair,
+  );
+  for (const { id, hasPhone } of doubles) {
+    await refreshEntries(scope, { assignmentId: id, ordinals: [kept] });
+    // A queue that is still filling is counted when it is full.
+    if (await hasTail(scope, id)) await reviseQueue(scope, id);
+    else await noteDroppedEntry(scope, id, hasPhone);
+  }
+  for (const { id } of await scope.sql<{ id: string }>(MOVE_THE_REST, pair)) {
+    await refreshEntries(scope, { assignmentId: id, ordinals: [kept] });
+    await reviseQueue(scope, id);
   }
 }
 

@@ -33,6 +33,17 @@ export async function noteEntries(
   ]);
 }
 
+export async function noteDroppedEntry(
+  scope: CampaignScope,
+  assignmentId: string,
+  hadPhone: boolean,
+): Promise<void> {
+  await scope.sql(
+    "update phone_assignment set voter_count = voter_count - 1, phone_count = phone_count - $3 where campaign_id = $1 and id = $2",
+    [scope.campaignId, assignmentId, Number(hadPhone)],
+  );
+}
+
 export async function recountEntries(
   scope: CampaignScope,
   assignmentId: string,

@@ -92,11 +92,20 @@ export class EntryStates implements CampaignIndex {
         ({ position }) => position < (head.tailFrom ?? Infinity),
       );
       const stale = changed.concat(...entered.map(({ ordinals }) => ordinals));
-      await inSlices(this.transact, stale, async (scope, ordinals) =>
-        this.#store(
-          await this.#read(scope, "voter_ordinal = any ($3)", ordinals),
-        ),
-      );
+      await inSlices(this.transact, stale, async (scope, ordinals) => {
+        const groups = await this.#read(
+          scope,
+          "voter_ordinal = any ($3)",
+          ordinals,
+        );
+        // A merge takes an entry away.
+        for (const ordinal of ordinals)
+          if (
+            this.states[this.stateOf[ordinal]!]?.finished !== IN_TAIL.finished
+          )
+            this.stateOf[ordinal] = 0;
+        this.#store(groups);
+      });
       this.#tail = waiting;
     } else await this.#load(head.ordinals);
     this.#revision = head.revision;

@@ -122,6 +122,21 @@ test("the kept voter takes the other's place in a queue, and a result sent after
   expect(await bank.reasons()).toEqual({ talked: 1 });
 });
 
+test("a bank that held both counts one voter fewer, and a list stays in order", async () => {
+  const bank = await newPhoneBank([{}, {}, {}, {}]);
+  const { campaign, id } = bank;
+  const [first, kept, third, gone] = bank.voters;
+  const listId = await campaign.addList([first, third, gone]);
+  const standings = () => campaign.admin.trpc.phone.standings.query({ id });
+  expect(await standings()).toMatchObject({ voters: 4, total: 4 });
+  await merge(campaign, kept, gone);
+  expect(await standings()).toMatchObject({ voters: 3, total: 3 });
+  expect(await campaign.admin.ok("GET", `/lists/${listId}`)).toMatchObject({
+    count: 3,
+    voterIds: [first.id, kept.id, third.id],
+  });
+});
+
 test("the kept voter is called first if the other was on the priority list", async () => {
   const bank = await newPhoneBank([
     { firstName: "Ana", supportScore: 90 },
