@@ -1,6 +1,7 @@
 #!/usr/bin/env bash
 # Usage: scripts/test-citus.sh [vitest's arguments]
 # Runs the API tests on a throwaway coordinator with two workers, on three ports from CITUS_PORT.
+# With no arguments, it first upgrades a released database that is already sharded.
 # It needs Citus installed in the PostgreSQL whose pg_config is on PATH.
 set -euo pipefail
 cd "$(dirname "$0")/../packages/api"
@@ -26,5 +27,11 @@ for port in "${ports[@]}"; do
 done
 
 url() { echo "postgres://postgres@127.0.0.1:$1/postgres"; }
-TEST_POSTGRES_URL=$(url "$first") TEST_CITUS_WORKERS="$(url "${ports[1]}") $(url "${ports[2]}")" \
-  npx vitest run "$@"
+TEST_POSTGRES_URL=$(url "$first")
+TEST_CITUS_WORKERS="$(url "${ports[1]}") $(url "${ports[2]}")"
+export TEST_POSTGRES_URL TEST_CITUS_WORKERS
+
+if [ $# = 0 ]; then
+  (cd ../../apps/nextjs && npx vitest run src/releases --testNamePattern="on Citus")
+fi
+npx vitest run "$@"

@@ -13,7 +13,12 @@ import {
 
 import { readBackupFile } from "@field/api";
 import { callerFor } from "@field/api/testing";
-import { openDatabase } from "@field/db";
+import {
+  clearForRestore,
+  distributeTables,
+  openDatabase,
+  writeAllRows,
+} from "@field/db";
 import { emptySnapshot, scratchPostgres } from "@field/db/testing";
 import { readSettings } from "@field/env";
 
@@ -48,13 +53,13 @@ function linesOf(rows, columns) {
 describe.each(readdirSync("releases"))("what release %s stored", (release) => {
   const fixture = (name) => path.resolve("releases", release, name);
   const { token, facts, worked } = readJson(fixture("stored.json"));
-  let scratch, expected, empty;
+  let scratch, applied, expected, empty;
 
   beforeAll(async () => {
     scratch = mkdtempSync(path.join(tmpdir(), "campaign-field-"));
     execFileSync("tar", ["-xf", fixture("data-folder.tar.xz"), "-C", scratch]);
     const parts = readBackupFile(fixture("backup.gz"));
-    const applied = (await parts.next()).value.migrations.length;
+    applied = (await parts.next()).value.migrations.length;
     await parts.return(undefined);
     const asReleased = await openDatabase(
       { folder: path.join(scratch, "database") },
@@ -137,6 +142,28 @@ describe.each(readdirSync("releases"))("what release %s stored", (release) => {
       await expectEveryRow(
         await restored({ DATA_DIR: scratch, POSTGRES_URL: url }),
       );
+    },
+  );
+
+  test.skipIf(!worked || !process.env.TEST_CITUS_WORKERS)(
+    "opens whole on Citus, from tables that were sharded before the upgrade",
+    async () => {
+      const { url, drop } = await scratchPostgres(
+        process.env.TEST_POSTGRES_URL,
+      );
+      onTestFinished(drop);
+      async function* tablePages() {
+        for await (const part of readBackupFile(fixture("backup.gz")))
+          if (part.table in expected) yield part;
+      }
+      const asReleased = await openDatabase({ url });
+      await clearForRestore(asReleased, applied);
+      expect(await distributeTables(asReleased)).toContain("voter");
+      await writeAllRows(asReleased, tablePages()).finally(asReleased.close);
+
+      const environment = { DATA_DIR: scratch, POSTGRES_URL: url };
+      await withDatabase(readSettings(environment), distributeTables);
+      await expectEveryRow(environment);
     },
   );
 });

@@ -186,7 +186,7 @@ test("reads stay small when results were stored without these bounds", async () 
       "campaign_id, voter_id, voter_ordinal, member_id, assignment_id, channel, outcome, quality, synced_at";
     await sql(
       `insert into attempt (${same}, captured_at, notes)
-       select ${same}, captured_at - n * interval '1 second', repeat('x', 5000) from attempt, generate_series(1, 600) n where campaign_id = $1`,
+       select ${same}, captured_at - n * interval '1 second', repeat('x', 5000) from attempt, generate_series(1, 600) n where campaign_id = $1 on conflict do nothing`,
       [campaignId],
     );
   });

@@ -155,7 +155,8 @@ test("a void that a crash left unfinished is finished by itself, in as many step
   await transact(({ sql, now }) =>
     sql(
       `insert into attempt (campaign_id, voter_id, voter_ordinal, member_id, assignment_id, channel, outcome, captured_at, synced_at)
-       select campaign_id, id, ordinal, $2, $3, 'phone', 'talked', $4, $4 from voter where campaign_id = $1`,
+       select campaign_id, id, ordinal, $2, $3, 'phone', 'talked', $4, $4 from voter where campaign_id = $1
+       on conflict do nothing`,
       [campaign.id, admin.memberId, id, now],
     ),
   );
