@@ -41,7 +41,7 @@ async function actingBank() {
 }
 
 test("an answer's effects go with an undo, a correction or a void, and return when the void is undone", async () => {
-  const { log, seen, admin } = await actingBank();
+  const { log, seen, admin, setClock } = await actingBank();
   const first = await log(0, says("Yes"));
   expect(await seen()).toEqual(ACTED);
   await log(0, { outcome: null, supersedes: first });
@@ -52,6 +52,7 @@ test("an answer's effects go with an undo, a correction or a void, and return wh
     supersedes: await log(0, says("Yes")),
   });
   expect(await seen()).toEqual(NOTHING);
+  setClock("2026-05-01T15:01Z");
   const { id } = await admin.ok(
     "POST",
     `/results/${await log(0, says("Yes"))}/void`,
