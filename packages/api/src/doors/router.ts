@@ -141,7 +141,9 @@ export const turfsRouter = router({
           campaignId: turf.campaignId,
           polygon: turf.polygon,
           assigneeIds: survey.summary.assignees.map(({ id }) => id),
-          voters: [...(await votersOf(scope, survey)).values()],
+          voters: [...(await votersOf(scope, survey))]
+            .sort(([a], [b]) => a - b)
+            .map(([, voter]) => voter),
         };
       }),
     ),
