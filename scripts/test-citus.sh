@@ -1,7 +1,7 @@
 #!/usr/bin/env bash
 # Usage: scripts/test-citus.sh [vitest's arguments]
 # Runs the API tests on a throwaway coordinator with two workers, on three ports from CITUS_PORT.
-# With no arguments, it first upgrades a released database that is already sharded.
+# With no arguments, it first tests transactions, and the upgrade of a database that is already sharded.
 # It needs Citus installed in the PostgreSQL whose pg_config is on PATH.
 set -euo pipefail
 cd "$(dirname "$0")/../packages/api"
@@ -32,6 +32,7 @@ TEST_CITUS_WORKERS="$(url "${ports[1]}") $(url "${ports[2]}")"
 export TEST_POSTGRES_URL TEST_CITUS_WORKERS
 
 if [ $# = 0 ]; then
+  (cd ../db && npx vitest run src/in-campaign.test.ts)
   (cd ../../apps/nextjs && npx vitest run src/releases --testNamePattern="on Citus")
 fi
 npx vitest run "$@"

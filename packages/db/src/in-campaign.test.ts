@@ -43,6 +43,19 @@ test("row-level security alone stops a query that forgot its campaign", async ()
   );
 });
 
+test("the server that holds a campaign's rows compiles no plans, and keeps time in UTC", async () => {
+  const id = randomUUID();
+  await transact(id, addCampaign(id));
+  expect(
+    await transact(id, ({ sql }) =>
+      sql(
+        "select current_setting('jit') as jit, current_setting('timezone') as zone from campaign where campaign_id = $1",
+        [id],
+      ),
+    ),
+  ).toEqual([{ jit: "off", zone: "UTC" }]);
+});
+
 test("a read-only transaction cannot write", async () => {
   const id = randomUUID();
   await expect(

@@ -10,6 +10,9 @@ import type { Queries } from "./queries";
 import { localSignals, PostgresSignals } from "./signals";
 import type { Signals } from "./signals";
 
+// Compiling a plan costs more than any of our queries gains from it.
+export const SESSION_SETTINGS = ["jit=off", "timezone=UTC"];
+
 export type DatabaseLocation = { url: string } | EngineOptions;
 
 /** Queries here bypass row-level security. Use them for global tables, and `inCampaign` for the rest. */
@@ -64,8 +67,7 @@ function openServer(url: string): Pick<Database, "pool" | "close"> {
     connectionString: url,
     max: 16,
     connectionTimeoutMillis: 10_000,
-    // Compiling a plan costs more than any of our queries gains from it.
-    options: "-c jit=off -c timezone=UTC",
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
   return { pool, close: () => pool.end() };
 }
