@@ -59,6 +59,12 @@ test("the sample is made once, with a town, a list, a script, an open phone bank
     shifts: (await user.ok("GET", "/shifts")).shifts.length,
   };
   expect(Object.keys(shown).filter((what) => !shown[what])).toEqual([]);
+
+  const [bank] = (await user.ok("GET", "/phone-assignments")).assignments;
+  const floor = await user.ok("GET", `/phone-assignments/${bank.id}/floor`);
+  expect(floor.callers.reduce((sum, { dials }) => sum + dials, 0)).toBe(
+    floor.today.dials,
+  );
 });
 
 test("a sample that a crash cuts short is never shown and is later erased, and the next try builds a whole one", async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { chunk } from "es-toolkit";
 
 import { DAY_MS, HOUR_MS } from "@field/rules/platform/durations";
 import type { SeededRandom } from "@field/rules/platform/seeded-random";
@@ -6,7 +7,7 @@ import type { AttemptCapture } from "@field/validators/contacts/attempts";
 import type { PhoneOutcome } from "@field/validators/platform/outcomes";
 
 import { saveAttempts } from "../../contacts";
-import { createAssignment, finishQueue } from "../../phone";
+import { createAssignment, finishQueue, takeSeat } from "../../phone";
 import type { Transact } from "../../platform/services";
 import type { SampleBuild, SampleStep } from "../sample-step";
 import { PLAIN_TALKS, QUALITY_TALKS } from "./talks";
@@ -54,9 +55,10 @@ export const samplePhoneBank: SampleStep = async (build) => {
   made.phoneAssignmentId = assignmentId;
 
   const voterIds = await someCallable(build, assignmentId);
-  const invent = resultInventor(random);
+  const storiesByDay = chunk(QUALITY_TALKS, QUALITY_TALKS.length / DAYS);
   for (let daysAgo = DAYS - 1; daysAgo >= 0; daysAgo--) {
     const shiftEnd = now - daysAgo * DAY_MS - HOUR_MS;
+    const invent = resultInventor(random, storiesByDay[daysAgo]!);
     for (const volunteer of volunteers.filter(() => random.chance(0.7))) {
       const captures = voterIds
         .splice(0, random.between(12, 30))
@@ -76,6 +78,8 @@ export const samplePhoneBank: SampleStep = async (build) => {
           saveAttempts(scope, { ...volunteer, role: "admin" }, captures),
         { keyed: true },
       );
+      // The floor lists those who have had a seat.
+      await at(shiftEnd)((scope) => takeSeat(scope, volunteer, assignmentId));
     }
   }
 };
@@ -98,8 +102,9 @@ async function someCallable(
 
 function resultInventor(
   random: SeededRandom,
+  stories: typeof QUALITY_TALKS,
 ): () => Partial<AttemptCapture> & { outcome: PhoneOutcome } {
-  const untold = [...QUALITY_TALKS];
+  const untold = [...stories];
   return () => {
     const outcome = random.pick(OUTCOMES);
     if (outcome !== "talked") return { outcome };
