@@ -54,11 +54,12 @@ export function InviteCard({
           <Stat value={joined} label={`of ${formatCount(maxUses)} joined`} />
           <Stat value={invite.started} label="started work" />
           <Stat value={invite.cameBack} label="came back" />
-          <Stat
-            value={medianSeconds === null ? "–" : formatSeconds(medianSeconds)}
-            label="median to join"
-          />
         </Row>
+      )}
+      {role === "volunteer" && medianSeconds !== null && (
+        <Text variant="small" tone="muted">
+          Median time to join: {formatSeconds(medianSeconds)}
+        </Text>
       )}
     </Card>
   );

@@ -13,7 +13,6 @@ import type { Election } from "@field/validators/voters/elections";
 import { FormSheet } from "~/components/FormSheet";
 import {
   Banner,
-  Button,
   Card,
   confirm,
   IconButton,
@@ -50,13 +49,11 @@ export function ElectionsScreen(): ReactElement {
     <Screen
       back="/import"
       title="Elections"
-      footer={
-        <Button
-          label="Add an election"
-          icon="plus"
-          onPress={() => setEditing({})}
-        />
-      }
+      mainAction={{
+        label: "Add an election",
+        icon: "plus",
+        onPress: () => setEditing({}),
+      }}
     >
       <QueryView query={query}>
         {({ elections }) =>
