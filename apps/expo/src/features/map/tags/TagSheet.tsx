@@ -13,6 +13,7 @@ import {
   confirm,
   Field,
   Sheet,
+  Text,
   toast,
 } from "~/components/ui";
 import { refetchVoters } from "~/features/voters/records";
@@ -31,7 +32,6 @@ export function TagSheet({
   onClose,
 }: TagSheetProps): ReactElement {
   const [tag, setTag] = useState("");
-  const inUse = useQuery(trpc.tags.list.queryOptions()).data?.tags ?? [];
   const change = useMutation({
     mutationFn: (how: "add" | "remove") =>
       api.tags[how].mutate({ tag, ...whom }),
@@ -43,6 +43,14 @@ export function TagSheet({
       );
     },
   });
+  // A large list takes a while, and the tag's count shows how far it has got.
+  const refetchInterval = change.isPending && 1_000;
+  const inUse =
+    useQuery(trpc.tags.list.queryOptions(undefined, { refetchInterval })).data
+      ?.tags ?? [];
+  const tagged = inUse.find(
+    (each) => each.tag.toLowerCase() === tag.trim().toLowerCase(),
+  );
   const remove = async () => {
     const agreed = await confirm({
       title: `Take “${tag}” off everyone on this list?`,
@@ -53,12 +61,17 @@ export function TagSheet({
   };
   const footer = (
     <Column gap="sm">
+      {"listId" in whom && change.isPending && tagged && (
+        <Text variant="small" tone="muted" role="status">
+          Now on {counted(tagged.count, "voter")}…
+        </Text>
+      )}
       <Button
         label="Add tag"
         busy={change.isPending}
         onPress={() => change.mutate("add")}
       />
-      {"listId" in whom && inUse.some((each) => each.tag === tag) && (
+      {"listId" in whom && tagged && (
         <Button label="Remove tag" variant="link" onPress={remove} />
       )}
     </Column>
