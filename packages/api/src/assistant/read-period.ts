@@ -1,6 +1,6 @@
 import { TZDate } from "@date-fns/tz";
-import { parse } from "chrono-node/en";
 import type { ParsedComponents } from "chrono-node";
+import { parse } from "chrono-node/en";
 import { add } from "date-fns/add";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfMonth } from "date-fns/startOfMonth";

@@ -44,7 +44,11 @@ export async function importVoterFile(
   return finishedImport(admin, id);
 }
 
-export async function undoImport(admin: Caller, id: string, timeoutMs?: number): Promise<ImportReport> {
+export async function undoImport(
+  admin: Caller,
+  id: string,
+  timeoutMs?: number,
+): Promise<ImportReport> {
   await admin.ok("POST", `/imports/${id}/undo`, {});
   return finishedImport(admin, id, timeoutMs);
 }

@@ -32,5 +32,6 @@ test("the engine keeps none of the rows that it has sent", async () => {
   expect(await Promise.race([readTwiceItsHeap(), once(engine, "error")])).toBe(
     "read",
   );
+  await client.end();
   await stopEngine(engine);
 });

@@ -2,9 +2,9 @@
 import { and, eq, like, sql } from "drizzle-orm";
 
 import type { CampaignScope } from "@field/db";
-import { removal } from "@field/db/schema/removals";
 import { member } from "@field/db/schema/team/campaigns";
 import { notice } from "@field/db/schema/team/notices";
+import { removal } from "@field/db/schema/team/removals";
 import { ROLES } from "@field/validators/platform/enums";
 
 import type { RequestContext } from "../../platform/context";

@@ -2,8 +2,8 @@ import { desc, eq, lte } from "drizzle-orm";
 
 import { ofCampaign } from "@field/db";
 import type { CampaignScope } from "@field/db";
-import { removal } from "@field/db/schema/removals";
 import { assignee } from "@field/db/schema/team/assignments";
+import { removal } from "@field/db/schema/team/removals";
 import { DAY_MS, HOUR_MS } from "@field/rules/platform/durations";
 
 import type { Chore } from "../../platform/jobs/job";

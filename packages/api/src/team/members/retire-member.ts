@@ -2,9 +2,9 @@ import { and, eq, notExists } from "drizzle-orm";
 
 import type { CampaignScope, Queries } from "@field/db";
 import { installationFact } from "@field/db/schema/platform/installation";
-import { removal } from "@field/db/schema/removals";
 import { user, userCampaign } from "@field/db/schema/team/accounts";
 import { member } from "@field/db/schema/team/campaigns";
+import { removal } from "@field/db/schema/team/removals";
 
 import { endWindows, rooms } from "../../platform/live";
 import { withdrawWork } from "../assignments/member-assignments";

@@ -92,7 +92,8 @@ export class ValueColumn<Value extends string | number> {
       const old = this.codes[ordinal]!;
       if (code === old) continue;
       this.codes[ordinal] = code;
-      if (--this.#uses[old]! === 0 && old !== 0) this.#release(old);
+      const left = --this.#uses[old]!;
+      if (left === 0 && old !== 0) this.#release(old);
       this.#uses[code]!++;
       for (const { bits, accepts } of views)
         setBit(bits, ordinal, value !== null && accepts(value));

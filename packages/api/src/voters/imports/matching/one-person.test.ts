@@ -59,7 +59,10 @@ describe("knowing one person", () => {
   it("keeps two counties' equal ids apart", async () => {
     const { load } = await campaignWith(`countyVoterId,${PERSON}`, `1,${ADA}`);
     expect(
-      await load(`countyVoterId,${PERSON}`, `1,${CORA.replace("32570", "33139")}`),
+      await load(
+        `countyVoterId,${PERSON}`,
+        `1,${CORA.replace("32570", "33139")}`,
+      ),
     ).toMatchObject({ created: 1, rejected: [] });
     expect(await load("countyVoterId,supportScore", "1,70")).toMatchObject({
       updated: 0,

@@ -60,7 +60,7 @@ describe("importing again", () => {
     expect(await again(`A2${child}\nA2${child}`)).toMatchObject({
       created: 0,
       updated: 1,
- unchanged: 1,
+      unchanged: 1,
     });
     expect(await votersOf(campaign)).toMatchObject([
       { externalId: "A1", party: "Green" },
@@ -94,7 +94,12 @@ describe("importing again", () => {
 
   it("keeps a voter's calls and their wish not to be called", async () => {
     const bank = await newPhoneBank([
-      { externalId: "A1", firstName: "Ada", lastName: "Mockwell", phone: "+18505550101" },
+      {
+        externalId: "A1",
+        firstName: "Ada",
+        lastName: "Mockwell",
+        phone: "+18505550101",
+      },
     ]);
     const caller = await bank.addCaller();
     await caller.claim();

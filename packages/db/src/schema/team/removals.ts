@@ -1,7 +1,7 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
-import { instant } from "../columns";
-import { user } from "./team/accounts";
+import { instant } from "../../columns";
+import { user } from "./accounts";
 
 /** Global. It ties a removed member to their account for a while, so that they are told and can hand in earlier work. */
 export const removal = pgTable(
